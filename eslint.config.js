@@ -1,0 +1,106 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const HERMES_FILES = [
+  'index.ts',
+  '{app,components,constants,context,core,hooks,locales,modules,services,state,widgets}/**',
+];
+const NON_PRODUCTION = {
+  regex: '^(@/|(\\.\\.?/)+)(dev|test)/',
+  message: 'Production code must not import dev/ or test/.',
+};
+const FIREBASE = {
+  regex: '^@?firebase(/|$)',
+  message: 'Only services/firebase/ imports firebase.',
+};
+
+function banLayers(...layers) {
+  return {
+    regex: `^(@/|(\\.\\./)+)(${layers.join('|')})/`,
+    message: 'Imports run one way: app, components and hooks, state and services, core.',
+  };
+}
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [NON_PRODUCTION, ...patterns] }] },
+  };
+}
+
+function banProperty(object, property) {
+  return { ...(object && { object }), property, message: 'Hermes does not implement it.' };
+}
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/lib/',
+    '**/.expo/',
+    '**/generated/',
+    'build/',
+    'ios/',
+    'android/',
+    '.dev-data/',
+    'test-results/',
+  ]),
+  expoConfig,
+  {
+    rules: {
+      // The type check and the test run resolve every import, in a fraction of the time.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-empty': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  restrictImports(['index.ts', 'app/**', 'widgets/**'], [FIREBASE]),
+  restrictImports(['{components,hooks,context}/**'], [FIREBASE, banLayers('app')]),
+  restrictImports(
+    ['{state,services,constants,locales}/**'],
+    [FIREBASE, banLayers('app', 'components', 'hooks', 'context')],
+  ),
+  restrictImports(['services/firebase/**'], [banLayers('app', 'components', 'hooks', 'context')]),
+  restrictImports(
+    ['functions/**'],
+    [FIREBASE, { regex: '^@/', message: 'functions/ imports only core.' }],
+  ),
+  restrictImports(
+    ['core/**'],
+    [{ regex: '^(@/|node:|react|expo|@?firebase)', message: 'core/ is pure TypeScript.' }],
+  ),
+  {
+    files: HERMES_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', 'WebAssembly'],
+      'no-restricted-properties': [
+        'error',
+        banProperty(null, 'toSorted'),
+        banProperty('Object', 'groupBy'),
+        banProperty('Map', 'groupBy'),
+        ...[
+          'Segmenter',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'ListFormat',
+          'DisplayNames',
+          'supportedValuesOf',
+        ].map((name) => banProperty('Intl', name)),
+      ],
+    },
+  },
+]);

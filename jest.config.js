@@ -1,0 +1,51 @@
+const expoPreset = require('jest-expo/ios/jest-preset');
+
+const { transformIgnorePatterns, watchPlugins: _watchPlugins, ...nativePreset } = expoPreset;
+const [expoIgnorePattern, ...otherIgnorePatterns] = transformIgnorePatterns;
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+// Jest runs CommonJS, so it must transform the packages that ship only ES modules.
+const ES_MODULE_PACKAGES =
+  'fontkit|linebreak|restructure|unicode-trie|unicode-properties|dfa|brotli';
+
+const nodeProject = {
+  testEnvironment: 'node',
+  moduleNameMapper,
+  setupFiles: ['<rootDir>/test/support/setUpNode.ts'],
+  transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{core,functions,dev,scripts}/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/test/{rules,integration}/**/*.test.ts'],
+    },
+    {
+      ...nativePreset,
+      displayName: 'app',
+      testMatch: [
+        '<rootDir>/{app,components,constants,hooks,locales,modules,services,state,widgets}/**/*.test.{ts,tsx}',
+      ],
+      moduleNameMapper: { ...nativePreset.moduleNameMapper, ...moduleNameMapper },
+      resolver: 'react-native-worklets/jest/resolver',
+      transform: { ...nativePreset.transform, '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        expoIgnorePattern.replace(
+          '(?!(',
+          `(?!(firebase|@firebase|@shopify|@gorhom|${ES_MODULE_PACKAGES}|`,
+        ),
+        ...otherIgnorePatterns,
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpApp.ts'],
+    },
+  ],
+};
