@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  languageSchema,
+  paperStyleIdSchema,
+  photoSchema,
+} from '../primitives';
+import { coverSchema } from './issue';
+
+export const circleKindSchema = z.enum(['family', 'friends', 'club', 'company']);
+export type CircleKind = z.infer<typeof circleKindSchema>;
+
+export const planTierSchema = z.enum(['free', 'plus', 'club', 'special']);
+export type PlanTier = z.infer<typeof planTierSchema>;
+
+export const occasionSchema = z.enum(['birthday', 'wedding', 'farewell']);
+export type Occasion = z.infer<typeof occasionSchema>;
+
+export const locationSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type GeoLocation = z.infer<typeof locationSchema>;
+
+/** `circles/{id}`. Only the server writes it. Members can read it, so it holds no invite code. */
+export const circleSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  kind: circleKindSchema,
+  style: paperStyleIdSchema,
+  language: languageSchema,
+  /** ISO 3166-1 alpha-2 codes, for holidays. */
+  countries: z.array(z.string()),
+  /** 0 is Sunday. */
+  publishWeekday: z.number(),
+  publishHour: z.number(),
+  timeZone: z.string(),
+  location: locationSchema.nullable(),
+  logo: photoSchema.nullable(),
+  canMembersInvite: z.boolean(),
+  inviteValidityDays: z.union([z.literal(30), z.literal(365)]),
+  /** Memberships that count against `memberLimit`: in a special edition, the guests. */
+  memberCount: z.number(),
+  memberLimit: z.number(),
+  planTier: planTierSchema,
+  isSpecialEdition: z.boolean(),
+  occasion: occasionSchema.nullable(),
+  honoree: z.string().nullable(),
+  dedication: z.string().nullable(),
+  coverPhoto: photoSchema.nullable(),
+  editionDate: dateSchema.nullable(),
+  /** Null once a special edition is published. */
+  openIssue: z.object({ id: idSchema, publishAt: instantSchema }).nullable(),
+  latestIssue: z
+    .object({
+      id: idSchema,
+      number: z.number(),
+      publishAt: instantSchema,
+      revision: z.number(),
+      cover: coverSchema,
+    })
+    .nullable(),
+  /** Incremented by each publication and removal. */
+  contentRevision: z.number(),
+  /** Null after the creator's account is deleted. */
+  createdBy: idSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Circle = z.infer<typeof circleSchema>;

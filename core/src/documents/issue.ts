@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  languageSchema,
+  paperStyleIdSchema,
+  photoSchema,
+} from '../primitives';
+
+/** What a miniature front page and the widget draw. `headline` is null in a quiet week. */
+export const coverSchema = z.object({
+  title: z.string(),
+  date: dateSchema,
+  language: languageSchema,
+  style: paperStyleIdSchema,
+  headline: z.string().nullable(),
+  photo: photoSchema.nullable(),
+});
+export type Cover = z.infer<typeof coverSchema>;
+
+/** `issues/{id}`. Only the server writes it. */
+export const issueSchema = z.object({
+  id: idSchema,
+  circleId: idSchema,
+  status: z.enum(['open', 'published']),
+  /** Null while open. */
+  number: z.number().nullable(),
+  /** The cutoff. */
+  publishAt: instantSchema,
+  /** Set when the publication task starts; from then on the schedule cannot move this issue. */
+  claimedAt: instantSchema.nullable(),
+  questionId: idSchema.nullable(),
+  pollId: idSchema.nullable(),
+  /** Ids in `issues/{id}/parts`, in order. */
+  partIds: z.array(z.string()),
+  /** 0 while open, 1 at publication, incremented by each removal. */
+  revision: z.number(),
+  cover: coverSchema.nullable(),
+  sourceAuthorIds: z.array(idSchema),
+  createdAt: instantSchema,
+});
+export type Issue = z.infer<typeof issueSchema>;
+
+/** `issues/{id}/parts/{partId}`: an immutable slice of the issue's serialized `IssueContent`. */
+export const issuePartSchema = z.object({
+  id: z.string(),
+  circleId: idSchema,
+  schemaVersion: z.literal(1),
+  json: z.string(),
+});
+export type IssuePart = z.infer<typeof issuePartSchema>;

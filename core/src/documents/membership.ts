@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from '../primitives';
+
+/** An `honoree` entered a published special edition by gift link and only reads. */
+export const roleSchema = z.enum(['editor', 'coEditor', 'member', 'guest', 'honoree']);
+export type Role = z.infer<typeof roleSchema>;
+
+/** `memberships/{circleId_userId}`. Only the server writes it. */
+export const membershipSchema = z.object({
+  id: idSchema,
+  circleId: idSchema,
+  userId: idSchema,
+  role: roleSchema,
+  /** The name used in this circle. */
+  displayName: z.string(),
+  teamId: idSchema.nullable(),
+  joinedAt: instantSchema,
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export function getMembershipId(circleId: string, userId: string): string {
+  return `${circleId}_${userId}`;
+}
+
+export function isEditorRole(role: Role): boolean {
+  return role === 'editor' || role === 'coEditor';
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from '../primitives';
+
+/** `photos/{key}`: the server's record of an upload. Clients cannot read it. */
+export const photoRecordSchema = z.object({
+  id: idSchema,
+  circleId: idSchema,
+  ownerId: idSchema,
+  /** Null for a circle's logo or cover photo. */
+  postId: idSchema.nullable(),
+  width: z.number(),
+  height: z.number(),
+  createdAt: instantSchema,
+});
+export type PhotoRecord = z.infer<typeof photoRecordSchema>;

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { dateSchema, idSchema, instantSchema, languageSchema } from '../primitives';
+
+export const notificationKindSchema = z.enum([
+  'issuePublished',
+  'reminder',
+  'report',
+  'joinRefused',
+]);
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+
+/** `users/{uid}`. The server creates it and owns `plan` and `planOwnerOf`. */
+export const userSchema = z.object({
+  id: idSchema,
+  /** Empty until the user has entered a name. */
+  displayName: z.string(),
+  birthday: dateSchema.nullable(),
+  /** Language of pushes. */
+  language: languageSchema,
+  /** IANA zone of the phone; decides whether a push arrives at night. */
+  timeZone: z.string(),
+  mutedNotifications: z.array(notificationKindSchema),
+  plan: z.enum(['none', 'plus', 'club']),
+  planOwnerOf: z.array(idSchema),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;

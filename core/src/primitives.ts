@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+/** A document id: safe as one segment of a Firestore path or a media key. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,199}$/);
+
+/** A calendar date, `YYYY-MM-DD`. */
+export const dateSchema = z.iso.date();
+
+function isTimestamp(value: unknown): value is { toMillis(): number } {
+  return typeof value === 'object' && value !== null && 'toMillis' in value;
+}
+
+/** Epoch milliseconds. Parses a Firestore Timestamp, and the number that the phone persists. */
+export const instantSchema = z.preprocess(
+  (value) => (isTimestamp(value) ? value.toMillis() : value),
+  z.number(),
+);
+
+export const languageSchema = z.enum(['en', 'de']);
+export type Language = z.infer<typeof languageSchema>;
+
+export const paperSizeSchema = z.enum(['a4', 'letter']);
+export type PaperSize = z.infer<typeof paperSizeSchema>;
+
+export const paperStyleIdSchema = z.enum([
+  'classic',
+  'largePrint',
+  'sport',
+  'business',
+  'celebration',
+  'magazine',
+]);
+export type PaperStyleId = z.infer<typeof paperStyleIdSchema>;
+
+/** A stored photo. `width` and `height` are the pixel size of its largest rendition. */
+export const photoSchema = z.object({
+  key: idSchema,
+  width: z.number().positive(),
+  height: z.number().positive(),
+});
+export type Photo = z.infer<typeof photoSchema>;
+
+/** Non-empty single-line text: NFC, trimmed, with each whitespace or control run as one space. */
+export function createLineSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite((text) =>
+      text
+        .normalize('NFC')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
+    )
+    .min(1)
+    .max(maxLength);
+}

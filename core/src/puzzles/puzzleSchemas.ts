@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+export const crosswordClueSchema = z.object({
+  number: z.number(),
+  dir: z.enum(['across', 'down']),
+  row: z.number(),
+  column: z.number(),
+  text: z.string(),
+  answer: z.string(),
+  /** The post that supplied the answer and the clue. */
+  postId: z.string(),
+  authorId: z.string(),
+});
+export type CrosswordClue = z.infer<typeof crosswordClueSchema>;
+
+/** `grid` has one string a row: letters A-Z, and `#` for a blocked cell. */
+export const crosswordSchema = z.object({
+  grid: z.array(z.string()),
+  clues: z.array(crosswordClueSchema),
+});
+export type Crossword = z.infer<typeof crosswordSchema>;
+
+/** 81 digits each, row by row. `0` in `givens` is an empty cell. */
+export const sudokuSchema = z.object({ givens: z.string(), solution: z.string() });
+export type Sudoku = z.infer<typeof sudokuSchema>;
+
+export const quizQuestionSchema = z.object({
+  text: z.string(),
+  options: z.array(z.string()),
+  answerIndex: z.number(),
+  /** Every post whose text or author's name appears in `text` or `options`. */
+  postIds: z.array(z.string()),
+});
+export type QuizQuestion = z.infer<typeof quizQuestionSchema>;
+
+export const quizSchema = z.object({ questions: z.array(quizQuestionSchema) });
+export type Quiz = z.infer<typeof quizSchema>;

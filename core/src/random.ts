@@ -1,0 +1,23 @@
+/** Returns a float in [0, 1). */
+export type Random = () => number;
+
+/** Returns a deterministic generator: mulberry32, seeded with the FNV-1a hash of `seed`. */
+export function createRandom(seed: string): Random {
+  let state = 0x811c9dc5;
+  for (let index = 0; index < seed.length; index++) {
+    state = Math.imul(state ^ seed.charCodeAt(index), 0x01000193);
+  }
+  return () => {
+    state = (state + 0x6d2b79f5) | 0;
+    let bits = Math.imul(state ^ (state >>> 15), state | 1);
+    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
+
+export function shuffleItems<Item>(items: readonly Item[], getRandom: Random): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: getRandom() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}
