@@ -1,0 +1,46 @@
+import { getApps, initializeApp, type App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../functions/src/services/FunctionServices';
+import { getAddress } from './environment';
+import { FakeMailer } from './fakes/FakeMailer';
+import { FakeMediaStore } from './fakes/FakeMediaStore';
+import { FakePushService } from './fakes/FakePushService';
+import { FakeReceiptVerifier } from './fakes/FakeReceiptVerifier';
+import { FakeTaskQueue } from './fakes/FakeTaskQueue';
+import { FakeWeatherSource } from './fakes/FakeWeatherSource';
+
+/** Without `serviceAccountId`, the Admin SDK would request it from the metadata server. */
+export function getLocalApp(projectId: string): App {
+  return (
+    getApps().find((app) => app.name === projectId) ??
+    initializeApp({ projectId, serviceAccountId: 'dev@example.test' }, projectId)
+  );
+}
+
+/** Returns server services on the emulators, with a fake for everything else. */
+export function createLocalServices(projectId: string, mediaDirectory: string) {
+  const app = getLocalApp(projectId);
+  const mediaAddress = process.env.MEDIA_ADDRESS ?? getAddress('devServer');
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    getNow: Date.now,
+    getHashSecret: () => 'local-hash-secret',
+    mailer: new FakeMailer(),
+    mediaStore: new FakeMediaStore(mediaDirectory, `http://${mediaAddress}/media`),
+    pushService: new FakePushService(),
+    receiptVerifier: new FakeReceiptVerifier(),
+    taskQueue: new FakeTaskQueue(),
+    weatherSource: new FakeWeatherSource(),
+    getLinkSettings: () => ({
+      origin: 'https://inkfold.example',
+      appleTeamId: 'TEAMID0000',
+      appStoreId: '0000000000',
+      androidCertificateFingerprints: [],
+    }),
+  } satisfies FunctionServices;
+}
+
+export type LocalServices = ReturnType<typeof createLocalServices>;

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Writable } from 'node:stream';
+
+import type { MediaStore } from '../../functions/src/services/MediaStore';
+
+/** Stores objects as files under `directory`, which the dev server serves at `baseUrl`. */
+export class FakeMediaStore implements MediaStore {
+  constructor(
+    private readonly directory: string,
+    private readonly baseUrl: string,
+  ) {}
+
+  async put(key: string, bytes: Uint8Array): Promise<void> {
+    const filePath = this.getPath(key);
+    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(temporaryPath, bytes);
+    await rename(temporaryPath, filePath);
+  }
+
+  createWriteStream(key: string): Writable {
+    const chunks: Buffer[] = [];
+    return new Writable({
+      write: (chunk: Buffer, _encoding, callback) => {
+        chunks.push(chunk);
+        callback();
+      },
+      final: (callback) => this.put(key, Buffer.concat(chunks)).then(() => callback(), callback),
+    });
+  }
+
+  async getBytes(key: string): Promise<Buffer | null> {
+    return (await this.hasKey(key)) ? readFile(this.getPath(key)) : null;
+  }
+
+  async hasKey(key: string): Promise<boolean> {
+    return existsSync(this.getPath(key));
+  }
+
+  async getUrl(key: string): Promise<string> {
+    return `${this.baseUrl}/${key}`;
+  }
+
+  async delete(key: string): Promise<void> {
+    await rm(this.getPath(key), { force: true });
+  }
+
+  async deleteByPrefix(prefix: string): Promise<void> {
+    const keys = await this.listKeys();
+    await Promise.all(keys.filter((key) => key.startsWith(prefix)).map((key) => this.delete(key)));
+  }
+
+  async listKeys(): Promise<string[]> {
+    await mkdir(this.directory, { recursive: true });
+    const entries = await readdir(this.directory, { recursive: true, withFileTypes: true });
+    return entries
+      .filter((entry) => entry.isFile())
+      .map((entry) => path.relative(this.directory, path.join(entry.parentPath, entry.name)))
+      .map((relativePath) => relativePath.split(path.sep).join('/'));
+  }
+
+  private getPath(key: string): string {
+    return path.join(this.directory, key);
+  }
+}

@@ -1,0 +1,5 @@
+import type { FunctionServices } from '../services/FunctionServices';
+
+export function createLinkFunctions(_services: FunctionServices) {
+  return {};
+}

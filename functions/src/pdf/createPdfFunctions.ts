@@ -1,0 +1,5 @@
+import type { FunctionServices } from '../services/FunctionServices';
+
+export function createPdfFunctions(_services: FunctionServices) {
+  return {};
+}

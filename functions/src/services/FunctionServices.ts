@@ -1,0 +1,36 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Mailer } from './Mailer';
+import type { MediaStore } from './MediaStore';
+import type { PushService } from './PushService';
+import type { ReceiptVerifier } from './ReceiptVerifier';
+import type { TaskQueue } from './TaskQueue';
+import type { WeatherSource } from './WeatherSource';
+
+/** What an entry point hands to `createFunctions`. */
+export interface FunctionServices {
+  firestore: Firestore;
+  auth: Auth;
+  /** Returns epoch milliseconds. */
+  getNow(): number;
+  /** Returns the key for the HMACs of sign-in codes, email addresses and IP addresses. */
+  getHashSecret(): string;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  pushService: PushService;
+  receiptVerifier: ReceiptVerifier;
+  taskQueue: TaskQueue;
+  /** With null, issues omit the weather box. */
+  weatherSource: WeatherSource | null;
+  getLinkSettings(): LinkSettings;
+}
+
+/** What invitation links, their landing page and the app association files need. */
+export interface LinkSettings {
+  /** For example `https://inkfold.example`, without a trailing slash. */
+  origin: string;
+  appleTeamId: string;
+  appStoreId: string;
+  androidCertificateFingerprints: string[];
+}

@@ -1,0 +1,15 @@
+import type { Writable } from 'node:stream';
+
+export interface MediaStore {
+  put(key: string, bytes: Uint8Array, contentType: string): Promise<void>;
+  /** The object exists only after the stream has finished. */
+  createWriteStream(key: string, contentType: string): Writable;
+  /** Returns null if `key` does not exist. */
+  getBytes(key: string): Promise<Buffer | null>;
+  hasKey(key: string): Promise<boolean>;
+  /** Returns a URL that is valid for 15 minutes. */
+  getUrl(key: string): Promise<string>;
+  /** Succeeds if `key` does not exist. */
+  delete(key: string): Promise<void>;
+  deleteByPrefix(prefix: string): Promise<void>;
+}

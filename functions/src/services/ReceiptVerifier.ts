@@ -1,0 +1,3 @@
+export interface ReceiptVerifier {
+  verifyReceipt(store: 'apple' | 'google', token: string): Promise<unknown>;
+}

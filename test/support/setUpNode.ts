@@ -1,0 +1,3 @@
+import { applyLocalEnvironment } from '../../dev/environment';
+
+applyLocalEnvironment();
