@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../primitives';
 
-export const reportTargetTypeSchema = z.enum(['post', 'letter', 'answer']);
+/** A `question` is one for the board or the boss. */
+export const reportTargetTypeSchema = z.enum(['post', 'letter', 'answer', 'question']);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
 /** `reports/{id}`. Only the server writes it. It copies no text: the queue reads the item from its issue. */

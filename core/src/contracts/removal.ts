@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { reportTargetTypeSchema } from '../documents/report';
+import { LIMITS } from '../limits';
+import { idSchema } from '../primitives';
+import type { Contract } from './Contract';
+
+const REMOVAL_TIMEOUT_MS = 120_000;
+
+const emptySchema = z.object({});
+
+/** A printed item. `targetId` is the id of its `Story`, `Message` or `LeadershipQuestion`. */
+const printedItemSchema = z.object({
+  circleId: idSchema,
+  targetType: reportTargetTypeSchema,
+  targetId: idSchema,
+});
+
+/** Idempotent: a member has one report per item, and a repeated call returns it unchanged. */
+export const reportItemContract = {
+  name: 'reportItem',
+  request: printedItemSchema.extend({ reason: z.string().trim().max(LIMITS.reportReasonLength) }),
+  response: z.object({ reportId: z.string() }),
+} satisfies Contract;
+
+/** Editors only. The decision applies to every open report on the same item. */
+export const resolveReportContract = {
+  name: 'resolveReport',
+  request: z.object({
+    circleId: idSchema,
+    reportId: idSchema,
+    status: z.enum(['kept', 'removed']),
+  }),
+  response: emptySchema,
+  timeoutMs: REMOVAL_TIMEOUT_MS,
+} satisfies Contract;
+
+/** An editor removes any printed item of the circle; an author removes their own. Idempotent. */
+export const removeItemContract = {
+  name: 'removeItem',
+  request: printedItemSchema,
+  response: emptySchema,
+  timeoutMs: REMOVAL_TIMEOUT_MS,
+} satisfies Contract;
+
+/** Editors only. Deletes the event and its entries in published issues. Idempotent. */
+export const removeEventContract = {
+  name: 'removeEvent',
+  request: z.object({ circleId: idSchema, eventId: idSchema }),
+  response: emptySchema,
+  timeoutMs: REMOVAL_TIMEOUT_MS,
+} satisfies Contract;
+
+/** Ends the caller's access before it responds; a task then deletes their content. Idempotent. */
+export const deleteAccountContract = {
+  name: 'deleteAccount',
+  request: emptySchema,
+  response: emptySchema,
+  timeoutMs: REMOVAL_TIMEOUT_MS,
+} satisfies Contract;
