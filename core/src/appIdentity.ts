@@ -1,0 +1,4 @@
+/** The iOS bundle identifier and the Android package name. */
+export const APP_ID = 'app.inkfold';
+
+export const URL_SCHEME = 'inkfold';

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { createLineSchema, languageSchema } from '../primitives';
+import type { Contract } from './Contract';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_VALIDITY_MINUTES = 10;
+export const SIGN_IN_RESEND_SECONDS = 60;
+
+const MAX_EMAIL_LENGTH = 254;
+const MAX_TIME_ZONE_LENGTH = 64;
+
+/** Trimmed and lower-cased, without the invisible characters that a copied contact can carry. */
+export const emailSchema = z
+  .string()
+  .overwrite((text) =>
+    text
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+      .toLowerCase(),
+  )
+  .max(MAX_EMAIL_LENGTH, { abort: true })
+  .regex(/^[a-z0-9_'+&=.-]+@([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u);
+
+/** Six digits. Spaces and hyphens, as in `123 456`, are dropped. */
+export const signInCodeSchema = z
+  .string()
+  .overwrite((text) => text.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))
+  .regex(/^\d+$/)
+  .length(SIGN_IN_CODE_LENGTH);
+
+export const displayNameSchema = createLineSchema(LIMITS.displayNameLength);
+
+/** Errors: signInResendTooSoon, signInDailyLimit, rateLimited, mailDeliveryFailed. */
+export const requestSignInCodeContract = {
+  name: 'requestSignInCode',
+  request: z.object({ email: emailSchema, language: languageSchema }),
+  response: z.object({ resendAfterSeconds: z.number() }),
+} satisfies Contract;
+
+/** Errors: signInCodeWrong, signInCodeExpired, signInAttemptsExceeded. */
+export const verifySignInCodeContract = {
+  name: 'verifySignInCode',
+  request: z.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    language: languageSchema,
+    timeZone: z.string().max(MAX_TIME_ZONE_LENGTH),
+  }),
+  response: z.object({ customToken: z.string() }),
+} satisfies Contract;
+
+/** Sets the user's name, and that of each membership that still uses the previous one. */
+export const updateDisplayNameContract = {
+  name: 'updateDisplayName',
+  request: z.object({ displayName: displayNameSchema }),
+  response: z.object({}),
+} satisfies Contract;
