@@ -1,0 +1,98 @@
+import type { Story } from '../issue/IssueContent';
+import type { Language } from '../primitives';
+import { createRandom, shuffleItems, type Random } from '../random';
+import { CrosswordGrid, renderGrid, type Placement } from './CrosswordGrid';
+import { findClueText } from './findClueText';
+import type { Crossword, CrosswordClue } from './puzzleSchemas';
+import { containsAddress, isUsableWord, listWords } from './puzzleWords';
+
+const MIN_HEADLINE_COUNT = 4;
+const MIN_USABLE_WORD_COUNT = 6;
+/** Usable words do not always cross; a grid with fewer words than this is not worth printing. */
+const MIN_PLACED_WORD_COUNT = 4;
+const MAX_PLACED_WORD_COUNT = 14;
+const MAX_CANDIDATE_COUNT = 36;
+const ATTEMPT_COUNT = 40;
+/** In a grid's score, ten percentage points of density outweigh one more word. */
+const DENSITY_WEIGHT = 10;
+/** How many letters of length a word can gain by chance when an attempt orders the words. */
+const LENGTH_JITTER = 8;
+
+type Candidate = Pick<CrosswordClue, 'text' | 'postId' | 'authorId'>;
+
+/** Returns candidates by answer. It stops at MAX_CANDIDATE_COUNT, so a large issue costs no more. */
+function collectCandidates(stories: Story[], language: Language): Map<string, Candidate> {
+  const candidates = new Map<string, Candidate>();
+  for (const story of stories) {
+    if (candidates.size >= MAX_CANDIDATE_COUNT) break;
+    if (containsAddress(story.headline)) continue;
+    for (const word of listWords(story.headline)) {
+      if (!isUsableWord(word, language) || candidates.has(word.letters)) continue;
+      const text = findClueText(story, word.letters, language);
+      if (text) candidates.set(word.letters, { text, postId: story.id, authorId: story.authorId });
+    }
+  }
+  return candidates;
+}
+
+/** Long words tend to go first, because they offer the most crossings. */
+function buildGrid(answers: string[], getRandom: Random): CrosswordGrid {
+  const grid = new CrosswordGrid();
+  const orderedAnswers = answers
+    .map((answer) => ({ answer, priority: answer.length + getRandom() * LENGTH_JITTER }))
+    .sort((first, second) => second.priority - first.priority)
+    .map(({ answer }) => answer);
+  const skippedAnswers: string[] = [];
+  for (const answer of orderedAnswers) {
+    if (grid.wordCount < MAX_PLACED_WORD_COUNT && !grid.addWord(answer))
+      skippedAnswers.push(answer);
+  }
+  for (const answer of skippedAnswers) {
+    if (grid.wordCount < MAX_PLACED_WORD_COUNT) grid.addWord(answer);
+  }
+  return grid;
+}
+
+function scoreGrid(grid: CrosswordGrid): number {
+  return grid.wordCount < MIN_PLACED_WORD_COUNT
+    ? 0
+    : grid.wordCount + grid.density * DENSITY_WEIGHT;
+}
+
+/** Numbers the start cells in reading order; an across and a down word can share a number. */
+function createClues(placements: Placement[], candidates: Map<string, Candidate>): CrosswordClue[] {
+  const orderedPlacements = [...placements].sort(
+    (first, second) => first.row - second.row || first.column - second.column,
+  );
+  const getStartKey = ({ row, column }: Placement) => `${row},${column}`;
+  const startKeys = [...new Set(orderedPlacements.map(getStartKey))];
+  return orderedPlacements.flatMap((placement) => {
+    const candidate = candidates.get(placement.answer);
+    const number = startKeys.indexOf(getStartKey(placement)) + 1;
+    return candidate ? [{ number, ...placement, ...candidate }] : [];
+  });
+}
+
+/** Returns null with fewer than four headlines or six usable words, or if too few words cross. */
+export function generateCrossword(
+  stories: Story[],
+  language: Language,
+  seed: string,
+): Crossword | null {
+  const getRandom = createRandom(`crossword:${seed}`);
+  const headlinedStories = stories.filter((story) => story.headline.trim() !== '');
+  if (headlinedStories.length < MIN_HEADLINE_COUNT) return null;
+  const candidates = collectCandidates(shuffleItems(headlinedStories, getRandom), language);
+  if (candidates.size < MIN_USABLE_WORD_COUNT) return null;
+
+  const answers = [...candidates.keys()];
+  const grid = Array.from({ length: ATTEMPT_COUNT }, () => buildGrid(answers, getRandom)).reduce(
+    (best, attempt) => (scoreGrid(attempt) > scoreGrid(best) ? attempt : best),
+  );
+  if (grid.wordCount < MIN_PLACED_WORD_COUNT) return null;
+  const placements = grid.listPlacements();
+  return {
+    grid: renderGrid(placements, grid.rowCount, grid.columnCount),
+    clues: createClues(placements, candidates),
+  };
+}

@@ -1,0 +1,63 @@
+import { collapseWhitespace, containsAddress, listWords } from './puzzleWords';
+
+export const GAP = '____';
+
+const MIN_WORD_COUNT = 4;
+const MAX_TOKEN_LENGTH = 30;
+const MAX_EXCERPT_LENGTH = 80;
+const SENTENCE_END = /[.!?…]["”“’»«)]*$/;
+const ABBREVIATION = /^(?:\p{L}\.)+$|^(?:\d{1,2}|Mrs?|Ms|Dr|Prof|St|Nr|Fr|Hr|ca|bzw|vs)\.$/u;
+
+function splitLine(line: string): string[] {
+  const sentences: string[] = [];
+  let tokens: string[] = [];
+  for (const token of collapseWhitespace(line).split(' ')) {
+    tokens.push(token);
+    if (SENTENCE_END.test(token) && !ABBREVIATION.test(token)) {
+      sentences.push(tokens.join(' '));
+      tokens = [];
+    }
+  }
+  return [...sentences, tokens.join(' ')];
+}
+
+function isQuotable(sentence: string): boolean {
+  return (
+    listWords(sentence).length >= MIN_WORD_COUNT &&
+    !containsAddress(sentence) &&
+    !sentence.includes('_') &&
+    sentence.split(' ').every((token) => token.length <= MAX_TOKEN_LENGTH)
+  );
+}
+
+/** Returns the sentences of `body` that a clue or a question can quote, without quotation marks. */
+export function listSentences(body: string): string[] {
+  return body
+    .split(/[\r\n]+/)
+    .flatMap(splitLine)
+    .map((sentence) => collapseWhitespace(sentence.replace(/["„“”«»]/g, '')))
+    .filter(isQuotable);
+}
+
+/** Replaces each word whose normalized form is `letters` with `GAP`. */
+export function insertGaps(text: string, letters: string): string {
+  return listWords(text)
+    .filter((word) => word.letters === letters)
+    .reduceRight(
+      (result, word) =>
+        result.slice(0, word.index) + GAP + result.slice(word.index + word.text.length),
+      text,
+    );
+}
+
+/** Shortens `sentence` to the words around its first gap, or to its start if it has no gap. */
+export function getExcerpt(sentence: string): string {
+  if (sentence.length <= MAX_EXCERPT_LENGTH) return sentence;
+  const centeredStart = sentence.indexOf(GAP) - MAX_EXCERPT_LENGTH / 2;
+  const start = Math.max(0, Math.min(centeredStart, sentence.length - MAX_EXCERPT_LENGTH));
+  const end = start + MAX_EXCERPT_LENGTH;
+  let excerpt = sentence.slice(start, end);
+  if (start > 0) excerpt = excerpt.replace(/^\S* /, '… ');
+  if (end < sentence.length) excerpt = excerpt.replace(/[,;:]? \S*$/, ' …');
+  return excerpt;
+}

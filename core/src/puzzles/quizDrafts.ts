@@ -1,0 +1,137 @@
+import type { Story } from '../issue/IssueContent';
+import type { Language } from '../primitives';
+import { listNouns } from './listNouns';
+import { GAP, getExcerpt, insertGaps } from './puzzleSentences';
+import { PUZZLE_TEXT } from './puzzleText';
+import { collapseWhitespace, listWords, normalizeLetters } from './puzzleWords';
+
+/** A story that questions can be about. */
+export interface QuizSource {
+  story: Story;
+  headline: string;
+  /** Shuffled. */
+  sentences: string[];
+  /** Every story of the issue with this headline, `story` included. */
+  sameHeadlineStories: Story[];
+}
+
+export interface QuizOption {
+  text: string;
+  postId: string;
+}
+
+export interface QuizDraft {
+  text: string;
+  answer: string;
+  /** Wrong options. They may repeat each other or `answer`. */
+  distractors: QuizOption[];
+  /** The sentence that `text` quotes. */
+  sentence?: string;
+}
+
+/** Returns the possible questions of one kind about `source`. */
+export type DraftLister = (
+  source: QuizSource,
+  otherSources: QuizSource[],
+  language: Language,
+) => QuizDraft[];
+
+const STANDALONE_NUMBER = /(?:^| )([1-9]\d{0,3})(?= |[.,!?]$|, )/;
+const FIRST_YEAR = 1900;
+const MAX_WORD_OPTION_COUNT = 8;
+
+/** Texts with the same key look the same to a reader. */
+export function getComparisonKey(text: string): string {
+  const wordLetters = listWords(text).map((word) => word.letters);
+  return wordLetters.join(' ') || collapseWhitespace(text);
+}
+
+/** Tests whether any story under the headline of `source` contains `text`. */
+function containsText(source: QuizSource, text: string): boolean {
+  const key = getComparisonKey(text);
+  return source.sameHeadlineStories.some((story) => getComparisonKey(story.body).includes(key));
+}
+
+export const listAuthorDrafts: DraftLister = (source, otherSources, language) => {
+  const { story, headline, sameHeadlineStories } = source;
+  // With a byline or a shared headline, more than one name would be right.
+  if (story.bylineName !== '' || sameHeadlineStories.length > 1) return [];
+  return [
+    {
+      text: PUZZLE_TEXT[language].formatAuthorQuestion(headline),
+      answer: story.authorName,
+      distractors: otherSources.map((other) => ({
+        text: other.story.authorName,
+        postId: other.story.id,
+      })),
+    },
+  ];
+};
+
+export const listSourceDrafts: DraftLister = (source, otherSources, language) =>
+  source.sentences.map((sentence) => {
+    const excerpt = getExcerpt(sentence);
+    return {
+      text: PUZZLE_TEXT[language].formatSourceQuestion(excerpt),
+      answer: source.headline,
+      distractors: otherSources
+        .filter((other) => !containsText(other, excerpt))
+        .map((other) => ({ text: other.headline, postId: other.story.id })),
+      sentence,
+    };
+  });
+
+/** A gap has one right option only if no other text under the same headline fits around it. */
+function createGapDraft(
+  source: QuizSource,
+  sentence: string,
+  answer: string,
+  options: QuizOption[],
+  formatQuestion: (headline: string, sentence: string) => string,
+): QuizDraft[] {
+  const letters = normalizeLetters(answer);
+  const excerpt = getExcerpt(insertGaps(sentence, letters));
+  const text = formatQuestion(source.headline, excerpt);
+  if (normalizeLetters(text).includes(letters)) return [];
+  const distractors = options.filter(
+    (option) =>
+      !normalizeLetters(text).includes(normalizeLetters(option.text)) &&
+      !containsText(source, excerpt.replaceAll(GAP, option.text)),
+  );
+  return [{ text, answer, distractors, sentence }];
+}
+
+export const listWordDrafts: DraftLister = (source, otherSources, language) => {
+  const options = [...otherSources, source]
+    .flatMap(({ story, sentences }) =>
+      sentences
+        .flatMap((sentence) => listNouns(sentence, language))
+        .map((noun) => ({ text: noun.text, postId: story.id })),
+    )
+    .slice(0, MAX_WORD_OPTION_COUNT);
+  const { formatWordQuestion } = PUZZLE_TEXT[language];
+  return source.sentences.flatMap((sentence) =>
+    listNouns(sentence, language)
+      .slice(-1)
+      .flatMap((noun) => createGapDraft(source, sentence, noun.text, options, formatWordQuestion)),
+  );
+};
+
+function listNearbyNumbers(value: number): number[] {
+  const isYear = value >= FIRST_YEAR;
+  const isRound = value >= 20 && value % 10 === 0;
+  const step = isRound && !isYear ? 10 : 1;
+  return [-2, -1, 1, 2].map((factor) => value + factor * step).filter((nearby) => nearby > 1);
+}
+
+export const listNumberDrafts: DraftLister = (source, _otherSources, language) =>
+  source.sentences.flatMap((sentence) => {
+    const answer = STANDALONE_NUMBER.exec(sentence)?.[1];
+    if (answer === undefined) return [];
+    const options = listNearbyNumbers(Number(answer)).map((value) => ({
+      text: String(value),
+      postId: source.story.id,
+    }));
+    const { formatNumberQuestion } = PUZZLE_TEXT[language];
+    return createGapDraft(source, sentence, answer, options, formatNumberQuestion);
+  });
