@@ -1,5 +1,35 @@
-import type { FunctionServices } from '../services/FunctionServices';
+import {
+  getMediaUrlsContract,
+  submitCartoonContract,
+  uploadPhotoContract,
+} from '@inkfold/core/contracts/media';
+import { REGION } from '@inkfold/core/region';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-export function createMediaFunctions(_services: FunctionServices) {
-  return {};
+import type { FunctionServices } from '../services/FunctionServices';
+import { createCallable } from '../shared/createCallable';
+import { cleanUpPhotos } from './cleanUpPhotos';
+import { getMediaUrls } from './getMediaUrls';
+import { submitCartoon } from './submitCartoon';
+import { uploadPhoto } from './uploadPhoto';
+
+export function createMediaFunctions(services: FunctionServices) {
+  return {
+    // An upload at `LIMITS.uploadPixels` can decode to 200 MB.
+    uploadPhoto: createCallable(uploadPhotoContract, (call) => uploadPhoto(services, call), {
+      memory: '1GiB',
+      concurrency: 4,
+      timeoutSeconds: 120,
+    }),
+    getMediaUrls: createCallable(getMediaUrlsContract, (call) => getMediaUrls(services, call), {
+      memory: '512MiB',
+      concurrency: 40,
+      timeoutSeconds: 60,
+    }),
+    submitCartoon: createCallable(submitCartoonContract, (call) => submitCartoon(services, call)),
+    cleanUpPhotos: onSchedule(
+      { region: REGION, schedule: 'every 1 hours', memory: '512MiB', timeoutSeconds: 1800 },
+      () => cleanUpPhotos(services),
+    ),
+  };
 }

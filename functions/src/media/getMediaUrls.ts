@@ -1,0 +1,71 @@
+import type { ResponseOf } from '@inkfold/core/contracts/Contract';
+import type { getMediaUrlsContract, MediaUrl } from '@inkfold/core/contracts/media';
+import { circleSchema } from '@inkfold/core/documents/circle';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { getMembershipId, membershipSchema } from '@inkfold/core/documents/membership';
+import { photoRecordSchema, type PhotoRecord } from '@inkfold/core/documents/photoRecord';
+import { postSchema } from '@inkfold/core/documents/post';
+import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import type { Call } from '../shared/createCallable';
+import { getDocumentsById } from '../shared/getDocumentsById';
+import { getRenditionKey } from './mediaKeys';
+
+/** Reads the documents that decide whether `userId` may see each of `records`. */
+async function readAccessDocuments(firestore: Firestore, userId: string, records: PhotoRecord[]) {
+  const circleIds = records.map((record) => record.circleId);
+  const membershipIds = circleIds.map((circleId) => getMembershipId(circleId, userId));
+  const postIds = records.flatMap((record) => record.postId ?? []);
+  const [circles, memberships, posts] = await Promise.all([
+    getDocumentsById(circleSchema, firestore.collection('circles'), circleIds),
+    getDocumentsById(membershipSchema, firestore.collection('memberships'), membershipIds),
+    getDocumentsById(postSchema, firestore.collection('posts'), postIds),
+  ]);
+  const issueIds = [...posts.values()].flatMap((post) => post.issueId ?? []);
+  const issues = await getDocumentsById(issueSchema, firestore.collection('issues'), issueIds);
+  return { circles, memberships, posts, issues };
+}
+
+type AccessDocuments = Awaited<ReturnType<typeof readAccessDocuments>>;
+
+function getPhotoStatus(
+  record: PhotoRecord,
+  userId: string,
+  { circles, memberships, posts, issues }: AccessDocuments,
+  now: number,
+): MediaUrl['status'] {
+  const circle = circles.get(record.circleId);
+  if (!circle || !memberships.has(getMembershipId(circle.id, userId))) return 'unavailable';
+  if (record.postId === null) return 'available';
+
+  const post = posts.get(record.postId);
+  if (post?.status === 'hidden' || post?.status === 'deleted') return 'unavailable';
+  const isAttached =
+    post?.authorId === record.ownerId &&
+    post.circleId === record.circleId &&
+    post.photoKeys.includes(record.id);
+  const issue = isAttached && post.status === 'published' ? issues.get(post.issueId ?? '') : null;
+  if (issue?.status !== 'published') return record.ownerId === userId ? 'available' : 'unavailable';
+  return arePhotosExpired(circle, issue.publishAt, now) ? 'expired' : 'available';
+}
+
+export async function getMediaUrls(
+  { firestore, mediaStore, getNow }: FunctionServices,
+  { userId, request: { keys, size } }: Call<typeof getMediaUrlsContract>,
+): Promise<ResponseOf<typeof getMediaUrlsContract>> {
+  const records = await getDocumentsById(photoRecordSchema, firestore.collection('photos'), keys);
+  const documents = await readAccessDocuments(firestore, userId, [...records.values()]);
+
+  async function getMediaUrl(key: string): Promise<MediaUrl> {
+    const record = records.get(key);
+    if (!record) return { key, status: 'unavailable' };
+    const status = getPhotoStatus(record, userId, documents, getNow());
+    if (status !== 'available') return { key, status };
+    const url = await mediaStore.getUrl(getRenditionKey(record.circleId, key, size));
+    return { key, status, url };
+  }
+
+  return { photos: await Promise.all(keys.map(getMediaUrl)) };
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ResponseOf } from '@inkfold/core/contracts/Contract';
+import type { submitCartoonContract } from '@inkfold/core/contracts/media';
+import { photoRecordSchema } from '@inkfold/core/documents/photoRecord';
+import { postSchema, type Post } from '@inkfold/core/documents/post';
+import { AppError } from '@inkfold/core/errors';
+import { LIMITS } from '@inkfold/core/limits';
+import { getEntitlements } from '@inkfold/core/plans/entitlements';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import type { Call } from '../shared/createCallable';
+import { parseSnapshot } from '../shared/documents';
+import { getDocumentsById } from '../shared/getDocumentsById';
+import { requireContributor } from './requireContributor';
+
+type CartoonCall = Call<typeof submitCartoonContract>;
+
+async function checkPanelOwner(firestore: Firestore, { userId, request }: CartoonCall) {
+  const { circleId, postId, photoKeys } = request;
+  const photos = firestore.collection('photos');
+  const records = await getDocumentsById(photoRecordSchema, photos, photoKeys);
+  for (const key of photoKeys) {
+    const record = records.get(key);
+    if (record?.ownerId !== userId || record.circleId !== circleId || record.postId !== postId) {
+      throw new AppError('permissionDenied', `key ${key} was not uploaded for postId ${postId}`);
+    }
+  }
+}
+
+async function checkPostCount(
+  firestore: Firestore,
+  transaction: Transaction,
+  { userId, request }: CartoonCall,
+) {
+  const submittedPosts = firestore
+    .collection('posts')
+    .where('circleId', '==', request.circleId)
+    .where('authorId', '==', userId)
+    .where('status', '==', 'submitted')
+    .where('issueId', '==', null);
+  const postCount = (await transaction.get(submittedPosts.count())).data().count;
+  const limit = LIMITS.postsPerMemberAndIssue;
+  if (postCount >= limit) {
+    throw new AppError('postLimit', `userId ${userId} has ${postCount} submitted posts`, { limit });
+  }
+}
+
+/** A retry finds the first call's post, which the author may have withdrawn since. */
+function checkIsRetry(post: Post, { userId, request }: CartoonCall): void {
+  const isSameKind = post.kind === request.kind || post.status === 'deleted';
+  if (post.authorId !== userId || post.circleId !== request.circleId || !isSameKind) {
+    throw new AppError('permissionDenied', `postId ${post.id} belongs to another post`);
+  }
+}
+
+export async function submitCartoon(
+  { firestore, getNow }: FunctionServices,
+  call: CartoonCall,
+): Promise<ResponseOf<typeof submitCartoonContract>> {
+  const { postId, ...fields } = call.request;
+  const { circle } = await requireContributor(firestore, fields.circleId, call.userId);
+  if (!getEntitlements(circle).hasExtras) {
+    throw new AppError('planRequired', `planTier ${circle.planTier} excludes kind ${fields.kind}`);
+  }
+  await checkPanelOwner(firestore, call);
+
+  const reference = firestore.doc(`posts/${postId}`);
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (snapshot.exists) return checkIsRetry(parseSnapshot(postSchema, snapshot), call);
+    await checkPostCount(firestore, transaction, call);
+    const now = new Date(getNow());
+    transaction.create(reference, {
+      ...fields,
+      authorId: call.userId,
+      issueId: null,
+      status: 'submitted',
+      teamId: null,
+      bylineName: '',
+      ingredients: '',
+      recipientName: '',
+      eventTime: '',
+      isPinned: false,
+      revision: 1,
+      lastWriteId: randomUUID(),
+      submittedAt: now,
+      createdAt: now,
+      updatedAt: now,
+    });
+  });
+  return { postId };
+}

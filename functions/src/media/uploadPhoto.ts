@@ -1,0 +1,119 @@
+import type { uploadPhotoContract } from '@inkfold/core/contracts/media';
+import { photoRecordSchema, type PhotoRecord } from '@inkfold/core/documents/photoRecord';
+import { postSchema } from '@inkfold/core/documents/post';
+import { AppError } from '@inkfold/core/errors';
+import { LIMITS } from '@inkfold/core/limits';
+import type { Photo } from '@inkfold/core/primitives';
+import { DAY_MS } from '@inkfold/core/time/durations';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireEditor } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { findDocument, parseSnapshot } from '../shared/documents';
+import { PHOTO_GRACE_PERIOD_MS } from './cleanUpPhotos';
+import { getRenditionKey } from './mediaKeys';
+import { requireContributor } from './requireContributor';
+import { storeRenditions } from './storeRenditions';
+
+type Upload = Pick<PhotoRecord, 'id' | 'circleId' | 'ownerId' | 'postId'>;
+
+/** Well above `LIMITS.photosPerPost`, because an author may replace photos while drafting. */
+export const MAX_UPLOADS_PER_POST = 40;
+export const MAX_UPLOADS_PER_USER_AND_DAY = 300;
+
+function decodeBase64(base64: string): Buffer {
+  const byteLength = Buffer.byteLength(base64, 'base64');
+  if (byteLength > LIMITS.uploadBytes) {
+    throw new AppError('photoTooLarge', `${byteLength} bytes exceed ${LIMITS.uploadBytes}`, {
+      limit: LIMITS.uploadBytes,
+    });
+  }
+  return Buffer.from(base64, 'base64');
+}
+
+function checkKeyOwner(record: PhotoRecord, { id, circleId, ownerId, postId }: Upload): void {
+  if (record.ownerId !== ownerId || record.circleId !== circleId || record.postId !== postId) {
+    throw new AppError('permissionDenied', `key ${id} belongs to another upload`);
+  }
+}
+
+async function checkPostEditable(firestore: Firestore, upload: Upload): Promise<void> {
+  if (upload.postId === null) return;
+  const post = await findDocument(postSchema, firestore.doc(`posts/${upload.postId}`));
+  if (post === null) return;
+  if (post.authorId !== upload.ownerId || post.circleId !== upload.circleId) {
+    throw new AppError('permissionDenied', `postId ${post.id} has another author or circle`);
+  }
+  if (post.issueId !== null) {
+    throw new AppError('issueClosed', `postId ${post.id} is claimed by issueId ${post.issueId}`);
+  }
+}
+
+async function checkUploadCounts(services: FunctionServices, upload: Upload): Promise<void> {
+  const ownPhotos = services.firestore.collection('photos').where('ownerId', '==', upload.ownerId);
+  const [postUploads, recentUploads] = await Promise.all([
+    ownPhotos.where('postId', '==', upload.postId).count().get(),
+    ownPhotos
+      .where('createdAt', '>', new Date(services.getNow() - DAY_MS))
+      .count()
+      .get(),
+  ]);
+  if (upload.postId !== null && postUploads.data().count >= MAX_UPLOADS_PER_POST) {
+    throw new AppError('photoLimit', `postId ${upload.postId} has too many uploads`, {
+      limit: MAX_UPLOADS_PER_POST,
+    });
+  }
+  if (recentUploads.data().count >= MAX_UPLOADS_PER_USER_AND_DAY) {
+    throw new AppError('rateLimited', `ownerId ${upload.ownerId} has too many uploads today`, {
+      limit: MAX_UPLOADS_PER_USER_AND_DAY,
+    });
+  }
+}
+
+/** The record is written before the bytes, so that only the owner of a key writes its objects. */
+async function writeRecord(services: FunctionServices, upload: Upload, photo: Photo) {
+  const { id, ...fields } = upload;
+  const reference = services.firestore.doc(`photos/${id}`);
+  const now = services.getNow();
+  await services.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (snapshot.exists) checkKeyOwner(parseSnapshot(photoRecordSchema, snapshot), upload);
+    transaction.set(reference, {
+      ...fields,
+      width: photo.width,
+      height: photo.height,
+      createdAt: new Date(now),
+      nextCheckAt: new Date(now + PHOTO_GRACE_PERIOD_MS),
+    });
+  });
+}
+
+export async function uploadPhoto(
+  services: FunctionServices,
+  { userId, request }: Call<typeof uploadPhotoContract>,
+): Promise<Photo> {
+  const { firestore, mediaStore } = services;
+  const { circleId, postId, key } = request;
+  const upload = { id: key, circleId, ownerId: userId, postId };
+  const bytes = decodeBase64(request.base64);
+  const requireRole = postId === null ? requireEditor : requireContributor;
+  await requireRole(firestore, circleId, userId);
+
+  const record = await findDocument(photoRecordSchema, firestore.doc(`photos/${key}`));
+  if (record === null) {
+    await checkUploadCounts(services, upload);
+  } else {
+    checkKeyOwner(record, upload);
+    const isComplete = await mediaStore.hasKey(getRenditionKey(circleId, key, 1600));
+    if (isComplete) return { key, width: record.width, height: record.height };
+  }
+  await checkPostEditable(firestore, upload);
+
+  const { createRenditions } = await import('./createRenditions');
+  const renditions = await createRenditions(bytes);
+  const photo = { key, width: renditions.width, height: renditions.height };
+  await writeRecord(services, upload, photo);
+  await storeRenditions(mediaStore, circleId, key, renditions);
+  return photo;
+}
