@@ -1,0 +1,13 @@
+import type { Cover } from '../documents/issue';
+import { listStories, type IssueContent } from './IssueContent';
+
+/** A special edition shows its honoree and cover photo; a weekly issue, its first remaining story. */
+export function getCover(content: IssueContent): Cover {
+  const { title, date, language, style, keepsake } = content;
+  if (keepsake) {
+    return { title, date, language, style, headline: keepsake.honoree, photo: keepsake.coverPhoto };
+  }
+  const story = listStories(content).find(({ isRemoved }) => !isRemoved);
+  const headline = story ? story.headline || story.authorName : null;
+  return { title, date, language, style, headline, photo: story?.photos[0] ?? null };
+}
