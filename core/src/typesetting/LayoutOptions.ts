@@ -1,0 +1,27 @@
+import type { PaperSize, PaperStyleId } from '../primitives';
+
+export interface PrintGeometry {
+  medium: 'print';
+  paperSize: PaperSize;
+}
+
+/** A phone's or tablet's page: the area between the reader's bars. The engine adds margins. */
+export interface ScreenGeometry {
+  medium: 'screen';
+  width: number;
+  height: number;
+  /** The text-size setting times the system font scale. 1 is 15 pt body text (Large Print: 24). */
+  textScale: number;
+  /** Device pixels a point. Every font size becomes a whole number of pixels. */
+  pixelRatio: number;
+}
+
+export interface LayoutOptions {
+  geometry: PrintGeometry | ScreenGeometry;
+  /** Overrides the content's style, for example with Large Print. */
+  style?: PaperStyleId;
+  /** Ids of posts, letters, answers and questions to omit, such as those that the reader reported. */
+  hiddenIds?: readonly string[];
+  /** Replaces members' photos with placeholders. The logo stays. */
+  hasExpiredPhotos?: boolean;
+}
