@@ -2,9 +2,8 @@ import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
 import { createRandom, shuffleItems, type Random } from '../random';
 import { CrosswordGrid, renderGrid, type Placement } from './CrosswordGrid';
-import { findClueText } from './findClueText';
+import { listStoryClues, type StoryClue } from './listStoryClues';
 import type { Crossword, CrosswordClue } from './puzzleSchemas';
-import { containsAddress, isUsableWord, listWords } from './puzzleWords';
 
 const MIN_HEADLINE_COUNT = 4;
 const MIN_USABLE_WORD_COUNT = 6;
@@ -18,18 +17,13 @@ const DENSITY_WEIGHT = 10;
 /** How many letters of length a word can gain by chance when an attempt orders the words. */
 const LENGTH_JITTER = 8;
 
-type Candidate = Pick<CrosswordClue, 'text' | 'postId' | 'authorId'>;
-
 /** Returns candidates by answer. It stops at MAX_CANDIDATE_COUNT, so a large issue costs no more. */
-function collectCandidates(stories: Story[], language: Language): Map<string, Candidate> {
-  const candidates = new Map<string, Candidate>();
+function collectCandidates(stories: Story[], language: Language): Map<string, StoryClue> {
+  const candidates = new Map<string, StoryClue>();
   for (const story of stories) {
     if (candidates.size >= MAX_CANDIDATE_COUNT) break;
-    if (containsAddress(story.headline)) continue;
-    for (const word of listWords(story.headline)) {
-      if (!isUsableWord(word, language) || candidates.has(word.letters)) continue;
-      const text = findClueText(story, word.letters, language);
-      if (text) candidates.set(word.letters, { text, postId: story.id, authorId: story.authorId });
+    for (const clue of listStoryClues(story, language)) {
+      if (!candidates.has(clue.answer)) candidates.set(clue.answer, clue);
     }
   }
   return candidates;
@@ -60,7 +54,7 @@ function scoreGrid(grid: CrosswordGrid): number {
 }
 
 /** Numbers the start cells in reading order; an across and a down word can share a number. */
-function createClues(placements: Placement[], candidates: Map<string, Candidate>): CrosswordClue[] {
+function createClues(placements: Placement[], candidates: Map<string, StoryClue>): CrosswordClue[] {
   const orderedPlacements = [...placements].sort(
     (first, second) => first.row - second.row || first.column - second.column,
   );

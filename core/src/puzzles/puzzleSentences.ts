@@ -39,6 +39,18 @@ export function listSentences(body: string): string[] {
     .filter(isQuotable);
 }
 
+/** Orders `texts` so that those with the fewest words of `headline`, which give least away, come first. */
+export function sortByHeadlineOverlap(texts: string[], headline: string): string[] {
+  const headlineLetters = new Set(listWords(headline).map((word) => word.letters));
+  return texts
+    .map((text) => ({
+      text,
+      overlapCount: listWords(text).filter((word) => headlineLetters.has(word.letters)).length,
+    }))
+    .sort((first, second) => first.overlapCount - second.overlapCount)
+    .map(({ text }) => text);
+}
+
 /** Replaces each word whose normalized form is `letters` with `GAP`. */
 export function insertGaps(text: string, letters: string): string {
   return listWords(text)

@@ -1,7 +1,7 @@
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
 import { listNouns } from './listNouns';
-import { GAP, getExcerpt, insertGaps } from './puzzleSentences';
+import { GAP, getExcerpt, insertGaps, sortByHeadlineOverlap } from './puzzleSentences';
 import { PUZZLE_TEXT } from './puzzleText';
 import { collapseWhitespace, listWords, normalizeLetters } from './puzzleWords';
 
@@ -69,7 +69,7 @@ export const listAuthorDrafts: DraftLister = (source, otherSources, language) =>
 };
 
 export const listSourceDrafts: DraftLister = (source, otherSources, language) =>
-  source.sentences.map((sentence) => {
+  sortByHeadlineOverlap(source.sentences, source.headline).map((sentence) => {
     const excerpt = getExcerpt(sentence);
     return {
       text: PUZZLE_TEXT[language].formatSourceQuestion(excerpt),

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+
+import {
+  createStories,
+  ORDINARY_WEEKS,
+  storiesArbitrary,
+} from '../../../test/support/puzzleStories';
+import { generateQuiz } from './generateQuiz';
+
+const samples = fc
+  .sample(fc.tuple(storiesArbitrary, fc.string()), { seed: 1, numRuns: 150 })
+  .flatMap(([stories, seed]) =>
+    (generateQuiz(stories, 'en', seed)?.questions ?? []).map((question) => ({ stories, question })),
+  );
+
+function simplifyText(text) {
+  return text
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** Checks an option as a reader would: by looking it up in the stories. */
+function isRightOption(stories, questionText, option) {
+  const [firstQuote, secondQuote] = [...questionText.matchAll(/“(.*?)”/g)].map((match) => match[1]);
+  const findStories = (headline) =>
+    stories.filter((story) => simplifyText(story.headline) === simplifyText(headline));
+  const hasText = (headline, text) =>
+    findStories(headline).some((story) => simplifyText(story.body).includes(simplifyText(text)));
+  if (questionText.startsWith('Who wrote')) {
+    return findStories(firstQuote).some(
+      (story) => simplifyText(story.authorName) === simplifyText(option),
+    );
+  }
+  return questionText.startsWith('Which story')
+    ? hasText(option, firstQuote)
+    : hasText(firstQuote, secondQuote.replaceAll('____', option));
+}
+
+describe('generateQuiz on seeded random issues', () => {
+  it('asks questions of all four kinds', () => {
+    const kinds = samples.map(({ question }) => question.text.split(' ', 2).join(' '));
+    expect(new Set(kinds)).toEqual(
+      new Set(['Who wrote', 'Which word', 'Which story', 'Which number']),
+    );
+  });
+
+  it('has exactly one right option, at answerIndex', () => {
+    for (const { stories, question } of samples) {
+      const rightOptions = question.options.filter((option) =>
+        isRightOption(stories, question.text, option),
+      );
+      expect(rightOptions).toEqual([question.options[question.answerIndex]]);
+    }
+  });
+
+  it('has three distinct options', () => {
+    for (const { question } of samples) {
+      expect(new Set(question.options.map((option) => option.toLowerCase())).size).toBe(3);
+    }
+  });
+
+  it('lists in postIds the source of every option that is not a number', () => {
+    for (const { stories, question } of samples) {
+      const sourceText = stories
+        .filter((story) => question.postIds.includes(story.id))
+        .map((story) => simplifyText(`${story.authorName} ${story.headline} ${story.body}`))
+        .join(' ');
+      for (const option of question.options.filter((text) => !/^\d+$/.test(text))) {
+        expect(sourceText).toContain(simplifyText(option));
+      }
+    }
+  });
+});
+
+describe('generateQuiz', () => {
+  it.each(['en', 'de'])('asks five questions about an ordinary week in %s', (language) => {
+    expect(generateQuiz(ORDINARY_WEEKS[language], language, 'issue-1').questions).toHaveLength(5);
+  });
+
+  it('asks five questions about a week with one author', () => {
+    const stories = ORDINARY_WEEKS.en.map((story) => ({ ...story, authorName: 'Anna' }));
+    expect(generateQuiz(stories, 'en', 'issue-1').questions).toHaveLength(5);
+  });
+
+  it('asks about a single story', () => {
+    expect(generateQuiz(ORDINARY_WEEKS.en.slice(0, 1), 'en', 'issue-1')).not.toBeNull();
+  });
+
+  it('does not ask who wrote a story that has a byline', () => {
+    const stories = createStories([
+      ['Anna', 'Snow'],
+      ['Ben', 'Rain'],
+      ['Tom', 'Sun'],
+    ]).map((story) => ({ ...story, bylineName: 'Grandma' }));
+    expect(generateQuiz(stories, 'en', 'issue-1')).toBeNull();
+  });
+
+  it('returns the same quiz for the same seed', () => {
+    const generate = () => generateQuiz(ORDINARY_WEEKS.en, 'en', 'issue-1');
+    expect(generate()).toEqual(generate());
+  });
+
+  it('returns null for a quiet week', () => {
+    expect(generateQuiz([], 'en', 'issue-1')).toBeNull();
+  });
+});
