@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+import { reportTargetTypeSchema } from '../documents/report';
+import { idSchema } from '../primitives';
+
+/** One item, or with type `author` everything by the user `id`. */
+export const redactionTargetSchema = z.object({
+  type: z.enum([...reportTargetTypeSchema.options, 'event', 'author']),
+  id: idSchema,
+});
+export type RedactionTarget = z.infer<typeof redactionTargetSchema>;
