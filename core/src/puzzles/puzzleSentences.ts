@@ -8,7 +8,7 @@ const MAX_EXCERPT_LENGTH = 80;
 const SENTENCE_END = /[.!?…]["”“’»«)]*$/;
 const ABBREVIATION = /^(?:\p{L}\.)+$|^(?:\d{1,2}|Mrs?|Ms|Dr|Prof|St|Nr|Fr|Hr|ca|bzw|vs)\.$/u;
 
-function splitLine(line: string): string[] {
+export function splitSentences(line: string): string[] {
   const sentences: string[] = [];
   let tokens: string[] = [];
   for (const token of collapseWhitespace(line).split(' ')) {
@@ -34,7 +34,7 @@ function isQuotable(sentence: string): boolean {
 export function listSentences(body: string): string[] {
   return body
     .split(/[\r\n]+/)
-    .flatMap(splitLine)
+    .flatMap(splitSentences)
     .map((sentence) => collapseWhitespace(sentence.replace(/["„“”«»]/g, '')))
     .filter(isQuotable);
 }
