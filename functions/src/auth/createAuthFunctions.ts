@@ -1,5 +1,35 @@
-import type { FunctionServices } from '../services/FunctionServices';
+import {
+  requestSignInCodeContract,
+  updateDisplayNameContract,
+  verifySignInCodeContract,
+} from '@inkfold/core/contracts/auth';
+import { registerDeviceContract, unregisterDeviceContract } from '@inkfold/core/contracts/devices';
 
-export function createAuthFunctions(_services: FunctionServices) {
-  return {};
+import type { FunctionServices } from '../services/FunctionServices';
+import { createPublicCallable } from '../shared/createCallable';
+import { createCommand } from '../shared/createCommand';
+import { requireUser } from '../shared/requireUser';
+import { requestSignInCode } from './requestSignInCode';
+import { updateDisplayName } from './updateDisplayName';
+import { verifySignInCode } from './verifySignInCode';
+
+export function createAuthFunctions(services: FunctionServices) {
+  return {
+    requestSignInCode: createPublicCallable(requestSignInCodeContract, (call) =>
+      requestSignInCode(services, call),
+    ),
+    verifySignInCode: createPublicCallable(verifySignInCodeContract, (call) =>
+      verifySignInCode(services, call),
+    ),
+    updateDisplayName: createCommand(updateDisplayNameContract, (call) =>
+      updateDisplayName(services, call),
+    ),
+    registerDevice: createCommand(registerDeviceContract, async ({ userId, request }) => {
+      await requireUser(services.firestore, userId);
+      await services.pushService.registerDevice(userId, request.token);
+    }),
+    unregisterDevice: createCommand(unregisterDeviceContract, ({ userId, request }) =>
+      services.pushService.unregisterDevice(userId, request.token),
+    ),
+  };
 }

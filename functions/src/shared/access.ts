@@ -6,7 +6,7 @@ import {
   type Membership,
 } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { parseSnapshot } from './documents';
 
@@ -19,8 +19,9 @@ export async function requireMember(
   firestore: Firestore,
   circleId: string,
   userId: string,
+  transaction?: Transaction,
 ): Promise<CircleAccess> {
-  const [circle, membership] = await firestore.getAll(
+  const [circle, membership] = await (transaction ?? firestore).getAll(
     firestore.doc(`circles/${circleId}`),
     firestore.doc(`memberships/${getMembershipId(circleId, userId)}`),
   );
@@ -38,8 +39,9 @@ export async function requireEditor(
   firestore: Firestore,
   circleId: string,
   userId: string,
+  transaction?: Transaction,
 ): Promise<CircleAccess> {
-  const access = await requireMember(firestore, circleId, userId);
+  const access = await requireMember(firestore, circleId, userId, transaction);
   const { role } = access.membership;
   if (!isEditorRole(role)) {
     throw new AppError('editorRequired', `role must be editor or coEditor, got ${role}`);

@@ -60,15 +60,13 @@ function createEndpoint(
 /** Returns a callable that requires sign-in and parses its input. Export it as `contract.name`. */
 export function createCallable<C extends Contract>(
   contract: C,
-  handle: (call: Call<C>) => Promise<ResponseOf<C>>,
+  handle: (call: Call<C>, rawRequest: CallableRequest['rawRequest']) => Promise<ResponseOf<C>>,
   options: RuntimeOptions = {},
 ) {
-  return createEndpoint(async ({ auth, data }) => {
+  return createEndpoint(async ({ auth, data, rawRequest }) => {
     if (!auth) throw new AppError('unauthenticated', `${contract.name} requires request.auth`);
-    return handle({
-      userId: auth.uid,
-      request: parseRequest<C['request']>(contract.request, data),
-    });
+    const request = parseRequest<C['request']>(contract.request, data);
+    return handle({ userId: auth.uid, request }, rawRequest);
   }, options);
 }
 

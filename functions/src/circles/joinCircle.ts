@@ -1,0 +1,92 @@
+import type { ResponseOf } from '@inkfold/core/contracts/Contract';
+import type { joinCircleContract } from '@inkfold/core/contracts/invites';
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { Role } from '@inkfold/core/documents/membership';
+import { AppError } from '@inkfold/core/errors';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import type { Call } from '../shared/createCallable';
+import { requireUser } from '../shared/requireUser';
+import { retryOnConflict } from '../shared/retryOnConflict';
+import { checkAdmission } from './checkAdmission';
+import type { InviteRecord } from './inviteRecords';
+import { lookUpInvite } from './lookUpInvite';
+import {
+  assertBelowCircleLimit,
+  createMembershipFields,
+  getMembershipReference,
+  getMembershipsQuery,
+  getOrdinaryRole,
+  getSeatCount,
+} from './memberships';
+import { notifyJoinRefused } from './notifyJoinRefused';
+
+/** Honorees are outside `memberLimit`, so the gift link needs a limit of its own. */
+const MAX_HONOREE_COUNT = 5;
+
+function createCircleFullError(circle: Circle, limit: number): AppError {
+  return new AppError('circleFull', `circleId ${circle.id} is at its limit of ${limit}`, { limit });
+}
+
+async function countHonorees(firestore: Firestore, circleId: string): Promise<number> {
+  const query = getMembershipsQuery(firestore, circleId).where('role', '==', 'honoree');
+  return (await query.count().get()).data().count;
+}
+
+async function assertCapacity(
+  services: FunctionServices,
+  circle: Circle,
+  role: Role,
+): Promise<void> {
+  if (role === 'honoree') {
+    const honoreeCount = await countHonorees(services.firestore, circle.id);
+    if (honoreeCount >= MAX_HONOREE_COUNT) throw createCircleFullError(circle, MAX_HONOREE_COUNT);
+  } else if (circle.memberCount >= circle.memberLimit) {
+    await notifyJoinRefused(services, circle);
+    throw createCircleFullError(circle, circle.memberLimit);
+  }
+}
+
+async function addMembership(
+  services: FunctionServices,
+  invite: InviteRecord,
+  userId: string,
+): Promise<Role> {
+  const { firestore } = services;
+  const user = await requireUser(firestore, userId);
+  const { circle, circleSnapshot, membership } = await checkAdmission(services, invite, userId);
+  if (membership) return membership.role;
+
+  const role = invite.kind === 'gift' ? 'honoree' : getOrdinaryRole(circle);
+  await assertBelowCircleLimit(firestore, userId);
+  await assertCapacity(services, circle, role);
+  // `lastJoinedAt` advances the circle's update time even when `memberCount` stays the same, so
+  // the precondition serializes all joins.
+  await firestore
+    .batch()
+    .update(
+      circleSnapshot.ref,
+      {
+        memberCount: circle.memberCount + getSeatCount(circle, role),
+        lastJoinedAt: FieldValue.serverTimestamp(),
+      },
+      { lastUpdateTime: circleSnapshot.updateTime },
+    )
+    .create(
+      getMembershipReference(firestore, circle.id, userId),
+      createMembershipFields(circle.id, user, role, services.getNow()),
+    )
+    .commit();
+  return role;
+}
+
+export async function joinCircle(
+  services: FunctionServices,
+  { userId, request: { code } }: Call<typeof joinCircleContract>,
+  network: string,
+): Promise<ResponseOf<typeof joinCircleContract>> {
+  const invite = await lookUpInvite(services, code, { userId, network });
+  const role = await retryOnConflict(() => addMembership(services, invite, userId));
+  return { circleId: invite.circleId, role };
+}

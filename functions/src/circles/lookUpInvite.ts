@@ -1,0 +1,34 @@
+import { AppError } from '@inkfold/core/errors';
+import { HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { findDocument } from '../shared/documents';
+import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
+import { inviteRecordSchema, type InviteRecord } from './inviteRecords';
+
+const USER_GUESS_LIMIT: RateLimit = {
+  name: 'inviteGuessUser',
+  limit: 10,
+  windowMs: 15 * MINUTE_MS,
+};
+
+/** Leaves room for 300 people on one Wi-Fi who join at once and mistype. */
+const NETWORK_GUESS_LIMIT: RateLimit = {
+  name: 'inviteGuessNetwork',
+  limit: 600,
+  windowMs: HOUR_MS,
+};
+
+/** Returns the record of `code`, expired or not. Only unknown codes count against the rate limits. */
+export async function lookUpInvite(
+  services: FunctionServices,
+  code: string,
+  { userId, network }: { userId: string; network: string },
+): Promise<InviteRecord> {
+  const undoUserGuess = await consumeRateLimit(services, USER_GUESS_LIMIT, userId);
+  const undoNetworkGuess = await consumeRateLimit(services, NETWORK_GUESS_LIMIT, network);
+  const invite = await findDocument(inviteRecordSchema, services.firestore.doc(`invites/${code}`));
+  if (invite === null) throw new AppError('inviteUnknown', 'code matches no invite');
+  await Promise.all([undoUserGuess(), undoNetworkGuess()]);
+  return invite;
+}

@@ -1,0 +1,69 @@
+import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
+import { membershipSchema, type Membership, type Role } from '@inkfold/core/documents/membership';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { parseSnapshot } from '../shared/documents';
+import { startCircleDeletion } from './deleteCircle';
+import { findMembership, getMembershipsQuery, getSeatCount } from './memberships';
+
+/** An honoree comes last, so that the gift survives the departure of everyone else. */
+const SUCCESSION_ORDER: Role[] = ['coEditor', 'member', 'guest', 'honoree'];
+
+async function findSuccessor(
+  firestore: Firestore,
+  editor: Membership,
+  successorId: string | null,
+  transaction: Transaction,
+): Promise<Membership | undefined> {
+  const { docs } = await transaction.get(getMembershipsQuery(firestore, editor.circleId));
+  const candidates = docs
+    .map((snapshot) => parseSnapshot(membershipSchema, snapshot))
+    .filter(({ userId }) => userId !== editor.userId)
+    .sort(
+      (first, second) =>
+        SUCCESSION_ORDER.indexOf(first.role) - SUCCESSION_ORDER.indexOf(second.role) ||
+        first.joinedAt - second.joinedAt,
+    );
+  return candidates.find(({ userId }) => userId === successorId) ?? candidates[0];
+}
+
+/** Deletes `membership` with `transaction`, which must not have written yet. */
+export async function deleteMembership(
+  services: FunctionServices,
+  circle: Circle,
+  membership: Membership,
+  successorId: string | null,
+  transaction: Transaction,
+): Promise<void> {
+  const { firestore } = services;
+  let memberCount = circle.memberCount - getSeatCount(circle, membership.role);
+  if (membership.role === 'editor') {
+    const successor = await findSuccessor(firestore, membership, successorId, transaction);
+    if (!successor) return startCircleDeletion(services, circle, transaction);
+    transaction.update(firestore.doc(`memberships/${successor.id}`), { role: 'editor' });
+    memberCount += getSeatCount(circle, 'editor') - getSeatCount(circle, successor.role);
+  }
+  transaction.delete(firestore.doc(`memberships/${membership.id}`));
+  transaction.update(firestore.doc(`circles/${circle.id}`), { memberCount });
+}
+
+/**
+ * Takes `userId` out of a circle, and does nothing if they are not in it. An editor's role passes to
+ * `successorId`, else to the longest-serving co-editor or member. The last departure deletes the circle.
+ */
+export async function removeMembership(
+  services: FunctionServices,
+  circleId: string,
+  userId: string,
+  successorId: string | null = null,
+): Promise<void> {
+  const { firestore } = services;
+  await firestore.runTransaction(async (transaction) => {
+    const circleSnapshot = await transaction.get(firestore.doc(`circles/${circleId}`));
+    const membership = await findMembership(firestore, circleId, userId, transaction);
+    if (!circleSnapshot.exists || membership === null) return;
+    const circle = parseSnapshot(circleSchema, circleSnapshot);
+    await deleteMembership(services, circle, membership, successorId, transaction);
+  });
+}

@@ -1,0 +1,15 @@
+import type { Contract } from '@inkfold/core/contracts/Contract';
+import type { z } from 'zod';
+
+import { createCallable, type Call } from './createCallable';
+
+/** Returns a callable for a contract with an empty response, whose handler returns nothing. */
+export function createCommand<Request extends z.ZodType>(
+  contract: Contract<Request, z.ZodType<Record<string, never>>>,
+  handle: (call: Call<Contract<Request>>) => Promise<void>,
+) {
+  return createCallable(contract, async (call) => {
+    await handle(call);
+    return {};
+  });
+}

@@ -1,0 +1,46 @@
+import { AppError } from '@inkfold/core/errors';
+import { SECOND_MS } from '@inkfold/core/time/durations';
+import { FieldValue } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireDocument } from './documents';
+import { getKeyedHash } from './getKeyedHash';
+
+/** At most `limit` uses for each subject in each fixed window. */
+export interface RateLimit {
+  name: string;
+  limit: number;
+  windowMs: number;
+}
+
+/** `rateLimits/{keyed hash of subject and window}`. The TTL policy on `deleteAt` removes it. */
+const counterSchema = z.object({ count: z.number() });
+
+/**
+ * Counts one use by `subject` and returns a function that undoes it. The increment precedes the
+ * check, so concurrent calls cannot exceed the limit. Throws `rateLimited` past the limit.
+ */
+export async function consumeRateLimit(
+  services: FunctionServices,
+  { name, limit, windowMs }: RateLimit,
+  subject: string,
+): Promise<() => Promise<void>> {
+  const now = services.getNow();
+  const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
+  const counterId = getKeyedHash(services, name, `${windowEnd}:${subject}`);
+  const reference = services.firestore.doc(`rateLimits/${counterId}`);
+  async function addToCount(delta: number): Promise<void> {
+    const fields = { count: FieldValue.increment(delta), deleteAt: new Date(windowEnd) };
+    await reference.set(fields, { merge: true });
+  }
+
+  await addToCount(1);
+  const { count } = await requireDocument(counterSchema, reference);
+  if (count <= limit) return () => addToCount(-1);
+
+  await addToCount(-1);
+  throw new AppError('rateLimited', `${name} exceeded its limit of ${limit} in ${windowMs} ms`, {
+    retryAfterSeconds: Math.ceil((windowEnd - now) / SECOND_MS),
+  });
+}
