@@ -50,13 +50,12 @@ export async function deleteMembership(
 
 /**
  * Takes `userId` out of a circle, and does nothing if they are not in it. An editor's role passes to
- * `successorId`, else to the longest-serving co-editor or member. The last departure deletes the circle.
+ * the longest-serving co-editor, else member. The last departure deletes the circle.
  */
 export async function removeMembership(
   services: FunctionServices,
   circleId: string,
   userId: string,
-  successorId: string | null = null,
 ): Promise<void> {
   const { firestore } = services;
   await firestore.runTransaction(async (transaction) => {
@@ -64,6 +63,6 @@ export async function removeMembership(
     const membership = await findMembership(firestore, circleId, userId, transaction);
     if (!circleSnapshot.exists || membership === null) return;
     const circle = parseSnapshot(circleSchema, circleSnapshot);
-    await deleteMembership(services, circle, membership, successorId, transaction);
+    await deleteMembership(services, circle, membership, null, transaction);
   });
 }

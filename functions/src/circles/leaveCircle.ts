@@ -1,0 +1,19 @@
+import type { leaveCircleContract } from '@inkfold/core/contracts/members';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireMember } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { requireMembership } from './memberships';
+import { deleteMembership } from './removeMembership';
+
+export async function leaveCircle(
+  services: FunctionServices,
+  { userId, request: { circleId, successorId = null } }: Call<typeof leaveCircleContract>,
+): Promise<void> {
+  const { firestore } = services;
+  await firestore.runTransaction(async (transaction) => {
+    const { circle, membership } = await requireMember(firestore, circleId, userId, transaction);
+    if (successorId) await requireMembership(firestore, circleId, successorId, transaction);
+    await deleteMembership(services, circle, membership, successorId, transaction);
+  });
+}

@@ -1,0 +1,103 @@
+import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
+import type { updateCircleContract } from '@inkfold/core/contracts/circles';
+import type { RequestOf, ResponseOf } from '@inkfold/core/contracts/Contract';
+import type { Circle, GeoLocation } from '@inkfold/core/documents/circle';
+import type { Issue } from '@inkfold/core/documents/issue';
+import { AppError } from '@inkfold/core/errors';
+import { DAY_MS } from '@inkfold/core/time/durations';
+import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireEditor } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
+import { findCurrentInvite, getExpiryFields, isInviteExpired } from './inviteRecords';
+import { findEditableIssue, moveOpenIssue } from './moveOpenIssue';
+import { omitUndefined } from './omitUndefined';
+
+type UpdateRequest = RequestOf<typeof updateCircleContract>;
+
+/** A tenth of a degree is about 10 km: enough for weather, and no home address. */
+function roundLocation({ lat, lon }: GeoLocation): GeoLocation {
+  return { lat: Math.round(lat * 10) / 10, lon: Math.round(lon * 10) / 10 };
+}
+
+function assertUpdateAllowed(circle: Circle, { style, logoKey }: UpdateRequest): void {
+  if (circle.isSpecialEdition) {
+    throw new AppError('permissionDenied', `circleId ${circle.id} needs updateSpecialEdition`);
+  }
+  if (logoKey && circle.kind !== 'company') {
+    throw new AppError('permissionDenied', `logoKey requires kind company, got ${circle.kind}`);
+  }
+  if (style && style !== circle.style) assertStyleAllowed(circle, style);
+}
+
+function getChangedSchedule(circle: Circle, request: UpdateRequest): Schedule | null {
+  const {
+    publishWeekday = circle.publishWeekday,
+    publishHour = circle.publishHour,
+    timeZone = circle.timeZone,
+  } = request;
+  const isChanged =
+    publishWeekday !== circle.publishWeekday ||
+    publishHour !== circle.publishHour ||
+    timeZone !== circle.timeZone;
+  return isChanged ? { publishWeekday, publishHour, timeZone } : null;
+}
+
+/** Returns the issue's question if it comes from the bank and so exists in every language. */
+async function findBankQuestion(
+  firestore: Firestore,
+  issue: Issue | null,
+  transaction: Transaction,
+): Promise<DocumentReference | null> {
+  if (!issue?.questionId) return null;
+  const snapshot = await transaction.get(firestore.doc(`questions/${issue.questionId}`));
+  return snapshot.get('authorId') === null ? snapshot.ref : null;
+}
+
+async function applyUpdate(
+  { firestore, getNow }: FunctionServices,
+  { userId, request }: Call<typeof updateCircleContract>,
+  transaction: Transaction,
+): Promise<number | null> {
+  const now = getNow();
+  const { circleId, logoKey, location, ...fields } = request;
+  const { circle } = await requireEditor(firestore, circleId, userId, transaction);
+  assertUpdateAllowed(circle, request);
+  const logo = await resolveCirclePhoto(firestore, circleId, logoKey);
+  const issue = await findEditableIssue(firestore, circle, now, transaction);
+  const question = await findBankQuestion(firestore, issue, transaction);
+  const invite = await findCurrentInvite(firestore, { circleId, kind: 'member' }, transaction);
+
+  const changes = omitUndefined({ ...fields, logo, location: location && roundLocation(location) });
+  transaction.set(firestore.doc(`circles/${circleId}`), changes, { merge: true });
+
+  const { language = circle.language, inviteValidityDays = circle.inviteValidityDays } = fields;
+  if (question && language !== circle.language) {
+    const issueNumber = (circle.latestIssue?.number ?? 0) + 1;
+    transaction.update(question, { text: getBankQuestion({ ...circle, language }, issueNumber) });
+  }
+  if (invite && !isInviteExpired(invite, now) && inviteValidityDays !== circle.inviteValidityDays) {
+    const expiresAt = now + inviteValidityDays * DAY_MS;
+    transaction.update(firestore.doc(`invites/${invite.id}`), getExpiryFields(expiresAt));
+  }
+
+  const schedule = getChangedSchedule(circle, request);
+  if (issue === null || schedule === null) return circle.openIssue?.publishAt ?? null;
+  const publishAt = getNextPublishTime(schedule, now);
+  moveOpenIssue(firestore, issue, publishAt, transaction);
+  return publishAt;
+}
+
+/** If the open issue is already due, a new schedule applies from the issue after it. */
+export async function updateCircle(
+  services: FunctionServices,
+  call: Call<typeof updateCircleContract>,
+): Promise<ResponseOf<typeof updateCircleContract>> {
+  const publishAt = await services.firestore.runTransaction((transaction) =>
+    applyUpdate(services, call, transaction),
+  );
+  return { publishAt };
+}
