@@ -1,0 +1,124 @@
+import type {
+  LineElement,
+  NativeTextElement,
+  Page,
+  PathElement,
+  PhotoElement,
+  Rect,
+  TextRun,
+} from '@inkfold/core/typesetting/Page';
+import type { Palette } from '@inkfold/core/typesetting/paperStyles';
+
+import { findEmojiPath } from '../text/findEmojiPath';
+import { openPaperFont } from '../text/fontFiles';
+import { shapeText, sumWidths } from '../text/shapeText';
+import type { TextWriter } from '../text/TextWriter';
+import { wrapNativeText } from '../text/wrapNativeText';
+
+/** JPEG bytes by element. A photo without bytes prints as a placeholder. */
+export type PagePhotos = ReadonlyMap<PhotoElement, Buffer | null>;
+
+const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
+/** From the middle of a line box down to the baseline, in em. */
+const BASELINE_OFFSET = 0.32;
+const PLACEHOLDER_ICON = { size: 24, data: 'M2 4H22V20H2ZM2 17L8 10L13 15L16 12L22 18' };
+
+/** Draws laid-out pages into a PDFKit document. It makes no layout decisions. */
+export class PagePainter {
+  constructor(
+    private readonly document: PDFKit.PDFDocument,
+    private readonly textWriter: TextWriter,
+    private readonly palette: Palette,
+  ) {}
+
+  drawPage(page: Page, photos: PagePhotos): void {
+    this.document.addPage({ size: [page.width, page.height], margin: 0 });
+    for (const element of page.elements) {
+      switch (element.kind) {
+        case 'line':
+          for (const run of element.runs) this.drawRun(element, run);
+          break;
+        case 'nativeText':
+          this.drawNativeText(element);
+          break;
+        case 'photo':
+          this.drawPhoto(element, photos.get(element) ?? null);
+          break;
+        case 'rect':
+          this.fillRect(element, this.palette[element.color]);
+          break;
+        case 'path':
+          this.drawPath(element);
+          break;
+      }
+    }
+  }
+
+  private drawRun(line: LineElement, run: TextRun): void {
+    const { baseline, fontSize, tracking, wordSpacing } = line;
+    const color = this.palette[line.color];
+    const x = line.x + run.x;
+    if (run.kind === 'text') {
+      const style = { fontSize, color, tracking, wordSpacing };
+      return this.textWriter.writeText(openPaperFont(run.fontId), run.text, x, baseline, style);
+    }
+    const emojiPath = run.kind === 'emoji' ? findEmojiPath(run.text) : null;
+    if (emojiPath) return this.textWriter.writeEmoji(emojiPath, x + run.width / 2, baseline, fontSize);
+
+    const segments = shapeText(run.text, run.fontId, 'ltr');
+    const width = sumWidths(segments);
+    const fittedFontSize = width * fontSize > run.width ? run.width / width : fontSize;
+    const left = x + (run.width - width * fittedFontSize) / 2;
+    this.textWriter.writeSegments(segments, left, baseline, { fontSize: fittedFontSize, color });
+  }
+
+  private drawNativeText(element: NativeTextElement): void {
+    const { lines, fontSize, lineHeight } = wrapNativeText(element);
+    const style = { fontSize, color: this.palette[element.color] };
+    lines.forEach((segments, lineIndex) => {
+      const slack = element.width - sumWidths(segments) * fontSize;
+      const x = element.x + slack * ALIGNMENT_FACTORS[element.align];
+      const baseline = element.y + (lineIndex + 0.5) * lineHeight + BASELINE_OFFSET * fontSize;
+      this.textWriter.writeSegments(segments, x, baseline, style);
+    });
+  }
+
+  private drawPhoto(element: PhotoElement, bytes: Buffer | null): void {
+    if (bytes === null) return this.drawPlaceholder(element);
+    const { x, y, crop } = element;
+    const width = element.width / crop.width;
+    const height = element.height / crop.height;
+    this.document.save().rect(x, y, element.width, element.height).clip();
+    this.document.image(bytes, x - crop.x * width, y - crop.y * height, { width, height });
+    this.document.restore();
+  }
+
+  private drawPlaceholder(rect: Rect): void {
+    const size = Math.min(rect.width, rect.height) / 4;
+    this.fillRect(rect, this.palette.tint);
+    this.drawPath({
+      x: rect.x + (rect.width - size) / 2,
+      y: rect.y + (rect.height - size) / 2,
+      data: PLACEHOLDER_ICON.data,
+      scale: size / PLACEHOLDER_ICON.size,
+      fill: null,
+      stroke: 'rule',
+      strokeWidth: 1,
+    });
+  }
+
+  private fillRect({ x, y, width, height }: Rect, color: string): void {
+    this.document.rect(x, y, width, height).fill(color);
+  }
+
+  private drawPath(path: Omit<PathElement, 'kind' | 'width' | 'height'>): void {
+    const { document, palette } = this;
+    document.save().translate(path.x, path.y).scale(path.scale);
+    if (path.fill) document.fillColor(palette[path.fill]).path(path.data).fill();
+    if (path.stroke) {
+      document.lineWidth(path.strokeWidth).lineCap('round').lineJoin('round');
+      document.strokeColor(palette[path.stroke]).path(path.data).stroke();
+    }
+    document.restore();
+  }
+}

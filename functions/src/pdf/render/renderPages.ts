@@ -1,0 +1,92 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import type { RenditionSize } from '@inkfold/core/contracts/media';
+import type { Language, PaperStyleId } from '@inkfold/core/primitives';
+import type { Page } from '@inkfold/core/typesetting/Page';
+import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import PDFDocument from 'pdfkit';
+
+import { TextWriter } from '../text/TextWriter';
+import { PagePainter, type PagePhotos } from './PagePainter';
+import { selectRenditionSize } from './selectRenditionSize';
+
+/** Resolves with JPEG bytes, or with null for a photo that prints as a placeholder. */
+export type LoadPhoto = (key: string, size: RenditionSize) => Promise<Buffer | null>;
+
+export interface RenderOptions {
+  title: string;
+  language: Language;
+  style: PaperStyleId;
+  loadPhoto: LoadPhoto;
+  /** Receives the finished fraction of the pages. A rejection aborts the rendering. */
+  onProgress?: (progress: number) => Promise<void>;
+}
+
+/** The photos of this many pages load concurrently, and no others are held in memory. */
+const PAGE_BATCH_SIZE = 4;
+
+async function loadPhotos(pages: readonly Page[], loadPhoto: LoadPhoto): Promise<PagePhotos> {
+  const elements = pages.flatMap((page) => page.elements.filter((item) => item.kind === 'photo'));
+  const entries = elements.map(
+    async (element) =>
+      [element, await loadPhoto(element.photo.key, selectRenditionSize(element))] as const,
+  );
+  return new Map(await Promise.all(entries));
+}
+
+/** Stories are nested in the section that precedes them. */
+function addBookmarks({ outline }: PDFKit.PDFDocument, page: Page, section: PDFKit.PDFOutline) {
+  let currentSection = section;
+  for (const { kind, title } of page.anchors) {
+    if (kind === 'section') currentSection = outline.addItem(title);
+    else if (title !== '') currentSection.addItem(title);
+  }
+  return currentSection;
+}
+
+function addLinks(document: PDFKit.PDFDocument, page: Page): void {
+  for (const { id, y } of page.anchors) document.addNamedDestination(id, 'XYZ', 0, y, 0);
+  for (const { x, y, width, height, target } of page.regions) {
+    if (target.kind === 'link') document.goTo(x, y, width, height, target.anchorId);
+  }
+}
+
+async function* generateChunks(pages: readonly Page[], options: RenderOptions) {
+  const document = new PDFDocument({
+    pdfVersion: '1.4',
+    autoFirstPage: false,
+    // `TextWriter` embeds the fonts, so PDFKit need not load its default one.
+    font: '',
+    lang: options.language,
+    displayTitle: true,
+    info: { Title: options.title, Creator: 'Inkfold' },
+  });
+  const textWriter = new TextWriter(document);
+  const painter = new PagePainter(document, textWriter, getPalette(options.style, 'print'));
+  let section = document.outline;
+  for (let index = 0; index < pages.length; index += PAGE_BATCH_SIZE) {
+    const batch = pages.slice(index, index + PAGE_BATCH_SIZE);
+    const photos = await loadPhotos(batch, options.loadPhoto);
+    for (const page of batch) {
+      painter.drawPage(page, photos);
+      addLinks(document, page);
+      section = addBookmarks(document, page, section);
+    }
+    // PDFKit ignores backpressure, so the next batch is drawn only when the output takes this one.
+    yield document.read() ?? Buffer.alloc(0);
+    await options.onProgress?.((index + batch.length) / pages.length);
+  }
+  textWriter.embedFonts();
+  document.end();
+  yield* document;
+}
+
+/** Streams `pages` as a PDF to `output`, and resolves when `output` has finished. */
+export async function renderPages(
+  pages: readonly Page[],
+  options: RenderOptions,
+  output: Writable,
+): Promise<void> {
+  await pipeline(generateChunks(pages, options), output);
+}

@@ -1,0 +1,124 @@
+import { createHash } from 'node:crypto';
+
+import type { Font, Glyph, Subset } from 'fontkit';
+
+/** PDF measures glyphs in thousandths of an em. */
+export const GLYPH_UNITS_PER_EM = 1000;
+
+const SYMBOLIC_FONT_FLAG = 4;
+const SUBSET_TAG_LENGTH = 6;
+const MAX_CMAP_BLOCK_LENGTH = 100;
+
+function formatCode(code: number): string {
+  return code.toString(16).padStart(4, '0');
+}
+
+function formatUnicode(codePoints: number[]): string {
+  return Buffer.from(String.fromCodePoint(...codePoints), 'utf16le')
+    .swap16()
+    .toString('hex');
+}
+
+/** A subset's name starts with six capitals that distinguish it from other subsets of the font. */
+function createSubsetTag(fontProgram: Uint8Array): string {
+  const hash = createHash('sha256').update(fontProgram).digest().subarray(0, SUBSET_TAG_LENGTH);
+  return String.fromCharCode(...hash.map((byte) => 'A'.charCodeAt(0) + (byte % 26)));
+}
+
+/**
+ * A TrueType subset in one document (ISO 32000-1, 9.7). PDFKit's `text` shapes and measures each
+ * line again, several times; this class lets the renderer write glyphs that are already positioned.
+ */
+export class EmbeddedFont {
+  readonly reference: PDFKit.PDFKitReference;
+  /** Converts font units to glyph units. */
+  readonly scale: number;
+  private readonly subset: Subset;
+  /** Indexed by character code, which is the glyph's id in the subset. */
+  private readonly glyphs: Glyph[];
+
+  constructor(
+    private readonly document: PDFKit.PDFDocument,
+    readonly font: Font,
+    readonly resourceName: string,
+  ) {
+    this.reference = document.ref({});
+    this.scale = GLYPH_UNITS_PER_EM / font.unitsPerEm;
+    this.subset = font.createSubset();
+    this.glyphs = [font.getGlyph(0)];
+  }
+
+  /** Adds `glyph` to the subset and returns its character code in hexadecimal. */
+  encodeGlyph(glyph: Glyph): string {
+    const code = this.subset.includeGlyph(glyph);
+    this.glyphs[code] ??= glyph;
+    return formatCode(code);
+  }
+
+  /** Writes the font objects. Call it once, after the last page. */
+  embed(): void {
+    const fontProgram = this.subset.encode();
+    const name = `${createSubsetTag(fontProgram)}+${this.font.postscriptName}`;
+    const descendantFont = this.writeObject({
+      Type: 'Font',
+      Subtype: 'CIDFontType2',
+      BaseFont: name,
+      // PDFKit writes a primitive string as a name, and a String object as a string.
+      CIDSystemInfo: { Registry: Object('Adobe'), Ordering: Object('Identity'), Supplement: 0 },
+      FontDescriptor: this.writeDescriptor(name, fontProgram),
+      W: [0, this.glyphs.map((glyph) => glyph.advanceWidth * this.scale)],
+      CIDToGIDMap: 'Identity',
+    });
+    Object.assign(this.reference.data, {
+      Type: 'Font',
+      Subtype: 'Type0',
+      BaseFont: name,
+      Encoding: 'Identity-H',
+      DescendantFonts: [descendantFont],
+      ToUnicode: this.writeObject({}, this.createUnicodeMap()),
+    });
+    this.reference.end(undefined);
+  }
+
+  private writeObject(dictionary: object, stream?: Uint8Array | string): PDFKit.PDFKitReference {
+    const reference = this.document.ref(dictionary);
+    reference.end(stream);
+    return reference;
+  }
+
+  private writeDescriptor(name: string, fontProgram: Uint8Array): PDFKit.PDFKitReference {
+    const { bbox, ascent, descent, capHeight, italicAngle } = this.font;
+    return this.writeObject({
+      Type: 'FontDescriptor',
+      FontName: name,
+      Flags: SYMBOLIC_FONT_FLAG,
+      FontBBox: [bbox.minX, bbox.minY, bbox.maxX, bbox.maxY].map((value) => value * this.scale),
+      ItalicAngle: italicAngle,
+      Ascent: ascent * this.scale,
+      Descent: descent * this.scale,
+      CapHeight: capHeight * this.scale,
+      StemV: 0,
+      FontFile2: this.writeObject({ Length1: fontProgram.length }, fontProgram),
+    });
+  }
+
+  /** Returns the CMap that makes the text selectable and searchable. */
+  private createUnicodeMap(): string {
+    const entries = this.glyphs.flatMap(({ codePoints }, code) =>
+      codePoints.length === 0 ? [] : `<${formatCode(code)}> <${formatUnicode(codePoints)}>`,
+    );
+    const blocks: string[] = [];
+    for (let index = 0; index < entries.length; index += MAX_CMAP_BLOCK_LENGTH) {
+      const block = entries.slice(index, index + MAX_CMAP_BLOCK_LENGTH);
+      blocks.push(`${block.length} beginbfchar`, ...block, 'endbfchar');
+    }
+    return [
+      '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
+      '/CIDSystemInfo << /Registry (Adobe) /Ordering (UCS) /Supplement 0 >> def',
+      '/CMapName /Adobe-Identity-UCS def /CMapType 2 def',
+      '1 begincodespacerange <0000> <ffff> endcodespacerange',
+      ...blocks,
+      'endcmap CMapName currentdict /CMap defineresource pop end end',
+    ].join('\n');
+  }
+}

@@ -1,0 +1,125 @@
+import type { Font, GlyphRun } from 'fontkit';
+
+import { EmbeddedFont, GLYPH_UNITS_PER_EM } from './EmbeddedFont';
+import type { ShapedSegment } from './shapeText';
+import { shapeWord } from './shapeWord';
+
+export interface TextStyle {
+  fontSize: number;
+  /** `#RRGGBB` */
+  color: string;
+}
+
+/** In points, as in `LineElement`. */
+export interface TextSpacing {
+  tracking: number;
+  wordSpacing: number;
+}
+
+/** How far an emoji reaches above the baseline, in em. */
+const EMOJI_ASCENT = 0.86;
+
+function formatNumber(value: number): number {
+  return Math.round(value * 1000) / 1000;
+}
+
+function formatColor(color: string): string {
+  const rgb = Number.parseInt(color.slice(1), 16);
+  return [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff].map((value) => formatNumber(value / 255)).join(' ');
+}
+
+/** PDFKit's y axis points down, so the text matrix flips the glyphs upright. */
+function formatTextMatrix(x: number, baseline: number): string {
+  return `1 0 0 -1 ${formatNumber(x)} ${formatNumber(baseline)} Tm`;
+}
+
+/** Writes text operators (ISO 32000-1, 9.4) to the current page of a document. */
+export class TextWriter {
+  private readonly embeddedFonts = new Map<Font, EmbeddedFont>();
+  /** `TJ` operands by font resource, ligature setting and word. */
+  private readonly encodedWords = new Map<string, Map<string, string>>();
+
+  constructor(private readonly document: PDFKit.PDFDocument) {}
+
+  /** Writes text of which `font` has every character. Tracking turns ligatures off. */
+  writeText(font: Font, text: string, x: number, baseline: number, style: TextStyle & TextSpacing) {
+    const embeddedFont = this.useFont(font);
+    const hasLigatures = style.tracking === 0;
+    const cacheKey = `${embeddedFont.resourceName} ${hasLigatures}`;
+    const cache = this.encodedWords.get(cacheKey) ?? new Map<string, string>();
+    this.encodedWords.set(cacheKey, cache);
+    const getOperands = (word: string) => {
+      const cachedOperands = cache.get(word);
+      if (cachedOperands !== undefined) return cachedOperands;
+      const operands = this.encodeWord(embeddedFont, word, hasLigatures);
+      cache.set(word, operands);
+      return operands;
+    };
+    const spaceOffset = (-style.wordSpacing * GLYPH_UNITS_PER_EM) / style.fontSize;
+    const space = `${getOperands(' ')}${spaceOffset.toFixed(1)}`;
+    const operands = text.split(' ').map(getOperands).join(space);
+    const operators = `${formatTextMatrix(x, baseline)} [${operands}] TJ`;
+    this.writeTextObject(embeddedFont, style, style.tracking, operators);
+  }
+
+  /** Writes `segments` side by side, starting at `x`. */
+  writeSegments(segments: readonly ShapedSegment[], x: number, baseline: number, style: TextStyle) {
+    let left = x;
+    for (const segment of segments) {
+      const width = segment.width * style.fontSize;
+      if (segment.kind === 'emoji') {
+        this.writeEmoji(segment.path, left + width / 2, baseline, style.fontSize);
+      } else {
+        this.writeGlyphRun(segment.font, segment.run, left, baseline, style);
+      }
+      left += width;
+    }
+  }
+
+  writeEmoji(filePath: string, centerX: number, baseline: number, fontSize: number): void {
+    const top = baseline - EMOJI_ASCENT * fontSize;
+    this.document.image(filePath, centerX - fontSize / 2, top, { width: fontSize });
+  }
+
+  /** Writes the subsets of the fonts in use. Call it once, after the last page. */
+  embedFonts(): void {
+    for (const embeddedFont of this.embeddedFonts.values()) embeddedFont.embed();
+  }
+
+  private useFont(font: Font): EmbeddedFont {
+    const embeddedFont =
+      this.embeddedFonts.get(font) ??
+      new EmbeddedFont(this.document, font, `T${this.embeddedFonts.size}`);
+    this.embeddedFonts.set(font, embeddedFont);
+    this.document.page.fonts[embeddedFont.resourceName] = embeddedFont.reference;
+    return embeddedFont;
+  }
+
+  private encodeWord(embeddedFont: EmbeddedFont, word: string, hasLigatures: boolean): string {
+    const codes = shapeWord(embeddedFont.font, word, hasLigatures).map(({ glyph, kerning }) => {
+      const code = embeddedFont.encodeGlyph(glyph);
+      return kerning === 0 ? code : `${code}>${formatNumber(-kerning * embeddedFont.scale)}<`;
+    });
+    return `<${codes.join('')}>`;
+  }
+
+  /** Positions each glyph by itself, because marks have offsets in both directions. */
+  private writeGlyphRun(font: Font, run: GlyphRun, x: number, baseline: number, style: TextStyle) {
+    const embeddedFont = this.useFont(font);
+    const scale = style.fontSize / font.unitsPerEm;
+    const operators: string[] = [];
+    let left = x;
+    for (const [index, { xAdvance, xOffset, yOffset }] of run.positions.entries()) {
+      const glyph = run.glyphs[index] ?? font.getGlyph(0);
+      const matrix = formatTextMatrix(left + xOffset * scale, baseline - yOffset * scale);
+      operators.push(`${matrix} <${embeddedFont.encodeGlyph(glyph)}> Tj`);
+      left += xAdvance * scale;
+    }
+    this.writeTextObject(embeddedFont, style, 0, operators.join(' '));
+  }
+
+  private writeTextObject(font: EmbeddedFont, style: TextStyle, tracking: number, body: string) {
+    const fontState = `/${font.resourceName} ${formatNumber(style.fontSize)} Tf ${formatNumber(tracking)} Tc`;
+    this.document.addContent(`BT ${formatColor(style.color)} rg ${fontState} ${body} ET`);
+  }
+}
