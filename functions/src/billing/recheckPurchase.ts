@@ -1,0 +1,58 @@
+import { purchaseSchema, type Purchase } from '@inkfold/core/documents/purchase';
+import { getErrorCode } from '@inkfold/core/errors';
+import { idSchema } from '@inkfold/core/primitives';
+import { logger } from 'firebase-functions/logger';
+import { z } from 'zod';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier';
+import type { TaskContract } from '../services/TaskQueue';
+import { findDocument } from '../shared/documents';
+import { applyStoreState } from './applyStoreState';
+import { findPurchase } from './purchaseDocuments';
+import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';
+
+export const recheckPurchaseTask = {
+  name: 'recheckPurchase',
+  payload: z.object({ purchaseId: idSchema }),
+} satisfies TaskContract;
+
+/** A purchase that the store no longer knows keeps its last state, and so ends at `expiresAt`. */
+async function getCurrentState(
+  receiptVerifier: ReceiptVerifier,
+  purchase: Purchase,
+): Promise<StorePurchase> {
+  try {
+    return await receiptVerifier.getPurchase(purchase);
+  } catch (error) {
+    const code = getErrorCode(error);
+    if (code !== 'receiptInvalid' && code !== 'receiptExpired') throw error;
+    logger.warn('The store rejected a recorded purchase', { purchaseId: purchase.id, code });
+    return {
+      ...purchase,
+      status: purchase.status === 'pending' ? 'expired' : purchase.status,
+      accountId: null,
+      replacedTransactionId: null,
+      needsAcknowledgement: false,
+    };
+  }
+}
+
+/** Applies the store's current state. An unknown `purchaseId` is ignored: the app has yet to send its receipt. */
+export async function recheckPurchase(
+  { firestore, receiptVerifier, getNow }: FunctionServices,
+  purchaseId: string,
+): Promise<void> {
+  const purchase = await findDocument(purchaseSchema, firestore.doc(`purchases/${purchaseId}`));
+  if (!purchase) return;
+  const checkedAt = getNow();
+  const storePurchase = await getCurrentState(receiptVerifier, purchase);
+  await firestore.runTransaction(async (transaction) => {
+    const before = await findPurchase(firestore, transaction, purchaseId);
+    if (!before) return;
+    const replaced = await findReplacedPurchase(firestore, transaction, storePurchase);
+    const after = applyStoreState(before, storePurchase, checkedAt);
+    await saveWithReplaced(firestore, transaction, { before, after }, replaced);
+  });
+  await acknowledgePaidPurchase(receiptVerifier, storePurchase);
+}

@@ -1,0 +1,46 @@
+import { isPurchaseActive, type Purchase } from '@inkfold/core/documents/purchase';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier';
+import { findPurchase, getPurchaseId } from './purchaseDocuments';
+import { savePurchases, type PurchaseChange } from './savePurchases';
+
+/** Returns the subscription that a plan change on Google Play replaces, unless that is recorded already. */
+export async function findReplacedPurchase(
+  firestore: Firestore,
+  transaction: Transaction,
+  storePurchase: StorePurchase,
+): Promise<Purchase | null> {
+  const { replacedTransactionId } = storePurchase;
+  if (replacedTransactionId === null) return null;
+  const id = getPurchaseId({ ...storePurchase, storeTransactionId: replacedTransactionId });
+  const purchase = await findPurchase(firestore, transaction, id);
+  return purchase?.status === 'replaced' ? null : purchase;
+}
+
+/** Saves `change`, and ends `replaced` as soon as its successor is paid. */
+export async function saveWithReplaced(
+  firestore: Firestore,
+  transaction: Transaction,
+  change: PurchaseChange,
+  replaced: Purchase | null,
+): Promise<void> {
+  const changes = [change];
+  if (replaced && isPurchaseActive(change.after)) {
+    changes.push({
+      before: replaced,
+      after: { ...replaced, status: 'replaced', willRenew: false, nextCheckAt: null },
+    });
+  }
+  await savePurchases(firestore, transaction, changes);
+}
+
+/** Call it after the commit: a purchase that was never recorded should be refunded. */
+export async function acknowledgePaidPurchase(
+  receiptVerifier: ReceiptVerifier,
+  storePurchase: StorePurchase,
+): Promise<void> {
+  if (storePurchase.needsAcknowledgement && isPurchaseActive(storePurchase)) {
+    await receiptVerifier.acknowledgePurchase(storePurchase);
+  }
+}

@@ -1,0 +1,102 @@
+import type { AssignmentError, verifyPurchaseContract } from '@inkfold/core/contracts/billing';
+import type { ResponseOf } from '@inkfold/core/contracts/Contract';
+import { isPurchaseActive, type Purchase } from '@inkfold/core/documents/purchase';
+import { AppError } from '@inkfold/core/errors';
+import { isSubscription } from '@inkfold/core/plans/products';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import type { StorePurchase } from '../services/ReceiptVerifier';
+import type { Call } from '../shared/createCallable';
+import { applyStoreState } from './applyStoreState';
+import { findAssignmentError, type Assignment } from './findAssignmentError';
+import { findPurchase, getPurchaseId } from './purchaseDocuments';
+import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';
+
+type Result = ResponseOf<typeof verifyPurchaseContract>;
+
+/** A purchase that names no account, or whose account is deleted, goes to the first user who presents it. */
+function canClaim(userId: string, { accountId }: StorePurchase, stored: Purchase | null): boolean {
+  const ownerId = stored ? stored.userId : accountId;
+  return accountId === userId || ownerId === userId || ownerId === null;
+}
+
+function createPurchase(storePurchase: StorePurchase, now: number): Purchase {
+  const { product, store, storeTransactionId, isSandbox } = storePurchase;
+  return {
+    id: getPurchaseId(storePurchase),
+    userId: null,
+    circleId: null,
+    product,
+    store,
+    storeTransactionId,
+    isSandbox,
+    status: 'pending',
+    expiresAt: null,
+    willRenew: false,
+    checkedAt: now,
+    nextCheckAt: now,
+    createdAt: now,
+  };
+}
+
+/** A receipt never moves a purchase that is in use: only a subscription that had lapsed is free again. */
+async function assignCircle(
+  firestore: Firestore,
+  transaction: Transaction,
+  assignment: Assignment,
+  previous: Purchase | null,
+): Promise<Result> {
+  const { purchase, circleId } = assignment;
+  if (purchase.circleId === circleId) return { purchase, assignmentError: null };
+  const hadLapsed = isSubscription(purchase.product) && previous && !isPurchaseActive(previous);
+  const assignmentError: AssignmentError | null =
+    purchase.circleId === null || hadLapsed
+      ? await findAssignmentError(firestore, transaction, assignment)
+      : 'purchaseAlreadyUsed';
+  return { purchase: assignmentError ? purchase : { ...purchase, circleId }, assignmentError };
+}
+
+function hasEnded(purchase: Purchase): boolean {
+  return !isPurchaseActive(purchase) && purchase.status !== 'pending';
+}
+
+export async function verifyPurchase(
+  { firestore, receiptVerifier, getNow }: FunctionServices,
+  { userId, request: { receipt, circleId } }: Call<typeof verifyPurchaseContract>,
+): Promise<Result> {
+  const checkedAt = getNow();
+  const storePurchase = await receiptVerifier.verifyReceipt(receipt);
+  const result = await firestore.runTransaction(async (transaction): Promise<Result> => {
+    const purchaseId = getPurchaseId(storePurchase);
+    const stored = await findPurchase(firestore, transaction, purchaseId);
+    if (!canClaim(userId, storePurchase, stored)) {
+      throw new AppError('purchaseOwnedByOtherUser', `purchaseId ${purchaseId} has another owner`);
+    }
+    const replaced = await findReplacedPurchase(firestore, transaction, storePurchase);
+    const previous = stored ?? replaced;
+    const purchase: Purchase = {
+      ...applyStoreState(
+        stored ?? createPurchase(storePurchase, checkedAt),
+        storePurchase,
+        checkedAt,
+      ),
+      userId,
+      circleId: previous?.circleId ?? null,
+    };
+    const assigned =
+      circleId === null || hasEnded(purchase)
+        ? { purchase, assignmentError: null }
+        : await assignCircle(firestore, transaction, { purchase, userId, circleId }, previous);
+    const change = { before: stored, after: assigned.purchase };
+    await saveWithReplaced(firestore, transaction, change, replaced);
+    return assigned;
+  });
+  // An ended purchase is saved before it is rejected, so that a refund or a lapse applies at once.
+  if (hasEnded(result.purchase)) {
+    const { id, status } = result.purchase;
+    throw new AppError('receiptExpired', `purchaseId ${id} has status ${status}`);
+  }
+  await acknowledgePaidPurchase(receiptVerifier, storePurchase);
+  return result;
+}
