@@ -1,0 +1,88 @@
+import type { Circle } from '../documents/circle';
+import type { CircleEvent } from '../documents/event';
+import type { Membership } from '../documents/membership';
+import type { PhotoRecord } from '../documents/photoRecord';
+import type { Poll, Vote } from '../documents/poll';
+import type { Post } from '../documents/post';
+import type { Answer, Question } from '../documents/question';
+import type { Reaction } from '../documents/reaction';
+import type { Team } from '../documents/team';
+import type { IssueContent } from '../issue/IssueContent';
+import { addDays } from '../time/zonedTime';
+import { createEmptyHistory, type PublicationHistory } from './PublicationHistory';
+
+export type CompositionCircle = Pick<
+  Circle,
+  | 'id'
+  | 'name'
+  | 'kind'
+  | 'style'
+  | 'language'
+  | 'planTier'
+  | 'logo'
+  | 'isSpecialEdition'
+  | 'occasion'
+  | 'honoree'
+  | 'dedication'
+  | 'coverPhoto'
+>;
+
+export interface Member extends Pick<Membership, 'displayName' | 'role'> {
+  birthday: string | null;
+}
+
+/** Parts of an issue that come from outside the circle's new contributions, and print unchanged. */
+export type Supplements = Pick<
+  IssueContent,
+  'holiday' | 'weather' | 'almanac' | 'recall' | 'previousCrossword'
+>;
+
+/** Everything that `composeIssue` reads. The order of the arrays has no effect on its result. */
+export interface CompositionInput {
+  circle: CompositionCircle;
+  number: number;
+  /** The publication date in the circle's time zone. */
+  date: string;
+  /** From the previous issue's date to the day before the next issue's, both inclusive. */
+  calendarRange: { startDate: string; endDate: string };
+  /** Current members by user id. Nothing by any other user prints. */
+  members: ReadonlyMap<string, Member>;
+  teams: Team[];
+  posts: Post[];
+  /** By photo key. */
+  photoRecords: ReadonlyMap<string, PhotoRecord>;
+  reactions: Reaction[];
+  /** By id, the posts that `reactions` refer to. */
+  quotedPosts: ReadonlyMap<string, Post>;
+  /** The question of the week, new board and boss questions, and earlier ones with new answers. */
+  questions: Question[];
+  answers: Answer[];
+  poll: Poll | null;
+  votes: Vote[];
+  events: CircleEvent[];
+  history: PublicationHistory;
+  supplements: Partial<Supplements>;
+}
+
+/** Returns an input in which everything that `fields` omits is empty. */
+export function createCompositionInput(
+  fields: Pick<CompositionInput, 'circle' | 'number' | 'date'> & Partial<CompositionInput>,
+): CompositionInput {
+  return {
+    calendarRange: { startDate: fields.date, endDate: addDays(fields.date, 6) },
+    members: new Map(),
+    teams: [],
+    posts: [],
+    photoRecords: new Map(),
+    reactions: [],
+    quotedPosts: new Map(),
+    questions: [],
+    answers: [],
+    poll: null,
+    votes: [],
+    events: [],
+    history: createEmptyHistory(),
+    supplements: {},
+    ...fields,
+  };
+}

@@ -1,0 +1,66 @@
+import { createIssueContent } from '../issue/createIssueContent';
+import type { IssueContent } from '../issue/IssueContent';
+import { getDefaultStyle, isStyleAllowed } from '../plans/entitlements';
+import { generateCrossword } from '../puzzles/generateCrossword';
+import { generateQuiz } from '../puzzles/generateQuiz';
+import { generateSudoku } from '../puzzles/generateSudoku';
+import { composeCalendar } from './composeCalendar';
+import { composeLetterGroups } from './composeLetterGroups';
+import { composePoll } from './composePoll';
+import { composeQuestions } from './composeQuestions';
+import { composeSections } from './composeSections';
+import { composeStories } from './composeStories';
+import type { CompositionInput } from './CompositionInput';
+import { markFeaturedStories } from './markFeaturedStories';
+import { selectLead } from './selectLead';
+
+function composeKeepsakeParts(input: CompositionInput): Partial<IssueContent> {
+  const { occasion, honoree, dedication, coverPhoto, language } = input.circle;
+  return {
+    edition: 'special',
+    keepsake: occasion && {
+      occasion,
+      honoree: honoree ?? '',
+      dedication: dedication ?? '',
+      coverPhoto,
+    },
+    sections: composeSections(composeStories(input), language),
+  };
+}
+
+function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
+  const { id, language } = input.circle;
+  const stories = markFeaturedStories(composeStories(input), input.history);
+  const lead = selectLead(stories, input);
+  const seed = `${id}:${input.number}`;
+  return {
+    ...input.supplements,
+    ...composeQuestions(input),
+    lead,
+    sections: composeSections(
+      stories.filter((story) => story !== lead),
+      language,
+    ),
+    letterGroups: composeLetterGroups(input),
+    poll: composePoll(input),
+    calendar: composeCalendar(input),
+    crossword: generateCrossword(stories, language, seed),
+    sudoku: generateSudoku(seed),
+    quiz: generateQuiz(stories, language, seed),
+  };
+}
+
+/** Returns everything that the issue prints. Pure and deterministic. */
+export function composeIssue(input: CompositionInput): IssueContent {
+  const { circle } = input;
+  return createIssueContent({
+    title: circle.name,
+    number: input.number,
+    date: input.date,
+    language: circle.language,
+    circleKind: circle.kind,
+    style: isStyleAllowed(circle, circle.style) ? circle.style : getDefaultStyle(circle),
+    logo: circle.logo,
+    ...(circle.isSpecialEdition ? composeKeepsakeParts(input) : composeWeeklyParts(input)),
+  });
+}

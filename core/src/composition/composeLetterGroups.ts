@@ -1,0 +1,38 @@
+import type { LetterGroup } from '../issue/IssueContent';
+import { composeMessages } from './composeMessages';
+import type { CompositionInput } from './CompositionInput';
+import { groupItems } from './groupItems';
+import { getPrintedHeadline } from './proposeHeadline';
+import { sortByTime } from './sortByTime';
+
+/**
+ * Returns letters and hearts under the headline they answer, the most answered first. Letters to a
+ * removed post still print; its headline and hearts do not.
+ */
+export function composeLetterGroups(input: CompositionInput): LetterGroup[] {
+  const { circle, members, quotedPosts } = input;
+  const memberReactions = sortByTime(
+    input.reactions.filter((reaction) => members.has(reaction.userId)),
+    (reaction) => reaction.createdAt,
+  );
+  return [...groupItems(memberReactions, (reaction) => reaction.postId)]
+    .map(([postId, reactions]): LetterGroup => {
+      const post = quotedPosts.get(postId);
+      const letters = composeMessages(
+        reactions.filter(({ kind }) => kind === 'letter'),
+        members,
+      );
+      if (post?.status !== 'published' || post.circleId !== circle.id) {
+        return { postId, authorId: '', headline: '', isRemoved: true, heartCount: 0, letters };
+      }
+      const heartCount = reactions.filter(({ kind }) => kind === 'heart').length;
+      // A photo without text has no headline, so its author's name identifies it.
+      const headline = getPrintedHeadline(post) || (members.get(post.authorId)?.displayName ?? '');
+      return { postId, authorId: post.authorId, headline, isRemoved: false, heartCount, letters };
+    })
+    .filter((group) => group.letters.length > 0 || group.heartCount > 0)
+    .sort(
+      (first, second) =>
+        second.letters.length - first.letters.length || second.heartCount - first.heartCount,
+    );
+}

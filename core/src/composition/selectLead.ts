@@ -1,0 +1,43 @@
+import { isEditorRole } from '../documents/membership';
+import type { Story } from '../issue/IssueContent';
+import type { CompositionInput } from './CompositionInput';
+
+/** For this many issues after leading, an author ranks behind those who led less recently. */
+const LEAD_COOLDOWN_ISSUE_COUNT = 4;
+/** In a story's size, a photo counts as this many characters. */
+const PHOTO_CHARACTER_COUNT = 200;
+
+/** Of several pinned posts, the last submitted wins. */
+function findPinnedStory(stories: Story[], { posts, members }: CompositionInput): Story | undefined {
+  const pinnedIds = new Set(
+    posts
+      .filter((post) => post.isPinned && isEditorRole(members.get(post.authorId)?.role ?? 'member'))
+      .map((post) => post.id),
+  );
+  return stories.filter((story) => pinnedIds.has(story.id)).pop();
+}
+
+/** Returns 0 for a report with a photo, 1 for a report without, then 2 and 3 for the other kinds. */
+function getTier({ kind, photos }: Story): number {
+  const isReport = kind === 'story' || kind === 'project';
+  return (isReport ? 0 : 2) + (photos.length > 0 ? 0 : 1);
+}
+
+function getSize(story: Story): number {
+  return story.body.length + story.photos.length * PHOTO_CHARACTER_COUNT;
+}
+
+/** Returns an editor's pinned post, else the fullest story with a photo by an author who has not led lately. */
+export function selectLead(stories: Story[], input: CompositionInput): Story | null {
+  function getCooldown({ authorId }: Story): number {
+    const lastNumber = input.history.leadIssueNumbers[authorId] ?? -Infinity;
+    return Math.max(0, lastNumber + LEAD_COOLDOWN_ISSUE_COUNT + 1 - input.number);
+  }
+  const [bestStory] = [...stories].sort(
+    (first, second) =>
+      getTier(first) - getTier(second) ||
+      getCooldown(first) - getCooldown(second) ||
+      getSize(second) - getSize(first),
+  );
+  return findPinnedStory(stories, input) ?? bestStory ?? null;
+}
