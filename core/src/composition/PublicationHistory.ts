@@ -13,7 +13,7 @@ export const publicationHistorySchema = z.object({
   featureIssueNumbers: z
     .object({ recipe: numbersByIdSchema, photo: numbersByIdSchema, applause: numbersByIdSchema })
     .prefault({}),
-  /** By user id or event id, the year of the last printed birthday or anniversary. */
+  /** By `getCalendarKey`, the year of the last printed birthday or anniversary. */
   calendarYears: numbersByIdSchema,
   /** Users who got the reminder for the open issue. */
   remindedUserIds: z.array(z.string()).default([]),

@@ -11,6 +11,11 @@ export function getYear(date: string): number {
   return Number(date.slice(0, 4));
 }
 
+/** Clients choose event ids, so `id` alone could equal another member's user id. */
+export function getCalendarKey({ authorId, id }: Pick<CalendarEntry, 'authorId' | 'id'>): string {
+  return id === authorId ? id : `${authorId}_${id}`;
+}
+
 function isValidDate(date: string): boolean {
   return dateSchema.safeParse(date).success;
 }
@@ -49,9 +54,13 @@ function findYearlyOccurrence(entry: CalendarEntry, input: CompositionInput): Ca
   const year = getDateInYear(entry.date, endYear) <= endDate ? endYear : endYear - 1;
   const date = getDateInYear(entry.date, year);
   if (date < startDate || date < entry.date) return null;
-  if (input.history.calendarYears[entry.id] === year) return null;
+  if (input.history.calendarYears[getCalendarKey(entry)] === year) return null;
   const yearCount = year - getYear(entry.date);
-  return { ...entry, date, yearCount: entry.kind === 'birthday' || yearCount < 1 ? null : yearCount };
+  return {
+    ...entry,
+    date,
+    yearCount: entry.kind === 'birthday' || yearCount < 1 ? null : yearCount,
+  };
 }
 
 /** Returns the birthdays and anniversaries not yet printed this year and the upcoming events, by date. */

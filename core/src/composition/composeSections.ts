@@ -23,7 +23,8 @@ function getSectionKind({ kind, teamName }: Story): Section['kind'] {
 /** The featured story comes first; events are in date order, undated ones last. */
 function compareStories(first: Story, second: Story): number {
   if (first.kind !== 'event') return Number(second.isFeatured) - Number(first.isFeatured);
-  if (!first.eventTime || !second.eventTime) return second.eventTime.length - first.eventTime.length;
+  if (!first.eventTime || !second.eventTime)
+    return second.eventTime.length - first.eventTime.length;
   return first.eventTime.localeCompare(second.eventTime);
 }
 

@@ -1,5 +1,5 @@
 import { listStories, type IssueContent, type Story } from '../issue/IssueContent';
-import { getYear, YEARLY_EVENT_KINDS } from './composeCalendar';
+import { getCalendarKey, getYear, YEARLY_EVENT_KINDS } from './composeCalendar';
 import type { CompositionInput } from './CompositionInput';
 import type { FeaturedKind, PublicationHistory } from './PublicationHistory';
 
@@ -8,7 +8,10 @@ type Entry = [id: string, value: number];
 /** Returns the history after `content`. It drops former members and deleted events, so it stays bounded. */
 export function getNextHistory(input: CompositionInput, content: IssueContent): PublicationHistory {
   const { history } = input;
-  const currentIds = new Set([...input.members.keys(), ...input.events.map(({ id }) => id)]);
+  const eventKeys = input.events
+    .filter(({ createdBy }) => input.members.has(createdBy))
+    .map(({ id, createdBy }) => getCalendarKey({ id, authorId: createdBy }));
+  const currentIds = new Set([...input.members.keys(), ...eventKeys]);
   const stories = listStories(content);
 
   function mergeEntries(record: Record<string, number>, entries: Entry[]): Record<string, number> {
@@ -26,7 +29,7 @@ export function getNextHistory(input: CompositionInput, content: IssueContent): 
 
   const printedYears = content.calendar
     .filter(({ kind }) => YEARLY_EVENT_KINDS.includes(kind))
-    .map(({ id, date }): Entry => [id, getYear(date)]);
+    .map((entry): Entry => [getCalendarKey(entry), getYear(entry.date)]);
   return {
     leadIssueNumbers: recordAuthor(history.leadIssueNumbers, content.lead),
     featureIssueNumbers: {

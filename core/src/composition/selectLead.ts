@@ -8,7 +8,10 @@ const LEAD_COOLDOWN_ISSUE_COUNT = 4;
 const PHOTO_CHARACTER_COUNT = 200;
 
 /** Of several pinned posts, the last submitted wins. */
-function findPinnedStory(stories: Story[], { posts, members }: CompositionInput): Story | undefined {
+function findPinnedStory(
+  stories: Story[],
+  { posts, members }: CompositionInput,
+): Story | undefined {
   const pinnedIds = new Set(
     posts
       .filter((post) => post.isPinned && isEditorRole(members.get(post.authorId)?.role ?? 'member'))

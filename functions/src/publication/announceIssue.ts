@@ -1,0 +1,52 @@
+import { circleSchema } from '@inkfold/core/documents/circle';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { membershipSchema } from '@inkfold/core/documents/membership';
+import { FieldValue } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
+
+import { buildIssuePdfTask } from '../pdf/buildIssuePdfTask';
+import type { FunctionServices } from '../services/FunctionServices';
+import { findDocument, listDocuments, parseSnapshot } from '../shared/documents';
+import { notifyUsers } from '../shared/notifyUsers';
+
+const SPECIAL_EDITION_BODY = {
+  en: 'The special edition is out. Come and have a look!',
+  de: 'Die Sonderausgabe ist da. Schau gleich hinein!',
+};
+
+/** Sends the push and enqueues the PDF of a published issue, at least once. Failures of both are only logged. */
+export async function announceIssue(services: FunctionServices, issueId: string): Promise<void> {
+  const { firestore, taskQueue } = services;
+  const snapshot = await firestore.doc(`issues/${issueId}`).get();
+  if (snapshot.get('isAnnouncementPending') !== true) return;
+  const { circleId, number } = parseSnapshot(issueSchema, snapshot);
+  const [circle, memberships] = await Promise.all([
+    findDocument(circleSchema, firestore.doc(`circles/${circleId}`)),
+    listDocuments(
+      membershipSchema,
+      firestore.collection('memberships').where('circleId', '==', circleId),
+    ),
+  ]);
+  if (!circle) return;
+
+  const weeklyBody = {
+    en: `Issue No. ${number} is out. Enjoy your paper!`,
+    de: `Ausgabe Nr. ${number} ist da. Viel Freude beim Lesen!`,
+  };
+  await notifyUsers(
+    services,
+    memberships.map(({ userId }) => userId),
+    {
+      title: circle.name,
+      body: circle.isSpecialEdition ? SPECIAL_EDITION_BODY : weeklyBody,
+      data: { kind: 'issuePublished', circleId, issueId },
+      collapseId: issueId,
+    },
+  );
+  try {
+    await taskQueue.enqueue(buildIssuePdfTask, { issueId });
+  } catch (error) {
+    logger.error(`Enqueueing ${buildIssuePdfTask.name} failed`, { issueId }, error);
+  }
+  await snapshot.ref.update({ isAnnouncementPending: FieldValue.delete() });
+}

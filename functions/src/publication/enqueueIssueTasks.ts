@@ -1,0 +1,35 @@
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { mapConcurrently } from '../shared/mapConcurrently';
+import type { publishIssueTask } from './publicationTasks';
+
+const PAGE_SIZE = 500;
+const ENQUEUE_CONCURRENCY = 50;
+
+/**
+ * Enqueues `task` for each issue of `query` that passes `isDue`. A failed enqueue is logged and
+ * left to the next scheduler run.
+ */
+export async function enqueueIssueTasks(
+  { taskQueue }: FunctionServices,
+  task: typeof publishIssueTask,
+  query: Query,
+  isDue: (issue: QueryDocumentSnapshot) => boolean = () => true,
+): Promise<void> {
+  async function enqueueTask({ id: issueId }: QueryDocumentSnapshot): Promise<void> {
+    try {
+      await taskQueue.enqueue(task, { issueId });
+    } catch (error) {
+      logger.error(`Enqueueing ${task.name} failed`, { issueId }, error);
+    }
+  }
+
+  let pageQuery: Query | null = query.limit(PAGE_SIZE);
+  while (pageQuery) {
+    const issues: QueryDocumentSnapshot[] = (await pageQuery.get()).docs;
+    await mapConcurrently(issues.filter(isDue), ENQUEUE_CONCURRENCY, enqueueTask);
+    pageQuery = issues.length === PAGE_SIZE ? pageQuery.startAfter(issues.at(-1)) : null;
+  }
+}

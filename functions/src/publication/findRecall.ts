@@ -1,0 +1,41 @@
+import { getDateInYear, getYear } from '@inkfold/core/composition/composeCalendar';
+import { composeRecall } from '@inkfold/core/composition/composeRecall';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import type { Recall } from '@inkfold/core/issue/IssueContent';
+import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
+import { WEEK_MS } from '@inkfold/core/time/durations';
+import { getInstant } from '@inkfold/core/time/zonedTime';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { listDocuments } from '../shared/documents';
+import { readIssueContent } from './readIssueContent';
+
+/** Half a week, so that consecutive issues never recall the same one. */
+const MAX_DISTANCE_MS = WEEK_MS / 2;
+
+/** Returns "one year ago today" from the issue nearest to one year before `date`. */
+export async function findRecall(
+  { firestore, getNow }: FunctionServices,
+  circle: Circle,
+  date: string,
+): Promise<Recall | null> {
+  const targetDate = getDateInYear(date, getYear(date) - 1);
+  const targetTime = getInstant(targetDate, circle.publishHour, circle.timeZone);
+  const issues = await listDocuments(
+    issueSchema,
+    firestore
+      .collection('issues')
+      .where('circleId', '==', circle.id)
+      .where('status', '==', 'published')
+      .where('publishAt', '>=', new Date(targetTime - MAX_DISTANCE_MS))
+      .where('publishAt', '<', new Date(targetTime + MAX_DISTANCE_MS)),
+  );
+  const [issue] = issues.sort(
+    (first, second) =>
+      Math.abs(first.publishAt - targetTime) - Math.abs(second.publishAt - targetTime),
+  );
+  if (!issue) return null;
+  const content = await readIssueContent(firestore, issue);
+  return composeRecall(content, arePhotosExpired(circle, issue.publishAt, getNow()));
+}

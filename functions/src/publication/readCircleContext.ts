@@ -1,0 +1,53 @@
+import { YEARLY_EVENT_KINDS } from '@inkfold/core/composition/composeCalendar';
+import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { eventSchema } from '@inkfold/core/documents/event';
+import type { Issue } from '@inkfold/core/documents/issue';
+import { teamSchema } from '@inkfold/core/documents/team';
+import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { listDocuments } from '../shared/documents';
+import type { Contributions } from './readContributions';
+import { readHistory } from './readHistory';
+import { readMembers } from './readMembers';
+import { readSupplements } from './readSupplements';
+
+type CircleContext = Omit<CompositionInput, keyof Contributions['documents']>;
+
+/** Past one-off events are not read, so the cost does not grow with the circle's age. */
+async function listEvents(firestore: Firestore, circleId: string, date: string, endDate: string) {
+  const events = firestore.collection('events').where('circleId', '==', circleId);
+  const [yearlyEvents, upcomingEvents] = await Promise.all([
+    listDocuments(eventSchema, events.where('kind', 'in', YEARLY_EVENT_KINDS)),
+    listDocuments(eventSchema, events.where('date', '>=', date).where('date', '<=', endDate)),
+  ]);
+  return [
+    ...yearlyEvents,
+    ...upcomingEvents.filter(({ kind }) => !YEARLY_EVENT_KINDS.includes(kind)),
+  ];
+}
+
+/** Reads everything that composition needs apart from the claimed contributions. */
+export async function readCircleContext(
+  services: FunctionServices,
+  circle: Circle,
+  issue: Issue,
+  nextPublishAt: number,
+): Promise<CircleContext> {
+  const { firestore } = services;
+  const { date } = getLocalTime(issue.publishAt, circle.timeZone);
+  const nextDate = getLocalTime(nextPublishAt, circle.timeZone).date;
+  const endDate = nextDate > date ? addDays(nextDate, -1) : date;
+  const [members, teams, events, history, supplements] = await Promise.all([
+    readMembers(firestore, circle.id),
+    listDocuments(teamSchema, firestore.collection('teams').where('circleId', '==', circle.id)),
+    listEvents(firestore, circle.id, date, endDate),
+    readHistory(firestore, circle.id),
+    circle.isSpecialEdition ? {} : readSupplements(services, circle, date),
+  ]);
+  const number = (circle.latestIssue?.number ?? 0) + 1;
+  const calendarRange = { startDate: circle.latestIssue?.cover.date ?? date, endDate };
+  return { circle, number, date, calendarRange, members, teams, events, history, supplements };
+}

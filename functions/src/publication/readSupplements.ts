@@ -1,0 +1,39 @@
+import type { Supplements } from '@inkfold/core/composition/CompositionInput';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { crosswordSchema } from '@inkfold/core/puzzles/puzzleSchemas';
+import { logger } from 'firebase-functions/logger';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { findDocument } from '../shared/documents';
+import { fetchWeather } from './fetchWeather';
+import { findNextHoliday } from './findNextHoliday';
+import { findRecall } from './findRecall';
+import { getAlmanac } from './getAlmanac';
+
+/** Returns the boxes of a weekly issue dated `date`. Weather and recall are omitted if they fail. */
+export async function readSupplements(
+  services: FunctionServices,
+  circle: Circle,
+  date: string,
+): Promise<Supplements> {
+  const { firestore, weatherSource } = services;
+  const { location, latestIssue } = circle;
+
+  // Only the error's name is logged: the message of a JSON error quotes its input.
+  function logOmission(supplement: keyof Supplements, error: unknown): null {
+    const errorName = error instanceof Error ? error.name : typeof error;
+    logger.warn('Supplement omitted', { circleId: circle.id, supplement, errorName });
+    return null;
+  }
+
+  const [holiday, weather, recall, previousCrossword] = await Promise.all([
+    findNextHoliday(circle, date),
+    weatherSource &&
+      location &&
+      fetchWeather(weatherSource, location, date).catch((error) => logOmission('weather', error)),
+    findRecall(services, circle, date).catch((error) => logOmission('recall', error)),
+    latestIssue && findDocument(crosswordSchema, firestore.doc(`crosswords/${latestIssue.id}`)),
+  ]);
+  const almanac = location && getAlmanac(location, date, circle.timeZone);
+  return { holiday, weather, almanac, recall, previousCrossword };
+}

@@ -1,0 +1,15 @@
+import type { FunctionServices } from '../services/FunctionServices';
+import { enqueueIssueTasks } from './enqueueIssueTasks';
+import { publishIssueTask } from './publicationTasks';
+
+/** Enqueues each due issue, and each published one whose task died before its announcement. */
+export async function schedulePublications(services: FunctionServices): Promise<void> {
+  const issues = services.firestore.collection('issues').select('publishAt');
+  const unannouncedIssues = issues.where('isAnnouncementPending', '==', true);
+  const dueIssues = issues
+    .where('status', '==', 'open')
+    .where('publishAt', '<=', new Date(services.getNow()))
+    .orderBy('publishAt');
+  await enqueueIssueTasks(services, publishIssueTask, unannouncedIssues);
+  await enqueueIssueTasks(services, publishIssueTask, dueIssues);
+}

@@ -1,0 +1,64 @@
+import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
+import type { ResponseOf } from '@inkfold/core/contracts/Contract';
+import {
+  getQueuedQuestionId,
+  type setWeeklyQuestionContract,
+} from '@inkfold/core/contracts/weekly';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireEditor } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { addWeeklyQuestion } from './addWeeklyQuestion';
+import { requireEditableIssue } from './requireEditableIssue';
+
+type Contract = typeof setWeeklyQuestionContract;
+
+/**
+ * An answered question is never replaced. A replacement gets a new id, so the rules refuse an
+ * answer to the old one that arrives late, and the app keeps its text.
+ */
+export async function setWeeklyQuestion(
+  services: FunctionServices,
+  { userId, request: { circleId, text } }: Call<Contract>,
+): Promise<ResponseOf<Contract>> {
+  const { firestore } = services;
+  const { circle } = await requireEditor(firestore, circleId, userId);
+  const questions = firestore.collection('questions');
+  const queuedReference = questions.doc(getQueuedQuestionId(circleId));
+
+  const appliesTo = await firestore.runTransaction(async (transaction) => {
+    const { id: issueId, questionId } = await requireEditableIssue(services, transaction, circle);
+    const [question, queuedQuestion, answers] = await Promise.all([
+      questionId === null ? null : transaction.get(questions.doc(questionId)),
+      transaction.get(queuedReference),
+      transaction.get(
+        firestore.collection('answers').where('questionId', '==', questionId).limit(1),
+      ),
+    ]);
+    const newText = text ?? getBankQuestion(circle, (circle.latestIssue?.number ?? 0) + 1);
+    const fields = { circleId, text: newText, authorId: text === null ? null : userId };
+
+    if (text === null && queuedQuestion.exists) {
+      transaction.delete(queuedReference);
+      return 'nextIssue';
+    }
+    if (question?.get('text') === newText) return 'openIssue';
+    if (question?.exists && !answers.empty) {
+      if (text !== null) {
+        addWeeklyQuestion(services, transaction, {
+          ...fields,
+          id: queuedReference.id,
+          issueId: null,
+        });
+      }
+      return 'nextIssue';
+    }
+    if (question) transaction.delete(question.ref);
+    if (queuedQuestion.get('text') === newText) transaction.delete(queuedReference);
+    transaction.update(firestore.doc(`issues/${issueId}`), {
+      questionId: addWeeklyQuestion(services, transaction, { ...fields, issueId }),
+    });
+    return 'openIssue';
+  });
+  return { appliesTo };
+}
