@@ -260,6 +260,9 @@ service cloud.firestore {
       }
 
       allow get, delete: if isMissing() && isOwnId(questionId);
+      // `circleId_queued` holds the editor's question for the next issue, if there is one.
+      allow get: if isMissing() && questionId.matches('.*_queued')
+        && isMember(questionId.split('_')[0]);
       allow read: if isUser(resource.data.authorId);
       allow read: if (resource.data.audience == 'all' || resource.data.isPrinted == true)
         && isMember(resource.data.circleId);
