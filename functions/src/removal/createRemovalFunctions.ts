@@ -1,5 +1,78 @@
-import type { FunctionServices } from '../services/FunctionServices';
+import {
+  deleteAccountContract,
+  removeEventContract,
+  removeItemContract,
+  reportItemContract,
+  resolveReportContract,
+} from '@inkfold/core/contracts/removal';
+import { REGION } from '@inkfold/core/region';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-export function createRemovalFunctions(_services: FunctionServices) {
-  return {};
+import type { FunctionServices } from '../services/FunctionServices';
+import { createCallable } from '../shared/createCallable';
+import { createTaskFunction } from '../shared/createTaskFunction';
+import { deleteAccountTask, enqueueDueAccountDeletions } from './accountDeletions';
+import { deleteAccount } from './deleteAccount';
+import { deleteAccountData } from './deleteAccountData';
+import { deleteCircleData } from './deleteCircleData';
+import { deleteCircleTask } from './deleteCircleTask';
+import { eraseItem, eraseItemTask } from './eraseItem';
+import { removeEvent } from './removeEvent';
+import { removeItem } from './removeItem';
+import { reportItem } from './reportItem';
+import { resolveReport } from './resolveReport';
+
+/** A redaction holds two copies of an issue's content in memory. */
+const CALLABLE_OPTIONS = { memory: '1GiB', concurrency: 8, timeoutSeconds: 120 } as const;
+
+/** Retries for about two days. */
+const QUEUE_OPTIONS = {
+  ...CALLABLE_OPTIONS,
+  timeoutSeconds: 1800,
+  retryConfig: { maxAttempts: 60, minBackoffSeconds: 10, maxBackoffSeconds: 3600 },
+  rateLimits: { maxConcurrentDispatches: 50 },
+} as const;
+
+export function createRemovalFunctions(services: FunctionServices) {
+  return {
+    reportItem: createCallable(reportItemContract, (call) => reportItem(services, call)),
+    resolveReport: createCallable(
+      resolveReportContract,
+      (call) => resolveReport(services, call),
+      CALLABLE_OPTIONS,
+    ),
+    removeItem: createCallable(
+      removeItemContract,
+      (call) => removeItem(services, call),
+      CALLABLE_OPTIONS,
+    ),
+    removeEvent: createCallable(
+      removeEventContract,
+      (call) => removeEvent(services, call),
+      CALLABLE_OPTIONS,
+    ),
+    deleteAccount: createCallable(
+      deleteAccountContract,
+      ({ userId }) => deleteAccount(services, userId),
+      { timeoutSeconds: CALLABLE_OPTIONS.timeoutSeconds },
+    ),
+    eraseItem: createTaskFunction(
+      eraseItemTask,
+      (erasure) => eraseItem(services, erasure),
+      QUEUE_OPTIONS,
+    ),
+    deleteAccountData: createTaskFunction(
+      deleteAccountTask,
+      ({ userId }) => deleteAccountData(services, userId),
+      QUEUE_OPTIONS,
+    ),
+    deleteCircleData: createTaskFunction(
+      deleteCircleTask,
+      ({ circleId }) => deleteCircleData(services, circleId),
+      QUEUE_OPTIONS,
+    ),
+    enqueueDueAccountDeletions: onSchedule({ region: REGION, schedule: 'every 1 hours' }, () =>
+      enqueueDueAccountDeletions(services),
+    ),
+  };
 }

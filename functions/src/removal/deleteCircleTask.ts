@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { TaskContract } from '../services/TaskQueue';
 
-/** Deletes every document and stored object of a circle, including `circles/{circleId}` itself. */
+/** Deletes every document and stored object of a circle that has a `deletedCircles` tombstone. */
 export const deleteCircleTask = {
   name: 'deleteCircleData',
   payload: z.object({ circleId: idSchema }),

@@ -1,0 +1,26 @@
+import type { removeEventContract } from '@inkfold/core/contracts/removal';
+import { eventSchema } from '@inkfold/core/documents/event';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireEditor } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { findDocument } from '../shared/documents';
+import { eraseItemDurably } from './eraseItem';
+
+/** Succeeds if the circle has no such event, so that a retry is harmless. */
+export async function removeEvent(
+  services: FunctionServices,
+  { userId, request: { circleId, eventId } }: Call<typeof removeEventContract>,
+): Promise<void> {
+  const { firestore } = services;
+  await requireEditor(firestore, circleId, userId);
+  const event = await findDocument(eventSchema, firestore.doc(`events/${eventId}`));
+  if (event?.circleId !== circleId) return;
+  await eraseItemDurably(services, {
+    circleId,
+    targetType: 'event',
+    targetId: eventId,
+    authorId: event.createdBy,
+    firstPublishAt: 0,
+  });
+}

@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+
+import type { ResponseOf } from '@inkfold/core/contracts/Contract';
+import type { reportItemContract } from '@inkfold/core/contracts/removal';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { membershipSchema } from '@inkfold/core/documents/membership';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireMember } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { listDocuments } from '../shared/documents';
+import { notifyUsers } from '../shared/notifyUsers';
+import { requirePrintedItem } from './requirePrintedItem';
+
+type ReportCall = Call<typeof reportItemContract>;
+
+const PUSH_BODY = {
+  en: 'A member has reported something in the paper. Please take a look.',
+  de: 'Ein Mitglied hat etwas in der Zeitung gemeldet. Bitte sieh es dir an.',
+};
+
+/** The id follows from the reporter and the item, so a retried call finds its own report. */
+function getReportId({ userId, request: { targetType, targetId } }: ReportCall): string {
+  const hash = createHash('sha256').update(`${userId}/${targetType}/${targetId}`);
+  return hash.digest('hex').slice(0, 32);
+}
+
+/** Returns whether it added an open report to the queue. */
+function createReport({ firestore, getNow }: FunctionServices, call: ReportCall): Promise<boolean> {
+  const reference = firestore.doc(`reports/${getReportId(call)}`);
+  return firestore.runTransaction(async (transaction) => {
+    const item = await requirePrintedItem(firestore, call.request, transaction);
+    if ((await transaction.get(reference)).exists) return false;
+    transaction.create(reference, {
+      ...call.request,
+      issueId: item.issue.id,
+      reporterId: call.userId,
+      // Lets account deletion find the reports about the user.
+      targetAuthorId: item.authorId,
+      status: item.isErased ? 'removed' : 'open',
+      createdAt: new Date(getNow()),
+    });
+    return !item.isErased;
+  });
+}
+
+async function notifyEditors(
+  services: FunctionServices,
+  circle: Circle,
+  call: ReportCall,
+): Promise<void> {
+  const query = services.firestore
+    .collection('memberships')
+    .where('circleId', '==', circle.id)
+    .where('role', 'in', ['editor', 'coEditor']);
+  const editors = await listDocuments(membershipSchema, query);
+  const editorIds = editors.map(({ userId }) => userId).filter((id) => id !== call.userId);
+  await notifyUsers(services, editorIds, {
+    title: circle.name,
+    body: PUSH_BODY,
+    data: { kind: 'report', circleId: circle.id },
+    collapseId: getReportId(call),
+  });
+}
+
+export async function reportItem(
+  services: FunctionServices,
+  call: ReportCall,
+): Promise<ResponseOf<typeof reportItemContract>> {
+  const { circle } = await requireMember(services.firestore, call.request.circleId, call.userId);
+  if (await createReport(services, call)) await notifyEditors(services, circle, call);
+  return { reportId: getReportId(call) };
+}
