@@ -10,6 +10,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable } from '../shared/createCallable';
+import { createCommand } from '../shared/createCommand';
 import { createTaskFunction } from '../shared/createTaskFunction';
 import { deleteAccountTask, enqueueDueAccountDeletions } from './accountDeletions';
 import { deleteAccount } from './deleteAccount';
@@ -36,22 +37,22 @@ const QUEUE_OPTIONS = {
 export function createRemovalFunctions(services: FunctionServices) {
   return {
     reportItem: createCallable(reportItemContract, (call) => reportItem(services, call)),
-    resolveReport: createCallable(
+    resolveReport: createCommand(
       resolveReportContract,
       (call) => resolveReport(services, call),
       CALLABLE_OPTIONS,
     ),
-    removeItem: createCallable(
+    removeItem: createCommand(
       removeItemContract,
       (call) => removeItem(services, call),
       CALLABLE_OPTIONS,
     ),
-    removeEvent: createCallable(
+    removeEvent: createCommand(
       removeEventContract,
       (call) => removeEvent(services, call),
       CALLABLE_OPTIONS,
     ),
-    deleteAccount: createCallable(
+    deleteAccount: createCommand(
       deleteAccountContract,
       ({ userId }) => deleteAccount(services, userId),
       { timeoutSeconds: CALLABLE_OPTIONS.timeoutSeconds },

@@ -19,7 +19,7 @@ import { deleteDocuments } from './deleteDocuments';
 import { endAccountAccess } from './endAccountAccess';
 import { incrementContentRevision } from './incrementContentRevision';
 import { redactIssues } from './redactIssues';
-import { replaceOpenQuestions } from './replaceOpenQuestions';
+import { withdrawOpenQuestions } from './withdrawOpenQuestions';
 
 /** The collections whose documents end with the user, each with the field that names them. */
 const USER_FIELDS = [
@@ -90,7 +90,7 @@ export async function deleteAccountData(services: FunctionServices, userId: stri
     .collection('issues')
     .where('sourceAuthorIds', 'array-contains', userId);
   await recordCircleIds(firestore, userId, await listCircleIds([...ownedQueries, issuesQuery]));
-  await replaceOpenQuestions(services, userId);
+  await withdrawOpenQuestions(services, userId);
   for (const query of ownedQueries) await deleteDocuments(query);
 
   const { circleIds, requestedAt } = await requireDocument(accountDeletionSchema, recordReference);

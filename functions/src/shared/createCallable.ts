@@ -22,7 +22,10 @@ export interface PublicCall<C extends Contract> {
   rawRequest: CallableRequest['rawRequest'];
 }
 
-type RuntimeOptions = Pick<CallableOptions, 'memory' | 'concurrency' | 'timeoutSeconds' | 'cpu'>;
+export type RuntimeOptions = Pick<
+  CallableOptions,
+  'memory' | 'concurrency' | 'timeoutSeconds' | 'cpu'
+>;
 
 const HTTPS_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   invalidInput: 'invalid-argument',

@@ -6,7 +6,7 @@ import { addWeeklyQuestion } from '../publication/addWeeklyQuestion';
 import type { FunctionServices } from '../services/FunctionServices';
 import { listDocuments, parseSnapshot } from '../shared/documents';
 
-function replaceQuestion(services: FunctionServices, question: Question): Promise<void> {
+function withdrawQuestion(services: FunctionServices, question: Question): Promise<void> {
   const { firestore } = services;
   const { circleId, issueId } = question;
   return firestore.runTransaction(async (transaction) => {
@@ -16,15 +16,26 @@ function replaceQuestion(services: FunctionServices, question: Question): Promis
     );
     if (!circleSnapshot?.exists || issue?.get('status') !== 'open') return;
     if (issue.get('questionId') !== question.id) return;
+
+    const reference = firestore.doc(`questions/${question.id}`);
+    const answersQuery = firestore.collection('answers').where('questionId', '==', question.id);
+    if (!(await transaction.get(answersQuery.limit(1))).empty) {
+      transaction.update(reference, { text: '', authorId: null });
+      return;
+    }
     const circle = parseSnapshot(circleSchema, circleSnapshot);
     const text = getBankQuestion(circle, (circle.latestIssue?.number ?? 0) + 1);
     const fields = { circleId, issueId, text, authorId: null };
+    transaction.delete(reference);
     transaction.update(issue.ref, { questionId: addWeeklyQuestion(services, transaction, fields) });
   });
 }
 
-/** Gives each open issue whose question of the week `authorId` wrote a question from the bank. */
-export async function replaceOpenQuestions(
+/**
+ * Replaces each open question of the week by `authorId` with one from the bank. An answered
+ * question only loses its text, so that the other members' answers still print.
+ */
+export async function withdrawOpenQuestions(
   services: FunctionServices,
   authorId: string,
 ): Promise<void> {
@@ -34,6 +45,6 @@ export async function replaceOpenQuestions(
     .where('audience', '==', 'all')
     .where('isPrinted', '==', false);
   for (const question of await listDocuments(questionSchema, query)) {
-    if (question.issueId !== null) await replaceQuestion(services, question);
+    if (question.issueId !== null) await withdrawQuestion(services, question);
   }
 }
