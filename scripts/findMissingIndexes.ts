@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+const fieldSchema = z.object({
+  fieldPath: z.string(),
+  order: z.string().optional(),
+  arrayConfig: z.string().optional(),
+});
+type IndexField = z.infer<typeof fieldSchema>;
+
+export const indexSchema = z.object({
+  collectionGroup: z.string(),
+  queryScope: z.string(),
+  fields: z.array(fieldSchema),
+});
+export type Index = z.infer<typeof indexSchema>;
+
+export const indexConfigSchema = z.object({
+  indexes: z.array(indexSchema),
+  fieldOverrides: z.array(
+    z.object({
+      collectionGroup: z.string(),
+      fieldPath: z.string(),
+      indexes: z.array(z.object({ queryScope: z.string() })),
+    }),
+  ),
+});
+type IndexConfig = z.infer<typeof indexConfigSchema>;
+
+/**
+ * The emulator reports `a == 1, b == 1` and `a == 1, b < 1` alike, but only the second needs a
+ * composite index. These fields (ids, flags and enums) are only ever compared for equality.
+ */
+const EQUALITY_FIELD_PATTERN =
+  /^(\w+Id|is[A-Z]\w*|createdBy|status|kind|role|audience|targetType)$/;
+
+function isEqualityField({ fieldPath, order, arrayConfig }: IndexField): boolean {
+  return (
+    arrayConfig !== undefined || (order === 'ASCENDING' && EQUALITY_FIELD_PATTERN.test(fieldPath))
+  );
+}
+
+function formatField({ fieldPath, order, arrayConfig }: IndexField): string {
+  return `${fieldPath} ${order ?? arrayConfig}`;
+}
+
+/** The order of equality fields does not matter to a query. */
+function getIndexKey({ collectionGroup, queryScope, fields }: Index): string {
+  const equalityFields = fields.filter(isEqualityField).map(formatField).sort();
+  const orderedFields = fields.filter((field) => !isEqualityField(field)).map(formatField);
+  return [collectionGroup, queryScope, ...equalityFields, ...orderedFields].join();
+}
+
+function hasSingleFieldIndex(config: IndexConfig, index: Index, field: IndexField): boolean {
+  const override = config.fieldOverrides.find(
+    ({ collectionGroup, fieldPath }) =>
+      collectionGroup === index.collectionGroup && fieldPath === field.fieldPath,
+  );
+  const indexes = override?.indexes ?? [{ queryScope: 'COLLECTION' }];
+  return indexes.some(({ queryScope }) => queryScope === index.queryScope);
+}
+
+function isServedBySingleFieldIndexes(config: IndexConfig, index: Index): boolean {
+  return (
+    (index.fields.length === 1 || index.fields.every(isEqualityField)) &&
+    index.fields.every((field) => hasSingleFieldIndex(config, index, field))
+  );
+}
+
+/** Returns each of `usedIndexes` that production Firestore would lack under `config`, once. */
+export function findMissingIndexes(usedIndexes: Index[], config: IndexConfig): Index[] {
+  const declaredKeys = new Set(config.indexes.map(getIndexKey));
+  const uniqueIndexes = new Map(usedIndexes.map((index) => [getIndexKey(index), index]));
+  return [...uniqueIndexes.values()].filter(
+    (index) =>
+      !declaredKeys.has(getIndexKey(index)) && !isServedBySingleFieldIndexes(config, index),
+  );
+}
