@@ -6,6 +6,9 @@ export async function deletePersonalPdfs(
   { firestore, mediaStore }: FunctionServices,
   userId: string,
 ): Promise<void> {
-  await mediaStore.deleteByPrefix(getPersonalPdfPrefix(userId));
+  const prefix = getPersonalPdfPrefix(userId);
+  await mediaStore.deleteByPrefix(prefix);
   await firestore.doc(`personalPdfs/${userId}`).delete();
+  // A build that finished between the two deletions still saw the record, and kept its output.
+  await mediaStore.deleteByPrefix(prefix);
 }

@@ -63,7 +63,8 @@ export class PagePainter {
       return this.textWriter.writeText(openPaperFont(run.fontId), run.text, x, baseline, style);
     }
     const emojiPath = run.kind === 'emoji' ? findEmojiPath(run.text) : null;
-    if (emojiPath) return this.textWriter.writeEmoji(emojiPath, x + run.width / 2, baseline, fontSize);
+    if (emojiPath)
+      return this.textWriter.writeEmoji(emojiPath, x + run.width / 2, baseline, fontSize);
 
     const segments = shapeText(run.text, run.fontId, 'ltr');
     const width = sumWidths(segments);

@@ -25,7 +25,9 @@ function formatNumber(value: number): number {
 
 function formatColor(color: string): string {
   const rgb = Number.parseInt(color.slice(1), 16);
-  return [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff].map((value) => formatNumber(value / 255)).join(' ');
+  return [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff]
+    .map((value) => formatNumber(value / 255))
+    .join(' ');
 }
 
 /** PDFKit's y axis points down, so the text matrix flips the glyphs upright. */

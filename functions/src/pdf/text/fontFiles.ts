@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import { FONTS, type FontId } from '@inkfold/core/typesetting/fonts';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 interface FallbackFamily {
   /** The file is opened only for graphemes that match. */
@@ -36,7 +38,7 @@ const openFonts = new Map<string, Font>();
 
 function openFont(packageName: string, file: string): Font {
   const specifier = `@expo-google-fonts/${packageName}/${file}`;
-  const font = openFonts.get(specifier) ?? openSync(require.resolve(specifier));
+  const font = openFonts.get(specifier) ?? create(readFileSync(require.resolve(specifier)));
   if ('fonts' in font) throw new TypeError(`${specifier} is a font collection`);
   openFonts.set(specifier, font);
   return font;

@@ -27,7 +27,9 @@ function splitWord(text: string, maxWidth: number, measureText: MeasureText): Wo
   const trimmedWidth = measureText(trimmedText);
   const graphemes = collectGraphemes(text);
   if (trimmedWidth <= maxWidth || graphemes.length === 1) {
-    return [{ text, trimmedWidth, width: trimmedWidth + measureText(text.slice(trimmedText.length)) }];
+    return [
+      { text, trimmedWidth, width: trimmedWidth + measureText(text.slice(trimmedText.length)) },
+    ];
   }
   const middleIndex = Math.ceil(graphemes.length / 2);
   return [graphemes.slice(0, middleIndex), graphemes.slice(middleIndex)].flatMap((half) =>

@@ -1,0 +1,29 @@
+import type { getIssuePdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { AppError } from '@inkfold/core/errors';
+
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireMember } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { requireDocument } from '../shared/documents';
+import { createFileName } from './createFileName';
+import { storeIssuePdf } from './storeIssuePdf';
+import { retryWhileStale } from './storePdf';
+
+export function getIssuePdf(
+  services: FunctionServices,
+  { userId, request: { issueId, ...printOptions } }: Call<typeof getIssuePdfContract>,
+): Promise<PdfFile> {
+  const { firestore, mediaStore } = services;
+  return retryWhileStale(async () => {
+    const issue = await requireDocument(issueSchema, firestore.doc(`issues/${issueId}`));
+    const { circle } = await requireMember(firestore, issue.circleId, userId);
+    if (issue.status !== 'published' || issue.cover === null) {
+      throw new AppError('notFound', `issueId ${issueId} is not published`);
+    }
+    const key = await storeIssuePdf(services, circle, issue, printOptions);
+    if (key === null) return null;
+    const fileName = createFileName(issue.cover.title, issue.cover.date);
+    return { url: await mediaStore.getUrl(key), fileName };
+  });
+}

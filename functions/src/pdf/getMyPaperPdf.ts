@@ -1,0 +1,124 @@
+import type { getMyPaperPdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
+import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { membershipSchema } from '@inkfold/core/documents/membership';
+import { userSchema } from '@inkfold/core/documents/user';
+import { composePersonalIssue } from '@inkfold/core/editions/composePersonalIssue';
+import {
+  canReadPersonalIssue,
+  listPersonalIssueIds,
+} from '@inkfold/core/editions/personalIssueAccess';
+import { AppError } from '@inkfold/core/errors';
+import { listStories } from '@inkfold/core/issue/IssueContent';
+import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
+import type { Language } from '@inkfold/core/primitives';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { getPersonalPdfPrefix, getRenditionKey } from '../media/mediaKeys';
+import { readIssueContent } from '../publication/readIssueContent';
+import type { FunctionServices } from '../services/FunctionServices';
+import type { Call } from '../shared/createCallable';
+import { listDocuments, requireDocument } from '../shared/documents';
+import { getDocumentsById } from '../shared/getDocumentsById';
+import { createFileName } from './createFileName';
+import { getDigest } from './getDigest';
+import { retryWhileStale, storePdf } from './storePdf';
+
+/** One circle's latest issue, with everything about it that changes the PDF. */
+interface Source {
+  id: string;
+  circleId: string;
+  partIds: string[];
+  revision: number;
+  hasExpiredPhotos: boolean;
+}
+
+async function listCircles(firestore: Firestore, userId: string): Promise<Circle[]> {
+  const query = firestore.collection('memberships').where('userId', '==', userId);
+  const circleIds = (await listDocuments(membershipSchema, query)).map(({ circleId }) => circleId);
+  const circles = await getDocumentsById(circleSchema, firestore.collection('circles'), circleIds);
+  return [...circles.values()];
+}
+
+async function listSources(services: FunctionServices, circles: Circle[]): Promise<Source[]> {
+  const collection = services.firestore.collection('issues');
+  const issues = await getDocumentsById(issueSchema, collection, listPersonalIssueIds(circles));
+  return circles.flatMap((circle) => {
+    const issue = issues.get(circle.latestIssue?.id ?? '');
+    if (!issue) return [];
+    const { id, circleId, partIds, revision, publishAt } = issue;
+    const hasExpiredPhotos = arePhotosExpired(circle, publishAt, services.getNow());
+    return { id, circleId, partIds, revision, hasExpiredPhotos };
+  });
+}
+
+/** Returns My Paper, and the circle of each photo that has not expired. */
+async function composeContent(firestore: Firestore, sources: Source[], language: Language) {
+  const circleIdsByPhotoKey = new Map<string, string>();
+  const issues = await Promise.all(
+    sources.map(async (source) => {
+      const issue = await readIssueContent(firestore, source);
+      const photos = source.hasExpiredPhotos
+        ? []
+        : listStories(issue).flatMap(({ photos }) => photos);
+      for (const { key } of photos) circleIdsByPhotoKey.set(key, source.circleId);
+      return issue;
+    }),
+  );
+  const content = composePersonalIssue(issues, language);
+  if (content === null) throw new AppError('notFound', 'No circle of the user has an issue');
+  return { content, circleIdsByPhotoKey };
+}
+
+/** Records the source circles for `deleteDerivedPdfs`, and drops the PDFs of earlier sources. */
+async function recordSources(services: FunctionServices, userId: string, sources: Source[]) {
+  const reference = services.firestore.doc(`personalPdfs/${userId}`);
+  const digest = getDigest(sources);
+  if ((await reference.get()).get('digest') === digest) return;
+  await services.mediaStore.deleteByPrefix(getPersonalPdfPrefix(userId));
+  await reference.set({ digest, circleIds: sources.map((source) => source.circleId) });
+}
+
+export function getMyPaperPdf(
+  services: FunctionServices,
+  { userId, request: { paperSize, isLargePrint } }: Call<typeof getMyPaperPdfContract>,
+): Promise<PdfFile> {
+  const { firestore, mediaStore } = services;
+  return retryWhileStale(async () => {
+    const user = await requireDocument(userSchema, firestore.doc(`users/${userId}`));
+    const circles = await listCircles(firestore, userId);
+    if (!canReadPersonalIssue(user, circles)) {
+      throw new AppError('planRequired', `userId ${userId} has no plan and no paid circle`);
+    }
+    const sources = await listSources(services, circles);
+    const { content, circleIdsByPhotoKey } = await composeContent(
+      firestore,
+      sources,
+      user.language,
+    );
+    await recordSources(services, userId, sources);
+
+    const digest = getDigest(sources);
+    const style = isLargePrint ? 'largePrint' : content.style;
+    const key = `${getPersonalPdfPrefix(userId)}${digest}-${user.language}-${style}-${paperSize}.pdf`;
+    const isStored = await storePdf(mediaStore, {
+      key,
+      prepare: async () => ({
+        content: { ...content, style },
+        paperSize,
+        async loadPhoto(photoKey, size) {
+          const circleId = circleIdsByPhotoKey.get(photoKey);
+          return circleId ? mediaStore.getBytes(getRenditionKey(circleId, photoKey, size)) : null;
+        },
+      }),
+      async isCurrent() {
+        const record = await firestore.doc(`personalPdfs/${userId}`).get();
+        const currentSources = await listSources(services, circles);
+        return record.get('digest') === digest && getDigest(currentSources) === digest;
+      },
+    });
+    if (!isStored) return null;
+    const fileName = createFileName(content.title, content.date);
+    return { url: await mediaStore.getUrl(key), fileName };
+  });
+}

@@ -1,0 +1,159 @@
+import type { GiftInvite } from '@inkfold/core/contracts/specialEditions';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
+import type { PaperSize } from '@inkfold/core/primitives';
+import type { FontId } from '@inkfold/core/typesetting/fonts';
+import type { Page, PageElement, PathElement } from '@inkfold/core/typesetting/Page';
+import { PAPER_STYLES, type ColorRole } from '@inkfold/core/typesetting/paperStyles';
+
+import { createQrCodeElement } from './createQrCodeElement';
+import { GIFT_CARD_TEXT } from './giftCardText';
+
+export type GiftCardCircle = Pick<
+  Circle,
+  'name' | 'language' | 'honoree' | 'dedication' | 'editionDate'
+>;
+
+const SHEET_SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
+
+/** A5, in points. Every position below is relative to the card's top left corner. */
+const WIDTH = 420;
+const HEIGHT = 595;
+const CENTER = WIDTH / 2;
+const TEXT_WIDTH = 310;
+const QR_CODE = { y: 318, size: 112, margin: 14 };
+const { fonts } = PAPER_STYLES.celebration;
+
+function createText(
+  text: string,
+  [y, lineCount]: [y: number, lineCount: number],
+  [fontId, fontSize]: [FontId, number],
+  color: ColorRole,
+): PageElement {
+  const lineHeight = fontSize * 1.3;
+  return {
+    kind: 'nativeText',
+    text: text.replace(/\s+/g, ' '),
+    x: CENTER - TEXT_WIDTH / 2,
+    y,
+    width: TEXT_WIDTH,
+    height: lineCount * lineHeight,
+    fontId,
+    fontSize,
+    lineHeight,
+    color,
+    direction: /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u.test(text) ? 'rtl' : 'ltr',
+    align: 'center',
+  };
+}
+
+function createPath(data: string, paint: Partial<PathElement>): PathElement {
+  const bounds = { x: 0, y: 0, width: WIDTH, height: HEIGHT, scale: 1 };
+  return { kind: 'path', ...bounds, data, fill: null, stroke: null, strokeWidth: 0, ...paint };
+}
+
+function getFramePath(inset: number): string {
+  return `M${inset} ${inset}H${WIDTH - inset}V${HEIGHT - inset}H${inset}Z`;
+}
+
+function getDiamondPath(x: number, y: number, radius: number): string {
+  return `M${x} ${y - radius}L${x + radius} ${y}L${x} ${y + radius}L${x - radius} ${y}Z`;
+}
+
+/** Returns `getPath` for each corner; `signX` and `signY` point from the corner into the card. */
+function getCornerPaths(
+  inset: number,
+  getPath: (x: number, y: number, signX: number, signY: number) => string,
+): string {
+  return [
+    getPath(inset, inset, 1, 1),
+    getPath(WIDTH - inset, inset, -1, 1),
+    getPath(inset, HEIGHT - inset, 1, -1),
+    getPath(WIDTH - inset, HEIGHT - inset, -1, -1),
+  ].join('');
+}
+
+/** Two laurel sprigs that point away from a diamond in the card's centre line. */
+function createLaurel(y: number): PathElement[] {
+  const leaves = [-1, 1].flatMap((sign) =>
+    [14, 26, 38, 50, 62].flatMap((offset) =>
+      [-1, 1].map((side) => {
+        const [dx, dy] = [sign * (14 - offset / 16), side * (8 - offset / 16)];
+        return `M${CENTER + sign * offset} ${y}q${dx * 0.2} ${dy} ${dx} ${dy}q${-dx * 0.2} ${-dy} ${-dx} ${-dy}z`;
+      }),
+    ),
+  );
+  const stems = `M${CENTER - 82} ${y}h72M${CENTER + 10} ${y}h72`;
+  return [
+    createPath(stems, { stroke: 'accent', strokeWidth: 0.6 }),
+    createPath(leaves.join('') + getDiamondPath(CENTER, y, 4), { fill: 'accent' }),
+  ];
+}
+
+function createFrame(): PathElement[] {
+  const cropMarks = getCornerPaths(
+    0,
+    (x, y, signX, signY) =>
+      `M${x - 6 * signX} ${y}h${-16 * signX}M${x} ${y - 6 * signY}v${-16 * signY}`,
+  );
+  return [
+    createPath(cropMarks, { stroke: 'muted', strokeWidth: 0.4 }),
+    createPath(getFramePath(0), { fill: 'tint' }),
+    createPath(getFramePath(18), { stroke: 'accent', strokeWidth: 1.6 }),
+    createPath(getFramePath(23), { stroke: 'accent', strokeWidth: 0.5 }),
+    createPath(
+      getCornerPaths(33, (x, y) => getDiamondPath(x, y, 3.5)),
+      { fill: 'accent' },
+    ),
+  ];
+}
+
+function createQrCode(link: string): PageElement[] {
+  const { y, size, margin } = QR_CODE;
+  const [x, panelSize] = [CENTER - size / 2, size + 2 * margin];
+  const panel = `M${x - margin} ${y - margin}h${panelSize}v${panelSize}h${-panelSize}z`;
+  return [
+    createPath(panel, { fill: 'background', stroke: 'accent', strokeWidth: 0.5 }),
+    createQrCodeElement(link, x, y, size),
+  ];
+}
+
+function moveElement(element: PageElement, dx: number, dy: number): PageElement {
+  return element.kind === 'line' ? element : { ...element, x: element.x + dx, y: element.y + dy };
+}
+
+/** Returns one sheet with an A5 card between crop marks, in the Celebration style. */
+export function layoutGiftCard(
+  { name, language, honoree, dedication, editionDate }: GiftCardCircle,
+  { code, link }: GiftInvite,
+  paperSize: PaperSize,
+): Page {
+  const text = GIFT_CARD_TEXT[language];
+  const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
+  const availability =
+    editionDate && text.formatAvailability(dateFormat.format(new Date(editionDate)));
+  const elements = [
+    ...createFrame(),
+    createText(text.kicker.toUpperCase(), [62, 1], [fonts.label, 9], 'accent'),
+    createText(honoree ?? name, [80, 1], [fonts.masthead, 50], 'text'),
+    ...createLaurel(162),
+    createText(name, [182, 1], [fonts.headline, 24], 'text'),
+    createText(dedication || text.instruction, [224, 4], [fonts.italic, 12.5], 'text'),
+    ...createQrCode(link),
+    createText(dedication ? text.instruction : '', [454, 2], [fonts.body, 10], 'text'),
+    createText(text.codeLabel, [dedication ? 490 : 472, 1], [fonts.body, 10], 'muted'),
+    createText(formatInviteCode(code), [dedication ? 504 : 486, 1], [fonts.label, 18], 'text'),
+    createText(availability ?? '', [540, 1], [fonts.italic, 10.5], 'accent'),
+  ];
+  const sheet = SHEET_SIZES[paperSize];
+  const [dx, dy] = [(sheet.width - WIDTH) / 2, (sheet.height - HEIGHT) / 2];
+  return {
+    ...sheet,
+    number: 1,
+    elements: elements.map((element) => moveElement(element, dx, dy)),
+    regions: [],
+    paragraphs: [],
+    anchors: [],
+    references: [],
+  };
+}

@@ -1,0 +1,110 @@
+import type { YearbookRequest } from '@inkfold/core/contracts/pdf';
+import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { composeYearbook } from '@inkfold/core/editions/composeYearbook';
+import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+
+import { getRenditionKey } from '../../media/mediaKeys';
+import { readIssueContent } from '../../publication/readIssueContent';
+import type { FunctionServices } from '../../services/FunctionServices';
+import { findDocument, listDocuments } from '../../shared/documents';
+import { mapConcurrently } from '../../shared/mapConcurrently';
+import { storePdf } from '../storePdf';
+import {
+  createYearQuery,
+  getBuildReference,
+  getVariantPrefix,
+  getYearbookKey,
+  yearbookBuildSchema,
+  type YearbookBuild,
+} from './yearbookBuilds';
+
+const READ_CONCURRENCY = 8;
+/** The smallest change of progress that is worth a write. */
+const PROGRESS_STEP = 0.05;
+
+type UpdateBuild = (fields: Partial<Pick<YearbookBuild, 'status' | 'progress'>>) => Promise<void>;
+
+/** The returned function does nothing once a removal or a newer build has replaced the record. */
+function createBuildUpdater(
+  { firestore, getNow }: FunctionServices,
+  request: YearbookRequest,
+  pdfKey: string,
+): UpdateBuild {
+  const reference = getBuildReference(firestore, request);
+  return (fields) =>
+    firestore.runTransaction(async (transaction) => {
+      if ((await transaction.get(reference)).get('pdfKey') !== pdfKey) return;
+      transaction.update(reference, { ...fields, updatedAt: new Date(getNow()) });
+    });
+}
+
+async function readYearbook(
+  { firestore }: FunctionServices,
+  circle: Circle,
+  { year, isLargePrint }: YearbookRequest,
+): Promise<IssueContent | null> {
+  const issues = await listDocuments(issueSchema, createYearQuery(firestore, circle, year));
+  const contents = await mapConcurrently(issues, READ_CONCURRENCY, (issue) =>
+    readIssueContent(firestore, issue),
+  );
+  return composeYearbook(isLargePrint ? { ...circle, style: 'largePrint' } : circle, contents);
+}
+
+async function storeYearbook(
+  services: FunctionServices,
+  circle: Circle,
+  request: YearbookRequest,
+  updateBuild: UpdateBuild,
+): Promise<void> {
+  const { firestore, mediaStore } = services;
+  const content = await readYearbook(services, circle, request);
+  if (content === null) return updateBuild({ status: 'empty' });
+
+  let reportedProgress = 0;
+  async function reportProgress(progress: number): Promise<void> {
+    if (progress - reportedProgress < PROGRESS_STEP) return;
+    reportedProgress = progress;
+    await updateBuild({ progress });
+  }
+
+  const key = getYearbookKey(circle, request);
+  await mediaStore.deleteByPrefix(getVariantPrefix(request));
+  const isStored = await storePdf(mediaStore, {
+    key,
+    prepare: async () => ({
+      content,
+      paperSize: request.paperSize,
+      loadPhoto: (photoKey, size) =>
+        mediaStore.getBytes(getRenditionKey(circle.id, photoKey, size)),
+      onProgress: reportProgress,
+    }),
+    async isCurrent() {
+      const currentCircle = await findDocument(circleSchema, firestore.doc(`circles/${circle.id}`));
+      return currentCircle !== null && getYearbookKey(currentCircle, request) === key;
+    },
+  });
+  if (isStored) await updateBuild({ status: 'ready', progress: 1 });
+}
+
+/** A stale task does nothing: the next `getYearbookPdf` call derives a new key and enqueues again. */
+export async function buildYearbook(
+  services: FunctionServices,
+  request: YearbookRequest,
+): Promise<void> {
+  const { firestore } = services;
+  const [circle, build] = await Promise.all([
+    findDocument(circleSchema, firestore.doc(`circles/${request.circleId}`)),
+    findDocument(yearbookBuildSchema, getBuildReference(firestore, request)),
+  ]);
+  if (circle === null || build?.status !== 'building') return;
+  if (build.pdfKey !== getYearbookKey(circle, request)) return;
+
+  const updateBuild = createBuildUpdater(services, request, build.pdfKey);
+  try {
+    await storeYearbook(services, circle, request, updateBuild);
+  } catch (error) {
+    await updateBuild({ status: 'failed' });
+    throw error;
+  }
+}
