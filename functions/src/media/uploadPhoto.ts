@@ -11,6 +11,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { findDocument, parseSnapshot } from '../shared/documents';
+import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { PHOTO_GRACE_PERIOD_MS } from './cleanUpPhotos';
 import { getRenditionKey } from './mediaKeys';
 import { requireContributor } from './requireContributor';
@@ -20,7 +21,7 @@ type Upload = Pick<PhotoRecord, 'id' | 'circleId' | 'ownerId' | 'postId'>;
 
 /** Well above `LIMITS.photosPerPost`, because an author may replace photos while drafting. */
 export const MAX_UPLOADS_PER_POST = 40;
-export const MAX_UPLOADS_PER_USER_AND_DAY = 300;
+export const UPLOAD_RATE_LIMIT: RateLimit = { name: 'photoUploads', limit: 300, windowMs: DAY_MS };
 
 function decodeBase64(base64: string): Buffer {
   const byteLength = Buffer.byteLength(base64, 'base64');
@@ -50,23 +51,16 @@ async function checkPostEditable(firestore: Firestore, upload: Upload): Promise<
   }
 }
 
-async function checkUploadCounts(services: FunctionServices, upload: Upload): Promise<void> {
-  const ownPhotos = services.firestore.collection('photos').where('ownerId', '==', upload.ownerId);
-  const [postUploads, recentUploads] = await Promise.all([
-    ownPhotos.where('postId', '==', upload.postId).count().get(),
-    ownPhotos
-      .where('createdAt', '>', new Date(services.getNow() - DAY_MS))
-      .count()
-      .get(),
-  ]);
-  if (upload.postId !== null && postUploads.data().count >= MAX_UPLOADS_PER_POST) {
-    throw new AppError('photoLimit', `postId ${upload.postId} has too many uploads`, {
+async function checkUploadCount(firestore: Firestore, { ownerId, postId }: Upload): Promise<void> {
+  if (postId === null) return;
+  const uploads = firestore
+    .collection('photos')
+    .where('ownerId', '==', ownerId)
+    .where('postId', '==', postId);
+  const uploadCount = (await uploads.count().get()).data().count;
+  if (uploadCount >= MAX_UPLOADS_PER_POST) {
+    throw new AppError('photoLimit', `postId ${postId} has ${uploadCount} uploads`, {
       limit: MAX_UPLOADS_PER_POST,
-    });
-  }
-  if (recentUploads.data().count >= MAX_UPLOADS_PER_USER_AND_DAY) {
-    throw new AppError('rateLimited', `ownerId ${upload.ownerId} has too many uploads today`, {
-      limit: MAX_UPLOADS_PER_USER_AND_DAY,
     });
   }
 }
@@ -102,7 +96,7 @@ export async function uploadPhoto(
 
   const record = await findDocument(photoRecordSchema, firestore.doc(`photos/${key}`));
   if (record === null) {
-    await checkUploadCounts(services, upload);
+    await checkUploadCount(firestore, upload);
   } else {
     checkKeyOwner(record, upload);
     const isComplete = await mediaStore.hasKey(getRenditionKey(circleId, key, 1600));
@@ -113,6 +107,7 @@ export async function uploadPhoto(
   const { createRenditions } = await import('./createRenditions');
   const renditions = await createRenditions(bytes);
   const photo = { key, width: renditions.width, height: renditions.height };
+  await consumeRateLimit(services, UPLOAD_RATE_LIMIT, userId);
   await writeRecord(services, upload, photo);
   await storeRenditions(mediaStore, circleId, key, renditions);
   return photo;

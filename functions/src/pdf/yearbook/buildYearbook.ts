@@ -69,7 +69,6 @@ async function storeYearbook(
   }
 
   const key = getYearbookKey(circle, request);
-  await mediaStore.deleteByPrefix(getVariantPrefix(request));
   const isStored = await storePdf(mediaStore, {
     key,
     prepare: async () => ({
@@ -102,6 +101,7 @@ export async function buildYearbook(
 
   const updateBuild = createBuildUpdater(services, request, build.pdfKey);
   try {
+    await services.mediaStore.deleteByPrefix(getVariantPrefix(request));
     await storeYearbook(services, circle, request, updateBuild);
   } catch (error) {
     await updateBuild({ status: 'failed' });

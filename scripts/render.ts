@@ -1,0 +1,71 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { composeIssue } from '@inkfold/core/composition/composeIssue';
+import { paperSizeSchema, paperStyleIdSchema } from '@inkfold/core/primitives';
+import { z } from 'zod';
+
+import { FakeMediaStore } from '../dev/fakes/FakeMediaStore';
+import { getRenditionKey } from '../functions/src/media/mediaKeys';
+import { renderContent } from '../functions/src/pdf/render/renderContent';
+import { FIXTURE_CIRCLE_ID, importFixture } from './fixtures/importFixture';
+
+const USAGE = 'Usage: npm run render -- <fixture.json> <out.pdf> [--style classic] [--paper a4]';
+
+const optionsSchema = z.object({ style: paperStyleIdSchema, paper: paperSizeSchema });
+type Options = z.infer<typeof optionsSchema>;
+
+/** npm runs scripts in the project's root, and names the caller's directory in `INIT_CWD`. */
+function resolvePath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', filePath);
+}
+
+/** Returns the milliseconds from composition to the finished file. */
+async function renderFixture(fixturePath: string, outputPath: string, { style, paper }: Options) {
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'inkfold-render-'));
+  try {
+    const mediaStore = new FakeMediaStore(mediaDirectory, '');
+    const input = await importFixture(fixturePath, style, mediaStore);
+    await mkdir(path.dirname(outputPath), { recursive: true });
+    const startTime = performance.now();
+    await renderContent(
+      composeIssue(input),
+      {
+        paperSize: paper,
+        loadPhoto: (key, size) =>
+          mediaStore.getBytes(getRenditionKey(FIXTURE_CIRCLE_ID, key, size)),
+      },
+      createWriteStream(outputPath),
+    );
+    return Math.round(performance.now() - startTime);
+  } finally {
+    await rm(mediaDirectory, { recursive: true });
+  }
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      style: { type: 'string', default: 'classic' },
+      paper: { type: 'string', default: 'a4' },
+    },
+  });
+  const [fixturePath, outputPath] = positionals.map(resolvePath);
+  if (!fixturePath || !outputPath) throw new Error(USAGE);
+  const options = optionsSchema.parse(values);
+
+  const warmupPath = process.env.WARMUP_FIXTURE;
+  if (warmupPath) await renderFixture(resolvePath(warmupPath), outputPath, options);
+  const renderMs = await renderFixture(fixturePath, outputPath, options);
+  const maxRssMb = Math.round(process.resourceUsage().maxRSS / 1024);
+  console.log(JSON.stringify({ renderMs, maxRssMb }));
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof z.ZodError ? z.prettifyError(error) : error);
+  process.exitCode = 1;
+});
