@@ -1,0 +1,135 @@
+import { issueSchema } from '@inkfold/core/documents/issue';
+
+import { getRenditionKey } from '../../functions/src/media/mediaKeys';
+import { publishIssue } from '../../functions/src/publication/publishIssue';
+import { readIssueContent } from '../../functions/src/publication/readIssueContent';
+import { requireDocument } from '../../functions/src/shared/documents';
+import { createTestBackend } from './createTestBackend';
+import { createTestCircle, createTestMember, createTestPost } from './documents';
+import { writeStoredState } from './storedState';
+
+/** Occurs only in the post `markedPost`. */
+export const POST_MARKER = 'Zanzibar';
+/** Occurs in the author's name and in all their other content. */
+export const AUTHOR_MARKER = 'Quetzal';
+export const AUTHOR_BIRTHDAY = '1961-01-12';
+
+const OTHER_STORIES = [
+  ['Garden Party', 'The garden was ready for 12 guests.'],
+  ['Rain Again', 'We carried the table into the barn.'],
+  ['Banana Bread', 'The bread is in the oven.'],
+];
+
+export async function readIssue(backend, issueId) {
+  const { firestore } = backend.services;
+  const issue = await requireDocument(issueSchema, firestore.doc(`issues/${issueId}`));
+  return { issue, content: await readIssueContent(firestore, issue) };
+}
+
+/** Moves the clock to the open issue's cutoff and returns the issue's id. */
+export async function advanceToCutoff(backend, circleId) {
+  const { openIssue } = (await backend.services.firestore.doc(`circles/${circleId}`).get()).data();
+  backend.now = Math.max(backend.now, openIssue.publishAt.toMillis());
+  return openIssue.id;
+}
+
+/** Publishes without building the PDF. */
+export async function publishOpenIssue(backend, circleId) {
+  const issueId = await advanceToCutoff(backend, circleId);
+  await publishIssue(backend.services, issueId);
+  backend.services.taskQueue.pendingTasks.length = 0;
+  return issueId;
+}
+
+/** Writes an unclaimed reaction, answer or question. */
+export async function writeMessage(backend, path, fields) {
+  const now = new Date(backend.now);
+  const defaults = { issueId: null, createdAt: now, updatedAt: now };
+  await backend.services.firestore.doc(path).set({ ...defaults, ...fields });
+}
+
+async function writePhoto(backend, circleId, ownerId) {
+  const { firestore, mediaStore } = backend.services;
+  const { default: sharp } = await import('sharp');
+  const size = { width: 80, height: 60 };
+  const image = sharp({ create: { ...size, channels: 3, background: 'teal' } });
+  // Decoders ignore bytes after the image, so the marker makes the file searchable.
+  const bytes = Buffer.concat([await image.jpeg().toBuffer(), Buffer.from(POST_MARKER)]);
+  const record = { circleId, ownerId, postId: 'markedPost', createdAt: new Date(backend.now) };
+  await firestore.doc('photos/markedPhoto').set({ ...record, ...size });
+  for (const renditionSize of [520, 1040, 1600]) {
+    await mediaStore.put(getRenditionKey(circleId, 'markedPhoto', renditionSize), bytes);
+  }
+}
+
+async function writeFirstWeek(backend, { circleId, issueId, editorId, authorId }) {
+  const { firestore } = backend.services;
+  await writePhoto(backend, circleId, authorId);
+  await createTestPost(backend, circleId, authorId, {
+    id: 'markedPost',
+    headline: `${POST_MARKER} Adventure`,
+    body: `We sailed to ${POST_MARKER} in 3 days. The market of ${POST_MARKER} was by the harbour.`,
+    photoKeys: ['markedPhoto'],
+  });
+  for (const [index, [headline, body]] of OTHER_STORIES.entries()) {
+    await createTestPost(backend, circleId, editorId, { id: `post${index}`, headline, body });
+  }
+  const text = `${AUTHOR_MARKER} writes`;
+  const board = { circleId, authorId, audience: 'board', isPrinted: false, text };
+  await writeMessage(backend, 'questions/boardQuestion', board);
+  const weekly = { ...board, audience: 'all', issueId };
+  await writeMessage(backend, 'questions/weekly', weekly);
+  const answer = { circleId, questionId: 'weekly', userId: authorId, text };
+  await writeMessage(backend, `answers/weekly_${authorId}`, answer);
+
+  const updatedAt = new Date(backend.now);
+  const event = { circleId, createdBy: authorId, kind: 'event', title: text, date: '2027-01-13' };
+  const vote = { circleId, pollId: 'poll', userId: authorId, optionIndex: 0 };
+  await firestore
+    .batch()
+    .set(firestore.doc('events/markedEvent'), { ...event, updatedAt })
+    .set(firestore.doc('polls/poll'), { circleId, issueId, question: 'Tea?', options: ['Y', 'N'] })
+    .set(firestore.doc(`votes/poll_${authorId}`), { ...vote, updatedAt })
+    .update(firestore.doc(`issues/${issueId}`), { questionId: 'weekly', pollId: 'poll' })
+    .update(firestore.doc(`users/${authorId}`), { birthday: AUTHOR_BIRTHDAY })
+    .commit();
+}
+
+async function writeSecondWeek(backend, { circleId, editorId, authorId }) {
+  const letter = { circleId, kind: 'letter', postId: 'markedPost', userId: editorId };
+  await writeMessage(backend, 'reactions/editorLetter', { ...letter, text: 'What a journey' });
+  await writeMessage(backend, 'reactions/markedLetter', {
+    ...letter,
+    postId: 'post0',
+    userId: authorId,
+    text: `${AUTHOR_MARKER} agrees`,
+  });
+  const answer = { circleId, questionId: 'boardQuestion', userId: editorId, text: 'In May' };
+  await writeMessage(backend, `answers/boardQuestion_${editorId}`, answer);
+  const draft = { status: 'draft', submittedAt: null, headline: `${AUTHOR_MARKER} drafts` };
+  await createTestPost(backend, circleId, authorId, draft);
+}
+
+/**
+ * Writes a paid club whose first issue prints marked content of every kind. Its open second issue
+ * will quote that content above letters and answers, and in the crossword's solution.
+ */
+export async function createRemovalScenario(backend) {
+  const circle = await createTestCircle(backend, { kind: 'club', planTier: 'club' });
+  const { circleId } = circle;
+  const authorId = await createTestMember(backend, circleId, { displayName: AUTHOR_MARKER });
+  const readerId = await createTestMember(backend, circleId, { displayName: 'Ben' });
+  const scenario = { ...circle, authorId, readerId };
+  await writeFirstWeek(backend, scenario);
+  await publishOpenIssue(backend, circleId);
+  await writeSecondWeek(backend, scenario);
+  return scenario;
+}
+
+/** Returns a cleared backend that holds `state`, with its clock at `now`. */
+export async function restoreBackend(state, now) {
+  const backend = await createTestBackend();
+  backend.now = now;
+  await writeStoredState(backend, state);
+  return backend;
+}
