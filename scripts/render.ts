@@ -11,7 +11,8 @@ import { z } from 'zod';
 import { FakeMediaStore } from '../dev/fakes/FakeMediaStore';
 import { getRenditionKey } from '../functions/src/media/mediaKeys';
 import { renderContent } from '../functions/src/pdf/render/renderContent';
-import { FIXTURE_CIRCLE_ID, importFixture } from './fixtures/importFixture';
+import { FIXTURE_CIRCLE_ID } from './fixtures/Fixture';
+import { importFixture } from './fixtures/importFixture';
 
 const USAGE = 'Usage: npm run render -- <fixture.json> <out.pdf> [--style classic] [--paper a4]';
 
@@ -28,7 +29,7 @@ async function renderFixture(fixturePath: string, outputPath: string, { style, p
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'inkfold-render-'));
   try {
     const mediaStore = new FakeMediaStore(mediaDirectory, '');
-    const input = await importFixture(fixturePath, style, mediaStore);
+    const input = importFixture(fixturePath, style, mediaDirectory);
     await mkdir(path.dirname(outputPath), { recursive: true });
     const startTime = performance.now();
     await renderContent(

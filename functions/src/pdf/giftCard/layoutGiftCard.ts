@@ -21,7 +21,7 @@ const WIDTH = 420;
 const HEIGHT = 595;
 const CENTER = WIDTH / 2;
 const TEXT_WIDTH = 310;
-const QR_CODE = { y: 318, size: 112, margin: 14 };
+const QR_CODE = { y: 312, size: 112, margin: 14 };
 const { fonts } = PAPER_STYLES.celebration;
 
 function createText(

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { Font, Glyph, Subset } from 'fontkit';
+import type { Font, Glyph } from 'fontkit';
 
 /** PDF measures glyphs in thousandths of an em. */
 export const GLYPH_UNITS_PER_EM = 1000;
@@ -13,10 +13,9 @@ function formatCode(code: number): string {
   return code.toString(16).padStart(4, '0');
 }
 
-function formatUnicode(codePoints: number[]): string {
-  return Buffer.from(String.fromCodePoint(...codePoints), 'utf16le')
-    .swap16()
-    .toString('hex');
+/** Returns big-endian UTF-16 in hexadecimal. */
+export function formatUtf16(text: string): string {
+  return Buffer.from(text, 'utf16le').swap16().toString('hex');
 }
 
 /** A subset's name starts with six capitals that distinguish it from other subsets of the font. */
@@ -33,9 +32,11 @@ export class EmbeddedFont {
   readonly reference: PDFKit.PDFKitReference;
   /** Converts font units to glyph units. */
   readonly scale: number;
-  private readonly subset: Subset;
-  /** Indexed by character code, which is the glyph's id in the subset. */
-  private readonly glyphs: Glyph[];
+  /**
+   * Character codes, in insertion order. Several Arabic letters share one outline, so a code stands
+   * for a fontkit `Glyph`, which is an outline together with the characters that produced it.
+   */
+  private readonly codes = new Map<Glyph, string>();
 
   constructor(
     private readonly document: PDFKit.PDFDocument,
@@ -44,20 +45,22 @@ export class EmbeddedFont {
   ) {
     this.reference = document.ref({});
     this.scale = GLYPH_UNITS_PER_EM / font.unitsPerEm;
-    this.subset = font.createSubset();
-    this.glyphs = [font.getGlyph(0)];
+    this.encodeGlyph(font.getGlyph(0));
   }
 
-  /** Adds `glyph` to the subset and returns its character code in hexadecimal. */
+  /** Returns the character code of `glyph` in hexadecimal, and marks the glyph as used. */
   encodeGlyph(glyph: Glyph): string {
-    const code = this.subset.includeGlyph(glyph);
-    this.glyphs[code] ??= glyph;
-    return formatCode(code);
+    const code = this.codes.get(glyph) ?? formatCode(this.codes.size);
+    this.codes.set(glyph, code);
+    return code;
   }
 
   /** Writes the font objects. Call it once, after the last page. */
   embed(): void {
-    const fontProgram = this.subset.encode();
+    const glyphs = [...this.codes.keys()];
+    const subset = this.font.createSubset();
+    const subsetIds = glyphs.map((glyph) => formatCode(subset.includeGlyph(glyph)));
+    const fontProgram = subset.encode();
     const name = `${createSubsetTag(fontProgram)}+${this.font.postscriptName}`;
     const descendantFont = this.writeObject({
       Type: 'Font',
@@ -66,8 +69,8 @@ export class EmbeddedFont {
       // PDFKit writes a primitive string as a name, and a String object as a string.
       CIDSystemInfo: { Registry: Object('Adobe'), Ordering: Object('Identity'), Supplement: 0 },
       FontDescriptor: this.writeDescriptor(name, fontProgram),
-      W: [0, this.glyphs.map((glyph) => glyph.advanceWidth * this.scale)],
-      CIDToGIDMap: 'Identity',
+      W: [0, glyphs.map((glyph) => glyph.advanceWidth * this.scale)],
+      CIDToGIDMap: this.writeObject({}, Buffer.from(subsetIds.join(''), 'hex')),
     });
     Object.assign(this.reference.data, {
       Type: 'Font',
@@ -104,8 +107,10 @@ export class EmbeddedFont {
 
   /** Returns the CMap that makes the text selectable and searchable. */
   private createUnicodeMap(): string {
-    const entries = this.glyphs.flatMap(({ codePoints }, code) =>
-      codePoints.length === 0 ? [] : `<${formatCode(code)}> <${formatUnicode(codePoints)}>`,
+    const entries = [...this.codes].flatMap(([{ codePoints }, code]) =>
+      codePoints.length === 0
+        ? []
+        : `<${code}> <${formatUtf16(String.fromCodePoint(...codePoints))}>`,
     );
     const blocks: string[] = [];
     for (let index = 0; index < entries.length; index += MAX_CMAP_BLOCK_LENGTH) {

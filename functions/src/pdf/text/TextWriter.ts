@@ -1,7 +1,7 @@
-import type { Font, GlyphRun } from 'fontkit';
+import type { Font } from 'fontkit';
 
-import { EmbeddedFont, GLYPH_UNITS_PER_EM } from './EmbeddedFont';
-import type { ShapedSegment } from './shapeText';
+import { EmbeddedFont, formatUtf16, GLYPH_UNITS_PER_EM } from './EmbeddedFont';
+import type { GlyphSegment, ShapedSegment } from './shapeText';
 import { shapeWord } from './shapeWord';
 
 export interface TextStyle {
@@ -18,6 +18,8 @@ export interface TextSpacing {
 
 /** How far an emoji reaches above the baseline, in em. */
 const EMOJI_ASCENT = 0.86;
+/** Shaping reorders this script's letters, so copied text needs the original order. */
+const REORDERING_SCRIPT = /\p{sc=Devanagari}/u;
 
 function formatNumber(value: number): number {
   return Math.round(value * 1000) / 1000;
@@ -72,7 +74,7 @@ export class TextWriter {
       if (segment.kind === 'emoji') {
         this.writeEmoji(segment.path, left + width / 2, baseline, style.fontSize);
       } else {
-        this.writeGlyphRun(segment.font, segment.run, left, baseline, style);
+        this.writeGlyphs(segment, left, baseline, style);
       }
       left += width;
     }
@@ -106,7 +108,12 @@ export class TextWriter {
   }
 
   /** Positions each glyph by itself, because marks have offsets in both directions. */
-  private writeGlyphRun(font: Font, run: GlyphRun, x: number, baseline: number, style: TextStyle) {
+  private writeGlyphs(
+    { text, font, run }: GlyphSegment,
+    x: number,
+    baseline: number,
+    style: TextStyle,
+  ) {
     const embeddedFont = this.useFont(font);
     const scale = style.fontSize / font.unitsPerEm;
     const operators: string[] = [];
@@ -117,7 +124,9 @@ export class TextWriter {
       operators.push(`${matrix} <${embeddedFont.encodeGlyph(glyph)}> Tj`);
       left += xAdvance * scale;
     }
-    this.writeTextObject(embeddedFont, style, 0, operators.join(' '));
+    const body = operators.join(' ');
+    const span = `/Span << /ActualText <feff${formatUtf16(text)}> >> BDC ${body} EMC`;
+    this.writeTextObject(embeddedFont, style, 0, REORDERING_SCRIPT.test(text) ? span : body);
   }
 
   private writeTextObject(font: EmbeddedFont, style: TextStyle, tracking: number, body: string) {

@@ -8,10 +8,16 @@ import { findFont, openReplacementFont } from './fontFiles';
 
 export type Direction = 'ltr' | 'rtl';
 
+export interface GlyphSegment {
+  kind: 'glyphs';
+  text: string;
+  font: Font;
+  run: GlyphRun;
+  width: number;
+}
+
 /** `width` is in em. */
-export type ShapedSegment =
-  | { kind: 'glyphs'; font: Font; run: GlyphRun; width: number }
-  | { kind: 'emoji'; path: string; width: number };
+export type ShapedSegment = GlyphSegment | { kind: 'emoji'; path: string; width: number };
 
 /** Text of one font and bidi level, which starts at `index` in the input. */
 interface TextSegment {
@@ -61,7 +67,7 @@ function splitSegments(text: string, fontId: FontId, levels: Uint8Array): TextSe
 function shapeSegment({ text, level, source }: TextSegment): ShapedSegment {
   if (typeof source === 'string') return { kind: 'emoji', path: source, width: EMOJI_WIDTH_EM };
   const run = source.layout(text, [], null, null, isRightToLeft(level) ? 'rtl' : 'ltr');
-  return { kind: 'glyphs', font: source, run, width: run.advanceWidth / source.unitsPerEm };
+  return { kind: 'glyphs', text, font: source, run, width: run.advanceWidth / source.unitsPerEm };
 }
 
 /** Shapes one line in any script, and returns its segments from left to right. */

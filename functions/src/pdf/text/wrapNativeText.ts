@@ -20,6 +20,7 @@ type MeasureText = (text: string) => number;
 
 const WORD = /[^ ]+ */g;
 const SHRINK_FACTOR = 0.92;
+const ROUNDING_TOLERANCE = 0.01;
 
 /** Halves a word that is wider than `maxWidth` until each part fits. */
 function splitWord(text: string, maxWidth: number, measureText: MeasureText): Word[] {
@@ -61,7 +62,7 @@ export function wrapNativeText(element: NativeTextElement): WrappedText {
     const fontSize = element.fontSize * scale;
     const lineHeight = element.lineHeight * scale;
     const lines = breakLines(element.text, element.width / fontSize, measureText);
-    const maxLineCount = Math.max(1, Math.round(element.height / lineHeight));
+    const maxLineCount = Math.max(1, Math.floor(element.height / lineHeight + ROUNDING_TOLERANCE));
     if (lines.length <= maxLineCount) return { lines: lines.map(shapeLine), fontSize, lineHeight };
   }
 }
