@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { circleSchema } from '@inkfold/core/documents/circle';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { listStories } from '@inkfold/core/issue/IssueContent';
+
+import { runFunction } from '../../dev/runFunction';
+import { publishIssue } from '../../functions/src/publication/publishIssue';
+import { readIssueContent } from '../../functions/src/publication/readIssueContent';
+import { requireDocument } from '../../functions/src/shared/documents';
+
+export async function readData(backend, path) {
+  return (await backend.services.firestore.doc(path).get()).data();
+}
+
+export function readCircle(backend, circleId) {
+  return requireDocument(circleSchema, backend.services.firestore.doc(`circles/${circleId}`));
+}
+
+export async function readContent(backend, issueId) {
+  const { firestore } = backend.services;
+  const issue = await requireDocument(issueSchema, firestore.doc(`issues/${issueId}`));
+  return readIssueContent(firestore, issue);
+}
+
+/** Runs the scheduled function `schedulerName` and the tasks it enqueues, but no follow-up task. */
+export async function runScheduledTasks(backend, schedulerName) {
+  const { pendingTasks } = backend.services.taskQueue;
+  const startIndex = pendingTasks.length;
+  await runFunction(backend.functions, schedulerName, {});
+  return Promise.allSettled(
+    pendingTasks
+      .splice(startIndex)
+      .map(({ name, payload }) => runFunction(backend.functions, name, { data: payload })),
+  );
+}
+
+/** Sets the clock to the open issue's cutoff plus `delayMs`, publishes it and returns its content. */
+export async function publishOpenIssue(backend, circleId, delayMs = 0) {
+  const { openIssue } = await readCircle(backend, circleId);
+  backend.now = openIssue.publishAt + delayMs;
+  await publishIssue(backend.services, openIssue.id);
+  return readContent(backend, openIssue.id);
+}
+
+export function listStoryIds(content) {
+  return listStories(content).map(({ id }) => id);
+}
+
+export function listLetterTexts(content) {
+  return content.letterGroups.flatMap(({ letters }) => letters.map(({ text }) => text));
+}
+
+/** Writes an unclaimed reaction, answer or question with the backend's time, and returns its id. */
+export async function writeMessage(backend, collectionName, { id = randomUUID(), ...fields }) {
+  const now = new Date(backend.now);
+  await backend.services.firestore
+    .doc(`${collectionName}/${id}`)
+    .set({ issueId: null, createdAt: now, updatedAt: now, ...fields });
+  return id;
+}
+
+export function writeLetter(backend, fields) {
+  return writeMessage(backend, 'reactions', { kind: 'letter', text: 'Lovely!', ...fields });
+}
+
+export function writeEvent(backend, { id = randomUUID(), ...fields }) {
+  const updatedAt = new Date(backend.now);
+  return backend.services.firestore.doc(`events/${id}`).set({ updatedAt, ...fields });
+}
