@@ -140,6 +140,16 @@ describe('update', () => {
     expect(await updatePost({ status: 'draft', submittedAt: null, issueId: null })).toBe(expected);
   });
 
+  it('stays within the expression limit when every optional check applies', async () => {
+    await seedDocuments({
+      [PATH]: { ...DRAFT, kind: 'wish' },
+      'circles/circle': SPECIAL_EDITION,
+      'teams/team': { circleId: 'circle' },
+    });
+
+    expect(await updatePost({ ...SUBMIT, photoKeys: [...'abcdef'], teamId: 'team' })).toBe(ALLOWED);
+  });
+
   it('allows an edit that keeps the teamId of a deleted team', async () => {
     await seedDocuments({ [PATH]: { ...DRAFT, teamId: 'deletedTeam' } });
 
