@@ -9,7 +9,6 @@ const CIRCLE_COLLECTIONS = [
   'memberships',
   'blockedMembers',
   'invites',
-  'inviteStates',
   'issues',
   'crosswords',
   'publicationHistories',
