@@ -11,16 +11,17 @@ const MIN_USABLE_WORD_COUNT = 6;
 const MIN_PLACED_WORD_COUNT = 4;
 const MAX_PLACED_WORD_COUNT = 14;
 const MAX_CANDIDATE_COUNT = 36;
+const MAX_STORY_COUNT = 100;
 const ATTEMPT_COUNT = 40;
 /** In a grid's score, ten percentage points of density outweigh one more word. */
 const DENSITY_WEIGHT = 10;
 /** How many letters of length a word can gain by chance when an attempt orders the words. */
 const LENGTH_JITTER = 8;
 
-/** Returns candidates by answer. It stops at MAX_CANDIDATE_COUNT, so a large issue costs no more. */
+/** Returns candidates by answer. Both counts are bounded, so a large issue costs no more. */
 function collectCandidates(stories: Story[], language: Language): Map<string, StoryClue> {
   const candidates = new Map<string, StoryClue>();
-  for (const story of stories) {
+  for (const story of stories.slice(0, MAX_STORY_COUNT)) {
     if (candidates.size >= MAX_CANDIDATE_COUNT) break;
     for (const clue of listStoryClues(story, language)) {
       if (!candidates.has(clue.answer)) candidates.set(clue.answer, clue);
