@@ -1,0 +1,111 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { once } from 'node:events';
+import { createSecureServer } from 'node:http2';
+import { json } from 'node:stream/consumers';
+
+import { KJUR } from 'jsrsasign';
+
+import { PUSH_MESSAGE } from '../../../test/support/pushMessage';
+import { createApnsSender } from './createApnsSender';
+
+const ERRORS_BY_TOKEN = {
+  unregistered: { status: 410, reason: 'Unregistered' },
+  malformed: { status: 400, reason: 'BadDeviceToken' },
+  forbidden: { status: 403, reason: 'InvalidProviderToken' },
+};
+
+const { privateKey, publicKey } = generateKeyPairSync('ec', {
+  namedCurve: 'P-256',
+  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
+  publicKeyEncoding: { type: 'spki', format: 'pem' },
+});
+const certificate = new KJUR.asn1.x509.Certificate({
+  serial: { int: 1 },
+  issuer: { str: '/CN=Loopback' },
+  subject: { str: '/CN=Loopback' },
+  notbefore: '200101000000Z',
+  notafter: '491231000000Z',
+  sbjpubkey: publicKey,
+  ext: [{ extname: 'subjectAltName', array: [{ ip: '127.0.0.1' }] }],
+  sigalg: 'SHA256withECDSA',
+  cakey: privateKey,
+}).getPEM();
+
+let server, sessions, requests, send;
+
+beforeEach(async () => {
+  sessions = [];
+  requests = [];
+  server = createSecureServer({ key: privateKey, cert: certificate }, async (request, response) => {
+    requests.push({ headers: request.headers, body: await json(request) });
+    const error = ERRORS_BY_TOKEN[request.url.split('/').pop()];
+    response.writeHead(error?.status ?? 200).end(error && JSON.stringify({ reason: error.reason }));
+  });
+  server.on('session', (session) => sessions.push(session));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  send = createApnsSender(() => ({
+    address: '127.0.0.1',
+    port: server.address().port,
+    ca: [certificate],
+    token: { key: privateKey, keyId: 'KEYID00000', teamId: 'TEAMID0000' },
+  }));
+});
+
+afterEach(async () => {
+  for (const session of sessions) session.destroy();
+  await new Promise((resolve) => server.close(resolve));
+});
+
+it('sends an alert that wakes the app, with the data under the key body', async () => {
+  await send(['valid'], PUSH_MESSAGE);
+
+  expect(requests[0].body).toEqual({
+    aps: {
+      alert: { title: 'Home Times', body: 'No. 1 is out.' },
+      sound: 'default',
+      'content-available': 1,
+      'thread-id': 'circle-1',
+    },
+    body: { kind: 'issuePublished', circleId: 'circle-1', issueId: 'issue-1' },
+  });
+});
+
+it('addresses the device and the app with a provider token', async () => {
+  await send(['valid'], PUSH_MESSAGE);
+
+  expect(requests[0].headers).toMatchObject({
+    ':path': '/3/device/valid',
+    'apns-topic': 'app.inkfold',
+    'apns-push-type': 'alert',
+    authorization: expect.stringMatching(/^bearer ey/),
+  });
+});
+
+it('keeps apns-collapse-id within 64 bytes', async () => {
+  await send(['valid'], { ...PUSH_MESSAGE, collapseId: 'x'.repeat(200) });
+
+  expect(requests[0].headers['apns-collapse-id']).toHaveLength(64);
+});
+
+it('omits the sound when isSilent is set', async () => {
+  await send(['valid'], { ...PUSH_MESSAGE, isSilent: true });
+
+  const { sound, 'interruption-level': interruptionLevel } = requests[0].body.aps;
+  expect([sound, interruptionLevel]).toEqual([undefined, 'passive']);
+});
+
+it('does not wake the app for a reminder', async () => {
+  await send(['valid'], { ...PUSH_MESSAGE, data: { kind: 'reminder', circleId: 'circle-1' } });
+
+  expect(requests[0].body.aps).not.toHaveProperty('content-available');
+});
+
+it('reports rejected tokens as invalid, and keeps them when the provider key is wrong', async () => {
+  const failures = await send(['valid', 'unregistered', 'malformed', 'forbidden'], PUSH_MESSAGE);
+
+  expect(failures).toEqual([
+    { token: 'unregistered', reason: 'Unregistered', isTokenInvalid: true },
+    { token: 'malformed', reason: 'BadDeviceToken', isTokenInvalid: true },
+    { token: 'forbidden', reason: 'InvalidProviderToken', isTokenInvalid: false },
+  ]);
+});

@@ -1,0 +1,13 @@
+import { renderSignInMail } from './renderSignInMail';
+
+it.each(['en', 'de'])('puts the code in the subject and both bodies in %s', (language) => {
+  const { subject, text, html } = renderSignInMail('anna@example.com', '012345', language);
+
+  expect([subject, text, html]).toEqual(Array(3).fill(expect.stringContaining('012345')));
+});
+
+it('references no remote resource', () => {
+  const { html } = renderSignInMail('anna@example.com', '012345', 'en');
+
+  expect(html).not.toMatch(/https?:|src=|href=|url\(/);
+});
