@@ -77,6 +77,14 @@ describe('questions', () => {
     ]);
   });
 
+  it('prints the answer to a deleted board question as an answer to a removed one', () => {
+    const content = composeTestIssue({ circle: { kind: 'club' }, answers: [answer] });
+
+    expect(content.leadershipQuestions).toMatchObject([
+      { audience: 'board', isRemoved: true, text: '', answers: [{ text: 'Because.' }] },
+    ]);
+  });
+
   it.each([{ authorId: 'former' }, { text: ' ' }, { isPrinted: true }])(
     'omits an unanswered board question with %j',
     (fields) => {

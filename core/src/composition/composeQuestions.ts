@@ -1,3 +1,4 @@
+import type { CircleKind } from '../documents/circle';
 import type { Question } from '../documents/question';
 import type { IssueContent, LeadershipQuestion, Message } from '../issue/IssueContent';
 import { composeMessages } from './composeMessages';
@@ -7,6 +8,9 @@ import { normalizeLine, normalizeText } from './normalizeText';
 import { sortByTime } from './sortByTime';
 
 type Questions = Pick<IssueContent, 'weeklyQuestion' | 'leadershipQuestions'>;
+type Audience = LeadershipQuestion['audience'];
+
+const AUDIENCES: Partial<Record<CircleKind, Audience>> = { club: 'board', company: 'boss' };
 
 /** A printed question repeats above its answers, without a name if its author has left. */
 function composeLeadershipQuestion(
@@ -18,26 +22,50 @@ function composeLeadershipQuestion(
   const text = normalizeText(rawText);
   const isDue = isPrinted ? answers.length > 0 : author && text;
   if (audience === 'all' || !isDue) return null;
-  if (!text) return { id, audience, authorId: '', authorName: '', isRemoved: true, text, answers };
+  if (!text) return createRemovedQuestion(id, audience, answers);
   const authorName = normalizeLine(author?.displayName ?? '');
   return { id, audience, authorId: authorId ?? '', authorName, isRemoved: false, text, answers };
 }
 
-/** The question of the week prints only if it has an answer. */
-export function composeQuestions({ questions, answers, members }: CompositionInput): Questions {
-  const answersByQuestionId = groupItems(answers, (answer) => answer.questionId);
-  const listAnswers = ({ id }: Question) =>
-    composeMessages(answersByQuestionId.get(id) ?? [], members);
+function createRemovedQuestion(
+  id: string,
+  audience: Audience,
+  answers: Message[],
+): LeadershipQuestion {
+  return { id, audience, authorId: '', authorName: '', isRemoved: true, text: '', answers };
+}
 
-  const question = questions.find(({ audience }) => audience === 'all');
-  const weeklyAnswers = question ? listAnswers(question) : [];
+/**
+ * The question of the week prints only if it has an answer. An editor's answer prints even if the
+ * asker's account, and with it the question, has been deleted.
+ */
+export function composeQuestions(input: CompositionInput): Questions {
+  const { circle, questions, answers, members } = input;
+  const answersByQuestionId = groupItems(answers, (answer) => answer.questionId);
+  const listAnswers = (questionId: string) =>
+    composeMessages(answersByQuestionId.get(questionId) ?? [], members);
+
+  const weeklyQuestion = questions.find(({ audience }) => audience === 'all');
+  const weeklyAnswers = weeklyQuestion ? listAnswers(weeklyQuestion.id) : [];
+  const storedQuestions = sortByTime(questions, ({ createdAt }) => createdAt).flatMap(
+    (question) => composeLeadershipQuestion(question, listAnswers(question.id), members) ?? [],
+  );
+  const audience = AUDIENCES[circle.kind];
+  const deletedQuestions = [...answersByQuestionId.keys()]
+    .filter((id) => !questions.some((question) => question.id === id))
+    .sort()
+    .flatMap((id) => (audience ? createRemovedQuestion(id, audience, listAnswers(id)) : []))
+    .filter((question) => question.answers.length > 0);
+
   return {
     weeklyQuestion:
-      question && weeklyAnswers.length > 0
-        ? { authorId: question.authorId ?? '', text: question.text, answers: weeklyAnswers }
+      weeklyQuestion && weeklyAnswers.length > 0
+        ? {
+            authorId: weeklyQuestion.authorId ?? '',
+            text: weeklyQuestion.text,
+            answers: weeklyAnswers,
+          }
         : null,
-    leadershipQuestions: sortByTime(questions, ({ createdAt }) => createdAt).flatMap(
-      (candidate) => composeLeadershipQuestion(candidate, listAnswers(candidate), members) ?? [],
-    ),
+    leadershipQuestions: [...storedQuestions, ...deletedQuestions],
   };
 }
