@@ -46,6 +46,8 @@ export function createLineSchema(maxLength: number) {
     .string()
     .overwrite((text) =>
       text
+        // Firestore rejects a string with a lone surrogate.
+        .replace(/\p{Cs}/gu, '')
         .normalize('NFC')
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim(),
