@@ -28,10 +28,10 @@ type IndexConfig = z.infer<typeof indexConfigSchema>;
 
 /**
  * The emulator reports `a == 1, b == 1` and `a == 1, b < 1` alike, but only the second needs a
- * composite index. These fields (ids, flags and enums) are only ever compared for equality.
+ * composite index. These fields (ids, names, flags and enums) are only ever compared for equality.
  */
 const EQUALITY_FIELD_PATTERN =
-  /^(\w+Id|is[A-Z]\w*|createdBy|status|kind|role|audience|targetType)$/;
+  /^(\w+Id|(is|has)[A-Z]\w*|createdBy|displayName|status|kind|role|audience|targetType)$/;
 
 function isEqualityField({ fieldPath, order, arrayConfig }: IndexField): boolean {
   return (
