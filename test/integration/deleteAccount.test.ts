@@ -8,7 +8,8 @@ import { TOKEN_LIFETIME_MS } from '../../functions/src/removal/accountDeletions'
 import { deleteCircleData } from '../../functions/src/removal/deleteCircleData';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from '../support/documents';
-import { publishOpenIssue, readIssue, writeMessage } from '../support/removalScenario';
+import { readData, writeMessage } from '../support/publication';
+import { publishWithoutPdf, readIssue } from '../support/removalScenario';
 import { findStoredText, readStoredState } from '../support/storedState';
 
 const token = { platform: 'ios', value: 'device-token' };
@@ -30,10 +31,6 @@ async function deleteAccount(userId) {
   await backend.runTasks();
 }
 
-async function readDocument(path) {
-  return (await backend.services.firestore.doc(path).get()).data();
-}
-
 async function signIn(email) {
   const { firestore, mailer } = backend.services;
   await backend.call(requestSignInCodeContract, null, { email, language: 'en' });
@@ -46,7 +43,7 @@ async function signIn(email) {
 describe('deleteAccount', () => {
   it('ends the memberships before it responds', async () => {
     await backend.call(deleteAccountContract, memberId, {});
-    expect(await readDocument(`memberships/${circleId}_${memberId}`)).toBeUndefined();
+    expect(await readData(backend, `memberships/${circleId}_${memberId}`)).toBeUndefined();
   });
 
   it('deletes the email index and the sign-in code', async () => {
@@ -71,7 +68,7 @@ describe('deleteAccount', () => {
 
   it('passes the editor role to a member', async () => {
     await deleteAccount(editorId);
-    expect(await readDocument(`memberships/${circleId}_${memberId}`)).toMatchObject({
+    expect(await readData(backend, `memberships/${circleId}_${memberId}`)).toMatchObject({
       role: 'editor',
     });
   });
@@ -79,31 +76,31 @@ describe('deleteAccount', () => {
   it('deletes the circle with its last member', async () => {
     await deleteAccount(memberId);
     await deleteAccount(editorId);
-    expect(await readDocument(`circles/${circleId}`)).toBeUndefined();
+    expect(await readData(backend, `circles/${circleId}`)).toBeUndefined();
   });
 
   it('keeps a logo that the user uploaded, without their id', async () => {
     const record = { circleId, ownerId: editorId, postId: null, width: 8, height: 8 };
     await backend.services.firestore.doc('photos/logo').set({ ...record, createdAt: new Date() });
     await deleteAccount(editorId);
-    expect(await readDocument('photos/logo')).toMatchObject({ ownerId: 'deleted' });
+    expect(await readData(backend, 'photos/logo')).toMatchObject({ ownerId: 'deleted' });
   });
 
   it('replaces the user’s unanswered question of the week', async () => {
     await backend.call(setWeeklyQuestionContract, editorId, { circleId, text: 'Zanzibar?' });
     await deleteAccount(editorId);
-    const { questionId } = await readDocument(`issues/${issueId}`);
-    expect(await readDocument(`questions/${questionId}`)).toMatchObject({ authorId: null });
+    const { questionId } = await readData(backend, `issues/${issueId}`);
+    expect(await readData(backend, `questions/${questionId}`)).toMatchObject({ authorId: null });
     expect(await findStoredText(backend, 'Zanzibar')).toEqual([]);
   });
 
   it('prints the other members’ answers to the user’s question of the week', async () => {
     await backend.call(setWeeklyQuestionContract, editorId, { circleId, text: 'Zanzibar?' });
-    const { questionId } = await readDocument(`issues/${issueId}`);
+    const { questionId } = await readData(backend, `issues/${issueId}`);
     const answer = { circleId, questionId, userId: memberId, text: 'Gladly' };
-    await writeMessage(backend, `answers/${questionId}_${memberId}`, answer);
+    await writeMessage(backend, 'answers', { ...answer, id: `${questionId}_${memberId}` });
     await deleteAccount(editorId);
-    const { content } = await readIssue(backend, await publishOpenIssue(backend, circleId));
+    const { content } = await readIssue(backend, await publishWithoutPdf(backend, circleId));
     expect(content.weeklyQuestion).toMatchObject({ text: '', answers: [{ text: 'Gladly' }] });
   });
 

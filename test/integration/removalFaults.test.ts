@@ -5,8 +5,8 @@ import { listStories } from '@inkfold/core/issue/IssueContent';
 import { publishIssue } from '../../functions/src/publication/publishIssue';
 import { createTestBackend } from '../support/createTestBackend';
 import { interceptWrites } from '../support/interceptWrites';
+import { readCircle } from '../support/publication';
 import {
-  advanceToCutoff,
   AUTHOR_MARKER,
   createRemovalScenario,
   POST_MARKER,
@@ -23,12 +23,13 @@ let openIssueId;
 beforeAll(async () => {
   const backend = await createTestBackend();
   scenario = await createRemovalScenario(backend);
-  openIssueId = await advanceToCutoff(backend, scenario.circleId);
+  const { openIssue } = await readCircle(backend, scenario.circleId);
+  openIssueId = openIssue.id;
   const { mediaStore } = backend.services;
   const pdfKey = `circles/${scenario.circleId}/issues/${scenario.issueId}/stale`;
   await mediaStore.put(pdfKey, Buffer.from(`${POST_MARKER} ${AUTHOR_MARKER}`));
   initialState = await readStoredState(backend);
-  now = backend.now;
+  now = openIssue.publishAt;
 });
 
 function removePost(backend, targetId = 'markedPost') {

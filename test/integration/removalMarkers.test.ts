@@ -20,7 +20,7 @@ import {
   AUTHOR_MARKER,
   createRemovalScenario,
   POST_MARKER,
-  publishOpenIssue,
+  publishWithoutPdf,
   readIssue,
   restoreBackend,
 } from '../support/removalScenario';
@@ -47,13 +47,12 @@ async function buildPdfs() {
 beforeAll(async () => {
   backend = await createTestBackend();
   scenario = await createRemovalScenario(backend);
-  const { circleId, issueId, publishAt, authorId, editorId, readerId } = scenario;
+  const { circleId, issueId, authorId, editorId, readerId } = scenario;
   await backend.call(getMyPaperPdfContract, editorId, { paperSize: 'a4' });
-  issueIds = [issueId, await publishOpenIssue(backend, circleId)];
-  backend.now = publishAt + 51 * WEEK_MS;
-  await publishOpenIssue(backend, circleId);
+  issueIds = [issueId, await publishWithoutPdf(backend, circleId)];
+  await publishWithoutPdf(backend, circleId, 49 * WEEK_MS);
   await createTestPost(backend, circleId, authorId, { headline: `${AUTHOR_MARKER} Returns` });
-  issueIds.push(await publishOpenIssue(backend, circleId));
+  issueIds.push(await publishWithoutPdf(backend, circleId));
 
   const report = { circleId, targetType: 'post', targetId: 'post0', reason: AUTHOR_MARKER };
   await backend.call(reportItemContract, authorId, report);

@@ -3,10 +3,11 @@ import { listStories } from '@inkfold/core/issue/IssueContent';
 
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle } from '../support/documents';
+import { readData } from '../support/publication';
 import {
   createRemovalScenario,
   POST_MARKER,
-  publishOpenIssue,
+  publishWithoutPdf,
   readIssue,
 } from '../support/removalScenario';
 import { findStoredText } from '../support/storedState';
@@ -24,14 +25,13 @@ function removeItem(userId, targetType = 'post', targetId = 'markedPost') {
   return backend.call(removeItemContract, userId, { circleId, targetType, targetId });
 }
 
-async function readDocument(path) {
-  return (await backend.services.firestore.doc(path).get()).data();
-}
-
 describe('removeItem', () => {
   it.each(['editorId', 'authorId'])('lets the %s remove a post', async (role) => {
     await removeItem(scenario[role]);
-    expect(await readDocument('posts/markedPost')).toMatchObject({ status: 'hidden', body: '' });
+    expect(await readData(backend, 'posts/markedPost')).toMatchObject({
+      status: 'hidden',
+      body: '',
+    });
   });
 
   it('rejects another member with editorRequired', async () => {
@@ -54,7 +54,7 @@ describe('removeItem', () => {
   it('copies the new revision and cover to the circle', async () => {
     await removeItem(scenario.editorId);
     const { issue } = await readIssue(backend, scenario.issueId);
-    const { latestIssue } = await readDocument(`circles/${scenario.circleId}`);
+    const { latestIssue } = await readData(backend, `circles/${scenario.circleId}`);
     expect(latestIssue).toMatchObject({ revision: 2, cover: issue.cover });
   });
 
@@ -67,18 +67,18 @@ describe('removeItem', () => {
 
   it('keeps the post out of the next issue', async () => {
     await removeItem(scenario.editorId);
-    await publishOpenIssue(backend, scenario.circleId);
+    await publishWithoutPdf(backend, scenario.circleId);
     expect(await findStoredText(backend, POST_MARKER)).toEqual([]);
   });
 
   it('erases a printed letter everywhere', async () => {
-    await publishOpenIssue(backend, scenario.circleId);
+    await publishWithoutPdf(backend, scenario.circleId);
     await removeItem(scenario.editorId, 'letter', 'editorLetter');
     expect(await findStoredText(backend, 'What a journey')).toEqual([]);
   });
 
   it('removes a board question also where a later issue repeats it', async () => {
-    const secondIssueId = await publishOpenIssue(backend, scenario.circleId);
+    const secondIssueId = await publishWithoutPdf(backend, scenario.circleId);
     await removeItem(scenario.editorId, 'question', 'boardQuestion');
     const { content } = await readIssue(backend, secondIssueId);
     expect(content.leadershipQuestions).toMatchObject([
@@ -95,7 +95,7 @@ describe('removeEvent', () => {
     await backend.call(removeEventContract, editorId, { circleId, eventId });
     const { content } = await readIssue(backend, scenario.issueId);
     expect(content.calendar.map(({ kind }) => kind)).toEqual(['birthday']);
-    expect(await readDocument('events/markedEvent')).toBeUndefined();
+    expect(await readData(backend, 'events/markedEvent')).toBeUndefined();
   });
 
   it('rejects a member with editorRequired', async () => {
@@ -108,6 +108,6 @@ describe('removeEvent', () => {
   it('leaves the event of another circle', async () => {
     const { circleId, editorId } = await createTestCircle(backend);
     await backend.call(removeEventContract, editorId, { circleId, eventId });
-    expect(await readDocument('events/markedEvent')).toBeDefined();
+    expect(await readData(backend, 'events/markedEvent')).toBeDefined();
   });
 });

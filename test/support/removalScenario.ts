@@ -1,11 +1,11 @@
 import { issueSchema } from '@inkfold/core/documents/issue';
 
 import { getRenditionKey } from '../../functions/src/media/mediaKeys';
-import { publishIssue } from '../../functions/src/publication/publishIssue';
 import { readIssueContent } from '../../functions/src/publication/readIssueContent';
 import { requireDocument } from '../../functions/src/shared/documents';
 import { createTestBackend } from './createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from './documents';
+import { publishOpenIssue, readCircle, writeMessage } from './publication';
 import { writeStoredState } from './storedState';
 
 /** Occurs only in the post `markedPost`. */
@@ -26,26 +26,11 @@ export async function readIssue(backend, issueId) {
   return { issue, content: await readIssueContent(firestore, issue) };
 }
 
-/** Moves the clock to the open issue's cutoff and returns the issue's id. */
-export async function advanceToCutoff(backend, circleId) {
-  const { openIssue } = (await backend.services.firestore.doc(`circles/${circleId}`).get()).data();
-  backend.now = Math.max(backend.now, openIssue.publishAt.toMillis());
-  return openIssue.id;
-}
-
-/** Publishes without building the PDF. */
-export async function publishOpenIssue(backend, circleId) {
-  const issueId = await advanceToCutoff(backend, circleId);
-  await publishIssue(backend.services, issueId);
+/** Publishes the open issue `delayMs` after its cutoff, and returns its id. */
+export async function publishWithoutPdf(backend, circleId, delayMs = 0) {
+  await publishOpenIssue(backend, circleId, delayMs);
   backend.services.taskQueue.pendingTasks.length = 0;
-  return issueId;
-}
-
-/** Writes an unclaimed reaction, answer or question. */
-export async function writeMessage(backend, path, fields) {
-  const now = new Date(backend.now);
-  const defaults = { issueId: null, createdAt: now, updatedAt: now };
-  await backend.services.firestore.doc(path).set({ ...defaults, ...fields });
+  return (await readCircle(backend, circleId)).latestIssue.id;
 }
 
 async function writePhoto(backend, circleId, ownerId) {
@@ -76,11 +61,11 @@ async function writeFirstWeek(backend, { circleId, issueId, editorId, authorId }
   }
   const text = `${AUTHOR_MARKER} writes`;
   const board = { circleId, authorId, audience: 'board', isPrinted: false, text };
-  await writeMessage(backend, 'questions/boardQuestion', board);
+  await writeMessage(backend, 'questions', { ...board, id: 'boardQuestion' });
   const weekly = { ...board, audience: 'all', issueId };
-  await writeMessage(backend, 'questions/weekly', weekly);
+  await writeMessage(backend, 'questions', { ...weekly, id: 'weekly' });
   const answer = { circleId, questionId: 'weekly', userId: authorId, text };
-  await writeMessage(backend, `answers/weekly_${authorId}`, answer);
+  await writeMessage(backend, 'answers', { ...answer, id: `weekly_${authorId}` });
 
   const updatedAt = new Date(backend.now);
   const event = { circleId, createdBy: authorId, kind: 'event', title: text, date: '2027-01-13' };
@@ -97,15 +82,20 @@ async function writeFirstWeek(backend, { circleId, issueId, editorId, authorId }
 
 async function writeSecondWeek(backend, { circleId, editorId, authorId }) {
   const letter = { circleId, kind: 'letter', postId: 'markedPost', userId: editorId };
-  await writeMessage(backend, 'reactions/editorLetter', { ...letter, text: 'What a journey' });
-  await writeMessage(backend, 'reactions/markedLetter', {
+  await writeMessage(backend, 'reactions', {
     ...letter,
+    id: 'editorLetter',
+    text: 'What a journey',
+  });
+  await writeMessage(backend, 'reactions', {
+    ...letter,
+    id: 'markedLetter',
     postId: 'post0',
     userId: authorId,
     text: `${AUTHOR_MARKER} agrees`,
   });
   const answer = { circleId, questionId: 'boardQuestion', userId: editorId, text: 'In May' };
-  await writeMessage(backend, `answers/boardQuestion_${editorId}`, answer);
+  await writeMessage(backend, 'answers', { ...answer, id: `boardQuestion_${editorId}` });
   const draft = { status: 'draft', submittedAt: null, headline: `${AUTHOR_MARKER} drafts` };
   await createTestPost(backend, circleId, authorId, draft);
 }
@@ -121,7 +111,7 @@ export async function createRemovalScenario(backend) {
   const readerId = await createTestMember(backend, circleId, { displayName: 'Ben' });
   const scenario = { ...circle, authorId, readerId };
   await writeFirstWeek(backend, scenario);
-  await publishOpenIssue(backend, circleId);
+  await publishWithoutPdf(backend, circleId);
   await writeSecondWeek(backend, scenario);
   return scenario;
 }

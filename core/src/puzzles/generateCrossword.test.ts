@@ -99,6 +99,16 @@ describe('generateCrossword', () => {
     expect(clues.length).toBeGreaterThanOrEqual(10);
   });
 
+  it('quotes each headline once when the issue has enough words', () => {
+    const animals =
+      'Otter Badger Heron Rabbit Donkey Beaver Falcon Lizard Salmon Turtle Spider Walrus';
+    const stories = createStories(
+      animals.split(' ').map((animal) => ['Anna', `${animal} Eats Breakfast`]),
+    );
+    const postIds = generateCrossword(stories, 'en', 'issue-1').clues.map(({ postId }) => postId);
+    expect(new Set(postIds).size).toBe(postIds.length);
+  });
+
   it('returns the same crossword for the same seed', () => {
     const generate = () => generateCrossword(ORDINARY_WEEKS.en, 'en', 'issue-1');
     expect(generate()).toEqual(generate());

@@ -10,6 +10,7 @@ const MIN_USABLE_WORD_COUNT = 6;
 /** Usable words do not always cross; a grid with fewer words than this is not worth printing. */
 const MIN_PLACED_WORD_COUNT = 4;
 const MAX_PLACED_WORD_COUNT = 14;
+const MIN_CANDIDATE_COUNT = 12;
 const MAX_CANDIDATE_COUNT = 36;
 const MAX_STORY_COUNT = 100;
 const ATTEMPT_COUNT = 40;
@@ -18,14 +19,25 @@ const DENSITY_WEIGHT = 10;
 /** How many letters of length a word can gain by chance when an attempt orders the words. */
 const LENGTH_JITTER = 8;
 
-/** Returns candidates by answer. Both counts are bounded, so a large issue costs no more. */
+/**
+ * Returns candidates by answer. Two clues that quote one headline solve each other, so a story's
+ * further headline clues only fill a small issue up to MIN_CANDIDATE_COUNT.
+ */
 function collectCandidates(stories: Story[], language: Language): Map<string, StoryClue> {
   const candidates = new Map<string, StoryClue>();
+  const reserveClues: StoryClue[] = [];
   for (const story of stories.slice(0, MAX_STORY_COUNT)) {
     if (candidates.size >= MAX_CANDIDATE_COUNT) break;
-    for (const clue of listStoryClues(story, language)) {
-      if (!candidates.has(clue.answer)) candidates.set(clue.answer, clue);
-    }
+    const clues = listStoryClues(story, language).filter(({ answer }) => !candidates.has(answer));
+    const headlineClues = clues.filter(({ source }) => source === 'headline');
+    const bodyClues = clues.filter(({ source }) => source === 'body');
+    for (const clue of [...bodyClues, ...headlineClues.slice(0, 1)])
+      candidates.set(clue.answer, clue);
+    reserveClues.push(...headlineClues.slice(1));
+  }
+  for (const clue of reserveClues) {
+    if (candidates.size >= MIN_CANDIDATE_COUNT) break;
+    if (!candidates.has(clue.answer)) candidates.set(clue.answer, clue);
   }
   return candidates;
 }
@@ -63,8 +75,10 @@ function createClues(placements: Placement[], candidates: Map<string, StoryClue>
   const startKeys = [...new Set(orderedPlacements.map(getStartKey))];
   return orderedPlacements.flatMap((placement) => {
     const candidate = candidates.get(placement.answer);
+    if (!candidate) return [];
+    const { text, postId, authorId } = candidate;
     const number = startKeys.indexOf(getStartKey(placement)) + 1;
-    return candidate ? [{ number, ...placement, ...candidate }] : [];
+    return [{ number, ...placement, text, postId, authorId }];
   });
 }
 

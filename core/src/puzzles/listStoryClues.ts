@@ -11,7 +11,9 @@ import {
   normalizeLetters,
 } from './puzzleWords';
 
-export type StoryClue = Pick<CrosswordClue, 'answer' | 'text' | 'postId' | 'authorId'>;
+export interface StoryClue extends Pick<CrosswordClue, 'answer' | 'text' | 'postId' | 'authorId'> {
+  source: 'body' | 'headline';
+}
 
 /** Also finds `answer` inside a longer word. */
 function revealsAnswer(text: string, answer: string): boolean {
@@ -47,7 +49,8 @@ export function listStoryClues(story: Story, language: Language): StoryClue[] {
       ? getExcerpt(insertGaps(sentence, answer))
       : getHeadlineClue(story, answer, language);
     if (revealsAnswer(text, answer)) continue;
-    clues.push({ answer, text, postId: story.id, authorId: story.authorId });
+    const source = sentence ? 'body' : 'headline';
+    clues.push({ answer, text, source, postId: story.id, authorId: story.authorId });
   }
   return clues;
 }

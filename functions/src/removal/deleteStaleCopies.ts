@@ -5,7 +5,7 @@ import { deleteStaleParts } from '../publication/issuePartStorage';
 import type { FunctionServices } from '../services/FunctionServices';
 
 /**
- * Deletes the superseded parts and the PDFs of each issue that has `hasStaleCopies`. The flag is
+ * Deletes the superseded parts and the PDFs of each issue that has `isCleanupPending`. The flag is
  * cleared last, so a retry finds the issue although its content no longer names the author.
  */
 export async function deleteStaleCopies(
@@ -16,7 +16,7 @@ export async function deleteStaleCopies(
   const { docs } = await firestore
     .collection('issues')
     .where('circleId', '==', circleId)
-    .where('hasStaleCopies', '==', true)
+    .where('isCleanupPending', '==', true)
     .select('revision')
     .get();
   if (docs.length === 0) return;
@@ -29,7 +29,7 @@ export async function deleteStaleCopies(
       const storedIssue = await transaction.get(issue.ref);
       // A later revision has stale copies of its own, which its removal deletes.
       if (storedIssue.get('revision') !== issue.get('revision')) return;
-      transaction.update(issue.ref, { hasStaleCopies: FieldValue.delete() });
+      transaction.update(issue.ref, { isCleanupPending: FieldValue.delete() });
     });
   }
 }

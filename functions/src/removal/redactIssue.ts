@@ -38,7 +38,7 @@ function commitRevision(
       partIds,
       cover,
       sourceAuthorIds: getSourceAuthorIds(content),
-      hasStaleCopies: true,
+      isCleanupPending: true,
     });
     if (content.crossword) {
       const owner = { circleId: issue.circleId, issueId: issue.id };
@@ -61,7 +61,7 @@ async function findIssueContent(firestore: Firestore, issue: Issue): Promise<Iss
 }
 
 /**
- * Stores the next revision of `issue` without `target`, and sets `hasStaleCopies` on it. Returns
+ * Stores the next revision of `issue` without `target`, and sets `isCleanupPending` on it. Returns
  * false after a conflict with another removal; the caller then reads the issue again.
  */
 export async function redactIssue(
