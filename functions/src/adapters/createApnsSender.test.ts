@@ -1,10 +1,8 @@
-import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createSecureServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
 
-import { KJUR } from 'jsrsasign';
-
+import { createLoopbackCertificate } from '../../../test/support/createLoopbackCertificate';
 import { PUSH_MESSAGE } from '../../../test/support/pushMessage';
 import { createApnsSender } from './createApnsSender';
 
@@ -14,22 +12,7 @@ const ERRORS_BY_TOKEN = {
   forbidden: { status: 403, reason: 'InvalidProviderToken' },
 };
 
-const { privateKey, publicKey } = generateKeyPairSync('ec', {
-  namedCurve: 'P-256',
-  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  publicKeyEncoding: { type: 'spki', format: 'pem' },
-});
-const certificate = new KJUR.asn1.x509.Certificate({
-  serial: { int: 1 },
-  issuer: { str: '/CN=Loopback' },
-  subject: { str: '/CN=Loopback' },
-  notbefore: '200101000000Z',
-  notafter: '491231000000Z',
-  sbjpubkey: publicKey,
-  ext: [{ extname: 'subjectAltName', array: [{ ip: '127.0.0.1' }] }],
-  sigalg: 'SHA256withECDSA',
-  cakey: privateKey,
-}).getPEM();
+const { privateKey, certificate } = createLoopbackCertificate();
 
 let server, sessions, requests, send;
 

@@ -10,7 +10,7 @@ const TEXTS = {
     tagline: 'The newspaper you write together',
     heading: 'Your sign-in code',
     instruction: 'Enter this code in the Inkfold app:',
-    validity: `It works once, within ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes. Please keep it to yourself: we will never ask you for it.`,
+    validity: `It works once, within ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes. Please don’t share it with anyone.`,
     notice:
       'Didn’t ask for a code? Then you can ignore this email. Nobody can sign in without the code.',
   },
@@ -19,7 +19,7 @@ const TEXTS = {
     tagline: 'Die Zeitung, die ihr gemeinsam schreibt',
     heading: 'Dein Anmeldecode',
     instruction: 'Gib diesen Code in der Inkfold-App ein:',
-    validity: `Er ist ${SIGN_IN_CODE_VALIDITY_MINUTES} Minuten lang gültig und funktioniert nur einmal. Bitte gib ihn nicht weiter – wir fragen dich nie danach.`,
+    validity: `Er ist ${SIGN_IN_CODE_VALIDITY_MINUTES} Minuten lang gültig und funktioniert nur einmal. Bitte gib ihn an niemanden weiter.`,
     notice:
       'Du hast keinen Code angefordert? Dann kannst du diese E-Mail ignorieren. Ohne den Code kann sich niemand anmelden.',
   },

@@ -15,7 +15,7 @@ article::after{content:'';position:absolute;top:0;right:0;width:2.25rem;height:2
 h1{margin:.25rem 0 .625rem;font:700 1.875rem/1.15 var(--serif);text-wrap:balance}
 .lead{font:italic 1.125rem/1.4 var(--serif);text-wrap:balance}
 .coupon{margin:1.25rem 0;padding:1rem .25rem .25rem;border:1.5px dashed;border-radius:8px}
-#code{font-size:min(2.25rem,9.5vw);font-weight:700;letter-spacing:.08em;-webkit-user-select:all;user-select:all}
+#code{font:700 min(2.375rem,11vw)/1.4 ui-monospace,Menlo,monospace;letter-spacing:.04em;-webkit-user-select:all;user-select:all}
 #copy{min-height:44px;padding:0 1rem;border:0;background:none;color:var(--primary);font:inherit;font-weight:600;text-decoration:underline;cursor:pointer}
 a{display:grid;place-items:center;min-height:52px;padding:.5rem;border-radius:12px;font-weight:700;text-decoration:none}
 a:active,#copy:active{opacity:.75}

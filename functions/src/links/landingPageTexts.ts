@@ -23,7 +23,7 @@ export const LANDING_PAGE_TEXTS: Record<Language, LandingPageTexts> = {
   en: ENGLISH_TEXTS,
   de: {
     kicker: 'Deine Einladung',
-    headline: 'Extrablatt: Du bist eingeladen',
+    headline: 'Extrablatt: Du\u00a0bist eingeladen',
     lead: 'Jemand hätte dich gern bei einer privaten Zeitung dabei.',
     codeLabel: 'Dein Code',
     copy: 'Code kopieren',
