@@ -2,6 +2,7 @@ import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { joinCircleContract } from '@inkfold/core/contracts/invites';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Role } from '@inkfold/core/documents/membership';
+import type { User } from '@inkfold/core/documents/user';
 import { AppError } from '@inkfold/core/errors';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
@@ -51,15 +52,13 @@ async function assertCapacity(
 async function addMembership(
   services: FunctionServices,
   invite: InviteRecord,
-  userId: string,
+  user: User,
 ): Promise<Role> {
   const { firestore } = services;
-  const user = await requireUser(firestore, userId);
-  const { circle, circleSnapshot, membership } = await checkAdmission(services, invite, userId);
+  const { circle, circleSnapshot, membership } = await checkAdmission(services, invite, user.id);
   if (membership) return membership.role;
 
   const role = invite.kind === 'gift' ? 'honoree' : getOrdinaryRole(circle);
-  await assertBelowCircleLimit(firestore, userId);
   await assertCapacity(services, circle, role);
   // `lastJoinedAt` advances the circle's update time even when `memberCount` stays the same, so
   // the precondition serializes all joins.
@@ -74,7 +73,7 @@ async function addMembership(
       { lastUpdateTime: circleSnapshot.updateTime },
     )
     .create(
-      getMembershipReference(firestore, circle.id, userId),
+      getMembershipReference(firestore, circle.id, user.id),
       createMembershipFields(circle.id, user, role, services.getNow()),
     )
     .commit();
@@ -87,6 +86,14 @@ export async function joinCircle(
   network: string,
 ): Promise<ResponseOf<typeof joinCircleContract>> {
   const invite = await lookUpInvite(services, code, { userId, network });
-  const role = await retryOnConflict(() => addMembership(services, invite, userId));
+  const [user, { membership }] = await Promise.all([
+    requireUser(services.firestore, userId),
+    checkAdmission(services, invite, userId),
+  ]);
+  if (membership) return { circleId: invite.circleId, role: membership.role };
+
+  // Reads that do not depend on the circle stay outside the retry, to keep the conflict window short.
+  await assertBelowCircleLimit(services.firestore, userId);
+  const role = await retryOnConflict(() => addMembership(services, invite, user));
   return { circleId: invite.circleId, role };
 }
