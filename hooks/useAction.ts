@@ -1,0 +1,40 @@
+import { useRef, useState } from 'react';
+
+export interface Action<Args extends unknown[]> {
+  /** Resolves to whether the action succeeded. A call while one is pending is ignored. */
+  run(...args: Args): Promise<boolean>;
+  isPending: boolean;
+  error: unknown;
+  clearError(): void;
+}
+
+/** Tracks the progress and the failure of something that the user asked for. */
+export function useAction<Args extends unknown[]>(
+  perform: (...args: Args) => Promise<unknown>,
+  onError?: (error: unknown) => void,
+): Action<Args> {
+  const [isPending, setIsPending] = useState(false);
+  const [error, setError] = useState<unknown>();
+  // State lags behind a double tap.
+  const isRunning = useRef(false);
+
+  async function run(...args: Args): Promise<boolean> {
+    if (isRunning.current) return false;
+    isRunning.current = true;
+    setIsPending(true);
+    setError(undefined);
+    try {
+      await perform(...args);
+      return true;
+    } catch (failure) {
+      setError(failure);
+      onError?.(failure);
+      return false;
+    } finally {
+      isRunning.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return { run, isPending, error, clearError: () => setError(undefined) };
+}

@@ -1,0 +1,3 @@
+import type { cartoon as english } from '../en/cartoon';
+
+export const cartoon: typeof english = {};

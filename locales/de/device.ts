@@ -1,0 +1,3 @@
+import type { device as english } from '../en/device';
+
+export const device: typeof english = {};

@@ -1,0 +1,54 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  offline: 'Dafür brauchst du Internet. Versuch es noch einmal, sobald du wieder online bist.',
+  timeout: 'Das hat zu lange gedauert. Prüf deine Verbindung und versuch es noch einmal.',
+  internal: 'Das hat nicht geklappt. Bitte versuch es noch einmal.',
+  invalidInput: 'An deiner Eingabe stimmt etwas nicht. Bitte sieh sie noch einmal durch.',
+  unauthenticated: 'Bitte melde dich noch einmal an.',
+  permissionDenied: 'Das ist hier für dich nicht möglich.',
+  notFound: 'Das gibt es nicht mehr.',
+  rateLimited: 'Zu viele Versuche. Bitte warte eine Weile und versuch es dann noch einmal.',
+  signInCodeWrong: 'Der Code stimmt nicht. Sieh in der neuesten E-Mail nach.',
+  signInCodeExpired: 'Der Code ist abgelaufen. Lass dir einen neuen schicken.',
+  signInAttemptsExceeded: 'Zu viele falsche Codes. Lass dir einen neuen schicken.',
+  signInResendTooSoon:
+    'Wir haben dir gerade einen Code geschickt. In einer Minute kannst du einen neuen anfordern.',
+  signInDailyLimit: 'An diese Adresse gingen heute schon zu viele Codes. Versuch es morgen wieder.',
+  mailDeliveryFailed:
+    'Die E-Mail ließ sich nicht senden. Prüf die Adresse und versuch es noch einmal.',
+  notMember: 'Du bist nicht mehr Mitglied dieser Zeitung.',
+  editorRequired: 'Das darf nur die Redaktionsleitung.',
+  inviteUnknown: 'Diesen Code kennen wir nicht. Prüf ihn oder bitte um eine neue Einladung.',
+  inviteExpired: 'Diese Einladung ist abgelaufen. Bitte um eine neue.',
+  inviteNotAllowed: 'Bei dieser Zeitung darf nur die Redaktionsleitung einladen.',
+  circleFull:
+    'Diese Zeitung ist voll. Die Redaktionsleitung kann Platz für weitere Leute schaffen.',
+  circleLimit:
+    'Du kannst bei höchstens {{limit}} Zeitungen dabei sein. Verlass zuerst eine andere.',
+  memberBlocked:
+    'Du wurdest aus dieser Zeitung entfernt. Die Redaktionsleitung muss dich erst wieder zulassen.',
+  teamLimit: 'Eine Zeitung kann höchstens {{limit}} Teams haben.',
+  postLimit: 'Pro Ausgabe kannst du {{limit}} Beiträge einreichen. Heb diesen für die nächste auf.',
+  photoLimit: 'Mehr als {{limit}} Fotos sind nicht möglich.',
+  photoTooLarge: 'Dieses Foto ist zu groß. Möglich sind 10 MB und 50 Megapixel.',
+  photoUnreadable: 'Dieses Foto lässt sich nicht öffnen. Versuch es mit einem anderen.',
+  photoFormatUnsupported:
+    'Fotos im Format {{format}} können wir nicht drucken. Wähl ein JPEG oder PNG.',
+  issueClosed: 'Diese Ausgabe ist schon im Druck.',
+  publicationInProgress:
+    'Die Ausgabe wird gerade gedruckt. Versuch es in einer Minute noch einmal.',
+  editionDatePassed:
+    'Die Ausgabe erscheint um 8 Uhr, dafür ist es an diesem Tag zu spät. Wähl einen späteren Tag.',
+  editionNotPublished:
+    'Dein Geschenk ist noch nicht fertig. Öffne den Link am großen Tag noch einmal.',
+  planRequired: 'Das gehört zu einem kostenpflichtigen Tarif.',
+  receiptInvalid: 'Der Store konnte diesen Kauf nicht bestätigen.',
+  receiptExpired: 'Dieser Kauf ist abgelaufen oder wurde erstattet.',
+  purchaseOwnedByOtherUser: 'Dieser Kauf gehört zu einem anderen Inkfold-Konto.',
+  purchaseAlreadyUsed: 'Dieser Kauf wurde schon für eine andere Zeitung eingelöst.',
+  circleAlreadyCovered: 'Diese Zeitung hat schon einen Tarif.',
+  storeUnavailable: 'Der Store ist gerade nicht erreichbar. Versuch es später noch einmal.',
+  storageFull:
+    'Auf deinem Handy ist kein Platz mehr. Gib Speicher frei und versuch es noch einmal.',
+};

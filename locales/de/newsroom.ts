@@ -1,0 +1,3 @@
+import type { newsroom as english } from '../en/newsroom';
+
+export const newsroom: typeof english = {};

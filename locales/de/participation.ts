@@ -1,0 +1,3 @@
+import type { participation as english } from '../en/participation';
+
+export const participation: typeof english = {};

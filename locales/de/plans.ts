@@ -1,0 +1,3 @@
+import type { plans as english } from '../en/plans';
+
+export const plans: typeof english = {};

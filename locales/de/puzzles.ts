@@ -1,0 +1,3 @@
+import type { puzzles as english } from '../en/puzzles';
+
+export const puzzles: typeof english = {};

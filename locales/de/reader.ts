@@ -1,0 +1,3 @@
+import type { reader as english } from '../en/reader';
+
+export const reader: typeof english = {};

@@ -1,0 +1,35 @@
+import { archive } from './archive';
+import { auth } from './auth';
+import { cartoon } from './cartoon';
+import { circleSettings } from './circleSettings';
+import { circles } from './circles';
+import { common } from './common';
+import { composer } from './composer';
+import { errors } from './errors';
+import { newsroom } from './newsroom';
+import { participation } from './participation';
+import { plans } from './plans';
+import { puzzles } from './puzzles';
+import { reader } from './reader';
+import { settings } from './settings';
+import { specialEdition } from './specialEdition';
+import { device } from './device';
+
+export const en = {
+  archive,
+  auth,
+  cartoon,
+  circleSettings,
+  circles,
+  common,
+  composer,
+  errors,
+  newsroom,
+  participation,
+  plans,
+  puzzles,
+  reader,
+  settings,
+  specialEdition,
+  device,
+};

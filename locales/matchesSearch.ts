@@ -1,0 +1,14 @@
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Returns whether `text` contains each word of `search`, ignoring case and accents. */
+export function matchesSearch(text: string, search: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(search)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './Services';
+
+export interface Connectivity {
+  isOnline(): boolean;
+  subscribe(onChange: () => void): Unsubscribe;
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './Services';
+
+export interface LinkSource {
+  /** Calls `listener` with the URL that started the app, if any, and with each later one. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}

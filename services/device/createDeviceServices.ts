@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices } from '../Services';
+import { createConnectivity } from './createConnectivity';
+import { fileStore } from './fileStore';
+import { linkSource } from './linkSource';
+import { nativeViews } from './nativeViews';
+import { textSharing } from './textSharing';
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    connectivity: createConnectivity(),
+    files: fileStore,
+    links: linkSource,
+    storage: AsyncStorage,
+    textSharing,
+    views: nativeViews,
+  };
+}

@@ -1,0 +1,11 @@
+import * as Linking from 'expo-linking';
+
+import type { LinkSource } from '../LinkSource';
+
+export const linkSource: LinkSource = {
+  subscribe(listener) {
+    void Linking.getInitialURL().then((url) => url && listener(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,9 @@
+import Share from 'react-native-share';
+
+import type { TextSharing } from '../TextSharing';
+
+export const textSharing: TextSharing = {
+  async shareText(subject, message) {
+    await Share.open({ subject, message, failOnCancel: false });
+  },
+};

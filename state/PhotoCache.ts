@@ -1,0 +1,95 @@
+import {
+  getMediaUrlsContract,
+  MAX_MEDIA_KEY_COUNT,
+  RENDITION_SIZES,
+  type MediaUrl,
+  type RenditionSize,
+} from '@inkfold/core/contracts/media';
+
+import type { Services } from '@/services/Services';
+
+import { getCirclePath } from './storagePaths';
+
+export type PhotoResult =
+  { status: 'available'; uri: string } | { status: 'expired' | 'unavailable' };
+
+interface UrlBatch {
+  keys: string[];
+  urls: Promise<MediaUrl[]>;
+}
+
+/** Returns the smallest rendition whose long edge has at least `pixelCount` pixels. */
+export function getRenditionSize(pixelCount: number): RenditionSize {
+  return RENDITION_SIZES.find((size) => size >= pixelCount) ?? 1600;
+}
+
+/** Downloads each rendition once and keeps it as a file, because URLs expire and need a connection. */
+export class PhotoCache {
+  private readonly downloads = new Map<string, Promise<PhotoResult>>();
+  private readonly openBatches = new Map<RenditionSize, UrlBatch>();
+
+  constructor(
+    private readonly services: Pick<Services, 'backend' | 'files'>,
+    private readonly userId: string,
+  ) {}
+
+  /** If the download fails, it resolves to a stored rendition of another size, or rejects. */
+  async getPhoto(circleId: string, key: string, size: RenditionSize): Promise<PhotoResult> {
+    const path = this.getPath(circleId, key, size);
+    const uri = await this.services.files.getUri(path);
+    if (uri) return { status: 'available', uri };
+
+    const download = this.downloads.get(path) ?? this.downloadPhoto(path, key, size);
+    this.downloads.set(path, download);
+    try {
+      return await download;
+    } catch (error) {
+      const storedUri = await this.findLargestStoredUri(circleId, key);
+      if (!storedUri) throw error;
+      return { status: 'available', uri: storedUri };
+    } finally {
+      this.downloads.delete(path);
+    }
+  }
+
+  getPath(circleId: string, key: string, size: RenditionSize): string {
+    return `${getCirclePath(this.userId, circleId)}/photos/${key}.${size}.jpg`;
+  }
+
+  private async findLargestStoredUri(circleId: string, key: string): Promise<string | undefined> {
+    const uris = await Promise.all(
+      RENDITION_SIZES.map((size) => this.services.files.getUri(this.getPath(circleId, key, size))),
+    );
+    return uris.filter((uri) => uri !== null).pop();
+  }
+
+  private async downloadPhoto(
+    path: string,
+    key: string,
+    size: RenditionSize,
+  ): Promise<PhotoResult> {
+    const mediaUrl = (await this.requestUrls(key, size)).find((entry) => entry.key === key);
+    if (mediaUrl?.status !== 'available') return { status: mediaUrl?.status ?? 'unavailable' };
+    await this.services.files.download(mediaUrl.url, path);
+    const uri = await this.services.files.getUri(path);
+    return uri ? { status: 'available', uri } : { status: 'unavailable' };
+  }
+
+  /** Keys that are requested in the same tick share one call. */
+  private requestUrls(key: string, size: RenditionSize): Promise<MediaUrl[]> {
+    let batch = this.openBatches.get(size);
+    if (!batch || batch.keys.length === MAX_MEDIA_KEY_COUNT) {
+      const keys: string[] = [];
+      batch = { keys, urls: this.sendBatch(keys, size) };
+      this.openBatches.set(size, batch);
+    }
+    batch.keys.push(key);
+    return batch.urls;
+  }
+
+  private async sendBatch(keys: string[], size: RenditionSize): Promise<MediaUrl[]> {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (this.openBatches.get(size)?.keys === keys) this.openBatches.delete(size);
+    return (await this.services.backend.call(getMediaUrlsContract, { keys, size })).photos;
+  }
+}

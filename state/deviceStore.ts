@@ -1,0 +1,30 @@
+import { languageSchema } from '@inkfold/core/primitives';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@/services/KeyValueStorage';
+
+import { loadPersistedStore } from './loadPersistedStore';
+
+const deviceStateSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']),
+  /** Null follows the phone. */
+  language: languageSchema.nullable(),
+  /** From an invitation link; kept until Join opens, which may be after a sign-in and a restart. */
+  pendingInviteCode: z.string().nullable(),
+  /** The address that was last sent a code, so that leaving for the mail app loses nothing. */
+  pendingSignIn: z.object({ email: z.string(), requestedAt: z.number() }).nullable(),
+});
+
+/** State that belongs to the phone and outlasts a sign-out. */
+export type DeviceState = z.infer<typeof deviceStateSchema>;
+export type DeviceStore = StoreApi<DeviceState>;
+
+export function loadDeviceStore(storage: KeyValueStorage): Promise<DeviceStore> {
+  return loadPersistedStore(storage, 'device', deviceStateSchema, {
+    appearance: 'system',
+    language: null,
+    pendingInviteCode: null,
+    pendingSignIn: null,
+  });
+}
