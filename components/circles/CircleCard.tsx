@@ -1,0 +1,62 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
+import { useOpenCircle } from '@/hooks/useOpenCircle';
+
+import { AppText } from '../ui/AppText';
+import { TouchableCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Column, Row } from '../ui/Stack';
+import { CircleCover } from './CircleCover';
+import { useCircleSummary } from './useCircleSummary';
+
+const COVER_WIDTH = 72;
+
+export function CircleCard({ circle }: { circle: Circle }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const now = useNow();
+  const openCircle = useOpenCircle();
+  const summary = useCircleSummary()(circle);
+  const { openIssue, latestIssue } = circle;
+
+  function getStatus(): string {
+    if (!openIssue)
+      return t('circles.publishedOn', {
+        date: formatter.formatInstantDate(latestIssue?.publishAt ?? now),
+      });
+    if (openIssue.publishAt <= now) return t('circles.printing');
+    return t('circles.outIn', { duration: formatter.formatDuration(openIssue.publishAt - now) });
+  }
+
+  const status = getStatus();
+  return (
+    <TouchableCard
+      label={`${circle.name}, ${summary}, ${status}`}
+      onPress={() => openCircle(circle)}
+    >
+      <Row gap="lg">
+        <CircleCover circle={circle} width={COVER_WIDTH} />
+        <Column gap="xs" style={styles.texts}>
+          <AppText variant="heading">{circle.name}</AppText>
+          <AppText variant="small" color="muted">
+            {summary}
+          </AppText>
+          {openIssue && !circle.isSpecialEdition && (
+            <AppText variant="small" color="muted">
+              {formatter.formatPublishTime(openIssue.publishAt, circle.timeZone)}
+            </AppText>
+          )}
+          <Pill label={status} icon={circle.isSpecialEdition ? 'gift-outline' : 'clock-outline'} />
+        </Column>
+        <Icon name="chevron-right" color="muted" />
+      </Row>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -1,0 +1,40 @@
+import type { Cover } from '@inkfold/core/documents/issue';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { StoredPhoto } from '../ui/StoredPhoto';
+import { LandscapeIllustration } from './LandscapeIllustration';
+import { MiniaturePaper } from './MiniaturePaper';
+
+interface IssueCoverProps {
+  circleId: string;
+  cover: Cover;
+  width: number;
+}
+
+export function IssueCover({ circleId, cover, width }: IssueCoverProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  return (
+    <MiniaturePaper
+      title={cover.title}
+      styleId={cover.style}
+      headline={cover.headline ?? t('circles.quietHeadline', { lng: cover.language })}
+      dateline={formatDate(cover.date)}
+      width={width}
+      picture={
+        cover.photo ? (
+          <StoredPhoto
+            circleId={circleId}
+            photoKey={cover.photo.key}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <LandscapeIllustration styleId={cover.style} />
+        )
+      }
+    />
+  );
+}

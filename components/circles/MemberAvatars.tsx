@@ -1,0 +1,38 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useLiveData } from '@/hooks/useLiveData';
+import { getMembersSource } from '@/services/queries/circleSources';
+
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { useCircleSummary } from './useCircleSummary';
+
+const AVATAR_COUNT = 5;
+const AVATAR_SIZE = 24;
+
+/** A few members' initials and the member count. */
+export function MemberAvatars({ circle }: { circle: Circle }) {
+  const styles = useStyles();
+  const members = useLiveData(getMembersSource(circle.id, AVATAR_COUNT)).data ?? [];
+  return (
+    <View accessible aria-label={useCircleSummary()(circle)} style={styles.row}>
+      {members.map(({ userId, displayName }) => (
+        <View key={userId} style={styles.ring}>
+          <Avatar userId={userId} name={displayName} size={AVATAR_SIZE} />
+        </View>
+      ))}
+      <AppText variant="small" color="muted" style={styles.count}>
+        {circle.memberCount}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { minHeight: AVATAR_SIZE + 4, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  ring: { marginRight: -6, borderWidth: 2, borderColor: colors.card, borderRadius: RADIUS.pill },
+  count: { marginLeft: SPACING.md },
+}));

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { TONES, type Tone } from './tones';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+}
+
+/** A note inside the content. */
+export function Banner({
+  message,
+  tone = 'neutral',
+  icon = 'information-outline',
+  action,
+}: BannerProps) {
+  const { text, fill } = TONES[tone];
+  return (
+    <Column gap="xs" style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
+      <Row gap="sm">
+        <Icon name={icon} size={20} color={text} />
+        <AppText
+          variant="small"
+          color={text}
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {message}
+        </AppText>
+      </Row>
+      {action && <Button {...action} variant="plain" isCompact style={styles.action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: SPACING.md, borderRadius: RADIUS.control },
+  action: { alignSelf: 'flex-end', marginVertical: -SPACING.xs },
+});

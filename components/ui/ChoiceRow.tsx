@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { matchesSearch } from '@/locales/matchesSearch';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+
+const MAX_VISIBLE_OPTION_COUNT = 30;
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  /** Further text that the search matches. */
+  keywords?: string;
+}
+
+interface ChoiceRowProps<Value> {
+  title: string;
+  icon?: IconName;
+  value: Value;
+  options: ChoiceOption<Value>[];
+  onChange(value: Value): void;
+  /** Adds a search field with this placeholder. A searchable list shows only its first matches. */
+  searchPlaceholder?: string;
+}
+
+function OptionList<Value>({ value, options, onChange, searchPlaceholder }: ChoiceRowProps<Value>) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const visibleOptions = searchPlaceholder
+    ? options
+        .filter(({ label, description, keywords }) =>
+          matchesSearch([label, description, keywords].join(' '), search),
+        )
+        .slice(0, MAX_VISIBLE_OPTION_COUNT)
+    : options;
+  return (
+    <>
+      {searchPlaceholder && (
+        <TextField
+          label={t('common.search')}
+          isLabelHidden
+          icon="magnify"
+          placeholder={searchPlaceholder}
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <View role="radiogroup">
+        {visibleOptions.map((option) => (
+          <ListRow
+            key={String(option.value)}
+            title={option.label}
+            subtitle={option.description}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+        {visibleOptions.length === 0 && <AppText color="muted">{t('common.noMatches')}</AppText>}
+      </View>
+    </>
+  );
+}
+
+/** A row that shows the chosen option and opens a sheet of all options. */
+export function ChoiceRow<Value>(props: ChoiceRowProps<Value>) {
+  const { title, icon, value, options, onChange } = props;
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectValue(selectedValue: Value) {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        icon={icon}
+        subtitle={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
+        <OptionList {...props} onChange={selectValue} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ColorName } from '@/constants/colors';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+
+interface HintProps {
+  icon: IconName;
+  text: string;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+/** A line of small print with an icon. */
+export function Hint({ icon, text, color = 'muted', isCentered }: HintProps) {
+  return (
+    <Row gap="xs" style={isCentered && { justifyContent: 'center' }}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="small" color={color}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}

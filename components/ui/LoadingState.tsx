@@ -1,0 +1,32 @@
+import { getErrorCode } from '@inkfold/core/errors';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { Loadable } from '@/hooks/useLiveData';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { CardListSkeleton } from './Skeleton';
+
+interface LoadingStateProps {
+  state: Pick<Loadable<unknown>, 'error' | 'retry'>;
+  skeleton?: ReactNode;
+}
+
+/** What a screen shows while it has no data: a skeleton, or the error with a retry. */
+export function LoadingState({ state, skeleton = <CardListSkeleton /> }: LoadingStateProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (!state.error) return skeleton;
+  const isOffline = getErrorCode(state.error) === 'offline';
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
+      message={getErrorMessage(state.error)}
+    >
+      <Button label={t('common.retry')} icon="refresh" variant="outline" onPress={state.retry} />
+    </EmptyState>
+  );
+}
