@@ -2,18 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { getNextPublishTime } from '@inkfold/core/time/schedule';
 
+import { CIRCLE_FIELDS, USER_FIELDS } from './defaultFields';
+
 // Each function writes one valid document with the Admin SDK and returns its id.
 
 export async function createTestUser(backend, fields = {}) {
   const { id = randomUUID(), ...overrides } = fields;
   await backend.services.firestore.doc(`users/${id}`).set({
-    displayName: 'Anna',
-    birthday: null,
-    language: 'en',
-    timeZone: 'Europe/Berlin',
-    mutedNotifications: [],
-    plan: 'none',
-    planOwnerOf: [],
+    ...USER_FIELDS,
     createdAt: new Date(backend.services.getNow()),
     ...overrides,
   });
@@ -47,32 +43,11 @@ export async function createTestCircle(backend, fields = {}) {
   const { firestore, getNow } = backend.services;
   const [circleId, issueId] = [randomUUID(), randomUUID()];
   const editorId = await createTestUser(backend);
-  const schedule = { publishWeekday: 0, publishHour: 9, timeZone: 'Europe/Berlin' };
-  const publishAt = new Date(getNextPublishTime({ ...schedule, ...fields }, getNow()));
+  const publishAt = new Date(getNextPublishTime({ ...CIRCLE_FIELDS, ...fields }, getNow()));
   const createdAt = new Date(getNow());
   await firestore.doc(`circles/${circleId}`).set({
-    ...schedule,
-    name: 'Home Times',
-    kind: 'family',
-    style: 'classic',
-    language: 'en',
-    countries: ['DE'],
-    location: null,
-    logo: null,
-    canMembersInvite: true,
-    inviteValidityDays: 30,
-    memberCount: 1,
-    memberLimit: 15,
-    planTier: 'free',
-    isSpecialEdition: false,
-    occasion: null,
-    honoree: null,
-    dedication: null,
-    coverPhoto: null,
-    editionDate: null,
+    ...CIRCLE_FIELDS,
     openIssue: { id: issueId, publishAt },
-    latestIssue: null,
-    contentRevision: 0,
     createdBy: editorId,
     createdAt,
     ...fields,

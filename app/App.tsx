@@ -1,0 +1,49 @@
+import { useFonts } from 'expo-font';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FONT_ASSETS } from '@/constants/fonts';
+import { DeviceStoreContext } from '@/context/DeviceStoreContext';
+import { ServicesContext } from '@/context/ServicesContext';
+import { useAsyncData } from '@/hooks/useAsyncData';
+import '@/locales/i18n';
+import type { Services } from '@/services/Services';
+import { loadDeviceStore } from '@/state/deviceStore';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { PreferencesProvider } from './PreferencesProvider';
+import { SessionGate } from './SessionGate';
+
+function AppContent({ services }: { services: Services }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const deviceStore = useAsyncData('device', () => loadDeviceStore(services.storage));
+  if (fontError ?? deviceStore.error) throw fontError ?? deviceStore.error;
+  if (!areFontsLoaded || !deviceStore.data) return null;
+  return (
+    <DeviceStoreContext value={deviceStore.data}>
+      <PreferencesProvider>
+        <SessionGate />
+      </PreferencesProvider>
+    </DeviceStoreContext>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <ErrorBoundary>
+              <AppContent services={services} />
+            </ErrorBoundary>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,109 @@
+import { AppError } from '@inkfold/core/errors';
+import { act, screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { putUser } from '@/test/support/appData';
+import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
+
+function createSignedOutServices() {
+  const services = createTestServices(null);
+  services.backend.handlers.requestSignInCode = jest.fn(() => ({ resendAfterSeconds: 60 }));
+  services.backend.handlers.verifySignInCode = jest.fn(() => ({ customToken: 'anna' }));
+  putUser(services);
+  return services;
+}
+
+async function requestCode(email = 'anna@example.com') {
+  await typeText('Email', email);
+  await pressControl('Send me a code');
+}
+
+it('shows a field error for a malformed email address', async () => {
+  await renderApp(createSignedOutServices());
+
+  await requestCode('anna@example');
+
+  expect(screen.getByText('Enter your email address, like name@example.com.')).toBeOnTheScreen();
+});
+
+it('keeps the typed email and offers a retry when offline', async () => {
+  const services = createSignedOutServices();
+  services.connectivity.setOnline(false);
+  await renderApp(services);
+
+  await requestCode();
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('anna@example.com');
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('accepts a code that is pasted with a space', async () => {
+  const services = createSignedOutServices();
+  await renderApp(services);
+  await requestCode(' Anna@Example.COM ');
+
+  await typeText('Sign-in code', '123 456');
+
+  expect(services.backend.handlers.verifySignInCode).toHaveBeenCalledWith(
+    expect.objectContaining({ email: 'anna@example.com', code: '123456' }),
+  );
+  expect(await screen.findByText('Your circles')).toBeOnTheScreen();
+});
+
+it('shows the error for a wrong code', async () => {
+  const services = createSignedOutServices();
+  services.backend.handlers.verifySignInCode.mockRejectedValue(new AppError('signInCodeWrong', ''));
+  await renderApp(services);
+  await requestCode();
+
+  await typeText('Sign-in code', '000000');
+
+  expect(screen.getByText('That code isn’t right. Check the latest email.')).toBeOnTheScreen();
+});
+
+it('disables the resend button during the first minute', async () => {
+  await renderApp(createSignedOutServices());
+
+  await requestCode();
+
+  expect(screen.getByRole('button', { name: /^New code in/ })).toBeDisabled();
+});
+
+it('restores the code screen after a restart', async () => {
+  const services = createSignedOutServices();
+  const app = await renderApp(services);
+  await requestCode();
+
+  app.unmount();
+  await renderApp(services);
+
+  expect(await screen.findByLabelText('Sign-in code')).toBeOnTheScreen();
+});
+
+it('asks a new user for a name', async () => {
+  const services = createTestServices();
+  putUser(services, { displayName: '' });
+  services.backend.handlers.updateDisplayName = jest.fn(() => ({}));
+  await renderApp(services);
+
+  await typeText('Your name', '  Grandma  Ruth ');
+  await pressControl('Continue');
+
+  expect(services.backend.handlers.updateDisplayName).toHaveBeenCalledWith({
+    displayName: 'Grandma Ruth',
+  });
+});
+
+it('opens Join after sign-in for a link that was opened before a restart', async () => {
+  const services = createSignedOutServices();
+  const app = await renderApp(services);
+  await screen.findByLabelText('Email');
+  await act(async () => services.links.openUrl('https://inkfold.example/join/K7QM4XTD'));
+  app.unmount();
+
+  await renderApp(services);
+  await requestCode();
+  await typeText('Sign-in code', '123456');
+
+  expect(await screen.findByLabelText('Invitation code')).toHaveDisplayValue('K7QM-4XTD');
+});

@@ -1,0 +1,3 @@
+import { CartoonScreen } from './CartoonScreen';
+
+export const cartoonScreens = { Cartoon: CartoonScreen };

@@ -1,0 +1,143 @@
+import { circleNameSchema, createCircleContract } from '@inkfold/core/contracts/circles';
+import { circleKindSchema, type CircleKind } from '@inkfold/core/documents/circle';
+import { ENTITLEMENTS, getDefaultStyle, isStyleAllowed } from '@inkfold/core/plans/entitlements';
+import type { PaperStyleId } from '@inkfold/core/primitives';
+import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScheduleFields } from '@/components/circles/ScheduleFields';
+import { StylePicker } from '@/components/circles/StylePicker';
+import { AppBar } from '@/components/ui/AppBar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Hint } from '@/components/ui/Hint';
+import type { IconName } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useNow } from '@/hooks/useNow';
+import { useTextField } from '@/hooks/useTextField';
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import { showToast } from '@/state/toastStore';
+
+const KIND_ICONS: Record<CircleKind, IconName> = {
+  family: 'home-heart',
+  friends: 'account-heart-outline',
+  club: 'trophy-outline',
+  company: 'briefcase-outline',
+};
+
+function getDefaultSchedule(): Schedule {
+  return { publishWeekday: 0, publishHour: 9, timeZone: getDeviceLocale().timeZone };
+}
+
+export function CreateCircleScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { backend } = useServices();
+  const { selection } = useSession();
+  const { formatInstantDate } = useFormatter();
+  const language = useLanguage();
+  const now = useNow();
+  // Chosen once, so that a retry after a timeout creates no second circle.
+  const [circleId] = useState(randomUUID);
+  const nameField = useTextField(circleNameSchema);
+  const [kind, setKind] = useState<CircleKind>('family');
+  const [schedule, setSchedule] = useState(getDefaultSchedule);
+  const [chosenStyle, setChosenStyle] = useState<PaperStyleId | null>(null);
+  const firstPublishTime = useMemo(() => getNextPublishTime(schedule, now), [schedule, now]);
+  useDiscardGuard(nameField.text.trim() !== '');
+
+  const plan = { kind, planTier: 'free', isSpecialEdition: false } as const;
+  const style =
+    chosenStyle && isStyleAllowed(plan, chosenStyle) ? chosenStyle : getDefaultStyle(plan);
+
+  const creation = useAction(async () => {
+    const name = nameField.validate();
+    if (name === null) return showToast(t('circles.form.nameInvalid'));
+    const { regionCode } = getDeviceLocale();
+    const countries = regionCode?.length === 2 ? [regionCode] : [];
+    await backend.call(createCircleContract, {
+      circleId,
+      name,
+      kind,
+      style,
+      language,
+      countries,
+      ...schedule,
+    });
+    selection.setState({ circleId });
+    navigation.dispatch(StackActions.replace('Invite', { circleId }));
+  });
+
+  return (
+    <Screen
+      header={<AppBar title={t('circles.create')} />}
+      footer={
+        <>
+          <ErrorBanner error={creation.error} />
+          <Button
+            label={t('circles.form.submit')}
+            isLoading={creation.isPending}
+            onPress={creation.run}
+          />
+        </>
+      }
+    >
+      <TextField
+        {...nameField.inputProps}
+        label={t('circles.form.name')}
+        placeholder={t('circles.form.namePlaceholder')}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <Section title={t('circles.form.kind')}>
+        <Row gap="sm" role="radiogroup" isWrapping>
+          {circleKindSchema.options.map((option) => (
+            <Chip
+              key={option}
+              label={t(`common.kinds.${option}`)}
+              icon={KIND_ICONS[option]}
+              isSelected={option === kind}
+              onPress={() => setKind(option)}
+            />
+          ))}
+        </Row>
+      </Section>
+      <Section title={t('circles.form.schedule')}>
+        <ScheduleFields value={schedule} onChange={setSchedule} />
+        <Hint
+          icon="newspaper-variant-outline"
+          text={t('circles.form.firstIssue', { date: formatInstantDate(firstPublishTime) })}
+        />
+      </Section>
+      <Section title={t('circles.form.style')}>
+        <StylePicker
+          title={nameField.text}
+          value={style}
+          isAllowed={(styleId) => isStyleAllowed(plan, styleId)}
+          onChange={setChosenStyle}
+          onLockedPress={() => showToast(t('circles.form.paidStyleNote'))}
+        />
+      </Section>
+      <Banner
+        message={t('circles.form.freePlan', {
+          memberLimit: ENTITLEMENTS.free.memberLimit,
+          dayCount: ENTITLEMENTS.free.photoRetentionDays,
+        })}
+      />
+    </Screen>
+  );
+}

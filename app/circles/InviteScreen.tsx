@@ -1,0 +1,150 @@
+import { getInviteContract, regenerateInviteContract } from '@inkfold/core/contracts/invites';
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import * as Clipboard from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { InvitationCard } from '@/components/circles/InvitationCard';
+import { AppBar } from '@/components/ui/AppBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { useServices } from '@/context/ServicesContext';
+import { useColors } from '@/context/ThemeContext';
+import { useAction } from '@/hooks/useAction';
+import { useCallable } from '@/hooks/useCallable';
+import { useCircle, type OwnCircle } from '@/hooks/useCircles';
+import { useFormatter } from '@/hooks/useFormatter';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { showToast } from '@/state/toastStore';
+
+const QR_SIZE = 184;
+const SKELETON = <Skeleton height={440} />;
+
+function Invitation({ circle, membership }: OwnCircle) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { backend, textSharing } = useServices();
+  const { formatInstantDate } = useFormatter();
+  const invite = useCallable(getInviteContract, { circleId: circle.id });
+  const sharing = useAction((message: string) =>
+    textSharing.shareText(t('circles.invite.subject', { name: circle.name }), message),
+  );
+  const regeneration = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('circles.invite.regenerateTitle'),
+      message: t('circles.invite.regenerateMessage'),
+      confirmLabel: t('circles.invite.regenerate'),
+    });
+    if (!isConfirmed) return;
+    await backend.call(regenerateInviteContract, { circleId: circle.id });
+    invite.retry();
+  });
+
+  if (!invite.data) return <LoadingState state={invite} skeleton={SKELETON} />;
+  const { link, expiresAt } = invite.data;
+  const code = formatInviteCode(invite.data.code);
+  const message = t(
+    circle.isSpecialEdition ? 'circles.invite.guestMessage' : 'circles.invite.message',
+    { name: circle.name, link, code },
+  );
+
+  async function copyCode() {
+    await Clipboard.setStringAsync(code);
+    showToast(t('circles.invite.copied'));
+  }
+
+  return (
+    <>
+      <InvitationCard
+        title={circle.name}
+        styleId={circle.style}
+        banner={t('circles.invite.banner')}
+      >
+        <AppText variant="quote" color="onSheet" isCentered>
+          {t(circle.isSpecialEdition ? 'circles.invite.guestPitch' : 'circles.invite.pitch')}
+        </AppText>
+        <View accessible role="img" aria-label={t('circles.invite.qrLabel')}>
+          <QRCode
+            value={link}
+            size={QR_SIZE}
+            color={colors.header}
+            backgroundColor={colors.sheet}
+          />
+        </View>
+        <Column gap="xs">
+          <AppText
+            color="onSheet"
+            isCentered
+            selectable
+            maxFontSizeMultiplier={1.2}
+            testID="invite-code"
+            style={styles.code}
+          >
+            {code}
+          </AppText>
+          <AppText variant="small" color="onSheetMuted" isCentered>
+            {t('circles.invite.validUntil', { date: formatInstantDate(expiresAt) })}
+          </AppText>
+        </Column>
+      </InvitationCard>
+      <Column style={styles.actions}>
+        <ErrorBanner error={regeneration.error ?? sharing.error} />
+        <Button
+          label={t('circles.invite.share')}
+          icon="share-variant"
+          onPress={() => sharing.run(message)}
+        />
+        <Button
+          label={t('circles.invite.copy')}
+          icon="content-copy"
+          variant="outline"
+          onPress={copyCode}
+        />
+        {isEditorRole(membership.role) && (
+          <Button
+            label={t('circles.invite.regenerate')}
+            variant="plain"
+            onPress={regeneration.run}
+          />
+        )}
+      </Column>
+    </>
+  );
+}
+
+export function InviteScreen({ route }: StaticScreenProps<{ circleId: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { circleId } = route.params;
+  const ownCircle = useCircle(circleId);
+  const membersButton = (
+    <IconButton
+      icon="account-multiple-outline"
+      label={t('circles.invite.members')}
+      onPress={() => navigation.navigate('Members', { circleId })}
+    />
+  );
+  return (
+    <Screen header={<AppBar title={t('circles.invite.title')} trailing={membersButton} />}>
+      {ownCircle.data ? (
+        <Invitation {...ownCircle.data} />
+      ) : (
+        <LoadingState state={ownCircle} skeleton={SKELETON} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: 30, lineHeight: 38, fontWeight: '700', letterSpacing: 3 },
+  actions: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+});

@@ -1,0 +1,3 @@
+export function NewsroomScreen() {
+  return null;
+}

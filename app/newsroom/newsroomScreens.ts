@@ -1,0 +1,3 @@
+import { WritePostScreen } from './WritePostScreen';
+
+export const newsroomScreens = { WritePost: WritePostScreen };

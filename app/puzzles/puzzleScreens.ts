@@ -1,0 +1,3 @@
+import { PuzzlesScreen } from './PuzzlesScreen';
+
+export const puzzleScreens = { Puzzles: PuzzlesScreen };

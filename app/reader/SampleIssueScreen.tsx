@@ -1,0 +1,3 @@
+export function SampleIssueScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { EditionSetupScreen } from './EditionSetupScreen';
+
+export const specialEditionScreens = { EditionSetup: EditionSetupScreen };

@@ -1,0 +1,4 @@
+import { registerApp } from './app/registerApp';
+import { createServices } from './services/createServices';
+
+registerApp(createServices());

@@ -1,0 +1,68 @@
+import { AppError } from '@inkfold/core/errors';
+import { TextInput, View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import { MemoryDatabase } from './MemoryDatabase';
+import { MemoryFileStore } from './MemoryFileStore';
+import { MemoryStorage } from './MemoryStorage';
+
+function createConnectivity() {
+  const store = createStore(() => true);
+  return { isOnline: store.getState, subscribe: store.subscribe, setOnline: store.setState };
+}
+
+/** A custom token is the user's id. */
+function createAuth(userId) {
+  const store = createStore(() => ({ userId }));
+  return {
+    watchUserId(listener) {
+      listener(store.getState().userId);
+      return store.subscribe((state) => listener(state.userId));
+    },
+    signInWithToken: async (customToken) => store.setState({ userId: customToken }),
+    signOut: async () => store.setState({ userId: null }),
+  };
+}
+
+/** A test sets `handlers.<callable name>`. Requests and responses are parsed with the contract. */
+function createBackend(connectivity) {
+  const handlers = {};
+  return {
+    handlers,
+    async call(contract, request) {
+      if (!connectivity.isOnline()) throw new AppError('offline', 'The test backend is offline');
+      if (!handlers[contract.name])
+        throw new AppError('internal', `No test handler for ${contract.name}`);
+      return contract.response.parse(
+        await handlers[contract.name](contract.request.parse(request)),
+      );
+    },
+  };
+}
+
+function createLinks() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    openUrl: (url) => listeners.forEach((listener) => listener(url)),
+  };
+}
+
+/** Returns in-memory `Services` for screen and state tests, signed in as `userId` or signed out with null. */
+export function createTestServices(userId = 'anna') {
+  const connectivity = createConnectivity();
+  return {
+    auth: createAuth(userId),
+    backend: createBackend(connectivity),
+    connectivity,
+    database: new MemoryDatabase(connectivity),
+    files: new MemoryFileStore(),
+    links: createLinks(),
+    storage: new MemoryStorage(),
+    textSharing: { shareText: jest.fn(async () => {}) },
+    views: { pickerPresentation: 'dialog', DateTimePicker: View, SheetTextInput: TextInput },
+  };
+}

@@ -1,0 +1,23 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+
+// The first render of a screen loads its modules, which is slow on a small machine.
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Renders the whole app on `services`. Unmounting and rendering again is a restart. */
+export async function renderApp(services) {
+  const result = render(<App services={services} />);
+  await act(async () => {});
+  return result;
+}
+
+export async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
