@@ -37,6 +37,7 @@ function banProperty(object, property) {
 module.exports = defineConfig([
   globalIgnores([
     '**/lib/',
+    '**/dist/',
     '**/.expo/',
     '**/generated/',
     'build/',
@@ -66,6 +67,8 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
     },
   },
+  // A `jest.mock` factory is hoisted above the imports, so it has to use `require`.
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['index.ts', 'app/**', 'widgets/**'], [FIREBASE]),
   restrictImports(['{components,hooks,context}/**'], [FIREBASE, banLayers('app')]),

@@ -5,8 +5,12 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 250;
 
-export function requireCommand(command: string, installationHint: string): void {
-  if (spawnSync(command, ['--version'], { stdio: 'ignore' }).status !== 0) {
+export function requireCommand(
+  command: string,
+  versionFlag: string,
+  installationHint: string,
+): void {
+  if (spawnSync(command, [versionFlag], { stdio: 'ignore' }).status !== 0) {
     throw new Error(`Missing prerequisite: "${command}" is not on PATH. ${installationHint}`);
   }
 }

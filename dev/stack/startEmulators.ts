@@ -27,8 +27,12 @@ function writeConfig(host: string): string {
 }
 
 export async function startEmulators(processes: ProcessGroup, host: string): Promise<void> {
-  requireCommand('java', 'Install a Java runtime, version 17 or later.');
-  requireCommand('firebase', 'Install the Firebase CLI: npm install --global firebase-tools');
+  requireCommand('java', '-version', 'Install a Java runtime, version 17 or later.');
+  requireCommand(
+    'firebase',
+    '--version',
+    'Install the Firebase CLI: npm install --global firebase-tools',
+  );
   await bundleFunctions('dev/functions/index.ts', 'dev/functions/lib/index.js');
   const { child, logPath } = processes.startService('emulators', 'firebase', [
     'emulators:start',

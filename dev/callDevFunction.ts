@@ -1,0 +1,13 @@
+import { REGION } from '@inkfold/core/region';
+
+import { getAddress } from './environment';
+import { DEV_PROJECT_ID } from './ports';
+
+/** Calls one of the HTTP functions that dev/functions adds. */
+export async function callDevFunction(name: 'runScheduler' | 'listSentPushes'): Promise<Response> {
+  const response = await fetch(
+    `http://${getAddress('functions')}/${DEV_PROJECT_ID}/${REGION}/${name}`,
+  );
+  if (!response.ok) throw new Error(`${name} responded with status ${response.status}`);
+  return response;
+}

@@ -1,0 +1,20 @@
+// `npm run screenshots [-- <file filter>]`: writes every screen and state to screenshots/.
+import { LOOPBACK_HOST } from '../environment';
+import { findChromium } from '../findChromium';
+import { runWithProcesses } from '../stack/ProcessGroup';
+import { runCommand } from '../stack/processes';
+import { startDevServer } from '../stack/startDevServer';
+import { startEmulators } from '../stack/startEmulators';
+import { startStaticPreview } from '../stack/startPreview';
+
+runWithProcesses(async (processes) => {
+  findChromium();
+  await startDevServer(LOOPBACK_HOST);
+  await Promise.all([startEmulators(processes, LOOPBACK_HOST), startStaticPreview()]);
+  await runCommand('npx', [
+    'playwright',
+    'test',
+    '--project=screenshots',
+    ...process.argv.slice(2),
+  ]);
+});

@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+
+import { registerApp } from '@/app/registerApp';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
+import { getDevicePersistence } from '@/services/firebase/getDevicePersistence';
+
+import { PORT_OFFSETS } from '../ports';
+import { connectToEmulators } from './connectToEmulators';
+
+// The emulators run on the machine that serves this bundle.
+const [host, metroPort] = Constants.expoConfig?.hostUri?.split(':') ?? [];
+if (!host) throw new Error('expoConfig.hostUri is missing: start this entry with `npm run dev`');
+
+const deviceServices = createDeviceServices();
+const clients = connectToEmulators(
+  host,
+  Number(metroPort) - PORT_OFFSETS.metro,
+  getDevicePersistence(),
+);
+
+registerApp({ ...deviceServices, ...createFirebaseServices(clients, deviceServices.connectivity) });

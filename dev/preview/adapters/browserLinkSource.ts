@@ -1,0 +1,13 @@
+import type { LinkSource } from '@/services/LinkSource';
+
+const initialPath = location.pathname;
+// A reload then stands for a restart, not for opening the link again.
+history.replaceState(null, '', '/');
+
+/** Treats a page path such as `/join/K7QM4XTD` as the link `inkfold://join/K7QM4XTD`. */
+export const browserLinkSource: LinkSource = {
+  subscribe(listener) {
+    if (initialPath !== '/') listener(`inkfold:/${initialPath}`);
+    return () => undefined;
+  },
+};

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices } from '@/services/Services';
+
+import { browserConnectivity } from './adapters/browserConnectivity';
+import { browserFileStore } from './adapters/browserFileStore';
+import { browserLinkSource } from './adapters/browserLinkSource';
+import { browserViews } from './adapters/browserViews';
+import { recordDeviceCall } from './recordDeviceCall';
+
+export function createPreviewServices(): DeviceServices {
+  return {
+    connectivity: browserConnectivity,
+    files: browserFileStore,
+    links: browserLinkSource,
+    storage: AsyncStorage,
+    textSharing: {
+      shareText: async (subject, message) => recordDeviceCall('shareText', { subject, message }),
+    },
+    views: browserViews,
+  };
+}

@@ -1,0 +1,28 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { registerApp } from '@/app/registerApp';
+import { i18n } from '@/locales/i18n';
+import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
+
+import { connectToEmulators } from '../phone/connectToEmulators';
+import { PORT_OFFSETS } from '../ports';
+import { createPreviewServices } from './createPreviewServices';
+
+const deviceServices = createPreviewServices();
+const portBase = Number(location.port) - PORT_OFFSETS.preview;
+const clients = connectToEmulators(location.hostname, portBase, browserLocalPersistence);
+const services = {
+  ...deviceServices,
+  ...createFirebaseServices(clients, deviceServices.connectivity),
+};
+
+// Controls for end-to-end tests and screenshots. The Auth emulator accepts JSON as a custom token.
+Object.assign(window, {
+  signInAs: (uid: string) => services.auth.signInWithToken(JSON.stringify({ uid })),
+  changeLanguage: (language: string) => void i18n.changeLanguage(language),
+});
+
+// A phone draws no focus outline around a text input.
+document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+
+registerApp(services);

@@ -1,0 +1,62 @@
+const PHONE = { width: 390, height: 844 };
+const MAX_CAPTURE_COUNT = 6;
+
+const VARIANTS = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  'german-small': { language: 'de', viewport: { width: 320, height: 568 } },
+  tablet: { viewport: { width: 820, height: 1180 } },
+  'large-text': { fontScale: 2 },
+};
+
+/** Imitates the phone's font scale, which a browser lacks, on all text except art and the paper. */
+function applyFontScale(fontScale) {
+  document.getElementById('font-scale')?.remove();
+  if (fontScale === 1) return;
+  const rules = [...document.querySelectorAll('[dir=auto], input, textarea')].flatMap(
+    (element, index) => {
+      if (element.closest('[aria-hidden=true], [role=tablist], [data-testid^=paper-]')) return [];
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      // Headings cap their scale with `maxFontSizeMultiplier`.
+      const scale = element.matches('[role=heading]') ? Math.min(fontScale, 1.4) : fontScale;
+      element.dataset.scaled = String(index);
+      return `[data-scaled="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`;
+    },
+  );
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    `<style id="font-scale">${rules.join('\n')}</style>`,
+  );
+}
+
+async function applyVariant(
+  page,
+  { colorScheme = 'light', language = 'en', viewport = PHONE, fontScale = 1 },
+) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await page.evaluate((code) => window.changeLanguage(code), language);
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+  await page.evaluate(applyFontScale, fontScale);
+}
+
+/** Captures until two consecutive images are equal, so that layout and photos have settled. */
+async function saveStableScreenshot(page, path) {
+  let previous = await page.screenshot();
+  for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
+    const current = await page.screenshot({ path });
+    if (current.equals(previous)) return;
+    previous = current;
+  }
+}
+
+/** Writes the current screen to `screenshots/<name>.<variant>.png`. `VARIANTS=light,dark` limits the variants. */
+export async function captureScreen(page, name) {
+  for (const variantName of process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS)) {
+    await applyVariant(page, VARIANTS[variantName]);
+    await saveStableScreenshot(page, `screenshots/${name}.${variantName}.png`);
+  }
+  await applyVariant(page, VARIANTS.light);
+}

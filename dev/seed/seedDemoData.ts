@@ -1,0 +1,8 @@
+export interface DemoLogin {
+  email: string;
+  description: string;
+}
+
+export async function seedDemoData(): Promise<DemoLogin[]> {
+  return [];
+}
