@@ -45,6 +45,12 @@ describe('setWeeklyQuestion', () => {
     expect(await readOpenQuestion()).toMatchObject({ text: 'Second?', authorId: editorId });
   });
 
+  it('drops a lone surrogate, which Firestore cannot store', async () => {
+    await setQuestion('Why?\ud83d');
+
+    expect((await readOpenQuestion()).text).toBe('Why?');
+  });
+
   it('deletes the replaced question, so that it cannot be answered', async () => {
     await setQuestion('First?');
     const { id } = await readOpenQuestion();

@@ -20,23 +20,24 @@ import { getHistoryReference } from './readHistory';
 const FIRST_REVISION = 1;
 
 /**
- * Claims, composes and commits the issue if it is open and due. The commit requires the circle to
- * be unchanged since it was read, so a removal in between rejects with a precondition failure.
+ * Claims, composes and commits the issue if it is open and due, and returns whether it did. The
+ * commit requires the circle to be unchanged since it was read, so a removal in between rejects
+ * with a precondition failure.
  */
 export async function attemptPublication(
   services: FunctionServices,
   issueId: string,
-): Promise<void> {
+): Promise<boolean> {
   const { firestore } = services;
   const now = services.getNow();
   const issueSnapshot = await firestore.doc(`issues/${issueId}`).get();
-  if (!issueSnapshot.updateTime) return;
+  if (!issueSnapshot.updateTime) return false;
   const issue = parseSnapshot(issueSchema, issueSnapshot);
-  if (issue.status !== 'open' || issue.publishAt > now) return;
+  if (issue.status !== 'open' || issue.publishAt > now) return false;
 
   const { circleId } = issue;
   const circleSnapshot = await firestore.doc(`circles/${circleId}`).get();
-  if (!circleSnapshot.exists) return;
+  if (!circleSnapshot.exists) return false;
   const circle = parseSnapshot(circleSchema, circleSnapshot);
   // Counting from `now` yields one issue after an outage, not one for each missed week.
   const nextPublishAt = getNextPublishTime(circle, now);
@@ -76,4 +77,5 @@ export async function attemptPublication(
     isAnnouncementPending: true,
   };
   await writer.commitUpdates(listPrintUpdates(contributions, content), issueFields, batch);
+  return true;
 }

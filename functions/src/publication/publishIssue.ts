@@ -9,9 +9,14 @@ import { deleteStaleParts } from './issuePartStorage';
 /** Publishes and announces a due issue. Safe to repeat, to overlap, and to resume after any step. */
 export async function publishIssue(services: FunctionServices, issueId: string): Promise<void> {
   try {
-    await retryOnConflict(() => attemptPublication(services, issueId));
+    let attemptCount = 0;
+    const hasCommitted = await retryOnConflict(() => {
+      attemptCount++;
+      return attemptPublication(services, issueId);
+    });
     await deleteStaleParts(services.firestore, issueId);
-    await announceIssue(services, issueId);
+    // A run that lost to an overlapping one leaves the push to the winner.
+    if (hasCommitted || attemptCount === 1) await announceIssue(services, issueId);
   } catch (error) {
     logger.error('Publication failed', { issueId }, error);
     throw error;
