@@ -39,6 +39,18 @@ export const postContentSchema = z.object({
 });
 export type PostContent = z.infer<typeof postContentSchema>;
 
+export const EMPTY_POST_CONTENT: Omit<PostContent, 'kind'> = {
+  headline: '',
+  body: '',
+  photoKeys: [],
+  teamId: null,
+  bylineName: '',
+  ingredients: '',
+  recipientName: '',
+  eventTime: '',
+  isPinned: false,
+};
+
 /** `posts/{id}`. Status `deleted` is a tombstone with empty content. */
 export const postSchema = postContentSchema.extend({
   id: z.string(),
