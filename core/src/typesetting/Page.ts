@@ -1,6 +1,7 @@
 import type { Photo } from '../primitives';
 import type { FontId } from './fonts';
 import type { ColorRole } from './paperStyles';
+import type { TextStyle } from './text/TextStyle';
 
 /** In points, from the page's top left corner; y grows downwards. */
 export interface Rect {
@@ -9,6 +10,9 @@ export interface Rect {
   width: number;
   height: number;
 }
+
+/** The space for one line of text; `y` is its top. */
+export type LineBox = Omit<Rect, 'height'>;
 
 /** A part of a line. A renderer positions each run by its own `x`. */
 export interface TextRun {
@@ -137,12 +141,8 @@ export interface Anchor {
 /** A page number that is unknown until layout is complete. See `resolvePageReferences`. */
 export interface PageReference {
   anchorId: string;
-  /** The right edge of the number. */
-  right: number;
-  baseline: number;
-  fontId: FontId;
-  fontSize: number;
-  color: ColorRole;
+  box: LineBox;
+  style: TextStyle;
 }
 
 export interface Page {

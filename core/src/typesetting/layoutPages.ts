@@ -1,13 +1,31 @@
 import type { IssueContent } from '../issue/IssueContent';
+import { listSections } from './articles/listSections';
+import { findPageByAnchor } from './findPage';
+import { createLayoutContext } from './LayoutContext';
 import type { LayoutOptions } from './LayoutOptions';
 import type { Page } from './Page';
+import { layoutCover } from './pages/layoutCover';
+import { PageSetter } from './pages/PageSetter';
+import { createLine } from './text/createLine';
 
 /** Lays out one page for each iteration. Index entries have no page numbers yet. */
-export function* layoutPages(_content: IssueContent, _options: LayoutOptions): Generator<Page> {}
+export function* layoutPages(content: IssueContent, options: LayoutOptions): Generator<Page> {
+  const context = createLayoutContext(content, options);
+  const setter = new PageSetter(context, content, listSections(content, options.hiddenIds));
+  yield content.edition === 'yearbook' ? layoutCover(context, content) : setter.setFrontPage();
+  for (let number = 2; setter.hasItems(); number++) yield setter.setInsidePage(number);
+}
 
 /** Returns the complete `pages` with page numbers in the index. Other pages keep their identity. */
 export function resolvePageReferences(pages: readonly Page[]): Page[] {
-  return [...pages];
+  return pages.map((page) => {
+    if (page.references.length === 0) return page;
+    const numberLines = page.references.flatMap(({ anchorId, style, box }) => {
+      const target = findPageByAnchor(pages, anchorId);
+      return target ? [createLine(String(target.number), style, box)] : [];
+    });
+    return { ...page, elements: [...page.elements, ...numberLines], references: [] };
+  });
 }
 
 /** Lays out the whole issue, with page numbers in the index. */

@@ -25,10 +25,11 @@ export type ColorScheme = 'light' | 'dark' | 'print';
 
 export interface PaperStyle {
   fonts: Record<
-    'masthead' | 'leadHeadline' | 'headline' | 'body' | 'bold' | 'italic' | 'label',
+    'masthead' | 'leadHeadline' | 'headline' | 'body' | 'bold' | 'italic' | 'quote' | 'label',
     FontId
   >;
   colors: Record<'accent' | 'tint' | 'darkAccent' | 'darkTint', string>;
+  mastheadStyle: 'ears' | 'band' | 'logo' | 'keepsake' | 'display' | 'plain';
   /** Masthead and headlines are set in capitals. */
   isUppercase: boolean;
   /** Evens out the apparent size of the headline fonts. */
@@ -38,6 +39,8 @@ export interface PaperStyle {
   isPhotoFirst: boolean;
   /** The front page has a column of short items beside the lead. */
   hasSidebar: boolean;
+  /** The lead's headline spans the page, above the sidebar. */
+  hasBanner: boolean;
   /** A double frame surrounds each page. */
   hasFrame: boolean;
   /** Multiplies the preferred area of photos. */
@@ -52,6 +55,7 @@ const BASE_FONTS = {
   body: 'SourceSerif4_400Regular',
   bold: 'SourceSerif4_700Bold',
   italic: 'SourceSerif4_400Regular_Italic',
+  quote: 'SourceSerif4_400Regular_Italic',
   label: 'LibreFranklin_700Bold',
 } as const;
 
@@ -61,6 +65,7 @@ const BASE_STYLE = {
   headlineAlign: 'left',
   isPhotoFirst: false,
   hasSidebar: false,
+  hasBanner: false,
   hasFrame: false,
   photoScale: 1,
   spacingScale: 1,
@@ -78,6 +83,8 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
       headline: 'PlayfairDisplay_700Bold',
     },
     colors: { accent: '#9A2B1E', tint: '#F2EDDF', darkAccent: '#F0A088', darkTint: '#2A2620' },
+    mastheadStyle: 'ears',
+    hasBanner: true,
     hasSidebar: true,
   },
   sport: {
@@ -89,6 +96,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
       headline: 'BarlowCondensed_700Bold',
     },
     colors: { accent: '#0B6B3A', tint: '#E6F1E9', darkAccent: '#7FD6A2', darkTint: '#1D2A21' },
+    mastheadStyle: 'band',
     isUppercase: true,
     headlineScale: 1.16,
     isPhotoFirst: true,
@@ -104,6 +112,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
       headline: 'IBMPlexSans_600SemiBold',
     },
     colors: { accent: '#14508C', tint: '#E9EFF7', darkAccent: '#9CC4F0', darkTint: '#1E2630' },
+    mastheadStyle: 'logo',
     headlineScale: 0.94,
     hasSidebar: true,
     photoScale: 0.9,
@@ -116,8 +125,10 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
       masthead: 'CormorantGaramond_500Medium_Italic',
       leadHeadline: 'CormorantGaramond_600SemiBold',
       headline: 'CormorantGaramond_600SemiBold',
+      quote: 'CormorantGaramond_500Medium_Italic',
     },
     colors: { accent: '#8A6414', tint: '#F8F2E2', darkAccent: '#E0BC6A', darkTint: '#2B261A' },
+    mastheadStyle: 'keepsake',
     headlineScale: 1.12,
     headlineAlign: 'center',
     isPhotoFirst: true,
@@ -135,6 +146,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
       headline: 'Fraunces_600SemiBold',
     },
     colors: { accent: '#B3264E', tint: '#FAECEE', darkAccent: '#F59BB4', darkTint: '#2E2024' },
+    mastheadStyle: 'display',
     isPhotoFirst: true,
     photoScale: 1.6,
     spacingScale: 1.3,
@@ -150,9 +162,11 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
       body: 'AtkinsonHyperlegibleNext_400Regular',
       bold: 'AtkinsonHyperlegibleNext_700Bold',
       italic: 'AtkinsonHyperlegibleNext_400Regular',
+      quote: 'AtkinsonHyperlegibleNext_400Regular',
       label: 'AtkinsonHyperlegibleNext_700Bold',
     },
     colors: { accent: '#000000', tint: '#EEEEEE', darkAccent: '#FFFFFF', darkTint: '#2A2A2A' },
+    mastheadStyle: 'plain',
     boxStyle: 'rule',
     sectionHeadStyle: 'title',
   },

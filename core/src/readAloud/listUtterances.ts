@@ -1,0 +1,40 @@
+import type { IssueContent } from '../issue/IssueContent';
+import type { Article, Passage } from '../typesetting/articles/Article';
+import { listSections } from '../typesetting/articles/listSections';
+import { getTitlePassage } from '../typesetting/articles/getTitlePassage';
+import type { TextPosition } from '../typesetting/Page';
+import { splitSentences } from './splitSentences';
+
+/** One sentence to speak, and where it starts in the laid-out pages. */
+export interface Utterance extends TextPosition {
+  text: string;
+}
+
+function listPassages({ kicker, headline, byline, figure, blocks }: Article): Passage[] {
+  const captions = figure?.kind === 'comic' ? figure.captions : [];
+  return [kicker, headline, byline, ...captions, ...blocks.map((block) => block.passage)].filter(
+    (passage) => passage !== null,
+  );
+}
+
+function splitPassage({ id, text, speech }: Passage): Utterance[] {
+  return splitSentences(speech ?? text).map((sentence) => ({
+    text: sentence.text,
+    passageId: id,
+    offset: speech === undefined ? sentence.offset : 0,
+  }));
+}
+
+/** Returns the whole issue in reading order, without the answers to its puzzles. */
+export function listUtterances(content: IssueContent, hiddenIds?: readonly string[]): Utterance[] {
+  const utterances = splitPassage(getTitlePassage(content));
+  for (const section of listSections(content, hiddenIds)) {
+    const passages = [...section.listArticles()].flatMap(listPassages);
+    const [firstPassage] = passages;
+    if (firstPassage && (section.placement === 'named' || section.placement === 'chapter')) {
+      utterances.push({ text: section.title, passageId: firstPassage.id, offset: 0 });
+    }
+    for (const passage of passages) utterances.push(...splitPassage(passage));
+  }
+  return utterances;
+}

@@ -1,0 +1,136 @@
+import type { IssueContent } from '../issue/IssueContent';
+import { getPaperText, type PaperText } from '../paperText/getPaperText';
+import type { Language } from '../primitives';
+import { clampValue } from './arithmetic';
+import type { LayoutOptions, PrintGeometry, ScreenGeometry } from './LayoutOptions';
+import type { Rect } from './Page';
+import { PAPER_STYLES, type PaperStyle } from './paperStyles';
+
+interface PageMetrics {
+  pageWidth: number;
+  pageHeight: number;
+  /** The area inside the margins, including the masthead or the running head. */
+  frame: Rect;
+  columnCount: number;
+  gutter: number;
+  /** The body text's size, and the unit of all other sizes. */
+  bodySize: number;
+  /** The size from which running heads, datelines and the index derive. It ignores large text settings. */
+  furnitureSize: number;
+  /** Font sizes are multiples of this. */
+  sizeStep: number;
+}
+
+/** Everything that is constant during one layout. */
+export interface LayoutContext extends PageMetrics {
+  style: PaperStyle;
+  text: PaperText;
+  language: Language;
+  isScreen: boolean;
+  isLargePrint: boolean;
+  hasExpiredPhotos: boolean;
+  /** The vertical space between two modules, with a rule in its middle. */
+  moduleGap: number;
+}
+
+export const PAPER_SIZES = {
+  a4: { width: 595.28, height: 841.89 },
+  letter: { width: 612, height: 792 },
+};
+const MIN_COLUMN_EM = 11;
+const MIN_TABLET_COLUMN_EM = 14;
+/** The largest text setting still leaves this many em across and down a page. */
+const MIN_PAGE_WIDTH_EM = 6.5;
+const MIN_PAGE_HEIGHT_EM = 12;
+
+function getPrintMetrics(geometry: PrintGeometry, style: PaperStyle, isLargePrint: boolean) {
+  const { width, height } = PAPER_SIZES[geometry.paperSize];
+  const margin = style.hasFrame ? 44 : 36;
+  const bottomMargin = margin + 14;
+  return {
+    pageWidth: width,
+    pageHeight: height,
+    frame: {
+      x: margin,
+      y: margin,
+      width: width - 2 * margin,
+      height: height - margin - bottomMargin,
+    },
+    columnCount: isLargePrint ? 1 : 3,
+    gutter: style.hasFrame ? 12 : 13 * style.spacingScale,
+    bodySize: isLargePrint ? 18 : 10.5,
+    furnitureSize: isLargePrint ? 14 : 7.5,
+    sizeStep: 0.25,
+  };
+}
+
+function getScreenMetrics(geometry: ScreenGeometry, style: PaperStyle, isLargePrint: boolean) {
+  const { width, height, textScale, pixelRatio } = geometry;
+  const isTablet = width >= 600;
+  const margin = (isTablet ? 32 : 16) + (style.hasFrame ? 2 : 0);
+  const verticalMargin = style.hasFrame ? 16 : 8;
+  const frame = {
+    x: margin,
+    y: verticalMargin,
+    width: width - 2 * margin,
+    height: height - 2 * verticalMargin,
+  };
+  const gutter = isTablet ? 20 : 12;
+  const bodySize = Math.min(
+    (isLargePrint ? 24 : 15) * textScale,
+    frame.width / MIN_PAGE_WIDTH_EM,
+    frame.height / MIN_PAGE_HEIGHT_EM,
+  );
+  const countColumns = (minEm: number) =>
+    Math.floor((frame.width + gutter) / (minEm * bodySize + gutter));
+  const columnCount =
+    countColumns(MIN_TABLET_COLUMN_EM) >= 3 ? 3 : clampValue(countColumns(MIN_COLUMN_EM), 1, 2);
+  return {
+    pageWidth: width,
+    pageHeight: height,
+    frame,
+    columnCount: isLargePrint ? 1 : columnCount,
+    gutter,
+    bodySize,
+    furnitureSize: Math.min(isLargePrint ? 16 : isTablet ? 11 : 10, frame.height / 30),
+    sizeStep: 1 / pixelRatio,
+  };
+}
+
+export function createLayoutContext(content: IssueContent, options: LayoutOptions): LayoutContext {
+  const { geometry, style: styleId = content.style, hasExpiredPhotos = false } = options;
+  const style = PAPER_STYLES[styleId];
+  const isLargePrint = styleId === 'largePrint';
+  const metrics: PageMetrics =
+    geometry.medium === 'print'
+      ? getPrintMetrics(geometry, style, isLargePrint)
+      : getScreenMetrics(geometry, style, isLargePrint);
+  if (!(metrics.bodySize > 0)) {
+    throw new RangeError(`geometry leaves no room for text, got ${JSON.stringify(geometry)}`);
+  }
+  return {
+    ...metrics,
+    style,
+    text: getPaperText(content.language),
+    language: content.language,
+    isScreen: geometry.medium === 'screen',
+    isLargePrint,
+    hasExpiredPhotos,
+    moduleGap: 1.6 * metrics.bodySize * style.spacingScale,
+  };
+}
+
+/** Returns the width of `span` columns when `width` is divided into `columnCount`. */
+export function getSpanWidth(
+  { frame, gutter, columnCount: pageColumnCount }: LayoutContext,
+  span: number,
+  width = frame.width,
+  columnCount = pageColumnCount,
+): number {
+  return ((width + gutter) * span) / columnCount - gutter;
+}
+
+/** Returns an area as a percentage of the page's frame: the unit of all layout costs. */
+export function getAreaPercent({ frame }: LayoutContext, width: number, height: number): number {
+  return (100 * width * height) / (frame.width * frame.height);
+}

@@ -1,0 +1,79 @@
+import type { Photo } from '../../primitives';
+import type { Crossword } from '../../puzzles/puzzleSchemas';
+import type { IconName } from '../figures/icons';
+import type { TapTarget } from '../Page';
+
+/** One paragraph, headline or label. `text` is non-empty, trimmed and single-spaced. */
+export interface Passage {
+  id: string;
+  text: string;
+  /** What read-aloud says in place of `text`. The empty string skips the passage. */
+  speech?: string;
+}
+
+export type BlockRole =
+  /** Running text: justified in a story, large in a quotation. */
+  'body' | 'strong' | 'signature' | 'label' | 'bullet' | 'hearts' | 'footnote';
+
+export interface TextBlock {
+  kind: 'text';
+  role: BlockRole;
+  passage: Passage;
+  /** Separated from the block before it. */
+  isSpaced?: boolean;
+  keepsWithNext?: boolean;
+  /** A number or letter that hangs in the left margin. */
+  marker?: string;
+  target?: TapTarget;
+  /** Printed only in this medium. */
+  medium?: 'print' | 'screen';
+}
+
+export type Block =
+  | TextBlock
+  | { kind: 'bar'; passage: Passage; fraction: number; valueText: string }
+  | { kind: 'link'; passage: Passage; anchorId: string };
+
+export type FigureSource =
+  | { kind: 'photos'; photos: Photo[]; postId: string | null; isDrawing: boolean }
+  | { kind: 'comic'; photos: Photo[]; postId: string; captions: Passage[] }
+  | { kind: 'crossword'; crossword: Crossword; isSolved: boolean }
+  | { kind: 'sudoku'; givens: string }
+  | { kind: 'quietWeek' };
+
+/** Anything that prints as one rectangular module, independent of style and geometry. */
+export interface Article {
+  id: string;
+  /**
+   * - `story`: a large headline over justified columns.
+   * - `picture`: a large figure over a caption.
+   * - `quote`: centred display text.
+   * - `note`: a small headline over ragged text.
+   * - `box`: a note in the style's box.
+   */
+  look: 'story' | 'picture' | 'quote' | 'note' | 'box';
+  kicker: Passage | null;
+  headline: Passage | null;
+  byline: Passage | null;
+  icon: IconName | null;
+  figure: FigureSource | null;
+  blocks: Block[];
+  target: TapTarget | null;
+  /** The kicker and the headline stand above the module, as the front page's banner. */
+  isTitleDrawn?: boolean;
+}
+
+export interface ArticleSection {
+  id: string;
+  title: string;
+  articleCount: number;
+  /**
+   * - `news`: headed when it is long enough.
+   * - `named`: always headed.
+   * - `chapter`: headed, and starts a page.
+   * - `floating`: may move forward to fill a gap.
+   */
+  placement: 'news' | 'named' | 'chapter' | 'floating';
+  /** Lazy, so that the first page does not pay for the whole issue. */
+  listArticles(): Iterable<Article>;
+}

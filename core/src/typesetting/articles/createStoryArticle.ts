@@ -1,0 +1,92 @@
+import type { Story } from '../../issue/IssueContent';
+import type { PaperText } from '../../paperText/getPaperText';
+import type { Article, FigureSource, TextBlock } from './Article';
+import { createArticle, createBlocks } from './createArticle';
+
+/** A longer wish reads better as a story than in display type. */
+const MAX_QUOTE_LENGTH = 320;
+const MAX_PANEL_CAPTION_LENGTH = 120;
+const LIST_MARKER = /^[ \t]*[-*•][ \t]+/gm;
+
+function getLook({ kind, body, photos }: Story): Article['look'] {
+  switch (kind) {
+    case 'recipe':
+    case 'applause':
+    case 'event':
+      return 'box';
+    case 'photo':
+    case 'cartoon':
+    case 'comic':
+      return photos.length > 0 ? 'picture' : 'story';
+    case 'wish':
+      return body.length <= MAX_QUOTE_LENGTH ? 'quote' : 'story';
+    default:
+      return 'story';
+  }
+}
+
+function getByline(story: Story, text: PaperText): string {
+  const name = story.bylineName
+    ? text.formatProxyAuthor(story.bylineName, story.authorName)
+    : story.authorName;
+  if (name === '' || getLook(story) === 'quote') return name;
+  if (story.kind === 'memory') return text.formatMemoryByline(name);
+  if (story.kind === 'wish' || story.kind === 'applause') return text.formatSender(name);
+  return text.formatByline(name);
+}
+
+function listLeadingBlocks(story: Story, text: PaperText): TextBlock[] {
+  const { id, kind, ingredients, recipientName, eventTime } = story;
+  if (kind === 'applause' && recipientName) {
+    return createBlocks(`${id}/recipient`, 'strong', text.formatRecipient(recipientName));
+  }
+  if (kind === 'event') {
+    return createBlocks(`${id}/time`, 'strong', text.formatEventTime(eventTime));
+  }
+  if (kind !== 'recipe' || ingredients.trim() === '') return [];
+  return [
+    ...createBlocks(`${id}/ingredientsLabel`, 'label', text.ingredients),
+    ...createBlocks(`${id}/ingredients`, 'bullet', ingredients.replace(LIST_MARKER, '')),
+    ...createBlocks(`${id}/methodLabel`, 'label', story.body.trim() && text.method, {
+      isSpaced: true,
+    }),
+  ];
+}
+
+/** A comic whose body has one short line a panel prints each line under its panel. */
+function createFigure(story: Story, bodyBlocks: TextBlock[]): FigureSource | null {
+  const { id: postId, kind, photos } = story;
+  if (photos.length === 0) return null;
+  const captions = bodyBlocks.map((block) => block.passage);
+  const hasPanelCaptions =
+    captions.length === photos.length &&
+    captions.every((caption) => caption.text.length <= MAX_PANEL_CAPTION_LENGTH);
+  if (kind === 'comic') {
+    return { kind: 'comic', photos, postId, captions: hasPanelCaptions ? captions : [] };
+  }
+  return { kind: 'photos', photos, postId, isDrawing: kind === 'cartoon' };
+}
+
+/** `sectionName` is the heading above the story, which its kicker does not repeat. */
+export function createStoryArticle(story: Story, text: PaperText, sectionName = ''): Article {
+  const { id, kind } = story;
+  if (story.isRemoved) {
+    return createArticle(id, 'note', {
+      blocks: createBlocks(`${id}/removed`, 'signature', text.removedPost),
+    });
+  }
+  const kindLabel = (story.isFeatured && text.featuredKickers[kind]) || text.kickers[kind];
+  const teamName = story.teamName === sectionName ? '' : story.teamName;
+  const bodyBlocks = createBlocks(`${id}/body`, 'body', story.body);
+  const figure = createFigure(story, bodyBlocks);
+  const isBodyInFigure = figure?.kind === 'comic' && figure.captions.length > 0;
+  return createArticle(id, getLook(story), {
+    kicker: [kindLabel, teamName].filter(Boolean).join(' · '),
+    headline: story.headline,
+    byline: getByline(story, text),
+    icon: kind === 'applause' || kind === 'event' ? kind : null,
+    figure,
+    blocks: [...listLeadingBlocks(story, text), ...(isBodyInFigure ? [] : bodyBlocks)],
+    target: { kind: 'post', postId: id },
+  });
+}

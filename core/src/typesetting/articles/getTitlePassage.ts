@@ -1,0 +1,19 @@
+import type { IssueContent } from '../../issue/IssueContent';
+import { getPaperText } from '../../paperText/getPaperText';
+import type { Passage } from './Article';
+import { cleanText } from './createArticle';
+
+/** Returns the issue's number, or the name of an edition that has none. */
+export function getEditionLabel({ edition, number, language }: IssueContent): string {
+  const text = getPaperText(language);
+  if (edition !== 'weekly') return text.editions[edition];
+  return number === null ? '' : text.formatIssueNumber(number);
+}
+
+/** The masthead's title. Read-aloud adds the number and the date. */
+export function getTitlePassage(content: IssueContent): Passage {
+  const title = cleanText(content.title) || '…';
+  const date = getPaperText(content.language).formatLongDate(content.date);
+  const parts = [title, getEditionLabel(content), content.edition === 'yearbook' ? '' : date];
+  return { id: 'masthead/title', text: title, speech: parts.filter(Boolean).join(', ') };
+}

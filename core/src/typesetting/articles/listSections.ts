@@ -1,0 +1,103 @@
+import type { IssueContent, Section } from '../../issue/IssueContent';
+import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import type { Article, ArticleSection, Block } from './Article';
+import {
+  cleanText,
+  createArticle,
+  createBlocks,
+  createSection,
+  wrapArticles,
+} from './createArticle';
+import { createPuzzleSection } from './createPuzzleSection';
+import { createStoryArticle } from './createStoryArticle';
+import { listMessageSections } from './listMessageSections';
+import { listNoticeSections } from './listNoticeSections';
+import { omitHiddenItems } from './omitHiddenItems';
+
+export const FRONT_SECTION_ID = 'front';
+
+function createStorySection(
+  { kind, name, stories }: Section,
+  index: number,
+  content: IssueContent,
+): ArticleSection {
+  const text = getPaperText(content.language);
+  const namedPlacement = content.edition === 'yearbook' ? 'chapter' : 'named';
+  return createSection(
+    {
+      id: `section/${index}`,
+      title: kind === 'named' ? cleanText(name) || text.sections.stories : text.sections[kind],
+      placement: kind === 'named' ? namedPlacement : 'news',
+    },
+    stories,
+    (story) => createStoryArticle(story, text, name),
+  );
+}
+
+function createDedication({ keepsake }: IssueContent): Article | null {
+  if (!keepsake || (!keepsake.coverPhoto && keepsake.dedication.trim() === '')) return null;
+  return createArticle('dedication', 'quote', {
+    figure: keepsake.coverPhoto && {
+      kind: 'photos',
+      photos: [keepsake.coverPhoto],
+      postId: null,
+      isDrawing: false,
+    },
+    blocks: createBlocks('dedication/text', 'body', keepsake.dedication),
+  });
+}
+
+function createContents(chapters: ArticleSection[], text: PaperText): Article {
+  return createArticle('contents', 'story', {
+    headline: text.contents,
+    blocks: chapters.map(({ id, title }): Block => ({
+      kind: 'link',
+      passage: { id: `contents/${id}`, text: title, speech: '' },
+      anchorId: id,
+    })),
+  });
+}
+
+function createQuietWeek({ edition }: IssueContent, text: PaperText): Article {
+  const { headline, body } = edition === 'weekly' ? text.quietWeek : text.emptyEdition;
+  return createArticle('quietWeek', 'story', {
+    headline,
+    figure: { kind: 'quietWeek' },
+    blocks: createBlocks('quietWeek/body', 'body', body),
+  });
+}
+
+function createFrontSection(content: IssueContent, storySections: ArticleSection[]) {
+  const text = getPaperText(content.language);
+  const hasStories = storySections.length > 0;
+  const articles = [
+    createDedication(content),
+    content.edition === 'yearbook' && hasStories ? createContents(storySections, text) : null,
+    content.lead && createStoryArticle(content.lead, text),
+  ];
+  const isEmpty = !hasStories && articles.every((article) => article === null);
+  return wrapArticles(
+    { id: FRONT_SECTION_ID, title: text.sections.front, placement: 'news' },
+    isEmpty ? [createQuietWeek(content, text)] : articles,
+  );
+}
+
+/** Returns the non-empty sections in reading order: the input of both layout and read-aloud. */
+export function listSections(
+  fullContent: IssueContent,
+  hiddenIds: readonly string[] = [],
+): ArticleSection[] {
+  const content = omitHiddenItems(fullContent, hiddenIds);
+  const text = getPaperText(content.language);
+  const hasArticles = (section: ArticleSection) => section.articleCount > 0;
+  const storySections = content.sections
+    .map((section, index) => createStorySection(section, index, content))
+    .filter(hasArticles);
+  return [
+    createFrontSection(content, storySections),
+    ...storySections,
+    ...listMessageSections(content, text),
+    ...listNoticeSections(content, text),
+    createPuzzleSection(content, text),
+  ].filter(hasArticles);
+}

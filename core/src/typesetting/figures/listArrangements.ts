@@ -1,0 +1,77 @@
+import type { Photo } from '../../primitives';
+import { sumBy } from '../arithmetic';
+import type { Rect } from '../Page';
+import { getAspectRatio } from './drawPhoto';
+
+export interface PhotoCell extends Rect {
+  photo: Photo;
+}
+
+/** Photos that tile a rectangle at their own aspect ratios. */
+export interface Arrangement {
+  cells: PhotoCell[];
+  height: number;
+}
+
+/** Side-by-side stacks of photos. */
+type Strip = Photo[][];
+
+const MAX_ROW_LENGTH = 4;
+
+function getStackAspectRatio(stack: Photo[]): number {
+  return 1 / sumBy(stack, (photo) => 1 / getAspectRatio(photo));
+}
+
+/** Returns every division of `photos`, in order, into rows. */
+function listRowDivisions(photos: Photo[]): Strip[][] {
+  if (photos.length === 0) return [[]];
+  const divisions: Strip[][] = [];
+  for (let length = 1; length <= Math.min(photos.length, MAX_ROW_LENGTH); length++) {
+    const row = photos.slice(0, length).map((photo) => [photo]);
+    for (const rest of listRowDivisions(photos.slice(length))) divisions.push([row, ...rest]);
+  }
+  return divisions;
+}
+
+/** Returns the divisions that start with one large photo beside a stack of two or three. */
+function listHeroDivisions(photos: Photo[]): Strip[][] {
+  return [3, 4]
+    .filter((length) => length <= photos.length)
+    .flatMap((length) => {
+      const heroStrip = [photos.slice(0, 1), photos.slice(1, length)];
+      return listRowDivisions(photos.slice(length)).map((rest) => [heroStrip, ...rest]);
+    });
+}
+
+function arrangeStrips(strips: Strip[], width: number, gap: number): Arrangement {
+  const cells: PhotoCell[] = [];
+  let top = 0;
+  for (const strip of strips) {
+    const innerGapWidth = sumBy(
+      strip,
+      (stack) => gap * (stack.length - 1) * getStackAspectRatio(stack),
+    );
+    const stripHeight =
+      (width - gap * (strip.length - 1) + innerGapWidth) / sumBy(strip, getStackAspectRatio);
+    let x = 0;
+    for (const stack of strip) {
+      const stackWidth = (stripHeight - gap * (stack.length - 1)) * getStackAspectRatio(stack);
+      let y = top;
+      for (const photo of stack) {
+        const height = stackWidth / getAspectRatio(photo);
+        cells.push({ photo, x, y, width: stackWidth, height });
+        y += height + gap;
+      }
+      x += stackWidth + gap;
+    }
+    top += stripHeight + gap;
+  }
+  return { cells, height: top - gap };
+}
+
+/** Returns the ways to tile `width` with one to six photos. */
+export function listArrangements(photos: Photo[], width: number, gap: number): Arrangement[] {
+  return [...listRowDivisions(photos), ...listHeroDivisions(photos)]
+    .map((strips) => arrangeStrips(strips, width, gap))
+    .filter(({ cells }) => cells.every((cell) => cell.width > 0 && cell.height > 0));
+}

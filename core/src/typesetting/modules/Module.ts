@@ -1,0 +1,60 @@
+import { sumBy, type HeightRange } from '../arithmetic';
+import { getAreaPercent, type LayoutContext } from '../LayoutContext';
+import { arrangeTemplate } from './arrangeTemplate';
+import { measureRows } from './Row';
+import type { Template } from './Template';
+
+/** A measured template: a rectangle that can take any height in its range. */
+export interface Module extends HeightRange {
+  template: Template;
+  /** In the unit of `getBlankCost`. */
+  cost: number;
+  /** What continues on the next page, if the article is split. */
+  remainder: Template | null;
+}
+
+/** The cost of one percent of the page at badness 1. */
+const BADNESS_COST = 0.16;
+
+/** Rates an empty rectangle. One large hole costs more than several small ones. */
+export function getBlankCost(context: LayoutContext, width: number, height: number): number {
+  const percent = getAreaPercent(context, width, Math.max(0, height));
+  return percent * (1 + 0.3 * percent);
+}
+
+/** Rates the empty space beside and below the figure, and at the ends of the columns. */
+function getInnerBlankCost(
+  context: LayoutContext,
+  { figure, figureWidth, columnWidth, padding, isSideBySide }: Template,
+  { header, columnRows, height }: ReturnType<typeof arrangeTemplate>,
+): number {
+  const bottom = height - padding.y;
+  const columnGaps = columnRows.map(
+    (rows, index) => bottom - (header.columnTops[index] ?? 0) - measureRows(rows),
+  );
+  const columnsCost = sumBy(columnGaps, (gap) =>
+    getBlankCost(context, columnWidth, gap - 1.5 * context.bodySize),
+  );
+  if (!figure) return columnsCost;
+  const sidesCost = 2 * getBlankCost(context, figure.blankWidth / 2, figure.minHeight);
+  const figureBottom = header.figureTop + figure.maxHeight;
+  const underFigureCost = isSideBySide
+    ? getBlankCost(context, figureWidth, bottom - figureBottom)
+    : 0;
+  return columnsCost + sidesCost + underFigureCost;
+}
+
+export function createModule(context: LayoutContext, template: Template): Module {
+  const { figure, width, badness } = template;
+  const lowest = arrangeTemplate(context, template, figure?.minHeight ?? 0);
+  const tallest = figure ? arrangeTemplate(context, template, figure.maxHeight) : lowest;
+  return {
+    template,
+    minHeight: lowest.height,
+    maxHeight: Math.max(lowest.height, tallest.height),
+    cost:
+      BADNESS_COST * badness * getAreaPercent(context, width, lowest.height) +
+      getInnerBlankCost(context, template, lowest),
+    remainder: null,
+  };
+}

@@ -1,0 +1,42 @@
+import type { PageBuilder } from '../PageBuilder';
+
+/** An indivisible strip of a column, usually one line of text. */
+export interface Row {
+  height: number;
+  /** Dropped at the top of a column. */
+  spaceBefore: number;
+  keepsWithNext: boolean;
+  draw(builder: PageBuilder, x: number, y: number): void;
+}
+
+export function measureRows(rows: readonly Row[]): number {
+  let height = -(rows[0]?.spaceBefore ?? 0);
+  for (const row of rows) height += row.spaceBefore + row.height;
+  return height;
+}
+
+/** Draws `rows` downwards from `y`, and returns their bottom edge. */
+export function drawRows(builder: PageBuilder, rows: readonly Row[], x: number, y: number): number {
+  let top = y - (rows[0]?.spaceBefore ?? 0);
+  for (const row of rows) {
+    top += row.spaceBefore;
+    row.draw(builder, x, top);
+    top += row.height;
+  }
+  return top;
+}
+
+export function addSpaceBefore(rows: Row[], spaceBefore: number): Row[] {
+  return rows.map((row, index) => (index === 0 ? { ...row, spaceBefore } : row));
+}
+
+/** Returns `rows` with `decorate` drawn before the first of them, at the same position. */
+export function decorateFirstRow(rows: Row[], decorate: Row['draw']): Row[] {
+  const [firstRow, ...otherRows] = rows;
+  if (!firstRow) return rows;
+  const draw: Row['draw'] = (builder, x, y) => {
+    decorate(builder, x, y);
+    firstRow.draw(builder, x, y);
+  };
+  return [{ ...firstRow, draw }, ...otherRows];
+}

@@ -1,0 +1,143 @@
+import type { Article, Block, BlockRole, TextBlock } from '../articles/Article';
+import { drawIcon } from '../figures/icons';
+import type { LayoutContext } from '../LayoutContext';
+import type { TextStyle } from '../text/TextStyle';
+import {
+  createCaptionStyle,
+  createHeadlineStyle,
+  createKickerStyle,
+  createTextStyle,
+} from '../textStyles';
+import { createBarRows, createLinkRows } from './createEntryRows';
+import { createDropCapRows, createTextRows } from './createTextRows';
+import { addSpaceBefore, decorateFirstRow, type Row } from './Row';
+
+export interface BodyFormat {
+  width: number;
+  /** Multiplies the body size. Enlarged text is ragged. */
+  scale: number;
+  hasDropCap: boolean;
+}
+
+/** A line shorter than this is an item of a list or a verse, so the next line gets no indent. */
+const MIN_PROSE_LENGTH = 60;
+const BLOCK_ICONS: Partial<Record<BlockRole, 'dot' | 'heart'>> = { bullet: 'dot', hearts: 'heart' };
+
+function createBodyStyle(context: LayoutContext, { look }: Article, scale: number): TextStyle {
+  const { bodySize, isLargePrint, style } = context;
+  if (isLargePrint) return createTextStyle(context, 'body', bodySize);
+  if (look === 'quote') {
+    const size = bodySize * scale * style.headlineScale;
+    return createTextStyle(context, 'quote', size, { align: 'center', leading: 1.22 });
+  }
+  const isEnlarged = scale > 1;
+  const raggedAlign =
+    isEnlarged && look !== 'box' && look !== 'note' ? style.headlineAlign : 'left';
+  return createTextStyle(context, 'body', bodySize * scale, {
+    align: look === 'story' && !isEnlarged ? 'justify' : raggedAlign,
+    isHyphenated: look === 'story' && !isEnlarged,
+  });
+}
+
+function getBlockStyle(context: LayoutContext, role: BlockRole, bodyStyle: TextStyle): TextStyle {
+  switch (role) {
+    case 'body':
+    case 'bullet':
+      return bodyStyle;
+    case 'strong':
+      return { ...bodyStyle, fontId: context.style.fonts.bold };
+    case 'signature':
+    case 'hearts':
+      return createCaptionStyle(context);
+    case 'label':
+      return { ...createKickerStyle(context), lineHeight: bodyStyle.lineHeight };
+    case 'footnote':
+      return createTextStyle(context, 'italic', context.bodySize * 0.7, {
+        color: 'muted',
+        align: 'right',
+      });
+  }
+}
+
+/** Rows whose marker or icon hangs in the left margin. */
+function createHangingRows(
+  context: LayoutContext,
+  { passage, marker = '', role }: TextBlock,
+  style: TextStyle,
+  width: number,
+): Row[] {
+  const icon = BLOCK_ICONS[role];
+  const inset = style.fontSize * (icon ? 1.15 : 1.5);
+  const markerStyle = { ...style, fontId: context.style.fonts.bold, color: 'accent' } as const;
+  return decorateFirstRow(createTextRows(passage, style, width, { inset }), (builder, x, y) => {
+    const size = 0.85 * style.fontSize;
+    if (icon) drawIcon(builder, icon, { x, y: y + (style.lineHeight - size) / 2, size }, 'accent');
+    else builder.addLabel(marker, markerStyle, { x, y, width: inset });
+  });
+}
+
+function createOpeningRows(
+  context: LayoutContext,
+  { passage }: TextBlock,
+  style: TextStyle,
+  width: number,
+): Row[] | null {
+  if (style.align === 'center') return null;
+  const getCapStyle = (size: number) =>
+    createHeadlineStyle(context, 'leadHeadline', size, { color: 'accent' });
+  const isDeep = style.align === 'justify' && width > 14 * style.fontSize;
+  return (
+    (isDeep ? createDropCapRows(passage, style, width, 3, getCapStyle) : null) ??
+    createDropCapRows(passage, style, width, 2, getCapStyle)
+  );
+}
+
+function createTextBlockRows(
+  context: LayoutContext,
+  block: TextBlock,
+  previous: Block | undefined,
+  bodyStyle: TextStyle,
+  width: number,
+): Row[] {
+  const { role, passage, target, marker } = block;
+  const style = getBlockStyle(context, role, bodyStyle);
+  const followsProse =
+    role === 'body' &&
+    marker === undefined &&
+    previous?.kind === 'text' &&
+    previous.role === 'body' &&
+    previous.passage.text.length >= MIN_PROSE_LENGTH;
+  if (followsProse && style.align === 'justify') {
+    return createTextRows(passage, style, width, {
+      indent: { width: style.fontSize, lineCount: 1 },
+    });
+  }
+  const rows =
+    marker !== undefined || BLOCK_ICONS[role]
+      ? createHangingRows(context, block, style, width)
+      : createTextRows(passage, style, width, { target });
+  const lastRow = rows.at(-1);
+  if (lastRow && (block.keepsWithNext || role === 'strong')) lastRow.keepsWithNext = true;
+  if (!block.isSpaced && !followsProse) return rows;
+  return addSpaceBefore(rows, bodyStyle.lineHeight * (style.align === 'justify' ? 1 : 0.45));
+}
+
+/** Returns the rows of all the article's blocks for one column width. */
+export function createBodyRows(
+  context: LayoutContext,
+  article: Article,
+  format: BodyFormat,
+): Row[] {
+  const { width, scale, hasDropCap } = format;
+  const bodyStyle = createBodyStyle(context, article, scale);
+  const medium = context.isScreen ? 'screen' : 'print';
+  return article.blocks.flatMap((block, index) => {
+    if (block.kind === 'bar') return createBarRows(context, block, bodyStyle, width);
+    if (block.kind === 'link') return createLinkRows(context, block, width);
+    if (block.medium && block.medium !== medium) return [];
+    const openingRows =
+      hasDropCap && index === 0 && createOpeningRows(context, block, bodyStyle, width);
+    const previous = article.blocks[index - 1];
+    return openingRows || createTextBlockRows(context, block, previous, bodyStyle, width);
+  });
+}

@@ -1,0 +1,122 @@
+import type { Passage } from '../articles/Article';
+import { FONTS } from '../fonts';
+import type { TapTarget } from '../Page';
+import { breakLines, NO_INDENT, type Indent } from '../text/breakLines';
+import { createLine, getBaselineOffset, measureLine } from '../text/createLine';
+import { measureText } from '../text/measureText';
+import { needsShaping } from '../text/scripts';
+import type { TextStyle } from '../text/TextStyle';
+import { decorateFirstRow, type Row } from './Row';
+
+export interface TextRowOptions {
+  indent?: Indent;
+  /** Moves every line to the right, within the width. */
+  inset?: number;
+  /** The index at which the lines start; a drop cap draws what precedes it. */
+  start?: number;
+  target?: TapTarget;
+}
+
+/** Shaped scripts have tall marks, and their widths are estimates. */
+const SHAPED_LEADING = 1.55;
+const SHAPED_WIDTH_RATIO = 0.92;
+
+function createShapedRows(passage: Passage, style: TextStyle, width: number, inset: number): Row[] {
+  const shapedStyle: TextStyle = {
+    ...style,
+    lineHeight: Math.max(style.lineHeight, SHAPED_LEADING * style.fontSize),
+    align: style.align === 'justify' ? 'left' : style.align,
+    tracking: 0,
+    isHyphenated: false,
+  };
+  const lineWidth = width - inset;
+  return breakLines(passage.text, shapedStyle, lineWidth * SHAPED_WIDTH_RATIO).map((line) => ({
+    height: shapedStyle.lineHeight,
+    spaceBefore: 0,
+    keepsWithNext: style.isHeading,
+    draw(builder, x, y) {
+      const box = { x: x + inset, y, width: lineWidth };
+      builder.addNativeLine(passage, line.start, line.end, shapedStyle, box);
+    },
+  }));
+}
+
+function createLineRows(
+  passage: Passage,
+  style: TextStyle,
+  width: number,
+  { indent = NO_INDENT, inset = 0, start = 0 }: TextRowOptions,
+): Row[] {
+  const text = passage.text.slice(start);
+  const height = style.lineHeight;
+  return breakLines(text, style, width - inset, indent).map((line, index, lines) => ({
+    height,
+    spaceBefore: 0,
+    keepsWithNext: style.isHeading || index < indent.lineCount - 1,
+    draw(builder, x, y) {
+      const offset = inset + (index < indent.lineCount ? indent.width : 0);
+      const lineText = text.slice(line.start, line.end) + (line.hasHyphen ? '-' : '');
+      const box = { x: x + offset, y, width: width - offset };
+      const isJustified = style.align === 'justify' && index < lines.length - 1;
+      builder.page.elements.push(createLine(lineText, style, box, isJustified));
+      const passageStart = index === 0 ? 0 : start + line.start;
+      const rect = { x, y, width, height };
+      builder.addParagraph(passage, passageStart, start + line.end, rect, style.isHeading);
+    },
+  }));
+}
+
+/** Returns a row for each line of `passage`. Lines are spaced only when they are drawn. */
+export function createTextRows(
+  passage: Passage | null,
+  style: TextStyle,
+  width: number,
+  options: TextRowOptions = {},
+): Row[] {
+  if (!passage) return [];
+  const { target, inset = 0 } = options;
+  const rows = needsShaping(passage.text)
+    ? createShapedRows(passage, style, width, inset)
+    : createLineRows(passage, style, width, options);
+  if (!target) return rows;
+  return rows.map((row) => ({
+    ...row,
+    draw(builder, x, y) {
+      row.draw(builder, x, y);
+      builder.addRegion(target, passage.text, { x, y, width, height: row.height });
+    },
+  }));
+}
+
+/**
+ * Returns `passage` with an initial `lineCount` lines deep, or null if it has too few lines or does
+ * not start with a plain capital letter. `getCapStyle` styles the initial.
+ */
+export function createDropCapRows(
+  passage: Passage,
+  style: TextStyle,
+  width: number,
+  lineCount: number,
+  getCapStyle: (fontSize: number) => TextStyle,
+): Row[] | null {
+  const [opening, initial] = /^(\p{Lu})(?:(?=[\p{L}'’])| (?=.))/u.exec(passage.text) ?? [];
+  const { fontId } = getCapStyle(style.fontSize);
+  if (!opening || !initial || measureText(initial, fontId) === null) return null;
+  if (needsShaping(passage.text)) return null;
+  const lastLineTop = (lineCount - 1) * style.lineHeight;
+  const capHeight = lastLineTop + FONTS[style.fontId].capHeight * style.fontSize;
+  const capStyle = getCapStyle(capHeight / FONTS[fontId].capHeight);
+  const capWidth = measureLine(initial, capStyle);
+  if (capWidth > 0.4 * width) return null;
+  const hasDescender = /[JQÇŞ]/.test(initial);
+  const indent = {
+    width: capWidth + 0.3 * style.fontSize,
+    lineCount: lineCount + (hasDescender ? 1 : 0),
+  };
+  const rows = createLineRows(passage, style, width, { indent, start: opening.length });
+  if (rows.length < indent.lineCount) return null;
+  return decorateFirstRow(rows, (builder, x, y) => {
+    const top = y + lastLineTop + getBaselineOffset(style) - getBaselineOffset(capStyle);
+    builder.page.elements.push(createLine(initial, capStyle, { x, y: top, width }));
+  });
+}

@@ -1,0 +1,46 @@
+import { EPSILON, sumBy } from '../arithmetic';
+import { measureRows, type Row } from './Row';
+
+interface ColumnFill {
+  /** For each column, the index after its last row. */
+  ends: number[];
+  /** The least extra height at which some column would take another row. */
+  minOverflow: number;
+}
+
+/** Fills each column, which starts at its entry of `tops`, down to `bottom`. */
+export function fillColumns(rows: readonly Row[], tops: number[], bottom: number): ColumnFill {
+  let minOverflow = Infinity;
+  let end = 0;
+  const ends = tops.map((top) => {
+    const start = end;
+    let y = top - (rows[start]?.spaceBefore ?? 0);
+    for (let row = rows[end]; row; row = rows[++end]) {
+      y += row.spaceBefore + row.height;
+      if (y > bottom + EPSILON) {
+        minOverflow = Math.min(minOverflow, y - bottom);
+        while (end > start && rows[end - 1]?.keepsWithNext) end--;
+        break;
+      }
+    }
+    return end;
+  });
+  return { ends, minOverflow };
+}
+
+/** Returns the rows of each column and their lowest edge, when the columns end as level as they can. */
+export function balanceColumns(rows: readonly Row[], tops: number[]) {
+  const totalHeight = sumBy(rows, (row) => row.height) + sumBy(tops, (top) => top);
+  let limit = tops.length === 1 ? Infinity : totalHeight / tops.length - (rows[0]?.height ?? 0);
+  let fill = fillColumns(rows, tops, limit);
+  while (fill.ends.at(-1) !== rows.length) {
+    limit += fill.minOverflow;
+    fill = fillColumns(rows, tops, limit);
+  }
+  const { ends } = fill;
+  const columnRows = ends.map((end, index) => rows.slice(ends[index - 1] ?? 0, end));
+  const bottoms = columnRows.map((column, index) =>
+    column.length > 0 ? (tops[index] ?? 0) + measureRows(column) : 0,
+  );
+  return { columnRows, bottom: Math.max(...bottoms) };
+}

@@ -1,0 +1,42 @@
+import type { HeightRange } from '../arithmetic';
+import type { Module } from '../modules/Module';
+import type { LayoutItem } from './LayoutItem';
+
+export interface Placement {
+  item: LayoutItem;
+  module: Module;
+}
+
+/** Modules of one span, one above the other. */
+export interface Stack extends HeightRange {
+  span: number;
+  placements: Placement[];
+  cost: number;
+}
+
+/** Stacks side by side across the page. A page is a column of bands. The first stack has the main item. */
+export interface Band extends HeightRange {
+  stacks: Stack[];
+  cost: number;
+}
+
+/** An item that a band may take, and the cost of taking it now. */
+export interface Candidate {
+  item: LayoutItem;
+  cost: number;
+}
+
+export function listPlacements(band: Band): Placement[] {
+  return band.stacks.flatMap((stack) => stack.placements);
+}
+
+export function isHeadingBand(band: Band): boolean {
+  return band.stacks[0]?.placements[0]?.item.kind === 'heading';
+}
+
+/** Returns a band of one module across the page. */
+export function createSingleBand(item: LayoutItem, module: Module): Band {
+  const { minHeight, maxHeight, cost, template } = module;
+  const stack = { span: template.span, placements: [{ item, module }], minHeight, maxHeight, cost };
+  return { stacks: [stack], minHeight, maxHeight, cost };
+}

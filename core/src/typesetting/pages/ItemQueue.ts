@@ -1,0 +1,72 @@
+import type { ArticleSection } from '../articles/Article';
+import { FRONT_SECTION_ID } from '../articles/listSections';
+import type { LayoutContext } from '../LayoutContext';
+import { createArticleItem, createHeadingItem, type LayoutItem } from './LayoutItem';
+
+/** Shorter sections run on without a heading; their kickers name them. */
+const MIN_HEADED_ARTICLE_COUNT = { print: 6, screen: 3 };
+
+function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: boolean): boolean {
+  const { placement, articleCount } = section;
+  if (placement !== 'news') return placement !== 'floating';
+  const minCount = MIN_HEADED_ARTICLE_COUNT[context.isScreen ? 'screen' : 'print'];
+  return !isFirst && articleCount >= minCount;
+}
+
+/** The items that no page has taken yet. They are created as pages come near them. */
+export class ItemQueue {
+  /** Boxes that may fill a gap before their turn. */
+  floatingItems: LayoutItem[];
+  private pendingItems: LayoutItem[] = [];
+  private readonly placedItems = new WeakSet<LayoutItem>();
+  private readonly source: Iterator<LayoutItem>;
+
+  constructor(context: LayoutContext, sections: ArticleSection[]) {
+    this.floatingItems = sections
+      .filter((section) => section.placement === 'floating')
+      .flatMap((section) =>
+        [...section.listArticles()].map((article) =>
+          createArticleItem(context, section, article, false),
+        ),
+      );
+    this.source = this.generateItems(context, sections);
+  }
+
+  private *generateItems(context: LayoutContext, sections: ArticleSection[]) {
+    const firstSection = sections.find((section) => section.id !== FRONT_SECTION_ID);
+    let isLead = true;
+    for (const section of sections) {
+      if (section.placement === 'floating') {
+        yield* this.floatingItems.filter((item) => item.section === section);
+        continue;
+      }
+      if (hasHeading(context, section, section === firstSection)) {
+        yield createHeadingItem(context, section);
+      }
+      for (const article of section.listArticles()) {
+        yield createArticleItem(context, section, article, isLead);
+        isLead = false;
+      }
+    }
+  }
+
+  /** Returns the next `count` items, or all of them if there are fewer. */
+  peekItems(count: number): LayoutItem[] {
+    while (this.pendingItems.length < count) {
+      const next = this.source.next();
+      if (next.done) break;
+      if (!this.placedItems.has(next.value)) this.pendingItems.push(next.value);
+    }
+    return this.pendingItems.slice(0, count);
+  }
+
+  removeItem(item: LayoutItem): void {
+    this.placedItems.add(item);
+    this.pendingItems = this.pendingItems.filter((other) => other !== item);
+    this.floatingItems = this.floatingItems.filter((other) => other !== item);
+  }
+
+  prependItem(item: LayoutItem): void {
+    this.pendingItems.unshift(item);
+  }
+}

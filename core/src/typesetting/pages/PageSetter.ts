@@ -1,0 +1,152 @@
+import type { IssueContent } from '../../issue/IssueContent';
+import type { Article, ArticleSection } from '../articles/Article';
+import { wrapArticles } from '../articles/createArticle';
+import { FRONT_SECTION_ID } from '../articles/listSections';
+import type { LayoutContext } from '../LayoutContext';
+import { createHeaderRows } from '../modules/createHeaderRows';
+import { drawRows } from '../modules/Row';
+import type { Page } from '../Page';
+import type { PageBuilder } from '../PageBuilder';
+import { listPlacements, type Band, type Placement } from './Band';
+import { drawBands } from './drawBands';
+import { drawIndex, getIndexHeight, MAX_INDEX_ENTRY_COUNT, type IndexEntry } from './drawIndex';
+import { drawMasthead, listEarIds } from './drawMasthead';
+import { ItemQueue } from './ItemQueue';
+import { createArticleItem, createContinuationItem } from './LayoutItem';
+import { drawFolio, drawRunningHead, getRunningHeadHeight, startPage } from './pageFurniture';
+import { planPage } from './planPage';
+
+/** More items than one page can hold. */
+const LOOKAHEAD_COUNTS = { wide: 36, narrow: 10 };
+
+/** Sets an issue's sections one page at a time. */
+export class PageSetter {
+  private readonly queue: ItemQueue;
+  private readonly sections: ArticleSection[];
+  private readonly ears: Article[] = [];
+  private readonly anchoredIds = new Set<string>();
+
+  constructor(
+    private readonly context: LayoutContext,
+    private readonly content: IssueContent,
+    sections: ArticleSection[],
+  ) {
+    this.sections = sections
+      .map((section) => (section.placement === 'floating' ? this.takeEars(section) : section))
+      .filter((section) => section.articleCount > 0);
+    this.queue = new ItemQueue(context, this.sections);
+  }
+
+  hasItems(): boolean {
+    return this.queue.peekItems(1).length > 0;
+  }
+
+  setFrontPage(): Page {
+    const { context, content } = this;
+    const builder = startPage(context, 1);
+    const top = this.drawBanner(builder, drawMasthead(context, builder, content, this.ears));
+    const hasIndex = content.edition !== 'special' && !(context.isLargePrint && context.isScreen);
+    const bottom = context.frame.y + context.frame.height;
+    this.fillPage(builder, top, bottom - (hasIndex ? getIndexHeight(context) : 0), true);
+    if (hasIndex) drawIndex(context, builder, this.listIndexEntries());
+    drawFolio(context, builder, content);
+    return builder.page;
+  }
+
+  setInsidePage(number: number): Page {
+    const { context, content } = this;
+    const { y, height } = context.frame;
+    const builder = startPage(context, number);
+    const bands = this.fillPage(builder, y + getRunningHeadHeight(context), y + height, false);
+    const item = bands.flatMap(listPlacements)[0]?.item;
+    if (!item) throw new RangeError(`No row fits on page ${number}, whose height is ${height}`);
+    const isTitled = item.kind !== 'heading' && item.section.id !== FRONT_SECTION_ID;
+    drawRunningHead(context, builder, content, isTitled ? item.section.title : '');
+    drawFolio(context, builder, content);
+    return builder.page;
+  }
+
+  /** Moves the articles that the masthead prints out of `section`. */
+  private takeEars(section: ArticleSection): ArticleSection {
+    const earIds = listEarIds(this.context, this.content);
+    const articles = [...section.listArticles()];
+    this.ears.push(...articles.filter((article) => earIds.includes(article.id)));
+    return wrapArticles(
+      section,
+      articles.filter((article) => !earIds.includes(article.id)),
+    );
+  }
+
+  /** Draws the lead's headline across the page, if the style has a banner. Returns its bottom edge. */
+  private drawBanner(builder: PageBuilder, top: number): number {
+    const { context, queue } = this;
+    const [item] = queue.peekItems(1);
+    const hasBanner = context.style.hasBanner && !context.isScreen;
+    if (!hasBanner || item?.article?.look !== 'story') return top;
+    const { article, section } = item;
+    const { x, width } = context.frame;
+    this.addAnchors(builder, { item }, top);
+    const bottom = drawRows(builder, createHeaderRows(context, article, width, true).title, x, top);
+    queue.removeItem(item);
+    queue.prependItem(
+      createArticleItem(context, section, { ...article, isTitleDrawn: true }, true),
+    );
+    return bottom + 0.7 * context.bodySize;
+  }
+
+  private fillPage(
+    builder: PageBuilder,
+    top: number,
+    bottom: number,
+    isFrontPage: boolean,
+  ): Band[] {
+    const { context, queue } = this;
+    const lookaheadCount = LOOKAHEAD_COUNTS[context.columnCount < 3 ? 'narrow' : 'wide'];
+    const items = queue.peekItems(lookaheadCount);
+    const height = bottom - top;
+    const bands = planPage(context, {
+      items,
+      floatingItems: queue.floatingItems,
+      hasMoreItems: items.length === lookaheadCount,
+      height,
+      isFrontPage,
+    });
+    drawBands(context, builder, bands, { top, height }, (placement, y) => {
+      const { item, module } = placement;
+      this.addAnchors(builder, placement, y);
+      queue.removeItem(item);
+      if (module.remainder) {
+        queue.prependItem(createContinuationItem(context, item, module.remainder));
+      }
+    });
+    return bands;
+  }
+
+  private addAnchors(builder: PageBuilder, { item }: Pick<Placement, 'item'>, y: number): void {
+    const { section, article } = item;
+    const addAnchor = (kind: 'section' | 'story', id: string, title: string) => {
+      if (!this.anchoredIds.has(id)) builder.page.anchors.push({ kind, id, title, y });
+      this.anchoredIds.add(id);
+    };
+    addAnchor('section', section.id, section.title);
+    if (article?.target?.kind !== 'post') return;
+    addAnchor('story', article.id, (article.headline ?? article.byline)?.text ?? section.title);
+  }
+
+  /** The sections that start after the front page; on a wide page, upcoming headlines fill the rest. */
+  private listIndexEntries(): IndexEntry[] {
+    const sectionEntries = this.sections
+      .filter((section) => !this.anchoredIds.has(section.id))
+      .map(({ id, title }) => ({ anchorId: id, title }));
+    if (this.context.columnCount < 3 && sectionEntries.length > 0) return sectionEntries;
+    const storyEntries = this.queue
+      .peekItems(MAX_INDEX_ENTRY_COUNT + 1)
+      .flatMap(({ article }) =>
+        article?.target?.kind === 'post' && article.headline && !this.anchoredIds.has(article.id)
+          ? [{ anchorId: article.id, title: article.headline.text }]
+          : [],
+      );
+    const freeCount = Math.max(0, MAX_INDEX_ENTRY_COUNT - sectionEntries.length);
+    return [...storyEntries.slice(0, freeCount), ...sectionEntries];
+  }
+}

@@ -1,0 +1,123 @@
+import { getStretchedHeight, getStretchRatio, sumBy } from '../arithmetic';
+import { getSpanWidth, type LayoutContext } from '../LayoutContext';
+import { drawModule } from '../modules/drawModule';
+import type { Rect } from '../Page';
+import { HAIRLINE, type PageBuilder } from '../PageBuilder';
+import { isHeadingBand, type Band, type Placement, type Stack } from './Band';
+
+/** Called before each module is drawn, with its top edge. */
+export type PlacementListener = (placement: Placement, y: number) => void;
+
+function isBox(placement: Placement | undefined): boolean {
+  return placement?.item.article?.look === 'box';
+}
+
+/** Height that photos cannot absorb goes to the boxes, or else into the gaps. */
+function drawStack(
+  context: LayoutContext,
+  builder: PageBuilder,
+  { placements }: Stack,
+  rect: Rect,
+  onPlacement: PlacementListener,
+): void {
+  const { moduleGap } = context;
+  const modules = placements.map((placement) => placement.module);
+  const gapCount = placements.length - 1;
+  const getGap = (index: number) =>
+    isBox(placements[index]) && isBox(placements[index + 1]) ? 0.6 * moduleGap : moduleGap;
+  const gapsHeight = sumBy([...modules.keys()].slice(0, gapCount), getGap);
+  const ratio = getStretchRatio(modules, rect.height - gapsHeight);
+  const slack =
+    rect.height - gapsHeight - sumBy(modules, (module) => getStretchedHeight(module, ratio));
+  const boxCount = placements.filter(isBox).length;
+  const extraGap = boxCount > 0 || gapCount < 1 ? 0 : Math.min(moduleGap, slack / gapCount);
+  let y = rect.y;
+  placements.forEach((placement, index) => {
+    const { item, module } = placement;
+    const isFilling = isBox(placement) || (gapCount === 0 && item.article?.look === 'quote');
+    const height =
+      getStretchedHeight(module, ratio) + (isFilling ? slack / Math.max(1, boxCount) : 0);
+    onPlacement(placement, y);
+    drawModule(context, builder, item.article, module, { ...rect, y, height });
+    const gap = getGap(index) + extraGap;
+    if (index < gapCount && !isBox(placement) && !isBox(placements[index + 1])) {
+      builder.addRect(rect.x, y + height + gap / 2, rect.width, HAIRLINE, 'rule');
+    }
+    y += height + gap;
+  });
+}
+
+function drawBand(
+  context: LayoutContext,
+  builder: PageBuilder,
+  stacks: Stack[],
+  { y, height }: { y: number; height: number },
+  onPlacement: PlacementListener,
+): void {
+  let x = context.frame.x;
+  stacks.forEach((stack, index) => {
+    const width = getSpanWidth(context, stack.span);
+    const neighbours = [...stack.placements, ...(stacks[index - 1]?.placements ?? [])];
+    if (index > 0 && stack.placements.length > 0 && !neighbours.some(isBox)) {
+      builder.addRect(x - (context.gutter + HAIRLINE) / 2, y, HAIRLINE, height, 'rule');
+    }
+    drawStack(context, builder, stack, { x, y, width, height }, onPlacement);
+    x += width + context.gutter;
+  });
+}
+
+/** The wide stack changes sides from band to band, unless the order matters. */
+function orderStacks(context: LayoutContext, { stacks }: Band, parity: number): Stack[] {
+  const [main, side] = stacks;
+  if (!main || !side?.placements.length || stacks.length > 2 || context.isScreen) return stacks;
+  if (main.placements[0]?.item.kind !== 'article') return stacks;
+  const isWideFirst = main.span > side.span;
+  return isWideFirst === (parity % 2 === 0) ? stacks : [side, main];
+}
+
+function drawBandRule(context: LayoutContext, builder: PageBuilder, y: number, next: Band): void {
+  const { frame, style } = context;
+  const isBeforeHeading = isHeadingBand(next);
+  const isBeforeBoxes = next.stacks.every((stack) => isBox(stack.placements[0]));
+  if (isBeforeBoxes || (isBeforeHeading && style.sectionHeadStyle !== 'rules')) return;
+  const isAccented = style.sectionHeadStyle === 'band' || style.sectionHeadStyle === 'ornament';
+  const thickness = isBeforeHeading || style.sectionHeadStyle === 'band' ? 2 : 0.75;
+  builder.addRect(
+    frame.x,
+    y - thickness / 2,
+    frame.width,
+    thickness,
+    isAccented ? 'accent' : 'text',
+  );
+}
+
+/** Draws `bands` from `top`, stretched towards `height`, and returns their bottom edge. */
+export function drawBands(
+  context: LayoutContext,
+  builder: PageBuilder,
+  bands: Band[],
+  { top, height }: { top: number; height: number },
+  onPlacement: PlacementListener,
+): number {
+  const { moduleGap } = context;
+  const gapCount = Math.max(0, bands.length - 1);
+  const bandsHeight = height - gapCount * moduleGap;
+  const ratio = getStretchRatio(bands, bandsHeight);
+  const slack = bandsHeight - sumBy(bands, (band) => getStretchedHeight(band, ratio));
+  const gap = moduleGap + Math.min(0.7 * moduleGap, slack / Math.max(1, gapCount));
+  let y = top;
+  bands.forEach((band, index) => {
+    const previous = bands[index - 1];
+    if (previous && isHeadingBand(previous)) {
+      y += 0.7 * gap;
+    } else if (previous) {
+      drawBandRule(context, builder, y + gap * (isHeadingBand(band) ? 1 : 0.5), band);
+      y += gap;
+    }
+    const bandHeight = getStretchedHeight(band, ratio);
+    const stacks = orderStacks(context, band, builder.page.number + index + 1);
+    drawBand(context, builder, stacks, { y, height: bandHeight }, onPlacement);
+    y += bandHeight;
+  });
+  return y;
+}

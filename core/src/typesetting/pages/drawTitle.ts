@@ -1,0 +1,54 @@
+import type { IssueContent } from '../../issue/IssueContent';
+import { getTitlePassage } from '../articles/getTitlePassage';
+import { addPhotoElement, getAspectRatio } from '../figures/drawPhoto';
+import type { LayoutContext } from '../LayoutContext';
+import { createTextRows } from '../modules/createTextRows';
+import { drawRows, measureRows, type Row } from '../modules/Row';
+import type { Rect } from '../Page';
+import type { PageBuilder } from '../PageBuilder';
+import { measureLine } from '../text/createLine';
+import type { TextStyle } from '../text/TextStyle';
+import { createHeadlineStyle } from '../textStyles';
+
+type TitleFormat = Pick<TextStyle, 'align' | 'color'>;
+
+const SHRINK_STEP = 0.93;
+
+/** Returns the title at the largest size at which it fits `height` with whole words. */
+function fitTitleRows(
+  context: LayoutContext,
+  content: IssueContent,
+  format: TitleFormat,
+  { width, height }: Pick<Rect, 'width' | 'height'>,
+): Row[] {
+  const passage = getTitlePassage(content);
+  const words = passage.text.split(' ');
+  for (let size = height / 1.12; ; size *= SHRINK_STEP) {
+    const style = createHeadlineStyle(context, 'masthead', size, { ...format, leading: 1.1 });
+    const hasWholeWords = words.every((word) => measureLine(word, style) <= width);
+    if (!hasWholeWords && size > height / 3) continue;
+    const rows = createTextRows(passage, style, width);
+    if (measureRows(rows) <= height || size < 1) return rows;
+  }
+}
+
+/** Draws the paper's title in `rect`, after the logo if it has one. */
+export function drawTitle(
+  context: LayoutContext,
+  builder: PageBuilder,
+  content: IssueContent,
+  rect: Rect,
+  format: TitleFormat,
+): void {
+  const { logo } = content;
+  let inset = 0;
+  if (logo) {
+    const width = Math.min(0.8 * rect.height * getAspectRatio(logo), 0.24 * rect.width);
+    const height = width / getAspectRatio(logo);
+    const y = rect.y + (rect.height - height) / 2;
+    addPhotoElement(builder, logo, { x: rect.x, y, width, height });
+    inset = width + 0.2 * rect.height;
+  }
+  const rows = fitTitleRows(context, content, format, { ...rect, width: rect.width - inset });
+  drawRows(builder, rows, rect.x + inset, rect.y + (rect.height - measureRows(rows)) / 2);
+}

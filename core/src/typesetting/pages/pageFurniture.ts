@@ -1,0 +1,80 @@
+import type { IssueContent } from '../../issue/IssueContent';
+import { getEditionLabel, getTitlePassage } from '../articles/getTitlePassage';
+import type { LayoutContext } from '../LayoutContext';
+import { HAIRLINE, PageBuilder } from '../PageBuilder';
+import { measureLine } from '../text/createLine';
+import type { TextStyle } from '../text/TextStyle';
+import { createFurnitureStyle } from '../textStyles';
+
+/** Draws the double frame of a style that has one. */
+export function drawPageFrame({ style, isScreen }: LayoutContext, builder: PageBuilder): void {
+  if (!style.hasFrame) return;
+  const { width, height } = builder.page;
+  const drawBorder = (inset: number, thickness: number) => {
+    const rect = { x: inset, y: inset, width: width - 2 * inset, height: height - 2 * inset };
+    builder.addFrame(rect, thickness, 'accent');
+  };
+  const outerInset = isScreen ? 4 : 22;
+  drawBorder(outerInset, 1.1);
+  drawBorder(outerInset + 3, HAIRLINE);
+}
+
+export function startPage(context: LayoutContext, number: number): PageBuilder {
+  const builder = new PageBuilder(number, context.pageWidth, context.pageHeight);
+  drawPageFrame(context, builder);
+  return builder;
+}
+
+/** Draws one line across the frame. The right text takes what it needs, up to half. */
+export function drawLabelPair(
+  { frame }: LayoutContext,
+  builder: PageBuilder,
+  [leftText, rightText]: [string, string],
+  style: TextStyle,
+  y: number,
+): void {
+  const rightWidth = Math.min(measureLine(rightText, style) + 1, frame.width / 2);
+  const leftWidth = frame.width - rightWidth - style.fontSize;
+  builder.addLabel(leftText, style, { x: frame.x, y, width: leftWidth });
+  const rightBox = { x: frame.x + frame.width - rightWidth, y, width: rightWidth };
+  builder.addLabel(rightText, { ...style, align: 'right' }, rightBox);
+}
+
+function getIssueName(content: IssueContent): string {
+  return [getTitlePassage(content).text, getEditionLabel(content)].filter(Boolean).join(' · ');
+}
+
+export function getRunningHeadHeight(context: LayoutContext): number {
+  return 3.2 * context.furnitureSize + 2;
+}
+
+export function drawRunningHead(
+  context: LayoutContext,
+  builder: PageBuilder,
+  content: IssueContent,
+  sectionTitle: string,
+): void {
+  const { frame, style, isScreen, isLargePrint } = context;
+  const color = style.mastheadStyle === 'ears' ? 'text' : 'accent';
+  const labelStyle = createFurnitureStyle(context, { color });
+  const name = isScreen && isLargePrint ? getTitlePassage(content).text : getIssueName(content);
+  if (style.mastheadStyle === 'ears') builder.addRect(frame.x, frame.y, frame.width, 2, color);
+  drawLabelPair(context, builder, [name, sectionTitle], labelStyle, frame.y + 2);
+  builder.addRect(frame.x, frame.y + 2 + labelStyle.lineHeight, frame.width, HAIRLINE, color);
+}
+
+/** The foot of a printed page. On a screen, the reader shows the page number. */
+export function drawFolio(context: LayoutContext, builder: PageBuilder, content: IssueContent) {
+  const { frame, text, isScreen, style } = context;
+  if (isScreen) return;
+  const y = frame.y + frame.height + 7;
+  const date = content.edition === 'yearbook' ? '' : text.formatDate(content.date);
+  const label = [getTitlePassage(content).text, date].filter(Boolean).join(' · ');
+  const labelStyle = createFurnitureStyle(context, {
+    color: 'muted',
+    isUppercase: false,
+    tracking: 0,
+  });
+  if (!style.hasFrame) builder.addRect(frame.x, y, frame.width, HAIRLINE, 'text');
+  drawLabelPair(context, builder, [label, String(builder.page.number)], labelStyle, y);
+}

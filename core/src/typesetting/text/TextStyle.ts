@@ -1,0 +1,23 @@
+import type { Language } from '../../primitives';
+import type { FontId } from '../fonts';
+import type { ColorRole } from '../paperStyles';
+
+export interface TextStyle {
+  fontId: FontId;
+  fontSize: number;
+  lineHeight: number;
+  color: ColorRole;
+  align: 'justify' | 'left' | 'center' | 'right';
+  /** In em. */
+  tracking: number;
+  isUppercase: boolean;
+  language: Language;
+  /** When false, only a word that is wider than its line is divided. */
+  isHyphenated: boolean;
+  /** A heading has lines of even length, and stays with the row that follows it. */
+  isHeading: boolean;
+}
+
+export function applyCase(text: string, style: TextStyle): string {
+  return style.isUppercase ? text.toUpperCase() : text;
+}

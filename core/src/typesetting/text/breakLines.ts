@@ -1,0 +1,120 @@
+import { getJustificationCost, getShrinkLimit } from './justification';
+import { splitFragments, type Fragment } from './splitFragments';
+import { measureRuns } from './splitRuns';
+import type { TextStyle } from './TextStyle';
+
+/** `start` and `end` index the paragraph's text, and exclude the space at a break. */
+export interface BrokenLine {
+  start: number;
+  end: number;
+  hasHyphen: boolean;
+}
+
+/** Narrows a paragraph's first `lineCount` lines by `width` points. */
+export interface Indent {
+  width: number;
+  lineCount: number;
+}
+
+/** A break, with the cheapest way to reach it. Sums run from the paragraph's start to the next line's. */
+interface Breakpoint {
+  offset: number;
+  width: number;
+  spaceCount: number;
+  cost: number;
+  lineCount: number;
+  breakKind: Fragment['breakKind'];
+  previous: Breakpoint | null;
+}
+
+export const NO_INDENT: Indent = { width: 0, lineCount: 0 };
+const BREAK_COSTS = { space: 0, legal: 5, hyphen: 22, forced: 90 };
+const REPEATED_HYPHEN_COST = 35;
+const LINE_COST = 10;
+const HEADING_LINE_COST = 300;
+const RAGGED_COST = 250;
+
+function listLines(lastBreakpoint: Breakpoint): BrokenLine[] {
+  const lines: BrokenLine[] = [];
+  for (let point = lastBreakpoint; point.previous; point = point.previous) {
+    lines.push({
+      start: point.previous.offset,
+      end: point.offset - (point.breakKind === 'space' ? 1 : 0),
+      hasHyphen: point.breakKind === 'hyphen',
+    });
+  }
+  return lines.reverse();
+}
+
+/**
+ * Breaks a paragraph by total fit. An underfull line has a finite cost, so a solution always
+ * exists. `text` has single spaces between words and none around them; `width` is in points.
+ */
+export function breakLines(
+  text: string,
+  style: TextStyle,
+  width: number,
+  indent: Indent = NO_INDENT,
+): BrokenLine[] {
+  const fullWidth = width / style.fontSize;
+  const indentedWidth = (width - indent.width) / style.fontSize;
+  const spaceWidth = measureRuns(' ', style.fontId) + style.tracking;
+  const hyphenWidth = measureRuns('-', style.fontId) + style.tracking;
+  const isJustified = style.align === 'justify';
+  const lineCost = style.isHeading ? HEADING_LINE_COST : LINE_COST;
+  const fragments = splitFragments(text, style, indentedWidth);
+
+  let latest: Breakpoint = {
+    offset: 0,
+    width: 0,
+    spaceCount: 0,
+    cost: 0,
+    lineCount: 0,
+    breakKind: 'space',
+    previous: null,
+  };
+  const breakpoints = [latest];
+  for (const { text: fragmentText, width: fragmentWidth, breakKind } of fragments) {
+    const isLast = breakpoints.length === fragments.length;
+    const endOffset = latest.offset + fragmentText.length;
+    const endWidth = latest.width + fragmentWidth + (breakKind === 'hyphen' ? hyphenWidth : 0);
+    let bestStart = latest;
+    let bestCost = Infinity;
+    for (let index = breakpoints.length - 1; index >= 0; index--) {
+      const start = breakpoints[index];
+      if (!start) break;
+      const lineWidth = start.lineCount < indent.lineCount ? indentedWidth : fullWidth;
+      const slack = lineWidth - (endWidth - start.width);
+      const spacesWidth = (latest.spaceCount - start.spaceCount) * spaceWidth;
+      const characterCount = endOffset - start.offset;
+      const minSlack = isJustified ? -getShrinkLimit(spacesWidth, characterCount) : 0;
+      if (slack < minSlack && start !== latest) break;
+
+      let cost = start.cost + lineCost;
+      if (!isLast || style.isHeading || slack < 0) {
+        cost += isJustified
+          ? getJustificationCost(slack, spacesWidth, characterCount)
+          : (RAGGED_COST * slack * slack) / (lineWidth * lineWidth);
+      }
+      if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
+        cost += REPEATED_HYPHEN_COST;
+      }
+      if (cost < bestCost) {
+        bestCost = cost;
+        bestStart = start;
+      }
+    }
+    const spaceCount = breakKind === 'space' ? 1 : 0;
+    latest = {
+      offset: endOffset + spaceCount,
+      width: latest.width + fragmentWidth + spaceCount * spaceWidth,
+      spaceCount: latest.spaceCount + spaceCount,
+      cost: bestCost + BREAK_COSTS[breakKind],
+      lineCount: bestStart.lineCount + 1,
+      breakKind,
+      previous: bestStart,
+    };
+    breakpoints.push(latest);
+  }
+  return listLines(latest);
+}
