@@ -10,7 +10,6 @@ import type {
 import type { Palette } from '@inkfold/core/typesetting/paperStyles';
 
 import { findEmojiPath } from '../text/findEmojiPath';
-import { openPaperFont } from '../text/fontFiles';
 import { shapeText, sumWidths } from '../text/shapeText';
 import type { TextWriter } from '../text/TextWriter';
 import { wrapNativeText } from '../text/wrapNativeText';
@@ -60,7 +59,7 @@ export class PagePainter {
     const x = line.x + run.x;
     if (run.kind === 'text') {
       const style = { fontSize, color, tracking, wordSpacing };
-      return this.textWriter.writeText(openPaperFont(run.fontId), run.text, x, baseline, style);
+      return this.textWriter.writeRun(run, x, baseline, style);
     }
     const emojiPath = run.kind === 'emoji' ? findEmojiPath(run.text) : null;
     if (emojiPath)

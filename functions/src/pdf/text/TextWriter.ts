@@ -1,8 +1,11 @@
+import type { FontId } from '@inkfold/core/typesetting/fonts';
+import type { TextRun } from '@inkfold/core/typesetting/Page';
 import type { Font } from 'fontkit';
 
-import { EmbeddedFont, formatUtf16, GLYPH_UNITS_PER_EM } from './EmbeddedFont';
+import { EmbeddedFont, formatUtf16 } from './EmbeddedFont';
+import { openPaperFont } from './fontFiles';
+import { RunEncoder } from './RunEncoder';
 import type { GlyphSegment, ShapedSegment } from './shapeText';
-import { shapeWord } from './shapeWord';
 
 export interface TextStyle {
   fontSize: number;
@@ -40,30 +43,20 @@ function formatTextMatrix(x: number, baseline: number): string {
 /** Writes text operators (ISO 32000-1, 9.4) to the current page of a document. */
 export class TextWriter {
   private readonly embeddedFonts = new Map<Font, EmbeddedFont>();
-  /** `TJ` operands by font resource, ligature setting and word. */
-  private readonly encodedWords = new Map<string, Map<string, string>>();
+  private readonly runEncoders = new Map<FontId, RunEncoder>();
 
   constructor(private readonly document: PDFKit.PDFDocument) {}
 
-  /** Writes text of which `font` has every character. Tracking turns ligatures off. */
-  writeText(font: Font, text: string, x: number, baseline: number, style: TextStyle & TextSpacing) {
-    const embeddedFont = this.useFont(font);
-    const hasLigatures = style.tracking === 0;
-    const cacheKey = `${embeddedFont.resourceName} ${hasLigatures}`;
-    const cache = this.encodedWords.get(cacheKey) ?? new Map<string, string>();
-    this.encodedWords.set(cacheKey, cache);
-    const getOperands = (word: string) => {
-      const cachedOperands = cache.get(word);
-      if (cachedOperands !== undefined) return cachedOperands;
-      const operands = this.encodeWord(embeddedFont, word, hasLigatures);
-      cache.set(word, operands);
-      return operands;
-    };
-    const spaceOffset = (-style.wordSpacing * GLYPH_UNITS_PER_EM) / style.fontSize;
-    const space = `${getOperands(' ')}${spaceOffset.toFixed(1)}`;
-    const operands = text.split(' ').map(getOperands).join(space);
-    const operators = `${formatTextMatrix(x, baseline)} [${operands}] TJ`;
-    this.writeTextObject(embeddedFont, style, style.tracking, operators);
+  /** Writes a run of kind `text`. Tracking turns ligatures off. */
+  writeRun({ text, fontId }: TextRun, x: number, baseline: number, style: TextStyle & TextSpacing) {
+    const { fontSize, tracking, wordSpacing } = style;
+    const encoder =
+      this.runEncoders.get(fontId) ??
+      new RunEncoder(this.getEmbeddedFont(openPaperFont(fontId)), fontId);
+    this.runEncoders.set(fontId, encoder);
+    const operand = encoder.encodeText(text, wordSpacing / fontSize, tracking === 0);
+    const body = `${formatTextMatrix(x, baseline)} ${operand} TJ`;
+    this.writeTextObject(encoder.embeddedFont, style, tracking, body);
   }
 
   /** Writes `segments` side by side, starting at `x`. */
@@ -90,21 +83,12 @@ export class TextWriter {
     for (const embeddedFont of this.embeddedFonts.values()) embeddedFont.embed();
   }
 
-  private useFont(font: Font): EmbeddedFont {
+  private getEmbeddedFont(font: Font): EmbeddedFont {
     const embeddedFont =
       this.embeddedFonts.get(font) ??
       new EmbeddedFont(this.document, font, `T${this.embeddedFonts.size}`);
     this.embeddedFonts.set(font, embeddedFont);
-    this.document.page.fonts[embeddedFont.resourceName] = embeddedFont.reference;
     return embeddedFont;
-  }
-
-  private encodeWord(embeddedFont: EmbeddedFont, word: string, hasLigatures: boolean): string {
-    const codes = shapeWord(embeddedFont.font, word, hasLigatures).map(({ glyph, kerning }) => {
-      const code = embeddedFont.encodeGlyph(glyph);
-      return kerning === 0 ? code : `${code}>${formatNumber(-kerning * embeddedFont.scale)}<`;
-    });
-    return `<${codes.join('')}>`;
   }
 
   /** Positions each glyph by itself, because marks have offsets in both directions. */
@@ -114,23 +98,26 @@ export class TextWriter {
     baseline: number,
     style: TextStyle,
   ) {
-    const embeddedFont = this.useFont(font);
+    const embeddedFont = this.getEmbeddedFont(font);
     const scale = style.fontSize / font.unitsPerEm;
     const operators: string[] = [];
     let left = x;
     for (const [index, { xAdvance, xOffset, yOffset }] of run.positions.entries()) {
       const glyph = run.glyphs[index] ?? font.getGlyph(0);
-      const matrix = formatTextMatrix(left + xOffset * scale, baseline - yOffset * scale);
-      operators.push(`${matrix} <${embeddedFont.encodeGlyph(glyph)}> Tj`);
+      const matrix = formatTextMatrix(left + xOffset * scale, baseline);
+      operators.push(
+        `${matrix} ${formatNumber(yOffset * scale)} Ts <${embeddedFont.encodeGlyph(glyph)}> Tj`,
+      );
       left += xAdvance * scale;
     }
-    const body = operators.join(' ');
+    const body = `${operators.join(' ')} 0 Ts`;
     const span = `/Span << /ActualText <feff${formatUtf16(text)}> >> BDC ${body} EMC`;
     this.writeTextObject(embeddedFont, style, 0, REORDERING_SCRIPT.test(text) ? span : body);
   }
 
   private writeTextObject(font: EmbeddedFont, style: TextStyle, tracking: number, body: string) {
     const fontState = `/${font.resourceName} ${formatNumber(style.fontSize)} Tf ${formatNumber(tracking)} Tc`;
+    this.document.page.fonts[font.resourceName] = font.reference;
     this.document.addContent(`BT ${formatColor(style.color)} rg ${fontState} ${body} ET`);
   }
 }

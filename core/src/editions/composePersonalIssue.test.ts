@@ -1,0 +1,73 @@
+import { createIssueContent, createStory } from '../issue/createIssueContent';
+import { composePersonalIssue } from './composePersonalIssue';
+
+function createIssue(title, date, stories, fields = {}) {
+  const [lead = null, ...others] = stories.map(createStory);
+  const sections = [{ kind: 'stories', name: '', stories: others }];
+  return createIssueContent({
+    title,
+    date,
+    language: 'en',
+    style: 'sport',
+    lead,
+    sections,
+    ...fields,
+  });
+}
+
+function listSections({ sections }) {
+  return sections.map(({ name, stories }) => [name, stories.map(({ id }) => id)]);
+}
+
+const FAMILY = createIssue('Home Times', '2027-01-10', [{ id: 'a' }, { id: 'b' }]);
+const CLUB = createIssue('Club News', '2027-01-08', [{ id: 'c' }, { id: 'd' }]);
+
+describe('composePersonalIssue', () => {
+  it('returns null without issues', () => {
+    expect(composePersonalIssue([], 'en')).toBeNull();
+  });
+
+  it("has the reader's language and the newest date", () => {
+    expect(composePersonalIssue([CLUB, FAMILY], 'de')).toMatchObject({
+      edition: 'personal',
+      title: 'Meine Zeitung',
+      language: 'de',
+      date: '2027-01-10',
+    });
+  });
+
+  it('has one section a circle, newest first, without the lead', () => {
+    expect(listSections(composePersonalIssue([CLUB, FAMILY], 'en'))).toEqual([
+      ['Home Times', ['b']],
+      ['Club News', ['c', 'd']],
+    ]);
+  });
+
+  it('leads with a story that has a photo, and names its circle', () => {
+    const photos = [{ key: 'key', width: 4, height: 3 }];
+    const club = createIssue('Club News', '2027-01-08', [{ id: 'c', photos }]);
+
+    expect(composePersonalIssue([FAMILY, club], 'en').lead).toMatchObject({
+      id: 'c',
+      teamName: 'Club News',
+    });
+  });
+
+  it('omits removed stories and the section that they leave empty', () => {
+    const club = createIssue('Club News', '2027-01-11', [{ id: 'c', isRemoved: true }]);
+
+    expect(listSections(composePersonalIssue([FAMILY, club], 'en'))).toEqual([
+      ['Home Times', ['b']],
+    ]);
+  });
+
+  it('prints the birthday of a member of two circles once', () => {
+    const birthday = { kind: 'birthday', authorId: 'anna', date: '2027-01-12' };
+    const issues = [FAMILY, CLUB].map((issue) => ({
+      ...issue,
+      calendar: [{ ...birthday, id: issue.title }],
+    }));
+
+    expect(composePersonalIssue(issues, 'en').calendar).toHaveLength(1);
+  });
+});

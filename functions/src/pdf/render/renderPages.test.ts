@@ -1,0 +1,153 @@
+import { Writable } from 'node:stream';
+
+import { measureText } from '@inkfold/core/typesetting/text/measureText';
+
+import { collectPdf, countJpegs, runPdfTool } from '../../../../test/support/pdf';
+import { createTestImage } from '../../../../test/support/photos';
+import { renderPages } from './renderPages';
+
+const FONT_ID = 'SourceSerif4_400Regular';
+const OPTIONS = {
+  title: 'Home Times',
+  language: 'en',
+  style: 'classic',
+  loadPhoto: async () => null,
+};
+const PHOTO = {
+  kind: 'photo',
+  x: 20,
+  y: 20,
+  width: 80,
+  height: 60,
+  photo: { key: 'key-1', width: 80, height: 60 },
+  crop: { x: 0, y: 0, width: 1, height: 1 },
+};
+
+function createPage(elements, fields = {}) {
+  return { width: 400, height: 300, elements, regions: [], anchors: [], ...fields };
+}
+
+function createLine(text, fields = {}, kind = 'text') {
+  const runs = [{ kind, text, x: 0, width: 100, fontId: FONT_ID }];
+  const style = { fontSize: 10, color: 'text', tracking: 0, wordSpacing: 0 };
+  return { kind: 'line', x: 20, baseline: 50, ...style, runs, ...fields };
+}
+
+function createNativeText(text, direction) {
+  const style = { fontId: FONT_ID, fontSize: 10, lineHeight: 15, color: 'text', align: 'left' };
+  return { kind: 'nativeText', x: 20, y: 20, width: 300, height: 30, ...style, text, direction };
+}
+
+function render(pages, options = {}) {
+  return collectPdf((output) => renderPages(pages, { ...OPTIONS, ...options }, output));
+}
+
+async function extractText(element) {
+  const bytes = await render([createPage([element])]);
+  return runPdfTool('pdftotext', bytes, ['-', '-'])
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}
+
+describe('renderPages', () => {
+  it.each(['Győző’s office flag', 'Наталья Δημήτρης', '(a\\b) <b> {{name}}'])(
+    'keeps %s selectable',
+    async (text) => {
+      expect(await extractText(createLine(text))).toBe(text);
+    },
+  );
+
+  it.each(['世界', '안녕'])('keeps the fallback text %s selectable', async (text) => {
+    expect(await extractText(createLine(text, {}, 'fallback'))).toBe(text);
+  });
+
+  it.each([
+    ['هذا نص عربي', 'rtl'],
+    ['שלום עולם', 'rtl'],
+    ['हिन्दी किताब', 'ltr'],
+  ])('keeps the shaped text %s selectable', async (text, direction) => {
+    expect(await extractText(createNativeText(text, direction))).toBe(text);
+  });
+
+  it.each([
+    [0, 0],
+    [0, 3],
+    [0.2, 1.5],
+  ])(
+    'draws a line at its measured width with tracking %d and wordSpacing %d',
+    async (tracking, wordSpacing) => {
+      const text = 'AVATAR To fly, Vera finds';
+      const bytes = await render([createPage([createLine(text, { tracking, wordSpacing })])]);
+
+      const wordBoxes = [
+        ...runPdfTool('pdftotext', bytes, ['-bbox', '-', '-']).matchAll(/xMax="(.+?)"/g),
+      ];
+      const spacing = tracking * (text.length - 1) + wordSpacing * 4;
+      expect(Number(wordBoxes.at(-1)[1])).toBeCloseTo(
+        20 + measureText(text, FONT_ID) * 10 + spacing,
+        0,
+      );
+    },
+  );
+
+  it('embeds only a subset of each font in use', async () => {
+    const bytes = await render([createPage([createLine('Hello')])]);
+
+    const fontRows = runPdfTool('pdffonts', bytes, ['-']).trim().split('\n').slice(2);
+    expect(fontRows).toEqual([
+      expect.stringMatching(/^[A-Z]{6}\+SourceSerif4-Regular .* yes yes yes/),
+    ]);
+  });
+
+  it('embeds a repeated emoji once', async () => {
+    const page = createPage([createLine('🎂', {}, 'emoji')]);
+
+    const bytes = await render([page, page]);
+
+    expect(bytes.toString('latin1').match(/\/SMask/g)).toHaveLength(1);
+  });
+
+  it('embeds the rendition that loadPhoto returns', async () => {
+    const loadPhoto = jest.fn(() => createTestImage().jpeg().toBuffer());
+
+    const bytes = await render([createPage([PHOTO])], { loadPhoto });
+
+    expect(loadPhoto.mock.calls).toEqual([['key-1', 520]]);
+    expect(countJpegs(bytes)).toBe(1);
+  });
+
+  it('finishes the document when a photo has no bytes', async () => {
+    const bytes = await render([createPage([PHOTO])]);
+
+    expect(runPdfTool('pdfinfo', bytes, ['-'])).toMatch(/Pages:\s+1\n/);
+  });
+
+  it('adds a bookmark for each section and story', async () => {
+    const anchors = [
+      { kind: 'section', id: 'recipes', title: 'Recipes', y: 0 },
+      { kind: 'story', id: 'post-1', title: 'Apple cake', y: 40 },
+    ];
+
+    const bytes = await render([createPage([], { anchors })]);
+
+    expect(
+      bytes
+        .toString('latin1')
+        .match(/\/Title \(.*\)/g)
+        .sort(),
+    ).toEqual(['/Title (Apple cake)', '/Title (Recipes)']);
+  });
+
+  it('stops loading photos while the output accepts no data', async () => {
+    const loadPhoto = jest.fn(async () => null);
+    const output = new Writable({
+      highWaterMark: 1,
+      write: () => setImmediate(() => output.destroy(new Error('Closed'))),
+    });
+    const pages = Array(100).fill(createPage([PHOTO]));
+
+    await expect(renderPages(pages, { ...OPTIONS, loadPhoto }, output)).rejects.toThrow('Closed');
+
+    expect(loadPhoto.mock.calls.length).toBeLessThanOrEqual(8);
+  });
+});

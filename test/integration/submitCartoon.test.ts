@@ -1,0 +1,96 @@
+import { submitCartoonContract } from '@inkfold/core/contracts/media';
+import { listStories } from '@inkfold/core/issue/IssueContent';
+
+import { createTestBackend } from '../support/createTestBackend';
+import { createTestCircle, createTestMember, createTestPost } from '../support/documents';
+import { uploadTestPhoto } from '../support/photos';
+import { publishOpenIssue, readData } from '../support/publication';
+
+let backend, circleId, editorId;
+
+beforeEach(async () => {
+  backend = await createTestBackend();
+  ({ circleId, editorId } = await createTestCircle(backend, { planTier: 'plus' }));
+  await uploadTestPhoto(backend, editorId, circleId, 'post-1', { key: 'panel-1' });
+});
+
+function submit(fields = {}, userId = editorId) {
+  return backend.call(submitCartoonContract, userId, {
+    circleId,
+    postId: 'post-1',
+    kind: 'cartoon',
+    headline: 'Monday',
+    body: 'Not again.',
+    photoKeys: ['panel-1'],
+    ...fields,
+  });
+}
+
+describe('submitCartoon', () => {
+  it('prints a comic with its panels in the next issue', async () => {
+    await uploadTestPhoto(backend, editorId, circleId, 'post-1', { key: 'panel-2' });
+    await submit({ kind: 'comic', photoKeys: ['panel-2', 'panel-1'] });
+
+    const content = await publishOpenIssue(backend, circleId);
+
+    expect(listStories(content)).toMatchObject([
+      { kind: 'comic', photos: [{ key: 'panel-2' }, { key: 'panel-1' }] },
+    ]);
+  });
+
+  it('does not change the post on a retry', async () => {
+    await submit();
+    const expectedPost = await readData(backend, 'posts/post-1');
+    backend.now += 1000;
+
+    await submit();
+
+    expect(await readData(backend, 'posts/post-1')).toEqual(expectedPost);
+  });
+
+  it('does not restore a withdrawn post on a retry', async () => {
+    await submit();
+    await backend.services.firestore.doc('posts/post-1').update({ status: 'deleted' });
+
+    await submit();
+
+    expect(await readData(backend, 'posts/post-1')).toMatchObject({ status: 'deleted' });
+  });
+
+  it.each(['free', 'special'])('refuses planTier %s', async (planTier) => {
+    await backend.services.firestore.doc(`circles/${circleId}`).update({ planTier });
+
+    await expect(submit()).rejects.toMatchObject({ code: 'planRequired' });
+  });
+
+  it("refuses another member's panel", async () => {
+    const memberId = await createTestMember(backend, circleId);
+
+    await expect(submit({}, memberId)).rejects.toMatchObject({ code: 'permissionDenied' });
+  });
+
+  it('refuses the id of an existing story', async () => {
+    await createTestPost(backend, circleId, editorId, { id: 'post-1' });
+
+    await expect(submit()).rejects.toMatchObject({ code: 'permissionDenied' });
+  });
+
+  it.each([
+    ['cartoon', 0],
+    ['cartoon', 2],
+    ['comic', 1],
+    ['comic', 5],
+  ])('refuses a %s with %i panels', async (kind, panelCount) => {
+    const photoKeys = Array.from({ length: panelCount }, (_value, index) => `panel-${index}`);
+
+    await expect(submit({ kind, photoKeys })).rejects.toMatchObject({ code: 'invalidInput' });
+  });
+
+  it('refuses the 21st post of an issue', async () => {
+    await Promise.all(
+      Array.from({ length: 20 }, () => createTestPost(backend, circleId, editorId)),
+    );
+
+    await expect(submit()).rejects.toMatchObject({ code: 'postLimit', params: { limit: 20 } });
+  });
+});
