@@ -1,6 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -13,6 +12,7 @@ import { getRenditionKey } from '../functions/src/media/mediaKeys';
 import { renderContent } from '../functions/src/pdf/render/renderContent';
 import { FIXTURE_CIRCLE_ID } from './fixtures/Fixture';
 import { importFixture } from './fixtures/importFixture';
+import { withTemporaryDirectory } from './withTemporaryDirectory';
 
 const USAGE = 'Usage: npm run render -- <fixture.json> <out.pdf> [--style classic] [--paper a4]';
 
@@ -25,9 +25,8 @@ function resolvePath(filePath: string): string {
 }
 
 /** Returns the milliseconds from composition to the finished file. */
-async function renderFixture(fixturePath: string, outputPath: string, { style, paper }: Options) {
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'inkfold-render-'));
-  try {
+function renderFixture(fixturePath: string, outputPath: string, { style, paper }: Options) {
+  return withTemporaryDirectory(async (mediaDirectory) => {
     const mediaStore = new FakeMediaStore(mediaDirectory, '');
     const input = importFixture(fixturePath, style, mediaDirectory);
     await mkdir(path.dirname(outputPath), { recursive: true });
@@ -42,9 +41,7 @@ async function renderFixture(fixturePath: string, outputPath: string, { style, p
       createWriteStream(outputPath),
     );
     return Math.round(performance.now() - startTime);
-  } finally {
-    await rm(mediaDirectory, { recursive: true });
-  }
+  });
 }
 
 async function main(): Promise<void> {
