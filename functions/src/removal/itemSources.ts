@@ -1,4 +1,4 @@
-import type { PostContent } from '@inkfold/core/documents/post';
+import { EMPTY_POST_CONTENT } from '@inkfold/core/documents/post';
 import type { ReportTargetType } from '@inkfold/core/documents/report';
 import type { DocumentData } from 'firebase-admin/firestore';
 
@@ -10,18 +10,6 @@ interface ItemSource {
   isItem(document: DocumentData): boolean;
   isErased(document: DocumentData): boolean;
 }
-
-const EMPTY_POST_CONTENT: Omit<PostContent, 'kind'> = {
-  headline: '',
-  body: '',
-  photoKeys: [],
-  teamId: null,
-  bylineName: '',
-  ingredients: '',
-  recipientName: '',
-  eventTime: '',
-  isPinned: false,
-};
 
 const TEXT_ERASURE: Pick<ItemSource, 'erasedFields' | 'isErased'> = {
   erasedFields: { text: '' },
