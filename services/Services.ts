@@ -6,6 +6,7 @@ import type { FileStore } from './FileStore';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkSource } from './LinkSource';
 import type { NativeViews } from './NativeViews';
+import type { PhotoPicker } from './PhotoPicker';
 import type { TextSharing } from './TextSharing';
 
 export interface FirebaseServices {
@@ -19,6 +20,7 @@ export interface DeviceServices {
   connectivity: Connectivity;
   files: FileStore;
   links: LinkSource;
+  photoPicker: PhotoPicker;
   storage: KeyValueStorage;
   textSharing: TextSharing;
   views: NativeViews;

@@ -2,6 +2,7 @@ import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
 import { clearStoredData } from './clearStoredData';
+import { Outbox } from './outbox/Outbox';
 import { PhotoCache } from './PhotoCache';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
 import { SnapshotCache } from './SnapshotCache';
@@ -10,17 +11,19 @@ import { getCirclePath, getUserPath } from './storagePaths';
 /** The signed-in user's state on this phone. */
 export interface Session {
   userId: string;
+  outbox: Outbox;
   photos: PhotoCache;
   selection: SelectionStore;
   snapshots: SnapshotCache;
 }
 
 export async function loadSession(services: Services, userId: string): Promise<Session> {
-  const [selection, snapshots] = await Promise.all([
+  const [outbox, selection, snapshots] = await Promise.all([
+    Outbox.load(services, userId),
     loadSelectionStore(services.storage, userId),
     SnapshotCache.load(services, userId),
   ]);
-  return { userId, photos: new PhotoCache(services, userId), selection, snapshots };
+  return { userId, outbox, photos: new PhotoCache(services, userId), selection, snapshots };
 }
 
 /** Deletes what the phone holds of each circle that is not in `currentCircleIds`. */
@@ -42,5 +45,6 @@ export async function clearFormerCircles(
 /** Signs out and deletes everything that the phone holds of the user. */
 export async function endSession(services: Services, session: Session): Promise<void> {
   await services.auth.signOut();
+  session.outbox.close();
   await clearStoredData(services, getUserPath(session.userId));
 }

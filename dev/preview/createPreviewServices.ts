@@ -5,6 +5,7 @@ import type { DeviceServices } from '@/services/Services';
 import { browserConnectivity } from './adapters/browserConnectivity';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserLinkSource } from './adapters/browserLinkSource';
+import { browserPhotoPicker } from './adapters/browserPhotoPicker';
 import { browserViews } from './adapters/browserViews';
 import { recordDeviceCall } from './recordDeviceCall';
 
@@ -13,6 +14,7 @@ export function createPreviewServices(): DeviceServices {
     connectivity: browserConnectivity,
     files: browserFileStore,
     links: browserLinkSource,
+    photoPicker: browserPhotoPicker,
     storage: AsyncStorage,
     textSharing: {
       shareText: async (subject, message) => recordDeviceCall('shareText', { subject, message }),

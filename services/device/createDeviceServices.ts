@@ -5,6 +5,7 @@ import { createConnectivity } from './createConnectivity';
 import { fileStore } from './fileStore';
 import { linkSource } from './linkSource';
 import { nativeViews } from './nativeViews';
+import { photoPicker } from './photoPicker';
 import { textSharing } from './textSharing';
 
 export function createDeviceServices(): DeviceServices {
@@ -12,6 +13,7 @@ export function createDeviceServices(): DeviceServices {
     connectivity: createConnectivity(),
     files: fileStore,
     links: linkSource,
+    photoPicker,
     storage: AsyncStorage,
     textSharing,
     views: nativeViews,

@@ -61,6 +61,7 @@ export function createTestServices(userId = 'anna') {
     database: new MemoryDatabase(connectivity),
     files: new MemoryFileStore(),
     links: createLinks(),
+    photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'canceled' })) },
     storage: new MemoryStorage(),
     textSharing: { shareText: jest.fn(async () => {}) },
     views: { pickerPresentation: 'dialog', DateTimePicker: View, SheetTextInput: TextInput },

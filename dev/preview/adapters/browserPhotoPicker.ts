@@ -1,0 +1,42 @@
+import { encodePhotos, getEncodedSize, JPEG_QUALITY } from '@/services/photoEncoding';
+import type { PhotoPicker, PickedPhoto } from '@/services/PhotoPicker';
+
+import { recordDeviceCall } from '../recordDeviceCall';
+
+function chooseFiles(maxCount: number): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: maxCount > 1,
+  });
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}
+
+async function encodeFile(file: File): Promise<PickedPhoto> {
+  const bitmap = await createImageBitmap(file);
+  const { width, height } = getEncodedSize(bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser has no 2D canvas');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  return { uri: URL.createObjectURL(blob), width, height };
+}
+
+/** Opens a file chooser. `localStorage.denyPhotoPermission` simulates a denied permission. */
+export const browserPhotoPicker: PhotoPicker = {
+  async pickPhotos(source, maxCount) {
+    recordDeviceCall('pickPhotos', { source, maxCount });
+    if (localStorage.getItem('denyPhotoPermission')) return { status: 'permissionDenied' };
+    const files = await chooseFiles(maxCount);
+    if (files.length === 0) return { status: 'canceled' };
+    return encodePhotos(files.slice(0, maxCount), encodeFile);
+  },
+};

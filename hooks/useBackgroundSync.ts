@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+
+import { useSession } from '@/context/SessionContext';
+
+/** Sends unsent work for as long as the user is signed in. */
+export function useBackgroundSync(): void {
+  const { outbox } = useSession();
+  useEffect(() => outbox.start(), [outbox]);
+}

@@ -1,0 +1,17 @@
+export type PhotoSource = 'camera' | 'library';
+
+/** A JPEG in a temporary directory. Copy it with `FileStore.copyFrom` before keeping a reference. */
+export interface PickedPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export type PhotoPickResult =
+  | { status: 'picked'; photos: PickedPhoto[]; unreadableCount: number }
+  | { status: 'canceled' | 'permissionDenied' };
+
+export interface PhotoPicker {
+  /** Each photo is upright, opaque, without metadata and at most 1600 px on its long edge. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+}
