@@ -62,7 +62,8 @@ const RECIPE = createStory({
   isFeatured: true,
   authorName: 'Ruth',
   headline: 'Apple Crumble',
-  ingredients: '6 sharp apples\n175 g flour\n110 g cold butter\n110 g brown sugar\nA little cinnamon',
+  ingredients:
+    '6 sharp apples\n175 g flour\n110 g cold butter\n110 g brown sugar\nA little cinnamon',
   body: 'Slice the apples into a buttered dish. Rub the rest together until it looks like gravel, and scatter it on top.\nBake for forty minutes at 180 degrees. Guard it while it cools.',
   photos: [createPhoto('crumble')],
 });
@@ -105,7 +106,14 @@ export function createTypicalIssue(fields: Partial<IssueContent> = {}): IssueCon
       ],
     },
     calendar: [
-      { id: 'ruth', authorId: 'ruth', kind: 'birthday', title: 'Grandma Ruth', date: '2027-01-12', yearCount: null },
+      {
+        id: 'ruth',
+        authorId: 'ruth',
+        kind: 'birthday',
+        title: 'Grandma Ruth',
+        date: '2027-01-12',
+        yearCount: null,
+      },
     ],
     holiday: { name: 'Easter', date: '2027-03-28', dayCount: 77 },
     weather: { high: 7, low: 1, condition: 'partlyCloudy' },

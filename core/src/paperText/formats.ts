@@ -18,7 +18,7 @@ export function createDateFormats(
     formatDay,
     formatDate: createFormat(`${dayAndMonth} YYYY`),
     formatLongDate: createFormat(`dddd, ${dayAndMonth} YYYY`),
-    formatMonth: createFormat('MMMM'),
+
     /** Returns the empty string unless `eventTime` is `YYYY-MM-DD` or `YYYY-MM-DDTHH:mm`. */
     formatEventTime(eventTime: string): string {
       const [, date, time] = EVENT_TIME.exec(eventTime) ?? [];

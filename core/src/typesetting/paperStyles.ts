@@ -37,8 +37,8 @@ export interface PaperStyle {
   headlineAlign: 'left' | 'center';
   /** The lead's photo stands above its headline. */
   isPhotoFirst: boolean;
-  /** The front page has a column of short items beside the lead. */
-  hasSidebar: boolean;
+  /** What the front page's column beside the lead holds. */
+  sidebar: 'none' | 'mixed' | 'boxes';
   /** The lead's headline spans the page, above the sidebar. */
   hasBanner: boolean;
   /** A double frame surrounds each page. */
@@ -64,7 +64,7 @@ const BASE_STYLE = {
   headlineScale: 1,
   headlineAlign: 'left',
   isPhotoFirst: false,
-  hasSidebar: false,
+  sidebar: 'none',
   hasBanner: false,
   hasFrame: false,
   photoScale: 1,
@@ -85,7 +85,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
     colors: { accent: '#9A2B1E', tint: '#F2EDDF', darkAccent: '#F0A088', darkTint: '#2A2620' },
     mastheadStyle: 'ears',
     hasBanner: true,
-    hasSidebar: true,
+    sidebar: 'mixed',
   },
   sport: {
     ...BASE_STYLE,
@@ -114,7 +114,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
     colors: { accent: '#14508C', tint: '#E9EFF7', darkAccent: '#9CC4F0', darkTint: '#1E2630' },
     mastheadStyle: 'logo',
     headlineScale: 0.94,
-    hasSidebar: true,
+    sidebar: 'boxes',
     photoScale: 0.9,
     sectionHeadStyle: 'title',
   },

@@ -79,6 +79,11 @@ export function createSection<Source>(
   };
 }
 
+/** One or two boxes fill gaps elsewhere; more of them stay together. */
+export function getBoxPlacement(boxCount: number): ArticleSection['placement'] {
+  return boxCount <= 2 ? 'floating' : 'news';
+}
+
 /** Returns a section of the articles that are present. */
 export function wrapArticles(
   heading: Pick<ArticleSection, 'id' | 'title' | 'placement'>,

@@ -89,7 +89,9 @@ function createQuizArticle({ questions }: Quiz, text: PaperText): Article {
 
 export function createPuzzleSection(content: IssueContent, text: PaperText): ArticleSection {
   const { crossword, sudoku, quiz, previousCrossword } = content;
-  return wrapArticles({ id: 'puzzles', title: text.sections.puzzles, placement: 'named' }, [
+  const isSudokuAlone = !crossword && !quiz?.questions.length && !previousCrossword;
+  const placement = isSudokuAlone ? 'floating' : 'named';
+  return wrapArticles({ id: 'puzzles', title: text.sections.puzzles, placement }, [
     crossword && createCrosswordArticle(crossword, text),
     sudoku && createSudokuArticle(sudoku, text),
     quiz?.questions.length ? createQuizArticle(quiz, text) : null,

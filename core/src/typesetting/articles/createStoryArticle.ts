@@ -1,7 +1,7 @@
 import type { Story } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
 import type { Article, FigureSource, TextBlock } from './Article';
-import { createArticle, createBlocks } from './createArticle';
+import { cleanText, createArticle, createBlocks } from './createArticle';
 
 /** A longer wish reads better as a story than in display type. */
 const MAX_QUOTE_LENGTH = 320;
@@ -67,22 +67,38 @@ function createFigure(story: Story, bodyBlocks: TextBlock[]): FigureSource | nul
   return { kind: 'photos', photos, postId, isDrawing: kind === 'cartoon' };
 }
 
+/** A headline that the composer proposed is the start of the body. */
+function repeatsBody({ headline, body }: Story): boolean {
+  return cleanText(body).startsWith(
+    cleanText(headline)
+      .replace(/[.…]+$/, '')
+      .trimEnd(),
+  );
+}
+
 /** `sectionName` is the heading above the story, which its kicker does not repeat. */
 export function createStoryArticle(story: Story, text: PaperText, sectionName = ''): Article {
   const { id, kind } = story;
   if (story.isRemoved) {
-    return createArticle(id, 'note', {
+    return createArticle(id, 'box', {
       blocks: createBlocks(`${id}/removed`, 'signature', text.removedPost),
     });
   }
   const kindLabel = (story.isFeatured && text.featuredKickers[kind]) || text.kickers[kind];
   const teamName = story.teamName === sectionName ? '' : story.teamName;
-  const bodyBlocks = createBlocks(`${id}/body`, 'body', story.body);
+  const look = getLook(story);
+  const body = story.body.trim();
+  const isQuoted = look === 'quote' && /^[\p{L}\p{N}]/u.test(body);
+  const bodyBlocks = createBlocks(
+    `${id}/body`,
+    'body',
+    isQuoted ? text.formatQuotation(body) : body,
+  );
   const figure = createFigure(story, bodyBlocks);
   const isBodyInFigure = figure?.kind === 'comic' && figure.captions.length > 0;
-  return createArticle(id, getLook(story), {
+  return createArticle(id, look, {
     kicker: [kindLabel, teamName].filter(Boolean).join(' · '),
-    headline: story.headline,
+    headline: look === 'quote' && repeatsBody(story) ? '' : story.headline,
     byline: getByline(story, text),
     icon: kind === 'applause' || kind === 'event' ? kind : null,
     figure,

@@ -7,7 +7,13 @@ import type {
 import type { PaperText } from '../../paperText/getPaperText';
 import type { TapTarget } from '../Page';
 import type { Article, ArticleSection, TextBlock } from './Article';
-import { createArticle, createBlocks, createSection, wrapArticles } from './createArticle';
+import {
+  createArticle,
+  createBlocks,
+  createSection,
+  getBoxPlacement,
+  wrapArticles,
+} from './createArticle';
 
 /** A question with more answers than this is a section rather than a box that fills a gap. */
 const MAX_FLOATING_ANSWER_COUNT = 6;
@@ -97,7 +103,7 @@ function createAnswersSection({ weeklyQuestion }: IssueContent, text: PaperText)
     (question) =>
       createArticle('weeklyQuestion', 'box', {
         kicker: text.weeklyQuestion,
-        headline: question.text,
+        headline: question.text || text.removedQuestion,
         blocks: question.answers.flatMap((answer) => createAnswerBlocks(answer, text)),
       }),
   );
@@ -107,7 +113,7 @@ function createLeadershipArticle(question: LeadershipQuestion, text: PaperText):
   const { id, isRemoved, answers, authorName } = question;
   return createArticle(`question/${id}`, 'box', {
     kicker: text.leadershipQuestions[question.audience],
-    headline: isRemoved ? text.removedMessage : question.text,
+    headline: isRemoved ? text.removedQuestion : question.text,
     byline: isRemoved || !authorName ? '' : text.formatAsker(authorName),
     blocks: answers.flatMap((answer) => createAnswerBlocks(answer, text)),
     target: isRemoved ? null : { kind: 'question', questionId: id },
@@ -121,7 +127,11 @@ export function listMessageSections(content: IssueContent, text: PaperText): Art
     createLettersSection(content, text),
     createAnswersSection(content, text),
     createSection(
-      { id: 'leadership', title: text.leadershipQuestions[audience], placement: 'news' },
+      {
+        id: 'leadership',
+        title: text.leadershipQuestions[audience],
+        placement: getBoxPlacement(content.leadershipQuestions.length),
+      },
       content.leadershipQuestions,
       (question) => createLeadershipArticle(question, text),
     ),

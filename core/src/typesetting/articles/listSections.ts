@@ -6,6 +6,7 @@ import {
   createArticle,
   createBlocks,
   createSection,
+  getBoxPlacement,
   wrapArticles,
 } from './createArticle';
 import { createPuzzleSection } from './createPuzzleSection';
@@ -23,11 +24,13 @@ function createStorySection(
 ): ArticleSection {
   const text = getPaperText(content.language);
   const namedPlacement = content.edition === 'yearbook' ? 'chapter' : 'named';
+  const kindPlacement =
+    kind === 'applause' || kind === 'events' ? getBoxPlacement(stories.length) : 'news';
   return createSection(
     {
       id: `section/${index}`,
       title: kind === 'named' ? cleanText(name) || text.sections.stories : text.sections[kind],
-      placement: kind === 'named' ? namedPlacement : 'news',
+      placement: kind === 'named' ? namedPlacement : kindPlacement,
     },
     stories,
     (story) => createStoryArticle(story, text, name),

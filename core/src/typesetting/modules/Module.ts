@@ -13,6 +13,11 @@ export interface Module extends HeightRange {
   remainder: Template | null;
 }
 
+type Arrangement = ReturnType<typeof arrangeTemplate>;
+
+/** One or two lines under an inset photo look like its caption. */
+const MIN_ROWS_UNDER_INSET = 3;
+const STRAY_ROWS_COST = 8;
 /** The cost of one percent of the page at badness 1. */
 const BADNESS_COST = 0.16;
 
@@ -26,7 +31,7 @@ export function getBlankCost(context: LayoutContext, width: number, height: numb
 function getInnerBlankCost(
   context: LayoutContext,
   { figure, figureWidth, columnWidth, padding, isSideBySide }: Template,
-  { header, columnRows, height }: ReturnType<typeof arrangeTemplate>,
+  { header, columnRows, height }: Arrangement,
 ): number {
   const bottom = height - padding.y;
   const columnGaps = columnRows.map(
@@ -44,15 +49,29 @@ function getInnerBlankCost(
   return columnsCost + sidesCost + underFigureCost;
 }
 
+/** Returns the fewest rows in a column that runs on under an inset figure; 0 if none does. */
+function countRowsUnderInset({ columns }: Template, { columnRows }: Arrangement): number {
+  if (columns.every((column) => column.isUnderFigure)) return 0;
+  const rowCounts = columnRows
+    .filter((_rows, index) => columns[index]?.isUnderFigure)
+    .map((rows) => rows.length);
+  return rowCounts.some((count) => count > 0) ? Math.max(1, Math.min(...rowCounts)) : 0;
+}
+
 export function createModule(context: LayoutContext, template: Template): Module {
   const { figure, width, badness } = template;
   const lowest = arrangeTemplate(context, template, figure?.minHeight ?? 0);
   const tallest = figure ? arrangeTemplate(context, template, figure.maxHeight) : lowest;
+  const insetRowCount = countRowsUnderInset(template, lowest);
+  const hasStrayRows = insetRowCount > 0 && insetRowCount < MIN_ROWS_UNDER_INSET;
+  const canStretch =
+    insetRowCount === 0 || countRowsUnderInset(template, tallest) >= MIN_ROWS_UNDER_INSET;
   return {
     template,
     minHeight: lowest.height,
-    maxHeight: Math.max(lowest.height, tallest.height),
+    maxHeight: Math.max(lowest.height, canStretch ? tallest.height : 0),
     cost:
+      (hasStrayRows ? STRAY_ROWS_COST : 0) +
       BADNESS_COST * badness * getAreaPercent(context, width, lowest.height) +
       getInnerBlankCost(context, template, lowest),
     remainder: null,

@@ -10,6 +10,10 @@ import { EMPTY_TEMPLATE, type Column, type Template } from './Template';
 
 /** A body up to this many characters may be enlarged and set across its module. */
 const MAX_SHORT_LENGTH = 380;
+/** The characters that make a module of one column look filled. */
+const FULL_COLUMN_LENGTH = 90;
+const LEAD_BADNESS_FACTOR = 4;
+const PUZZLE_TEXT_SCALE = 0.9;
 const MIN_DROP_CAP_LENGTH = 200;
 /** On a phone, a body longer than this prefers one wide column. */
 const MIN_LONG_LENGTH = 1100;
@@ -60,11 +64,15 @@ export class TemplateFactory {
     const { context, article } = this;
     const isPhoneColumn = context.isScreen && context.columnCount === 2 && span === 1;
     const isSmall = !article.figure && this.textLength <= MAX_SHORT_LENGTH;
-    if (isPhoneColumn && (!isSmall || article.look === 'story')) return [];
+    const isCrossword = article.figure?.kind === 'crossword' && !article.figure.isSolved;
+ // One column is too narrow for a crossword that is filled in by pencil.
+ const minFigureSpan = isCrossword ? Math.min(2, context.columnCount) : 1;
+ if (span < minFigureSpan) return [];
+ if (isPhoneColumn && (!isSmall || article.look === 'story')) return [];
     const width = getSpanWidth(context, span) - 2 * this.padding.x;
     const templates = this.listStackedTemplates(span, width);
-    if (article.figure?.kind === 'comic') return templates;
-    for (let figureSpan = 1; article.figure && figureSpan < span; figureSpan++) {
+    if (article.figure?.kind !== 'photos' && !isCrossword) return templates;
+    for (let figureSpan = minFigureSpan; figureSpan < span; figureSpan++) {
       templates.push(...this.listInsetTemplates(span, width, figureSpan));
     }
     return templates;
@@ -87,7 +95,12 @@ export class TemplateFactory {
       (isLead || textLength >= MIN_DROP_CAP_LENGTH);
     let rows = this.bodyRowsByFormat.get(key);
     if (!rows) {
-      rows = createBodyRows(context, article, { width, scale, hasDropCap });
+      const isPuzzle = article.target?.kind === 'puzzle';
+      rows = createBodyRows(context, article, {
+        width,
+        scale: isPuzzle ? PUZZLE_TEXT_SCALE : scale,
+        hasDropCap,
+      });
       if (article.look === 'quote') rows.push(...this.getHeaderRows(width).byline);
       this.bodyRowsByFormat.set(key, rows);
     }
@@ -100,7 +113,9 @@ export class TemplateFactory {
     const widthEm = width / bodySize;
     if (this.article.look === 'quote') return (isScreen ? 1.05 : 1.2) + 0.01 * widthEm;
     if (isLargePrint || widthEm < 20) return 1;
-    return this.article.look === 'box' || this.article.look === 'note' ? 1 : 0.96 + 0.008 * widthEm;
+    if (this.article.look === 'box' || this.article.look === 'note') return 1;
+    const leadScale = this.isLead && !this.article.figure ? 1.2 : 1;
+    return (0.96 + 0.008 * widthEm) * leadScale;
   }
 
   private listBodySettings(span: number, width: number): BodySetting[] {
@@ -121,14 +136,15 @@ export class TemplateFactory {
     const columnar = createSetting(span, 1, 0);
     const hasEnoughRows = columnar.body.length >= MIN_ROWS_PER_COLUMN * span;
     if (textLength > MAX_SHORT_LENGTH) return [columnar];
-    const isStory = article.look === 'story' || article.look === 'picture';
-    const wideBadness = isStory ? 0.3 : 0.5 * span;
-    const wide = createSetting(
-      1,
-      this.getShortTextScale(width),
-      hasEnoughRows || !isStory ? wideBadness : 0,
-    );
-    return hasEnoughRows ? [columnar, wide] : [wide];
+    const wide = createSetting(1, this.getShortTextScale(width), this.getWideBadness(span));
+    return hasEnoughRows ? [{ ...columnar, badness: wide.badness / 2 }, wide] : [wide];
+  }
+
+  /** A few words look lost across several columns, unless a figure fills them. */
+  private getWideBadness(span: number): number {
+    if (this.article.figure) return 0.1;
+    const sparseness = Math.max(0, 1 - this.textLength / (span * FULL_COLUMN_LENGTH));
+    return span * sparseness * (this.article.look === 'story' ? 0.6 : 1.6);
   }
 
   private getSingleScale(width: number): number {
@@ -155,7 +171,8 @@ export class TemplateFactory {
       padding: this.padding,
       ...setting,
       ...parts,
-      badness: setting.badness + (parts.figure?.badness ?? 0),
+      badness:
+        setting.badness + (parts.figure?.badness ?? 0) * (this.isLead ? LEAD_BADNESS_FACTOR : 1),
     };
   }
 
@@ -196,7 +213,7 @@ export class TemplateFactory {
     const sideWidth = width - figureWidth - context.gutter;
     const figures = this.listFigures(figureWidth);
     const templates: Template[] = [];
-    if (this.textLength <= 2 * MAX_SHORT_LENGTH && (!context.isScreen || context.columnCount > 2)) {
+    if (this.textLength <= 2 * MAX_SHORT_LENGTH && context.columnCount === 3) {
       const isShort = this.textLength <= MAX_SHORT_LENGTH / 2 && article.look !== 'box';
       const scale = isShort
         ? Math.max(1.12, this.getShortTextScale(sideWidth))

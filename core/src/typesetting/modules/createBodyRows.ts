@@ -21,6 +21,9 @@ export interface BodyFormat {
 
 /** A line shorter than this is an item of a list or a verse, so the next line gets no indent. */
 const MIN_PROSE_LENGTH = 60;
+const MIN_DEEP_CAP_LENGTH = 130;
+/** A clue, an answer or a caption of up to this many lines stays in one column. */
+const MAX_UNBROKEN_ROW_COUNT = 4;
 const BLOCK_ICONS: Partial<Record<BlockRole, 'dot' | 'heart'>> = { bullet: 'dot', hearts: 'heart' };
 
 function createBodyStyle(context: LayoutContext, { look }: Article, scale: number): TextStyle {
@@ -85,10 +88,19 @@ function createOpeningRows(
   if (style.align === 'center') return null;
   const getCapStyle = (size: number) =>
     createHeadlineStyle(context, 'leadHeadline', size, { color: 'accent' });
-  const isDeep = style.align === 'justify' && width > 14 * style.fontSize;
+  const isDeep =
+    style.align === 'justify' &&
+    width > 14 * style.fontSize &&
+    passage.text.length >= MIN_DEEP_CAP_LENGTH;
   return (
-    (isDeep ? createDropCapRows(passage, style, width, 3, getCapStyle) : null) ??
-    createDropCapRows(passage, style, width, 2, getCapStyle)
+    (isDeep
+      ? createDropCapRows(passage, style, width, { lineCount: 3, isRequired: false, getCapStyle })
+      : null) ??
+    createDropCapRows(passage, style, width, {
+      lineCount: 2,
+      isRequired: context.isScreen,
+      getCapStyle,
+    })
   );
 }
 
@@ -116,8 +128,11 @@ function createTextBlockRows(
     marker !== undefined || BLOCK_ICONS[role]
       ? createHangingRows(context, block, style, width)
       : createTextRows(passage, style, width, { target });
-  const lastRow = rows.at(-1);
-  if (lastRow && (block.keepsWithNext || role === 'strong')) lastRow.keepsWithNext = true;
+  const isKeptWhole = style.align !== 'justify' && rows.length <= MAX_UNBROKEN_ROW_COUNT;
+  rows.forEach((row, index) => {
+    const isLast = index === rows.length - 1;
+    row.keepsWithNext ||= isLast ? Boolean(block.keepsWithNext) || role === 'strong' : isKeptWhole;
+  });
   if (!block.isSpaced && !followsProse) return rows;
   return addSpaceBefore(rows, bodyStyle.lineHeight * (style.align === 'justify' ? 1 : 0.45));
 }

@@ -60,6 +60,8 @@ function createHeadlineRows(
   const fittedSize = size * getFitScale(headline.text, baseStyle, width - inset, canGrow);
   const style = createHeadlineStyle(context, role, Math.max(context.bodySize, fittedSize), {
     align,
+    // Several headline fonts have old-style digits, which make a temperature hard to read.
+    ...(look === 'box' && /^-?\d/.test(headline.text) && { fontId: context.style.fonts.bold }),
   });
   const rows = createTextRows(headline, style, width, { inset });
   if (!icon) return rows;

@@ -1,7 +1,7 @@
 import type { Passage } from '../articles/Article';
 import { FONTS } from '../fonts';
 import type { TapTarget } from '../Page';
-import { breakLines, NO_INDENT, type Indent } from '../text/breakLines';
+import { breakLines, NO_INDENT, type BrokenLine, type Indent } from '../text/breakLines';
 import { createLine, getBaselineOffset, measureLine } from '../text/createLine';
 import { measureText } from '../text/measureText';
 import { needsShaping } from '../text/scripts';
@@ -12,9 +12,15 @@ export interface TextRowOptions {
   indent?: Indent;
   /** Moves every line to the right, within the width. */
   inset?: number;
-  /** The index at which the lines start; a drop cap draws what precedes it. */
-  start?: number;
+
   target?: TapTarget;
+}
+
+export interface DropCap {
+  lineCount: number;
+  /** Keeps the initial even if a line beside it cannot be justified. */
+  isRequired: boolean;
+  getCapStyle(fontSize: number): TextStyle;
 }
 
 /** Shaped scripts have tall marks, and their widths are estimates. */
@@ -41,15 +47,17 @@ function createShapedRows(passage: Passage, style: TextStyle, width: number, ins
   }));
 }
 
+/** `lines` index the passage's text from `start`; a drop cap draws what precedes that. */
 function createLineRows(
   passage: Passage,
   style: TextStyle,
   width: number,
-  { indent = NO_INDENT, inset = 0, start = 0 }: TextRowOptions,
+  lines: BrokenLine[],
+  { indent = NO_INDENT, inset = 0, start = 0 }: TextRowOptions & { start?: number },
 ): Row[] {
   const text = passage.text.slice(start);
   const height = style.lineHeight;
-  return breakLines(text, style, width - inset, indent).map((line, index, lines) => ({
+  return lines.map((line, index) => ({
     height,
     spaceBefore: 0,
     keepsWithNext: style.isHeading || index < indent.lineCount - 1,
@@ -74,10 +82,16 @@ export function createTextRows(
   options: TextRowOptions = {},
 ): Row[] {
   if (!passage) return [];
-  const { target, inset = 0 } = options;
+  const { target, indent, inset = 0 } = options;
   const rows = needsShaping(passage.text)
     ? createShapedRows(passage, style, width, inset)
-    : createLineRows(passage, style, width, options);
+    : createLineRows(
+        passage,
+        style,
+        width,
+        breakLines(passage.text, style, width - inset, indent),
+        options,
+      );
   if (!target) return rows;
   return rows.map((row) => ({
     ...row,
@@ -90,14 +104,13 @@ export function createTextRows(
 
 /**
  * Returns `passage` with an initial `lineCount` lines deep, or null if it has too few lines or does
- * not start with a plain capital letter. `getCapStyle` styles the initial.
+ * not start with a plain capital letter.
  */
 export function createDropCapRows(
   passage: Passage,
   style: TextStyle,
   width: number,
-  lineCount: number,
-  getCapStyle: (fontSize: number) => TextStyle,
+  { lineCount, isRequired, getCapStyle }: DropCap,
 ): Row[] | null {
   const [opening, initial] = /^(\p{Lu})(?:(?=[\p{L}'’])| (?=.))/u.exec(passage.text) ?? [];
   const { fontId } = getCapStyle(style.fontSize);
@@ -113,8 +126,11 @@ export function createDropCapRows(
     width: capWidth + 0.3 * style.fontSize,
     lineCount: lineCount + (hasDescender ? 1 : 0),
   };
-  const rows = createLineRows(passage, style, width, { indent, start: opening.length });
-  if (rows.length < indent.lineCount) return null;
+  const start = opening.length;
+  const lines = breakLines(passage.text.slice(start), style, width, indent);
+  const leavesShortLine = lines.slice(0, indent.lineCount).some((line) => line.isShort);
+  if (lines.length < indent.lineCount || (leavesShortLine && !isRequired)) return null;
+  const rows = createLineRows(passage, style, width, lines, { indent, start });
   return decorateFirstRow(rows, (builder, x, y) => {
     const top = y + lastLineTop + getBaselineOffset(style) - getBaselineOffset(capStyle);
     builder.page.elements.push(createLine(initial, capStyle, { x, y: top, width }));

@@ -11,6 +11,7 @@ import { listPlacements, type Band, type Placement } from './Band';
 import { drawBands } from './drawBands';
 import { drawIndex, getIndexHeight, MAX_INDEX_ENTRY_COUNT, type IndexEntry } from './drawIndex';
 import { drawMasthead, listEarIds } from './drawMasthead';
+import { drawInvitation, drawNoteLines } from './fillers';
 import { ItemQueue } from './ItemQueue';
 import { createArticleItem, createContinuationItem } from './LayoutItem';
 import { drawFolio, drawRunningHead, getRunningHeadHeight, startPage } from './pageFurniture';
@@ -25,6 +26,7 @@ export class PageSetter {
   private readonly sections: ArticleSection[];
   private readonly ears: Article[] = [];
   private readonly anchoredIds = new Set<string>();
+  private hasInvitation = false;
 
   constructor(
     private readonly context: LayoutContext,
@@ -47,7 +49,7 @@ export class PageSetter {
     const top = this.drawBanner(builder, drawMasthead(context, builder, content, this.ears));
     const hasIndex = content.edition !== 'special' && !(context.isLargePrint && context.isScreen);
     const bottom = context.frame.y + context.frame.height;
-    this.fillPage(builder, top, bottom - (hasIndex ? getIndexHeight(context) : 0), true);
+    this.fillPage(builder, top, bottom - (hasIndex ? getIndexHeight(context) : 0));
     if (hasIndex) drawIndex(context, builder, this.listIndexEntries());
     drawFolio(context, builder, content);
     return builder.page;
@@ -57,7 +59,7 @@ export class PageSetter {
     const { context, content } = this;
     const { y, height } = context.frame;
     const builder = startPage(context, number);
-    const bands = this.fillPage(builder, y + getRunningHeadHeight(context), y + height, false);
+    const bands = this.fillPage(builder, y + getRunningHeadHeight(context), y + height);
     const item = bands.flatMap(listPlacements)[0]?.item;
     if (!item) throw new RangeError(`No row fits on page ${number}, whose height is ${height}`);
     const isTitled = item.kind !== 'heading' && item.section.id !== FRONT_SECTION_ID;
@@ -94,12 +96,7 @@ export class PageSetter {
     return bottom + 0.7 * context.bodySize;
   }
 
-  private fillPage(
-    builder: PageBuilder,
-    top: number,
-    bottom: number,
-    isFrontPage: boolean,
-  ): Band[] {
+  private fillPage(builder: PageBuilder, top: number, bottom: number): Band[] {
     const { context, queue } = this;
     const lookaheadCount = LOOKAHEAD_COUNTS[context.columnCount < 3 ? 'narrow' : 'wide'];
     const items = queue.peekItems(lookaheadCount);
@@ -109,9 +106,8 @@ export class PageSetter {
       floatingItems: queue.floatingItems,
       hasMoreItems: items.length === lookaheadCount,
       height,
-      isFrontPage,
     });
-    drawBands(context, builder, bands, { top, height }, (placement, y) => {
+    const bandsBottom = drawBands(context, builder, bands, { top, height }, (placement, y) => {
       const { item, module } = placement;
       this.addAnchors(builder, placement, y);
       queue.removeItem(item);
@@ -119,6 +115,10 @@ export class PageSetter {
         queue.prependItem(createContinuationItem(context, item, module.remainder));
       }
     });
+    if (!this.hasItems()) drawNoteLines(context, builder, this.content, bandsBottom);
+    else if (this.content.edition === 'weekly' && !this.hasInvitation) {
+      this.hasInvitation = drawInvitation(context, builder, bandsBottom, bottom);
+    }
     return bands;
   }
 

@@ -109,7 +109,7 @@ export function drawBands(
   bands.forEach((band, index) => {
     const previous = bands[index - 1];
     if (previous && isHeadingBand(previous)) {
-      y += 0.7 * gap;
+      y += 0.6 * moduleGap;
     } else if (previous) {
       drawBandRule(context, builder, y + gap * (isHeadingBand(band) ? 1 : 0.5), band);
       y += gap;

@@ -5,14 +5,17 @@ import { splitTemplate } from '../modules/splitTemplate';
 import { createSingleBand, type Band, type Candidate, type Placement, type Stack } from './Band';
 import type { LayoutItem } from './LayoutItem';
 
-const MAX_STACK_LENGTH = 4;
+const MAX_STACK_LENGTH = 5;
 /** How many of an item's modules are tried for each span. */
 const MAIN_MODULE_COUNT = 4;
 const SIDE_MODULE_COUNT = 3;
 const SPLIT_MODULE_COUNT = 2;
 const MIN_SPLIT_HEIGHT_RATIO = 0.18;
 const SPLIT_COST = { wide: 14, narrow: 7 };
+const MIN_LONG_ROW_COUNT = 16;
 const LEAD_SPAN_COST = 14;
+const EMPTY_STACK_COST = 10;
+const SIDEBAR_STORY_COST = 14;
 
 /** Returns the stack of `candidates`, in their order, whose height best matches `target`. */
 function findSideStack(
@@ -25,8 +28,8 @@ function findSideStack(
   const width = getSpanWidth(context, span);
   const otherWidth = context.frame.width - width;
   const placements: Placement[] = [];
-  let best: Stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost: 0 };
-  let bestCost = getBlankCost(context, width, target.minHeight);
+  let best: Stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost: EMPTY_STACK_COST };
+  let bestCost = best.cost + getBlankCost(context, width, target.minHeight);
 
   function extendStack(startIndex: number, stack: HeightRange, stackCost: number): void {
     const gap = placements.length > 0 ? context.moduleGap : 0;
@@ -108,11 +111,12 @@ function listMainModules(context: LayoutContext, item: LayoutItem, span: number,
 function getMainCost(context: LayoutContext, item: LayoutItem, module: Module): number {
   const { columnCount, style } = context;
   const splitCost = module.remainder ? SPLIT_COST[columnCount < 3 ? 'narrow' : 'wide'] : 0;
-  const boxFactor = item.article?.look === 'story' ? 1 : 2;
-  const leadSpan = columnCount === 3 && style.hasSidebar ? 2 : columnCount;
+  const rowCount = module.template.body.length + (module.remainder?.body.length ?? 0);
+  const isLongStory = item.article?.look === 'story' && rowCount >= MIN_LONG_ROW_COUNT;
+  const leadSpan = columnCount === 3 && style.sidebar !== 'none' ? 2 : columnCount;
   const spanError = item.kind === 'lead' ? Math.abs(module.template.span - leadSpan) : 0;
   const narrowness = item.kind === 'lead' && module.template.span < leadSpan ? 2 : 1;
-  return splitCost * boxFactor + LEAD_SPAN_COST * spanError * narrowness;
+  return splitCost * (isLongStory ? 1 : 2.5) + LEAD_SPAN_COST * spanError * narrowness;
 }
 
 /** Returns the bands, no taller than `height`, that set `main` beside some of `others`. */
@@ -122,6 +126,11 @@ export function listBands(
   others: Candidate[],
   height: number,
 ): Band[] {
+  const prefersBoxes = main.item.kind === 'lead' && context.style.sidebar === 'boxes';
+  const sideCandidates = others.map(({ item, cost }) => ({
+    item,
+    cost: cost + (prefersBoxes && item.article?.look !== 'box' ? SIDEBAR_STORY_COST : 0),
+  }));
   const bands: Band[] = [];
   for (let span = context.columnCount; span >= 1; span--) {
     const freeSpan = context.columnCount - span;
@@ -129,7 +138,7 @@ export function listBands(
     for (const module of listMainModules(context, main.item, span, height)) {
       const mainBand = createSingleBand(main.item, module);
       for (const sideSpans of sideSpanOptions) {
-        const band = completeBand(context, mainBand, sideSpans, others, height);
+        const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);
         band.cost += main.cost + getMainCost(context, main.item, module);
         bands.push(band);
       }

@@ -13,7 +13,6 @@ export interface PageRequest {
   /** Whether more items follow `items`. */
   hasMoreItems: boolean;
   height: number;
-  isFrontPage: boolean;
 }
 
 /** The top of a page. `minHeight` and `maxHeight` include a gap after each band. */
@@ -28,13 +27,15 @@ interface PartialPage {
 
 /** How far a page may depart from the queue's order. A narrow page reads in sequence. */
 const SEARCH_LIMITS = {
-  wide: { candidateCount: 6, mainCount: 3, floatingCount: 4, skipCost: 0.4, floatingCost: 1 },
+  wide: { candidateCount: 6, mainCount: 3, floatingCount: 5, skipCost: 0.4, floatingCost: 0 },
   narrow: { candidateCount: 3, mainCount: 2, floatingCount: 3, skipCost: 5, floatingCost: 7 },
 };
 const BEAM_WIDTH = 4;
 const REPEATED_BAND_COST = 2;
 /** The cost of each empty percent on the last page of an issue or a chapter. */
 const LAST_PAGE_BLANK_COST = 0.25;
+/** Boxes that no page takes early end up together, without stories between them. */
+const WAITING_BOX_COST = 2;
 const MIN_LAST_PAGE_PERCENT = 55;
 
 function getSearchLimits({ columnCount }: LayoutContext) {
@@ -42,18 +43,18 @@ function getSearchLimits({ columnCount }: LayoutContext) {
 }
 
 /** Returns the items up to the next heading, and the floating items that are not among them. */
-function listCandidates(context: LayoutContext, page: PartialPage, isFrontPage: boolean) {
+function listCandidates(context: LayoutContext, page: PartialPage) {
   const { candidateCount, floatingCount, skipCost, floatingCost } = getSearchLimits(context);
   const nextItems = page.items.slice(0, candidateCount);
   const headingIndex = nextItems.findIndex((item) => item.kind === 'heading');
   const items = headingIndex < 0 ? nextItems : nextItems.slice(0, headingIndex);
-  const isFloatingFree = isFrontPage && context.columnCount === 3;
+
   return {
     ordered: items.map((item, index): Candidate => ({ item, cost: index * skipCost })),
     floating: page.floatingItems
       .filter((item) => !items.includes(item))
       .slice(0, floatingCount)
-      .map((item): Candidate => ({ item, cost: isFloatingFree ? 0 : floatingCost })),
+      .map((item): Candidate => ({ item, cost: floatingCost })),
   };
 }
 
@@ -97,7 +98,7 @@ function extendPage(context: LayoutContext, start: PartialPage, request: PageReq
   const page = appendHeading(context, start);
   const height = request.height - page.minHeight;
   if (height < 3 * context.bodySize) return [];
-  const { ordered, floating } = listCandidates(context, page, request.isFrontPage);
+  const { ordered, floating } = listCandidates(context, page);
   const mustTakeFirst = start.bands.length === 0 || page !== start;
   const mains = mustTakeFirst
     ? ordered.slice(0, 1)
@@ -128,8 +129,9 @@ function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRe
     return page.cost + LAST_PAGE_BLANK_COST * getAreaPercent(context, width, blankHeight);
   }
   const restPercent = isQueueShort ? estimateAreaPercent(context, page.items) : 100;
-  const thinLastPageCost = 0.5 * Math.max(0, MIN_LAST_PAGE_PERCENT - restPercent);
-  return page.cost + getBlankCost(context, width, blankHeight) + thinLastPageCost;
+  const waitingCost = context.columnCount === 3 ? WAITING_BOX_COST * page.floatingItems.length : 0;
+  const thinLastPageCost = 0.7 * Math.max(0, MIN_LAST_PAGE_PERCENT - restPercent);
+  return page.cost + getBlankCost(context, width, blankHeight) + thinLastPageCost + waitingCost;
 }
 
 /** Sets as much of the first item as fits, when none of its modules can start the page. */

@@ -1,4 +1,4 @@
-import { getJustificationCost, getShrinkLimit } from './justification';
+import { getJustificationCost, getShrinkLimit, SHORT_LINE_COST } from './justification';
 import { splitFragments, type Fragment } from './splitFragments';
 import { measureRuns } from './splitRuns';
 import type { TextStyle } from './TextStyle';
@@ -8,6 +8,8 @@ export interface BrokenLine {
   start: number;
   end: number;
   hasHyphen: boolean;
+  /** The line belongs to justified text, but has too few words to be stretched. */
+  isShort: boolean;
 }
 
 /** Narrows a paragraph's first `lineCount` lines by `width` points. */
@@ -41,6 +43,7 @@ function listLines(lastBreakpoint: Breakpoint): BrokenLine[] {
       start: point.previous.offset,
       end: point.offset - (point.breakKind === 'space' ? 1 : 0),
       hasHyphen: point.breakKind === 'hyphen',
+      isShort: point.cost - point.previous.cost >= SHORT_LINE_COST,
     });
   }
   return lines.reverse();

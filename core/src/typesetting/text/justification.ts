@@ -10,7 +10,7 @@ const MIN_TRACKING = -0.012;
 const MAX_TRACKING = 0.03;
 
 const LOOSE_LINE_COST = 400;
-const SHORT_LINE_COST = 1200;
+export const SHORT_LINE_COST = 2000;
 
 /** All widths in this module are in em. `spacesWidth` is the sum of a line's natural spaces. */
 export function getShrinkLimit(spacesWidth: number, characterCount: number): number {
