@@ -22,10 +22,8 @@ const KEY_STRIDE = 4 * MAX_GRID_SIZE;
 /** In a placement's score, one crossing outweighs this many cells of added area. */
 const CROSSING_WEIGHT = 25;
 
-function getPosition({ dir, row, column }: Placement, offset: number, sideOffset = 0): Position {
-  return dir === 'across'
-    ? { row: row + sideOffset, column: column + offset }
-    : { row: row + offset, column: column + sideOffset };
+function getPosition({ dir, row, column }: Placement, offset: number): Position {
+  return dir === 'across' ? { row, column: column + offset } : { row: row + offset, column };
 }
 
 function getCellKey({ row, column }: Position): number {
@@ -96,7 +94,12 @@ export class CrosswordGrid {
     [...answer].forEach((letter, offset) => {
       const position = getPosition(placement, offset);
       const dirs = [...(this.getCell(position)?.dirs ?? []), placement.dir];
-      this.cells.set(getCellKey(position), { ...position, letter, dirs });
+      this.cells.set(getCellKey(position), {
+        row: position.row,
+        column: position.column,
+        letter,
+        dirs,
+      });
     });
     return true;
   }
@@ -113,8 +116,12 @@ export class CrosswordGrid {
   private listCrossingPlacements(answer: string): Placement[] {
     const placements: Placement[] = [];
     for (const { row, column, letter, dirs } of this.cells.values()) {
-      for (let offset = 0; offset < answer.length; offset++) {
-        if (answer[offset] !== letter) continue;
+      if (dirs.length > 1) continue;
+      for (
+        let offset = answer.indexOf(letter);
+        offset >= 0;
+        offset = answer.indexOf(letter, offset + 1)
+      ) {
         placements.push(
           dirs.includes('across')
             ? { answer, dir: 'down', row: row - offset, column }
@@ -128,21 +135,25 @@ export class CrosswordGrid {
   /** Returns null if `placement` exceeds MAX_GRID_SIZE, conflicts or forms an accidental word. */
   private scorePlacement(placement: Placement): number | null {
     const { top, left, bottom, right } = this.getBoundsWith(placement);
-    const [rowCount, columnCount] = [bottom - top + 1, right - left + 1];
+    const rowCount = bottom - top + 1;
+    const columnCount = right - left + 1;
     if (rowCount > MAX_GRID_SIZE || columnCount > MAX_GRID_SIZE) return null;
 
     const { answer, dir } = placement;
-    const getCellAt = (offset: number, sideOffset = 0) =>
-      this.getCell(getPosition(placement, offset, sideOffset));
-    if (getCellAt(-1) || getCellAt(answer.length)) return null;
+    const { cells } = this;
+    const startKey = getCellKey(placement);
+    const step = dir === 'across' ? 1 : KEY_STRIDE;
+    const sideStep = dir === 'across' ? KEY_STRIDE : 1;
+    if (cells.has(startKey - step) || cells.has(startKey + answer.length * step)) return null;
 
     let crossingCount = 0;
     for (let offset = 0; offset < answer.length; offset++) {
-      const cell = getCellAt(offset);
+      const key = startKey + offset * step;
+      const cell = cells.get(key);
       if (cell) {
         if (cell.letter !== answer[offset] || cell.dirs.includes(dir)) return null;
         crossingCount++;
-      } else if (getCellAt(offset, -1) || getCellAt(offset, 1)) {
+      } else if (cells.has(key - sideStep) || cells.has(key + sideStep)) {
         return null;
       }
     }

@@ -46,6 +46,7 @@ function selectSources(stories: Story[], getRandom: Random): QuizSource[] {
           MAX_SENTENCES_PER_SOURCE,
         ),
         sameHeadlineStories: group,
+        bodyKeys: group.map(({ body }) => getComparisonKey(body)),
       })),
     );
 }

@@ -13,6 +13,7 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
 const POSSESSIVE_SUFFIX = /['’]s$/i;
 const ADDRESS_PATTERN = /:\/\/|www\.|\S@\S/i;
 const USABLE_LETTERS = /^[A-Z]{3,12}$/;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const TRANSLITERATIONS: Record<string, string> = {
   Ä: 'AE',
   Ö: 'OE',
@@ -25,6 +26,7 @@ const TRANSLITERATIONS: Record<string, string> = {
 
 /** Returns `text` in upper case, with umlauts as AE, OE and UE and without other diacritics. */
 export function normalizeLetters(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.toUpperCase();
   return text
     .normalize('NFC')
     .toUpperCase()

@@ -13,6 +13,8 @@ export interface QuizSource {
   sentences: string[];
   /** Every story of the issue with this headline, `story` included. */
   sameHeadlineStories: Story[];
+  /** The comparison key of the body of each of `sameHeadlineStories`. */
+  bodyKeys: string[];
 }
 
 export interface QuizOption {
@@ -46,10 +48,9 @@ export function getComparisonKey(text: string): string {
   return wordLetters.join(' ') || collapseWhitespace(text);
 }
 
-/** Tests whether any story under the headline of `source` contains `text`. */
-function containsText(source: QuizSource, text: string): boolean {
-  const key = getComparisonKey(text);
-  return source.sameHeadlineStories.some((story) => getComparisonKey(story.body).includes(key));
+/** Tests whether any story under the headline of `source` contains the text with comparison key `key`. */
+function containsKey(source: QuizSource, key: string): boolean {
+  return source.bodyKeys.some((bodyKey) => bodyKey.includes(key));
 }
 
 export const listAuthorDrafts: DraftLister = (source, otherSources, language) => {
@@ -71,11 +72,12 @@ export const listAuthorDrafts: DraftLister = (source, otherSources, language) =>
 export const listSourceDrafts: DraftLister = (source, otherSources, language) =>
   sortByHeadlineOverlap(source.sentences, source.headline).map((sentence) => {
     const excerpt = getExcerpt(sentence);
+    const excerptKey = getComparisonKey(excerpt);
     return {
       text: PUZZLE_TEXT[language].formatSourceQuestion(excerpt),
       answer: source.headline,
       distractors: otherSources
-        .filter((other) => !containsText(other, excerpt))
+        .filter((other) => !containsKey(other, excerptKey))
         .map((other) => ({ text: other.headline, postId: other.story.id })),
       sentence,
     };
@@ -92,23 +94,28 @@ function createGapDraft(
   const letters = normalizeLetters(answer);
   const excerpt = getExcerpt(insertGaps(sentence, letters));
   const text = formatQuestion(source.headline, excerpt);
-  if (normalizeLetters(text).includes(letters)) return [];
+  const textLetters = normalizeLetters(text);
+  if (textLetters.includes(letters)) return [];
   const distractors = options.filter(
     (option) =>
-      !normalizeLetters(text).includes(normalizeLetters(option.text)) &&
-      !containsText(source, excerpt.replaceAll(GAP, option.text)),
+      !textLetters.includes(normalizeLetters(option.text)) &&
+      !containsKey(source, getComparisonKey(excerpt.replaceAll(GAP, option.text))),
   );
   return [{ text, answer, distractors, sentence }];
 }
 
+function listNounOptions(sources: QuizSource[], language: Language): QuizOption[] {
+  const options: QuizOption[] = [];
+  for (const { story, sentences } of sources) {
+    if (options.length >= MAX_WORD_OPTION_COUNT) break;
+    const nouns = sentences.flatMap((sentence) => listNouns(sentence, language));
+    options.push(...nouns.map((noun) => ({ text: noun.text, postId: story.id })));
+  }
+  return options.slice(0, MAX_WORD_OPTION_COUNT);
+}
+
 export const listWordDrafts: DraftLister = (source, otherSources, language) => {
-  const options = [...otherSources, source]
-    .flatMap(({ story, sentences }) =>
-      sentences
-        .flatMap((sentence) => listNouns(sentence, language))
-        .map((noun) => ({ text: noun.text, postId: story.id })),
-    )
-    .slice(0, MAX_WORD_OPTION_COUNT);
+  const options = listNounOptions([...otherSources, source], language);
   const { formatWordQuestion } = PUZZLE_TEXT[language];
   return source.sentences.flatMap((sentence) =>
     listNouns(sentence, language)

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { submitCartoonContract } from '@inkfold/core/contracts/media';
 import { photoRecordSchema } from '@inkfold/core/documents/photoRecord';
-import { postSchema, type Post } from '@inkfold/core/documents/post';
+import { EMPTY_POST_CONTENT, postSchema, type Post } from '@inkfold/core/documents/post';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
@@ -73,16 +73,11 @@ export async function submitCartoon(
     await checkPostCount(firestore, transaction, call);
     const now = new Date(getNow());
     transaction.create(reference, {
+      ...EMPTY_POST_CONTENT,
       ...fields,
       authorId: call.userId,
       issueId: null,
       status: 'submitted',
-      teamId: null,
-      bylineName: '',
-      ingredients: '',
-      recipientName: '',
-      eventTime: '',
-      isPinned: false,
       revision: 1,
       lastWriteId: randomUUID(),
       submittedAt: now,

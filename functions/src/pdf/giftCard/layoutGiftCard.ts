@@ -1,8 +1,10 @@
 import type { GiftInvite } from '@inkfold/core/contracts/specialEditions';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
+import { getPaperText } from '@inkfold/core/paperText/getPaperText';
 import type { PaperSize } from '@inkfold/core/primitives';
 import type { FontId } from '@inkfold/core/typesetting/fonts';
+import { PAPER_SIZES } from '@inkfold/core/typesetting/LayoutContext';
 import type { Page, PageElement, PathElement } from '@inkfold/core/typesetting/Page';
 import { PAPER_STYLES, type ColorRole } from '@inkfold/core/typesetting/paperStyles';
 
@@ -13,8 +15,6 @@ export type GiftCardCircle = Pick<
   Circle,
   'name' | 'language' | 'honoree' | 'dedication' | 'editionDate'
 >;
-
-const SHEET_SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 
 /** A5, in points. Every position below is relative to the card's top left corner. */
 const WIDTH = 420;
@@ -129,9 +129,8 @@ export function layoutGiftCard(
   paperSize: PaperSize,
 ): Page {
   const text = GIFT_CARD_TEXT[language];
-  const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
   const availability =
-    editionDate && text.formatAvailability(dateFormat.format(new Date(editionDate)));
+    editionDate && text.formatAvailability(getPaperText(language).formatDate(editionDate));
   const elements = [
     ...createFrame(),
     createText(text.kicker.toUpperCase(), [62, 1], [fonts.label, 9], 'accent'),
@@ -145,7 +144,7 @@ export function layoutGiftCard(
     createText(formatInviteCode(code), [dedication ? 504 : 486, 1], [fonts.label, 18], 'text'),
     createText(availability ?? '', [540, 1], [fonts.italic, 10.5], 'accent'),
   ];
-  const sheet = SHEET_SIZES[paperSize];
+  const sheet = PAPER_SIZES[paperSize];
   const [dx, dy] = [(sheet.width - WIDTH) / 2, (sheet.height - HEIGHT) / 2];
   return {
     ...sheet,

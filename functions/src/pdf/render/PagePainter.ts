@@ -33,6 +33,7 @@ export class PagePainter {
   drawPage(page: Page, photos: PagePhotos): void {
     this.document.addPage({ size: [page.width, page.height], margin: 0 });
     for (const element of page.elements) {
+      if (element.kind !== 'line') this.textWriter.flush();
       switch (element.kind) {
         case 'line':
           for (const run of element.runs) this.drawRun(element, run);
@@ -51,6 +52,7 @@ export class PagePainter {
           break;
       }
     }
+    this.textWriter.flush();
   }
 
   private drawRun(line: LineElement, run: TextRun): void {

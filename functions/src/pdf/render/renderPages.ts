@@ -24,7 +24,7 @@ export interface RenderOptions {
 }
 
 /** The photos of this many pages load concurrently, and no others are held in memory. */
-const PAGE_BATCH_SIZE = 4;
+const PAGE_BATCH_SIZE = 8;
 
 async function loadPhotos(pages: readonly Page[], loadPhoto: LoadPhoto): Promise<PagePhotos> {
   const elements = pages.flatMap((page) => page.elements.filter((item) => item.kind === 'photo'));

@@ -36,7 +36,7 @@ export class EmbeddedFont {
    * Character codes, in insertion order. Several Arabic letters share one outline, so a code stands
    * for a fontkit `Glyph`, which is an outline together with the characters that produced it.
    */
-  private readonly codes = new Map<Glyph, string>();
+  private readonly codes = new Map<Glyph, number>();
 
   constructor(
     private readonly document: PDFKit.PDFDocument,
@@ -48,11 +48,13 @@ export class EmbeddedFont {
     this.encodeGlyph(font.getGlyph(0));
   }
 
-  /** Returns the character code of `glyph` in hexadecimal, and marks the glyph as used. */
+  /** Marks `glyph` as used, and returns its two-byte character code, escaped for a literal string. */
   encodeGlyph(glyph: Glyph): string {
-    const code = this.codes.get(glyph) ?? formatCode(this.codes.size);
+    const code = this.codes.get(glyph) ?? this.codes.size;
     this.codes.set(glyph, code);
-    return code;
+    return String.fromCharCode(code >> 8, code & 0xff)
+      .replace(/[()\\]/g, '\\$&')
+      .replaceAll('\r', '\\r');
   }
 
   /** Writes the font objects. Call it once, after the last page. */
@@ -110,7 +112,7 @@ export class EmbeddedFont {
     const entries = [...this.codes].flatMap(([{ codePoints }, code]) =>
       codePoints.length === 0
         ? []
-        : `<${code}> <${formatUtf16(String.fromCodePoint(...codePoints))}>`,
+        : `<${formatCode(code)}> <${formatUtf16(String.fromCodePoint(...codePoints))}>`,
     );
     const blocks: string[] = [];
     for (let index = 0; index < entries.length; index += MAX_CMAP_BLOCK_LENGTH) {

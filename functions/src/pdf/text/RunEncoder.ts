@@ -27,8 +27,8 @@ export class RunEncoder {
 
   /** `wordSpacing` is in em. */
   encodeText(text: string, wordSpacing: number, hasLigatures: boolean): string {
-    const spaceOffset = `>${Math.round(-wordSpacing * GLYPH_UNITS_PER_EM)}<`;
-    let operand = '<';
+    const spaceOffset = `)${Math.round(-wordSpacing * GLYPH_UNITS_PER_EM)}(`;
+    let operand = '';
     let index = 0;
     while (index < text.length) {
       const code = text.charCodeAt(index);
@@ -38,7 +38,7 @@ export class RunEncoder {
       operand += this.getEncodedGlyph(ligature?.code ?? code, characters, text.charAt(index));
       if (code === SPACE_CODE) operand += spaceOffset;
     }
-    return `[${operand}>]`;
+    return `[(${operand})]`;
   }
 
   private findLigature(text: string, index: number) {
@@ -73,6 +73,6 @@ export class RunEncoder {
     const advance = getWidth(characters + nextCharacter) - getWidth(nextCharacter);
     const offset = Math.round(glyph.advanceWidth * this.embeddedFont.scale - advance);
     const code = this.embeddedFont.encodeGlyph(glyph);
-    return offset === 0 ? code : `${code}>${offset}<`;
+    return offset === 0 ? code : `${code})${offset}(`;
   }
 }

@@ -44,6 +44,9 @@ function formatTextMatrix(x: number, baseline: number): string {
 export class TextWriter {
   private readonly embeddedFonts = new Map<Font, EmbeddedFont>();
   private readonly runEncoders = new Map<FontId, RunEncoder>();
+  /** Consecutive lines share one text object, so the font and colour are set only on a change. */
+  private operators = '';
+  private textState: (TextStyle & { font: EmbeddedFont }) | null = null;
 
   constructor(private readonly document: PDFKit.PDFDocument) {}
 
@@ -56,7 +59,7 @@ export class TextWriter {
     this.runEncoders.set(fontId, encoder);
     const operand = encoder.encodeText(text, wordSpacing / fontSize, tracking === 0);
     const body = `${formatTextMatrix(x, baseline)} ${operand} TJ`;
-    this.writeTextObject(encoder.embeddedFont, style, tracking, body);
+    this.addOperators(encoder.embeddedFont, style, tracking, body);
   }
 
   /** Writes `segments` side by side, starting at `x`. */
@@ -74,8 +77,17 @@ export class TextWriter {
   }
 
   writeEmoji(filePath: string, centerX: number, baseline: number, fontSize: number): void {
+    this.flush();
     const top = baseline - EMOJI_ASCENT * fontSize;
     this.document.image(filePath, centerX - fontSize / 2, top, { width: fontSize });
+  }
+
+  /** Writes the pending text. Call it before drawing anything else, and at the end of a page. */
+  flush(): void {
+    if (this.textState === null) return;
+    this.document.addContent(Buffer.from(`BT\n${this.operators}ET\n`, 'latin1'));
+    this.operators = '';
+    this.textState = null;
   }
 
   /** Writes the subsets of the fonts in use. Call it once, after the last page. */
@@ -106,18 +118,23 @@ export class TextWriter {
       const glyph = run.glyphs[index] ?? font.getGlyph(0);
       const matrix = formatTextMatrix(left + xOffset * scale, baseline);
       operators.push(
-        `${matrix} ${formatNumber(yOffset * scale)} Ts <${embeddedFont.encodeGlyph(glyph)}> Tj`,
+        `${matrix} ${formatNumber(yOffset * scale)} Ts (${embeddedFont.encodeGlyph(glyph)}) Tj`,
       );
       left += xAdvance * scale;
     }
     const body = `${operators.join(' ')} 0 Ts`;
     const span = `/Span << /ActualText <feff${formatUtf16(text)}> >> BDC ${body} EMC`;
-    this.writeTextObject(embeddedFont, style, 0, REORDERING_SCRIPT.test(text) ? span : body);
+    this.addOperators(embeddedFont, style, 0, REORDERING_SCRIPT.test(text) ? span : body);
   }
 
-  private writeTextObject(font: EmbeddedFont, style: TextStyle, tracking: number, body: string) {
-    const fontState = `/${font.resourceName} ${formatNumber(style.fontSize)} Tf ${formatNumber(tracking)} Tc`;
-    this.document.page.fonts[font.resourceName] = font.reference;
-    this.document.addContent(`BT ${formatColor(style.color)} rg ${fontState} ${body} ET`);
+  private addOperators(font: EmbeddedFont, style: TextStyle, tracking: number, body: string) {
+    const { fontSize, color } = style;
+    const state = this.textState;
+    if (state?.font !== font || state.fontSize !== fontSize || state.color !== color) {
+      this.textState = { font, fontSize, color };
+      this.document.page.fonts[font.resourceName] = font.reference;
+      this.operators += `${formatColor(color)} rg /${font.resourceName} ${formatNumber(fontSize)} Tf\n`;
+    }
+    this.operators += `${formatNumber(tracking)} Tc ${body}\n`;
   }
 }
