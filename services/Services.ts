@@ -2,6 +2,7 @@ import type { AuthService } from './AuthService';
 import type { Backend } from './Backend';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
+import type { Dictation } from './Dictation';
 import type { FileStore } from './FileStore';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkSource } from './LinkSource';
@@ -18,6 +19,7 @@ export interface FirebaseServices {
 /** What a phone provides and a browser or a test lacks. */
 export interface DeviceServices {
   connectivity: Connectivity;
+  dictation: Dictation;
   files: FileStore;
   links: LinkSource;
   photoPicker: PhotoPicker;

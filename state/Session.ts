@@ -2,6 +2,7 @@ import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
 import { clearStoredData } from './clearStoredData';
+import { Drafts } from './drafts/Drafts';
 import { Outbox } from './outbox/Outbox';
 import { PhotoCache } from './PhotoCache';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
@@ -11,6 +12,7 @@ import { getCirclePath, getUserPath } from './storagePaths';
 /** The signed-in user's state on this phone. */
 export interface Session {
   userId: string;
+  drafts: Drafts;
   outbox: Outbox;
   photos: PhotoCache;
   selection: SelectionStore;
@@ -18,12 +20,13 @@ export interface Session {
 }
 
 export async function loadSession(services: Services, userId: string): Promise<Session> {
-  const [outbox, selection, snapshots] = await Promise.all([
+  const [drafts, outbox, selection, snapshots] = await Promise.all([
+    Drafts.load(services, userId),
     Outbox.load(services, userId),
     loadSelectionStore(services.storage, userId),
     SnapshotCache.load(services, userId),
   ]);
-  return { userId, outbox, photos: new PhotoCache(services, userId), selection, snapshots };
+  return { userId, drafts, outbox, photos: new PhotoCache(services, userId), selection, snapshots };
 }
 
 /** Deletes what the phone holds of each circle that is not in `currentCircleIds`. */
@@ -45,6 +48,7 @@ export async function clearFormerCircles(
 /** Signs out and deletes everything that the phone holds of the user. */
 export async function endSession(services: Services, session: Session): Promise<void> {
   await services.auth.signOut();
+  session.drafts.store.close();
   session.outbox.close();
   await clearStoredData(services, getUserPath(session.userId));
 }

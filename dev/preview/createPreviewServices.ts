@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '@/services/Services';
 
 import { browserConnectivity } from './adapters/browserConnectivity';
+import { browserDictation } from './adapters/browserDictation';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserLinkSource } from './adapters/browserLinkSource';
 import { browserPhotoPicker } from './adapters/browserPhotoPicker';
@@ -12,6 +13,7 @@ import { recordDeviceCall } from './recordDeviceCall';
 export function createPreviewServices(): DeviceServices {
   return {
     connectivity: browserConnectivity,
+    dictation: browserDictation,
     files: browserFileStore,
     links: browserLinkSource,
     photoPicker: browserPhotoPicker,

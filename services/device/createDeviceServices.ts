@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '../Services';
 import { createConnectivity } from './createConnectivity';
+import { dictation } from './dictation';
 import { fileStore } from './fileStore';
 import { linkSource } from './linkSource';
 import { nativeViews } from './nativeViews';
@@ -11,6 +12,7 @@ import { textSharing } from './textSharing';
 export function createDeviceServices(): DeviceServices {
   return {
     connectivity: createConnectivity(),
+    dictation,
     files: fileStore,
     links: linkSource,
     photoPicker,

@@ -59,6 +59,7 @@ export function createTestServices(userId = 'anna') {
     backend: createBackend(connectivity),
     connectivity,
     database: new MemoryDatabase(connectivity),
+    dictation: { startRecording: jest.fn(async () => ({ status: 'unavailable' })) },
     files: new MemoryFileStore(),
     links: createLinks(),
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'canceled' })) },

@@ -1,0 +1,101 @@
+import type { Language } from '@inkfold/core/primitives';
+import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
+import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+import type { Dictation, Recording } from '../Dictation';
+import { encodeWav, getAudioLevel } from './pcmAudio';
+
+const SAMPLE_RATE = 16_000;
+
+/** `requiresOnDeviceRecognition` is silently ignored for a locale without a model on the phone. */
+async function findOnDeviceLocale(language: Language): Promise<string | undefined> {
+  if (!recognizer.supportsOnDeviceRecognition()) return undefined;
+  const { installedLocales } = await recognizer.getSupportedLocales({});
+  const locales = installedLocales.filter((locale) => locale.startsWith(`${language}-`));
+  const phoneLocale = locales.find((locale) => locale === getLocales()[0].languageTag);
+  // iOS lists every locale as installed, and reports on-device support only for the phone's own.
+  return Platform.OS === 'ios' ? phoneLocale : (phoneLocale ?? locales[0]);
+}
+
+function recognizeFile(uri: string, sampleRate: number, locale: string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const segments: string[] = [];
+    let failure: Error | undefined;
+    const subscriptions = [
+      recognizer.addListener('result', ({ isFinal, results: [result] }) => {
+        if (isFinal && result) segments.push(result.transcript.trim());
+      }),
+      recognizer.addListener('error', ({ error, message }) => {
+        if (error !== 'no-speech') failure = new Error(`Recognition failed: ${error}, ${message}`);
+      }),
+      recognizer.addListener('end', () => {
+        subscriptions.forEach((subscription) => subscription.remove());
+        if (failure) reject(failure);
+        else resolve(segments.join(' ').trim());
+      }),
+    ];
+    recognizer.start({
+      lang: locale,
+      requiresOnDeviceRecognition: true,
+      continuous: true,
+      addsPunctuation: true,
+      audioSource: { uri, sampleRate, audioChannels: 1 },
+    });
+  });
+}
+
+/** Uses the PCM stream, because Android's recorder cannot write the WAV format that the recogniser reads. */
+async function recordAudio(locale: string, onLevel: (level: number) => void): Promise<Recording> {
+  const chunks: ArrayBuffer[] = [];
+  let sampleRate = SAMPLE_RATE;
+  let isRecording = true;
+  let isRecognizing = false;
+  const stream = new AudioModule.AudioStream({ sampleRate, channels: 1, encoding: 'int16' });
+  stream.addListener('audioStreamBuffer', (buffer) => {
+    chunks.push(buffer.data);
+    sampleRate = buffer.sampleRate;
+    onLevel(getAudioLevel(buffer.data));
+  });
+  await stream.start();
+
+  function stopRecording() {
+    if (!isRecording) return;
+    isRecording = false;
+    stream.stop();
+    stream.release();
+    // The stream leaves iOS in a record-only category, which would silence read-aloud.
+    setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(console.warn);
+  }
+
+  return {
+    async transcribe() {
+      stopRecording();
+      const file = new File(Paths.cache, `${randomUUID()}.wav`);
+      file.write(encodeWav(chunks, sampleRate));
+      isRecognizing = true;
+      try {
+        return await recognizeFile(file.uri, sampleRate, locale);
+      } finally {
+        isRecognizing = false;
+        file.delete();
+      }
+    },
+    discard() {
+      stopRecording();
+      if (isRecognizing) recognizer.abort();
+    },
+  };
+}
+
+export const dictation: Dictation = {
+  async startRecording(language, onLevel) {
+    const locale = await findOnDeviceLocale(language);
+    if (!locale) return { status: 'unavailable' };
+    if (!(await requestRecordingPermissionsAsync()).granted) return { status: 'permissionDenied' };
+    return { status: 'recording', recording: await recordAudio(locale, onLevel) };
+  },
+};

@@ -1,0 +1,127 @@
+import {
+  EMPTY_POST_CONTENT,
+  postContentSchema,
+  postKindSchema,
+  type Post,
+  type PostContent,
+  type PostKind,
+} from '@inkfold/core/documents/post';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+
+import { refusalSchema } from '../Refusal';
+
+/** Without length limits: text over a limit is kept on the phone until its author shortens it. */
+const draftFieldsSchema = z.object({
+  kind: postKindSchema,
+  headline: z.string(),
+  body: z.string(),
+  teamId: z.string().nullable(),
+  bylineName: z.string(),
+  ingredients: z.string(),
+  recipientName: z.string(),
+  eventTime: z.string(),
+  isPinned: z.boolean(),
+});
+export type DraftFields = z.infer<typeof draftFieldsSchema>;
+
+const draftPhotoSchema = z.object({
+  /** Names the file on the phone. It is also the key of the first upload. */
+  id: z.string(),
+  /** The upload's key. The server binds a key to one post, so a fork gets new keys. */
+  key: z.string(),
+  status: z.enum(['waiting', 'uploaded', 'refused']),
+});
+export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
+
+const postWriteSchema = z.object({
+  id: z.string(),
+  status: z.enum(['draft', 'submitted', 'deleted']),
+  content: postContentSchema,
+});
+export type PostWrite = z.infer<typeof postWriteSchema>;
+
+/** The phone's copy of one of the user's unpublished posts. */
+export const draftSchema = z.object({
+  /** Stable on this phone, whereas a fork changes `postId`. */
+  id: z.string(),
+  postId: z.string(),
+  circleId: z.string(),
+  fields: draftFieldsSchema,
+  photos: z.array(draftPhotoSchema),
+  /** What the server is to hold. `hold` sends nothing, so that a half-made edit is never printed. */
+  intent: z.enum(['draft', 'submit', 'hold', 'delete']),
+  /** The server's version that this one descends from. `revision` is 0 before the first write. */
+  base: z.object({
+    revision: z.number(),
+    isSubmitted: z.boolean(),
+    submittedAt: z.number().nullable(),
+  }),
+  /** True if there is a change that no write has taken up. */
+  isDirty: z.boolean(),
+  /** Stored before it is sent, and resent unchanged until its outcome is known. */
+  pendingWrite: postWriteSchema.nullable(),
+  refusal: refusalSchema.nullable(),
+  /** Why this draft became a separate post. Shown until the author dismisses it or submits. */
+  forkReason: z.enum(['conflict', 'published']).nullable(),
+  createdAt: z.number(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export const UNWRITTEN_BASE: Draft['base'] = { revision: 0, isSubmitted: false, submittedAt: null };
+
+export function createDraft(circleId: string, kind: PostKind, teamId: string | null): Draft {
+  return {
+    id: randomUUID(),
+    postId: randomUUID(),
+    circleId,
+    fields: draftFieldsSchema.parse({ ...EMPTY_POST_CONTENT, kind, teamId }),
+    photos: [],
+    intent: 'draft',
+    base: UNWRITTEN_BASE,
+    isDirty: false,
+    pendingWrite: null,
+    refusal: null,
+    forkReason: null,
+    createdAt: Date.now(),
+  };
+}
+
+export function getBase({ revision, status, submittedAt }: Post): Draft['base'] {
+  return { revision, isSubmitted: status === 'submitted', submittedAt };
+}
+
+/** Returns the synced copy of `post`. It keeps the identity and the photo files of `previous`. */
+export function createDraftFromPost(post: Post, previous?: Draft): Draft {
+  return {
+    id: previous?.id ?? randomUUID(),
+    postId: post.id,
+    circleId: post.circleId,
+    fields: draftFieldsSchema.parse(post),
+    photos: post.photoKeys.map((key) => ({
+      id: previous?.photos.find((photo) => photo.key === key)?.id ?? key,
+      key,
+      status: 'uploaded',
+    })),
+    intent: post.status === 'submitted' ? 'submit' : 'draft',
+    base: getBase(post),
+    isDirty: false,
+    pendingWrite: null,
+    refusal: null,
+    forkReason: previous?.forkReason ?? null,
+    createdAt: previous?.createdAt ?? post.createdAt,
+  };
+}
+
+export function getDraftContent({ fields, photos }: Draft): PostContent {
+  return { ...fields, photoKeys: photos.map(({ key }) => key) };
+}
+
+/** Returns whether the server holds everything that the phone does. */
+export function isDraftSynced({ isDirty, pendingWrite }: Draft): boolean {
+  return !isDirty && pendingWrite === null;
+}
+
+export function isDraftSubmitted({ intent }: Draft): boolean {
+  return intent === 'submit' || intent === 'hold';
+}

@@ -1,0 +1,116 @@
+import { createStore } from 'zustand/vanilla';
+
+import { listKeys } from '@/services/KeyValueStorage';
+import type { Services } from '@/services/Services';
+
+import { getUserPath } from '../storagePaths';
+import { readStoredState, writeStoredState } from '../storedState';
+import { draftSchema, type Draft } from './Draft';
+
+const KEY_SUFFIX = '/draft';
+
+type StoreServices = Pick<Services, 'files' | 'storage'>;
+
+/** What is happening to a draft. It is not stored. */
+export interface DraftActivity {
+  /** The latest save to the phone failed. */
+  saveError?: unknown;
+  /** The latest attempt to sync failed, and will be repeated. */
+  syncError?: unknown;
+  uploadingPhotoId?: string;
+}
+
+export interface DraftState {
+  drafts: Record<string, Draft>;
+  activities: Record<string, DraftActivity>;
+}
+
+/** Holds drafts in memory and saves each change. They are under the user's path, so they outlast a membership. */
+export class DraftStore {
+  readonly state = createStore<DraftState>(() => ({ drafts: {}, activities: {} }));
+  private isClosed = false;
+
+  private constructor(
+    private readonly services: StoreServices,
+    private readonly directory: string,
+  ) {}
+
+  static async load(services: StoreServices, userId: string): Promise<DraftStore> {
+    const store = new DraftStore(services, `${getUserPath(userId)}/drafts`);
+    const keys = await listKeys(services.storage, `${store.directory}/`);
+    const drafts = await Promise.all(
+      keys
+        .filter((key) => key.endsWith(KEY_SUFFIX))
+        .map((key) => readStoredState(services.storage, key, draftSchema)),
+    );
+    drafts.forEach((draft) => draft && store.addUnsavedDraft(draft));
+    return store;
+  }
+
+  /** Forgets all drafts and saves no more, before the user's stored data is deleted. */
+  close(): void {
+    this.isClosed = true;
+    this.state.setState({ drafts: {} });
+  }
+
+  findDraft(id: string): Draft | undefined {
+    return this.state.getState().drafts[id];
+  }
+
+  listDrafts(): Draft[] {
+    return Object.values(this.state.getState().drafts);
+  }
+
+  /** The path is relative, because an update can move the app's container. */
+  getPhotoPath(id: string, photoId: string): string {
+    return `${this.directory}/${id}/${photoId}.jpg`;
+  }
+
+  addUnsavedDraft(draft: Draft): void {
+    this.state.setState(({ drafts }) => ({ drafts: { ...drafts, [draft.id]: draft } }));
+  }
+
+  /** Changes memory at once. It never rejects: a failed save becomes the draft's `saveError`. */
+  async saveDraft(draft: Draft): Promise<void> {
+    if (this.isClosed) return;
+    this.addUnsavedDraft(draft);
+    try {
+      await writeStoredState(this.services.storage, this.getKey(draft.id), draft);
+      this.setActivity(draft.id, 'saveError', undefined);
+    } catch (error) {
+      this.setActivity(draft.id, 'saveError', error);
+    }
+  }
+
+  /** Does nothing if the draft has been removed. */
+  async updateDraft(id: string, getChanges: (draft: Draft) => Partial<Draft>): Promise<void> {
+    const draft = this.findDraft(id);
+    if (draft) await this.saveDraft({ ...draft, ...getChanges(draft) });
+  }
+
+  async removeDraft(id: string): Promise<void> {
+    this.state.setState(({ drafts: { [id]: _removed, ...drafts } }) => ({ drafts }));
+    try {
+      await this.services.storage.removeItem(this.getKey(id));
+      await this.services.files.deleteDirectory(`${this.directory}/${id}`);
+    } catch (error) {
+      console.warn(`Deleting draft ${id} from the phone failed`, error);
+    }
+  }
+
+  setActivity<Name extends keyof DraftActivity>(
+    id: string,
+    name: Name,
+    value: DraftActivity[Name],
+  ): void {
+    const { activities } = this.state.getState();
+    if (activities[id]?.[name] === value) return;
+    this.state.setState({
+      activities: { ...activities, [id]: { ...activities[id], [name]: value } },
+    });
+  }
+
+  private getKey(id: string): string {
+    return `${this.directory}/${id}${KEY_SUFFIX}`;
+  }
+}

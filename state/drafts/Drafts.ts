@@ -1,0 +1,173 @@
+import type { PostKind } from '@inkfold/core/documents/post';
+import { AppError } from '@inkfold/core/errors';
+import { LIMITS } from '@inkfold/core/limits';
+import { findPostProblem, isPostBlank } from '@inkfold/core/posts/findPostProblem';
+import { randomUUID } from 'expo-crypto';
+
+import type { Unsubscribe } from '@/services/Services';
+
+import {
+  createDraft,
+  getDraftContent,
+  isDraftSubmitted,
+  isDraftSynced,
+  type Draft,
+  type DraftFields,
+  type DraftPhoto,
+} from './Draft';
+import type { DraftContext, DraftServices } from './DraftContext';
+import { loadDraftPhoto } from './draftPhotos';
+import { DraftStore } from './DraftStore';
+import { DraftSync, SYNC_DELAY_MS } from './DraftSync';
+
+/** What the user can do with their unpublished posts. Each action works without a connection. */
+export class Drafts {
+  readonly store: DraftStore;
+  private readonly sync: DraftSync;
+
+  private constructor(private readonly context: DraftContext) {
+    this.store = context.store;
+    this.sync = new DraftSync(context);
+  }
+
+  static async load(services: DraftServices, userId: string): Promise<Drafts> {
+    return new Drafts({ services, userId, store: await DraftStore.load(services, userId) });
+  }
+
+  start(isMember: (circleId: string) => boolean): Unsubscribe {
+    return this.sync.start(isMember);
+  }
+
+  /** Returns the drafts to show, newest first. */
+  listDrafts(): Draft[] {
+    return this.store
+      .listDrafts()
+      .filter((draft) => draft.intent !== 'delete')
+      .filter((draft) => isDraftSubmitted(draft) || !isPostBlank(getDraftContent(draft)))
+      .sort((first, second) => second.createdAt - first.createdAt);
+  }
+
+  countUnsentDrafts(): number {
+    const unsentDeletions = this.store
+      .listDrafts()
+      .filter(({ intent, base, refusal }) => intent === 'delete' && base.isSubmitted && !refusal);
+    const unsentEdits = this.listDrafts().filter((draft) => !isDraftSynced(draft));
+    return unsentDeletions.length + unsentEdits.length;
+  }
+
+  /** Returns the id of a new, open draft, which is stored from its first change. */
+  startDraft(circleId: string, kind: PostKind, teamId: string | null = null): string {
+    const draft = createDraft(circleId, kind, teamId);
+    this.sync.openDraftIds.add(draft.id);
+    this.store.addUnsavedDraft(draft);
+    return draft.id;
+  }
+
+  openDraft(id: string): void {
+    this.sync.openDraftIds.add(id);
+  }
+
+  /** Discards a blank draft, and sends the finished edit of a submitted post. */
+  async closeDraft(id: string): Promise<void> {
+    this.sync.openDraftIds.delete(id);
+    const draft = this.store.findDraft(id);
+    if (!draft) return;
+    const content = getDraftContent(draft);
+    if (draft.intent === 'draft' && isPostBlank(content)) return this.deleteDraft(id);
+    if (draft.intent === 'hold' && !findPostProblem(content)) return this.setIntent(id, 'submit');
+    this.sync.mergeLatestPosts();
+    this.sync.loop.requestRun();
+  }
+
+  editFields(id: string, changes: Partial<DraftFields>): Promise<void> {
+    return this.editDraft(id, ({ fields }) => ({ fields: { ...fields, ...changes } }));
+  }
+
+  /** Copies each file at once, because the system can purge the picker's cache. Rejects with `storageFull`. */
+  async addPhotos(id: string, uris: string[]): Promise<void> {
+    for (const uri of uris) {
+      const photoId = randomUUID();
+      try {
+        await this.context.services.files.copyFrom(uri, this.store.getPhotoPath(id, photoId));
+      } catch (error) {
+        throw new AppError('storageFull', `Copying a photo failed: ${String(error)}`);
+      }
+      const photo: DraftPhoto = { id: photoId, key: photoId, status: 'waiting' };
+      await this.editDraft(id, ({ photos }) => ({ photos: [...photos, photo] }));
+    }
+    this.sync.loop.requestRun();
+  }
+
+  /** The file stays until the draft is removed. */
+  removePhoto(id: string, photoId: string): Promise<void> {
+    return this.editDraft(id, ({ photos }) => ({
+      photos: photos.filter((photo) => photo.id !== photoId),
+    }));
+  }
+
+  movePhoto(id: string, photoId: string, index: number): Promise<void> {
+    return this.editDraft(id, ({ photos }) => {
+      const moved = photos.filter((photo) => photo.id === photoId);
+      const others = photos.filter((photo) => photo.id !== photoId);
+      return { photos: [...others.slice(0, index), ...moved, ...others.slice(index)] };
+    });
+  }
+
+  loadPhoto(id: string, photoId: string): Promise<string> {
+    return loadDraftPhoto(this.context, id, photoId);
+  }
+
+  /** Rejects with `postLimit`. */
+  async submitDraft(id: string): Promise<void> {
+    const draft = this.store.findDraft(id);
+    if (!draft || (draft.intent === 'submit' && isDraftSynced(draft))) return;
+    const limit = LIMITS.postsPerMemberAndIssue;
+    const postCount = this.listDrafts().filter(
+      (other) => other.id !== id && other.circleId === draft.circleId && isDraftSubmitted(other),
+    ).length;
+    if (postCount >= limit && !isDraftSubmitted(draft)) {
+      throw new AppError('postLimit', `circleId ${draft.circleId} has ${postCount} posts`, {
+        limit,
+      });
+    }
+    await this.setIntent(id, 'submit');
+  }
+
+  /** Takes a submitted post out of the issue, and keeps it as a draft. */
+  withdrawDraft(id: string): Promise<void> {
+    return this.setIntent(id, 'draft');
+  }
+
+  async deleteDraft(id: string): Promise<void> {
+    const draft = this.store.findDraft(id);
+    const isUnwritten = draft?.base.revision === 0 && draft.pendingWrite === null;
+    await (isUnwritten ? this.store.removeDraft(id) : this.setIntent(id, 'delete'));
+  }
+
+  /** Saves and sends again. Photos that have arrived are not sent a second time. */
+  async retryDraft(id: string): Promise<void> {
+    this.store.setActivity(id, 'syncError', undefined);
+    await this.store.updateDraft(id, () => ({ refusal: null }));
+    this.sync.loop.requestRun();
+  }
+
+  dismissForkReason(id: string): Promise<void> {
+    return this.store.updateDraft(id, () => ({ forkReason: null }));
+  }
+
+  private async setIntent(id: string, intent: Draft['intent']): Promise<void> {
+    const changes = { intent, isDirty: true, refusal: null, forkReason: null };
+    await this.store.updateDraft(id, () => changes);
+    this.sync.loop.requestRun();
+  }
+
+  private async editDraft(id: string, getChanges: (draft: Draft) => Partial<Draft>): Promise<void> {
+    await this.store.updateDraft(id, (draft) => ({
+      ...getChanges(draft),
+      intent: draft.intent === 'submit' ? 'hold' : draft.intent,
+      isDirty: true,
+      refusal: null,
+    }));
+    this.sync.loop.requestRun(SYNC_DELAY_MS);
+  }
+}

@@ -1,0 +1,98 @@
+import { postContentSchema, postSchema, type Post } from '@inkfold/core/documents/post';
+import type { ErrorCode } from '@inkfold/core/errors';
+import { isServerWrittenKind } from '@inkfold/core/posts/postKinds';
+import { randomUUID } from 'expo-crypto';
+
+import {
+  createDraftFromPost,
+  getBase,
+  isDraftSubmitted,
+  UNWRITTEN_BASE,
+  type Draft,
+} from './Draft';
+import type { DraftContext } from './DraftContext';
+import { findDenialCause } from './findDenialCause';
+import { createPostWrite } from './postWrites';
+
+const UNSENT = { isDirty: true, pendingWrite: null };
+
+function hasSameContent(draft: Draft, post: Post): boolean {
+  const content = createPostWrite(draft)?.content;
+  return JSON.stringify(content) === JSON.stringify(postContentSchema.parse(post));
+}
+
+/** Makes the draft a new post. It is never submitted by itself, so nothing can be printed twice. */
+function forkDraft(draft: Draft, forkReason: Draft['forkReason']): Partial<Draft> {
+  const { kind } = draft.fields;
+  return {
+    ...UNSENT,
+    postId: randomUUID(),
+    fields: { ...draft.fields, kind: isServerWrittenKind(kind) ? 'photo' : kind },
+    photos: draft.photos.map(({ id }) => ({ id, key: randomUUID(), status: 'waiting' })),
+    intent: 'draft',
+    base: UNWRITTEN_BASE,
+    forkReason,
+  };
+}
+
+/** A publication has locked `post`, so the draft's change cannot reach it. */
+function resolveLockedPost({ store }: DraftContext, draft: Draft, post: Post): Promise<void> {
+  if (isDraftSubmitted(draft) && hasSameContent(draft, post)) {
+    return store.saveDraft(createDraftFromPost(post, draft));
+  }
+  return store.updateDraft(draft.id, () => forkDraft(draft, 'published'));
+}
+
+/** Another phone has written `post` since the draft's base. */
+async function resolveConflict({ store }: DraftContext, draft: Draft, post: Post): Promise<void> {
+  if (post.status === 'deleted' || hasSameContent(draft, post)) {
+    return store.updateDraft(draft.id, () => ({ ...UNSENT, base: getBase(post) }));
+  }
+  if (draft.intent === 'delete') return store.saveDraft(createDraftFromPost(post, draft));
+  await Promise.all([
+    store.updateDraft(draft.id, () => forkDraft(draft, 'conflict')),
+    store.saveDraft(createDraftFromPost(post)),
+  ]);
+}
+
+function refuseDraft({ store }: DraftContext, id: string, code: ErrorCode): Promise<void> {
+  return store.updateDraft(id, () => ({ ...UNSENT, refusal: { code, params: {} } }));
+}
+
+async function resolveRuleDenial(
+  context: DraftContext,
+  deniedDraft: Draft,
+  post: Post | null,
+): Promise<void> {
+  const cause = await findDenialCause(context, deniedDraft);
+  const draft = context.store.findDraft(deniedDraft.id);
+  if (!draft) return;
+  if (cause === 'teamDeleted') {
+    const fields = { ...draft.fields, teamId: null };
+    return context.store.updateDraft(draft.id, () => ({ ...UNSENT, fields }));
+  }
+  if (cause === 'issueClosed' && post?.status === 'submitted') {
+    return resolveLockedPost(context, draft, post);
+  }
+  const isDeletionUnsent = draft.intent === 'delete' && draft.pendingWrite?.status !== 'deleted';
+  if (isDeletionUnsent) return context.store.updateDraft(draft.id, () => UNSENT);
+  return refuseDraft(context, draft.id, cause);
+}
+
+/** Reads the post after a denied write or upload. Resolves to it if the pending write had succeeded. */
+export async function resolveDenial(context: DraftContext, denied: Draft): Promise<Post | null> {
+  const post = await context.services.database.getDocument({
+    path: `posts/${denied.postId}`,
+    schema: postSchema,
+  });
+  if (post && post.lastWriteId === denied.pendingWrite?.id) return post;
+
+  // The author may have typed during the request.
+  const draft = context.store.findDraft(denied.id);
+  if (!draft) return null;
+  if (post && post.issueId !== null) await resolveLockedPost(context, draft, post);
+  else if (post && post.revision !== draft.base.revision) {
+    await resolveConflict(context, draft, post);
+  } else await resolveRuleDenial(context, draft, post);
+  return null;
+}
