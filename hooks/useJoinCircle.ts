@@ -8,6 +8,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { waitForMembership } from '@/state/waitForMembership';
 
 import { useAction } from './useAction';
 import { useOpenCircle } from './useOpenCircle';
@@ -16,6 +18,7 @@ import { useOpenCircle } from './useOpenCircle';
 export function useJoinCircle() {
   const navigation = useNavigation();
   const { backend, database } = useServices();
+  const session = useSession();
   const openCircle = useOpenCircle();
   const [invitation, setInvitation] = useState<{ code: string; preview: InvitePreview } | null>(
     null,
@@ -38,6 +41,7 @@ export function useJoinCircle() {
 
   const join = useAction(async (code: string) => {
     const { circleId, role } = await backend.call(joinCircleContract, { code });
+    await waitForMembership(session, circleId);
     await openJoinedCircle(circleId);
     if (role === 'guest') navigation.navigate('WritePost', { circleId });
   });

@@ -31,6 +31,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTextField } from '@/hooks/useTextField';
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import { showToast } from '@/state/toastStore';
+import { waitForMembership } from '@/state/waitForMembership';
 
 const KIND_ICONS: Record<CircleKind, IconName> = {
   family: 'home-heart',
@@ -47,7 +48,7 @@ export function CreateCircleScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { backend } = useServices();
-  const { selection } = useSession();
+  const session = useSession();
   const { formatInstantDate } = useFormatter();
   const language = useLanguage();
   const now = useNow();
@@ -78,7 +79,8 @@ export function CreateCircleScreen() {
       countries,
       ...schedule,
     });
-    selection.setState({ circleId });
+    await waitForMembership(session, circleId);
+    session.selection.setState({ circleId });
     navigation.dispatch(StackActions.replace('Invite', { circleId }));
   });
 

@@ -20,11 +20,11 @@ const GERMAN_KEYWORDS: Record<string, string> = {
   'Europe/Istanbul': 'Türkei',
 };
 
-/** The current zone comes first, then those of its continent. */
+/** The current zone comes first, then those of its region. */
 function listOptions(currentZone: string): ChoiceOption<string>[] {
   const current = timeZones.find((zone) => zone.group.includes(currentZone));
-  const isNearby = (zone: (typeof timeZones)[number]) =>
-    Number(zone.continentCode === current?.continentCode);
+  const [region] = currentZone.split('/');
+  const isNearby = ({ name }: { name: string }) => Number(name.startsWith(`${region}/`));
   const otherOptions = timeZones
     .filter((zone) => zone.name !== currentZone)
     .sort(
