@@ -2,9 +2,13 @@ import { build } from 'esbuild';
 
 import { dependencies } from '../functions/package.json';
 
-/** Bundles an entry point with `core` inlined. The dependencies of functions/ stay external. */
-export async function bundleFunctions(entryPath: string, outputPath: string): Promise<void> {
-  await build({
+/**
+ * Bundles an entry point with `core` inlined. The dependencies of functions/ stay external.
+ * Returns the paths of the bundled modules.
+ */
+export async function bundleFunctions(entryPath: string, outputPath: string): Promise<string[]> {
+  const { metafile } = await build({
+    metafile: true,
     entryPoints: [entryPath],
     outfile: outputPath,
     bundle: true,
@@ -13,4 +17,5 @@ export async function bundleFunctions(entryPath: string, outputPath: string): Pr
     external: Object.keys(dependencies),
     logLevel: 'warning',
   });
+  return Object.keys(metafile.inputs);
 }

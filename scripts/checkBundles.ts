@@ -1,0 +1,77 @@
+// Builds the production bundles, fails if one holds a module from dev/ or test/, and prints their sizes.
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { applyLocalEnvironment } from '../dev/environment';
+import { runCommand } from '../dev/stack/processes';
+import { bundleFunctions } from './bundleFunctions';
+
+const NON_PRODUCTION_PATH = /^\/?(dev|test)\//;
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+const PLACEHOLDER_SETTINGS = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'placeholder',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-inkfold',
+};
+
+function requireProductionSources(
+  bundleName: string,
+  entryPath: string,
+  sourcePaths: string[],
+): void {
+  if (!sourcePaths.includes(entryPath))
+    throw new Error(`The sources of the ${bundleName} bundle lack ${entryPath}`);
+  const violations = sourcePaths.filter((sourcePath) => NON_PRODUCTION_PATH.test(sourcePath));
+  if (violations.length > 0)
+    throw new Error(`The ${bundleName} bundle holds ${violations.join(', ')}`);
+}
+
+function listFiles(directory: string): string[] {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+}
+
+function formatSize(filePaths: string[]): string {
+  const byteCount = filePaths.reduce((total, filePath) => total + statSync(filePath).size, 0);
+  return `${(byteCount / 1e6).toFixed(1)} MB`;
+}
+
+async function checkAppBundles(outputDirectory: string): Promise<void> {
+  await runCommand('npx', [
+    'expo',
+    'export',
+    '--platform=ios',
+    '--platform=android',
+    '--no-bytecode',
+    '--source-maps',
+    `--output-dir=${outputDirectory}`,
+  ]);
+  for (const platform of ['ios', 'android']) {
+    const files = listFiles(path.join(outputDirectory, '_expo/static/js', platform));
+    const sourcePaths = files
+      .filter((file) => file.endsWith('.map'))
+      .flatMap((file) => sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8'))).sources);
+    requireProductionSources(platform, '/index.ts', sourcePaths);
+    console.log(
+      `${platform} JavaScript: ${formatSize(files.filter((file) => file.endsWith('.js')))}`,
+    );
+  }
+  console.log(`Fonts and images: ${formatSize(listFiles(path.join(outputDirectory, 'assets')))}`);
+}
+
+async function main(): Promise<void> {
+  applyLocalEnvironment();
+  Object.assign(process.env, PLACEHOLDER_SETTINGS);
+  const entryPath = 'functions/src/index.ts';
+  requireProductionSources(
+    'functions',
+    entryPath,
+    await bundleFunctions(entryPath, 'functions/lib/index.js'),
+  );
+  await checkAppBundles('build/export');
+}
+
+void main();
