@@ -1,0 +1,38 @@
+import { createFormatter } from './createFormatter';
+import { i18n } from './i18n';
+
+const SUNDAY_MORNING = Date.parse('2027-01-10T08:00:00Z');
+
+function createFormatterIn(timeZone) {
+  return createFormatter(i18n.t, {
+    language: 'en',
+    regionCode: 'GB',
+    timeZone,
+    uses24HourClock: true,
+  });
+}
+
+it.each(['Pacific/Auckland', 'America/Los_Angeles'])(
+  'formats a calendar date unchanged in %s',
+  (timeZone) => {
+    expect(createFormatterIn(timeZone).formatDayMonth('1938-07-04')).toBe('4 July');
+  },
+);
+
+it.each([
+  ['Europe/Vienna', 'Sunday, 09:00'],
+  ['America/New_York', 'Sunday, 03:00 (Berlin: Sunday, 09:00)'],
+])('formats a Berlin publication time in %s as %s', (timeZone, expectedText) => {
+  expect(createFormatterIn(timeZone).formatPublishTime(SUNDAY_MORNING, 'Europe/Berlin')).toBe(
+    expectedText,
+  );
+});
+
+it.each([
+  [1, '1 min'],
+  [3_599_000, '1 h 0 min'],
+  [90_000_000, '1 day 1 h'],
+  [223_200_000, '2 days 14 h'],
+])('formats a duration of %i ms as %s', (durationMs, expectedText) => {
+  expect(createFormatterIn('UTC').formatDuration(durationMs)).toBe(expectedText);
+});

@@ -1,0 +1,120 @@
+import { getInviteContract } from '@inkfold/core/contracts/invites';
+
+import { createTestCircle, createTestMember, createTestUser } from '../support/documents';
+import { getButton, getDeviceCalls, getText, setOffline, signUp } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+async function enterInviteCode(page, code) {
+  await getButton(page, 'Join with code').click();
+  await page.getByRole('textbox', { name: 'Invitation code' }).fill(code);
+  await getButton(page, 'Find the paper').click();
+}
+
+async function createInvitation(backend) {
+  const { circleId, editorId } = await createTestCircle(backend);
+  const { code } = await backend.call(getInviteContract, editorId, { circleId });
+  return { circleId, editorId, code };
+}
+
+test('acceptance 1: a new account creates a circle and sees its countdown', async ({ openApp }) => {
+  const page = await openApp();
+  await signUp(page, 'Anna');
+  await expect(getText(page, 'Start the presses')).toBeVisible();
+
+  await getButton(page, 'Create a paper').click();
+  await page.getByRole('textbox', { name: 'Name of the paper' }).fill('Home Times');
+  await getButton(page, 'Create paper').click();
+  await page.getByTestId('invite-code').waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Home Times, Family · 1 member, Out in \d/)).toContainText(
+    /Sunday, 0?9:00/,
+  );
+});
+
+test('acceptance 2: a second user enters the invite code and appears in Members', async ({
+  openApp,
+  backend,
+}) => {
+  const { editorId } = await createTestCircle(backend);
+  const editorPage = await openApp(editorId);
+  await getButton(editorPage, /^Home Times/).click();
+  await getButton(editorPage, /^Invite/)
+    .first()
+    .click();
+  const code = await editorPage.getByTestId('invite-code').innerText();
+
+  const memberPage = await openApp();
+  await signUp(memberPage, 'Grandma Ruth');
+  await enterInviteCode(memberPage, code.toLowerCase());
+  await getButton(memberPage, 'Join').click();
+  await getButton(editorPage, 'Members').click();
+
+  await expect(getText(editorPage, 'Grandma Ruth')).toBeVisible();
+});
+
+test('acceptance 7: the 16th join of a free circle shows that the paper is full', async ({
+  openApp,
+  backend,
+}) => {
+  const { circleId, code } = await createInvitation(backend);
+  for (let memberCount = 1; memberCount < 15; memberCount++)
+    await createTestMember(backend, circleId);
+  const page = await openApp(await createTestUser(backend));
+
+  await enterInviteCode(page, code);
+  await getButton(page, 'Join').click();
+
+  await expect(page.getByRole('alert')).toContainText('This paper is full.');
+});
+
+test('opens Join after sign-up for a link that was opened before a restart', async ({
+  openApp,
+  backend,
+}) => {
+  const { code } = await createInvitation(backend);
+  const page = await openApp(null, { path: `/join/${code}` });
+  await getText(page, 'You have been invited.').waitFor();
+
+  await page.reload();
+  await signUp(page, 'Ben');
+
+  await expect(getButton(page, 'Join')).toBeVisible();
+});
+
+test('opens the Newsroom when a member opens the invitation link', async ({ openApp, backend }) => {
+  const { code, editorId } = await createInvitation(backend);
+
+  const page = await openApp(editorId, { path: `/join/${code}` });
+
+  await expect(page.getByRole('tab', { name: 'Newsroom', selected: true })).toBeVisible();
+});
+
+test('shares an invitation that holds the link', async ({ openApp, backend }) => {
+  const { code, editorId } = await createInvitation(backend);
+  const page = await openApp(editorId);
+  await getButton(page, /^Home Times/).click();
+  await getButton(page, /^Invite/)
+    .first()
+    .click();
+
+  await getButton(page, 'Share invitation').click();
+
+  const [{ message }] = await getDeviceCalls(page, 'shareText');
+  expect(message).toContain(`https://inkfold.example/join/${code}`);
+});
+
+test('stays signed in and shows the stored circles after an offline restart', async ({
+  openApp,
+  backend,
+}) => {
+  const { editorId } = await createTestCircle(backend);
+  const page = await openApp(editorId);
+  await getButton(page, /^Home Times/).waitFor();
+
+  await setOffline(page, true);
+  await page.reload();
+
+  await expect(getButton(page, /^Home Times/)).toBeVisible();
+  await expect(getText(page, 'Offline. Showing what is saved on this phone.')).toBeVisible();
+});
