@@ -6,7 +6,7 @@ import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { createBodyRows } from './createBodyRows';
 import { createHeaderRows, type HeaderRows } from './createHeaderRows';
 import { addSpaceBefore, type Row } from './Row';
-import { EMPTY_TEMPLATE, type Column, type Template } from './Template';
+import type { Column, Template } from './Template';
 
 /** A body up to this many characters may be enlarged and set across its module. */
 const MAX_SHORT_LENGTH = 380;
@@ -38,6 +38,11 @@ export function createColumns(context: LayoutContext, count: number, width: numb
   }));
 }
 
+/** Equal widths that were computed in different ways share a key. */
+function getWidthKey(width: number): number {
+  return Math.round(width * 100);
+}
+
 function getPadding({ style, bodySize }: LayoutContext, { look }: Article): Template['padding'] {
   if (look !== 'box') return { x: 0, y: 0 };
   const padding = 0.85 * bodySize;
@@ -48,6 +53,7 @@ function getPadding({ style, bodySize }: LayoutContext, { look }: Article): Temp
 export class TemplateFactory {
   private readonly bodyRowsByFormat = new Map<string, Row[]>();
   private readonly headerRowsByWidth = new Map<number, HeaderRows>();
+  private readonly figuresByWidth = new Map<number, Figure[]>();
   private readonly textLength: number;
   private readonly padding: Template['padding'];
 
@@ -65,10 +71,10 @@ export class TemplateFactory {
     const isPhoneColumn = context.isScreen && context.columnCount === 2 && span === 1;
     const isSmall = !article.figure && this.textLength <= MAX_SHORT_LENGTH;
     const isCrossword = article.figure?.kind === 'crossword' && !article.figure.isSolved;
- // One column is too narrow for a crossword that is filled in by pencil.
- const minFigureSpan = isCrossword ? Math.min(2, context.columnCount) : 1;
- if (span < minFigureSpan) return [];
- if (isPhoneColumn && (!isSmall || article.look === 'story')) return [];
+    // One column is too narrow for a crossword that is filled in by pencil.
+    const minFigureSpan = isCrossword ? Math.min(2, context.columnCount) : 1;
+    if (span < minFigureSpan) return [];
+    if (isPhoneColumn && (!isSmall || article.look === 'story')) return [];
     const width = getSpanWidth(context, span) - 2 * this.padding.x;
     const templates = this.listStackedTemplates(span, width);
     if (article.figure?.kind !== 'photos' && !isCrossword) return templates;
@@ -79,16 +85,17 @@ export class TemplateFactory {
   }
 
   private getHeaderRows(width: number): HeaderRows {
+    const key = getWidthKey(width);
     const rows =
-      this.headerRowsByWidth.get(width) ??
+      this.headerRowsByWidth.get(key) ??
       createHeaderRows(this.context, this.article, width, this.isLead);
-    this.headerRowsByWidth.set(width, rows);
+    this.headerRowsByWidth.set(key, rows);
     return rows;
   }
 
   private getBodyRows(width: number, scale: number): Row[] {
     const { context, article, isLead, textLength } = this;
-    const key = `${Math.round(width * 100)} ${scale}`;
+    const key = `${getWidthKey(width)} ${scale}`;
     const hasDropCap =
       article.look === 'story' &&
       !context.isLargePrint &&
@@ -156,23 +163,41 @@ export class TemplateFactory {
     if (!article.figure) return [];
     const { frame, columnCount, style } = context;
     const share = isLead ? LEAD_PHOTO_SHARE : PHOTO_SHARES[article.look] * style.photoScale;
-    return listFigures(context, article.figure, {
-      width,
-      maxHeight: MAX_FIGURE_HEIGHT_RATIO * frame.height,
-      photoArea: frame.width * frame.height * (columnCount < 3 ? NARROW_PAGE_PHOTO_SHARE : share),
-    });
+    const key = getWidthKey(width);
+    const figures =
+      this.figuresByWidth.get(key) ??
+      listFigures(context, article.figure, {
+        width,
+        maxHeight: MAX_FIGURE_HEIGHT_RATIO * frame.height,
+        photoArea: frame.width * frame.height * (columnCount < 3 ? NARROW_PAGE_PHOTO_SHARE : share),
+      });
+    this.figuresByWidth.set(key, figures);
+    return figures;
   }
 
   private createTemplate(span: number, setting: BodySetting, parts: Partial<Template>): Template {
+    const {
+      head = [],
+      figure = null,
+      figureX = 0,
+      figureWidth = 0,
+      subhead = [],
+      isSideBySide = false,
+    } = parts;
     return {
-      ...EMPTY_TEMPLATE,
       span,
       width: getSpanWidth(this.context, span),
       padding: this.padding,
-      ...setting,
-      ...parts,
-      badness:
-        setting.badness + (parts.figure?.badness ?? 0) * (this.isLead ? LEAD_BADNESS_FACTOR : 1),
+      head,
+      figure,
+      figureX,
+      figureWidth,
+      subhead,
+      body: setting.body,
+      columns: setting.columns,
+      columnWidth: setting.columnWidth,
+      isSideBySide,
+      badness: setting.badness + (figure?.badness ?? 0) * (this.isLead ? LEAD_BADNESS_FACTOR : 1),
     };
   }
 

@@ -26,12 +26,12 @@ export interface Candidate {
   cost: number;
 }
 
-export function listPlacements(band: Band): Placement[] {
-  return band.stacks.flatMap((stack) => stack.placements);
+export function getMainPlacement(band: Band | undefined): Placement | undefined {
+  return band?.stacks[0]?.placements[0];
 }
 
 export function isHeadingBand(band: Band): boolean {
-  return band.stacks[0]?.placements[0]?.item.kind === 'heading';
+  return getMainPlacement(band)?.item.kind === 'heading';
 }
 
 /** Returns a band of one module across the page. */

@@ -7,7 +7,7 @@ import { createHeaderRows } from '../modules/createHeaderRows';
 import { drawRows } from '../modules/Row';
 import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
-import { listPlacements, type Band, type Placement } from './Band';
+import { getMainPlacement, type Band, type Placement } from './Band';
 import { drawBands } from './drawBands';
 import { drawIndex, getIndexHeight, MAX_INDEX_ENTRY_COUNT, type IndexEntry } from './drawIndex';
 import { drawMasthead, listEarIds } from './drawMasthead';
@@ -60,7 +60,7 @@ export class PageSetter {
     const { y, height } = context.frame;
     const builder = startPage(context, number);
     const bands = this.fillPage(builder, y + getRunningHeadHeight(context), y + height);
-    const item = bands.flatMap(listPlacements)[0]?.item;
+    const item = getMainPlacement(bands[0])?.item;
     if (!item) throw new RangeError(`No row fits on page ${number}, whose height is ${height}`);
     const isTitled = item.kind !== 'heading' && item.section.id !== FRONT_SECTION_ID;
     drawRunningHead(context, builder, content, isTitled ? item.section.title : '');

@@ -98,7 +98,10 @@ function listMainModules(context: LayoutContext, item: LayoutItem, span: number,
   const modules = item.getModules(span);
   const isFitting = (module: Module) => module.minHeight <= height + EPSILON;
   const wholeModules = modules.filter(isFitting).slice(0, MAIN_MODULE_COUNT);
-  const canSplit = height >= MIN_SPLIT_HEIGHT_RATIO * context.frame.height;
+  // On a wide page, an article that can be set whole is never split.
+  const canSplit =
+    (context.columnCount < 3 || wholeModules.length === 0) &&
+    height >= MIN_SPLIT_HEIGHT_RATIO * context.frame.height;
   const splitModules: Module[] = [];
   for (const module of modules) {
     if (!canSplit || splitModules.length === SPLIT_MODULE_COUNT) break;
@@ -119,12 +122,12 @@ function getMainCost(context: LayoutContext, item: LayoutItem, module: Module): 
   return splitCost * (isLongStory ? 1 : 2.5) + LEAD_SPAN_COST * spanError * narrowness;
 }
 
-/** Returns the bands, no taller than `height`, that set `main` beside some of `others`. */
+/** Returns the bands, within `height` and `maxCost`, that set `main` beside some of `others`. */
 export function listBands(
   context: LayoutContext,
   main: Candidate,
   others: Candidate[],
-  height: number,
+  { height, maxCost }: { height: number; maxCost: number },
 ): Band[] {
   const prefersBoxes = main.item.kind === 'lead' && context.style.sidebar === 'boxes';
   const sideCandidates = others.map(({ item, cost }) => ({
@@ -136,10 +139,12 @@ export function listBands(
     const freeSpan = context.columnCount - span;
     const sideSpanOptions = freeSpan === 2 ? [[2], [1, 1]] : [freeSpan === 1 ? [1] : []];
     for (const module of listMainModules(context, main.item, span, height)) {
+      const mainCost = main.cost + getMainCost(context, main.item, module);
+      if (mainCost + module.cost >= maxCost) continue;
       const mainBand = createSingleBand(main.item, module);
       for (const sideSpans of sideSpanOptions) {
         const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);
-        band.cost += main.cost + getMainCost(context, main.item, module);
+        band.cost += mainCost;
         bands.push(band);
       }
     }

@@ -2,7 +2,7 @@ import { sumBy, takeCheapest } from '../arithmetic';
 import { getAreaPercent, type LayoutContext } from '../LayoutContext';
 import { getBlankCost } from '../modules/Module';
 import { forceSplit } from '../modules/splitTemplate';
-import { createSingleBand, listPlacements, type Band, type Candidate } from './Band';
+import { createSingleBand, getMainPlacement, type Band, type Candidate } from './Band';
 import type { LayoutItem } from './LayoutItem';
 import { listBands } from './listBands';
 
@@ -31,6 +31,7 @@ const SEARCH_LIMITS = {
   narrow: { candidateCount: 3, mainCount: 2, floatingCount: 3, skipCost: 5, floatingCost: 7 },
 };
 const BEAM_WIDTH = 4;
+const BANDS_PER_ITEM = 10;
 const REPEATED_BAND_COST = 2;
 /** The cost of each empty percent on the last page of an issue or a chapter. */
 const LAST_PAGE_BLANK_COST = 0.25;
@@ -58,16 +59,21 @@ function listCandidates(context: LayoutContext, page: PartialPage) {
   };
 }
 
-function describeBand(band: Band | undefined): string {
-  const template = band?.stacks[0]?.placements[0]?.module.template;
-  return `${band?.stacks.length} ${template?.span} ${template?.isSideBySide}`;
+function isSameShape(band: Band, other: Band | undefined): boolean {
+  const template = getMainPlacement(band)?.module.template;
+  const otherTemplate = getMainPlacement(other)?.module.template;
+  return (
+    band.stacks.length === other?.stacks.length &&
+    template?.span === otherTemplate?.span &&
+    template?.isSideBySide === otherTemplate?.isSideBySide
+  );
 }
 
 function appendBand(context: LayoutContext, page: PartialPage, band: Band): PartialPage {
-  const placedItems = listPlacements(band).map((placement) => placement.item);
+  const placedItems: LayoutItem[] = [];
+  for (const stack of band.stacks) for (const { item } of stack.placements) placedItems.push(item);
   const isUnplaced = (item: LayoutItem) => !placedItems.includes(item);
-  const isRepeated =
-    context.columnCount === 3 && describeBand(band) === describeBand(page.bands.at(-1));
+  const isRepeated = context.columnCount === 3 && isSameShape(band, page.bands.at(-1));
   return {
     bands: [...page.bands, band],
     items: page.items.filter(isUnplaced),
@@ -86,15 +92,20 @@ function appendHeading(context: LayoutContext, page: PartialPage): PartialPage {
 }
 
 function isSplit({ bands }: PartialPage): boolean {
-  return Boolean(bands.at(-1)?.stacks[0]?.placements[0]?.module.remainder);
+  return Boolean(getMainPlacement(bands.at(-1))?.module.remainder);
 }
 
 function isAtChapterStart({ items: [next], bands }: PartialPage): boolean {
   return bands.length > 0 && next?.kind === 'heading' && next.section.placement === 'chapter';
 }
 
-/** Returns every page that has one more band of articles than `start`. */
-function extendPage(context: LayoutContext, start: PartialPage, request: PageRequest) {
+/** Returns the pages that have one more band of articles than `start` and may beat `bestCost`. */
+function extendPage(
+  context: LayoutContext,
+  start: PartialPage,
+  request: PageRequest,
+  bestCost: number,
+) {
   const page = appendHeading(context, start);
   const height = request.height - page.minHeight;
   if (height < 3 * context.bodySize) return [];
@@ -106,8 +117,12 @@ function extendPage(context: LayoutContext, start: PartialPage, request: PageReq
   const candidates = [...ordered, ...floating];
   return mains.flatMap((main) => {
     const others = candidates.filter((candidate) => candidate !== main);
-    const bands = takeCheapest(listBands(context, main, others, height), 12);
-    return bands.map((band) => appendBand(context, page, band));
+    const maxCost = bestCost - page.cost;
+    const bands = listBands(context, main, others, { height, maxCost });
+    return takeCheapest(
+      bands.filter((band) => band.cost < maxCost),
+      BANDS_PER_ITEM,
+    ).map((band) => appendBand(context, page, band));
   });
 }
 
@@ -163,12 +178,15 @@ export function planPage(context: LayoutContext, request: PageRequest): Band[] {
   let bestPage: PartialPage | null = null;
   let bestCost = Infinity;
   for (let beam = [start]; beam.length > 0;) {
-    const pages = beam.flatMap((page) => extendPage(context, page, request));
-    for (const page of pages) {
-      const cost = getFinalCost(context, page, request);
-      if (cost < bestCost) {
-        bestCost = cost;
-        bestPage = page;
+    const pages: PartialPage[] = [];
+    for (const parent of beam) {
+      for (const page of extendPage(context, parent, request, bestCost)) {
+        pages.push(page);
+        const cost = getFinalCost(context, page, request);
+        if (cost < bestCost) {
+          bestCost = cost;
+          bestPage = page;
+        }
       }
     }
     const rankedPages = pages

@@ -32,6 +32,8 @@ interface Breakpoint {
 export const NO_INDENT: Indent = { width: 0, lineCount: 0 };
 const BREAK_COSTS = { space: 0, legal: 5, hyphen: 22, forced: 90 };
 const REPEATED_HYPHEN_COST = 35;
+/** Only the fullest few lines that end at a break can be part of the best fit. */
+const MAX_START_COUNT = 4;
 const LINE_COST = 10;
 const HEADING_LINE_COST = 300;
 const RAGGED_COST = 250;
@@ -77,13 +79,15 @@ export function breakLines(
     previous: null,
   };
   const breakpoints = [latest];
+  let earliestIndex = 0;
   for (const { text: fragmentText, width: fragmentWidth, breakKind } of fragments) {
     const isLast = breakpoints.length === fragments.length;
     const endOffset = latest.offset + fragmentText.length;
     const endWidth = latest.width + fragmentWidth + (breakKind === 'hyphen' ? hyphenWidth : 0);
+    const maxTriedCount = isLast || style.isHeading ? Infinity : MAX_START_COUNT;
     let bestStart = latest;
     let bestCost = Infinity;
-    for (let index = breakpoints.length - 1; index >= 0; index--) {
+    for (let index = earliestIndex, triedCount = 0; triedCount < maxTriedCount; index++) {
       const start = breakpoints[index];
       if (!start) break;
       const lineWidth = start.lineCount < indent.lineCount ? indentedWidth : fullWidth;
@@ -91,7 +95,12 @@ export function breakLines(
       const spacesWidth = (latest.spaceCount - start.spaceCount) * spaceWidth;
       const characterCount = endOffset - start.offset;
       const minSlack = isJustified ? -getShrinkLimit(spacesWidth, characterCount) : 0;
-      if (slack < minSlack && start !== latest) break;
+      if (slack < minSlack && start !== latest) {
+        // A line that overflows even without a hyphen cannot reach a later break.
+        if (index === earliestIndex && slack + hyphenWidth < minSlack) earliestIndex++;
+        continue;
+      }
+      triedCount++;
 
       let cost = start.cost + lineCost;
       if (!isLast || style.isHeading || slack < 0) {

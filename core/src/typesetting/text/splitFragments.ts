@@ -14,12 +14,19 @@ export interface Fragment {
   breakKind: 'space' | 'hyphen' | 'legal' | 'forced';
 }
 
+interface Word {
+  fragments: Fragment[];
+  /** The widest fragment, with room for a hyphen. */
+  minLineWidth: number;
+}
+
 type Division = 'none' | 'syllables' | 'graphemes';
 
 const URL_PATTERN = /:\/\/|^www\.|\w@\w/;
 const PLAIN_WORD = /^["'(„“‘]*[A-Za-zÀ-ÿ'’]+[.,;:!?"')”“’]*$/;
+const MAX_HYPHEN_WIDTH = 0.5;
 const MAX_CACHED_WORD_COUNT = 20_000;
-const wordCaches = new Map<string, Map<string, Fragment[]>>();
+const wordCaches = new Map<string, Map<string, Word>>();
 
 function splitAtLegalBreaks(word: string): string[] {
   if (PLAIN_WORD.test(word)) return [word];
@@ -32,7 +39,7 @@ function divideSegment(segment: string, division: Division, style: TextStyle): s
   return hyphenateWord(segment, style.language);
 }
 
-function splitWord(word: string, preferredDivision: Division, style: TextStyle): Fragment[] {
+function splitWord(word: string, preferredDivision: Division, style: TextStyle): Word {
   const division = URL_PATTERN.test(word) ? 'graphemes' : preferredDivision;
   const innerBreakKind = division === 'graphemes' ? 'forced' : 'hyphen';
   const fragments: Fragment[] = [];
@@ -48,15 +55,19 @@ function splitWord(word: string, preferredDivision: Division, style: TextStyle):
   }
   const lastFragment = fragments.at(-1);
   if (lastFragment) lastFragment.breakKind = 'space';
-  return fragments;
+  let minLineWidth = 0;
+  for (const { width, breakKind } of fragments) {
+    minLineWidth = Math.max(minLineWidth, width + (breakKind === 'hyphen' ? MAX_HYPHEN_WIDTH : 0));
+  }
+  return { fragments, minLineWidth };
 }
 
-function getWordCache(style: TextStyle): Map<string, Fragment[]> {
+function getWordCache(style: TextStyle): Map<string, Word> {
   const { fontId, language, tracking, isUppercase, isHyphenated } = style;
   const key = `${fontId} ${language} ${tracking} ${isUppercase} ${isHyphenated}`;
   const existingCache = wordCaches.get(key);
   if (existingCache && existingCache.size < MAX_CACHED_WORD_COUNT) return existingCache;
-  const cache = new Map<string, Fragment[]>();
+  const cache = new Map<string, Word>();
   wordCaches.set(key, cache);
   return cache;
 }
@@ -67,18 +78,16 @@ function getWordCache(style: TextStyle): Map<string, Fragment[]> {
  */
 export function splitFragments(text: string, style: TextStyle, maxWidth: number): Fragment[] {
   const cache = getWordCache(style);
-  const isTooWide = (fragment: Fragment) =>
-    fragment.width + (fragment.breakKind === 'hyphen' ? 0.5 : 0) > maxWidth;
   const fragments: Fragment[] = [];
-  for (const word of text.split(' ')) {
-    let wordFragments = cache.get(word);
-    if (!wordFragments) {
-      wordFragments = splitWord(word, style.isHyphenated ? 'syllables' : 'none', style);
-      cache.set(word, wordFragments);
+  for (const wordText of text.split(' ')) {
+    let word = cache.get(wordText);
+    if (!word) {
+      word = splitWord(wordText, style.isHyphenated ? 'syllables' : 'none', style);
+      cache.set(wordText, word);
     }
-    if (wordFragments.some(isTooWide)) wordFragments = splitWord(word, 'syllables', style);
-    if (wordFragments.some(isTooWide)) wordFragments = splitWord(word, 'graphemes', style);
-    for (const fragment of wordFragments) fragments.push(fragment);
+    if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'syllables', style);
+    if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'graphemes', style);
+    for (const fragment of word.fragments) fragments.push(fragment);
   }
   return fragments;
 }
