@@ -14,7 +14,7 @@ beforeEach(async () => {
   await uploadTestPhoto(backend, editorId, circleId, 'post-1', { key: 'panel-1' });
 });
 
-function submit(fields = {}, userId = editorId) {
+function submitCartoon(fields = {}, userId = editorId) {
   return backend.call(submitCartoonContract, userId, {
     circleId,
     postId: 'post-1',
@@ -29,7 +29,7 @@ function submit(fields = {}, userId = editorId) {
 describe('submitCartoon', () => {
   it('prints a comic with its panels in the next issue', async () => {
     await uploadTestPhoto(backend, editorId, circleId, 'post-1', { key: 'panel-2' });
-    await submit({ kind: 'comic', photoKeys: ['panel-2', 'panel-1'] });
+    await submitCartoon({ kind: 'comic', photoKeys: ['panel-2', 'panel-1'] });
 
     const content = await publishOpenIssue(backend, circleId);
 
@@ -39,20 +39,20 @@ describe('submitCartoon', () => {
   });
 
   it('does not change the post on a retry', async () => {
-    await submit();
+    await submitCartoon();
     const expectedPost = await readData(backend, 'posts/post-1');
     backend.now += 1000;
 
-    await submit();
+    await submitCartoon();
 
     expect(await readData(backend, 'posts/post-1')).toEqual(expectedPost);
   });
 
   it('does not restore a withdrawn post on a retry', async () => {
-    await submit();
+    await submitCartoon();
     await backend.services.firestore.doc('posts/post-1').update({ status: 'deleted' });
 
-    await submit();
+    await submitCartoon();
 
     expect(await readData(backend, 'posts/post-1')).toMatchObject({ status: 'deleted' });
   });
@@ -60,19 +60,19 @@ describe('submitCartoon', () => {
   it.each(['free', 'special'])('refuses planTier %s', async (planTier) => {
     await backend.services.firestore.doc(`circles/${circleId}`).update({ planTier });
 
-    await expect(submit()).rejects.toMatchObject({ code: 'planRequired' });
+    await expect(submitCartoon()).rejects.toMatchObject({ code: 'planRequired' });
   });
 
   it("refuses another member's panel", async () => {
     const memberId = await createTestMember(backend, circleId);
 
-    await expect(submit({}, memberId)).rejects.toMatchObject({ code: 'permissionDenied' });
+    await expect(submitCartoon({}, memberId)).rejects.toMatchObject({ code: 'permissionDenied' });
   });
 
   it('refuses the id of an existing story', async () => {
     await createTestPost(backend, circleId, editorId, { id: 'post-1' });
 
-    await expect(submit()).rejects.toMatchObject({ code: 'permissionDenied' });
+    await expect(submitCartoon()).rejects.toMatchObject({ code: 'permissionDenied' });
   });
 
   it.each([
@@ -83,7 +83,9 @@ describe('submitCartoon', () => {
   ])('refuses a %s with %i panels', async (kind, panelCount) => {
     const photoKeys = Array.from({ length: panelCount }, (_value, index) => `panel-${index}`);
 
-    await expect(submit({ kind, photoKeys })).rejects.toMatchObject({ code: 'invalidInput' });
+    await expect(submitCartoon({ kind, photoKeys })).rejects.toMatchObject({
+      code: 'invalidInput',
+    });
   });
 
   it('refuses the 21st post of an issue', async () => {
@@ -91,6 +93,9 @@ describe('submitCartoon', () => {
       Array.from({ length: 20 }, () => createTestPost(backend, circleId, editorId)),
     );
 
-    await expect(submit()).rejects.toMatchObject({ code: 'postLimit', params: { limit: 20 } });
+    await expect(submitCartoon()).rejects.toMatchObject({
+      code: 'postLimit',
+      params: { limit: 20 },
+    });
   });
 });

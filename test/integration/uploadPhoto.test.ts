@@ -20,7 +20,7 @@ beforeEach(async () => {
   memberId = await createTestMember(backend, circleId);
 });
 
-function upload(fields = {}, userId = memberId) {
+function uploadPhoto(fields = {}, userId = memberId) {
   return uploadTestPhoto(backend, userId, circleId, 'post-1', { key: 'key-1', ...fields });
 }
 
@@ -30,7 +30,7 @@ async function createBase64(width, height) {
 
 describe('uploadPhoto', () => {
   it('stores three renditions for a post that does not exist yet', async () => {
-    await upload();
+    await uploadPhoto();
 
     expect((await backend.services.mediaStore.listKeys()).sort()).toEqual([
       `circles/${circleId}/photos/key-1/1040.jpg`,
@@ -40,7 +40,7 @@ describe('uploadPhoto', () => {
   });
 
   it('records the owner, the post and the size', async () => {
-    await upload();
+    await uploadPhoto();
 
     const record = await backend.services.firestore.doc('photos/key-1').get();
     expect(record.data()).toMatchObject({
@@ -53,30 +53,30 @@ describe('uploadPhoto', () => {
   });
 
   it('keeps the first photo when a key is uploaded again', async () => {
-    await upload();
+    await uploadPhoto();
 
-    const photo = await upload({ base64: await createBase64(30, 30) });
+    const photo = await uploadPhoto({ base64: await createBase64(30, 30) });
 
     expect(photo).toEqual({ key: 'key-1', width: 80, height: 60 });
   });
 
   it('completes an upload whose first attempt failed in the media store', async () => {
     jest.spyOn(backend.services.mediaStore, 'put').mockRejectedValueOnce(new Error('Unavailable'));
-    await expect(upload()).rejects.toThrow('Unavailable');
+    await expect(uploadPhoto()).rejects.toThrow('Unavailable');
 
-    await upload();
+    await uploadPhoto();
 
     expect(await backend.services.mediaStore.listKeys()).toHaveLength(3);
   });
 
   it("refuses another member's key", async () => {
-    await upload();
+    await uploadPhoto();
 
-    await expect(upload({}, editorId)).rejects.toMatchObject({ code: 'permissionDenied' });
+    await expect(uploadPhoto({}, editorId)).rejects.toMatchObject({ code: 'permissionDenied' });
   });
 
   it('gives a key that two members upload concurrently to one of them', async () => {
-    const results = await Promise.allSettled([upload(), upload({}, editorId)]);
+    const results = await Promise.allSettled([uploadPhoto(), uploadPhoto({}, editorId)]);
 
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
@@ -84,17 +84,17 @@ describe('uploadPhoto', () => {
   it("refuses another member's post", async () => {
     await createTestPost(backend, circleId, editorId, { id: 'post-1' });
 
-    await expect(upload()).rejects.toMatchObject({ code: 'permissionDenied' });
+    await expect(uploadPhoto()).rejects.toMatchObject({ code: 'permissionDenied' });
   });
 
   it('refuses a post that a publication has claimed', async () => {
     await createTestPost(backend, circleId, memberId, { id: 'post-1', issueId: 'issue-1' });
 
-    await expect(upload()).rejects.toMatchObject({ code: 'issueClosed' });
+    await expect(uploadPhoto()).rejects.toMatchObject({ code: 'issueClosed' });
   });
 
   it('refuses a user without a membership', async () => {
-    await expect(upload({}, await createTestUser(backend))).rejects.toMatchObject({
+    await expect(uploadPhoto({}, await createTestUser(backend))).rejects.toMatchObject({
       code: 'notMember',
     });
   });
@@ -102,21 +102,21 @@ describe('uploadPhoto', () => {
   it('refuses an honoree', async () => {
     const honoreeId = await createTestMember(backend, circleId, { role: 'honoree' });
 
-    await expect(upload({}, honoreeId)).rejects.toMatchObject({ code: 'permissionDenied' });
+    await expect(uploadPhoto({}, honoreeId)).rejects.toMatchObject({ code: 'permissionDenied' });
   });
 
   it('accepts a logo from an editor', async () => {
-    expect(await upload({ postId: null }, editorId)).toMatchObject({ key: 'key-1' });
+    expect(await uploadPhoto({ postId: null }, editorId)).toMatchObject({ key: 'key-1' });
   });
 
   it('refuses a logo from a member', async () => {
-    await expect(upload({ postId: null })).rejects.toMatchObject({ code: 'editorRequired' });
+    await expect(uploadPhoto({ postId: null })).rejects.toMatchObject({ code: 'editorRequired' });
   });
 
   it('refuses more than 10 MB and names the limit', async () => {
     const base64 = Buffer.alloc(10 * 1024 * 1024 + 1).toString('base64');
 
-    await expect(upload({ base64 })).rejects.toMatchObject({
+    await expect(uploadPhoto({ base64 })).rejects.toMatchObject({
       code: 'photoTooLarge',
       params: { limit: 10_485_760 },
     });
@@ -130,7 +130,10 @@ describe('uploadPhoto', () => {
     }
     await batch.commit();
 
-    await expect(upload()).rejects.toMatchObject({ code: 'photoLimit', params: { limit: 40 } });
+    await expect(uploadPhoto()).rejects.toMatchObject({
+      code: 'photoLimit',
+      params: { limit: 40 },
+    });
   });
 
   it('refuses an upload past the daily limit of a user', async () => {
@@ -139,7 +142,7 @@ describe('uploadPhoto', () => {
     const [counter] = await firestore.collection('rateLimits').listDocuments();
     await counter.update({ count: 300 });
 
-    await expect(upload()).rejects.toMatchObject({ code: 'rateLimited' });
+    await expect(uploadPhoto()).rejects.toMatchObject({ code: 'rateLimited' });
   });
 
   it.each(['jpeg', 'png', 'webp', 'gif'])(

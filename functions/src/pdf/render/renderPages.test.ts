@@ -38,12 +38,12 @@ function createNativeText(text, direction) {
   return { kind: 'nativeText', x: 20, y: 20, width: 300, height: 30, ...style, text, direction };
 }
 
-function render(pages, options = {}) {
+function renderPdf(pages, options = {}) {
   return collectPdf((output) => renderPages(pages, { ...OPTIONS, ...options }, output));
 }
 
 async function extractText(element) {
-  const bytes = await render([createPage([element])]);
+  const bytes = await renderPdf([createPage([element])]);
   return runPdfTool('pdftotext', bytes, ['-', '-'])
     .replace(/\p{Cf}/gu, '')
     .trim();
@@ -77,7 +77,7 @@ describe('renderPages', () => {
     'draws a line at its measured width with tracking %d and wordSpacing %d',
     async (tracking, wordSpacing) => {
       const text = 'AVATAR To fly, Vera finds';
-      const bytes = await render([createPage([createLine(text, { tracking, wordSpacing })])]);
+      const bytes = await renderPdf([createPage([createLine(text, { tracking, wordSpacing })])]);
 
       const wordBoxes = [
         ...runPdfTool('pdftotext', bytes, ['-bbox', '-', '-']).matchAll(/xMax="(.+?)"/g),
@@ -91,7 +91,7 @@ describe('renderPages', () => {
   );
 
   it('embeds only a subset of each font in use', async () => {
-    const bytes = await render([createPage([createLine('Hello')])]);
+    const bytes = await renderPdf([createPage([createLine('Hello')])]);
 
     const fontRows = runPdfTool('pdffonts', bytes, ['-']).trim().split('\n').slice(2);
     expect(fontRows).toEqual([
@@ -102,7 +102,7 @@ describe('renderPages', () => {
   it('embeds a repeated emoji once', async () => {
     const page = createPage([createLine('🎂', {}, 'emoji')]);
 
-    const bytes = await render([page, page]);
+    const bytes = await renderPdf([page, page]);
 
     expect(bytes.toString('latin1').match(/\/SMask/g)).toHaveLength(1);
   });
@@ -110,14 +110,14 @@ describe('renderPages', () => {
   it('embeds the rendition that loadPhoto returns', async () => {
     const loadPhoto = jest.fn(() => createTestImage().jpeg().toBuffer());
 
-    const bytes = await render([createPage([PHOTO])], { loadPhoto });
+    const bytes = await renderPdf([createPage([PHOTO])], { loadPhoto });
 
     expect(loadPhoto.mock.calls).toEqual([['key-1', 520]]);
     expect(countJpegs(bytes)).toBe(1);
   });
 
   it('finishes the document when a photo has no bytes', async () => {
-    const bytes = await render([createPage([PHOTO])]);
+    const bytes = await renderPdf([createPage([PHOTO])]);
 
     expect(runPdfTool('pdfinfo', bytes, ['-'])).toMatch(/Pages:\s+1\n/);
   });
@@ -128,7 +128,7 @@ describe('renderPages', () => {
       { kind: 'story', id: 'post-1', title: 'Apple cake', y: 40 },
     ];
 
-    const bytes = await render([createPage([], { anchors })]);
+    const bytes = await renderPdf([createPage([], { anchors })]);
 
     expect(
       bytes
