@@ -1,9 +1,11 @@
 import { CircleSettingsScreen } from './CircleSettingsScreen';
 import { MembersScreen } from './MembersScreen';
+import { RemovedMembersScreen } from './RemovedMembersScreen';
 import { ReportsScreen } from './ReportsScreen';
 
 export const circleSettingsScreens = {
   CircleSettings: CircleSettingsScreen,
   Members: MembersScreen,
+  RemovedMembers: RemovedMembersScreen,
   Reports: ReportsScreen,
 };

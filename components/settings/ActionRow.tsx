@@ -1,0 +1,24 @@
+import { ActivityIndicator } from 'react-native';
+
+import { useColors } from '@/context/ThemeContext';
+import { useAction } from '@/hooks/useAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
+
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+
+interface ActionRowProps extends Omit<ListRowProps, 'onPress' | 'trailing' | 'isSelected'> {
+  performAction(): Promise<unknown>;
+}
+
+/** A row that runs an action, with a spinner while it is pending and a toast if it fails. */
+export function ActionRow({ performAction, ...rowProps }: ActionRowProps) {
+  const colors = useColors();
+  const action = useAction(performAction, useErrorToast());
+  return (
+    <ListRow
+      {...rowProps}
+      onPress={() => action.run()}
+      trailing={action.isPending ? <ActivityIndicator color={colors.primary} /> : null}
+    />
+  );
+}
