@@ -8,6 +8,8 @@ import { splitSentences } from './splitSentences';
 /** One sentence to speak, and where it starts in the laid-out pages. */
 export interface Utterance extends TextPosition {
   text: string;
+  /** Shared by all sentences of one story or box, so that a player can skip it. */
+  articleId: string;
 }
 
 function listPassages({ kicker, headline, byline, figure, blocks }: Article): Passage[] {
@@ -17,9 +19,10 @@ function listPassages({ kicker, headline, byline, figure, blocks }: Article): Pa
   );
 }
 
-function splitPassage({ id, text, speech }: Passage): Utterance[] {
+function splitPassage({ id, text, speech }: Passage, articleId: string): Utterance[] {
   return splitSentences(speech ?? text).map((sentence) => ({
     text: sentence.text,
+    articleId,
     passageId: id,
     offset: speech === undefined ? sentence.offset : 0,
   }));
@@ -27,14 +30,16 @@ function splitPassage({ id, text, speech }: Passage): Utterance[] {
 
 /** Returns the whole issue in reading order, without the answers to its puzzles. */
 export function listUtterances(content: IssueContent, hiddenIds?: readonly string[]): Utterance[] {
-  const utterances = splitPassage(getTitlePassage(content));
+  const utterances = splitPassage(getTitlePassage(content), 'masthead');
   for (const section of listSections(content, hiddenIds)) {
-    const passages = [...section.listArticles()].flatMap(listPassages);
-    const [firstPassage] = passages;
-    if (firstPassage && (section.placement === 'named' || section.placement === 'chapter')) {
-      utterances.push({ text: section.title, passageId: firstPassage.id, offset: 0 });
+    const sectionUtterances = [...section.listArticles()].flatMap((article) =>
+      listPassages(article).flatMap((passage) => splitPassage(passage, article.id)),
+    );
+    const [first] = sectionUtterances;
+    if (first && (section.placement === 'named' || section.placement === 'chapter')) {
+      utterances.push({ ...first, text: section.title });
     }
-    for (const passage of passages) utterances.push(...splitPassage(passage));
+    for (const utterance of sectionUtterances) utterances.push(utterance);
   }
   return utterances;
 }
