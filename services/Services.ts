@@ -3,12 +3,15 @@ import type { Backend } from './Backend';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
 import type { Dictation } from './Dictation';
+import type { FileSharing } from './FileSharing';
 import type { FileStore } from './FileStore';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkSource } from './LinkSource';
 import type { NativeViews } from './NativeViews';
 import type { PhotoPicker } from './PhotoPicker';
+import type { Speech } from './Speech';
 import type { TextSharing } from './TextSharing';
+import type { ViewCapture } from './ViewCapture';
 
 export interface FirebaseServices {
   auth: AuthService;
@@ -21,10 +24,13 @@ export interface DeviceServices {
   connectivity: Connectivity;
   dictation: Dictation;
   files: FileStore;
+  fileSharing: FileSharing;
   links: LinkSource;
   photoPicker: PhotoPicker;
+  speech: Speech;
   storage: KeyValueStorage;
   textSharing: TextSharing;
+  viewCapture: ViewCapture;
   views: NativeViews;
 }
 

@@ -8,7 +8,18 @@ import {
 
 import type { Services } from '@/services/Services';
 
-import { getCirclePath } from './storagePaths';
+import { getCirclePath, getUserPath } from './storagePaths';
+
+/** The rendition that pages show, and that an opened issue keeps for offline use. */
+export const PAGE_RENDITION_SIZE = 1040;
+
+const PHOTO_PATH_PATTERN = /\/circles\/([^/]+)\/photos\/([^/.]+)\.\d+\.jpg$/;
+
+interface CachedPhoto {
+  circleId: string;
+  key: string;
+  byteCount: number;
+}
 
 export type PhotoResult =
   { status: 'available'; uri: string } | { status: 'expired' | 'unavailable' };
@@ -50,6 +61,33 @@ export class PhotoCache {
     } finally {
       this.downloads.delete(path);
     }
+  }
+
+  /** Resolves to null if the photo has expired or is unavailable. */
+  async getUri(circleId: string, key: string, size: RenditionSize): Promise<string | null> {
+    const photo = await this.getPhoto(circleId, key, size);
+    return photo.status === 'available' ? photo.uri : null;
+  }
+
+  /** Returns one entry for each stored rendition. */
+  async listPhotos(): Promise<CachedPhoto[]> {
+    const files = await this.services.files.listFiles(getUserPath(this.userId));
+    return files.flatMap(({ path, byteCount }) => {
+      const [, circleId, key] = PHOTO_PATH_PATTERN.exec(path) ?? [];
+      return circleId && key ? { circleId, key, byteCount } : [];
+    });
+  }
+
+  async countBytes(): Promise<number> {
+    return (await this.listPhotos()).reduce((count, photo) => count + photo.byteCount, 0);
+  }
+
+  async deletePhoto(circleId: string, key: string): Promise<void> {
+    await Promise.all(
+      RENDITION_SIZES.map((size) =>
+        this.services.files.deleteFile(this.getPath(circleId, key, size)),
+      ),
+    );
   }
 
   getPath(circleId: string, key: string, size: RenditionSize): string {

@@ -57,6 +57,11 @@ export class SnapshotCache {
     return parseSnapshotJson(source, this.store.getState()[this.getKey(source)]?.json);
   }
 
+  /** Replaces the stored copy with a `value` that was just read from the server. */
+  setValue<Value>(source: LiveSource<Value>, value: Value): void {
+    this.setJson(this.getKey(source), JSON.stringify(value));
+  }
+
   /** The SDK shares one server listener among identical sources, so any number of views may watch. */
   watch(source: LiveSource<unknown>): Unsubscribe {
     const key = this.getKey(source);

@@ -14,6 +14,12 @@ const deviceStateSchema = z.object({
   pendingInviteCode: z.string().nullable(),
   /** The address that was last sent a code, so that leaving for the mail app loses nothing. */
   pendingSignIn: z.object({ email: z.string(), requestedAt: z.number() }).nullable(),
+  /** The reader's text size, which multiplies the system font scale. */
+  textScale: z.number().positive(),
+  /** Shows every paper in the Large Print style. */
+  isLargePrint: z.boolean(),
+  /** The speed of read-aloud; 1 is normal. */
+  speechRate: z.number().positive(),
 });
 
 /** State that belongs to the phone and outlasts a sign-out. */
@@ -26,5 +32,8 @@ export function loadDeviceStore(storage: KeyValueStorage): Promise<DeviceStore> 
     language: null,
     pendingInviteCode: null,
     pendingSignIn: null,
+    textScale: 1,
+    isLargePrint: false,
+    speechRate: 1,
   });
 }

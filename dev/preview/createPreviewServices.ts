@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { viewCapture } from '@/services/device/viewCapture';
 import type { DeviceServices } from '@/services/Services';
 
 import { browserConnectivity } from './adapters/browserConnectivity';
 import { browserDictation } from './adapters/browserDictation';
+import { browserFileSharing } from './adapters/browserFileSharing';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserLinkSource } from './adapters/browserLinkSource';
 import { browserPhotoPicker } from './adapters/browserPhotoPicker';
 import { browserViews } from './adapters/browserViews';
+import { silentSpeech } from './adapters/silentSpeech';
 import { recordDeviceCall } from './recordDeviceCall';
 
 export function createPreviewServices(): DeviceServices {
@@ -15,12 +18,15 @@ export function createPreviewServices(): DeviceServices {
     connectivity: browserConnectivity,
     dictation: browserDictation,
     files: browserFileStore,
+    fileSharing: browserFileSharing,
     links: browserLinkSource,
     photoPicker: browserPhotoPicker,
+    speech: silentSpeech,
     storage: AsyncStorage,
     textSharing: {
       shareText: async (subject, message) => recordDeviceCall('shareText', { subject, message }),
     },
+    viewCapture,
     views: browserViews,
   };
 }

@@ -3,21 +3,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../Services';
 import { createConnectivity } from './createConnectivity';
 import { dictation } from './dictation';
+import { fileSharing } from './fileSharing';
 import { fileStore } from './fileStore';
 import { linkSource } from './linkSource';
 import { nativeViews } from './nativeViews';
 import { photoPicker } from './photoPicker';
+import { speech } from './speech';
 import { textSharing } from './textSharing';
+import { viewCapture } from './viewCapture';
 
 export function createDeviceServices(): DeviceServices {
   return {
     connectivity: createConnectivity(),
     dictation,
     files: fileStore,
+    fileSharing,
     links: linkSource,
     photoPicker,
+    speech,
     storage: AsyncStorage,
     textSharing,
+    viewCapture,
     views: nativeViews,
   };
 }

@@ -2,6 +2,7 @@ import { AppError } from '@inkfold/core/errors';
 import { TextInput, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { FakeSpeech } from './FakeSpeech';
 import { MemoryDatabase } from './MemoryDatabase';
 import { MemoryFileStore } from './MemoryFileStore';
 import { MemoryStorage } from './MemoryStorage';
@@ -61,10 +62,18 @@ export function createTestServices(userId = 'anna') {
     database: new MemoryDatabase(connectivity),
     dictation: { startRecording: jest.fn(async () => ({ status: 'unavailable' })) },
     files: new MemoryFileStore(),
+    fileSharing: {
+      downloadFile: jest.fn(async (_url, fileName) => `file:///exports/${fileName}`),
+      writeFile: jest.fn(async (_bytes, fileName) => `file:///exports/${fileName}`),
+      shareFile: jest.fn(async () => {}),
+      printFile: jest.fn(async () => {}),
+    },
     links: createLinks(),
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'canceled' })) },
+    speech: new FakeSpeech(),
     storage: new MemoryStorage(),
     textSharing: { shareText: jest.fn(async () => {}) },
+    viewCapture: { captureView: jest.fn(async () => 'file:///capture.jpg') },
     views: { pickerPresentation: 'dialog', DateTimePicker: View, SheetTextInput: TextInput },
   };
 }

@@ -1,0 +1,95 @@
+import type { RenditionSize } from '@inkfold/core/contracts/media';
+import type { NativeTextElement, Page, PageElement } from '@inkfold/core/typesetting/Page';
+import type { Palette } from '@inkfold/core/typesetting/paperStyles';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { PAGE_RENDITION_SIZE } from '@/state/PhotoCache';
+
+import { getRectStyle } from './getRectStyle';
+import { PaperLine } from './PaperLine';
+import { PaperPhoto } from './PaperPhoto';
+import { PaperShape } from './PaperShape';
+import type { PhotoLoader } from './PhotoLoader';
+
+export interface PageCanvasProps {
+  page: Page;
+  palette: Palette;
+  loadPhoto: PhotoLoader;
+  photoSize?: RenditionSize;
+  /** Receives the index in `page.elements` of a photo that is displayed or has failed. */
+  onPhotoSettled?(elementIndex: number): void;
+}
+
+function WrappedText({ element, color }: { element: NativeTextElement; color: string }) {
+  return (
+    <Text
+      allowFontScaling={false}
+      style={{
+        ...getRectStyle(element),
+        color,
+        fontFamily: element.fontId,
+        fontSize: element.fontSize,
+        lineHeight: element.lineHeight,
+        textAlign: element.align,
+        writingDirection: element.direction,
+        includeFontPadding: false,
+      }}
+    >
+      {element.text}
+    </Text>
+  );
+}
+
+/** Draws a laid-out page. It is hidden from screen readers, which get whole paragraphs from `PageView`. */
+export const PageCanvas = memo(function PageCanvas({
+  page,
+  palette,
+  loadPhoto,
+  photoSize = PAGE_RENDITION_SIZE,
+  onPhotoSettled,
+}: PageCanvasProps) {
+  function renderElement(element: PageElement, index: number) {
+    switch (element.kind) {
+      case 'line':
+        return <PaperLine key={index} line={element} color={palette[element.color]} />;
+      case 'nativeText':
+        return <WrappedText key={index} element={element} color={palette[element.color]} />;
+      case 'path':
+        return <PaperShape key={index} shape={element} palette={palette} />;
+      case 'rect':
+        return (
+          <View
+            key={index}
+            style={[getRectStyle(element), { backgroundColor: palette[element.color] }]}
+          />
+        );
+      case 'photo':
+        return (
+          <PaperPhoto
+            key={index}
+            element={element}
+            size={photoSize}
+            placeholderColor={palette.tint}
+            loadPhoto={loadPhoto}
+            onSettled={() => onPhotoSettled?.(index)}
+          />
+        );
+    }
+  }
+
+  return (
+    <View
+      aria-hidden
+      testID={`paper-canvas-${page.number}`}
+      style={[
+        styles.canvas,
+        { width: page.width, height: page.height, backgroundColor: palette.background },
+      ]}
+    >
+      {page.elements.map(renderElement)}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ canvas: { overflow: 'hidden', pointerEvents: 'none' } });

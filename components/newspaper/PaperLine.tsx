@@ -1,0 +1,69 @@
+import { FONTS } from '@inkfold/core/typesetting/fonts';
+import type { LineElement, TextRun } from '@inkfold/core/typesetting/Page';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
+
+/** Extra width, so that a run which measures slightly wider on the phone is not clipped. */
+const OVERFLOW_EM = 2;
+/** Android rounds a font size up to whole pixels, so a floating-point error must not exceed one. */
+const FONT_SIZE_EPSILON = 0.001;
+/** A colour emoji glyph is up to 1.25 times as wide as its font size. */
+const EMOJI_SCALE = 0.85;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** React Native has no word spacing, so each space is a span with its own letter spacing. */
+function renderWords(text: string, { tracking, wordSpacing }: LineElement): ReactNode {
+  if (wordSpacing === 0) return text.replace(/^ /, NO_BREAK_SPACE);
+  const spaceStyle = { letterSpacing: tracking + wordSpacing };
+  return text.split(' ').map((word, index) => (
+    <Fragment key={index}>
+      {index > 0 && <Text style={spaceStyle}>{NO_BREAK_SPACE}</Text>}
+      {word}
+    </Fragment>
+  ));
+}
+
+function getRunStyle(run: TextRun, line: LineElement): TextStyle {
+  const { ascent, descent } = FONTS[run.fontId];
+  const overflowWidth = OVERFLOW_EM * line.fontSize;
+  const style = {
+    left: line.x + run.x,
+    top: line.baseline - ascent * line.fontSize,
+    width: run.width + overflowWidth,
+    fontFamily: run.fontId,
+    fontSize: line.fontSize - FONT_SIZE_EPSILON,
+    lineHeight: (ascent + descent) * line.fontSize,
+  };
+  switch (run.kind) {
+    case 'text':
+      // On iOS, a letter spacing of 0 disables kerning.
+      return line.tracking === 0 ? style : { ...style, letterSpacing: line.tracking };
+    case 'emoji':
+      return {
+        ...style,
+        left: style.left - overflowWidth / 2,
+        fontSize: EMOJI_SCALE * line.fontSize,
+        textAlign: 'center',
+      };
+    case 'fallback':
+      return style;
+  }
+}
+
+export function PaperLine({ line, color }: { line: LineElement; color: string }) {
+  return line.runs.map((run, index) => (
+    <Text
+      key={index}
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      allowFontScaling={false}
+      style={[styles.run, getRunStyle(run, line), { color }]}
+    >
+      {run.kind === 'text' ? renderWords(run.text, line) : run.text}
+    </Text>
+  ));
+}
+
+const styles = StyleSheet.create({
+  run: { position: 'absolute', includeFontPadding: false, writingDirection: 'ltr' },
+});

@@ -1,0 +1,62 @@
+import type { RenditionSize } from '@inkfold/core/contracts/media';
+import type { PhotoElement } from '@inkfold/core/typesetting/Page';
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAsyncData } from '@/hooks/useAsyncData';
+import { useRetryOnReconnect } from '@/hooks/useRetryOnReconnect';
+
+import { Icon } from '../ui/Icon';
+import { getRectStyle } from './getRectStyle';
+import type { PhotoLoader } from './PhotoLoader';
+
+interface PaperPhotoProps {
+  element: PhotoElement;
+  size: RenditionSize;
+  placeholderColor: string;
+  loadPhoto: PhotoLoader;
+  /** The photo is displayed, or has failed and shows its placeholder. */
+  onSettled?(): void;
+}
+
+export function PaperPhoto({
+  element,
+  size,
+  placeholderColor,
+  loadPhoto,
+  onSettled,
+}: PaperPhotoProps) {
+  const { photo, crop } = element;
+  const source = useAsyncData(`${photo.key}.${size}`, () => loadPhoto(photo, size));
+  useRetryOnReconnect(source);
+
+  const isMissing = source.data === null || source.error !== undefined;
+  const reportSettled = useEffectEvent(() => onSettled?.());
+  useEffect(() => {
+    if (isMissing) reportSettled();
+  }, [isMissing]);
+
+  const width = element.width / crop.width;
+  const height = element.height / crop.height;
+  return (
+    <View style={[styles.frame, getRectStyle(element), { backgroundColor: placeholderColor }]}>
+      {isMissing && <Icon name="image-off-outline" size={32} color="onSheetMuted" />}
+      {source.data ? (
+        <Image
+          testID="paper-photo"
+          source={source.data}
+          cachePolicy="memory"
+          recyclingKey={photo.key}
+          onDisplay={onSettled}
+          onError={onSettled}
+          style={getRectStyle({ x: -crop.x * width, y: -crop.y * height, width, height })}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

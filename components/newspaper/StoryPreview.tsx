@@ -1,0 +1,42 @@
+import type { IssueContent, Story } from '@inkfold/core/issue/IssueContent';
+import { layoutClipping } from '@inkfold/core/typesetting/layoutClipping';
+import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import { useMemo, useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SHADOWS } from '@/constants/layout';
+import { useColorScheme } from '@/context/ThemeContext';
+
+import { PageView } from './PageView';
+import type { PhotoLoader } from './PhotoLoader';
+
+interface StoryPreviewProps {
+  /** Supplies the masthead, the style and the language. See `createIssueContent`. */
+  content: IssueContent;
+  story: Story;
+  loadPhoto: PhotoLoader;
+}
+
+/** One story under its paper's masthead, as wide as its parent and as tall as it needs. */
+export function StoryPreview({ content, story, loadPhoto }: StoryPreviewProps) {
+  const palette = getPalette(content.style, useColorScheme());
+  const [width, setWidth] = useState(0);
+  const page = useMemo(
+    () =>
+      width > 0 ? layoutClipping(content, story, { width, pixelRatio: PixelRatio.get() }) : null,
+    [content, story, width],
+  );
+  return (
+    <View
+      testID="story-preview"
+      style={styles.sheet}
+      onLayout={(event) => setWidth(Math.floor(event.nativeEvent.layout.width))}
+    >
+      {page && <PageView page={page} palette={palette} loadPhoto={loadPhoto} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { width: '100%', overflow: 'hidden', borderRadius: RADIUS.xs, boxShadow: SHADOWS.paper },
+});

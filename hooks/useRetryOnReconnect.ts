@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useIsOnline } from './useIsOnline';
+import type { Loadable } from './useLiveData';
+
+/** Retries a failed load when the connection returns. */
+export function useRetryOnReconnect({ error, retry }: Omit<Loadable<unknown>, 'data'>): void {
+  const isOnline = useIsOnline();
+  const retryFailure = useEffectEvent(() => {
+    if (error) retry();
+  });
+  useEffect(() => {
+    if (isOnline) retryFailure();
+  }, [isOnline]);
+}

@@ -1,0 +1,7 @@
+import { captureRef } from 'react-native-view-shot';
+
+import type { ViewCapture } from '../ViewCapture';
+
+export const viewCapture: ViewCapture = {
+  captureView: (view, result) => captureRef(view, { format: 'jpg', quality: 0.85, result }),
+};

@@ -1,0 +1,205 @@
+import type { Issue } from '@inkfold/core/documents/issue';
+import { AppError } from '@inkfold/core/errors';
+import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import { joinIssueParts } from '@inkfold/core/issue/issueParts';
+import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
+
+import type { Database } from '@/services/Database';
+import { getIssuePartSpec, getIssueSpec } from '@/services/queries/issueSources';
+import type { Unsubscribe } from '@/services/Services';
+
+import { PAGE_RENDITION_SIZE, type PhotoCache } from '../PhotoCache';
+import type { IssueRecord, IssueStorage } from './IssueStorage';
+
+export const CACHE_LIMITS = {
+  /** Android's AsyncStorage holds 6 MB in all, and drafts must always fit. */
+  characterCount: 3_000_000,
+  photoByteCount: 300_000_000,
+};
+const PREFETCH_BATCH_SIZE = 12;
+
+export interface LoadedIssue {
+  issue: Issue;
+  content: IssueContent;
+}
+
+export interface IssueObserver {
+  onValue(value: LoadedIssue): void;
+  onError(error: unknown): void;
+}
+
+function reportFailure(error: unknown): void {
+  const isOffline = error instanceof AppError && error.code === 'offline';
+  if (!isOffline) console.warn('Updating the issue cache failed', error);
+}
+
+/** Keeps opened issues and their photos on the phone, and evicts the least recently opened. */
+export class IssueCache {
+  private readonly downloads = new Map<string, Promise<LoadedIssue>>();
+
+  constructor(
+    private readonly database: Database,
+    readonly storage: IssueStorage,
+    private readonly photos: PhotoCache,
+    private readonly limits = CACHE_LIMITS,
+  ) {}
+
+  /** Delivers the stored copy at once, and then each newer revision. */
+  watchIssue(issueId: string, observer: IssueObserver): Unsubscribe {
+    let isActive = true;
+    let deliveredRevision = 0;
+    const deliverIssue = (loaded: LoadedIssue | null) => {
+      if (!isActive || !loaded || loaded.issue.revision <= deliveredRevision) return;
+      deliveredRevision = loaded.issue.revision;
+      observer.onValue(loaded);
+      this.storage.updateRecord(loaded.issue, { openedAt: Date.now() }).catch(reportFailure);
+      this.prefetchPhotos(issueId).catch(reportFailure);
+    };
+    const reportError = (error: unknown) => isActive && observer.onError(error);
+    const storedCopy = this.readStoredIssue(issueId).then(deliverIssue, reportFailure);
+
+    const followIssue = async (issue: Issue | null) => {
+      await storedCopy;
+      if (issue?.status !== 'published')
+        throw new AppError('notFound', `Issue ${issueId} is not published`);
+      if (issue.revision > deliveredRevision) deliverIssue(await this.downloadIssue(issue));
+    };
+    const unsubscribe = this.database.watchDocument(getIssueSpec(issueId), {
+      onValue: (issue) => void followIssue(issue).catch(reportError),
+      onError: reportError,
+    });
+    return () => {
+      isActive = false;
+      unsubscribe();
+    };
+  }
+
+  /** Replaces the stored copy if the server has a newer revision. */
+  async refreshIssue(storedIssue: Issue): Promise<void> {
+    const issue = await this.database.getDocument(getIssueSpec(storedIssue.id));
+    if (!issue) await this.evictIssue(storedIssue);
+    else if (issue.revision > storedIssue.revision) await this.downloadIssue(issue);
+  }
+
+  /** Downloads the photos of a stored issue that are not on the phone yet. */
+  async prefetchPhotos(issueId: string): Promise<void> {
+    const record = this.storage.getRecord(issueId);
+    if (!record) return;
+    const { issue, photoKeys } = record;
+    for (let index = 0; index < photoKeys.length; index += PREFETCH_BATCH_SIZE) {
+      const keys = photoKeys.slice(index, index + PREFETCH_BATCH_SIZE);
+      await Promise.all(
+        keys.map((key) => this.photos.getPhoto(issue.circleId, key, PAGE_RENDITION_SIZE)),
+      );
+      if (this.storage.getRecord(issueId)?.issue.revision !== issue.revision) {
+        return this.deleteUnusedPhotos(issue.circleId, photoKeys);
+      }
+    }
+    await this.storage.updateRecord(issue, { hasAllPhotos: true });
+    await this.enforcePhotoLimit(issueId);
+  }
+
+  /**
+   * Deletes the least recently opened issue and its photos, other than `keptIssueId`. Resolves to
+   * false if there was none. Call it to free space when another write fails.
+   */
+  async evictOldestIssue(keptIssueId?: string): Promise<boolean> {
+    const record = this.storage.listRecords().find(({ issue }) => issue.id !== keptIssueId);
+    if (record) await this.evictIssue(record.issue);
+    return record !== undefined;
+  }
+
+  /** Deletes those of a circle's photos in `keys` that no stored issue prints. */
+  async deleteUnusedPhotos(circleId: string, keys: string[]): Promise<void> {
+    const usedKeys = new Set(this.storage.listRecords().flatMap((record) => record.photoKeys));
+    for (const key of keys) {
+      if (!usedKeys.has(key)) await this.photos.deletePhoto(circleId, key);
+    }
+  }
+
+  private async readStoredIssue(issueId: string): Promise<LoadedIssue | null> {
+    const issue = this.storage.getRecord(issueId)?.issue;
+    const parts = issue && (await this.storage.readParts(issue));
+    return issue && parts ? { issue, content: joinIssueParts(parts) } : null;
+  }
+
+  /** Concurrent requests for one revision share its reads. */
+  private downloadIssue(issue: Issue): Promise<LoadedIssue> {
+    const key = `${issue.id}.${issue.revision}`;
+    const download =
+      this.downloads.get(key) ??
+      this.fetchAndStore(issue).finally(() => this.downloads.delete(key));
+    this.downloads.set(key, download);
+    return download;
+  }
+
+  private async fetchAndStore(issue: Issue): Promise<LoadedIssue> {
+    const parts = await Promise.all(
+      issue.partIds.map(async (partId) => {
+        const part = await this.database.getDocument(getIssuePartSpec(issue.id, partId));
+        if (!part) throw new AppError('notFound', `Issue ${issue.id} has no part ${partId}`);
+        return part.json;
+      }),
+    );
+    const content = joinIssueParts(parts);
+    // A phone without free space can still read online.
+    await this.storeIssue({ issue, content }, parts).catch(reportFailure);
+    return { issue, content };
+  }
+
+  private async storeIssue({ issue, content }: LoadedIssue, parts: string[]): Promise<void> {
+    const previous = this.storage.getRecord(issue.id);
+    if (previous && previous.issue.revision > issue.revision) return;
+    const record: IssueRecord = {
+      issue,
+      openedAt: previous?.openedAt ?? Date.now(),
+      characterCount: parts.reduce((count, part) => count + part.length, 0),
+      photoKeys: listIssuePhotos(content).map((photo) => photo.key),
+      hasAllPhotos: previous?.hasAllPhotos ?? false,
+    };
+    try {
+      await this.enforceTextLimit(record);
+      await this.writeWithEviction(record, parts);
+    } finally {
+      await this.deleteUnusedPhotos(issue.circleId, previous?.photoKeys ?? []);
+    }
+  }
+
+  private async writeWithEviction(record: IssueRecord, parts: string[]): Promise<void> {
+    try {
+      await this.storage.writeIssue(record, parts);
+    } catch (error) {
+      if (!(await this.evictOldestIssue(record.issue.id))) throw error;
+      await this.writeWithEviction(record, parts);
+    }
+  }
+
+  private async evictIssue(issue: Issue): Promise<void> {
+    const photoKeys = this.storage.getRecord(issue.id)?.photoKeys ?? [];
+    await this.storage.deleteIssue(issue);
+    await this.deleteUnusedPhotos(issue.circleId, photoKeys);
+  }
+
+  private async enforceTextLimit(newRecord: IssueRecord): Promise<void> {
+    const countCharacters = () =>
+      this.storage
+        .listRecords()
+        .filter((record) => record.issue.id !== newRecord.issue.id)
+        .reduce((count, record) => count + record.characterCount, newRecord.characterCount);
+    while (countCharacters() > this.limits.characterCount) {
+      if (!(await this.evictOldestIssue(newRecord.issue.id))) return;
+    }
+  }
+
+  /** Deletes thumbnails that belong to no stored issue first, and then whole issues. */
+  private async enforcePhotoLimit(keptIssueId: string): Promise<void> {
+    const isOverLimit = async () => (await this.photos.countBytes()) > this.limits.photoByteCount;
+    if (!(await isOverLimit())) return;
+    for (const { circleId, key } of await this.photos.listPhotos()) {
+      await this.deleteUnusedPhotos(circleId, [key]);
+    }
+    while (await isOverLimit()) {
+      if (!(await this.evictOldestIssue(keptIssueId))) return;
+    }
+  }
+}
