@@ -7,9 +7,11 @@ import type { FileSharing } from './FileSharing';
 import type { FileStore } from './FileStore';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkSource } from './LinkSource';
+import type { LocationSource } from './LocationSource';
 import type { NativeViews } from './NativeViews';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Speech } from './Speech';
+import type { StoreReview } from './StoreReview';
 import type { TextSharing } from './TextSharing';
 import type { ViewCapture } from './ViewCapture';
 
@@ -26,9 +28,11 @@ export interface DeviceServices {
   files: FileStore;
   fileSharing: FileSharing;
   links: LinkSource;
+  location: LocationSource;
   photoPicker: PhotoPicker;
   speech: Speech;
   storage: KeyValueStorage;
+  storeReview: StoreReview;
   textSharing: TextSharing;
   viewCapture: ViewCapture;
   views: NativeViews;

@@ -7,8 +7,8 @@ import { matchesSearch } from '@/locales/matchesSearch';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
-import { TextField } from './TextField';
 
 const MAX_VISIBLE_OPTION_COUNT = 30;
 
@@ -43,15 +43,7 @@ function OptionList<Value>({ value, options, onChange, searchPlaceholder }: Choi
   return (
     <>
       {searchPlaceholder && (
-        <TextField
-          label={t('common.search')}
-          isLabelHidden
-          icon="magnify"
-          placeholder={searchPlaceholder}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchField placeholder={searchPlaceholder} value={search} onChangeText={setSearch} />
       )}
       <View role="radiogroup">
         {visibleOptions.map((option) => (

@@ -8,6 +8,7 @@ import { browserDictation } from './adapters/browserDictation';
 import { browserFileSharing } from './adapters/browserFileSharing';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserLinkSource } from './adapters/browserLinkSource';
+import { browserLocationSource } from './adapters/browserLocationSource';
 import { browserPhotoPicker } from './adapters/browserPhotoPicker';
 import { browserViews } from './adapters/browserViews';
 import { silentSpeech } from './adapters/silentSpeech';
@@ -20,9 +21,11 @@ export function createPreviewServices(): DeviceServices {
     files: browserFileStore,
     fileSharing: browserFileSharing,
     links: browserLinkSource,
+    location: browserLocationSource,
     photoPicker: browserPhotoPicker,
     speech: silentSpeech,
     storage: AsyncStorage,
+    storeReview: { requestReview: async () => recordDeviceCall('requestReview') },
     textSharing: {
       shareText: async (subject, message) => recordDeviceCall('shareText', { subject, message }),
     },

@@ -6,9 +6,11 @@ import { dictation } from './dictation';
 import { fileSharing } from './fileSharing';
 import { fileStore } from './fileStore';
 import { linkSource } from './linkSource';
+import { locationSource } from './locationSource';
 import { nativeViews } from './nativeViews';
 import { photoPicker } from './photoPicker';
 import { speech } from './speech';
+import { storeReview } from './storeReview';
 import { textSharing } from './textSharing';
 import { viewCapture } from './viewCapture';
 
@@ -19,9 +21,11 @@ export function createDeviceServices(): DeviceServices {
     files: fileStore,
     fileSharing,
     links: linkSource,
+    location: locationSource,
     photoPicker,
     speech,
     storage: AsyncStorage,
+    storeReview,
     textSharing,
     viewCapture,
     views: nativeViews,

@@ -1,9 +1,10 @@
 import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
 import type { updateCircleContract } from '@inkfold/core/contracts/circles';
 import type { RequestOf, ResponseOf } from '@inkfold/core/contracts/Contract';
-import type { Circle, GeoLocation } from '@inkfold/core/documents/circle';
+import type { Circle } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
+import { roundLocation } from '@inkfold/core/roundLocation';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
@@ -17,11 +18,6 @@ import { findEditableIssue, moveOpenIssue } from './moveOpenIssue';
 import { omitUndefined } from './omitUndefined';
 
 type UpdateRequest = RequestOf<typeof updateCircleContract>;
-
-/** A tenth of a degree is about 10 km: enough for weather, and no home address. */
-function roundLocation({ lat, lon }: GeoLocation): GeoLocation {
-  return { lat: Math.round(lat * 10) / 10, lon: Math.round(lon * 10) / 10 };
-}
 
 function assertUpdateAllowed(circle: Circle, { style, logoKey }: UpdateRequest): void {
   if (circle.isSpecialEdition) {

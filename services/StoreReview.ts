@@ -1,0 +1,4 @@
+export interface StoreReview {
+  /** Lets the user rate the app in their store. */
+  requestReview(): Promise<void>;
+}
