@@ -1,0 +1,40 @@
+import type { CircleKind } from '@inkfold/core/documents/circle';
+import type { EventKind } from '@inkfold/core/documents/event';
+import type { PostContent } from '@inkfold/core/documents/post';
+
+import type { SceneName } from './scenes/renderScene';
+
+// People are identified by name. `Maya` signs in as maya@example.com.
+
+export interface DemoPost extends Partial<PostContent> {
+  author: string;
+  headline: string;
+  body: string;
+  scenes?: SceneName[];
+}
+
+export interface DemoWeek {
+  posts: DemoPost[];
+  question?: { text: string; answers: Record<string, string> };
+  poll?: { question: string; options: string[]; votes: Record<string, number> };
+  /** By sender: letters about the first post of the previous week. Each sender also sends a heart. */
+  letters?: Record<string, string>;
+  /** By sender: questions for the board or the boss. */
+  leadershipQuestions?: Record<string, string>;
+}
+
+export interface DemoPaper {
+  name: string;
+  kind: CircleKind;
+  publishWeekday: number;
+  editor: string;
+  members: string[];
+  /** By team name: its members. */
+  teams?: Record<string, string[]>;
+  /** The editor's subscription. */
+  product?: 'plusYearly' | 'clubYearly';
+  /** Each falls `dayCount` days from today and began `yearCount` years earlier. */
+  events: { kind: EventKind; title: string; dayCount: number; yearCount: number }[];
+  /** The last week is the open issue; the others are published. */
+  weeks: DemoWeek[];
+}

@@ -1,0 +1,148 @@
+import { sample } from '../../locales/en/sample';
+import type { DemoPaper } from './DemoPaper';
+
+const [RUTH, WALTER] = ['Grandma Ruth', 'Grandpa Walter'];
+
+export const FAMILY_PAPER: DemoPaper = {
+  name: 'Home Times',
+  kind: 'family',
+  publishWeekday: 0,
+  editor: 'Maya',
+  members: ['Ben', RUTH, WALTER, 'Ilse', 'Sam'],
+  product: 'plusYearly',
+  events: [
+    { kind: 'birthday', title: 'Theo', dayCount: 0, yearCount: 7 },
+    { kind: 'anniversary', title: 'Ruth and Walter’s wedding day', dayCount: -10, yearCount: 50 },
+    { kind: 'event', title: 'Ilse’s school concert', dayCount: 5, yearCount: 0 },
+  ],
+  weeks: [
+    {
+      posts: [
+        {
+          author: 'Sam',
+          scenes: ['beach'],
+          headline: 'Annual Sea Swim Lasts Eleven Seconds',
+          body: 'Three of us went in and three of us came out, considerably faster. Ben claims that his shoulders were under, and has asked for this to be printed.\nGrandma kept time from the beach hut, with a flask and no intention of joining us. Last year’s record of fourteen seconds stands.',
+        },
+        {
+          author: WALTER,
+          scenes: ['garden'],
+          headline: 'Greenhouse Finished, Two Screws Left Over',
+          body: 'The instructions promised an afternoon and took nine days. It has stood since Tuesday. I have put the spare screws in a labelled jar, in case the reason for them becomes clear.',
+        },
+        {
+          author: 'Ilse',
+          scenes: ['harbour'],
+          headline: 'Greetings from Copenhagen',
+          body: 'Everyone here is tall, calm and on a bicycle. I have learned four words of Danish, and three of them are pastries.',
+        },
+        {
+          author: 'Maya',
+          headline: 'Welcome to Our Own Newspaper',
+          body: 'Grandma asked why she always hears things last. From now on we all hear them on Sunday. Send a photo and a few lines; spelling is not marked.',
+        },
+      ],
+      question: {
+        text: 'Which smell takes you straight home?',
+        answers: {
+          Ben: 'Slightly burnt toast.',
+          [RUTH]: 'Tomato leaves in a warm greenhouse.',
+          Ilse: 'The cupboard under the stairs. Wellies and shoe polish.',
+        },
+      },
+    },
+    {
+      posts: [
+        {
+          author: 'Ben',
+          scenes: ['snowman'],
+          headline: 'Snowman Wears Grandpa’s Funeral Hat',
+          body: 'Theo and Nia worked from breakfast until their gloves gave out. He is called Gerald, he is taller than Maya, and he faces the road so that he has something to look at.\nThe hat was borrowed without consultation. Its owner came out to complain, and stayed to straighten the scarf.',
+        },
+        {
+          author: 'Maya',
+          bylineName: 'Theo',
+          headline: 'My Tooth Came Out in an Apple',
+          body: 'It did not hurt. I nearly ate it. Now I can drink through a straw with my mouth shut.',
+        },
+        {
+          author: 'Ilse',
+          kind: 'photo',
+          scenes: ['balloons'],
+          headline: 'Worth the Alarm Clock',
+          body: 'Ten past five, from the field behind the hostel.',
+        },
+        {
+          author: 'Sam',
+          scenes: ['lake', 'crag'],
+          headline: 'Rowing Lesson Goes in Circles',
+          body: 'We hired the boat for an hour and saw the same duck six times. Afterwards we walked up to the cliffs to watch people who know what they are doing.',
+        },
+        {
+          author: RUTH,
+          headline: 'Choir Promotes Me to the Front Row',
+          body: 'The conductor says it is because of my voice. Margaret says it is because I am short. I have decided to believe the conductor.',
+        },
+      ],
+      letters: {
+        [WALTER]: 'I have reviewed the photograph. The shoulders are dry.',
+        Ilse: 'Next year I am coming home for this, to hold the towels.',
+      },
+      question: {
+        text: 'What is the best advice you ever ignored?',
+        answers: {
+          Maya: 'Do not cut your own fringe.',
+          [WALTER]: 'Read the instructions first.',
+          Sam: 'Take a coat.',
+        },
+      },
+    },
+    {
+      posts: [
+        { ...sample.cat, author: 'Maya', scenes: ['cat'], isPinned: true },
+        { ...sample.sheep, author: 'Ben', scenes: ['sheep'] },
+        { ...sample.lighthouse, author: RUTH, scenes: ['lighthouse'] },
+        { ...sample.cake, author: WALTER, kind: 'recipe', scenes: ['cake'] },
+        {
+          author: 'Ilse',
+          headline: 'Driving Test Passed at the Third Attempt',
+          body: 'The examiner remembered me, which did not help. Lifts are available from Saturday, to places without roundabouts. 🚗',
+        },
+      ],
+      letters: {
+        [RUTH]: 'Gerald wears it better than Walter ever did.',
+        Sam: 'Has anyone told him about the forecast?',
+      },
+      question: {
+        text: sample.question.text,
+        answers: {
+          Maya: 'A vet, but only for horses.',
+          Ben: 'The man who drives the dustcart.',
+          [RUTH]: 'Eleven.',
+        },
+      },
+      poll: { ...sample.poll, votes: { Maya: 0, Ben: 0, Ilse: 1, Sam: 0, [RUTH]: 2, [WALTER]: 2 } },
+    },
+    {
+      posts: [
+        {
+          author: 'Maya',
+          scenes: ['birthday'],
+          headline: 'Theo Turns Seven, Twice',
+          body: 'He missed a candle, so we had to sing the whole song again.',
+        },
+        {
+          author: 'Ben',
+          scenes: ['garden'],
+          headline: 'Sunflower Now Taller than Its Gardener',
+          body: 'Grandpa measures it every morning. We suspect that he stands a little straighter each time.',
+        },
+      ],
+      poll: {
+        question: 'What is for Sunday lunch?',
+        options: ['A roast', 'Sam’s curry'],
+        votes: { Ben: 1 },
+      },
+    },
+  ],
+};
