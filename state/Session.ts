@@ -4,6 +4,7 @@ import type { Services } from '@/services/Services';
 import { clearStoredData } from './clearStoredData';
 import { Drafts } from './drafts/Drafts';
 import { Outbox } from './outbox/Outbox';
+import { loadUnsentTextStore, type UnsentTextStore } from './participation/unsentTextStore';
 import { PhotoCache } from './PhotoCache';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
 import { SnapshotCache } from './SnapshotCache';
@@ -17,16 +18,26 @@ export interface Session {
   photos: PhotoCache;
   selection: SelectionStore;
   snapshots: SnapshotCache;
+  unsentTexts: UnsentTextStore;
 }
 
 export async function loadSession(services: Services, userId: string): Promise<Session> {
-  const [drafts, outbox, selection, snapshots] = await Promise.all([
+  const [drafts, outbox, selection, snapshots, unsentTexts] = await Promise.all([
     Drafts.load(services, userId),
     Outbox.load(services, userId),
     loadSelectionStore(services.storage, userId),
     SnapshotCache.load(services, userId),
+    loadUnsentTextStore(services.storage, userId),
   ]);
-  return { userId, drafts, outbox, photos: new PhotoCache(services, userId), selection, snapshots };
+  return {
+    userId,
+    drafts,
+    outbox,
+    photos: new PhotoCache(services, userId),
+    selection,
+    snapshots,
+    unsentTexts,
+  };
 }
 
 /** Deletes what the phone holds of each circle that is not in `currentCircleIds`. */

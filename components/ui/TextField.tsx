@@ -1,4 +1,4 @@
-import { useContext, useState } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -17,6 +17,8 @@ interface TextFieldProps extends TextInputProps {
   value: string;
   error?: string;
   icon?: IconName;
+  /** An icon button at the end of the field. */
+  trailing?: ReactNode;
   /** Shows a counter. Longer text is never cut; the caller reports it through `error`. */
   characterLimit?: number;
   /** For a field whose heading already names it. */
@@ -29,6 +31,7 @@ export function TextField({
   label,
   error,
   icon,
+  trailing,
   characterLimit,
   isLabelHidden,
   isOnHeader,
@@ -72,6 +75,7 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
         />
+        {trailing && <Row style={styles.trailing}>{trailing}</Row>}
       </Row>
       {error !== undefined && (
         <AppText
@@ -115,5 +119,6 @@ const useStyles = createThemedStyles((colors) => ({
     maxHeight: 4 * CONTROL_HEIGHT,
     textAlignVertical: 'top',
   },
+  trailing: { alignSelf: 'flex-end', height: CONTROL_HEIGHT - 2, marginRight: -SPACING.md },
   counter: { textAlign: 'right' },
 }));

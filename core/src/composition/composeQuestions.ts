@@ -10,7 +10,10 @@ import { sortByTime } from './sortByTime';
 type Questions = Pick<IssueContent, 'weeklyQuestion' | 'leadershipQuestions'>;
 type Audience = LeadershipQuestion['audience'];
 
-const AUDIENCES: Partial<Record<CircleKind, Audience>> = { club: 'board', company: 'boss' };
+export const LEADERSHIP_AUDIENCES: Partial<Record<CircleKind, Audience>> = {
+  club: 'board',
+  company: 'boss',
+};
 
 /** A printed question repeats above its answers, without a name if its author has left. */
 function composeLeadershipQuestion(
@@ -50,7 +53,7 @@ export function composeQuestions(input: CompositionInput): Questions {
   const storedQuestions = sortByTime(questions, ({ createdAt }) => createdAt).flatMap(
     (question) => composeLeadershipQuestion(question, listAnswers(question.id), members) ?? [],
   );
-  const audience = AUDIENCES[circle.kind];
+  const audience = LEADERSHIP_AUDIENCES[circle.kind];
   const deletedQuestions = [...answersByQuestionId.keys()]
     .filter((id) => !questions.some((question) => question.id === id))
     .sort()

@@ -1,0 +1,34 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { LIMITS } from '@inkfold/core/limits';
+
+import { useSession } from '@/context/SessionContext';
+import { useOwnAnswers } from '@/hooks/useContributions';
+import { sendAnswer } from '@/state/participation/contributionWrites';
+
+import { MessageEditor } from './MessageEditor';
+import { usePrintHint } from './usePrintHint';
+
+interface AnswerEditorProps {
+  circle: Circle;
+  questionId: string;
+  /** `weeklyAnswer` for the question of the week, `reply` for an editor's answer to a member. */
+  form: 'weeklyAnswer' | 'reply';
+  isCompact?: boolean;
+}
+
+export function AnswerEditor({ circle, questionId, form, isCompact }: AnswerEditorProps) {
+  const session = useSession();
+  const [answer] = useOwnAnswers(circle.id, [questionId]);
+  return (
+    <MessageEditor
+      circle={circle}
+      kind="answer"
+      message={answer}
+      textKey={`${circle.id}/${form}/${questionId}`}
+      characterLimit={LIMITS.answerLength}
+      hint={usePrintHint(circle)}
+      isCompact={isCompact}
+      onSend={(text) => sendAnswer(session, { circleId: circle.id, questionId, text })}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { LeadershipQuestion } from '@inkfold/core/issue/IssueContent';
+import { LIMITS } from '@inkfold/core/limits';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/context/SessionContext';
+import { useUnprintedQuestions } from '@/hooks/useContributions';
+import { sendQuestion } from '@/state/participation/contributionWrites';
+
+import { MessageEditor, type SentMessage } from './MessageEditor';
+import { TopicCard } from './TopicCard';
+import { usePrintHint } from './usePrintHint';
+
+export interface LeadershipCardProps {
+  circle: Circle;
+  audience: LeadershipQuestion['audience'];
+}
+
+/** The user's unprinted questions for the board or the boss, and the field for another. */
+export function AskLeadershipCard({ circle, audience }: LeadershipCardProps) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const questions = useUnprintedQuestions(circle.id, audience);
+  const hint = `${usePrintHint(circle)} ${t('participation.leadership.withName')}`;
+
+  function renderEditor(question?: SentMessage) {
+    const textKey = `${circle.id}/question/${question?.id ?? 'new'}`;
+    return (
+      <MessageEditor
+        key={textKey}
+        circle={circle}
+        kind="question"
+        message={question}
+        textKey={textKey}
+        characterLimit={LIMITS.questionLength}
+        hint={hint}
+        isCompact
+        onSend={(text) =>
+          sendQuestion(session, {
+            id: question?.id ?? randomUUID(),
+            circleId: circle.id,
+            audience,
+            text,
+          })
+        }
+      />
+    );
+  }
+
+  return (
+    <TopicCard
+      kicker={t(`participation.leadership.${audience}`)}
+      title={t('participation.leadership.prompt')}
+    >
+      {questions.map(renderEditor)}
+      {renderEditor()}
+    </TopicCard>
+  );
+}

@@ -1,0 +1,144 @@
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import type { Story } from '@inkfold/core/issue/IssueContent';
+import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/layout';
+import { useSession } from '@/context/SessionContext';
+import { createThemedStyles } from '@/context/ThemeContext';
+import type { OwnCircle } from '@/hooks/useCircles';
+import { useUnprintedLetters } from '@/hooks/useContributions';
+import { useToastAction } from '@/hooks/useToastAction';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { showToast } from '@/state/toastStore';
+
+import { AnswerEditor } from './AnswerEditor';
+import { LetterEditor } from './LetterEditor';
+import { ReactionRows } from './ReactionRows';
+import { ReportForm } from './ReportForm';
+
+interface ItemActionsProps extends OwnCircle {
+  item: PrintedItem;
+  onClose(): void;
+  onShareClipping(story: Story): void;
+}
+
+/** The actions that the user's role allows on `item`, and the form that each opens. */
+export function ItemActions({
+  circle,
+  membership,
+  item,
+  onClose,
+  onShareClipping,
+}: ItemActionsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { outbox, userId } = useSession();
+  const [form, setForm] = useState<'letter' | 'answer' | 'report' | null>(null);
+  const letter = useUnprintedLetters(circle.id).find(({ postId }) => postId === item.id);
+  const isEditor = isEditorRole(membership.role);
+  const isAuthor = item.authorId === userId;
+
+  const remove = useToastAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t(`participation.removal.titles.${item.type}`),
+      message: t('participation.removal.message'),
+      confirmLabel: t('participation.removal.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const target = { circleId: circle.id, targetType: item.type, targetId: item.id };
+    await outbox.callFunction('removeItem', target);
+    onClose();
+    showToast(t('participation.removal.done'));
+  });
+
+  function shareStory(story: Story) {
+    onClose();
+    onShareClipping(story);
+  }
+
+  if (form) {
+    const forms: Record<typeof form, ReactNode> = {
+      letter: <LetterEditor circle={circle} postId={item.id} letter={letter} />,
+      answer: <AnswerEditor circle={circle} questionId={item.id} form="reply" />,
+      report: <ReportForm circleId={circle.id} item={item} onSent={onClose} />,
+    };
+    return (
+      <Column gap="xs" style={styles.content}>
+        <Row gap="xs" style={styles.formHeader}>
+          <IconButton
+            icon="chevron-left"
+            label={t('participation.item.allActions')}
+            onPress={() => setForm(null)}
+          />
+          <AppText variant="strong" role="heading">
+            {t(`participation.item.forms.${form}`)}
+          </AppText>
+        </Row>
+        {forms[form]}
+      </Column>
+    );
+  }
+  return (
+    <View style={styles.content}>
+      {item.type === 'post' && !circle.isSpecialEdition && (
+        <ReactionRows
+          circle={circle}
+          postId={item.id}
+          letter={letter}
+          onOpenLetter={() => setForm('letter')}
+        />
+      )}
+      {item.type === 'post' && (
+        <ListRow
+          icon="content-cut"
+          title={t('participation.item.shareClipping')}
+          trailing={null}
+          onPress={() => shareStory(item)}
+        />
+      )}
+      {item.type === 'question' && isEditor && (
+        <ListRow
+          icon="reply-outline"
+          title={t('participation.item.forms.answer')}
+          trailing={null}
+          onPress={() => setForm('answer')}
+        />
+      )}
+      {!isAuthor && (
+        <ListRow
+          icon="flag-outline"
+          title={t('participation.item.forms.report')}
+          trailing={null}
+          onPress={() => setForm('report')}
+        />
+      )}
+      {(isAuthor || isEditor) && (
+        <ListRow
+          icon="trash-can-outline"
+          title={t('participation.removal.action')}
+          isDestructive
+          trailing={null}
+          onPress={remove.run}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: {
+    marginTop: SPACING.sm,
+    paddingTop: SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  formHeader: { marginLeft: -SPACING.md },
+}));

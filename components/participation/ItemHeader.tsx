@@ -1,0 +1,41 @@
+import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Stack';
+import { StoredPhoto } from '@/components/ui/StoredPhoto';
+import { RADIUS } from '@/constants/layout';
+
+/** Identifies the printed item that a sheet acts on. */
+export function ItemHeader({ circleId, item }: { circleId: string; item: PrintedItem }) {
+  const { t } = useTranslation();
+  const isPost = item.type === 'post';
+  const photo = isPost ? item.photos[0] : undefined;
+  const name = (isPost && item.bylineName) || item.authorName;
+  return (
+    <Row style={styles.fill}>
+      {photo && <StoredPhoto circleId={circleId} photoKey={photo.key} style={styles.photo} />}
+      <Column gap="xs" style={styles.fill}>
+        <AppText
+          variant={isPost ? 'subheading' : 'quote'}
+          role="heading"
+          numberOfLines={item.type === 'question' ? undefined : 3}
+          maxFontSizeMultiplier={1.5}
+        >
+          {isPost ? item.headline || item.body : item.text}
+        </AppText>
+        {name !== '' && (
+          <AppText variant="small" color="muted">
+            {t(`participation.item.byline.${item.type}`, { name })}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  photo: { width: 56, height: 56, borderRadius: RADIUS.sm },
+});

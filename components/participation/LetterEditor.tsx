@@ -1,0 +1,33 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { LIMITS } from '@inkfold/core/limits';
+import { randomUUID } from 'expo-crypto';
+
+import { useSession } from '@/context/SessionContext';
+import { sendLetter } from '@/state/participation/contributionWrites';
+
+import { MessageEditor, type SentMessage } from './MessageEditor';
+import { usePrintHint } from './usePrintHint';
+
+interface LetterEditorProps {
+  circle: Circle;
+  postId: string;
+  /** The user's unprinted letter on the post. */
+  letter: SentMessage | undefined;
+}
+
+export function LetterEditor({ circle, postId, letter }: LetterEditorProps) {
+  const session = useSession();
+  return (
+    <MessageEditor
+      circle={circle}
+      kind="letter"
+      message={letter}
+      textKey={`${circle.id}/letter/${postId}`}
+      characterLimit={LIMITS.letterLength}
+      hint={usePrintHint(circle)}
+      onSend={(text) =>
+        sendLetter(session, { id: letter?.id ?? randomUUID(), circleId: circle.id, postId, text })
+      }
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useSession } from '@/context/SessionContext';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useToastAction } from '@/hooks/useToastAction';
+import { useUnsentText } from '@/hooks/useUnsentText';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { withdrawContribution } from '@/state/participation/contributionWrites';
+
+import { MessageForm, type MessageFormProps } from './MessageForm';
+import { PrintStatusPill, type SentContribution } from './PrintStatusPill';
+
+export type SentMessage = SentContribution & { id: string; circleId: string; text: string };
+
+interface MessageEditorProps extends Pick<
+  MessageFormProps,
+  'textKey' | 'characterLimit' | 'hint' | 'isCompact' | 'onSend'
+> {
+  circle: Circle;
+  kind: 'letter' | 'answer' | 'question';
+  message: SentMessage | undefined;
+}
+
+/** Shows the form until there is a `message`, and then the message, which stays editable until printed. */
+export function MessageEditor({ circle, kind, message, ...formProps }: MessageEditorProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const session = useSession();
+  const unsent = useUnsentText(formProps.textKey);
+
+  const withdraw = useToastAction(async (target: SentMessage) => {
+    const isConfirmed = await requestConfirmation({
+      title: t(`participation.${kind}.withdrawTitle`),
+      message: t('participation.withdrawMessage'),
+      confirmLabel: t('participation.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await withdrawContribution(session, kind, target);
+  });
+
+  if (!message || unsent.text !== undefined) {
+    return (
+      <MessageForm
+        {...formProps}
+        key={formProps.textKey}
+        language={circle.language}
+        label={t(`participation.${kind}.label`)}
+        sendLabel={t(`participation.${kind}.send`)}
+        savedText={message?.text}
+        onCancel={message && unsent.clearText}
+      />
+    );
+  }
+  return (
+    <Column gap="xs" style={styles.message}>
+      <AppText variant="prose" color="onPage" selectable>
+        {message.text}
+      </AppText>
+      <Row gap="xs" isWrapping style={styles.footer}>
+        <Row style={styles.status}>
+          <PrintStatusPill circle={circle} contribution={message} />
+        </Row>
+        {!message.issueId && (
+          <Row gap="xs" style={styles.actions}>
+            <IconButton
+              icon="pencil-outline"
+              color="primary"
+              label={t(`participation.${kind}.edit`)}
+              onPress={() => unsent.setText(message.text)}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              color="primary"
+              label={t(`participation.${kind}.withdraw`)}
+              onPress={() => withdraw.run(message)}
+            />
+          </Row>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  message: {
+    padding: SPACING.md,
+    paddingBottom: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  footer: { justifyContent: 'space-between' },
+  status: { maxWidth: '100%', paddingVertical: SPACING.sm },
+  actions: { marginRight: -SPACING.sm },
+}));

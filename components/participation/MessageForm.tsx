@@ -1,0 +1,87 @@
+import type { Language } from '@inkfold/core/primitives';
+import { createMessageSchema } from '@inkfold/core/participation/createMessageSchema';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Hint } from '@/components/ui/Hint';
+import { Column, Row } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import { CONTROL_HEIGHT } from '@/constants/layout';
+import { useAction } from '@/hooks/useAction';
+import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
+
+export interface MessageFormProps {
+  /** The key of the unsent text. Remount the form when it changes. */
+  textKey: string;
+  label: string;
+  characterLimit: number;
+  language: Language;
+  hint: string;
+  sendLabel: string;
+  /** Shows only a one-line field until there is text. */
+  isCompact?: boolean;
+  /** The text of the message that is being edited. */
+  savedText?: string;
+  onSend(text: string): Promise<void>;
+  onCancel?(): void;
+}
+
+/** The field for a letter, an answer or a question. */
+export function MessageForm(props: MessageFormProps) {
+  const { textKey, label, characterLimit, savedText, onCancel } = props;
+  const { t } = useTranslation();
+  const schema = useMemo(() => createMessageSchema(characterLimit), [characterLimit]);
+  const field = useUnsentTextField(textKey, schema, savedText);
+  const { clearText } = useUnsentText(textKey);
+  const isCollapsed = props.isCompact && field.text === '' && !onCancel;
+
+  const send = useAction(async () => {
+    const text = field.validate();
+    if (text === null) return;
+    await props.onSend(text);
+    Keyboard.dismiss();
+    field.setText('');
+    clearText();
+  });
+
+  return (
+    <Column gap="sm">
+      <TextField
+        {...field.inputProps}
+        label={label}
+        placeholder={label}
+        isLabelHidden
+        multiline
+        characterLimit={isCollapsed ? undefined : characterLimit}
+        style={isCollapsed && styles.collapsedInput}
+      />
+      <Hint icon="lock-outline" text={props.hint} />
+      <ErrorBanner error={send.error} />
+      {!isCollapsed && (
+        <Row gap="sm" isWrapping>
+          {onCancel && (
+            <Button
+              label={t('common.cancel')}
+              variant="outline"
+              onPress={onCancel}
+              style={styles.button}
+            />
+          )}
+          <Button
+            label={savedText === undefined ? props.sendLabel : t('common.save')}
+            onPress={send.run}
+            style={styles.button}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  collapsedInput: { minHeight: CONTROL_HEIGHT - 2, maxHeight: CONTROL_HEIGHT - 2 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,50 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useHeart } from '@/hooks/useHeart';
+import { useNow } from '@/hooks/useNow';
+
+import type { SentMessage } from './MessageEditor';
+
+interface ReactionRowsProps {
+  circle: Circle;
+  postId: string;
+  letter: SentMessage | undefined;
+  onOpenLetter(): void;
+}
+
+/** The heart and the letter among a post's actions. */
+export function ReactionRows({ circle, postId, letter, onOpenLetter }: ReactionRowsProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { heart, toggleHeart } = useHeart(circle.id, postId);
+  const formatPrintNote = (sentAt = now) =>
+    t('participation.printsIn', { number: getPrintIssueNumber(circle, sentAt) });
+
+  function getHeartNote(): string {
+    if (!heart) return formatPrintNote();
+    if (heart.issueId) return t('participation.printed');
+    return `${formatPrintNote(heart.createdAt)} · ${t('participation.heart.undo')}`;
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={heart ? 'heart' : 'heart-outline'}
+        title={t(heart ? 'participation.heart.sent' : 'participation.heart.send')}
+        subtitle={getHeartNote()}
+        trailing={null}
+        onPress={toggleHeart}
+      />
+      <ListRow
+        icon={letter ? 'email-check-outline' : 'email-edit-outline'}
+        title={t(letter ? 'participation.letter.label' : 'participation.letter.write')}
+        subtitle={formatPrintNote(letter?.createdAt)}
+        trailing={null}
+        onPress={onOpenLetter}
+      />
+    </>
+  );
+}

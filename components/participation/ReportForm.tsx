@@ -1,0 +1,70 @@
+import { normalizeText } from '@inkfold/core/composition/normalizeText';
+import { LIMITS } from '@inkfold/core/limits';
+import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Column, Row } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import { useSession } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
+import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
+import { showToast } from '@/state/toastStore';
+
+const SUGGESTED_REASONS = ['hurtful', 'private', 'unsuitable', 'untrue'] as const;
+
+const reasonSchema = z.string().overwrite(normalizeText).max(LIMITS.reportReasonLength);
+
+interface ReportFormProps {
+  circleId: string;
+  item: ItemReference;
+  onSent(): void;
+}
+
+export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
+  const { t } = useTranslation();
+  const { outbox } = useSession();
+  const textKey = `${circleId}/report/${item.type}/${item.id}`;
+  const field = useUnsentTextField(textKey, reasonSchema);
+  const { clearText } = useUnsentText(textKey);
+
+  const send = useAction(async () => {
+    const reason = field.validate();
+    if (reason === null) return;
+    const target = { circleId, targetType: item.type, targetId: item.id };
+    await outbox.callFunction('reportItem', { ...target, reason });
+    clearText();
+    onSent();
+    showToast(t('participation.report.sent'));
+  });
+
+  return (
+    <Column>
+      <AppText color="muted">{t('participation.report.explanation')}</AppText>
+      <Row gap="sm" isWrapping>
+        {SUGGESTED_REASONS.map((reason) => t(`participation.report.reasons.${reason}`))
+          .filter((label) => !field.text.includes(label))
+          .map((label) => (
+            <Chip
+              key={label}
+              icon="plus"
+              label={label}
+              onPress={() => field.setText(`${field.text.trimEnd()} ${label}.`.trimStart())}
+            />
+          ))}
+      </Row>
+      <TextField
+        {...field.inputProps}
+        label={t('participation.report.label')}
+        multiline
+        characterLimit={LIMITS.reportReasonLength}
+      />
+      <ErrorBanner error={send.error} />
+      <Button label={t('participation.report.send')} variant="danger" onPress={send.run} />
+    </Column>
+  );
+}

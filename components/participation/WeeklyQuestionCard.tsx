@@ -1,0 +1,30 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { Question } from '@inkfold/core/documents/question';
+import { useTranslation } from 'react-i18next';
+
+import { Hint } from '@/components/ui/Hint';
+
+import { AnswerEditor } from './AnswerEditor';
+import { TopicCard } from './TopicCard';
+
+interface WeeklyQuestionCardProps {
+  circle: Circle;
+  question: Question;
+  isClosed: boolean;
+}
+
+export function WeeklyQuestionCard({ circle, question, isClosed }: WeeklyQuestionCardProps) {
+  const { t } = useTranslation();
+  const isRemoved = question.text === '';
+  return (
+    <TopicCard kicker={t('participation.weeklyQuestion.title')} title={question.text}>
+      {isRemoved && (
+        <Hint icon="information-outline" text={t('participation.weeklyQuestion.removed')} />
+      )}
+      {isClosed && <Hint icon="printer-outline" text={t('participation.weeklyQuestion.closed')} />}
+      {!isRemoved && !isClosed && (
+        <AnswerEditor circle={circle} questionId={question.id} form="weeklyAnswer" isCompact />
+      )}
+    </TopicCard>
+  );
+}

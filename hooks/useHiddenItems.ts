@@ -1,0 +1,16 @@
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+
+import { useSession } from '@/context/SessionContext';
+import { getOwnReportsSource } from '@/services/queries/participationSources';
+import { getItemKey, listHiddenItems } from '@/state/participation/listHiddenItems';
+
+import { useLiveData } from './useLiveData';
+import { useOutboxEntries } from './useOutbox';
+import { useStableArray } from './useStableArray';
+
+/** Returns what the user has reported or is removing. The array changes only when its items do. */
+export function useHiddenItems(circleId: string): RedactionTarget[] {
+  const reports = useLiveData(getOwnReportsSource(circleId, useSession().userId));
+  const entries = useOutboxEntries(circleId);
+  return useStableArray(listHiddenItems(reports.data ?? [], entries), getItemKey);
+}

@@ -1,0 +1,91 @@
+import { eventSchema } from '@inkfold/core/documents/event';
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { pollSchema, voteSchema } from '@inkfold/core/documents/poll';
+import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
+import { reactionSchema } from '@inkfold/core/documents/reaction';
+import { reportSchema } from '@inkfold/core/documents/report';
+
+import { createDocumentSource, createQuerySource } from './LiveSource';
+
+const MAX_PRINTED_QUESTION_COUNT = 50;
+
+/** Only the fields that a heart button reads, because a member's hearts accumulate for years. */
+export const heartSchema = reactionSchema.pick({ id: true, issueId: true, createdAt: true });
+
+/** Returns the id of a user's one heart, answer or vote for the post, question or poll `parentId`. */
+export function getOwnDocumentId(parentId: string, userId: string): string {
+  return `${parentId}_${userId}`;
+}
+
+export function getOpenIssueSource(circleId: string, issueId: string) {
+  return createDocumentSource(circleId, { path: `issues/${issueId}`, schema: issueSchema });
+}
+
+export function getQuestionSource(circleId: string, questionId: string) {
+  return createDocumentSource(circleId, {
+    path: `questions/${questionId}`,
+    schema: questionSchema,
+  });
+}
+
+export function getPollSource(circleId: string, pollId: string) {
+  return createDocumentSource(circleId, { path: `polls/${pollId}`, schema: pollSchema });
+}
+
+export function getAnswerSource(circleId: string, answerId: string) {
+  return createDocumentSource(circleId, { path: `answers/${answerId}`, schema: answerSchema });
+}
+
+export function getVoteSource(circleId: string, voteId: string) {
+  return createDocumentSource(circleId, { path: `votes/${voteId}`, schema: voteSchema });
+}
+
+export function getOwnHeartsSource(circleId: string, userId: string) {
+  return createQuerySource(circleId, {
+    collection: 'reactions',
+    schema: heartSchema,
+    where: { circleId, userId, kind: 'heart' },
+  });
+}
+
+export function getUnprintedLettersSource(circleId: string, userId: string) {
+  return createQuerySource(circleId, {
+    collection: 'reactions',
+    schema: reactionSchema,
+    where: { circleId, userId, kind: 'letter', issueId: null },
+  });
+}
+
+export function getUnprintedQuestionsSource(circleId: string, authorId: string, audience: string) {
+  return createQuerySource(circleId, {
+    collection: 'questions',
+    schema: questionSchema,
+    where: { circleId, authorId, audience, issueId: null },
+  });
+}
+
+export function getPrintedQuestionsSource(circleId: string, audience: string) {
+  return createQuerySource(circleId, {
+    collection: 'questions',
+    schema: questionSchema,
+    where: { circleId, audience, isPrinted: true },
+    orderBy: { field: 'createdAt', direction: 'desc' },
+    limit: MAX_PRINTED_QUESTION_COUNT,
+  });
+}
+
+export function getOwnReportsSource(circleId: string, reporterId: string) {
+  return createQuerySource(circleId, {
+    collection: 'reports',
+    schema: reportSchema,
+    where: { circleId, reporterId },
+  });
+}
+
+export function getEventsSource(circleId: string) {
+  return createQuerySource(circleId, {
+    collection: 'events',
+    schema: eventSchema,
+    where: { circleId },
+  });
+}

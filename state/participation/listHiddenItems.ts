@@ -1,0 +1,21 @@
+import type { Report } from '@inkfold/core/documents/report';
+import { redactionTargetSchema, type RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+
+import type { OutboxEntry } from '../outbox/OutboxEntry';
+
+export function getItemKey({ type, id }: RedactionTarget): string {
+  return `${type}/${id}`;
+}
+
+/** Returns the targets of `reports` and of the reports and removals in the outbox, each once, sorted. */
+export function listHiddenItems(reports: Report[], entries: OutboxEntry[]): RedactionTarget[] {
+  const requests = entries.flatMap(({ operation, status }) =>
+    operation.type === 'call' && status !== 'refused' ? [operation.request] : [],
+  );
+  const items = [...reports, ...requests].map(({ targetType, targetId }) =>
+    redactionTargetSchema.parse({ type: targetType, id: targetId }),
+  );
+  return [...new Map(items.map((item) => [getItemKey(item), item]))]
+    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
+    .map(([, item]) => item);
+}
