@@ -3,9 +3,12 @@ import type { Services } from '@/services/Services';
 
 import { clearStoredData } from './clearStoredData';
 import { Drafts } from './drafts/Drafts';
+import { IssueCache } from './issues/IssueCache';
+import { IssueStorage } from './issues/IssueStorage';
 import { Outbox } from './outbox/Outbox';
 import { loadUnsentTextStore, type UnsentTextStore } from './participation/unsentTextStore';
 import { PhotoCache } from './PhotoCache';
+import { loadReadingPositionStore, type ReadingPositionStore } from './readingPositionStore';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
 import { SnapshotCache } from './SnapshotCache';
 import { getCirclePath, getUserPath } from './storagePaths';
@@ -15,25 +18,34 @@ export interface Session {
   userId: string;
   drafts: Drafts;
   outbox: Outbox;
+  issues: IssueCache;
   photos: PhotoCache;
+  readingPositions: ReadingPositionStore;
   selection: SelectionStore;
   snapshots: SnapshotCache;
   unsentTexts: UnsentTextStore;
 }
 
 export async function loadSession(services: Services, userId: string): Promise<Session> {
-  const [drafts, outbox, selection, snapshots, unsentTexts] = await Promise.all([
-    Drafts.load(services, userId),
-    Outbox.load(services, userId),
-    loadSelectionStore(services.storage, userId),
-    SnapshotCache.load(services, userId),
-    loadUnsentTextStore(services.storage, userId),
-  ]);
+  const [drafts, outbox, issueStorage, readingPositions, selection, snapshots, unsentTexts] =
+    await Promise.all([
+      Drafts.load(services, userId),
+      Outbox.load(services, userId),
+      IssueStorage.load(services.storage, userId),
+      loadReadingPositionStore(services.storage, userId),
+      loadSelectionStore(services.storage, userId),
+      SnapshotCache.load(services, userId),
+      loadUnsentTextStore(services.storage, userId),
+    ]);
+  const photos = new PhotoCache(services, userId);
+  const issues = new IssueCache(services.database, issueStorage, photos);
   return {
     userId,
     drafts,
     outbox,
-    photos: new PhotoCache(services, userId),
+    issues,
+    photos,
+    readingPositions,
     selection,
     snapshots,
     unsentTexts,
@@ -51,6 +63,7 @@ export async function clearFormerCircles(
   const storedCircleIds = new Set(keys.flatMap((key) => key.slice(prefix.length).split('/', 1)));
   for (const circleId of storedCircleIds) {
     if (currentCircleIds.includes(circleId)) continue;
+    session.issues.storage.forgetRecords(({ issue }) => issue.circleId === circleId);
     session.snapshots.forgetCircle(circleId);
     await clearStoredData(services, getCirclePath(session.userId, circleId));
   }
@@ -61,5 +74,6 @@ export async function endSession(services: Services, session: Session): Promise<
   await services.auth.signOut();
   session.drafts.store.close();
   session.outbox.close();
+  session.issues.storage.forgetRecords(() => true);
   await clearStoredData(services, getUserPath(session.userId));
 }
