@@ -4,6 +4,8 @@ import { useServices } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
 import { useAsyncData } from '@/hooks/useAsyncData';
 import { useInviteLinks } from '@/hooks/useInviteLinks';
+import { useIssueLinks } from '@/hooks/useIssueLinks';
+import { useSignedOutReset } from '@/hooks/useSignedOutReset';
 import { loadSession } from '@/state/Session';
 
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -19,6 +21,8 @@ export function SessionGate() {
   );
   useEffect(() => services.auth.watchUserId(setUserId), [services]);
   useInviteLinks();
+  useIssueLinks();
+  useSignedOutReset(userId === null);
 
   if (session.error) throw session.error;
   if (userId === null) {

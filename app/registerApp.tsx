@@ -1,12 +1,17 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import type { Services } from '@/services/Services';
+import { handlePush } from '@/state/handlePush';
+import { getMessageContent } from '@/state/widgetContent';
 
 import { App } from './App';
 
 /** Starts the app. Each entry point calls it with its own services. */
 export function registerApp(services: Services): void {
   void SplashScreen.preventAutoHideAsync();
+  services.homeWidget.initialize(getMessageContent('signedOut', getDeviceLocale().language));
+  services.notifications.setPushHandler((data) => handlePush(services, data));
   registerRootComponent(() => <App services={services} />);
 }

@@ -1,14 +1,18 @@
 import type { AuthService } from './AuthService';
 import type { Backend } from './Backend';
+import type { CartoonRenderer } from './CartoonRenderer';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
 import type { Dictation } from './Dictation';
+import type { DraftingModel } from './DraftingModel';
 import type { FileSharing } from './FileSharing';
 import type { FileStore } from './FileStore';
+import type { HomeWidget } from './HomeWidget';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkSource } from './LinkSource';
 import type { LocationSource } from './LocationSource';
 import type { NativeViews } from './NativeViews';
+import type { Notifications } from './Notifications';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Speech } from './Speech';
 import type { StoreReview } from './StoreReview';
@@ -23,11 +27,15 @@ export interface FirebaseServices {
 
 /** What a phone provides and a browser or a test lacks. */
 export interface DeviceServices {
+  cartoonRenderer: CartoonRenderer;
   connectivity: Connectivity;
+  drafting: DraftingModel;
   dictation: Dictation;
   files: FileStore;
   fileSharing: FileSharing;
+  homeWidget: HomeWidget;
   links: LinkSource;
+  notifications: Notifications;
   location: LocationSource;
   photoPicker: PhotoPicker;
   speech: Speech;

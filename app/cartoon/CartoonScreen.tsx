@@ -1,5 +1,36 @@
+import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function CartoonScreen(_props: StaticScreenProps<{ circleId: string }>) {
-  return null;
+import { CartoonEditor } from '@/components/cartoon/CartoonEditor';
+import { CartoonPlanOffer } from '@/components/cartoon/CartoonPlanOffer';
+import { AppBar } from '@/components/ui/AppBar';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useAsyncData } from '@/hooks/useAsyncData';
+import { useCircle } from '@/hooks/useCircles';
+import { CartoonDraft } from '@/state/cartoon/CartoonDraft';
+
+export function CartoonScreen({
+  route,
+}: StaticScreenProps<{ circleId: string; photoKey?: string }>) {
+  const { circleId, photoKey } = route.params;
+  const { t } = useTranslation();
+  const services = useServices();
+  const { userId } = useSession();
+  const ownCircle = useCircle(circleId);
+  const draft = useAsyncData(circleId, () => CartoonDraft.load(services, userId, circleId));
+
+  if (!ownCircle.data || !draft.data) {
+    return (
+      <Screen header={<AppBar title={t('cartoon.title.cartoon')} leading="close" />}>
+        <LoadingState state={ownCircle.data ? draft : ownCircle} />
+      </Screen>
+    );
+  }
+  const { circle } = ownCircle.data;
+  if (!getEntitlements(circle).hasExtras) return <CartoonPlanOffer circleId={circleId} />;
+  return <CartoonEditor circle={circle} draft={draft.data} suggestedPhotoKey={photoKey} />;
 }

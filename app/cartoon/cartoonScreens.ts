@@ -1,3 +1,5 @@
 import { CartoonScreen } from './CartoonScreen';
 
-export const cartoonScreens = { Cartoon: CartoonScreen };
+export const cartoonScreens = {
+  Cartoon: { screen: CartoonScreen, options: { animation: 'slide_from_bottom' } },
+} as const;

@@ -3,12 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { viewCapture } from '@/services/device/viewCapture';
 import type { DeviceServices } from '@/services/Services';
 
+import { browserCartoonRenderer } from './adapters/browserCartoonRenderer';
 import { browserConnectivity } from './adapters/browserConnectivity';
 import { browserDictation } from './adapters/browserDictation';
+import { browserDraftingModel } from './adapters/browserDraftingModel';
 import { browserFileSharing } from './adapters/browserFileSharing';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserLinkSource } from './adapters/browserLinkSource';
 import { browserLocationSource } from './adapters/browserLocationSource';
+import { browserNotifications } from './adapters/browserNotifications';
 import { browserPhotoPicker } from './adapters/browserPhotoPicker';
 import { browserViews } from './adapters/browserViews';
 import { silentSpeech } from './adapters/silentSpeech';
@@ -16,11 +19,19 @@ import { recordDeviceCall } from './recordDeviceCall';
 
 export function createPreviewServices(): DeviceServices {
   return {
+    cartoonRenderer: browserCartoonRenderer,
     connectivity: browserConnectivity,
+    drafting: browserDraftingModel,
     dictation: browserDictation,
     files: browserFileStore,
     fileSharing: browserFileSharing,
+    homeWidget: {
+      initialize() {},
+      setContent: async ({ photoBase64, ...content }) =>
+        recordDeviceCall('setWidgetContent', { ...content, hasPhoto: photoBase64 !== '' }),
+    },
     links: browserLinkSource,
+    notifications: browserNotifications,
     location: browserLocationSource,
     photoPicker: browserPhotoPicker,
     speech: silentSpeech,

@@ -1,3 +1,80 @@
 import type { cartoon as english } from '../en/cartoon';
 
-export const cartoon: typeof english = {};
+export const cartoon: typeof english = {
+  title: { cartoon: 'Cartoon der Woche', comic: 'Comic der Woche' },
+  panel: 'Bild {{number}}',
+  panelDrawing: 'Zeichnung von Bild {{number}}',
+  addPanel: 'Bild hinzufügen',
+  comicHint: 'Mit bis zu drei weiteren wird es ein Comic.',
+  moveEarlier: 'Nach vorn',
+  drawing: 'Wird gezeichnet',
+  drawingFailed:
+    'Dieses Foto ließ sich nicht zeichnen. Versuch es noch einmal oder nimm ein anderes.',
+  empty: {
+    title: 'Vom Foto zum Cartoon',
+    message:
+      'Ein Foto wird zum Cartoon, zwei bis vier zum Comic. Nahaufnahmen gelingen am besten. Das Zeichnen übernimmt dein Handy.',
+  },
+  photos: {
+    recent: 'Aus deinen Beiträgen',
+    recentPhoto: 'Foto {{number}} aus deinen Beiträgen',
+    library: 'Fotos auswählen',
+    camera: 'Foto aufnehmen',
+    permissionDenied:
+      'Inkfold darf nicht auf Kamera oder Fotos zugreifen. Du kannst es in den Einstellungen deines Handys erlauben.',
+    unreadable: 'Ein Foto war nicht lesbar und wurde ausgelassen.',
+    expired: 'Dieses Foto ist nicht mehr verfügbar. Bitte wähle ein anderes.',
+  },
+  crop: {
+    title: 'Ausschnitt',
+    hint: 'Zieh und zoome. Große Gesichter gelingen am besten.',
+    zoom: 'Vergrößerung',
+    left: 'Foto nach links schieben',
+    right: 'Foto nach rechts schieben',
+    up: 'Foto nach oben schieben',
+    down: 'Foto nach unten schieben',
+  },
+  lines: { title: 'Strich', fine: 'Fein', medium: 'Mittel', bold: 'Kräftig' },
+  speech: {
+    title: 'Sprechblase',
+    placeholder: 'Wer sagt hier was?',
+    shorten: 'Kürze zuerst diese Sprechblase.',
+    topLeft: 'Oben links',
+    topRight: 'Oben rechts',
+    bottomLeft: 'Unten links',
+    bottomRight: 'Unten rechts',
+  },
+  remove: {
+    action: 'Bild entfernen',
+    title: 'Dieses Bild entfernen?',
+    message: 'Ausschnitt und Sprechblase gehen verloren. Dein Originalfoto bleibt.',
+    confirm: 'Entfernen',
+  },
+  review: {
+    title: 'Ein letzter Blick',
+    headline: 'Titel',
+    caption: 'Bildunterschrift (optional)',
+    secret: 'Bis {{time}} siehst nur du das.',
+    edit: 'Ändern',
+    submit: 'Einreichen',
+    submitted: {
+      cartoon: 'Dein Cartoon steht in der nächsten Ausgabe.',
+      comic: 'Dein Comic steht in der nächsten Ausgabe.',
+    },
+  },
+  suggestion: {
+    withPhoto: 'Dein neuestes Foto, in Tusche. Fehlt nur noch die Pointe.',
+    withoutPhoto: 'Mach aus einem deiner Fotos eine Zeichnung für die nächste Ausgabe.',
+    free: 'Dein neuestes Foto, in Tusche. Mit einem Tarif kommt es in die Zeitung.',
+    accept: 'Cartoon machen',
+    learnMore: 'Ansehen',
+  },
+  offer: {
+    title: 'Eine Witzseite für eure Zeitung',
+    message: 'Cartoons und Comics gibt es in den Tarifen Plus und Verein & Firma.',
+    drawings: 'Deine Fotos als Tuschezeichnung, direkt auf dem Handy',
+    comics: 'Sprechblasen und Comics mit bis zu vier Bildern',
+    everyone: 'Eine Person zahlt, der ganze Kreis zeichnet',
+    seePlans: 'Tarife ansehen',
+  },
+};

@@ -1,1 +1,77 @@
-export const cartoon = {};
+export const cartoon = {
+  title: { cartoon: 'Cartoon of the week', comic: 'Comic of the week' },
+  panel: 'Panel {{number}}',
+  panelDrawing: 'Drawing of panel {{number}}',
+  addPanel: 'Add a panel',
+  comicHint: 'Add up to three more for a comic.',
+  moveEarlier: 'Move earlier',
+  drawing: 'Drawing',
+  drawingFailed: 'This photo could not be drawn. Try again, or choose another.',
+  empty: {
+    title: 'From photo to cartoon',
+    message:
+      'One photo makes a cartoon, two to four a comic. Close-ups work best. Your phone does the drawing.',
+  },
+  photos: {
+    recent: 'From your posts',
+    recentPhoto: 'Photo {{number}} from your posts',
+    library: 'Choose photos',
+    camera: 'Take a photo',
+    permissionDenied:
+      'Inkfold has no access to your camera or photos. You can allow it in your phone’s settings.',
+    unreadable: 'A photo could not be read and was left out.',
+    expired: 'That photo is no longer available. Please choose another.',
+  },
+  crop: {
+    title: 'Crop',
+    hint: 'Drag and zoom. Big faces draw best.',
+    zoom: 'Zoom',
+    left: 'Move photo left',
+    right: 'Move photo right',
+    up: 'Move photo up',
+    down: 'Move photo down',
+  },
+  lines: { title: 'Lines', fine: 'Fine', medium: 'Medium', bold: 'Bold' },
+  speech: {
+    title: 'Speech bubble',
+    placeholder: 'What are they saying?',
+    shorten: 'Shorten this speech bubble first.',
+    topLeft: 'Top left',
+    topRight: 'Top right',
+    bottomLeft: 'Bottom left',
+    bottomRight: 'Bottom right',
+  },
+  remove: {
+    action: 'Remove panel',
+    title: 'Remove this panel?',
+    message: 'Its crop and speech bubble go with it. Your original photo stays.',
+    confirm: 'Remove',
+  },
+  review: {
+    title: 'One last look',
+    headline: 'Title',
+    caption: 'Caption (optional)',
+    secret: 'Only you can see this until {{time}}.',
+    edit: 'Edit',
+    submit: 'Submit',
+    submitted: {
+      cartoon: 'Your cartoon is in the next issue.',
+      comic: 'Your comic is in the next issue.',
+    },
+  },
+  suggestion: {
+    withPhoto: 'Your latest photo, in ink. All it needs is a punchline.',
+    withoutPhoto: 'Turn one of your photos into a drawing for the next issue.',
+    free: 'Your latest photo, in ink. With a plan, it can go in the paper.',
+    accept: 'Make a cartoon',
+    learnMore: 'Take a look',
+  },
+  offer: {
+    title: 'Give your paper a funny page',
+    message: 'Cartoons and comics come with the Plus and Club plans.',
+    drawings: 'Your photos as ink drawings, made on your phone',
+    comics: 'Speech bubbles, and comics of up to four panels',
+    everyone: 'One person buys, the whole circle draws',
+    seePlans: 'See the plans',
+  },
+};

@@ -1,1 +1,45 @@
-export const device = {};
+export const device = {
+  notNow: 'Not now',
+  notifications: {
+    promptTitle: 'Know when it’s out',
+    promptMessage: 'We’ll tell you the moment {{name}} is published. At night, without a sound.',
+    promptMessageEditor:
+      'We’ll tell you when {{name}} is published, and when a reader reports something. At night, without a sound.',
+    allow: 'Notify me',
+    silentChannel: '{{name}} (at night)',
+    channels: {
+      issuePublished: 'New issues',
+      reminder: 'Reminders to write',
+      report: 'Reported posts',
+      joinRefused: 'Paper is full',
+    },
+  },
+  drafting: {
+    start: 'Draft with AI',
+    tooShort: 'Jot down a few words first: who, what and where.',
+    tooLong: 'Shorten your notes to {{limit}} characters first.',
+    writing: 'Writing your draft…',
+    onDevice: 'Written on this phone. Nothing is sent to an AI service.',
+    failed: 'No usable draft came out this time. Your notes are unchanged.',
+    keepNotes: 'Keep my notes',
+    yourNotes: 'Your notes',
+    suggestion: 'Suggestion',
+    headline: 'Suggested headline',
+    body: 'Suggested text',
+    checkFacts: 'AI can get things wrong. Check names and facts.',
+    accept: 'Use this draft',
+    edit: 'Edit',
+    discard: 'Discard',
+    undo: 'Undo AI draft',
+    undoTitle: 'Go back to your notes?',
+    undoMessage: 'The changes you made to the draft will be lost.',
+    undoConfirm: 'Restore my notes',
+  },
+  widget: {
+    signedOut: 'Sign in to see your latest issue here.',
+    noCircle: 'Create or join a paper to see it here.',
+    firstIssue: 'The first issue is in the making.',
+    quietWeek: 'A quiet week',
+    next: 'Next: {{time}}',
+  },
+};

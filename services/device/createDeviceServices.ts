@@ -1,13 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { homeWidget } from '@/widgets/homeWidget';
+
 import type { DeviceServices } from '../Services';
+import { cartoonRenderer } from './cartoon/cartoonRenderer';
 import { createConnectivity } from './createConnectivity';
 import { dictation } from './dictation';
+import { draftingModel } from './draftingModel';
 import { fileSharing } from './fileSharing';
 import { fileStore } from './fileStore';
 import { linkSource } from './linkSource';
 import { locationSource } from './locationSource';
 import { nativeViews } from './nativeViews';
+import { notifications } from './notifications';
 import { photoPicker } from './photoPicker';
 import { speech } from './speech';
 import { storeReview } from './storeReview';
@@ -16,11 +21,15 @@ import { viewCapture } from './viewCapture';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    cartoonRenderer,
     connectivity: createConnectivity(),
+    drafting: draftingModel,
     dictation,
     files: fileStore,
     fileSharing,
+    homeWidget,
     links: linkSource,
+    notifications,
     location: locationSource,
     photoPicker,
     speech,

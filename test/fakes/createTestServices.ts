@@ -2,6 +2,7 @@ import { AppError } from '@inkfold/core/errors';
 import { TextInput, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { FakeNotifications } from './FakeNotifications';
 import { FakeSpeech } from './FakeSpeech';
 import { MemoryDatabase } from './MemoryDatabase';
 import { MemoryFileStore } from './MemoryFileStore';
@@ -58,7 +59,16 @@ export function createTestServices(userId = 'anna') {
   return {
     auth: createAuth(userId),
     backend: createBackend(connectivity),
+    cartoonRenderer: {
+      drawCartoon: jest.fn(async (_uri, _crop, lineStrength) => `${lineStrength} drawing`),
+      addSpeechBubble: jest.fn(async (drawing, speech) => `${drawing} saying ${speech}`),
+    },
     connectivity,
+    drafting: {
+      isAvailable: jest.fn(() => false),
+      labelPhoto: jest.fn(async () => []),
+      generateDraft: jest.fn(),
+    },
     database: new MemoryDatabase(connectivity),
     dictation: { startRecording: jest.fn(async () => ({ status: 'unavailable' })) },
     files: new MemoryFileStore(),
@@ -68,7 +78,9 @@ export function createTestServices(userId = 'anna') {
       shareFile: jest.fn(async () => {}),
       printFile: jest.fn(async () => {}),
     },
+    homeWidget: { initialize: jest.fn(), setContent: jest.fn(async () => {}) },
     links: createLinks(),
+    notifications: new FakeNotifications(),
     location: { getCoarseLocation: jest.fn(async () => ({ status: 'permissionDenied' })) },
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'canceled' })) },
     speech: new FakeSpeech(),

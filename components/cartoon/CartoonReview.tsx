@@ -1,0 +1,151 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { postContentSchema } from '@inkfold/core/documents/post';
+import { useNavigation } from '@react-navigation/native';
+import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppBar } from '@/components/ui/AppBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Hint } from '@/components/ui/Hint';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useAction } from '@/hooks/useAction';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTextField, type TextFieldState } from '@/hooks/useTextField';
+import { getCartoonKind, type CartoonDraft } from '@/state/cartoon/CartoonDraft';
+import { showToast } from '@/state/toastStore';
+
+import { PanelImage } from './PanelImage';
+
+const MAX_CAPTION_LENGTH = 200;
+
+interface CartoonReviewProps {
+  circle: Circle;
+  draft: CartoonDraft;
+  onEdit(): void;
+}
+
+/** The panels as they will print, with the title and the caption. */
+export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  // Not subscribed, so that the panels stay visible while the screen closes after the submit.
+  const [{ panels, ...initialText }] = useState(draft.store.getState);
+  const headline = useTextField(
+    postContentSchema.shape.headline.trim().min(1),
+    initialText.headline,
+  );
+  const caption = useTextField(
+    postContentSchema.shape.body.max(MAX_CAPTION_LENGTH),
+    initialText.caption,
+  );
+  const kind = getCartoonKind(panels);
+
+  const submit = useAction(async () => {
+    await draft.submit();
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    showToast(t(`cartoon.review.submitted.${kind}`));
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  useBackHandler(!submit.isPending, onEdit);
+
+  function getInputProps(name: 'headline' | 'caption', field: TextFieldState) {
+    return {
+      ...field.inputProps,
+      label: t(`cartoon.review.${name}`),
+      editable: !submit.isPending,
+      onChangeText(text: string) {
+        field.setText(text);
+        draft.store.setState({ [name]: text });
+      },
+    };
+  }
+
+  function submitIfValid() {
+    if (![headline.validate(), caption.validate()].includes(null)) void submit.run();
+  }
+
+  return (
+    <Screen
+      header={<AppBar title={t('cartoon.review.title')} leading="close" />}
+      footer={
+        <>
+          <ErrorBanner error={submit.error} />
+          <Row gap="sm" isWrapping>
+            <Button
+              label={t('cartoon.review.edit')}
+              variant="outline"
+              isDisabled={submit.isPending}
+              style={styles.edit}
+              onPress={onEdit}
+            />
+            <Button
+              label={t('cartoon.review.submit')}
+              isLoading={submit.isPending}
+              style={styles.submit}
+              onPress={submitIfValid}
+            />
+          </Row>
+        </>
+      }
+    >
+      <TextField {...getInputProps('headline', headline)} />
+      <Column gap="sm" style={styles.paper}>
+        <AppText variant="overline" color="onSheetMuted">
+          {t(`cartoon.title.${kind}`)}
+        </AppText>
+        {headline.text !== '' && (
+          <AppText variant="title" color="onSheet">
+            {headline.text}
+          </AppText>
+        )}
+        <Row gap="sm" isWrapping style={styles.panels}>
+          {panels.map((panel, index) => (
+            <PanelImage
+              key={panel.id}
+              draft={draft}
+              panel={panel}
+              label={`${t('cartoon.panelDrawing', { number: index + 1 })} ${panel.speech}`}
+              style={{ width: kind === 'comic' ? '48%' : '100%' }}
+            />
+          ))}
+        </Row>
+        {caption.text !== '' && (
+          <AppText variant="quote" color="onSheet" isCentered>
+            {caption.text}
+          </AppText>
+        )}
+      </Column>
+      <TextField {...getInputProps('caption', caption)} />
+      {circle.openIssue && (
+        <Hint
+          icon="lock-outline"
+          text={t('cartoon.review.secret', {
+            time: formatter.formatPublishTime(circle.openIssue.publishAt, circle.timeZone),
+          })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  paper: {
+    padding: SPACING.lg,
+    borderRadius: RADIUS.xs,
+    backgroundColor: colors.sheet,
+    boxShadow: SHADOWS.paper,
+  },
+  panels: { justifyContent: 'center' },
+  edit: { flexGrow: 1 },
+  submit: { flexGrow: 3 },
+}));

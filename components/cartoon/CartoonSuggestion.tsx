@@ -1,0 +1,39 @@
+import { getEntitlements } from '@inkfold/core/plans/entitlements';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SuggestionCard } from '@/components/ui/SuggestionCard';
+import type { OwnCircle } from '@/hooks/useCircles';
+import { useDismissal } from '@/hooks/useDismissal';
+import { useRecentPhotos } from '@/hooks/useRecentPhotos';
+
+import { SampleDrawing } from './SampleDrawing';
+
+/** Offers the member's latest photo as a cartoon: once an issue, and in a free circle only once. */
+export function CartoonSuggestion({ circle }: OwnCircle) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: circleId, openIssue, isSpecialEdition } = circle;
+  const { hasExtras } = getEntitlements(circle);
+  const { isLoaded, hasSubmittedCartoon, photoKeys } = useRecentPhotos(circleId);
+  const version = hasExtras && openIssue ? openIssue.id : 'once';
+  const { isDismissed, dismiss } = useDismissal(circleId, 'cartoon', version);
+  const [photoKey] = photoKeys;
+  const isOffered = isLoaded && !isSpecialEdition && (hasExtras || photoKey !== undefined);
+  if (!isOffered || isDismissed || hasSubmittedCartoon) return null;
+
+  const variant = !hasExtras ? 'free' : photoKey ? 'withPhoto' : 'withoutPhoto';
+  return (
+    <SuggestionCard
+      picture={<SampleDrawing circleId={circleId} photoKey={photoKey} style={styles.drawing} />}
+      title={t('cartoon.title.cartoon')}
+      message={t(`cartoon.suggestion.${variant}`)}
+      acceptLabel={t(hasExtras ? 'cartoon.suggestion.accept' : 'cartoon.suggestion.learnMore')}
+      onAccept={() => navigation.navigate('Cartoon', { circleId, photoKey })}
+      onDismiss={dismiss}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ drawing: { width: 96, transform: [{ rotate: '-2deg' }] } });

@@ -1,0 +1,16 @@
+import type { ComponentProps } from 'react';
+
+import type { CartoonDraft, Panel } from '@/state/cartoon/CartoonDraft';
+
+import { DrawingFrame } from './DrawingFrame';
+import { usePanelImage } from './usePanelImage';
+
+interface PanelImageProps extends Pick<ComponentProps<typeof DrawingFrame>, 'label' | 'style'> {
+  draft: CartoonDraft;
+  panel: Panel;
+}
+
+export function PanelImage({ draft, panel, ...frameProps }: PanelImageProps) {
+  const { base64, isBusy } = usePanelImage(draft, panel);
+  return <DrawingFrame base64={base64} isBusy={isBusy} {...frameProps} />;
+}

@@ -1,0 +1,91 @@
+import type { ArticleText } from '@inkfold/core/drafting/ArticleText';
+import { findNotesProblem } from '@inkfold/core/drafting/findNotesProblem';
+import { LIMITS } from '@inkfold/core/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { useServices } from '@/context/ServicesContext';
+import { useAsyncData } from '@/hooks/useAsyncData';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { draftArticle, type DraftRequest } from '@/state/draftArticle';
+import { showToast } from '@/state/toastStore';
+
+import { DraftProgress } from './DraftProgress';
+import { DraftReview } from './DraftReview';
+
+interface DraftWithAiButtonProps extends DraftRequest {
+  /** Replaces the post's text: with the accepted draft, or on undo with the notes. */
+  onApply(text: ArticleText): void;
+}
+
+/** The chip, its review sheet and the undo. Renders nothing where the phone has no model. */
+export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProps) {
+  const { t } = useTranslation();
+  const { drafting } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const [requestCount, setRequestCount] = useState(0);
+  const [undo, setUndo] = useState<{ notes: ArticleText; accepted: ArticleText } | null>(null);
+  const draft = useAsyncData(requestCount > 0 ? String(requestCount) : null, () =>
+    draftArticle(drafting, request),
+  );
+  if (!drafting.isAvailable()) return null;
+
+  const notes = { headline: request.headline, body: request.body };
+
+  function startDraft() {
+    const problem = findNotesProblem(notes);
+    if (problem) return showToast(t(`device.drafting.${problem}`, { limit: LIMITS.bodyLength }));
+    setRequestCount(requestCount + 1);
+    setIsOpen(true);
+  }
+
+  function acceptDraft(accepted: ArticleText) {
+    setUndo({ notes, accepted });
+    onApply(accepted);
+    setIsOpen(false);
+  }
+
+  async function restoreNotes() {
+    if (!undo) return;
+    const isEdited = notes.headline !== undo.accepted.headline || notes.body !== undo.accepted.body;
+    const canRestore =
+      !isEdited ||
+      (await requestConfirmation({
+        title: t('device.drafting.undoTitle'),
+        message: t('device.drafting.undoMessage'),
+        confirmLabel: t('device.drafting.undoConfirm'),
+        isDestructive: true,
+      }));
+    if (!canRestore) return;
+    onApply(undo.notes);
+    setUndo(null);
+  }
+
+  return (
+    <>
+      {undo ? (
+        <Chip icon="undo" label={t('device.drafting.undo')} onPress={restoreNotes} />
+      ) : (
+        <Chip icon="creation-outline" label={t('device.drafting.start')} onPress={startDraft} />
+      )}
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('device.drafting.start')}>
+        {draft.data ? (
+          <DraftReview
+            notes={undo?.notes ?? notes}
+            draft={draft.data}
+            onAccept={acceptDraft}
+            onDiscard={() => setIsOpen(false)}
+          />
+        ) : (
+          <DraftProgress
+            hasFailed={Boolean(draft.error)}
+            onRetry={draft.retry}
+            onCancel={() => setIsOpen(false)}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}

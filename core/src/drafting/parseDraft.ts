@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { normalizeLine, normalizeText } from '../composition/normalizeText';
+import { LIMITS } from '../limits';
+import type { ArticleText } from './ArticleText';
+
+const MARKDOWN_MARKERS = /\*\*|^#+ /gm;
+const THOUSANDS_SEPARATOR = /(\d)[.,](?=\d{3}\b)/g;
+
+function removeMarkdown(text: string): string {
+  return text.replace(MARKDOWN_MARKERS, '');
+}
+
+const draftSchema = z.object({
+  headline: z
+    .string()
+    .overwrite((text) => normalizeLine(removeMarkdown(text)))
+    .min(1)
+    .max(LIMITS.headlineLength),
+  body: z
+    .string()
+    .overwrite((text) => normalizeText(removeMarkdown(text)))
+    .min(1)
+    .max(LIMITS.bodyLength),
+});
+
+function listNumbers({ headline, body }: ArticleText): number[] {
+  const text = `${headline}\n${body}`.replace(THOUSANDS_SEPARATOR, '$1');
+  return (text.match(/\d+/g) ?? []).map(Number);
+}
+
+/** Returns null if `response` is malformed, exceeds a limit, or has a number that `notes` lacks. */
+export function parseDraft(response: unknown, notes: ArticleText): ArticleText | null {
+  const draft = draftSchema.safeParse(response).data;
+  if (!draft) return null;
+  const knownNumbers = new Set(listNumbers(notes));
+  return listNumbers(draft).every((number) => knownNumbers.has(number)) ? draft : null;
+}

@@ -1,0 +1,3 @@
+import type { DraftingModel } from '../DraftingModel';
+
+export declare const draftingModel: DraftingModel;

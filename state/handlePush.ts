@@ -1,0 +1,37 @@
+import { circleSchema } from '@inkfold/core/documents/circle';
+import type { PushData } from '@inkfold/core/pushData';
+
+import type { AuthService } from '@/services/AuthService';
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import type { Services } from '@/services/Services';
+
+import { loadDeviceStore } from './deviceStore';
+import { PhotoCache } from './PhotoCache';
+import { resetDevice } from './resetDevice';
+import { loadWidgetContent } from './widgetContent';
+
+async function getUserId(auth: AuthService): Promise<string | null> {
+  let unsubscribe = () => {};
+  const userId = await new Promise<string | null>((resolve) => {
+    unsubscribe = auth.watchUserId(resolve);
+  });
+  unsubscribe();
+  return userId;
+}
+
+/** Runs for each incoming push, possibly without any UI, and puts a new issue into the widget. */
+export async function handlePush(services: Services, { kind, circleId }: PushData): Promise<void> {
+  const { auth, database, files, homeWidget, storage } = services;
+  const userId = await getUserId(auth);
+  const language =
+    (await loadDeviceStore(storage)).getState().language ?? getDeviceLocale().language;
+  // An offline sign-out on Android leaves the token valid until this first chance to revoke it.
+  if (userId === null) return resetDevice(services, language);
+  if (kind !== 'issuePublished') return;
+
+  const circle = await database.getDocument({ path: `circles/${circleId}`, schema: circleSchema });
+  if (!circle) return;
+  const photos = new PhotoCache(services, userId);
+  const content = await loadWidgetContent({ files, photos }, circle, language);
+  if ((await getUserId(auth)) === userId) await homeWidget.setContent(content);
+}

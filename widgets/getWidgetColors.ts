@@ -1,0 +1,19 @@
+import type { PaperStyleId } from '@inkfold/core/primitives';
+import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import { z } from 'zod';
+
+import type { ColorScheme } from '@/constants/colors';
+
+const hexColorSchema = z.templateLiteral(['#', z.string()]);
+const widgetColorsSchema = z.object({
+  background: hexColorSchema,
+  text: hexColorSchema,
+  muted: hexColorSchema,
+  accent: hexColorSchema,
+});
+export type WidgetColors = z.infer<typeof widgetColorsSchema>;
+
+/** Returns the paper's colours, narrowed to the hex type that Android widgets require. */
+export function getWidgetColors(styleId: PaperStyleId, colorScheme: ColorScheme): WidgetColors {
+  return widgetColorsSchema.parse(getPalette(styleId, colorScheme));
+}

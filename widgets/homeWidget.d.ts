@@ -1,0 +1,3 @@
+import type { HomeWidget } from '@/services/HomeWidget';
+
+export declare const homeWidget: HomeWidget;

@@ -1,0 +1,33 @@
+import { File } from 'expo-file-system';
+import { createWidget, widgetsDirectory } from 'expo-widgets';
+
+import type { HomeWidget } from '@/services/HomeWidget';
+
+import { getWidgetColors } from './getWidgetColors';
+import { IosIssueWidget, type IosWidgetProps } from './IosIssueWidget';
+
+// The name must equal the one in app.config.ts.
+const widget = createWidget<IosWidgetProps>('LatestIssue', IosIssueWidget);
+
+/** Writes to the app group's directory, the only one that the extension can read. */
+function replacePhoto(photoBase64: string): string {
+  const file = new File(widgetsDirectory, 'lead-photo.jpg');
+  if (file.exists) file.delete();
+  if (photoBase64 === '') return '';
+  file.create();
+  file.write(photoBase64, { encoding: 'base64' });
+  return file.uri;
+}
+
+export const homeWidget: HomeWidget = {
+  // The extension draws from the stored timeline, without starting the app.
+  initialize() {},
+
+  async setContent({ photoBase64, ...content }) {
+    const colors = {
+      light: getWidgetColors(content.styleId, 'light'),
+      dark: getWidgetColors(content.styleId, 'dark'),
+    };
+    widget.updateSnapshot({ issue: { ...content, colors, photoUri: replacePhoto(photoBase64) } });
+  },
+};
