@@ -41,6 +41,9 @@ export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperS
 
   return {
     locale,
+    /** `January 2027` */
+    formatMonth: (date: string) =>
+      formatInstant(Date.parse(date), 'UTC', { month: 'long', year: 'numeric' }),
     /** `10 January` */
     formatDayMonth: (date: string) =>
       formatInstant(Date.parse(date), 'UTC', { day: 'numeric', month: 'long' }),

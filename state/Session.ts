@@ -8,6 +8,7 @@ import { IssueStorage } from './issues/IssueStorage';
 import { Outbox } from './outbox/Outbox';
 import { loadUnsentTextStore, type UnsentTextStore } from './participation/unsentTextStore';
 import { PhotoCache } from './PhotoCache';
+import { PuzzleProgressCache } from './PuzzleProgressCache';
 import { loadReadingPositionStore, type ReadingPositionStore } from './readingPositionStore';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
 import { SnapshotCache } from './SnapshotCache';
@@ -20,6 +21,7 @@ export interface Session {
   outbox: Outbox;
   issues: IssueCache;
   photos: PhotoCache;
+  puzzles: PuzzleProgressCache;
   readingPositions: ReadingPositionStore;
   selection: SelectionStore;
   snapshots: SnapshotCache;
@@ -46,6 +48,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
     issues,
     photos,
     readingPositions,
+    puzzles: new PuzzleProgressCache(services.storage, userId),
     selection,
     snapshots,
     unsentTexts,

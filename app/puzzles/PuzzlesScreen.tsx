@@ -1,11 +1,62 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PuzzlesScreen(
-  _props: StaticScreenProps<{
-    circleId: string;
-    issueId: string;
-    puzzle?: 'crossword' | 'sudoku' | 'quiz';
-  }>,
-) {
-  return null;
+import { CrosswordGame } from '@/components/puzzles/CrosswordGame';
+import { PuzzleOverview } from '@/components/puzzles/PuzzleOverview';
+import { QuizGame } from '@/components/puzzles/QuizGame';
+import { SudokuGame } from '@/components/puzzles/SudokuGame';
+import { AppBar } from '@/components/ui/AppBar';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/context/SessionContext';
+import { useAsyncData } from '@/hooks/useAsyncData';
+import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { useIssueContent } from '@/hooks/useIssueContent';
+import type { PuzzleKind } from '@/state/PuzzleProgressCache';
+
+/** Shows `puzzle`, or the overview if it is not given or the issue lacks it. */
+export function PuzzlesScreen({
+  route,
+}: StaticScreenProps<{ circleId: string; issueId: string; puzzle?: PuzzleKind }>) {
+  const { circleId, issueId, puzzle } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { puzzles } = useSession();
+  const issue = useIssueContent(circleId, issueId);
+  const hiddenItems = useHiddenItems(circleId);
+  const content = useMemo(
+    () => issue.data && redactIssueContent(issue.data, hiddenItems),
+    [issue.data, hiddenItems],
+  );
+  const stored = useAsyncData(issueId, () => puzzles.loadStore(circleId, issueId));
+  const progress = stored.data;
+  const header = <AppBar title={t('puzzles.title')} color="onPage" />;
+
+  if (!content || !progress) {
+    return (
+      <Screen header={header} background="page">
+        <LoadingState state={content ? stored : issue} />
+      </Screen>
+    );
+  }
+
+  const { crossword, sudoku, quiz, language } = content;
+  if (puzzle === 'crossword' && crossword) {
+    return <CrosswordGame crossword={crossword} language={language} progress={progress} />;
+  }
+  if (puzzle === 'sudoku' && sudoku) return <SudokuGame sudoku={sudoku} progress={progress} />;
+  if (puzzle === 'quiz' && quiz) return <QuizGame quiz={quiz} progress={progress} />;
+  return (
+    <Screen header={header} background="page">
+      <PuzzleOverview
+        content={content}
+        progress={progress}
+        onOpen={(kind) =>
+          navigation.dispatch(StackActions.push('Puzzles', { circleId, issueId, puzzle: kind }))
+        }
+      />
+    </Screen>
+  );
 }

@@ -149,8 +149,11 @@ export const participation: typeof english = {
       workAnniversary: 'Erscheint jedes Jahr, mit der Zahl der Jahre.',
     },
     dateRequired: 'Bitte wähl ein Datum.',
+    datePassed: 'Dieser Tag ist schon vorbei. Wähl heute oder später.',
     saved: 'Termin gespeichert',
     delete: 'Termin löschen',
+    editNamed: '{{title}} bearbeiten',
+    deleteNamed: '{{title}} löschen',
     deleteTitle: '„{{title}}“ löschen?',
     deleteOwnMessage: 'Der Termin wird nicht mehr gedruckt.',
     deleteOtherMessage:

@@ -145,8 +145,11 @@ export const participation = {
       workAnniversary: 'Printed every year, with the number of years.',
     },
     dateRequired: 'Please choose a date.',
+    datePassed: 'This day has passed. Choose today or later.',
     saved: 'Date saved',
     delete: 'Delete date',
+    editNamed: 'Edit {{title}}',
+    deleteNamed: 'Delete {{title}}',
     deleteTitle: 'Delete “{{title}}”?',
     deleteOwnMessage: 'It won’t be printed again.',
     deleteOtherMessage:

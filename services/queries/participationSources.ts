@@ -1,10 +1,10 @@
 import { eventSchema } from '@inkfold/core/documents/event';
-import { issueSchema } from '@inkfold/core/documents/issue';
 import { pollSchema, voteSchema } from '@inkfold/core/documents/poll';
 import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
 import { reactionSchema } from '@inkfold/core/documents/reaction';
 import { reportSchema } from '@inkfold/core/documents/report';
 
+import { getIssueSpec } from './issueSources';
 import { createDocumentSource, createQuerySource } from './LiveSource';
 
 const MAX_PRINTED_QUESTION_COUNT = 50;
@@ -18,7 +18,7 @@ export function getOwnDocumentId(parentId: string, userId: string): string {
 }
 
 export function getOpenIssueSource(circleId: string, issueId: string) {
-  return createDocumentSource(circleId, { path: `issues/${issueId}`, schema: issueSchema });
+  return createDocumentSource(circleId, getIssueSpec(issueId));
 }
 
 export function getQuestionSource(circleId: string, questionId: string) {

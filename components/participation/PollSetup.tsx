@@ -1,0 +1,111 @@
+import { pollInputSchema, setPollContract } from '@inkfold/core/contracts/weekly';
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { Poll } from '@inkfold/core/documents/poll';
+import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Hint } from '@/components/ui/Hint';
+import { Pill } from '@/components/ui/Pill';
+import { TextField } from '@/components/ui/TextField';
+import { useServices } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/useAction';
+import { useNow } from '@/hooks/useNow';
+import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { parseJson } from '@/state/parseJson';
+import { showToast } from '@/state/toastStore';
+
+import { PollOptionFields } from './PollOptionFields';
+import { TopicCard } from './TopicCard';
+
+const optionsSchema = z.array(z.string());
+
+/** Remount it when the poll changes. */
+export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null }) {
+  const { t } = useTranslation();
+  const { backend } = useServices();
+  const now = useNow();
+  const circleId = circle.id;
+  const formKey = `${circleId}/setup/poll`;
+  const form = useUnsentText(formKey);
+  const question = useUnsentTextField(
+    `${formKey}/question`,
+    pollInputSchema.shape.question,
+    poll?.question,
+  );
+  const unsentOptions = useUnsentText(`${formKey}/options`);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const options = optionsSchema.safeParse(parseJson(unsentOptions.text ?? null)).data ??
+    poll?.options ?? ['', ''];
+  const input = pollInputSchema.safeParse({ question: question.text, options }).data;
+  const isUnchanged =
+    poll !== null &&
+    JSON.stringify([input?.question, input?.options]) ===
+      JSON.stringify([poll.question, poll.options]);
+
+  function confirmVoteLoss(action: 'changePoll' | 'removePoll'): Promise<boolean> {
+    return requestConfirmation({
+      title: t(`participation.setup.${action}Title`),
+      message: t('participation.setup.votesLost'),
+      confirmLabel: t(`participation.setup.${action}`),
+      isDestructive: true,
+    });
+  }
+
+  const save = useAction(async () => {
+    setHasSubmitted(true);
+    question.validate();
+    if (!input || (poll && !(await confirmVoteLoss('changePoll')))) return;
+    await backend.call(setPollContract, { circleId, poll: input });
+    setHasSubmitted(false);
+    form.clearText();
+    showToast(t('participation.setup.pollSaved'));
+  });
+  const remove = useAction(async () => {
+    if (!(await confirmVoteLoss('removePoll'))) return;
+    await backend.call(setPollContract, { circleId, poll: null });
+    form.clearText();
+    showToast(t('participation.setup.pollRemoved'));
+  });
+
+  return (
+    <TopicCard kicker={t('participation.poll.title')}>
+      {poll && <Pill tone="success" icon="check" label={t('participation.setup.pollSaved')} />}
+      <TextField
+        {...question.inputProps}
+        label={t('participation.setup.pollQuestionLabel')}
+        placeholder={t('participation.setup.pollPlaceholder')}
+      />
+      <PollOptionFields
+        options={options}
+        hasSubmitted={hasSubmitted}
+        onChange={(nextOptions) => unsentOptions.setText(JSON.stringify(nextOptions))}
+      />
+      <Hint
+        icon="information-outline"
+        text={t('participation.setup.pollHint', { number: getPrintIssueNumber(circle, now) })}
+      />
+      <ErrorBanner error={save.error ?? remove.error} />
+      {!isUnchanged && (
+        <Button
+          label={t(poll ? 'participation.setup.changePoll' : 'participation.setup.startPoll')}
+          isLoading={save.isPending}
+          onPress={save.run}
+        />
+      )}
+      {poll && (
+        <Button
+          label={t('participation.setup.removePoll')}
+          variant="plainDanger"
+          isCompact
+          isLoading={remove.isPending}
+          onPress={remove.run}
+        />
+      )}
+    </TopicCard>
+  );
+}

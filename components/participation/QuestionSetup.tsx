@@ -1,0 +1,95 @@
+import { getQueuedQuestionId, setWeeklyQuestionContract } from '@inkfold/core/contracts/weekly';
+import type { Question } from '@inkfold/core/documents/question';
+import { LIMITS } from '@inkfold/core/limits';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Hint } from '@/components/ui/Hint';
+import { Pill } from '@/components/ui/Pill';
+import { Column } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import { useServices } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/useAction';
+import { useLiveData } from '@/hooks/useLiveData';
+import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
+import { getQuestionSource } from '@/services/queries/participationSources';
+import { showToast } from '@/state/toastStore';
+
+import { TopicCard } from './TopicCard';
+
+const textSchema = setWeeklyQuestionContract.request.shape.text.unwrap();
+
+interface QuestionSetupProps {
+  circleId: string;
+  question: Question | null;
+}
+
+export function QuestionSetup({ circleId, question }: QuestionSetupProps) {
+  const { t } = useTranslation();
+  const { backend } = useServices();
+  const queued = useLiveData(getQuestionSource(circleId, getQueuedQuestionId(circleId))).data;
+  const textKey = `${circleId}/setup/question`;
+  const field = useUnsentTextField(textKey, textSchema);
+  const { clearText } = useUnsentText(textKey);
+
+  const save = useAction(async () => {
+    const text = field.validate();
+    if (text === null) return;
+    const { appliesTo } = await backend.call(setWeeklyQuestionContract, { circleId, text });
+    Keyboard.dismiss();
+    field.setText('');
+    clearText();
+    showToast(t(`participation.setup.questionSaved.${appliesTo}`));
+  });
+  const reset = useAction(async () => {
+    const { appliesTo } = await backend.call(setWeeklyQuestionContract, { circleId, text: null });
+    if (!queued && appliesTo === 'nextIssue') showToast(t('participation.setup.questionKept'));
+  });
+
+  return (
+    <TopicCard kicker={t('participation.weeklyQuestion.title')} title={question?.text}>
+      {question?.text ? (
+        <Pill
+          icon={question.authorId ? 'fountain-pen-tip' : 'lightbulb-on-outline'}
+          label={t(
+            `participation.setup.${question.authorId ? 'ownQuestion' : 'suggestedQuestion'}`,
+          )}
+        />
+      ) : null}
+      {queued && (
+        <Column gap="xs">
+          <AppText variant="overline" color="muted">
+            {t('participation.setup.queuedQuestion')}
+          </AppText>
+          <AppText variant="subheading">{queued.text}</AppText>
+        </Column>
+      )}
+      <TextField
+        {...field.inputProps}
+        label={t('participation.setup.questionLabel')}
+        placeholder={t('participation.setup.questionPlaceholder')}
+        multiline
+        characterLimit={LIMITS.questionLength}
+      />
+      <Hint icon="information-outline" text={t('participation.setup.questionHint')} />
+      <ErrorBanner error={save.error ?? reset.error} />
+      <Button
+        label={t('participation.setup.saveQuestion')}
+        isLoading={save.isPending}
+        onPress={save.run}
+      />
+      {Boolean(queued ?? question?.authorId) && (
+        <Button
+          label={t(`participation.setup.${queued ? 'discardQueued' : 'restoreQuestion'}`)}
+          variant="plain"
+          isCompact
+          isLoading={reset.isPending}
+          onPress={reset.run}
+        />
+      )}
+    </TopicCard>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Quiz, QuizQuestion } from '../puzzles/puzzleSchemas';
+import { createRandom } from '../random';
+
+/** The index of the chosen option by question key. */
+export type QuizChoices = Record<string, number>;
+
+/** A hash, so that a choice follows its question when a removal drops others, and stores none of its text. */
+export function getQuestionKey({ text, options }: QuizQuestion): string {
+  return createRandom(JSON.stringify([text, options]))().toString(36);
+}
+
+export function getChoice(choices: QuizChoices, question: QuizQuestion): number | undefined {
+  return choices[getQuestionKey(question)];
+}
+
+/** The first choice for a question is final. */
+export function chooseOption(
+  choices: QuizChoices,
+  question: QuizQuestion,
+  optionIndex: number,
+): QuizChoices {
+  return { [getQuestionKey(question)]: optionIndex, ...choices };
+}
+
+export function isAnsweredCorrectly(choices: QuizChoices, question: QuizQuestion): boolean {
+  return getChoice(choices, question) === question.answerIndex;
+}
+
+export function getQuizStatus({ questions }: Quiz, choices: QuizChoices) {
+  const openQuestions = questions.filter((question) => getChoice(choices, question) === undefined);
+  return {
+    nextQuestion: openQuestions[0],
+    progress: 1 - openQuestions.length / questions.length,
+    score: questions.filter((question) => isAnsweredCorrectly(choices, question)).length,
+    isSolved: openQuestions.length === 0,
+  };
+}
