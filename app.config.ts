@@ -1,4 +1,65 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+
+import english from './locales/native/en.json';
+
+// Expo evaluates this file without the project's TypeScript, so it cannot import core/ or
+// constants/. scripts/checkPrebuild.ts compares the identifiers with theirs.
+const APP_ID = 'app.inkfold';
+const NAVY = '#032557';
+const ORANGE = '#FA7C05';
+
+const HOST_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)+$/i;
+
+/** The masthead, headline and label fonts of the paper styles, for the Android widget. */
+const WIDGET_FONTS = [
+  'atkinson-hyperlegible-next/700Bold/AtkinsonHyperlegibleNext_700Bold',
+  'barlow-condensed/700Bold/BarlowCondensed_700Bold',
+  'barlow-condensed/800ExtraBold_Italic/BarlowCondensed_800ExtraBold_Italic',
+  'cormorant-garamond/500Medium_Italic/CormorantGaramond_500Medium_Italic',
+  'cormorant-garamond/600SemiBold/CormorantGaramond_600SemiBold',
+  'fraunces/600SemiBold/Fraunces_600SemiBold',
+  'fraunces/900Black/Fraunces_900Black',
+  'ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold',
+  'libre-franklin/700Bold/LibreFranklin_700Bold',
+  'manufacturing-consent/400Regular/ManufacturingConsent_400Regular',
+  'playfair-display/700Bold/PlayfairDisplay_700Bold',
+].map((path) => `./node_modules/@expo-google-fonts/${path}.ttf`);
+
+function requireSetting(name: string, value: string | undefined): string {
+  if (!value?.trim()) throw new Error(`Missing setting: ${name}. See .env.example.`);
+  return value.trim();
+}
+
+const googleServicesFile = requireSetting('GOOGLE_SERVICES_FILE', process.env.GOOGLE_SERVICES_FILE);
+const linkHost = requireSetting('LINK_HOST', process.env.LINK_HOST);
+if (!HOST_PATTERN.test(linkHost)) {
+  throw new Error(`LINK_HOST must be a host name without scheme or path, got ${linkHost}`);
+}
+
+/** By default, Firebase Messaging requests a token from Google at first launch, before any consent. */
+const withoutMessagingAutoInit: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return mod;
+  });
+
+function createAndroidWidget(name: string, targetCellWidth: number, minWidth: string) {
+  return {
+    name,
+    label: 'Inkfold',
+    minWidth,
+    minHeight: '110dp',
+    targetCellWidth,
+    targetCellHeight: 2,
+    resizeMode: 'horizontal|vertical',
+  };
+}
 
 const config: ExpoConfig = {
   name: 'Inkfold',
@@ -6,9 +67,97 @@ const config: ExpoConfig = {
   scheme: 'inkfold',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.inkfold', supportsTablet: true },
-  android: { package: 'app.inkfold', allowBackup: false },
+  locales: { en: './locales/native/en.json', de: './locales/native/de.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: [`applinks:${linkHost}`],
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...english.ios, NSLocationDefaultAccuracyReduced: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    googleServicesFile,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: NAVY,
+    },
+    // Libraries and the template declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: linkHost, pathPrefix: '/join/' }],
+      },
+    ],
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-iap',
+    'expo-image-picker',
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: ORANGE,
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
+    'expo-speech-recognition',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: NAVY },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: 'LatestIssue',
+            displayName: 'Inkfold',
+            // The extension has no translations, so its gallery text is in both languages.
+            description: 'Latest issue · Neueste Ausgabe',
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: WIDGET_FONTS,
+        widgets: [
+          createAndroidWidget('LatestIssueSmall', 2, '110dp'),
+          createAndroidWidget('LatestIssueMedium', 4, '250dp'),
+        ],
+      },
+    ],
+    ['react-native-share', {}],
+  ],
 };
 
-export default config;
+export default withoutMessagingAutoInit(config);

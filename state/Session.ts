@@ -2,6 +2,7 @@ import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
 import { clearStoredData } from './clearStoredData';
+import { unregisterDevice } from './deviceRegistration';
 import { Drafts } from './drafts/Drafts';
 import { IssueCache } from './issues/IssueCache';
 import { IssueStorage } from './issues/IssueStorage';
@@ -72,8 +73,9 @@ export async function clearFormerCircles(
   }
 }
 
-/** Signs out and deletes everything that the phone holds of the user. */
+/** Signs out and deletes everything that the phone holds of the user. `useSignedOutReset` then clears the widget. */
 export async function endSession(services: Services, session: Session): Promise<void> {
+  await unregisterDevice(services, session.userId);
   await services.auth.signOut();
   session.drafts.store.close();
   session.outbox.close();
