@@ -1,5 +1,57 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function CircleSettingsScreen(_props: StaticScreenProps<{ circleId: string }>) {
-  return null;
+import { CircleGate } from '@/components/circle-settings/CircleGate';
+import { CircleSummaryCard } from '@/components/circle-settings/CircleSummaryCard';
+import { ContentSection } from '@/components/circle-settings/ContentSection';
+import { ExitRows } from '@/components/circle-settings/ExitRows';
+import { InvitationSection } from '@/components/circle-settings/InvitationSection';
+import { OwnMembershipSection } from '@/components/circle-settings/OwnMembershipSection';
+import { PaperSection } from '@/components/circle-settings/PaperSection';
+import { PeopleSection } from '@/components/circle-settings/PeopleSection';
+import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
+import { AppBar } from '@/components/ui/AppBar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { RowGroup } from '@/components/ui/Section';
+import type { OwnCircle } from '@/hooks/useCircles';
+
+function CircleSettings(ownCircle: OwnCircle) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { circle, membership } = ownCircle;
+  const isEditor = isEditorRole(membership.role);
+  const isWeekly = !circle.isSpecialEdition;
+  return (
+    <Screen header={<AppBar title={t('circleSettings.title')} />}>
+      <ConnectionBanner />
+      <CircleSummaryCard {...ownCircle} />
+      {isEditor && !isWeekly && (
+        <RowGroup>
+          <ListRow
+            title={t('circleSettings.edition.title')}
+            subtitle={t('circleSettings.edition.hint')}
+            icon="gift-outline"
+            onPress={() => navigation.navigate('EditionSetup', { circleId: circle.id })}
+          />
+        </RowGroup>
+      )}
+      {isEditor && isWeekly && <PaperSection circle={circle} />}
+      <PeopleSection {...ownCircle} />
+      {isWeekly && <ContentSection {...ownCircle} />}
+      <InvitationSection {...ownCircle} />
+      <OwnMembershipSection {...ownCircle} />
+      <ExitRows {...ownCircle} />
+    </Screen>
+  );
+}
+
+export function CircleSettingsScreen({ route }: StaticScreenProps<{ circleId: string }>) {
+  const { t } = useTranslation();
+  return (
+    <CircleGate circleId={route.params.circleId} title={t('circleSettings.title')}>
+      {(ownCircle) => <CircleSettings {...ownCircle} />}
+    </CircleGate>
+  );
 }

@@ -1,3 +1,32 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import { AboutSection } from '@/components/settings/AboutSection';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
+import { DisplaySection } from '@/components/settings/DisplaySection';
+import { NotificationSection } from '@/components/settings/NotificationSection';
+import { ProfileSection } from '@/components/settings/ProfileSection';
+import { AppText } from '@/components/ui/AppText';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useUser } from '@/hooks/useUser';
+
 export function SettingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { data: user } = useUser();
+  const version = Constants.expoConfig?.version;
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Settings')} />}>
+      <ConnectionBanner />
+      {user && <ProfileSection user={user} />}
+      {user && <NotificationSection user={user} />}
+      <DisplaySection />
+      <AboutSection />
+      <AccountSection />
+      <AppText variant="small" color="muted" isCentered>
+        {t('settings.version', { version })}
+      </AppText>
+    </Screen>
+  );
 }

@@ -1,1 +1,4 @@
-export const settingsScreens = {};
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { LicensesScreen } from './LicensesScreen';
+
+export const settingsScreens = { DeleteAccount: DeleteAccountScreen, Licenses: LicensesScreen };

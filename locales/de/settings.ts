@@ -1,3 +1,130 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  sections: {
+    profile: 'Über dich',
+    notifications: 'Mitteilungen',
+    display: 'Darstellung',
+    about: 'Inkfold',
+    account: 'Konto',
+  },
+  name: {
+    title: 'Name',
+    hint: 'Er steht unter deinen Beiträgen, außer du hast für eine Zeitung einen anderen gewählt.',
+  },
+  birthday: {
+    title: 'Geburtstag',
+    hint: 'Deine Zeitungen drucken den Tag, nie dein Alter.',
+    remove: 'Geburtstag entfernen',
+  },
+  notifications: {
+    requestable: 'Inkfold darf dir noch keine Mitteilungen schicken.',
+    blocked: 'Mitteilungen von Inkfold sind auf diesem Handy ausgeschaltet.',
+    allow: 'Mitteilungen erlauben',
+    openSettings: 'Einstellungen öffnen',
+    issuePublished: { title: 'Neue Ausgaben', hint: 'Wenn eine Zeitung erscheint' },
+    reminder: { title: 'Erinnerungen', hint: 'Wenn vor Redaktionsschluss dein Beitrag fehlt' },
+    report: { title: 'Meldungen', hint: 'Für die Leitung: wenn etwas gemeldet wird' },
+    joinRefused: {
+      title: 'Kreis ist voll',
+      hint: 'Für die Leitung: wenn jemand nicht hineinpasst',
+    },
+  },
+  appearance: { system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },
+  language: { title: 'Sprache der App', system: 'Wie auf dem Handy' },
+  plans: { title: 'Tarife', hint: 'Für {{name}}' },
+  rate: 'Inkfold bewerten',
+  version: 'Inkfold {{version}}',
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message:
+      'Deine Zeitungen werden von diesem Handy entfernt. Nach der nächsten Anmeldung sind sie wieder da.',
+    unsentMessage_one:
+      'Ein Eintrag von dir liegt nur auf diesem Handy. Wenn du dich jetzt abmeldest, geht er verloren. Geh lieber erst online und schau in die Redaktion.',
+    unsentMessage_other:
+      '{{count}} Einträge von dir liegen nur auf diesem Handy. Wenn du dich jetzt abmeldest, gehen sie verloren. Geh lieber erst online und schau in die Redaktion.',
+    confirmLoss: 'Trotzdem abmelden',
+  },
+  deletion: {
+    action: 'Konto löschen',
+    intro:
+      'Das lässt sich nicht rückgängig machen. Exportiere vorher die Ausgaben, die du behalten möchtest.',
+    subscription:
+      'Dein Abo endet nicht mit dem Konto. Kündige es im App Store oder bei Google Play, sonst wird weiter abgebucht.',
+    deleted: 'Das wird gelöscht',
+    kept: 'Das bleibt',
+    profile: { title: 'Dein Profil', hint: 'Name, Geburtstag, Anmeldung und Mitteilungen' },
+    content: {
+      title: 'Alles, was du beigesteuert hast',
+      hint: 'Beiträge, Fotos, Leserbriefe, Antworten, Stimmen und Termine. In den Ausgaben steht dann „entfernt“.',
+    },
+    soloPapers: { title: 'Zeitungen, in denen nur du bist', hint: 'Mit allen Ausgaben' },
+    papers: {
+      title: 'Gemeinsame Zeitungen',
+      hint: 'Leitest du die Redaktion, übernimmt eine Stellvertretung oder wer am längsten dabei ist.',
+    },
+    copies: {
+      title: 'Exportierte und gedruckte Ausgaben',
+      hint: 'Und was andere über dich geschrieben haben',
+    },
+    submit: 'Mein Konto löschen',
+    confirmTitle: 'Konto endgültig löschen?',
+    confirmMessage: 'Dein Profil und alle deine Beiträge verschwinden aus jeder Zeitung.',
+    confirm: 'Endgültig löschen',
+    done: 'Dein Konto wurde gelöscht',
+  },
+  licenses: {
+    title: 'Lizenzen',
+    intro: 'In Inkfold steckt die Arbeit vieler Menschen. Danke!',
+    credits: 'Daten und Bilder',
+    fonts: 'Schriften',
+    libraries: 'Software',
+    holidays: {
+      title: 'Feiertage',
+      text: 'Aus date-holidays von commenthol, nach Artikeln der Wikipedia, unter CC BY-SA 4.0 (creativecommons.org/licenses/by-sa/4.0). Die Quellen stehen unten beim Eintrag.',
+    },
+    emoji: {
+      title: 'Emojis in PDFs',
+      text: 'Noto Emoji von Google (github.com/googlefonts/noto-emoji), unter der Apache License 2.0.',
+    },
+    icons: {
+      title: 'Symbole',
+      text: 'Material Design Icons von Pictogrammers, unter der Apache License 2.0.',
+    },
+    places: {
+      title: 'Städte und Zeitzonen',
+      text: 'Von GeoNames (geonames.org), unter CC BY 4.0.',
+    },
+  },
+  privacy: {
+    title: 'Datenschutz',
+    headline: 'Nur dein Kreis liest mit',
+    intro:
+      'Inkfold kommt ohne Werbung, Tracking, Nutzungsanalyse und Absturzberichte aus. Wir verkaufen keine Daten.',
+    visibility: {
+      title: 'Wer was sieht',
+      text: 'Bis eine Ausgabe erscheint, sieht niemand deine Beiträge, Leserbriefe und Antworten, auch nicht die Redaktionsleitung. Danach lesen sie die Mitglieder, auch wer später dazukommt. Jedes Mitglied kann eine Ausgabe als PDF weitergeben.\n\nDie Mitglieder sehen deinen Namen, deine Rolle, dein Team und den Tag deines Geburtstags, wenn du ihn einträgst. Deine E-Mail-Adresse sehen sie nie. Stimmen und Herzen erscheinen nur als Summe. Auf Meldungen hat nur die Redaktionsleitung Zugriff.',
+    },
+    storage: {
+      title: 'Was wir wo speichern',
+      text: 'Dein Profil, deine Zeitungen, Entwürfe, Beiträge und Fotos liegen in Frankfurt am Main, bei Google Cloud. Zum Profil gehören dein Name, auf Wunsch dein Geburtstag, Sprache, Zeitzone und deine Auswahl an Mitteilungen. Außerdem speichern wir die Kennung deines Handys für Mitteilungen und deine Käufe.\n\nVon deiner E-Mail-Adresse speichern wir nur einen Fingerabdruck, aus dem sie sich nicht ablesen lässt. Ebenso von deiner IP-Adresse, für etwa einen Tag, zum Schutz vor Missbrauch. Aus Fotos entfernen wir vor dem Speichern den Ort und andere versteckte Angaben.',
+    },
+    services: {
+      title: 'Was andere Dienste sehen',
+      text: 'Der Anmeldedienst von Google läuft in den USA. Er sieht eine zufällige Nutzernummer, wann du dich anmeldest und deine IP-Adresse, aber weder Namen noch E-Mail-Adresse.\n\nUnser E-Mail-Anbieter sieht deine Adresse und deinen Anmeldecode.\n\nMitteilungen laufen über Apple oder Google. Sie enthalten den Namen der Zeitung und einen festen Satz, nie den Text eines Beitrags.\n\nKäufe wickelt der App Store oder Google Play ab und erhält dabei deine zufällige Nutzernummer. Deine Zahlungsdaten sehen wir nie.',
+    },
+    phone: {
+      title: 'Auf deinem Handy',
+      text: 'Diktat, KI-Entwürfe und Cartoons entstehen auf deinem Handy. Keine Aufnahme verlässt es. Kamera, Fotos und Mikrofon nutzt Inkfold nur, wenn du es möchtest.\n\nDie Redaktionsleitung kann einen Ort für Sonnenauf- und -untergang angeben. Er wird einmal abgefragt und vor dem Senden auf etwa 10 km gerundet.\n\nEntwürfe und geöffnete Ausgaben bleiben für unterwegs auf dem Handy, und das Widget zeigt deine neueste Titelseite. Beim Abmelden wird all das entfernt.',
+    },
+    retention: {
+      title: 'Wie lange wir es aufbewahren',
+      text: 'Was du beisteuerst, bleibt, bis du oder die Redaktionsleitung es entfernt oder dein Konto oder die Zeitung gelöscht wird. Eine kostenlose Zeitung zeigt Fotos nach 90 Tagen nicht mehr an, bewahrt sie aber auf, damit ein Tarif sie zurückholen kann.\n\nVerlässt du einen Kreis, bleiben deine gedruckten Beiträge dort. Wirst du entfernt, bleibt dein Name gespeichert, damit man dich wieder zulassen kann.',
+    },
+    deletion: {
+      title: 'Deine Daten löschen',
+      text: 'Deine gedruckten Beiträge, Leserbriefe und Antworten kannst du jederzeit entfernen. Löschst du in den Optionen dein Konto, verschwinden dein Profil und alles, was du beigesteuert hast, aus allen Ausgaben.\n\nEs bleiben: exportierte oder gedruckte Ausgaben, was andere über dich geschrieben haben, Summen von Herzen und Stimmen, Name, Umfrage, Logo, Widmung und Titelfoto einer Zeitung sowie Kaufbelege ohne deine Nutzernummer. Von anderen Handys verschwinden deine Inhalte, sobald sie wieder online sind.',
+    },
+  },
+};

@@ -1,1 +1,122 @@
-export const settings = {};
+export const settings = {
+  sections: {
+    profile: 'About you',
+    notifications: 'Notifications',
+    display: 'Appearance',
+    about: 'Inkfold',
+    account: 'Account',
+  },
+  name: {
+    title: 'Name',
+    hint: 'It appears under your posts, unless you chose another for a paper.',
+  },
+  birthday: {
+    title: 'Birthday',
+    hint: 'Your papers print the day, never your age.',
+    remove: 'Remove birthday',
+  },
+  notifications: {
+    requestable: 'Inkfold may not send you notifications yet.',
+    blocked: 'Notifications for Inkfold are switched off on this phone.',
+    allow: 'Allow notifications',
+    openSettings: 'Open phone settings',
+    issuePublished: { title: 'New issues', hint: 'When a paper comes out' },
+    reminder: { title: 'Reminders', hint: 'Before an issue closes without a post of yours' },
+    report: { title: 'Reports', hint: 'For editors: when something is reported' },
+    joinRefused: { title: 'Full paper', hint: 'For editors: when someone can’t join' },
+  },
+  appearance: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: { title: 'App language', system: 'Same as the phone' },
+  plans: { title: 'Plans', hint: 'For {{name}}' },
+  rate: 'Rate Inkfold',
+  version: 'Inkfold {{version}}',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your papers are removed from this phone. They are back when you sign in again.',
+    unsentMessage_one:
+      'One thing you wrote exists only on this phone. If you sign out now, it is lost. Go online and check the Newsroom first.',
+    unsentMessage_other:
+      '{{count}} things you wrote exist only on this phone. If you sign out now, they are lost. Go online and check the Newsroom first.',
+    confirmLoss: 'Sign out and lose it',
+  },
+  deletion: {
+    action: 'Delete account',
+    intro: 'This can’t be undone. Export the issues that you want to keep first.',
+    subscription:
+      'Deleting your account doesn’t end your subscription. Cancel it in the App Store or on Google Play, or you will keep being charged.',
+    deleted: 'What is deleted',
+    kept: 'What stays',
+    profile: { title: 'Your profile', hint: 'Name, birthday, sign-in and notifications' },
+    content: {
+      title: 'Everything you contributed',
+      hint: 'Posts, photos, letters, answers, votes and dates. Printed issues show “removed” instead.',
+    },
+    soloPapers: { title: 'Papers with only you in them', hint: 'With all their issues' },
+    papers: {
+      title: 'Papers you share with others',
+      hint: 'If you are the editor, a co-editor or the longest-serving member takes over.',
+    },
+    copies: {
+      title: 'Exported and printed copies',
+      hint: 'And whatever others have written about you',
+    },
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account for good?',
+    confirmMessage: 'Your profile and everything you contributed will be gone from every paper.',
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted',
+  },
+  licenses: {
+    title: 'Licences',
+    intro: 'Inkfold is built on the work of many people. Thank you.',
+    credits: 'Data and pictures',
+    fonts: 'Typefaces',
+    libraries: 'Software',
+    holidays: {
+      title: 'Public holidays',
+      text: 'From date-holidays by commenthol, based on Wikipedia articles, under CC BY-SA 4.0 (creativecommons.org/licenses/by-sa/4.0). Its entry below lists the sources.',
+    },
+    emoji: {
+      title: 'Emoji in PDFs',
+      text: 'Noto Emoji by Google (github.com/googlefonts/noto-emoji), under the Apache License 2.0.',
+    },
+    icons: {
+      title: 'Icons',
+      text: 'Material Design Icons by Pictogrammers, under the Apache License 2.0.',
+    },
+    places: {
+      title: 'Cities and time zones',
+      text: 'From GeoNames (geonames.org), under CC BY 4.0.',
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    headline: 'Only your circle reads it',
+    intro: 'Inkfold has no ads, no tracking, no analytics and no crash reporting. We sell no data.',
+    visibility: {
+      title: 'Who sees what',
+      text: 'Until an issue comes out, nobody else sees your posts, letters or answers, not even an editor. After that, the members of the paper read them, including those who join later. Any member can export an issue as a PDF and pass it on.\n\nMembers see your name, role and team, and the day of your birthday if you add it. They never see your email address. Votes and hearts are printed only as totals. Only editors can access reports.',
+    },
+    storage: {
+      title: 'What we store, and where',
+      text: 'Your profile, papers, drafts, posts and photos are stored in Frankfurt, Germany, on Google Cloud. Your profile holds your name, your birthday if you add it, your language, time zone and notification choices. We also keep your phone’s notification token and your purchases.\n\nYour email address is stored only as a fingerprint that can’t be read back. So is your IP address, for about a day, to limit abuse. Photos lose their location and other hidden details before they are stored.',
+    },
+    services: {
+      title: 'What other services see',
+      text: 'Google’s sign-in service runs in the United States. It sees a random user number, your sign-in times and your IP address, but no name or email address.\n\nOur email provider sees your address and your sign-in code.\n\nNotifications pass through Apple or Google. They carry the paper’s name and a fixed sentence, never the text of a post.\n\nThe App Store or Google Play handles a purchase and receives your random user number with it. We never see your payment details.',
+    },
+    phone: {
+      title: 'On your phone',
+      text: 'Dictation, drafting with AI and cartoons run on your phone. No recording leaves it. Inkfold uses the camera, photos and microphone only when you ask it to.\n\nAn editor can add a location for sunrise and sunset. It is read once and rounded to about 10 km before it is sent.\n\nDrafts and opened issues are saved on the phone for offline use, and the widget shows your latest front page. Signing out removes them.',
+    },
+    retention: {
+      title: 'How long we keep it',
+      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts stay in it. If an editor removes you, the paper keeps your name so that you can be allowed back.',
+    },
+    deletion: {
+      title: 'Deleting your data',
+      text: 'You can remove your own printed posts, letters and answers at any time. Deleting your account in Settings removes your profile and everything you contributed, from every issue.\n\nWhat stays: copies that someone has exported or printed, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
+    },
+  },
+};

@@ -1,0 +1,87 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CircleGate } from '@/components/circle-settings/CircleGate';
+import { ScheduleFields } from '@/components/circles/ScheduleFields';
+import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
+import { AppBar } from '@/components/ui/AppBar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Screen } from '@/components/ui/Screen';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
+import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+import { showToast } from '@/state/toastStore';
+
+function ScheduleForm({ circle }: { circle: Circle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatInstantDate, formatPublishTime } = useFormatter();
+  const updateCircle = useUpdateCircle(circle.id);
+  const now = useNow();
+  const { publishWeekday, publishHour, timeZone, openIssue } = circle;
+  const [schedule, setSchedule] = useState<Schedule>({ publishWeekday, publishHour, timeZone });
+  const isChanged =
+    schedule.publishWeekday !== publishWeekday ||
+    schedule.publishHour !== publishHour ||
+    schedule.timeZone !== timeZone;
+  useDiscardGuard(isChanged);
+
+  const saving = useAction(async () => {
+    const { publishAt } = await updateCircle(schedule);
+    // Unlike `goBack`, this action passes the discard guard.
+    navigation.dispatch(StackActions.popTo('CircleSettings', { circleId: circle.id }));
+    if (publishAt === null) return;
+    showToast(t('circleSettings.schedule.moved', { date: formatInstantDate(publishAt) }));
+  });
+
+  function describeNextIssue(): string {
+    if (!openIssue || openIssue.publishAt <= now) return t('circleSettings.schedule.afterDueIssue');
+    const publishAt = isChanged ? getNextPublishTime(schedule, now) : openIssue.publishAt;
+    return t(isChanged ? 'circleSettings.schedule.willMove' : 'circleSettings.schedule.current', {
+      date: formatInstantDate(publishAt),
+      time: formatPublishTime(publishAt, schedule.timeZone),
+    });
+  }
+
+  return (
+    <Screen
+      header={<AppBar title={t('circleSettings.schedule.title')} />}
+      footer={
+        <>
+          <ErrorBanner error={saving.error} />
+          <Button
+            label={t('common.save')}
+            isDisabled={!isChanged}
+            isLoading={saving.isPending}
+            onPress={saving.run}
+          />
+        </>
+      }
+    >
+      <ConnectionBanner />
+      <ScheduleFields value={schedule} onChange={setSchedule} />
+      <Banner
+        icon="newspaper-variant-outline"
+        tone={isChanged ? 'warning' : 'neutral'}
+        message={describeNextIssue()}
+      />
+    </Screen>
+  );
+}
+
+export function ScheduleScreen({ route }: StaticScreenProps<{ circleId: string }>) {
+  const { t } = useTranslation();
+  const title = t('circleSettings.schedule.title');
+  return (
+    <CircleGate circleId={route.params.circleId} title={title} isForEditors>
+      {({ circle }) => <ScheduleForm circle={circle} />}
+    </CircleGate>
+  );
+}

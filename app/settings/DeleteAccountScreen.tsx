@@ -1,0 +1,96 @@
+import { deleteAccountContract } from '@inkfold/core/contracts/removal';
+import { useTranslation } from 'react-i18next';
+
+import { AppBar } from '@/components/ui/AppBar';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { RowGroup, Section } from '@/components/ui/Section';
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
+import { useUser } from '@/hooks/useUser';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { endSession } from '@/state/Session';
+import { showToast } from '@/state/toastStore';
+
+const CONSEQUENCES = [
+  {
+    outcome: 'deleted',
+    rows: [
+      { key: 'profile', icon: 'account-outline' },
+      { key: 'content', icon: 'fountain-pen-tip' },
+      { key: 'soloPapers', icon: 'newspaper-variant-outline' },
+    ],
+  },
+  {
+    outcome: 'kept',
+    rows: [
+      { key: 'papers', icon: 'account-multiple-outline' },
+      { key: 'copies', icon: 'printer-outline' },
+    ],
+  },
+] as const;
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const session = useSession();
+  const { data: user } = useUser();
+  const isSubscriber = user?.plan === 'plus' || user?.plan === 'club';
+  const deletion = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.deletion.confirmTitle'),
+      message: t('settings.deletion.confirmMessage'),
+      confirmLabel: t('settings.deletion.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await services.backend.call(deleteAccountContract, {});
+    await endSession(services, session);
+    showToast(t('settings.deletion.done'));
+  });
+
+  return (
+    <Screen
+      header={<AppBar title={t('settings.deletion.action')} />}
+      footer={
+        <>
+          <ErrorBanner error={deletion.error} />
+          <Button
+            label={t('settings.deletion.submit')}
+            variant="danger"
+            isLoading={deletion.isPending}
+            onPress={deletion.run}
+          />
+        </>
+      }
+    >
+      <AppText>{t('settings.deletion.intro')}</AppText>
+      {isSubscriber && (
+        <Banner
+          tone="warning"
+          icon="credit-card-outline"
+          message={t('settings.deletion.subscription')}
+        />
+      )}
+      {CONSEQUENCES.map(({ outcome, rows }) => (
+        <Section key={outcome} title={t(`settings.deletion.${outcome}`)}>
+          <RowGroup>
+            {rows.map(({ key, icon }) => (
+              <ListRow
+                key={key}
+                icon={icon}
+                title={t(`settings.deletion.${key}.title`)}
+                subtitle={t(`settings.deletion.${key}.hint`)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { OwnCircle } from '@/hooks/useCircles';
+
+import { ListRow } from '../ui/ListRow';
+import { RowGroup, Section } from '../ui/Section';
+import { CountriesRow } from './CountriesRow';
+import { LocationRow } from './LocationRow';
+
+/** The recurring parts of a weekly paper. */
+export function ContentSection({ circle, membership }: OwnCircle) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const circleId = circle.id;
+  const isEditor = isEditorRole(membership.role);
+  return (
+    <Section title={t('circleSettings.sections.content')}>
+      <RowGroup>
+        {isEditor && (
+          <ListRow
+            title={t('circleSettings.weekly.title')}
+            subtitle={t('circleSettings.weekly.hint')}
+            icon="comment-question-outline"
+            onPress={() => navigation.navigate('WeeklySetup', { circleId })}
+          />
+        )}
+        <ListRow
+          title={t('circleSettings.events.title')}
+          subtitle={t('circleSettings.events.hint')}
+          icon="calendar-heart"
+          onPress={() => navigation.navigate('Events', { circleId })}
+        />
+        {isEditor && <CountriesRow circle={circle} />}
+        {isEditor && <LocationRow circle={circle} />}
+      </RowGroup>
+    </Section>
+  );
+}

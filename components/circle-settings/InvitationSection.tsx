@@ -1,0 +1,71 @@
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import { updateSpecialEditionContract } from '@inkfold/core/contracts/specialEditions';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesContext';
+import type { OwnCircle } from '@/hooks/useCircles';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
+import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup, Section } from '../ui/Section';
+import { SwitchRow } from '../ui/SwitchRow';
+
+const VALIDITY_DAY_COUNTS = [30, 365] as const;
+
+/** Renders nothing for a user who cannot invite. */
+export function InvitationSection({ circle, membership }: OwnCircle) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { backend } = useServices();
+  const circleId = circle.id;
+  const updateCircle = useUpdateCircle(circleId);
+  const [isInvitingAllowed, setIsInvitingAllowed] = useOptimisticValue(
+    circle.canMembersInvite,
+    (canMembersInvite) =>
+      circle.isSpecialEdition
+        ? backend.call(updateSpecialEditionContract, { circleId, canMembersInvite })
+        : updateCircle({ canMembersInvite }),
+  );
+  const [validityDays, setValidityDays] = useOptimisticValue(
+    circle.inviteValidityDays,
+    (inviteValidityDays) => updateCircle({ inviteValidityDays }),
+  );
+  const isEditor = isEditorRole(membership.role);
+  if (circle.openIssue === null || !(isEditor || circle.canMembersInvite)) return null;
+
+  return (
+    <Section title={t('circleSettings.sections.invitations')}>
+      <RowGroup>
+        <ListRow
+          title={t('circleSettings.invitations.invite')}
+          icon="account-plus-outline"
+          onPress={() => navigation.navigate('Invite', { circleId })}
+        />
+        {isEditor && (
+          <SwitchRow
+            title={t('circleSettings.invitations.membersMayInvite')}
+            subtitle={t('circleSettings.invitations.membersMayInviteHint')}
+            icon="share-variant-outline"
+            value={isInvitingAllowed}
+            onChange={setIsInvitingAllowed}
+          />
+        )}
+        {isEditor && !circle.isSpecialEdition && (
+          <ChoiceRow
+            title={t('circleSettings.invitations.validity')}
+            icon="timer-sand"
+            value={validityDays}
+            options={VALIDITY_DAY_COUNTS.map((dayCount) => ({
+              value: dayCount,
+              label: t(`circleSettings.invitations.days${dayCount}`),
+            }))}
+            onChange={setValidityDays}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { AppError } from '@inkfold/core/errors';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS } from '@/constants/layout';
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
+import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+import { uploadCirclePhoto } from '@/state/uploadCirclePhoto';
+
+import { SheetRow } from '../settings/SheetRow';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
+import { StoredPhoto } from '../ui/StoredPhoto';
+
+const MAX_LOGO_WIDTH = 240;
+const MAX_LOGO_HEIGHT = 120;
+
+function LogoForm({ circle: { id: circleId, logo } }: { circle: Circle }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { userId } = useSession();
+  const updateCircle = useUpdateCircle(circleId);
+  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const removal = useAction(() => updateCircle({ logoKey: null }));
+  const upload = useAction(async () => {
+    const result = await services.photoPicker.pickPhotos('library', 1);
+    setIsPermissionDenied(result.status === 'permissionDenied');
+    if (result.status !== 'picked') return;
+    const [photo] = result.photos;
+    if (!photo) throw new AppError('photoUnreadable', 'pickPhotos returned no readable photo');
+    const { key } = await uploadCirclePhoto(services, { userId, circleId, uri: photo.uri });
+    await updateCircle({ logoKey: key });
+  });
+  const scale = logo ? Math.min(MAX_LOGO_WIDTH / logo.width, MAX_LOGO_HEIGHT / logo.height) : 0;
+
+  return (
+    <>
+      {logo && (
+        <StoredPhoto
+          circleId={circleId}
+          photoKey={logo.key}
+          style={[styles.logo, { width: logo.width * scale, height: logo.height * scale }]}
+        />
+      )}
+      <AppText color="muted">{t('circleSettings.logo.message')}</AppText>
+      {isPermissionDenied && (
+        <Banner tone="warning" message={t('circleSettings.logo.permissionDenied')} />
+      )}
+      <ErrorBanner error={upload.error ?? removal.error} />
+      <Button
+        label={t('circleSettings.logo.choose')}
+        icon="image-plus-outline"
+        isLoading={upload.isPending}
+        onPress={upload.run}
+      />
+      {logo && (
+        <Button
+          label={t('circleSettings.logo.remove')}
+          variant="plainDanger"
+          isLoading={removal.isPending}
+          onPress={removal.run}
+        />
+      )}
+    </>
+  );
+}
+
+export function LogoRow({ circle }: { circle: Circle }) {
+  const { t } = useTranslation();
+  return (
+    <SheetRow
+      title={t('circleSettings.logo.title')}
+      subtitle={t(circle.logo ? 'circleSettings.logo.on' : 'circleSettings.logo.off')}
+      icon="image-outline"
+    >
+      {() => <LogoForm circle={circle} />}
+    </SheetRow>
+  );
+}
+
+const styles = StyleSheet.create({ logo: { alignSelf: 'center', borderRadius: RADIUS.sm } });

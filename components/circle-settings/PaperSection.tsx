@@ -1,0 +1,61 @@
+import { circleNameSchema } from '@inkfold/core/contracts/circles';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
+import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+import { getZoneCity } from '@/locales/createFormatter';
+import { LANGUAGE_OPTIONS } from '@/locales/languageOptions';
+
+import { TextRow } from '../settings/TextRow';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup, Section } from '../ui/Section';
+import { LogoRow } from './LogoRow';
+
+/** For the editors of a weekly paper. */
+export function PaperSection({ circle }: { circle: Circle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatWeekday, formatClockTime } = useFormatter();
+  const { id: circleId, publishWeekday, publishHour, timeZone } = circle;
+  const updateCircle = useUpdateCircle(circleId);
+  const [selectedLanguage, selectLanguage] = useOptimisticValue(circle.language, (language) =>
+    updateCircle({ language }),
+  );
+  return (
+    <Section title={t('circleSettings.sections.paper')}>
+      <RowGroup>
+        <TextRow
+          title={t('circles.form.name')}
+          icon="format-title"
+          value={circle.name}
+          schema={circleNameSchema}
+          saveText={(name) => updateCircle({ name })}
+        />
+        <ListRow
+          title={t('circleSettings.schedule.title')}
+          subtitle={`${formatWeekday(publishWeekday)}, ${formatClockTime(publishHour)} · ${getZoneCity(timeZone)}`}
+          icon="clock-outline"
+          onPress={() => navigation.navigate('Schedule', { circleId })}
+        />
+        <ListRow
+          title={t('circles.form.style')}
+          subtitle={t(`common.styles.${circle.style}`)}
+          icon="palette-outline"
+          onPress={() => navigation.navigate('PaperStyle', { circleId })}
+        />
+        {circle.kind === 'company' && <LogoRow circle={circle} />}
+        <ChoiceRow
+          title={t('circleSettings.language.title')}
+          icon="translate"
+          value={selectedLanguage}
+          options={LANGUAGE_OPTIONS}
+          onChange={selectLanguage}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

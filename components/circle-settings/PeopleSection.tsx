@@ -1,0 +1,81 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OwnCircle } from '@/hooks/useCircles';
+import { useReportedItems } from '@/hooks/useReportedItems';
+import { canHaveTeams, useTeams } from '@/hooks/useTeams';
+
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Pill } from '../ui/Pill';
+import { RowGroup, Section } from '../ui/Section';
+import { Row } from '../ui/Stack';
+
+function TeamsRow({ circle }: { circle: Circle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useTeams(circle).data?.length;
+  return (
+    <ListRow
+      title={t('circleSettings.teams.title')}
+      subtitle={count ? t('circleSettings.teams.count', { count }) : t('circleSettings.teams.hint')}
+      icon="flag-outline"
+      onPress={() => navigation.navigate('Teams', { circleId: circle.id })}
+    />
+  );
+}
+
+function ReportsRow({ circleId }: { circleId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useReportedItems(circleId, 'open').data?.length;
+  const subtitle = count
+    ? t('circleSettings.reports.openCount', { count })
+    : t('circleSettings.reports.noneOpen');
+  return (
+    <ListRow
+      title={t('circleSettings.reports.title')}
+      subtitle={count === undefined ? undefined : subtitle}
+      icon="shield-alert-outline"
+      trailing={
+        <Row gap="xs">
+          <View>{count ? <Pill label={String(count)} tone="warning" /> : null}</View>
+          <Icon name="chevron-right" color="muted" />
+        </Row>
+      }
+      onPress={() => navigation.navigate('Reports', { circleId })}
+    />
+  );
+}
+
+export function PeopleSection({ circle, membership }: OwnCircle) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: circleId, memberCount: count, memberLimit: limit } = circle;
+  const isEditor = isEditorRole(membership.role);
+  return (
+    <Section title={t('circleSettings.sections.people')}>
+      <RowGroup>
+        <ListRow
+          title={t('circleSettings.members.title')}
+          subtitle={t('circleSettings.members.summary', { count, limit })}
+          icon="account-multiple-outline"
+          onPress={() => navigation.navigate('Members', { circleId })}
+        />
+        {isEditor && canHaveTeams(circle) && <TeamsRow circle={circle} />}
+        {isEditor && <ReportsRow circleId={circleId} />}
+        {membership.role !== 'honoree' && (
+          <ListRow
+            title={t('circleSettings.plan.title')}
+            subtitle={t(`circleSettings.plan.${circle.planTier}`)}
+            icon="star-outline"
+            onPress={() => navigation.navigate('Plans', { circleId })}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

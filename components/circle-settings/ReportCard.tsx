@@ -1,0 +1,50 @@
+import type { ReportTargetType } from '@inkfold/core/documents/report';
+import type { ReportedItem } from '@inkfold/core/removal/groupReports';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { AppText } from '../ui/AppText';
+import { TouchableCard } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Column, Row } from '../ui/Stack';
+
+const TARGET_ICONS: Record<ReportTargetType, IconName> = {
+  post: 'newspaper-variant-outline',
+  letter: 'email-outline',
+  answer: 'comment-outline',
+  question: 'comment-question-outline',
+};
+const STATUS_TONES = { open: 'warning', kept: 'success', removed: 'danger' } as const;
+
+export function ReportCard({ item, onPress }: { item: ReportedItem; onPress(): void }) {
+  const { t } = useTranslation();
+  const { formatInstantDate } = useFormatter();
+  const { targetType, status, createdAt } = item.latestReport;
+  const typeName = t(`circleSettings.reports.targetTypes.${targetType}`);
+  const reason = item.reasons[0] ?? t('circleSettings.reports.noReason');
+  return (
+    <TouchableCard label={`${typeName}, ${reason}`} onPress={onPress} style={styles.card}>
+      <Row>
+        <Column gap="sm" style={styles.texts}>
+          <Pill label={typeName} icon={TARGET_ICONS[targetType]} tone={STATUS_TONES[status]} />
+          <AppText variant="subheading" numberOfLines={3}>
+            {reason}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {t('circleSettings.reports.reportCount', {
+              count: item.reportCount,
+              date: formatInstantDate(createdAt),
+            })}
+          </AppText>
+        </Column>
+        <Icon name="chevron-right" color="muted" />
+      </Row>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: SPACING.md }, texts: { flex: 1 } });

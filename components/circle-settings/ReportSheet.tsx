@@ -1,0 +1,92 @@
+import { resolveReportContract } from '@inkfold/core/contracts/removal';
+import type { Report } from '@inkfold/core/documents/report';
+import type { ReportedItem } from '@inkfold/core/removal/groupReports';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/useAction';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { showToast } from '@/state/toastStore';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+import { ReportedItemPreview } from './ReportedItemPreview';
+
+function DecisionButtons({ report, onResolved }: { report: Report; onResolved(): void }) {
+  const { t } = useTranslation();
+  const { backend } = useServices();
+
+  async function resolveReport(status: 'kept' | 'removed') {
+    const prefix = `circleSettings.reports.decisions.${status}` as const;
+    const isConfirmed = await requestConfirmation({
+      title: t(`${prefix}.title`),
+      message: t(`${prefix}.message`),
+      confirmLabel: t(`${prefix}.confirm`),
+      isDestructive: status === 'removed',
+    });
+    if (!isConfirmed) return;
+    const { circleId, id: reportId } = report;
+    await backend.call(resolveReportContract, { circleId, reportId, status });
+    onResolved();
+    showToast(t(`${prefix}.done`));
+  }
+
+  const keeping = useAction(() => resolveReport('kept'));
+  const removal = useAction(() => resolveReport('removed'));
+  return (
+    <Column gap="sm">
+      <ErrorBanner error={keeping.error ?? removal.error} />
+      {report.status === 'open' && (
+        <Button
+          label={t('circleSettings.reports.decisions.kept.action')}
+          icon="check"
+          variant="outline"
+          isLoading={keeping.isPending}
+          isDisabled={removal.isPending}
+          onPress={keeping.run}
+        />
+      )}
+      <Button
+        label={t('circleSettings.reports.decisions.removed.action')}
+        icon="trash-can-outline"
+        variant="danger"
+        isLoading={removal.isPending}
+        isDisabled={keeping.isPending}
+        onPress={removal.run}
+      />
+    </Column>
+  );
+}
+
+interface ReportSheetProps {
+  item: ReportedItem;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function ReportSheet({
+  item: { latestReport, reasons },
+  isOpen,
+  onClose,
+}: ReportSheetProps) {
+  const { t } = useTranslation();
+  const title = t(`circleSettings.reports.targetTypes.${latestReport.targetType}`);
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      <ReportedItemPreview report={latestReport} />
+      <Section title={t('circleSettings.reports.reasons')}>
+        {reasons.map((reason) => (
+          <AppText key={reason}>{reason}</AppText>
+        ))}
+        {reasons.length === 0 && <AppText>{t('circleSettings.reports.noReason')}</AppText>}
+      </Section>
+      {latestReport.status !== 'removed' && (
+        <DecisionButtons key={latestReport.id} report={latestReport} onResolved={onClose} />
+      )}
+    </Sheet>
+  );
+}

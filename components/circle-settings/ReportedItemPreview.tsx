@@ -1,0 +1,59 @@
+import type { Report } from '@inkfold/core/documents/report';
+import { findPrintedItem } from '@inkfold/core/removal/findPrintedItem';
+import { useTranslation } from 'react-i18next';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useIssueContent } from '@/hooks/useIssueContent';
+
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { LoadingState } from '../ui/LoadingState';
+import { Skeleton } from '../ui/Skeleton';
+import { Column } from '../ui/Stack';
+import { StoredPhoto } from '../ui/StoredPhoto';
+
+/** The reported item as a clipping from its issue. */
+export function ReportedItemPreview({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const content = useIssueContent(report.circleId, report.issueId);
+  if (!content.data) return <LoadingState state={content} skeleton={<Skeleton height={140} />} />;
+  const item = findPrintedItem(content.data, report);
+  if (!item) return <Banner message={t('circleSettings.reports.itemRemoved')} />;
+
+  return (
+    <Column gap="sm" style={styles.clipping}>
+      {item.heading !== '' && (
+        <AppText variant="subheading" color="onPage">
+          {item.heading}
+        </AppText>
+      )}
+      {item.photos.map(({ key, width, height }) => (
+        <StoredPhoto
+          key={key}
+          circleId={report.circleId}
+          photoKey={key}
+          size={1040}
+          style={{ aspectRatio: width / height }}
+        />
+      ))}
+      <AppText variant="prose" color="onPage">
+        {item.text}
+      </AppText>
+      <AppText variant="quote" color="muted">
+        {t('circleSettings.reports.byline', { name: item.authorName })}
+      </AppText>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  clipping: {
+    padding: SPACING.lg,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSelectedCircle } from '@/hooks/useCircles';
+
+import { ListRow } from '../ui/ListRow';
+import { RowGroup, Section } from '../ui/Section';
+import { ActionRow } from './ActionRow';
+
+export function AboutSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { storeReview } = useServices();
+  const circle = useSelectedCircle().data?.circle;
+  return (
+    <Section title={t('settings.sections.about')}>
+      <RowGroup>
+        {circle && (
+          <ListRow
+            title={t('settings.plans.title')}
+            subtitle={t('settings.plans.hint', { name: circle.name })}
+            icon="star-outline"
+            onPress={() => navigation.navigate('Plans', { circleId: circle.id })}
+          />
+        )}
+        <ActionRow
+          title={t('settings.rate')}
+          icon="heart-outline"
+          performAction={() => storeReview.requestReview()}
+        />
+        <ListRow
+          title={t('settings.privacy.title')}
+          icon="shield-lock-outline"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          title={t('settings.licenses.title')}
+          icon="script-text-outline"
+          onPress={() => navigation.navigate('Licenses')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

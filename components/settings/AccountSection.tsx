@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { requestConfirmation } from '@/state/confirmationStore';
+import { countUnsentWork } from '@/state/countUnsentWork';
+import { endSession } from '@/state/Session';
+
+import { ListRow } from '../ui/ListRow';
+import { RowGroup, Section } from '../ui/Section';
+import { ActionRow } from './ActionRow';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const session = useSession();
+
+  async function signOut() {
+    const count = countUnsentWork(session);
+    const hasUnsentWork = count > 0;
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.signOut.title'),
+      message: hasUnsentWork
+        ? t('settings.signOut.unsentMessage', { count })
+        : t('settings.signOut.message'),
+      confirmLabel: t(hasUnsentWork ? 'settings.signOut.confirmLoss' : 'settings.signOut.action'),
+      isDestructive: hasUnsentWork,
+    });
+    if (isConfirmed) await endSession(services, session);
+  }
+
+  return (
+    <Section title={t('settings.sections.account')}>
+      <RowGroup>
+        <ActionRow title={t('settings.signOut.action')} icon="logout" performAction={signOut} />
+        <ListRow
+          title={t('settings.deletion.action')}
+          icon="trash-can-outline"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
