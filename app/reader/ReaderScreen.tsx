@@ -1,5 +1,22 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-export function ReaderScreen(_props: StaticScreenProps<{ circleId: string; issueId: string }>) {
-  return null;
+import { IssueReader } from '@/components/reader/IssueReader';
+import { ReaderLoadingScreen } from '@/components/reader/ReaderLoadingScreen';
+import { useCircle } from '@/hooks/useCircles';
+import { useIssueContent } from '@/hooks/useIssueContent';
+
+export function ReaderScreen({ route }: StaticScreenProps<{ circleId: string; issueId: string }>) {
+  const { circleId, issueId } = route.params;
+  const ownCircle = useCircle(circleId);
+  const content = useIssueContent(circleId, issueId);
+  if (!ownCircle.data) return <ReaderLoadingScreen state={ownCircle} />;
+  if (!content.data || !content.issue) return <ReaderLoadingScreen state={content} />;
+  return (
+    <IssueReader
+      key={issueId}
+      circle={ownCircle.data.circle}
+      issue={content.issue}
+      publishedContent={content.data}
+    />
+  );
 }

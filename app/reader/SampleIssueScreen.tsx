@@ -1,3 +1,28 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoLoader } from '@/components/newspaper/PhotoLoader';
+import { Reader } from '@/components/reader/Reader';
+import { ReaderNotice } from '@/components/reader/ReaderNotice';
+import { SAMPLE_PHOTOS } from '@/constants/samplePhotos';
+import { useLanguage } from '@/hooks/useLanguage';
+import { getSampleIssue } from '@/locales/getSampleIssue';
+import { showToast } from '@/state/toastStore';
+
+const loadSamplePhoto: PhotoLoader = async ({ key }) => SAMPLE_PHOTOS[key] ?? null;
+
 export function SampleIssueScreen() {
-  return null;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const content = useMemo(() => getSampleIssue(language), [language]);
+  const showItemHint = useCallback(() => showToast(t('reader.sample.itemHint')), [t]);
+  const showPuzzleHint = useCallback(() => showToast(t('reader.sample.puzzleHint')), [t]);
+  return (
+    <Reader
+      paper={{ content, loadPhoto: loadSamplePhoto }}
+      notice={<ReaderNotice icon="drama-masks" message={t('reader.sample.notice')} />}
+      onPressItem={showItemHint}
+      onPressPuzzle={showPuzzleHint}
+    />
+  );
 }

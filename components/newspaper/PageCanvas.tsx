@@ -1,4 +1,3 @@
-import type { RenditionSize } from '@inkfold/core/contracts/media';
 import type { NativeTextElement, Page, PageElement } from '@inkfold/core/typesetting/Page';
 import type { Palette } from '@inkfold/core/typesetting/paperStyles';
 import { memo } from 'react';
@@ -16,7 +15,6 @@ export interface PageCanvasProps {
   page: Page;
   palette: Palette;
   loadPhoto: PhotoLoader;
-  photoSize?: RenditionSize;
   /** Receives the index in `page.elements` of a photo that is displayed or has failed. */
   onPhotoSettled?(elementIndex: number): void;
 }
@@ -46,7 +44,6 @@ export const PageCanvas = memo(function PageCanvas({
   page,
   palette,
   loadPhoto,
-  photoSize = PAGE_RENDITION_SIZE,
   onPhotoSettled,
 }: PageCanvasProps) {
   function renderElement(element: PageElement, index: number) {
@@ -69,7 +66,7 @@ export const PageCanvas = memo(function PageCanvas({
           <PaperPhoto
             key={index}
             element={element}
-            size={photoSize}
+            size={PAGE_RENDITION_SIZE}
             placeholderColor={palette.tint}
             loadPhoto={loadPhoto}
             onSettled={() => onPhotoSettled?.(index)}

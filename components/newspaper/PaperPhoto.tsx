@@ -12,9 +12,11 @@ import { getRectStyle } from './getRectStyle';
 import type { PhotoLoader } from './PhotoLoader';
 
 interface PaperPhotoProps {
-  element: PhotoElement;
+  element: Omit<PhotoElement, 'kind'>;
   size: RenditionSize;
-  placeholderColor: string;
+  placeholderColor?: string;
+  /** Decodes every pixel, for zooming. */
+  isFullResolution?: boolean;
   loadPhoto: PhotoLoader;
   /** The photo is displayed, or has failed and shows its placeholder. */
   onSettled?(): void;
@@ -24,6 +26,7 @@ export function PaperPhoto({
   element,
   size,
   placeholderColor,
+  isFullResolution,
   loadPhoto,
   onSettled,
 }: PaperPhotoProps) {
@@ -47,6 +50,7 @@ export function PaperPhoto({
           testID="paper-photo"
           source={source.data}
           cachePolicy="memory"
+          allowDownscaling={!isFullResolution}
           recyclingKey={photo.key}
           onDisplay={onSettled}
           onError={onSettled}

@@ -1,1 +1,10 @@
-export const archive = {};
+export const archive = {
+  new: 'New',
+  yearbook: 'Yearbook',
+  emptyTitle: 'No issues yet',
+  emptyMessage: 'Every issue is kept here.',
+  emptyMessageWithDate: 'The first one comes out on {{date}}. Every issue is kept here.',
+  openNewsroom: 'Write for the first issue',
+  olderOffline: 'Older issues appear once you are back online.',
+  photoLimit: 'Photos stay for {{dayCount}} days, stories for good. Tap to keep the photos too.',
+};

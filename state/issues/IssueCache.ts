@@ -28,7 +28,7 @@ export interface IssueObserver {
   onError(error: unknown): void;
 }
 
-function reportFailure(error: unknown): void {
+export function logCacheFailure(error: unknown): void {
   const isOffline = error instanceof AppError && error.code === 'offline';
   if (!isOffline) console.warn('Updating the issue cache failed', error);
 }
@@ -52,11 +52,11 @@ export class IssueCache {
       if (!isActive || !loaded || loaded.issue.revision <= deliveredRevision) return;
       deliveredRevision = loaded.issue.revision;
       observer.onValue(loaded);
-      this.storage.updateRecord(loaded.issue, { openedAt: Date.now() }).catch(reportFailure);
-      this.prefetchPhotos(issueId).catch(reportFailure);
+      this.storage.updateRecord(loaded.issue, { openedAt: Date.now() }).catch(logCacheFailure);
+      this.prefetchPhotos(issueId).catch(logCacheFailure);
     };
     const reportError = (error: unknown) => isActive && observer.onError(error);
-    const storedCopy = this.readStoredIssue(issueId).then(deliverIssue, reportFailure);
+    const storedCopy = this.readStoredIssue(issueId).then(deliverIssue, logCacheFailure);
 
     const followIssue = async (issue: Issue | null) => {
       await storedCopy;
@@ -143,7 +143,7 @@ export class IssueCache {
     );
     const content = joinIssueParts(parts);
     // A phone without free space can still read online.
-    await this.storeIssue({ issue, content }, parts).catch(reportFailure);
+    await this.storeIssue({ issue, content }, parts).catch(logCacheFailure);
     return { issue, content };
   }
 

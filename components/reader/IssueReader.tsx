@@ -1,0 +1,112 @@
+import { getIssuePdfContract } from '@inkfold/core/contracts/pdf';
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { Issue } from '@inkfold/core/documents/issue';
+import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
+import { omitRecalledPhoto } from '@inkfold/core/issue/omitRecalledPhoto';
+import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
+import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { usePositionMemory } from '@/hooks/usePositionMemory';
+import { useStoredPhotoLoader } from '@/hooks/useStoredPhotoLoader';
+import { markIssueOpened } from '@/state/selectionStore';
+
+import { HeartButton } from '../participation/HeartButton';
+import { ItemActionsSheet } from '../participation/ItemActionsSheet';
+import type { PuzzleKind } from './Paper';
+import { Reader } from './Reader';
+import type { MenuItem } from './ReaderMenuSheet';
+import { ReaderNotice } from './ReaderNotice';
+import { usePhotoExpiry } from './usePhotoExpiry';
+
+interface IssueReaderProps {
+  circle: Circle;
+  issue: Issue;
+  publishedContent: IssueContent;
+}
+
+/** The reader with what belongs to a circle's issue: reactions, puzzles and the plan's photo limit. */
+export function IssueReader({ circle, issue, publishedContent }: IssueReaderProps) {
+  const { id: circleId, isSpecialEdition } = circle;
+  const { id: issueId } = issue;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { backend } = useServices();
+  const { issues, selection } = useSession();
+  const loadPhoto = useStoredPhotoLoader(circleId);
+  const memory = usePositionMemory(issueId);
+  const hiddenItems = useHiddenItems(circleId);
+  const expiry = usePhotoExpiry(circle, issue.publishAt);
+  const isSaved = useStore(issues.storage.records, (records) => records[issueId]?.hasAllPhotos);
+  const [item, setItem] = useState<ItemReference | null>(null);
+  useEffect(() => markIssueOpened(selection, issueId), [selection, issueId]);
+
+  // An issue keeps the style it was published in, except that Large Print applies at once.
+  const style = circle.style === 'largePrint' ? circle.style : publishedContent.style;
+  const hasPhotoLimit = expiry !== null;
+  const content = useMemo(() => {
+    const visibleContent = { ...redactIssueContent(publishedContent, hiddenItems), style };
+    return hasPhotoLimit ? omitRecalledPhoto(visibleContent) : visibleContent;
+  }, [publishedContent, hiddenItems, style, hasPhotoLimit]);
+
+  const openPuzzles = useCallback(
+    (puzzle?: PuzzleKind) => navigation.navigate('Puzzles', { circleId, issueId, puzzle }),
+    [navigation, circleId, issueId],
+  );
+  const renderHeart = useCallback(
+    (postId: string, color: string) => <HeartButton circleId={circleId} postId={postId} color={color} />,
+    [circleId],
+  );
+  const openPlans = () => navigation.navigate('Plans', { circleId });
+
+  const hasPhotos = listStories(content).some((story) => story.photos.length > 0);
+  const shownExpiry = hasPhotos ? expiry : null;
+  const menuItems: MenuItem[] = [];
+  if (content.crossword || content.sudoku || content.quiz) {
+    menuItems.push({ icon: 'puzzle-outline', title: t('reader.puzzles'), onPress: openPuzzles });
+  }
+  if (shownExpiry) {
+    const { title, subtitle } = shownExpiry;
+    menuItems.push({ icon: 'clock-outline', title, subtitle, onPress: openPlans });
+  }
+  if (isSaved) {
+    const subtitle = t('reader.savedOfflineHint');
+    menuItems.push({ icon: 'check-circle-outline', title: t('reader.savedOffline'), subtitle });
+  }
+
+  return (
+    <Reader
+      paper={{
+        content,
+        loadPhoto,
+        hasExpiredPhotos: expiry?.isExpired ?? false,
+        requestPdf: (options) => backend.call(getIssuePdfContract, { ...options, issueId }),
+      }}
+      memory={memory}
+      notice={
+        shownExpiry?.isImminent && (
+          <ReaderNotice icon="clock-outline" message={shownExpiry.title} onPress={openPlans} />
+        )
+      }
+      menuItems={menuItems}
+      onPressItem={setItem}
+      onPressPuzzle={openPuzzles}
+      renderHeart={isSpecialEdition ? undefined : renderHeart}
+      renderItemActions={(shareClipping) => (
+        <ItemActionsSheet
+          circleId={circleId}
+          content={content}
+          item={item}
+          onClose={() => setItem(null)}
+          onShareClipping={shareClipping}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { getMyPaperPdfContract } from '@inkfold/core/contracts/pdf';
+import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
+import { findPrintedItem, type ItemReference } from '@inkfold/core/participation/findPrintedItem';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { usePositionMemory } from '@/hooks/usePositionMemory';
+import type { LoadedIssue } from '@/state/issues/IssueCache';
+
+import type { PhotoLoader } from '../newspaper/PhotoLoader';
+import { HeartButton } from '../participation/HeartButton';
+import { ItemActionsSheet } from '../participation/ItemActionsSheet';
+import { Reader } from './Reader';
+
+interface MyPaperReaderProps {
+  content: IssueContent;
+  /** The issues that `content` combines. Each item and photo belongs to the circle of one of them. */
+  sources: LoadedIssue[];
+  notice: ReactNode;
+}
+
+function findCircleId(sources: LoadedIssue[], item: ItemReference): string | undefined {
+  return sources.find(({ content }) => findPrintedItem(content, item))?.issue.circleId;
+}
+
+export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) {
+  const navigation = useNavigation();
+  const { backend } = useServices();
+  const { photos } = useSession();
+  const memory = usePositionMemory(`myPaper.${content.date}`);
+  const [selection, setSelection] = useState<{ circleId?: string; item: ItemReference | null }>({ item: null });
+
+  const loadPhoto = useCallback<PhotoLoader>(
+    async ({ key }, size) => {
+      const source = sources.find((candidate) =>
+        listIssuePhotos(candidate.content).some((photo) => photo.key === key),
+      );
+      return source ? photos.getUri(source.issue.circleId, key, size) : null;
+    },
+    [sources, photos],
+  );
+  const selectItem = useCallback(
+    (item: ItemReference) => setSelection({ circleId: findCircleId(sources, item), item }),
+    [sources],
+  );
+  const openSudoku = useCallback(() => {
+    const issue = sources.find((source) => source.content.sudoku === content.sudoku)?.issue;
+    if (issue) navigation.navigate('Puzzles', { circleId: issue.circleId, issueId: issue.id, puzzle: 'sudoku' });
+  }, [sources, content, navigation]);
+  const renderHeart = useCallback(
+    (postId: string, color: string) => {
+      const circleId = findCircleId(sources, { type: 'post', id: postId });
+      return circleId && <HeartButton circleId={circleId} postId={postId} color={color} />;
+    },
+    [sources],
+  );
+
+  return (
+    <Reader
+      paper={{ content, loadPhoto, requestPdf: (options) => backend.call(getMyPaperPdfContract, options) }}
+      memory={memory}
+      notice={notice}
+      onPressItem={selectItem}
+      onPressPuzzle={openSudoku}
+      renderHeart={renderHeart}
+      renderItemActions={(shareClipping) =>
+        selection.circleId && (
+          <ItemActionsSheet
+            circleId={selection.circleId}
+            content={content}
+            item={selection.item}
+            onClose={() => setSelection({ ...selection, item: null })}
+            onShareClipping={shareClipping}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import { useMemo } from 'react';
+
+import { useLazyLayout } from '@/hooks/useLazyLayout';
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+
+import { PageView } from '../newspaper/PageView';
+import { ScaledPage } from '../newspaper/ScaledPage';
+import type { Paper } from './Paper';
+import { usePageCounter } from './usePageCounter';
+import { ZoomViewer } from './ZoomViewer';
+
+/** The pages as they come out of the printer. */
+export function PrintPagesViewer({ paper, onClose }: { paper: Paper; onClose(): void }) {
+  const { content, hasExpiredPhotos, loadPhoto } = paper;
+  const getPageCounter = usePageCounter();
+  const palette = useMemo(() => getPalette(content.style, 'print'), [content.style]);
+  const options = useMemo(
+    () =>
+      ({
+        geometry: { medium: 'print', paperSize: getDeviceLocale().paperSize },
+        hasExpiredPhotos,
+      }) as const,
+    [hasExpiredPhotos],
+  );
+  const layout = useLazyLayout(content, options);
+  return (
+    <ZoomViewer
+      items={layout?.pages ?? []}
+      getTitle={(index) => getPageCounter(layout, index)}
+      onClose={onClose}
+      renderItem={(page, scale) => (
+        <ScaledPage page={page} scale={scale}>
+          <PageView page={page} palette={palette} loadPhoto={loadPhoto} />
+        </ScaledPage>
+      )}
+    />
+  );
+}

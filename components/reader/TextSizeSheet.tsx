@@ -1,0 +1,88 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TARGET_SIZE } from '@/constants/layout';
+import { useDeviceState, useDeviceStore } from '@/context/DeviceStoreContext';
+import { useColors } from '@/context/ThemeContext';
+
+import { AppText } from '../ui/AppText';
+import { Hint } from '../ui/Hint';
+import { IconButton } from '../ui/IconButton';
+import { Sheet } from '../ui/Sheet';
+import { Column, Row } from '../ui/Stack';
+import { SwitchRow } from '../ui/SwitchRow';
+
+const MIN_PERCENT = 80;
+const MAX_PERCENT = 200;
+const STEP_PERCENT = 10;
+
+interface TextSizeSheetProps {
+  isOpen: boolean;
+  /** The paper itself is set in Large Print, so the personal switch has no effect. */
+  isPaperLargePrint: boolean;
+  onClose(): void;
+}
+
+export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const deviceStore = useDeviceStore();
+  const percent = Math.round(useDeviceState('textScale') * 100);
+  const isLargePrint = useDeviceState('isLargePrint');
+  const setPercent = (value: number) => deviceStore.setState({ textScale: value / 100 });
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('reader.textSize.title')} hasOwnGestures>
+      <Column gap="xs">
+        <Row gap="sm">
+          <IconButton
+            icon="format-font-size-decrease"
+            color="primary"
+            fill="tint"
+            label={t('reader.textSize.smaller')}
+            isDisabled={percent <= MIN_PERCENT}
+            onPress={() => setPercent(percent - STEP_PERCENT)}
+          />
+          <Slider
+            accessibilityLabel={t('reader.textSize.title')}
+            value={percent}
+            minimumValue={MIN_PERCENT}
+            maximumValue={MAX_PERCENT}
+            step={STEP_PERCENT}
+            tapToSeek
+            onValueChange={setPercent}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.inputBorder}
+            thumbTintColor={colors.accent}
+            style={styles.slider}
+          />
+          <IconButton
+            icon="format-font-size-increase"
+            color="primary"
+            fill="tint"
+            label={t('reader.textSize.larger')}
+            isDisabled={percent >= MAX_PERCENT}
+            onPress={() => setPercent(percent + STEP_PERCENT)}
+          />
+        </Row>
+        <AppText variant="label" color="muted" aria-live="polite" isCentered>
+          {t('reader.textSize.percent', { percent })}
+        </AppText>
+      </Column>
+      {isPaperLargePrint ? (
+        <Hint icon="glasses" text={t('reader.textSize.paperIsLargePrint')} />
+      ) : (
+        <SwitchRow
+          icon="glasses"
+          title={t('common.styles.largePrint')}
+          subtitle={t('reader.textSize.largePrintHint')}
+          value={isLargePrint}
+          onChange={(value) => deviceStore.setState({ isLargePrint: value })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { flex: 1, height: MIN_TARGET_SIZE } });

@@ -1,0 +1,35 @@
+import type { Story } from '@inkfold/core/issue/IssueContent';
+import { layoutClipping } from '@inkfold/core/typesetting/layoutClipping';
+import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import type { RefObject } from 'react';
+import { PixelRatio } from 'react-native';
+
+import { useServices } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/useAction';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { showToast } from '@/state/toastStore';
+
+import type { PageCapture } from './CaptureStage';
+import type { Paper } from './Paper';
+
+/** Wide enough for two columns, on every phone. */
+const CLIPPING_WIDTH = 420;
+
+/** Returns a function that shares one story as a picture. */
+export function useClippingShare(
+  { content, hasExpiredPhotos }: Paper,
+  stage: RefObject<PageCapture | null>,
+): (story: Story) => void {
+  const { fileSharing } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const share = useAction(
+    async (story: Story) => {
+      const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
+      const page = layoutClipping(content, story, options);
+      const uri = await stage.current?.capturePage(page, getPalette(content.style, 'light'), 'tmpfile');
+      if (uri) await fileSharing.shareFile(uri, 'jpeg');
+    },
+    (error) => showToast(getErrorMessage(error)),
+  );
+  return (story) => void share.run(story);
+}

@@ -1,0 +1,52 @@
+import type { TextPosition } from '@inkfold/core/typesetting/Page';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import { createPageTarget, findPageIndex, type PageTarget } from '@/state/reader/findPageIndex';
+import type { PageLayout } from '@/state/reader/startLayout';
+import type { ReadingPosition } from '@/state/readingPositionStore';
+
+const FRONT_PAGE: ReadingPosition = { text: null, pageIndex: 0 };
+
+export interface VisiblePage {
+  layout: PageLayout;
+  pageIndex: number;
+}
+
+export interface PositionMemory {
+  initialPosition: ReadingPosition | undefined;
+  savePosition(position: ReadingPosition): void;
+}
+
+/** Tracks the visible page. The previous one stays visible until a new layout has reached the same text. */
+export function usePageNavigation(layout: PageLayout | undefined, memory?: PositionMemory) {
+  const [target, setTarget] = useState<PageTarget>(memory?.initialPosition ?? FRONT_PAGE);
+  const [visible, setVisible] = useState<VisiblePage>();
+  const pageIndex = useMemo(() => layout && findPageIndex(layout, target), [layout, target]);
+  if (layout && pageIndex !== undefined) {
+    if (visible?.layout !== layout || visible.pageIndex !== pageIndex) setVisible({ layout, pageIndex });
+  }
+
+  const visiblePage = visible?.layout.pages[visible.pageIndex];
+  const savePosition = useEffectEvent(() => {
+    if (!visible) return;
+    const { text } = createPageTarget(visible.layout, visible.pageIndex);
+    memory?.savePosition({ text, pageIndex: visible.pageIndex });
+  });
+  useEffect(() => savePosition(), [visiblePage]);
+
+  return {
+    visible,
+    showPage(index: number) {
+      if (visible) setTarget(createPageTarget(visible.layout, index));
+    },
+    showAnchor: useCallback(
+      (anchorId: string) =>
+        setTarget((previous) => ({ anchorId, text: null, pageIndex: previous.pageIndex })),
+      [],
+    ),
+    showText: useCallback(
+      (text: TextPosition) => setTarget((previous) => ({ text, pageIndex: previous.pageIndex })),
+      [],
+    ),
+  };
+}

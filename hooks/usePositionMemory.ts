@@ -1,0 +1,12 @@
+import { useSession } from '@/context/SessionContext';
+import { getReadingPosition, saveReadingPosition } from '@/state/readingPositionStore';
+
+import type { PositionMemory } from './usePageNavigation';
+
+export function usePositionMemory(paperId: string): PositionMemory {
+  const { readingPositions } = useSession();
+  return {
+    initialPosition: getReadingPosition(readingPositions, paperId),
+    savePosition: (position) => saveReadingPosition(readingPositions, paperId, position),
+  };
+}
