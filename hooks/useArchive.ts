@@ -4,7 +4,11 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { ARCHIVE_PAGE_SIZE, getArchiveSource, getArchiveSpec } from '@/services/queries/issueSources';
+import {
+  ARCHIVE_PAGE_SIZE,
+  getArchiveSource,
+  getArchiveSpec,
+} from '@/services/queries/issueSources';
 
 import { useAction } from './useAction';
 import { useIsOnline } from './useIsOnline';
@@ -14,7 +18,9 @@ import { useRetryOnReconnect } from './useRetryOnReconnect';
 /** Returns each issue once, newest first. Of two copies, the later in `issues` wins. */
 function mergeIssues(issues: Issue[]): Issue[] {
   const issuesById = new Map(issues.map((issue) => [issue.id, issue]));
-  return [...issuesById.values()].sort((first, second) => (second.number ?? 0) - (first.number ?? 0));
+  return [...issuesById.values()].sort(
+    (first, second) => (second.number ?? 0) - (first.number ?? 0),
+  );
 }
 
 /** A circle's published issues. The first page is live and stored; older pages load on request. */
@@ -24,7 +30,10 @@ export function useArchive(circleId: string) {
   const records = useStore(useSession().issues.storage.records);
   const firstPage = useLiveData(getArchiveSource(circleId));
   // Includes the first page as it was, so that a new issue pushing one off it leaves no gap.
-  const [paging, setPaging] = useState<{ issues: Issue[]; isComplete: boolean }>({ issues: [], isComplete: false });
+  const [paging, setPaging] = useState<{ issues: Issue[]; isComplete: boolean }>({
+    issues: [],
+    isComplete: false,
+  });
 
   const pagedIssues = useMemo(
     () => mergeIssues([...paging.issues, ...(firstPage.data ?? [])]),
@@ -44,7 +53,10 @@ export function useArchive(circleId: string) {
   const issues = useMemo(() => {
     if (!showsSavedIssues) return pagedIssues;
     const savedIssues = Object.values(records).map((record) => record.issue);
-    return mergeIssues([...savedIssues.filter((issue) => issue.circleId === circleId), ...pagedIssues]);
+    return mergeIssues([
+      ...savedIssues.filter((issue) => issue.circleId === circleId),
+      ...pagedIssues,
+    ]);
   }, [showsSavedIssues, pagedIssues, records, circleId]);
 
   return { issues, records, firstPage, hasMore, loadMore, loadMoreError: nextPage.error };

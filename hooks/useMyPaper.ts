@@ -23,17 +23,30 @@ export function useMyPaper(circles: Circle[]) {
   const reports = useLiveDataList(circles.map(({ id }) => getOwnReportsSource(id, userId)));
   const entries = useStore(outbox.store, (state) => state.entries);
   const hiddenItems = useStableArray(
-    listHiddenItems(reports.data.flatMap((circleReports) => circleReports ?? []), entries),
+    listHiddenItems(
+      reports.data.flatMap((circleReports) => circleReports ?? []),
+      entries,
+    ),
     getItemKey,
   );
 
   const isLoading = issues.length < issueIds.length && !error;
   const sources = useMemo(
-    () => issues.map(({ issue, content }) => ({ issue, content: redactIssueContent(content, hiddenItems) })),
+    () =>
+      issues.map(({ issue, content }) => ({
+        issue,
+        content: redactIssueContent(content, hiddenItems),
+      })),
     [issues, hiddenItems],
   );
   const content = useMemo(
-    () => (isLoading ? null : composePersonalIssue(sources.map((source) => source.content), language)),
+    () =>
+      isLoading
+        ? null
+        : composePersonalIssue(
+            sources.map((source) => source.content),
+            language,
+          ),
     [isLoading, sources, language],
   );
   return { content, sources, hasIssues: issueIds.length > 0, error, retry };

@@ -23,7 +23,8 @@ export function usePageNavigation(layout: PageLayout | undefined, memory?: Posit
   const [visible, setVisible] = useState<VisiblePage>();
   const pageIndex = useMemo(() => layout && findPageIndex(layout, target), [layout, target]);
   if (layout && pageIndex !== undefined) {
-    if (visible?.layout !== layout || visible.pageIndex !== pageIndex) setVisible({ layout, pageIndex });
+    if (visible?.layout !== layout || visible.pageIndex !== pageIndex)
+      setVisible({ layout, pageIndex });
   }
 
   const visiblePage = visible?.layout.pages[visible.pageIndex];

@@ -37,13 +37,21 @@ function MyPaper({ circles }: { circles: Circle[] }) {
   if (!hasIssues) {
     return (
       <MessageScreen reason="empty">
-        <Button label={t('auth.sample')} variant="outline" onPress={() => navigation.navigate('SampleIssue')} />
+        <Button
+          label={t('auth.sample')}
+          variant="outline"
+          onPress={() => navigation.navigate('SampleIssue')}
+        />
       </MessageScreen>
     );
   }
   if (!content) return <ReaderLoadingScreen state={{ error, retry }} />;
   const notice = error ? (
-    <ReaderNotice icon="cloud-off-outline" message={t('reader.myPaper.incomplete')} onPress={retry} />
+    <ReaderNotice
+      icon="cloud-off-outline"
+      message={t('reader.myPaper.incomplete')}
+      onPress={retry}
+    />
   ) : null;
   return <MyPaperReader content={content} sources={sources} notice={notice} />;
 }
@@ -62,7 +70,10 @@ export function MyPaperScreen() {
   return (
     <MessageScreen reason="plan">
       {circleId && (
-        <Button label={t('reader.myPaper.seePlans')} onPress={() => navigation.navigate('Plans', { circleId })} />
+        <Button
+          label={t('reader.myPaper.seePlans')}
+          onPress={() => navigation.navigate('Plans', { circleId })}
+        />
       )}
     </MessageScreen>
   );

@@ -75,12 +75,20 @@ export function ArchiveList({ circle }: { circle: Circle }) {
 
   function renderRetry(error: unknown, onPress: () => void) {
     const action = { label: t('common.retry'), onPress };
-    return <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} action={action} />;
+    return (
+      <Banner
+        tone="danger"
+        icon="alert-circle-outline"
+        message={getErrorMessage(error)}
+        action={action}
+      />
+    );
   }
 
   function renderFooter() {
     if (!hasMore) return null;
-    if (!isOnline) return <Hint icon="cloud-off-outline" text={t('archive.olderOffline')} isCentered />;
+    if (!isOnline)
+      return <Hint icon="cloud-off-outline" text={t('archive.olderOffline')} isCentered />;
     if (loadMoreError) return renderRetry(loadMoreError, loadMore);
     return <ArchiveSkeleton coverWidth={coverWidth} coverCount={columnCount} />;
   }

@@ -4,7 +4,13 @@ import { PAPER_ASPECT_RATIO } from '../circles/MiniaturePaper';
 import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
-export function ArchiveSkeleton({ coverWidth, coverCount }: { coverWidth: number; coverCount: number }) {
+export function ArchiveSkeleton({
+  coverWidth,
+  coverCount,
+}: {
+  coverWidth: number;
+  coverCount: number;
+}) {
   const { t } = useTranslation();
   return (
     <Row gap="lg" isWrapping accessible role="progressbar" aria-label={t('common.loading')}>

@@ -36,7 +36,13 @@ export function ArchiveTile({ circle, issue, width, now, isNew, isSaved }: Archi
     : t('common.issueNumber', { number: issue.number });
   const isThisYear = cover.date.startsWith(String(new Date(now).getFullYear()));
   const date = isThisYear ? formatDayMonth(cover.date) : formatDate(cover.date);
-  const labelParts = [name, date, cover.headline, isNew && t('archive.new'), isSaved && t('reader.savedOffline')];
+  const labelParts = [
+    name,
+    date,
+    cover.headline,
+    isNew && t('archive.new'),
+    isSaved && t('reader.savedOffline'),
+  ];
   const photo = arePhotosExpired(circle, issue.publishAt, now) ? null : cover.photo;
   return (
     <Touchable

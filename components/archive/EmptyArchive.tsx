@@ -18,8 +18,15 @@ export function EmptyArchive({ circle: { openIssue } }: { circle: Circle }) {
     : t('archive.emptyMessage');
   return (
     <EmptyState icon="archive-outline" title={t('archive.emptyTitle')} message={message}>
-      <Button label={t('archive.openNewsroom')} onPress={() => navigation.navigate('Tabs', { screen: 'Newsroom' })} />
-      <Button label={t('auth.sample')} variant="outline" onPress={() => navigation.navigate('SampleIssue')} />
+      <Button
+        label={t('archive.openNewsroom')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Newsroom' })}
+      />
+      <Button
+        label={t('auth.sample')}
+        variant="outline"
+        onPress={() => navigation.navigate('SampleIssue')}
+      />
     </EmptyState>
   );
 }

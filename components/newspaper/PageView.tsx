@@ -80,7 +80,11 @@ export const PageView = memo(function PageView({
   }
 
   return (
-    <View collapsable={false} testID={`paper-page-${page.number}`} style={{ width: page.width, height: page.height }}>
+    <View
+      collapsable={false}
+      testID={`paper-page-${page.number}`}
+      style={{ width: page.width, height: page.height }}
+    >
       <PageCanvas {...canvasProps} />
       {[...page.paragraphs, ...regions].map(renderLayer)}
     </View>

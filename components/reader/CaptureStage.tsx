@@ -36,7 +36,11 @@ function CapturedPage({ request, loadPhoto }: { request: CaptureRequest; loadPho
   }, [isReady, onReady]);
 
   return (
-    <View ref={view} collapsable={false} style={[styles.page, { width: page.width, height: page.height }]}>
+    <View
+      ref={view}
+      collapsable={false}
+      style={[styles.page, { width: page.width, height: page.height }]}
+    >
       <PageCanvas
         page={page}
         palette={palette}
@@ -48,7 +52,13 @@ function CapturedPage({ request, loadPhoto }: { request: CaptureRequest; loadPho
 }
 
 /** Mounts the page that is being captured. Render it behind an opaque view: iOS captures only views that are in the window. */
-export function CaptureStage({ ref, loadPhoto }: { ref: Ref<PageCapture>; loadPhoto: PhotoLoader }) {
+export function CaptureStage({
+  ref,
+  loadPhoto,
+}: {
+  ref: Ref<PageCapture>;
+  loadPhoto: PhotoLoader;
+}) {
   const { viewCapture } = useServices();
   const [request, setRequest] = useState<CaptureRequest | null>(null);
   const requestCount = useRef(0);

@@ -50,7 +50,14 @@ function ExportProgress({ state, onCancel }: { state: ExportState; onCancel(): v
   );
 }
 
-export function ExportSheet({ isOpen, delivery, paper, stage, onShowPrintPages, onClose }: ExportSheetProps) {
+export function ExportSheet({
+  isOpen,
+  delivery,
+  paper,
+  stage,
+  onShowPrintPages,
+  onClose,
+}: ExportSheetProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { state, exportPaper, resetExport } = usePaperExport(paper, stage);
@@ -87,7 +94,11 @@ export function ExportSheet({ isOpen, delivery, paper, stage, onShowPrintPages, 
                 onPress={() => void handleExport(true)}
               />
             )}
-            <ListRow icon="file-eye-outline" title={t('reader.printPages')} onPress={onShowPrintPages} />
+            <ListRow
+              icon="file-eye-outline"
+              title={t('reader.printPages')}
+              onPress={onShowPrintPages}
+            />
           </View>
         </Column>
       ) : (

@@ -60,7 +60,9 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
     [navigation, circleId, issueId],
   );
   const renderHeart = useCallback(
-    (postId: string, color: string) => <HeartButton circleId={circleId} postId={postId} color={color} />,
+    (postId: string, color: string) => (
+      <HeartButton circleId={circleId} postId={postId} color={color} />
+    ),
     [circleId],
   );
   const openPlans = () => navigation.navigate('Plans', { circleId });

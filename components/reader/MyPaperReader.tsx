@@ -31,7 +31,9 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
   const { backend } = useServices();
   const { photos } = useSession();
   const memory = usePositionMemory(`myPaper.${content.date}`);
-  const [selection, setSelection] = useState<{ circleId?: string; item: ItemReference | null }>({ item: null });
+  const [selection, setSelection] = useState<{ circleId?: string; item: ItemReference | null }>({
+    item: null,
+  });
 
   const loadPhoto = useCallback<PhotoLoader>(
     async ({ key }, size) => {
@@ -48,7 +50,12 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
   );
   const openSudoku = useCallback(() => {
     const issue = sources.find((source) => source.content.sudoku === content.sudoku)?.issue;
-    if (issue) navigation.navigate('Puzzles', { circleId: issue.circleId, issueId: issue.id, puzzle: 'sudoku' });
+    if (issue)
+      navigation.navigate('Puzzles', {
+        circleId: issue.circleId,
+        issueId: issue.id,
+        puzzle: 'sudoku',
+      });
   }, [sources, content, navigation]);
   const renderHeart = useCallback(
     (postId: string, color: string) => {
@@ -60,7 +67,11 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
 
   return (
     <Reader
-      paper={{ content, loadPhoto, requestPdf: (options) => backend.call(getMyPaperPdfContract, options) }}
+      paper={{
+        content,
+        loadPhoto,
+        requestPdf: (options) => backend.call(getMyPaperPdfContract, options),
+      }}
       memory={memory}
       notice={notice}
       onPressItem={selectItem}

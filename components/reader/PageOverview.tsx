@@ -45,7 +45,13 @@ const Thumbnail = memo(function Thumbnail({ page, width, ...canvasProps }: Thumb
 });
 
 /** All pages in miniature, below the list of sections. */
-export function PageOverview({ pages, pageIndex, onSelect, onClose, ...thumbnailProps }: PageOverviewProps) {
+export function PageOverview({
+  pages,
+  pageIndex,
+  onSelect,
+  onClose,
+  ...thumbnailProps
+}: PageOverviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -81,7 +87,11 @@ export function PageOverview({ pages, pageIndex, onSelect, onClose, ...thumbnail
   return (
     <ReaderOverlay title={t('reader.toolbar.pages')} onClose={onClose}>
       <View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.sections}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.sections}
+        >
           {sections.map(({ id, title, index }) => (
             <Chip key={id} label={title} onPress={() => onSelect(index)} />
           ))}

@@ -33,7 +33,11 @@ export function PhotoViewer({ photos, initialIndex, loadPhoto, onClose }: PhotoV
     // The page's rendition is on the phone already, and shows until the largest one covers it.
     return (
       <View accessible role="img" aria-label={getTitle(photos.indexOf(photo))} style={size}>
-        <PaperPhoto {...photoProps} size={PAGE_RENDITION_SIZE} placeholderColor={colors.headerControl} />
+        <PaperPhoto
+          {...photoProps}
+          size={PAGE_RENDITION_SIZE}
+          placeholderColor={colors.headerControl}
+        />
         <PaperPhoto {...photoProps} size={1600} isFullResolution />
       </View>
     );

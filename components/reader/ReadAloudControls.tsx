@@ -15,7 +15,13 @@ function KeepAwake() {
   return null;
 }
 
-export function ReadAloudControls({ player, isPlaying }: { player: ReadAloudPlayer; isPlaying: boolean }) {
+export function ReadAloudControls({
+  player,
+  isPlaying,
+}: {
+  player: ReadAloudPlayer;
+  isPlaying: boolean;
+}) {
   const { t } = useTranslation();
   const { locale } = useFormatter();
   const deviceStore = useDeviceStore();
@@ -55,7 +61,11 @@ export function ReadAloudControls({ player, isPlaying }: { player: ReadAloudPlay
         spokenLabel={t('reader.readAloud.next')}
         onPress={() => player.skipForward()}
       />
-      <ToolbarButton icon="close" label={t('reader.readAloud.stop')} onPress={() => player.stop()} />
+      <ToolbarButton
+        icon="close"
+        label={t('reader.readAloud.stop')}
+        onPress={() => player.stop()}
+      />
     </>
   );
 }

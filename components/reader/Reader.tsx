@@ -73,7 +73,10 @@ export function Reader({
   const shareClipping = useClippingShare(paper, stage);
 
   const [size, handleLayout] = useViewSize();
-  const { visible, showPage, showAnchor, showText } = usePageNavigation(useScreenLayout(paper, size), memory);
+  const { visible, showPage, showAnchor, showText } = usePageNavigation(
+    useScreenLayout(paper, size),
+    memory,
+  );
   const { player, status, passageId } = useReadAloud(content, showText);
   const styleId = visible?.layout.options.style ?? content.style;
   const palette = useMemo(() => getPalette(styleId, colorScheme), [styleId, colorScheme]);
@@ -129,12 +132,20 @@ export function Reader({
   return (
     <View style={styles.fill}>
       <CaptureStage ref={stage} loadPhoto={loadPhoto} />
-      <View aria-hidden={overlay !== null} style={[styles.fill, { backgroundColor: palette.background }]}>
+      <View
+        aria-hidden={overlay !== null}
+        style={[styles.fill, { backgroundColor: palette.background }]}
+      >
         <AppBar
           title={visible ? getPageCounter(visible.layout, visible.pageIndex) : ''}
           color="onPage"
           trailing={
-            <IconButton icon="dots-horizontal" color="onPage" label={t('reader.menu')} onPress={() => setSheet('menu')} />
+            <IconButton
+              icon="dots-horizontal"
+              color="onPage"
+              label={t('reader.menu')}
+              onPress={() => setSheet('menu')}
+            />
           }
         />
         {notice}
@@ -161,11 +172,31 @@ export function Reader({
         <ReaderToolbar ruleColor={palette.rule}>
           {status === 'idle' ? (
             <>
-              <ToolbarButton icon="view-grid-outline" label={t('reader.toolbar.pages')} onPress={() => visible && setOverlay({ kind: 'overview' })} />
-              <ToolbarButton icon="headphones" label={t('reader.toolbar.listen')} onPress={() => player.playFrom(listParagraphs(visible?.pageIndex ?? 0))} />
-              <ToolbarButton icon="format-size" label={t('reader.toolbar.textSize')} onPress={() => setSheet('textSize')} />
-              <ToolbarButton icon="printer-outline" label={t('reader.toolbar.print')} onPress={() => openExport('print')} />
-              <ToolbarButton icon="export-variant" label={t('reader.toolbar.pdf')} onPress={() => openExport('share')} />
+              <ToolbarButton
+                icon="view-grid-outline"
+                label={t('reader.toolbar.pages')}
+                onPress={() => visible && setOverlay({ kind: 'overview' })}
+              />
+              <ToolbarButton
+                icon="headphones"
+                label={t('reader.toolbar.listen')}
+                onPress={() => player.playFrom(listParagraphs(visible?.pageIndex ?? 0))}
+              />
+              <ToolbarButton
+                icon="format-size"
+                label={t('reader.toolbar.textSize')}
+                onPress={() => setSheet('textSize')}
+              />
+              <ToolbarButton
+                icon="printer-outline"
+                label={t('reader.toolbar.print')}
+                onPress={() => openExport('print')}
+              />
+              <ToolbarButton
+                icon="export-variant"
+                label={t('reader.toolbar.pdf')}
+                onPress={() => openExport('share')}
+              />
             </>
           ) : (
             <ReadAloudControls player={player} isPlaying={status === 'playing'} />
@@ -183,10 +214,18 @@ export function Reader({
         />
       )}
       {overlay?.kind === 'photo' && (
-        <PhotoViewer {...getTappedPhotos(content, overlay.photo)} loadPhoto={loadPhoto} onClose={closeOverlay} />
+        <PhotoViewer
+          {...getTappedPhotos(content, overlay.photo)}
+          loadPhoto={loadPhoto}
+          onClose={closeOverlay}
+        />
       )}
       {overlay?.kind === 'printPages' && <PrintPagesViewer paper={paper} onClose={closeOverlay} />}
-      <TextSizeSheet isOpen={sheet === 'textSize'} isPaperLargePrint={content.style === 'largePrint'} onClose={closeSheet} />
+      <TextSizeSheet
+        isOpen={sheet === 'textSize'}
+        isPaperLargePrint={content.style === 'largePrint'}
+        onClose={closeSheet}
+      />
       <ExportSheet
         isOpen={sheet === 'export'}
         delivery={delivery}
@@ -197,7 +236,10 @@ export function Reader({
       />
       <ReaderMenuSheet
         isOpen={sheet === 'menu'}
-        items={[{ icon: 'file-eye-outline', title: t('reader.printPages'), onPress: showPrintPages }, ...menuItems]}
+        items={[
+          { icon: 'file-eye-outline', title: t('reader.printPages'), onPress: showPrintPages },
+          ...menuItems,
+        ]}
         onClose={closeSheet}
       />
       {renderItemActions?.(shareClipping)}

@@ -46,7 +46,13 @@ export function ReaderOverlay({ title, isDark, trailing, onClose, children }: Re
       {isDark && <FocusedStatusBar style="light" />}
       <Row gap="xs" style={styles.bar}>
         <IconButton icon="close" color={color} label={t('common.close')} onPress={onClose} />
-        <AppText variant="strong" color={color} role="heading" maxFontSizeMultiplier={1.5} isCentered>
+        <AppText
+          variant="strong"
+          color={color}
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          isCentered
+        >
           {title}
         </AppText>
         <View style={styles.trailing}>{trailing}</View>
@@ -57,6 +63,10 @@ export function ReaderOverlay({ title, isDark, trailing, onClose, children }: Re
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.xs, justifyContent: 'space-between' },
+  bar: {
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.xs,
+    justifyContent: 'space-between',
+  },
   trailing: { width: MIN_TARGET_SIZE },
 });

@@ -18,7 +18,13 @@ export function ToolbarButton({ icon, label, spokenLabel = label, onPress }: Too
   return (
     <Touchable label={spokenLabel} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={26} color="onPage" />
-      <AppText variant="caption" color="onPage" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant="caption"
+        color="onPage"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -26,7 +26,13 @@ interface ZoomableViewProps {
 }
 
 /** Pinch or double-tap to zoom, and drag to move. */
-export function ZoomableView({ frame, contentSize, isZoomed, onZoomChange, children }: ZoomableViewProps) {
+export function ZoomableView({
+  frame,
+  contentSize,
+  isZoomed,
+  onZoomChange,
+  children,
+}: ZoomableViewProps) {
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
 
@@ -52,7 +58,11 @@ export function ZoomableView({ frame, contentSize, isZoomed, onZoomChange, child
     const ratio = nextScale / scale.get();
     const x = focalX - frame.width / 2;
     const y = focalY - frame.height / 2;
-    return clampOffset(x + (offset.get().x - x) * ratio, y + (offset.get().y - y) * ratio, nextScale);
+    return clampOffset(
+      x + (offset.get().x - x) * ratio,
+      y + (offset.get().y - y) * ratio,
+      nextScale,
+    );
   }
 
   const pinch = Gesture.Pinch()

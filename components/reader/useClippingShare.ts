@@ -26,7 +26,11 @@ export function useClippingShare(
     async (story: Story) => {
       const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
       const page = layoutClipping(content, story, options);
-      const uri = await stage.current?.capturePage(page, getPalette(content.style, 'light'), 'tmpfile');
+      const uri = await stage.current?.capturePage(
+        page,
+        getPalette(content.style, 'light'),
+        'tmpfile',
+      );
       if (uri) await fileSharing.shareFile(uri, 'jpeg');
     },
     (error) => showToast(getErrorMessage(error)),

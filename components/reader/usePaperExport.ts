@@ -54,7 +54,11 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
     const style = isLargePrint ? 'largePrint' : content.style;
     const [{ createImagePdf }, pages] = await Promise.all([
       import('@/state/reader/createImagePdf'),
-      layoutInSlices(content, { geometry: { medium: 'print', paperSize }, style, hasExpiredPhotos }),
+      layoutInSlices(content, {
+        geometry: { medium: 'print', paperSize },
+        style,
+        hasExpiredPhotos,
+      }),
     ]);
     const bytes = await createImagePdf(content.title, pages, (page) => {
       if (signal.aborted || !stage.current) throw new Error('The export was canceled');

@@ -18,7 +18,12 @@ export function useScreenLayout(
   const textScale = useDeviceState('textScale') * fontScale;
   const style = useDeviceState('isLargePrint') ? 'largePrint' : content.style;
   const options = useMemo<LayoutOptions | null>(
-    () => size && { geometry: { medium: 'screen', ...size, textScale, pixelRatio }, style, hasExpiredPhotos },
+    () =>
+      size && {
+        geometry: { medium: 'screen', ...size, textScale, pixelRatio },
+        style,
+        hasExpiredPhotos,
+      },
     [size, textScale, pixelRatio, style, hasExpiredPhotos],
   );
   return useLazyLayout(content, options);

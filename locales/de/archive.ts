@@ -8,5 +8,6 @@ export const archive: typeof english = {
   emptyMessageWithDate: 'Die erste erscheint am {{date}}. Hier wird jede Ausgabe aufbewahrt.',
   openNewsroom: 'Für die erste Ausgabe schreiben',
   olderOffline: 'Ältere Ausgaben erscheinen, sobald du wieder online bist.',
-  photoLimit: 'Fotos bleiben {{dayCount}} Tage, Texte für immer. Tippe hier, um auch die Fotos zu behalten.',
+  photoLimit:
+    'Fotos bleiben {{dayCount}} Tage, Texte für immer. Tippe hier, um auch die Fotos zu behalten.',
 };

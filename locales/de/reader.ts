@@ -16,7 +16,13 @@ export const reader: typeof english = {
   puzzles: 'Rätsel lösen',
   savedOffline: 'Auf diesem Handy gespeichert',
   savedOfflineHint: 'Du kannst diese Ausgabe auch ohne Verbindung lesen.',
-  toolbar: { pages: 'Seiten', listen: 'Vorlesen', textSize: 'Schrift', print: 'Drucken', pdf: 'PDF' },
+  toolbar: {
+    pages: 'Seiten',
+    listen: 'Vorlesen',
+    textSize: 'Schrift',
+    print: 'Drucken',
+    pdf: 'PDF',
+  },
   readAloud: {
     play: 'Start',
     pause: 'Pause',
@@ -35,7 +41,11 @@ export const reader: typeof english = {
     paperIsLargePrint: 'Diese Zeitung erscheint für alle im Großdruck.',
   },
   export: {
-    share: { title: 'Als PDF teilen', standard: 'Zeitung teilen', largePrint: 'Im Großdruck teilen' },
+    share: {
+      title: 'Als PDF teilen',
+      standard: 'Zeitung teilen',
+      largePrint: 'Im Großdruck teilen',
+    },
     print: { title: 'Drucken', standard: 'Zeitung drucken', largePrint: 'Im Großdruck drucken' },
     paperSizes: { a4: 'DIN A4', letter: 'US Letter' },
     largePrintHint: 'Eine Spalte und große Schrift, gut zu lesen',
@@ -58,7 +68,8 @@ export const reader: typeof english = {
     emptyTitle: 'Noch nichts zu lesen',
     emptyMessage: 'Sobald eine deiner Zeitungen erschienen ist, findest du ihre Beiträge hier.',
     planTitle: 'Alle Zeitungen in einer',
-    planMessage: '„Meine Zeitung“ bündelt die neuesten Ausgaben all deiner Kreise. Sie gehört zu einem Tarif.',
+    planMessage:
+      '„Meine Zeitung“ bündelt die neuesten Ausgaben all deiner Kreise. Sie gehört zu einem Tarif.',
     seePlans: 'Tarife ansehen',
     incomplete: 'Einige deiner Zeitungen konnten noch nicht geladen werden.',
   },

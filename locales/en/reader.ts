@@ -33,7 +33,11 @@ export const reader = {
     paperIsLargePrint: 'This paper is set in Large Print for everyone.',
   },
   export: {
-    share: { title: 'Share as PDF', standard: 'Share the paper', largePrint: 'Share a Large Print copy' },
+    share: {
+      title: 'Share as PDF',
+      standard: 'Share the paper',
+      largePrint: 'Share a Large Print copy',
+    },
     print: { title: 'Print', standard: 'Print the paper', largePrint: 'Print a Large Print copy' },
     paperSizes: { a4: 'A4 pages', letter: 'US Letter pages' },
     largePrintHint: 'One column and large type, easy on the eyes',

@@ -82,7 +82,9 @@ export class ReadAloudPlayer {
 
   private findIndex(positions: readonly TextPosition[]): number | undefined {
     for (const { passageId, offset } of positions) {
-      const firstIndex = this.utterances.findIndex((utterance) => utterance.passageId === passageId);
+      const firstIndex = this.utterances.findIndex(
+        (utterance) => utterance.passageId === passageId,
+      );
       if (firstIndex === -1) continue;
       if (offset === 0) return firstIndex;
       return this.utterances.findLastIndex(
@@ -114,7 +116,8 @@ export class ReadAloudPlayer {
       onUtterance(utterance);
       const result = await speech.speakText(utterance.text, language, getRate());
       // The system stops speech too, for example for a phone call.
-      if (result === 'stopped' && runId === this.runId) return this.store.setState({ status: 'paused' });
+      if (result === 'stopped' && runId === this.runId)
+        return this.store.setState({ status: 'paused' });
     }
   }
 }
