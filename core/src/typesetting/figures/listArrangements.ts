@@ -22,13 +22,15 @@ function getStackAspectRatio(stack: Photo[]): number {
   return 1 / sumBy(stack, (photo) => 1 / getAspectRatio(photo));
 }
 
-/** Returns every division of `photos`, in order, into rows. */
-function listRowDivisions(photos: Photo[]): Strip[][] {
+/** Returns every division of `photos`, in order, into at most `maxRowCount` rows. */
+function listRowDivisions(photos: Photo[], maxRowCount: number): Strip[][] {
   if (photos.length === 0) return [[]];
+  if (photos.length > maxRowCount * MAX_ROW_LENGTH) return [];
   const divisions: Strip[][] = [];
   for (let length = 1; length <= Math.min(photos.length, MAX_ROW_LENGTH); length++) {
     const row = photos.slice(0, length).map((photo) => [photo]);
-    for (const rest of listRowDivisions(photos.slice(length))) divisions.push([row, ...rest]);
+    for (const rest of listRowDivisions(photos.slice(length), maxRowCount - 1))
+      divisions.push([row, ...rest]);
   }
   return divisions;
 }
@@ -39,7 +41,7 @@ function listHeroDivisions(photos: Photo[]): Strip[][] {
     .filter((length) => length <= photos.length)
     .flatMap((length) => {
       const heroStrip = [photos.slice(0, 1), photos.slice(1, length)];
-      return listRowDivisions(photos.slice(length)).map((rest) => [heroStrip, ...rest]);
+      return listRowDivisions(photos.slice(length), 1).map((rest) => [heroStrip, ...rest]);
     });
 }
 
@@ -71,7 +73,8 @@ function arrangeStrips(strips: Strip[], width: number, gap: number): Arrangement
 
 /** Returns the ways to tile `width` with one to six photos. */
 export function listArrangements(photos: Photo[], width: number, gap: number): Arrangement[] {
-  return [...listRowDivisions(photos), ...listHeroDivisions(photos)]
+  const maxRowCount = photos.length > 4 ? 3 : 2;
+  return [...listRowDivisions(photos, maxRowCount), ...listHeroDivisions(photos)]
     .map((strips) => arrangeStrips(strips, width, gap))
     .filter(({ cells }) => cells.every((cell) => cell.width > 0 && cell.height > 0));
 }

@@ -18,13 +18,16 @@ type Arrangement = ReturnType<typeof arrangeTemplate>;
 /** One or two lines under an inset photo look like its caption. */
 const MIN_ROWS_UNDER_INSET = 3;
 const STRAY_ROWS_COST = 8;
+/** In print, a larger hole looks like a mistake. */
+const MAX_BLANK_PERCENT = 8;
 /** The cost of one percent of the page at badness 1. */
 const BADNESS_COST = 0.16;
 
 /** Rates an empty rectangle. One large hole costs more than several small ones. */
 export function getBlankCost(context: LayoutContext, width: number, height: number): number {
   const percent = getAreaPercent(context, width, Math.max(0, height));
-  return percent * (1 + 0.3 * percent);
+  const excess = Math.max(0, percent - MAX_BLANK_PERCENT);
+  return percent * (1 + 0.3 * percent) + (context.isScreen ? 0 : 8 * excess * excess);
 }
 
 /** Rates the empty space beside and below the figure, and at the ends of the columns. */
@@ -41,7 +44,11 @@ function getInnerBlankCost(
     getBlankCost(context, columnWidth, gap - 1.5 * context.bodySize),
   );
   if (!figure) return columnsCost;
-  const sidesCost = 2 * getBlankCost(context, figure.blankWidth / 2, figure.minHeight);
+  const sidesCost = getBlankCost(
+    context,
+    figure.blankWidth,
+    (figure.minHeight + figure.maxHeight) / 2,
+  );
   const figureBottom = header.figureTop + figure.maxHeight;
   const underFigureCost = isSideBySide
     ? getBlankCost(context, figureWidth, bottom - figureBottom)
@@ -51,29 +58,37 @@ function getInnerBlankCost(
 
 /** Returns the fewest rows in a column that runs on under an inset figure; 0 if none does. */
 function countRowsUnderInset({ columns }: Template, { columnRows }: Arrangement): number {
-  if (columns.every((column) => column.isUnderFigure)) return 0;
   const rowCounts = columnRows
     .filter((_rows, index) => columns[index]?.isUnderFigure)
     .map((rows) => rows.length);
   return rowCounts.some((count) => count > 0) ? Math.max(1, Math.min(...rowCounts)) : 0;
 }
 
-export function createModule(context: LayoutContext, template: Template): Module {
-  const { figure, width, badness } = template;
-  const lowest = arrangeTemplate(context, template, figure?.minHeight ?? 0);
-  const tallest = figure ? arrangeTemplate(context, template, figure.maxHeight) : lowest;
-  const insetRowCount = countRowsUnderInset(template, lowest);
-  const hasStrayRows = insetRowCount > 0 && insetRowCount < MIN_ROWS_UNDER_INSET;
+/** An inset figure stretches only as far as the text under it keeps enough lines. */
+function measureInset(context: LayoutContext, template: Template, lowest: Arrangement) {
+  const tallest = arrangeTemplate(context, template, template.figure?.maxHeight ?? 0);
+  const rowCount = countRowsUnderInset(template, lowest);
   const canStretch =
-    insetRowCount === 0 || countRowsUnderInset(template, tallest) >= MIN_ROWS_UNDER_INSET;
+    rowCount === 0 || countRowsUnderInset(template, tallest) >= MIN_ROWS_UNDER_INSET;
+  return {
+    stretch: canStretch ? Math.max(0, tallest.height - lowest.height) : 0,
+    cost: rowCount > 0 && rowCount < MIN_ROWS_UNDER_INSET ? STRAY_ROWS_COST : 0,
+  };
+}
+
+export function createModule(context: LayoutContext, template: Template): Module {
+  const { figure, columns, width, badness } = template;
+  const { minHeight = 0, maxHeight = 0 } = figure ?? {};
+  const lowest = arrangeTemplate(context, template, minHeight);
+  const { stretch, cost } = columns.every((column) => column.isUnderFigure)
+    ? { stretch: maxHeight - minHeight, cost: 0 }
+    : measureInset(context, template, lowest);
+  const badnessCost = BADNESS_COST * badness * getAreaPercent(context, width, lowest.height);
   return {
     template,
     minHeight: lowest.height,
-    maxHeight: Math.max(lowest.height, canStretch ? tallest.height : 0),
-    cost:
-      (hasStrayRows ? STRAY_ROWS_COST : 0) +
-      BADNESS_COST * badness * getAreaPercent(context, width, lowest.height) +
-      getInnerBlankCost(context, template, lowest),
+    maxHeight: lowest.height + stretch,
+    cost: cost + badnessCost + getInnerBlankCost(context, template, lowest),
     remainder: null,
   };
 }

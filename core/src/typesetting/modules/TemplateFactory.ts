@@ -19,6 +19,8 @@ const MIN_DROP_CAP_LENGTH = 200;
 const MIN_LONG_LENGTH = 1100;
 const MIN_ROWS_PER_COLUMN = 3;
 const MAX_FIGURE_HEIGHT_RATIO = 0.66;
+/** Room for the running head, a box's padding and a jump line around a figure. */
+const FIGURE_SURROUND_EM = 6;
 /** A single photo's preferred share of a page of three columns. */
 const PHOTO_SHARES = { story: 0.15, picture: 0.26, quote: 0.1, note: 0.1, box: 0.09 };
 const LEAD_PHOTO_SHARE = 0.3;
@@ -168,7 +170,10 @@ export class TemplateFactory {
       this.figuresByWidth.get(key) ??
       listFigures(context, article.figure, {
         width,
-        maxHeight: MAX_FIGURE_HEIGHT_RATIO * frame.height,
+        maxHeight: Math.min(
+          MAX_FIGURE_HEIGHT_RATIO * frame.height,
+          frame.height - FIGURE_SURROUND_EM * context.bodySize,
+        ),
         photoArea: frame.width * frame.height * (columnCount < 3 ? NARROW_PAGE_PHOTO_SHARE : share),
       });
     this.figuresByWidth.set(key, figures);

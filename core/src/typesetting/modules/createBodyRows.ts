@@ -70,12 +70,17 @@ function createHangingRows(
   width: number,
 ): Row[] {
   const icon = BLOCK_ICONS[role];
-  const inset = style.fontSize * (icon ? 1.15 : 1.5);
-  const markerStyle = { ...style, fontId: context.style.fonts.bold, color: 'accent' } as const;
+  const inset = style.fontSize * (icon ? 1.15 : 1.6);
+  const markerStyle = {
+    ...style,
+    fontId: context.style.fonts.bold,
+    color: 'accent',
+    align: 'right',
+  } as const;
   return decorateFirstRow(createTextRows(passage, style, width, { inset }), (builder, x, y) => {
     const size = 0.85 * style.fontSize;
     if (icon) drawIcon(builder, icon, { x, y: y + (style.lineHeight - size) / 2, size }, 'accent');
-    else builder.addLabel(marker, markerStyle, { x, y, width: inset });
+    else builder.addLabel(marker, markerStyle, { x, y, width: inset - 0.35 * style.fontSize });
   });
 }
 

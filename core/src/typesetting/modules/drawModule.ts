@@ -3,7 +3,7 @@ import type { Article } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
 import type { Rect } from '../Page';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
-import { createKickerStyle } from '../textStyles';
+import { createKickerStyle, createLabelStyle } from '../textStyles';
 import { arrangeTemplate } from './arrangeTemplate';
 import type { Module } from './Module';
 import { drawRows, measureRows } from './Row';
@@ -30,7 +30,11 @@ function drawBox({ style }: LayoutContext, builder: PageBuilder, rect: Rect): vo
 }
 
 function drawJumpLine(context: LayoutContext, builder: PageBuilder, rect: Rect): void {
-  const style = { ...createKickerStyle(context, { align: 'right' }), lineHeight: rect.height };
+  const size = Math.min(createKickerStyle(context).fontSize, 1.2 * context.furnitureSize);
+  const style = {
+    ...createLabelStyle(context, size, { align: 'right', color: 'accent' }),
+    lineHeight: rect.height,
+  };
   const label = context.text.formatContinuedOn(builder.page.number + 1);
   builder.addLabel(label, style, { x: rect.x, y: rect.y, width: rect.width });
 }

@@ -30,8 +30,12 @@ export function fillColumns(rows: readonly Row[], tops: number[], bottom: number
 
 /** Returns the rows of each column and their lowest edge, when the columns end as level as they can. */
 export function balanceColumns(rows: readonly Row[], tops: number[]) {
+  const [firstTop = 0] = tops;
+  if (tops.length === 1) {
+    return { columnRows: [rows], bottom: rows.length > 0 ? firstTop + measureRows(rows) : 0 };
+  }
   const totalHeight = sumBy(rows, (row) => row.height) + sumBy(tops, (top) => top);
-  let limit = tops.length === 1 ? Infinity : totalHeight / tops.length - (rows[0]?.height ?? 0);
+  let limit = totalHeight / tops.length - (rows[0]?.height ?? 0);
   let fill = fillColumns(rows, tops, limit);
   while (fill.ends.at(-1) !== rows.length) {
     limit += fill.minOverflow;

@@ -6,7 +6,7 @@ import type { Row } from '../modules/Row';
 import { createColumns, TemplateFactory } from '../modules/TemplateFactory';
 import { getJumpLineHeight } from '../modules/splitTemplate';
 import { EMPTY_TEMPLATE, type Template } from '../modules/Template';
-import { createCaptionStyle } from '../textStyles';
+import { createCaptionStyle, createHeadlineStyle } from '../textStyles';
 import { createSectionHeadRow } from './createSectionHeadRow';
 
 /** An entry of the queue from which pages are filled. */
@@ -76,7 +76,11 @@ export function createHeadingItem(context: LayoutContext, section: ArticleSectio
 function createContinuedRow(context: LayoutContext, article: Article | null, width: number): Row {
   const style = createCaptionStyle(context);
   const title = (article?.headline ?? article?.kicker)?.text ?? '';
-  const titleStyle = { ...style, fontId: context.style.fonts.headline, color: 'text' } as const;
+  const titleSize = context.bodySize * context.style.headlineScale;
+  const titleStyle = {
+    ...createHeadlineStyle(context, 'headline', titleSize),
+    lineHeight: style.lineHeight,
+  };
   const hasTitle = title !== '' && width > 14 * context.bodySize;
   return {
     height: style.lineHeight * (hasTitle ? 2 : 1),

@@ -26,7 +26,6 @@ export class PageSetter {
   private readonly sections: ArticleSection[];
   private readonly ears: Article[] = [];
   private readonly anchoredIds = new Set<string>();
-  private hasInvitation = false;
 
   constructor(
     private readonly context: LayoutContext,
@@ -101,7 +100,10 @@ export class PageSetter {
     const lookaheadCount = LOOKAHEAD_COUNTS[context.columnCount < 3 ? 'narrow' : 'wide'];
     const items = queue.peekItems(lookaheadCount);
     const height = bottom - top;
+    const hasFiller =
+      this.content.edition === 'weekly' && !context.isScreen && context.columnCount === 3;
     const bands = planPage(context, {
+      hasFiller,
       items,
       floatingItems: queue.floatingItems,
       hasMoreItems: items.length === lookaheadCount,
@@ -116,9 +118,7 @@ export class PageSetter {
       }
     });
     if (!this.hasItems()) drawNoteLines(context, builder, this.content, bandsBottom);
-    else if (this.content.edition === 'weekly' && !this.hasInvitation) {
-      this.hasInvitation = drawInvitation(context, builder, bandsBottom, bottom);
-    }
+    else if (hasFiller) drawInvitation(context, builder, bandsBottom, bottom);
     return bands;
   }
 

@@ -38,7 +38,7 @@ function getMastheadStyle(context: LayoutContext, { edition }: IssueContent) {
 /** Returns the ids of the articles that the masthead prints. */
 export function listEarIds(context: LayoutContext, content: IssueContent): string[] {
   const hasEars = getMastheadStyle(context, content) === 'ears' && !context.isScreen;
-  return hasEars ? [WEATHER_ID, HOLIDAY_ID] : [];
+  return hasEars && content.edition !== 'yearbook' ? [WEATHER_ID, HOLIDAY_ID] : [];
 }
 
 function drawEar({ context, builder, titleHeight }: Masthead, article: Article): void {

@@ -1,4 +1,5 @@
 import type { IssueContent } from '../../issue/IssueContent';
+import { createQuietWeekFigure } from '../figures/createQuietWeekFigure';
 import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
 import { createCaptionStyle, createHeadlineStyle, createKickerStyle } from '../textStyles';
@@ -27,23 +28,30 @@ export function drawNoteLines(
   }
 }
 
-/** Fills a gap at the foot of a printed page with a call for stories. Returns whether it fits. */
+/** Fills a gap at the foot of a printed page with a call for stories.  */
 export function drawInvitation(
   context: LayoutContext,
   builder: PageBuilder,
   top: number,
   bottom: number,
-): boolean {
+): void {
   const { frame, bodySize, moduleGap, text } = context;
   const rect = { ...frame, y: top + moduleGap, height: bottom - top - moduleGap };
-  if (context.isScreen || context.isLargePrint || rect.height < 6 * bodySize) return false;
+  if (rect.height < 4.5 * bodySize) return;
   const format = { align: 'center', color: 'accent', leading: 1.4 } as const;
   const headlineStyle = createHeadlineStyle(context, 'headline', 1.8 * bodySize, format);
   const bodyStyle = createCaptionStyle(context, { align: 'center' });
-  const y = rect.y + (rect.height - headlineStyle.lineHeight - bodyStyle.lineHeight) / 2;
+
+  builder.addRect(rect.x, rect.y, rect.width, rect.height, 'tint');
+  const artHeight = rect.height - 7 * bodySize;
+  const hasArt = artHeight > 6 * bodySize;
+  if (hasArt) {
+    const art = createQuietWeekFigure({ width: rect.width, maxHeight: artHeight, photoArea: 0 });
+    art.draw(builder, rect.x, rect.y + bodySize, artHeight);
+  }
+  const textTop = rect.y + (hasArt ? artHeight : 0);
+  const y = (textTop + bottom - headlineStyle.lineHeight - bodyStyle.lineHeight) / 2;
   const box = { x: frame.x, y, width: frame.width };
-  builder.addFrame(rect, 0.75, 'accent');
   builder.addLabel(text.invitation.headline, headlineStyle, box);
   builder.addLabel(text.invitation.body, bodyStyle, { ...box, y: y + headlineStyle.lineHeight });
-  return true;
 }

@@ -12,6 +12,8 @@ export interface PageRequest {
   floatingItems: LayoutItem[];
   /** Whether more items follow `items`. */
   hasMoreItems: boolean;
+  /** Whether a notice will fill a gap at the foot of the page. */
+  hasFiller: boolean;
   height: number;
 }
 
@@ -37,6 +39,7 @@ const REPEATED_BAND_COST = 2;
 const LAST_PAGE_BLANK_COST = 0.25;
 /** Boxes that no page takes early end up together, without stories between them. */
 const WAITING_BOX_COST = 2;
+const FILLER_COST = 45;
 const MIN_LAST_PAGE_PERCENT = 55;
 
 function getSearchLimits({ columnCount }: LayoutContext) {
@@ -146,7 +149,15 @@ function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRe
   const restPercent = isQueueShort ? estimateAreaPercent(context, page.items) : 100;
   const waitingCost = context.columnCount === 3 ? WAITING_BOX_COST * page.floatingItems.length : 0;
   const thinLastPageCost = 0.7 * Math.max(0, MIN_LAST_PAGE_PERCENT - restPercent);
-  return page.cost + getBlankCost(context, width, blankHeight) + thinLastPageCost + waitingCost;
+  const fillerCost = request.hasFiller
+    ? FILLER_COST + 1.5 * getAreaPercent(context, width, blankHeight)
+    : Infinity;
+  return (
+    page.cost +
+    Math.min(getBlankCost(context, width, blankHeight), fillerCost) +
+    thinLastPageCost +
+    waitingCost
+  );
 }
 
 /** Sets as much of the first item as fits, when none of its modules can start the page. */
@@ -158,7 +169,7 @@ function forceFirstItem(context: LayoutContext, start: PartialPage, height: numb
     item.getModules(context.columnCount - index),
   ).flat();
   const [lowest] = modules
-    .filter(({ template }) => !template.isSideBySide && template.figureX === 0)
+    .filter(({ template }) => template.columns.every((column) => column.isUnderFigure))
     .sort((first, second) => first.minHeight - second.minHeight);
   const module = lowest && forceSplit(context, lowest.template, height - page.minHeight);
   return module ? [...page.bands, createSingleBand(item, module)] : page.bands;

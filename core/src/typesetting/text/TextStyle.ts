@@ -14,7 +14,7 @@ export interface TextStyle {
   language: Language;
   /** When false, only a word that is wider than its line is divided. */
   isHyphenated: boolean;
-  /** A heading has lines of even length, and stays with the row that follows it. */
+  /** A heading stays with the row that follows it. Like centred text, it has lines of even length. */
   isHeading: boolean;
 }
 

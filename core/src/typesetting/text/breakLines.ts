@@ -1,3 +1,4 @@
+import { measureLine } from './createLine';
 import { getJustificationCost, getShrinkLimit, SHORT_LINE_COST } from './justification';
 import { splitFragments, type Fragment } from './splitFragments';
 import { measureRuns } from './splitRuns';
@@ -34,8 +35,10 @@ const BREAK_COSTS = { space: 0, legal: 5, hyphen: 22, forced: 90 };
 const REPEATED_HYPHEN_COST = 35;
 /** Only the fullest few lines that end at a break can be part of the best fit. */
 const MAX_START_COUNT = 4;
+/** In em. Text that exceeds the width even at this advance is not measured as one line. */
+const MIN_MEAN_ADVANCE = 0.4;
 const LINE_COST = 10;
-const HEADING_LINE_COST = 300;
+const BALANCED_LINE_COST = 300;
 const RAGGED_COST = 250;
 
 function listLines(lastBreakpoint: Breakpoint): BrokenLine[] {
@@ -61,12 +64,17 @@ export function breakLines(
   width: number,
   indent: Indent = NO_INDENT,
 ): BrokenLine[] {
+  const mayFitOneLine = text.length * MIN_MEAN_ADVANCE * style.fontSize < width;
+  if (mayFitOneLine && measureLine(text, style) <= width - indent.width) {
+    return [{ start: 0, end: text.length, hasHyphen: false, isShort: false }];
+  }
   const fullWidth = width / style.fontSize;
   const indentedWidth = (width - indent.width) / style.fontSize;
   const spaceWidth = measureRuns(' ', style.fontId) + style.tracking;
   const hyphenWidth = measureRuns('-', style.fontId) + style.tracking;
   const isJustified = style.align === 'justify';
-  const lineCost = style.isHeading ? HEADING_LINE_COST : LINE_COST;
+  const isBalanced = style.isHeading || style.align === 'center';
+  const lineCost = isBalanced ? BALANCED_LINE_COST : LINE_COST;
   const fragments = splitFragments(text, style, indentedWidth);
 
   let latest: Breakpoint = {
@@ -84,7 +92,7 @@ export function breakLines(
     const isLast = breakpoints.length === fragments.length;
     const endOffset = latest.offset + fragmentText.length;
     const endWidth = latest.width + fragmentWidth + (breakKind === 'hyphen' ? hyphenWidth : 0);
-    const maxTriedCount = isLast || style.isHeading ? Infinity : MAX_START_COUNT;
+    const maxTriedCount = isLast || isBalanced ? Infinity : MAX_START_COUNT;
     let bestStart = latest;
     let bestCost = Infinity;
     for (let index = earliestIndex, triedCount = 0; triedCount < maxTriedCount; index++) {
@@ -103,7 +111,7 @@ export function breakLines(
       triedCount++;
 
       let cost = start.cost + lineCost;
-      if (!isLast || style.isHeading || slack < 0) {
+      if (!isLast || isBalanced || slack < 0) {
         cost += isJustified
           ? getJustificationCost(slack, spacesWidth, characterCount)
           : (RAGGED_COST * slack * slack) / (lineWidth * lineWidth);

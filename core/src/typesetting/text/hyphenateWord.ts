@@ -6,7 +6,6 @@ type CreateHyphenator = (patterns: unknown, options: { html: boolean }) => Hyphe
 const SOFT_HYPHEN = '\u00ad';
 /** A run of at least five letters of the Latin-1 range, which the patterns cover. */
 const LETTER_RUN = /[A-Za-zÀ-ÖØ-öø-ÿ]{5,}/;
-const MIN_SUFFIX_LENGTH: Record<Language, number> = { en: 3, de: 2 };
 
 /* eslint-disable @typescript-eslint/no-require-imports -- The patterns are large, so each language loads on first use. */
 const createHyphenator: CreateHyphenator = require('hyphen');
@@ -43,8 +42,7 @@ function getSyllableLengths(letters: string, language: Language): number[] {
     lengths = hyphenate(letters)
       .split(SOFT_HYPHEN)
       .map((syllable) => syllable.length);
-    const suffixLength = lengths.pop() ?? 0;
-    if (suffixLength < MIN_SUFFIX_LENGTH[language]) lengths.pop();
+    lengths.pop();
     syllableLengthsByWord.set(letters, lengths);
   }
   return lengths;

@@ -16,14 +16,27 @@ function getSubstituteFont(fontId: FontId): FontId {
   return /_[45]00/.test(fontId) ? 'SourceSerif4_400Regular' : 'SourceSerif4_700Bold';
 }
 
-function measureGrapheme(text: string, fontId: FontId): MeasuredRun {
+function measureInPaperFont(text: string, fontId: FontId): MeasuredRun | null {
   for (const candidateId of [fontId, getSubstituteFont(fontId)]) {
     const width = measureText(text, candidateId);
     if (width !== null) return { kind: 'text', text, width, fontId: candidateId };
   }
+  return null;
+}
+
+function measureGrapheme(text: string, fontId: FontId): MeasuredRun {
+  const run = measureInPaperFont(text, fontId);
+  if (run) return run;
   return isEmoji(text)
     ? { kind: 'emoji', text, width: EMOJI_WIDTH, fontId }
     : { kind: 'fallback', text, width: estimateFallbackWidth(text), fontId };
+}
+
+/** A word that one font covers stays in that font, even if `fontId` has some of its letters. */
+function measureWord(word: string, fontId: FontId): MeasuredRun[] {
+  const run = measureInPaperFont(word, fontId);
+  if (run) return word === '' ? [] : [run];
+  return Array.from(splitGraphemes(word), (grapheme) => measureGrapheme(grapheme, fontId));
 }
 
 /** Splits `text` wherever the font changes, and around each emoji. */
@@ -31,8 +44,9 @@ export function splitRuns(text: string, fontId: FontId): MeasuredRun[] {
   const width = measureText(text, fontId);
   if (width !== null) return [{ kind: 'text', text, width, fontId }];
   const runs: MeasuredRun[] = [];
-  for (const grapheme of splitGraphemes(text)) {
-    const run = measureGrapheme(grapheme, fontId);
+  for (const run of text
+    .split(' ')
+    .flatMap((word, index) => measureWord(index > 0 ? ` ${word}` : word, fontId))) {
     const previous = runs.at(-1);
     if (run.kind !== 'emoji' && previous?.kind === run.kind && previous.fontId === run.fontId) {
       previous.text += run.text;

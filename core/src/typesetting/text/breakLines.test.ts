@@ -1,0 +1,94 @@
+import { generateIssue } from '../../../../test/support/generateIssue';
+import { listStories } from '../../issue/IssueContent';
+import { breakLines } from './breakLines';
+import { createLine } from './createLine';
+import { measureText } from './measureText';
+
+const PRINT_COLUMN_WIDTH = 165;
+const BODY_STYLE = {
+  fontId: 'SourceSerif4_400Regular',
+  fontSize: 10.5,
+  lineHeight: 13.65,
+  color: 'text',
+  align: 'justify',
+  tracking: 0,
+  isUppercase: false,
+  language: 'en',
+  isHyphenated: true,
+  isHeading: false,
+};
+
+function listLineTexts(text, width, style = BODY_STYLE) {
+  return breakLines(text, style, width).map(
+    ({ start, end, hasHyphen }) => text.slice(start, end) + (hasHyphen ? '-' : ''),
+  );
+}
+
+/** Returns the non-final lines of 60 generated posts in a print column. */
+function createJustifiedLines(language) {
+  const style = { ...BODY_STYLE, language };
+  const box = { x: 0, y: 0, width: PRINT_COLUMN_WIDTH };
+  return listStories(generateIssue({ seed: 'justification', postCount: 60, language }))
+    .flatMap((story) => story.body.split('\n'))
+    .flatMap((paragraph) => listLineTexts(paragraph, box.width, style).slice(0, -1))
+    .map((text) => createLine(text, style, box, true));
+}
+
+describe('breakLines', () => {
+  it('hyphenates by the rules of the language', () => {
+    const style = { ...BODY_STYLE, language: 'de' };
+    expect(listLineTexts('Geburtstagskuchen', 70, style)).toEqual(['Geburtstags-', 'kuchen']);
+  });
+
+  it('keeps words whole when isHyphenated is false', () => {
+    const style = { ...BODY_STYLE, align: 'left', isHyphenated: false };
+    expect(listLineTexts('A wonderful celebration', 90, style)).toEqual([
+      'A wonderful',
+      'celebration',
+    ]);
+  });
+
+  it('wraps a URL of 200 characters without adding a hyphen', () => {
+    const url = `https://example.org/${'photographs'.repeat(20)}`.slice(0, 200);
+    expect(listLineTexts(url, PRINT_COLUMN_WIDTH).join('')).toBe(url);
+  });
+
+  it('keeps each line of a long URL inside its column', () => {
+    const box = { x: 0, y: 0, width: PRINT_COLUMN_WIDTH };
+    const widths = listLineTexts(`https://example.org/${'x'.repeat(180)}`, box.width).map(
+      (text) => createLine(text, BODY_STYLE, box).width,
+    );
+    expect(Math.max(...widths)).toBeLessThanOrEqual(PRINT_COLUMN_WIDTH + 0.01);
+  });
+
+  it('never breaks inside an emoji sequence', () => {
+    expect(listLineTexts('👨‍👩‍👧👍🏽🇩🇪', 14)).toEqual(['👨‍👩‍👧', '👍🏽', '🇩🇪']);
+  });
+
+  it('gives a heading lines of similar length', () => {
+    const style = { ...BODY_STYLE, align: 'left', isHeading: true, isHyphenated: false };
+    expect(listLineTexts('One two three four five six', 120, style)).toEqual([
+      'One two three',
+      'four five six',
+    ]);
+  });
+});
+
+describe.each(['en', 'de'])('justified %s text in a print column', (language) => {
+  it('leaves at most 3% of the non-final lines short', () => {
+    const lines = createJustifiedLines(language);
+    const shortLines = lines.filter((line) => line.width < PRINT_COLUMN_WIDTH - 0.1);
+    expect(shortLines.length / lines.length).toBeLessThanOrEqual(0.03);
+  });
+
+  it('tracks by at most 0.03 em', () => {
+    const trackings = createJustifiedLines(language).map((line) => line.tracking / line.fontSize);
+    expect(Math.max(...trackings)).toBeLessThanOrEqual(0.0301);
+  });
+
+  it('widens a space to at most 2.5 times its natural width', () => {
+    const spaceWidth = measureText(' ', BODY_STYLE.fontId) * BODY_STYLE.fontSize;
+    const factors = createJustifiedLines(language).map((line) => 1 + line.wordSpacing / spaceWidth);
+    expect(Math.max(...factors)).toBeLessThanOrEqual(2.501);
+  });
+});
