@@ -33,7 +33,12 @@ export function CartoonPlanOffer({ circleId }: { circleId: string }) {
     >
       <Column style={styles.picture}>
         {photoKey ? (
-          <SampleDrawing circleId={circleId} photoKey={photoKey} style={styles.drawing} />
+          <SampleDrawing
+            circleId={circleId}
+            photoKey={photoKey}
+            width={260}
+            style={styles.drawing}
+          />
         ) : (
           <PaperIllustration icon="brush" />
         )}
@@ -55,5 +60,5 @@ export function CartoonPlanOffer({ circleId }: { circleId: string }) {
 
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', paddingVertical: SPACING.sm },
-  drawing: { width: 260, boxShadow: SHADOWS.floating, transform: [{ rotate: '-2deg' }] },
+  drawing: { boxShadow: SHADOWS.floating },
 });

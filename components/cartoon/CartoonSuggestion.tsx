@@ -1,7 +1,6 @@
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { SuggestionCard } from '@/components/ui/SuggestionCard';
 import type { OwnCircle } from '@/hooks/useCircles';
@@ -26,7 +25,7 @@ export function CartoonSuggestion({ circle }: OwnCircle) {
   const variant = !hasExtras ? 'free' : photoKey ? 'withPhoto' : 'withoutPhoto';
   return (
     <SuggestionCard
-      picture={<SampleDrawing circleId={circleId} photoKey={photoKey} style={styles.drawing} />}
+      picture={<SampleDrawing circleId={circleId} photoKey={photoKey} width={96} />}
       title={t('cartoon.title.cartoon')}
       message={t(`cartoon.suggestion.${variant}`)}
       acceptLabel={t(hasExtras ? 'cartoon.suggestion.accept' : 'cartoon.suggestion.learnMore')}
@@ -35,5 +34,3 @@ export function CartoonSuggestion({ circle }: OwnCircle) {
     />
   );
 }
-
-const styles = StyleSheet.create({ drawing: { width: 96, transform: [{ rotate: '-2deg' }] } });

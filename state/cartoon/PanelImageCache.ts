@@ -3,6 +3,9 @@ import { normalizeLine } from '@inkfold/core/composition/normalizeText';
 
 import type { CartoonRenderer } from '@/services/CartoonRenderer';
 
+/** The size of the middle rendition, which prints two columns wide at 200 dpi. */
+const PANEL_SIZE = 1040;
+
 /** Keeps each photo's latest drawing, so that typing speech does not run the shaders again. */
 export class PanelImageCache {
   private readonly entries = new Map<string, { key: string; image: Promise<string> }>();
@@ -13,7 +16,7 @@ export class PanelImageCache {
     const { crop, lineStrength, bubblePosition } = settings;
     const speech = normalizeLine(settings.speech);
     const drawing = await this.getEntry(`drawing:${photoUri}`, [crop, lineStrength], () =>
-      this.renderer.drawCartoon(photoUri, crop, lineStrength),
+      this.renderer.drawCartoon(photoUri, crop, lineStrength, PANEL_SIZE),
     );
     if (speech === '') return drawing;
     return this.getEntry(`bubble:${photoUri}`, [crop, lineStrength, speech, bubblePosition], () =>

@@ -8,8 +8,6 @@ import type { CartoonRenderer } from '../../CartoonRenderer';
 import { drawSpeechBubble, SPEECH_FONT_FAMILY } from './drawSpeechBubble';
 import { stylizePhoto } from './stylizePhoto';
 
-/** The size of the middle rendition, which prints two columns wide at 200 dpi. */
-const PANEL_SIZE = 1040;
 const JPEG_QUALITY = 92;
 
 function decodeImage(data: SkData): SkImage {
@@ -35,10 +33,10 @@ async function loadSpeechFont() {
 }
 
 export const cartoonRenderer: CartoonRenderer = {
-  async drawCartoon(photoUri, crop, lineStrength) {
+  async drawCartoon(photoUri, crop, lineStrength, size) {
     const photo = decodeImage(await Skia.Data.fromURI(photoUri));
     try {
-      return encodeAndDispose(stylizePhoto(photo, crop, lineStrength, PANEL_SIZE));
+      return encodeAndDispose(stylizePhoto(photo, crop, lineStrength, size));
     } finally {
       photo.dispose();
     }
