@@ -1,4 +1,5 @@
 import type { getIssuePdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
+import { createFileName } from '@inkfold/core/createFileName';
 import { issueSchema } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 
@@ -6,7 +7,6 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { requireDocument } from '../shared/documents';
-import { createFileName } from './createFileName';
 import { storeIssuePdf } from './storeIssuePdf';
 import { retryWhileStale } from './storePdf';
 

@@ -1,4 +1,5 @@
 import type { getMyPaperPdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
+import { createFileName } from '@inkfold/core/createFileName';
 import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
 import { issueSchema } from '@inkfold/core/documents/issue';
 import { membershipSchema } from '@inkfold/core/documents/membership';
@@ -20,7 +21,6 @@ import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
 import { listDocuments, requireDocument } from '../shared/documents';
 import { getDocumentsById } from '../shared/getDocumentsById';
-import { createFileName } from './createFileName';
 import { getDigest } from './getDigest';
 import { retryWhileStale, storePdf } from './storePdf';
 

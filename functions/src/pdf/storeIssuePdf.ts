@@ -1,7 +1,7 @@
 import type { PrintOptions } from '@inkfold/core/contracts/pdf';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
-import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import { omitRecalledPhoto } from '@inkfold/core/issue/omitRecalledPhoto';
 import { arePhotosExpired, getEntitlements } from '@inkfold/core/plans/entitlements';
 
 import { getIssuePdfPrefix, getRenditionKey } from '../media/mediaKeys';
@@ -16,10 +16,6 @@ type PhotoScope = 'all' | 'recent' | 'none';
 function getPhotoScope(circle: Circle, issue: Issue, now: number): PhotoScope {
   if (getEntitlements(circle).photoRetentionDays === null) return 'all';
   return arePhotosExpired(circle, issue.publishAt, now) ? 'none' : 'recent';
-}
-
-function omitRecalledPhoto(content: IssueContent): IssueContent {
-  return { ...content, recall: content.recall && { ...content.recall, photo: null } };
 }
 
 /** Returns the media key of a published issue's PDF, or null if a removal made the build stale. */

@@ -1,11 +1,11 @@
 import type { getGiftCardPdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
+import { createFileName } from '@inkfold/core/createFileName';
 
 import { getGiftInvite } from '../../circles/giftInvites';
 import { getGiftCardPrefix } from '../../media/mediaKeys';
 import type { FunctionServices } from '../../services/FunctionServices';
 import { requireEditor } from '../../shared/access';
 import type { Call } from '../../shared/createCallable';
-import { createFileName } from '../createFileName';
 import { PDF_CONTENT_TYPE } from '../storePdf';
 import { GIFT_CARD_TEXT } from './giftCardText';
 

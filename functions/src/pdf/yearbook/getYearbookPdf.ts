@@ -3,6 +3,7 @@ import type {
   YearbookRequest,
   YearbookStatus,
 } from '@inkfold/core/contracts/pdf';
+import { createFileName } from '@inkfold/core/createFileName';
 import { AppError } from '@inkfold/core/errors';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
@@ -11,7 +12,6 @@ import type { FunctionServices } from '../../services/FunctionServices';
 import { requireMember } from '../../shared/access';
 import type { Call } from '../../shared/createCallable';
 import { parseSnapshot } from '../../shared/documents';
-import { createFileName } from '../createFileName';
 import {
   buildYearbookTask,
   getBuildReference,
