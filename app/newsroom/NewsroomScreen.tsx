@@ -1,3 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { NoCirclesState } from '@/components/circles/NoCirclesState';
+import { AttentionBanner } from '@/components/newsroom/AttentionBanner';
+import { FirstWeekGuide } from '@/components/newsroom/FirstWeekGuide';
+import { FormerCircleWork } from '@/components/newsroom/FormerCircleWork';
+import { NewsroomHeader } from '@/components/newsroom/NewsroomHeader';
+import { PostList } from '@/components/newsroom/PostList';
+import { PublishedEditionState } from '@/components/newsroom/PublishedEditionState';
+import { RefusedEntryCard } from '@/components/newsroom/RefusedEntryCard';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useSelectedCircle, type OwnCircle } from '@/hooks/useCircles';
+import { useDraftList, type DraftListItem } from '@/hooks/useDrafts';
+import { useOutboxEntries } from '@/hooks/useOutbox';
+import { isDraftSubmitted } from '@/state/drafts/Draft';
+
+function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: DraftListItem[] }) {
+  const { circle } = ownCircle;
+  const entries = useOutboxEntries(circle.id);
+  const items = allItems.filter(({ draft }) => draft.circleId === circle.id);
+  const isOpen = circle.openIssue !== null;
+  const isFirstWeek = !circle.isSpecialEdition && circle.latestIssue === null;
+  const hasPost = items.some(({ draft }) => isDraftSubmitted(draft));
+  const isGuideVisible = isFirstWeek && !(hasPost && circle.memberCount > 1);
+
+  return (
+    <Screen header={<NewsroomHeader {...ownCircle} />} hasActionBelowField>
+      <OfflineBanner />
+      <AttentionBanner items={items} circle={circle} />
+      {entries.map((entry) => (
+        <RefusedEntryCard key={entry.path} entry={entry} />
+      ))}
+      {!isOpen && <PublishedEditionState circle={circle} />}
+      {isGuideVisible && <FirstWeekGuide {...ownCircle} hasPost={hasPost} />}
+      {(items.length > 0 || (isOpen && !isGuideVisible)) && (
+        <PostList items={items} circle={circle} />
+      )}
+      <FormerCircleWork items={allItems} />
+    </Screen>
+  );
+}
+
 export function NewsroomScreen() {
-  return null;
+  const { t } = useTranslation();
+  const selected = useSelectedCircle();
+  const allItems = useDraftList();
+  if (selected.data) {
+    return <CircleNewsroom key={selected.data.circle.id} {...selected.data} allItems={allItems} />;
+  }
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Newsroom')} />}>
+      <FormerCircleWork items={allItems} />
+      {selected.data === null ? <NoCirclesState /> : <LoadingState state={selected} />}
+    </Screen>
+  );
 }

@@ -1,5 +1,32 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function WritePostScreen(_props: StaticScreenProps<{ circleId: string; postId?: string }>) {
-  return null;
+import { Composer } from '@/components/composer/Composer';
+import { AppBar } from '@/components/ui/AppBar';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useCircle } from '@/hooks/useCircles';
+
+export function WritePostScreen({
+  route,
+}: StaticScreenProps<{ circleId: string; draftId?: string }>) {
+  const { t } = useTranslation();
+  const ownCircle = useCircle(route.params.circleId);
+  const [finishedPostCount, setFinishedPostCount] = useState(0);
+  if (!ownCircle.data) {
+    return (
+      <Screen header={<AppBar title={t('common.tabs.write')} leading="close" />}>
+        <LoadingState state={ownCircle} />
+      </Screen>
+    );
+  }
+  return (
+    <Composer
+      key={`${route.params.circleId}/${finishedPostCount}`}
+      {...ownCircle.data}
+      existingDraftId={finishedPostCount === 0 ? route.params.draftId : undefined}
+      onWriteAnother={() => setFinishedPostCount(finishedPostCount + 1)}
+    />
+  );
 }

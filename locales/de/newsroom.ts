@@ -1,3 +1,115 @@
 import type { newsroom as english } from '../en/newsroom';
 
-export const newsroom: typeof english = {};
+export const newsroom: typeof english = {
+  invite: 'Einladen',
+  settings: 'Einstellungen der Zeitung',
+  header: {
+    weekly: {
+      countdown: 'Zeit bis Nr. {{number}}',
+      printing: 'Nr. {{number}} wird gerade gedruckt',
+      secret: 'Bis {{time}} bleibt alles geheim.',
+      closed: 'Neue Beiträge kommen in die nächste Ausgabe.',
+    },
+    edition: {
+      countdown: 'Zeit bis zum Druck',
+      printing: 'Die Sonderausgabe wird gerade gedruckt',
+      secret: 'Bis {{time}} bleibt alles geheim.',
+      closed: 'In wenigen Minuten ist sie fertig.',
+    },
+  },
+  posts: 'Deine Beiträge',
+  unprinted: 'Nicht gedruckt',
+  status: {
+    unsaved: 'Nicht auf dem Handy gesichert',
+    refused: 'Nicht gesendet',
+    held: 'Änderungen nicht gesendet',
+    waiting: 'Wartet auf Verbindung',
+    retrying: 'Noch nicht gesendet',
+    sending: 'Wird gesendet',
+    submitted: 'Eingereicht',
+    withdrawing: 'Rücknahme noch nicht gesendet',
+    localDraft: 'Entwurf · auf diesem Handy',
+    syncedDraft: 'Entwurf',
+    inIssue: '{{weekday}} in Nr. {{number}}',
+    inNextIssue: 'In der nächsten Ausgabe, Nr. {{number}}',
+    inEdition: 'In der Sonderausgabe',
+  },
+  attention_one: 'Einen deiner Beiträge solltest du dir ansehen.',
+  attention_other: '{{count}} deiner Beiträge solltest du dir ansehen.',
+  draftsDue_one: 'Bald ist Redaktionsschluss. Dein Entwurf erscheint nur, wenn du ihn einreichst.',
+  draftsDue_other:
+    'Bald ist Redaktionsschluss. Deine {{count}} Entwürfe erscheinen nur, wenn du sie einreichst.',
+  options: 'Optionen für {{title}}',
+  edit: 'Bearbeiten',
+  withdraw: 'Zurückziehen',
+  withdrawHint: 'Er bleibt als Entwurf hier und wird nicht gedruckt.',
+  copy: 'Text kopieren',
+  copied: 'Text kopiert',
+  dismiss: 'Ausblenden',
+  delete: 'Löschen',
+  deleteTitle: 'Diesen Beitrag löschen?',
+  deleteMessage: 'Text und Fotos werden aus Inkfold entfernt.',
+  deleteOfflineMessage:
+    'Du bist offline. Öffne Inkfold vor Redaktionsschluss mit Verbindung, sonst wird der Beitrag trotzdem gedruckt.',
+  empty: {
+    weekly: {
+      title: 'Was gibt es Neues bei dir?',
+      message: 'Ein Foto und eine Zeile genügen. Kleine Dinge geben die besten Geschichten.',
+      action: 'Beitrag schreiben',
+    },
+    edition: {
+      title: 'Ein paar Worte für {{name}}',
+      message: 'Schick einen Glückwunsch, eine Erinnerung oder ein Lieblingsfoto.',
+      action: 'Etwas schreiben',
+    },
+  },
+  guide: {
+    kicker: 'Eure erste Woche',
+    title: 'Auf dem Weg zur Nr. 1',
+    invite: {
+      title: 'Lade die anderen ein',
+      hint: 'Teile den Code oder einen Link.',
+      done: 'Ihr seid schon {{memberCount}}.',
+    },
+    write: {
+      title: 'Schreib den ersten Beitrag',
+      hint: 'Ein Foto und eine Zeile genügen.',
+      done: 'Erledigt. Schreib gern noch mehr.',
+    },
+    read: { title: 'Sieh, was daraus wird', hint: 'Blättere in einer Musterausgabe.' },
+  },
+  published: {
+    title: 'Die Sonderausgabe ist da',
+    message: 'Sie ist am {{date}} erschienen und nimmt keine Beiträge mehr an.',
+    action: 'Sonderausgabe lesen',
+  },
+  former: { title: 'Aus früheren Zeitungen', post: 'Beitrag nicht gedruckt' },
+  refused: {
+    heart: {
+      title: 'Herz nicht gesendet',
+      denied: 'Es wurde schon gedruckt, oder der Beitrag wurde entfernt.',
+    },
+    letter: {
+      title: 'Leserbrief nicht gesendet',
+      denied: 'Er wurde schon gedruckt, oder der Beitrag wurde entfernt.',
+    },
+    answer: {
+      title: 'Antwort nicht gesendet',
+      denied: 'Die Ausgabe war schon im Druck, oder die Frage wurde ersetzt.',
+    },
+    vote: {
+      title: 'Stimme nicht gezählt',
+      denied: 'Die Ausgabe war schon im Druck, oder die Umfrage wurde ersetzt.',
+    },
+    question: { title: 'Frage nicht gesendet', denied: 'Die Ausgabe war schon im Druck.' },
+    event: {
+      title: 'Termin nicht gespeichert',
+      denied: 'In dieser Zeitung kannst du keine Termine mehr ändern.',
+    },
+    report: { title: 'Meldung nicht gesendet', denied: 'Das lässt sich nicht mehr melden.' },
+    removal: {
+      title: 'Nicht entfernt',
+      denied: 'Entfernen kann das nur die Redaktionsleitung oder wer es geschrieben hat.',
+    },
+  },
+};

@@ -1,1 +1,106 @@
-export const newsroom = {};
+export const newsroom = {
+  invite: 'Invite',
+  settings: 'Paper settings',
+  header: {
+    weekly: {
+      countdown: 'No. {{number}} goes to press in',
+      printing: 'No. {{number}} is being printed',
+      secret: 'Everyone’s stories stay secret until {{time}}.',
+      closed: 'New posts go into the next issue.',
+    },
+    edition: {
+      countdown: 'The edition comes out in',
+      printing: 'The edition is being printed',
+      secret: 'Everything stays secret until {{time}}.',
+      closed: 'It will be ready in a few minutes.',
+    },
+  },
+  posts: 'Your posts',
+  unprinted: 'Not printed',
+  status: {
+    unsaved: 'Not saved on this phone',
+    refused: 'Not sent',
+    held: 'Changes not sent',
+    waiting: 'Waiting for a connection',
+    retrying: 'Not sent yet',
+    sending: 'Sending',
+    submitted: 'Submitted',
+    withdrawing: 'Withdrawal not sent yet',
+    localDraft: 'Draft · saved on this phone',
+    syncedDraft: 'Draft',
+    inIssue: 'In {{weekday}}’s paper, No. {{number}}',
+    inNextIssue: 'In the next issue, No. {{number}}',
+    inEdition: 'In the edition',
+  },
+  attention_one: 'One of your posts needs your attention.',
+  attention_other: '{{count}} of your posts need your attention.',
+  draftsDue_one: 'We go to press soon. Your draft is printed only if you submit it.',
+  draftsDue_other: 'We go to press soon. Your {{count}} drafts are printed only if you submit them.',
+  options: 'Options for {{title}}',
+  edit: 'Edit',
+  withdraw: 'Withdraw',
+  withdrawHint: 'It stays here as a draft and isn’t printed.',
+  copy: 'Copy text',
+  copied: 'Text copied',
+  dismiss: 'Dismiss',
+  delete: 'Delete',
+  deleteTitle: 'Delete this post?',
+  deleteMessage: 'Its text and photos are removed from Inkfold.',
+  deleteOfflineMessage:
+    'You are offline. Open Inkfold with a connection before the issue comes out, or the post will still be printed.',
+  empty: {
+    weekly: {
+      title: 'What’s your news this week?',
+      message: 'A photo and one line are enough. The small things make the best stories.',
+      action: 'Write a post',
+    },
+    edition: {
+      title: 'A few words for {{name}}',
+      message: 'Send a wish, a memory or a favourite photo.',
+      action: 'Write something',
+    },
+  },
+  guide: {
+    kicker: 'Your first week',
+    title: 'On the way to No. 1',
+    invite: {
+      title: 'Invite your writers',
+      hint: 'Share the code or a link.',
+      done: 'There are {{memberCount}} of you so far.',
+    },
+    write: {
+      title: 'Write your first post',
+      hint: 'A photo and one line are enough.',
+      done: 'Done. Write as many as you like.',
+    },
+    read: { title: 'See what you’ll get', hint: 'Leaf through a sample issue.' },
+  },
+  published: {
+    title: 'The edition is out',
+    message: 'It was published on {{date}} and takes no more posts.',
+    action: 'Read the edition',
+  },
+  former: { title: 'From papers you are no longer in', post: 'Post not printed' },
+  refused: {
+    heart: {
+      title: 'Heart not sent',
+      denied: 'It has already been printed, or the post was removed.',
+    },
+    letter: {
+      title: 'Letter not sent',
+      denied: 'It has already been printed, or the post was removed.',
+    },
+    answer: {
+      title: 'Answer not sent',
+      denied: 'The issue had gone to press, or the question was replaced.',
+    },
+    vote: {
+      title: 'Vote not counted',
+      denied: 'The issue had gone to press, or the poll was replaced.',
+    },
+    question: { title: 'Question not sent', denied: 'The issue had already gone to press.' },
+    event: { title: 'Date not saved', denied: 'You can no longer change dates in this paper.' },
+    report: { title: 'Report not sent', denied: 'This can no longer be reported.' },
+    removal: { title: 'Not removed', denied: 'Only its author or an editor can remove this.' },
+  },
+};

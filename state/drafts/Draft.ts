@@ -4,7 +4,6 @@ import {
   postKindSchema,
   type Post,
   type PostContent,
-  type PostKind,
 } from '@inkfold/core/documents/post';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
@@ -70,19 +69,28 @@ export type Draft = z.infer<typeof draftSchema>;
 
 export const UNWRITTEN_BASE: Draft['base'] = { revision: 0, isSubmitted: false, submittedAt: null };
 
-export function createDraft(circleId: string, kind: PostKind, teamId: string | null): Draft {
+export const BLANK_DRAFT: Draft = {
+  id: '',
+  postId: '',
+  circleId: '',
+  fields: draftFieldsSchema.parse({ ...EMPTY_POST_CONTENT, kind: 'story' }),
+  photos: [],
+  intent: 'draft',
+  base: UNWRITTEN_BASE,
+  isDirty: false,
+  pendingWrite: null,
+  refusal: null,
+  forkReason: null,
+  createdAt: 0,
+};
+
+export function createDraft(id: string, circleId: string, fields: Partial<DraftFields>): Draft {
   return {
-    id: randomUUID(),
+    ...BLANK_DRAFT,
+    id,
     postId: randomUUID(),
     circleId,
-    fields: draftFieldsSchema.parse({ ...EMPTY_POST_CONTENT, kind, teamId }),
-    photos: [],
-    intent: 'draft',
-    base: UNWRITTEN_BASE,
-    isDirty: false,
-    pendingWrite: null,
-    refusal: null,
-    forkReason: null,
+    fields: { ...BLANK_DRAFT.fields, ...fields },
     createdAt: Date.now(),
   };
 }
@@ -124,4 +132,10 @@ export function isDraftSynced({ isDirty, pendingWrite }: Draft): boolean {
 
 export function isDraftSubmitted({ intent }: Draft): boolean {
   return intent === 'submit' || intent === 'hold';
+}
+
+/** Returns everything that the author typed, for the clipboard. */
+export function getDraftText({ fields }: Draft): string {
+  const { headline, recipientName, ingredients, body, bylineName } = fields;
+  return [headline, recipientName, ingredients, body, bylineName].filter(Boolean).join('\n\n');
 }

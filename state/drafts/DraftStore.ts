@@ -17,6 +17,8 @@ export interface DraftActivity {
   saveError?: unknown;
   /** The latest attempt to sync failed, and will be repeated. */
   syncError?: unknown;
+  /** Picked photos are being encoded and copied. */
+  isAddingPhotos?: boolean;
   uploadingPhotoId?: string;
 }
 

@@ -1,9 +1,9 @@
-import type { PostKind } from '@inkfold/core/documents/post';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import { findPostProblem, isPostBlank } from '@inkfold/core/posts/findPostProblem';
 import { randomUUID } from 'expo-crypto';
 
+import type { PhotoPickResult } from '@/services/PhotoPicker';
 import type { Unsubscribe } from '@/services/Services';
 
 import {
@@ -55,16 +55,10 @@ export class Drafts {
     return unsentDeletions.length + unsentEdits.length;
   }
 
-  /** Returns the id of a new, open draft, which is stored from its first change. */
-  startDraft(circleId: string, kind: PostKind, teamId: string | null = null): string {
-    const draft = createDraft(circleId, kind, teamId);
-    this.sync.openDraftIds.add(draft.id);
-    this.store.addUnsavedDraft(draft);
-    return draft.id;
-  }
-
-  openDraft(id: string): void {
+  /** Creates the draft if `id` is new. A new draft is stored from its first change. */
+  openDraft(id: string, circleId: string, initialFields: Partial<DraftFields> = {}): void {
     this.sync.openDraftIds.add(id);
+    if (!this.store.findDraft(id)) this.store.addUnsavedDraft(createDraft(id, circleId, initialFields));
   }
 
   /** Discards a blank draft, and sends the finished edit of a submitted post. */
@@ -73,7 +67,8 @@ export class Drafts {
     const draft = this.store.findDraft(id);
     if (!draft) return;
     const content = getDraftContent(draft);
-    if (draft.intent === 'draft' && isPostBlank(content)) return this.deleteDraft(id);
+    const isAddingPhotos = this.store.state.getState().activities[id]?.isAddingPhotos;
+    if (draft.intent === 'draft' && isPostBlank(content) && !isAddingPhotos) return this.deleteDraft(id);
     if (draft.intent === 'hold' && !findPostProblem(content)) return this.setIntent(id, 'submit');
     this.sync.mergeLatestPosts();
     this.sync.loop.requestRun();
@@ -83,19 +78,18 @@ export class Drafts {
     return this.editDraft(id, ({ fields }) => ({ fields: { ...fields, ...changes } }));
   }
 
-  /** Copies each file at once, because the system can purge the picker's cache. Rejects with `storageFull`. */
-  async addPhotos(id: string, uris: string[]): Promise<void> {
-    for (const uri of uris) {
-      const photoId = randomUUID();
-      try {
-        await this.context.services.files.copyFrom(uri, this.store.getPhotoPath(id, photoId));
-      } catch (error) {
-        throw new AppError('storageFull', `Copying a photo failed: ${String(error)}`);
-      }
-      const photo: DraftPhoto = { id: photoId, key: photoId, status: 'waiting' };
-      await this.editDraft(id, ({ photos }) => ({ photos: [...photos, photo] }));
+  /** Adds the photos that `openPicker` yields, and returns its result. Rejects with `storageFull`. */
+  async pickPhotos(id: string, openPicker: () => Promise<PhotoPickResult>): Promise<PhotoPickResult> {
+    this.store.setActivity(id, 'isAddingPhotos', true);
+    try {
+      const result = await openPicker();
+      if (result.status !== 'picked') return result;
+      for (const { uri } of result.photos) await this.addPhoto(id, uri);
+      this.sync.loop.requestRun();
+      return result;
+    } finally {
+      this.store.setActivity(id, 'isAddingPhotos', false);
     }
-    this.sync.loop.requestRun();
   }
 
   /** The file stays until the draft is removed. */
@@ -153,6 +147,18 @@ export class Drafts {
 
   dismissForkReason(id: string): Promise<void> {
     return this.store.updateDraft(id, () => ({ forkReason: null }));
+  }
+
+  /** Copies the file at once, because the system can purge the picker's cache. */
+  private async addPhoto(id: string, uri: string): Promise<void> {
+    const photoId = randomUUID();
+    try {
+      await this.context.services.files.copyFrom(uri, this.store.getPhotoPath(id, photoId));
+    } catch (error) {
+      throw new AppError('storageFull', `Copying a photo failed: ${String(error)}`);
+    }
+    const photo: DraftPhoto = { id: photoId, key: photoId, status: 'waiting' };
+    await this.editDraft(id, ({ photos }) => ({ photos: [...photos, photo] }));
   }
 
   private async setIntent(id: string, intent: Draft['intent']): Promise<void> {

@@ -46,7 +46,14 @@ function resolveLockedPost({ store }: DraftContext, draft: Draft, post: Post): P
 /** Another phone has written `post` since the draft's base. */
 async function resolveConflict({ store }: DraftContext, draft: Draft, post: Post): Promise<void> {
   if (post.status === 'deleted' || hasSameContent(draft, post)) {
-    return store.updateDraft(draft.id, () => ({ ...UNSENT, base: getBase(post) }));
+    // An edit does not put back into the issue what the other phone has taken out.
+    const isRetracted =
+      isDraftSubmitted(draft) && draft.base.isSubmitted && post.status !== 'submitted';
+    return store.updateDraft(draft.id, () => ({
+      ...UNSENT,
+      base: getBase(post),
+      ...(isRetracted && { intent: 'draft', forkReason: 'conflict' }),
+    }));
   }
   if (draft.intent === 'delete') return store.saveDraft(createDraftFromPost(post, draft));
   await Promise.all([

@@ -1,0 +1,68 @@
+import { LIMITS } from '@inkfold/core/limits';
+import type { Language } from '@inkfold/core/primitives';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useSession } from '@/context/SessionContext';
+import { useAsyncData } from '@/hooks/useAsyncData';
+import { useDraftValue } from '@/hooks/useDrafts';
+
+import { DraftWithAiButton } from '../drafting/DraftWithAiButton';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Stack';
+import { appendDictation } from './appendDictation';
+import { DictationButton } from './DictationButton';
+
+interface BodyToolbarProps {
+  draftId: string;
+  language: Language;
+}
+
+function BodyCounter({ draftId }: { draftId: string }) {
+  const { t } = useTranslation();
+  const length = useDraftValue(draftId, ({ fields }) => fields.body.length);
+  const limit = LIMITS.bodyLength;
+  return (
+    <AppText variant="small" color={length > limit ? 'danger' : 'muted'} style={styles.counter}>
+      {t('common.characterCount', { length, limit })}
+    </AppText>
+  );
+}
+
+function DraftingButton({ draftId, language }: BodyToolbarProps) {
+  const { drafts } = useSession();
+  const headline = useDraftValue(draftId, ({ fields }) => fields.headline);
+  const body = useDraftValue(draftId, ({ fields }) => fields.body);
+  const photoIds = useDraftValue(draftId, ({ photos }) => photos).map(({ id }) => id);
+  const photoUris = useAsyncData(photoIds.join(), () =>
+    Promise.all(photoIds.map((photoId) => drafts.loadPhoto(draftId, photoId))),
+  );
+  return (
+    <DraftWithAiButton
+      language={language}
+      headline={headline}
+      body={body}
+      photoUris={photoUris.data ?? []}
+      onApply={(text) => void drafts.editFields(draftId, text)}
+    />
+  );
+}
+
+export function BodyToolbar({ draftId, language }: BodyToolbarProps) {
+  const { drafts } = useSession();
+
+  function appendText(text: string) {
+    const body = drafts.store.findDraft(draftId)?.fields.body ?? '';
+    void drafts.editFields(draftId, { body: appendDictation(body, text) });
+  }
+
+  return (
+    <Row gap="sm" isWrapping>
+      <DictationButton language={language} onText={appendText} />
+      <DraftingButton draftId={draftId} language={language} />
+      <BodyCounter draftId={draftId} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ counter: { marginLeft: 'auto' } });

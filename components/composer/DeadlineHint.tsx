@@ -1,0 +1,28 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+
+import { Hint } from '../ui/Hint';
+import { Column } from '../ui/Stack';
+
+/** Until when the post stays private, and what being offline means for it. */
+export function DeadlineHint({ circle }: { circle: Circle }) {
+  const { t } = useTranslation();
+  const { formatInstantDate, formatPublishTime } = useFormatter();
+  const isOnline = useIsOnline();
+  const issue = getTargetIssue(circle, useNow());
+  if (!issue) return <Hint icon="lock-clock" color="danger" text={t('errors.issueClosed')} />;
+  const time = circle.isSpecialEdition
+    ? formatInstantDate(issue.publishAt)
+    : formatPublishTime(issue.publishAt, circle.timeZone);
+  return (
+    <Column gap="xs">
+      <Hint icon="lock-outline" text={t('composer.privateUntil', { time })} />
+      {!isOnline && <Hint icon="cloud-off-outline" color="warning" text={t('composer.offline')} />}
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Language } from '@inkfold/core/primitives';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { useDictation } from '@/hooks/useDictation';
+
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Hint } from '../ui/Hint';
+import { LevelMeter } from './LevelMeter';
+
+interface DictationPanelProps {
+  language: Language;
+  onText(text: string): void;
+  onRestart(): void;
+  onCancel(): void;
+}
+
+/** One recording, from the permission to the text. */
+export function DictationPanel({ language, onText, onRestart, onCancel }: DictationPanelProps) {
+  const { t } = useTranslation();
+  const { status, levels, transcribeRecording } = useDictation(language, onText);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const message = t(`composer.dictation.${status}`);
+
+  if (status === 'starting' || status === 'recording' || status === 'transcribing') {
+    return (
+      <>
+        <LevelMeter levels={levels} />
+        <AppText variant="large" isCentered aria-live="polite">
+          {message}
+        </AppText>
+        <Button
+          label={t('composer.dictation.finish')}
+          icon="check"
+          isLoading={status !== 'recording'}
+          onPress={transcribeRecording}
+        />
+        <Hint icon="lock-outline" text={t('composer.dictation.privacy')} isCentered />
+      </>
+    );
+  }
+  return (
+    <>
+      <Banner tone="warning" icon="microphone-off" message={message} />
+      {status === 'transcriptionFailed' && (
+        <Button label={t('common.retry')} icon="refresh" onPress={transcribeRecording} />
+      )}
+      {(status === 'noSpeech' || status === 'recordingFailed') && (
+        <Button label={t('composer.dictation.restart')} icon="microphone" onPress={onRestart} />
+      )}
+      {status === 'permissionDenied' && (
+        <Button label={t('composer.openSettings')} onPress={() => void Linking.openSettings()} />
+      )}
+      <Button label={t('composer.dictation.typeInstead')} variant="outline" onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/context/SessionContext';
+import { useCopyText } from '@/hooks/useCopyText';
+import { useDraftStatus, useDraftValue } from '@/hooks/useDrafts';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getDraftText } from '@/state/drafts/Draft';
+import { getRefusalError } from '@/state/Refusal';
+
+import { Banner } from '../ui/Banner';
+
+/** What went wrong with a draft and what to do about it. Renders nothing otherwise. */
+export function DraftNotice({ draftId }: { draftId: string }) {
+  const { t } = useTranslation();
+  const { drafts } = useSession();
+  const getErrorMessage = useErrorMessage();
+  const copyText = useCopyText();
+  const isOnline = useIsOnline();
+  const status = useDraftStatus(draftId);
+  const refusal = useDraftValue(draftId, (draft) => draft.refusal);
+  const forkReason = useDraftValue(draftId, (draft) => draft.forkReason);
+  const hasUploadFailed = useDraftValue(
+    draftId,
+    ({ photos }, { syncError }) =>
+      Boolean(syncError) && photos.some((photo) => photo.status !== 'uploaded'),
+  );
+  const retryAction = { label: t('common.retry'), onPress: () => void drafts.retryDraft(draftId) };
+  const dangerProps = { tone: 'danger', icon: 'alert-circle-outline' } as const;
+
+  function copyDraftText() {
+    const draft = drafts.store.findDraft(draftId);
+    if (draft) void copyText(getDraftText(draft));
+  }
+
+  if (status === 'unsaved') {
+    return <Banner {...dangerProps} message={t('composer.notices.unsaved')} action={retryAction} />;
+  }
+  if (refusal) {
+    const isFinal = refusal.code === 'issueClosed' || refusal.code === 'notMember';
+    return (
+      <Banner
+        {...dangerProps}
+        message={`${getErrorMessage(getRefusalError(refusal))} ${t('composer.notices.kept')}`}
+        action={isFinal ? { label: t('newsroom.copy'), onPress: copyDraftText } : retryAction}
+      />
+    );
+  }
+  if (isOnline && (hasUploadFailed || status === 'retrying')) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
+        message={t(`composer.notices.${hasUploadFailed ? 'uploadFailed' : 'sendFailed'}`)}
+        action={retryAction}
+      />
+    );
+  }
+  if (!forkReason) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="content-duplicate"
+      message={t(`composer.notices.${forkReason}`)}
+      action={{
+        label: t('newsroom.dismiss'),
+        onPress: () => void drafts.dismissForkReason(draftId),
+      }}
+    />
+  );
+}

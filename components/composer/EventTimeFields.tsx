@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import { useDraftField } from '@/hooks/useDrafts';
+
+import { DateRow } from '../ui/DateRow';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/Section';
+import { TimeRow, type ClockTime } from '../ui/TimeRow';
+
+function parseClockTime(text: string): ClockTime {
+  return { hour: Number(text.slice(0, 2)), minute: Number(text.slice(3)) };
+}
+
+export function EventTimeFields({ draftId }: { draftId: string }) {
+  const { t } = useTranslation();
+  const [eventTime, setEventTime] = useDraftField(draftId, 'eventTime');
+  const [date, time] = eventTime.split('T');
+
+  function setTime({ hour, minute }: ClockTime) {
+    setEventTime(`${date}T${dayjs(new Date(2000, 0, 1, hour, minute)).format('HH:mm')}`);
+  }
+
+  return (
+    <RowGroup>
+      <DateRow
+        title={t('composer.eventDate')}
+        icon="calendar-outline"
+        date={date || null}
+        onChange={(nextDate) => setEventTime(time ? `${nextDate}T${time}` : nextDate)}
+      />
+      {date ? (
+        <TimeRow
+          title={t('composer.eventTime')}
+          icon="clock-outline"
+          time={time ? parseClockTime(time) : null}
+          onChange={setTime}
+        />
+      ) : null}
+      {date && time ? (
+        <ListRow
+          title={t('composer.removeEventTime')}
+          icon="clock-remove-outline"
+          trailing={null}
+          onPress={() => setEventTime(date)}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { listPostKinds } from '@inkfold/core/posts/postKinds';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useDraftField } from '@/hooks/useDrafts';
+
+import { Chip } from '../ui/Chip';
+import { POST_KIND_ICONS } from './postKindIcons';
+
+export function KindSelector({ draftId, circle }: { draftId: string; circle: Circle }) {
+  const { t } = useTranslation();
+  const [selectedKind, setKind] = useDraftField(draftId, 'kind');
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('composer.kind')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {listPostKinds(circle).map((kind) => (
+        <Chip
+          key={kind}
+          label={t(`composer.kinds.${kind}`)}
+          icon={POST_KIND_ICONS[kind]}
+          isSelected={kind === selectedKind}
+          onPress={() => setKind(kind)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

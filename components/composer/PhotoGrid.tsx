@@ -1,0 +1,108 @@
+import { LIMITS } from '@inkfold/core/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
+import { useDraftValue } from '@/hooks/useDrafts';
+import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
+
+import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { PhotoActions } from './PhotoActions';
+import { AddPhotoTile, PhotoTile } from './PhotoTile';
+
+const SOURCES = [
+  { source: 'library', icon: 'image-plus-outline' },
+  { source: 'camera', icon: 'camera-outline' },
+] as const;
+
+function PickNote({ result }: { result: PhotoPickResult | null }) {
+  const { t } = useTranslation();
+  if (result?.status === 'permissionDenied') {
+    return (
+      <Banner
+        tone="warning"
+        icon="camera-off-outline"
+        message={t('composer.photos.permissionDenied')}
+        action={{ label: t('composer.openSettings'), onPress: () => void Linking.openSettings() }}
+      />
+    );
+  }
+  if (result?.status !== 'picked' || result.unreadableCount === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="image-off-outline"
+      message={t('composer.photos.unreadable', { count: result.unreadableCount })}
+    />
+  );
+}
+
+export function PhotoGrid({ draftId }: { draftId: string }) {
+  const { t } = useTranslation();
+  const { drafts } = useSession();
+  const { photoPicker } = useServices();
+  const photos = useDraftValue(draftId, (draft) => draft.photos);
+  const [pickSource, setPickSource] = useState<PhotoSource>('library');
+  const [pickResult, setPickResult] = useState<PhotoPickResult | null>(null);
+  const [selection, setSelection] = useState({ photoId: '', number: 1, isOpen: false });
+  const limit = LIMITS.photosPerPost;
+  const closeSheet = () => setSelection({ ...selection, isOpen: false });
+
+  const pick = useAction(async (source: PhotoSource) => {
+    setPickSource(source);
+    setPickResult(
+      await drafts.pickPhotos(draftId, () => photoPicker.pickPhotos(source, limit - photos.length)),
+    );
+  });
+
+  return (
+    <Section title={t('composer.photos.title', { photoCount: photos.length, limit })}>
+      <View style={styles.grid}>
+        {photos.map((photo, index) => (
+          <View key={photo.id} style={styles.cell}>
+            <PhotoTile
+              draftId={draftId}
+              photo={photo}
+              index={index}
+              onPress={() => setSelection({ photoId: photo.id, number: index + 1, isOpen: true })}
+            />
+          </View>
+        ))}
+        {photos.length < limit &&
+          SOURCES.map(({ source, icon }) => (
+            <View key={source} style={styles.cell}>
+              <AddPhotoTile
+                icon={icon}
+                label={t(`composer.photos.${source}`)}
+                isLoading={pick.isPending && pickSource === source}
+                onPress={() => pick.run(source)}
+              />
+            </View>
+          ))}
+      </View>
+      <PickNote result={pickResult} />
+      <ErrorBanner error={pick.error} />
+      <Sheet
+        isOpen={selection.isOpen}
+        onClose={closeSheet}
+        title={t('composer.photos.number', { number: selection.number })}
+      >
+        {selection.photoId !== '' && (
+          <PhotoActions draftId={draftId} photoId={selection.photoId} onDone={closeSheet} />
+        )}
+      </Sheet>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { width: '33.33%', maxWidth: 150, padding: SPACING.xs },
+});

@@ -1,0 +1,75 @@
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import type { OwnCircle } from '@/hooks/useCircles';
+import { useDraftField, useDraftValue } from '@/hooks/useDrafts';
+import { useLiveData } from '@/hooks/useLiveData';
+import { getTeamsSource } from '@/services/queries/circleSources';
+
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/Section';
+import { SwitchRow } from '../ui/SwitchRow';
+import { DraftNameField } from './DraftNameField';
+
+function BylineRow({ draftId }: { draftId: string }) {
+  const { t } = useTranslation();
+  const hasByline = useDraftValue(draftId, ({ fields }) => fields.bylineName !== '');
+  const [isExpanded, setIsExpanded] = useState(hasByline);
+  if (isExpanded) {
+    return (
+      <View style={styles.field}>
+        <DraftNameField draftId={draftId} name="bylineName" />
+      </View>
+    );
+  }
+  return (
+    <ListRow
+      icon="account-edit-outline"
+      title={t('composer.byline')}
+      subtitle={t('composer.bylineHint')}
+      onPress={() => setIsExpanded(true)}
+    />
+  );
+}
+
+/** The team, the byline, and an editor's pin. */
+export function PostOptions({ draftId, circle, membership }: OwnCircle & { draftId: string }) {
+  const { t } = useTranslation();
+  const teams = useLiveData(circle.isSpecialEdition ? null : getTeamsSource(circle.id)).data ?? [];
+  const [teamId, setTeamId] = useDraftField(draftId, 'teamId');
+  const [isPinned, setIsPinned] = useDraftField(draftId, 'isPinned');
+  return (
+    <RowGroup>
+      {teams.length > 0 && (
+        <ChoiceRow<string | null>
+          icon="account-group-outline"
+          title={t('composer.team')}
+          value={teamId}
+          options={[
+            { value: null, label: t('composer.noTeam') },
+            ...teams
+              .map(({ id, name }) => ({ value: id, label: name }))
+              .sort((first, second) => first.label.localeCompare(second.label)),
+          ]}
+          onChange={setTeamId}
+        />
+      )}
+      <BylineRow draftId={draftId} />
+      {isEditorRole(membership.role) && (
+        <SwitchRow
+          icon="pin-outline"
+          title={t('composer.pin')}
+          subtitle={t('composer.pinHint')}
+          value={isPinned}
+          onChange={setIsPinned}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingVertical: SPACING.md } });

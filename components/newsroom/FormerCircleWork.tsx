@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useSession } from '@/context/SessionContext';
+import { useOwnMemberships } from '@/hooks/useCircles';
+import type { DraftListItem } from '@/hooks/useDrafts';
+import { getDraftText } from '@/state/drafts/Draft';
+
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Section';
+import { KeptTextCard } from './KeptTextCard';
+import { RefusedEntryCard } from './RefusedEntryCard';
+import { useDeleteDraft } from './useDeleteDraft';
+
+/** Unprinted text from circles that the user is no longer in. It stays until the user deletes it. */
+export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
+  const { t } = useTranslation();
+  const deleteDraft = useDeleteDraft();
+  const memberships = useOwnMemberships().data;
+  const allEntries = useStore(useSession().outbox.store, (state) => state.entries);
+  if (!memberships) return null;
+
+  const isFormer = ({ circleId }: { circleId: string }) =>
+    !memberships.some((membership) => membership.circleId === circleId);
+  const drafts = items.map(({ draft }) => draft).filter(isFormer);
+  const entries = allEntries.filter((entry) => entry.refusal && isFormer(entry));
+  if (drafts.length + entries.length === 0) return null;
+
+  return (
+    <Section title={t('newsroom.former.title')}>
+      {drafts.map((draft) => (
+        <KeptTextCard
+          key={draft.id}
+          title={t('newsroom.former.post')}
+          reason={t('errors.notMember')}
+          text={getDraftText(draft)}
+        >
+          <Button
+            label={t('newsroom.delete')}
+            variant="plainDanger"
+            isCompact
+            onPress={() => void deleteDraft(draft)}
+          />
+        </KeptTextCard>
+      ))}
+      {entries.map((entry) => (
+        <RefusedEntryCard key={entry.path} entry={entry} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
+import { getRefusalError } from '@/state/Refusal';
+import { isTransientError } from '@/state/SyncLoop';
+import { showToast } from '@/state/toastStore';
+
+import { Button } from '../ui/Button';
+import { KeptTextCard } from './KeptTextCard';
+
+/** An outbox entry that the server has refused. Renders nothing for any other. */
+export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
+  const { t } = useTranslation();
+  const { outbox } = useSession();
+  const getErrorMessage = useErrorMessage();
+  const showError = (error: unknown) => showToast(getErrorMessage(error));
+  const retry = useAction(() => outbox.retryEntry(entry.path), showError);
+  const dismiss = useAction(() => outbox.dismissEntry(entry.path), showError);
+  if (!entry.refusal) return null;
+
+  const error = getRefusalError(entry.refusal);
+  return (
+    <KeptTextCard
+      title={t(`newsroom.refused.${entry.kind}.title`)}
+      reason={
+        error.code === 'permissionDenied'
+          ? t(`newsroom.refused.${entry.kind}.denied`)
+          : getErrorMessage(error)
+      }
+      text={entry.text}
+    >
+      {isTransientError(error) && (
+        <Button label={t('common.retry')} variant="plain" isCompact onPress={retry.run} />
+      )}
+      <Button label={t('newsroom.dismiss')} variant="plain" isCompact onPress={dismiss.run} />
+    </KeptTextCard>
+  );
+}
