@@ -8,6 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraftValue } from '@/hooks/useDrafts';
+import { useSheetItem } from '@/hooks/useSheetItem';
 import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 
 import { Banner } from '../ui/Banner';
@@ -51,9 +52,8 @@ export function PhotoGrid({ draftId }: { draftId: string }) {
   const photos = useDraftValue(draftId, (draft) => draft.photos);
   const [pickSource, setPickSource] = useState<PhotoSource>('library');
   const [pickResult, setPickResult] = useState<PhotoPickResult | null>(null);
-  const [selection, setSelection] = useState({ photoId: '', number: 1, isOpen: false });
+  const selection = useSheetItem<{ photoId: string; number: number }>();
   const limit = LIMITS.photosPerPost;
-  const closeSheet = () => setSelection({ ...selection, isOpen: false });
 
   const pick = useAction(async (source: PhotoSource) => {
     setPickSource(source);
@@ -71,7 +71,7 @@ export function PhotoGrid({ draftId }: { draftId: string }) {
               draftId={draftId}
               photo={photo}
               index={index}
-              onPress={() => setSelection({ photoId: photo.id, number: index + 1, isOpen: true })}
+              onPress={() => selection.open({ photoId: photo.id, number: index + 1 })}
             />
           </View>
         ))}
@@ -91,11 +91,11 @@ export function PhotoGrid({ draftId }: { draftId: string }) {
       <ErrorBanner error={pick.error} />
       <Sheet
         isOpen={selection.isOpen}
-        onClose={closeSheet}
-        title={t('composer.photos.number', { number: selection.number })}
+        onClose={selection.close}
+        title={t('composer.photos.number', { number: selection.item?.number })}
       >
-        {selection.photoId !== '' && (
-          <PhotoActions draftId={draftId} photoId={selection.photoId} onDone={closeSheet} />
+        {selection.item && (
+          <PhotoActions draftId={draftId} photoId={selection.item.photoId} onDone={selection.close} />
         )}
       </Sheet>
     </Section>

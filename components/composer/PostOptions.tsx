@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import type { OwnCircle } from '@/hooks/useCircles';
 import { useDraftField, useDraftValue } from '@/hooks/useDrafts';
-import { useLiveData } from '@/hooks/useLiveData';
-import { getTeamsSource } from '@/services/queries/circleSources';
+import { useTeams } from '@/hooks/useTeams';
 
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
@@ -39,7 +38,7 @@ function BylineRow({ draftId }: { draftId: string }) {
 /** The team, the byline, and an editor's pin. */
 export function PostOptions({ draftId, circle, membership }: OwnCircle & { draftId: string }) {
   const { t } = useTranslation();
-  const teams = useLiveData(circle.isSpecialEdition ? null : getTeamsSource(circle.id)).data ?? [];
+  const teams = useTeams(circle).data ?? [];
   const [teamId, setTeamId] = useDraftField(draftId, 'teamId');
   const [isPinned, setIsPinned] = useDraftField(draftId, 'isPinned');
   return (
@@ -52,14 +51,13 @@ export function PostOptions({ draftId, circle, membership }: OwnCircle & { draft
           options={[
             { value: null, label: t('composer.noTeam') },
             ...teams
-              .map(({ id, name }) => ({ value: id, label: name }))
-              .sort((first, second) => first.label.localeCompare(second.label)),
+              .map(({ id, name }) => ({ value: id, label: name })),
           ]}
           onChange={setTeamId}
         />
       )}
       <BylineRow draftId={draftId} />
-      {isEditorRole(membership.role) && (
+      {isEditorRole(membership.role) && !circle.isSpecialEdition && (
         <SwitchRow
           icon="pin-outline"
           title={t('composer.pin')}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
 import { getRefusalError } from '@/state/Refusal';
 import { isTransientError } from '@/state/SyncLoop';
-import { showToast } from '@/state/toastStore';
 
 import { Button } from '../ui/Button';
 import { KeptTextCard } from './KeptTextCard';
@@ -16,7 +16,7 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const getErrorMessage = useErrorMessage();
-  const showError = (error: unknown) => showToast(getErrorMessage(error));
+  const showError = useErrorToast();
   const retry = useAction(() => outbox.retryEntry(entry.path), showError);
   const dismiss = useAction(() => outbox.dismissEntry(entry.path), showError);
   if (!entry.refusal) return null;

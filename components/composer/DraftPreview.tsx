@@ -1,0 +1,63 @@
+import { normalizeLine, normalizeText } from '@inkfold/core/composition/normalizeText';
+import { getPrintedHeadline } from '@inkfold/core/composition/proposeHeadline';
+import { createStory } from '@inkfold/core/issue/createIssueContent';
+import { createPreviewContent } from '@inkfold/core/posts/createPreviewContent';
+import { clearUnusedFields } from '@inkfold/core/posts/postKinds';
+import type { Photo } from '@inkfold/core/primitives';
+import { Image } from 'expo-image';
+import { useMemo, useState } from 'react';
+
+import { useSession } from '@/context/SessionContext';
+import { useAsyncData } from '@/hooks/useAsyncData';
+import type { OwnCircle } from '@/hooks/useCircles';
+import { useDraftValue } from '@/hooks/useDrafts';
+import { useStoredPhotoLoader } from '@/hooks/useStoredPhotoLoader';
+import { useTeams } from '@/hooks/useTeams';
+
+import type { PhotoLoader } from '../newspaper/PhotoLoader';
+import { StoryPreview } from '../newspaper/StoryPreview';
+import { LoadingState } from '../ui/LoadingState';
+
+/** The draft as the paper's style typesets it. */
+export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draftId: string }) {
+  const { drafts } = useSession();
+  const loadStoredPhoto = useStoredPhotoLoader(circle.id);
+  const fields = useDraftValue(draftId, (draft) => draft.fields);
+  const photoIds = useDraftValue(draftId, (draft) => draft.photos).map(({ id }) => id);
+  const teamName = useTeams(circle).data?.find(({ id }) => id === fields.teamId)?.name ?? '';
+  const [content] = useState(() => createPreviewContent(circle, Date.now()));
+
+  async function measurePhoto(key: string): Promise<Photo> {
+    const image = await Image.loadAsync(await drafts.loadPhoto(draftId, key));
+    const photo = { key, width: image.width, height: image.height };
+    image.release();
+    return photo;
+  }
+
+  const photos = useAsyncData(photoIds.join(), () => Promise.all(photoIds.map(measurePhoto)));
+  const story = useMemo(() => {
+    const printed = clearUnusedFields(fields);
+    return createStory({
+      id: draftId,
+      kind: printed.kind,
+      authorName: membership.displayName,
+      headline: getPrintedHeadline(printed),
+      body: normalizeText(printed.body),
+      photos: photos.data ?? [],
+      bylineName: normalizeLine(printed.bylineName),
+      teamName,
+      ingredients: normalizeText(printed.ingredients),
+      recipientName: normalizeLine(printed.recipientName),
+      eventTime: printed.eventTime,
+    });
+  }, [draftId, fields, membership.displayName, photos.data, teamName]);
+
+  // The masthead's logo is not one of the draft's photos.
+  const loadPhoto: PhotoLoader = (photo, size) =>
+    photoIds.includes(photo.key)
+      ? drafts.loadPhoto(draftId, photo.key)
+      : loadStoredPhoto(photo, size);
+
+  if (!photos.data) return <LoadingState state={photos} />;
+  return <StoryPreview content={content} story={story} loadPhoto={loadPhoto} />;
+}
