@@ -95,7 +95,11 @@ export function PhotoGrid({ draftId }: { draftId: string }) {
         title={t('composer.photos.number', { number: selection.item?.number })}
       >
         {selection.item && (
-          <PhotoActions draftId={draftId} photoId={selection.item.photoId} onDone={selection.close} />
+          <PhotoActions
+            draftId={draftId}
+            photoId={selection.item.photoId}
+            onDone={selection.close}
+          />
         )}
       </Sheet>
     </Section>

@@ -50,8 +50,7 @@ export function PostOptions({ draftId, circle, membership }: OwnCircle & { draft
           value={teamId}
           options={[
             { value: null, label: t('composer.noTeam') },
-            ...teams
-              .map(({ id, name }) => ({ value: id, label: name })),
+            ...teams.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           onChange={setTeamId}
         />

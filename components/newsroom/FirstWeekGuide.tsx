@@ -19,7 +19,15 @@ interface Step {
   open(): void;
 }
 
-function StepMarker({ number, isDone, isNext }: { number: number; isDone: boolean; isNext: boolean }) {
+function StepMarker({
+  number,
+  isDone,
+  isNext,
+}: {
+  number: number;
+  isDone: boolean;
+  isNext: boolean;
+}) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.marker, isDone && styles.done, isNext && styles.next]}>

@@ -95,7 +95,8 @@ export const composer = {
     },
     edition: {
       title: 'Thank you!',
-      message: 'Your words for {{name}} will be printed on {{date}}. Until then you can change them.',
+      message:
+        'Your words for {{name}} will be printed on {{date}}. Until then you can change them.',
     },
     sending: {
       title: 'On its way',

@@ -35,7 +35,8 @@ export const newsroom = {
   attention_one: 'One of your posts needs your attention.',
   attention_other: '{{count}} of your posts need your attention.',
   draftsDue_one: 'We go to press soon. Your draft is printed only if you submit it.',
-  draftsDue_other: 'We go to press soon. Your {{count}} drafts are printed only if you submit them.',
+  draftsDue_other:
+    'We go to press soon. Your {{count}} drafts are printed only if you submit them.',
   options: 'Options for {{title}}',
   edit: 'Edit',
   withdraw: 'Withdraw',

@@ -58,7 +58,8 @@ export class Drafts {
   /** Creates the draft if `id` is new. A new draft is stored from its first change. */
   openDraft(id: string, circleId: string, initialFields: Partial<DraftFields> = {}): void {
     this.sync.openDraftIds.add(id);
-    if (!this.store.findDraft(id)) this.store.addUnsavedDraft(createDraft(id, circleId, initialFields));
+    if (!this.store.findDraft(id))
+      this.store.addUnsavedDraft(createDraft(id, circleId, initialFields));
   }
 
   /** Discards a blank draft, and sends the finished edit of a submitted post. */
@@ -68,7 +69,8 @@ export class Drafts {
     if (!draft) return;
     const content = getDraftContent(draft);
     const isAddingPhotos = this.store.state.getState().activities[id]?.isAddingPhotos;
-    if (draft.intent === 'draft' && isPostBlank(content) && !isAddingPhotos) return this.deleteDraft(id);
+    if (draft.intent === 'draft' && isPostBlank(content) && !isAddingPhotos)
+      return this.deleteDraft(id);
     if (draft.intent === 'hold' && !findPostProblem(content)) return this.setIntent(id, 'submit');
     this.sync.mergeLatestPosts();
     this.sync.loop.requestRun();
@@ -79,7 +81,10 @@ export class Drafts {
   }
 
   /** Adds the photos that `openPicker` yields, and returns its result. Rejects with `storageFull`. */
-  async pickPhotos(id: string, openPicker: () => Promise<PhotoPickResult>): Promise<PhotoPickResult> {
+  async pickPhotos(
+    id: string,
+    openPicker: () => Promise<PhotoPickResult>,
+  ): Promise<PhotoPickResult> {
     this.store.setActivity(id, 'isAddingPhotos', true);
     try {
       const result = await openPicker();

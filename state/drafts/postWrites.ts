@@ -1,4 +1,4 @@
-import { EMPTY_POST_CONTENT, postContentSchema } from '@inkfold/core/documents/post';
+import { EMPTY_POST_CONTENT, postContentSchema, type Post } from '@inkfold/core/documents/post';
 import { clearUnusedFields } from '@inkfold/core/posts/postKinds';
 import { randomUUID } from 'expo-crypto';
 
@@ -11,9 +11,14 @@ function removeLoneSurrogates(value: unknown): unknown {
   return typeof value === 'string' ? value.replace(/\p{Cs}/gu, '') : value;
 }
 
+/** Also true for a write that was given up as denied, and that a delayed duplicate then completed. */
+export function isLastWrittenBy(post: Post, draft: Draft): boolean {
+  return post.lastWriteId.startsWith(`${draft.id}.`);
+}
+
 /** Returns the write that stores the draft as it is now, or null while a text exceeds its limit. */
 export function createPostWrite(draft: Draft): PostWrite | null {
-  const id = randomUUID();
+  const id = `${draft.id}.${randomUUID()}`;
   if (draft.intent === 'delete') {
     return { id, status: 'deleted', content: { ...EMPTY_POST_CONTENT, kind: draft.fields.kind } };
   }

@@ -12,7 +12,7 @@ import {
 } from './Draft';
 import type { DraftContext } from './DraftContext';
 import { findDenialCause } from './findDenialCause';
-import { createPostWrite } from './postWrites';
+import { createPostWrite, isLastWrittenBy } from './postWrites';
 
 const UNSENT = { isDirty: true, pendingWrite: null };
 
@@ -43,9 +43,9 @@ function resolveLockedPost({ store }: DraftContext, draft: Draft, post: Post): P
   return store.updateDraft(draft.id, () => forkDraft(draft, 'published'));
 }
 
-/** Another phone has written `post` since the draft's base. */
+/** `post` has been written since the draft's base. */
 async function resolveConflict({ store }: DraftContext, draft: Draft, post: Post): Promise<void> {
-  if (post.status === 'deleted' || hasSameContent(draft, post)) {
+  if (post.status === 'deleted' || isLastWrittenBy(post, draft) || hasSameContent(draft, post)) {
     // An edit does not put back into the issue what the other phone has taken out.
     const isRetracted =
       isDraftSubmitted(draft) && draft.base.isSubmitted && post.status !== 'submitted';

@@ -1,0 +1,104 @@
+import { postContentSchema, postSchema } from '@inkfold/core/documents/post';
+import { AppError } from '@inkfold/core/errors';
+
+import { SERVER_TIME } from '@/services/Database';
+
+import { CIRCLE_FIELDS } from '../support/defaultFields';
+
+/** The posts and photos of one author in the circle `home`, under the rules of firestore.rules and `uploadPhoto`. */
+export class ModelPostServer {
+  posts = new Map();
+  /** By key: `{ postId, content }`. */
+  photos = new Map();
+  /** Every key that an upload request named, in order. */
+  uploadedKeys = [];
+  listeners = new Set();
+  teamIds = [];
+  isMember = true;
+  /** Makes `home` a special edition whose cutoff has passed. */
+  isClosed = false;
+  /** An error code with which `uploadPhoto` refuses every new photo. */
+  uploadRefusal = null;
+  now = 1;
+
+  listPosts() {
+    return [...this.posts].map(([id, fields]) => postSchema.parse({ ...fields, id }));
+  }
+
+  listUnclaimedPosts() {
+    return this.listPosts().filter(({ issueId }) => issueId === null);
+  }
+
+  publishIssue() {
+    for (const [id, post] of this.posts) {
+      if (post.status === 'submitted') {
+        this.posts.set(id, { ...post, status: 'published', issueId: 'issue' });
+      }
+    }
+    this.listeners.forEach((listener) => listener());
+  }
+
+  isWriteAllowed(stored, post) {
+    const wasSubmitted = stored?.status === 'submitted';
+    const submitTime = wasSubmitted ? stored.submittedAt : this.now;
+    const hasValidTeam =
+      post.teamId === null || post.teamId === stored?.teamId || this.teamIds.includes(post.teamId);
+    return (
+      this.isMember &&
+      (!this.isClosed || (post.status === 'deleted' && !wasSubmitted)) &&
+      (stored?.issueId ?? null) === null &&
+      post.revision === (stored?.revision ?? 0) + 1 &&
+      post.createdAt === (stored?.createdAt ?? this.now) &&
+      post.submittedAt === (post.status === 'submitted' ? submitTime : null) &&
+      postContentSchema.safeParse(post).success &&
+      hasValidTeam
+    );
+  }
+
+  setDocument(path, fields) {
+    this.now += 1;
+    const id = path.slice('posts/'.length);
+    const stored = this.posts.get(id);
+    const entries = Object.entries(fields).map(([name, value]) => [
+      name,
+      value === SERVER_TIME ? this.now : value,
+    ]);
+    const post = { ...stored, ...Object.fromEntries(entries) };
+    if (!this.isWriteAllowed(stored, post)) throw new AppError('permissionDenied', 'Denied');
+    this.posts.set(id, post);
+    this.listeners.forEach((listener) => listener());
+  }
+
+  getDocument({ path }) {
+    const [collection, id] = path.split('/');
+    if (collection === 'memberships') return this.isMember ? { id } : null;
+    if (collection === 'circles') return { ...CIRCLE_FIELDS, isSpecialEdition: this.isClosed };
+    return this.listPosts().find((post) => post.id === id) ?? null;
+  }
+
+  uploadPhoto({ postId, key, base64 }) {
+    this.uploadedKeys.push(key);
+    if (!this.isMember) throw new AppError('notMember', 'Denied');
+    if (this.isClosed) throw new AppError('issueClosed', 'Denied');
+    const photo = this.photos.get(key);
+    if (photo && photo.postId !== postId) throw new AppError('permissionDenied', 'Denied');
+    if (photo) return;
+    if (this.posts.get(postId)?.issueId) throw new AppError('issueClosed', 'Denied');
+    if (this.uploadRefusal) throw new AppError(this.uploadRefusal, 'Refused');
+    this.photos.set(key, { postId, content: atob(base64) });
+  }
+
+  /** A photo's URL is its content, as in `MemoryFileStore`. */
+  getMediaUrls({ keys: [key] }) {
+    const photo = this.photos.get(key);
+    const isAvailable =
+      photo && this.isMember && this.posts.get(photo.postId)?.status !== 'deleted';
+    return {
+      photos: [
+        isAvailable
+          ? { key, status: 'available', url: photo.content }
+          : { key, status: 'unavailable' },
+      ],
+    };
+  }
+}

@@ -1,0 +1,112 @@
+import { AppError } from '@inkfold/core/errors';
+import { createStore } from 'zustand/vanilla';
+
+import { Drafts } from '@/state/drafts/Drafts';
+
+import { MemoryFileStore } from '../fakes/MemoryFileStore';
+import { MemoryStorage } from '../fakes/MemoryStorage';
+
+const MAX_SETTLE_ROUND_COUNT = 200;
+
+/** Runs `Drafts` against a `ModelPostServer`. Each request waits in `requests` until the test decides its outcome. Needs fake timers. */
+export class ModelPhone {
+  storage = new MemoryStorage();
+  files = new MemoryFileStore();
+  connection = createStore(() => true);
+  requests = [];
+  /** Requests that the phone has given up on, and that can still reach the server. */
+  lateRequests = [];
+  isSnapshotDue = false;
+
+  constructor(server) {
+    this.server = server;
+    server.listeners.add(() => (this.isSnapshotDue = true));
+  }
+
+  /** Kills the process, if there is one, and starts from what is stored. */
+  async restart() {
+    this.stop?.();
+    this.lateRequests.push(...this.requests.splice(0));
+    this.drafts = await Drafts.load(this.createServices(), 'anna');
+    this.stop = this.drafts.start(() => this.server.isMember);
+  }
+
+  setOnline(isOnline) {
+    this.connection.setState(isOnline);
+  }
+
+  sendRequest(run) {
+    if (!this.connection.getState()) return Promise.reject(new AppError('offline', 'Offline'));
+    return new Promise((resolve, reject) => this.requests.push({ run, resolve, reject }));
+  }
+
+  /** `outcome`: `delivered`, `responseLost` or `delayed`. */
+  finishRequest(outcome = 'delivered') {
+    const request = this.requests.shift();
+    if (!request) return;
+    if (outcome !== 'delivered') request.reject(new AppError('timeout', 'No response'));
+    if (outcome === 'delayed') this.lateRequests.push(request);
+    else this.runRequest(request);
+  }
+
+  deliverLateRequest() {
+    const request = this.lateRequests.shift();
+    if (request) this.runRequest({ run: request.run, resolve() {}, reject() {} });
+  }
+
+  runRequest({ run, resolve, reject }) {
+    try {
+      resolve(run());
+    } catch (error) {
+      reject(error);
+    }
+  }
+
+  deliverSnapshot() {
+    if (!this.isSnapshotDue || !this.connection.getState()) return;
+    this.isSnapshotDue = false;
+    this.observer.onValue(this.server.listUnclaimedPosts());
+  }
+
+  /** Delivers requests and snapshots, and runs timers, until nothing is left to do. */
+  async settle() {
+    for (let roundCount = 0; roundCount < MAX_SETTLE_ROUND_COUNT; roundCount++) {
+      this.deliverSnapshot();
+      await jest.advanceTimersByTimeAsync(60_000);
+      if (this.requests.length === 0) return;
+      this.finishRequest();
+    }
+    throw new Error(`The sync did not settle within ${MAX_SETTLE_ROUND_COUNT} rounds`);
+  }
+
+  addPhoto(id, uri) {
+    const result = { status: 'picked', photos: [{ uri }], unreadableCount: 0 };
+    return this.drafts.pickPhotos(id, async () => result);
+  }
+
+  createServices() {
+    const { server, connection } = this;
+    return {
+      storage: this.storage,
+      files: this.files,
+      connectivity: { isOnline: connection.getState, subscribe: connection.subscribe },
+      backend: { call: ({ name }, request) => this.sendRequest(() => server[name](request)) },
+      database: {
+        setDocument: (path, fields) => this.sendRequest(() => server.setDocument(path, fields)),
+        getDocument: (spec) => this.sendRequest(() => server.getDocument(spec)),
+        listDocuments: () => this.sendRequest(() => server.teamIds.map((id) => ({ id }))),
+        watchQuery: (_spec, observer) => {
+          this.observer = observer;
+          this.isSnapshotDue = true;
+          return () => {};
+        },
+      },
+    };
+  }
+}
+
+export async function startPhone(server) {
+  const phone = new ModelPhone(server);
+  await phone.restart();
+  return phone;
+}
