@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CartoonSuggestion } from '@/components/cartoon/CartoonSuggestion';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
 import { AttentionBanner } from '@/components/newsroom/AttentionBanner';
 import { FirstWeekGuide } from '@/components/newsroom/FirstWeekGuide';
@@ -8,6 +9,8 @@ import { NewsroomHeader } from '@/components/newsroom/NewsroomHeader';
 import { PostList } from '@/components/newsroom/PostList';
 import { PublishedEditionState } from '@/components/newsroom/PublishedEditionState';
 import { RefusedEntryCard } from '@/components/newsroom/RefusedEntryCard';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
+import { ParticipationCards } from '@/components/participation/ParticipationCards';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -38,6 +41,9 @@ function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: Draf
       {(items.length > 0 || (isOpen && !isGuideVisible)) && (
         <PostList items={items} circle={circle} />
       )}
+      <NotificationPrompt {...ownCircle} />
+      <ParticipationCards {...ownCircle} />
+      <CartoonSuggestion {...ownCircle} />
       <FormerCircleWork items={allItems} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { listPostKinds } from '@inkfold/core/posts/postKinds';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,6 +12,7 @@ import { POST_KIND_ICONS } from './postKindIcons';
 
 export function KindSelector({ draftId, circle }: { draftId: string; circle: Circle }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [selectedKind, setKind] = useDraftField(draftId, 'kind');
   return (
     <ScrollView
@@ -31,6 +33,13 @@ export function KindSelector({ draftId, circle }: { draftId: string; circle: Cir
           onPress={() => setKind(kind)}
         />
       ))}
+      {!circle.isSpecialEdition && (
+        <Chip
+          label={t('composer.kinds.cartoon')}
+          icon={POST_KIND_ICONS.cartoon}
+          onPress={() => navigation.navigate('Cartoon', { circleId: circle.id })}
+        />
+      )}
     </ScrollView>
   );
 }

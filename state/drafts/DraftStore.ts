@@ -1,3 +1,4 @@
+import { AppError } from '@inkfold/core/errors';
 import { createStore } from 'zustand/vanilla';
 
 import { listKeys } from '@/services/KeyValueStorage';
@@ -5,6 +6,7 @@ import type { Services } from '@/services/Services';
 
 import { getUserPath } from '../storagePaths';
 import { readStoredState, writeStoredState } from '../storedState';
+import { writeWithEviction, type EvictCacheEntry } from '../writeWithEviction';
 import { draftSchema, type Draft } from './Draft';
 
 const KEY_SUFFIX = '/draft';
@@ -35,10 +37,11 @@ export class DraftStore {
   private constructor(
     private readonly services: StoreServices,
     private readonly directory: string,
+    private readonly evictCacheEntry: EvictCacheEntry,
   ) {}
 
-  static async load(services: StoreServices, userId: string): Promise<DraftStore> {
-    const store = new DraftStore(services, `${getUserPath(userId)}/drafts`);
+  static async load(services: StoreServices, userId: string, evictCacheEntry: EvictCacheEntry): Promise<DraftStore> {
+    const store = new DraftStore(services, `${getUserPath(userId)}/drafts`, evictCacheEntry);
     const keys = await listKeys(services.storage, `${store.directory}/`);
     const drafts = await Promise.all(
       keys
@@ -77,7 +80,7 @@ export class DraftStore {
     if (this.isClosed) return;
     this.addUnsavedDraft(draft);
     try {
-      await writeStoredState(this.services.storage, this.getKey(draft.id), draft);
+      await writeWithEviction(() => this.writeLatestDraft(draft.id), this.evictCacheEntry);
       this.setActivity(draft.id, 'saveError', undefined);
     } catch (error) {
       this.setActivity(draft.id, 'saveError', error);
@@ -88,6 +91,16 @@ export class DraftStore {
   async updateDraft(id: string, getChanges: (draft: Draft) => Partial<Draft>): Promise<void> {
     const draft = this.findDraft(id);
     if (draft) await this.saveDraft({ ...draft, ...getChanges(draft) });
+  }
+
+  /** Rejects with `storageFull`. */
+  async copyPhoto(id: string, photoId: string, sourceUri: string): Promise<void> {
+    const copyFile = () => this.services.files.copyFrom(sourceUri, this.getPhotoPath(id, photoId));
+    try {
+      await writeWithEviction(copyFile, this.evictCacheEntry);
+    } catch (error) {
+      throw new AppError('storageFull', `Copying photoId ${photoId} failed: ${String(error)}`);
+    }
   }
 
   async removeDraft(id: string): Promise<void> {
@@ -110,6 +123,12 @@ export class DraftStore {
     this.state.setState({
       activities: { ...activities, [id]: { ...activities[id], [name]: value } },
     });
+  }
+
+  /** Reads the draft anew, so that a repeated attempt cannot overwrite a later change. */
+  private async writeLatestDraft(id: string): Promise<void> {
+    const draft = this.findDraft(id);
+    if (draft) await writeStoredState(this.services.storage, this.getKey(id), draft);
   }
 
   private getKey(id: string): string {

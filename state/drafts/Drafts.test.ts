@@ -63,6 +63,19 @@ describe('on the phone', () => {
     expect(phone.drafts.store.state.getState().activities.draft.saveError.code).toBe('storageFull');
   });
 
+  it('evicts a cached issue to save a draft', async () => {
+    const setItem = jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('Full'));
+    phone.evictCacheEntry = async () => {
+      setItem.mockRestore();
+      return true;
+    };
+
+    await writeDraft('Sheep');
+    await phone.restart();
+
+    expect(getDraft().fields.body).toBe('Sheep');
+  });
+
   it('sends a draft that the phone cannot save', async () => {
     phone.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
 

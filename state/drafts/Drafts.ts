@@ -6,6 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import type { PhotoPickResult } from '@/services/PhotoPicker';
 import type { Unsubscribe } from '@/services/Services';
 
+import type { EvictCacheEntry } from '../writeWithEviction';
 import {
   createDraft,
   getDraftContent,
@@ -30,8 +31,9 @@ export class Drafts {
     this.sync = new DraftSync(context);
   }
 
-  static async load(services: DraftServices, userId: string): Promise<Drafts> {
-    return new Drafts({ services, userId, store: await DraftStore.load(services, userId) });
+  static async load(services: DraftServices, userId: string, evictCacheEntry: EvictCacheEntry): Promise<Drafts> {
+    const store = await DraftStore.load(services, userId, evictCacheEntry);
+    return new Drafts({ services, userId, store });
   }
 
   start(isMember: (circleId: string) => boolean): Unsubscribe {
@@ -157,11 +159,7 @@ export class Drafts {
   /** Copies the file at once, because the system can purge the picker's cache. */
   private async addPhoto(id: string, uri: string): Promise<void> {
     const photoId = randomUUID();
-    try {
-      await this.context.services.files.copyFrom(uri, this.store.getPhotoPath(id, photoId));
-    } catch (error) {
-      throw new AppError('storageFull', `Copying a photo failed: ${String(error)}`);
-    }
+    await this.store.copyPhoto(id, photoId, uri);
     const photo: DraftPhoto = { id: photoId, key: photoId, status: 'waiting' };
     await this.editDraft(id, ({ photos }) => ({ photos: [...photos, photo] }));
   }

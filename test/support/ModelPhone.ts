@@ -17,6 +17,7 @@ export class ModelPhone {
   /** Requests that the phone has given up on, and that can still reach the server. */
   lateRequests = [];
   isSnapshotDue = false;
+  evictCacheEntry = async () => false;
 
   constructor(server) {
     this.server = server;
@@ -27,7 +28,7 @@ export class ModelPhone {
   async restart() {
     this.stop?.();
     this.lateRequests.push(...this.requests.splice(0));
-    this.drafts = await Drafts.load(this.createServices(), 'anna');
+    this.drafts = await Drafts.load(this.createServices(), 'anna', () => this.evictCacheEntry());
     this.stop = this.drafts.start(() => this.server.isMember);
   }
 
