@@ -40,7 +40,11 @@ export class DraftStore {
     private readonly evictCacheEntry: EvictCacheEntry,
   ) {}
 
-  static async load(services: StoreServices, userId: string, evictCacheEntry: EvictCacheEntry): Promise<DraftStore> {
+  static async load(
+    services: StoreServices,
+    userId: string,
+    evictCacheEntry: EvictCacheEntry,
+  ): Promise<DraftStore> {
     const store = new DraftStore(services, `${getUserPath(userId)}/drafts`, evictCacheEntry);
     const keys = await listKeys(services.storage, `${store.directory}/`);
     const drafts = await Promise.all(

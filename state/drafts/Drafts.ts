@@ -31,7 +31,11 @@ export class Drafts {
     this.sync = new DraftSync(context);
   }
 
-  static async load(services: DraftServices, userId: string, evictCacheEntry: EvictCacheEntry): Promise<Drafts> {
+  static async load(
+    services: DraftServices,
+    userId: string,
+    evictCacheEntry: EvictCacheEntry,
+  ): Promise<Drafts> {
     const store = await DraftStore.load(services, userId, evictCacheEntry);
     return new Drafts({ services, userId, store });
   }
