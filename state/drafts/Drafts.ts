@@ -34,7 +34,7 @@ export class Drafts {
   static async load(
     services: DraftServices,
     userId: string,
-    evictCacheEntry: EvictCacheEntry,
+    evictCacheEntry: EvictCacheEntry = async () => false,
   ): Promise<Drafts> {
     const store = await DraftStore.load(services, userId, evictCacheEntry);
     return new Drafts({ services, userId, store });
