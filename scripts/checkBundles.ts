@@ -1,6 +1,7 @@
 // Builds the production bundles, fails if one holds a module from dev/ or test/, and prints their sizes.
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 
 import { z } from 'zod';
 
@@ -12,6 +13,7 @@ const NON_PRODUCTION_PATH = /^\/?(dev|test)\//;
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 const PLACEHOLDER_SETTINGS = {
+  ...parseEnv(readFileSync('dev/phone/build.env', 'utf8')),
   EXPO_PUBLIC_FIREBASE_API_KEY: 'placeholder',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-inkfold',
 };
