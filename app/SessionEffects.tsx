@@ -2,6 +2,7 @@ import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useExternalNavigation } from '@/hooks/useExternalNavigation';
 import { useFormerCircleCleanup } from '@/hooks/useFormerCircleCleanup';
 import { usePendingInvite } from '@/hooks/useInviteLinks';
+import { usePurchaseRecovery } from '@/hooks/usePurchaseRecovery';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useUserLocaleSync } from '@/hooks/useUserLocaleSync';
 import { useWidgetSync } from '@/hooks/useWidgetSync';
@@ -12,6 +13,7 @@ export function SessionEffects() {
   useExternalNavigation();
   useFormerCircleCleanup();
   usePendingInvite();
+  usePurchaseRecovery();
   usePushRegistration();
   useUserLocaleSync();
   useWidgetSync();

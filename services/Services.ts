@@ -1,6 +1,7 @@
 import type { AuthService } from './AuthService';
 import type { Backend } from './Backend';
 import type { CartoonRenderer } from './CartoonRenderer';
+import type { Billing } from './Billing';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
 import type { Dictation } from './Dictation';
@@ -47,6 +48,8 @@ export interface DeviceServices {
 }
 
 /** What an entry point hands to `App`. */
-export interface Services extends FirebaseServices, DeviceServices {}
+export interface Services extends FirebaseServices, DeviceServices {
+  billing: Billing;
+}
 
 export type Unsubscribe = () => void;

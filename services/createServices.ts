@@ -1,3 +1,6 @@
+import { Platform } from 'react-native';
+
+import { createBilling } from './device/createBilling';
 import { createDeviceServices } from './device/createDeviceServices';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { getDevicePersistence } from './firebase/getDevicePersistence';
@@ -14,5 +17,9 @@ export function createServices(): Services {
   });
   const deviceServices = createDeviceServices();
   const clients = initializeFirebase(options, getDevicePersistence());
-  return { ...deviceServices, ...createFirebaseServices(clients, deviceServices.connectivity) };
+  return {
+    ...deviceServices,
+    ...createFirebaseServices(clients, deviceServices.connectivity),
+    billing: createBilling(Platform.OS === 'ios' ? 'apple' : 'google'),
+  };
 }

@@ -9,6 +9,7 @@ import { IssueStorage } from './issues/IssueStorage';
 import { Outbox } from './outbox/Outbox';
 import { loadUnsentTextStore, type UnsentTextStore } from './participation/unsentTextStore';
 import { PhotoCache } from './PhotoCache';
+import { PurchaseFlow } from './purchases/PurchaseFlow';
 import { PuzzleProgressCache } from './PuzzleProgressCache';
 import { loadReadingPositionStore, type ReadingPositionStore } from './readingPositionStore';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
@@ -22,6 +23,7 @@ export interface Session {
   outbox: Outbox;
   issues: IssueCache;
   photos: PhotoCache;
+  purchases: PurchaseFlow;
   puzzles: PuzzleProgressCache;
   readingPositions: ReadingPositionStore;
   selection: SelectionStore;
@@ -49,6 +51,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
     issues,
     photos,
     readingPositions,
+    purchases: new PurchaseFlow(services, userId),
     puzzles: new PuzzleProgressCache(services.storage, userId),
     selection,
     snapshots,

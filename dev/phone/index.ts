@@ -4,6 +4,7 @@ import { registerApp } from '@/app/registerApp';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import { getDevicePersistence } from '@/services/firebase/getDevicePersistence';
+import { FakeBilling } from '@/test/fakes/FakeBilling';
 
 import { PORT_OFFSETS } from '../ports';
 import { connectToEmulators } from './connectToEmulators';
@@ -19,4 +20,8 @@ const clients = connectToEmulators(
   getDevicePersistence(),
 );
 
-registerApp({ ...deviceServices, ...createFirebaseServices(clients, deviceServices.connectivity) });
+registerApp({
+  ...deviceServices,
+  ...createFirebaseServices(clients, deviceServices.connectivity),
+  billing: new FakeBilling(),
+});

@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { registerApp } from '@/app/registerApp';
 import { i18n } from '@/locales/i18n';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
+import { FakeBilling } from '@/test/fakes/FakeBilling';
 
 import { connectToEmulators } from '../phone/connectToEmulators';
 import { PORT_OFFSETS } from '../ports';
@@ -14,10 +15,12 @@ const clients = connectToEmulators(location.hostname, portBase, browserLocalPers
 const services = {
   ...deviceServices,
   ...createFirebaseServices(clients, deviceServices.connectivity),
+  billing: new FakeBilling(),
 };
 
 // Controls for end-to-end tests and screenshots. The Auth emulator accepts JSON as a custom token.
 Object.assign(window, {
+  billing: services.billing,
   signInAs: (uid: string) => services.auth.signInWithToken(JSON.stringify({ uid })),
   changeLanguage: (language: string) => void i18n.changeLanguage(language),
 });

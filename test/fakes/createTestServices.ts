@@ -2,6 +2,7 @@ import { AppError } from '@inkfold/core/errors';
 import { TextInput, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { FakeBilling } from './FakeBilling';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeSpeech } from './FakeSpeech';
 import { MemoryDatabase } from './MemoryDatabase';
@@ -59,6 +60,7 @@ export function createTestServices(userId = 'anna') {
   return {
     auth: createAuth(userId),
     backend: createBackend(connectivity),
+    billing: new FakeBilling(),
     cartoonRenderer: {
       drawCartoon: jest.fn(async (_uri, _crop, lineStrength) => `${lineStrength} drawing`),
       addSpeechBubble: jest.fn(async (drawing, speech) => `${drawing} saying ${speech}`),
