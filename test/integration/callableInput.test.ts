@@ -1,0 +1,120 @@
+import { AppError } from '@inkfold/core/errors';
+import fc from 'fast-check';
+
+import { CONTRACTS, createCallableScenario } from '../support/callableScenario';
+import { getValidRequests } from '../support/getValidRequests';
+import { restoreBackend } from '../support/removalScenario';
+import { readStoredState } from '../support/storedState';
+
+const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 60, endOnFailure: true };
+/** Above every text limit of the API, including that of a store receipt. */
+const OVERSIZED_LENGTH = 25_000;
+/** A lone surrogate, NUL, a bidirectional override, a path, markup and a placeholder. */
+const UNUSUAL_TEXT = 'a\ud83d\u0000\u202e../<b>{{x}}';
+const EDITION_CALLABLES = [
+  'updateSpecialEdition',
+  'listContributors',
+  'getGiftInvite',
+  'regenerateGiftInvite',
+  'getGiftCardPdf',
+];
+
+const VALUES_BY_TYPE = {
+  string: fc.string({ unit: 'binary' }),
+  number: fc.double(),
+  boolean: fc.boolean(),
+  array: fc.array(fc.jsonValue({ maxDepth: 1 })),
+  object: fc.dictionary(fc.string(), fc.jsonValue({ maxDepth: 1 })),
+};
+
+function getType(value) {
+  return Array.isArray(value) ? 'array' : typeof value;
+}
+
+/** Returns `value` itself and every value nested in it, each with its path. */
+function listFields(value, path = []) {
+  const entries = typeof value === 'object' ? Object.entries(value) : [];
+  return [{ path, value }, ...entries.flatMap(([key, child]) => listFields(child, [...path, key]))];
+}
+
+function replaceField(value, [key, ...path], replacement) {
+  if (key === undefined) return replacement;
+  const copy = Array.isArray(value) ? [...value] : { ...value };
+  copy[key] = replaceField(value[key], path, replacement);
+  return copy;
+}
+
+function listOversizedArbitraries(value) {
+  switch (getType(value)) {
+    case 'string':
+      return [
+        fc.stringMatching(/^[a-zA-Z0-9ä]{1,8}$/).map((text) => text.repeat(OVERSIZED_LENGTH)),
+      ];
+    case 'number':
+      return [fc.double({ min: 1e4 }), fc.double({ max: -1e4 })];
+    case 'array':
+      return [fc.constant(Array.from({ length: 1000 }, (_, index) => `item${index}`))];
+    default:
+      return [];
+  }
+}
+
+/** Generates `request` with one field, or the whole of it, oversized or of another type. */
+function createInvalidRequestArbitrary(request) {
+  const arbitraries = listFields(request).map(({ path, value }) => {
+    const otherTypes = Object.keys(VALUES_BY_TYPE).filter((type) => type !== getType(value));
+    const wrongType = fc.oneof(...otherTypes.map((type) => VALUES_BY_TYPE[type]));
+    return fc
+      .oneof(wrongType, ...listOversizedArbitraries(value))
+      .map((replacement) => replaceField(request, path, replacement));
+  });
+  return fc.oneof(...arbitraries);
+}
+
+const scenarios = {};
+
+beforeAll(async () => {
+  scenarios.club = await createCallableScenario('club');
+  scenarios.openEdition = await createCallableScenario('openEdition');
+});
+
+describe.each(Object.keys(CONTRACTS))('%s', (name) => {
+  function getFixture() {
+    const scenario = EDITION_CALLABLES.includes(name) ? scenarios.openEdition : scenarios.club;
+    return { ...scenario, request: getValidRequests(scenario, scenario.editorId)[name] };
+  }
+
+  it('refuses malformed and oversized input with a typed error and writes nothing', async () => {
+    const { state, now, editorId, request } = getFixture();
+    const backend = await restoreBackend(state, now);
+    const { mailer, taskQueue } = backend.services;
+
+    await fc.assert(
+      fc.asyncProperty(createInvalidRequestArbitrary(request), (invalidRequest) =>
+        expect(backend.call(CONTRACTS[name], editorId, invalidRequest)).rejects.toThrow(AppError),
+      ),
+      PROPERTY_OPTIONS,
+    );
+
+    expect(await readStoredState(backend)).toEqual(state);
+    expect([...mailer.sentMails, ...taskQueue.pendingTasks]).toEqual([]);
+  });
+
+  it('throws no untyped error for unusual characters in any text field', async () => {
+    const { state, now, editorId, request } = getFixture();
+    const untypedErrors = [];
+    let backend = null;
+
+    for (const { path } of listFields(request).filter(({ value }) => typeof value === 'string')) {
+      backend ??= await restoreBackend(state, now);
+      try {
+        await backend.call(CONTRACTS[name], editorId, replaceField(request, path, UNUSUAL_TEXT));
+        backend = null;
+      } catch (error) {
+        if (!(error instanceof AppError)) untypedErrors.push(`${path.join('.')}: ${error}`);
+      }
+    }
+
+    expect(untypedErrors).toEqual([]);
+  });
+});

@@ -1,0 +1,89 @@
+const PAPER = { name: 'Club News', timeZone: 'Europe/Berlin', style: 'classic', language: 'en' };
+const WEEKLY = { ...PAPER, publishWeekday: 3, publishHour: 18, countries: ['DE'] };
+const EDITION = {
+  ...PAPER,
+  occasion: 'wedding',
+  honoree: 'Ida and Tom',
+  dedication: 'With love',
+  editionDate: '2027-02-01',
+};
+const PRINT = { paperSize: 'a4', isLargePrint: false };
+const DEVICE = { token: { platform: 'ios', value: 'device-token' } };
+
+/** Returns a valid request of `userId` for each callable, on the data of `createCallableScenario`. */
+export function getValidRequests(scenario, userId) {
+  const { circleId, issueId, reportId, base64, inviteCode: code } = scenario;
+  const { receipt, purchaseId } = scenario.ownedData[userId] ?? {};
+  const member = { circleId, memberId: scenario.authorId };
+  const item = { circleId, targetType: 'post', targetId: 'post' };
+  return {
+    requestSignInCode: { email: 'carla@example.com', language: 'en' },
+    verifySignInCode: {
+      email: 'ben@example.com',
+      code: scenario.signInCode,
+      language: 'en',
+      timeZone: 'Europe/Berlin',
+    },
+    updateDisplayName: { displayName: 'Ben' },
+    registerDevice: DEVICE,
+    unregisterDevice: DEVICE,
+    deleteAccount: {},
+
+    createCircle: { ...WEEKLY, circleId: 'new-circle', kind: 'family' },
+    updateCircle: {
+      ...WEEKLY,
+      circleId,
+      location: { lat: 53.6, lon: 10 },
+      canMembersInvite: true,
+      inviteValidityDays: 365,
+    },
+    deleteCircle: { circleId },
+    createTeam: { circleId, teamId: 'new-team', name: 'U12' },
+    renameTeam: { circleId, teamId: 'team', name: 'U12' },
+    deleteTeam: { circleId, teamId: 'team' },
+    setWeeklyQuestion: { circleId, text: 'What made you laugh?' },
+    setPoll: { circleId, poll: { question: 'Tea?', options: ['Yes', 'No'] } },
+
+    getInvite: { circleId },
+    regenerateInvite: { circleId },
+    previewInvite: { code },
+    joinCircle: { code },
+    setMemberRole: { ...member, role: 'coEditor' },
+    transferEditorRole: member,
+    setMemberName: { circleId, displayName: 'Ben' },
+    setMemberTeam: { ...member, teamId: 'team' },
+    removeMember: member,
+    listRemovedMembers: { circleId },
+    unblockMember: { circleId, memberId: scenario.callerIds.removed },
+    leaveCircle: { circleId, successorId: scenario.authorId },
+
+    createSpecialEdition: { ...EDITION, circleId: 'new-edition' },
+    updateSpecialEdition: { ...EDITION, circleId, canMembersInvite: true },
+    listContributors: { circleId },
+    getGiftInvite: { circleId },
+    regenerateGiftInvite: { circleId },
+
+    uploadPhoto: { circleId, postId: 'new-post', key: 'new-photo', base64 },
+    getMediaUrls: { keys: ['photo'], size: 520 },
+    submitCartoon: {
+      circleId,
+      postId: 'cartoon',
+      kind: 'cartoon',
+      headline: 'The Cat',
+      body: 'Not again.',
+      photoKeys: [`panel-${userId}`],
+    },
+    getIssuePdf: { ...PRINT, issueId },
+    getMyPaperPdf: PRINT,
+    getYearbookPdf: { ...PRINT, circleId, year: 2027 },
+    getGiftCardPdf: { circleId, paperSize: 'a4' },
+
+    reportItem: { ...item, reason: 'Too private' },
+    resolveReport: { circleId, reportId, status: 'kept' },
+    removeItem: item,
+    removeEvent: { circleId, eventId: 'event' },
+
+    verifyPurchase: { circleId, receipt },
+    movePurchase: { circleId, purchaseId },
+  };
+}
