@@ -40,14 +40,14 @@ export const photoSchema = z.object({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
+/** Any text, without its lone surrogates: Firestore rejects a string that has one. */
+export const textSchema = z.string().overwrite((text) => text.replace(/\p{Cs}/gu, ''));
+
 /** Non-empty single-line text: NFC, trimmed, with each whitespace or control run as one space. */
 export function createLineSchema(maxLength: number) {
-  return z
-    .string()
+  return textSchema
     .overwrite((text) =>
       text
-        // Firestore rejects a string with a lone surrogate.
-        .replace(/\p{Cs}/gu, '')
         .normalize('NFC')
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim(),

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 
 import { CONTRACTS, createCallableScenario } from '../support/callableScenario';
 import { getValidRequests } from '../support/getValidRequests';
+import { interceptWrites } from '../support/interceptWrites';
 import { restoreBackend } from '../support/removalScenario';
-import { readStoredState } from '../support/storedState';
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 60, endOnFailure: true };
 /** Above every text limit of the API, including that of a store receipt. */
@@ -71,45 +71,47 @@ function createInvalidRequestArbitrary(request) {
   return fc.oneof(...arbitraries);
 }
 
-const scenarios = {};
+const CLUB_CALLABLES = Object.keys(CONTRACTS).filter((name) => !EDITION_CALLABLES.includes(name));
 
-beforeAll(async () => {
-  scenarios.club = await createCallableScenario('club');
-  scenarios.openEdition = await createCallableScenario('openEdition');
-});
+describe.each([
+  ['club', CLUB_CALLABLES],
+  ['openEdition', EDITION_CALLABLES],
+])('%s', (variant, callableNames) => {
+  let scenario;
+  let backend;
+  const restoreScenario = async () =>
+    (backend = await restoreBackend(scenario.state, scenario.now));
+  const getValidRequest = (name) => getValidRequests(scenario, scenario.editorId)[name];
+  const callAsEditor = (name, request) => backend.call(CONTRACTS[name], scenario.editorId, request);
 
-describe.each(Object.keys(CONTRACTS))('%s', (name) => {
-  function getFixture() {
-    const scenario = EDITION_CALLABLES.includes(name) ? scenarios.openEdition : scenarios.club;
-    return { ...scenario, request: getValidRequests(scenario, scenario.editorId)[name] };
-  }
-
-  it('refuses malformed and oversized input with a typed error and writes nothing', async () => {
-    const { state, now, editorId, request } = getFixture();
-    const backend = await restoreBackend(state, now);
-    const { mailer, taskQueue } = backend.services;
-
-    await fc.assert(
-      fc.asyncProperty(createInvalidRequestArbitrary(request), (invalidRequest) =>
-        expect(backend.call(CONTRACTS[name], editorId, invalidRequest)).rejects.toThrow(AppError),
-      ),
-      PROPERTY_OPTIONS,
-    );
-
-    expect(await readStoredState(backend)).toEqual(state);
-    expect([...mailer.sentMails, ...taskQueue.pendingTasks]).toEqual([]);
+  beforeAll(async () => {
+    scenario = await createCallableScenario(variant);
+    await restoreScenario();
   });
 
-  it('throws no untyped error for unusual characters in any text field', async () => {
-    const { state, now, editorId, request } = getFixture();
+  it.each(callableNames)('%s refuses malformed or oversized input without a write', (name) =>
+    fc.assert(
+      fc.asyncProperty(createInvalidRequestArbitrary(getValidRequest(name)), async (request) => {
+        const writeCount = await interceptWrites(
+          backend,
+          () => {},
+          () => expect(callAsEditor(name, request)).rejects.toThrow(AppError),
+        );
+
+        expect(writeCount).toBe(0);
+      }),
+      PROPERTY_OPTIONS,
+    ),
+  );
+
+  it.each(callableNames)('%s throws no untyped error for unusual characters', async (name) => {
+    const request = getValidRequest(name);
     const untypedErrors = [];
-    let backend = null;
 
     for (const { path } of listFields(request).filter(({ value }) => typeof value === 'string')) {
-      backend ??= await restoreBackend(state, now);
       try {
-        await backend.call(CONTRACTS[name], editorId, replaceField(request, path, UNUSUAL_TEXT));
-        backend = null;
+        await callAsEditor(name, replaceField(request, path, UNUSUAL_TEXT));
+        await restoreScenario();
       } catch (error) {
         if (!(error instanceof AppError)) untypedErrors.push(`${path.join('.')}: ${error}`);
       }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { createLineSchema, languageSchema } from '../primitives';
+import { createLineSchema, languageSchema, textSchema } from '../primitives';
 import type { Contract } from './Contract';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -47,7 +47,7 @@ export const verifySignInCodeContract = {
     email: emailSchema,
     code: signInCodeSchema,
     language: languageSchema,
-    timeZone: z.string().max(MAX_TIME_ZONE_LENGTH),
+    timeZone: textSchema.max(MAX_TIME_ZONE_LENGTH),
   }),
   response: z.object({ customToken: z.string() }),
 } satisfies Contract;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { idSchema, photoSchema } from '../primitives';
+import { idSchema, photoSchema, textSchema } from '../primitives';
 import { MINUTE_MS } from '../time/durations';
 import type { Contract } from './Contract';
 
@@ -55,9 +55,9 @@ export const submitCartoonContract = {
       circleId: idSchema,
       postId: idSchema,
       kind: z.enum(['cartoon', 'comic']),
-      headline: z.string().max(LIMITS.headlineLength),
+      headline: textSchema.max(LIMITS.headlineLength),
       /** The caption and the speech. */
-      body: z.string().max(LIMITS.bodyLength),
+      body: textSchema.max(LIMITS.bodyLength),
       photoKeys: z.array(idSchema),
     })
     .refine(

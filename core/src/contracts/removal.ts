@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { reportTargetTypeSchema } from '../documents/report';
 import { LIMITS } from '../limits';
-import { idSchema } from '../primitives';
+import { idSchema, textSchema } from '../primitives';
 import type { Contract } from './Contract';
 
 const REMOVAL_TIMEOUT_MS = 120_000;
@@ -19,7 +19,7 @@ const printedItemSchema = z.object({
 /** Idempotent: a member has one report per item, and a repeated call returns it unchanged. */
 export const reportItemContract = {
   name: 'reportItem',
-  request: printedItemSchema.extend({ reason: z.string().trim().max(LIMITS.reportReasonLength) }),
+  request: printedItemSchema.extend({ reason: textSchema.trim().max(LIMITS.reportReasonLength) }),
   response: z.object({ reportId: z.string() }),
 } satisfies Contract;
 

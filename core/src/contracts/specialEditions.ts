@@ -8,6 +8,7 @@ import {
   idSchema,
   languageSchema,
   paperStyleIdSchema,
+  textSchema,
 } from '../primitives';
 import { circleNameSchema, newIdSchema, timeZoneSchema } from './circles';
 import type { Contract } from './Contract';
@@ -19,7 +20,7 @@ export const MAX_EDITION_LEAD_DAYS = 730;
 /** One person or a couple. */
 export const honoreeSchema = createLineSchema(MAX_HONOREE_LENGTH);
 /** Can be empty. Line breaks are kept. */
-export const dedicationSchema = z.string().normalize('NFC').trim().max(LIMITS.dedicationLength);
+export const dedicationSchema = textSchema.normalize('NFC').trim().max(LIMITS.dedicationLength);
 
 /** The fields of the special-edition form. */
 export const specialEditionFieldsSchema = z.object({
