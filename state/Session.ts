@@ -32,9 +32,8 @@ export interface Session {
 }
 
 export async function loadSession(services: Services, userId: string): Promise<Session> {
-  const [drafts, outbox, issueStorage, readingPositions, selection, snapshots, unsentTexts] =
+  const [outbox, issueStorage, readingPositions, selection, snapshots, unsentTexts] =
     await Promise.all([
-      Drafts.load(services, userId),
       Outbox.load(services, userId),
       IssueStorage.load(services.storage, userId),
       loadReadingPositionStore(services.storage, userId),
@@ -44,6 +43,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
     ]);
   const photos = new PhotoCache(services, userId);
   const issues = new IssueCache(services.database, issueStorage, photos);
+  const drafts = await Drafts.load(services, userId, () => issues.evictOldestIssue());
   return {
     userId,
     drafts,

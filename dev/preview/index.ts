@@ -25,7 +25,10 @@ Object.assign(window, {
   changeLanguage: (language: string) => void i18n.changeLanguage(language),
 });
 
-// A phone draws no focus outline around a text input.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+// A phone draws no focus outline around a text input, and a multiline input grows with its text.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>',
+);
 
 registerApp(services);

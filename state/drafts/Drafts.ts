@@ -34,7 +34,7 @@ export class Drafts {
   static async load(
     services: DraftServices,
     userId: string,
-    evictCacheEntry: EvictCacheEntry = async () => false,
+    evictCacheEntry: EvictCacheEntry,
   ): Promise<Drafts> {
     const store = await DraftStore.load(services, userId, evictCacheEntry);
     return new Drafts({ services, userId, store });
