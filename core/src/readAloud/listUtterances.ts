@@ -29,9 +29,9 @@ function splitPassage({ id, text, speech }: Passage, articleId: string): Utteran
 }
 
 /** Returns the whole issue in reading order, without the answers to its puzzles. */
-export function listUtterances(content: IssueContent, hiddenIds?: readonly string[]): Utterance[] {
+export function listUtterances(content: IssueContent): Utterance[] {
   const utterances = splitPassage(getTitlePassage(content), 'masthead');
-  for (const section of listSections(content, hiddenIds)) {
+  for (const section of listSections(content)) {
     const sectionUtterances = [...section.listArticles()].flatMap((article) =>
       listPassages(article).flatMap((passage) => splitPassage(passage, article.id)),
     );

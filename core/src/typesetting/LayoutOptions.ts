@@ -20,8 +20,6 @@ export interface LayoutOptions {
   geometry: PrintGeometry | ScreenGeometry;
   /** Overrides the content's style, for example with Large Print. */
   style?: PaperStyleId;
-  /** Ids of posts, letters, answers and questions to omit, such as those that the reader reported. */
-  hiddenIds?: readonly string[];
   /** Replaces members' photos with placeholders. The logo stays. */
   hasExpiredPhotos?: boolean;
 }

@@ -11,7 +11,7 @@ import { createLine } from './text/createLine';
 /** Lays out one page for each iteration. Index entries have no page numbers yet. */
 export function* layoutPages(content: IssueContent, options: LayoutOptions): Generator<Page> {
   const context = createLayoutContext(content, options);
-  const setter = new PageSetter(context, content, listSections(content, options.hiddenIds));
+  const setter = new PageSetter(context, content, listSections(content));
   yield content.edition === 'yearbook' ? layoutCover(context, content) : setter.setFrontPage();
   for (let number = 2; setter.hasItems(); number++) yield setter.setInsidePage(number);
 }

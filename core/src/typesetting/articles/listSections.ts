@@ -13,7 +13,6 @@ import { createPuzzleSection } from './createPuzzleSection';
 import { createStoryArticle } from './createStoryArticle';
 import { listMessageSections } from './listMessageSections';
 import { listNoticeSections } from './listNoticeSections';
-import { omitHiddenItems } from './omitHiddenItems';
 
 export const FRONT_SECTION_ID = 'front';
 
@@ -86,11 +85,7 @@ function createFrontSection(content: IssueContent, storySections: ArticleSection
 }
 
 /** Returns the non-empty sections in reading order: the input of both layout and read-aloud. */
-export function listSections(
-  fullContent: IssueContent,
-  hiddenIds: readonly string[] = [],
-): ArticleSection[] {
-  const content = omitHiddenItems(fullContent, hiddenIds);
+export function listSections(content: IssueContent): ArticleSection[] {
   const text = getPaperText(content.language);
   const hasArticles = (section: ArticleSection) => section.articleCount > 0;
   const storySections = content.sections

@@ -41,13 +41,13 @@ function createGridFigure(grid: Grid, { width, maxHeight }: FigureSpace): Figure
   const maxCellSize = Math.min(
     width / (columnCount + 2 * GRID_PADDING),
     maxHeight / paddedRowCount,
-    1.7 * preferredCellSize,
+    1.5 * preferredCellSize,
   );
   const minCellSize = Math.min(maxCellSize, 0.85 * preferredCellSize);
   return {
     minHeight: minCellSize * paddedRowCount,
     maxHeight: Math.min(1.1 * maxCellSize * paddedRowCount, maxHeight),
-    blankWidth: (width - minCellSize * columnCount) / 8,
+    blankWidth: (width - minCellSize * columnCount) / 6,
     badness: 25 * Math.min(0, Math.log(maxCellSize / preferredCellSize)) ** 2,
     draw(builder, x, y, height) {
       const cellSize = Math.min(maxCellSize, height / paddedRowCount);

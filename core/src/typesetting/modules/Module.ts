@@ -18,6 +18,7 @@ type Arrangement = ReturnType<typeof arrangeTemplate>;
 /** One or two lines under an inset photo look like its caption. */
 const MIN_ROWS_UNDER_INSET = 3;
 const STRAY_ROWS_COST = 8;
+const PANEL_BLANK_COST = 1.3;
 /** In print, a larger hole looks like a mistake. */
 const MAX_BLANK_PERCENT = 8;
 /** The cost of one percent of the page at badness 1. */
@@ -33,16 +34,23 @@ export function getBlankCost(context: LayoutContext, width: number, height: numb
 /** Rates the empty space beside and below the figure, and at the ends of the columns. */
 function getInnerBlankCost(
   context: LayoutContext,
-  { figure, figureWidth, columnWidth, padding, isSideBySide }: Template,
+  { figure, figureWidth, columnWidth, padding, isSideBySide, hasPanel }: Template,
   { header, columnRows, height }: Arrangement,
+  stretch: number,
 ): number {
   const bottom = height - padding.y;
-  const columnGaps = columnRows.map(
-    (rows, index) => bottom - (header.columnTops[index] ?? 0) - measureRows(rows),
-  );
-  const columnsCost = sumBy(columnGaps, (gap) =>
-    getBlankCost(context, columnWidth, gap - 1.5 * context.bodySize),
-  );
+  const gapHeight = sumBy([...columnRows.entries()], ([index, rows]) => {
+    const columnBottom = (header.columnTops[index] ?? 0) + measureRows(rows);
+    const isBesideFigure =
+      header.columnTops[index] === header.figureTop && columnBottom < header.bottom;
+    return Math.max(
+      0,
+      bottom + (isBesideFigure ? stretch : 0) - columnBottom - 1.5 * context.bodySize,
+    );
+  });
+  const columnsCost = hasPanel
+    ? PANEL_BLANK_COST * getAreaPercent(context, columnWidth, gapHeight)
+    : getBlankCost(context, columnWidth, gapHeight);
   if (!figure) return columnsCost;
   const sidesCost = getBlankCost(
     context,
@@ -88,7 +96,7 @@ export function createModule(context: LayoutContext, template: Template): Module
     template,
     minHeight: lowest.height,
     maxHeight: lowest.height + stretch,
-    cost: cost + badnessCost + getInnerBlankCost(context, template, lowest),
+    cost: cost + badnessCost + getInnerBlankCost(context, template, lowest, stretch),
     remainder: null,
   };
 }

@@ -26,6 +26,8 @@ export interface Template {
   columnWidth: number;
   /** All text stands in one column beside the figure. Such a template is never split. */
   isSideBySide: boolean;
+  /** The column beside the figure is centred on a tinted panel. */
+  hasPanel: boolean;
   /** How far this is from the ideal setting, on the scale of `Figure.badness`. */
   badness: number;
 }
@@ -43,5 +45,6 @@ export const EMPTY_TEMPLATE: Template = {
   columns: [{ x: 0, isUnderFigure: true }],
   columnWidth: 0,
   isSideBySide: false,
+  hasPanel: false,
   badness: 0,
 };

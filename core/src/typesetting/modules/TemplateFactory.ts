@@ -15,6 +15,8 @@ const FULL_COLUMN_LENGTH = 90;
 const LEAD_BADNESS_FACTOR = 4;
 const PUZZLE_TEXT_SCALE = 0.9;
 const MIN_DROP_CAP_LENGTH = 200;
+/** Beside a photo, a body up to this length stands on a panel. */
+const MAX_PANEL_LENGTH = 260;
 /** On a phone, a body longer than this prefers one wide column. */
 const MIN_LONG_LENGTH = 1100;
 const MIN_ROWS_PER_COLUMN = 3;
@@ -81,7 +83,10 @@ export class TemplateFactory {
     const templates = this.listStackedTemplates(span, width);
     if (article.figure?.kind !== 'photos' && !isCrossword) return templates;
     for (let figureSpan = minFigureSpan; figureSpan < span; figureSpan++) {
-      templates.push(...this.listInsetTemplates(span, width, figureSpan));
+      templates.push(
+        ...this.listSideBySideTemplates(span, width, figureSpan),
+        ...this.listInsetTemplates(span, width, figureSpan),
+      );
     }
     return templates;
   }
@@ -188,6 +193,7 @@ export class TemplateFactory {
       figureWidth = 0,
       subhead = [],
       isSideBySide = false,
+      hasPanel = false,
     } = parts;
     return {
       span,
@@ -202,6 +208,7 @@ export class TemplateFactory {
       columns: setting.columns,
       columnWidth: setting.columnWidth,
       isSideBySide,
+      hasPanel,
       badness: setting.badness + (figure?.badness ?? 0) * (this.isLead ? LEAD_BADNESS_FACTOR : 1),
     };
   }
@@ -236,32 +243,35 @@ export class TemplateFactory {
     );
   }
 
-  /** The figure takes `figureSpan` of the module's columns, and text stands beside it. */
+  /** The figure takes `figureSpan` of the module's columns, and all text stands beside it. */
+  private listSideBySideTemplates(span: number, width: number, figureSpan: number): Template[] {
+    const { context, article, textLength } = this;
+    if (textLength > 2 * MAX_SHORT_LENGTH || context.columnCount < 3) return [];
+    const figureWidth = getSpanWidth(context, figureSpan, width, span);
+    const hasPanel =
+      textLength <= MAX_PANEL_LENGTH && article.look !== 'box' && article.figure?.kind === 'photos';
+    const margin = hasPanel ? context.gutter : 0;
+    const columnWidth = width - figureWidth - context.gutter - margin;
+    const scale = hasPanel
+      ? Math.max(1.12, this.getShortTextScale(columnWidth))
+      : this.getSingleScale(columnWidth);
+    const textRows = addSpaceBefore(this.getBodyRows(columnWidth, scale), 0.3 * context.bodySize);
+    const setting = {
+      body: [...this.listHeaderRows(columnWidth), ...textRows],
+      columns: [{ x: figureWidth + context.gutter, isUnderFigure: false }],
+      columnWidth,
+      badness: (this.isLead ? 1.5 : 0) + (hasPanel ? 1 : 0),
+    };
+    return this.listFigures(figureWidth).map((figure) =>
+      this.createTemplate(span, setting, { figure, figureWidth, isSideBySide: true, hasPanel }),
+    );
+  }
+
+  /** The figure takes the module's last `figureSpan` columns, and the body flows on under it. */
   private listInsetTemplates(span: number, width: number, figureSpan: number): Template[] {
     const { context, article } = this;
+    if (article.look === 'quote' || this.textLength <= MAX_PANEL_LENGTH / 2) return [];
     const figureWidth = getSpanWidth(context, figureSpan, width, span);
-    const sideWidth = width - figureWidth - context.gutter;
-    const figures = this.listFigures(figureWidth);
-    const templates: Template[] = [];
-    if (this.textLength <= 2 * MAX_SHORT_LENGTH && context.columnCount === 3) {
-      const isShort = this.textLength <= MAX_SHORT_LENGTH / 2 && article.look !== 'box';
-      const scale = isShort
-        ? Math.max(1.12, this.getShortTextScale(sideWidth))
-        : this.getSingleScale(sideWidth);
-      const textRows = addSpaceBefore(this.getBodyRows(sideWidth, scale), 0.3 * context.bodySize);
-      const setting = {
-        body: [...this.listHeaderRows(sideWidth), ...textRows],
-        columns: [{ x: figureWidth + context.gutter, isUnderFigure: false }],
-        columnWidth: sideWidth,
-        badness: this.isLead ? 1.5 : 0,
-      };
-      for (const figure of figures) {
-        templates.push(
-          this.createTemplate(span, setting, { figure, figureWidth, isSideBySide: true }),
-        );
-      }
-    }
-    if (article.look === 'quote') return templates;
     const columnWidth = getSpanWidth(context, 1, width, span);
     const setting = {
       body: this.getBodyRows(columnWidth, 1),
@@ -272,11 +282,9 @@ export class TemplateFactory {
       columnWidth,
       badness: 0,
     };
-    const head = this.listHeaderRows(width);
-    const figureX = width - figureWidth;
-    for (const figure of figures) {
-      templates.push(this.createTemplate(span, setting, { head, figure, figureX, figureWidth }));
-    }
-    return templates;
+    const parts = { head: this.listHeaderRows(width), figureX: width - figureWidth, figureWidth };
+    return this.listFigures(figureWidth).map((figure) =>
+      this.createTemplate(span, setting, { ...parts, figure }),
+    );
   }
 }

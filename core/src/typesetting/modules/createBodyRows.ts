@@ -99,11 +99,15 @@ function createOpeningRows(
     passage.text.length >= MIN_DEEP_CAP_LENGTH;
   return (
     (isDeep
-      ? createDropCapRows(passage, style, width, { lineCount: 3, isRequired: false, getCapStyle })
+      ? createDropCapRows(passage, style, width, {
+          lineCount: 3,
+          allowsShortLine: false,
+          getCapStyle,
+        })
       : null) ??
     createDropCapRows(passage, style, width, {
       lineCount: 2,
-      isRequired: context.isScreen,
+      allowsShortLine: true,
       getCapStyle,
     })
   );

@@ -18,8 +18,8 @@ export interface TextRowOptions {
 
 export interface DropCap {
   lineCount: number;
-  /** Keeps the initial even if a line beside it cannot be justified. */
-  isRequired: boolean;
+  /** Accepts a line beside the initial that cannot be justified. */
+  allowsShortLine: boolean;
   getCapStyle(fontSize: number): TextStyle;
 }
 
@@ -110,7 +110,7 @@ export function createDropCapRows(
   passage: Passage,
   style: TextStyle,
   width: number,
-  { lineCount, isRequired, getCapStyle }: DropCap,
+  { lineCount, allowsShortLine, getCapStyle }: DropCap,
 ): Row[] | null {
   const [opening, initial] = /^(\p{Lu})(?:(?=[\p{L}'’])| (?=.))/u.exec(passage.text) ?? [];
   const { fontId } = getCapStyle(style.fontSize);
@@ -129,7 +129,7 @@ export function createDropCapRows(
   const start = opening.length;
   const lines = breakLines(passage.text.slice(start), style, width, indent);
   const leavesShortLine = lines.slice(0, indent.lineCount).some((line) => line.isShort);
-  if (lines.length < indent.lineCount || (leavesShortLine && !isRequired)) return null;
+  if (lines.length < indent.lineCount || (leavesShortLine && !allowsShortLine)) return null;
   const rows = createLineRows(passage, style, width, lines, { indent, start });
   return decorateFirstRow(rows, (builder, x, y) => {
     const top = y + lastLineTop + getBaselineOffset(style) - getBaselineOffset(capStyle);

@@ -47,7 +47,7 @@ export function drawModule(
   { template, remainder }: Module,
   rect: Rect,
 ): void {
-  const { padding, figure, columns, isSideBySide } = template;
+  const { padding, figure, columns, isSideBySide, hasPanel } = template;
   const jumpHeight = remainder ? getJumpLineHeight(context) : 0;
   const fit = fitFigure(context, template, rect.height - jumpHeight);
   const { header, columnRows, figureHeight } = fit;
@@ -56,6 +56,7 @@ export function drawModule(
   const y = rect.y + (isQuote ? (rect.height - jumpHeight - fit.height) / 2 : 0);
 
   if (article?.look === 'box') drawBox(context, builder, rect);
+  if (hasPanel) builder.addRect(x, y, rect.width, fit.height, 'tint');
   if (article?.target) {
     const label = (article.headline ?? article.blocks[0]?.passage ?? article.kicker)?.text ?? '';
     builder.addRegion(article.target, label, rect);
@@ -66,8 +67,8 @@ export function drawModule(
   columns.forEach((column, index) => {
     const rows = columnRows[index] ?? [];
     const top = header.columnTops[index] ?? 0;
-    const isCentered = isSideBySide && (isQuote || context.style.headlineAlign === 'center');
-    const offset = isCentered ? Math.max(0, figureHeight - measureRows(rows)) / 2 : 0;
+    const isCentered = isSideBySide && (hasPanel || isQuote);
+    const offset = isCentered ? (fit.height - measureRows(rows)) / 2 : 0;
     drawRows(builder, rows, x + column.x, y + top + offset);
     if (index > 0 && rows.length > 0 && article?.look !== 'box') {
       const ruleX = x + column.x - (context.gutter + HAIRLINE) / 2;

@@ -13,8 +13,8 @@ const SPLIT_MODULE_COUNT = 2;
 const MIN_SPLIT_HEIGHT_RATIO = 0.18;
 const SPLIT_COST = { wide: 14, narrow: 7 };
 const MIN_LONG_ROW_COUNT = 16;
-const LEAD_SPAN_COST = 14;
-const EMPTY_STACK_COST = 10;
+const LEAD_SPAN_COST = 28;
+const EMPTY_STACK_COST = 40;
 const SIDEBAR_STORY_COST = 14;
 
 /** Returns the stack of `candidates`, in their order, whose height best matches `target`. */

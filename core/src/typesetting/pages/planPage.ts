@@ -40,6 +40,7 @@ const LAST_PAGE_BLANK_COST = 0.25;
 /** Boxes that no page takes early end up together, without stories between them. */
 const WAITING_BOX_COST = 2;
 const FILLER_COST = 45;
+const LONE_LEAD_COST = 15;
 const MIN_LAST_PAGE_PERCENT = 55;
 
 function getSearchLimits({ columnCount }: LayoutContext) {
@@ -137,6 +138,20 @@ function estimateAreaPercent(context: LayoutContext, items: LayoutItem[]): numbe
   });
 }
 
+/** A wide front page should offer a second story beside or below the lead. */
+function getLoneLeadCost(
+  context: LayoutContext,
+  page: PartialPage,
+  { items }: PageRequest,
+): number {
+  if (items[0]?.kind !== 'lead' || context.columnCount < 3) return 0;
+  const hasSecondStory = items.some(
+    (item) =>
+      item.kind === 'article' && item.article?.look === 'story' && !page.items.includes(item),
+  );
+  return hasSecondStory || context.style.sidebar === 'none' ? 0 : LONE_LEAD_COST;
+}
+
 /** Returns the cost of ending the page after the bands that it has. */
 function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRequest): number {
   const { width } = context.frame;
@@ -193,7 +208,7 @@ export function planPage(context: LayoutContext, request: PageRequest): Band[] {
     for (const parent of beam) {
       for (const page of extendPage(context, parent, request, bestCost)) {
         pages.push(page);
-        const cost = getFinalCost(context, page, request);
+        const cost = getFinalCost(context, page, request) + getLoneLeadCost(context, page, request);
         if (cost < bestCost) {
           bestCost = cost;
           bestPage = page;
