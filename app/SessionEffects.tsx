@@ -2,6 +2,7 @@ import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useExternalNavigation } from '@/hooks/useExternalNavigation';
 import { useFormerCircleCleanup } from '@/hooks/useFormerCircleCleanup';
 import { usePendingInvite } from '@/hooks/useInviteLinks';
+import { useIssueCacheSync } from '@/hooks/useIssueCacheSync';
 import { usePurchaseRecovery } from '@/hooks/usePurchaseRecovery';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useUserLocaleSync } from '@/hooks/useUserLocaleSync';
@@ -12,6 +13,7 @@ export function SessionEffects() {
   useBackgroundSync();
   useExternalNavigation();
   useFormerCircleCleanup();
+  useIssueCacheSync();
   usePendingInvite();
   usePurchaseRecovery();
   usePushRegistration();
