@@ -1,0 +1,188 @@
+import { EMPTY_POST_CONTENT } from '@inkfold/core/documents/post';
+import { AppError } from '@inkfold/core/errors';
+import { act, screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { putCircle, putUser } from '@/test/support/appData';
+import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
+
+function putPost(services, id, fields) {
+  services.database.putDocument(`posts/${id}`, {
+    ...EMPTY_POST_CONTENT,
+    kind: 'story',
+    headline: 'Sheep',
+    circleId: 'home',
+    authorId: 'anna',
+    issueId: null,
+    status: 'submitted',
+    revision: 1,
+    lastWriteId: 'write',
+    submittedAt: 0,
+    createdAt: 0,
+    updatedAt: 0,
+    ...fields,
+  });
+}
+
+function createServices(planTier = 'plus') {
+  const services = createTestServices();
+  putUser(services);
+  putCircle(services, { planTier });
+  putPost(services, 'story', { photoKeys: ['sheep'] });
+  Object.assign(services.backend.handlers, {
+    getMediaUrls: ({ keys }) => ({
+      photos: keys.map((key) => ({ key, status: 'available', url: key })),
+    }),
+    uploadPhoto: jest.fn(({ key }) => ({ key, width: 1040, height: 1040 })),
+    submitCartoon: jest.fn(({ postId }) => ({ postId })),
+  });
+  return services;
+}
+
+async function openNewsroom(services) {
+  services.notifications.permission = 'blocked';
+  const app = await renderApp(services);
+  await pressControl('Newsroom', 'tab');
+  return app;
+}
+
+async function openSuggestion(services) {
+  const app = await openNewsroom(services);
+  await pressControl('Make a cartoon');
+  await screen.findByRole('radio', { name: 'Panel 1' });
+  return app;
+}
+
+async function addPickedPhotos(services, result) {
+  services.photoPicker.pickPhotos.mockResolvedValueOnce(result);
+  await pressControl('Add a panel');
+  await pressControl('Choose photos');
+}
+
+function createPickResult(photoCount) {
+  const photos = Array(photoCount).fill({ uri: 'file:///picked.jpg', width: 800, height: 600 });
+  return { status: 'picked', photos, unreadableCount: 0 };
+}
+
+async function submitWithTitle(title) {
+  await pressControl('Continue');
+  await typeText('Title', title);
+  await pressControl('Submit');
+}
+
+function listUploads(services, fieldName) {
+  return services.backend.handlers.uploadPhoto.mock.calls.map(([request]) => request[fieldName]);
+}
+
+it('submits the suggested photo with the chosen lines and speech', async () => {
+  const services = createServices();
+  await openSuggestion(services);
+  await pressControl('Bold', 'radio');
+  await typeText('Speech bubble', ' Baa! ');
+  await submitWithTitle('Rush Hour');
+  expect(listUploads(services, 'base64')).toEqual(['bold drawing saying Baa!']);
+  expect(services.backend.handlers.submitCartoon).toHaveBeenCalledWith(
+    expect.objectContaining({
+      kind: 'cartoon',
+      headline: 'Rush Hour',
+      photoKeys: listUploads(services, 'key'),
+    }),
+  );
+});
+
+it('submits several panels as a comic, in the edited order', async () => {
+  const services = createServices();
+  await openSuggestion(services);
+  await addPickedPhotos(services, createPickResult(1));
+  await pressControl('Fine', 'radio');
+  await pressControl('Move earlier');
+  await submitWithTitle('Rush Hour');
+  expect(listUploads(services, 'base64')).toEqual(['fine drawing', 'medium drawing']);
+  expect(services.backend.handlers.submitCartoon.mock.lastCall[0].kind).toBe('comic');
+});
+
+it('takes at most four panels', async () => {
+  const services = createServices();
+  await openSuggestion(services);
+  await addPickedPhotos(services, createPickResult(5));
+  expect(screen.getAllByRole('radio', { name: /^Panel/ })).toHaveLength(4);
+  expect(screen.queryByRole('button', { name: 'Add a panel' })).toBeNull();
+});
+
+it('explains a denied photo permission', async () => {
+  const services = createServices();
+  await openSuggestion(services);
+  await addPickedPhotos(services, { status: 'permissionDenied' });
+  expect(screen.getByText(/no access to your camera or photos/)).toBeTruthy();
+});
+
+it('keeps the panels when the picker is cancelled', async () => {
+  const services = createServices();
+  await openSuggestion(services);
+  await addPickedPhotos(services, { status: 'canceled' });
+  expect(screen.getAllByRole('radio', { name: /^Panel/ })).toHaveLength(1);
+});
+
+it('refuses speech over the limit without cutting it', async () => {
+  await openSuggestion(createServices());
+  await typeText('Speech bubble', 'a'.repeat(81));
+  await pressControl('Continue');
+  expect(screen.getByText('Too long: at most 80 characters.')).toBeTruthy();
+  expect(screen.getByDisplayValue('a'.repeat(81))).toBeTruthy();
+});
+
+it('requires a title', async () => {
+  const services = createServices();
+  await openSuggestion(services);
+  await submitWithTitle(' ');
+  expect(screen.getByText('Please fill this in.')).toBeTruthy();
+  expect(services.backend.handlers.uploadPhoto).not.toHaveBeenCalled();
+});
+
+it('offers a retry when drawing fails', async () => {
+  const services = createServices();
+  await openSuggestion(services);
+  services.cartoonRenderer.drawCartoon.mockRejectedValue(new Error('No GPU surface'));
+  await pressControl('Bold', 'radio');
+  expect(await screen.findByText(/could not be drawn/)).toBeTruthy();
+});
+
+it('repeats the same request after a timeout and a restart', async () => {
+  const services = createServices();
+  const { submitCartoon } = services.backend.handlers;
+  submitCartoon.mockRejectedValueOnce(new AppError('timeout', 'No response'));
+  const app = await openSuggestion(services);
+  await submitWithTitle('Rush Hour');
+  expect(screen.getByRole('alert')).toBeTruthy();
+  app.unmount();
+
+  await openSuggestion(services);
+  await pressControl('Continue');
+  await pressControl('Submit');
+  expect(submitCartoon.mock.calls[1]).toEqual(submitCartoon.mock.calls[0]);
+});
+
+it('shows a free circle the plans instead of the editor', async () => {
+  await openNewsroom(createServices('free'));
+  await pressControl('Take a look');
+  expect(await screen.findByRole('button', { name: 'See the plans' })).toBeTruthy();
+});
+
+it('hides a dismissed suggestion until the next issue', async () => {
+  const services = createServices();
+  await openNewsroom(services);
+  await pressControl('Not now');
+  expect(screen.queryByRole('button', { name: 'Make a cartoon' })).toBeNull();
+  await act(async () =>
+    putCircle(services, { planTier: 'plus', openIssue: { id: 'next', publishAt: Date.now() } }),
+  );
+  expect(await screen.findByRole('button', { name: 'Make a cartoon' })).toBeTruthy();
+});
+
+it('hides the suggestion once a cartoon is submitted', async () => {
+  const services = createServices();
+  await openNewsroom(services);
+  await screen.findByRole('button', { name: 'Make a cartoon' });
+  await act(async () => putPost(services, 'cartoon', { kind: 'cartoon' }));
+  expect(screen.queryByRole('button', { name: 'Make a cartoon' })).toBeNull();
+});

@@ -1,0 +1,61 @@
+import { createDraftPrompt } from './createDraftPrompt';
+import { findNotesProblem } from './findNotesProblem';
+import { parseDraft } from './parseDraft';
+
+const NOTES = { headline: 'Sheep', body: 'left at 08:00, 1.200 sheep on the lane' };
+
+describe('createDraftPrompt', () => {
+  it("requests the paper's language", () => {
+    expect(createDraftPrompt('de', NOTES, []).instructions).toContain('in German');
+  });
+
+  it('forbids invented facts', () => {
+    expect(createDraftPrompt('en', NOTES, []).instructions).toContain('NEVER invent');
+  });
+
+  it('passes the normalized notes and the non-empty label lists as JSON', () => {
+    const notes = { headline: ' Sheep ', body: 'He said "stop"\r\n\r\n\r\nWe did' };
+    expect(JSON.parse(createDraftPrompt('en', notes, [['sheep', 'road'], []]).input)).toEqual({
+      workingHeadline: 'Sheep',
+      notes: 'He said "stop"\n\nWe did',
+      photoLabels: [['sheep', 'road']],
+    });
+  });
+});
+
+describe('parseDraft', () => {
+  it('removes Markdown and surplus whitespace', () => {
+    const response = { headline: '# **Sheep**\nahead', body: ' We **waited**.\n\n\n\nA lot. ' };
+    expect(parseDraft(response, NOTES)).toEqual({
+      headline: 'Sheep ahead',
+      body: 'We waited.\n\nA lot.',
+    });
+  });
+
+  it('accepts the numbers of the notes in another notation', () => {
+    const response = { headline: '1,200 sheep', body: 'We left at 8 and met 1200 sheep.' };
+    expect(parseDraft(response, NOTES)).toEqual(response);
+  });
+
+  it.each([
+    ['a response that is not an object', 'Sorry, I cannot help.'],
+    ['a missing headline', { body: 'Text' }],
+    ['a blank body', { headline: 'Sheep', body: ' \n' }],
+    ['a headline of 81 characters', { headline: 'a'.repeat(81), body: 'Text' }],
+    ['a body of 3001 characters', { headline: 'Sheep', body: 'a'.repeat(3001) }],
+    ['a number that the notes lack', { headline: 'Sheep', body: 'We waited 45 minutes.' }],
+  ])('rejects %s', (_title, response) => {
+    expect(parseDraft(response, NOTES)).toBeNull();
+  });
+});
+
+describe('findNotesProblem', () => {
+  it.each([
+    ['empty notes', '', ' \n ', 'tooShort'],
+    ['two words', 'Sheep', 'lane', 'tooShort'],
+    ['three words', 'Sheep', 'on\nlane', null],
+    ['4000 characters', '', 'abc '.repeat(1000), 'tooLong'],
+  ])('classifies %s', (_title, headline, body, expectedProblem) => {
+    expect(findNotesProblem({ headline, body })).toBe(expectedProblem);
+  });
+});
