@@ -10,6 +10,7 @@ import { AddPaperSheet } from '@/components/circles/AddPaperSheet';
 import { CircleCard } from '@/components/circles/CircleCard';
 import { NewIssueCard } from '@/components/circles/NewIssueCard';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
+import { GiftShortcut } from '@/components/special-edition/GiftShortcut';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -79,10 +80,15 @@ export function CirclesScreen() {
 
   function renderCircle({ item: circle }: { item: Circle }) {
     const issue = getNewIssue(circle);
-    return issue ? (
-      <NewIssueCard key={issue.id} circle={circle} issue={issue} />
-    ) : (
-      <CircleCard circle={circle} />
+    return (
+      <Column gap="xs">
+        {issue ? (
+          <NewIssueCard key={issue.id} circle={circle} issue={issue} />
+        ) : (
+          <CircleCard circle={circle} />
+        )}
+        {circle.isSpecialEdition && circle.latestIssue && <GiftShortcut circle={circle} />}
+      </Column>
     );
   }
 

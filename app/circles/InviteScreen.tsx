@@ -4,10 +4,10 @@ import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet } from 'react-native';
 
 import { InvitationCard } from '@/components/circles/InvitationCard';
+import { InviteCode } from '@/components/circles/InviteCode';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +18,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
-import { useColors } from '@/context/ThemeContext';
 import { useAction } from '@/hooks/useAction';
 import { useCallable } from '@/hooks/useCallable';
 import { useCircle, type OwnCircle } from '@/hooks/useCircles';
@@ -26,12 +25,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { requestConfirmation } from '@/state/confirmationStore';
 import { showToast } from '@/state/toastStore';
 
-const QR_SIZE = 184;
 const SKELETON = <Skeleton height={440} />;
 
 function Invitation({ circle, membership }: OwnCircle) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { backend, textSharing } = useServices();
   const { formatInstantDate } = useFormatter();
   const invite = useCallable(getInviteContract, { circleId: circle.id });
@@ -72,29 +69,12 @@ function Invitation({ circle, membership }: OwnCircle) {
         <AppText variant="quote" color="onSheet" isCentered>
           {t(circle.isSpecialEdition ? 'circles.invite.guestPitch' : 'circles.invite.pitch')}
         </AppText>
-        <View accessible role="img" aria-label={t('circles.invite.qrLabel')}>
-          <QRCode
-            value={link}
-            size={QR_SIZE}
-            color={colors.header}
-            backgroundColor={colors.sheet}
-          />
-        </View>
-        <Column gap="xs">
-          <AppText
-            color="onSheet"
-            isCentered
-            selectable
-            maxFontSizeMultiplier={1.2}
-            testID="invite-code"
-            style={styles.code}
-          >
-            {code}
-          </AppText>
-          <AppText variant="small" color="onSheetMuted" isCentered>
-            {t('circles.invite.validUntil', { date: formatInstantDate(expiresAt) })}
-          </AppText>
-        </Column>
+        <InviteCode
+          link={link}
+          code={code}
+          qrLabel={t('circles.invite.qrLabel')}
+          caption={t('circles.invite.validUntil', { date: formatInstantDate(expiresAt) })}
+        />
       </InvitationCard>
       <Column style={styles.actions}>
         <ErrorBanner error={regeneration.error ?? sharing.error} />
@@ -145,6 +125,5 @@ export function InviteScreen({ route }: StaticScreenProps<{ circleId: string }>)
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: 30, lineHeight: 38, fontWeight: '700', letterSpacing: 3 },
   actions: { width: '100%', maxWidth: 420, alignSelf: 'center' },
 });

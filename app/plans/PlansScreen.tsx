@@ -1,5 +1,30 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function PlansScreen(_props: StaticScreenProps<{ circleId: string }>) {
-  return null;
+import { CircleGate } from '@/components/circle-settings/CircleGate';
+import { PlanOverview } from '@/components/plans/PlanOverview';
+import { AppBar } from '@/components/ui/AppBar';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/context/SessionContext';
+import { useLiveData } from '@/hooks/useLiveData';
+import { getOwnPurchasesSource } from '@/services/queries/purchaseSources';
+
+export function PlansScreen({ route }: StaticScreenProps<{ circleId: string }>) {
+  const { t } = useTranslation();
+  const purchases = useLiveData(getOwnPurchasesSource(useSession().userId));
+  const title = t('plans.title');
+  return (
+    <CircleGate circleId={route.params.circleId} title={title}>
+      {({ circle }) =>
+        purchases.data ? (
+          <PlanOverview key={circle.id} circle={circle} purchases={purchases.data} />
+        ) : (
+          <Screen header={<AppBar title={title} />}>
+            <LoadingState state={purchases} />
+          </Screen>
+        )
+      }
+    </CircleGate>
+  );
 }

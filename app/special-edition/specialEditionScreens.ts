@@ -1,3 +1,9 @@
+import { ContributorsScreen } from './ContributorsScreen';
 import { EditionSetupScreen } from './EditionSetupScreen';
+import { GiftScreen } from './GiftScreen';
 
-export const specialEditionScreens = { EditionSetup: EditionSetupScreen };
+export const specialEditionScreens = {
+  EditionSetup: EditionSetupScreen,
+  Contributors: ContributorsScreen,
+  Gift: GiftScreen,
+};

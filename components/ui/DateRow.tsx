@@ -30,12 +30,16 @@ export function DateRow({
 }: DateRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  // A picker shows its minimum in place of an earlier value, and reports no change.
+  const initialValue = new Date(
+    Math.max(getLocalNoon(date).getTime(), getLocalNoon(minimumDate).getTime()),
+  );
   return (
     <DateTimeRow
       {...rowProps}
       mode="date"
       subtitle={date ? formatDate(date) : t('common.choose')}
-      value={getLocalNoon(date)}
+      value={initialValue}
       minimumDate={getLocalNoon(minimumDate)}
       maximumDate={maximumDate ? getLocalNoon(maximumDate) : undefined}
       onChange={(value) => onChange(dayjs(value).format('YYYY-MM-DD'))}

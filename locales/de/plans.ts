@@ -1,3 +1,125 @@
 import type { plans as english } from '../en/plans';
 
-export const plans: typeof english = {};
+export const plans: typeof english = {
+  title: 'Tarife',
+  tiers: { free: 'Gratis', plus: 'Plus', club: 'Club', special: 'Andenken' },
+  stores: { apple: 'App Store', google: 'Google Play' },
+  hero: {
+    subscription: 'Ein Tarif für alle bei {{name}}',
+    subscriptionMessage: 'Eine Person zahlt, der ganze Kreis hat etwas davon.',
+    special: 'Mach {{name}} zum Andenken',
+    specialMessage: 'Einmal zahlen für diese Ausgabe. Kein Abo.',
+    active: '{{name}} hat {{tier}}',
+    activeMessage: 'Der Tarif gilt für den ganzen Kreis.',
+    activeSpecial: '{{name}} ist ein Andenken',
+    activeSpecialMessage: 'Die Fotos bleiben für immer. Weitere Kosten gibt es nicht.',
+  },
+  choose: 'Tarif wählen',
+  change: 'Tarif wechseln',
+  periods: { month: 'Monatlich', year: 'Jährlich' },
+  perPeriod: { month: 'im Monat', year: 'im Jahr' },
+  saving: '{{percent}} % günstiger',
+  audience: {
+    plus: 'Familie und Freunde, bis {{limit}} Personen',
+    club: 'Vereine und Firmen, bis {{limit}} Personen',
+  },
+  yourPlan: 'Dein Tarif',
+  benefits: {
+    title: 'Das bekommen alle',
+    members: 'Personen',
+    guests: 'Gäste',
+    photos: 'Fotos sichtbar',
+    days: '{{dayCount}} Tage',
+    permanent: 'Immer',
+    styles: 'Stile',
+    allStyles: 'Alle {{styleCount}}',
+    myPaper: 'Meine Zeitung: alle Kreise in einer Ausgabe',
+    yearbook: 'Jahrbuch zum Drucken',
+    cartoon: 'Cartoon und Comic der Woche',
+    included: 'Enthalten',
+    excluded: 'Nicht enthalten',
+  },
+  photoRule:
+    'Im Gratistarif werden Fotos {{dayCount}} Tage nach Erscheinen durch Platzhalter ersetzt. Die Texte bleiben, und auch ein späterer Kauf holt alle Fotos zurück.',
+  lapseRule:
+    'Endet ein Tarif, bleiben alle dabei. Ab {{limit}} Personen kann dann niemand mehr beitreten, und ein kostenpflichtiger Stil wechselt zum Standardstil.',
+  subscribe: 'Für {{price}} {{period}} abonnieren',
+  switchPlan: 'Für {{price}} {{period}} wechseln',
+  buyOnce: 'Für einmalig {{price}} kaufen',
+  renewalHint: 'Verlängert sich automatisch. Jederzeit kündbar.',
+  assign: 'Für {{name}} verwenden',
+  notices: {
+    covered: 'Für diese Zeitung ist schon bezahlt. Du musst nichts kaufen.',
+    secondPlan:
+      'Jemand anderes zahlt hier für Plus. Das Abo läuft bis zur Kündigung weiter, sag also Bescheid.',
+    otherStore:
+      'Ändere oder kündige den Tarif auf dem Handy, mit dem du ihn gekauft hast ({{store}}).',
+    tooSmall:
+      'Ihr seid {{memberCount}} Personen. Mit Plus bleiben alle dabei, aber niemand kann neu beitreten.',
+    unusedPurchase: 'Du hast eine Andenken-Ausgabe bezahlt und noch nicht eingelöst.',
+    notSold: 'Dein Store bietet das zurzeit nicht an.',
+    offline: 'Für Preise und Käufe brauchst du Internet.',
+    gracePeriod:
+      'Die letzte Zahlung ist fehlgeschlagen. Aktualisiere deine Zahlungsart, damit der Tarif bleibt.',
+  },
+  results: {
+    pending:
+      'Der Store wartet auf die Freigabe oder Zahlung. Danach wird alles von selbst freigeschaltet.',
+    canceled: 'Kauf abgebrochen. Es wurde nichts abgebucht.',
+    failed: 'Der Kauf hat nicht geklappt. Prüf deine Zahlungsart und versuch es noch einmal.',
+    alreadyOwned: 'Dein Store-Konto hat das schon. Wähl „Käufe wiederherstellen“.',
+    unconfirmed:
+      'Du hast bezahlt, aber wir konnten den Kauf noch nicht bestätigen. Wir bleiben dran, und du zahlst nicht doppelt.',
+    unassigned:
+      'Dein Kauf bleibt dir erhalten, aber diese Zeitung braucht ihn nicht. Du kannst ihn für eine andere verwenden.',
+    scheduled: 'Dein Tarif wechselt zum Ende der aktuellen Laufzeit.',
+  },
+  thanks: 'Vielen Dank!',
+  subscription: {
+    title: 'Dein Abo',
+    renews: 'Verlängert sich am {{date}}',
+    ends: 'Endet am {{date}}',
+    covers: 'Gilt für {{name}}',
+    coversFormer: 'Gilt für eine Zeitung, die du verlassen hast',
+    coversNone: 'Gilt noch für keine Zeitung',
+    manage: 'Verwalten oder kündigen',
+    move: 'Auf andere Zeitung übertragen',
+    moveTitle: 'Tarif auf {{name}} übertragen?',
+    moveMessage:
+      'Ein Tarif gilt für eine Zeitung. Die bisherige verliert ihn sofort, ihre Mitglieder bleiben.',
+    moveConfirm: 'Tarif übertragen',
+    moved: 'Dein Kauf gilt jetzt für {{name}}',
+  },
+  restore: 'Käufe wiederherstellen',
+  restored: 'Deine Käufe sind wiederhergestellt.',
+  nothingToRestore: 'In diesem Store-Konto gibt es nichts wiederherzustellen.',
+  terms:
+    'Bezahlt wird über dein Store-Konto ({{store}}). Das Abo verlängert sich zum selben Preis um dieselbe Laufzeit, wenn du es dort nicht spätestens 24 Stunden vor Ablauf kündigst. Es gilt für eine Zeitung, die du wechseln kannst.',
+  termsOnce:
+    'Bezahlt wird einmalig über dein Store-Konto ({{store}}). Der Kauf gilt für diese Ausgabe.',
+  termsLink: 'Nutzungsbedingungen',
+  privacyLink: 'Datenschutz',
+  yearbook: {
+    title: 'Jahrbuch',
+    cover: 'Jahrbuch {{year}}',
+    heading: 'Ein Jahr {{name}}',
+    message:
+      'Alle Geschichten und Fotos in einem PDF, mit Titelseite, Inhalt und einem Kapitel für jeden Monat.',
+    year: 'Jahr',
+    yearSoFar: '{{year}} bis heute',
+    largePrintHint: 'Eine breite Spalte in großer Schrift',
+    build: 'Jahrbuch erstellen',
+    building: 'Die Seiten werden gesetzt',
+    percent: '{{percent}} %',
+    buildingHint: 'Das kann ein paar Minuten dauern. Du musst hier nicht warten.',
+    ready: 'Dein Jahrbuch {{year}} ist fertig.',
+    failed: 'Das Jahrbuch ist nicht fertig geworden. Bitte versuch es noch einmal.',
+    noStories: '{{year}} sind keine Geschichten erschienen.',
+    share: 'PDF teilen',
+    print: 'Drucken',
+    emptyTitle: 'Noch nichts zu binden',
+    emptyMessage: 'Sobald die erste Ausgabe erschienen ist, kannst du ein Jahrbuch erstellen.',
+    planNote: 'Das Jahrbuch gibt es mit Plus und Club. Eine Person zahlt, alle bekommen es.',
+    seePlans: 'Tarife ansehen',
+  },
+};

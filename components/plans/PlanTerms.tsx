@@ -1,0 +1,65 @@
+import type { Store } from '@inkfold/core/documents/purchase';
+import { useNavigation } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { showToast } from '@/state/toastStore';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
+import { Column, Row } from '../ui/Stack';
+
+/** Purchases are made under each store's standard terms. */
+const TERMS_URLS: Record<Store, string> = {
+  apple: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
+  google: 'https://play.google.com/about/play-terms/',
+};
+
+/** What both stores require on a purchase screen: restore, renewal terms, terms of use and privacy. */
+export function PlanTerms({ isSubscription }: { isSubscription: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { store } = useServices().billing;
+  const { purchases } = useSession();
+  const termsLink = useAction(() => openURL(TERMS_URLS[store]), useErrorToast());
+  const restore = useAction(async () => {
+    const restoredCount = await purchases.restorePurchases();
+    showToast(t(restoredCount > 0 ? 'plans.restored' : 'plans.nothingToRestore'));
+  });
+
+  return (
+    <Column>
+      <ErrorBanner error={restore.error} />
+      <Button
+        label={t('plans.restore')}
+        icon="restore"
+        variant="outline"
+        isCompact
+        isLoading={restore.isPending}
+        onPress={restore.run}
+      />
+      <AppText variant="small" color="muted">
+        {t(isSubscription ? 'plans.terms' : 'plans.termsOnce', {
+          store: t(`plans.stores.${store}`),
+        })}
+      </AppText>
+      <Row gap="xs" isWrapping style={styles.links}>
+        <Button label={t('plans.termsLink')} variant="plain" isCompact onPress={termsLink.run} />
+        <Button
+          label={t('plans.privacyLink')}
+          variant="plain"
+          isCompact
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center' } });
