@@ -162,7 +162,8 @@ export class TemplateFactory {
   }
 
   private getSingleScale(width: number): number {
-    return this.article.look === 'quote' ? this.getShortTextScale(width) : 1;
+    const isCaption = this.context.columnCount === 1 && this.textLength < MIN_DROP_CAP_LENGTH;
+    return this.article.look === 'quote' || isCaption ? this.getShortTextScale(width) : 1;
   }
 
   private listFigures(width: number): Figure[] {

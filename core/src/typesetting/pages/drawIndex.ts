@@ -45,6 +45,7 @@ function drawTable(
     const y = top + labelStyle.lineHeight + Math.floor(index / 3) * style.lineHeight;
     builder.addLabel(entry.title, style, { x, y, width: width - NUMBER_WIDTH * style.fontSize });
     addPageLink(builder, entry, numberStyle, { x, y, width });
+    if (index % 3 > 0) builder.addRect(x - gutter / 2, y, HAIRLINE, style.lineHeight, 'rule');
     if (index + 3 < Math.min(entries.length, MAX_INDEX_ENTRY_COUNT)) {
       builder.addRect(x, y + style.lineHeight, width, HAIRLINE, 'rule');
     }

@@ -31,7 +31,7 @@ interface Breakpoint {
 }
 
 export const NO_INDENT: Indent = { width: 0, lineCount: 0 };
-const BREAK_COSTS = { space: 0, legal: 5, hyphen: 22, forced: 90 };
+const BREAK_COSTS = { space: 0, legal: 5, hyphen: 22, forced: 250 };
 const REPEATED_HYPHEN_COST = 35;
 /** Only the fullest few lines that end at a break can be part of the best fit. */
 const MAX_START_COUNT = 4;
@@ -116,6 +116,7 @@ export function breakLines(
           ? getJustificationCost(slack, spacesWidth, characterCount)
           : (RAGGED_COST * slack * slack) / (lineWidth * lineWidth);
       }
+      if (breakKind === 'hyphen' && cost - start.cost >= SHORT_LINE_COST) cost += SHORT_LINE_COST;
       if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
         cost += REPEATED_HYPHEN_COST;
       }

@@ -24,6 +24,8 @@ type Division = 'none' | 'syllables' | 'graphemes';
 
 const URL_PATTERN = /:\/\/|^www\.|\w@\w/;
 const PLAIN_WORD = /^["'(„“‘]*[A-Za-zÀ-ÿ'’]+[.,;:!?"')”“’]*$/;
+/** A URL gets no hyphen. It breaks after its separators, and anywhere in a longer segment. */
+const MAX_URL_SEGMENT_LENGTH = 8;
 const MAX_HYPHEN_WIDTH = 0.5;
 const MAX_CACHED_WORD_COUNT = 20_000;
 const wordCaches = new Map<string, Map<string, Word>>();
@@ -40,10 +42,12 @@ function divideSegment(segment: string, division: Division, style: TextStyle): s
 }
 
 function splitWord(word: string, preferredDivision: Division, style: TextStyle): Word {
-  const division = URL_PATTERN.test(word) ? 'graphemes' : preferredDivision;
-  const innerBreakKind = division === 'graphemes' ? 'forced' : 'hyphen';
+  const isUrl = preferredDivision !== 'graphemes' && URL_PATTERN.test(word);
   const fragments: Fragment[] = [];
   for (const segment of splitAtLegalBreaks(word)) {
+    const urlDivision = segment.length > MAX_URL_SEGMENT_LENGTH ? 'graphemes' : 'none';
+    const division = isUrl ? urlDivision : preferredDivision;
+    const innerBreakKind = division === 'graphemes' ? 'forced' : 'hyphen';
     divideSegment(segment, division, style).forEach((text, index, parts) => {
       const casedText = applyCase(text, style);
       fragments.push({
