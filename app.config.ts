@@ -32,6 +32,7 @@ function requireSetting(name: string, value: string | undefined): string {
 }
 
 const googleServicesFile = requireSetting('GOOGLE_SERVICES_FILE', process.env.GOOGLE_SERVICES_FILE);
+const appStoreId = process.env.APP_STORE_ID?.trim();
 const linkHost = requireSetting('LINK_HOST', process.env.LINK_HOST);
 if (!HOST_PATTERN.test(linkHost)) {
   throw new Error(`LINK_HOST must be a host name without scheme or path, got ${linkHost}`);
@@ -73,12 +74,14 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    appStoreUrl: appStoreId ? `https://apps.apple.com/app/id${appStoreId}` : undefined,
     associatedDomains: [`applinks:${linkHost}`],
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...english.ios, NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: APP_ID,
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
     allowBackup: false,
     googleServicesFile,
     adaptiveIcon: {

@@ -71,7 +71,7 @@ export const cartoon: typeof english = {
   },
   offer: {
     title: 'Eine Witzseite für eure Zeitung',
-    message: 'Cartoons und Comics gibt es in den Tarifen Plus und Verein & Firma.',
+    message: 'Cartoons und Comics gibt es in den Tarifen Plus und Club.',
     drawings: 'Deine Fotos als Tuschezeichnung, direkt auf dem Handy',
     comics: 'Sprechblasen und Comics mit bis zu vier Bildern',
     everyone: 'Eine Person zahlt, der ganze Kreis zeichnet',
