@@ -5,8 +5,6 @@ import { createPageTarget, findPageIndex, type PageTarget } from '@/state/reader
 import type { PageLayout } from '@/state/reader/startLayout';
 import type { ReadingPosition } from '@/state/readingPositionStore';
 
-const FRONT_PAGE: ReadingPosition = { text: null, pageIndex: 0 };
-
 export interface VisiblePage {
   layout: PageLayout;
   pageIndex: number;
@@ -19,9 +17,13 @@ export interface PositionMemory {
 
 /** Tracks the visible page. The previous one stays visible until a new layout has reached the same text. */
 export function usePageNavigation(layout: PageLayout | undefined, memory?: PositionMemory) {
-  const [target, setTarget] = useState<PageTarget>(memory?.initialPosition ?? FRONT_PAGE);
+  const [target, setTarget] = useState<Partial<PageTarget>>(memory?.initialPosition ?? {});
   const [visible, setVisible] = useState<VisiblePage>();
-  const pageIndex = useMemo(() => layout && findPageIndex(layout, target), [layout, target]);
+  const visibleIndex = visible?.pageIndex ?? 0;
+  const pageIndex = useMemo(
+    () => layout && findPageIndex(layout, { text: null, pageIndex: visibleIndex, ...target }),
+    [layout, target, visibleIndex],
+  );
   if (layout && pageIndex !== undefined) {
     if (visible?.layout !== layout || visible.pageIndex !== pageIndex)
       setVisible({ layout, pageIndex });
@@ -40,14 +42,7 @@ export function usePageNavigation(layout: PageLayout | undefined, memory?: Posit
     showPage(index: number) {
       if (visible) setTarget(createPageTarget(visible.layout, index));
     },
-    showAnchor: useCallback(
-      (anchorId: string) =>
-        setTarget((previous) => ({ anchorId, text: null, pageIndex: previous.pageIndex })),
-      [],
-    ),
-    showText: useCallback(
-      (text: TextPosition) => setTarget((previous) => ({ text, pageIndex: previous.pageIndex })),
-      [],
-    ),
+    showAnchor: useCallback((anchorId: string) => setTarget({ anchorId }), []),
+    showText: useCallback((text: TextPosition) => setTarget({ text }), []),
   };
 }

@@ -1,7 +1,7 @@
 import type { LineElement, Page, PageElement } from '@inkfold/core/typesetting/Page';
 
 /** In points on the screen. Smaller text is not legible. */
-const MIN_FONT_SIZE = 7;
+const MIN_FONT_SIZE = 5;
 
 function getBarPath({ x, baseline, width, fontSize }: LineElement): string {
   const height = 0.45 * fontSize;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 interface PagerProps {
@@ -27,7 +27,7 @@ function PagerContent({
   /** A jump that the scroll view has not made yet. Until then its scroll events are stale. */
   const pendingIndex = useRef<number | null>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (index === scrolledIndex.current && pendingIndex.current === null) return;
     pendingIndex.current = index === scrolledIndex.current ? null : index;
     scrollView.current?.scrollTo({ x: index * width, animated: false });
@@ -41,9 +41,10 @@ function PagerContent({
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / width);
+    const previousIndex = scrolledIndex.current;
     scrolledIndex.current = Math.min(pageCount - 1, Math.max(0, nearestIndex));
     if (pendingIndex.current === scrolledIndex.current) pendingIndex.current = null;
-    else if (pendingIndex.current === null && scrolledIndex.current !== index) {
+    else if (pendingIndex.current === null && scrolledIndex.current !== previousIndex) {
       onIndexChange(scrolledIndex.current);
     }
   }

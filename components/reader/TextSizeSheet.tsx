@@ -1,8 +1,9 @@
+import { PAPER_STYLES } from '@inkfold/core/typesetting/paperStyles';
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE } from '@/constants/layout';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useDeviceState, useDeviceStore } from '@/context/DeviceStoreContext';
 import { useColors } from '@/context/ThemeContext';
 
@@ -16,6 +17,9 @@ import { SwitchRow } from '../ui/SwitchRow';
 const MIN_PERCENT = 80;
 const MAX_PERCENT = 200;
 const STEP_PERCENT = 10;
+/** The sizes of body text at 100%. See `ScreenGeometry.textScale`. */
+const BODY_SIZE = 15;
+const LARGE_PRINT_BODY_SIZE = 24;
 
 interface TextSizeSheetProps {
   isOpen: boolean;
@@ -30,10 +34,25 @@ export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSh
   const deviceStore = useDeviceStore();
   const percent = Math.round(useDeviceState('textScale') * 100);
   const isLargePrint = useDeviceState('isLargePrint');
+  const isLargeSample = isLargePrint || isPaperLargePrint;
+  const sampleSize = ((isLargeSample ? LARGE_PRINT_BODY_SIZE : BODY_SIZE) * percent) / 100;
   const setPercent = (value: number) => deviceStore.setState({ textScale: value / 100 });
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('reader.textSize.title')} hasOwnGestures>
+      <View aria-hidden style={[styles.sample, { backgroundColor: colors.page }]}>
+        <AppText
+          color="onPage"
+          numberOfLines={1}
+          style={{
+            fontFamily: PAPER_STYLES[isLargeSample ? 'largePrint' : 'classic'].fonts.body,
+            fontSize: sampleSize,
+            lineHeight: 1.4 * sampleSize,
+          }}
+        >
+          {t('reader.textSize.sample')}
+        </AppText>
+      </View>
       <Column gap="xs">
         <Row gap="sm">
           <IconButton
@@ -85,4 +104,13 @@ export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSh
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: MIN_TARGET_SIZE } });
+const styles = StyleSheet.create({
+  sample: {
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  slider: { flex: 1, height: MIN_TARGET_SIZE },
+});

@@ -34,6 +34,7 @@ export const reader: typeof english = {
   },
   textSize: {
     title: 'Schriftgröße',
+    sample: 'Guten Tag',
     smaller: 'Schrift verkleinern',
     larger: 'Schrift vergrößern',
     percent: '{{percent}} %',
@@ -48,7 +49,7 @@ export const reader: typeof english = {
     },
     print: { title: 'Drucken', standard: 'Zeitung drucken', largePrint: 'Im Großdruck drucken' },
     paperSizes: { a4: 'DIN A4', letter: 'US Letter' },
-    largePrintHint: 'Eine Spalte und große Schrift, gut zu lesen',
+    largePrintHint: 'Eine Spalte und große Schrift',
     offline: 'Du bist offline. Dein Handy erstellt das PDF deshalb aus Bildern der Seiten.',
     preparing: 'Die Seiten werden vorbereitet …',
     capturing: 'Seite {{number}} von {{total}} wird vorbereitet …',

@@ -26,6 +26,7 @@ export const reader = {
   },
   textSize: {
     title: 'Text size',
+    sample: 'Good news',
     smaller: 'Smaller text',
     larger: 'Larger text',
     percent: '{{percent}}%',
@@ -40,7 +41,7 @@ export const reader = {
     },
     print: { title: 'Print', standard: 'Print the paper', largePrint: 'Print a Large Print copy' },
     paperSizes: { a4: 'A4 pages', letter: 'US Letter pages' },
-    largePrintHint: 'One column and large type, easy on the eyes',
+    largePrintHint: 'One column and large type',
     offline: 'You are offline, so your phone makes the PDF from pictures of the pages.',
     preparing: 'Getting the pages ready…',
     capturing: 'Page {{number}} of {{total}} is being prepared…',
@@ -57,7 +58,7 @@ export const reader = {
     puzzleHint: 'In your own paper, you can solve the puzzles on your phone.',
   },
   myPaper: {
-    emptyTitle: 'Nothing to bind yet',
+    emptyTitle: 'Nothing to read yet',
     emptyMessage: 'As soon as one of your papers has an issue, its stories appear here.',
     planTitle: 'All your papers in one',
     planMessage: 'My Paper combines the latest issues of all your circles. It comes with a plan.',

@@ -35,7 +35,7 @@ export class ReadAloudPlayer {
     return this.cachedUtterances;
   }
 
-  /** Plays from the sentence that holds the first spoken one of `positions`, or from the start. */
+  /** Plays from the first sentence that starts at or after one of `positions`, or else from the start. */
   playFrom(positions: readonly TextPosition[]): void {
     this.applyState('playing', this.findIndex(positions) ?? 0);
   }
@@ -82,14 +82,10 @@ export class ReadAloudPlayer {
 
   private findIndex(positions: readonly TextPosition[]): number | undefined {
     for (const { passageId, offset } of positions) {
-      const firstIndex = this.utterances.findIndex(
-        (utterance) => utterance.passageId === passageId,
+      const index = this.utterances.findIndex(
+        (utterance) => utterance.passageId === passageId && utterance.offset >= offset,
       );
-      if (firstIndex === -1) continue;
-      if (offset === 0) return firstIndex;
-      return this.utterances.findLastIndex(
-        (utterance) => utterance.passageId === passageId && utterance.offset <= offset,
-      );
+      if (index !== -1) return index;
     }
     return undefined;
   }

@@ -1,0 +1,83 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { LEAD_STORY } from '@/test/support/createFullIssue';
+import { loadIssueSession, openIssue, putIssue, servePhotos } from '@/test/support/issueData';
+
+import { syncIssueCache } from './syncIssueCache';
+
+function createCircle(contentRevision, number = 1) {
+  return { id: 'home', contentRevision, latestIssue: { number } };
+}
+
+describe('syncIssueCache', () => {
+  let services;
+  let session;
+  beforeEach(async () => {
+    services = createTestServices();
+    servePhotos(services);
+    putIssue(services, {}, { lead: LEAD_STORY });
+    session = await loadIssueSession(services);
+    await openIssue(session, 'first');
+    await waitFor(() => expect(session.issues.storage.getRecord('first').hasAllPhotos).toBe(true));
+    await syncIssueCache(services, session, createCircle(1));
+  });
+
+  it('erases the text and photo of a removed post from an issue that is not reopened', async () => {
+    putIssue(services, { revision: 2 }, { lead: null });
+
+    await syncIssueCache(services, session, createCircle(2));
+
+    expect([...services.storage.entries.values()].join()).not.toContain('Airing Cupboard');
+    expect(services.files.contents.size).toBe(0);
+  });
+
+  it('keeps the revised issue readable offline', async () => {
+    putIssue(services, { revision: 2 }, { lead: null });
+    await syncIssueCache(services, session, createCircle(2));
+    services.connectivity.setOnline(false);
+
+    const { issue } = await openIssue(await loadIssueSession(services), 'first');
+
+    expect(issue.revision).toBe(2);
+  });
+
+  it('deletes the thumbnail of a removed cover whose issue is not stored', async () => {
+    await session.photos.getPhoto('home', 'removed-cover', 520);
+
+    await syncIssueCache(services, session, createCircle(2));
+
+    expect([...services.files.contents.keys()].join()).not.toContain('removed-cover');
+  });
+
+  it('applies a removal at the next run after a failed one', async () => {
+    putIssue(services, { revision: 2 }, { lead: null });
+    services.connectivity.setOnline(false);
+    await expect(syncIssueCache(services, session, createCircle(2))).rejects.toMatchObject({
+      code: 'offline',
+    });
+    services.connectivity.setOnline(true);
+
+    await syncIssueCache(services, session, createCircle(2));
+
+    expect(session.issues.storage.getRecord('first').issue.revision).toBe(2);
+  });
+
+  it('reads no document after a publication', async () => {
+    const readDocument = jest.spyOn(services.database, 'readDocument');
+
+    await syncIssueCache(services, session, createCircle(2, 2));
+
+    expect(readDocument).not.toHaveBeenCalled();
+  });
+
+  it('resumes an interrupted photo download', async () => {
+    const { issue } = session.issues.storage.getRecord('first');
+    await session.issues.storage.updateRecord(issue, { hasAllPhotos: false });
+    services.files.contents.clear();
+
+    await syncIssueCache(services, session, createCircle(1));
+
+    expect(services.files.contents.size).toBe(1);
+  });
+});

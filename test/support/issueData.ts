@@ -1,0 +1,81 @@
+import { createIssueContent } from '@inkfold/core/issue/createIssueContent';
+import { getCover } from '@inkfold/core/issue/getCover';
+import { splitIssueContent } from '@inkfold/core/issue/issueParts';
+
+import { IssueCache } from '@/state/issues/IssueCache';
+import { IssueStorage } from '@/state/issues/IssueStorage';
+import { PhotoCache } from '@/state/PhotoCache';
+import { SnapshotCache } from '@/state/SnapshotCache';
+
+/** Puts a published issue and its parts into the `MemoryDatabase`, and returns a circle's `latestIssue` for it. */
+export function putIssue(services, issueFields = {}, contentFields = {}) {
+  const {
+    id = 'first',
+    circleId = 'home',
+    number = 1,
+    revision = 1,
+    publishAt = Date.now(),
+  } = issueFields;
+  const content = createIssueContent({
+    title: 'Home Times',
+    date: '2027-01-10',
+    language: 'en',
+    style: 'classic',
+    ...contentFields,
+    number,
+  });
+  const partIds = splitIssueContent(content).map((json, index) => {
+    const partId = `${revision}-${index}`;
+    services.database.documents.set(`issues/${id}/parts/${partId}`, {
+      circleId,
+      schemaVersion: 1,
+      json,
+    });
+    return partId;
+  });
+  const summary = { number, publishAt, revision, cover: getCover(content) };
+  services.database.putDocument(`issues/${id}`, {
+    ...summary,
+    circleId,
+    status: 'published',
+    claimedAt: publishAt,
+    questionId: null,
+    pollId: null,
+    partIds,
+    sourceAuthorIds: [],
+    createdAt: 0,
+  });
+  return { id, ...summary };
+}
+
+/** Every photo is available, and its stored file has 30 to 31 bytes. */
+export function servePhotos(services) {
+  services.backend.handlers.getMediaUrls = ({ keys }) => ({
+    photos: keys.map((key) => ({ key, status: 'available', url: `https://media.test/${key}` })),
+  });
+}
+
+/** Loads the parts of `anna`'s session that keep issues. Loading again is a restart. */
+export async function loadIssueSession(services, limits) {
+  const photos = new PhotoCache(services, 'anna');
+  const storage = await IssueStorage.load(services.storage, 'anna');
+  return {
+    userId: 'anna',
+    photos,
+    issues: new IssueCache(services.database, storage, photos, limits),
+    snapshots: await SnapshotCache.load(services, 'anna'),
+  };
+}
+
+/** Resolves to the first value that `watchIssue` delivers. */
+export function openIssue(session, issueId) {
+  return new Promise((resolve, onError) => {
+    const unsubscribe = session.issues.watchIssue(issueId, {
+      onValue(loaded) {
+        unsubscribe();
+        resolve(loaded);
+      },
+      onError,
+    });
+  });
+}
