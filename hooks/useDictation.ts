@@ -20,12 +20,33 @@ export type DictationStatus =
   | 'permissionDenied'
   | 'unavailable';
 
-/** Records from mount, and discards the audio on unmount. */
+/** Records from mount. An unmount during the recording still transcribes it, so that a stray tap loses nothing. */
 export function useDictation(language: Language, onText: (text: string) => void) {
   const { dictation } = useServices();
   const [status, setStatus] = useState<DictationStatus>('starting');
   const [levels, setLevels] = useState<number[]>([]);
   const recording = useRef<Recording | null>(null);
+
+  async function transcribeRecording() {
+    setStatus('transcribing');
+    try {
+      const text = await recording.current?.transcribe();
+      if (text && recording.current) onText(text);
+      else setStatus('noSpeech');
+    } catch {
+      setStatus('transcriptionFailed');
+    }
+  }
+
+  function discardRecording() {
+    recording.current?.discard();
+    recording.current = null;
+  }
+
+  const finishRecording = useEffectEvent(() => {
+    if (status === 'recording') void transcribeRecording();
+    if (status === 'starting') discardRecording();
+  });
 
   useEffect(() => {
     let isMounted = true;
@@ -41,23 +62,10 @@ export function useDictation(language: Language, onText: (text: string) => void)
     );
     return () => {
       isMounted = false;
-      recording.current?.discard();
-      recording.current = null;
+      finishRecording();
     };
   }, [dictation, language]);
 
-  async function transcribeRecording() {
-    setStatus('transcribing');
-    try {
-      const text = await recording.current?.transcribe();
-      if (text && recording.current) onText(text);
-      else setStatus('noSpeech');
-    } catch {
-      setStatus('transcriptionFailed');
-    }
-  }
-
-  const finishRecording = useEffectEvent(() => void transcribeRecording());
   useEffect(() => {
     if (status !== 'recording') return;
     const timer = setTimeout(finishRecording, MAX_RECORDING_MS);
@@ -71,5 +79,5 @@ export function useDictation(language: Language, onText: (text: string) => void)
     };
   }, [status]);
 
-  return { status, levels, transcribeRecording };
+  return { status, levels, transcribeRecording, discardRecording };
 }

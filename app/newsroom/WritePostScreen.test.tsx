@@ -133,6 +133,16 @@ it('appends dictated text after a failed transcription is retried', async () => 
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('We left. Then it rained.');
 });
 
+it('discards the recording when dictation is canceled', async () => {
+  const services = await openComposer();
+  const recording = mockRecording(services, jest.fn());
+
+  await pressControl('Dictate');
+  await pressControl('Cancel');
+
+  expect(recording.discard).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   ['permissionDenied', /isn’t allowed to use the microphone/],
   ['unavailable', /never sends your voice anywhere/],

@@ -21,9 +21,14 @@ interface DictationPanelProps {
 /** One recording, from the permission to the text. */
 export function DictationPanel({ language, onText, onRestart, onCancel }: DictationPanelProps) {
   const { t } = useTranslation();
-  const { status, levels, transcribeRecording } = useDictation(language, onText);
+  const { status, levels, transcribeRecording, discardRecording } = useDictation(language, onText);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const message = t(`composer.dictation.${status}`);
+
+  function cancelDictation() {
+    discardRecording();
+    onCancel();
+  }
 
   if (status === 'starting' || status === 'recording' || status === 'transcribing') {
     return (
@@ -38,6 +43,7 @@ export function DictationPanel({ language, onText, onRestart, onCancel }: Dictat
           isLoading={status !== 'recording'}
           onPress={transcribeRecording}
         />
+        <Button label={t('common.cancel')} variant="plain" isCompact onPress={cancelDictation} />
         <Hint icon="lock-outline" text={t('composer.dictation.privacy')} isCentered />
       </>
     );
@@ -54,7 +60,7 @@ export function DictationPanel({ language, onText, onRestart, onCancel }: Dictat
       {status === 'permissionDenied' && (
         <Button label={t('composer.openSettings')} onPress={() => void Linking.openSettings()} />
       )}
-      <Button label={t('composer.dictation.typeInstead')} variant="outline" onPress={onCancel} />
+      <Button label={t('composer.dictation.typeInstead')} variant="outline" onPress={cancelDictation} />
     </>
   );
 }

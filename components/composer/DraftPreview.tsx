@@ -29,7 +29,7 @@ export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draf
 
   async function measurePhoto(key: string): Promise<Photo> {
     const image = await Image.loadAsync(await drafts.loadPhoto(draftId, key));
-    const photo = { key, width: image.width, height: image.height };
+    const photo = { key, width: image.width * image.scale, height: image.height * image.scale };
     image.release();
     return photo;
   }

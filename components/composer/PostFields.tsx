@@ -19,7 +19,7 @@ import { OccasionPrompts } from './OccasionPrompts';
 function HeadlineField({ draftId }: { draftId: string }) {
   const { t } = useTranslation();
   const proposal = useDraftValue(draftId, ({ fields }) =>
-    fields.headline === '' ? proposeHeadline(fields.body) : '',
+    fields.headline === '' ? proposeHeadline(fields.body) : null,
   );
   return (
     <Column gap="xs">
@@ -33,7 +33,7 @@ function HeadlineField({ draftId }: { draftId: string }) {
         returnKeyType="done"
         maxFontSizeMultiplier={1.5}
       />
-      {proposal !== '' && <Hint icon="lightbulb-outline" text={t('composer.proposalHint')} />}
+      {proposal !== null && <Hint icon="lightbulb-outline" text={t('composer.proposalHint')} />}
     </Column>
   );
 }
@@ -70,8 +70,8 @@ export function PostFields({ draftId, circle }: { draftId: string; circle: Circl
         </Section>
       )}
       {kind === 'recipe' ? <Section title={t('composer.steps')}>{bodyInput}</Section> : bodyInput}
-      <OccasionPrompts draftId={draftId} circle={circle} />
       <BodyToolbar draftId={draftId} language={circle.language} />
+      <OccasionPrompts draftId={draftId} circle={circle} />
     </Column>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { SPACING } from '@/constants/layout';
 import { useDraftStatus, useDraftValue } from '@/hooks/useDrafts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -13,19 +14,20 @@ import { useOpenCircle } from '@/hooks/useOpenCircle';
 import type { DraftStatus } from '@/state/drafts/getDraftStatus';
 
 import { AppBar } from '../ui/AppBar';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
+import { DraftCover } from './DraftCover';
 import { DraftNotice } from './DraftNotice';
 
 type Outcome = 'submitted' | 'sending' | 'waiting' | 'failed';
 
 const ICONS: Record<Outcome, IconName> = {
-  submitted: 'check-decagram',
+  submitted: 'check-bold',
   sending: 'send',
   waiting: 'cloud-clock-outline',
-  failed: 'alert-circle-outline',
+  failed: 'exclamation-thick',
 };
 
 function getOutcome(status: DraftStatus): Outcome {
@@ -62,30 +64,38 @@ export function SubmissionResult({
     }
   }, [outcome]);
 
+  const footer = (
+    <>
+      <Button label={t('common.done')} onPress={() => openCircle(circle)} />
+      <Button
+        label={t(outcome === 'failed' ? 'composer.result.edit' : 'composer.result.another')}
+        variant="plain"
+        isCompact
+        onPress={outcome === 'failed' ? onEdit : onWriteAnother}
+      />
+    </>
+  );
   return (
-    <Screen header={<AppBar title={circle.name} leading="close" />} background="card">
+    <Screen header={<AppBar title={circle.name} leading="close" />} footer={footer} background="card">
+      <DraftNotice draftId={draftId} />
       <Animated.View entering={FadeInDown.springify()} style={styles.content}>
-        <EmptyState
-          icon={ICONS[outcome]}
-          title={t(`composer.result.${messageName}.title`)}
-          message={t(`composer.result.${messageName}.message`, {
+        <AppText variant="title" role="heading" aria-live="polite" isCentered>
+          {t(`composer.result.${messageName}.title`)}
+        </AppText>
+        <AppText color="muted" isCentered>
+          {t(`composer.result.${messageName}.message`, {
             number: issue?.number,
             name: circle.honoree,
             time: issue && formatPublishTime(issue.publishAt, circle.timeZone),
             date: issue && formatInstantDate(issue.publishAt),
           })}
-        >
-          <DraftNotice draftId={draftId} />
-          <Button label={t('common.done')} onPress={() => openCircle(circle)} />
-          <Button
-            label={t(outcome === 'failed' ? 'composer.result.edit' : 'composer.result.another')}
-            variant="plain"
-            onPress={outcome === 'failed' ? onEdit : onWriteAnother}
-          />
-        </EmptyState>
+        </AppText>
+        <DraftCover draftId={draftId} circle={circle} badgeIcon={ICONS[outcome]} />
       </Animated.View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+});

@@ -27,7 +27,7 @@ export const composer: typeof english = {
     comic: 'Bildtext',
   },
   headline: 'Überschrift',
-  proposalHint: 'Diese Überschrift drucken wir, wenn du keine eigene schreibst.',
+  proposalHint: 'Optional. Sonst nehmen wir deine ersten Worte.',
   body: 'Text',
   ingredients: 'Zutaten',
   ingredientsPlaceholder: 'Eine pro Zeile',
@@ -110,7 +110,7 @@ export const composer: typeof english = {
       message:
         'Dein Beitrag ist gesichert. Er wird gesendet, sobald Inkfold geöffnet und wieder online ist.',
     },
-    failed: { title: 'Nicht gesendet', message: 'Dein Beitrag ist noch nicht in der Zeitung.' },
+    failed: { title: 'Nicht gesendet', message: 'Dein Beitrag ist nicht in der Zeitung.' },
     another: 'Noch einen schreiben',
     edit: 'Zurück zum Beitrag',
   },

@@ -70,6 +70,10 @@ export class DraftStore {
     return Object.values(this.state.getState().drafts);
   }
 
+  isAddingPhotos(id: string): boolean {
+    return this.state.getState().activities[id]?.isAddingPhotos === true;
+  }
+
   /** The path is relative, because an update can move the app's container. */
   getPhotoPath(id: string, photoId: string): string {
     return `${this.directory}/${id}/${photoId}.jpg`;

@@ -46,9 +46,10 @@ export class DraftSync {
   }
 
   mergeLatestPosts(): void {
+    const { store } = this.context;
     const isRetained = ({ id, circleId }: Draft) =>
-      this.openDraftIds.has(id) || !this.isMember(circleId);
-    if (this.latestPosts) void mergePosts(this.context.store, this.latestPosts, isRetained);
+      this.openDraftIds.has(id) || store.isAddingPhotos(id) || !this.isMember(circleId);
+    if (this.latestPosts) void mergePosts(store, this.latestPosts, isRetained);
   }
 
   /** A draft that fails delays no other. */

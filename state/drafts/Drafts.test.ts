@@ -102,6 +102,18 @@ describe('on the phone', () => {
     expect(phone.storage.entries.size).toBe(0);
   });
 
+  it('keeps photos that are still being encoded when the composer closes', async () => {
+    await phone.settle();
+    phone.drafts.openDraft('draft', 'home');
+
+    await phone.drafts.pickPhotos('draft', async () => {
+      await phone.drafts.closeDraft('draft');
+      return { status: 'picked', photos: [{ uri: 'a' }], unreadableCount: 0 };
+    });
+
+    expect(getDraft().photos).toHaveLength(1);
+  });
+
   it('reorders photos', async () => {
     await writeDraft('Sheep');
     for (const uri of ['a', 'b', 'c']) await phone.addPhoto('draft', uri);

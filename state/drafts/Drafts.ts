@@ -74,9 +74,8 @@ export class Drafts {
     const draft = this.store.findDraft(id);
     if (!draft) return;
     const content = getDraftContent(draft);
-    const isAddingPhotos = this.store.state.getState().activities[id]?.isAddingPhotos;
-    if (draft.intent === 'draft' && isPostBlank(content) && !isAddingPhotos)
-      return this.deleteDraft(id);
+    const isBlank = isPostBlank(content) && !this.store.isAddingPhotos(id);
+    if (draft.intent === 'draft' && isBlank) return this.deleteDraft(id);
     if (draft.intent === 'hold' && !findPostProblem(content)) return this.setIntent(id, 'submit');
     this.sync.mergeLatestPosts();
     this.sync.loop.requestRun();

@@ -149,6 +149,17 @@ test('keeps an edit that was offline during publication as a new draft with its 
   expect(await listDocuments(backend, 'photos', circleId)).toHaveLength(2);
 });
 
+test('keeps dictated words when the sheet is dismissed', async ({ backend, openApp }) => {
+  const page = await openApp((await createTestCircle(backend)).editorId);
+  await openComposer(page);
+  await getButton(page, 'Dictate').click();
+  await getText(page, /^Listening/).waitFor();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await expect(getField(page, 'Text')).toHaveValue(/^The first snowdrops/);
+});
+
 test('uploads a rotated photo upright, and a panorama whole', async ({ backend, openApp }) => {
   const { circleId, editorId } = await createTestCircle(backend);
   const page = await openApp(editorId);

@@ -1,0 +1,66 @@
+import { getPrintedHeadline } from '@inkfold/core/composition/proposeHeadline';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useDraftValue } from '@/hooks/useDrafts';
+
+import { LandscapeIllustration } from '../circles/LandscapeIllustration';
+import { MiniaturePaper } from '../circles/MiniaturePaper';
+import { Icon, type IconName } from '../ui/Icon';
+import { DraftThumbnail } from './DraftThumbnail';
+
+const COVER_WIDTH = 168;
+const BADGE_SIZE = 56;
+
+interface DraftCoverProps {
+  draftId: string;
+  circle: Circle;
+  badgeIcon: IconName;
+}
+
+/** The paper in miniature, with the draft's headline and first photo. */
+export function DraftCover({ draftId, circle, badgeIcon }: DraftCoverProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const fields = useDraftValue(draftId, (draft) => draft.fields);
+  const photoId = useDraftValue(draftId, ({ photos }) => photos[0]?.id);
+  return (
+    <View style={styles.cover}>
+      <MiniaturePaper
+        title={circle.name}
+        styleId={circle.style}
+        headline={getPrintedHeadline(fields) || t(`composer.kinds.${fields.kind}`)}
+        width={COVER_WIDTH}
+        picture={
+          photoId ? (
+            <DraftThumbnail draftId={draftId} photoId={photoId} />
+          ) : (
+            <LandscapeIllustration styleId={circle.style} />
+          )
+        }
+      />
+      <View style={styles.badge}>
+        <Icon name={badgeIcon} size={30} color="onAccent" />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cover: { alignSelf: 'center', marginVertical: SPACING.lg, transform: [{ rotate: '-4deg' }] },
+  badge: {
+    position: 'absolute',
+    right: -SPACING.xl,
+    bottom: -SPACING.md,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+    boxShadow: SHADOWS.paper,
+  },
+}));
