@@ -11,6 +11,7 @@ import { PublishedEditionState } from '@/components/newsroom/PublishedEditionSta
 import { RefusedEntryCard } from '@/components/newsroom/RefusedEntryCard';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ParticipationCards } from '@/components/participation/ParticipationCards';
+import { EditionPanel } from '@/components/special-edition/EditionPanel';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -41,6 +42,7 @@ function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: Draf
       {(items.length > 0 || (isOpen && !isGuideVisible)) && (
         <PostList items={items} circle={circle} />
       )}
+      {circle.isSpecialEdition && <EditionPanel {...ownCircle} />}
       <NotificationPrompt {...ownCircle} />
       <ParticipationCards {...ownCircle} />
       <CartoonSuggestion {...ownCircle} />
