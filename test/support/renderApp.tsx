@@ -14,7 +14,8 @@ export async function renderApp(services) {
 
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: it stays pending while a confirmation is open.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function typeText(label, text) {
