@@ -1,5 +1,6 @@
 import {
   createFullIssue,
+  createMessage,
   createPhoto,
   createSection,
   createTypicalIssue,
@@ -13,6 +14,7 @@ import {
   listElements,
   listLineTexts,
 } from '../../../test/support/inspectPages';
+import { createStory } from '../issue/createIssueContent';
 import { paperStyleIdSchema } from '../primitives';
 import { findPageByAnchor, findPageByPosition } from './findPage';
 import { layoutClipping } from './layoutClipping';
@@ -144,6 +146,28 @@ describe('page make-up', () => {
   it.each([PRINT, PHONE])('ends no page with a headline alone in $medium', (geometry) => {
     const pages = layoutAllPages(generateIssue({ seed: 'headlines', postCount: 60 }), { geometry });
     expect(pages.filter((page) => page.paragraphs.at(-1).isHeading)).toEqual([]);
+  });
+
+  it.each([PRINT, PHONE])('sets all of 500 answers in $medium', (geometry) => {
+    const answers = Array.from({ length: 500 }, (_, index) =>
+      createMessage(`answer${index}`, 'Ben', 'Toast.'),
+    );
+    const content = createTypicalIssue({ weeklyQuestion: { authorId: '', text: 'Why?', answers } });
+    expect(
+      listLineTexts(layoutAllPages(content, { geometry })).filter((text) => text === 'Toast.'),
+    ).toHaveLength(500);
+  });
+
+  it.each([PRINT, PHONE])('sets posts without any text in $medium', (geometry) => {
+    const stories = [
+      createStory({ id: 'empty' }),
+      createStory({ id: 'mute', photos: [createPhoto('mute')] }),
+    ];
+    const content = createTypicalIssue({
+      lead: createStory({ id: 'blank' }),
+      sections: [createSection('stories', stories)],
+    });
+    expect(listElements(layoutAllPages(content, { geometry }), 'photo')).toHaveLength(1);
   });
 
   it('prints no empty section', () => {

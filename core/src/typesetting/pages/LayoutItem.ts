@@ -1,9 +1,11 @@
 import { EPSILON, takeCheapest } from '../arithmetic';
 import type { Article, ArticleSection } from '../articles/Article';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
+import { ArticleParts } from '../modules/ArticleParts';
+import { createColumns, listTemplates } from '../modules/listTemplates';
 import { createModule, type Module } from '../modules/Module';
 import type { Row } from '../modules/Row';
-import { createColumns, TemplateFactory } from '../modules/TemplateFactory';
+
 import { getJumpLineHeight } from '../modules/splitTemplate';
 import { EMPTY_TEMPLATE, type Template } from '../modules/Template';
 import { createCaptionStyle, createHeadlineStyle } from '../textStyles';
@@ -19,13 +21,13 @@ export class LayoutItem {
     readonly section: ArticleSection,
     /** Null for a heading. */
     readonly article: Article | null,
-    private readonly listTemplates: (span: number) => Template[],
+    private readonly listOwnTemplates: (span: number) => Template[],
   ) {}
 
   /** Returns the item's modules across `span` columns, cheapest first, however tall they are. */
   getModules(span: number): Module[] {
     return (this.modulesBySpan[span] ??= takeCheapest(
-      this.listTemplates(span).map((template) => createModule(this.context, template)),
+      this.listOwnTemplates(span).map((template) => createModule(this.context, template)),
       Infinity,
     ));
   }
@@ -35,8 +37,8 @@ export class LayoutItem {
 function fitComic(context: LayoutContext, article: Article): Article {
   const { figure } = article;
   if (figure?.kind !== 'comic') return article;
-  const factory = new TemplateFactory(context, article, false);
-  if (factory.listTemplates(context.columnCount).length > 0) return article;
+  if (new ArticleParts(context, article, false).getFigures(context.frame.width).length > 0)
+    return article;
   const { photos, postId, captions } = figure;
   return {
     ...article,
@@ -54,9 +56,9 @@ export function createArticleItem(
   article: Article,
   isLead: boolean,
 ): LayoutItem {
-  const factory = new TemplateFactory(context, fitComic(context, article), isLead);
+  const parts = new ArticleParts(context, fitComic(context, article), isLead);
   return new LayoutItem(context, isLead ? 'lead' : 'article', section, article, (span) =>
-    factory.listTemplates(span),
+    listTemplates(parts, span),
   );
 }
 

@@ -111,6 +111,7 @@ export function breakLines(
       triedCount++;
 
       let cost = start.cost + lineCost;
+      if (cost >= bestCost) continue;
       if (!isLast || isBalanced || slack < 0) {
         cost += isJustified
           ? getJustificationCost(slack, spacesWidth, characterCount)
