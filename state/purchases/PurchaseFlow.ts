@@ -61,7 +61,8 @@ export class PurchaseFlow {
   buyProduct(order: Order): Promise<PurchaseStatus> {
     return this.runExclusively(async () => {
       // An interrupted purchase of the same order must not be charged a second time.
-      const recovered = (await this.recordUnfinishedTransactions()).find(
+      const transactions = await this.services.billing.listUnfinishedTransactions();
+      const recovered = (await this.recordTransactions(transactions)).find(
         ({ purchase }) =>
           purchase.product === order.product && purchase.circleId === order.circleId,
       );
@@ -108,18 +109,17 @@ export class PurchaseFlow {
   }
 
   private async recoverTransactions(): Promise<void> {
-    try {
-      await this.runExclusively(() => this.recordUnfinishedTransactions());
-    } catch (error) {
-      // A phone without a store would otherwise retry for ever.
-      if (isTransientError(error)) throw error;
-    }
+    await this.runExclusively(async () => {
+      // A rejection would make a phone without a store retry indefinitely.
+      const transactions = await this.services.billing.listUnfinishedTransactions().catch(() => []);
+      await this.recordTransactions(transactions);
+    });
   }
 
   /** Skips a transaction that the server refuses, such as that of another account on this phone. */
-  private async recordUnfinishedTransactions(): Promise<Verification[]> {
+  private async recordTransactions(transactions: StoreTransaction[]): Promise<Verification[]> {
     const verifications: Verification[] = [];
-    for (const transaction of await this.services.billing.listUnfinishedTransactions()) {
+    for (const transaction of transactions) {
       try {
         verifications.push(await this.recordTransaction(transaction));
       } catch (error) {
