@@ -32,8 +32,10 @@ export function PlanOverview({ circle, purchases }: { circle: Circle; purchases:
   const { isSpecialEdition, memberCount } = circle;
   const freeLimits = getEntitlements({ isSpecialEdition, planTier: 'free' });
   const currentProduct = subscription?.circleId === circle.id ? subscription.product : undefined;
-  const canBuy = offer.kind === 'buy' || offer.kind === 'change';
-  const canChoose = !isSpecialEdition && (!subscription || currentProduct !== undefined);
+  const canBuy = (offer.kind === 'buy' || offer.kind === 'change') && status !== 'pending';
+  const canChoose = subscription
+    ? currentProduct !== undefined
+    : !isSpecialEdition && circle.planTier !== 'club';
   const hasFooter = canBuy || offer.kind === 'assign' || status !== null;
 
   const footer = (

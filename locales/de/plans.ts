@@ -5,7 +5,7 @@ export const plans: typeof english = {
   tiers: { free: 'Gratis', plus: 'Plus', club: 'Club', special: 'Andenken' },
   stores: { apple: 'App Store', google: 'Google Play' },
   hero: {
-    subscription: 'Ein Tarif für alle bei {{name}}',
+    subscription: 'Ein Tarif für alle bei\n{{name}}',
     subscriptionMessage: 'Eine Person zahlt, der ganze Kreis hat etwas davon.',
     special: 'Mach {{name}} zum Andenken',
     specialMessage: 'Einmal zahlen für diese Ausgabe. Kein Abo.',
@@ -46,7 +46,7 @@ export const plans: typeof english = {
   subscribe: 'Für {{price}} {{period}} abonnieren',
   switchPlan: 'Für {{price}} {{period}} wechseln',
   buyOnce: 'Für einmalig {{price}} kaufen',
-  renewalHint: 'Verlängert sich automatisch. Jederzeit kündbar.',
+  renewalHint: 'Läuft weiter, bis du kündigst.',
   assign: 'Für {{name}} verwenden',
   notices: {
     covered: 'Für diese Zeitung ist schon bezahlt. Du musst nichts kaufen.',

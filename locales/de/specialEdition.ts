@@ -33,7 +33,7 @@ export const specialEdition: typeof english = {
     dedicationPlaceholder: 'Ein paar Worte für die Titelseite',
     addCover: 'Titelfoto wählen',
     changeCover: 'Foto ändern',
-    removeCover: 'Foto entfernen',
+    removeCover: 'Entfernen',
     permissionDenied: 'Inkfold darf deine Fotos nicht öffnen. Es geht auch ohne Titelfoto.',
     schedule: 'Wann erscheint sie?',
     date: 'Erscheinungstag',

@@ -3,7 +3,7 @@ export const plans = {
   tiers: { free: 'Free', plus: 'Plus', club: 'Club', special: 'Keepsake' },
   stores: { apple: 'App Store', google: 'Google Play' },
   hero: {
-    subscription: 'One plan for all of {{name}}',
+    subscription: 'One plan for all of\n{{name}}',
     subscriptionMessage: 'One person pays, and everyone in the circle has it.',
     special: 'Make {{name}} a keepsake',
     specialMessage: 'One payment for this edition. No subscription.',
