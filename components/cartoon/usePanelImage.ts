@@ -9,9 +9,10 @@ const RENDER_DEBOUNCE_MS = 250;
 export function usePanelImage(draft: CartoonDraft, panel: Panel) {
   const [debouncedPanel, setDebouncedPanel] = useState(panel);
   useEffect(() => {
+    if (panel === debouncedPanel) return;
     const timer = setTimeout(() => setDebouncedPanel(panel), RENDER_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [panel]);
+  }, [panel, debouncedPanel]);
 
   const { data, error, retry } = useAsyncData(debouncedPanel.uploadKey, () =>
     draft.renderPanel(debouncedPanel),

@@ -1,27 +1,24 @@
-import { randomUUID } from 'node:crypto';
-
-import { uploadPhotoContract } from '@inkfold/core/contracts/media';
-
 import { getButton, getText, openTab, setOffline } from '../../test/e2e/support/actions';
+import { addScenes, getField, openComposer } from '../../test/e2e/support/composer';
 import { expect, test } from '../../test/e2e/support/fixtures';
-import { createTestCircle, createTestPost } from '../../test/support/documents';
-import { renderScene } from '../seed/scenes/renderScene';
+import { createTestCircle } from '../../test/support/documents';
 import { captureScreen } from './captureScreen';
 
 // Without a GPU, a browser takes several seconds for each drawing.
 const DRAWING_TIMEOUT_MS = 120_000;
 
+async function submitPost(page, sceneNames) {
+  await openComposer(page);
+  await getField(page, 'Headline').fill('A Week in Pictures');
+  await getField(page, 'Text').fill('The cat, the cake and two hundred sheep.');
+  await addScenes(page, sceneNames);
+  await getButton(page, 'Submit').click();
+  await getButton(page, /Newsroom|^Done/).click();
+}
+
 async function openNewsroom({ openApp, backend }, planTier, sceneNames) {
-  const { circleId, editorId } = await createTestCircle(backend, { planTier });
-  const postId = randomUUID();
-  const photoKeys = [];
-  for (const sceneName of sceneNames) {
-    const base64 = (await renderScene(sceneName)).toString('base64');
-    const request = { circleId, postId, key: randomUUID(), base64 };
-    photoKeys.push((await backend.call(uploadPhotoContract, editorId, request)).key);
-  }
-  await createTestPost(backend, circleId, editorId, { id: postId, photoKeys });
-  const page = await openApp(editorId);
+  const page = await openApp((await createTestCircle(backend, { planTier })).editorId);
+  if (sceneNames.length > 0) await submitPost(page, sceneNames);
   await openTab(page, 'Newsroom');
   return page;
 }

@@ -1,4 +1,5 @@
 import { getButton } from '../../test/e2e/support/actions';
+import { getField, openComposer } from '../../test/e2e/support/composer';
 import { test } from '../../test/e2e/support/fixtures';
 import { createTestCircle } from '../../test/support/documents';
 import { captureScreen } from './captureScreen';
@@ -8,9 +9,9 @@ const NOTES =
 
 test('draft with AI', async ({ openApp, backend }) => {
   const page = await openApp((await createTestCircle(backend)).editorId);
-  await getButton(page, 'Write').click();
-  await page.getByRole('textbox').first().fill('Traffic Jam, Mostly Sheep');
-  await page.getByRole('textbox').nth(1).fill(NOTES);
+  await openComposer(page);
+  await getField(page, 'Headline').fill('Traffic Jam, Mostly Sheep');
+  await getField(page, 'Text').fill(NOTES);
   await getButton(page, 'Draft with AI').click();
   await getButton(page, 'Use this draft').waitFor();
   await captureScreen(page, 'drafting-review');

@@ -6,7 +6,8 @@ import type { CartoonRenderer } from '@/services/CartoonRenderer';
 /** In a browser, Skia can be imported only after CanvasKit has loaded. */
 async function loadRenderer(): Promise<CartoonRenderer> {
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
-  return (await import('@/services/device/cartoon/cartoonRenderer')).cartoonRenderer;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro cannot serve an import() from outside the entry's directory
+  return require('@/services/device/cartoon/cartoonRenderer').cartoonRenderer;
 }
 
 /** The phone's renderer on CanvasKit, which the preview serves itself. */
