@@ -1,5 +1,8 @@
 import type { Article, ArticleSection, BlockRole, Passage, TextBlock } from './Article';
 
+/** Shorter sections run on without a heading; their kickers name them. */
+export const MIN_HEADED_ARTICLE_COUNT = { print: 6, screen: 3 };
+
 /** Controls, soft hyphens, zero-width spaces and bidirectional overrides. Joiners stay. */
 const INVISIBLE_CHARACTERS = /[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;

@@ -12,6 +12,7 @@ import {
   createBlocks,
   createSection,
   getBoxPlacement,
+  MIN_HEADED_ARTICLE_COUNT,
   wrapArticles,
 } from './createArticle';
 
@@ -52,9 +53,9 @@ function getQuotedHeadline(group: LetterGroup, text: PaperText): string {
   return group.isRemoved ? text.removedHeadline : text.formatQuotation(group.headline);
 }
 
-function createLetterArticle(group: LetterGroup, text: PaperText): Article {
+function createLetterArticle(group: LetterGroup, kicker: string, text: PaperText): Article {
   return createArticle(`letters/${group.postId}`, 'note', {
-    kicker: text.letterKicker,
+    kicker,
     headline: group.isRemoved ? text.removedHeadline : text.formatLetterSubject(group.headline),
     blocks: [
       ...group.letters.flatMap((letter) =>
@@ -80,9 +81,11 @@ function createHeartsArticle(groups: LetterGroup[], text: PaperText): Article {
 
 function createLettersSection({ letterGroups }: IssueContent, text: PaperText): ArticleSection {
   const heartGroups = letterGroups.filter((group) => !group.letters.length && group.heartCount > 0);
-  const articleFactories = letterGroups
-    .filter((group) => group.letters.length > 0)
-    .map((group) => () => createLetterArticle(group, text));
+  const writtenGroups = letterGroups.filter((group) => group.letters.length > 0);
+  const kicker = writtenGroups.length < MIN_HEADED_ARTICLE_COUNT.print ? text.letterKicker : '';
+  const articleFactories = writtenGroups.map(
+    (group) => () => createLetterArticle(group, kicker, text),
+  );
   if (heartGroups.length > 0) articleFactories.push(() => createHeartsArticle(heartGroups, text));
   return createSection(
     { id: 'letters', title: text.sections.letters, placement: 'news' },

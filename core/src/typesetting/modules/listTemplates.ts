@@ -152,7 +152,8 @@ function listInsetTemplates(
     x,
     isUnderFigure: x + columnWidth > figureX,
   }));
-  const setting = { body: parts.getBodyRows(columnWidth), columns, columnWidth, badness: 0 };
+  const badness = parts.isLead && context.style.isPhotoFirst ? 3 : 0;
+  const setting = { body: parts.getBodyRows(columnWidth), columns, columnWidth, badness };
   const head = parts.listOpeningRows(width);
   return parts
     .getFigures(figureWidth)

@@ -1,10 +1,8 @@
 import type { ArticleSection } from '../articles/Article';
+import { MIN_HEADED_ARTICLE_COUNT } from '../articles/createArticle';
 import { FRONT_SECTION_ID } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
 import { createArticleItem, createHeadingItem, type LayoutItem } from './LayoutItem';
-
-/** Shorter sections run on without a heading; their kickers name them. */
-const MIN_HEADED_ARTICLE_COUNT = { print: 6, screen: 3 };
 
 function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: boolean): boolean {
   const { placement, articleCount } = section;
