@@ -81,7 +81,9 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
       await deliverLocalPdf(uri, delivery);
       return true;
     } catch (error) {
-      if (!signal.aborted) setState({ status: 'idle', error });
+      if (signal.aborted) return false;
+      console.warn('Exporting the paper failed', error);
+      setState({ status: 'idle', error });
       return false;
     }
   }
