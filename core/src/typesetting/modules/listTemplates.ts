@@ -8,7 +8,7 @@ type BodySetting = Pick<Template, 'body' | 'columns' | 'columnWidth' | 'badness'
 // Limits on the body's length, in characters.
 /** Up to this, it may be set as one column across its module. */
 const MAX_SHORT_LENGTH = 380;
-/** Up to this, it stands on a panel beside its photo. */
+/** Up to this for each column, it stands on a panel beside its photo. */
 const MAX_PANEL_LENGTH = 260;
 /** Above this, it takes one wide column on a phone. */
 const MIN_LONG_LENGTH = 1100;
@@ -119,8 +119,9 @@ function listSideBySideTemplates(
 ): Template[] {
   const { context, article, textLength, isLead } = parts;
   if (textLength > 2 * MAX_SHORT_LENGTH || context.columnCount < 3) return [];
+  const maxPanelLength = MAX_PANEL_LENGTH * Math.round(span * (1 - figureWidth / width));
   const hasPanel =
-    textLength <= MAX_PANEL_LENGTH && article.look !== 'box' && article.figure?.kind === 'photos';
+    textLength <= maxPanelLength && article.look !== 'box' && article.figure?.kind === 'photos';
   const x = figureWidth + context.gutter;
   const columnWidth = width - x - (hasPanel ? context.gutter : 0);
   const textRows = addSpaceBefore(parts.getBodyRows(columnWidth, hasPanel), 0.3 * context.bodySize);
