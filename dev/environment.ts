@@ -28,6 +28,8 @@ export function applyLocalEnvironment(): void {
     FIREBASE_AUTH_EMULATOR_HOST: getAddress('auth'),
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
+    // Metro cannot serve the lazy bundle of an `import()` that lies outside a dev entry's directory.
+    EXPO_NO_METRO_LAZY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
   });
 }

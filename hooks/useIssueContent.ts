@@ -37,11 +37,11 @@ export function useIssues(inputIds: string[]): Loadable<LoadedIssue[]> & { data:
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [issues, issueIds, retryCount]);
 
-  function retry() {
+  function retryLoading() {
     setFailure(undefined);
     countRetry();
   }
-  useRetryOnReconnect({ error: failure, retry });
+  useRetryOnReconnect({ error: failure, retry: retryLoading });
 
   const data = useMemo(
     () => issueIds.flatMap((id) => loadedIssues[id] ?? []),
@@ -49,9 +49,9 @@ export function useIssues(inputIds: string[]): Loadable<LoadedIssue[]> & { data:
   );
   const missingIds = issueIds.filter((id) => !loadedIssues[id]);
   const isUnavailable = !isOnline && missingIds.some((id) => !issues.storage.getRecord(id));
-  if (isUnavailable) return { data, error: OFFLINE_ERROR, retry };
+  if (isUnavailable) return { data, error: OFFLINE_ERROR, retry: retryLoading };
   const error = failure && missingIds.includes(failure.issueId) ? failure.error : undefined;
-  return { data, error, retry };
+  return { data, error, retry: retryLoading };
 }
 
 /** Loads a published issue of the circle, and keeps it on the phone with its photos. */
