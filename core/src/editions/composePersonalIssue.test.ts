@@ -70,4 +70,27 @@ describe('composePersonalIssue', () => {
 
     expect(composePersonalIssue(issues, 'en').calendar).toHaveLength(1);
   });
+
+  it('prints each of several birthdays that one member entered', () => {
+    const birthday = { kind: 'birthday', authorId: 'anna', date: '2027-01-12' };
+    const calendar = [
+      { ...birthday, id: 'anna', title: 'Anna' },
+      { ...birthday, id: 'event1', title: 'Mia' },
+      { ...birthday, id: 'event2', title: 'Leo' },
+    ];
+
+    const content = composePersonalIssue([{ ...FAMILY, calendar }], 'en');
+
+    expect(content.calendar.map(({ title }) => title)).toEqual(['Anna', 'Mia', 'Leo']);
+  });
+
+  it('prints the birthday of a member with a different name in each circle once', () => {
+    const birthday = { id: 'anna', kind: 'birthday', authorId: 'anna', date: '2027-01-12' };
+    const issues = [
+      { ...FAMILY, calendar: [{ ...birthday, title: 'Mum' }] },
+      { ...CLUB, calendar: [{ ...birthday, title: 'Anna' }] },
+    ];
+
+    expect(composePersonalIssue(issues, 'en').calendar).toHaveLength(1);
+  });
 });

@@ -1,5 +1,11 @@
 import { createIssueContent } from '../issue/createIssueContent';
-import { listStories, type IssueContent, type Section, type Story } from '../issue/IssueContent';
+import {
+  listStories,
+  type CalendarEntry,
+  type IssueContent,
+  type Section,
+  type Story,
+} from '../issue/IssueContent';
 import type { Language } from '../primitives';
 
 const TITLES: Record<Language, string> = { en: 'My Paper', de: 'Meine Zeitung' };
@@ -21,12 +27,15 @@ function createSection(issue: IssueContent, lead: Story | null): Section {
   return { kind: 'named', name: issue.title, stories };
 }
 
-/** A member of several circles has a birthday entry in each. */
+/** A member's own birthday has their user id, and can have another `title` in each circle. */
+function getMergeKey({ id, authorId, kind, title, date }: CalendarEntry): string {
+  return id === authorId ? id : `${kind}:${date}:${title}`;
+}
+
+/** An entry that several circles print appears once. */
 function mergeCalendars(issues: readonly IssueContent[]): IssueContent['calendar'] {
   const entries = issues.flatMap((issue) => issue.calendar);
-  const entriesByKey = new Map(
-    entries.map((entry) => [entry.kind === 'birthday' ? entry.authorId : entry.id, entry]),
-  );
+  const entriesByKey = new Map(entries.map((entry) => [getMergeKey(entry), entry]));
   return [...entriesByKey.values()].sort((first, second) => first.date.localeCompare(second.date));
 }
 
