@@ -70,6 +70,22 @@ describe('scheduled recheck', () => {
     });
   });
 
+  it.each([
+    ['restores the paid style', {}, 'magazine'],
+    ['keeps a style chosen during the lapse', { style: 'largePrint' }, 'largePrint'],
+  ])('%s when a lapsed circle is covered again', async (_title, lapseFields, expectedStyle) => {
+    const fixture = await createSubscription({ willRenew: false });
+    const circle = fixture.backend.services.firestore.doc(`circles/${fixture.circleId}`);
+    await circle.update({ style: 'magazine' });
+    await recheckAfter(fixture, PERIOD_MS);
+    await circle.set(lapseFields, { merge: true });
+    await recheckAfter(fixture, DAY_MS);
+
+    await buyProduct(fixture, 'plusYearly');
+
+    expect((await circle.get()).get('style')).toBe(expectedStyle);
+  });
+
   it("resets the buyer's plan on a lapse", async () => {
     const fixture = await createSubscription({ willRenew: false });
 

@@ -1,6 +1,7 @@
 import type { Circle, PlanTier } from '../documents/circle';
 import { isPurchaseActive, type Purchase } from '../documents/purchase';
 import type { User } from '../documents/user';
+import type { PaperStyleId } from '../primitives';
 import { getDefaultStyle, getEntitlements, isStyleAllowed } from './entitlements';
 import { isSubscription, PRODUCTS, type Product } from './products';
 
@@ -17,16 +18,33 @@ function getActiveProducts(purchases: PlanPurchase[]): Product[] {
   return purchases.filter(isPurchaseActive).map(({ product }) => product);
 }
 
+interface CircleStyles extends Pick<Circle, 'style'> {
+  /** The paid style that a lapse replaced with the default style. */
+  lapsedStyle: PaperStyleId | null;
+}
+
+/** The lapsed style returns with the plan, unless an editor has chosen another style since. */
+function deriveStyles(
+  circle: Pick<Circle, 'kind' | 'isSpecialEdition' | 'planTier'> & CircleStyles,
+): CircleStyles {
+  const defaultStyle = getDefaultStyle(circle);
+  const chosenStyle =
+    circle.style === defaultStyle ? (circle.lapsedStyle ?? defaultStyle) : circle.style;
+  return isStyleAllowed(circle, chosenStyle)
+    ? { style: chosenStyle, lapsedStyle: null }
+    : { style: defaultStyle, lapsedStyle: chosenStyle };
+}
+
 /** Returns the circle's plan fields, given the purchases that are assigned to it. */
 export function deriveCirclePlan(
-  circle: Pick<Circle, 'kind' | 'isSpecialEdition' | 'style'>,
+  circle: Pick<Circle, 'kind' | 'isSpecialEdition'> & CircleStyles,
   purchases: PlanPurchase[],
-): Pick<Circle, 'planTier' | 'memberLimit' | 'style'> {
+): Pick<Circle, 'planTier' | 'memberLimit'> & CircleStyles {
   const updated = { ...circle, planTier: getHighestTier(getActiveProducts(purchases)) };
   return {
     planTier: updated.planTier,
     memberLimit: getEntitlements(updated).memberLimit,
-    style: isStyleAllowed(updated, circle.style) ? circle.style : getDefaultStyle(circle),
+    ...deriveStyles(updated),
   };
 }
 

@@ -1,6 +1,7 @@
 import { circleSchema } from '@inkfold/core/documents/circle';
 import type { Purchase } from '@inkfold/core/documents/purchase';
 import { deriveCirclePlan, deriveUserPlan } from '@inkfold/core/plans/derivePlans';
+import { paperStyleIdSchema } from '@inkfold/core/primitives';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { parseSnapshot } from '../shared/documents';
@@ -10,6 +11,11 @@ export interface PurchaseChange {
   before: Purchase | null;
   after: Purchase;
 }
+
+/** Only billing uses `lapsedStyle`, which is absent before the circle's first purchase. */
+const billedCircleSchema = circleSchema.extend({
+  lapsedStyle: paperStyleIdSchema.nullable().default(null),
+});
 
 const COLLECTIONS = { circleId: 'circles', userId: 'users' } as const;
 
@@ -52,7 +58,7 @@ export async function savePurchases(
   const users = await readAffected(firestore, transaction, changes, 'userId');
   for (const { after } of changes) setPurchase(firestore, transaction, after);
   for (const { snapshot, purchases } of circles) {
-    const circle = parseSnapshot(circleSchema, snapshot);
+    const circle = parseSnapshot(billedCircleSchema, snapshot);
     transaction.update(snapshot.ref, deriveCirclePlan(circle, purchases));
   }
   for (const { snapshot, purchases } of users) {
