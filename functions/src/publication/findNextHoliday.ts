@@ -17,8 +17,8 @@ async function listHolidays(country: string, year: number, language: Language): 
   const cachedHolidays = holidayCache.get(cacheKey);
   if (cachedHolidays) return cachedHolidays;
   const { default: Holidays } = await import('date-holidays');
-  const holidays = new Holidays(country)
-    .getHolidays(year, language)
+  const holidays = new Holidays(country, { languages: [language, 'en'] })
+    .getHolidays(year)
     // Most countries list Easter Sunday as an observance, because it is a Sunday anyway.
     .filter(({ type, rule, substitute }) => (type === 'public' || rule === 'easter') && !substitute)
     .map(({ name, date }) => ({ name, date: date.slice(0, 'YYYY-MM-DD'.length) }));

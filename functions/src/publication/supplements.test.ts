@@ -15,6 +15,7 @@ describe('findNextHoliday', () => {
       '2027-06-27',
       { name: 'Unabhängigkeitstag', date: '2027-07-04', dayCount: 7 },
     ],
+    [['GR'], 'de', '2027-10-24', { name: 'Ohi Day', date: '2027-10-28', dayCount: 4 }],
     [['XX'], 'en', '2027-03-21', null],
     [[], 'en', '2027-03-21', null],
   ])('returns for %j in %s on %s the holiday %j', async (countries, language, date, expected) => {
