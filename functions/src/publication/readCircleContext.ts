@@ -16,9 +16,18 @@ import { readSupplements } from './readSupplements';
 
 type CircleContext = Omit<CompositionInput, keyof Contributions['documents']>;
 
+/**
+ * Rules cannot limit how many events a member creates, and each printed yearly event adds a key of
+ * up to 250 bytes to the history document, which must stay under 1 MiB for the issue to commit.
+ */
+const MAX_EVENTS_PER_QUERY = 2000;
+
 /** Past one-off events are not read, so the cost does not grow with the circle's age. */
 async function listEvents(firestore: Firestore, circleId: string, date: string, endDate: string) {
-  const events = firestore.collection('events').where('circleId', '==', circleId);
+  const events = firestore
+    .collection('events')
+    .where('circleId', '==', circleId)
+    .limit(MAX_EVENTS_PER_QUERY);
   const [yearlyEvents, upcomingEvents] = await Promise.all([
     listDocuments(eventSchema, events.where('kind', 'in', YEARLY_EVENT_KINDS)),
     listDocuments(eventSchema, events.where('date', '>=', date).where('date', '<=', endDate)),

@@ -1,0 +1,28 @@
+import { splitIntoChunks } from '../../functions/src/shared/splitIntoChunks';
+import { createTestBackend } from '../support/createTestBackend';
+import { createTestCircle } from '../support/documents';
+import { publishOpenIssue } from '../support/publication';
+
+it('publishes with 2,000 of 2,001 yearly events whose ids have the maximum length', async () => {
+  const backend = await createTestBackend();
+  const { firestore } = backend.services;
+  const { circleId, editorId } = await createTestCircle(backend);
+  const event = {
+    circleId,
+    createdBy: editorId,
+    kind: 'birthday',
+    title: 'Mia',
+    date: '2020-01-12',
+  };
+  const eventIds = Array.from({ length: 2001 }, (_, index) => String(index).padStart(200, 'a'));
+  for (const ids of splitIntoChunks(eventIds, 500)) {
+    const batch = firestore.batch();
+    for (const id of ids)
+      batch.set(firestore.doc(`events/${id}`), { ...event, updatedAt: new Date(backend.now) });
+    await batch.commit();
+  }
+
+  const content = await publishOpenIssue(backend, circleId);
+
+  expect(content.calendar).toHaveLength(2000);
+});
