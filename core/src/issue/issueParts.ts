@@ -28,7 +28,16 @@ export function splitIssueContent(content: IssueContent): string[] {
   return [...parts, json.slice(startIndex)];
 }
 
+/** Replaces the error of `JSON.parse`, whose message quotes the members' text and can be logged. */
+function parseParts(parts: readonly string[]): unknown {
+  try {
+    return JSON.parse(parts.join(''));
+  } catch {
+    throw new SyntaxError(`The ${parts.length} parts do not join to valid JSON`);
+  }
+}
+
 /** `parts` holds the `json` field of each part, in the order of the issue's `partIds`. */
 export function joinIssueParts(parts: readonly string[]): IssueContent {
-  return issueContentSchema.parse(JSON.parse(parts.join('')));
+  return issueContentSchema.parse(parseParts(parts));
 }
