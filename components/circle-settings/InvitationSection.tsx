@@ -8,6 +8,7 @@ import type { OwnCircle } from '@/hooks/useCircles';
 import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { useUpdateCircle } from '@/hooks/useUpdateCircle';
 
+import { canInviteMembers } from '../newsroom/canInviteMembers';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
@@ -34,7 +35,7 @@ export function InvitationSection({ circle, membership }: OwnCircle) {
     (inviteValidityDays) => updateCircle({ inviteValidityDays }),
   );
   const isEditor = isEditorRole(membership.role);
-  if (circle.openIssue === null || !(isEditor || circle.canMembersInvite)) return null;
+  if (!canInviteMembers({ circle, membership })) return null;
 
   return (
     <Section title={t('circleSettings.sections.invitations')}>

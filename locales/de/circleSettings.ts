@@ -15,8 +15,8 @@ export const circleSettings: typeof english = {
   edition: { title: 'Sonderausgabe', hint: 'Anlass, Datum, Titelseite und Gäste' },
   schedule: {
     title: 'Erscheinungszeit',
-    current: 'Die nächste Ausgabe erscheint am {{date}}: {{time}}.',
-    willMove: 'Die nächste Ausgabe rückt auf den {{date}}: {{time}}.',
+    current: 'Die nächste Ausgabe erscheint am {{date}}\n{{time}}',
+    willMove: 'Die nächste Ausgabe rückt auf den {{date}}\n{{time}}',
     afterDueIssue:
       'Gerade geht eine Ausgabe in den Druck. Die neue Zeit gilt ab der Ausgabe danach.',
     moved: 'Die nächste Ausgabe erscheint am {{date}}',
@@ -175,9 +175,9 @@ export const circleSettings: typeof english = {
     action: 'Kreis verlassen',
     title: '{{name}} verlassen?',
     message:
-      'Du kannst die Ausgaben dann nicht mehr lesen, und deine Entwürfe dafür werden gelöscht. Deine gedruckten Beiträge bleiben.',
+      'Du kannst die Ausgaben dann nicht mehr lesen. Deine gedruckten Beiträge bleiben, ungedruckte erscheinen nicht.',
     successorMessage:
-      '{{name}} übernimmt die Redaktionsleitung. Du kannst die Ausgaben dann nicht mehr lesen, und deine Entwürfe dafür werden gelöscht. Deine gedruckten Beiträge bleiben.',
+      '{{name}} übernimmt die Redaktionsleitung. Du kannst die Ausgaben dann nicht mehr lesen. Deine gedruckten Beiträge bleiben, ungedruckte erscheinen nicht.',
     lastMemberMessage:
       'Du bist das letzte Mitglied. Die Zeitung wird deshalb mit allen Ausgaben und Fotos gelöscht. Das lässt sich nicht rückgängig machen.',
     successorTitle: 'Wer übernimmt die Leitung?',

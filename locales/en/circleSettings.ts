@@ -13,8 +13,8 @@ export const circleSettings = {
   edition: { title: 'Special edition', hint: 'Occasion, date, cover and guests' },
   schedule: {
     title: 'Publication time',
-    current: 'The next issue comes out on {{date}}: {{time}}.',
-    willMove: 'The next issue moves to {{date}}: {{time}}.',
+    current: 'The next issue comes out on {{date}}\n{{time}}',
+    willMove: 'The next issue moves to {{date}}\n{{time}}',
     afterDueIssue:
       'An issue is going to press right now. The new time applies to the one after it.',
     moved: 'The next issue comes out on {{date}}',
@@ -44,7 +44,7 @@ export const circleSettings = {
     use: 'Use my location',
     remove: 'Remove location',
     permissionDenied:
-      'Inkfold may not see your location. You can allow it in your phone’s settings, or do without.',
+      'Inkfold isn’t allowed to see your location. You can allow it in your phone’s settings, or do without.',
     unavailable: 'Your phone couldn’t find its location. Check that location services are on.',
   },
   logo: {
@@ -54,7 +54,8 @@ export const circleSettings = {
     message: 'The Business style prints your logo in the masthead, from the next issue on.',
     choose: 'Choose a picture',
     remove: 'Remove logo',
-    permissionDenied: 'Inkfold may not see your photos. You can allow it in your phone’s settings.',
+    permissionDenied:
+      'Inkfold isn’t allowed to see your photos. You can allow it in your phone’s settings.',
   },
   weekly: { title: 'Question and poll', hint: 'Ask everyone something this week' },
   events: { title: 'Dates and birthdays', hint: 'What the paper’s calendar prints' },
@@ -161,9 +162,9 @@ export const circleSettings = {
     action: 'Leave this paper',
     title: 'Leave {{name}}?',
     message:
-      'You lose access to all its issues, and your drafts for it are deleted. Your printed posts stay.',
+      'You lose access to all its issues. Your printed posts stay; unprinted ones won’t appear.',
     successorMessage:
-      '{{name}} becomes the editor. You lose access to all issues, and your drafts for this paper are deleted. Your printed posts stay.',
+      '{{name}} becomes the editor. You lose access to all issues. Your printed posts stay; unprinted ones won’t appear.',
     lastMemberMessage:
       'You are the last member, so the paper is deleted with all its issues and photos. This can’t be undone.',
     successorTitle: 'Who takes over as editor?',

@@ -16,7 +16,7 @@ export const settings = {
     remove: 'Remove birthday',
   },
   notifications: {
-    requestable: 'Inkfold may not send you notifications yet.',
+    requestable: 'Inkfold isn’t allowed to send you notifications yet.',
     blocked: 'Notifications for Inkfold are switched off on this phone.',
     allow: 'Allow notifications',
     openSettings: 'Open phone settings',

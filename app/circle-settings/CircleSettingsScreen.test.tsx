@@ -1,0 +1,203 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { putCircle, putMembership, putUser } from '@/test/support/appData';
+import { pressControl, typeText } from '@/test/support/renderApp';
+import { renderScreen } from '@/test/support/renderScreen';
+
+import { circleSettingsScreens } from './circleSettingsScreens';
+
+// Jest has no layout. With sizes of zero, FlashList would render every row and report the end.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 62 }),
+}));
+
+function createServices(circleFields = {}) {
+  const services = createTestServices();
+  putUser(services);
+  putCircle(services, circleFields);
+  putMembership(services, { userId: 'ben', displayName: 'Ben' });
+  for (const name of ['leaveCircle', 'createTeam', 'resolveReport', 'unblockMember']) {
+    services.backend.handlers[name] = jest.fn(() => ({}));
+  }
+  services.backend.handlers.updateCircle = jest.fn(() => ({ publishAt: null }));
+  return services;
+}
+
+async function openScreen(routeName, services = createServices()) {
+  await renderScreen(services, circleSettingsScreens[routeName], { circleId: 'home' });
+  return services.backend.handlers;
+}
+
+function hasRow(title) {
+  return screen.queryByText(title) !== null;
+}
+
+it.each([
+  { fields: { role: 'editor' }, expected: ['Publication time', 'Reports', 'Delete this paper'] },
+  { fields: { role: 'coEditor' }, expected: ['Publication time', 'Reports'] },
+  { fields: { role: 'member' }, expected: [] },
+  {
+    fields: { isSpecialEdition: true },
+    expected: ['Special edition', 'Reports', 'Delete this paper'],
+  },
+])('with $fields, the editorial rows are $expected', async ({ fields, expected }) => {
+  await openScreen('CircleSettings', createServices(fields));
+
+  const rows = ['Special edition', 'Publication time', 'Reports', 'Delete this paper'];
+  expect(rows.filter(hasRow)).toEqual(expected);
+});
+
+it('keeps the typed name and asks for a connection when offline', async () => {
+  const services = createServices();
+  await openScreen('CircleSettings', services);
+  await act(async () => services.connectivity.setOnline(false));
+
+  await pressControl(/^Name of the paper/);
+  fireEvent.changeText(screen.getByDisplayValue('Home Times'), 'Home Herald');
+  await pressControl('Save');
+
+  expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Home Herald')).toBeOnTheScreen();
+});
+
+it('adds a country that was searched by its German name', async () => {
+  const { updateCircle } = await openScreen('CircleSettings');
+
+  await pressControl(/^Public holidays/);
+  await typeText('Search', 'österreich');
+  await pressControl('Austria');
+  await pressControl('Save');
+
+  expect(updateCircle).toHaveBeenCalledWith({ circleId: 'home', countries: ['DE', 'AT'] });
+});
+
+it('rounds the location before it leaves the phone', async () => {
+  const services = createServices();
+  const location = { lat: 53.5611, lon: 9.9937 };
+  services.location.getCoarseLocation.mockResolvedValue({ status: 'found', location });
+  const { updateCircle } = await openScreen('CircleSettings', services);
+
+  await pressControl(/^Sunrise and sunset/);
+  await pressControl('Use my location');
+
+  expect(updateCircle).toHaveBeenCalledWith({ circleId: 'home', location: { lat: 53.6, lon: 10 } });
+});
+
+it('shows a note when the location permission is denied', async () => {
+  await openScreen('CircleSettings');
+
+  await pressControl(/^Sunrise and sunset/);
+  await pressControl('Use my location');
+
+  expect(screen.getByText(/isn’t allowed to see your location/)).toBeOnTheScreen();
+});
+
+it('passes the chosen successor when the editor leaves', async () => {
+  const { leaveCircle } = await openScreen('CircleSettings');
+
+  await pressControl('Leave this paper');
+  await pressControl('Ben, Member');
+  await pressControl('Leave');
+
+  expect(leaveCircle).toHaveBeenCalledWith({ circleId: 'home', successorId: 'ben' });
+});
+
+it('warns the last member that leaving deletes the paper', async () => {
+  const services = createServices();
+  services.database.putDocument('memberships/home_ben', null);
+  await openScreen('CircleSettings', services);
+
+  await pressControl('Leave this paper');
+
+  expect(screen.getByText(/the paper is deleted with all its issues/)).toBeOnTheScreen();
+});
+
+it('retries a failed team creation with the same teamId', async () => {
+  const { createTeam } = await openScreen('Teams', createServices({ kind: 'club' }));
+  createTeam.mockRejectedValueOnce(new Error('Connection lost'));
+
+  await pressControl('Add a team');
+  fireEvent.changeText(screen.getByDisplayValue(''), 'U12');
+  await pressControl('Save');
+  await pressControl('Save');
+
+  const [[firstRequest], [secondRequest]] = createTeam.mock.calls;
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+it('allows a removed member back after a confirmation', async () => {
+  const services = createServices();
+  const { handlers } = services.backend;
+  handlers.listRemovedMembers = () => ({
+    members: [{ userId: 'cleo', displayName: 'Cleo', removedAt: 0 }],
+  });
+  await openScreen('RemovedMembers', services);
+
+  await pressControl(/^Cleo/);
+  await pressControl('Allow back');
+
+  expect(handlers.unblockMember).toHaveBeenCalledWith({ circleId: 'home', memberId: 'cleo' });
+});
+
+describe('with 500 members', () => {
+  function createLargeClub() {
+    const services = createServices({ kind: 'club', memberCount: 500, memberLimit: 500 });
+    for (let index = 0; index < 497; index++) {
+      putMembership(services, { userId: `user${index}`, displayName: `Carl ${index}` });
+    }
+    putMembership(services, { userId: 'zoe', displayName: 'Zoë' });
+    return services;
+  }
+
+  it('queries at most 30 memberships at a time for the first screen', async () => {
+    const services = createLargeClub();
+    const runQuery = jest.spyOn(services.database, 'runQuery');
+
+    await openScreen('Members', services);
+
+    expect(Math.max(...runQuery.mock.results.map(({ value }) => value.length))).toBe(30);
+  });
+
+  it('finds a member beyond the first page, ignoring accents', async () => {
+    await openScreen('Members', createLargeClub());
+
+    await typeText('Search', 'zoe');
+
+    expect(await screen.findByText('Zoë')).toBeOnTheScreen();
+  });
+});
+
+describe('with two open reports on one answer', () => {
+  function createReportedServices() {
+    const services = createServices();
+    const item = { circleId: 'home', issueId: 'issue1', targetType: 'answer', targetId: 'answer1' };
+    for (const [createdAt, reporterId] of ['ben', 'cleo'].entries()) {
+      const report = { ...item, reporterId, reason: 'Rude', status: 'open', createdAt };
+      services.database.putDocument(`reports/${reporterId}`, report);
+    }
+    return services;
+  }
+
+  it('counts one pending decision', async () => {
+    await openScreen('CircleSettings', createReportedServices());
+
+    expect(screen.getByText('1 waiting for a decision')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Keep', 'Keep in the paper', 'kept'],
+    ['Remove', 'Remove for everyone', 'removed'],
+  ])('%s resolves the report after a confirmation', async (action, confirmation, status) => {
+    const { resolveReport } = await openScreen('Reports', createReportedServices());
+
+    await pressControl('Answer, Rude');
+    await pressControl(action);
+    await pressControl(confirmation);
+
+    expect(resolveReport).toHaveBeenCalledWith({ circleId: 'home', reportId: 'cleo', status });
+  });
+});

@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render } from '@testing-library/react-native';
+
+import { NavigationRoot } from '@/app/navigation/NavigationRoot';
+import { PreferencesProvider } from '@/app/PreferencesProvider';
+import { DeviceStoreContext } from '@/context/DeviceStoreContext';
+import { ServicesContext } from '@/context/ServicesContext';
+import { SessionContext } from '@/context/SessionContext';
+import { loadDeviceStore } from '@/state/deviceStore';
+import { loadSession } from '@/state/Session';
+
+const Stack = createNativeStackNavigator();
+
+/**
+ * Renders one screen for the user `anna`, without the tabs below it, which make every query of a
+ * `renderApp` test slower. Returns the session.
+ */
+export async function renderScreen(services, Screen, params = {}) {
+  const session = await loadSession(services, 'anna');
+  render(
+    <ServicesContext value={services}>
+      <DeviceStoreContext value={await loadDeviceStore(services.storage)}>
+        <PreferencesProvider>
+          <SessionContext value={session}>
+            <NavigationRoot>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Screen" component={Screen} initialParams={params} />
+                <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
+              </Stack.Navigator>
+            </NavigationRoot>
+          </SessionContext>
+        </PreferencesProvider>
+      </DeviceStoreContext>
+    </ServicesContext>,
+  );
+  await act(async () => {});
+  return session;
+}
