@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { applyLocalEnvironment, getAddress } from './dev/environment';
+import { applyLocalEnvironment, getAddress, LOOPBACK_HOST } from './dev/environment';
 import { findChromium } from './dev/findChromium';
 
 applyLocalEnvironment();
@@ -19,7 +19,11 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    // In a browser, the Firestore SDK probes a Google host after a failed connection.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`, '--disable-gpu'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

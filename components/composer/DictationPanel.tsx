@@ -60,7 +60,11 @@ export function DictationPanel({ language, onText, onRestart, onCancel }: Dictat
       {status === 'permissionDenied' && (
         <Button label={t('composer.openSettings')} onPress={() => void Linking.openSettings()} />
       )}
-      <Button label={t('composer.dictation.typeInstead')} variant="outline" onPress={cancelDictation} />
+      <Button
+        label={t('composer.dictation.typeInstead')}
+        variant="outline"
+        onPress={cancelDictation}
+      />
     </>
   );
 }

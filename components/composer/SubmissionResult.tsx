@@ -76,7 +76,11 @@ export function SubmissionResult({
     </>
   );
   return (
-    <Screen header={<AppBar title={circle.name} leading="close" />} footer={footer} background="card">
+    <Screen
+      header={<AppBar title={circle.name} leading="close" />}
+      footer={footer}
+      background="card"
+    >
       <DraftNotice draftId={draftId} />
       <Animated.View entering={FadeInDown.springify()} style={styles.content}>
         <AppText variant="title" role="heading" aria-live="polite" isCentered>

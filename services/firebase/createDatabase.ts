@@ -85,6 +85,7 @@ export function createDatabase(firestore: Firestore, connectivity: Connectivity)
   connectivity.subscribe(() => {
     void (connectivity.isOnline() ? enableNetwork(firestore) : disableNetwork(firestore));
   });
+  if (!connectivity.isOnline()) void disableNetwork(firestore);
 
   return {
     getDocument: ({ path, schema }) =>

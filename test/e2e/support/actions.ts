@@ -71,6 +71,8 @@ export async function setOffline(page, isOffline) {
   const context = page.context();
   await context.unrouteAll({ behavior: 'ignoreErrors' });
   if (isOffline) {
+    // Chromium treats a page that a route has fulfilled as public, and blocks its loopback requests.
+    await context.grantPermissions(['local-network-access']);
     await context.route(`http://${getAddress('preview')}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
