@@ -18,10 +18,10 @@ function getActiveProducts(purchases: PlanPurchase[]): Product[] {
   return purchases.filter(isPurchaseActive).map(({ product }) => product);
 }
 
-interface CircleStyles extends Pick<Circle, 'style'> {
+type CircleStyles = Pick<Circle, 'style'> & {
   /** The paid style that a lapse replaced with the default style. */
   lapsedStyle: PaperStyleId | null;
-}
+};
 
 /** The lapsed style returns with the plan, unless an editor has chosen another style since. */
 function deriveStyles(
