@@ -150,6 +150,16 @@ describe('leaveCircle', () => {
     expect(await readRoles(memberId, coEditorId)).toEqual(['editor', 'coEditor']);
   });
 
+  it('keeps an editor when successorId is the leaving editor', async () => {
+    await callAs(editorId, leaveCircleContract, { successorId: editorId });
+
+    const editors = backend.services.firestore
+      .collection('memberships')
+      .where('circleId', '==', circleId)
+      .where('role', '==', 'editor');
+    expect((await editors.get()).size).toBe(1);
+  });
+
   it('passes the editor’s role to the longest-serving co-editor', async () => {
     const firstId = await addLaterMember('coEditor');
     const secondId = await addLaterMember('coEditor');

@@ -13,7 +13,10 @@ export async function leaveCircle(
   const { firestore } = services;
   await firestore.runTransaction(async (transaction) => {
     const { circle, membership } = await requireMember(firestore, circleId, userId, transaction);
-    if (successorId) await requireMembership(firestore, circleId, successorId, transaction);
-    await deleteMembership(services, circle, membership, successorId, transaction);
+    const successor =
+      successorId === null || successorId === userId
+        ? null
+        : await requireMembership(firestore, circleId, successorId, transaction);
+    await deleteMembership(services, circle, membership, successor, transaction);
   });
 }

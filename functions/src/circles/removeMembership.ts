@@ -10,22 +10,22 @@ import { findMembership, getMembershipsQuery, getSeatCount } from './memberships
 /** An honoree comes last, so that the gift survives the departure of everyone else. */
 const SUCCESSION_ORDER: Role[] = ['coEditor', 'member', 'guest', 'honoree'];
 
+/** Reads one role at a time, so a circle with a co-editor does not load and lock every membership. */
 async function findSuccessor(
   firestore: Firestore,
-  editor: Membership,
-  successorId: string | null,
+  circleId: string,
   transaction: Transaction,
-): Promise<Membership | undefined> {
-  const { docs } = await transaction.get(getMembershipsQuery(firestore, editor.circleId));
-  const candidates = docs
-    .map((snapshot) => parseSnapshot(membershipSchema, snapshot))
-    .filter(({ userId }) => userId !== editor.userId)
-    .sort(
-      (first, second) =>
-        SUCCESSION_ORDER.indexOf(first.role) - SUCCESSION_ORDER.indexOf(second.role) ||
-        first.joinedAt - second.joinedAt,
+): Promise<Membership | null> {
+  for (const role of SUCCESSION_ORDER) {
+    const { docs } = await transaction.get(
+      getMembershipsQuery(firestore, circleId).where('role', '==', role),
     );
-  return candidates.find(({ userId }) => userId === successorId) ?? candidates[0];
+    const [longestServing] = docs
+      .map((snapshot) => parseSnapshot(membershipSchema, snapshot))
+      .sort((first, second) => first.joinedAt - second.joinedAt);
+    if (longestServing) return longestServing;
+  }
+  return null;
 }
 
 /** Deletes `membership` with `transaction`, which must not have written yet. */
@@ -33,13 +33,13 @@ export async function deleteMembership(
   services: FunctionServices,
   circle: Circle,
   membership: Membership,
-  successorId: string | null,
+  chosenSuccessor: Membership | null,
   transaction: Transaction,
 ): Promise<void> {
   const { firestore } = services;
   let memberCount = circle.memberCount - getSeatCount(circle, membership.role);
   if (membership.role === 'editor') {
-    const successor = await findSuccessor(firestore, membership, successorId, transaction);
+    const successor = chosenSuccessor ?? (await findSuccessor(firestore, circle.id, transaction));
     if (!successor) return startCircleDeletion(services, circle, transaction);
     transaction.update(firestore.doc(`memberships/${successor.id}`), { role: 'editor' });
     memberCount += getSeatCount(circle, 'editor') - getSeatCount(circle, successor.role);
