@@ -70,3 +70,8 @@ export const circleSchema = z.object({
   createdAt: instantSchema,
 });
 export type Circle = z.infer<typeof circleSchema>;
+
+/** Returns the number that the open issue gets at publication. */
+export function getOpenIssueNumber({ latestIssue }: Pick<Circle, 'latestIssue'>): number {
+  return (latestIssue?.number ?? 0) + 1;
+}

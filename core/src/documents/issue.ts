@@ -50,4 +50,3 @@ export const issuePartSchema = z.object({
   schemaVersion: z.literal(1),
   json: z.string(),
 });
-export type IssuePart = z.infer<typeof issuePartSchema>;

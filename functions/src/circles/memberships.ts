@@ -10,7 +10,7 @@ import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../shared/documents';
+import { listDocuments, parseSnapshot } from '../shared/documents';
 
 export function getMembershipReference(
   firestore: Firestore,
@@ -31,6 +31,15 @@ export function getBlockReference(
 
 export function getMembershipsQuery(firestore: Firestore, circleId: string): Query {
   return firestore.collection('memberships').where('circleId', '==', circleId);
+}
+
+/** Returns the user ids of the editor and the co-editors. */
+export async function listEditorIds(firestore: Firestore, circleId: string): Promise<string[]> {
+  const query = getMembershipsQuery(firestore, circleId).where('role', 'in', [
+    'editor',
+    'coEditor',
+  ]);
+  return (await listDocuments(membershipSchema, query)).map(({ userId }) => userId);
 }
 
 export async function findMembership(

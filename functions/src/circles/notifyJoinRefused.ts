@@ -1,14 +1,13 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { membershipSchema } from '@inkfold/core/documents/membership';
 import { instantSchema } from '@inkfold/core/primitives';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { z } from 'zod';
 
 import type { FunctionServices } from '../services/FunctionServices';
-import { listDocuments, parseSnapshot } from '../shared/documents';
+import { parseSnapshot } from '../shared/documents';
 import { notifyUsers } from '../shared/notifyUsers';
 import { retryOnConflict } from '../shared/retryOnConflict';
-import { getMembershipsQuery } from './memberships';
+import { listEditorIds } from './memberships';
 
 const notificationStateSchema = z.object({ joinRefusalNotifiedAt: instantSchema.default(0) });
 
@@ -28,21 +27,13 @@ async function claimNotification(services: FunctionServices, circleId: string): 
 /** Tells the editors, at most once a day, that someone was refused because the circle is full. */
 export async function notifyJoinRefused(services: FunctionServices, circle: Circle): Promise<void> {
   if (!(await retryOnConflict(() => claimNotification(services, circle.id)))) return;
-  const editors = await listDocuments(
-    membershipSchema,
-    getMembershipsQuery(services.firestore, circle.id).where('role', 'in', ['editor', 'coEditor']),
-  );
-  await notifyUsers(
-    services,
-    editors.map(({ userId }) => userId),
-    {
-      title: circle.name,
-      body: {
-        en: `Someone would like to join, but all ${circle.memberLimit} places are taken.`,
-        de: `Jemand möchte mitmachen, aber alle ${circle.memberLimit} Plätze sind belegt.`,
-      },
-      data: { kind: 'joinRefused', circleId: circle.id },
-      collapseId: `full-${circle.id}`,
+  await notifyUsers(services, await listEditorIds(services.firestore, circle.id), {
+    title: circle.name,
+    body: {
+      en: `Someone would like to join, but all ${circle.memberLimit} places are taken.`,
+      de: `Jemand möchte mitmachen, aber alle ${circle.memberLimit} Plätze sind belegt.`,
     },
-  );
+    data: { kind: 'joinRefused', circleId: circle.id },
+    collapseId: `full-${circle.id}`,
+  });
 }

@@ -12,9 +12,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { findEditableIssue } from '../shared/findEditableIssue';
 import { addCircle } from './addCircle';
 import { assertSpecialEdition, assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
-import { findEditableIssue, moveOpenIssue } from './moveOpenIssue';
+import { moveOpenIssue } from './moveOpenIssue';
 import { omitUndefined } from './omitUndefined';
 
 function getValidPublishTime(editionDate: string, timeZone: string, now: number): number {

@@ -1,7 +1,7 @@
 import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
 import type { updateCircleContract } from '@inkfold/core/contracts/circles';
 import type { RequestOf, ResponseOf } from '@inkfold/core/contracts/Contract';
-import type { Circle } from '@inkfold/core/documents/circle';
+import { getOpenIssueNumber, type Circle } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import { roundLocation } from '@inkfold/core/roundLocation';
@@ -12,9 +12,10 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { findEditableIssue } from '../shared/findEditableIssue';
 import { assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
 import { findCurrentInvite, getExpiryFields, isInviteExpired } from './inviteRecords';
-import { findEditableIssue, moveOpenIssue } from './moveOpenIssue';
+import { moveOpenIssue } from './moveOpenIssue';
 import { omitUndefined } from './omitUndefined';
 
 type UpdateRequest = RequestOf<typeof updateCircleContract>;
@@ -72,7 +73,7 @@ async function applyUpdate(
 
   const { language = circle.language, inviteValidityDays = circle.inviteValidityDays } = fields;
   if (question && language !== circle.language) {
-    const issueNumber = (circle.latestIssue?.number ?? 0) + 1;
+    const issueNumber = getOpenIssueNumber(circle);
     transaction.update(question, { text: getBankQuestion({ ...circle, language }, issueNumber) });
   }
   if (invite && !isInviteExpired(invite, now) && inviteValidityDays !== circle.inviteValidityDays) {

@@ -4,6 +4,7 @@ import { membershipSchema } from '@inkfold/core/documents/membership';
 import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
+import { getMembershipsQuery } from '../circles/memberships';
 import { buildIssuePdfTask } from '../pdf/buildIssuePdfTask';
 import type { FunctionServices } from '../services/FunctionServices';
 import { findDocument, listDocuments, parseSnapshot } from '../shared/documents';
@@ -22,10 +23,7 @@ export async function announceIssue(services: FunctionServices, issueId: string)
   const { circleId, number } = parseSnapshot(issueSchema, snapshot);
   const [circle, memberships] = await Promise.all([
     findDocument(circleSchema, firestore.doc(`circles/${circleId}`)),
-    listDocuments(
-      membershipSchema,
-      firestore.collection('memberships').where('circleId', '==', circleId),
-    ),
+    listDocuments(membershipSchema, getMembershipsQuery(firestore, circleId)),
   ]);
   if (!circle) return;
 

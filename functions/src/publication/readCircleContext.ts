@@ -1,6 +1,6 @@
 import { YEARLY_EVENT_KINDS } from '@inkfold/core/composition/composeCalendar';
 import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
-import type { Circle } from '@inkfold/core/documents/circle';
+import { getOpenIssueNumber, type Circle } from '@inkfold/core/documents/circle';
 import { eventSchema } from '@inkfold/core/documents/event';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { teamSchema } from '@inkfold/core/documents/team';
@@ -56,7 +56,7 @@ export async function readCircleContext(
     readHistory(firestore, circle.id),
     circle.isSpecialEdition ? {} : readSupplements(services, circle, date),
   ]);
-  const number = (circle.latestIssue?.number ?? 0) + 1;
+  const number = getOpenIssueNumber(circle);
   const calendarRange = { startDate: circle.latestIssue?.cover.date ?? date, endDate };
   return { circle, number, date, calendarRange, members, teams, events, history, supplements };
 }

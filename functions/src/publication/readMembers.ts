@@ -2,6 +2,7 @@ import { membershipSchema, type Membership } from '@inkfold/core/documents/membe
 import { userSchema, type User } from '@inkfold/core/documents/user';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getMembershipsQuery } from '../circles/memberships';
 import { listDocuments } from '../shared/documents';
 import { getDocumentsById } from '../shared/getDocumentsById';
 
@@ -14,7 +15,7 @@ export async function readMembers(
 ): Promise<Map<string, MemberProfile>> {
   const memberships = await listDocuments(
     membershipSchema,
-    firestore.collection('memberships').where('circleId', '==', circleId),
+    getMembershipsQuery(firestore, circleId),
   );
   const users = await getDocumentsById(
     userSchema.pick({ birthday: true, timeZone: true }),

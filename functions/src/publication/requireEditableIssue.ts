@@ -1,10 +1,10 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
+import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { FunctionServices } from '../services/FunctionServices';
-import { parseSnapshot } from '../shared/documents';
+import { findEditableIssue } from '../shared/findEditableIssue';
 
 /** Returns the open issue of a weekly circle, read in `transaction`, if its cutoff has not passed. */
 export async function requireEditableIssue(
@@ -15,10 +15,12 @@ export async function requireEditableIssue(
   if (circle.isSpecialEdition || circle.openIssue === null) {
     throw new AppError('invalidInput', `circleId ${circle.id} has no weekly issue`);
   }
-  const snapshot = await transaction.get(firestore.doc(`issues/${circle.openIssue.id}`));
-  const issue = parseSnapshot(issueSchema, snapshot);
-  if (issue.claimedAt !== null || issue.publishAt <= getNow()) {
-    throw new AppError('publicationInProgress', `issueId ${issue.id} is past its cutoff`);
+  const issue = await findEditableIssue(firestore, circle, getNow(), transaction);
+  if (issue === null) {
+    throw new AppError(
+      'publicationInProgress',
+      `issueId ${circle.openIssue.id} is past its cutoff`,
+    );
   }
   return issue;
 }

@@ -4,6 +4,7 @@ import {
   getQueuedQuestionId,
   type setWeeklyQuestionContract,
 } from '@inkfold/core/contracts/weekly';
+import { getOpenIssueNumber } from '@inkfold/core/documents/circle';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
@@ -35,7 +36,7 @@ export async function setWeeklyQuestion(
         firestore.collection('answers').where('questionId', '==', questionId).limit(1),
       ),
     ]);
-    const newText = text ?? getBankQuestion(circle, (circle.latestIssue?.number ?? 0) + 1);
+    const newText = text ?? getBankQuestion(circle, getOpenIssueNumber(circle));
     const fields = { circleId, text: newText, authorId: text === null ? null : userId };
 
     if (text === null && queuedQuestion.exists) {

@@ -3,12 +3,11 @@ import { createHash } from 'node:crypto';
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { reportItemContract } from '@inkfold/core/contracts/removal';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { membershipSchema } from '@inkfold/core/documents/membership';
 
+import { listEditorIds } from '../circles/memberships';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { listDocuments } from '../shared/documents';
 import { notifyUsers } from '../shared/notifyUsers';
 import { requirePrintedItem } from './requirePrintedItem';
 
@@ -49,13 +48,9 @@ async function notifyEditors(
   circle: Circle,
   call: ReportCall,
 ): Promise<void> {
-  const query = services.firestore
-    .collection('memberships')
-    .where('circleId', '==', circle.id)
-    .where('role', 'in', ['editor', 'coEditor']);
-  const editors = await listDocuments(membershipSchema, query);
-  const editorIds = editors.map(({ userId }) => userId).filter((id) => id !== call.userId);
-  await notifyUsers(services, editorIds, {
+  const editorIds = await listEditorIds(services.firestore, circle.id);
+  const recipientIds = editorIds.filter((id) => id !== call.userId);
+  await notifyUsers(services, recipientIds, {
     title: circle.name,
     body: PUSH_BODY,
     data: { kind: 'report', circleId: circle.id },

@@ -1,5 +1,5 @@
 import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
-import { circleSchema } from '@inkfold/core/documents/circle';
+import { circleSchema, getOpenIssueNumber } from '@inkfold/core/documents/circle';
 import { questionSchema, type Question } from '@inkfold/core/documents/question';
 
 import { addWeeklyQuestion } from '../publication/addWeeklyQuestion';
@@ -24,7 +24,7 @@ function withdrawQuestion(services: FunctionServices, question: Question): Promi
       return;
     }
     const circle = parseSnapshot(circleSchema, circleSnapshot);
-    const text = getBankQuestion(circle, (circle.latestIssue?.number ?? 0) + 1);
+    const text = getBankQuestion(circle, getOpenIssueNumber(circle));
     const fields = { circleId, issueId, text, authorId: null };
     transaction.delete(reference);
     transaction.update(issue.ref, { questionId: addWeeklyQuestion(services, transaction, fields) });
