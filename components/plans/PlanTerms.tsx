@@ -1,6 +1,7 @@
 import type { Store } from '@inkfold/core/documents/purchase';
 import { useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,9 +9,9 @@ import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useErrorToast } from '@/hooks/useErrorToast';
-import { showToast } from '@/state/toastStore';
 
 import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { Column, Row } from '../ui/Stack';
@@ -28,14 +29,21 @@ export function PlanTerms({ isSubscription }: { isSubscription: boolean }) {
   const { store } = useServices().billing;
   const { purchases } = useSession();
   const termsLink = useAction(() => openURL(TERMS_URLS[store]), useErrorToast());
+  const [restoredCount, setRestoredCount] = useState<number | null>(null);
   const restore = useAction(async () => {
-    const restoredCount = await purchases.restorePurchases();
-    showToast(t(restoredCount > 0 ? 'plans.restored' : 'plans.nothingToRestore'));
+    setRestoredCount(null);
+    setRestoredCount(await purchases.restorePurchases());
   });
 
   return (
     <Column>
       <ErrorBanner error={restore.error} />
+      {restoredCount !== null && (
+        <Banner
+          icon="restore"
+          message={t(restoredCount > 0 ? 'plans.restored' : 'plans.nothingToRestore')}
+        />
+      )}
       <Button
         label={t('plans.restore')}
         icon="restore"

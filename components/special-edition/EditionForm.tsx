@@ -44,7 +44,7 @@ export function EditionForm({ circle }: { circle: Circle | null }) {
   }, [isUpdated, navigation]);
 
   const saving = useAction(async () => {
-    const values = form.validate();
+    const values = form.validateForm();
     if (!values) return showToast(form.problemSummary);
     await saveEdition(values);
     if (circle) {

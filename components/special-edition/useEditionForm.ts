@@ -24,7 +24,7 @@ interface EditionOptions {
 }
 
 export type EditionFormState = ReturnType<typeof useEditionForm>;
-export type EditionValues = NonNullable<ReturnType<EditionFormState['validate']>>;
+export type EditionValues = NonNullable<ReturnType<EditionFormState['validateForm']>>;
 
 const optionalNameSchema = circleNameSchema.catch('');
 
@@ -70,7 +70,7 @@ export function useEditionForm(circle: Circle | null) {
   }
 
   /** Shows each field's error, and returns the parsed values or null. */
-  function validate() {
+  function validateForm() {
     const honoree = honoreeField.validate();
     const name = isNameProposed ? proposedName : nameField.validate();
     const dedication = dedicationField.validate();
@@ -89,12 +89,12 @@ export function useEditionForm(circle: Circle | null) {
       setOptions((current) => ({ ...current, ...changes })),
     dateRange,
     dateError: isDateRequired || isDatePassed ? findDateProblem() : undefined,
-    /** Says why `validate` fails, for a field that may be scrolled out of view. */
+    /** Says why `validateForm` fails, for a field that may be scrolled out of view. */
     problemSummary: findDateProblem() ?? t('specialEdition.form.invalid'),
     proposedName,
     isNameProposed,
     title: isNameProposed ? proposedName : nameField.text.trim(),
     hasChanges: inputJson !== initialInputJson,
-    validate,
+    validateForm,
   };
 }

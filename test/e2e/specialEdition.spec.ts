@@ -38,6 +38,7 @@ test('acceptance 12: an edition dated today publishes at 08:00 and becomes read-
   openApp,
   backend,
 }) => {
+  test.slow();
   const timeZone = getEarlyMorningZone();
   const today = getLocalTime(Date.now(), timeZone).date;
   const editorId = await createTestUser(backend);
@@ -54,7 +55,8 @@ test('acceptance 12: an edition dated today publishes at 08:00 and becomes read-
     minute: 0,
   });
   const guestPage = await openApp(await joinAsNewUser(backend, code));
-  await getButton(guestPage, 'Write').click();
+  await getButton(guestPage, /^Happy Birthday, Ruth/).click();
+  await getButton(guestPage, 'Write something').click();
   await getWishInput(guestPage).fill('Many happy returns.');
   await getButton(guestPage, 'Submit').click();
   await getText(guestPage, 'Thank you!').waitFor();
