@@ -21,6 +21,12 @@ type BenefitName = 'members' | 'guests' | 'photos' | 'styles' | (typeof EXTRAS)[
 /** A figure, or whether a feature is included. */
 type BenefitValue = string | boolean;
 
+/** A published edition takes no more guests and keeps its style. */
+function listBenefitNames({ isSpecialEdition, openIssue }: Circle): BenefitName[] {
+  if (!isSpecialEdition) return ['members', 'photos', 'styles', ...EXTRAS];
+  return openIssue ? ['guests', 'photos', 'styles'] : ['photos'];
+}
+
 function getValue(t: TFunction, circle: Circle, name: BenefitName): BenefitValue {
   const { memberLimit, photoRetentionDays, hasAllStyles, hasExtras } = getEntitlements(circle);
   if (name === 'members' || name === 'guests') return String(memberLimit);
@@ -66,9 +72,6 @@ export function BenefitTable({
   tier: ProductDefinition['tier'];
 }) {
   const { t } = useTranslation();
-  const names: BenefitName[] = circle.isSpecialEdition
-    ? ['guests', 'photos', 'styles']
-    : ['members', 'photos', 'styles', ...EXTRAS];
   const [freeName, paidName] = [t('plans.tiers.free'), t(`plans.tiers.${tier}`)];
 
   function describeValue(value: BenefitValue): string {
@@ -84,7 +87,7 @@ export function BenefitTable({
           <Cell value={freeName} />
           <Cell value={paidName} isPaid />
         </Row>
-        {names.map((name) => {
+        {listBenefitNames(circle).map((name) => {
           const title = t(`plans.benefits.${name}`);
           const freeValue = getValue(t, { ...circle, planTier: 'free' }, name);
           const paidValue = getValue(t, { ...circle, planTier: tier }, name);
@@ -112,5 +115,5 @@ export function BenefitTable({
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm + 2 },
   name: { flex: 1 },
-  cell: { width: '25%', alignItems: 'center' },
+  cell: { width: '27%', alignItems: 'center' },
 });

@@ -5,11 +5,11 @@ export const plans = {
   hero: {
     subscription: 'One plan for all of\n{{name}}',
     subscriptionMessage: 'One person pays, and everyone in the circle has it.',
-    special: 'Make {{name}} a keepsake',
+    special: 'Make it a keepsake',
     specialMessage: 'One payment for this edition. No subscription.',
     active: '{{name}} has {{tier}}',
     activeMessage: 'Everyone in the circle has it.',
-    activeSpecial: '{{name}} is a keepsake',
+    activeSpecial: 'This edition is a keepsake',
     activeSpecialMessage: 'Its photos stay for good. There is nothing more to pay.',
   },
   choose: 'Choose a plan',
