@@ -1,0 +1,227 @@
+import { AppError } from '@inkfold/core/errors';
+import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { ServicesContext } from '@/context/ServicesContext';
+import { SessionContext } from '@/context/SessionContext';
+import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { loadSession } from '@/state/Session';
+import { createMessage, createTypicalIssue, LEAD_STORY } from '@/test/support/createFullIssue';
+import { createWeeklyServices, listStoredDocuments } from '@/test/support/participationData';
+import { pressControl, typeText } from '@/test/support/renderApp';
+
+import { ItemActionsSheet } from './ItemActionsSheet';
+
+const CONTENT = createTypicalIssue({
+  lead: { ...LEAD_STORY, id: 'post', authorId: 'ben', photos: [] },
+  weeklyQuestion: {
+    authorId: '',
+    text: 'Which smell?',
+    answers: [{ ...createMessage('own', 'Anna', 'Toast.'), authorId: 'anna' }],
+  },
+  leadershipQuestions: [
+    { ...createMessage('lights', 'Ben', 'When?'), authorId: 'ben', audience: 'board', answers: [] },
+  ],
+});
+const POST = { type: 'post', id: 'post' };
+const QUESTION = { type: 'question', id: 'lights' };
+const OWN_ANSWER = { type: 'answer', id: 'own' };
+
+function TestReader({ session, target }) {
+  const [item, setItem] = useState(target);
+  const content = redactIssueContent(CONTENT, useHiddenItems('home'));
+  useEffect(() => session.outbox.start(), [session]);
+  return (
+    <>
+      <Button label={content.lead.isRemoved ? 'Hidden' : 'Open'} onPress={() => setItem(target)} />
+      <ItemActionsSheet
+        circleId="home"
+        content={content}
+        item={item}
+        onClose={() => setItem(null)}
+        onShareClipping={() => {}}
+      />
+      <ConfirmationSheet />
+    </>
+  );
+}
+
+/** Unmounting and rendering again is a restart. */
+async function renderSheet(services, target = POST) {
+  const session = await loadSession(services, 'anna');
+  const result = render(
+    <ServicesContext value={services}>
+      <SessionContext value={session}>
+        <TestReader session={session} target={target} />
+      </SessionContext>
+    </ServicesContext>,
+  );
+  await act(async () => {});
+  return result;
+}
+
+async function sendLetter(text) {
+  await pressControl(/^Write a letter/);
+  await typeText('Your letter', text);
+  await pressControl('Send letter');
+}
+
+function listActionTitles() {
+  return screen
+    .getAllByRole('button')
+    .map((button) => button.props.accessibilityLabel.split(',')[0])
+    .filter((title) => !['Open', 'Close'].includes(title));
+}
+
+describe('the offered actions', () => {
+  const REACTIONS = ['Send a heart', 'Write a letter to the editor'];
+  const REMOVE = 'Remove from the paper';
+
+  it.each([
+    [{ role: 'member' }, POST, [...REACTIONS, 'Share as a clipping', 'Report']],
+    [{ role: 'coEditor' }, POST, [...REACTIONS, 'Share as a clipping', 'Report', REMOVE]],
+    [{ role: 'guest', isSpecialEdition: true }, POST, ['Share as a clipping', 'Report']],
+    [{ role: 'member' }, OWN_ANSWER, [REMOVE]],
+    [{ role: 'member' }, QUESTION, ['Report']],
+    [{ role: 'editor' }, QUESTION, ['Answer this question', 'Report', REMOVE]],
+  ])('for %j on %j are %j', async (circleFields, target, expectedTitles) => {
+    await renderSheet(createWeeklyServices(circleFields), target);
+
+    expect(listActionTitles()).toEqual(expectedTitles);
+  });
+});
+
+describe('a heart', () => {
+  it('is stored under the post and user ids', async () => {
+    const services = createWeeklyServices();
+    await renderSheet(services);
+
+    await pressControl(/^Send a heart/);
+
+    expect(services.database.documents.get('reactions/post_anna')).toMatchObject({ kind: 'heart' });
+  });
+
+  it('is deleted by a second press', async () => {
+    const services = createWeeklyServices();
+    await renderSheet(services);
+    await pressControl(/^Send a heart/);
+
+    await pressControl(/^Heart sent/);
+
+    expect(listStoredDocuments(services, 'reactions')).toEqual([]);
+  });
+
+  it('stays once it is printed', async () => {
+    const services = createWeeklyServices();
+    const heart = { circleId: 'home', userId: 'anna', kind: 'heart', issueId: 'x', createdAt: 0 };
+    services.database.putDocument('reactions/post_anna', heart);
+    await renderSheet(services);
+
+    await pressControl('Heart sent, Already printed');
+
+    expect(listStoredDocuments(services, 'reactions')).toEqual([heart]);
+  });
+});
+
+describe('a letter', () => {
+  it('names the issue after the open one when sent after the cutoff', async () => {
+    await renderSheet(createWeeklyServices({ openIssue: { id: 'open', publishAt: 0 } }));
+
+    await sendLetter('Lovely!');
+
+    expect(await screen.findByText('Appears in No. 14')).toBeOnTheScreen();
+  });
+
+  it('is not sent with 501 characters', async () => {
+    const services = createWeeklyServices();
+    await renderSheet(services);
+
+    await sendLetter('x'.repeat(501));
+
+    expect(screen.getByText('Too long: at most 500 characters.')).toBeOnTheScreen();
+    expect(listStoredDocuments(services, 'reactions')).toEqual([]);
+  });
+
+  it('keeps its unsent text across a restart', async () => {
+    const services = createWeeklyServices();
+    const app = await renderSheet(services);
+    await pressControl(/^Write a letter/);
+    await typeText('Your letter', 'Half a tho');
+    app.unmount();
+
+    await renderSheet(services);
+    await pressControl(/^Write a letter/);
+
+    expect(screen.getByLabelText('Your letter')).toHaveDisplayValue('Half a tho');
+  });
+
+  it('arrives once when it is written and edited offline', async () => {
+    const services = createWeeklyServices();
+    await renderSheet(services);
+    await act(async () => services.connectivity.setOnline(false));
+    await sendLetter('Lovly!');
+    await pressControl('Edit letter');
+    await typeText('Your letter', 'Lovely!');
+    await pressControl('Save');
+
+    await act(async () => services.connectivity.setOnline(true));
+
+    await waitFor(() =>
+      expect(listStoredDocuments(services, 'reactions')).toMatchObject([{ text: 'Lovely!' }]),
+    );
+  });
+
+  it('is deleted after a confirmed withdrawal', async () => {
+    const services = createWeeklyServices();
+    await renderSheet(services);
+    await sendLetter('Lovely!');
+
+    await pressControl('Withdraw letter');
+    await pressControl('Withdraw');
+
+    expect(listStoredDocuments(services, 'reactions')).toEqual([]);
+  });
+
+  it('shows the reason and its text after a refusal', async () => {
+    const services = createWeeklyServices();
+    services.database.setDocument = () => Promise.reject(new AppError('permissionDenied', 'test'));
+    await renderSheet(services);
+
+    await sendLetter('Lovely!');
+
+    expect(await screen.findByText('Letter not sent')).toBeOnTheScreen();
+    expect(screen.getByText('Lovely!')).toBeOnTheScreen();
+  });
+});
+
+describe('a report', () => {
+  it('hides the item while offline', async () => {
+    const services = createWeeklyServices();
+    await renderSheet(services);
+    await act(async () => services.connectivity.setOnline(false));
+
+    await pressControl('Report');
+    await pressControl('Report and hide');
+
+    expect(screen.getByRole('button', { name: 'Hidden' })).toBeOnTheScreen();
+  });
+});
+
+describe('a removal', () => {
+  it.each([
+    ['Remove', [[{ circleId: 'home', targetType: 'post', targetId: 'post' }]]],
+    ['Cancel', []],
+  ])('answered with %s calls removeItem with %j', async (answer, expectedCalls) => {
+    const services = createWeeklyServices();
+    services.backend.handlers.removeItem = jest.fn(() => ({}));
+    await renderSheet(services);
+
+    await pressControl('Remove from the paper');
+    await pressControl(answer);
+
+    expect(services.backend.handlers.removeItem.mock.calls).toEqual(expectedCalls);
+  });
+});

@@ -1,0 +1,91 @@
+import { createIssueContent, createStory } from '../issue/createIssueContent';
+import { createMessageSchema } from './createMessageSchema';
+import { findOptionProblem } from './findOptionProblem';
+import { findPrintedItem } from './findPrintedItem';
+import { getPrintIssueNumber } from './getPrintIssueNumber';
+import { listEventOccurrences } from './listEventOccurrences';
+
+describe('getPrintIssueNumber', () => {
+  it.each([
+    [null, 1000, 1],
+    [{ number: 12 }, 1000, 13],
+    [{ number: 12 }, 1001, 14],
+  ])('with latestIssue %j, cutoff 1000 and sentAt %d returns %d', (latestIssue, sentAt, number) => {
+    expect(getPrintIssueNumber({ latestIssue, openIssue: { publishAt: 1000 } }, sentAt)).toBe(
+      number,
+    );
+  });
+});
+
+describe('createMessageSchema', () => {
+  it('normalizes line ends and blank runs before measuring', () => {
+    expect(createMessageSchema(4).parse(' a\r\n\r\n\r\n\r\nb ')).toBe('a\n\nb');
+  });
+
+  it.each([' \n ', 'abcde'])('rejects %j', (text) => {
+    expect(createMessageSchema(4).safeParse(text).success).toBe(false);
+  });
+});
+
+describe('findOptionProblem', () => {
+  it.each([
+    ['Hills', null],
+    ['  ', 'empty'],
+    ['x'.repeat(61), 'tooLong'],
+    [' the  COAST', 'duplicate'],
+  ])('for %j after "The coast" returns %s', (option, expectedProblem) => {
+    expect(findOptionProblem(['The coast', option], 1)).toBe(expectedProblem);
+  });
+});
+
+describe('findPrintedItem', () => {
+  const createMessage = (id) => ({ id, authorId: 'ben', text: id, isRemoved: false });
+  const content = createIssueContent({
+    lead: createStory({ id: 'removed', isRemoved: true }),
+    sections: [{ kind: 'stories', name: '', stories: [createStory({ id: 'story' })] }],
+    letterGroups: [{ letters: [createMessage('letter')] }],
+    weeklyQuestion: { answers: [createMessage('answer')] },
+    leadershipQuestions: [{ ...createMessage('question'), answers: [createMessage('reply')] }],
+  });
+
+  it.each([
+    ['post', 'story'],
+    ['letter', 'letter'],
+    ['answer', 'answer'],
+    ['answer', 'reply'],
+    ['question', 'question'],
+  ])('finds the %s with id %s', (type, id) => {
+    expect(findPrintedItem(content, { type, id })).toMatchObject({ type, id });
+  });
+
+  it('returns null for a removed item', () => {
+    expect(findPrintedItem(content, { type: 'post', id: 'removed' })).toBeNull();
+  });
+});
+
+describe('listEventOccurrences', () => {
+  it.each([
+    ['birthday', '1938-07-04', { date: '2027-07-04', dayCount: 175, yearCount: 89 }],
+    ['birthday', '2020-01-10', { date: '2027-01-10', dayCount: 0, yearCount: 7 }],
+    ['birthday', '2016-02-29', { date: '2027-02-28', dayCount: 49, yearCount: 11 }],
+    ['anniversary', '1977-01-09', { date: '2028-01-09', dayCount: 364, yearCount: 51 }],
+    ['workAnniversary', '2028-03-01', { date: '2028-03-01', dayCount: 416, yearCount: 0 }],
+    ['event', '2027-01-09', { date: '2027-01-09', dayCount: -1, yearCount: 0 }],
+  ])('returns the next occurrence of a %s on %s', (kind, date, expectedOccurrence) => {
+    expect(listEventOccurrences([{ id: 'a', kind, date }], '2027-01-10')).toMatchObject([
+      expectedOccurrence,
+    ]);
+  });
+
+  it('lists upcoming events soonest first, then past events latest first', () => {
+    const dates = ['2026-01-01', '2027-03-01', '2026-12-01', '2027-02-01'];
+    const events = dates.map((date) => ({ id: date, kind: 'event', date }));
+
+    expect(listEventOccurrences(events, '2027-01-10').map(({ id }) => id)).toEqual([
+      '2027-02-01',
+      '2027-03-01',
+      '2026-12-01',
+      '2026-01-01',
+    ]);
+  });
+});
