@@ -1,12 +1,9 @@
-import { showToast } from '@/state/toastStore';
-
 import { useAction, type Action } from './useAction';
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 
-/** A `useAction` for a control with no room for an error: a failure appears as a toast. */
+/** A `useAction` whose failure appears as a toast. */
 export function useToastAction<Args extends unknown[]>(
   perform: (...args: Args) => Promise<unknown>,
 ): Action<Args> {
-  const getErrorMessage = useErrorMessage();
-  return useAction(perform, (error) => showToast(getErrorMessage(error)));
+  return useAction(perform, useErrorToast());
 }

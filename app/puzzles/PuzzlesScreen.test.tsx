@@ -9,6 +9,8 @@ const SOLUTION =
   '123456789456789123789123456234567891567891234891234567345678912678912345912345678';
 const CLUE_FIELDS = { number: 1, row: 0, column: 0, authorId: 'ben' };
 const CONTENT = createTypicalIssue({
+  lead: null,
+  sections: [],
   crossword: {
     grid: ['CAT', 'O##', 'W##'],
     clues: [
@@ -31,14 +33,14 @@ async function openPuzzle(name, services = createWeeklyServices({}, CONTENT)) {
   return { app, services };
 }
 
-async function pressKeys(keys) {
-  for (const key of keys) await pressControl(key);
+function pressKeys(keys) {
+  for (const key of keys) fireEvent.press(screen.getByLabelText(key));
 }
 
 describe('the crossword', () => {
   it('marks a wrong letter after a check', async () => {
     await openPuzzle('Crossword');
-    await pressKeys('CU');
+    pressKeys('CU');
 
     await pressControl('Check and hints');
     await pressControl('Check my letters');
@@ -56,7 +58,7 @@ describe('the crossword', () => {
 
   it('keeps the other letters when a revision removes the selected clue', async () => {
     const { services } = await openPuzzle('Crossword');
-    await pressKeys('C');
+    pressKeys('C');
     const revised = redactIssueContent(CONTENT, [{ type: 'post', id: 'cat' }]);
 
     await act(async () => putLatestIssue(services, revised, 2));
@@ -70,7 +72,7 @@ describe('the Sudoku', () => {
   it('announces a repeated digit', async () => {
     await openPuzzle('Sudoku');
 
-    await pressKeys('9');
+    pressKeys('9');
 
     expect(screen.getByLabelText('Row 1, column 1, 9, repeated')).toBeOnTheScreen();
   });
@@ -78,9 +80,9 @@ describe('the Sudoku', () => {
   it('restores the notes when a digit is undone', async () => {
     await openPuzzle('Sudoku');
     await pressControl('Notes', 'radio');
-    await pressKeys('12');
+    pressKeys('12');
     await pressControl('Digits', 'radio');
-    await pressKeys('1');
+    pressKeys('1');
 
     await pressControl('Undo');
 
@@ -89,11 +91,11 @@ describe('the Sudoku', () => {
 
   it('is solved with entries from before a restart', async () => {
     const { app, services } = await openPuzzle('Sudoku');
-    await pressKeys('1');
+    pressKeys('1');
     app.unmount();
     await openPuzzle('Sudoku', services);
 
-    await pressKeys('2');
+    pressKeys('2');
 
     expect(screen.getByText('Solved!')).toBeOnTheScreen();
   });

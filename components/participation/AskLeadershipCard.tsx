@@ -9,8 +9,11 @@ import { useUnprintedQuestions } from '@/hooks/useContributions';
 import { sendQuestion } from '@/state/participation/contributionWrites';
 
 import { MessageEditor, type SentMessage } from './MessageEditor';
+import { MissedTextCards } from './MissedTextCards';
 import { TopicCard } from './TopicCard';
 import { usePrintHint } from './usePrintHint';
+
+const NEW_QUESTION_ID = 'new';
 
 export interface LeadershipCardProps {
   circle: Circle;
@@ -25,7 +28,7 @@ export function AskLeadershipCard({ circle, audience }: LeadershipCardProps) {
   const hint = `${usePrintHint(circle)} ${t('participation.leadership.withName')}`;
 
   function renderEditor(question?: SentMessage) {
-    const textKey = `${circle.id}/question/${question?.id ?? 'new'}`;
+    const textKey = `${circle.id}/question/${question?.id ?? NEW_QUESTION_ID}`;
     return (
       <MessageEditor
         key={textKey}
@@ -53,6 +56,11 @@ export function AskLeadershipCard({ circle, audience }: LeadershipCardProps) {
       kicker={t(`participation.leadership.${audience}`)}
       title={t('participation.leadership.prompt')}
     >
+      <MissedTextCards
+        circleId={circle.id}
+        form="question"
+        openIds={[NEW_QUESTION_ID, ...questions.map(({ id }) => id)]}
+      />
       {questions.map(renderEditor)}
       {renderEditor()}
     </TopicCard>

@@ -126,7 +126,7 @@ export function ItemActions({
           title={t('participation.removal.action')}
           isDestructive
           trailing={null}
-          onPress={remove.run}
+          onPress={() => void remove.run()}
         />
       )}
     </View>

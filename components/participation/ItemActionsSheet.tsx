@@ -12,6 +12,7 @@ import { useCircle } from '@/hooks/useCircles';
 
 import { ItemActions } from './ItemActions';
 import { ItemHeader } from './ItemHeader';
+import { RefusedWrites } from './RefusedWrites';
 
 interface ItemActionsSheetProps {
   circleId: string;
@@ -46,6 +47,7 @@ export function ItemActionsSheet({ circleId, content, item, ...handlers }: ItemA
       title={t('participation.item.allActions')}
       header={<ItemHeader circleId={circleId} item={shownItem} />}
     >
+      <RefusedWrites circleId={circleId} itemId={shownItem.id} />
       <ItemActions key={shownItem.id} {...ownCircle} {...handlers} item={shownItem} />
     </Sheet>
   );

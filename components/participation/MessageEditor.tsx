@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -32,6 +33,17 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
   const styles = useStyles();
   const session = useSession();
   const unsent = useUnsentText(formProps.textKey);
+  const [isEditing, setIsEditing] = useState(false);
+
+  async function sendText(text: string) {
+    await formProps.onSend(text);
+    setIsEditing(false);
+  }
+
+  function cancelEdit() {
+    unsent.clearText();
+    setIsEditing(false);
+  }
 
   const withdraw = useToastAction(async (target: SentMessage) => {
     const isConfirmed = await requestConfirmation({
@@ -43,7 +55,7 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
     if (isConfirmed) await withdrawContribution(session, kind, target);
   });
 
-  if (!message || unsent.text !== undefined) {
+  if (!message || isEditing || unsent.text !== undefined) {
     return (
       <MessageForm
         {...formProps}
@@ -52,7 +64,8 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
         label={t(`participation.${kind}.label`)}
         sendLabel={t(`participation.${kind}.send`)}
         savedText={message?.text}
-        onCancel={message && unsent.clearText}
+        onSend={sendText}
+        onCancel={message && cancelEdit}
       />
     );
   }
@@ -61,7 +74,7 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
       <AppText variant="prose" color="onPage" selectable>
         {message.text}
       </AppText>
-      <Row gap="xs" isWrapping style={styles.footer}>
+      <Row gap="xs" isWrapping>
         <Row style={styles.status}>
           <PrintStatusPill circle={circle} contribution={message} />
         </Row>
@@ -71,13 +84,13 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
               icon="pencil-outline"
               color="primary"
               label={t(`participation.${kind}.edit`)}
-              onPress={() => unsent.setText(message.text)}
+              onPress={() => setIsEditing(true)}
             />
             <IconButton
               icon="trash-can-outline"
               color="primary"
               label={t(`participation.${kind}.withdraw`)}
-              onPress={() => withdraw.run(message)}
+              onPress={() => void withdraw.run(message)}
             />
           </Row>
         )}
@@ -95,7 +108,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  footer: { justifyContent: 'space-between' },
   status: { maxWidth: '100%', paddingVertical: SPACING.sm },
-  actions: { marginRight: -SPACING.sm },
+  actions: { marginLeft: 'auto', marginRight: -SPACING.sm },
 }));

@@ -4,12 +4,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { appendDictation } from '@/components/composer/appendDictation';
+import { DictationButton } from '@/components/composer/DictationButton';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Hint } from '@/components/ui/Hint';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { CONTROL_HEIGHT } from '@/constants/layout';
+import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
 
@@ -56,7 +58,15 @@ export function MessageForm(props: MessageFormProps) {
         isLabelHidden
         multiline
         characterLimit={isCollapsed ? undefined : characterLimit}
+        numberOfLines={isCollapsed ? 1 : undefined}
         style={isCollapsed && styles.collapsedInput}
+        trailing={
+          <DictationButton
+            variant="icon"
+            language={props.language}
+            onText={(text) => field.setText(appendDictation(field.text, text))}
+          />
+        }
       />
       <Hint icon="lock-outline" text={props.hint} />
       <ErrorBanner error={send.error} />
@@ -82,6 +92,6 @@ export function MessageForm(props: MessageFormProps) {
 }
 
 const styles = StyleSheet.create({
-  collapsedInput: { minHeight: CONTROL_HEIGHT - 2, maxHeight: CONTROL_HEIGHT - 2 },
+  collapsedInput: { minHeight: CONTROL_HEIGHT - 2, paddingVertical: SPACING.lg - 1 },
   button: { flexGrow: 1 },
 });

@@ -13,7 +13,7 @@ import { useWeeklyTopics } from '@/hooks/useWeeklyTopics';
 
 import { AskLeadershipCard } from './AskLeadershipCard';
 import { LettersCard } from './LettersCard';
-import { MissedAnswerCards } from './MissedAnswerCards';
+import { MissedTextCards } from './MissedTextCards';
 import { OpenQuestionsCard } from './OpenQuestionsCard';
 import { PollCard } from './PollCard';
 import { WeeklyQuestionCard } from './WeeklyQuestionCard';
@@ -26,9 +26,10 @@ function WeeklyTopicCards({ circle }: Pick<OwnCircle, 'circle'>) {
   const isAnswerable = !isClosed && question?.text !== '';
   return (
     <>
-      <MissedAnswerCards
+      <MissedTextCards
         circleId={circle.id}
-        openQuestionId={isAnswerable ? issue.questionId : null}
+        form="weeklyAnswer"
+        openIds={isAnswerable ? [issue.questionId] : []}
       />
       {question && <WeeklyQuestionCard circle={circle} question={question} isClosed={isClosed} />}
       {poll && <PollCard circle={circle} poll={poll} isClosed={isClosed} />}

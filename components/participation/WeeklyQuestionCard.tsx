@@ -23,7 +23,13 @@ export function WeeklyQuestionCard({ circle, question, isClosed }: WeeklyQuestio
       )}
       {isClosed && <Hint icon="printer-outline" text={t('participation.weeklyQuestion.closed')} />}
       {!isRemoved && !isClosed && (
-        <AnswerEditor circle={circle} questionId={question.id} form="weeklyAnswer" isCompact />
+        <AnswerEditor
+          key={question.id}
+          circle={circle}
+          questionId={question.id}
+          form="weeklyAnswer"
+          isCompact
+        />
       )}
     </TopicCard>
   );

@@ -46,7 +46,7 @@ export function PuzzleCard({ kind, status, solvedLabel, onOpen, children }: Puzz
         {children}
       </View>
       <Column gap="xs" style={styles.texts}>
-        <AppText variant="heading" color="onPage" role="heading" maxFontSizeMultiplier={1.4}>
+        <AppText variant="subheading" color="onPage" role="heading" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
         <AppText variant="small" color="muted">

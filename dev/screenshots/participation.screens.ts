@@ -32,6 +32,7 @@ test('Newsroom cards', async ({ openApp, backend }) => {
     text: 'When will the floodlights on pitch two be repaired?',
     authorId: memberId,
     isPrinted: false,
+    createdAt: new Date(),
   });
   await publishIssue(backend, circleId);
   await setWeeklyTopics(backend, circle);
@@ -54,6 +55,7 @@ test('Newsroom cards', async ({ openApp, backend }) => {
   await setOffline(page, false);
   await getText(page, 'Waiting for a connection').waitFor({ state: 'hidden' });
   await getButton(page, 'Edit answer').click();
+  await answerField.fill('A lighthouse keeper, or else a vet.');
   await publishIssue(backend, circleId);
   await scrollToTop(getText(page, 'Your unsent answer'));
   await captureScreen(page, 'cards-missed-answer');

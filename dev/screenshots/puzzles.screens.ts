@@ -54,7 +54,8 @@ test('sudoku', async ({ openApp, backend }) => {
   await page.getByRole('radio', { name: 'Notes' }).click();
   await enterDigits(emptyCells[20], '2479');
   await page.getByRole('radio', { name: 'Digits' }).click();
-  await enterDigits(emptyCells[30], String((Number(sudoku.solution[emptyCells[30]]) % 9) + 1));
+  const rowGiven = sudoku.givens.slice(emptyCells[30] - (emptyCells[30] % 9)).match(/[1-9]/)[0];
+  await enterDigits(emptyCells[30], rowGiven);
   for (const index of emptyCells.slice(0, 8)) await enterDigits(index, sudoku.solution[index]);
   await captureScreen(page, 'sudoku');
   for (const index of emptyCells.slice(8)) await enterDigits(index, sudoku.solution[index]);

@@ -42,12 +42,16 @@ export const participation: typeof english = {
     removed: 'Diese Frage wurde entfernt. Mit der nächsten Ausgabe kommt eine neue.',
     closed: 'Die Ausgabe ist im Druck. Gleich kommt eine neue Frage.',
   },
-  missedAnswer: {
-    title: 'Deine nicht gesendete Antwort',
-    reason:
-      'Die Frage wurde geschlossen oder ersetzt, bevor du geantwortet hast. Du kannst deinen Text kopieren und für einen Beitrag verwenden.',
-    copy: 'Text kopieren',
-    copied: 'Text kopiert',
+  missedText: {
+    weeklyAnswer: {
+      title: 'Deine nicht gesendete Antwort',
+      reason:
+        'Die Frage wurde geschlossen oder ersetzt, bevor du geantwortet hast. Du kannst deinen Text kopieren und für einen Beitrag verwenden.',
+    },
+    question: {
+      title: 'Deine nicht gesendete Änderung',
+      reason: 'Deine Frage wurde gedruckt, bevor du die Änderung gespeichert hast.',
+    },
   },
   poll: {
     title: 'Umfrage',

@@ -13,7 +13,7 @@ export const puzzles: typeof english = {
   noneTitle: 'Diesmal keine Rätsel',
   noneMessage: 'In dieser Ausgabe gibt es keine. Viel Freude beim Lesen!',
   crossword: {
-    title: 'Kreuzworträtsel',
+    title: 'Kreuzwort\u00ADrätsel',
     description: 'Alle Wörter stehen in den Überschriften dieser Ausgabe.',
     omitted: 'Diesmal gibt es kein Kreuzworträtsel. Dafür braucht es mindestens vier Beiträge.',
     across: 'Waagerecht',

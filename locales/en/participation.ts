@@ -40,12 +40,16 @@ export const participation = {
     removed: 'This question was removed. A new one comes with the next issue.',
     closed: 'The issue has gone to press. A new question is on its way.',
   },
-  missedAnswer: {
-    title: 'Your unsent answer',
-    reason:
-      'The question closed or was replaced before you sent this. You can copy your text and use it in a post.',
-    copy: 'Copy text',
-    copied: 'Text copied',
+  missedText: {
+    weeklyAnswer: {
+      title: 'Your unsent answer',
+      reason:
+        'The question closed or was replaced before you sent this. You can copy your text and use it in a post.',
+    },
+    question: {
+      title: 'Your unsent change',
+      reason: 'Your question was printed before you saved this change.',
+    },
   },
   poll: {
     title: 'Poll',

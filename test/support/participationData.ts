@@ -4,15 +4,7 @@ import { HOUR_MS } from '@inkfold/core/time/durations';
 import { createTestServices } from '../fakes/createTestServices';
 import { putCircle, putUser } from './appData';
 import { createTypicalIssue } from './createFullIssue';
-
-const COVER = {
-  title: 'Home Times',
-  date: '2027-01-10',
-  language: 'en',
-  style: 'classic',
-  headline: 'Cat Found',
-  photo: null,
-};
+import { createLatestIssue } from './latestIssue';
 
 const ISSUE_FIELDS = {
   circleId: 'home',
@@ -52,7 +44,7 @@ export function putLatestIssue(services, content, revision = 1) {
     publishAt: Date.now(),
     partIds: [partId],
     revision,
-    cover: COVER,
+    cover: createLatestIssue().cover,
   });
 }
 
@@ -61,7 +53,7 @@ export function createWeeklyServices(circleFields = {}, content = createTypicalI
   const services = createTestServices();
   putUser(services);
   putCircle(services, {
-    latestIssue: { id: 'latest', number: 12, publishAt: Date.now(), revision: 1, cover: COVER },
+    latestIssue: createLatestIssue({ id: 'latest' }),
     ...circleFields,
   });
   putLatestIssue(services, content);
