@@ -80,7 +80,7 @@ export const circleSettings: typeof english = {
   members: {
     title: 'Mitglieder',
     summary: '{{count}} von {{limit}} Plätzen belegt',
-    search: 'Name oder Team suchen',
+    search: 'Name oder Team',
     searchByName: 'Namen suchen',
     you: '{{name}} (du)',
     joined: 'Dabei seit {{date}}',

@@ -72,7 +72,7 @@ export const circleSettings = {
   members: {
     title: 'Members',
     summary: '{{count}} of {{limit}} places taken',
-    search: 'Search by name or team',
+    search: 'Name or team',
     searchByName: 'Search by name',
     you: '{{name}} (you)',
     joined: 'Joined on {{date}}',
