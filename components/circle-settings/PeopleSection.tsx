@@ -69,8 +69,8 @@ export function PeopleSection({ circle, membership }: OwnCircle) {
         {isEditor && <ReportsRow circleId={circleId} />}
         {membership.role !== 'honoree' && (
           <ListRow
-            title={t('circleSettings.plan.title')}
-            subtitle={t(`circleSettings.plan.${circle.planTier}`)}
+            title={t('circleSettings.plan')}
+            subtitle={t(`plans.tiers.${circle.planTier}`)}
             icon="star-outline"
             onPress={() => navigation.navigate('Plans', { circleId })}
           />

@@ -61,13 +61,7 @@ export const circleSettings: typeof english = {
   },
   weekly: { title: 'Frage und Umfrage', hint: 'Frag diese Woche etwas in die Runde' },
   events: { title: 'Termine und Geburtstage', hint: 'Was im Kalender der Zeitung steht' },
-  plan: {
-    title: 'Tarif',
-    free: 'Kostenlos',
-    plus: 'Plus',
-    club: 'Verein & Firma',
-    special: 'Freigeschaltet',
-  },
+  plan: 'Tarif',
   invitations: {
     invite: 'Leute einladen',
     membersMayInvite: 'Alle dürfen einladen',

@@ -59,7 +59,7 @@ export const circleSettings = {
   },
   weekly: { title: 'Question and poll', hint: 'Ask everyone something this week' },
   events: { title: 'Dates and birthdays', hint: 'What the paper’s calendar prints' },
-  plan: { title: 'Plan', free: 'Free', plus: 'Plus', club: 'Club & Company', special: 'Unlocked' },
+  plan: 'Plan',
   invitations: {
     invite: 'Invite people',
     membersMayInvite: 'Members may invite',
