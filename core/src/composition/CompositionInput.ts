@@ -31,7 +31,7 @@ export interface Member extends Pick<Membership, 'displayName' | 'role'> {
   birthday: string | null;
 }
 
-/** Parts of an issue that come from outside the circle's new contributions, and print unchanged. */
+/** Parts of an issue that come from outside the circle's new contributions. */
 export type Supplements = Pick<
   IssueContent,
   'holiday' | 'weather' | 'almanac' | 'recall' | 'previousCrossword'

@@ -26,7 +26,8 @@ export function getDateInYear(date: string, year: number): string {
   return isValidDate(candidate) ? candidate : `${year}-02-28`;
 }
 
-function listEntries({ members, events }: CompositionInput): CalendarEntry[] {
+/** Returns the members' birthdays and events with the dates that they entered. */
+export function listCalendarEntries({ members, events }: CompositionInput): CalendarEntry[] {
   const birthdays = [...members].map(([userId, { displayName, birthday }]) => ({
     id: userId,
     createdBy: userId,
@@ -65,7 +66,7 @@ function findYearlyOccurrence(entry: CalendarEntry, input: CompositionInput): Ca
 
 /** Returns the birthdays and anniversaries not yet printed this year and the upcoming events, by date. */
 export function composeCalendar(input: CompositionInput): CalendarEntry[] {
-  const entries = listEntries(input).flatMap((entry) => {
+  const entries = listCalendarEntries(input).flatMap((entry) => {
     if (YEARLY_EVENT_KINDS.includes(entry.kind)) return findYearlyOccurrence(entry, input) ?? [];
     return entry.date >= input.date && entry.date <= input.calendarRange.endDate ? entry : [];
   });

@@ -5,6 +5,7 @@ import { generateCrossword } from '../puzzles/generateCrossword';
 import { generateQuiz } from '../puzzles/generateQuiz';
 import { generateSudoku } from '../puzzles/generateSudoku';
 import { composeCalendar } from './composeCalendar';
+import { composeHoliday } from './composeHoliday';
 import { composeLetterGroups } from './composeLetterGroups';
 import { composePoll } from './composePoll';
 import { composeQuestions } from './composeQuestions';
@@ -44,6 +45,7 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
     letterGroups: composeLetterGroups(input),
     poll: composePoll(input),
     calendar: composeCalendar(input),
+    holiday: composeHoliday(input),
     crossword: generateCrossword(stories, language, seed),
     sudoku: generateSudoku(seed),
     quiz: generateQuiz(stories, language, seed),

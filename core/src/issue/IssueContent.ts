@@ -157,7 +157,15 @@ export const issueContentSchema = z.object({
     })
     .nullable(),
   calendar: z.array(calendarEntrySchema),
-  holiday: z.object({ name: z.string(), date: dateSchema, dayCount: z.number() }).nullable(),
+  holiday: z
+    .object({
+      name: z.string(),
+      date: dateSchema,
+      dayCount: z.number(),
+      /** The event that a member entered. Absent for a public holiday. */
+      event: calendarEntrySchema.pick({ id: true, authorId: true }).optional(),
+    })
+    .nullable(),
   weather: weatherSchema.nullable(),
   almanac: almanacSchema.nullable(),
   recall: recallSchema.nullable(),

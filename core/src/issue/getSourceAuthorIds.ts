@@ -10,6 +10,7 @@ export function getSourceAuthorIds(content: IssueContent): string[] {
     ...(weeklyQuestion?.answers ?? []),
     ...leadershipQuestions.flatMap((question) => [question, ...question.answers]),
     ...content.calendar,
+    content.holiday?.event,
     content.recall,
     ...(content.crossword?.clues ?? []),
     ...(content.previousCrossword?.clues ?? []),

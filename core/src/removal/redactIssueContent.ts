@@ -1,6 +1,7 @@
 import { createStory } from '../issue/createIssueContent';
 import {
   listStories,
+  type CalendarEntry,
   type IssueContent,
   type LeadershipQuestion,
   type LetterGroup,
@@ -86,7 +87,7 @@ function redactQuiz(quiz: Quiz | null, stories: Story[], matcher: Matcher): Quiz
 
 /**
  * Returns `content` without the text, names and photos of `targets`. Stories, letters, answers and
- * questions stay as "removed" entries; clues, quiz questions, calendar entries and the recall go.
+ * questions stay as "removed" entries; clues, quiz questions, dates and the recall go.
  */
 export function redactIssueContent(
   content: IssueContent,
@@ -95,6 +96,8 @@ export function redactIssueContent(
   const matcher = createMatcher(targets);
   const quotesTarget = ({ postId, authorId }: Pick<CrosswordClue, 'postId' | 'authorId'>) =>
     matcher.hasItem('post', postId, authorId);
+  const isTargetEvent = ({ id, authorId }: Pick<CalendarEntry, 'id' | 'authorId'>) =>
+    matcher.hasItem('event', id, authorId);
   return {
     ...content,
     lead: content.lead && redactStory(content.lead, matcher),
@@ -107,9 +110,9 @@ export function redactIssueContent(
     leadershipQuestions: content.leadershipQuestions.map((question) =>
       redactLeadershipQuestion(question, matcher),
     ),
-    calendar: content.calendar.filter(
-      ({ id, authorId }) => !matcher.hasItem('event', id, authorId),
-    ),
+    calendar: content.calendar.filter((entry) => !isTargetEvent(entry)),
+    holiday:
+      content.holiday?.event && isTargetEvent(content.holiday.event) ? null : content.holiday,
     recall: content.recall && quotesTarget(content.recall) ? null : content.recall,
     crossword: redactCrossword(content.crossword, quotesTarget),
     previousCrossword: redactCrossword(content.previousCrossword, quotesTarget),

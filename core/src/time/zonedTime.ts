@@ -64,3 +64,7 @@ export function isDaytime(instant: number, timeZone: string): boolean {
 export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
 }
+
+export function countDays(startDate: string, endDate: string): number {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+}

@@ -2,7 +2,7 @@ import { getYear } from '@inkfold/core/composition/composeCalendar';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { Language } from '@inkfold/core/primitives';
-import { DAY_MS } from '@inkfold/core/time/durations';
+import { countDays } from '@inkfold/core/time/zonedTime';
 
 interface Holiday {
   name: string;
@@ -40,5 +40,5 @@ export async function findNextHoliday(
     .filter((candidate) => candidate.date >= date)
     .sort((first, second) => first.date.localeCompare(second.date));
   if (!holiday) return null;
-  return { ...holiday, dayCount: (Date.parse(holiday.date) - Date.parse(date)) / DAY_MS };
+  return { ...holiday, dayCount: countDays(date, holiday.date) };
 }

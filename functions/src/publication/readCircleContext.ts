@@ -23,14 +23,14 @@ type CircleContext = Omit<CompositionInput, keyof Contributions['documents']>;
 const MAX_EVENTS_PER_QUERY = 2000;
 
 /** Past one-off events are not read, so the cost does not grow with the circle's age. */
-async function listEvents(firestore: Firestore, circleId: string, date: string, endDate: string) {
+async function listEvents(firestore: Firestore, circleId: string, date: string) {
   const events = firestore
     .collection('events')
     .where('circleId', '==', circleId)
     .limit(MAX_EVENTS_PER_QUERY);
   const [yearlyEvents, upcomingEvents] = await Promise.all([
     listDocuments(eventSchema, events.where('kind', 'in', YEARLY_EVENT_KINDS)),
-    listDocuments(eventSchema, events.where('date', '>=', date).where('date', '<=', endDate)),
+    listDocuments(eventSchema, events.where('date', '>=', date)),
   ]);
   return [
     ...yearlyEvents,
@@ -52,7 +52,7 @@ export async function readCircleContext(
   const [members, teams, events, history, supplements] = await Promise.all([
     readMembers(firestore, circle.id),
     listDocuments(teamSchema, firestore.collection('teams').where('circleId', '==', circle.id)),
-    listEvents(firestore, circle.id, date, endDate),
+    listEvents(firestore, circle.id, date),
     readHistory(firestore, circle.id),
     circle.isSpecialEdition ? {} : readSupplements(services, circle, date),
   ]);

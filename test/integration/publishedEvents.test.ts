@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../../functions/src/shared/splitIntoChunks';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle } from '../support/documents';
-import { publishOpenIssue } from '../support/publication';
+import { publishOpenIssue, writeEvent } from '../support/publication';
 
 it('publishes with 2,000 of 2,001 yearly events whose ids have the maximum length', async () => {
   const backend = await createTestBackend();
@@ -25,4 +25,20 @@ it('publishes with 2,000 of 2,001 yearly events whose ids have the maximum lengt
   const content = await publishOpenIssue(backend, circleId);
 
   expect(content.calendar).toHaveLength(2000);
+});
+
+it("counts down to a member's holiday that is months ahead", async () => {
+  const backend = await createTestBackend();
+  const { circleId, editorId } = await createTestCircle(backend, { countries: [] });
+  await writeEvent(backend, {
+    circleId,
+    createdBy: editorId,
+    kind: 'holiday',
+    title: 'Summer break',
+    date: '2027-07-01',
+  });
+
+  const content = await publishOpenIssue(backend, circleId);
+
+  expect(content.holiday).toMatchObject({ name: 'Summer break', dayCount: 172 });
 });
