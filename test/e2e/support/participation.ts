@@ -69,13 +69,18 @@ export async function pressKeys(page, keys) {
   for (const key of keys) await getButton(page, key).click();
 }
 
-/** Returns the keys that solve each clue in turn. The cursor starts an answer at its first empty cell. */
+/**
+ * Returns the keys that solve each clue in turn. The cursor starts an answer at its first empty
+ * cell, and the keyboard closes as soon as the grid's last empty cell is filled.
+ */
 export function listCrosswordKeys(crossword) {
-  const filledCells = new Set();
+  const emptyCells = new Set(crossword.clues.flatMap((clue) => listClueCells(crossword, clue)));
   return listClues(crossword).map((clue) => {
     const cells = listClueCells(crossword, clue);
-    const startIndex = cells.findIndex((cell) => !filledCells.has(cell));
-    cells.forEach((cell) => filledCells.add(cell));
-    return startIndex < 0 ? '' : clue.answer.slice(startIndex);
+    const startIndex = cells.findIndex((cell) => emptyCells.has(cell));
+    const lastIndex = cells.findLastIndex((cell) => emptyCells.has(cell));
+    cells.forEach((cell) => emptyCells.delete(cell));
+    if (startIndex < 0) return '';
+    return clue.answer.slice(startIndex, emptyCells.size === 0 ? lastIndex + 1 : undefined);
   });
 }
