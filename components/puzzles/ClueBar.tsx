@@ -1,6 +1,6 @@
 import type { CrosswordClue } from '@inkfold/core/puzzles/puzzleSchemas';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,6 +10,8 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useIsTallWindow } from './PuzzleKey';
+
+const MAX_FONT_SCALE = 1.4;
 
 interface ClueBarProps {
   clue: CrosswordClue;
@@ -21,10 +23,11 @@ export function ClueBar({ clue, onStep }: ClueBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isTall = useIsTallWindow();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const heading = `${t(`puzzles.crossword.clueNames.${clue.dir}`, { number: clue.number })} · ${t('puzzles.crossword.letterCount', { count: clue.answer.length })}`;
   useAnnouncement(`${heading}. ${clue.text}`);
   return (
-    <Row style={[styles.bar, { height: isTall ? 128 : 88 }]}>
+    <Row style={[styles.bar, { height: isTall ? 128 * fontScale : 88 }]}>
       <IconButton
         icon="chevron-left"
         color="onPage"
@@ -32,10 +35,14 @@ export function ClueBar({ clue, onStep }: ClueBarProps) {
         onPress={() => onStep(-1)}
       />
       <ScrollView key={heading} style={styles.scroller} contentContainerStyle={styles.texts}>
-        <AppText variant="overline" color="warning" maxFontSizeMultiplier={1.3}>
+        <AppText variant="overline" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {heading}
         </AppText>
-        <AppText variant={isTall ? 'prose' : 'small'} color="onPage">
+        <AppText
+          variant={isTall ? 'prose' : 'small'}
+          color="onPage"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {clue.text}
         </AppText>
       </ScrollView>
