@@ -85,7 +85,7 @@ it('names the problem instead of submitting a headline over the limit', async ()
 
 it('shows a failed save', async () => {
   const services = await openComposer();
-  services.connectivity.setOnline(false);
+  await act(async () => services.connectivity.setOnline(false));
   services.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
 
   await typeText('Text', 'Sheep');
