@@ -25,6 +25,10 @@ export class ModelPostServer {
     return [...this.posts].map(([id, fields]) => postSchema.parse({ ...fields, id }));
   }
 
+  listStatusesAndBodies() {
+    return this.listPosts().map(({ status, body }) => [status, body]);
+  }
+
   listUnclaimedPosts() {
     return this.listPosts().filter(({ issueId }) => issueId === null);
   }

@@ -80,6 +80,18 @@ export class ModelPhone {
     throw new Error(`The sync did not settle within ${MAX_SETTLE_ROUND_COUNT} rounds`);
   }
 
+  async writeDraft(body, id = 'draft') {
+    this.drafts.openDraft(id, 'home');
+    await this.drafts.editFields(id, { body });
+  }
+
+  async submitPost(body) {
+    await this.writeDraft(body);
+    await this.drafts.submitDraft('draft');
+    await this.drafts.closeDraft('draft');
+    await this.settle();
+  }
+
   addPhoto(id, uri) {
     const result = { status: 'picked', photos: [{ uri }], unreadableCount: 0 };
     return this.drafts.pickPhotos(id, async () => result);

@@ -15,12 +15,12 @@ export const browserDictation: Dictation = {
     const status = localStorage.getItem('dictation');
     if (status === 'permissionDenied' || status === 'unavailable') return { status };
     const timer = setInterval(() => onLevel(Math.random()), LEVEL_INTERVAL_MS);
-    const discard = () => clearInterval(timer);
-    async function transcribe() {
-      discard();
+    const stopLevels = () => clearInterval(timer);
+    async function transcribeAudio() {
+      stopLevels();
       if (localStorage.getItem('dictation') === 'failure') throw new Error('Simulated failure');
       return TRANSCRIPTS[language];
     }
-    return { status: 'recording', recording: { transcribe, discard } };
+    return { status: 'recording', recording: { transcribe: transcribeAudio, discard: stopLevels } };
   },
 };
