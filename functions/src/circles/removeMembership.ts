@@ -10,20 +10,16 @@ import { findMembership, getMembershipsQuery, getSeatCount } from './memberships
 /** An honoree comes last, so that the gift survives the departure of everyone else. */
 const SUCCESSION_ORDER: Role[] = ['coEditor', 'member', 'guest', 'honoree'];
 
-/** Reads one role at a time, so a circle with a co-editor does not load and lock every membership. */
 async function findSuccessor(
   firestore: Firestore,
   circleId: string,
   transaction: Transaction,
 ): Promise<Membership | null> {
+  const memberships = getMembershipsQuery(firestore, circleId);
   for (const role of SUCCESSION_ORDER) {
-    const { docs } = await transaction.get(
-      getMembershipsQuery(firestore, circleId).where('role', '==', role),
-    );
-    const [longestServing] = docs
-      .map((snapshot) => parseSnapshot(membershipSchema, snapshot))
-      .sort((first, second) => first.joinedAt - second.joinedAt);
-    if (longestServing) return longestServing;
+    const query = memberships.where('role', '==', role).orderBy('joinedAt').limit(1);
+    const [longestServing] = (await transaction.get(query)).docs;
+    if (longestServing) return parseSnapshot(membershipSchema, longestServing);
   }
   return null;
 }
