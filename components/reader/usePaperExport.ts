@@ -82,7 +82,7 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
       return true;
     } catch (error) {
       if (signal.aborted) return false;
-      console.warn('Exporting the paper failed', error);
+      if (getErrorCode(error) === 'internal') console.warn('Exporting the paper failed', error);
       setState({ status: 'idle', error });
       return false;
     }
