@@ -1,6 +1,6 @@
 import { AppError } from '@inkfold/core/errors';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putUser } from '@/test/support/appData';
@@ -53,6 +53,13 @@ function putIssues(services, issueCount) {
     putIssue(services, { id: `issue-${number}`, number });
 }
 
+/** Returns the accessibility labels on the visible page, its paragraphs first. */
+function listParagraphTexts() {
+  return within(screen.getByTestId(/^paper-page-/))
+    .getAllByLabelText(/./)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+}
+
 function listArchiveNumbers() {
   return screen
     .UNSAFE_getAllByProps({ testID: 'archive-list' })[0]
@@ -70,17 +77,18 @@ describe('Reader', () => {
     expect(testIds).toEqual(['paper-page-2', 'paper-page-3', 'paper-page-4']);
   });
 
-  it('keeps the first headline of the page visible when the text grows', async () => {
+  it('keeps the first words of the page visible when the text grows', async () => {
     await openReader();
     await pressControl('Next page');
     await pressControl('Next page');
-    const headline = screen.getAllByRole('heading').find((heading) => heading.props['aria-label']);
+    const firstWords = listParagraphTexts()[0].slice(0, 12);
+    const counter = screen.getByText(/^Page 3 of/).props.children;
 
     await pressControl('Text size');
     for (let step = 0; step < 5; step++) await pressControl('Larger text');
-    await screen.findByText(/^Page \d+ of \d+$/, HIDDEN);
+    await waitFor(() => expect(screen.getByText(/^Page \d+ of/).props.children).not.toBe(counter));
 
-    expect(screen.getAllByLabelText(headline.props['aria-label']).length).toBeGreaterThan(0);
+    expect(listParagraphTexts().join(' ')).toContain(firstWords);
   });
 
   it('turns the page when read-aloud reaches the next one', async () => {
