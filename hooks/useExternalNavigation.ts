@@ -1,11 +1,17 @@
 import type { PushData } from '@inkfold/core/pushData';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { issueLinkStore } from '@/state/issueLinkStore';
+
+const ROUTE_NAMES = {
+  issuePublished: 'Reader',
+  report: 'Reports',
+  joinRefused: 'Plans',
+} satisfies Record<string, keyof ReactNavigation.RootParamList>;
 
 /** Opens the screen for a tapped notification or widget, also when that tap started the app. */
 export function useExternalNavigation(): void {
@@ -16,12 +22,13 @@ export function useExternalNavigation(): void {
 
   const openTarget = useEffectEvent(({ kind, circleId, issueId }: PushData) => {
     selection.setState({ circleId });
-    // Screens of another circle must not be reused with new params, so the stack is reset first.
-    const tab = kind === 'reminder' ? 'Newsroom' : 'Circles';
-    navigation.navigate('Tabs', { screen: tab }, { pop: true });
-    if (kind === 'issuePublished' && issueId) navigation.navigate('Reader', { circleId, issueId });
-    if (kind === 'report') navigation.navigate('Reports', { circleId });
-    if (kind === 'joinRefused') navigation.navigate('Plans', { circleId });
+    if (kind === 'reminder') {
+      navigation.navigate('Tabs', { screen: 'Newsroom' }, { pop: true });
+      return;
+    }
+    // Pushed above the current screen, so that a form in progress keeps its input.
+    const params = kind === 'issuePublished' ? { circleId, issueId } : { circleId };
+    navigation.dispatch(StackActions.push(ROUTE_NAMES[kind], params));
   });
 
   useEffect(() => notifications.watchTaps((data) => openTarget(data)), [notifications]);

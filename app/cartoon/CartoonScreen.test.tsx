@@ -162,6 +162,17 @@ it('repeats the same request after a timeout and a restart', async () => {
   expect(submitCartoon.mock.calls[1]).toEqual(submitCartoon.mock.calls[0]);
 });
 
+it('uses a new postId when the cartoon changes after a timeout', async () => {
+  const services = createServices();
+  const { submitCartoon } = services.backend.handlers;
+  submitCartoon.mockRejectedValueOnce(new AppError('timeout', 'No response'));
+  await openSuggestion(services);
+  await submitWithTitle('Rush Hour');
+  await typeText('Title', 'Slow Hour');
+  await pressControl('Submit');
+  expect(new Set(submitCartoon.mock.calls.map(([{ postId }]) => postId)).size).toBe(2);
+});
+
 it('shows a free circle the plans instead of the editor', async () => {
   await openNewsroom(createServices('free'));
   await pressControl('Take a look');

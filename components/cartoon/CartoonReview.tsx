@@ -55,6 +55,7 @@ export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     showToast(t(`cartoon.review.submitted.${kind}`));
     if (navigation.isFocused()) navigation.goBack();
+    else onEdit();
   });
   useBackHandler(!submit.isPending, onEdit);
 
@@ -65,7 +66,7 @@ export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
       editable: !submit.isPending,
       onChangeText(text: string) {
         field.setText(text);
-        draft.store.setState({ [name]: text });
+        draft.setText(name, text);
       },
     };
   }

@@ -14,7 +14,7 @@ export function usePanelImage(draft: CartoonDraft, panel: Panel) {
     return () => clearTimeout(timer);
   }, [panel, debouncedPanel]);
 
-  const { data, error, retry } = useAsyncData(debouncedPanel.uploadKey, () =>
+  const { data, error, retry } = useAsyncData(JSON.stringify(debouncedPanel), () =>
     draft.renderPanel(debouncedPanel),
   );
   const [base64, setBase64] = useState(data);

@@ -18,12 +18,13 @@ import { useTextField } from '@/hooks/useTextField';
 interface DraftReviewProps {
   notes: ArticleText;
   draft: ArticleText;
+  onEdit(text: ArticleText): void;
   onAccept(text: ArticleText): void;
   onDiscard(): void;
 }
 
 /** The notes and the draft: in two columns where the width allows, else one above the other. */
-export function DraftReview({ notes, draft, onAccept, onDiscard }: DraftReviewProps) {
+export function DraftReview({ notes, draft, onEdit, onAccept, onDiscard }: DraftReviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
@@ -31,10 +32,17 @@ export function DraftReview({ notes, draft, onAccept, onDiscard }: DraftReviewPr
   const headline = useTextField(postContentSchema.shape.headline, draft.headline);
   const body = useTextField(postContentSchema.shape.body.trim().min(1), draft.body);
 
+  function editText(change: Partial<ArticleText>) {
+    const text = { ...draft, ...change };
+    headline.setText(text.headline);
+    body.setText(text.body);
+    onEdit(text);
+  }
+
   function acceptText() {
     const validHeadline = headline.validate();
     const validBody = body.validate();
-    if (validHeadline === null || validBody === null) return;
+    if (validHeadline === null || validBody === null) return setIsEditing(true);
     onAccept({ headline: validHeadline, body: validBody });
   }
 
@@ -52,13 +60,18 @@ export function DraftReview({ notes, draft, onAccept, onDiscard }: DraftReviewPr
           <Pill icon="creation-outline" tone="warning" label={t('device.drafting.suggestion')} />
           {isEditing ? (
             <>
-              <TextField label={t('device.drafting.headline')} {...headline.inputProps} />
+              <TextField
+                label={t('device.drafting.headline')}
+                {...headline.inputProps}
+                onChangeText={(text) => editText({ headline: text })}
+              />
               <TextField
                 label={t('device.drafting.body')}
                 multiline
                 characterLimit={LIMITS.bodyLength}
                 style={styles.bodyInput}
                 {...body.inputProps}
+                onChangeText={(text) => editText({ body: text })}
               />
             </>
           ) : (

@@ -61,6 +61,17 @@ it('applies the draft as edited', async () => {
   expect(onApply.mock.calls).toEqual([[{ ...DRAFT, headline: 'Rush Hour' }]]);
 });
 
+it('keeps an edited draft when the sheet is closed and reopened', async () => {
+  const { generateDraft, onApply } = renderButton();
+  await pressControl('Draft with AI');
+  await pressControl('Edit');
+  await typeText('Suggested headline', 'Rush Hour');
+  await pressControl('Close');
+  await acceptDraft();
+  expect(generateDraft).toHaveBeenCalledTimes(1);
+  expect(onApply.mock.calls).toEqual([[{ ...DRAFT, headline: 'Rush Hour' }]]);
+});
+
 it('restores the notes on undo', async () => {
   const { onApply } = renderButton();
   await acceptDraft();

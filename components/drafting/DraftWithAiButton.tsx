@@ -27,6 +27,8 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
   const [isOpen, setIsOpen] = useState(false);
   const [requestCount, setRequestCount] = useState(0);
   const [undo, setUndo] = useState<{ notes: ArticleText; accepted: ArticleText } | null>(null);
+  // Outlasts the sheet, so that closing it by accident loses nothing that was typed.
+  const [editedDraft, setEditedDraft] = useState<ArticleText | null>(null);
   const draft = useAsyncData(requestCount > 0 ? String(requestCount) : null, () =>
     draftArticle(drafting, request),
   );
@@ -37,14 +39,19 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
   function startDraft() {
     const problem = findNotesProblem(notes);
     if (problem) return showToast(t(`device.drafting.${problem}`, { limit: LIMITS.bodyLength }));
-    setRequestCount(requestCount + 1);
+    if (!editedDraft) setRequestCount(requestCount + 1);
     setIsOpen(true);
+  }
+
+  function endReview() {
+    setEditedDraft(null);
+    setIsOpen(false);
   }
 
   function acceptDraft(accepted: ArticleText) {
     setUndo({ notes, accepted });
     onApply(accepted);
-    setIsOpen(false);
+    endReview();
   }
 
   async function restoreNotes() {
@@ -74,9 +81,10 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
         {draft.data ? (
           <DraftReview
             notes={undo?.notes ?? notes}
-            draft={draft.data}
+            draft={editedDraft ?? draft.data}
+            onEdit={setEditedDraft}
             onAccept={acceptDraft}
-            onDiscard={() => setIsOpen(false)}
+            onDiscard={endReview}
           />
         ) : (
           <DraftProgress

@@ -16,14 +16,11 @@ import { loadPersistedStore } from '../loadPersistedStore';
 import { getCirclePath } from '../storagePaths';
 import { PanelImageCache } from './PanelImageCache';
 
-const panelSchema = panelSettingsSchema.extend({
-  id: z.string(),
-  /** Replaced on each change, because the server keeps the first upload of a key. */
-  uploadKey: z.string(),
-});
+const panelSchema = panelSettingsSchema.extend({ id: z.string() });
 export type Panel = z.infer<typeof panelSchema>;
 
 const stateSchema = z.object({
+  /** Replaced on each change, because the server keeps the first content that it gets for an id. */
   postId: z.string(),
   headline: z.string(),
   caption: z.string(),
@@ -68,17 +65,19 @@ export class CartoonDraft {
   async addPanel(photoUri: string): Promise<string> {
     const id = randomUUID();
     await this.services.files.copyFrom(photoUri, this.getPhotoPath(id));
-    const panel = { ...DEFAULT_PANEL_SETTINGS, id, uploadKey: randomUUID() };
+    const panel = { ...DEFAULT_PANEL_SETTINGS, id };
     this.setPanels((panels) => [...panels, panel]);
     return id;
   }
 
   updatePanel(id: string, settings: Partial<PanelSettings>): void {
     this.setPanels((panels) =>
-      panels.map((panel) =>
-        panel.id === id ? { ...panel, ...settings, uploadKey: randomUUID() } : panel,
-      ),
+      panels.map((panel) => (panel.id === id ? { ...panel, ...settings } : panel)),
     );
+  }
+
+  setText(fieldName: 'headline' | 'caption', text: string): void {
+    this.store.setState({ [fieldName]: text, postId: randomUUID() });
   }
 
   movePanel(panel: Panel, index: number): void {
@@ -109,16 +108,17 @@ export class CartoonDraft {
     const { backend } = this.services;
     const { postId, headline, caption, panels } = this.store.getState();
     const target = { circleId: this.circleId, postId };
+    const getPhotoKey = (panel: Panel) => `${postId}-${panel.id}`;
     for (const panel of panels) {
       const base64 = await this.renderPanel(panel);
-      await backend.call(uploadPhotoContract, { ...target, key: panel.uploadKey, base64 });
+      await backend.call(uploadPhotoContract, { ...target, key: getPhotoKey(panel), base64 });
     }
     await backend.call(submitCartoonContract, {
       ...target,
       kind: getCartoonKind(panels),
       headline: normalizeLine(headline),
       body: normalizeLine(caption),
-      photoKeys: panels.map((panel) => panel.uploadKey),
+      photoKeys: panels.map(getPhotoKey),
     });
     this.store.setState(createEmptyState());
     await this.services.files.deleteDirectory(this.path);
@@ -129,6 +129,6 @@ export class CartoonDraft {
   }
 
   private setPanels(update: (panels: Panel[]) => Panel[]): void {
-    this.store.setState(({ panels }) => ({ panels: update(panels) }));
+    this.store.setState(({ panels }) => ({ panels: update(panels), postId: randomUUID() }));
   }
 }

@@ -56,7 +56,7 @@ export const submitCartoonContract = {
       postId: idSchema,
       kind: z.enum(['cartoon', 'comic']),
       headline: textSchema.max(LIMITS.headlineLength),
-      /** The caption and the speech. */
+      /** The caption. Speech bubbles are part of the panels. */
       body: textSchema.max(LIMITS.bodyLength),
       photoKeys: z.array(idSchema),
     })

@@ -22,7 +22,7 @@ export type PostKind = z.infer<typeof postKindSchema>;
 export const postContentSchema = z.object({
   kind: postKindSchema,
   headline: z.string().max(LIMITS.headlineLength),
-  /** For a recipe, the steps. For a cartoon or comic, the caption and the speech. */
+  /** For a recipe, the steps. For a cartoon or comic, the caption. */
   body: z.string().max(LIMITS.bodyLength),
   photoKeys: z.array(z.string()).max(LIMITS.photosPerPost),
   teamId: z.string().nullable(),

@@ -15,18 +15,31 @@ import { COLORS } from '@/constants/colors';
 export const SPEECH_FONT_FAMILY = 'Speech';
 
 // Lengths are fractions of the panel's side.
-const FONT_SIZE = 0.058;
+const FONT_SIZE = 0.064;
 const MAX_TEXT_WIDTH = 0.56;
 const MIN_TEXT_WIDTH = 0.1;
+const WIDTH_STEP = 0.03;
 const PADDING = 0.034;
 const MARGIN = 0.035;
 const OUTLINE_WIDTH = 0.007;
 const TAIL_LENGTH = 0.085;
 const TAIL_WIDTH = 0.06;
 
+/** Returns the least width that needs no more lines than the widest bubble, so that lines are even. */
+function findBalancedWidth(paragraph: SkParagraph, size: number): number {
+  let width = MAX_TEXT_WIDTH;
+  paragraph.layout(width * size);
+  const height = paragraph.getHeight();
+  for (; width - WIDTH_STEP > MIN_TEXT_WIDTH; width -= WIDTH_STEP) {
+    paragraph.layout((width - WIDTH_STEP) * size);
+    if (paragraph.getHeight() > height) break;
+  }
+  return width * size;
+}
+
 /** Characters that the font lacks, such as emoji, come from the phone's fonts. */
 function layoutSpeech(speech: string, fonts: SkTypefaceFontProvider, size: number) {
-  const paragraph: SkParagraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, fonts)
+  const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, fonts)
     .pushStyle({
       color: Skia.Color(COLORS.light.onSheet),
       fontFamilies: [SPEECH_FONT_FAMILY],
@@ -35,7 +48,7 @@ function layoutSpeech(speech: string, fonts: SkTypefaceFontProvider, size: numbe
     })
     .addText(speech)
     .build();
-  paragraph.layout(MAX_TEXT_WIDTH * size);
+  paragraph.layout(findBalancedWidth(paragraph, size));
   const textWidth = Math.max(MIN_TEXT_WIDTH * size, Math.ceil(paragraph.getLongestLine()) + 1);
   paragraph.layout(textWidth);
   return { paragraph, textWidth };
