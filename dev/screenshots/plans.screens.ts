@@ -79,7 +79,7 @@ test('yearbook', async ({ openApp, backend }) => {
   await publishIssue(backend, circleId);
   const page = await openApp(editorId);
   await openYearbook(page);
-  await getButton(page, 'See plans').waitFor();
+  await getButton(page, 'See the plans').waitFor();
   await captureScreen(page, 'yearbook-free');
   await backend.services.firestore.doc(`circles/${circleId}`).update({ planTier: 'plus' });
   await getButton(page, 'Make the yearbook').waitFor();

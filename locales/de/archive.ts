@@ -4,10 +4,10 @@ export const archive: typeof english = {
   new: 'Neu',
   yearbook: 'Jahrbuch',
   emptyTitle: 'Noch keine Ausgabe',
-  emptyMessage: 'Hier wird jede Ausgabe aufbewahrt.',
-  emptyMessageWithDate: 'Die erste erscheint am {{date}}. Hier wird jede Ausgabe aufbewahrt.',
+  emptyMessage: 'Hier sammeln sich alle eure Ausgaben.',
+  emptyMessageWithDate: 'Die erste erscheint am {{date}}. Hier sammeln sich alle eure Ausgaben.',
   openNewsroom: 'Für die erste Ausgabe schreiben',
-  olderOffline: 'Ältere Ausgaben erscheinen, sobald du wieder online bist.',
+  olderOffline: 'Ältere Ausgaben siehst du, sobald du wieder online bist.',
   photoLimit:
     'Fotos bleiben {{dayCount}} Tage, Texte für immer. Tippe hier, um auch die Fotos zu behalten.',
 };

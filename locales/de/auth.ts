@@ -1,16 +1,16 @@
 import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
-  tagline: 'Eine echte Zeitung, geschrieben von deinen Leuten. Jede Woche neu.',
+  tagline: 'Eine echte Zeitung von euch, für euch. Jede Woche neu.',
   invited: 'Du bist eingeladen. Melde dich an und mach mit.',
   email: 'E-Mail',
   emailPlaceholder: 'du@beispiel.de',
   emailInvalid: 'Gib deine E-Mail-Adresse ein, etwa name@beispiel.de.',
   sendCode: 'Code schicken',
-  sample: 'In einer Probeausgabe blättern',
+  sample: 'In der Probeausgabe blättern',
   privacy: 'Ohne Werbung, ohne Tracking. Nur dein Kreis liest mit.',
   code: {
-    title: 'Sieh in dein Postfach',
+    title: 'Schau in dein Postfach',
     sentTo: 'Wir haben einen sechsstelligen Code an {{email}} geschickt. Er gilt 10 Minuten.',
     label: 'Anmeldecode',
     incomplete: 'Der Code hat sechs Ziffern.',

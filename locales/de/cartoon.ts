@@ -22,12 +22,12 @@ export const cartoon: typeof english = {
     camera: 'Foto aufnehmen',
     permissionDenied:
       'Inkfold darf nicht auf Kamera oder Fotos zugreifen. Du kannst es in den Einstellungen deines Handys erlauben.',
-    unreadable: 'Ein Foto war nicht lesbar und wurde ausgelassen.',
-    expired: 'Dieses Foto ist nicht mehr verfügbar. Bitte wähle ein anderes.',
+    unreadable: 'Ein Foto ließ sich nicht öffnen und fehlt deshalb.',
+    expired: 'Dieses Foto ist nicht mehr verfügbar. Bitte wähl ein anderes.',
   },
   crop: {
     title: 'Ausschnitt',
-    hint: 'Zieh und zoome. Große Gesichter gelingen am besten.',
+    hint: 'Schieb das Foto zurecht. Gesichter aus der Nähe gelingen am besten.',
     zoom: 'Vergrößerung',
     left: 'Foto nach links schieben',
     right: 'Foto nach rechts schieben',
@@ -54,7 +54,7 @@ export const cartoon: typeof english = {
     title: 'Ein letzter Blick',
     headline: 'Titel',
     caption: 'Bildunterschrift (optional)',
-    secret: 'Bis {{time}} siehst nur du das.',
+    secret: 'Bis {{time}} kannst nur du das sehen.',
     edit: 'Ändern',
     submit: 'Einreichen',
     submitted: {
@@ -66,11 +66,11 @@ export const cartoon: typeof english = {
     withPhoto: 'Dein neuestes Foto, in Tusche. Fehlt nur noch die Pointe.',
     withoutPhoto: 'Mach aus einem deiner Fotos eine Zeichnung für die nächste Ausgabe.',
     free: 'Dein neuestes Foto, in Tusche. Mit einem Tarif kommt es in die Zeitung.',
-    accept: 'Cartoon machen',
+    accept: 'Cartoon zeichnen',
     learnMore: 'Ansehen',
   },
   offer: {
-    title: 'Eine Witzseite für eure Zeitung',
+    title: 'Eine Humorseite für eure Zeitung',
     message: 'Cartoons und Comics gibt es in den Tarifen Plus und Club.',
     drawings: 'Deine Fotos als Tuschezeichnung, direkt auf dem Handy',
     comics: 'Sprechblasen und Comics mit bis zu vier Bildern',

@@ -22,7 +22,7 @@ export const circleSettings: typeof english = {
     moved: 'Die nächste Ausgabe erscheint am {{date}}',
   },
   style: {
-    hint: 'Frühere Ausgaben behalten ihren Stil. Nur Großdruck gilt sofort für alle.',
+    hint: 'Frühere Ausgaben behalten ihren Stil. Nur Großdruck gilt auch für sie.',
   },
   language: { title: 'Sprache der Zeitung' },
   countries: {
@@ -34,7 +34,7 @@ export const circleSettings: typeof english = {
     limit: 'Du kannst höchstens {{limit}} Länder wählen. Entferne zuerst eines.',
   },
   location: {
-    title: 'Sonnenzeiten',
+    title: 'Sonnenauf- und -untergang',
     off: 'Ungefähren Ort hinzufügen',
     on: 'Bei {{latitude}}, {{longitude}}',
     north: '{{degrees}}° N',
@@ -52,7 +52,7 @@ export const circleSettings: typeof english = {
   logo: {
     title: 'Firmenlogo',
     off: 'Für den Zeitungskopf im Stil Business',
-    on: 'Steht im Zeitungskopf des Stils Business',
+    on: 'Steht im Stil Business im Zeitungskopf',
     message: 'Im Stil Business steht euer Logo ab der nächsten Ausgabe im Zeitungskopf.',
     choose: 'Bild auswählen',
     remove: 'Logo entfernen',
@@ -60,7 +60,7 @@ export const circleSettings: typeof english = {
       'Inkfold darf deine Fotos nicht sehen. Du kannst das in den Einstellungen deines Handys erlauben.',
   },
   weekly: { title: 'Frage und Umfrage', hint: 'Frag diese Woche etwas in die Runde' },
-  events: { title: 'Termine und Geburtstage', hint: 'Was im Kalender der Zeitung steht' },
+  events: { title: 'Geburtstage und Termine', hint: 'Was im Kalender der Zeitung steht' },
   plan: 'Tarif',
   invitations: {
     invite: 'Leute einladen',
@@ -68,7 +68,7 @@ export const circleSettings: typeof english = {
     membersMayInviteHint: 'Sonst sieht nur die Redaktionsleitung den Code',
     validity: 'Ein Code gilt',
     days30: '30 Tage',
-    days365: 'Ein Jahr',
+    days365: '1 Jahr',
   },
   ownName: { title: 'Dein Name hier', hint: 'Dieser Name gilt nur in dieser Zeitung.' },
   members: {
@@ -80,10 +80,10 @@ export const circleSettings: typeof english = {
     joined: 'Dabei seit {{date}}',
     coEditorHint: 'Ändert Einstellungen, lädt ein und entscheidet über Meldungen',
     handOver: 'Leitung übergeben',
-    handOverHint: 'Du wirst Stellvertretung',
+    handOverHint: 'Du übernimmst die Stellvertretung',
     handOverTitle: 'Leitung an {{name}} übergeben?',
     handOverMessage:
-      'Du wirst Stellvertretung. Nur {{name}} kann dann Rollen ändern oder die Zeitung löschen.',
+      'Du übernimmst die Stellvertretung. Nur {{name}} kann dann Rollen ändern oder die Zeitung löschen.',
     handedOver: '{{name}} leitet jetzt die Redaktion',
     remove: 'Aus dem Kreis entfernen',
     removeTitle: '{{name}} entfernen?',
@@ -94,8 +94,8 @@ export const circleSettings: typeof english = {
   },
   removedMembers: {
     title: 'Entfernte Mitglieder',
-    hint: 'Tipp auf einen Namen, um die Person wieder zuzulassen.',
-    emptyTitle: 'Niemand ist ausgesperrt',
+    hint: 'Tippe auf einen Namen, um die Person wieder zuzulassen.',
+    emptyTitle: 'Niemand wurde entfernt',
     emptyMessage: 'Entfernte Mitglieder stehen hier, damit du sie wieder zulassen kannst.',
     removedOn: 'Entfernt am {{date}}',
     allow: 'Wieder zulassen',
@@ -120,7 +120,7 @@ export const circleSettings: typeof english = {
     addMember: 'Jemanden aufnehmen',
     removeMember: '{{name}} aus dem Team nehmen',
     delete: 'Team löschen',
-    deleteTitle: '{{name}} löschen?',
+    deleteTitle: '„{{name}}“ löschen?',
     deleteMessage:
       'Die Mitglieder bleiben im Kreis, nur ohne Team. Gedruckte Ausgaben ändern sich nicht.',
   },
@@ -136,7 +136,7 @@ export const circleSettings: typeof english = {
     reasons: 'Grund der Meldung',
     noReason: 'Ohne Begründung',
     byline: 'Von {{name}}',
-    itemRemoved: 'Das wurde aus der Zeitung entfernt.',
+    itemRemoved: 'Dieser Inhalt wurde aus der Zeitung entfernt.',
     emptyTitle: {
       open: 'Alles in Ordnung',
       kept: 'Noch nichts behalten',
@@ -151,7 +151,8 @@ export const circleSettings: typeof english = {
       kept: {
         action: 'Behalten',
         title: 'Soll das bleiben?',
-        message: 'Es bleibt in der Zeitung. Wer es gemeldet hat, sieht es weiterhin nicht.',
+        message:
+          'Der Inhalt bleibt in der Zeitung. Wer ihn gemeldet hat, sieht ihn weiterhin nicht.',
         confirm: 'In der Zeitung lassen',
         done: 'Bleibt in der Zeitung',
       },
@@ -159,7 +160,7 @@ export const circleSettings: typeof english = {
         action: 'Entfernen',
         title: 'Wirklich entfernen?',
         message:
-          'Es verschwindet aus allen Ausgaben, samt Fotos und Zitaten daraus. Das lässt sich nicht rückgängig machen.',
+          'Der Inhalt verschwindet aus allen Ausgaben, samt Fotos und Zitaten daraus. Das lässt sich nicht rückgängig machen.',
         confirm: 'Für alle entfernen',
         done: 'Aus der Zeitung entfernt',
       },
@@ -167,7 +168,7 @@ export const circleSettings: typeof english = {
   },
   leave: {
     action: 'Kreis verlassen',
-    title: '{{name}} verlassen?',
+    title: '„{{name}}“ verlassen?',
     message:
       'Du kannst die Ausgaben dann nicht mehr lesen. Deine gedruckten Beiträge bleiben, ungedruckte erscheinen nicht.',
     successorMessage:
@@ -176,14 +177,14 @@ export const circleSettings: typeof english = {
       'Du bist das letzte Mitglied. Die Zeitung wird deshalb mit allen Ausgaben und Fotos gelöscht. Das lässt sich nicht rückgängig machen.',
     successorTitle: 'Wer übernimmt die Leitung?',
     confirm: 'Verlassen',
-    done: 'Du hast {{name}} verlassen',
+    done: 'Du hast „{{name}}“ verlassen',
   },
   deletion: {
     action: 'Zeitung löschen',
-    title: '{{name}} löschen?',
+    title: '„{{name}}“ löschen?',
     message:
       'Alle Ausgaben, Beiträge und Fotos werden für alle Mitglieder gelöscht. Das lässt sich nicht rückgängig machen. Ein Abo läuft weiter, bis es im Store gekündigt wird.',
     confirm: 'Für alle löschen',
-    done: '{{name}} wurde gelöscht',
+    done: '„{{name}}“ wurde gelöscht',
   },
 };

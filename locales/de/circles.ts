@@ -9,14 +9,14 @@ export const circles: typeof english = {
   joinHint: 'Jemand hat dich eingeladen',
   createEdition: 'Sonderausgabe anlegen',
   createEditionHint: 'Zu Geburtstag, Hochzeit oder Abschied',
-  emptyTitle: 'Ran an die Druckerpresse',
+  emptyTitle: 'Bereit für die Nr. 1?',
   emptyMessage:
     'Alle schicken ein Foto und ein paar Zeilen. Einmal pro Woche wird daraus eure Zeitung.',
   placeholderTitle: 'Dein Blatt',
   comingSoon: 'Demnächst',
   new: 'Neu · {{number}}',
   readNow: 'Jetzt lesen',
-  next: 'Nächste: {{time}}',
+  next: 'Nächste Ausgabe: {{time}}',
   outIn: 'Noch {{duration}}',
   printing: 'Wird gedruckt',
   publishedOn: 'Erschienen am {{date}}',
@@ -51,10 +51,10 @@ export const circles: typeof english = {
   },
   invite: {
     title: 'Einladen',
-    banner: 'Schreibende gesucht',
-    pitch: 'Erfahrung ist nicht nötig.\nEin Foto und ein paar Zeilen genügen.',
+    banner: 'Verstärkung gesucht',
+    pitch: 'Keine Vorkenntnisse nötig.\nEin Foto und ein paar Zeilen genügen.',
     guestPitch:
-      'Schick einen Wunsch oder eine Erinnerung.\nBis zum großen Tag bleibt alles geheim.',
+      'Schick einen Glückwunsch oder eine Erinnerung.\nBis zum großen Tag bleibt alles geheim.',
     qrLabel: 'QR-Code der Einladung',
     validUntil: 'Gültig bis {{date}}',
     share: 'Einladung teilen',
@@ -62,7 +62,7 @@ export const circles: typeof english = {
     message:
       'Mach mit bei unserer privaten Zeitung „{{name}}“. Ein Foto und ein paar Zeilen genügen.\n{{link}}\nCode: {{code}}',
     guestMessage:
-      'Wir machen eine Überraschungszeitung: „{{name}}“. Schick einen Wunsch oder eine Erinnerung.\n{{link}}\nCode: {{code}}',
+      'Wir machen eine Überraschungszeitung: „{{name}}“. Schick einen Glückwunsch oder eine Erinnerung.\n{{link}}\nCode: {{code}}',
     copy: 'Code kopieren',
     copied: 'Code kopiert',
     regenerate: 'Neuen Code erstellen',
@@ -73,7 +73,7 @@ export const circles: typeof english = {
   },
   joining: {
     title: 'Einer Zeitung beitreten',
-    message: 'Tipp den Code aus deiner Einladung ein oder füg die ganze Nachricht ein.',
+    message: 'Gib den Code aus deiner Einladung ein. Du kannst auch die ganze Nachricht einfügen.',
     label: 'Einladungscode',
     malformed: 'Ein Code besteht aus acht Buchstaben und Ziffern, etwa K7QM-4XTD.',
     find: 'Zeitung suchen',

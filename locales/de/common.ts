@@ -14,7 +14,7 @@ export const common: typeof english = {
   choose: 'Auswählen',
   errorTitle: 'Da ist etwas schiefgegangen',
   offlineTitle: 'Du bist offline',
-  offlineNote: 'Offline. Du siehst, was auf diesem Handy gespeichert ist.',
+  offlineNote: 'Keine Verbindung. Du siehst, was auf diesem Handy gespeichert ist.',
   tooLong: 'Zu lang: höchstens {{limit}} Zeichen.',
   required: 'Bitte füll dieses Feld aus.',
   characterCount: '{{length}} / {{limit}}',

@@ -23,8 +23,8 @@ export const composer: typeof english = {
     event: 'Was ist geplant, und wo?',
     wish: 'Was wünschst du {{name}}?',
     memory: 'Erzähl von einem Erlebnis mit {{name}}.',
-    cartoon: 'Bildtext',
-    comic: 'Bildtext',
+    cartoon: 'Bildunterschrift',
+    comic: 'Bildunterschrift',
   },
   headline: 'Überschrift',
   proposalHint: 'Optional. Sonst nehmen wir deine ersten Worte.',
@@ -47,19 +47,19 @@ export const composer: typeof english = {
   pinHint: 'Ganz oben auf der Titelseite.',
   privateUntil: 'Bis {{time}} siehst nur du diesen Beitrag.',
   offline: 'Du bist offline. Alles wird auf diesem Handy gespeichert.',
-  saved: 'Gesichert',
-  unsaved: 'Ungesichert',
+  saved: 'Gespeichert',
+  unsaved: 'Nicht gespeichert',
   preview: 'Vorschau',
   previewHint: 'Platz und Größe in der Ausgabe hängen von den anderen Beiträgen ab.',
   submit: 'Einreichen',
   update: 'Übernehmen',
   openSettings: 'Handy-Einstellungen öffnen',
   problems: {
-    empty: 'Schreib zuerst eine Zeile oder füge ein Foto hinzu.',
+    empty: 'Schreib zuerst eine Zeile oder füg ein Foto hinzu.',
     tooLong: 'Dein Text ist zu lang. Kürze das markierte Feld.',
     photoMissing: 'Zum Foto der Woche fehlt noch das Foto.',
     recipientMissing: 'Schreib dazu, für wen der Applaus ist.',
-    eventDateMissing: 'Wähle das Datum des Termins.',
+    eventDateMissing: 'Wähl das Datum des Termins.',
   },
   photos: {
     title: 'Fotos · {{photoCount}} von {{limit}}',
@@ -75,7 +75,7 @@ export const composer: typeof english = {
     moveLater: 'Weiter nach hinten',
     remove: 'Foto entfernen',
     permissionDenied:
-      'Inkfold darf die Kamera nicht verwenden. Wähle ein vorhandenes Foto oder mach ohne weiter.',
+      'Inkfold darf die Kamera nicht verwenden. Wähl ein vorhandenes Foto oder mach ohne weiter.',
     unreadable_one: 'Ein Foto ließ sich nicht öffnen. Versuch es mit einem anderen.',
     unreadable_other: '{{count}} Fotos ließen sich nicht öffnen. Versuch es mit anderen.',
   },
@@ -84,8 +84,8 @@ export const composer: typeof english = {
       'Deine letzten Änderungen ließen sich auf diesem Handy nicht speichern. Gib Speicherplatz frei, bevor du die App schließt.',
     kept: 'Dein Text bleibt erhalten.',
     uploadFailed:
-      'Ein Foto ließ sich nicht hochladen. Dein Beitrag ist gesichert, wir versuchen es weiter.',
-    sendFailed: 'Noch nicht angekommen. Dein Beitrag ist gesichert, wir versuchen es weiter.',
+      'Ein Foto ließ sich nicht hochladen. Dein Beitrag ist gespeichert, wir versuchen es weiter.',
+    sendFailed: 'Noch nicht angekommen. Dein Beitrag ist gespeichert, wir versuchen es weiter.',
     conflict:
       'Dieser Beitrag wurde auch auf einem anderen Handy geändert. Die Fassung von diesem Handy bleibt als Entwurf erhalten.',
     published:
@@ -103,12 +103,12 @@ export const composer: typeof english = {
     },
     sending: {
       title: 'Unterwegs',
-      message: 'Lass Inkfold noch kurz geöffnet. Du kannst die App dabei weiter nutzen.',
+      message: 'Lass Inkfold noch kurz geöffnet. Du kannst inzwischen ruhig weitermachen.',
     },
     waiting: {
       title: 'Wartet auf Verbindung',
       message:
-        'Dein Beitrag ist gesichert. Er wird gesendet, sobald Inkfold geöffnet und wieder online ist.',
+        'Dein Beitrag ist gespeichert. Er wird gesendet, sobald Inkfold geöffnet und wieder online ist.',
     },
     failed: { title: 'Nicht gesendet', message: 'Dein Beitrag ist nicht in der Zeitung.' },
     another: 'Noch einen schreiben',
@@ -127,13 +127,13 @@ export const composer: typeof english = {
     transcribing: 'Wird in Text umgewandelt …',
     recordingFailed: 'Das Mikrofon ließ sich nicht starten. Nutzt es gerade eine andere App?',
     transcriptionFailed: 'Das ließ sich nicht in Text umwandeln. Deine Aufnahme ist noch da.',
-    noSpeech: 'Wir haben nichts verstanden. Halte das Handy etwas näher.',
+    noSpeech: 'Wir haben nichts verstanden. Halt das Handy etwas näher.',
     permissionDenied:
-      'Inkfold darf das Mikrofon nicht verwenden. Du kannst es in den Handy-Einstellungen erlauben oder stattdessen tippen.',
+      'Inkfold darf das Mikrofon nicht verwenden. Du kannst es in den Einstellungen deines Handys erlauben oder stattdessen tippen.',
     unavailable:
       'Dieses Handy kann die Sprache der Zeitung nicht selbst in Text umwandeln, und Inkfold verschickt deine Stimme nie. Du kannst stattdessen tippen.',
   },
-  promptsTitle: 'Fehlt dir der Anfang?',
+  promptsTitle: 'Wie wäre es mit diesem Anfang?',
   prompts: {
     birthday: {
       wish: {

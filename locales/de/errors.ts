@@ -6,7 +6,7 @@ export const errors: typeof english = {
   internal: 'Das hat nicht geklappt. Bitte versuch es noch einmal.',
   invalidInput: 'An deiner Eingabe stimmt etwas nicht. Bitte sieh sie noch einmal durch.',
   unauthenticated: 'Bitte melde dich noch einmal an.',
-  permissionDenied: 'Das ist hier für dich nicht möglich.',
+  permissionDenied: 'Dafür fehlt dir die Berechtigung.',
   notFound: 'Das gibt es nicht mehr.',
   rateLimited: 'Zu viele Versuche. Bitte warte eine Weile und versuch es dann noch einmal.',
   signInCodeWrong: 'Der Code stimmt nicht. Sieh in der neuesten E-Mail nach.',
@@ -17,10 +17,10 @@ export const errors: typeof english = {
   signInDailyLimit: 'An diese Adresse gingen heute schon zu viele Codes. Versuch es morgen wieder.',
   mailDeliveryFailed:
     'Die E-Mail ließ sich nicht senden. Prüf die Adresse und versuch es noch einmal.',
-  notMember: 'Du bist nicht mehr Mitglied dieser Zeitung.',
+  notMember: 'Du bist bei dieser Zeitung nicht mehr dabei.',
   editorRequired: 'Das darf nur die Redaktionsleitung.',
-  inviteUnknown: 'Diesen Code kennen wir nicht. Prüf ihn oder bitte um eine neue Einladung.',
-  inviteExpired: 'Diese Einladung ist abgelaufen. Bitte um eine neue.',
+  inviteUnknown: 'Diesen Code kennen wir nicht. Prüf ihn noch einmal oder lass dich neu einladen.',
+  inviteExpired: 'Diese Einladung ist abgelaufen. Lass dir eine neue schicken.',
   inviteNotAllowed: 'Bei dieser Zeitung darf nur die Redaktionsleitung einladen.',
   circleFull:
     'Diese Zeitung ist voll. Die Redaktionsleitung kann Platz für weitere Leute schaffen.',
@@ -42,7 +42,7 @@ export const errors: typeof english = {
     'Die Ausgabe erscheint um 8 Uhr, dafür ist es an diesem Tag zu spät. Wähl einen späteren Tag.',
   editionNotPublished:
     'Dein Geschenk ist noch nicht fertig. Öffne den Link am großen Tag noch einmal.',
-  planRequired: 'Das gehört zu einem kostenpflichtigen Tarif.',
+  planRequired: 'Das gibt es nur mit einem kostenpflichtigen Tarif.',
   receiptInvalid: 'Der Store konnte diesen Kauf nicht bestätigen.',
   receiptExpired: 'Dieser Kauf ist abgelaufen oder wurde erstattet.',
   purchaseOwnedByOtherUser: 'Dieser Kauf gehört zu einem anderen Inkfold-Konto.',

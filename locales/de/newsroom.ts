@@ -2,16 +2,16 @@ import type { newsroom as english } from '../en/newsroom';
 
 export const newsroom: typeof english = {
   invite: 'Einladen',
-  settings: 'Einstellungen der Zeitung',
+  settings: 'Zeitung verwalten',
   header: {
     weekly: {
-      countdown: 'Zeit bis Nr. {{number}}',
+      countdown: 'Bis zur Nr. {{number}} noch',
       printing: 'Nr. {{number}} wird gerade gedruckt',
       secret: 'Bis {{time}} bleibt alles geheim.',
       closed: 'Neue Beiträge kommen in die nächste Ausgabe.',
     },
     edition: {
-      countdown: 'Zeit bis zum Druck',
+      countdown: 'Bis zum Druck noch',
       printing: 'Die Sonderausgabe wird gerade gedruckt',
       secret: 'Bis {{time}} bleibt alles geheim.',
       closed: 'In wenigen Minuten ist sie fertig.',
@@ -20,7 +20,7 @@ export const newsroom: typeof english = {
   posts: 'Deine Beiträge',
   unprinted: 'Nicht gedruckt',
   status: {
-    unsaved: 'Nicht auf dem Handy gesichert',
+    unsaved: 'Nicht auf dem Handy gespeichert',
     refused: 'Nicht gesendet',
     held: 'Änderungen nicht gesendet',
     waiting: 'Wartet auf Verbindung',
@@ -34,8 +34,8 @@ export const newsroom: typeof english = {
     inNextIssue: 'In der nächsten Ausgabe, Nr. {{number}}',
     inEdition: 'In der Sonderausgabe',
   },
-  attention_one: 'Einen deiner Beiträge solltest du dir ansehen.',
-  attention_other: '{{count}} deiner Beiträge solltest du dir ansehen.',
+  attention_one: 'Bei einem deiner Beiträge hakt es.',
+  attention_other: 'Bei {{count}} deiner Beiträge hakt es.',
   draftsDue_one: 'Bald ist Redaktionsschluss. Dein Entwurf erscheint nur, wenn du ihn einreichst.',
   draftsDue_other:
     'Bald ist Redaktionsschluss. Deine {{count}} Entwürfe erscheinen nur, wenn du sie einreichst.',
@@ -50,11 +50,11 @@ export const newsroom: typeof english = {
   deleteTitle: 'Diesen Beitrag löschen?',
   deleteMessage: 'Text und Fotos werden aus Inkfold entfernt.',
   deleteOfflineMessage:
-    'Du bist offline. Öffne Inkfold vor Redaktionsschluss mit Verbindung, sonst wird der Beitrag trotzdem gedruckt.',
+    'Du bist offline. Öffne Inkfold vor Redaktionsschluss noch einmal mit Internet, sonst wird der Beitrag trotzdem gedruckt.',
   empty: {
     weekly: {
       title: 'Was gibt es Neues bei dir?',
-      message: 'Ein Foto und eine Zeile genügen. Kleine Dinge geben die besten Geschichten.',
+      message: 'Ein Foto und eine Zeile genügen. Die besten Geschichten schreibt der Alltag.',
       action: 'Beitrag schreiben',
     },
     edition: {
@@ -76,11 +76,11 @@ export const newsroom: typeof english = {
       hint: 'Ein Foto und eine Zeile genügen.',
       done: 'Erledigt. Schreib gern noch mehr.',
     },
-    read: { title: 'Sieh, was daraus wird', hint: 'Blättere in einer Musterausgabe.' },
+    read: { title: 'Sieh, was daraus wird', hint: 'Blättere in der Probeausgabe.' },
   },
   published: {
     title: 'Die Sonderausgabe ist da',
-    message: 'Sie ist am {{date}} erschienen und nimmt keine Beiträge mehr an.',
+    message: 'Sie ist am {{date}} erschienen. Neue Beiträge sind nicht mehr möglich.',
     action: 'Sonderausgabe lesen',
   },
   former: { title: 'Aus früheren Zeitungen', post: 'Beitrag nicht gedruckt' },

@@ -9,7 +9,7 @@ export const plans: typeof english = {
     subscriptionMessage: 'Eine Person zahlt, der ganze Kreis hat etwas davon.',
     special: 'Ein Andenken, das bleibt',
     specialMessage: 'Einmal zahlen für diese Ausgabe. Kein Abo.',
-    active: '{{name}} hat {{tier}}',
+    active: '{{name}} im Tarif {{tier}}',
     activeMessage: 'Der Tarif gilt für den ganzen Kreis.',
     activeSpecial: 'Diese Ausgabe bleibt',
     activeSpecialMessage: 'Mit allen Fotos, für immer und ohne weitere Kosten.',
@@ -44,10 +44,10 @@ export const plans: typeof english = {
   lapseRule:
     'Endet ein Tarif, bleiben alle dabei. Ab {{limit}} Personen kann dann niemand mehr beitreten, und ein kostenpflichtiger Stil wechselt zum Standardstil.',
   subscribe: 'Für {{price}} {{period}} abonnieren',
-  switchPlan: 'Für {{price}} {{period}} wechseln',
+  switchPlan: 'Wechseln für {{price}} {{period}}',
   buyOnce: 'Für einmalig {{price}} kaufen',
   renewalHint: 'Läuft weiter, bis du kündigst.',
-  assign: 'Für {{name}} verwenden',
+  assign: 'Für „{{name}}“ verwenden',
   notices: {
     covered: 'Für diese Zeitung ist schon bezahlt. Du musst nichts kaufen.',
     secondPlan:
@@ -57,7 +57,7 @@ export const plans: typeof english = {
     tooSmall:
       'Ihr seid {{memberCount}} Personen. Mit Plus bleiben alle dabei, aber niemand kann neu beitreten.',
     unusedPurchase: 'Du hast eine Andenken-Ausgabe bezahlt und noch nicht eingelöst.',
-    notSold: 'Dein Store bietet das zurzeit nicht an.',
+    notSold: 'Das wird in deinem Store zurzeit nicht angeboten.',
     offline: 'Für Preise und Käufe brauchst du Internet.',
     gracePeriod:
       'Die letzte Zahlung ist fehlgeschlagen. Aktualisiere deine Zahlungsart, damit der Tarif bleibt.',
@@ -67,7 +67,8 @@ export const plans: typeof english = {
       'Der Store wartet auf die Freigabe oder Zahlung. Danach wird alles von selbst freigeschaltet.',
     canceled: 'Kauf abgebrochen. Es wurde nichts abgebucht.',
     failed: 'Der Kauf hat nicht geklappt. Prüf deine Zahlungsart und versuch es noch einmal.',
-    alreadyOwned: 'Dein Store-Konto hat das schon. Wähl „Käufe wiederherstellen“.',
+    alreadyOwned:
+      'Das hast du mit diesem Store-Konto schon gekauft. Wähl „Käufe wiederherstellen“.',
     unconfirmed:
       'Du hast bezahlt, aber wir konnten den Kauf noch nicht bestätigen. Wir bleiben dran, und du zahlst nicht doppelt.',
     unassigned:
@@ -79,16 +80,16 @@ export const plans: typeof english = {
     title: 'Dein Abo',
     renews: 'Verlängert sich am {{date}}',
     ends: 'Endet am {{date}}',
-    covers: 'Gilt für {{name}}',
+    covers: 'Gilt für „{{name}}“',
     coversFormer: 'Gilt für eine Zeitung, die du verlassen hast',
     coversNone: 'Gilt noch für keine Zeitung',
     manage: 'Verwalten oder kündigen',
     move: 'Auf andere Zeitung übertragen',
-    moveTitle: 'Tarif auf {{name}} übertragen?',
+    moveTitle: 'Tarif auf „{{name}}“ übertragen?',
     moveMessage:
       'Ein Tarif gilt für eine Zeitung. Die bisherige verliert ihn sofort, ihre Mitglieder bleiben.',
     moveConfirm: 'Tarif übertragen',
-    moved: 'Dein Kauf gilt jetzt für {{name}}',
+    moved: 'Dein Kauf gilt jetzt für „{{name}}“',
   },
   restore: 'Käufe wiederherstellen',
   restored: 'Deine Käufe sind wiederhergestellt.',
@@ -114,7 +115,7 @@ export const plans: typeof english = {
     buildingHint: 'Das kann ein paar Minuten dauern. Du musst hier nicht warten.',
     ready: 'Dein Jahrbuch {{year}} ist fertig.',
     failed: 'Das Jahrbuch ist nicht fertig geworden. Bitte versuch es noch einmal.',
-    noStories: '{{year}} sind keine Geschichten erschienen.',
+    noStories: 'Im Jahr {{year}} sind keine Beiträge erschienen.',
     share: 'PDF teilen',
     print: 'Drucken',
     emptyTitle: 'Noch nichts zu binden',

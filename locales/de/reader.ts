@@ -30,7 +30,7 @@ export const reader: typeof english = {
     previous: 'Vorheriger Beitrag',
     next: 'Nächster Beitrag',
     speed: 'Tempo: {{rate}}',
-    failed: 'Dein Handy kann gerade nicht vorlesen. Prüfe die Einstellungen zur Sprachausgabe.',
+    failed: 'Dein Handy kann gerade nicht vorlesen. Prüf die Einstellungen zur Sprachausgabe.',
   },
   textSize: {
     title: 'Schriftgröße',
@@ -56,12 +56,12 @@ export const reader: typeof english = {
   },
   photoExpiry: {
     upcoming: 'Die Fotos bleiben bis zum {{date}} in dieser Ausgabe',
-    expired: 'Die Fotos dieser Ausgabe sind abgelaufen',
+    expired: 'Die Fotos dieser Ausgabe sind nicht mehr zu sehen',
     keep: 'Mit einem Tarif bleiben sie für immer.',
     restore: 'Nichts ist verloren: Mit einem Tarif sind sie wieder da.',
   },
   sample: {
-    notice: 'Beispielausgabe. Alle Personen und Geschichten sind erfunden.',
+    notice: 'Probeausgabe. Alle Personen und Geschichten sind erfunden.',
     itemHint: 'In deiner eigenen Zeitung schickst du hier ein Herz oder einen Leserbrief.',
     puzzleHint: 'In deiner eigenen Zeitung löst du die Rätsel direkt auf dem Handy.',
   },
@@ -70,7 +70,7 @@ export const reader: typeof english = {
     emptyMessage: 'Sobald eine deiner Zeitungen erschienen ist, findest du ihre Beiträge hier.',
     planTitle: 'Alle Zeitungen in einer',
     planMessage:
-      '„Meine Zeitung“ bündelt die neuesten Ausgaben all deiner Kreise. Sie gehört zu einem Tarif.',
+      '„Meine Zeitung“ bündelt die neuesten Ausgaben all deiner Kreise. Es gibt sie mit Plus und Club.',
     seePlans: 'Tarife ansehen',
     incomplete: 'Einige deiner Zeitungen konnten noch nicht geladen werden.',
   },

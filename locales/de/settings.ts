@@ -14,25 +14,25 @@ export const settings: typeof english = {
   },
   birthday: {
     title: 'Geburtstag',
-    hint: 'Deine Zeitungen drucken den Tag, nie dein Alter.',
+    hint: 'In der Zeitung steht nur der Tag, nie dein Alter.',
     remove: 'Geburtstag entfernen',
   },
   notifications: {
     requestable: 'Inkfold darf dir noch keine Mitteilungen schicken.',
     blocked: 'Mitteilungen von Inkfold sind auf diesem Handy ausgeschaltet.',
     allow: 'Mitteilungen erlauben',
-    openSettings: 'Einstellungen öffnen',
+    openSettings: 'Handy-Einstellungen öffnen',
     issuePublished: { title: 'Neue Ausgaben', hint: 'Wenn eine Zeitung erscheint' },
     reminder: { title: 'Erinnerungen', hint: 'Wenn vor Redaktionsschluss dein Beitrag fehlt' },
     report: { title: 'Meldungen', hint: 'Für die Leitung: wenn etwas gemeldet wird' },
     joinRefused: {
-      title: 'Kreis ist voll',
-      hint: 'Für die Leitung: wenn jemand nicht hineinpasst',
+      title: 'Zeitung ist voll',
+      hint: 'Für die Leitung: wenn jemand nicht beitreten kann',
     },
   },
   appearance: { system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },
   language: { title: 'Sprache der App', system: 'Wie auf dem Handy' },
-  plans: { title: 'Tarife', hint: 'Für {{name}}' },
+  plans: { title: 'Tarife', hint: 'Für „{{name}}“' },
   rate: 'Inkfold bewerten',
   version: 'Inkfold {{version}}',
   signOut: {
@@ -49,7 +49,7 @@ export const settings: typeof english = {
   deletion: {
     action: 'Konto löschen',
     intro:
-      'Das lässt sich nicht rückgängig machen. Exportiere vorher die Ausgaben, die du behalten möchtest.',
+      'Das lässt sich nicht rückgängig machen. Speichere vorher als PDF, was du behalten möchtest.',
     subscription:
       'Dein Abo endet nicht mit dem Konto. Kündige es im App Store oder bei Google Play, sonst wird weiter abgebucht.',
     deleted: 'Das wird gelöscht',

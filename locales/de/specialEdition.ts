@@ -3,7 +3,7 @@ import type { specialEdition as english } from '../en/specialEdition';
 export const specialEdition: typeof english = {
   title: 'Sonderausgabe',
   intro:
-    'Gäste schicken heimlich Wünsche und Erinnerungen. Am großen Tag wird eine Zeitung daraus.',
+    'Gäste schicken heimlich Glückwünsche und Erinnerungen. Am großen Tag wird eine Zeitung daraus.',
   occasion: 'Anlass',
   occasions: {
     birthday: {
@@ -25,7 +25,7 @@ export const specialEdition: typeof english = {
       title: 'Mach’s gut, {{honoree}}',
     },
   },
-  previewHeadline: 'Wünsche und Erinnerungen',
+  previewHeadline: 'Glückwünsche und Erinnerungen',
   form: {
     name: 'Titel',
     nameHint: 'Diesen Titel drucken wir, wenn du keinen eigenen schreibst.',
@@ -44,7 +44,7 @@ export const specialEdition: typeof english = {
     language: 'Sprache der Ausgabe',
     invalid: 'Bitte prüf die markierten Felder.',
     freeLimit:
-      'Gratis für bis zu {{guestLimit}} Gäste, Fotos sind {{dayCount}} Tage sichtbar. Mit einem einmaligen Kauf sind {{paidGuestLimit}} Gäste und alle Stile möglich, und die Fotos bleiben für immer.',
+      'Kostenlos für bis zu {{guestLimit}} Gäste, Fotos sind {{dayCount}} Tage sichtbar. Mit einem einmaligen Kauf sind {{paidGuestLimit}} Gäste und alle Stile möglich, und die Fotos bleiben für immer.',
     paidLimit: 'Platz für {{guestLimit}} Gäste. Die Fotos bleiben für immer.',
     paidStyleNote: 'Diesen Stil gibt es mit dem einmaligen Kauf. Du kannst später wechseln.',
     create: 'Anlegen und Gäste einladen',
@@ -90,7 +90,7 @@ export const specialEdition: typeof english = {
       'Dieser Link ist für {{honoree}}, nicht für Gäste. Er funktioniert auch bei voller Gästeliste.',
     share: 'Geschenklink teilen',
     subject: 'Ein Geschenk für dich: {{name}}',
-    message: 'Wir haben eine Zeitung nur für dich gemacht: {{name}}.\n{{link}}\nCode: {{code}}',
+    message: 'Wir haben eine Zeitung nur für dich gemacht: „{{name}}“.\n{{link}}\nCode: {{code}}',
     print: 'Karte drucken',
     sharePdf: 'Karte als PDF teilen',
     regenerate: 'Neuen Geschenklink erstellen',

@@ -20,7 +20,7 @@ export const circleSettings = {
     moved: 'The next issue comes out on {{date}}',
   },
   style: {
-    hint: 'Earlier issues keep their style. Only Large Print applies to all of them at once.',
+    hint: 'Earlier issues keep their style. Only Large Print changes them too.',
   },
   language: { title: 'Language of the paper' },
   countries: {
@@ -58,7 +58,7 @@ export const circleSettings = {
       'Inkfold isn’t allowed to see your photos. You can allow it in your phone’s settings.',
   },
   weekly: { title: 'Question and poll', hint: 'Ask everyone something this week' },
-  events: { title: 'Dates and birthdays', hint: 'What the paper’s calendar prints' },
+  events: { title: 'Birthdays and dates', hint: 'What the paper’s calendar prints' },
   plan: 'Plan',
   invitations: {
     invite: 'Invite people',
@@ -93,7 +93,7 @@ export const circleSettings = {
   removedMembers: {
     title: 'Removed members',
     hint: 'Tap a name to let that person join again.',
-    emptyTitle: 'Nobody is locked out',
+    emptyTitle: 'Nobody has been removed',
     emptyMessage: 'People you remove appear here, so that you can let them back in.',
     removedOn: 'Removed on {{date}}',
     allow: 'Allow back',

@@ -23,7 +23,7 @@ export const common = {
   durationHours: '{{hours}} h {{minutes}} min',
   durationMinutes: '{{minutes}} min',
   discard: {
-    title: 'Discard your entries?',
+    title: 'Discard your changes?',
     message: 'What you typed here has not been saved.',
     confirm: 'Discard',
   },

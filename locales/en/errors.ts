@@ -32,7 +32,7 @@ export const errors: Record<ErrorCode, string> = {
   issueClosed: 'This issue has already gone to press.',
   publicationInProgress: 'The issue is being printed right now. Try again in a minute.',
   editionDatePassed:
-    'The edition comes out at 08:00, which has passed on that day. Choose a later day.',
+    'The edition comes out at 08:00, so it is too late for that day. Choose a later one.',
   editionNotPublished: 'Your gift isn’t ready yet. Open the link again on the big day.',
   planRequired: 'This is part of a paid plan.',
   receiptInvalid: 'The store couldn’t confirm this purchase.',

@@ -145,7 +145,7 @@ export const participation = {
       birthday: 'Printed every year, without the age.',
       event: 'Printed in the issue before it takes place.',
       anniversary: 'Printed every year, with the number of years.',
-      holiday: 'Printed once. Public holidays appear by themselves.',
+      holiday: 'The paper counts down to it. Public holidays appear by themselves.',
       workAnniversary: 'Printed every year, with the number of years.',
     },
     dateRequired: 'Please choose a date.',

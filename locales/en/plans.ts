@@ -51,7 +51,8 @@ export const plans = {
     secondPlan:
       'Someone else pays for Plus here. That carries on until they cancel it, so let them know.',
     otherStore: 'Change or cancel your plan on the phone you bought it with ({{store}}).',
-    tooSmall: 'You are {{memberCount}} people. With Plus everyone stays, but nobody new can join.',
+    tooSmall:
+      'There are {{memberCount}} of you. With Plus everyone stays, but nobody new can join.',
     unusedPurchase: 'You have paid for a keepsake edition that you haven’t used yet.',
     notSold: 'Your store doesn’t offer this at the moment.',
     offline: 'Prices and purchases need a connection.',
@@ -114,6 +115,6 @@ export const plans = {
     emptyTitle: 'Nothing to bind yet',
     emptyMessage: 'You can make a yearbook once the first issue is out.',
     planNote: 'The yearbook comes with Plus and Club. One person pays, and everyone has it.',
-    seePlans: 'See plans',
+    seePlans: 'See the plans',
   },
 };

@@ -48,7 +48,7 @@ export const reader = {
   },
   photoExpiry: {
     upcoming: 'Photos stay in this issue until {{date}}',
-    expired: 'The photos of this issue have expired',
+    expired: 'This issue’s photos are no longer shown',
     keep: 'With a plan, they stay for good.',
     restore: 'Nothing is lost: a plan brings them back.',
   },

@@ -42,7 +42,7 @@ export const settings = {
   },
   deletion: {
     action: 'Delete account',
-    intro: 'This can’t be undone. Export the issues that you want to keep first.',
+    intro: 'This can’t be undone. First save a PDF of any issue you want to keep.',
     subscription:
       'Deleting your account doesn’t end your subscription. Cancel it in the App Store or on Google Play, or you will keep being charged.',
     deleted: 'What is deleted',
@@ -100,7 +100,7 @@ export const settings = {
     },
     storage: {
       title: 'What we store, and where',
-      text: 'Your profile, papers, drafts, posts and photos are stored in Frankfurt, Germany, on Google Cloud. Your profile holds your name, your birthday if you add it, your language, time zone and notification choices. We also keep your phone’s notification token and your purchases.\n\nYour email address is stored only as a fingerprint that can’t be read back. So is your IP address, for about a day, to limit abuse. Photos lose their location and other hidden details before they are stored.',
+      text: 'Your profile, papers, drafts, posts and photos are stored in Frankfurt, Germany, on Google Cloud. Your profile holds your name, your birthday if you add it, your language, time zone and notification choices. We also keep the number by which notifications reach your phone, and your purchases.\n\nYour email address is stored only as a fingerprint that can’t be read back. So is your IP address, for about a day, to limit abuse. Photos lose their location and other hidden details before they are stored.',
     },
     services: {
       title: 'What other services see',

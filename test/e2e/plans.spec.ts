@@ -9,7 +9,7 @@ test('a purchase unlocks the yearbook for a second member', async ({ openApp, ba
   await publishIssue(backend, circleId);
   const memberPage = await openApp(await createTestMember(backend, circleId));
   await openYearbook(memberPage);
-  await getButton(memberPage, 'See plans').waitFor();
+  await getButton(memberPage, 'See the plans').waitFor();
 
   const buyerPage = await openApp(editorId);
   await openPlans(buyerPage);
