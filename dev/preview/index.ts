@@ -25,10 +25,15 @@ Object.assign(window, {
   changeLanguage: (language: string) => void i18n.changeLanguage(language),
 });
 
-// A phone draws no focus outline around a text input, and a multiline input grows with its text.
+// A phone draws no focus outline around a text input, grows a multiline input with its text, and
+// applies a switch's `thumbColor` in both states.
 document.head.insertAdjacentHTML(
   'beforeend',
-  '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>',
+  `<style>
+    input, textarea { outline: none }
+    textarea { field-sizing: content }
+    div:has(+ input[role=switch]) { background-color: white !important }
+  </style>`,
 );
 
 registerApp(services);

@@ -2,11 +2,12 @@ import {
   createEmailAddress,
   getButton,
   getText,
+  openTab,
   readSignInCode,
   setOffline,
 } from '../../test/e2e/support/actions';
 import { test } from '../../test/e2e/support/fixtures';
-import { createTestUser } from '../../test/support/documents';
+import { createTestCircle, createTestUser } from '../../test/support/documents';
 import { captureScreen } from './captureScreen';
 
 test('sign-in', async ({ openApp }) => {
@@ -25,6 +26,23 @@ test('sign-in', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
   await page.getByRole('textbox', { name: 'Your name' }).fill('Maya');
   await captureScreen(page, 'sign-in-name');
+});
+
+test('invited by a link', async ({ openApp }) => {
+  const page = await openApp(null, { path: '/join/K7QM4XTD' });
+  await getText(page, 'You have been invited').waitFor();
+  await captureScreen(page, 'welcome-invited');
+});
+
+test('loading and failure', async ({ openApp, backend }) => {
+  const page = await openApp((await createTestCircle(backend)).editorId);
+  const pendingRoute = new Promise((resolve) => void page.route('**/getInvite', resolve));
+  await openTab(page, 'Newsroom');
+  await getButton(page, 'Invite').click();
+  await captureScreen(page, 'invite-loading');
+  await (await pendingRoute).abort();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'invite-failed');
 });
 
 test('create, invite and join', async ({ openApp, backend }) => {

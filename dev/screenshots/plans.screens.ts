@@ -21,6 +21,11 @@ function configureStore(page, fields) {
   return page.evaluate((changes) => void Object.assign(window.billing, changes), fields);
 }
 
+async function updatePurchase({ services }, userId, fields) {
+  const purchases = services.firestore.collection('purchases').where('userId', '==', userId);
+  await (await purchases.get()).docs[0].ref.update(fields);
+}
+
 test('plans', async ({ openApp, backend }) => {
   const { circleId, editorId } = await createTestCircle(backend);
   const club = await createTestCircle(backend, { name: 'The Chalk Bag', kind: 'club' });
@@ -52,9 +57,19 @@ test('plans', async ({ openApp, backend }) => {
   await getButton(page, /^Plans/).click();
   await getText(page, 'Your subscription').waitFor();
   await captureScreen(page, 'plans-subscribed');
+  await getButton(page, 'Move to another paper').click();
+  await captureScreen(page, 'plans-move');
+  await getButton(page, 'Close').click();
   await page.getByRole('radio', { name: /^Club/ }).click();
   await setOffline(page, true);
   await captureScreen(page, 'plans-offline');
+  await setOffline(page, false);
+  await updatePurchase(backend, editorId, { status: 'gracePeriod' });
+  await getText(page, 'The last payment failed').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plans-grace-period');
+  await updatePurchase(backend, editorId, { status: 'active', store: 'apple' });
+  await getText(page, 'on the phone you bought it with').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plans-other-store');
 
   const memberPage = await openApp(await createTestMember(backend, circleId));
   await openPlans(memberPage);
@@ -73,6 +88,22 @@ test('one-time purchase', async ({ openApp, backend }) => {
   await captureScreen(page, 'plans-special-success');
 });
 
+test('unconfirmed purchase', async ({ openApp, backend }) => {
+  const page = await openApp((await createTestCircle(backend)).editorId);
+  await page.route('**/verifyPurchase', (route) => route.abort());
+  await openPlans(page);
+  await getButton(page, /^Subscribe/).click();
+  await getText(page, 'couldn’t confirm it yet').waitFor();
+  await captureScreen(page, 'plans-unconfirmed');
+});
+
+test('yearbook before the first issue', async ({ openApp, backend }) => {
+  const page = await openApp((await createTestCircle(backend, { planTier: 'plus' })).editorId);
+  await openYearbook(page);
+  await getText(page, 'Nothing to bind yet').waitFor();
+  await captureScreen(page, 'yearbook-empty');
+});
+
 test('yearbook', async ({ openApp, backend }) => {
   const { circleId, editorId } = await createTestCircle(backend);
   await createTestPost(backend, circleId, editorId);
@@ -84,6 +115,10 @@ test('yearbook', async ({ openApp, backend }) => {
   await backend.services.firestore.doc(`circles/${circleId}`).update({ planTier: 'plus' });
   await getButton(page, 'Make the yearbook').waitFor();
   await captureScreen(page, 'yearbook');
+  await page.route('**/getYearbookPdf', (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Make the yearbook').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'yearbook-failed');
   // A real build of one issue ends before the capture does.
   await page.route('**/getYearbookPdf', (route) =>
     route.fulfill({ json: { result: { status: 'building', progress: 0.6 } } }),
