@@ -13,7 +13,8 @@ const MAX_PLACED_WORD_COUNT = 14;
 const MIN_CANDIDATE_COUNT = 12;
 const MAX_CANDIDATE_COUNT = 36;
 const MAX_STORY_COUNT = 100;
-const ATTEMPT_COUNT = 40;
+/** Attempts times candidates. Few candidates need many attempts to fill a grid, and many need few. */
+const WORD_ATTEMPT_COUNT = 480;
 /** In a grid's score, ten percentage points of density outweigh one more word. */
 const DENSITY_WEIGHT = 10;
 /** How many letters of length a word can gain by chance when an attempt orders the words. */
@@ -95,7 +96,10 @@ export function generateCrossword(
   if (candidates.size < MIN_USABLE_WORD_COUNT) return null;
 
   const answers = [...candidates.keys()];
-  const grid = Array.from({ length: ATTEMPT_COUNT }, () => buildGrid(answers, getRandom)).reduce(
+  const attemptCount = Math.ceil(
+    WORD_ATTEMPT_COUNT / Math.max(answers.length, MIN_CANDIDATE_COUNT),
+  );
+  const grid = Array.from({ length: attemptCount }, () => buildGrid(answers, getRandom)).reduce(
     (best, attempt) => (scoreGrid(attempt) > scoreGrid(best) ? attempt : best),
   );
   if (grid.wordCount < MIN_PLACED_WORD_COUNT) return null;

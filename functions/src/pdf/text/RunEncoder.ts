@@ -19,6 +19,9 @@ const LIGATURES = new Map([
 export class RunEncoder {
   /** By the pair of a glyph's character code and the next character's. */
   private readonly encodedGlyphs = new Map<number, string>();
+  /** Words that a space follows. */
+  private readonly ligatedWords = new Map<string, string>();
+  private readonly unligatedWords = new Map<string, string>();
 
   constructor(
     readonly embeddedFont: EmbeddedFont,
@@ -28,17 +31,48 @@ export class RunEncoder {
   /** `wordSpacing` is in em. */
   encodeText(text: string, wordSpacing: number, hasLigatures: boolean): string {
     const spaceOffset = `)${Math.round(-wordSpacing * GLYPH_UNITS_PER_EM)}(`;
-    let operand = '';
+    const words = text.split(' ');
+    const parts = words.map((word, index) => {
+      const nextWord = words[index + 1];
+      if (nextWord === undefined) return this.encodeCharacters(word, '', hasLigatures);
+      const space = this.getEncodedGlyph(SPACE_CODE, ' ', nextWord.charAt(0));
+      return this.getEncodedWord(word, hasLigatures) + space;
+    });
+    return `[(${parts.join(spaceOffset)})]`;
+  }
+
+  private getEncodedWord(word: string, hasLigatures: boolean): string {
+    const cache = hasLigatures ? this.ligatedWords : this.unligatedWords;
+    let encodedWord = cache.get(word);
+    if (encodedWord === undefined) {
+      encodedWord = this.encodeCharacters(word, ' ', hasLigatures);
+      cache.set(word, encodedWord);
+    }
+    return encodedWord;
+  }
+
+  /** `followingCharacter` decides the kerning of the last glyph. */
+  private encodeCharacters(
+    text: string,
+    followingCharacter: string,
+    hasLigatures: boolean,
+  ): string {
+    const glyphs: string[] = [];
     let index = 0;
     while (index < text.length) {
       const code = text.charCodeAt(index);
       const ligature = hasLigatures && code === F_CODE ? this.findLigature(text, index) : undefined;
       const characters = ligature?.text ?? text.charAt(index);
       index += characters.length;
-      operand += this.getEncodedGlyph(ligature?.code ?? code, characters, text.charAt(index));
-      if (code === SPACE_CODE) operand += spaceOffset;
+      glyphs.push(
+        this.getEncodedGlyph(
+          ligature?.code ?? code,
+          characters,
+          text.charAt(index) || followingCharacter,
+        ),
+      );
     }
-    return `[(${operand})]`;
+    return glyphs.join('');
   }
 
   private findLigature(text: string, index: number) {
