@@ -1,7 +1,7 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
 import { useHeart } from '@/hooks/useHeart';
@@ -24,12 +24,7 @@ export function HeartButton({ circleId, postId, color }: HeartButtonProps) {
       onPress={toggleHeart}
       style={styles.button}
     >
-      <MaterialDesignIcons
-        name={heart ? 'heart' : 'heart-outline'}
-        size={22}
-        color={color}
-        aria-hidden
-      />
+      <Icon name={heart ? 'heart' : 'heart-outline'} size={22} customColor={color} />
     </Touchable>
   );
 }

@@ -1,20 +1,29 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
+import ICON_PATHS from '@/constants/generated/iconPaths.json';
 import { useColors } from '@/context/ThemeContext';
 
-export type IconName = MaterialDesignIconsIconName;
+/** To use a new Material Design icon, write its name in the code and run `npm run icons`. */
+export type IconName = keyof typeof ICON_PATHS;
 
 interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Replaces `color` with one that the theme lacks, such as a paper style's accent. */
+  customColor?: string;
 }
 
 /** A decorative icon. The control around it carries the label. */
-export function Icon({ name, size = 24, color = 'text' }: IconProps) {
-  return <MaterialDesignIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
+export function Icon({ name, size = 24, color = 'text', customColor }: IconProps) {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={ICON_PATHS[name]} fill={customColor ?? colors[color]} />
+      </Svg>
+    </View>
+  );
 }
