@@ -77,6 +77,15 @@ describe('Reader', () => {
     expect(testIds).toEqual(['paper-page-2', 'paper-page-3', 'paper-page-4']);
   });
 
+  it('reopens a read issue from the card of its circle', async () => {
+    await openReader();
+    await pressControl('Back');
+
+    await pressControl('Read No. 1');
+
+    expect(await screen.findByTestId('page-area')).toBeOnTheScreen();
+  });
+
   it('keeps the first words of the page visible when the text grows', async () => {
     await openReader();
     await pressControl('Next page');

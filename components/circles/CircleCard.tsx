@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,10 +8,12 @@ import { useNow } from '@/hooks/useNow';
 import { useOpenCircle } from '@/hooks/useOpenCircle';
 
 import { AppText } from '../ui/AppText';
-import { TouchableCard } from '../ui/Card';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
 import { CircleCover } from './CircleCover';
 import { useCircleSummary } from './useCircleSummary';
 
@@ -18,6 +21,7 @@ const COVER_WIDTH = 72;
 
 export function CircleCard({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatter = useFormatter();
   const now = useNow();
   const openCircle = useOpenCircle();
@@ -35,27 +39,40 @@ export function CircleCard({ circle }: { circle: Circle }) {
 
   const status = getStatus();
   return (
-    <TouchableCard
-      label={`${circle.name}, ${summary}, ${status}`}
-      onPress={() => openCircle(circle)}
-    >
-      <Row gap="lg">
-        <CircleCover circle={circle} width={COVER_WIDTH} />
-        <Column gap="xs" style={styles.texts}>
-          <AppText variant="heading">{circle.name}</AppText>
-          <AppText variant="small" color="muted">
-            {summary}
-          </AppText>
-          {openIssue && !circle.isSpecialEdition && (
+    <Card>
+      <Touchable label={`${circle.name}, ${summary}, ${status}`} onPress={() => openCircle(circle)}>
+        <Row gap="lg">
+          <CircleCover circle={circle} width={COVER_WIDTH} />
+          <Column gap="xs" style={styles.texts}>
+            <AppText variant="heading">{circle.name}</AppText>
             <AppText variant="small" color="muted">
-              {formatter.formatPublishTime(openIssue.publishAt, circle.timeZone)}
+              {summary}
             </AppText>
-          )}
-          <Pill label={status} icon={circle.isSpecialEdition ? 'gift-outline' : 'clock-outline'} />
-        </Column>
-        <Icon name="chevron-right" color="muted" />
-      </Row>
-    </TouchableCard>
+            {openIssue && !circle.isSpecialEdition && (
+              <AppText variant="small" color="muted">
+                {formatter.formatPublishTime(openIssue.publishAt, circle.timeZone)}
+              </AppText>
+            )}
+            <Pill
+              label={status}
+              icon={circle.isSpecialEdition ? 'gift-outline' : 'clock-outline'}
+            />
+          </Column>
+          <Icon name="chevron-right" color="muted" />
+        </Row>
+      </Touchable>
+      {latestIssue && !circle.isSpecialEdition && (
+        <Button
+          label={t('reader.readIssue', { number: latestIssue.number })}
+          icon="book-open-page-variant-outline"
+          variant="outline"
+          isCompact
+          onPress={() =>
+            navigation.navigate('Reader', { circleId: circle.id, issueId: latestIssue.id })
+          }
+        />
+      )}
+    </Card>
   );
 }
 

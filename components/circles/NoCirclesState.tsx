@@ -21,8 +21,17 @@ export function NoCirclesState() {
         onPress={() => navigation.navigate('Join', {})}
       />
       <Button
-        label={t('auth.sample')}
+        label={t('circles.createEdition')}
+        icon="gift-outline"
         variant="plain"
+        isCompact
+        onPress={() => navigation.navigate('EditionSetup', {})}
+      />
+      <Button
+        label={t('auth.sample')}
+        icon="book-open-page-variant-outline"
+        variant="plain"
+        isCompact
         onPress={() => navigation.navigate('SampleIssue')}
       />
     </EmptyState>

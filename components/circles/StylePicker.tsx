@@ -60,15 +60,21 @@ export function StylePicker({
             onPress={() => (isLocked ? onLockedPress() : onChange(styleId))}
             style={[styles.tile, { width: tileWidth }, styleId === value && styles.selected]}
           >
-            <StylePreview
-              title={title}
-              styleId={styleId}
-              width={tileWidth - 2 * (SPACING.md + BORDER_WIDTH)}
-            />
+            <View>
+              <StylePreview
+                title={title}
+                styleId={styleId}
+                width={tileWidth - 2 * (SPACING.md + BORDER_WIDTH)}
+              />
+              {isLocked && (
+                <Row style={styles.lock}>
+                  <Pill label={t('circles.form.paidStyle')} icon="lock-outline" />
+                </Row>
+              )}
+            </View>
             <Row gap="xs" isWrapping style={styles.caption}>
               <AppText variant="label">{name}</AppText>
               {styleId === value && <Icon name="check-circle" size={20} color="accent" />}
-              {isLocked && <Pill label={t('circles.form.paidStyle')} icon="lock-outline" />}
             </Row>
           </Touchable>
         );
@@ -88,5 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent },
+  lock: { position: 'absolute', left: 0, right: 0, bottom: SPACING.sm, justifyContent: 'center' },
   caption: { justifyContent: 'space-between' },
 }));

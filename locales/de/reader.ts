@@ -1,6 +1,7 @@
 import type { reader as english } from '../en/reader';
 
 export const reader: typeof english = {
+  readIssue: 'Nr. {{number}} lesen',
   page: 'Seite {{number}}',
   pageOf: 'Seite {{number}} von {{total}}',
   previousPage: 'Vorherige Seite',

@@ -1,4 +1,5 @@
 export const reader = {
+  readIssue: 'Read No. {{number}}',
   page: 'Page {{number}}',
   pageOf: 'Page {{number}} of {{total}}',
   previousPage: 'Previous page',
