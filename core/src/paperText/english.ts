@@ -68,8 +68,11 @@ export const ENGLISH_TEXT = {
   removedMessage: 'This contribution was removed.',
   removedQuestion: 'This question was removed.',
   notes: { weekly: 'Notes for the next issue', special: 'In your own hand' },
-  invitation: { headline: 'Your story could stand here', body: 'A photo and two lines are all it takes. The next issue is open.' },
- removedHeadline: 'A post that was removed',
+  invitation: {
+    headline: 'Your story could stand here',
+    body: 'A photo and two lines are all it takes. The next issue is open.',
+  },
+  removedHeadline: 'A post that was removed',
   photo: 'Photo',
   expiredPhoto: 'Photo in the archive',
   sendHeart: 'Send a heart',

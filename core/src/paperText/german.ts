@@ -65,8 +65,11 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     weekly: 'Notizen für die nächste Ausgabe',
     special: 'Platz für ein paar Zeilen von Hand',
   },
-  invitation: { headline: 'Hier ist Platz für die nächste Geschichte', body: 'Ein Foto und zwei Zeilen genügen. Die nächste Ausgabe ist schon in Arbeit.' },
- removedHeadline: 'Ein entfernter Beitrag',
+  invitation: {
+    headline: 'Hier ist Platz für die nächste Geschichte',
+    body: 'Ein Foto und zwei Zeilen genügen. Die nächste Ausgabe ist schon in Arbeit.',
+  },
+  removedHeadline: 'Ein entfernter Beitrag',
   photo: 'Foto',
   expiredPhoto: 'Foto im Archiv',
   sendHeart: 'Ein Herz senden',
