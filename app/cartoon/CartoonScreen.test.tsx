@@ -173,6 +173,18 @@ it('uses a new postId when the cartoon changes after a timeout', async () => {
   expect(new Set(submitCartoon.mock.calls.map(([{ postId }]) => postId)).size).toBe(2);
 });
 
+it('replaces the unconfirmed post when the cartoon changes after a timeout', async () => {
+  const services = createServices();
+  const { submitCartoon } = services.backend.handlers;
+  submitCartoon.mockRejectedValueOnce(new AppError('timeout', 'No response'));
+  await openSuggestion(services);
+  await submitWithTitle('Rush Hour');
+  await typeText('Title', 'Slow Hour');
+  await pressControl('Submit');
+  const [[firstRequest], [secondRequest]] = submitCartoon.mock.calls;
+  expect(secondRequest.replacedPostIds).toEqual([firstRequest.postId]);
+});
+
 it('shows a free circle the plans instead of the editor', async () => {
   await openNewsroom(createServices('free'));
   await pressControl('Take a look');

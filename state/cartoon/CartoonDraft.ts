@@ -4,7 +4,11 @@ import {
   type PanelSettings,
 } from '@inkfold/core/cartoon/panel';
 import { normalizeLine } from '@inkfold/core/composition/normalizeText';
-import { submitCartoonContract, uploadPhotoContract } from '@inkfold/core/contracts/media';
+import {
+  MAX_REPLACED_POST_COUNT,
+  submitCartoonContract,
+  uploadPhotoContract,
+} from '@inkfold/core/contracts/media';
 import { AppError } from '@inkfold/core/errors';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
@@ -22,6 +26,8 @@ export type Panel = z.infer<typeof panelSchema>;
 const stateSchema = z.object({
   /** Replaced on each change, because the server keeps the first content that it gets for an id. */
   postId: z.string(),
+  /** Each `postId` that was sent without a response, and so may exist on the server. */
+  unconfirmedPostIds: z.array(z.string()),
   headline: z.string(),
   caption: z.string(),
   panels: z.array(panelSchema),
@@ -31,7 +37,7 @@ type CartoonState = z.infer<typeof stateSchema>;
 type CartoonServices = Pick<Services, 'backend' | 'cartoonRenderer' | 'files' | 'storage'>;
 
 function createEmptyState(): CartoonState {
-  return { postId: randomUUID(), headline: '', caption: '', panels: [] };
+  return { postId: randomUUID(), unconfirmedPostIds: [], headline: '', caption: '', panels: [] };
 }
 
 export function getCartoonKind(panels: Panel[]): 'cartoon' | 'comic' {
@@ -106,19 +112,24 @@ export class CartoonDraft {
   /** Safe to repeat after a failure: both callables are idempotent, and the draft is kept. */
   async submit(): Promise<void> {
     const { backend } = this.services;
-    const { postId, headline, caption, panels } = this.store.getState();
+    const { postId, unconfirmedPostIds, headline, caption, panels } = this.store.getState();
     const target = { circleId: this.circleId, postId };
     const getPhotoKey = (panel: Panel) => `${postId}-${panel.id}`;
     for (const panel of panels) {
       const base64 = await this.renderPanel(panel);
       await backend.call(uploadPhotoContract, { ...target, key: getPhotoKey(panel), base64 });
     }
+    const replacedPostIds = unconfirmedPostIds
+      .filter((id) => id !== postId)
+      .slice(-MAX_REPLACED_POST_COUNT);
+    this.store.setState({ unconfirmedPostIds: [...replacedPostIds, postId] });
     await backend.call(submitCartoonContract, {
       ...target,
       kind: getCartoonKind(panels),
       headline: normalizeLine(headline),
       body: normalizeLine(caption),
       photoKeys: panels.map(getPhotoKey),
+      replacedPostIds,
     });
     this.store.setState(createEmptyState());
     await this.services.files.deleteDirectory(this.path);

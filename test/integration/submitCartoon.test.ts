@@ -26,6 +26,53 @@ function submitCartoon(fields = {}, userId = editorId) {
   });
 }
 
+async function submitReplacement(replacedPostId = 'post-1') {
+  await uploadTestPhoto(backend, editorId, circleId, 'post-2', { key: 'panel-2' });
+  await submitCartoon({
+    postId: 'post-2',
+    headline: 'Tuesday',
+    photoKeys: ['panel-2'],
+    replacedPostIds: [replacedPostId],
+  });
+}
+
+describe('replacedPostIds', () => {
+  it('prints only the replacement', async () => {
+    await submitCartoon();
+    await submitReplacement();
+
+    const content = await publishOpenIssue(backend, circleId);
+
+    expect(listStories(content)).toMatchObject([{ headline: 'Tuesday' }]);
+  });
+
+  it('ignores the replaced request when it arrives after the replacement', async () => {
+    await submitReplacement();
+
+    await submitCartoon();
+
+    expect(await readData(backend, 'posts/post-1')).toMatchObject({ status: 'deleted' });
+  });
+
+  it('keeps a post that has been published', async () => {
+    await submitCartoon();
+    await publishOpenIssue(backend, circleId);
+
+    await submitReplacement();
+
+    expect(await readData(backend, 'posts/post-1')).toMatchObject({ status: 'published' });
+  });
+
+  it("keeps another member's post", async () => {
+    const memberId = await createTestMember(backend, circleId);
+    await createTestPost(backend, circleId, memberId, { id: 'other' });
+
+    await submitReplacement('other');
+
+    expect(await readData(backend, 'posts/other')).toMatchObject({ status: 'submitted' });
+  });
+});
+
 describe('submitCartoon', () => {
   it('prints a comic with its panels in the next issue', async () => {
     await uploadTestPhoto(backend, editorId, circleId, 'post-1', { key: 'panel-2' });

@@ -47,6 +47,8 @@ export const getMediaUrlsContract = {
   response: z.object({ photos: z.array(mediaUrlSchema) }),
 } satisfies Contract;
 
+export const MAX_REPLACED_POST_COUNT = 20;
+
 /** Idempotent by `postId`. Upload each panel with that `postId` first. */
 export const submitCartoonContract = {
   name: 'submitCartoon',
@@ -59,6 +61,8 @@ export const submitCartoonContract = {
       /** The caption. Speech bubbles are part of the panels. */
       body: textSchema.max(LIMITS.bodyLength),
       photoKeys: z.array(idSchema),
+      /** The `postId` of each earlier version whose call got no response. Deleted unless published. */
+      replacedPostIds: z.array(idSchema).max(MAX_REPLACED_POST_COUNT).default([]),
     })
     .refine(
       ({ kind, photoKeys }) =>

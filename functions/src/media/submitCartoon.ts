@@ -40,7 +40,8 @@ async function checkPostCount(
     .where('authorId', '==', userId)
     .where('status', '==', 'submitted')
     .where('issueId', '==', null);
-  const postCount = (await transaction.get(submittedPosts.count())).data().count;
+  const { docs } = await transaction.get(submittedPosts.select());
+  const postCount = docs.filter(({ id }) => !request.replacedPostIds.includes(id)).length;
   const limit = LIMITS.postsPerMemberAndIssue;
   if (postCount >= limit) {
     throw new AppError('postLimit', `userId ${userId} has ${postCount} submitted posts`, { limit });
@@ -55,14 +56,32 @@ function checkIsRetry(post: Post, { userId, request }: CartoonCall): void {
   }
 }
 
+/** Returns the posts to overwrite with a tombstone. One whose request is still under way does not exist yet. */
+async function listReplacedPosts(
+  firestore: Firestore,
+  transaction: Transaction,
+  { userId, request }: CartoonCall,
+): Promise<Pick<Post, 'id' | 'revision'>[]> {
+  const replacedPosts = [];
+  for (const id of request.replacedPostIds.filter((candidate) => candidate !== request.postId)) {
+    const snapshot = await transaction.get(firestore.doc(`posts/${id}`));
+    const post = snapshot.exists ? parseSnapshot(postSchema, snapshot) : null;
+    const isReplaceable =
+      !post ||
+      (post.authorId === userId && post.circleId === request.circleId && post.issueId === null);
+    if (isReplaceable) replacedPosts.push({ id, revision: post?.revision ?? 0 });
+  }
+  return replacedPosts;
+}
+
 export async function submitCartoon(
   { firestore, getNow }: FunctionServices,
   call: CartoonCall,
 ): Promise<ResponseOf<typeof submitCartoonContract>> {
-  const { postId, ...fields } = call.request;
-  const { circle } = await requireContributor(firestore, fields.circleId, call.userId);
+  const { postId, circleId, kind, headline, body, photoKeys } = call.request;
+  const { circle } = await requireContributor(firestore, circleId, call.userId);
   if (!getEntitlements(circle).hasExtras) {
-    throw new AppError('planRequired', `planTier ${circle.planTier} excludes kind ${fields.kind}`);
+    throw new AppError('planRequired', `planTier ${circle.planTier} excludes kind ${kind}`);
   }
   await checkPanelOwner(firestore, call);
 
@@ -71,18 +90,34 @@ export async function submitCartoon(
     const snapshot = await transaction.get(reference);
     if (snapshot.exists) return checkIsRetry(parseSnapshot(postSchema, snapshot), call);
     await checkPostCount(firestore, transaction, call);
+    const replacedPosts = await listReplacedPosts(firestore, transaction, call);
     const now = new Date(getNow());
-    transaction.create(reference, {
+    const emptyPost = {
       ...EMPTY_POST_CONTENT,
-      ...fields,
+      circleId,
+      kind,
       authorId: call.userId,
       issueId: null,
-      status: 'submitted',
-      revision: 1,
       lastWriteId: randomUUID(),
-      submittedAt: now,
       createdAt: now,
       updatedAt: now,
+    };
+    for (const { id, revision } of replacedPosts) {
+      transaction.set(firestore.doc(`posts/${id}`), {
+        ...emptyPost,
+        status: 'deleted',
+        revision: revision + 1,
+        submittedAt: null,
+      });
+    }
+    transaction.create(reference, {
+      ...emptyPost,
+      headline,
+      body,
+      photoKeys,
+      status: 'submitted',
+      revision: 1,
+      submittedAt: now,
     });
   });
   return { postId };
