@@ -14,8 +14,8 @@ export interface DocumentSpec<Value> {
 export interface QuerySpec<Value> {
   collection: string;
   schema: z.ZodType<Value>;
-  /** Equality filters. */
-  where: Record<string, string | boolean | null>;
+  /** Equality filters. An array matches any of its values. */
+  where: Record<string, string | string[] | boolean | null>;
   orderBy?: { field: string; direction: 'asc' | 'desc'; startAfter?: string | number };
   limit?: number;
 }

@@ -32,7 +32,7 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function createQuery(firestore: Firestore, spec: QuerySpec<unknown>): Query {
   const constraints: QueryConstraint[] = Object.entries(spec.where).map(([field, value]) =>
-    where(field, '==', value),
+    where(field, Array.isArray(value) ? 'in' : '==', value),
   );
   if (spec.orderBy) constraints.push(orderBy(spec.orderBy.field, spec.orderBy.direction));
   if (spec.orderBy?.startAfter !== undefined) constraints.push(startAfter(spec.orderBy.startAfter));

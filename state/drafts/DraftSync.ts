@@ -11,6 +11,9 @@ import { needsSync, syncDraft } from './syncDraft';
 /** The pause in typing after which a draft is sent. */
 export const SYNC_DELAY_MS = 2000;
 
+/** Excludes tombstones, which accumulate for as long as the account exists. */
+const LIVE_STATUSES: Post['status'][] = ['draft', 'submitted'];
+
 /** Sends the phone's changes to the server, and applies the server's to the phone. */
 export class DraftSync {
   readonly loop: SyncLoop;
@@ -30,7 +33,11 @@ export class DraftSync {
     this.isMember = isMember;
     const stopLoop = this.loop.start();
     const stopWatching = services.database.watchQuery(
-      { collection: 'posts', schema: postSchema, where: { authorId: userId, issueId: null } },
+      {
+        collection: 'posts',
+        schema: postSchema,
+        where: { authorId: userId, issueId: null, status: LIVE_STATUSES },
+      },
       {
         onValue: (posts) => {
           this.latestPosts = posts;

@@ -226,3 +226,12 @@ describe('sending', () => {
     expect(server.listStatusesAndBodies()).toEqual([['submitted', 'Sheep ']]);
   });
 });
+
+it('reads no tombstone with the listener on own posts', async () => {
+  await phone.submitPost('Sheep');
+  await phone.drafts.deleteDraft('draft');
+  await phone.settle();
+
+  expect(server.listStatusesAndBodies()).toEqual([['deleted', '']]);
+  expect(server.queryPosts(phone.querySpec)).toEqual([]);
+});

@@ -12,7 +12,7 @@ function mergePost(store: DraftStore, draft: Draft, post: Post): Promise<void> |
 }
 
 /**
- * Applies the server's list of the user's unclaimed posts. A draft with unsent changes is left
+ * Applies the server's list of the user's unpublished posts. A draft with unsent changes is left
  * alone: its next write finds out about a conflict. A synced draft that is no longer among `posts`
  * has been published or deleted, and is removed unless `isRetained`.
  */
@@ -21,9 +21,7 @@ export async function mergePosts(
   posts: Post[],
   isRetained: (draft: Draft) => boolean,
 ): Promise<void> {
-  const postsById = new Map(
-    posts.filter(({ status }) => status !== 'deleted').map((post) => [post.id, post]),
-  );
+  const postsById = new Map(posts.map((post) => [post.id, post]));
   const changes = store.listDrafts().map((draft) => {
     const post = postsById.get(draft.postId);
     postsById.delete(draft.postId);

@@ -64,7 +64,7 @@ export class MemoryDatabase {
     const matches = [...this.documents]
       .filter(([path]) => path.slice(0, path.lastIndexOf('/')) === collection)
       .filter(([, fields]) =>
-        Object.entries(where).every(([name, value]) => fields[name] === value),
+        Object.entries(where).every(([name, value]) => [value].flat().includes(fields[name])),
       )
       .map(([path]) => this.readDocument({ path, schema }));
     if (!orderBy) return matches.slice(0, limit);

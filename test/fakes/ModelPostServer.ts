@@ -29,8 +29,10 @@ export class ModelPostServer {
     return this.listPosts().map(({ status, body }) => [status, body]);
   }
 
-  listUnclaimedPosts() {
-    return this.listPosts().filter(({ issueId }) => issueId === null);
+  queryPosts({ where }) {
+    return this.listPosts().filter((post) =>
+      Object.entries(where).every(([name, value]) => [value].flat().includes(post[name])),
+    );
   }
 
   publishIssue() {

@@ -66,7 +66,7 @@ export class ModelPhone {
   deliverSnapshot() {
     if (!this.isSnapshotDue || !this.connection.getState()) return;
     this.isSnapshotDue = false;
-    this.observer.onValue(this.server.listUnclaimedPosts());
+    this.observer.onValue(this.server.queryPosts(this.querySpec));
   }
 
   /** Delivers requests and snapshots, and runs timers, until nothing is left to do. */
@@ -108,7 +108,8 @@ export class ModelPhone {
         setDocument: (path, fields) => this.sendRequest(() => server.setDocument(path, fields)),
         getDocument: (spec) => this.sendRequest(() => server.getDocument(spec)),
         listDocuments: () => this.sendRequest(() => server.teamIds.map((id) => ({ id }))),
-        watchQuery: (_spec, observer) => {
+        watchQuery: (spec, observer) => {
+          this.querySpec = spec;
           this.observer = observer;
           this.isSnapshotDue = true;
           return () => {};
