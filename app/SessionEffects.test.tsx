@@ -1,9 +1,12 @@
+import { createStory } from '@inkfold/core/issue/createIssueContent';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { endSession, loadSession } from '@/state/Session';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putUser } from '@/test/support/appData';
+import { putIssue } from '@/test/support/issueData';
 import { createLatestIssue } from '@/test/support/latestIssue';
+import { putReport } from '@/test/support/putReport';
 import { pressControl, renderApp } from '@/test/support/renderApp';
 
 function createServices(permission = 'requestable') {
@@ -154,6 +157,35 @@ describe('widget', () => {
       masthead: 'Inkfold',
       headline: 'Create or join a paper to see it here.',
     });
+  });
+});
+
+describe('a reported lead', () => {
+  async function reportLead() {
+    const services = createServices();
+    const lead = createStory({ id: 'lead', headline: 'Cat Found' });
+    putCircle(services, { latestIssue: putIssue(services, {}, { lead }) });
+    await renderApp(services);
+    await screen.findByText('Cat Found', { includeHiddenElements: true });
+    await act(async () => putReport(services, 'lead'));
+    return services;
+  }
+
+  it('is hidden in the widget', async () => {
+    await waitForWidget(await reportLead(), { headline: 'News from the Week' });
+  });
+
+  it('is hidden in Circles', async () => {
+    await reportLead();
+    expect(screen.queryByText('Cat Found', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('is hidden in the Archive', async () => {
+    await reportLead();
+    await pressControl('Archive', 'tab');
+    expect(
+      await screen.findByRole('button', { name: /^No\. 1,.*News from the Week/ }),
+    ).toBeTruthy();
   });
 });
 

@@ -9,8 +9,9 @@ import { useOutboxEntries } from './useOutbox';
 import { useStableArray } from './useStableArray';
 
 /** Returns what the user has reported or is removing. The array changes only when its items do. */
-export function useHiddenItems(circleId: string): RedactionTarget[] {
-  const reports = useLiveData(getOwnReportsSource(circleId, useSession().userId));
+export function useHiddenItems(circleId: string | null): RedactionTarget[] {
+  const { userId } = useSession();
+  const reports = useLiveData(circleId === null ? null : getOwnReportsSource(circleId, userId));
   const entries = useOutboxEntries(circleId);
   return useStableArray(listHiddenItems(reports.data ?? [], entries), getItemKey);
 }

@@ -8,7 +8,7 @@ import { applyPendingWrites, type WithPending } from '@/state/outbox/applyPendin
 import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
 
 /** Returns the circle's entries, oldest first, in every status. */
-export function useOutboxEntries(circleId: string): OutboxEntry[] {
+export function useOutboxEntries(circleId: string | null): OutboxEntry[] {
   return useStore(
     useSession().outbox.store,
     useShallow(({ entries }) => entries.filter((entry) => entry.circleId === circleId)),

@@ -5,25 +5,27 @@ import { useSession } from '@/context/SessionContext';
 import { loadWidgetContent, selectWidgetCircle } from '@/state/widgetContent';
 
 import { useCircles } from './useCircles';
+import { useHiddenItems } from './useHiddenItems';
 import { useLanguage } from './useLanguage';
 
-/** Updates the widget on a new issue, a revision, and the end of a membership. */
+/** Updates the widget on a new issue, a revision, a report, and the end of a membership. */
 export function useWidgetSync(): void {
   const { files, homeWidget } = useServices();
   const { photos } = useSession();
   const language = useLanguage();
   const { data: circles, isConfirmed } = useCircles();
+  const circle = selectWidgetCircle(circles?.map((entry) => entry.circle) ?? []);
+  const hiddenItems = useHiddenItems(circle?.id ?? null);
 
   useEffect(() => {
     // The stored copy can be older than what a background push has put into the widget.
     if (!circles || !isConfirmed) return;
     let isCurrent = true;
-    const circle = selectWidgetCircle(circles.map((entry) => entry.circle));
-    loadWidgetContent({ files, photos }, circle, language)
+    loadWidgetContent({ files, photos }, circle, hiddenItems, language)
       .then((content) => (isCurrent ? homeWidget.setContent(content) : undefined))
       .catch((error: unknown) => console.warn('Updating the widget failed', error));
     return () => {
       isCurrent = false;
     };
-  }, [circles, isConfirmed, files, homeWidget, photos, language]);
+  }, [circles, circle, hiddenItems, isConfirmed, files, homeWidget, photos, language]);
 }

@@ -3,6 +3,7 @@ import { DAY_MS } from '@inkfold/core/time/durations';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle } from '@/test/support/appData';
 import { createLatestIssue } from '@/test/support/latestIssue';
+import { putReport } from '@/test/support/putReport';
 
 import { loadDeviceStore } from './deviceStore';
 import { handlePush } from './handlePush';
@@ -54,6 +55,15 @@ it('updates the text when the photo download fails', async () => {
   delete services.backend.handlers.getMediaUrls;
   expect(await getContentAfterPush(services)).toMatchObject({
     headline: 'Cat Found',
+    photoBase64: '',
+  });
+});
+
+it('omits the headline and photo of a lead that the user has reported', async () => {
+  const services = createServices({ cover: { postId: 'lead', photo: PHOTO } });
+  putReport(services, 'lead');
+  expect(await getContentAfterPush(services)).toMatchObject({
+    headline: 'News from the Week',
     photoBase64: '',
   });
 });

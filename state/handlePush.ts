@@ -3,9 +3,11 @@ import type { PushData } from '@inkfold/core/pushData';
 
 import type { AuthService } from '@/services/AuthService';
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import { getOwnReportsSpec } from '@/services/queries/participationSources';
 import type { Services } from '@/services/Services';
 
 import { loadDeviceStore } from './deviceStore';
+import { listHiddenItems } from './participation/listHiddenItems';
 import { PhotoCache } from './PhotoCache';
 import { resetDevice } from './resetDevice';
 import { loadWidgetContent } from './widgetContent';
@@ -31,7 +33,10 @@ export async function handlePush(services: Services, { kind, circleId }: PushDat
 
   const circle = await database.getDocument({ path: `circles/${circleId}`, schema: circleSchema });
   if (!circle) return;
+  // A push can arrive late or twice, after the user has reported the lead.
+  const reports = await database.listDocuments(getOwnReportsSpec(circleId, userId));
+  const hiddenItems = listHiddenItems(reports, []);
   const photos = new PhotoCache(services, userId);
-  const content = await loadWidgetContent({ files, photos }, circle, language);
+  const content = await loadWidgetContent({ files, photos }, circle, hiddenItems, language);
   if ((await getUserId(auth)) === userId) await homeWidget.setContent(content);
 }

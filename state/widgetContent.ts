@@ -2,7 +2,8 @@ import { URL_SCHEME } from '@inkfold/core/appIdentity';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { getIssueLink } from '@inkfold/core/issueLinks';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
-import type { Language } from '@inkfold/core/primitives';
+import type { Language, Photo } from '@inkfold/core/primitives';
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 
 import { createFormatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';
@@ -10,6 +11,7 @@ import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import type { FileStore } from '@/services/FileStore';
 import type { WidgetContent } from '@/services/HomeWidget';
 
+import { redactCover } from './participation/redactCover';
 import type { PhotoCache } from './PhotoCache';
 
 const PHOTO_SIZE = 520;
@@ -55,14 +57,15 @@ function formatNextPublication(
 }
 
 /** Returns '' on failure, because the text must update even if the photo cannot be downloaded. */
-async function loadLeadPhoto({ files, photos }: PhotoSources, circle: Circle): Promise<string> {
-  const issue = circle.latestIssue;
-  if (!issue?.cover.photo || arePhotosExpired(circle, issue.publishAt, Date.now())) return '';
-  const { key } = issue.cover.photo;
+async function loadLeadPhoto(
+  { files, photos }: PhotoSources,
+  circleId: string,
+  { key }: Photo,
+): Promise<string> {
   try {
-    const { status } = await photos.getPhoto(circle.id, key, PHOTO_SIZE);
+    const { status } = await photos.getPhoto(circleId, key, PHOTO_SIZE);
     if (status !== 'available') return '';
-    return await files.readBase64(photos.getPath(circle.id, key, PHOTO_SIZE));
+    return await files.readBase64(photos.getPath(circleId, key, PHOTO_SIZE));
   } catch (error) {
     console.warn(`Loading the widget photo ${key} failed`, error);
     return '';
@@ -72,6 +75,7 @@ async function loadLeadPhoto({ files, photos }: PhotoSources, circle: Circle): P
 export async function loadWidgetContent(
   sources: PhotoSources,
   circle: Circle | undefined,
+  hiddenItems: RedactionTarget[],
   language: Language,
 ): Promise<WidgetContent> {
   const emptyContent = getMessageContent('noCircle', language);
@@ -89,15 +93,17 @@ export async function loadWidgetContent(
       nextPublication,
     };
   }
+  const { headline, photo } = redactCover(issue.cover, hiddenItems);
+  const hasPhoto = photo && !arePhotosExpired(circle, issue.publishAt, Date.now());
   return {
     masthead: issue.cover.title,
     styleId: issue.cover.style,
     issueNumber: circle.isSpecialEdition
       ? t('circles.specialEdition')
       : t('common.issueNumber', { number: issue.number }),
-    headline: issue.cover.headline ?? t('device.widget.quietWeek'),
+    headline: headline ?? t('device.widget.quietWeek'),
     nextPublication,
-    photoBase64: await loadLeadPhoto(sources, circle),
+    photoBase64: hasPhoto ? await loadLeadPhoto(sources, circle.id, photo) : '',
     url: getIssueLink({ circleId: circle.id, issueId: issue.id }),
   };
 }

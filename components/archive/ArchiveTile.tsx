@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { redactCover } from '@/state/participation/redactCover';
 
 import { IssueCover } from '../circles/IssueCover';
 import { AppText } from '../ui/AppText';
@@ -28,6 +30,7 @@ export function ArchiveTile({ circle, issue, width, now, isNew, isSaved }: Archi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDayMonth } = useFormatter();
+  const hiddenItems = useHiddenItems(circle.id);
   const { cover } = issue;
   if (!cover) return null;
 
@@ -39,7 +42,7 @@ export function ArchiveTile({ circle, issue, width, now, isNew, isSaved }: Archi
   const labelParts = [
     name,
     date,
-    cover.headline,
+    redactCover(cover, hiddenItems).headline,
     isNew && t('archive.new'),
     isSaved && t('reader.savedOffline'),
   ];

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { redactCover } from '@/state/participation/redactCover';
 
 import { StoredPhoto } from '../ui/StoredPhoto';
 import { LandscapeIllustration } from './LandscapeIllustration';
@@ -17,20 +19,17 @@ interface IssueCoverProps {
 export function IssueCover({ circleId, cover, width }: IssueCoverProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { headline, photo } = redactCover(cover, useHiddenItems(circleId));
   return (
     <MiniaturePaper
       title={cover.title}
       styleId={cover.style}
-      headline={cover.headline ?? t('circles.quietHeadline', { lng: cover.language })}
+      headline={headline ?? t('circles.quietHeadline', { lng: cover.language })}
       dateline={formatDate(cover.date)}
       width={width}
       picture={
-        cover.photo ? (
-          <StoredPhoto
-            circleId={circleId}
-            photoKey={cover.photo.key}
-            style={StyleSheet.absoluteFill}
-          />
+        photo ? (
+          <StoredPhoto circleId={circleId} photoKey={photo.key} style={StyleSheet.absoluteFill} />
         ) : (
           <LandscapeIllustration styleId={cover.style} />
         )

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { redactCover } from '@/state/participation/redactCover';
 
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';
 import { Masthead } from '../circles/Masthead';
@@ -17,7 +19,8 @@ const PAGE_WIDTH = 156;
 export function YearbookCover({ circle, year }: { circle: Circle; year: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const photo = circle.latestIssue?.cover.photo;
+  const hiddenItems = useHiddenItems(circle.id);
+  const photo = circle.latestIssue && redactCover(circle.latestIssue.cover, hiddenItems).photo;
   return (
     <Column gap="lg" style={styles.container}>
       <View aria-hidden style={styles.book}>

@@ -31,6 +31,7 @@ export const circles: typeof english = {
   switchLabel: '{{name}}, andere Zeitung wählen',
   sampleHeadline: 'Große Neuigkeiten von nebenan',
   quietHeadline: 'Eine ruhige Woche',
+  hiddenLeadHeadline: 'Neues aus der Woche',
   form: {
     name: 'Name der Zeitung',
     namePlaceholder: 'Familienbote',

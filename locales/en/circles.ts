@@ -28,6 +28,7 @@ export const circles = {
   switchLabel: '{{name}}, choose another paper',
   sampleHeadline: 'Big News from Close to Home',
   quietHeadline: 'A Quiet Week',
+  hiddenLeadHeadline: 'News from the Week',
   form: {
     name: 'Name of the paper',
     namePlaceholder: 'Home Times',

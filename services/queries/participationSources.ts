@@ -74,12 +74,12 @@ export function getPrintedQuestionsSource(circleId: string, audience: string) {
   });
 }
 
+export function getOwnReportsSpec(circleId: string, reporterId: string) {
+  return { collection: 'reports', schema: reportSchema, where: { circleId, reporterId } };
+}
+
 export function getOwnReportsSource(circleId: string, reporterId: string) {
-  return createQuerySource(circleId, {
-    collection: 'reports',
-    schema: reportSchema,
-    where: { circleId, reporterId },
-  });
+  return createQuerySource(circleId, getOwnReportsSpec(circleId, reporterId));
 }
 
 export function getEventsSource(circleId: string) {

@@ -15,6 +15,8 @@ export const coverSchema = z.object({
   date: dateSchema,
   language: languageSchema,
   style: paperStyleIdSchema,
+  /** The post that `headline` and `photo` come from, if any. */
+  postId: z.string().nullable().default(null),
   headline: z.string().nullable(),
   photo: photoSchema.nullable(),
 });

@@ -18,7 +18,11 @@ describe('getCover', () => {
   it('returns the headline and first photo of the lead', () => {
     const lead = createStory({ id: 'lead', headline: 'Sheep', photos: [photo] });
 
-    expect(getCover(createContent({ lead }))).toMatchObject({ headline: 'Sheep', photo });
+    expect(getCover(createContent({ lead }))).toMatchObject({
+      postId: 'lead',
+      headline: 'Sheep',
+      photo,
+    });
   });
 
   it('returns the next headline when the lead is removed', () => {
