@@ -1,5 +1,7 @@
+import { createStory } from '@inkfold/core/issue/createIssueContent';
 import { act, screen } from '@testing-library/react-native';
 
+import { loadIssueSession, openIssue, putIssue } from '@/test/support/issueData';
 import {
   createWeeklyServices,
   listStoredDocuments,
@@ -26,6 +28,30 @@ function putEvent(services, fields) {
 }
 
 describe('the Newsroom cards', () => {
+  it('show the headline that a waiting letter answers', async () => {
+    const services = createWeeklyServices();
+    putIssue(
+      services,
+      { id: 'older' },
+      { lead: createStory({ id: 'plums', headline: 'Plum Glut' }) },
+    );
+    await openIssue(await loadIssueSession(services), 'older');
+    services.database.putDocument('reactions/letter', {
+      circleId: 'home',
+      postId: 'plums',
+      userId: 'anna',
+      kind: 'letter',
+      text: 'Save me a jar.',
+      issueId: null,
+      createdAt: 0,
+      updatedAt: 0,
+    });
+
+    await openNewsroom(services);
+
+    expect(await screen.findByText('On “Plum Glut”')).toBeOnTheScreen();
+  });
+
   it('store a normalized answer', async () => {
     const services = createWeeklyServices();
     await openNewsroom(services);

@@ -1,10 +1,20 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Stack';
 import { useUnprintedLetters } from '@/hooks/useContributions';
+import { usePrintedHeadline } from '@/hooks/usePrintedHeadline';
 
 import { LetterEditor } from './LetterEditor';
 import { TopicCard } from './TopicCard';
+
+function AnsweredHeadline({ circleId, postId }: { circleId: string; postId: string }) {
+  const { t } = useTranslation();
+  const headline = usePrintedHeadline(circleId, postId);
+  if (headline === '') return null;
+  return <AppText variant="strong">{t('participation.letter.subject', { headline })}</AppText>;
+}
 
 /** The user's letters that no issue has printed yet. */
 export function LettersCard({ circle }: { circle: Circle }) {
@@ -14,7 +24,10 @@ export function LettersCard({ circle }: { circle: Circle }) {
   return (
     <TopicCard kicker={t('participation.letter.listTitle')}>
       {letters.map((letter) => (
-        <LetterEditor key={letter.id} circle={circle} postId={letter.postId} letter={letter} />
+        <Column key={letter.id} gap="sm">
+          <AnsweredHeadline circleId={circle.id} postId={letter.postId} />
+          <LetterEditor circle={circle} postId={letter.postId} letter={letter} />
+        </Column>
       ))}
     </TopicCard>
   );

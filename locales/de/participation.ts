@@ -17,6 +17,7 @@ export const participation: typeof english = {
   letter: {
     write: 'Leserbrief schreiben',
     listTitle: 'Deine Leserbriefe',
+    subject: 'Zu „{{headline}}“',
     label: 'Dein Leserbrief',
     send: 'Brief abschicken',
     edit: 'Brief bearbeiten',

@@ -15,6 +15,7 @@ export const participation = {
   letter: {
     write: 'Write a letter to the editor',
     listTitle: 'Your letters to the editor',
+    subject: 'On “{{headline}}”',
     label: 'Your letter',
     send: 'Send letter',
     edit: 'Edit letter',
