@@ -56,7 +56,7 @@ export const plans: typeof english = {
       'Ändere oder kündige den Tarif auf dem Handy, mit dem du ihn gekauft hast ({{store}}).',
     tooSmall:
       'Ihr seid {{memberCount}} Personen. Mit Plus bleiben alle dabei, aber niemand kann neu beitreten.',
-    unusedPurchase: 'Du hast eine Andenken-Ausgabe bezahlt und noch nicht eingelöst.',
+    unusedPurchase: 'Du hast ein Andenken bezahlt und noch nicht eingelöst.',
     notSold: 'Das wird in deinem Store zurzeit nicht angeboten.',
     offline: 'Für Preise und Käufe brauchst du Internet.',
     gracePeriod:

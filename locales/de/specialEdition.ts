@@ -44,9 +44,9 @@ export const specialEdition: typeof english = {
     language: 'Sprache der Ausgabe',
     invalid: 'Bitte prüf die markierten Felder.',
     freeLimit:
-      'Kostenlos für bis zu {{guestLimit}} Gäste, Fotos sind {{dayCount}} Tage sichtbar. Mit einem einmaligen Kauf sind {{paidGuestLimit}} Gäste und alle Stile möglich, und die Fotos bleiben für immer.',
+      'Kostenlos für bis zu {{guestLimit}} Gäste, Fotos sind {{dayCount}} Tage sichtbar. Als Andenken (einmaliger Kauf) sind {{paidGuestLimit}} Gäste und alle Stile möglich, und die Fotos bleiben für immer.',
     paidLimit: 'Platz für {{guestLimit}} Gäste. Die Fotos bleiben für immer.',
-    paidStyleNote: 'Diesen Stil gibt es mit dem einmaligen Kauf. Du kannst später wechseln.',
+    paidStyleNote: 'Diesen Stil gibt es mit dem Andenken. Du kannst später wechseln.',
     create: 'Anlegen und Gäste einladen',
     saved: 'Änderungen gespeichert',
     partlySaved: 'Die Ausgabe ist angelegt, aber noch nicht alles ist gespeichert.',

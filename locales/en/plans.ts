@@ -5,11 +5,11 @@ export const plans = {
   hero: {
     subscription: 'One plan for all of\n{{name}}',
     subscriptionMessage: 'One person pays, and everyone in the circle has it.',
-    special: 'Make it a keepsake',
+    special: 'Make it a Keepsake',
     specialMessage: 'One payment for this edition. No subscription.',
     active: '{{name}} has {{tier}}',
     activeMessage: 'Everyone in the circle has it.',
-    activeSpecial: 'This edition is a keepsake',
+    activeSpecial: 'This edition is a Keepsake',
     activeSpecialMessage: 'Its photos stay for good. There is nothing more to pay.',
   },
   choose: 'Choose a plan',
@@ -53,7 +53,7 @@ export const plans = {
     otherStore: 'Change or cancel your plan on the phone you bought it with ({{store}}).',
     tooSmall:
       'There are {{memberCount}} of you. With Plus everyone stays, but nobody new can join.',
-    unusedPurchase: 'You have paid for a keepsake edition that you haven’t used yet.',
+    unusedPurchase: 'You have paid for a Keepsake that you haven’t used yet.',
     notSold: 'Your store doesn’t offer this at the moment.',
     offline: 'Prices and purchases need a connection.',
     gracePeriod: 'The last payment failed. Update your payment method to keep the plan.',
