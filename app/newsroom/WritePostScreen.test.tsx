@@ -83,6 +83,20 @@ it('names the problem instead of submitting a headline over the limit', async ()
   expect(screen.getByText('Your text is too long. Shorten the marked field.')).toBeOnTheScreen();
 });
 
+it('restores the text and the photo after the user goes back', async () => {
+  const services = await openComposer();
+  services.photoPicker.pickPhotos.mockResolvedValue(PICKED_PHOTO);
+  await typeText('Text', 'Sheep on the lane');
+  await pressControl('Add photo');
+
+  await pressControl('Close');
+  await pressControl('Newsroom', 'tab');
+  await pressControl(/Sheep on the lane/);
+
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Sheep on the lane');
+  expect(screen.getByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
+});
+
 it('shows a failed save', async () => {
   const services = await openComposer();
   await act(async () => services.connectivity.setOnline(false));
