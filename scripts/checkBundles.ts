@@ -5,6 +5,7 @@ import { parseEnv } from 'node:util';
 
 import { z } from 'zod';
 
+import { DEV_OPERATOR } from '../dev/devOperator';
 import { applyLocalEnvironment } from '../dev/environment';
 import { runCommand } from '../dev/stack/processes';
 import { bundleFunctions } from './bundleFunctions';
@@ -16,6 +17,9 @@ const PLACEHOLDER_SETTINGS = {
   ...parseEnv(readFileSync('dev/phone/build.env', 'utf8')),
   EXPO_PUBLIC_FIREBASE_API_KEY: 'placeholder',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-inkfold',
+  EXPO_PUBLIC_OPERATOR_NAME: DEV_OPERATOR.name,
+  EXPO_PUBLIC_OPERATOR_ADDRESS: DEV_OPERATOR.postalAddress,
+  EXPO_PUBLIC_OPERATOR_EMAIL: DEV_OPERATOR.email,
 };
 
 function requireProductionSources(

@@ -14,6 +14,7 @@ import type { LinkSource } from './LinkSource';
 import type { LocationSource } from './LocationSource';
 import type { NativeViews } from './NativeViews';
 import type { Notifications } from './Notifications';
+import type { Operator } from './Operator';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Speech } from './Speech';
 import type { StoreReview } from './StoreReview';
@@ -50,6 +51,7 @@ export interface DeviceServices {
 /** What an entry point hands to `App`. */
 export interface Services extends FirebaseServices, DeviceServices {
   billing: Billing;
+  operator: Operator;
 }
 
 export type Unsubscribe = () => void;

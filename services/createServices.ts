@@ -11,15 +11,19 @@ import { parseSettings } from './settings';
 /** Returns the production services. */
 export function createServices(): Services {
   // Expo inlines a setting only where it is read as `process.env.NAME`.
-  const options = parseSettings({
+  const { firebaseOptions, operator } = parseSettings({
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_OPERATOR_NAME: process.env.EXPO_PUBLIC_OPERATOR_NAME,
+    EXPO_PUBLIC_OPERATOR_ADDRESS: process.env.EXPO_PUBLIC_OPERATOR_ADDRESS,
+    EXPO_PUBLIC_OPERATOR_EMAIL: process.env.EXPO_PUBLIC_OPERATOR_EMAIL,
   });
   const deviceServices = createDeviceServices();
-  const clients = initializeFirebase(options, getDevicePersistence());
+  const clients = initializeFirebase(firebaseOptions, getDevicePersistence());
   return {
     ...deviceServices,
     ...createFirebaseServices(clients, deviceServices.connectivity),
     billing: createBilling(Platform.OS === 'ios' ? 'apple' : 'google'),
+    operator,
   };
 }

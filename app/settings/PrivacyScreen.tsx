@@ -1,12 +1,14 @@
+import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
+import { PrivacyCard } from '@/components/settings/PrivacyCard';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
-import { Row } from '@/components/ui/Stack';
+import { useServices } from '@/context/ServicesContext';
+import { useToastAction } from '@/hooks/useToastAction';
 
 // The texts restate docs/data-and-privacy.md; change both together.
 const TOPICS = [
@@ -16,10 +18,14 @@ const TOPICS = [
   { key: 'phone', icon: 'cellphone' },
   { key: 'retention', icon: 'timer-sand' },
   { key: 'deletion', icon: 'trash-can-outline' },
+  { key: 'legalBasis', icon: 'file-document-outline' },
+  { key: 'rights', icon: 'scale-balance' },
 ] as const;
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const { name, postalAddress, email } = useServices().operator;
+  const writeEmail = useToastAction(() => openURL(`mailto:${email}`));
   return (
     <Screen header={<AppBar title={t('settings.privacy.title')} />}>
       <EmptyState
@@ -28,16 +34,28 @@ export function PrivacyScreen() {
         message={t('settings.privacy.intro')}
       />
       {TOPICS.map(({ key, icon }) => (
-        <Card key={key}>
-          <Row gap="sm">
-            <Icon name={icon} color="primary" />
-            <AppText variant="subheading" role="heading">
-              {t(`settings.privacy.${key}.title`)}
-            </AppText>
-          </Row>
-          <AppText>{t(`settings.privacy.${key}.text`)}</AppText>
-        </Card>
+        <PrivacyCard
+          key={key}
+          icon={icon}
+          title={t(`settings.privacy.${key}.title`)}
+          text={t(`settings.privacy.${key}.text`)}
+        />
       ))}
+      <PrivacyCard
+        icon="domain"
+        title={t('settings.privacy.operator.title')}
+        text={t('settings.privacy.operator.text')}
+      >
+        <AppText variant="strong" selectable>
+          {[name, postalAddress, email].join('\n')}
+        </AppText>
+        <Button
+          label={t('settings.privacy.operator.contact')}
+          icon="email-outline"
+          variant="outline"
+          onPress={() => void writeEmail.run()}
+        />
+      </PrivacyCard>
     </Screen>
   );
 }

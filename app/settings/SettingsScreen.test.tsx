@@ -6,6 +6,7 @@ import { pressControl } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { PrivacyScreen } from './PrivacyScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 async function openSettings(userFields = {}, services = createTestServices()) {
@@ -132,4 +133,12 @@ it('does not delete the account when the confirmation is cancelled', async () =>
   await pressControl('Cancel');
 
   expect(backend.handlers.deleteAccount).not.toHaveBeenCalled();
+});
+
+it('names the configured operator on the privacy page', async () => {
+  const operator = { name: 'Lee Ltd', postalAddress: '1 High Street', email: 'data@lee.test' };
+
+  await renderScreen({ ...createTestServices(), operator }, PrivacyScreen);
+
+  expect(screen.getByText('Lee Ltd 1 High Street data@lee.test')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { createFirebaseServices } from '@/services/firebase/createFirebaseServic
 import { getDevicePersistence } from '@/services/firebase/getDevicePersistence';
 import { FakeBilling } from '@/test/fakes/FakeBilling';
 
+import { DEV_OPERATOR } from '../devOperator';
 import { PORT_OFFSETS } from '../ports';
 import { connectToEmulators } from './connectToEmulators';
 
@@ -24,4 +25,5 @@ registerApp({
   ...deviceServices,
   ...createFirebaseServices(clients, deviceServices.connectivity),
   billing: new FakeBilling(),
+  operator: DEV_OPERATOR,
 });

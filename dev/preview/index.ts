@@ -5,6 +5,7 @@ import { i18n } from '@/locales/i18n';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import { FakeBilling } from '@/test/fakes/FakeBilling';
 
+import { DEV_OPERATOR } from '../devOperator';
 import { connectToEmulators } from '../phone/connectToEmulators';
 import { PORT_OFFSETS } from '../ports';
 import { createPreviewServices } from './createPreviewServices';
@@ -16,6 +17,7 @@ const services = {
   ...deviceServices,
   ...createFirebaseServices(clients, deviceServices.connectivity),
   billing: new FakeBilling(),
+  operator: DEV_OPERATOR,
 };
 
 // Controls for end-to-end tests and screenshots. The Auth emulator accepts JSON as a custom token.

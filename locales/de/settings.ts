@@ -126,5 +126,18 @@ export const settings: typeof english = {
       title: 'Deine Daten löschen',
       text: 'Deine gedruckten Beiträge, Leserbriefe und Antworten kannst du jederzeit entfernen. Löschst du in den Optionen dein Konto, verschwinden dein Profil und alles, was du beigesteuert hast, aus allen Ausgaben.\n\nEs bleiben: exportierte oder gedruckte Ausgaben, was andere über dich geschrieben haben, Summen von Herzen und Stimmen, Name, Umfrage, Logo, Widmung und Titelfoto einer Zeitung sowie Kaufbelege ohne deine Nutzernummer. Von anderen Handys verschwinden deine Inhalte, sobald sie wieder online sind.',
     },
+    legalBasis: {
+      title: 'Warum wir das dürfen',
+      text: 'Wir verarbeiten deine Daten, um dir Inkfold bereitzustellen (Art. 6 Abs. 1 lit. b DSGVO). Missbrauch zu begrenzen und Meldungen zu bearbeiten, liegt in unserem und deinem berechtigten Interesse (Art. 6 Abs. 1 lit. f DSGVO). Geburtstag und Mitteilungen sind freiwillig; beides kannst du in den Optionen zurücknehmen.',
+    },
+    rights: {
+      title: 'Deine Rechte',
+      text: 'Du kannst erfahren, was wir über dich speichern, und eine Kopie zum Mitnehmen bekommen. Du kannst deine Daten berichtigen oder löschen lassen, ihre Verarbeitung einschränken lassen oder ihr widersprechen. Schreib dazu an die Adresse unten; es kostet nichts.\n\nAußerdem kannst du dich bei einer Datenschutzbehörde beschweren, etwa an deinem Wohnort.',
+    },
+    operator: {
+      title: 'Wer verantwortlich ist',
+      text: 'Betreiber von Inkfold und verantwortlich für deine Daten:',
+      contact: 'Schreib uns',
+    },
   },
 };

@@ -118,5 +118,18 @@ export const settings = {
       title: 'Deleting your data',
       text: 'You can remove your own printed posts, letters and answers at any time. Deleting your account in Settings removes your profile and everything you contributed, from every issue.\n\nWhat stays: copies that someone has exported or printed, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
     },
+    legalBasis: {
+      title: 'Why we may use it',
+      text: 'We use your data to provide the service you asked for (Art. 6(1)(b) GDPR). We limit abuse and handle reports because that is in our legitimate interest and yours (Art. 6(1)(f) GDPR). Your birthday and notifications are optional, and you can take either back in Settings.',
+    },
+    rights: {
+      title: 'Your rights',
+      text: 'You can ask what we store about you and get a copy to take elsewhere. You can have it corrected or deleted, have its use restricted, or object to its use. Write to the address below; it costs nothing.\n\nYou can also complain to a data protection authority, such as the one where you live.',
+    },
+    operator: {
+      title: 'Who is responsible',
+      text: 'Inkfold is run, and your data is looked after, by:',
+      contact: 'Write to us',
+    },
   },
 };

@@ -2,6 +2,8 @@ import { AppError } from '@inkfold/core/errors';
 import { TextInput, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { DEV_OPERATOR } from '@/dev/devOperator';
+
 import { FakeBilling } from './FakeBilling';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeSpeech } from './FakeSpeech';
@@ -84,6 +86,7 @@ export function createTestServices(userId = 'anna') {
     links: createLinks(),
     notifications: new FakeNotifications(),
     location: { getCoarseLocation: jest.fn(async () => ({ status: 'permissionDenied' })) },
+    operator: DEV_OPERATOR,
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'canceled' })) },
     speech: new FakeSpeech(),
     storage: new MemoryStorage(),

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+
+interface PrivacyCardProps {
+  icon: IconName;
+  title: string;
+  text: string;
+  children?: ReactNode;
+}
+
+export function PrivacyCard({ icon, title, text, children }: PrivacyCardProps) {
+  return (
+    <Card>
+      <Row gap="sm">
+        <Icon name={icon} color="primary" />
+        <AppText variant="subheading" role="heading">
+          {title}
+        </AppText>
+      </Row>
+      <AppText>{text}</AppText>
+      {children}
+    </Card>
+  );
+}

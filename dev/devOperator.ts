@@ -1,0 +1,6 @@
+/** A fictional operator for the privacy page. */
+export const DEV_OPERATOR = {
+  name: 'Example Press GmbH',
+  postalAddress: 'Musterstraße 1, 60311 Frankfurt am Main',
+  email: 'privacy@inkfold.example',
+};
