@@ -17,7 +17,7 @@ it.each([
   onSnapshot.mockImplementation((_query, _options, { next }) => next({ docs: [], metadata }));
   const onValue = jest.fn();
 
-  createDatabase({}, { subscribe: jest.fn() }).watchQuery(
+  createDatabase({}, { subscribe: jest.fn(), isOnline: () => true }).watchQuery(
     { collection: 'posts', schema: z.unknown(), where: {} },
     { onValue, onError: jest.fn() },
   );
