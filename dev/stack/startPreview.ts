@@ -24,7 +24,9 @@ export function startMetro(processes: ProcessGroup, entry: 'phone' | 'preview'):
 
 /** Exports the preview as static files and serves them. */
 export async function startStaticPreview(): Promise<void> {
-  await runCommand('npx', ['expo', 'export', 'dev/preview', '--platform=web', '--no-minify']);
+  // `expo export` accepts the project directory only as the last argument, after an option's value.
+  const options = ['--no-minify', '--platform=web', '--output-dir=dist'];
+  await runCommand('npx', ['expo', 'export', ...options, 'dev/preview']);
   const server = createServer(sirv(EXPORT_DIRECTORY, { single: true, dev: true }));
   await once(server.listen(getPort('preview'), LOOPBACK_HOST), 'listening');
 }
