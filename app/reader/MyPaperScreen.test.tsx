@@ -40,8 +40,8 @@ async function openMyPaper(services) {
 it('combines the latest issues of a paid and a free circle', async () => {
   await openMyPaper(createServices());
 
-  expect(screen.getByLabelText('Cat Found', HIDDEN)).toBeTruthy();
-  expect(screen.getByLabelText('Cup Won', HIDDEN)).toBeTruthy();
+  expect(screen.getByRole('heading', { name: 'Cat Found', ...HIDDEN })).toBeTruthy();
+  expect(screen.getByRole('heading', { name: 'Cup Won', ...HIDDEN })).toBeTruthy();
 });
 
 it('omits a story when the user reports it', async () => {
@@ -50,7 +50,7 @@ it('omits a story when the user reports it', async () => {
 
   await act(async () => putReport(services, 'home-lead'));
 
-  expect(await screen.findByLabelText('Cup Won', HIDDEN)).toBeTruthy();
+  expect(await screen.findByRole('heading', { name: 'Cup Won', ...HIDDEN })).toBeTruthy();
   expect(screen.queryByLabelText('Cat Found', HIDDEN)).toBeNull();
 });
 
