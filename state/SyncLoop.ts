@@ -7,7 +7,6 @@ import type { Unsubscribe } from '@/services/Services';
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;
 
-// A callable that fails in the network reports `internal`.
 const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'offline',
   'timeout',
