@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createConnectivity } from './createConnectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -23,4 +25,12 @@ it.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
   expect(connectivity.isOnline()).toBe(expectedIsOnline);
+});
+
+it('reads the network state again on return to the foreground', () => {
+  createConnectivity();
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
