@@ -1,22 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
-import type { DateTimePickerProps, NativeViews } from '../NativeViews';
+import type { NativeViews } from '../NativeViews';
+import { DialogDateTimePicker, InlineDateTimePicker } from './dateTimePickers';
 
-function DateTimePicker({ colorScheme, onChange, ...pickerProps }: DateTimePickerProps) {
-  return (
-    <NativeDateTimePicker
-      {...pickerProps}
-      display="spinner"
-      themeVariant={colorScheme}
-      onValueChange={(_event, value) => onChange(value)}
-    />
-  );
-}
+const isAndroid = Platform.OS === 'android';
 
 export const nativeViews: NativeViews = {
-  pickerPresentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  DateTimePicker,
+  pickerPresentation: isAndroid ? 'dialog' : 'inline',
+  DateTimePicker: isAndroid ? DialogDateTimePicker : InlineDateTimePicker,
   SheetTextInput: BottomSheetTextInput,
 };
