@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,7 +15,7 @@ import { AppText } from './AppText';
 /** Clears the tab bar and a pinned action. */
 const BOTTOM_OFFSET = 104;
 
-/** Shows the message of `showToast`. Mounted once. */
+/** Shows the message of `showToast`, above the keyboard. Mounted once. */
 export function Toast() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -28,7 +29,10 @@ export function Toast() {
   }, [toast]);
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       {toast && (
         <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.toast}>
           <AppText variant="label" color="background" isCentered>
@@ -36,7 +40,7 @@ export function Toast() {
           </AppText>
         </Animated.View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 
