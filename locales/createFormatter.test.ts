@@ -36,3 +36,16 @@ it.each([
 ])('formats a duration of %i ms as %s', (durationMs, expectedText) => {
   expect(createFormatterIn('UTC').formatDuration(durationMs)).toBe(expectedText);
 });
+
+it("formats the time of a circle whose zone name the phone's database lacks", () => {
+  const { DateTimeFormat } = Intl;
+  const spy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+    return new DateTimeFormat(locale, options);
+  });
+
+  const text = createFormatterIn('Europe/Berlin').formatPublishTime(SUNDAY_MORNING, 'Europe/Kyiv');
+  spy.mockRestore();
+
+  expect(text).toContain('Sunday, 10:00');
+});

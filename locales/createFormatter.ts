@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
+import { getSupportedTimeZone } from '@inkfold/core/time/zonedTime';
 import type { TFunction } from 'i18next';
 
 import type { DeviceLocale } from '@/services/device/getDeviceLocale';
@@ -30,7 +31,9 @@ export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperS
     options: Intl.DateTimeFormatOptions,
   ): string {
     const key = JSON.stringify([timeZone, options]);
-    const format = formats.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    const format =
+      formats.get(key) ??
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: getSupportedTimeZone(timeZone) });
     formats.set(key, format);
     return format.format(instant);
   }

@@ -10,6 +10,16 @@ dayjs.extend(timezone);
 const DAYTIME_START_HOUR = 8;
 const DAYTIME_END_HOUR = 21;
 
+/** Zone names added since 2018, each with an older name that has the same current rules. */
+const OLDER_ZONE_NAMES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 export interface LocalTime {
   /** `YYYY-MM-DD` */
   date: string;
@@ -28,8 +38,14 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
+/** Hermes uses the phone's zone database, and throws a `RangeError` for a name that is newer. */
+export function getSupportedTimeZone(timeZone: string): string {
+  const olderName = OLDER_ZONE_NAMES[timeZone];
+  return olderName && !isValidTimeZone(timeZone) ? olderName : timeZone;
+}
+
 function getOffsetMs(instant: number, timeZone: string): number {
-  return dayjs(instant).tz(timeZone).utcOffset() * MINUTE_MS;
+  return dayjs(instant).tz(getSupportedTimeZone(timeZone)).utcOffset() * MINUTE_MS;
 }
 
 export function getLocalTime(instant: number, timeZone: string): LocalTime {
