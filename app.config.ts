@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import english from './locales/native/en.json';
 
@@ -46,6 +51,17 @@ const withoutMessagingAutoInit: ConfigPlugin = (baseConfig) =>
       application,
       'firebase_messaging_auto_init_enabled',
       'false',
+    );
+    return mod;
+  });
+
+/** Android's default of 6 MB is less than the issue cache can take in a non-Latin script. */
+const withLargerAsyncStorage: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (mod) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '64',
     );
     return mod;
   });
@@ -163,4 +179,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutMessagingAutoInit(config);
+export default withLargerAsyncStorage(withoutMessagingAutoInit(config));

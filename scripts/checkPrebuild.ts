@@ -117,6 +117,7 @@ function checkIos(): void {
 
 function checkAndroid(): void {
   assertContains('android/app/build.gradle', [`applicationId '${APP_ID}'`]);
+  assertContains('android/gradle.properties', ['AsyncStorage_db_size_in_MB=64']);
   assertContains(MANIFEST_PATH, [
     'android:allowBackup="false"',
     'android:autoVerify="true"',

@@ -12,7 +12,7 @@ import { PAGE_RENDITION_SIZE, type PhotoCache } from '../PhotoCache';
 import type { IssueRecord, IssueStorage } from './IssueStorage';
 
 export const CACHE_LIMITS = {
-  /** Android's AsyncStorage holds 6 MB in all, and drafts must always fit. */
+  /** At most 9 MB in UTF-8, so that drafts always fit into the size that app.config.ts sets. */
   characterCount: 3_000_000,
   photoByteCount: 300_000_000,
 };
