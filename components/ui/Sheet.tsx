@@ -5,7 +5,7 @@ import {
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useReducer, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,8 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
+
+const CLOSE_ANIMATION = { duration: SHEET_CLOSE_MS };
 
 export const IsInSheetContext = createContext(false);
 
@@ -47,27 +49,36 @@ export function Sheet({ isOpen, onClose, title, header, hasOwnGestures, children
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
-  const isPresented = useRef(false);
+  const phase = useRef<'closed' | 'open' | 'closing'>('closed');
+  const [dismissalCount, countDismissal] = useReducer((count: number) => count + 1, 0);
   const openAnimation = useBottomSheetTimingConfigs({ duration: SHEET_OPEN_MS });
   useBackHandler(isOpen, onClose);
 
+  // The library ignores `present` while the sheet is closing, so reopening waits for the dismissal.
   useEffect(() => {
-    if (isOpen === isPresented.current) return;
-    isPresented.current = isOpen;
+    if (phase.current !== (isOpen ? 'closed' : 'open')) return;
+    phase.current = isOpen ? 'open' : 'closing';
     Keyboard.dismiss();
     if (isOpen) modal.current?.present();
-    else modal.current?.dismiss({ duration: SHEET_CLOSE_MS });
-  }, [isOpen]);
+    else modal.current?.dismiss(CLOSE_ANIMATION);
+  }, [isOpen, dismissalCount]);
+
+  /** The library ignores `dismiss` until the content has been measured, and opens the sheet anyway. */
+  function handleChange(index: number) {
+    if (index >= 0 && phase.current === 'closing') modal.current?.dismiss(CLOSE_ANIMATION);
+  }
 
   function handleDismiss() {
-    if (!isPresented.current) return;
-    isPresented.current = false;
-    onClose();
+    const isUserDismissal = phase.current === 'open';
+    phase.current = 'closed';
+    if (isUserDismissal) onClose();
+    else countDismissal();
   }
 
   return (
     <BottomSheetModal
       ref={modal}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       enableContentPanningGesture={!hasOwnGestures}
