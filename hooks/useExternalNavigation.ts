@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import type { PushData } from '@inkfold/core/pushData';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
@@ -16,11 +17,14 @@ const ROUTE_NAMES = {
 /** Opens the screen for a tapped notification or widget, also when that tap started the app. */
 export function useExternalNavigation(): void {
   const navigation = useNavigation();
+  const sheets = useBottomSheetModal();
   const { notifications } = useServices();
   const { selection } = useSession();
   const { pendingIssue } = useStore(issueLinkStore);
 
   const openTarget = useEffectEvent(({ kind, circleId, issueId }: PushData) => {
+    // Sheets are above the navigator, so an open one would cover the target.
+    sheets.dismissAll();
     selection.setState({ circleId });
     if (kind === 'reminder') {
       navigation.navigate('Tabs', { screen: 'Newsroom' }, { pop: true });

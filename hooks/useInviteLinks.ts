@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { parseInviteCode } from '@inkfold/core/invites/inviteCode';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
@@ -22,11 +23,13 @@ export function useInviteLinks(): void {
 /** Opens Join for the stored code. */
 export function usePendingInvite(): void {
   const navigation = useNavigation();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const deviceStore = useDeviceStore();
   const code = useDeviceState('pendingInviteCode');
   useEffect(() => {
     if (!code) return;
+    dismissSheets();
     navigation.navigate('Join', { code });
     deviceStore.setState({ pendingInviteCode: null });
-  }, [code, navigation, deviceStore]);
+  }, [code, dismissSheets, navigation, deviceStore]);
 }
