@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +31,7 @@ export function ReaderOverlay({ title, isDark, trailing, onClose, children }: Re
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColors()[isDark ? 'backdrop' : 'background'];
   const color = isDark ? 'onHeader' : 'text';
-  useBackHandler(true, onClose);
+  useBackHandler(useIsFocused(), onClose);
   return (
     <Animated.View
       role="dialog"
