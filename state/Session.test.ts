@@ -25,4 +25,23 @@ describe('a second user on the phone', () => {
     expect(session.drafts.listDrafts()).toEqual([]);
     expect(session.issues.storage.listRecords()).toEqual([]);
   });
+
+  it('deletes the entries and files of the first, who has lost the sign-in', async () => {
+    const services = createTestServices();
+    const { drafts } = await createUsedSession(services);
+    await drafts.store.copyPhoto('draft', 'photo', 'file:///sheep.jpg');
+
+    await loadSession(services, 'ben');
+
+    expect([...services.storage.entries.keys(), ...services.files.contents.keys()]).toEqual([]);
+  });
+});
+
+it('keeps the drafts of a user who signs in again after losing the sign-in', async () => {
+  const services = createTestServices();
+  await createUsedSession(services);
+
+  const { drafts } = await loadSession(services, 'anna');
+
+  expect(drafts.listDrafts()).toMatchObject([{ fields: { body: 'Sheep' } }]);
 });

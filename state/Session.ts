@@ -14,7 +14,7 @@ import { PuzzleProgressCache } from './PuzzleProgressCache';
 import { loadReadingPositionStore, type ReadingPositionStore } from './readingPositionStore';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
 import { SnapshotCache } from './SnapshotCache';
-import { getCirclePath, getUserPath } from './storagePaths';
+import { getCirclePath, getUserPath, USERS_PATH } from './storagePaths';
 
 /** The signed-in user's state on this phone. */
 export interface Session {
@@ -31,7 +31,24 @@ export interface Session {
   unsentTexts: UnsentTextStore;
 }
 
+/** Returns the distinct path segments that follow `prefix` in the stored keys. */
+async function listStoredIds({ storage }: Services, prefix: string): Promise<Set<string>> {
+  const keys = await listKeys(storage, prefix);
+  return new Set(keys.flatMap((key) => key.slice(prefix.length).split('/', 1)));
+}
+
+/**
+ * Firebase can end a sign-in without `endSession`, for example after the account was deleted on
+ * another phone. That user's data stays, with any unsent work, until a different user signs in.
+ */
+async function clearOtherUsers(services: Services, userId: string): Promise<void> {
+  for (const storedUserId of await listStoredIds(services, `${USERS_PATH}/`)) {
+    if (storedUserId !== userId) await clearStoredData(services, getUserPath(storedUserId));
+  }
+}
+
 export async function loadSession(services: Services, userId: string): Promise<Session> {
+  await clearOtherUsers(services, userId);
   const [outbox, issueStorage, readingPositions, selection, snapshots, unsentTexts] =
     await Promise.all([
       Outbox.load(services, userId),
@@ -65,10 +82,7 @@ export async function clearFormerCircles(
   session: Session,
   currentCircleIds: string[],
 ): Promise<void> {
-  const prefix = getCirclePath(session.userId, '');
-  const keys = await listKeys(services.storage, prefix);
-  const storedCircleIds = new Set(keys.flatMap((key) => key.slice(prefix.length).split('/', 1)));
-  for (const circleId of storedCircleIds) {
+  for (const circleId of await listStoredIds(services, getCirclePath(session.userId, ''))) {
     if (currentCircleIds.includes(circleId)) continue;
     session.issues.storage.forgetRecords(({ issue }) => issue.circleId === circleId);
     session.snapshots.forgetCircle(circleId);

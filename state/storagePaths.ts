@@ -1,7 +1,9 @@
 // Storage keys and file paths share these prefixes, so one prefix deletes all of a user's or a circle's data.
 
+export const USERS_PATH = 'users';
+
 export function getUserPath(userId: string): string {
-  return `users/${userId}`;
+  return `${USERS_PATH}/${userId}`;
 }
 
 export function getCirclePath(userId: string, circleId: string): string {
