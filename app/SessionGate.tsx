@@ -12,30 +12,33 @@ import { NavigationRoot } from './navigation/NavigationRoot';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { SignedInApp } from './SignedInApp';
 
+/** Remount it for each sign-in: `useAsyncData` would first return the previous, closed session. */
+function SessionLoader({ userId }: { userId: string }) {
+  const services = useServices();
+  const session = useAsyncData(userId, () => loadSession(services, userId));
+  if (session.error) throw session.error;
+  if (!session.data) return null;
+  return (
+    <SessionContext value={session.data}>
+      <SignedInApp />
+    </SessionContext>
+  );
+}
+
 /** Shows the sign-in flow, or the app with the signed-in user's stored state. */
 export function SessionGate() {
   const services = useServices();
   const [userId, setUserId] = useState<string | null>();
-  const session = useAsyncData(userId ?? null, async () =>
-    userId ? loadSession(services, userId) : null,
-  );
   useEffect(() => services.auth.watchUserId(setUserId), [services]);
   useInviteLinks();
   useIssueLinks();
   useSignedOutReset(userId === null);
 
-  if (session.error) throw session.error;
-  if (userId === null) {
-    return (
-      <NavigationRoot>
-        <SignedOutNavigator />
-      </NavigationRoot>
-    );
-  }
-  if (!session.data) return null;
+  if (userId === undefined) return null;
+  if (userId !== null) return <SessionLoader key={userId} userId={userId} />;
   return (
-    <SessionContext key={userId} value={session.data}>
-      <SignedInApp />
-    </SessionContext>
+    <NavigationRoot>
+      <SignedOutNavigator />
+    </NavigationRoot>
   );
 }
