@@ -24,3 +24,23 @@ it('does not reuse the previous session while the same user signs in again', asy
 
   expect(screen.queryByRole('button', CIRCLE_CARD)).toBeNull();
 });
+
+it('shows the stored circles before the auth service has restored the sign-in', async () => {
+  const services = await renderCircles();
+  screen.unmount();
+  services.auth.watchUserId = () => () => {};
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('button', CIRCLE_CARD)).toBeOnTheScreen();
+});
+
+it('shows no circle after a restart when the sign-in has ended', async () => {
+  const services = await renderCircles();
+  screen.unmount();
+  await services.auth.signOut();
+
+  await renderApp(services);
+
+  expect(screen.queryByRole('button', CIRCLE_CARD)).toBeNull();
+});

@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
-
 import { useServices } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
 import { useAsyncData } from '@/hooks/useAsyncData';
 import { useInviteLinks } from '@/hooks/useInviteLinks';
 import { useIssueLinks } from '@/hooks/useIssueLinks';
 import { useSignedOutReset } from '@/hooks/useSignedOutReset';
+import { useUserId } from '@/hooks/useUserId';
 import { loadSession } from '@/state/Session';
 
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -27,9 +26,7 @@ function SessionLoader({ userId }: { userId: string }) {
 
 /** Shows the sign-in flow, or the app with the signed-in user's stored state. */
 export function SessionGate() {
-  const services = useServices();
-  const [userId, setUserId] = useState<string | null>();
-  useEffect(() => services.auth.watchUserId(setUserId), [services]);
+  const userId = useUserId();
   useInviteLinks();
   useIssueLinks();
   useSignedOutReset(userId === null);

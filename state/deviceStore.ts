@@ -10,6 +10,8 @@ const deviceStateSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   /** Null follows the phone. */
   language: languageSchema.nullable(),
+  /** Who was signed in when the auth service last reported. */
+  lastUserId: z.string().nullable(),
   /** From an invitation link; kept until Join opens, which may be after a sign-in and a restart. */
   pendingInviteCode: z.string().nullable(),
   /** The address that was last sent a code, so that leaving for the mail app loses nothing. */
@@ -30,6 +32,7 @@ export function loadDeviceStore(storage: KeyValueStorage): Promise<DeviceStore> 
   return loadPersistedStore(storage, 'device', deviceStateSchema, {
     appearance: 'system',
     language: null,
+    lastUserId: null,
     pendingInviteCode: null,
     pendingSignIn: null,
     textScale: 1,
