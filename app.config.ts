@@ -127,7 +127,8 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-iap',
     'expo-image-picker',
-    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    // A right-to-left layout would swap `left` and `right`, and so mirror pages and puzzle grids.
+    ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
     [
       'expo-location',
       {
