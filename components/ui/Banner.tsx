@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,6 +25,8 @@ export function Banner({
   action,
 }: BannerProps) {
   const { text, fill } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <Column gap="xs" style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
       <Row gap="sm">
@@ -31,8 +34,8 @@ export function Banner({
         <AppText
           variant="small"
           color={text}
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isAlert ? 'alert' : undefined}
+          aria-live={isAlert ? undefined : 'polite'}
         >
           {message}
         </AppText>

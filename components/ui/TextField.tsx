@@ -6,6 +6,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, useColors, useColorScheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -47,6 +48,7 @@ export function TextField({
   const { SheetTextInput } = useServices().views;
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <Column gap="sm">
@@ -78,12 +80,7 @@ export function TextField({
         {trailing && <Row style={styles.trailing}>{trailing}</Row>}
       </Row>
       {error !== undefined && (
-        <AppText
-          variant="small"
-          color={isOnHeader ? 'onHeaderDanger' : 'danger'}
-          role="alert"
-          aria-live="polite"
-        >
+        <AppText variant="small" color={isOnHeader ? 'onHeaderDanger' : 'danger'} role="alert">
           {error}
         </AppText>
       )}
