@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useReducer, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
@@ -39,6 +39,15 @@ interface SheetProps {
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+/** VoiceOver skips only the siblings of a modal view, and this one is a sibling of the navigator. */
+function ModalContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={containerStyles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -85,6 +94,7 @@ export function Sheet({ isOpen, onClose, title, header, hasOwnGestures, children
       accessible={false}
       accessibilityLabel={title}
       animationConfigs={openAnimation}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - SPACING.xxl}
@@ -116,6 +126,10 @@ export function Sheet({ isOpen, onClose, title, header, hasOwnGestures, children
     </BottomSheetModal>
   );
 }
+
+const containerStyles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
 
 const useStyles = createThemedStyles((colors) => ({
   background: { backgroundColor: colors.card, borderRadius: RADIUS.sheet },
