@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useErrorToast } from '@/hooks/useErrorToast';
+import { useToastAction } from '@/hooks/useToastAction';
 import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
 import { getRefusalError } from '@/state/Refusal';
 import { isTransientError } from '@/state/SyncLoop';
@@ -16,9 +15,8 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const getErrorMessage = useErrorMessage();
-  const showError = useErrorToast();
-  const retry = useAction(() => outbox.retryEntry(entry.path), showError);
-  const dismiss = useAction(() => outbox.dismissEntry(entry.path), showError);
+  const retry = useToastAction(() => outbox.retryEntry(entry.path));
+  const dismiss = useToastAction(() => outbox.dismissEntry(entry.path));
   if (!entry.refusal) return null;
 
   const error = getRefusalError(entry.refusal);

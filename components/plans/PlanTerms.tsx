@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
-import { useErrorToast } from '@/hooks/useErrorToast';
+import { useToastAction } from '@/hooks/useToastAction';
 
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -28,7 +28,7 @@ export function PlanTerms({ isSubscription }: { isSubscription: boolean }) {
   const navigation = useNavigation();
   const { store } = useServices().billing;
   const { purchases } = useSession();
-  const termsLink = useAction(() => openURL(TERMS_URLS[store]), useErrorToast());
+  const termsLink = useToastAction(() => openURL(TERMS_URLS[store]));
   const [restoredCount, setRestoredCount] = useState<number | null>(null);
   const restore = useAction(async () => {
     setRestoredCount(null);

@@ -5,9 +5,7 @@ import type { RefObject } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { showToast } from '@/state/toastStore';
+import { useToastAction } from '@/hooks/useToastAction';
 
 import type { PageCapture } from './CaptureStage';
 import type { Paper } from './Paper';
@@ -21,19 +19,15 @@ export function useClippingShare(
   stage: RefObject<PageCapture | null>,
 ): (story: Story) => void {
   const { fileSharing } = useServices();
-  const getErrorMessage = useErrorMessage();
-  const share = useAction(
-    async (story: Story) => {
-      const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
-      const page = layoutClipping(content, story, options);
-      const uri = await stage.current?.capturePage(
-        page,
-        getPalette(content.style, 'light'),
-        'tmpfile',
-      );
-      if (uri) await fileSharing.shareFile(uri, 'jpeg');
-    },
-    (error) => showToast(getErrorMessage(error)),
-  );
+  const share = useToastAction(async (story: Story) => {
+    const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
+    const page = layoutClipping(content, story, options);
+    const uri = await stage.current?.capturePage(
+      page,
+      getPalette(content.style, 'light'),
+      'tmpfile',
+    );
+    if (uri) await fileSharing.shareFile(uri, 'jpeg');
+  });
   return (story) => void share.run(story);
 }

@@ -1,8 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
-import { useAction } from '@/hooks/useAction';
-import { useErrorToast } from '@/hooks/useErrorToast';
+import { useToastAction } from '@/hooks/useToastAction';
 
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 
@@ -13,7 +12,7 @@ interface ActionRowProps extends Omit<ListRowProps, 'onPress' | 'trailing' | 'is
 /** A row that runs an action, with a spinner while it is pending and a toast if it fails. */
 export function ActionRow({ performAction, ...rowProps }: ActionRowProps) {
   const colors = useColors();
-  const action = useAction(performAction, useErrorToast());
+  const action = useToastAction(performAction);
   return (
     <ListRow
       {...rowProps}
