@@ -15,11 +15,11 @@ import { useSession } from '@/context/SessionContext';
 import { useHiddenItems } from '@/hooks/useHiddenItems';
 import { usePositionMemory } from '@/hooks/usePositionMemory';
 import { useStoredPhotoLoader } from '@/hooks/useStoredPhotoLoader';
+import type { PuzzleKind } from '@/state/PuzzleProgressCache';
 import { markIssueOpened } from '@/state/selectionStore';
 
 import { HeartButton } from '../participation/HeartButton';
 import { ItemActionsSheet } from '../participation/ItemActionsSheet';
-import type { PuzzleKind } from './Paper';
 import { Reader } from './Reader';
 import type { MenuItem } from './ReaderMenuSheet';
 import { ReaderNotice } from './ReaderNotice';

@@ -11,5 +11,3 @@ export interface Paper {
   /** Requests the server's PDF. Without it, or without a connection, the phone captures the pages. */
   requestPdf?(options: PrintOptions): Promise<PdfFile>;
 }
-
-export type PuzzleKind = 'crossword' | 'sudoku' | 'quiz';

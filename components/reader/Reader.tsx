@@ -13,6 +13,7 @@ import { usePageNavigation, type PositionMemory } from '@/hooks/usePageNavigatio
 import type { Delivery } from '@/hooks/usePdfDelivery';
 import { useReadAloud } from '@/hooks/useReadAloud';
 import { useViewSize } from '@/hooks/useViewSize';
+import type { PuzzleKind } from '@/state/PuzzleProgressCache';
 
 import { AppBar } from '../ui/AppBar';
 import { IconButton } from '../ui/IconButton';
@@ -21,7 +22,7 @@ import { ExportSheet } from './ExportSheet';
 import { getTappedPhotos } from './getTappedPhotos';
 import { PageOverview } from './PageOverview';
 import { PageSkeleton } from './PageSkeleton';
-import type { Paper, PuzzleKind } from './Paper';
+import type { Paper } from './Paper';
 import { PhotoViewer } from './PhotoViewer';
 import { PrintPagesViewer } from './PrintPagesViewer';
 import { ReadAloudControls } from './ReadAloudControls';
