@@ -9,9 +9,10 @@ import { getIssuePartSpec, getIssueSpec } from '@/services/queries/issueSources'
 import type { Unsubscribe } from '@/services/Services';
 
 import { PAGE_RENDITION_SIZE, type PhotoCache } from '../PhotoCache';
+import { writeWithEviction } from '../writeWithEviction';
 import type { IssueRecord, IssueStorage } from './IssueStorage';
 
-export const CACHE_LIMITS = {
+const CACHE_LIMITS = {
   /** At most 9 MB in UTF-8, so that drafts always fit into the size that app.config.ts sets. */
   characterCount: 3_000_000,
   photoByteCount: 300_000_000,
@@ -159,18 +160,12 @@ export class IssueCache {
     };
     try {
       await this.enforceTextLimit(record);
-      await this.writeWithEviction(record, parts);
+      await writeWithEviction(
+        () => this.storage.writeIssue(record, parts),
+        () => this.evictOldestIssue(issue.id),
+      );
     } finally {
       await this.deleteUnusedPhotos(issue.circleId, previous?.photoKeys ?? []);
-    }
-  }
-
-  private async writeWithEviction(record: IssueRecord, parts: string[]): Promise<void> {
-    try {
-      await this.storage.writeIssue(record, parts);
-    } catch (error) {
-      if (!(await this.evictOldestIssue(record.issue.id))) throw error;
-      await this.writeWithEviction(record, parts);
     }
   }
 
