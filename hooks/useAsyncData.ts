@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useCounter } from './useCounter';
 import type { Loadable } from './useLiveData';
 
 /** Calls `loadData` on mount, on `retry` and when `key` changes. With a null `key` it loads nothing. */
@@ -7,7 +8,7 @@ export function useAsyncData<Value>(
   key: string | null,
   loadData: () => Promise<Value>,
 ): Loadable<Value> {
-  const [retryCount, retry] = useReducer((count: number) => count + 1, 0);
+  const [retryCount, retry] = useCounter();
   const [result, setResult] = useState<{ requestId: string; data?: Value; error?: unknown }>();
   const requestId = key === null ? null : `${retryCount}:${key}`;
   const loadLatest = useEffectEvent(loadData);

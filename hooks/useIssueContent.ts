@@ -1,11 +1,12 @@
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
-import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';
 import type { LoadedIssue } from '@/state/issues/IssueCache';
 
+import { useCounter } from './useCounter';
 import { useIsOnline } from './useIsOnline';
 import type { Loadable } from './useLiveData';
 import { useRetryOnReconnect } from './useRetryOnReconnect';
@@ -20,7 +21,7 @@ export function useIssues(inputIds: string[]): Loadable<LoadedIssue[]> & { data:
   const issueIds = useStableArray(inputIds, (id) => id);
   const [loadedIssues, setLoadedIssues] = useState<Record<string, LoadedIssue>>({});
   const [failure, setFailure] = useState<{ issueId: string; error: unknown }>();
-  const [retryCount, countRetry] = useReducer((count: number) => count + 1, 0);
+  const [retryCount, countRetry] = useCounter();
 
   useEffect(() => {
     const unsubscribers = issueIds.map((issueId) =>

@@ -1,5 +1,5 @@
 import { AppError } from '@inkfold/core/errors';
-import { useEffect, useMemo, useReducer } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,6 +7,7 @@ import { useSession } from '@/context/SessionContext';
 import type { LiveSource } from '@/services/queries/LiveSource';
 import { parseSnapshotJson } from '@/state/SnapshotCache';
 
+import { useCounter } from './useCounter';
 import { useIsOnline } from './useIsOnline';
 import { useStableArray } from './useStableArray';
 
@@ -31,7 +32,7 @@ export function useLiveDataList<Value>(
   const { snapshots } = useSession();
   const isOnline = useIsOnline();
   const sources = useStableArray(inputSources, (source) => snapshots.getKey(source));
-  const [retryCount, retry] = useReducer((count: number) => count + 1, 0);
+  const [retryCount, retry] = useCounter();
 
   useEffect(() => {
     const unsubscribers = sources.map((source) => snapshots.watch(source));

@@ -5,7 +5,7 @@ import {
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useReducer, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { SHEET_CLOSE_MS, SHEET_OPEN_MS } from '@/constants/motion';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useCounter } from '@/hooks/useCounter';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -59,7 +60,7 @@ export function Sheet({ isOpen, onClose, title, header, hasOwnGestures, children
   const { width, height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
   const phase = useRef<'closed' | 'open' | 'closing'>('closed');
-  const [dismissalCount, countDismissal] = useReducer((count: number) => count + 1, 0);
+  const [dismissalCount, countDismissal] = useCounter();
   const openAnimation = useBottomSheetTimingConfigs({ duration: SHEET_OPEN_MS });
   useBackHandler(isOpen, onClose);
 
