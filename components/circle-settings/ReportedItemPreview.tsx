@@ -1,5 +1,5 @@
 import type { Report } from '@inkfold/core/documents/report';
-import { findPrintedItem } from '@inkfold/core/removal/findPrintedItem';
+import { findPrintedItem, type PrintedItem } from '@inkfold/core/participation/findPrintedItem';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -13,23 +13,30 @@ import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { StoredPhoto } from '../ui/StoredPhoto';
 
+function getPreview(item: PrintedItem) {
+  if (item.type !== 'post') return { heading: item.heading, photos: [], text: item.text };
+  const texts = [item.recipientName, item.eventTime, item.ingredients, item.body];
+  return { heading: item.headline, photos: item.photos, text: texts.filter(Boolean).join('\n\n') };
+}
+
 /** The reported item as a clipping from its issue. */
 export function ReportedItemPreview({ report }: { report: Report }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const content = useIssueContent(report.circleId, report.issueId);
   if (!content.data) return <LoadingState state={content} skeleton={<Skeleton height={140} />} />;
-  const item = findPrintedItem(content.data, report);
+  const item = findPrintedItem(content.data, { type: report.targetType, id: report.targetId });
   if (!item) return <Banner message={t('circleSettings.reports.itemRemoved')} />;
+  const { heading, photos, text } = getPreview(item);
 
   return (
     <Column gap="sm" style={styles.clipping}>
-      {item.heading !== '' && (
+      {heading !== '' && (
         <AppText variant="subheading" color="onPage">
-          {item.heading}
+          {heading}
         </AppText>
       )}
-      {item.photos.map(({ key, width, height }) => (
+      {photos.map(({ key, width, height }) => (
         <StoredPhoto
           key={key}
           circleId={report.circleId}
@@ -39,7 +46,7 @@ export function ReportedItemPreview({ report }: { report: Report }) {
         />
       ))}
       <AppText variant="prose" color="onPage">
-        {item.text}
+        {text}
       </AppText>
       <AppText variant="quote" color="muted">
         {t('circleSettings.reports.byline', { name: item.authorName })}

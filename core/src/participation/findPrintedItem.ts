@@ -6,16 +6,26 @@ export interface ItemReference {
   id: string;
 }
 
-export type PrintedItem =
-  (Story & { type: 'post' }) | (Message & { type: Exclude<ReportTargetType, 'post'> });
+interface PrintedMessage extends Message {
+  /** The headline or the question that the message responds to. Empty for a question. */
+  heading: string;
+}
 
-function listMessages(content: IssueContent, type: ReportTargetType): Message[] {
-  if (type === 'letter') return content.letterGroups.flatMap(({ letters }) => letters);
-  if (type === 'question') return content.leadershipQuestions;
-  return [
-    ...(content.weeklyQuestion?.answers ?? []),
-    ...content.leadershipQuestions.flatMap(({ answers }) => answers),
-  ];
+export type PrintedItem =
+  (Story & { type: 'post' }) | (PrintedMessage & { type: Exclude<ReportTargetType, 'post'> });
+
+function addHeading(messages: Message[], heading: string): PrintedMessage[] {
+  return messages.map((message) => ({ ...message, heading }));
+}
+
+function listMessages(content: IssueContent, type: ReportTargetType): PrintedMessage[] {
+  const { letterGroups, leadershipQuestions, weeklyQuestion } = content;
+  if (type === 'letter') {
+    return letterGroups.flatMap(({ letters, headline }) => addHeading(letters, headline));
+  }
+  if (type === 'question') return addHeading(leadershipQuestions, '');
+  const questions = weeklyQuestion ? [weeklyQuestion, ...leadershipQuestions] : leadershipQuestions;
+  return questions.flatMap(({ answers, text }) => addHeading(answers, text));
 }
 
 /** Returns null if `content` does not print the item, or prints it as removed. */

@@ -43,8 +43,8 @@ describe('findPrintedItem', () => {
   const content = createIssueContent({
     lead: createStory({ id: 'removed', isRemoved: true }),
     sections: [{ kind: 'stories', name: '', stories: [createStory({ id: 'story' })] }],
-    letterGroups: [{ letters: [createMessage('letter')] }],
-    weeklyQuestion: { answers: [createMessage('answer')] },
+    letterGroups: [{ headline: 'Sheep', letters: [createMessage('letter')] }],
+    weeklyQuestion: { text: 'Tea?', answers: [createMessage('answer')] },
     leadershipQuestions: [{ ...createMessage('question'), answers: [createMessage('reply')] }],
   });
 
@@ -56,6 +56,19 @@ describe('findPrintedItem', () => {
     ['question', 'question'],
   ])('finds the %s with id %s', (type, id) => {
     expect(findPrintedItem(content, { type, id })).toMatchObject({ type, id });
+  });
+
+  it.each([
+    ['letter', 'letter', 'Sheep'],
+    ['answer', 'answer', 'Tea?'],
+    ['answer', 'reply', 'question'],
+    ['question', 'question', ''],
+  ])('gives the %s with id %s the heading %j', (type, id, expectedHeading) => {
+    expect(findPrintedItem(content, { type, id }).heading).toBe(expectedHeading);
+  });
+
+  it('returns null for the id of an item of another type', () => {
+    expect(findPrintedItem(content, { type: 'letter', id: 'story' })).toBeNull();
   });
 
   it('returns null for a removed item', () => {
