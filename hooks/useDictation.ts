@@ -1,10 +1,17 @@
 import type { Language } from '@inkfold/core/primitives';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import type { Recording } from '@/services/Dictation';
+import { useSession } from '@/context/SessionContext';
+import {
+  addFailedRecording,
+  findFailedRecording,
+  removeFailedRecording,
+} from '@/state/failedRecordingStore';
+import { showToast } from '@/state/toastStore';
 
 export const LEVEL_COUNT = 32;
 /** About the time it takes to speak a body of the maximum length. */
@@ -20,25 +27,45 @@ export type DictationStatus =
   | 'permissionDenied'
   | 'unavailable';
 
-/** Records from mount. An unmount during the recording still transcribes it, so that a stray tap loses nothing. */
-export function useDictation(language: Language, onText: (text: string) => void) {
+/**
+ * Records from mount, unless `fieldKey` has a failed recording to retry. An unmount during the
+ * recording still transcribes it, so that a stray tap loses nothing.
+ */
+export function useDictation(fieldKey: string, language: Language, onText: (text: string) => void) {
+  const { t } = useTranslation();
   const { dictation } = useServices();
-  const [status, setStatus] = useState<DictationStatus>('starting');
+  const { failedRecordings } = useSession();
+  const [failedRecording] = useState(() => findFailedRecording(failedRecordings, fieldKey));
+  const [status, setStatus] = useState<DictationStatus>(
+    failedRecording ? 'transcriptionFailed' : 'starting',
+  );
   const [levels, setLevels] = useState<number[]>([]);
-  const recording = useRef<Recording | null>(null);
+  const recording = useRef(failedRecording);
+  const isMounted = useRef(false);
 
+  function reportProblem(problem: 'noSpeech' | 'transcriptionFailed') {
+    if (isMounted.current) setStatus(problem);
+    else showToast(t(`composer.dictation.${problem}`));
+  }
+
+  /** Reports nothing if the user cancels during the transcription. */
   async function transcribeRecording() {
     setStatus('transcribing');
+    removeFailedRecording(failedRecordings, recording.current);
     try {
       const text = await recording.current?.transcribe();
-      if (text && recording.current) onText(text);
-      else setStatus('noSpeech');
+      if (!recording.current) return;
+      if (text) onText(text);
+      else reportProblem('noSpeech');
     } catch {
-      setStatus('transcriptionFailed');
+      if (!recording.current) return;
+      addFailedRecording(failedRecordings, fieldKey, recording.current);
+      reportProblem('transcriptionFailed');
     }
   }
 
   function discardRecording() {
+    removeFailedRecording(failedRecordings, recording.current);
     recording.current?.discard();
     recording.current = null;
   }
@@ -49,22 +76,26 @@ export function useDictation(language: Language, onText: (text: string) => void)
   });
 
   useEffect(() => {
-    let isMounted = true;
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      finishRecording();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (failedRecording) return;
     const addLevel = (level: number) =>
       setLevels((previous) => [...previous, level].slice(-LEVEL_COUNT));
     dictation.startRecording(language, addLevel).then(
       (result) => {
-        if (result.status === 'recording' && !isMounted) return result.recording.discard();
+        if (result.status === 'recording' && !isMounted.current) return result.recording.discard();
         if (result.status === 'recording') recording.current = result.recording;
         setStatus(result.status);
       },
       () => setStatus('recordingFailed'),
     );
-    return () => {
-      isMounted = false;
-      finishRecording();
-    };
-  }, [dictation, language]);
+  }, [dictation, language, failedRecording]);
 
   useEffect(() => {
     if (status !== 'recording') return;

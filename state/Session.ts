@@ -4,6 +4,7 @@ import type { Services } from '@/services/Services';
 import { clearStoredData } from './clearStoredData';
 import { unregisterDevice } from './deviceRegistration';
 import { Drafts } from './drafts/Drafts';
+import { createFailedRecordingStore, type FailedRecordingStore } from './failedRecordingStore';
 import { IssueCache } from './issues/IssueCache';
 import { IssueStorage } from './issues/IssueStorage';
 import { Outbox } from './outbox/Outbox';
@@ -20,6 +21,7 @@ import { getCirclePath, getUserPath, USERS_PATH } from './storagePaths';
 export interface Session {
   userId: string;
   drafts: Drafts;
+  failedRecordings: FailedRecordingStore;
   outbox: Outbox;
   issues: IssueCache;
   photos: PhotoCache;
@@ -64,6 +66,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
   return {
     userId,
     drafts,
+    failedRecordings: createFailedRecordingStore(),
     outbox,
     issues,
     photos,

@@ -29,6 +29,11 @@ function listPosts({ database }) {
     .map(([, fields]) => fields);
 }
 
+function dismissSheet() {
+  const { props } = screen.UNSAFE_root.find((element) => element.props.isOpen === true);
+  return act(async () => props.onClose());
+}
+
 function mockRecording(services, transcribe) {
   const recording = { transcribe, discard: jest.fn() };
   services.dictation.startRecording.mockResolvedValue({ status: 'recording', recording });
@@ -145,6 +150,32 @@ it('appends dictated text after a failed transcription is retried', async () => 
   await pressControl('Try again');
 
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('We left. Then it rained.');
+});
+
+it('retries a transcription that failed after the sheet was dismissed', async () => {
+  const services = await openComposer();
+  mockRecording(
+    services,
+    jest.fn().mockRejectedValueOnce(new Error('busy')).mockResolvedValue('It rained.'),
+  );
+  await pressControl('Dictate');
+  await dismissSheet();
+
+  await pressControl('Retry dictation');
+  await pressControl('Try again');
+
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('It rained.');
+  expect(services.dictation.startRecording).toHaveBeenCalledTimes(1);
+});
+
+it('announces a transcription that failed after the sheet was dismissed', async () => {
+  const services = await openComposer();
+  mockRecording(services, jest.fn().mockRejectedValue(new Error('busy')));
+  await pressControl('Dictate');
+
+  await dismissSheet();
+
+  expect(screen.getByText(/Your recording is still here/)).toBeOnTheScreen();
 });
 
 it('discards the recording when dictation is canceled', async () => {

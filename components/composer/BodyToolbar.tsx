@@ -58,7 +58,7 @@ export function BodyToolbar({ draftId, language }: BodyToolbarProps) {
 
   return (
     <Row gap="sm" isWrapping>
-      <DictationButton language={language} onText={appendText} />
+      <DictationButton fieldKey={draftId} language={language} onText={appendText} />
       <DraftingButton draftId={draftId} language={language} />
       <BodyCounter draftId={draftId} />
     </Row>

@@ -1,7 +1,10 @@
 import type { Language } from '@inkfold/core/primitives';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useSession } from '@/context/SessionContext';
+import { findFailedRecording } from '@/state/failedRecordingStore';
 import { showToast } from '@/state/toastStore';
 
 import { Chip } from '../ui/Chip';
@@ -10,17 +13,30 @@ import { Sheet } from '../ui/Sheet';
 import { DictationPanel } from './DictationPanel';
 
 interface DictationButtonProps {
+  /** Identifies the field. A failed recording is kept under it, also after an unmount. */
+  fieldKey: string;
   language: Language;
   variant?: 'chip' | 'icon';
   /** Receives the recognised text, to put into a field where the user can check it. */
   onText(text: string): void;
 }
 
-export function DictationButton({ language, variant = 'chip', onText }: DictationButtonProps) {
+export function DictationButton({
+  fieldKey,
+  language,
+  variant = 'chip',
+  onText,
+}: DictationButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [recordingCount, setRecordingCount] = useState(0);
-  const label = t('composer.dictation.start');
+  const { failedRecordings } = useSession();
+  const canRetry = useStore(
+    failedRecordings,
+    () => findFailedRecording(failedRecordings, fieldKey) !== null,
+  );
+  const label = t(canRetry ? 'composer.dictation.retry' : 'composer.dictation.start');
+  const icon = canRetry ? 'refresh' : 'microphone';
   const closeSheet = () => setIsOpen(false);
 
   function startRecording() {
@@ -37,14 +53,15 @@ export function DictationButton({ language, variant = 'chip', onText }: Dictatio
   return (
     <>
       {variant === 'chip' ? (
-        <Chip icon="microphone" label={label} onPress={startRecording} />
+        <Chip icon={icon} label={label} onPress={startRecording} />
       ) : (
-        <IconButton icon="microphone" color="primary" label={label} onPress={startRecording} />
+        <IconButton icon={icon} color="primary" label={label} onPress={startRecording} />
       )}
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={label}>
+      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('composer.dictation.start')}>
         {recordingCount > 0 && (
           <DictationPanel
-            key={recordingCount}
+            key={`${recordingCount}:${language}`}
+            fieldKey={fieldKey}
             language={language}
             onText={acceptText}
             onRestart={startRecording}

@@ -12,6 +12,7 @@ import { Hint } from '../ui/Hint';
 import { LevelMeter } from './LevelMeter';
 
 interface DictationPanelProps {
+  fieldKey: string;
   language: Language;
   onText(text: string): void;
   onRestart(): void;
@@ -19,9 +20,19 @@ interface DictationPanelProps {
 }
 
 /** One recording, from the permission to the text. */
-export function DictationPanel({ language, onText, onRestart, onCancel }: DictationPanelProps) {
+export function DictationPanel({
+  fieldKey,
+  language,
+  onText,
+  onRestart,
+  onCancel,
+}: DictationPanelProps) {
   const { t } = useTranslation();
-  const { status, levels, transcribeRecording, discardRecording } = useDictation(language, onText);
+  const { status, levels, transcribeRecording, discardRecording } = useDictation(
+    fieldKey,
+    language,
+    onText,
+  );
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const message = t(`composer.dictation.${status}`);
 

@@ -62,6 +62,7 @@ export function MessageForm(props: MessageFormProps) {
         style={isCollapsed && styles.collapsedInput}
         trailing={
           <DictationButton
+            fieldKey={textKey}
             variant="icon"
             language={props.language}
             onText={(text) => field.setText(appendDictation(field.text, text))}

@@ -118,6 +118,7 @@ export const composer: typeof english = {
     start: 'Diktieren',
     finish: 'Beenden',
     restart: 'Neu aufnehmen',
+    retry: 'Diktat erneut versuchen',
     typeInstead: 'Lieber tippen',
     level: 'Mikrofonpegel',
     privacy: 'Deine Stimme bleibt auf diesem Handy.',

@@ -114,6 +114,7 @@ export const composer = {
     start: 'Dictate',
     finish: 'Finish',
     restart: 'Record again',
+    retry: 'Retry dictation',
     typeInstead: 'Type instead',
     level: 'Microphone level',
     privacy: 'Your voice never leaves this phone.',
