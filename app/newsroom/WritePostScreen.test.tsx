@@ -178,6 +178,20 @@ it('announces a transcription that failed after the sheet was dismissed', async 
   expect(screen.getByText(/Your recording is still here/)).toBeOnTheScreen();
 });
 
+it('keeps a transcription that finishes after the blank composer was closed', async () => {
+  const services = await openComposer();
+  let resolveText;
+  mockRecording(services, () => new Promise((resolve) => (resolveText = resolve)));
+  await pressControl('Dictate');
+  await dismissSheet();
+  await pressControl('Close');
+
+  await act(async () => resolveText('It rained.'));
+
+  await pressControl('Newsroom', 'tab');
+  expect(await screen.findByRole('button', { name: /It rained/ })).toBeOnTheScreen();
+});
+
 it('discards the recording when dictation is canceled', async () => {
   const services = await openComposer();
   const recording = mockRecording(services, jest.fn());

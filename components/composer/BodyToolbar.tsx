@@ -50,8 +50,12 @@ function DraftingButton({ draftId, language }: BodyToolbarProps) {
 
 export function BodyToolbar({ draftId, language }: BodyToolbarProps) {
   const { drafts } = useSession();
+  const circleId = useDraftValue(draftId, (draft) => draft.circleId);
+  const kind = useDraftValue(draftId, ({ fields }) => fields.kind);
 
   function appendText(text: string) {
+    // Closing the composer during the transcription discards a draft that is still blank.
+    drafts.ensureDraft(draftId, circleId, { kind });
     const body = drafts.store.findDraft(draftId)?.fields.body ?? '';
     void drafts.editFields(draftId, { body: appendDictation(body, text) });
   }

@@ -12,6 +12,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
+import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
 
@@ -38,6 +39,7 @@ export function MessageForm(props: MessageFormProps) {
   const schema = useMemo(() => createMessageSchema(characterLimit), [characterLimit]);
   const field = useUnsentTextField(textKey, schema, savedText);
   const { clearText } = useUnsentText(textKey);
+  const { unsentTexts } = useSession();
   const isCollapsed = props.isCompact && field.text === '' && !onCancel;
 
   const send = useAction(async () => {
@@ -48,6 +50,11 @@ export function MessageForm(props: MessageFormProps) {
     field.setText('');
     clearText();
   });
+
+  /** Reads the store, because the user can type during the transcription. */
+  function appendText(text: string) {
+    field.setText(appendDictation(unsentTexts.getState()[textKey] ?? savedText ?? '', text));
+  }
 
   return (
     <Column gap="sm">
@@ -65,7 +72,7 @@ export function MessageForm(props: MessageFormProps) {
             fieldKey={textKey}
             variant="icon"
             language={props.language}
-            onText={(text) => field.setText(appendDictation(field.text, text))}
+            onText={appendText}
           />
         }
       />

@@ -64,6 +64,11 @@ export class Drafts {
   /** Creates the draft if `id` is new. A new draft is stored from its first change. */
   openDraft(id: string, circleId: string, initialFields: Partial<DraftFields> = {}): void {
     this.sync.openDraftIds.add(id);
+    this.ensureDraft(id, circleId, initialFields);
+  }
+
+  /** Creates the draft if `id` is new, without opening it. */
+  ensureDraft(id: string, circleId: string, initialFields: Partial<DraftFields>): void {
     if (!this.store.findDraft(id))
       this.store.addUnsavedDraft(createDraft(id, circleId, initialFields));
   }
