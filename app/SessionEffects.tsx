@@ -3,6 +3,7 @@ import { useExternalNavigation } from '@/hooks/useExternalNavigation';
 import { useFormerCircleCleanup } from '@/hooks/useFormerCircleCleanup';
 import { usePendingInvite } from '@/hooks/useInviteLinks';
 import { useIssueCacheSync } from '@/hooks/useIssueCacheSync';
+import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 import { usePurchaseRecovery } from '@/hooks/usePurchaseRecovery';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useUserLocaleSync } from '@/hooks/useUserLocaleSync';
@@ -15,6 +16,7 @@ export function SessionEffects() {
   useFormerCircleCleanup();
   useIssueCacheSync();
   usePendingInvite();
+  usePhotoRecovery();
   usePurchaseRecovery();
   usePushRegistration();
   useUserLocaleSync();

@@ -14,4 +14,6 @@ export type PhotoPickResult =
 export interface PhotoPicker {
   /** Each photo is upright, opaque, without metadata and at most 1600 px on its long edge. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+  /** Resolves, once, to the result of a pick during which Android killed the app. Otherwise to `canceled`. */
+  recoverPhotos(): Promise<PhotoPickResult>;
 }

@@ -9,6 +9,7 @@ import { IssueCache } from './issues/IssueCache';
 import { IssueStorage } from './issues/IssueStorage';
 import { Outbox } from './outbox/Outbox';
 import { loadUnsentTextStore, type UnsentTextStore } from './participation/unsentTextStore';
+import { loadPendingPickStore, type PendingPickStore } from './pendingPickStore';
 import { PhotoCache } from './PhotoCache';
 import { PurchaseFlow } from './purchases/PurchaseFlow';
 import { PuzzleProgressCache } from './PuzzleProgressCache';
@@ -24,6 +25,7 @@ export interface Session {
   failedRecordings: FailedRecordingStore;
   outbox: Outbox;
   issues: IssueCache;
+  pendingPick: PendingPickStore;
   photos: PhotoCache;
   purchases: PurchaseFlow;
   puzzles: PuzzleProgressCache;
@@ -51,10 +53,11 @@ async function clearOtherUsers(services: Services, userId: string): Promise<void
 
 export async function loadSession(services: Services, userId: string): Promise<Session> {
   await clearOtherUsers(services, userId);
-  const [outbox, issueStorage, readingPositions, selection, snapshots, unsentTexts] =
+  const [outbox, issueStorage, pendingPick, readingPositions, selection, snapshots, unsentTexts] =
     await Promise.all([
       Outbox.load(services, userId),
       IssueStorage.load(services.storage, userId),
+      loadPendingPickStore(services.storage, userId),
       loadReadingPositionStore(services.storage, userId),
       loadSelectionStore(services.storage, userId),
       SnapshotCache.load(services, userId),
@@ -69,6 +72,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
     failedRecordings: createFailedRecordingStore(),
     outbox,
     issues,
+    pendingPick,
     photos,
     readingPositions,
     purchases: new PurchaseFlow(services, userId),

@@ -109,6 +109,18 @@ it('takes at most four panels', async () => {
   expect(screen.queryByRole('button', { name: 'Add a panel' })).toBeNull();
 });
 
+it('reopens the cartoon with the photo if the app was killed while the picker was open', async () => {
+  const services = createServices();
+  services.photoPicker.recoverPhotos.mockResolvedValue(createPickResult(1));
+  const app = await openSuggestion(services);
+  await addPickedPhotos(services, new Promise(() => {}));
+  app.unmount();
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('radio', { name: 'Panel 2' })).toBeTruthy();
+});
+
 it('explains a denied photo permission', async () => {
   const services = createServices();
   await openSuggestion(services);

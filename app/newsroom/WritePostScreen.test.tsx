@@ -128,6 +128,18 @@ it('submits after a failed upload is retried', async () => {
   expect(await screen.findByText('Hold the front page!')).toBeOnTheScreen();
 });
 
+it('reopens a blank draft with the photo if the app was killed while the camera was open', async () => {
+  const services = await openComposer();
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  services.photoPicker.recoverPhotos.mockResolvedValue(PICKED_PHOTO);
+  await pressControl('Take photo');
+  screen.unmount();
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
+});
+
 it('explains a denied camera permission', async () => {
   const services = await openComposer();
   services.photoPicker.pickPhotos.mockResolvedValue({ status: 'permissionDenied' });

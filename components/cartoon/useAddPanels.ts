@@ -1,9 +1,9 @@
 import { PANEL_COUNTS } from '@inkfold/core/contracts/media';
 import { useState } from 'react';
 
-import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
+import { useRecoverablePicker } from '@/hooks/useRecoverablePicker';
 import type { PhotoSource } from '@/services/PhotoPicker';
 import type { CartoonDraft } from '@/state/cartoon/CartoonDraft';
 
@@ -16,7 +16,7 @@ export function useAddPanels(
   circleId: string,
   onAdded: (panelId: string) => void,
 ) {
-  const { photoPicker } = useServices();
+  const pickPhotos = useRecoverablePicker();
   const { photos } = useSession();
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
 
@@ -28,7 +28,7 @@ export function useAddPanels(
       return [];
     }
     const maxCount = PANEL_COUNTS.comic.max - draft.store.getState().panels.length;
-    const result = await photoPicker.pickPhotos(source, maxCount);
+    const result = await pickPhotos(source, { circleId, maxCount, draft: null });
     if (result.status === 'permissionDenied') setProblem('permissionDenied');
     if (result.status !== 'picked') return [];
     if (result.unreadableCount > 0) setProblem('unreadable');

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraftValue } from '@/hooks/useDrafts';
+import { useRecoverablePicker } from '@/hooks/useRecoverablePicker';
 import { useSheetItem } from '@/hooks/useSheetItem';
 import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 
@@ -48,7 +48,7 @@ function PickNote({ result }: { result: PhotoPickResult | null }) {
 export function PhotoGrid({ draftId }: { draftId: string }) {
   const { t } = useTranslation();
   const { drafts } = useSession();
-  const { photoPicker } = useServices();
+  const pickPhotos = useRecoverablePicker();
   const photos = useDraftValue(draftId, (draft) => draft.photos);
   const [pickSource, setPickSource] = useState<PhotoSource>('library');
   const [pickResult, setPickResult] = useState<PhotoPickResult | null>(null);
@@ -56,10 +56,12 @@ export function PhotoGrid({ draftId }: { draftId: string }) {
   const limit = LIMITS.photosPerPost;
 
   const pick = useAction(async (source: PhotoSource) => {
+    const draft = drafts.store.findDraft(draftId);
+    if (!draft) return;
+    const { circleId, fields } = draft;
+    const target = { circleId, maxCount: limit - photos.length, draft: { id: draftId, fields } };
     setPickSource(source);
-    setPickResult(
-      await drafts.pickPhotos(draftId, () => photoPicker.pickPhotos(source, limit - photos.length)),
-    );
+    setPickResult(await drafts.pickPhotos(draftId, () => pickPhotos(source, target)));
   });
 
   return (

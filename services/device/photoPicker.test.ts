@@ -1,10 +1,15 @@
 import { Skia } from '@shopify/react-native-skia';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { photoPicker } from './photoPicker';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
@@ -103,3 +108,22 @@ it('reports a canceled picker', async () => {
 
   expect(await photoPicker.pickPhotos('library', 6)).toEqual({ status: 'canceled' });
 });
+
+it('re-encodes the pending result', async () => {
+  const assets = [{ uri: 'a.jpg', mimeType: 'image/jpeg', size: { width: 4000, height: 3000 } }];
+  mockLibrary(assets);
+  getPendingResultAsync.mockResolvedValue({ canceled: false, assets });
+
+  const { photos } = await photoPicker.recoverPhotos();
+
+  expect(photos).toEqual([{ uri: 'encoded.jpeg', width: 1600, height: 1200 }]);
+});
+
+it.each([null, { code: 'ERR_FAILED' }])(
+  'recovers nothing from the pending result %j',
+  async (result) => {
+    getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await photoPicker.recoverPhotos()).toEqual({ status: 'canceled' });
+  },
+);

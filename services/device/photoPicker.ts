@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -56,5 +57,11 @@ export const photoPicker: PhotoPicker = {
         }));
     if (result.canceled) return { status: 'canceled' };
     return encodePhotos(result.assets.slice(0, maxCount), encodeAsset);
+  },
+
+  async recoverPhotos() {
+    const result = await getPendingResultAsync();
+    if (!result || 'code' in result || result.canceled) return { status: 'canceled' };
+    return encodePhotos(result.assets, encodeAsset);
   },
 };

@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { refusalSchema } from '../Refusal';
 
 /** Without length limits: text over a limit is kept on the phone until its author shortens it. */
-const draftFieldsSchema = z.object({
+export const draftFieldsSchema = z.object({
   kind: postKindSchema,
   headline: z.string(),
   body: z.string(),

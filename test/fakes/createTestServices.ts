@@ -87,7 +87,10 @@ export function createTestServices(userId = 'anna') {
     notifications: new FakeNotifications(),
     location: { getCoarseLocation: jest.fn(async () => ({ status: 'permissionDenied' })) },
     operator: DEV_OPERATOR,
-    photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'canceled' })) },
+    photoPicker: {
+      pickPhotos: jest.fn(async () => ({ status: 'canceled' })),
+      recoverPhotos: jest.fn(async () => ({ status: 'canceled' })),
+    },
     speech: new FakeSpeech(),
     storage: new MemoryStorage(),
     storeReview: { requestReview: jest.fn(async () => {}) },

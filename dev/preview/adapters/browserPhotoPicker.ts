@@ -39,4 +39,5 @@ export const browserPhotoPicker: PhotoPicker = {
     if (files.length === 0) return { status: 'canceled' };
     return encodePhotos(files.slice(0, maxCount), encodeFile);
   },
+  recoverPhotos: async () => ({ status: 'canceled' }),
 };
