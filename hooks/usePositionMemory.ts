@@ -3,10 +3,11 @@ import { getReadingPosition, saveReadingPosition } from '@/state/readingPosition
 
 import type { PositionMemory } from './usePageNavigation';
 
-export function usePositionMemory(paperId: string): PositionMemory {
+export function usePositionMemory(circleId: string | null, paperId: string): PositionMemory {
   const { readingPositions } = useSession();
   return {
     initialPosition: getReadingPosition(readingPositions, paperId),
-    savePosition: (position) => saveReadingPosition(readingPositions, paperId, position),
+    savePosition: (position) =>
+      saveReadingPosition(readingPositions, { paperId, circleId, position }),
   };
 }

@@ -37,4 +37,12 @@ export class PuzzleProgressCache {
     this.stores.set(key, store);
     return store;
   }
+
+  /** Drops a circle's stores from memory; `clearStoredData` deletes the stored progress. */
+  forgetCircle(circleId: string): void {
+    const prefix = `${getCirclePath(this.userId, circleId)}/`;
+    for (const key of this.stores.keys()) {
+      if (key.startsWith(prefix)) this.stores.delete(key);
+    }
+  }
 }

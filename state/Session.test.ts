@@ -1,7 +1,8 @@
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { openIssue, putIssue } from '@/test/support/issueData';
 
-import { endSession, loadSession } from './Session';
+import { saveReadingPosition } from './readingPositionStore';
+import { clearFormerCircles, endSession, loadSession } from './Session';
 
 async function createUsedSession(services) {
   const session = await loadSession(services, 'anna');
@@ -44,4 +45,50 @@ it('keeps the drafts of a user who signs in again after losing the sign-in', asy
   const { drafts } = await loadSession(services, 'anna');
 
   expect(drafts.listDrafts()).toMatchObject([{ fields: { body: 'Sheep' } }]);
+});
+
+describe('clearFormerCircles', () => {
+  let services, session;
+
+  beforeEach(async () => {
+    services = createTestServices();
+    session = await loadSession(services, 'anna');
+  });
+
+  it('deletes the reading positions of a former circle only', async () => {
+    const position = { text: null, pageIndex: 1 };
+    for (const circleId of ['home', 'club']) {
+      saveReadingPosition(session.readingPositions, { paperId: circleId, circleId, position });
+    }
+
+    await clearFormerCircles(services, session, ['club']);
+
+    const { readingPositions } = await loadSession(services, 'anna');
+    expect(readingPositions.getState().entries).toMatchObject([{ circleId: 'club' }]);
+  });
+
+  it('deletes the puzzle progress from storage and memory', async () => {
+    (await session.puzzles.loadStore('home', 'first')).setState({ quiz: { question: 1 } });
+
+    await clearFormerCircles(services, session, []);
+
+    expect((await session.puzzles.loadStore('home', 'first')).getState().quiz).toEqual({});
+  });
+
+  it("keeps only the messages among a former circle's unsent texts", async () => {
+    session.unsentTexts.setState({
+      'home/letter/post': 'Well done',
+      'home/weeklyAnswer/question': ' ',
+      'home/event/new/title': 'Theo',
+      'home/report/post/post': 'Rude',
+      'club/event/new/title': 'Final',
+    });
+
+    await clearFormerCircles(services, session, ['club']);
+
+    expect(session.unsentTexts.getState()).toEqual({
+      'home/letter/post': 'Well done',
+      'club/event/new/title': 'Final',
+    });
+  });
 });

@@ -8,12 +8,20 @@ import { createFailedRecordingStore, type FailedRecordingStore } from './failedR
 import { IssueCache } from './issues/IssueCache';
 import { IssueStorage } from './issues/IssueStorage';
 import { Outbox } from './outbox/Outbox';
-import { loadUnsentTextStore, type UnsentTextStore } from './participation/unsentTextStore';
+import {
+  loadUnsentTextStore,
+  pruneUnsentTexts,
+  type UnsentTextStore,
+} from './participation/unsentTextStore';
 import { loadPendingPickStore, type PendingPickStore } from './pendingPickStore';
 import { PhotoCache } from './PhotoCache';
 import { PurchaseFlow } from './purchases/PurchaseFlow';
 import { PuzzleProgressCache } from './PuzzleProgressCache';
-import { loadReadingPositionStore, type ReadingPositionStore } from './readingPositionStore';
+import {
+  loadReadingPositionStore,
+  pruneReadingPositions,
+  type ReadingPositionStore,
+} from './readingPositionStore';
 import { loadSelectionStore, type SelectionStore } from './selectionStore';
 import { SnapshotCache } from './SnapshotCache';
 import { getCirclePath, getUserPath, USERS_PATH } from './storagePaths';
@@ -83,15 +91,18 @@ export async function loadSession(services: Services, userId: string): Promise<S
   };
 }
 
-/** Deletes what the phone holds of each circle that is not in `currentCircleIds`. */
+/** Deletes what the phone holds of each circle that is not in `currentCircleIds`, except the user's own unsent writing. */
 export async function clearFormerCircles(
   services: Services,
   session: Session,
   currentCircleIds: string[],
 ): Promise<void> {
+  pruneReadingPositions(session.readingPositions, currentCircleIds);
+  pruneUnsentTexts(session.unsentTexts, currentCircleIds);
   for (const circleId of await listStoredIds(services, getCirclePath(session.userId, ''))) {
     if (currentCircleIds.includes(circleId)) continue;
     session.issues.storage.forgetRecords(({ issue }) => issue.circleId === circleId);
+    session.puzzles.forgetCircle(circleId);
     session.snapshots.forgetCircle(circleId);
     await clearStoredData(services, getCirclePath(session.userId, circleId));
   }

@@ -16,9 +16,16 @@ const readingPositionSchema = z.object({
 });
 export type ReadingPosition = z.infer<typeof readingPositionSchema>;
 
+const entrySchema = z.object({
+  paperId: z.string(),
+  /** Null for My Paper. */
+  circleId: z.string().nullable(),
+  position: readingPositionSchema,
+});
+
 const stateSchema = z.object({
   /** The most recent last. */
-  entries: z.array(z.object({ paperId: z.string(), position: readingPositionSchema })),
+  entries: z.array(entrySchema),
 });
 export type ReadingPositionStore = StoreApi<z.infer<typeof stateSchema>>;
 
@@ -40,9 +47,20 @@ export function getReadingPosition(
 
 export function saveReadingPosition(
   store: ReadingPositionStore,
-  paperId: string,
-  position: ReadingPosition,
+  entry: z.infer<typeof entrySchema>,
 ): void {
-  const otherEntries = store.getState().entries.filter((entry) => entry.paperId !== paperId);
-  store.setState({ entries: [...otherEntries, { paperId, position }].slice(-MAX_ENTRY_COUNT) });
+  const otherEntries = store.getState().entries.filter(({ paperId }) => paperId !== entry.paperId);
+  store.setState({ entries: [...otherEntries, entry].slice(-MAX_ENTRY_COUNT) });
+}
+
+/** Deletes the positions in each circle that is not in `currentCircleIds`. */
+export function pruneReadingPositions(
+  store: ReadingPositionStore,
+  currentCircleIds: string[],
+): void {
+  const { entries } = store.getState();
+  const keptEntries = entries.filter(
+    ({ circleId }) => circleId === null || currentCircleIds.includes(circleId),
+  );
+  if (keptEntries.length < entries.length) store.setState({ entries: keptEntries });
 }

@@ -28,6 +28,17 @@ function putEvent(services, fields) {
 }
 
 describe('the Newsroom cards', () => {
+  it('keep an unsent answer reachable after the membership ends', async () => {
+    const services = createWeeklyServices();
+    await openNewsroom(services);
+    await typeText('Your answer', 'A vet');
+
+    await act(() => services.database.deleteDocument('memberships/home_anna'));
+
+    expect(await screen.findByText('Your unsent text')).toBeOnTheScreen();
+    expect(screen.getByText('A vet')).toBeOnTheScreen();
+  });
+
   it('show the headline that a waiting letter answers', async () => {
     const services = createWeeklyServices();
     putIssue(

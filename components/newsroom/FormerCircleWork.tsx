@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/SessionContext';
 import { useOwnMemberships } from '@/hooks/useCircles';
 import type { DraftListItem } from '@/hooks/useDrafts';
 import { getDraftText } from '@/state/drafts/Draft';
+import { listFormerCircleKeys } from '@/state/participation/unsentTextStore';
 
+import { MissedTextCard } from '../participation/MissedTextCard';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { KeptTextCard } from './KeptTextCard';
@@ -18,13 +21,17 @@ export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
   const deleteDraft = useDeleteDraft();
   const memberships = useOwnMemberships().data;
   const allEntries = useStore(useSession().outbox.store, (state) => state.entries);
+  const circleIds = memberships?.map(({ circleId }) => circleId) ?? [];
+  const textKeys = useStore(
+    useSession().unsentTexts,
+    useShallow((texts) => listFormerCircleKeys(texts, circleIds)),
+  );
   if (!memberships) return null;
 
-  const isFormer = ({ circleId }: { circleId: string }) =>
-    !memberships.some((membership) => membership.circleId === circleId);
+  const isFormer = ({ circleId }: { circleId: string }) => !circleIds.includes(circleId);
   const drafts = items.map(({ draft }) => draft).filter(isFormer);
   const entries = allEntries.filter((entry) => entry.refusal && isFormer(entry));
-  if (drafts.length + entries.length === 0) return null;
+  if (drafts.length + entries.length + textKeys.length === 0) return null;
 
   return (
     <Section title={t('newsroom.former.title')}>
@@ -45,6 +52,9 @@ export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
       ))}
       {entries.map((entry) => (
         <RefusedEntryCard key={entry.path} entry={entry} />
+      ))}
+      {textKeys.map((textKey) => (
+        <MissedTextCard key={textKey} variant="formerCircle" textKey={textKey} />
       ))}
     </Section>
   );

@@ -40,7 +40,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const { backend } = useServices();
   const { issues, selection } = useSession();
   const loadPhoto = useStoredPhotoLoader(circleId);
-  const memory = usePositionMemory(issueId);
+  const memory = usePositionMemory(circle.id, issueId);
   const hiddenItems = useHiddenItems(circleId);
   const expiry = usePhotoExpiry(circle, issue.publishAt);
   const isSaved = useStore(issues.storage.records, (records) => records[issueId]?.hasAllPhotos);

@@ -30,7 +30,7 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
   const navigation = useNavigation();
   const { backend } = useServices();
   const { photos } = useSession();
-  const memory = usePositionMemory(`myPaper.${content.date}`);
+  const memory = usePositionMemory(null, `myPaper.${content.date}`);
   const [selection, setSelection] = useState<{ circleId?: string; item: ItemReference | null }>({
     item: null,
   });

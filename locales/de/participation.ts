@@ -44,6 +44,10 @@ export const participation: typeof english = {
     closed: 'Die Ausgabe ist im Druck. Gleich kommt eine neue Frage.',
   },
   missedText: {
+    formerCircle: {
+      title: 'Dein nicht gesendeter Text',
+      reason: 'Du gehörst nicht mehr zu dem Kreis, für den du das geschrieben hast.',
+    },
     weeklyAnswer: {
       title: 'Deine nicht gesendete Antwort',
       reason:

@@ -42,6 +42,10 @@ export const participation = {
     closed: 'The issue has gone to press. A new question is on its way.',
   },
   missedText: {
+    formerCircle: {
+      title: 'Your unsent text',
+      reason: 'You are no longer in the paper you wrote this for.',
+    },
     weeklyAnswer: {
       title: 'Your unsent answer',
       reason:

@@ -9,6 +9,9 @@ import { getUserPath } from '../storagePaths';
 /** What the user has entered into a field and not yet sent, by `<circleId>/<form>/<id>`. */
 export type UnsentTextStore = StoreApi<Record<string, string>>;
 
+/** The forms whose text is a letter, an answer or a question. */
+const MESSAGE_FORMS = ['letter', 'weeklyAnswer', 'reply', 'question'];
+
 export function loadUnsentTextStore(
   storage: KeyValueStorage,
   userId: string,
@@ -23,4 +26,23 @@ export function clearUnsentTexts(store: UnsentTextStore, key: string): void {
     ([candidate]) => !`${candidate}/`.startsWith(`${key}/`),
   );
   store.setState(Object.fromEntries(entries), true);
+}
+
+/** Returns the keys of all texts in circles that are not in `currentCircleIds`. */
+export function listFormerCircleKeys(
+  texts: Record<string, string>,
+  currentCircleIds: string[],
+): string[] {
+  return Object.keys(texts).filter(
+    (key) => !currentCircleIds.some((circleId) => key.startsWith(`${circleId}/`)),
+  );
+}
+
+/** Of former circles, keeps only the letters, answers and questions, which the Newsroom lists. */
+export function pruneUnsentTexts(store: UnsentTextStore, currentCircleIds: string[]): void {
+  const texts = store.getState();
+  for (const key of listFormerCircleKeys(texts, currentCircleIds)) {
+    const [, form = ''] = key.split('/');
+    if (!MESSAGE_FORMS.includes(form) || !texts[key]?.trim()) clearUnsentTexts(store, key);
+  }
 }
