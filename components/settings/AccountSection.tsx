@@ -18,7 +18,7 @@ export function AccountSection() {
   const session = useSession();
 
   async function signOut() {
-    const count = countUnsentWork(session);
+    const count = await countUnsentWork(services, session);
     const hasUnsentWork = count > 0;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
