@@ -28,6 +28,24 @@ function putEvent(services, fields) {
 }
 
 describe('the Newsroom cards', () => {
+  it('append a late transcription to what was typed meanwhile', async () => {
+    const services = createWeeklyServices();
+    let resolveText;
+    const transcribe = () => new Promise((resolve) => (resolveText = resolve));
+    services.dictation.startRecording.mockResolvedValue({
+      status: 'recording',
+      recording: { transcribe },
+    });
+    await openNewsroom(services);
+    await pressControl('Dictate');
+    await pressControl('Finish');
+
+    await typeText('Your answer', 'A vet.');
+    await act(async () => resolveText('Or a pilot.'));
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('A vet. Or a pilot.');
+  });
+
   it('keep an unsent answer reachable after the membership ends', async () => {
     const services = createWeeklyServices();
     await openNewsroom(services);
