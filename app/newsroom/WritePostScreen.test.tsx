@@ -96,7 +96,7 @@ it('restores the text and the photo after the user goes back', async () => {
 
   await pressControl('Close');
   await pressControl('Newsroom', 'tab');
-  await pressControl(/Sheep on the lane/);
+  await pressControl(/^Sheep on the lane/);
 
   expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Sheep on the lane');
   expect(screen.getByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
@@ -201,7 +201,7 @@ it('keeps a transcription that finishes after the blank composer was closed', as
   await act(async () => resolveText('It rained.'));
 
   await pressControl('Newsroom', 'tab');
-  expect(await screen.findByRole('button', { name: /It rained/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^It rained/ })).toBeOnTheScreen();
 });
 
 it('discards the recording when dictation is canceled', async () => {
