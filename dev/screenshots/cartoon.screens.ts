@@ -31,7 +31,8 @@ async function captureDrawings(page, name) {
 }
 
 async function typeSpeech(page, speech) {
-  const drawing = page.getByRole('img', { name: /^Drawing of panel/ });
+  // The previous image stays mounted until the next one has loaded.
+  const drawing = page.getByRole('img', { name: /^Drawing of panel/ }).last();
   await drawing.waitFor({ timeout: DRAWING_TIMEOUT_MS });
   const previousSource = await drawing.getAttribute('src');
   await page.getByRole('textbox', { name: 'Speech bubble' }).fill(speech);

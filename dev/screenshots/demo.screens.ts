@@ -12,7 +12,7 @@ test.use({ deviceScaleFactor: 2 });
 
 async function selectPaper(page, name) {
   await getButton(page, /choose another paper$/).click();
-  await page.getByRole('dialog').getByText(name).click();
+  await page.getByRole('radio', { name }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
