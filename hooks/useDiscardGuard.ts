@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '@/state/confirmationStore';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+/** The actions with which a form leaves after a save. */
+const UNGUARDED_ACTION_TYPES = ['REPLACE', 'POP_TO'];
 
-/** Asks before the user goes back from a form with unsaved input. `replace` after a save passes. */
+/** Asks before a form with unsaved input is removed, also by a notification or a link. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
   const { t } = useTranslation();
   usePreventRemove(hasUnsavedInput, async ({ data: { action } }) => {
     const canLeave =
-      !BACK_ACTION_TYPES.includes(action.type) ||
+      UNGUARDED_ACTION_TYPES.includes(action.type) ||
       (await requestConfirmation({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
