@@ -3,10 +3,12 @@ import { isEditorRole } from '@inkfold/core/documents/membership';
 import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { InvitationCard } from '@/components/circles/InvitationCard';
+import { InvitationSkeleton } from '@/components/circles/InvitationSkeleton';
 import { InviteCode } from '@/components/circles/InviteCode';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +17,6 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/useAction';
@@ -25,9 +26,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { requestConfirmation } from '@/state/confirmationStore';
 import { showToast } from '@/state/toastStore';
 
-const SKELETON = <Skeleton height={440} />;
+const SKELETON = <InvitationSkeleton />;
 
-function Invitation({ circle, membership }: OwnCircle) {
+function Invitation({ circle, membership, header }: OwnCircle & { header: ReactNode }) {
   const { t } = useTranslation();
   const { backend, textSharing } = useServices();
   const { formatInstantDate } = useFormatter();
@@ -46,7 +47,13 @@ function Invitation({ circle, membership }: OwnCircle) {
     invite.retry();
   });
 
-  if (!invite.data) return <LoadingState state={invite} skeleton={SKELETON} />;
+  if (!invite.data) {
+    return (
+      <Screen header={header}>
+        <LoadingState state={invite} skeleton={SKELETON} />
+      </Screen>
+    );
+  }
   const { link, expiresAt } = invite.data;
   const code = formatInviteCode(invite.data.code);
   const message = t(
@@ -59,8 +66,18 @@ function Invitation({ circle, membership }: OwnCircle) {
     showToast(t('circles.invite.copied'));
   }
 
-  return (
+  const footer = (
     <>
+      <ErrorBanner error={regeneration.error ?? sharing.error} />
+      <Button
+        label={t('circles.invite.share')}
+        icon="share-variant"
+        onPress={() => sharing.run(message)}
+      />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
       <InvitationCard
         title={circle.name}
         styleId={circle.style}
@@ -77,12 +94,6 @@ function Invitation({ circle, membership }: OwnCircle) {
         />
       </InvitationCard>
       <Column style={styles.actions}>
-        <ErrorBanner error={regeneration.error ?? sharing.error} />
-        <Button
-          label={t('circles.invite.share')}
-          icon="share-variant"
-          onPress={() => sharing.run(message)}
-        />
         <Button
           label={t('circles.invite.copy')}
           icon="content-copy"
@@ -97,7 +108,7 @@ function Invitation({ circle, membership }: OwnCircle) {
           />
         )}
       </Column>
-    </>
+    </Screen>
   );
 }
 
@@ -113,13 +124,11 @@ export function InviteScreen({ route }: StaticScreenProps<{ circleId: string }>)
       onPress={() => navigation.navigate('Members', { circleId })}
     />
   );
+  const header = <AppBar title={t('circles.invite.title')} trailing={membersButton} />;
+  if (ownCircle.data) return <Invitation {...ownCircle.data} header={header} />;
   return (
-    <Screen header={<AppBar title={t('circles.invite.title')} trailing={membersButton} />}>
-      {ownCircle.data ? (
-        <Invitation {...ownCircle.data} />
-      ) : (
-        <LoadingState state={ownCircle} skeleton={SKELETON} />
-      )}
+    <Screen header={header}>
+      <LoadingState state={ownCircle} skeleton={SKELETON} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { NoCirclesState } from '@/components/circles/NoCirclesState';
 import { AttentionBanner } from '@/components/newsroom/AttentionBanner';
 import { FirstWeekGuide } from '@/components/newsroom/FirstWeekGuide';
 import { FormerCircleWork } from '@/components/newsroom/FormerCircleWork';
+import { NewIssueRow } from '@/components/newsroom/NewIssueRow';
 import { NewsroomHeader } from '@/components/newsroom/NewsroomHeader';
 import { PostList } from '@/components/newsroom/PostList';
 import { PublishedEditionState } from '@/components/newsroom/PublishedEditionState';
@@ -37,7 +38,7 @@ function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: Draf
       {entries.map((entry) => (
         <RefusedEntryCard key={entry.path} entry={entry} />
       ))}
-      {!isOpen && <PublishedEditionState circle={circle} />}
+      {isOpen ? <NewIssueRow circle={circle} /> : <PublishedEditionState circle={circle} />}
       {isGuideVisible && <FirstWeekGuide {...ownCircle} hasPost={hasPost} />}
       {(items.length > 0 || (isOpen && !isGuideVisible)) && (
         <PostList items={items} circle={circle} />

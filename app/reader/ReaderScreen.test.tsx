@@ -86,6 +86,15 @@ describe('Reader', () => {
     expect(await screen.findByTestId('page-area')).toBeOnTheScreen();
   });
 
+  it('opens an unread issue from the Newsroom', async () => {
+    await renderApp(createServices());
+    await pressControl('Newsroom', 'tab');
+
+    await pressControl(/^No\. 1 is out/);
+
+    expect(await screen.findByTestId('page-area')).toBeOnTheScreen();
+  });
+
   it('keeps the first words of the page visible when the text grows', async () => {
     await openReader();
     await pressControl('Next page');

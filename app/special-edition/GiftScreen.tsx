@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { InvitationCard } from '@/components/circles/InvitationCard';
+import { InvitationSkeleton } from '@/components/circles/InvitationSkeleton';
 import { InviteCode } from '@/components/circles/InviteCode';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
@@ -19,7 +20,6 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Hint } from '@/components/ui/Hint';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/useAction';
@@ -61,7 +61,7 @@ function Gift({ circle }: { circle: Circle }) {
     invite.retry();
   });
 
-  if (!invite.data) return <LoadingState state={invite} skeleton={<Skeleton height={440} />} />;
+  if (!invite.data) return <LoadingState state={invite} skeleton={<InvitationSkeleton />} />;
   const { link } = invite.data;
   const code = formatInviteCode(invite.data.code);
   const caption = openIssue

@@ -6,6 +6,13 @@ import { StylePreview } from './StylePreview';
 /** The circle's latest front page, or its style before the first issue. */
 export function CircleCover({ circle, width }: { circle: Circle; width: number }) {
   if (!circle.latestIssue)
-    return <StylePreview title={circle.name} styleId={circle.style} width={width} />;
+    return (
+      <StylePreview
+        title={circle.name}
+        styleId={circle.style}
+        width={width}
+        isSpecialEdition={circle.isSpecialEdition}
+      />
+    );
   return <IssueCover circleId={circle.id} cover={circle.latestIssue.cover} width={width} />;
 }

@@ -6,7 +6,7 @@ import { useColors } from '@/context/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Stack';
 
-const QR_SIZE = 184;
+export const QR_SIZE = 184;
 
 interface InviteCodeProps {
   link: string;

@@ -16,7 +16,11 @@ const AVATAR_SIZE = 24;
 /** A few members' initials and the member count. */
 export function MemberAvatars({ circle }: { circle: Circle }) {
   const styles = useStyles();
-  const members = useLiveData(getMembersSource(circle.id, AVATAR_COUNT)).data ?? [];
+  // A special edition's `memberCount` excludes its organiser and honorees.
+  const members = (useLiveData(getMembersSource(circle.id, AVATAR_COUNT)).data ?? []).slice(
+    0,
+    circle.memberCount,
+  );
   return (
     <View accessible aria-label={useCircleSummary()(circle)} style={styles.row}>
       {members.map(({ userId, displayName }) => (

@@ -20,6 +20,7 @@ import { MemberAvatars } from './MemberAvatars';
 
 const UNFOLD_MS = 700;
 const MAX_COVER_WIDTH = 132;
+const MAX_LARGE_NAME_LENGTH = 16;
 
 interface NewIssueCardProps {
   circle: Circle;
@@ -61,7 +62,10 @@ export function NewIssueCard({ circle, issue }: NewIssueCardProps) {
         </Touchable>
         <Column gap="sm" style={styles.details}>
           <Pill tone="warning" label={t('circles.new', { number: issueName })} />
-          <AppText variant="title" maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant={circle.name.length > MAX_LARGE_NAME_LENGTH ? 'subheading' : 'title'}
+            maxFontSizeMultiplier={1.4}
+          >
             {circle.name}
           </AppText>
           <MemberAvatars circle={circle} />

@@ -8,16 +8,17 @@ interface StylePreviewProps {
   title: string;
   styleId: PaperStyleId;
   width: number;
+  isSpecialEdition?: boolean;
 }
 
 /** The miniature of a paper that has no issue to show. */
-export function StylePreview({ title, styleId, width }: StylePreviewProps) {
+export function StylePreview({ title, styleId, width, isSpecialEdition }: StylePreviewProps) {
   const { t } = useTranslation();
   return (
     <MiniaturePaper
       title={title.trim() || t('circles.placeholderTitle')}
       styleId={styleId}
-      headline={t('circles.sampleHeadline')}
+      headline={t(isSpecialEdition ? 'specialEdition.previewHeadline' : 'circles.sampleHeadline')}
       picture={<LandscapeIllustration styleId={styleId} />}
       width={width}
     />

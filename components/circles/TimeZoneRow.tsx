@@ -1,7 +1,10 @@
+import type { Language } from '@inkfold/core/primitives';
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLanguage } from '@/hooks/useLanguage';
+import { getCountryName } from '@/locales/countries';
 import { getZoneCity } from '@/locales/createFormatter';
 
 import { ChoiceRow, type ChoiceOption } from '../ui/ChoiceRow';
@@ -21,7 +24,7 @@ const GERMAN_KEYWORDS: Record<string, string> = {
 };
 
 /** The current zone comes first, then those of its region. */
-function listOptions(currentZone: string): ChoiceOption<string>[] {
+function listOptions(currentZone: string, language: Language): ChoiceOption<string>[] {
   const current = timeZones.find((zone) => zone.group.includes(currentZone));
   const [region] = currentZone.split('/');
   const isNearby = ({ name }: { name: string }) => Number(name.startsWith(`${region}/`));
@@ -34,8 +37,13 @@ function listOptions(currentZone: string): ChoiceOption<string>[] {
     .map((zone) => ({
       value: zone.name,
       label: getZoneCity(zone.name),
-      description: zone.countryName,
-      keywords: [...zone.mainCities, zone.alternativeName, GERMAN_KEYWORDS[zone.name]].join(' '),
+      description: getCountryName(zone.countryCode, language, zone.countryName),
+      keywords: [
+        ...zone.mainCities,
+        zone.alternativeName,
+        zone.countryName,
+        GERMAN_KEYWORDS[zone.name],
+      ].join(' '),
     }));
   const keywords = [...(current?.mainCities ?? []), GERMAN_KEYWORDS[currentZone]].join(' ');
   return [{ value: currentZone, label: getZoneCity(currentZone), keywords }, ...otherOptions];
@@ -49,7 +57,8 @@ export function TimeZoneRow({
   onChange(timeZone: string): void;
 }) {
   const { t } = useTranslation();
-  const options = useMemo(() => listOptions(value), [value]);
+  const language = useLanguage();
+  const options = useMemo(() => listOptions(value, language), [value, language]);
   return (
     <ChoiceRow
       title={t('circles.form.timeZone')}

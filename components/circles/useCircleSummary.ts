@@ -6,8 +6,10 @@ export function useCircleSummary(): (
   circle: Pick<Circle, 'kind' | 'isSpecialEdition' | 'memberCount'>,
 ) => string {
   const { t } = useTranslation();
-  return ({ kind, isSpecialEdition, memberCount: count }) =>
-    isSpecialEdition
-      ? `${t('circles.specialEdition')} · ${t('circles.guestCount', { count })}`
-      : `${t(`common.kinds.${kind}`)} · ${t('circles.memberCount', { count })}`;
+  return ({ kind, isSpecialEdition, memberCount: count }) => {
+    if (!isSpecialEdition)
+      return `${t(`common.kinds.${kind}`)} · ${t('circles.memberCount', { count })}`;
+    if (count === 0) return t('circles.specialEdition');
+    return `${t('circles.specialEdition')} · ${t('circles.guestCount', { count })}`;
+  };
 }

@@ -47,6 +47,7 @@ function Countdown({ circle, publishAt }: { circle: Circle; publishAt: number })
       <Hint
         icon={isDue ? 'printer-outline' : 'lock-outline'}
         color="onHeaderMuted"
+        maxFontSizeMultiplier={1.3}
         text={t(`newsroom.header.${scope}.${isDue ? 'closed' : 'secret'}`, { time })}
       />
     </>

@@ -56,7 +56,7 @@ export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSh
       <Column gap="xs">
         <Row gap="sm">
           <IconButton
-            icon="format-font-size-decrease"
+            icon="minus"
             color="primary"
             fill="tint"
             label={t('reader.textSize.smaller')}
@@ -77,7 +77,7 @@ export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSh
             style={styles.slider}
           />
           <IconButton
-            icon="format-font-size-increase"
+            icon="plus"
             color="primary"
             fill="tint"
             label={t('reader.textSize.larger')}

@@ -9,14 +9,21 @@ interface HintProps {
   text: string;
   color?: ColorName;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A line of small print with an icon. */
-export function Hint({ icon, text, color = 'muted', isCentered }: HintProps) {
+export function Hint({
+  icon,
+  text,
+  color = 'muted',
+  isCentered,
+  maxFontSizeMultiplier,
+}: HintProps) {
   return (
     <Row gap="xs" style={isCentered && { justifyContent: 'center' }}>
       <Icon name={icon} size={16} color={color} />
-      <AppText variant="small" color={color}>
+      <AppText variant="small" color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {text}
       </AppText>
     </Row>

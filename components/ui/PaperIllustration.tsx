@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { APP_FONTS } from '@/constants/fonts';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
@@ -10,29 +10,34 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 
 const LINE_WIDTHS = ['100%', '100%', '100%', '100%', '62%'] as const;
+/** Below this window height the text lines are omitted, so that the screen's action stays visible. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 /** A tilted front page whose picture is `icon`: the art of empty and error states. */
 export function PaperIllustration({ icon }: { icon: IconName }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <View aria-hidden style={styles.sheet}>
       <AppText color="onSheet" isCentered allowFontScaling={false} style={styles.masthead}>
         {t('circles.placeholderTitle')}
       </AppText>
       <View style={styles.rules} />
-      <View style={styles.picture}>
+      <View style={[styles.picture, isCompact && styles.compactPicture]}>
         <Icon name={icon} size={44} color="accent" />
       </View>
-      <Row gap="sm">
-        {['left', 'right'].map((side) => (
-          <Column key={side} style={styles.column}>
-            {LINE_WIDTHS.map((width, index) => (
-              <View key={index} style={[styles.line, { width }]} />
-            ))}
-          </Column>
-        ))}
-      </Row>
+      {!isCompact && (
+        <Row gap="sm">
+          {['left', 'right'].map((side) => (
+            <Column key={side} style={styles.column}>
+              {LINE_WIDTHS.map((width, index) => (
+                <View key={index} style={[styles.line, { width }]} />
+              ))}
+            </Column>
+          ))}
+        </Row>
+      )}
     </View>
   );
 }
@@ -61,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.sheetTint,
   },
+  compactPicture: { height: 56 },
   column: { flex: 1, gap: 6 },
   line: { height: 3, borderRadius: 2, backgroundColor: colors.sheetLine },
 }));

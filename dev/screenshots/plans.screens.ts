@@ -80,7 +80,7 @@ test('plans', async ({ openApp, backend }) => {
 test('one-time purchase', async ({ openApp, backend }) => {
   const page = await openApp((await createTestEdition(backend)).editorId);
   await openTab(page, 'Newsroom');
-  await getButton(page, /^Make it a keepsake/).click();
+  await getButton(page, /^Make it a Keepsake/).click();
   await getButton(page, /^Buy once/).waitFor();
   await captureScreen(page, 'plans-special');
   await getButton(page, /^Buy once/).click();

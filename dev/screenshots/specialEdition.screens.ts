@@ -45,7 +45,7 @@ test('organising an edition', async ({ openApp, backend }) => {
   const page = await openApp(editorId);
   await openTab(page, 'Newsroom');
   await getText(page, '3 of 5 so far').waitFor();
-  await getButton(page, /^Make it a keepsake/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Make it a Keepsake/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'edition-panel');
   await getButton(page, /^Who has written/).click();
   await getText(page, 'Walter').waitFor();

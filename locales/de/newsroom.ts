@@ -17,6 +17,7 @@ export const newsroom: typeof english = {
       closed: 'In wenigen Minuten ist sie fertig.',
     },
   },
+  newIssue: { title: 'Nr. {{number}} ist da', hint: 'Zum Lesen tippen' },
   posts: 'Deine Beiträge',
   unprinted: 'Nicht gedruckt',
   status: {

@@ -9,7 +9,7 @@ export const plans: typeof english = {
     subscriptionMessage: 'Eine Person zahlt, der ganze Kreis hat etwas davon.',
     special: 'Ein Andenken, das bleibt',
     specialMessage: 'Einmal zahlen für diese Ausgabe. Kein Abo.',
-    active: '{{name}} im Tarif {{tier}}',
+    active: '{{tier}} für {{name}}',
     activeMessage: 'Der Tarif gilt für den ganzen Kreis.',
     activeSpecial: 'Diese Ausgabe bleibt',
     activeSpecialMessage: 'Mit allen Fotos, für immer und ohne weitere Kosten.',

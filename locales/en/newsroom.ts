@@ -15,6 +15,7 @@ export const newsroom = {
       closed: 'It will be ready in a few minutes.',
     },
   },
+  newIssue: { title: 'No. {{number}} is out', hint: 'Tap to read it' },
   posts: 'Your posts',
   unprinted: 'Not printed',
   status: {
