@@ -23,7 +23,7 @@ export function MemberAvatars({ circle }: { circle: Circle }) {
   );
   return (
     <View accessible aria-label={useCircleSummary()(circle)} style={styles.row}>
-      {members.map(({ userId, displayName }) => (
+      {members.slice(0, circle.memberCount).map(({ userId, displayName }) => (
         <View key={userId} style={styles.ring}>
           <Avatar userId={userId} name={displayName} size={AVATAR_SIZE} />
         </View>

@@ -15,7 +15,8 @@ const MIN_LONG_LENGTH = 1100;
 /** This much makes a module of one column look filled. */
 const FULL_COLUMN_LENGTH = 90;
 
-const MIN_ROWS_PER_COLUMN = 3;
+/** A phone's gutter is narrow, so the eye would read across columns of few rows. */
+const MIN_ROWS_PER_COLUMN = { print: 3, screen: 4 };
 const LEAD_BADNESS_FACTOR = 4;
 
 export function createColumns(context: LayoutContext, count: number, width: number): Column[] {
@@ -81,7 +82,8 @@ function listBodySettings(parts: ArticleParts, span: number, width: number): Bod
 
   const sparseness = getSparseness(parts, span);
   const columnar = createSetting(span, false, sparseness / 2);
-  const hasEnoughRows = columnar.body.length >= MIN_ROWS_PER_COLUMN * span;
+  const minRowCount = MIN_ROWS_PER_COLUMN[context.isScreen ? 'screen' : 'print'] * span;
+  const hasEnoughRows = columnar.body.length >= minRowCount;
   const isLeadWithoutPhoto = isLead && !article.figure && !context.isScreen;
   if (hasEnoughRows && isRunningText && !isLeadWithoutPhoto) return [columnar];
   const wide = createSetting(1, true, sparseness);

@@ -33,6 +33,8 @@ interface Breakpoint {
 export const NO_INDENT: Indent = { width: 0, lineCount: 0 };
 const BREAK_COSTS = { space: 0, legal: 5, hyphen: 22, forced: 250 };
 const REPEATED_HYPHEN_COST = 35;
+/** A last line that holds only the end of a hyphenated word. */
+const LAST_FRAGMENT_COST = 120;
 /** Only the fullest few lines that end at a break can be part of the best fit. */
 const MAX_START_COUNT = 4;
 /** In em. Text that exceeds the width even at this advance is not measured as one line. */
@@ -119,7 +121,7 @@ export function breakLines(
       }
       if (breakKind === 'hyphen' && cost - start.cost >= SHORT_LINE_COST) cost += SHORT_LINE_COST;
       if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
-        cost += REPEATED_HYPHEN_COST;
+        cost += isLast && spacesWidth === 0 ? LAST_FRAGMENT_COST : REPEATED_HYPHEN_COST;
       }
       if (cost < bestCost) {
         bestCost = cost;
