@@ -29,16 +29,22 @@ function applyFontScale(fontScale) {
   );
 }
 
+function waitForFrame(page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 async function applyVariant(
   page,
   { colorScheme = 'light', language = 'en', viewport = PHONE, fontScale = 1 },
 ) {
   await page.emulateMedia({ colorScheme });
+  // The app can miss the colour scheme's change event if it renders before the next frame.
+  await waitForFrame(page);
   await page.setViewportSize(viewport);
   await page.evaluate((code) => window.changeLanguage(code), language);
-  await page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
+  await waitForFrame(page);
   await page.evaluate(applyFontScale, fontScale);
 }
 

@@ -6,7 +6,7 @@ export const archive: typeof english = {
   emptyTitle: 'Noch keine Ausgabe',
   emptyMessage: 'Hier sammeln sich alle eure Ausgaben.',
   emptyMessageWithDate: 'Die erste erscheint am {{date}}. Hier sammeln sich alle eure Ausgaben.',
-  openNewsroom: 'Für die erste Ausgabe schreiben',
+  openNewsroom: 'Beitrag schreiben',
   olderOffline: 'Ältere Ausgaben siehst du, sobald du wieder online bist.',
   photoLimit:
     'Fotos bleiben {{dayCount}} Tage, Texte für immer. Tippe hier, um auch die Fotos zu behalten.',
