@@ -18,7 +18,7 @@ export function useAction<Args extends unknown[]>(
   // State lags behind a double tap.
   const isRunning = useRef(false);
 
-  async function run(...args: Args): Promise<boolean> {
+  async function runAction(...args: Args): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
     setIsPending(true);
@@ -36,5 +36,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isPending, error, clearError: () => setError(undefined) };
+  return { run: runAction, isPending, error, clearError: () => setError(undefined) };
 }
