@@ -107,7 +107,7 @@ test('kinds, dictation and failures', async ({ openApp, backend }) => {
   await captureScreen(page, 'dictation');
   await getButton(page, 'Finish').click();
   await captureScreen(page, 'dictation-failed');
-  await closeSheet(page);
+  await getButton(page, 'Type instead').click();
   await setPreviewOption(page, 'dictation', 'permissionDenied');
   await getButton(page, 'Dictate').click();
   await captureScreen(page, 'dictation-denied');
