@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { applyLocalEnvironment, getAddress, LOOPBACK_HOST } from './dev/environment';
-import { findChromium } from './dev/findChromium';
+import { applyLocalEnvironment, getAddress } from './dev/environment';
+import { getChromiumOptions } from './dev/getChromiumOptions';
 
 applyLocalEnvironment();
 
@@ -20,10 +20,7 @@ export default defineConfig({
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     // In a browser, the Firestore SDK probes a Google host after a failed connection.
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`, '--disable-gpu'],
-    },
+    launchOptions: getChromiumOptions(),
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
