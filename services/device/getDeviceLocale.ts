@@ -1,7 +1,6 @@
+import { getPaperSize } from '@inkfold/core/getPaperSize';
 import type { Language, PaperSize } from '@inkfold/core/primitives';
 import { getCalendars, getLocales } from 'expo-localization';
-
-const LETTER_PAPER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'CR', 'GT', 'PA', 'PR', 'VE'];
 
 export interface DeviceLocale {
   /** The first of the phone's languages that the app speaks. */
@@ -25,6 +24,6 @@ export function getDeviceLocale(): DeviceLocale {
     regionCode,
     timeZone: calendar.timeZone ?? 'UTC',
     uses24HourClock: calendar.uses24hourClock,
-    paperSize: LETTER_PAPER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4',
+    paperSize: getPaperSize(regionCode),
   };
 }

@@ -1,11 +1,10 @@
 import { circleSchema } from '@inkfold/core/documents/circle';
 import { issueSchema } from '@inkfold/core/documents/issue';
+import { getPaperSize } from '@inkfold/core/getPaperSize';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import { findDocument } from '../shared/documents';
 import { storeIssuePdf } from './storeIssuePdf';
-
-const LETTER_SIZE_COUNTRIES = ['US', 'CA', 'MX', 'PH'];
 
 /** Builds the variant that the circle most likely exports. `getIssuePdf` builds any other. */
 export async function buildIssuePdf(services: FunctionServices, issueId: string): Promise<void> {
@@ -14,6 +13,6 @@ export async function buildIssuePdf(services: FunctionServices, issueId: string)
   if (issue?.status !== 'published') return;
   const circle = await findDocument(circleSchema, firestore.doc(`circles/${issue.circleId}`));
   if (circle === null) return;
-  const paperSize = LETTER_SIZE_COUNTRIES.includes(circle.countries[0] ?? '') ? 'letter' : 'a4';
+  const paperSize = getPaperSize(circle.countries[0]);
   await storeIssuePdf(services, circle, issue, { paperSize, isLargePrint: false });
 }
