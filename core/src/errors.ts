@@ -42,6 +42,7 @@ export const errorCodeSchema = z.enum([
   'circleAlreadyCovered',
   'storeUnavailable',
   'storageFull',
+  'updateRequired',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -49,6 +49,8 @@ export const errors: typeof english = {
   purchaseAlreadyUsed: 'Dieser Kauf wurde schon für eine andere Zeitung eingelöst.',
   circleAlreadyCovered: 'Diese Zeitung hat schon einen Tarif.',
   storeUnavailable: 'Der Store ist gerade nicht erreichbar. Versuch es später noch einmal.',
+  updateRequired:
+    'Das stammt aus einer neueren Version von Inkfold. Aktualisiere die App, um es zu öffnen.',
   storageFull:
     'Auf deinem Handy ist kein Platz mehr. Gib Speicher frei und versuch es noch einmal.',
 };

@@ -41,5 +41,6 @@ export const errors: Record<ErrorCode, string> = {
   purchaseAlreadyUsed: 'This purchase has already been used for another paper.',
   circleAlreadyCovered: 'This paper already has a plan.',
   storeUnavailable: 'The store can’t be reached right now. Try again later.',
+  updateRequired: 'This was made with a newer version of Inkfold. Update the app to open it.',
   storageFull: 'Your phone is out of space. Free some up and try again.',
 };
