@@ -7,10 +7,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { DeviceStoreContext } from '@/context/DeviceStoreContext';
 import { ServicesContext } from '@/context/ServicesContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
 import '@/locales/i18n';
 import type { Services } from '@/services/Services';
-import { loadDeviceStore } from '@/state/deviceStore';
+import { loadDeviceStore } from '@/state/session/deviceStore';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { PreferencesProvider } from './PreferencesProvider';

@@ -1,7 +1,7 @@
 import { createStory } from '@inkfold/core/issue/createIssueContent';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { endSession, loadSession } from '@/state/Session';
+import { endSession, loadSession } from '@/state/session/Session';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putUser } from '@/test/support/appData';
 import { putIssue } from '@/test/support/issueData';

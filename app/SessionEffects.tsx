@@ -1,13 +1,13 @@
-import { useBackgroundSync } from '@/hooks/useBackgroundSync';
-import { useExternalNavigation } from '@/hooks/useExternalNavigation';
-import { useFormerCircleCleanup } from '@/hooks/useFormerCircleCleanup';
-import { usePendingInvite } from '@/hooks/useInviteLinks';
-import { useIssueCacheSync } from '@/hooks/useIssueCacheSync';
-import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
-import { usePurchaseRecovery } from '@/hooks/usePurchaseRecovery';
-import { usePushRegistration } from '@/hooks/usePushRegistration';
-import { useUserLocaleSync } from '@/hooks/useUserLocaleSync';
-import { useWidgetSync } from '@/hooks/useWidgetSync';
+import { useUserLocaleSync } from '@/hooks/account/useUserLocaleSync';
+import { useFormerCircleCleanup } from '@/hooks/circles/useFormerCircleCleanup';
+import { usePendingInvite } from '@/hooks/circles/useInviteLinks';
+import { useBackgroundSync } from '@/hooks/drafts/useBackgroundSync';
+import { useIssueCacheSync } from '@/hooks/issues/useIssueCacheSync';
+import { useExternalNavigation } from '@/hooks/notifications/useExternalNavigation';
+import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
+import { usePhotoRecovery } from '@/hooks/photos/usePhotoRecovery';
+import { usePurchaseRecovery } from '@/hooks/plans/usePurchaseRecovery';
+import { useWidgetSync } from '@/hooks/widget/useWidgetSync';
 
 /** Background work that lasts as long as the sign-in. It can navigate. */
 export function SessionEffects() {

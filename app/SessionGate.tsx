@@ -1,11 +1,11 @@
 import { useServices } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
-import { useInviteLinks } from '@/hooks/useInviteLinks';
-import { useIssueLinks } from '@/hooks/useIssueLinks';
-import { useSignedOutReset } from '@/hooks/useSignedOutReset';
-import { useUserId } from '@/hooks/useUserId';
-import { loadSession } from '@/state/Session';
+import { useSignedOutReset } from '@/hooks/account/useSignedOutReset';
+import { useUserId } from '@/hooks/account/useUserId';
+import { useInviteLinks } from '@/hooks/circles/useInviteLinks';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
+import { useIssueLinks } from '@/hooks/notifications/useIssueLinks';
+import { loadSession } from '@/state/session/Session';
 
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';

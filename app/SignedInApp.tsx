@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useUser } from '@/hooks/useUser';
-import { endSession } from '@/state/Session';
+import { useUser } from '@/hooks/account/useUser';
+import { endSession } from '@/state/session/Session';
 
 import { NameScreen } from './auth/NameScreen';
 import { LoadingScreen } from './LoadingScreen';

@@ -3,8 +3,8 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import type { Services } from '@/services/Services';
-import { handlePush } from '@/state/handlePush';
-import { getMessageContent } from '@/state/widgetContent';
+import { handlePush } from '@/state/notifications/handlePush';
+import { getMessageContent } from '@/state/widget/widgetContent';
 
 import { App } from './App';
 

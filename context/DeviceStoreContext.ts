@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { DeviceState, DeviceStore } from '@/state/deviceStore';
+import type { DeviceState, DeviceStore } from '@/state/session/deviceStore';
 
 import { useRequiredContext } from './useRequiredContext';
 

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { Session } from '@/state/Session';
+import type { Session } from '@/state/session/Session';
 
 import { useRequiredContext } from './useRequiredContext';
 

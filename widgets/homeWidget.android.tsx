@@ -1,3 +1,4 @@
+import { parseJson } from '@inkfold/core/parseJson';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   registerWidgetTaskHandler,
@@ -6,7 +7,6 @@ import {
 } from 'react-native-android-widget';
 
 import { widgetContentSchema, type HomeWidget, type WidgetContent } from '@/services/HomeWidget';
-import { parseJson } from '@/state/parseJson';
 
 import { AndroidIssueWidget } from './AndroidIssueWidget';
 

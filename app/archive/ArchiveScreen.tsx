@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useSelectedCircle } from '@/hooks/useCircles';
+import { useSelectedCircle } from '@/hooks/circles/useCircles';
 import { getRemovalCount } from '@/state/issues/syncIssueCache';
 
 export function ArchiveScreen() {

@@ -13,11 +13,11 @@ import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Icon } from '@/components/ui/Icon';
-import { useAction } from '@/hooks/useAction';
-import { useBackHandler } from '@/hooks/useBackHandler';
-import { useNow } from '@/hooks/useNow';
-import { useSignIn } from '@/hooks/useSignIn';
-import { showToast } from '@/state/toastStore';
+import { useSignIn } from '@/hooks/account/useSignIn';
+import { useAction } from '@/hooks/data/useAction';
+import { useBackHandler } from '@/hooks/ui/useBackHandler';
+import { useNow } from '@/hooks/ui/useNow';
+import { showToast } from '@/state/ui/toastStore';
 
 interface CodeScreenProps {
   email: string;

@@ -12,8 +12,8 @@ import { TextField } from '@/components/ui/TextField';
 import { COLORS } from '@/constants/colors';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useTextField } from '@/hooks/useTextField';
+import { useAction } from '@/hooks/data/useAction';
+import { useTextField } from '@/hooks/ui/useTextField';
 
 export function NameScreen() {
   const { t } = useTranslation();

@@ -16,10 +16,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { APP_FONTS } from '@/constants/fonts';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
 import { useDeviceState } from '@/context/DeviceStoreContext';
-import { useAction } from '@/hooks/useAction';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useSignIn } from '@/hooks/useSignIn';
-import { useTextField } from '@/hooks/useTextField';
+import { useSignIn } from '@/hooks/account/useSignIn';
+import { useAction } from '@/hooks/data/useAction';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { useTextField } from '@/hooks/ui/useTextField';
 
 export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
-import { useCircle } from '@/hooks/useCircles';
+import { useCircle } from '@/hooks/circles/useCircles';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
 import { CartoonDraft } from '@/state/cartoon/CartoonDraft';
 
 export function CartoonScreen({

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { CircleSummaryCard } from '@/components/circle-settings/CircleSummaryCard';
 import { ContentSection } from '@/components/circle-settings/ContentSection';
-import { ExitRows } from '@/components/circle-settings/ExitRows';
 import { InvitationSection } from '@/components/circle-settings/InvitationSection';
+import { LeaveAndDeleteRows } from '@/components/circle-settings/LeaveAndDeleteRows';
 import { OwnMembershipSection } from '@/components/circle-settings/OwnMembershipSection';
 import { PaperSection } from '@/components/circle-settings/PaperSection';
 import { PeopleSection } from '@/components/circle-settings/PeopleSection';
@@ -15,7 +15,7 @@ import { AppBar } from '@/components/ui/AppBar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/Section';
-import type { OwnCircle } from '@/hooks/useCircles';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
 
 function CircleSettings(ownCircle: OwnCircle) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ function CircleSettings(ownCircle: OwnCircle) {
       {isWeekly && <ContentSection {...ownCircle} />}
       <InvitationSection {...ownCircle} />
       <OwnMembershipSection {...ownCircle} />
-      <ExitRows {...ownCircle} />
+      <LeaveAndDeleteRows {...ownCircle} />
     </Screen>
   );
 }

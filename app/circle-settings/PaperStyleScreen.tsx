@@ -9,9 +9,9 @@ import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
 import { AppBar } from '@/components/ui/AppBar';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
-import { useOptimisticValue } from '@/hooks/useOptimisticValue';
-import { useUpdateCircle } from '@/hooks/useUpdateCircle';
-import { showToast } from '@/state/toastStore';
+import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
+import { showToast } from '@/state/ui/toastStore';
 
 function CircleStylePicker({ circle }: { circle: Circle }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow } from '@/components/settings/ActionRow';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { AppBar } from '@/components/ui/AppBar';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,10 +15,10 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/Section';
 import { useServices } from '@/context/ServicesContext';
-import { useCallable } from '@/hooks/useCallable';
-import { useFormatter } from '@/hooks/useFormatter';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { showToast } from '@/state/toastStore';
+import { useCallable } from '@/hooks/data/useCallable';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
 export function RemovedMembersScreen({ route }: StaticScreenProps<{ circleId: string }>) {
   const { t } = useTranslation();

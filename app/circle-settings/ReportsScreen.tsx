@@ -17,8 +17,8 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen, useContentStyle } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
-import { useReportedItems } from '@/hooks/useReportedItems';
-import { useSheetItem } from '@/hooks/useSheetItem';
+import { useReportedItems } from '@/hooks/participation/useReportedItems';
+import { useSheetItem } from '@/hooks/ui/useSheetItem';
 
 function ReportQueue({ circleId }: { circleId: string }) {
   const { t } = useTranslation();

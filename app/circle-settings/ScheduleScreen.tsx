@@ -12,12 +12,12 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/hooks/useAction';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNow } from '@/hooks/useNow';
-import { useUpdateCircle } from '@/hooks/useUpdateCircle';
-import { showToast } from '@/state/toastStore';
+import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useAction } from '@/hooks/data/useAction';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useNow } from '@/hooks/ui/useNow';
+import { showToast } from '@/state/ui/toastStore';
 
 function ScheduleForm({ circle }: { circle: Circle }) {
   const { t } = useTranslation();

@@ -9,15 +9,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { TeamMembers } from '@/components/circle-settings/TeamMembers';
-import { ActionRow } from '@/components/settings/ActionRow';
-import { TextRow } from '@/components/settings/TextRow';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { AppBar } from '@/components/ui/AppBar';
 import { Banner } from '@/components/ui/Banner';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
+import { TextRow } from '@/components/ui/TextRow';
 import { useServices } from '@/context/ServicesContext';
-import { useTeams } from '@/hooks/useTeams';
-import { requestConfirmation } from '@/state/confirmationStore';
+import { useTeams } from '@/hooks/circles/useTeams';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 function TeamDetails({ circle, teamId }: { circle: Circle; teamId: string }) {
   const { t } = useTranslation();

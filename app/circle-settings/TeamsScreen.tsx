@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
-import { TextRow } from '@/components/settings/TextRow';
 import { AppBar } from '@/components/ui/AppBar';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,8 +14,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/Section';
+import { TextRow } from '@/components/ui/TextRow';
 import { useServices } from '@/context/ServicesContext';
-import { useTeams } from '@/hooks/useTeams';
+import { useTeams } from '@/hooks/circles/useTeams';
 
 function TeamList({ circle }: { circle: Circle }) {
   const { t } = useTranslation();

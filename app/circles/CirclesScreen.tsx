@@ -22,9 +22,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
-import { useCircles } from '@/hooks/useCircles';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
+import { useCircles } from '@/hooks/circles/useCircles';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
 
 function ListFooter({ circles }: { circles: Circle[] }) {
   const { t } = useTranslation();

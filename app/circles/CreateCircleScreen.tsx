@@ -23,15 +23,15 @@ import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useNow } from '@/hooks/useNow';
-import { useTextField } from '@/hooks/useTextField';
+import { useAction } from '@/hooks/data/useAction';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useNow } from '@/hooks/ui/useNow';
+import { useTextField } from '@/hooks/ui/useTextField';
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
-import { showToast } from '@/state/toastStore';
-import { waitForMembership } from '@/state/waitForMembership';
+import { waitForMembership } from '@/state/circles/waitForMembership';
+import { showToast } from '@/state/ui/toastStore';
 
 const KIND_ICONS: Record<CircleKind, IconName> = {
   family: 'home-heart',

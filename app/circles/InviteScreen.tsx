@@ -19,12 +19,12 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useCallable } from '@/hooks/useCallable';
-import { useCircle, type OwnCircle } from '@/hooks/useCircles';
-import { useFormatter } from '@/hooks/useFormatter';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { showToast } from '@/state/toastStore';
+import { useCircle, type OwnCircle } from '@/hooks/circles/useCircles';
+import { useAction } from '@/hooks/data/useAction';
+import { useCallable } from '@/hooks/data/useCallable';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
 const SKELETON = <InvitationSkeleton />;
 

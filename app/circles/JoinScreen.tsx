@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { InvitationCard } from '@/components/circles/InvitationCard';
-import { useCircleSummary } from '@/components/circles/useCircleSummary';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,9 +16,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useJoinCircle } from '@/hooks/useJoinCircle';
-import { useTextField } from '@/hooks/useTextField';
+import { useCircleSummary } from '@/hooks/circles/useCircleSummary';
+import { useJoinCircle } from '@/hooks/circles/useJoinCircle';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { useTextField } from '@/hooks/ui/useTextField';
 
 const EXAMPLE_CODE = 'K7QM-4XTD';
 

@@ -9,7 +9,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_CONTENT_WIDTH, RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/context/ThemeContext';
-import { useStartPost } from '@/hooks/useStartPost';
+import { useStartPost } from '@/hooks/drafts/useStartPost';
 
 const BAR_HEIGHT = 64;
 const BUTTON_SIZE = 56;

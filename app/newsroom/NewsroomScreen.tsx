@@ -17,9 +17,9 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useSelectedCircle, type OwnCircle } from '@/hooks/useCircles';
-import { useDraftList, type DraftListItem } from '@/hooks/useDrafts';
-import { useOutboxEntries } from '@/hooks/useOutbox';
+import { useSelectedCircle, type OwnCircle } from '@/hooks/circles/useCircles';
+import { useDraftList, type DraftListItem } from '@/hooks/drafts/useDrafts';
+import { useOutboxEntries } from '@/hooks/participation/useOutbox';
 import { isDraftSubmitted } from '@/state/drafts/Draft';
 
 function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: DraftListItem[] }) {

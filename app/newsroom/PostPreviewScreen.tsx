@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useCircle } from '@/hooks/useCircles';
+import { useCircle } from '@/hooks/circles/useCircles';
 
 export function PostPreviewScreen({
   route,

@@ -6,7 +6,7 @@ import { Composer } from '@/components/composer/Composer';
 import { AppBar } from '@/components/ui/AppBar';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useCircle } from '@/hooks/useCircles';
+import { useCircle } from '@/hooks/circles/useCircles';
 
 export function WritePostScreen({
   route,

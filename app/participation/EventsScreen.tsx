@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EventForm } from '@/components/participation/EventForm';
 import { EventList } from '@/components/participation/EventList';
-import { useDeleteEvent } from '@/components/participation/useDeleteEvent';
 import { AppBar } from '@/components/ui/AppBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,10 +14,11 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCircle } from '@/hooks/useCircles';
-import { useLiveData } from '@/hooks/useLiveData';
-import { useNow } from '@/hooks/useNow';
-import { usePendingWrites } from '@/hooks/useOutbox';
+import { useCircle } from '@/hooks/circles/useCircles';
+import { useLiveData } from '@/hooks/data/useLiveData';
+import { useDeleteEvent } from '@/hooks/participation/useDeleteEvent';
+import { usePendingWrites } from '@/hooks/participation/useOutbox';
+import { useNow } from '@/hooks/ui/useNow';
 import { getEventsSource } from '@/services/queries/participationSources';
 
 export function EventsScreen({ route }: StaticScreenProps<{ circleId: string }>) {

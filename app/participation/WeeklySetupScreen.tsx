@@ -10,8 +10,8 @@ import { Banner } from '@/components/ui/Banner';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { useCircle } from '@/hooks/useCircles';
-import { useWeeklyTopics } from '@/hooks/useWeeklyTopics';
+import { useCircle } from '@/hooks/circles/useCircles';
+import { useWeeklyTopics } from '@/hooks/participation/useWeeklyTopics';
 
 function SetupForms({ circle }: { circle: Circle }) {
   const topics = useWeeklyTopics(circle);

@@ -7,7 +7,7 @@ import { AppBar } from '@/components/ui/AppBar';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/context/SessionContext';
-import { useLiveData } from '@/hooks/useLiveData';
+import { useLiveData } from '@/hooks/data/useLiveData';
 import { getOwnPurchasesSource } from '@/services/queries/purchaseSources';
 
 export function PlansScreen({ route }: StaticScreenProps<{ circleId: string }>) {

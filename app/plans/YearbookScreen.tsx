@@ -18,7 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 
 function getYear(instant: number, { timeZone }: Circle): number {

@@ -11,10 +11,10 @@ import { AppBar } from '@/components/ui/AppBar';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/context/SessionContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
-import { useHiddenItems } from '@/hooks/useHiddenItems';
-import { useIssueContent } from '@/hooks/useIssueContent';
-import type { PuzzleKind } from '@/state/PuzzleProgressCache';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
+import { useIssueContent } from '@/hooks/issues/useIssueContent';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
+import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 
 /** Shows `puzzle`, or the overview if it is not given or the issue lacks it. */
 export function PuzzlesScreen({

@@ -11,9 +11,9 @@ import { AppBar } from '@/components/ui/AppBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useCircles } from '@/hooks/useCircles';
-import { useMyPaper } from '@/hooks/useMyPaper';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
+import { useCircles } from '@/hooks/circles/useCircles';
+import { useMyPaper } from '@/hooks/issues/useMyPaper';
 
 function MessageScreen({ reason, children }: { reason: 'empty' | 'plan'; children: ReactNode }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { IssueReader } from '@/components/reader/IssueReader';
 import { ReaderLoadingScreen } from '@/components/reader/ReaderLoadingScreen';
-import { useCircle } from '@/hooks/useCircles';
-import { useIssueContent } from '@/hooks/useIssueContent';
+import { useCircle } from '@/hooks/circles/useCircles';
+import { useIssueContent } from '@/hooks/issues/useIssueContent';
 
 export function ReaderScreen({ route }: StaticScreenProps<{ circleId: string; issueId: string }>) {
   const { circleId, issueId } = route.params;

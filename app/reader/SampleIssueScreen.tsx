@@ -1,13 +1,13 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoLoader } from '@/components/newspaper/PhotoLoader';
 import { Reader } from '@/components/reader/Reader';
 import { ReaderNotice } from '@/components/reader/ReaderNotice';
 import { SAMPLE_PHOTOS } from '@/constants/samplePhotos';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { getSampleIssue } from '@/locales/getSampleIssue';
-import { showToast } from '@/state/toastStore';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
+import { showToast } from '@/state/ui/toastStore';
 
 const loadSamplePhoto: PhotoLoader = async ({ key }) => SAMPLE_PHOTOS[key] ?? null;
 

@@ -11,11 +11,11 @@ import { Screen } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useUser } from '@/hooks/useUser';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { endSession } from '@/state/Session';
-import { showToast } from '@/state/toastStore';
+import { useUser } from '@/hooks/account/useUser';
+import { useAction } from '@/hooks/data/useAction';
+import { endSession } from '@/state/session/Session';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
 const CONSEQUENCES = [
   {

@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GroupedListItem } from '@/components/settings/GroupedListItem';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
+import { GroupedListItem } from '@/components/ui/GroupedListItem';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, useContentStyle } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';
@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import licenses from '@/constants/generated/licenses.json';
 import { SPACING } from '@/constants/layout';
-import { useSheetItem } from '@/hooks/useSheetItem';
+import { useSheetItem } from '@/hooks/ui/useSheetItem';
 
 type LicensedPackage = (typeof licenses.packages)[number];
 

@@ -10,7 +10,7 @@ import { ProfileSection } from '@/components/settings/ProfileSection';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
-import { useContributors } from '@/components/special-edition/useContributors';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -17,6 +16,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';
+import { useContributors } from '@/hooks/special-edition/useContributors';
 
 function ContributorGroup({ title, contributors }: { title: string; contributors: Contributor[] }) {
   const { t } = useTranslation();

@@ -22,13 +22,13 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useCallable } from '@/hooks/useCallable';
-import { useFormatter } from '@/hooks/useFormatter';
-import { usePdfDelivery, type Delivery } from '@/hooks/usePdfDelivery';
-import { useRetryOnReconnect } from '@/hooks/useRetryOnReconnect';
+import { useAction } from '@/hooks/data/useAction';
+import { useCallable } from '@/hooks/data/useCallable';
+import { useRetryOnReconnect } from '@/hooks/data/useRetryOnReconnect';
+import { usePdfDelivery, type Delivery } from '@/hooks/issues/usePdfDelivery';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
-import { requestConfirmation } from '@/state/confirmationStore';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 function Gift({ circle }: { circle: Circle }) {
   const { t } = useTranslation();

@@ -10,10 +10,10 @@ import { useStore } from 'zustand';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
-import { useArchive } from '@/hooks/useArchive';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { useArchive } from '@/hooks/issues/useArchive';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { Banner } from '../ui/Banner';
 import { Hint } from '../ui/Hint';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { redactCover } from '@/state/participation/redactCover';
 
 import { IssueCover } from '../circles/IssueCover';

@@ -2,7 +2,7 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

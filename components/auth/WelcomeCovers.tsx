@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SAMPLE_PHOTOS } from '@/constants/samplePhotos';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { SAMPLE_TEXTS } from '@/locales/getSampleIssue';
 
 import { MiniaturePaper } from '../circles/MiniaturePaper';

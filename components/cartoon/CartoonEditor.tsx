@@ -11,15 +11,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { useRecentPhotos } from '@/hooks/useRecentPhotos';
+import { useAddPanels, type PanelSource } from '@/hooks/cartoon/useAddPanels';
+import { useRecentPhotos } from '@/hooks/cartoon/useRecentPhotos';
 import { getCartoonKind, type CartoonDraft } from '@/state/cartoon/CartoonDraft';
-import { showToast } from '@/state/toastStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { CartoonReview } from './CartoonReview';
 import { PanelEditor } from './PanelEditor';
 import { PanelStrip } from './PanelStrip';
 import { PhotoChooser } from './PhotoChooser';
-import { useAddPanels, type PanelSource } from './useAddPanels';
 
 interface CartoonEditorProps {
   circle: Circle;

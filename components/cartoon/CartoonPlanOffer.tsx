@@ -11,7 +11,7 @@ import { PaperIllustration } from '@/components/ui/PaperIllustration';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { SHADOWS, SPACING } from '@/constants/layout';
-import { useRecentPhotos } from '@/hooks/useRecentPhotos';
+import { useRecentPhotos } from '@/hooks/cartoon/useRecentPhotos';
 
 import { SampleDrawing } from './SampleDrawing';
 

@@ -15,12 +15,12 @@ import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useAction } from '@/hooks/useAction';
-import { useBackHandler } from '@/hooks/useBackHandler';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useTextField, type TextFieldState } from '@/hooks/useTextField';
+import { useAction } from '@/hooks/data/useAction';
+import { useBackHandler } from '@/hooks/ui/useBackHandler';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useTextField, type TextFieldState } from '@/hooks/ui/useTextField';
 import { getCartoonKind, type CartoonDraft } from '@/state/cartoon/CartoonDraft';
-import { showToast } from '@/state/toastStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { PanelImage } from './PanelImage';
 

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SuggestionCard } from '@/components/ui/SuggestionCard';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useDismissal } from '@/hooks/useDismissal';
-import { useRecentPhotos } from '@/hooks/useRecentPhotos';
+import { useRecentPhotos } from '@/hooks/cartoon/useRecentPhotos';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useDismissal } from '@/hooks/circles/useDismissal';
 
 import { SampleDrawing } from './SampleDrawing';
 

@@ -15,13 +15,13 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { useAsyncData } from '@/hooks/useAsyncData';
+import { usePanelImage } from '@/hooks/cartoon/usePanelImage';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
 import type { CartoonDraft, Panel } from '@/state/cartoon/CartoonDraft';
-import { requestConfirmation } from '@/state/confirmationStore';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 import { CropEditor } from './CropEditor';
 import { DrawingFrame } from './DrawingFrame';
-import { usePanelImage } from './usePanelImage';
 
 interface PanelEditorProps {
   draft: CartoonDraft;

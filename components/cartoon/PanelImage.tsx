@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
+import { usePanelImage } from '@/hooks/cartoon/usePanelImage';
 import type { CartoonDraft, Panel } from '@/state/cartoon/CartoonDraft';
 
 import { DrawingFrame } from './DrawingFrame';
-import { usePanelImage } from './usePanelImage';
 
 interface PanelImageProps extends Pick<ComponentProps<typeof DrawingFrame>, 'label' | 'style'> {
   draft: CartoonDraft;

@@ -7,8 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { StoredPhoto } from '@/components/ui/StoredPhoto';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/layout';
-
-import type { PanelSource } from './useAddPanels';
+import type { PanelSource } from '@/hooks/cartoon/useAddPanels';
 
 interface PhotoChooserProps {
   circleId: string;

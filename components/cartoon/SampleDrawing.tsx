@@ -3,8 +3,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
-import { getRenditionSize } from '@/state/PhotoCache';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
+import { getRenditionSize } from '@/state/photos/PhotoCache';
 
 import { DrawingFrame } from './DrawingFrame';
 

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCircle, type OwnCircle } from '@/hooks/useCircles';
+import { useCircle, type OwnCircle } from '@/hooks/circles/useCircles';
 
 import { AppBar } from '../ui/AppBar';
 import { Button } from '../ui/Button';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useFormatter } from '@/hooks/useFormatter';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useCircleSummary } from '@/hooks/circles/useCircleSummary';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { StylePreview } from '../circles/StylePreview';
-import { useCircleSummary } from '../circles/useCircleSummary';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';

@@ -2,7 +2,7 @@ import { isEditorRole } from '@inkfold/core/documents/membership';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { OwnCircle } from '@/hooks/useCircles';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
 
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';

@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAction } from '@/hooks/useAction';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useAction } from '@/hooks/data/useAction';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { getCountryName, searchCountries } from '@/locales/countries';
 
-import { SheetRow } from '../settings/SheetRow';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -18,6 +17,7 @@ import { ErrorBanner } from '../ui/ErrorBanner';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
+import { SheetRow } from '../ui/SheetRow';
 import { Row } from '../ui/Stack';
 
 const MAX_MATCH_COUNT = 5;

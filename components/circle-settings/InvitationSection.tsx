@@ -1,12 +1,12 @@
-import { isEditorRole } from '@inkfold/core/documents/membership';
 import { updateSpecialEditionContract } from '@inkfold/core/contracts/specialEditions';
+import { isEditorRole } from '@inkfold/core/documents/membership';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useOptimisticValue } from '@/hooks/useOptimisticValue';
-import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 
 import { canInviteMembers } from '../newsroom/canInviteMembers';
 import { ChoiceRow } from '../ui/ChoiceRow';

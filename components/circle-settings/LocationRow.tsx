@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useAction } from '@/hooks/data/useAction';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
-import { SheetRow } from '../settings/SheetRow';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
+import { SheetRow } from '../ui/SheetRow';
 
 function LocationForm({ circle, onSaved }: { circle: Circle; onSaved(): void }) {
   const { t } = useTranslation();

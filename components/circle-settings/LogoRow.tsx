@@ -7,15 +7,15 @@ import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useUpdateCircle } from '@/hooks/useUpdateCircle';
-import { uploadCirclePhoto } from '@/state/uploadCirclePhoto';
+import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useAction } from '@/hooks/data/useAction';
+import { uploadCirclePhoto } from '@/state/photos/uploadCirclePhoto';
 
-import { SheetRow } from '../settings/SheetRow';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
+import { SheetRow } from '../ui/SheetRow';
 import { StoredPhoto } from '../ui/StoredPhoto';
 
 const MAX_LOGO_WIDTH = 240;

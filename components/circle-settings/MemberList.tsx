@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useMembers } from '@/hooks/useMembers';
-import { useSheetItem } from '@/hooks/useSheetItem';
-import { useTeams } from '@/hooks/useTeams';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useMembers } from '@/hooks/circles/useMembers';
+import { useTeams } from '@/hooks/circles/useTeams';
+import { useSheetItem } from '@/hooks/ui/useSheetItem';
 import { matchesSearch } from '@/locales/matchesSearch';
 
-import { GroupedListItem } from '../settings/GroupedListItem';
 import { AppText } from '../ui/AppText';
+import { GroupedListItem } from '../ui/GroupedListItem';
 import { LoadingState } from '../ui/LoadingState';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { ProgressBar } from '../ui/ProgressBar';

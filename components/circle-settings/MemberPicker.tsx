@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
-import { useAction } from '@/hooks/useAction';
-import { useMembers } from '@/hooks/useMembers';
+import { useMembers } from '@/hooks/circles/useMembers';
+import { useAction } from '@/hooks/data/useAction';
 import { matchesSearch } from '@/locales/matchesSearch';
 
 import { AppText } from '../ui/AppText';

@@ -10,12 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useOptimisticValue } from '@/hooks/useOptimisticValue';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { showToast } from '@/state/toastStore';
+import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
-import { ActionRow } from '../settings/ActionRow';
+import { ActionRow } from '../ui/ActionRow';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Sheet } from '../ui/Sheet';

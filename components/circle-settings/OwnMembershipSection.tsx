@@ -3,11 +3,11 @@ import { setMemberNameContract } from '@inkfold/core/contracts/members';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useTeams } from '@/hooks/useTeams';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useTeams } from '@/hooks/circles/useTeams';
 
-import { TextRow } from '../settings/TextRow';
 import { RowGroup, Section } from '../ui/Section';
+import { TextRow } from '../ui/TextRow';
 import { TeamChoiceRow } from './TeamChoiceRow';
 
 export function OwnMembershipSection({ circle, membership }: OwnCircle) {

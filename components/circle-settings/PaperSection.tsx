@@ -3,16 +3,16 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '@/hooks/useFormatter';
-import { useOptimisticValue } from '@/hooks/useOptimisticValue';
-import { useUpdateCircle } from '@/hooks/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { getZoneCity } from '@/locales/createFormatter';
 import { LANGUAGE_OPTIONS } from '@/locales/languageOptions';
 
-import { TextRow } from '../settings/TextRow';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
+import { TextRow } from '../ui/TextRow';
 import { LogoRow } from './LogoRow';
 
 /** For the editors of a weekly paper. */

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useReportedItems } from '@/hooks/useReportedItems';
-import { canHaveTeams, useTeams } from '@/hooks/useTeams';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { canHaveTeams, useTeams } from '@/hooks/circles/useTeams';
+import { useReportedItems } from '@/hooks/participation/useReportedItems';
 
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

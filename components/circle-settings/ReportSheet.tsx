@@ -4,9 +4,9 @@ import type { ReportedItem } from '@inkfold/core/removal/groupReports';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { showToast } from '@/state/toastStore';
+import { useAction } from '@/hooks/data/useAction';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

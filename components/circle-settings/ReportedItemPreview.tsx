@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useIssueContent } from '@/hooks/useIssueContent';
+import { useIssueContent } from '@/hooks/issues/useIssueContent';
 
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';

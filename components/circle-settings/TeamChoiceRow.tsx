@@ -4,7 +4,7 @@ import type { Team } from '@inkfold/core/documents/team';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useOptimisticValue } from '@/hooks/useOptimisticValue';
+import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 
 import { ChoiceRow } from '../ui/ChoiceRow';
 

@@ -9,19 +9,19 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
-import { useErrorToast } from '@/hooks/useErrorToast';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useLiveData } from '@/hooks/useLiveData';
+import { useLiveData } from '@/hooks/data/useLiveData';
+import { useErrorToast } from '@/hooks/ui/useErrorToast';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { getTeamMembersSource } from '@/services/queries/moderationSources';
 
 import { ConnectionBanner } from '../settings/ConnectionBanner';
-import { GroupedListItem } from '../settings/GroupedListItem';
-import { SheetRow } from '../settings/SheetRow';
 import { AppText } from '../ui/AppText';
+import { GroupedListItem } from '../ui/GroupedListItem';
 import { IconButton } from '../ui/IconButton';
 import { LoadingState } from '../ui/LoadingState';
 import { useContentStyle } from '../ui/Screen';
 import { RowGroup } from '../ui/Section';
+import { SheetRow } from '../ui/SheetRow';
 import { Column } from '../ui/Stack';
 import { MemberPicker } from './MemberPicker';
 import { MemberRow } from './MemberRow';

@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNow } from '@/hooks/useNow';
-import { useOpenCircle } from '@/hooks/useOpenCircle';
+import { useCircleSummary } from '@/hooks/circles/useCircleSummary';
+import { useOpenCircle } from '@/hooks/circles/useOpenCircle';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -15,7 +16,6 @@ import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { CircleCover } from './CircleCover';
-import { useCircleSummary } from './useCircleSummary';
 
 const COVER_WIDTH = 72;
 

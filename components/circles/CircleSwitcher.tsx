@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
-import { useCircles } from '@/hooks/useCircles';
+import { useCircles } from '@/hooks/circles/useCircles';
+import { useCircleSummary } from '@/hooks/circles/useCircleSummary';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -13,7 +14,6 @@ import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
 import { CircleCover } from './CircleCover';
-import { useCircleSummary } from './useCircleSummary';
 
 const COVER_WIDTH = 40;
 

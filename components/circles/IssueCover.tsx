@@ -2,8 +2,8 @@ import type { Cover } from '@inkfold/core/documents/issue';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormatter } from '@/hooks/useFormatter';
-import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { redactCover } from '@/state/participation/redactCover';
 
 import { StoredPhoto } from '../ui/StoredPhoto';

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useLiveData } from '@/hooks/useLiveData';
+import { useCircleSummary } from '@/hooks/circles/useCircleSummary';
+import { useLiveData } from '@/hooks/data/useLiveData';
 import { getMembersSource } from '@/services/queries/circleSources';
 
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
-import { useCircleSummary } from './useCircleSummary';
 
 const AVATAR_COUNT = 5;
 const AVATAR_SIZE = 24;

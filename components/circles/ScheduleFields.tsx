@@ -1,7 +1,7 @@
 import type { Schedule } from '@inkfold/core/time/schedule';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { RowGroup } from '../ui/Section';

@@ -3,7 +3,7 @@ import timeZones from '@vvo/tzdb/raw-time-zones.json';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { getCountryName } from '@/locales/countries';
 import { getZoneCity } from '@/locales/createFormatter';
 

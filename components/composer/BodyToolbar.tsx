@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
-import { useDraftValue } from '@/hooks/useDrafts';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 
 import { DraftWithAiButton } from '../drafting/DraftWithAiButton';
 import { AppText } from '../ui/AppText';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useDraftValue, useOpenDraft } from '@/hooks/useDrafts';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useDraftValue, useOpenDraft } from '@/hooks/drafts/useDrafts';
 
 import { AppBar } from '../ui/AppBar';
 import { Screen } from '../ui/Screen';

@@ -2,9 +2,9 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';
-import { findFailedRecording } from '@/state/failedRecordingStore';
-import { showToast } from '@/state/toastStore';
+import { findFailedRecording } from '@/state/drafts/failedRecordingStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';

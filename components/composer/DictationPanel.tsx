@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { useDictation } from '@/hooks/useDictation';
+import { useDictation } from '@/hooks/drafts/useDictation';
 
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useDraftValue } from '@/hooks/useDrafts';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';
 import { MiniaturePaper } from '../circles/MiniaturePaper';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@inkfold/core/limits';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftField } from '@/hooks/useDrafts';
+import { useDraftField } from '@/hooks/drafts/useDrafts';
 
 import { TextField } from '../ui/TextField';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useCopyText } from '@/hooks/useCopyText';
-import { useDraftStatus, useDraftValue } from '@/hooks/useDrafts';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { useDraftStatus, useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useCopyText } from '@/hooks/ui/useCopyText';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { getDraftText } from '@/state/drafts/Draft';
-import { getRefusalError } from '@/state/Refusal';
+import { getRefusalError } from '@/state/sync/Refusal';
 
 import { Banner } from '../ui/Banner';
 

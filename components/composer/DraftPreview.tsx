@@ -8,13 +8,13 @@ import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useDraftValue } from '@/hooks/useDrafts';
-import { useStoredPhotoLoader } from '@/hooks/useStoredPhotoLoader';
-import { useTeams } from '@/hooks/useTeams';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useTeams } from '@/hooks/circles/useTeams';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useStoredPhotoLoader } from '@/hooks/photos/useStoredPhotoLoader';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
-import type { PhotoLoader } from '../newspaper/PhotoLoader';
 import { StoryPreview } from '../newspaper/StoryPreview';
 import { LoadingState } from '../ui/LoadingState';
 

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { useColors, useColorScheme } from '@/context/ThemeContext';
-import { useDraftField } from '@/hooks/useDrafts';
+import { useDraftField } from '@/hooks/drafts/useDrafts';
 
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Stack';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useDraftPhotoUri } from '@/hooks/useDrafts';
+import { useDraftPhotoUri } from '@/hooks/drafts/useDrafts';
 
 import { Icon } from '../ui/Icon';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftField } from '@/hooks/useDrafts';
+import { useDraftField } from '@/hooks/drafts/useDrafts';
 
 import { DateRow } from '../ui/DateRow';
 import { ListRow } from '../ui/ListRow';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useDraftField } from '@/hooks/useDrafts';
+import { useDraftField } from '@/hooks/drafts/useDrafts';
 
 import { Chip } from '../ui/Chip';
 import { POST_KIND_ICONS } from './postKindIcons';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { LEVEL_COUNT } from '@/hooks/useDictation';
+import { LEVEL_COUNT } from '@/hooks/drafts/useDictation';
 
 const BAR_WIDTH = 4;
 const HEIGHT = 72;

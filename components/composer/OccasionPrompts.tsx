@@ -2,7 +2,7 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useDraftValue } from '@/hooks/useDrafts';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 
 import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
-import { useDraftPhotoUri, useDraftValue } from '@/hooks/useDrafts';
+import { useDraftPhotoUri, useDraftValue } from '@/hooks/drafts/useDrafts';
 
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

@@ -5,10 +5,10 @@ import { Linking, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useDraftValue } from '@/hooks/useDrafts';
-import { useRecoverablePicker } from '@/hooks/useRecoverablePicker';
-import { useSheetItem } from '@/hooks/useSheetItem';
+import { useAction } from '@/hooks/data/useAction';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useRecoverablePicker } from '@/hooks/photos/useRecoverablePicker';
+import { useSheetItem } from '@/hooks/ui/useSheetItem';
 import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 
 import { Banner } from '../ui/Banner';

@@ -4,8 +4,8 @@ import { ActivityIndicator, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/context/ThemeContext';
-import { useDraftValue } from '@/hooks/useDrafts';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import type { DraftPhoto } from '@/state/drafts/Draft';
 
 import { AppText } from '../ui/AppText';

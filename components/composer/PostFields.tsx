@@ -4,7 +4,7 @@ import { LIMITS } from '@inkfold/core/limits';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useDraftValue } from '@/hooks/useDrafts';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 
 import { Hint } from '../ui/Hint';
 import { Section } from '../ui/Section';

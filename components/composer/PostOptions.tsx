@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useDraftField, useDraftValue } from '@/hooks/useDrafts';
-import { useTeams } from '@/hooks/useTeams';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useTeams } from '@/hooks/circles/useTeams';
+import { useDraftField, useDraftValue } from '@/hooks/drafts/useDrafts';
 
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';

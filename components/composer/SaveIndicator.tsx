@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useDraftStatus, useDraftValue } from '@/hooks/useDrafts';
+import { useDraftStatus, useDraftValue } from '@/hooks/drafts/useDrafts';
 import { getDraftContent } from '@/state/drafts/Draft';
 
 import { AppText } from '../ui/AppText';

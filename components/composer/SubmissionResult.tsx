@@ -7,10 +7,10 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/layout';
-import { useDraftStatus, useDraftValue } from '@/hooks/useDrafts';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNow } from '@/hooks/useNow';
-import { useOpenCircle } from '@/hooks/useOpenCircle';
+import { useOpenCircle } from '@/hooks/circles/useOpenCircle';
+import { useDraftStatus, useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useNow } from '@/hooks/ui/useNow';
 import type { DraftStatus } from '@/state/drafts/getDraftStatus';
 
 import { AppBar } from '../ui/AppBar';

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useDraftValue } from '@/hooks/useDrafts';
+import { useAction } from '@/hooks/data/useAction';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import { getDraftContent, isDraftSubmitted } from '@/state/drafts/Draft';
 
 import { Banner } from '../ui/Banner';

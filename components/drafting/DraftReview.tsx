@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useTextField } from '@/hooks/useTextField';
+import { useTextField } from '@/hooks/ui/useTextField';
 
 interface DraftReviewProps {
   notes: ArticleText;

@@ -1,8 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { ServicesContext } from '@/context/ServicesContext';
-import { answerConfirmation } from '@/state/confirmationStore';
-import { toastStore } from '@/state/toastStore';
+import { answerConfirmation } from '@/state/ui/confirmationStore';
+import { toastStore } from '@/state/ui/toastStore';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { pressControl, typeText } from '@/test/support/renderApp';
 

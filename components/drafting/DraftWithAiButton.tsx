@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/context/ServicesContext';
-import { useAsyncData } from '@/hooks/useAsyncData';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { draftArticle, type DraftRequest } from '@/state/draftArticle';
-import { showToast } from '@/state/toastStore';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
+import { draftArticle, type DraftRequest } from '@/state/drafts/draftArticle';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { DraftProgress } from './DraftProgress';
 import { DraftReview } from './DraftReview';

@@ -3,13 +3,13 @@ import type { Palette } from '@inkfold/core/typesetting/paperStyles';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { PAGE_RENDITION_SIZE } from '@/state/PhotoCache';
+import { PAGE_RENDITION_SIZE } from '@/state/photos/PhotoCache';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { getRectStyle } from './getRectStyle';
 import { PaperLine } from './PaperLine';
 import { PaperPhoto } from './PaperPhoto';
 import { PaperShape } from './PaperShape';
-import type { PhotoLoader } from './PhotoLoader';
 
 export interface PageCanvasProps {
   page: Page;

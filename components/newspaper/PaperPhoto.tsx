@@ -4,12 +4,12 @@ import { Image } from 'expo-image';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAsyncData } from '@/hooks/useAsyncData';
-import { useRetryOnReconnect } from '@/hooks/useRetryOnReconnect';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
+import { useRetryOnReconnect } from '@/hooks/data/useRetryOnReconnect';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { Icon } from '../ui/Icon';
 import { getRectStyle } from './getRectStyle';
-import type { PhotoLoader } from './PhotoLoader';
 
 interface PaperPhotoProps {
   element: Omit<PhotoElement, 'kind'>;

@@ -6,9 +6,9 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SHADOWS } from '@/constants/layout';
 import { useColorScheme } from '@/context/ThemeContext';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { PageView } from './PageView';
-import type { PhotoLoader } from './PhotoLoader';
 
 interface StoryPreviewProps {
   /** Supplies the masthead, the style and the language. See `createIssueContent`. */

@@ -2,8 +2,8 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { useTranslation } from 'react-i18next';
 
-import type { DraftListItem } from '@/hooks/useDrafts';
-import { useNow } from '@/hooks/useNow';
+import type { DraftListItem } from '@/hooks/drafts/useDrafts';
+import { useNow } from '@/hooks/ui/useNow';
 import type { DraftStatus } from '@/state/drafts/getDraftStatus';
 
 import { Banner } from '../ui/Banner';

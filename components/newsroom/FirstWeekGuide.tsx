@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { OwnCircle } from '@/hooks/useCircles';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

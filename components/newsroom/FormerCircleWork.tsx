@@ -3,17 +3,17 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/SessionContext';
-import { useOwnMemberships } from '@/hooks/useCircles';
-import type { DraftListItem } from '@/hooks/useDrafts';
+import { useOwnMemberships } from '@/hooks/circles/useCircles';
+import { useDeleteDraft } from '@/hooks/drafts/useDeleteDraft';
+import type { DraftListItem } from '@/hooks/drafts/useDrafts';
 import { getDraftText } from '@/state/drafts/Draft';
 import { listFormerCircleKeys } from '@/state/participation/unsentTextStore';
 
-import { MissedTextCard } from '../participation/MissedTextCard';
+import { OrphanedTextCard } from '../participation/OrphanedTextCard';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
-import { KeptTextCard } from './KeptTextCard';
 import { RefusedEntryCard } from './RefusedEntryCard';
-import { useDeleteDraft } from './useDeleteDraft';
+import { UnsentTextCard } from './UnsentTextCard';
 
 /** Unprinted text from circles that the user is no longer in. It stays until the user deletes it. */
 export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
@@ -36,7 +36,7 @@ export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
   return (
     <Section title={t('newsroom.former.title')}>
       {drafts.map((draft) => (
-        <KeptTextCard
+        <UnsentTextCard
           key={draft.id}
           title={t('newsroom.former.post')}
           reason={t('errors.notMember')}
@@ -48,13 +48,13 @@ export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
             isCompact
             onPress={() => void deleteDraft(draft)}
           />
-        </KeptTextCard>
+        </UnsentTextCard>
       ))}
       {entries.map((entry) => (
         <RefusedEntryCard key={entry.path} entry={entry} />
       ))}
       {textKeys.map((textKey) => (
-        <MissedTextCard key={textKey} variant="formerCircle" textKey={textKey} />
+        <OrphanedTextCard key={textKey} variant="formerCircle" textKey={textKey} />
       ))}
     </Section>
   );

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNow } from '@/hooks/useNow';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { CircleSwitcher } from '../circles/CircleSwitcher';
 import { AppText } from '../ui/AppText';

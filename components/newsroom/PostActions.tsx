@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
-import { useCopyText } from '@/hooks/useCopyText';
+import { useDeleteDraft } from '@/hooks/drafts/useDeleteDraft';
+import { useCopyText } from '@/hooks/ui/useCopyText';
 import { getDraftText, isDraftSubmitted, type Draft } from '@/state/drafts/Draft';
 
 import { ListRow, type ListRowProps } from '../ui/ListRow';
-import { useDeleteDraft } from './useDeleteDraft';
 
 interface PostActionsProps {
   draft: Draft;

@@ -8,7 +8,8 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { DraftListItem } from '@/hooks/useDrafts';
+import type { DraftListItem } from '@/hooks/drafts/useDrafts';
+import { usePostStatusPill } from '@/hooks/drafts/usePostStatusPill';
 
 import { DraftNotice } from '../composer/DraftNotice';
 import { DraftThumbnail } from '../composer/DraftThumbnail';
@@ -22,7 +23,6 @@ import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { PostActions } from './PostActions';
-import { usePostStatusPill } from './usePostStatusPill';
 
 interface PostCardProps {
   item: DraftListItem;

@@ -2,7 +2,7 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { DraftListItem } from '@/hooks/useDrafts';
+import type { DraftListItem } from '@/hooks/drafts/useDrafts';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

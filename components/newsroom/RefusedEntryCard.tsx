@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useToastAction } from '@/hooks/useToastAction';
+import { useToastAction } from '@/hooks/data/useToastAction';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
-import { getRefusalError } from '@/state/Refusal';
-import { isTransientError } from '@/state/SyncLoop';
+import { getRefusalError } from '@/state/sync/Refusal';
+import { isTransientError } from '@/state/sync/SyncLoop';
 
 import { Button } from '../ui/Button';
-import { KeptTextCard } from './KeptTextCard';
+import { UnsentTextCard } from './UnsentTextCard';
 
 /** An outbox entry that the server has refused. Renders nothing for any other. */
 export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
@@ -21,7 +21,7 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
 
   const error = getRefusalError(entry.refusal);
   return (
-    <KeptTextCard
+    <UnsentTextCard
       title={t(`newsroom.refused.${entry.kind}.title`)}
       reason={
         error.code === 'permissionDenied'
@@ -34,6 +34,6 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
         <Button label={t('common.retry')} variant="plain" isCompact onPress={retry.run} />
       )}
       <Button label={t('newsroom.dismiss')} variant="plain" isCompact onPress={dismiss.run} />
-    </KeptTextCard>
+    </UnsentTextCard>
   );
 }

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { SuggestionCard } from '@/components/ui/SuggestionCard';
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useDismissal } from '@/hooks/useDismissal';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useDismissal } from '@/hooks/circles/useDismissal';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 
 /** Explains what pushes are for before the system asks. It is offered once in each circle. */
 export function NotificationPrompt({ circle, membership }: OwnCircle) {

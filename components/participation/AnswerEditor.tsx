@@ -2,11 +2,11 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
 
 import { useSession } from '@/context/SessionContext';
-import { useOwnAnswers } from '@/hooks/useContributions';
+import { useOwnAnswers } from '@/hooks/participation/useContributions';
+import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendAnswer } from '@/state/participation/contributionWrites';
 
 import { MessageEditor } from './MessageEditor';
-import { usePrintHint } from './usePrintHint';
 
 interface AnswerEditorProps {
   circle: Circle;

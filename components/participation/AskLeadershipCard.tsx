@@ -5,13 +5,13 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useUnprintedQuestions } from '@/hooks/useContributions';
+import { useUnprintedQuestions } from '@/hooks/participation/useContributions';
+import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendQuestion } from '@/state/participation/contributionWrites';
 
 import { MessageEditor, type SentMessage } from './MessageEditor';
-import { MissedTextCards } from './MissedTextCards';
+import { OrphanedTextCards } from './OrphanedTextCards';
 import { TopicCard } from './TopicCard';
-import { usePrintHint } from './usePrintHint';
 
 const NEW_QUESTION_ID = 'new';
 
@@ -56,7 +56,7 @@ export function AskLeadershipCard({ circle, audience }: LeadershipCardProps) {
       kicker={t(`participation.leadership.${audience}`)}
       title={t('participation.leadership.prompt')}
     >
-      <MissedTextCards
+      <OrphanedTextCards
         circleId={circle.id}
         form="question"
         openIds={[NEW_QUESTION_ID, ...questions.map(({ id }) => id)]}

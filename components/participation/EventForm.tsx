@@ -16,10 +16,10 @@ import { Hint } from '@/components/ui/Hint';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
+import { useAction } from '@/hooks/data/useAction';
+import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 import { sendEvent } from '@/state/participation/contributionWrites';
-import { showToast } from '@/state/toastStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { EVENT_ICONS } from './EventRow';
 

@@ -11,7 +11,7 @@ import { Hint } from '@/components/ui/Hint';
 import { useContentStyle } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { WithPending } from '@/state/outbox/applyPendingWrites';
 
 import { EventRow } from './EventRow';

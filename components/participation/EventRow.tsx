@@ -11,8 +11,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { WithPending } from '@/state/outbox/applyPendingWrites';
 
 const COUNTDOWN_DAY_COUNT = 14;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
-import { useHeart } from '@/hooks/useHeart';
+import { useHeart } from '@/hooks/participation/useHeart';
 
 interface HeartButtonProps {
   circleId: string;

@@ -12,11 +12,11 @@ import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useUnprintedLetters } from '@/hooks/useContributions';
-import { useToastAction } from '@/hooks/useToastAction';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { showToast } from '@/state/toastStore';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useToastAction } from '@/hooks/data/useToastAction';
+import { useUnprintedLetters } from '@/hooks/participation/useContributions';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { AnswerEditor } from './AnswerEditor';
 import { LetterEditor } from './LetterEditor';

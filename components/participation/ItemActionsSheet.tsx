@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
-import { useCircle } from '@/hooks/useCircles';
+import { useCircle } from '@/hooks/circles/useCircles';
 
 import { ItemActions } from './ItemActions';
 import { ItemHeader } from './ItemHeader';

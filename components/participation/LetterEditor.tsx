@@ -3,10 +3,10 @@ import { LIMITS } from '@inkfold/core/limits';
 import { randomUUID } from 'expo-crypto';
 
 import { useSession } from '@/context/SessionContext';
+import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendLetter } from '@/state/participation/contributionWrites';
 
 import { MessageEditor, type SentMessage } from './MessageEditor';
-import { usePrintHint } from './usePrintHint';
 
 interface LetterEditorProps {
   circle: Circle;

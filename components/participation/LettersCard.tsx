@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Stack';
-import { useUnprintedLetters } from '@/hooks/useContributions';
-import { usePrintedHeadline } from '@/hooks/usePrintedHeadline';
+import { useUnprintedLetters } from '@/hooks/participation/useContributions';
+import { usePrintedHeadline } from '@/hooks/participation/usePrintedHeadline';
 
 import { LetterEditor } from './LetterEditor';
 import { TopicCard } from './TopicCard';

@@ -8,10 +8,10 @@ import { Column, Row } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useToastAction } from '@/hooks/useToastAction';
-import { useUnsentText } from '@/hooks/useUnsentText';
-import { requestConfirmation } from '@/state/confirmationStore';
+import { useToastAction } from '@/hooks/data/useToastAction';
+import { useUnsentText } from '@/hooks/participation/useUnsentText';
 import { withdrawContribution } from '@/state/participation/contributionWrites';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 import { MessageForm, type MessageFormProps } from './MessageForm';
 import { PrintStatusPill, type SentContribution } from './PrintStatusPill';

@@ -1,5 +1,5 @@
-import type { Language } from '@inkfold/core/primitives';
 import { createMessageSchema } from '@inkfold/core/participation/createMessageSchema';
+import type { Language } from '@inkfold/core/primitives';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -13,8 +13,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
+import { useAction } from '@/hooks/data/useAction';
+import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 
 export interface MessageFormProps {
   /** The key of the unsent text. Remount the form when it changes. */

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Stack';
-import { useOwnAnswers } from '@/hooks/useContributions';
-import { useHiddenItems } from '@/hooks/useHiddenItems';
-import { useLiveData } from '@/hooks/useLiveData';
-import { useNow } from '@/hooks/useNow';
+import { useLiveData } from '@/hooks/data/useLiveData';
+import { useOwnAnswers } from '@/hooks/participation/useContributions';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
+import { useNow } from '@/hooks/ui/useNow';
 import { getPrintedQuestionsSource } from '@/services/queries/participationSources';
 
 import { AnswerEditor } from './AnswerEditor';

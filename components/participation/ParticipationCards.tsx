@@ -7,14 +7,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/Section';
 import { CardListSkeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useNow } from '@/hooks/useNow';
-import { useWeeklyTopics } from '@/hooks/useWeeklyTopics';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useWeeklyTopics } from '@/hooks/participation/useWeeklyTopics';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { AskLeadershipCard } from './AskLeadershipCard';
 import { LettersCard } from './LettersCard';
-import { MissedTextCards } from './MissedTextCards';
 import { OpenQuestionsCard } from './OpenQuestionsCard';
+import { OrphanedTextCards } from './OrphanedTextCards';
 import { PollCard } from './PollCard';
 import { WeeklyQuestionCard } from './WeeklyQuestionCard';
 
@@ -26,7 +26,7 @@ function WeeklyTopicCards({ circle }: Pick<OwnCircle, 'circle'>) {
   const isAnswerable = !isClosed && question?.text !== '';
   return (
     <>
-      <MissedTextCards
+      <OrphanedTextCards
         circleId={circle.id}
         form="weeklyAnswer"
         openIds={isAnswerable ? [issue.questionId] : []}

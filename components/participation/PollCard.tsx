@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Hint } from '@/components/ui/Hint';
 import { Column } from '@/components/ui/Stack';
 import { useSession } from '@/context/SessionContext';
-import { useOwnVote } from '@/hooks/useContributions';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useToastAction } from '@/hooks/useToastAction';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { useToastAction } from '@/hooks/data/useToastAction';
+import { useOwnVote } from '@/hooks/participation/useContributions';
 import { sendVote } from '@/state/participation/contributionWrites';
-import { showToast } from '@/state/toastStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { OptionButton } from './OptionButton';
 import { TopicCard } from './TopicCard';

@@ -1,6 +1,7 @@
 import { pollInputSchema, setPollContract } from '@inkfold/core/contracts/weekly';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Poll } from '@inkfold/core/documents/poll';
+import { parseJson } from '@inkfold/core/parseJson';
 import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +13,11 @@ import { Hint } from '@/components/ui/Hint';
 import { Pill } from '@/components/ui/Pill';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useNow } from '@/hooks/useNow';
-import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { parseJson } from '@/state/parseJson';
-import { showToast } from '@/state/toastStore';
+import { useAction } from '@/hooks/data/useAction';
+import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
+import { useNow } from '@/hooks/ui/useNow';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { PollOptionFields } from './PollOptionFields';
 import { TopicCard } from './TopicCard';

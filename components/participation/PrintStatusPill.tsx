@@ -3,7 +3,7 @@ import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNu
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui/Pill';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
 
 export interface SentContribution {
   isPending: boolean;

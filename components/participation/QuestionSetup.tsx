@@ -12,11 +12,11 @@ import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useLiveData } from '@/hooks/useLiveData';
-import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
+import { useAction } from '@/hooks/data/useAction';
+import { useLiveData } from '@/hooks/data/useLiveData';
+import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 import { getQuestionSource } from '@/services/queries/participationSources';
-import { showToast } from '@/state/toastStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { TopicCard } from './TopicCard';
 

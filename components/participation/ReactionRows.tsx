@@ -3,8 +3,8 @@ import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNu
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useHeart } from '@/hooks/useHeart';
-import { useNow } from '@/hooks/useNow';
+import { useHeart } from '@/hooks/participation/useHeart';
+import { useNow } from '@/hooks/ui/useNow';
 
 import type { SentMessage } from './MessageEditor';
 

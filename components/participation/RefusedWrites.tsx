@@ -1,5 +1,5 @@
 import { RefusedEntryCard } from '@/components/newsroom/RefusedEntryCard';
-import { useOutboxEntries } from '@/hooks/useOutbox';
+import { useOutboxEntries } from '@/hooks/participation/useOutbox';
 import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
 
 function getItemId({ operation }: OutboxEntry) {

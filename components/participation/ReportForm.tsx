@@ -11,9 +11,9 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useUnsentText, useUnsentTextField } from '@/hooks/useUnsentText';
-import { showToast } from '@/state/toastStore';
+import { useAction } from '@/hooks/data/useAction';
+import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
+import { showToast } from '@/state/ui/toastStore';
 
 const SUGGESTED_REASONS = ['hurtful', 'private', 'unsuitable', 'untrue'] as const;
 

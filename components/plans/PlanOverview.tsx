@@ -4,6 +4,9 @@ import { ENTITLEMENTS, getEntitlements } from '@inkfold/core/plans/entitlements'
 import { PRODUCTS } from '@inkfold/core/plans/products';
 import { useTranslation } from 'react-i18next';
 
+import { useMovePurchase } from '@/hooks/plans/useMovePurchase';
+import { usePlanPurchase } from '@/hooks/plans/usePlanPurchase';
+
 import { AppBar } from '../ui/AppBar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -18,8 +21,6 @@ import { PurchaseStatusBanner } from './PurchaseStatusBanner';
 import { PurchaseSuccess } from './PurchaseSuccess';
 import { SubscriptionPicker } from './SubscriptionPicker';
 import { SubscriptionSection } from './SubscriptionSection';
-import { useMovePurchase } from './useMovePurchase';
-import { usePlanPurchase } from './usePlanPurchase';
 
 export function PlanOverview({ circle, purchases }: { circle: Circle; purchases: Purchase[] }) {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useToastAction } from '@/hooks/useToastAction';
+import { useAction } from '@/hooks/data/useAction';
+import { useToastAction } from '@/hooks/data/useToastAction';
 
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';

@@ -1,9 +1,9 @@
 import { PRODUCTS, type Product } from '@inkfold/core/plans/products';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Loadable } from '@/hooks/useLiveData';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import type { Loadable } from '@/hooks/data/useLiveData';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import type { StoreProduct } from '@/services/Billing';
 
 import { AppText } from '../ui/AppText';

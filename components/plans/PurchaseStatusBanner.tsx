@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PurchaseStatus } from '@/state/purchases/PurchaseFlow';
+import type { PurchaseStatus } from '@/state/plans/PurchaseFlow';
 
 import { Banner } from '../ui/Banner';
 import type { IconName } from '../ui/Icon';

@@ -3,16 +3,16 @@ import { PRODUCTS } from '@inkfold/core/plans/products';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useCircles } from '@/hooks/useCircles';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useCircles } from '@/hooks/circles/useCircles';
+import { useMovePurchase } from '@/hooks/plans/useMovePurchase';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
-import { ActionRow } from '../settings/ActionRow';
+import { ActionRow } from '../ui/ActionRow';
 import { Banner } from '../ui/Banner';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
-import { useMovePurchase } from './useMovePurchase';
 
 /** The user's own subscription, whichever circle it covers. */
 export function SubscriptionSection({ purchase }: { purchase: Purchase }) {

@@ -3,13 +3,14 @@ import { getErrorCode } from '@inkfold/core/errors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useYearbookBuild } from '@/hooks/plans/useYearbookBuild';
+
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Stack';
-import { useYearbookBuild } from './useYearbookBuild';
 
 /** The yearbook screen's footer: start the build, follow it, then share or print. */
 export function YearbookActions({ request }: { request: YearbookRequest }) {

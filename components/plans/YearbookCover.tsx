@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useHiddenItems } from '@/hooks/useHiddenItems';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { redactCover } from '@/state/participation/redactCover';
 
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';

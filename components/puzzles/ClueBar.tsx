@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { useIsTallWindow } from './PuzzleKey';
 

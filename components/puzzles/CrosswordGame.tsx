@@ -10,7 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import type { PuzzleProgressStore } from '@/state/PuzzleProgressCache';
+import { useCrosswordGame } from '@/hooks/puzzles/useCrosswordGame';
+import type { PuzzleProgressStore } from '@/state/puzzles/PuzzleProgressCache';
 
 import { ClueBar } from './ClueBar';
 import { ClueList } from './ClueList';
@@ -18,7 +19,6 @@ import { CrosswordBoard, type CellHighlight } from './CrosswordBoard';
 import { LetterKeyboard } from './LetterKeyboard';
 import { PuzzleLayout } from './PuzzleLayout';
 import { SolvedPanel } from './SolvedPanel';
-import { useCrosswordGame } from './useCrosswordGame';
 
 interface CrosswordGameProps {
   crossword: Crossword;

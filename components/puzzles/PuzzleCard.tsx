@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { PuzzleKind } from '@/state/PuzzleProgressCache';
+import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 
 export const THUMBNAIL_SIZE = 80;
 

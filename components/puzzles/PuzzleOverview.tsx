@@ -14,8 +14,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useFormatter } from '@/hooks/useFormatter';
-import type { PuzzleKind, PuzzleProgressStore } from '@/state/PuzzleProgressCache';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import type { PuzzleKind, PuzzleProgressStore } from '@/state/puzzles/PuzzleProgressCache';
 
 import { GridThumbnail } from './GridThumbnail';
 import { PuzzleCard, THUMBNAIL_SIZE } from './PuzzleCard';

@@ -17,10 +17,10 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { PuzzleProgressStore } from '@/state/PuzzleProgressCache';
+import { playResultHaptic } from '@/hooks/puzzles/playResultHaptic';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import type { PuzzleProgressStore } from '@/state/puzzles/PuzzleProgressCache';
 
-import { playResultHaptic } from './playResultHaptic';
 import { QuizResult } from './QuizResult';
 
 const RIGHT_MARK = { tone: 'success', icon: 'check-circle' } as const;

@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { requestConfirmation } from '@/state/confirmationStore';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 const MEDAL_ANIMATION = ZoomIn.springify();
 

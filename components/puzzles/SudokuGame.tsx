@@ -19,9 +19,9 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
-import type { PuzzleProgressStore } from '@/state/PuzzleProgressCache';
+import { playResultHaptic } from '@/hooks/puzzles/playResultHaptic';
+import type { PuzzleProgressStore } from '@/state/puzzles/PuzzleProgressCache';
 
-import { playResultHaptic } from './playResultHaptic';
 import { PuzzleKey } from './PuzzleKey';
 import { PuzzleLayout } from './PuzzleLayout';
 import { SolvedPanel } from './SolvedPanel';

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Delivery } from '@/hooks/usePdfDelivery';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
+import type { Delivery } from '@/hooks/issues/usePdfDelivery';
+import { usePaperExport, type ExportState } from '@/hooks/reader/usePaperExport';
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import type { Paper } from '@/state/reader/Paper';
 
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -15,9 +17,7 @@ import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
-import type { PageCapture } from './CaptureStage';
-import type { Paper } from './Paper';
-import { usePaperExport, type ExportState } from './usePaperExport';
+import type { PageCapture } from './OffscreenPageRenderer';
 
 interface ExportSheetProps {
   isOpen: boolean;

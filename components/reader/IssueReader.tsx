@@ -12,18 +12,18 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useHiddenItems } from '@/hooks/useHiddenItems';
-import { usePositionMemory } from '@/hooks/usePositionMemory';
-import { useStoredPhotoLoader } from '@/hooks/useStoredPhotoLoader';
-import type { PuzzleKind } from '@/state/PuzzleProgressCache';
-import { markIssueOpened } from '@/state/selectionStore';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
+import { useStoredPhotoLoader } from '@/hooks/photos/useStoredPhotoLoader';
+import { usePhotoExpiry } from '@/hooks/reader/usePhotoExpiry';
+import { usePositionStore } from '@/hooks/reader/usePositionStore';
+import { markIssueOpened } from '@/state/circles/selectionStore';
+import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 
 import { HeartButton } from '../participation/HeartButton';
 import { ItemActionsSheet } from '../participation/ItemActionsSheet';
 import { Reader } from './Reader';
 import type { MenuItem } from './ReaderMenuSheet';
 import { ReaderNotice } from './ReaderNotice';
-import { usePhotoExpiry } from './usePhotoExpiry';
 
 interface IssueReaderProps {
   circle: Circle;
@@ -40,7 +40,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const { backend } = useServices();
   const { issues, selection } = useSession();
   const loadPhoto = useStoredPhotoLoader(circleId);
-  const memory = usePositionMemory(circle.id, issueId);
+  const memory = usePositionStore(circle.id, issueId);
   const hiddenItems = useHiddenItems(circleId);
   const expiry = usePhotoExpiry(circle, issue.publishAt);
   const isSaved = useStore(issues.storage.records, (records) => records[issueId]?.hasAllPhotos);

@@ -7,10 +7,10 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { usePositionMemory } from '@/hooks/usePositionMemory';
+import { usePositionStore } from '@/hooks/reader/usePositionStore';
 import type { LoadedIssue } from '@/state/issues/IssueCache';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
-import type { PhotoLoader } from '../newspaper/PhotoLoader';
 import { HeartButton } from '../participation/HeartButton';
 import { ItemActionsSheet } from '../participation/ItemActionsSheet';
 import { Reader } from './Reader';
@@ -30,7 +30,7 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
   const navigation = useNavigation();
   const { backend } = useServices();
   const { photos } = useSession();
-  const memory = usePositionMemory(null, `myPaper.${content.date}`);
+  const memory = usePositionStore(null, `myPaper.${content.date}`);
   const [selection, setSelection] = useState<{ circleId?: string; item: ItemReference | null }>({
     item: null,
   });

@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { PageCanvas } from '../newspaper/PageCanvas';
-import type { PhotoLoader } from '../newspaper/PhotoLoader';
 import { ScaledPage } from '../newspaper/ScaledPage';
 import { simplifyPage } from '../newspaper/simplifyPage';
 import { AppText } from '../ui/AppText';

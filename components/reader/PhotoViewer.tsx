@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
-import { PAGE_RENDITION_SIZE } from '@/state/PhotoCache';
+import { PAGE_RENDITION_SIZE } from '@/state/photos/PhotoCache';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { PaperPhoto } from '../newspaper/PaperPhoto';
-import type { PhotoLoader } from '../newspaper/PhotoLoader';
 import { ZoomViewer } from './ZoomViewer';
 
 const UNCROPPED = { x: 0, y: 0, width: 1, height: 1 };

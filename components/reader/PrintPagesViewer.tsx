@@ -1,13 +1,13 @@
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { useMemo } from 'react';
 
-import { useLazyLayout } from '@/hooks/useLazyLayout';
+import { useLazyLayout } from '@/hooks/reader/useLazyLayout';
+import { usePageCounter } from '@/hooks/reader/usePageCounter';
 import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import type { Paper } from '@/state/reader/Paper';
 
 import { PageView } from '../newspaper/PageView';
 import { ScaledPage } from '../newspaper/ScaledPage';
-import type { Paper } from './Paper';
-import { usePageCounter } from './usePageCounter';
 import { ZoomViewer } from './ZoomViewer';
 
 /** The pages as they come out of the printer. */

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceState, useDeviceStore } from '@/context/DeviceStoreContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { ReadAloudPlayer } from '@/state/reader/ReadAloudPlayer';
 
 import { ToolbarButton } from './ToolbarButton';

@@ -9,20 +9,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColorScheme } from '@/context/ThemeContext';
-import { usePageNavigation, type PositionMemory } from '@/hooks/usePageNavigation';
-import type { Delivery } from '@/hooks/usePdfDelivery';
-import { useReadAloud } from '@/hooks/useReadAloud';
-import { useViewSize } from '@/hooks/useViewSize';
-import type { PuzzleKind } from '@/state/PuzzleProgressCache';
+import type { Delivery } from '@/hooks/issues/usePdfDelivery';
+import { useClippingShare } from '@/hooks/reader/useClippingShare';
+import { usePageCounter } from '@/hooks/reader/usePageCounter';
+import { usePageNavigation, type PositionMemory } from '@/hooks/reader/usePageNavigation';
+import { useReadAloud } from '@/hooks/reader/useReadAloud';
+import { useScreenLayout } from '@/hooks/reader/useScreenLayout';
+import { useViewSize } from '@/hooks/ui/useViewSize';
+import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
+import type { Paper } from '@/state/reader/Paper';
 
 import { AppBar } from '../ui/AppBar';
 import { IconButton } from '../ui/IconButton';
-import { CaptureStage, type PageCapture } from './CaptureStage';
 import { ExportSheet } from './ExportSheet';
 import { getTappedPhotos } from './getTappedPhotos';
+import { OffscreenPageRenderer, type PageCapture } from './OffscreenPageRenderer';
 import { PageOverview } from './PageOverview';
 import { PageSkeleton } from './PageSkeleton';
-import type { Paper } from './Paper';
 import { PhotoViewer } from './PhotoViewer';
 import { PrintPagesViewer } from './PrintPagesViewer';
 import { ReadAloudControls } from './ReadAloudControls';
@@ -31,9 +34,6 @@ import { ReaderPages } from './ReaderPages';
 import { ReaderToolbar } from './ReaderToolbar';
 import { TextSizeSheet } from './TextSizeSheet';
 import { ToolbarButton } from './ToolbarButton';
-import { useClippingShare } from './useClippingShare';
-import { usePageCounter } from './usePageCounter';
-import { useScreenLayout } from './useScreenLayout';
 
 type Overlay = { kind: 'overview' | 'printPages' } | { kind: 'photo'; photo: Photo };
 
@@ -132,7 +132,7 @@ export function Reader({
 
   return (
     <View style={styles.fill}>
-      <CaptureStage ref={stage} loadPhoto={loadPhoto} />
+      <OffscreenPageRenderer ref={stage} loadPhoto={loadPhoto} />
       <View
         aria-hidden={overlay !== null}
         style={[styles.fill, { backgroundColor: palette.background }]}

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useBackHandler } from '@/hooks/ui/useBackHandler';
 
 import { AppText } from '../ui/AppText';
 import { FocusedStatusBar } from '../ui/FocusedStatusBar';

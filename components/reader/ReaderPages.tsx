@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import type { VisiblePage } from '@/hooks/usePageNavigation';
-import type { ViewSize } from '@/hooks/useViewSize';
+import { usePageCounter } from '@/hooks/reader/usePageCounter';
+import type { VisiblePage } from '@/hooks/reader/usePageNavigation';
+import type { ViewSize } from '@/hooks/ui/useViewSize';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { PageView } from '../newspaper/PageView';
-import type { PhotoLoader } from '../newspaper/PhotoLoader';
 import { Pager } from './Pager';
-import { usePageCounter } from './usePageCounter';
 
 interface ReaderPagesProps {
   visible: VisiblePage;

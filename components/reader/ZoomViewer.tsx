@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
-import { useViewSize, type ViewSize } from '@/hooks/useViewSize';
+import { useViewSize, type ViewSize } from '@/hooks/ui/useViewSize';
 
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';

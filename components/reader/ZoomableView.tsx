@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { ViewSize } from '@/hooks/useViewSize';
+import type { ViewSize } from '@/hooks/ui/useViewSize';
 
 const TAP_SCALE = 2.5;
 const MAX_SCALE = 6;

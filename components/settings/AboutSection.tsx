@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useSelectedCircle } from '@/hooks/useCircles';
+import { useSelectedCircle } from '@/hooks/circles/useCircles';
 
+import { ActionRow } from '../ui/ActionRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
-import { ActionRow } from './ActionRow';
 
 export function AboutSection() {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { requestConfirmation } from '@/state/confirmationStore';
-import { countUnsentWork } from '@/state/countUnsentWork';
-import { endSession } from '@/state/Session';
+import { countUnsentWork } from '@/state/session/countUnsentWork';
+import { endSession } from '@/state/session/Session';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
 
+import { ActionRow } from '../ui/ActionRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
-import { ActionRow } from './ActionRow';
 
 export function AccountSection() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
 
 import { Banner } from '../ui/Banner';
 

@@ -5,9 +5,9 @@ import {
 } from '@inkfold/core/documents/user';
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useOptimisticValue } from '@/hooks/useOptimisticValue';
-import { useUpdateUser } from '@/hooks/useUpdateUser';
+import { useUpdateUser } from '@/hooks/account/useUpdateUser';
+import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 
 import { Banner } from '../ui/Banner';
 import type { IconName } from '../ui/Icon';

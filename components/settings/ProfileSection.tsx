@@ -4,15 +4,15 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useNow } from '@/hooks/useNow';
-import { useOptimisticValue } from '@/hooks/useOptimisticValue';
-import { useUpdateUser } from '@/hooks/useUpdateUser';
+import { useUpdateUser } from '@/hooks/account/useUpdateUser';
+import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { DateRow } from '../ui/DateRow';
 import { Hint } from '../ui/Hint';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
-import { TextRow } from './TextRow';
+import { TextRow } from '../ui/TextRow';
 
 export function ProfileSection({ user }: { user: User }) {
   const { t } = useTranslation();

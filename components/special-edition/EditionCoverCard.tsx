@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useAction } from '@/hooks/data/useAction';
+import type { EditionFormState } from '@/hooks/special-edition/useEditionForm';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';
 import { MiniaturePaper } from '../circles/MiniaturePaper';
@@ -17,7 +18,6 @@ import { Card } from '../ui/Card';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { Column, Row } from '../ui/Stack';
 import { StoredPhoto } from '../ui/StoredPhoto';
-import type { EditionFormState } from './useEditionForm';
 
 const MAX_COVER_WIDTH = 132;
 const MIN_DETAILS_WIDTH = 128;

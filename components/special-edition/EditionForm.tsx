@@ -5,10 +5,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/useAction';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useAction } from '@/hooks/data/useAction';
+import { useEditionForm } from '@/hooks/special-edition/useEditionForm';
+import { useSaveEdition } from '@/hooks/special-edition/useSaveEdition';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { LANGUAGE_OPTIONS } from '@/locales/languageOptions';
-import { showToast } from '@/state/toastStore';
+import { showToast } from '@/state/ui/toastStore';
 
 import { StylePicker } from '../circles/StylePicker';
 import { AppBar } from '../ui/AppBar';
@@ -21,8 +23,6 @@ import { RowGroup, Section } from '../ui/Section';
 import { EditionCoverCard } from './EditionCoverCard';
 import { EditionScheduleFields } from './EditionScheduleFields';
 import { EditionTextFields } from './EditionTextFields';
-import { useEditionForm } from './useEditionForm';
-import { useSaveEdition } from './useSaveEdition';
 
 const NEW_EDITION_PLAN = { kind: 'friends', planTier: 'free', isSpecialEdition: true } as const;
 

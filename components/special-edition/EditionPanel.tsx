@@ -3,8 +3,8 @@ import { ENTITLEMENTS, getPhotoExpiryTime } from '@inkfold/core/plans/entitlemen
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { OwnCircle } from '@/hooks/useCircles';
-import { useFormatter } from '@/hooks/useFormatter';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';

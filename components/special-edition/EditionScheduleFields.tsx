@@ -1,14 +1,14 @@
 import { SPECIAL_EDITION_HOUR } from '@inkfold/core/time/schedule';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '@/hooks/useFormatter';
+import type { EditionFormState } from '@/hooks/special-edition/useEditionForm';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { TimeZoneRow } from '../circles/TimeZoneRow';
 import { Banner } from '../ui/Banner';
 import { DateRow } from '../ui/DateRow';
 import { Hint } from '../ui/Hint';
 import { RowGroup, Section } from '../ui/Section';
-import type { EditionFormState } from './useEditionForm';
 
 export function EditionScheduleFields({ form }: { form: EditionFormState }) {
   const { t } = useTranslation();

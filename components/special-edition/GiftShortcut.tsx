@@ -3,7 +3,7 @@ import { isEditorRole } from '@inkfold/core/documents/membership';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCircle } from '@/hooks/useCircles';
+import { useCircle } from '@/hooks/circles/useCircles';
 
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';

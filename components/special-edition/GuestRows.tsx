@@ -2,10 +2,11 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useContributors } from '@/hooks/special-edition/useContributors';
+
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
-import { useContributors } from './useContributors';
 
 /** The guest list of an edition that is still open. */
 export function GuestRows({ circle }: { circle: Circle }) {

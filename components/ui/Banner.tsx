@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { answerConfirmation, confirmationStore } from '@/state/confirmationStore';
+import { answerConfirmation, confirmationStore } from '@/state/ui/confirmationStore';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 import { useColorScheme } from '@/context/ThemeContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { DateTimePickerProps } from '@/services/NativeViews';
 
 import { Button } from './Button';

@@ -1,4 +1,4 @@
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import { Banner } from './Banner';
 

@@ -2,8 +2,8 @@ import { getErrorCode } from '@inkfold/core/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { Loadable } from '@/hooks/useLiveData';
+import type { Loadable } from '@/hooks/data/useLiveData';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

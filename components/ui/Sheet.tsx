@@ -13,8 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { SHEET_CLOSE_MS, SHEET_OPEN_MS } from '@/constants/motion';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useBackHandler } from '@/hooks/useBackHandler';
-import { useCounter } from '@/hooks/useCounter';
+import { useBackHandler } from '@/hooks/ui/useBackHandler';
+import { useCounter } from '@/hooks/ui/useCounter';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/context/ThemeContext';
-import { usePhoto } from '@/hooks/usePhoto';
+import { usePhoto } from '@/hooks/photos/usePhoto';
 
 import { Icon } from './Icon';
 

@@ -6,7 +6,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, useColors, useColorScheme } from '@/context/ThemeContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

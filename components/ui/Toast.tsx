@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { MAX_CONTENT_WIDTH, RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { TOAST_MS } from '@/constants/motion';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { toastStore } from '@/state/toastStore';
+import { toastStore } from '@/state/ui/toastStore';
 
 import { AppText } from './AppText';
 

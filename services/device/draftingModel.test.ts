@@ -1,7 +1,7 @@
 import { AppleFoundationModels } from '@react-native-ai/apple';
 
 import { PhotoLabelsModule } from '@/modules/photo-labels/PhotoLabelsModule';
-import { draftArticle } from '@/state/draftArticle';
+import { draftArticle } from '@/state/drafts/draftArticle';
 
 import { draftingModel as androidModel } from './draftingModel.android';
 import { draftingModel } from './draftingModel.ios';

@@ -1,10 +1,9 @@
 import { deviceTokenSchema } from '@inkfold/core/contracts/devices';
+import { parseJson } from '@inkfold/core/parseJson';
 import { pushDataSchema } from '@inkfold/core/pushData';
 import * as ExpoNotifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
-
-import { parseJson } from '@/state/parseJson';
 
 import type { NotificationPermission, Notifications } from '../Notifications';
 

@@ -16,8 +16,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
 
-import { loadPersistedStore } from '../loadPersistedStore';
-import { getCirclePath } from '../storagePaths';
+import { loadPersistedStore } from '../storage/loadPersistedStore';
+import { getCirclePath } from '../storage/storagePaths';
 import { PanelImageCache } from './PanelImageCache';
 
 const panelSchema = panelSettingsSchema.extend({ id: z.string() });

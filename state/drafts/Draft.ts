@@ -8,7 +8,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import { refusalSchema } from '../Refusal';
+import { refusalSchema } from '../sync/Refusal';
 
 /** Without length limits: text over a limit is kept on the phone until its author shortens it. */
 export const draftFieldsSchema = z.object({

@@ -4,9 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
-import { getUserPath } from '../storagePaths';
-import { readStoredState, writeStoredState } from '../storedState';
-import { writeWithEviction, type EvictCacheEntry } from '../writeWithEviction';
+import { getUserPath } from '../storage/storagePaths';
+import { readStoredState, writeStoredState } from '../storage/storedState';
+import { writeWithEviction, type EvictCacheEntry } from '../storage/writeWithEviction';
 import { draftSchema, type Draft } from './Draft';
 
 const KEY_SUFFIX = '/draft';

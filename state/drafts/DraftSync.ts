@@ -2,7 +2,7 @@ import { postSchema, type Post } from '@inkfold/core/documents/post';
 
 import type { Unsubscribe } from '@/services/Services';
 
-import { SyncLoop } from '../SyncLoop';
+import { SyncLoop } from '../sync/SyncLoop';
 import type { Draft } from './Draft';
 import type { DraftContext } from './DraftContext';
 import { mergePosts } from './mergePosts';

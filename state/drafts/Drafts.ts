@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import type { PhotoPickResult } from '@/services/PhotoPicker';
 import type { Unsubscribe } from '@/services/Services';
 
-import type { EvictCacheEntry } from '../writeWithEviction';
+import type { EvictCacheEntry } from '../storage/writeWithEviction';
 import {
   createDraft,
   getDraftContent,

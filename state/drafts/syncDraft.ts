@@ -1,7 +1,7 @@
 import { getErrorCode, type ErrorCode } from '@inkfold/core/errors';
 
-import { createRefusal } from '../Refusal';
-import { isTransientError } from '../SyncLoop';
+import { createRefusal } from '../sync/Refusal';
+import { isTransientError } from '../sync/SyncLoop';
 import { getBase, type Draft, type DraftPhoto, type PostWrite } from './Draft';
 import type { DraftContext } from './DraftContext';
 import { setPhotoStatus, uploadDraftPhoto } from './draftPhotos';

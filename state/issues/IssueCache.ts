@@ -8,8 +8,8 @@ import type { Database } from '@/services/Database';
 import { getIssuePartSpec, getIssueSpec } from '@/services/queries/issueSources';
 import type { Unsubscribe } from '@/services/Services';
 
-import { PAGE_RENDITION_SIZE, type PhotoCache } from '../PhotoCache';
-import { writeWithEviction } from '../writeWithEviction';
+import { PAGE_RENDITION_SIZE, type PhotoCache } from '../photos/PhotoCache';
+import { writeWithEviction } from '../storage/writeWithEviction';
 import type { IssueRecord, IssueStorage } from './IssueStorage';
 
 const CACHE_LIMITS = {

@@ -1,11 +1,11 @@
 import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
+import { parseJson } from '@inkfold/core/parseJson';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { listKeys, type KeyValueStorage } from '@/services/KeyValueStorage';
 
-import { parseJson } from '../parseJson';
-import { getCirclePath, getUserPath } from '../storagePaths';
+import { getCirclePath, getUserPath } from '../storage/storagePaths';
 
 const RECORD_SUFFIX = '/issueRecord.v1';
 

@@ -3,8 +3,8 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { getArchiveSource, getArchiveSpec } from '@/services/queries/issueSources';
 import type { Services } from '@/services/Services';
 
-import type { Session } from '../Session';
-import { getCirclePath } from '../storagePaths';
+import type { Session } from '../session/Session';
+import { getCirclePath } from '../storage/storagePaths';
 
 type SyncServices = Pick<Services, 'database' | 'storage'>;
 type SyncSession = Pick<Session, 'userId' | 'issues' | 'photos' | 'snapshots'>;

@@ -4,7 +4,7 @@ import { AppError } from '@inkfold/core/errors';
 import { SERVER_TIME } from '@/services/Database';
 import { createTestServices } from '@/test/fakes/createTestServices';
 
-import { getBackoffMs } from '../SyncLoop';
+import { getBackoffMs } from '../sync/SyncLoop';
 import { applyPendingWrites } from './applyPendingWrites';
 import { Outbox } from './Outbox';
 

@@ -6,10 +6,10 @@ import { createStore } from 'zustand/vanilla';
 import { SERVER_TIME } from '@/services/Database';
 import type { Services, Unsubscribe } from '@/services/Services';
 
-import { createRefusal } from '../Refusal';
-import { getUserPath } from '../storagePaths';
-import { readStoredState, writeStoredState } from '../storedState';
-import { isTransientError, SyncLoop } from '../SyncLoop';
+import { getUserPath } from '../storage/storagePaths';
+import { readStoredState, writeStoredState } from '../storage/storedState';
+import { createRefusal } from '../sync/Refusal';
+import { isTransientError, SyncLoop } from '../sync/SyncLoop';
 import {
   outboxEntrySchema,
   type FieldValue,

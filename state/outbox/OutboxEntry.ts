@@ -1,7 +1,7 @@
 import { removeItemContract, reportItemContract } from '@inkfold/core/contracts/removal';
 import { z } from 'zod';
 
-import { refusalSchema } from '../Refusal';
+import { refusalSchema } from '../sync/Refusal';
 
 /** The idempotent callables that the outbox can send. */
 export const OUTBOX_CONTRACTS = {

@@ -6,7 +6,7 @@ import type { Reaction } from '@inkfold/core/documents/reaction';
 import { SERVER_TIME } from '@/services/Database';
 import { getOwnDocumentId } from '@/services/queries/participationSources';
 
-import type { Session } from '../Session';
+import type { Session } from '../session/Session';
 
 type Sender = Pick<Session, 'outbox' | 'userId'>;
 

@@ -3,8 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
-import { loadPersistedStore } from '../loadPersistedStore';
-import { getUserPath } from '../storagePaths';
+import { loadPersistedStore } from '../storage/loadPersistedStore';
+import { getUserPath } from '../storage/storagePaths';
 
 /** What the user has entered into a field and not yet sent, by `<circleId>/<form>/<id>`. */
 export type UnsentTextStore = StoreApi<Record<string, string>>;

@@ -1,6 +1,6 @@
 import { findPageByAnchor, findPageByPosition } from '@inkfold/core/typesetting/findPage';
 
-import type { ReadingPosition } from '../readingPositionStore';
+import type { ReadingPosition } from './readingPositionStore';
 import type { PageLayout } from './startLayout';
 
 /** Where the reader wants to be. It stays the same when the text size or the style changes. */

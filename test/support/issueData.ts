@@ -4,8 +4,8 @@ import { splitIssueContent } from '@inkfold/core/issue/issueParts';
 
 import { IssueCache } from '@/state/issues/IssueCache';
 import { IssueStorage } from '@/state/issues/IssueStorage';
-import { PhotoCache } from '@/state/PhotoCache';
-import { SnapshotCache } from '@/state/SnapshotCache';
+import { PhotoCache } from '@/state/photos/PhotoCache';
+import { SnapshotCache } from '@/state/sync/SnapshotCache';
 
 /** Puts a published issue and its parts into the `MemoryDatabase`, and returns a circle's `latestIssue` for it. */
 export function putIssue(services, issueFields = {}, contentFields = {}) {

@@ -6,8 +6,8 @@ import { PreferencesProvider } from '@/app/PreferencesProvider';
 import { DeviceStoreContext } from '@/context/DeviceStoreContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
-import { loadDeviceStore } from '@/state/deviceStore';
-import { loadSession } from '@/state/Session';
+import { loadDeviceStore } from '@/state/session/deviceStore';
+import { loadSession } from '@/state/session/Session';
 
 const Stack = createNativeStackNavigator();
 

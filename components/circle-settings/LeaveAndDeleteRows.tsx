@@ -1,0 +1,92 @@
+import { deleteCircleContract } from '@inkfold/core/contracts/circles';
+import { leaveCircleContract } from '@inkfold/core/contracts/members';
+import type { Membership } from '@inkfold/core/documents/membership';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesContext';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useLiveData } from '@/hooks/data/useLiveData';
+import { getMembersSource } from '@/services/queries/circleSources';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
+
+import { ActionRow } from '../ui/ActionRow';
+import { RowGroup } from '../ui/Section';
+import { SheetRow } from '../ui/SheetRow';
+import { MemberPicker } from './MemberPicker';
+
+/** Leaving the circle, and for its editor, deleting it. */
+export function LeaveAndDeleteRows({ circle: { id: circleId, name }, membership }: OwnCircle) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { backend } = useServices();
+  const isEditor = membership.role === 'editor';
+  // `circle.memberCount` counts only the guests of a special edition.
+  const { data: firstMembers } = useLiveData(isEditor ? getMembersSource(circleId, 2) : null);
+  const isLastMember = firstMembers?.length === 1;
+  const leaveRow = { title: t('circleSettings.leave.action'), icon: 'exit-to-app' } as const;
+
+  function showCircles(message: string) {
+    navigation.navigate('Tabs', { screen: 'Circles' }, { pop: true });
+    showToast(message);
+  }
+
+  function getLeaveMessage(successor?: Membership): string {
+    if (successor)
+      return t('circleSettings.leave.successorMessage', { name: successor.displayName });
+    return t(
+      isLastMember ? 'circleSettings.leave.lastMemberMessage' : 'circleSettings.leave.message',
+    );
+  }
+
+  async function leaveCircle(successor?: Membership) {
+    const isConfirmed = await requestConfirmation({
+      title: t('circleSettings.leave.title', { name }),
+      message: getLeaveMessage(successor),
+      confirmLabel: t('circleSettings.leave.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await backend.call(leaveCircleContract, { circleId, successorId: successor?.userId ?? null });
+    showCircles(t('circleSettings.leave.done', { name }));
+  }
+
+  async function deleteCircle() {
+    const isConfirmed = await requestConfirmation({
+      title: t('circleSettings.deletion.title', { name }),
+      message: t('circleSettings.deletion.message'),
+      confirmLabel: t('circleSettings.deletion.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await backend.call(deleteCircleContract, { circleId });
+    showCircles(t('circleSettings.deletion.done', { name }));
+  }
+
+  return (
+    <RowGroup>
+      {isEditor && !isLastMember ? (
+        <SheetRow {...leaveRow} sheetTitle={t('circleSettings.leave.successorTitle')} isDestructive>
+          {() => (
+            <MemberPicker
+              circleId={circleId}
+              isEligible={({ role }) => role !== 'editor'}
+              pickMember={leaveCircle}
+            />
+          )}
+        </SheetRow>
+      ) : (
+        <ActionRow {...leaveRow} isDestructive performAction={leaveCircle} />
+      )}
+      {isEditor && (
+        <ActionRow
+          title={t('circleSettings.deletion.action')}
+          icon="trash-can-outline"
+          isDestructive
+          performAction={deleteCircle}
+        />
+      )}
+    </RowGroup>
+  );
+}

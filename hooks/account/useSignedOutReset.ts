@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { resetDevice } from '@/state/session/resetDevice';
+
+import { useIsOnline } from '../data/useIsOnline';
+import { useLanguage } from '../ui/useLanguage';
+
+/** Resets the device however the sign-in ended, and again on reconnect, which Android needs. */
+export function useSignedOutReset(isSignedOut: boolean): void {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const language = useLanguage();
+  useEffect(() => {
+    if (!isSignedOut) return;
+    resetDevice(services, language).catch((error: unknown) =>
+      console.warn('Resetting the device failed', error),
+    );
+  }, [isSignedOut, isOnline, services, language]);
+}

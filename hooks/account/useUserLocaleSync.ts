@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+
+import { useLanguage } from '../ui/useLanguage';
+import { useUser } from './useUser';
+
+/** Keeps the language and the time zone of the user's pushes equal to those of this phone. */
+export function useUserLocaleSync(): void {
+  const { database } = useServices();
+  const { data: user, isConfirmed } = useUser();
+  const language = useLanguage();
+
+  // Not reactive to `user`: two phones with different settings would overwrite each other endlessly.
+  const saveLocale = useEffectEvent(() => {
+    const { timeZone } = getDeviceLocale();
+    if (!user || (user.language === language && user.timeZone === timeZone)) return;
+    database
+      .setDocument(`users/${user.id}`, { language, timeZone })
+      .catch((error: unknown) => console.warn('Saving language and timeZone failed', error));
+  });
+
+  useEffect(() => {
+    if (isConfirmed) saveLocale();
+  }, [isConfirmed, language]);
+}

@@ -1,0 +1,75 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { Membership } from '@inkfold/core/documents/membership';
+import { AppError } from '@inkfold/core/errors';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useSession } from '@/context/SessionContext';
+import { getCircleSource, getOwnMembershipsSource } from '@/services/queries/circleSources';
+
+import { useLiveData, useLiveDataList, type LiveData, type Loadable } from '../data/useLiveData';
+
+const NOT_MEMBER_ERROR = new AppError('notMember', 'The circle is not among the memberships');
+
+/** A circle with the signed-in user's membership in it. */
+export interface OwnCircle {
+  circle: Circle;
+  membership: Membership;
+}
+
+export function useOwnMemberships(): LiveData<Membership[]> {
+  return useLiveData(getOwnMembershipsSource(useSession().userId));
+}
+
+function useOwnCircles(circleId?: string): LiveData<OwnCircle[]> {
+  const own = useOwnMemberships();
+  const memberships = useMemo(
+    () =>
+      own.data
+        ?.filter((membership) => !circleId || membership.circleId === circleId)
+        .sort((first, second) => first.joinedAt - second.joinedAt),
+    [own.data, circleId],
+  );
+  const circles = useLiveDataList(
+    (memberships ?? []).map((membership) => getCircleSource(membership.circleId)),
+  );
+  const data = useMemo(() => {
+    const loaded = memberships?.flatMap((membership, index) => {
+      const circle = circles.data[index];
+      return circle ? [{ circle, membership }] : [];
+    });
+    const isLoading = loaded?.length === 0 && circles.data.includes(undefined);
+    return isLoading ? undefined : loaded;
+  }, [memberships, circles.data]);
+
+  return {
+    data,
+    error: own.error ?? circles.error,
+    isConfirmed: own.isConfirmed && circles.isConfirmed,
+    retry() {
+      own.retry();
+      circles.retry();
+    },
+  };
+}
+
+/** Returns the user's circles and special editions, in the order of joining. */
+export function useCircles(): LiveData<OwnCircle[]> {
+  return useOwnCircles();
+}
+
+/** Fails with `notMember` once the server has confirmed that the user is not in the circle. */
+export function useCircle(circleId: string): Loadable<OwnCircle> {
+  const { data, error, isConfirmed, retry } = useOwnCircles(circleId);
+  const isNotMember = isConfirmed && data?.length === 0;
+  return { data: data?.[0], error: isNotMember ? NOT_MEMBER_ERROR : error, retry };
+}
+
+/** Returns the circle that the tabs show. `data` is null when the user has none. */
+export function useSelectedCircle(): Loadable<OwnCircle | null> {
+  const circles = useCircles();
+  const selectedId = useStore(useSession().selection, (state) => state.circleId);
+  const selected =
+    circles.data?.find(({ circle }) => circle.id === selectedId) ?? circles.data?.[0];
+  return { ...circles, data: circles.data && (selected ?? null) };
+}

@@ -1,0 +1,90 @@
+import { listPostKinds } from '@inkfold/core/posts/postKinds';
+import { useFocusEffect } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useSession } from '@/context/SessionContext';
+import { BLANK_DRAFT, type Draft } from '@/state/drafts/Draft';
+import type { DraftActivity } from '@/state/drafts/DraftStore';
+import { getDraftStatus, type DraftStatus } from '@/state/drafts/getDraftStatus';
+
+import type { OwnCircle } from '../circles/useCircles';
+import { useAsyncData } from '../data/useAsyncData';
+import { useIsOnline } from '../data/useIsOnline';
+import type { Loadable } from '../data/useLiveData';
+import { useRetryOnReconnect } from '../data/useRetryOnReconnect';
+
+export interface DraftListItem {
+  draft: Draft;
+  status: DraftStatus;
+}
+
+/** Re-renders only when the selected value changes, so that typing re-renders only the field. */
+export function useDraftValue<Value>(
+  id: string,
+  selectValue: (draft: Draft, activity: DraftActivity) => Value,
+): Value {
+  return useStore(useSession().drafts.store.state, ({ drafts, activities }) =>
+    selectValue(drafts[id] ?? BLANK_DRAFT, activities[id] ?? {}),
+  );
+}
+
+export function useDraftField<Name extends keyof Draft['fields']>(
+  id: string,
+  name: Name,
+): [Draft['fields'][Name], (value: Draft['fields'][Name]) => void] {
+  const { drafts } = useSession();
+  const value = useDraftValue(id, ({ fields }) => fields[name]);
+  return [value, (nextValue) => void drafts.editFields(id, { [name]: nextValue })];
+}
+
+export function useDraftStatus(id: string): DraftStatus {
+  const isOnline = useIsOnline();
+  return useDraftValue(id, (draft, activity) => getDraftStatus(draft, activity, isOnline));
+}
+
+/** Keeps a draft open while the caller is mounted, and returns its id. Without `existingId` it starts one. */
+export function useOpenDraft({ circle, membership }: OwnCircle, existingId?: string): string {
+  const { drafts } = useSession();
+  const [id] = useState(() => existingId ?? randomUUID());
+  const [initialFields] = useState<Partial<Draft['fields']>>({
+    kind: listPostKinds(circle)[0],
+    teamId: membership.teamId,
+  });
+  useLayoutEffect(() => {
+    drafts.openDraft(id, circle.id, initialFields);
+    return () => void drafts.closeDraft(id);
+  }, [drafts, id, circle.id, initialFields]);
+  return id;
+}
+
+/** Returns the drafts of all circles. It pauses while the screen is covered, for example by the composer. */
+export function useDraftList(): DraftListItem[] {
+  const { drafts } = useSession();
+  const isOnline = useIsOnline();
+  const readList = useCallback(
+    () => ({ list: drafts.listDrafts(), activities: drafts.store.state.getState().activities }),
+    [drafts],
+  );
+  const [{ list, activities }, setSnapshot] = useState(readList);
+  useFocusEffect(
+    useCallback(() => {
+      const refreshList = () => setSnapshot(readList());
+      refreshList();
+      return drafts.store.state.subscribe(refreshList);
+    }, [drafts, readList]),
+  );
+  return list.map((draft) => ({
+    draft,
+    status: getDraftStatus(draft, activities[draft.id] ?? {}, isOnline),
+  }));
+}
+
+/** Resolves a draft's photo to a file. A photo from another phone loads once there is a connection. */
+export function useDraftPhotoUri(id: string, photoId: string): Loadable<string> {
+  const { drafts } = useSession();
+  const photo = useAsyncData(photoId, () => drafts.loadPhoto(id, photoId));
+  useRetryOnReconnect(photo);
+  return photo;
+}

@@ -1,0 +1,34 @@
+import * as Haptics from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/context/SessionContext';
+import {
+  getOwnDocumentId,
+  getOwnHeartsSource,
+  heartSchema,
+} from '@/services/queries/participationSources';
+import { sendHeart, withdrawContribution } from '@/state/participation/contributionWrites';
+import { showToast } from '@/state/ui/toastStore';
+
+import { useLiveData } from '../data/useLiveData';
+import { useToastAction } from '../data/useToastAction';
+import { usePendingWrites } from './useOutbox';
+
+/** Returns the user's heart on a post, if any. A printed heart can no longer be toggled. */
+export function useHeart(circleId: string, postId: string) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const heartId = getOwnDocumentId(postId, session.userId);
+  const { data } = useLiveData(getOwnHeartsSource(circleId, session.userId));
+  const heart = usePendingWrites(circleId, 'reactions', heartSchema, data).find(
+    ({ id }) => id === heartId,
+  );
+
+  const toggle = useToastAction(async () => {
+    if (heart?.issueId) return showToast(t('participation.heart.printed'));
+    void Haptics.selectionAsync();
+    if (heart) await withdrawContribution(session, 'heart', { circleId, id: heartId });
+    else await sendHeart(session, circleId, postId);
+  });
+  return { heart, toggleHeart: () => void toggle.run() };
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { CartoonDraft } from '@/state/cartoon/CartoonDraft';
+
+import { useErrorToast } from '../ui/useErrorToast';
+
+/** If Android killed the app while the picker was open, adds the photos to their draft and reopens it. */
+export function usePhotoRecovery(): void {
+  const navigation = useNavigation();
+  const services = useServices();
+  const { userId, drafts, pendingPick } = useSession();
+  const showError = useErrorToast();
+
+  async function recoverPhotos() {
+    const { pick } = pendingPick.getState();
+    if (!pick) return;
+    pendingPick.setState({ pick: null });
+    const result = await services.photoPicker.recoverPhotos();
+    if (result.status !== 'picked') return;
+
+    const { circleId, maxCount, draft } = pick;
+    const photos = result.photos.slice(0, maxCount);
+    if (draft) {
+      drafts.ensureDraft(draft.id, circleId, draft.fields);
+      await drafts.pickPhotos(draft.id, async () => ({ ...result, photos }));
+      navigation.navigate('WritePost', { circleId, draftId: draft.id });
+      return;
+    }
+    const cartoon = await CartoonDraft.load(services, userId, circleId);
+    for (const { uri } of photos) await cartoon.addPanel(uri);
+    navigation.navigate('Cartoon', { circleId });
+  }
+
+  const startRecovery = useEffectEvent(() => void recoverPhotos().catch(showError));
+  useEffect(() => startRecovery(), []);
+}

@@ -1,0 +1,33 @@
+import type { Story } from '@inkfold/core/issue/IssueContent';
+import { layoutClipping } from '@inkfold/core/typesetting/layoutClipping';
+import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import type { RefObject } from 'react';
+import { PixelRatio } from 'react-native';
+
+import type { PageCapture } from '@/components/reader/OffscreenPageRenderer';
+import { useServices } from '@/context/ServicesContext';
+import type { Paper } from '@/state/reader/Paper';
+
+import { useToastAction } from '../data/useToastAction';
+
+/** Wide enough for two columns, on every phone. */
+const CLIPPING_WIDTH = 420;
+
+/** Returns a function that shares one story as a picture. */
+export function useClippingShare(
+  { content, hasExpiredPhotos }: Paper,
+  stage: RefObject<PageCapture | null>,
+): (story: Story) => void {
+  const { fileSharing } = useServices();
+  const share = useToastAction(async (story: Story) => {
+    const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
+    const page = layoutClipping(content, story, options);
+    const uri = await stage.current?.capturePage(
+      page,
+      getPalette(content.style, 'light'),
+      'tmpfile',
+    );
+    if (uri) await fileSharing.shareFile(uri, 'jpeg');
+  });
+  return (story) => void share.run(story);
+}

@@ -1,0 +1,48 @@
+import type { TextPosition } from '@inkfold/core/typesetting/Page';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import { createPageTarget, findPageIndex, type PageTarget } from '@/state/reader/findPageIndex';
+import type { ReadingPosition } from '@/state/reader/readingPositionStore';
+import type { PageLayout } from '@/state/reader/startLayout';
+
+export interface VisiblePage {
+  layout: PageLayout;
+  pageIndex: number;
+}
+
+export interface PositionMemory {
+  initialPosition: ReadingPosition | undefined;
+  savePosition(position: ReadingPosition): void;
+}
+
+/** Tracks the visible page. The previous one stays visible until a new layout has reached the same text. */
+export function usePageNavigation(layout: PageLayout | undefined, memory?: PositionMemory) {
+  const [target, setTarget] = useState<Partial<PageTarget>>(memory?.initialPosition ?? {});
+  const [visible, setVisible] = useState<VisiblePage>();
+  const visibleIndex = visible?.pageIndex ?? 0;
+  const pageIndex = useMemo(
+    () => layout && findPageIndex(layout, { text: null, pageIndex: visibleIndex, ...target }),
+    [layout, target, visibleIndex],
+  );
+  if (layout && pageIndex !== undefined) {
+    if (visible?.layout !== layout || visible.pageIndex !== pageIndex)
+      setVisible({ layout, pageIndex });
+  }
+
+  const visiblePage = visible?.layout.pages[visible.pageIndex];
+  const savePosition = useEffectEvent(() => {
+    if (!visible) return;
+    const { text } = createPageTarget(visible.layout, visible.pageIndex);
+    memory?.savePosition({ text, pageIndex: visible.pageIndex });
+  });
+  useEffect(() => savePosition(), [visiblePage]);
+
+  return {
+    visible,
+    showPage(index: number) {
+      if (visible) setTarget(createPageTarget(visible.layout, index));
+    },
+    showAnchor: useCallback((anchorId: string) => setTarget({ anchorId }), []),
+    showText: useCallback((text: TextPosition) => setTarget({ text }), []),
+  };
+}

@@ -1,0 +1,98 @@
+import type { PrintOptions } from '@inkfold/core/contracts/pdf';
+import { createFileName } from '@inkfold/core/createFileName';
+import { getErrorCode } from '@inkfold/core/errors';
+import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import type { LayoutOptions } from '@inkfold/core/typesetting/LayoutOptions';
+import type { Page } from '@inkfold/core/typesetting/Page';
+import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+
+import type { PageCapture } from '@/components/reader/OffscreenPageRenderer';
+import { useServices } from '@/context/ServicesContext';
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import type { Paper } from '@/state/reader/Paper';
+import { startLayout } from '@/state/reader/startLayout';
+
+import { usePdfDelivery, type Delivery } from '../issues/usePdfDelivery';
+
+export type ExportState =
+  | { status: 'idle'; error?: unknown }
+  | { status: 'preparing' }
+  | { status: 'capturing'; pageNumber: number; pageCount: number };
+
+function layoutInSlices(content: IssueContent, options: LayoutOptions): Promise<Page[]> {
+  return new Promise((resolve, onError) => {
+    startLayout(content, options, {
+      onProgress: ({ pages, isComplete }) => isComplete && resolve(pages),
+      onError,
+    });
+  });
+}
+
+/** Shares or prints the server's PDF. Where the server cannot be reached, it captures the print pages on the phone. */
+export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null>) {
+  const { fileSharing } = useServices();
+  const { deliverLocalPdf } = usePdfDelivery();
+  const [state, setState] = useState<ExportState>({ status: 'idle' });
+  const controller = useRef<AbortController>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  /** Resolves to null if the server cannot be reached. */
+  async function downloadPdf(options: PrintOptions): Promise<string | null> {
+    if (!paper.requestPdf) return null;
+    try {
+      const { url, fileName } = await paper.requestPdf(options);
+      return await fileSharing.downloadFile(url, fileName);
+    } catch (error) {
+      if (['offline', 'timeout'].includes(getErrorCode(error))) return null;
+      throw error;
+    }
+  }
+
+  async function capturePdf({ paperSize, isLargePrint }: PrintOptions, signal: AbortSignal) {
+    const { content, hasExpiredPhotos } = paper;
+    const style = isLargePrint ? 'largePrint' : content.style;
+    const [{ createImagePdf }, pages] = await Promise.all([
+      import('@/state/reader/createImagePdf'),
+      layoutInSlices(content, {
+        geometry: { medium: 'print', paperSize },
+        style,
+        hasExpiredPhotos,
+      }),
+    ]);
+    const bytes = await createImagePdf(content.title, pages, (page) => {
+      if (signal.aborted || !stage.current) throw new Error('The export was canceled');
+      setState({ status: 'capturing', pageNumber: page.number, pageCount: pages.length });
+      return stage.current.capturePage(page, getPalette(style, 'print'), 'base64');
+    });
+    return fileSharing.writeFile(bytes, createFileName(content.title, content.date));
+  }
+
+  /** Resolves to whether the file reached the share sheet or the print dialog. */
+  async function exportPaper(delivery: Delivery, isLargePrint: boolean): Promise<boolean> {
+    controller.current?.abort();
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    const options = { paperSize: getDeviceLocale().paperSize, isLargePrint };
+    setState({ status: 'preparing' });
+    try {
+      const uri = (await downloadPdf(options)) ?? (await capturePdf(options, signal));
+      if (signal.aborted) return false;
+      await deliverLocalPdf(uri, delivery);
+      return true;
+    } catch (error) {
+      if (signal.aborted) return false;
+      if (getErrorCode(error) === 'internal') console.warn('Exporting the paper failed', error);
+      setState({ status: 'idle', error });
+      return false;
+    }
+  }
+
+  /** Cancels a running export and clears the error of a failed one. */
+  function resetExport(): void {
+    controller.current?.abort();
+    setState({ status: 'idle' });
+  }
+
+  return { state, exportPaper, resetExport };
+}

@@ -1,0 +1,13 @@
+import { useSession } from '@/context/SessionContext';
+import { getReadingPosition, saveReadingPosition } from '@/state/reader/readingPositionStore';
+
+import type { PositionMemory } from './usePageNavigation';
+
+export function usePositionStore(circleId: string | null, paperId: string): PositionMemory {
+  const { readingPositions } = useSession();
+  return {
+    initialPosition: getReadingPosition(readingPositions, paperId),
+    savePosition: (position) =>
+      saveReadingPosition(readingPositions, { paperId, circleId, position }),
+  };
+}

@@ -1,0 +1,101 @@
+import { circleNameSchema } from '@inkfold/core/contracts/circles';
+import { dedicationSchema, honoreeSchema } from '@inkfold/core/contracts/specialEditions';
+import type { Circle, Occasion } from '@inkfold/core/documents/circle';
+import type { Language, PaperStyleId } from '@inkfold/core/primitives';
+import { getEditionDateRange } from '@inkfold/core/time/getEditionDateRange';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+
+import { useLanguage } from '../ui/useLanguage';
+import { useNow } from '../ui/useNow';
+import { useTextField } from '../ui/useTextField';
+
+/** A photo that the server has, or one that was picked and is not uploaded yet. */
+export type CoverPhoto = { key: string } | { uri: string };
+
+interface EditionOptions {
+  occasion: Occasion;
+  editionDate: string | null;
+  timeZone: string;
+  language: Language;
+  style: PaperStyleId;
+  coverPhoto: CoverPhoto | null;
+}
+
+export type EditionFormState = ReturnType<typeof useEditionForm>;
+export type EditionValues = NonNullable<ReturnType<EditionFormState['validateForm']>>;
+
+const optionalNameSchema = circleNameSchema.catch('');
+
+/** Holds the special-edition form, filled from `circle` or empty with null. */
+export function useEditionForm(circle: Circle | null) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const appLanguage = useLanguage();
+  const honoreeField = useTextField(honoreeSchema, circle?.honoree ?? '');
+  const nameField = useTextField(circleNameSchema, circle?.name);
+  const dedicationField = useTextField(dedicationSchema, circle?.dedication ?? '');
+  const [isDateRequired, setIsDateRequired] = useState(false);
+  const [options, setOptions] = useState<EditionOptions>(() => ({
+    occasion: circle?.occasion ?? 'birthday',
+    editionDate: circle?.editionDate ?? null,
+    timeZone: circle?.timeZone ?? getDeviceLocale().timeZone,
+    language: circle?.language ?? appLanguage,
+    style: circle?.style ?? 'celebration',
+    coverPhoto: circle?.coverPhoto ?? null,
+  }));
+  const inputJson = JSON.stringify([
+    honoreeField.text,
+    nameField.text,
+    dedicationField.text,
+    options,
+  ]);
+  const [initialInputJson] = useState(inputJson);
+
+  const { occasion, editionDate, timeZone, language } = options;
+  const dateRange = getEditionDateRange(now, timeZone);
+  const isDatePassed = editionDate !== null && editionDate < dateRange.minimumDate;
+  const honoreeText =
+    honoreeField.text.trim() || t(`specialEdition.occasions.${occasion}.honoreeExample`);
+  /** Empty if the honoree's name makes it too long. */
+  const proposedName = optionalNameSchema.parse(
+    t(`specialEdition.occasions.${occasion}.title`, { honoree: honoreeText, lng: language }),
+  );
+  const isNameProposed = nameField.text.trim() === '' && proposedName !== '';
+
+  function findDateProblem(): string | undefined {
+    if (isDatePassed) return t('errors.editionDatePassed');
+    return editionDate === null ? t('specialEdition.form.dateMissing') : undefined;
+  }
+
+  /** Shows each field's error, and returns the parsed values or null. */
+  function validateForm() {
+    const honoree = honoreeField.validate();
+    const name = isNameProposed ? proposedName : nameField.validate();
+    const dedication = dedicationField.validate();
+    setIsDateRequired(true);
+    if (honoree === null || name === null || dedication === null) return null;
+    if (editionDate === null || isDatePassed) return null;
+    return { ...options, editionDate, honoree, name, dedication };
+  }
+
+  return {
+    honoreeField,
+    nameField,
+    dedicationField,
+    options,
+    updateOptions: (changes: Partial<EditionOptions>) =>
+      setOptions((current) => ({ ...current, ...changes })),
+    dateRange,
+    dateError: isDateRequired || isDatePassed ? findDateProblem() : undefined,
+    /** Says why `validateForm` fails, for a field that may be scrolled out of view. */
+    problemSummary: findDateProblem() ?? t('specialEdition.form.invalid'),
+    proposedName,
+    isNameProposed,
+    title: isNameProposed ? proposedName : nameField.text.trim(),
+    hasChanges: inputJson !== initialInputJson,
+    validateForm,
+  };
+}

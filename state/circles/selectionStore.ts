@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@/services/KeyValueStorage';
+
+import { loadPersistedStore } from '../storage/loadPersistedStore';
+import { getUserPath } from '../storage/storagePaths';
+
+const selectionSchema = z.object({
+  /** The circle that the Newsroom and Archive tabs show. */
+  circleId: z.string().nullable(),
+  openedIssueIds: z.array(z.string()),
+});
+
+export type SelectionStore = StoreApi<z.infer<typeof selectionSchema>>;
+
+export function loadSelectionStore(
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<SelectionStore> {
+  return loadPersistedStore(storage, `${getUserPath(userId)}/selection`, selectionSchema, {
+    circleId: null,
+    openedIssueIds: [],
+  });
+}
+
+export function markIssueOpened(store: SelectionStore, issueId: string): void {
+  const { openedIssueIds } = store.getState();
+  if (!openedIssueIds.includes(issueId))
+    store.setState({ openedIssueIds: [...openedIssueIds, issueId] });
+}

@@ -1,0 +1,89 @@
+import { DAY_MS } from '@inkfold/core/time/durations';
+
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { putCircle } from '@/test/support/appData';
+import { createLatestIssue } from '@/test/support/latestIssue';
+import { putReport } from '@/test/support/putReport';
+
+import { loadDeviceStore } from '../session/deviceStore';
+import { handlePush } from './handlePush';
+
+const PUSH = { kind: 'issuePublished', circleId: 'home', issueId: 'twelve' };
+const PHOTO = { key: 'cat', width: 1600, height: 1200 };
+
+function createServices(issueFields = {}) {
+  const services = createTestServices();
+  putCircle(services, {
+    openIssue: { id: 'open', publishAt: Date.parse('2027-01-17T08:00Z') },
+    latestIssue: createLatestIssue({ cover: { photo: PHOTO }, ...issueFields }),
+  });
+  services.backend.handlers.getMediaUrls = () => ({
+    photos: [{ key: 'cat', status: 'available', url: 'photo' }],
+  });
+  return services;
+}
+
+async function getContentAfterPush(services) {
+  await handlePush(services, PUSH);
+  return services.homeWidget.setContent.mock.lastCall?.[0];
+}
+
+it('puts the published issue into the widget', async () => {
+  expect(await getContentAfterPush(createServices())).toEqual({
+    masthead: 'Home Times',
+    styleId: 'classic',
+    issueNumber: 'No. 12',
+    headline: 'Cat Found',
+    nextPublication: 'Next: Sunday, 09:00',
+    photoBase64: 'cGhvdG8=',
+    url: 'inkfold://issue/home/twelve',
+  });
+});
+
+it("uses the app's chosen language", async () => {
+  const services = createServices({ cover: { headline: null } });
+  (await loadDeviceStore(services.storage)).setState({ language: 'de' });
+  expect(await getContentAfterPush(services)).toMatchObject({
+    issueNumber: 'Nr. 12',
+    headline: 'Eine ruhige Woche',
+  });
+});
+
+it('updates the text when the photo download fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const services = createServices();
+  delete services.backend.handlers.getMediaUrls;
+  expect(await getContentAfterPush(services)).toMatchObject({
+    headline: 'Cat Found',
+    photoBase64: '',
+  });
+});
+
+it('omits the headline and photo of a lead that the user has reported', async () => {
+  const services = createServices({ cover: { postId: 'lead', photo: PHOTO } });
+  putReport(services, 'lead');
+  expect(await getContentAfterPush(services)).toMatchObject({
+    headline: 'News from the Week',
+    photoBase64: '',
+  });
+});
+
+it('omits an expired photo', async () => {
+  const services = createServices({ publishAt: Date.now() - 91 * DAY_MS });
+  expect((await getContentAfterPush(services)).photoBase64).toBe('');
+});
+
+it('does not update the widget if the user signs out during the download', async () => {
+  const services = createServices();
+  services.backend.handlers.getMediaUrls = async () => {
+    await services.auth.signOut();
+    return { photos: [] };
+  };
+  expect(await getContentAfterPush(services)).toBeUndefined();
+});
+
+it('revokes the token when a push reaches a signed-out phone', async () => {
+  const services = createTestServices(null);
+  await handlePush(services, PUSH);
+  expect(services.notifications.revokeToken).toHaveBeenCalled();
+});

@@ -1,0 +1,42 @@
+import { circleSchema } from '@inkfold/core/documents/circle';
+import type { PushData } from '@inkfold/core/pushData';
+
+import type { AuthService } from '@/services/AuthService';
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import { getOwnReportsSpec } from '@/services/queries/participationSources';
+import type { Services } from '@/services/Services';
+
+import { listHiddenItems } from '../participation/listHiddenItems';
+import { PhotoCache } from '../photos/PhotoCache';
+import { loadDeviceStore } from '../session/deviceStore';
+import { resetDevice } from '../session/resetDevice';
+import { loadWidgetContent } from '../widget/widgetContent';
+
+async function getUserId(auth: AuthService): Promise<string | null> {
+  let unsubscribe = () => {};
+  const userId = await new Promise<string | null>((resolve) => {
+    unsubscribe = auth.watchUserId(resolve);
+  });
+  unsubscribe();
+  return userId;
+}
+
+/** Runs for each incoming push, possibly without any UI, and puts a new issue into the widget. */
+export async function handlePush(services: Services, { kind, circleId }: PushData): Promise<void> {
+  const { auth, database, files, homeWidget, storage } = services;
+  const userId = await getUserId(auth);
+  const language =
+    (await loadDeviceStore(storage)).getState().language ?? getDeviceLocale().language;
+  // An offline sign-out on Android leaves the token valid until this first chance to revoke it.
+  if (userId === null) return resetDevice(services, language);
+  if (kind !== 'issuePublished') return;
+
+  const circle = await database.getDocument({ path: `circles/${circleId}`, schema: circleSchema });
+  if (!circle) return;
+  // A push can arrive late or twice, after the user has reported the lead.
+  const reports = await database.listDocuments(getOwnReportsSpec(circleId, userId));
+  const hiddenItems = listHiddenItems(reports, []);
+  const photos = new PhotoCache(services, userId);
+  const content = await loadWidgetContent({ files, photos }, circle, hiddenItems, language);
+  if ((await getUserId(auth)) === userId) await homeWidget.setContent(content);
+}

@@ -1,0 +1,94 @@
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { openIssue, putIssue } from '@/test/support/issueData';
+
+import { saveReadingPosition } from '../reader/readingPositionStore';
+import { clearFormerCircles, endSession, loadSession } from './Session';
+
+async function createUsedSession(services) {
+  const session = await loadSession(services, 'anna');
+  putIssue(services);
+  await openIssue(session, 'first');
+  session.drafts.openDraft('draft', 'home');
+  await session.drafts.editFields('draft', { body: 'Sheep' });
+  return session;
+}
+
+describe('a second user on the phone', () => {
+  it.each([
+    ['has signed out', endSession],
+    ['has lost the sign-in', (services) => services.auth.signOut()],
+  ])('loads no draft or issue of the first, who %s', async (_description, endSignIn) => {
+    const services = createTestServices();
+    await endSignIn(services, await createUsedSession(services));
+
+    const session = await loadSession(services, 'ben');
+
+    expect(session.drafts.listDrafts()).toEqual([]);
+    expect(session.issues.storage.listRecords()).toEqual([]);
+  });
+
+  it('deletes the entries and files of the first, who has lost the sign-in', async () => {
+    const services = createTestServices();
+    const { drafts } = await createUsedSession(services);
+    await drafts.store.copyPhoto('draft', 'photo', 'file:///sheep.jpg');
+
+    await loadSession(services, 'ben');
+
+    expect([...services.storage.entries.keys(), ...services.files.contents.keys()]).toEqual([]);
+  });
+});
+
+it('keeps the drafts of a user who signs in again after losing the sign-in', async () => {
+  const services = createTestServices();
+  await createUsedSession(services);
+
+  const { drafts } = await loadSession(services, 'anna');
+
+  expect(drafts.listDrafts()).toMatchObject([{ fields: { body: 'Sheep' } }]);
+});
+
+describe('clearFormerCircles', () => {
+  let services, session;
+
+  beforeEach(async () => {
+    services = createTestServices();
+    session = await loadSession(services, 'anna');
+  });
+
+  it('deletes the reading positions of a former circle only', async () => {
+    const position = { text: null, pageIndex: 1 };
+    for (const circleId of ['home', 'club']) {
+      saveReadingPosition(session.readingPositions, { paperId: circleId, circleId, position });
+    }
+
+    await clearFormerCircles(services, session, ['club']);
+
+    const { readingPositions } = await loadSession(services, 'anna');
+    expect(readingPositions.getState().entries).toMatchObject([{ circleId: 'club' }]);
+  });
+
+  it('deletes the puzzle progress from storage and memory', async () => {
+    (await session.puzzles.loadStore('home', 'first')).setState({ quiz: { question: 1 } });
+
+    await clearFormerCircles(services, session, []);
+
+    expect((await session.puzzles.loadStore('home', 'first')).getState().quiz).toEqual({});
+  });
+
+  it("keeps only the messages among a former circle's unsent texts", async () => {
+    session.unsentTexts.setState({
+      'home/letter/post': 'Well done',
+      'home/weeklyAnswer/question': ' ',
+      'home/event/new/title': 'Theo',
+      'home/report/post/post': 'Rude',
+      'club/event/new/title': 'Final',
+    });
+
+    await clearFormerCircles(services, session, ['club']);
+
+    expect(session.unsentTexts.getState()).toEqual({
+      'home/letter/post': 'Well done',
+      'club/event/new/title': 'Final',
+    });
+  });
+});

@@ -1,0 +1,30 @@
+import { getOwnMembershipsSource } from '@/services/queries/circleSources';
+import type { Services } from '@/services/Services';
+
+import { CartoonDraft } from '../cartoon/CartoonDraft';
+import type { Session } from './Session';
+
+/** The fields of one form share the first three segments of their keys. */
+function countUnsentForms({ unsentTexts }: Session): number {
+  const formKeys = Object.entries(unsentTexts.getState())
+    .filter(([, text]) => text.trim() !== '')
+    .map(([key]) => key.split('/', 3).join('/'));
+  return new Set(formKeys).size;
+}
+
+async function countCartoons(services: Services, { userId, snapshots }: Session): Promise<number> {
+  const memberships = snapshots.getValue(getOwnMembershipsSource(userId)) ?? [];
+  const cartoons = await Promise.all(
+    memberships.map(({ circleId }) => CartoonDraft.load(services, userId, circleId)),
+  );
+  return cartoons.filter(({ store }) => store.getState().panels.length > 0).length;
+}
+
+/** Resolves to the number of drafts, texts and writes that exist only on this phone, and that a sign-out would delete. */
+export async function countUnsentWork(services: Services, session: Session): Promise<number> {
+  const entries = session.outbox.store.getState().entries.filter(({ status }) => status !== 'sent');
+  const cartoonCount = await countCartoons(services, session);
+  return (
+    session.drafts.countUnsentDrafts() + entries.length + countUnsentForms(session) + cartoonCount
+  );
+}

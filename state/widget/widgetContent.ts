@@ -1,0 +1,109 @@
+import { URL_SCHEME } from '@inkfold/core/appIdentity';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { getIssueLink } from '@inkfold/core/issueLinks';
+import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
+import type { Language, Photo } from '@inkfold/core/primitives';
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+
+import { createFormatter } from '@/locales/createFormatter';
+import { i18n } from '@/locales/i18n';
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import type { FileStore } from '@/services/FileStore';
+import type { WidgetContent } from '@/services/HomeWidget';
+
+import { redactCover } from '../participation/redactCover';
+import type { PhotoCache } from '../photos/PhotoCache';
+
+const PHOTO_SIZE = 520;
+
+interface PhotoSources {
+  files: FileStore;
+  photos: PhotoCache;
+}
+
+/** Returns the circle with the most recent issue, or else the first. */
+export function selectWidgetCircle(circles: Circle[]): Circle | undefined {
+  const getTime = (circle: Circle) => circle.latestIssue?.publishAt ?? 0;
+  return [...circles].sort((first, second) => getTime(second) - getTime(first))[0];
+}
+
+export function getMessageContent(
+  state: 'signedOut' | 'noCircle',
+  language: Language,
+): WidgetContent {
+  return {
+    masthead: 'Inkfold',
+    styleId: 'classic',
+    issueNumber: '',
+    headline: i18n.getFixedT(language)(`device.widget.${state}`),
+    nextPublication: '',
+    photoBase64: '',
+    url: `${URL_SCHEME}://`,
+  };
+}
+
+function formatNextPublication(
+  { openIssue, isSpecialEdition }: Circle,
+  language: Language,
+): string {
+  if (!openIssue) return '';
+  const t = i18n.getFixedT(language);
+  const device = { ...getDeviceLocale(), language };
+  const formatter = createFormatter(t, device);
+  const time = isSpecialEdition
+    ? formatter.formatInstantDate(openIssue.publishAt)
+    : formatter.formatPublishTime(openIssue.publishAt, device.timeZone);
+  return t('device.widget.next', { time });
+}
+
+/** Returns '' on failure, because the text must update even if the photo cannot be downloaded. */
+async function loadLeadPhoto(
+  { files, photos }: PhotoSources,
+  circleId: string,
+  { key }: Photo,
+): Promise<string> {
+  try {
+    const { status } = await photos.getPhoto(circleId, key, PHOTO_SIZE);
+    if (status !== 'available') return '';
+    return await files.readBase64(photos.getPath(circleId, key, PHOTO_SIZE));
+  } catch (error) {
+    console.warn(`Loading the widget photo ${key} failed`, error);
+    return '';
+  }
+}
+
+export async function loadWidgetContent(
+  sources: PhotoSources,
+  circle: Circle | undefined,
+  hiddenItems: RedactionTarget[],
+  language: Language,
+): Promise<WidgetContent> {
+  const emptyContent = getMessageContent('noCircle', language);
+  if (!circle) return emptyContent;
+  const t = i18n.getFixedT(language);
+  const nextPublication = formatNextPublication(circle, language);
+  const issue = circle.latestIssue;
+  if (!issue) {
+    const headline = t('device.widget.firstIssue');
+    return {
+      ...emptyContent,
+      masthead: circle.name,
+      styleId: circle.style,
+      headline,
+      nextPublication,
+    };
+  }
+  const { headline, photo } = redactCover(issue.cover, hiddenItems);
+  const hasPhoto = photo && !arePhotosExpired(circle, issue.publishAt, Date.now());
+  return {
+    masthead: issue.cover.title,
+    styleId: issue.cover.style,
+    issueNumber: circle.isSpecialEdition
+      ? t('circles.specialEdition')
+      : t('common.issueNumber', { number: issue.number }),
+    headline: headline ?? t('device.widget.quietWeek'),
+    nextPublication,
+    photoBase64: hasPhoto ? await loadLeadPhoto(sources, circle.id, photo) : '',
+    url: getIssueLink({ circleId: circle.id, issueId: issue.id }),
+  };
+}
