@@ -1,6 +1,7 @@
 import { dragCrop, type PhotoSize } from '@inkfold/core/cartoon/cropGeometry';
 import { MAX_ZOOM, type Crop } from '@inkfold/core/cartoon/panel';
 import Slider from '@react-native-community/slider';
+import { clamp } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,7 @@ export function CropEditor({ photoUri, initialCrop, onDone }: CropEditorProps) {
   function scalePhoto(factor: number) {
     setCrop((current) => ({
       ...current,
-      zoom: Math.min(MAX_ZOOM, Math.max(1, current.zoom * factor)),
+      zoom: clamp(current.zoom * factor, 1, MAX_ZOOM),
     }));
   }
 

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
@@ -42,7 +43,7 @@ function PagerContent({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / width);
     const previousIndex = scrolledIndex.current;
-    scrolledIndex.current = Math.min(pageCount - 1, Math.max(0, nearestIndex));
+    scrolledIndex.current = clamp(nearestIndex, 0, pageCount - 1);
     if (pendingIndex.current === scrolledIndex.current) pendingIndex.current = null;
     else if (pendingIndex.current === null && scrolledIndex.current !== previousIndex) {
       onIndexChange(scrolledIndex.current);

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -13,7 +14,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, label, trackColor = 'tint' }: ProgressBarProps) {
   const colors = useColors();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
       accessible

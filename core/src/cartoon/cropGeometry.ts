@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { Crop } from './panel';
 
 export interface PhotoSize {
@@ -16,7 +18,7 @@ export function dragCrop(photo: PhotoSize, crop: Crop, dx: number, dy: number): 
   const side = getCropRect(photo, crop).width;
   function dragPosition(position: number, delta: number, length: number): number {
     if (length <= side) return position;
-    return Math.min(1, Math.max(0, position - (delta * side) / (length - side)));
+    return clamp(position - (delta * side) / (length - side), 0, 1);
   }
   return {
     zoom: crop.zoom,

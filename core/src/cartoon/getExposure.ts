@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 const WHITE_PERCENTILE = 0.99;
 const BLACK_PERCENTILE = 0.01;
 const MAX_BLACK_POINT = 0.1;
@@ -33,21 +35,13 @@ export function getExposure(pixels: ArrayLike<number>): Exposure {
     MAX_BLACK_POINT * whitePoint,
     getPercentile(minimums, BLACK_PERCENTILE) / 2,
   );
-  const gain = clampValue(TARGET_WHITE / (whitePoint - blackPoint), 1, MAX_GAIN);
+  const gain = clamp(TARGET_WHITE / (whitePoint - blackPoint), 1, MAX_GAIN);
   // A night scene with a lamp has highlights, so gamma lifts it when three quarters of it stay dark.
-  const midtone = clampValue(
-    (getPercentile(values, 0.75) - blackPoint) * gain,
-    0.01,
-    TARGET_MIDTONE,
-  );
+  const midtone = clamp((getPercentile(values, 0.75) - blackPoint) * gain, 0.01, TARGET_MIDTONE);
   const gamma = Math.max(MIN_GAMMA, Math.log(TARGET_MIDTONE) / Math.log(midtone));
   return { blackPoint, gain, gamma };
 }
 
 function getPercentile(sortedValues: number[], fraction: number): number {
   return sortedValues[Math.floor((sortedValues.length - 1) * fraction)] ?? 0;
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }

@@ -68,7 +68,7 @@ export const ENGLISH_TEXT = {
   removedMessage: 'This contribution was removed.',
   removedQuestion: 'This question was removed.',
   notes: { weekly: 'Notes for the next issue', special: 'In your own hand' },
-  invitation: {
+  callForStories: {
     headline: 'Your story could stand here',
     body: 'A photo and two lines are all it takes. The next issue is open.',
   },

@@ -65,7 +65,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     weekly: 'Notizen für die nächste Ausgabe',
     special: 'Platz für ein paar Zeilen von Hand',
   },
-  invitation: {
+  callForStories: {
     headline: 'Hier ist Platz für die nächste Geschichte',
     body: 'Ein Foto und zwei Zeilen genügen. Die nächste Ausgabe ist schon in Arbeit.',
   },

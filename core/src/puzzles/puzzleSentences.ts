@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { collapseWhitespace, containsAddress, listWords } from './puzzleWords';
 
 export const GAP = '____';
@@ -66,7 +68,7 @@ export function insertGaps(text: string, letters: string): string {
 export function getExcerpt(sentence: string): string {
   if (sentence.length <= MAX_EXCERPT_LENGTH) return sentence;
   const centeredStart = sentence.indexOf(GAP) - MAX_EXCERPT_LENGTH / 2;
-  const start = Math.max(0, Math.min(centeredStart, sentence.length - MAX_EXCERPT_LENGTH));
+  const start = clamp(centeredStart, 0, sentence.length - MAX_EXCERPT_LENGTH);
   const end = start + MAX_EXCERPT_LENGTH;
   let excerpt = sentence.slice(start, end);
   if (start > 0) excerpt = excerpt.replace(/^\S* /, '… ');

@@ -1,8 +1,9 @@
 import type { IssueContent } from '../issue/IssueContent';
-import type { Article, Passage } from '../typesetting/articles/Article';
+import type { Article } from '../typesetting/articles/Article';
 import { listSections } from '../typesetting/articles/listSections';
 import { getTitlePassage } from '../typesetting/articles/getTitlePassage';
 import type { TextPosition } from '../typesetting/Page';
+import type { Passage } from '../typesetting/text/Passage';
 import { splitSentences } from './splitSentences';
 
 /** One sentence to speak, and where it starts in the laid-out pages. */

@@ -1,7 +1,8 @@
+import { clamp } from 'es-toolkit';
+
 import type { IssueContent } from '../issue/IssueContent';
 import { getPaperText, type PaperText } from '../paperText/getPaperText';
 import type { Language } from '../primitives';
-import { clampValue } from './arithmetic';
 import type { LayoutOptions, PrintGeometry, ScreenGeometry } from './LayoutOptions';
 import type { Rect } from './Page';
 import { PAPER_STYLES, type PaperStyle } from './paperStyles';
@@ -84,7 +85,7 @@ function getScreenMetrics(geometry: ScreenGeometry, style: PaperStyle, isLargePr
   const countColumns = (minEm: number) =>
     Math.floor((frame.width + gutter) / (minEm * bodySize + gutter));
   const columnCount =
-    countColumns(MIN_TABLET_COLUMN_EM) >= 3 ? 3 : clampValue(countColumns(MIN_COLUMN_EM), 1, 2);
+    countColumns(MIN_TABLET_COLUMN_EM) >= 3 ? 3 : clamp(countColumns(MIN_COLUMN_EM), 1, 2);
   return {
     pageWidth: width,
     pageHeight: height,

@@ -1,9 +1,9 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { Passage } from './articles/Article';
 import type { LineBox, NativeTextElement, Page, PathElement, Rect, TapTarget } from './Page';
 import type { ColorRole } from './paperStyles';
 import { createLine, measureLine } from './text/createLine';
+import type { Passage } from './text/Passage';
 import { getDirection, needsShaping } from './text/scripts';
 import { applyCase, type TextStyle } from './text/TextStyle';
 

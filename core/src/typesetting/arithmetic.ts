@@ -1,15 +1,7 @@
+import { clamp, sumBy } from 'es-toolkit';
+
 /** Absorbs floating-point error when lengths are compared. */
 export const EPSILON = 0.001;
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  let sum = 0;
-  for (const item of items) sum += getValue(item);
-  return sum;
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
 
 /** Returns the `count` items of lowest `cost`, lowest first. */
 export function takeCheapest<Item extends { cost: number }>(items: Item[], count: number): Item[] {
@@ -25,7 +17,7 @@ export interface HeightRange {
 export function getStretchRatio(ranges: readonly HeightRange[], totalHeight: number): number {
   const minHeight = sumBy(ranges, (range) => range.minHeight);
   const stretch = sumBy(ranges, (range) => range.maxHeight) - minHeight;
-  return stretch > 0 ? clampValue((totalHeight - minHeight) / stretch, 0, 1) : 0;
+  return stretch > 0 ? clamp((totalHeight - minHeight) / stretch, 0, 1) : 0;
 }
 
 export function getStretchedHeight(range: HeightRange, stretchRatio: number): number {

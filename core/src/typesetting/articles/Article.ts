@@ -2,14 +2,7 @@ import type { Photo } from '../../primitives';
 import type { Crossword } from '../../puzzles/puzzleSchemas';
 import type { IconName } from '../figures/icons';
 import type { TapTarget } from '../Page';
-
-/** One paragraph, headline or label. `text` is non-empty, trimmed and single-spaced. */
-export interface Passage {
-  id: string;
-  text: string;
-  /** What read-aloud says in place of `text`. The empty string skips the passage. */
-  speech?: string;
-}
+import type { Passage } from '../text/Passage';
 
 export type BlockRole =
   /** Running text: justified in a story, large in a quotation. */
@@ -51,7 +44,7 @@ export interface Article {
    * - `note`: a small headline over ragged text.
    * - `box`: a note in the style's box.
    */
-  look: 'story' | 'picture' | 'quote' | 'note' | 'box';
+  variant: 'story' | 'picture' | 'quote' | 'note' | 'box';
   kicker: Passage | null;
   headline: Passage | null;
   byline: Passage | null;

@@ -1,4 +1,5 @@
-import type { Article, ArticleSection, BlockRole, Passage, TextBlock } from './Article';
+import type { Passage } from '../text/Passage';
+import type { Article, ArticleSection, BlockRole, TextBlock } from './Article';
 
 /** Shorter sections run on without a heading; their kickers name them. */
 export const MIN_HEADED_ARTICLE_COUNT = { print: 6, screen: 3 };
@@ -53,10 +54,14 @@ type ArticleFields = Partial<Pick<Article, 'icon' | 'figure' | 'blocks' | 'targe
   byline?: string;
 };
 
-export function createArticle(id: string, look: Article['look'], fields: ArticleFields): Article {
+export function createArticle(
+  id: string,
+  variant: Article['variant'],
+  fields: ArticleFields,
+): Article {
   return {
     id,
-    look,
+    variant,
     kicker: createPassage(`${id}/kicker`, fields.kicker ?? ''),
     headline: createPassage(`${id}/headline`, fields.headline ?? '', fields.headlineSpeech),
     byline: createPassage(`${id}/byline`, fields.byline ?? ''),

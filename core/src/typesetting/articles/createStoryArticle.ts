@@ -8,7 +8,7 @@ const MAX_QUOTE_LENGTH = 320;
 const MAX_PANEL_CAPTION_LENGTH = 120;
 const LIST_MARKER = /^[ \t]*[-*•][ \t]+/gm;
 
-function getLook({ kind, body, photos }: Story): Article['look'] {
+function getVariant({ kind, body, photos }: Story): Article['variant'] {
   switch (kind) {
     case 'recipe':
     case 'applause':
@@ -29,7 +29,7 @@ function getByline(story: Story, text: PaperText): string {
   const name = story.bylineName
     ? text.formatProxyAuthor(story.bylineName, story.authorName)
     : story.authorName;
-  if (name === '' || getLook(story) === 'quote') return name;
+  if (name === '' || getVariant(story) === 'quote') return name;
   if (story.kind === 'memory') return text.formatMemoryByline(name);
   if (story.kind === 'wish' || story.kind === 'applause') return text.formatSender(name);
   return text.formatByline(name);
@@ -86,9 +86,9 @@ export function createStoryArticle(story: Story, text: PaperText, sectionName = 
   }
   const kindLabel = (story.isFeatured && text.featuredKickers[kind]) || text.kickers[kind];
   const teamName = story.teamName === sectionName ? '' : story.teamName;
-  const look = getLook(story);
+  const variant = getVariant(story);
   const body = story.body.trim();
-  const isQuoted = look === 'quote' && /^[\p{L}\p{N}]/u.test(body);
+  const isQuoted = variant === 'quote' && /^[\p{L}\p{N}]/u.test(body);
   const bodyBlocks = createBlocks(
     `${id}/body`,
     'body',
@@ -96,9 +96,9 @@ export function createStoryArticle(story: Story, text: PaperText, sectionName = 
   );
   const figure = createFigure(story, bodyBlocks);
   const isBodyInFigure = figure?.kind === 'comic' && figure.captions.length > 0;
-  return createArticle(id, look, {
+  return createArticle(id, variant, {
     kicker: [kindLabel, teamName].filter(Boolean).join(' · '),
-    headline: look === 'quote' && repeatsBody(story) ? '' : story.headline,
+    headline: variant === 'quote' && repeatsBody(story) ? '' : story.headline,
     byline: getByline(story, text),
     icon: kind === 'applause' || kind === 'event' ? kind : null,
     figure,

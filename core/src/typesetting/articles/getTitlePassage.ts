@@ -1,6 +1,6 @@
 import type { IssueContent } from '../../issue/IssueContent';
 import { getPaperText } from '../../paperText/getPaperText';
-import type { Passage } from './Article';
+import type { Passage } from '../text/Passage';
 import { cleanText } from './createArticle';
 
 /** Returns the issue's number, or the name of an edition that has none. */

@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
 import type { CalendarEntry, IssueContent } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
-import { sumBy } from '../arithmetic';
 import type { Article, ArticleSection, Block } from './Article';
 import { createArticle, createBlocks, createPassage, wrapArticles } from './createArticle';
 

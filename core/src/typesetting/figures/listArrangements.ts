@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Photo } from '../../primitives';
-import { sumBy } from '../arithmetic';
 import type { Rect } from '../Page';
 import { getAspectRatio } from './drawPhoto';
 

@@ -1,4 +1,5 @@
-import { sumBy } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
 import type { FigureSource } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
 import { createTextRows } from '../modules/createTextRows';

@@ -1,5 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Photo } from '../../primitives';
-import { sumBy, takeCheapest } from '../arithmetic';
+import { takeCheapest } from '../arithmetic';
 import type { LayoutContext } from '../LayoutContext';
 import type { PageBuilder } from '../PageBuilder';
 import { drawPhoto } from './drawPhoto';

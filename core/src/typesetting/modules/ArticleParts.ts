@@ -1,4 +1,5 @@
-import { sumBy } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
 import type { Article } from '../articles/Article';
 import type { Figure } from '../figures/Figure';
 import { listFigures } from '../figures/listFigures';
@@ -27,8 +28,8 @@ function getCached<Value>(cache: Map<number, Value>, width: number, createValue:
   return value;
 }
 
-function getPadding({ style, bodySize }: LayoutContext, { look }: Article): Template['padding'] {
-  if (look !== 'box') return { x: 0, y: 0 };
+function getPadding({ style, bodySize }: LayoutContext, { variant }: Article): Template['padding'] {
+  if (variant !== 'box') return { x: 0, y: 0 };
   const padding = 0.85 * bodySize;
   return { x: style.boxStyle === 'rule' ? 0 : Math.min(padding, 14), y: padding };
 }
@@ -49,7 +50,7 @@ export class ArticleParts {
     readonly isLead: boolean,
   ) {
     this.textLength = sumBy(article.blocks, (block) => block.passage.text.length);
-    this.isRunningText = article.look === 'story' && this.textLength >= MIN_RUNNING_TEXT_LENGTH;
+    this.isRunningText = article.variant === 'story' && this.textLength >= MIN_RUNNING_TEXT_LENGTH;
     this.padding = getPadding(context, article);
   }
 
@@ -62,7 +63,7 @@ export class ArticleParts {
   /** The kicker, the headline and the byline. A quotation's byline ends its body instead. */
   listOpeningRows(width: number): Row[] {
     const { title, byline } = this.getHeaderRows(width);
-    return this.article.look === 'quote' ? title : [...title, ...byline];
+    return this.article.variant === 'quote' ? title : [...title, ...byline];
   }
 
   /** A short text may be enlarged, so that it fills its module. A quotation always is. */
@@ -70,19 +71,19 @@ export class ArticleParts {
     const { context, article, isLead, isRunningText } = this;
     return getCached(isEnlarged ? this.enlargedBodyRows : this.bodyRows, width, () => {
       const hasDropCap =
-        !context.isLargePrint && (isRunningText || (isLead && article.look === 'story'));
+        !context.isLargePrint && (isRunningText || (isLead && article.variant === 'story'));
       const scale = this.getTextScale(width, isEnlarged);
       const rows = createBodyRows(context, article, { width, scale, hasDropCap });
-      return article.look === 'quote' ? [...rows, ...this.getHeaderRows(width).byline] : rows;
+      return article.variant === 'quote' ? [...rows, ...this.getHeaderRows(width).byline] : rows;
     });
   }
 
   getFigures(width: number): Figure[] {
     const { context, article, isLead } = this;
     const { frame, columnCount, style, bodySize } = context;
-    const { figure, look } = article;
+    const { figure, variant } = article;
     if (!figure) return [];
-    const share = isLead ? LEAD_PHOTO_SHARE : PHOTO_SHARES[look] * style.photoScale;
+    const share = isLead ? LEAD_PHOTO_SHARE : PHOTO_SHARES[variant] * style.photoScale;
     const photoArea =
       frame.width * frame.height * (columnCount < 3 ? NARROW_PAGE_PHOTO_SHARE : share);
     const maxHeight = Math.min(
@@ -96,11 +97,11 @@ export class ArticleParts {
 
   /** Enlarged text grows with its width, so that its lines stay readable. */
   private getTextScale(width: number, isEnlarged: boolean): number {
-    const { look, figure, target } = this.article;
+    const { variant, figure, target } = this.article;
     const widthEm = width / this.context.bodySize;
     if (target?.kind === 'puzzle') return PUZZLE_TEXT_SCALE;
-    if (look === 'quote') return (this.context.isScreen ? 1.05 : 1.2) + 0.01 * widthEm;
-    if (!isEnlarged || look === 'box' || look === 'note') return 1;
+    if (variant === 'quote') return (this.context.isScreen ? 1.05 : 1.2) + 0.01 * widthEm;
+    if (!isEnlarged || variant === 'box' || variant === 'note') return 1;
     return Math.max(1.1, 0.96 + 0.008 * widthEm) * (this.isLead && !figure ? 1.2 : 1);
   }
 }

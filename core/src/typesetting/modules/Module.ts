@@ -1,4 +1,6 @@
-import { sumBy, type HeightRange } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
+import type { HeightRange } from '../arithmetic';
 import { getAreaPercent, type LayoutContext } from '../LayoutContext';
 import { arrangeTemplate } from './arrangeTemplate';
 import { measureRows } from './Row';

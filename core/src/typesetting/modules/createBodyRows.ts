@@ -26,19 +26,19 @@ const MIN_DEEP_CAP_LENGTH = 130;
 const MAX_UNBROKEN_ROW_COUNT = 4;
 const BLOCK_ICONS: Partial<Record<BlockRole, 'dot' | 'heart'>> = { bullet: 'dot', hearts: 'heart' };
 
-function createBodyStyle(context: LayoutContext, { look }: Article, scale: number): TextStyle {
+function createBodyStyle(context: LayoutContext, { variant }: Article, scale: number): TextStyle {
   const { bodySize, isLargePrint, style } = context;
   if (isLargePrint) return createTextStyle(context, 'body', bodySize);
-  if (look === 'quote') {
+  if (variant === 'quote') {
     const size = bodySize * scale * style.headlineScale;
     return createTextStyle(context, 'quote', size, { align: 'center', leading: 1.22 });
   }
   const isEnlarged = scale > 1;
   const raggedAlign =
-    isEnlarged && look !== 'box' && look !== 'note' ? style.headlineAlign : 'left';
+    isEnlarged && variant !== 'box' && variant !== 'note' ? style.headlineAlign : 'left';
   return createTextStyle(context, 'body', bodySize * scale, {
-    align: look === 'story' && !isEnlarged ? 'justify' : raggedAlign,
-    isHyphenated: look === 'story' && !isEnlarged,
+    align: variant === 'story' && !isEnlarged ? 'justify' : raggedAlign,
+    isHyphenated: variant === 'story' && !isEnlarged,
   });
 }
 

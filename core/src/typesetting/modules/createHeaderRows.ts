@@ -1,4 +1,5 @@
-import { clampValue } from '../arithmetic';
+import { clamp } from 'es-toolkit';
+
 import type { Article } from '../articles/Article';
 import { drawIcon } from '../figures/icons';
 import type { LayoutContext } from '../LayoutContext';
@@ -25,7 +26,7 @@ function getHeadlineSize(context: LayoutContext, article: Article, width: number
   const { bodySize, isLargePrint, isScreen, columnCount, style } = context;
   if (isLargePrint) return bodySize * (isLead && !isScreen ? 1.6 : 1.2);
   const widthEm = width / bodySize;
-  const isMinor = article.look !== 'story' && article.look !== 'picture';
+  const isMinor = article.variant !== 'story' && article.variant !== 'picture';
   if (isMinor) return bodySize * style.headlineScale * (1.08 + 0.012 * widthEm);
   const isPhone = isScreen && columnCount < 3;
   const phoneScale = isLead ? 1 : 0.85;
@@ -40,7 +41,7 @@ function getFitScale(text: string, style: TextStyle, width: number, canGrow: boo
   if (oneLineScale >= MIN_ONE_LINE_SCALE) return Math.min(oneLineScale, canGrow ? MAX_GROWTH : 1);
   const wordWidth = Math.max(...text.split(' ').map((word) => measureLine(word, style)));
   const lengthScale = oneLineScale < 0.36 ? 0.88 : 1;
-  return clampValue((0.97 * width) / wordWidth, MIN_WORD_SCALE, lengthScale);
+  return clamp((0.97 * width) / wordWidth, MIN_WORD_SCALE, lengthScale);
 }
 
 function createHeadlineRows(
@@ -50,18 +51,18 @@ function createHeadlineRows(
   isLead: boolean,
   align: TextStyle['align'],
 ): Row[] {
-  const { headline, icon, look } = article;
+  const { headline, icon, variant } = article;
   if (!headline) return [];
   const role = isLead ? 'leadHeadline' : 'headline';
   const size = getHeadlineSize(context, article, width, isLead);
   const inset = icon ? 1.35 * size : 0;
   const baseStyle = createHeadlineStyle(context, role, size);
-  const canGrow = look === 'story' && !context.isLargePrint;
+  const canGrow = variant === 'story' && !context.isLargePrint;
   const fittedSize = size * getFitScale(headline.text, baseStyle, width - inset, canGrow);
   const style = createHeadlineStyle(context, role, Math.max(context.bodySize, fittedSize), {
     align,
     // Several headline fonts have old-style digits, which make a temperature hard to read.
-    ...(look === 'box' && /^-?\d/.test(headline.text) && { fontId: context.style.fonts.bold }),
+    ...(variant === 'box' && /^-?\d/.test(headline.text) && { fontId: context.style.fonts.bold }),
   });
   const rows = createTextRows(headline, style, width, { inset });
   if (!icon) return rows;
@@ -73,12 +74,12 @@ function createHeadlineRows(
 /** On a screen, a post's byline leaves a square for the reader's heart button. */
 function createBylineRows(
   context: LayoutContext,
-  { byline, target, look }: Article,
+  { byline, target, variant }: Article,
   width: number,
   align: TextStyle['align'],
 ): Row[] {
   const style =
-    look === 'quote'
+    variant === 'quote'
       ? createKickerStyle(context, { align, isHeading: false })
       : createCaptionStyle(context, { align });
   if (!context.isScreen || target?.kind !== 'post') return createTextRows(byline, style, width);
@@ -101,10 +102,10 @@ export function createHeaderRows(
   width: number,
   isLead: boolean,
 ): HeaderRows {
-  const { look, kicker } = article;
+  const { variant, kicker } = article;
   const { bodySize, style, isLargePrint } = context;
-  const storyAlign = look === 'story' || look === 'picture' ? style.headlineAlign : 'left';
-  const align = look === 'quote' && !isLargePrint ? 'center' : storyAlign;
+  const storyAlign = variant === 'story' || variant === 'picture' ? style.headlineAlign : 'left';
+  const align = variant === 'quote' && !isLargePrint ? 'center' : storyAlign;
   const headlineRows = createHeadlineRows(context, article, width, isLead, align);
   const bylineRows = createBylineRows(context, article, width, align);
   const titleRows = [

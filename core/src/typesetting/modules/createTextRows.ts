@@ -1,4 +1,4 @@
-import type { Passage } from '../articles/Article';
+import type { Passage } from '../text/Passage';
 import { FONTS } from '../fonts';
 import type { TapTarget } from '../Page';
 import { breakLines, NO_INDENT, type BrokenLine, type Indent } from '../text/breakLines';

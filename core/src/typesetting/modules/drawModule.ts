@@ -1,4 +1,6 @@
-import { clampValue, EPSILON } from '../arithmetic';
+import { clamp } from 'es-toolkit';
+
+import { EPSILON } from '../arithmetic';
 import type { Article } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
 import type { Rect } from '../Page';
@@ -18,7 +20,7 @@ function fitFigure(context: LayoutContext, template: Template, height: number) {
     const arrangement = arrangeTemplate(context, template, figureHeight);
     const overflow = arrangement.height - height;
     if (overflow <= EPSILON || figureHeight <= minHeight) return { ...arrangement, figureHeight };
-    figureHeight = clampValue(figureHeight - overflow, minHeight, maxHeight);
+    figureHeight = clamp(figureHeight - overflow, minHeight, maxHeight);
   }
 }
 
@@ -51,11 +53,11 @@ export function drawModule(
   const jumpHeight = remainder ? getJumpLineHeight(context) : 0;
   const fit = fitFigure(context, template, rect.height - jumpHeight);
   const { header, columnRows, figureHeight } = fit;
-  const isQuote = article?.look === 'quote';
+  const isQuote = article?.variant === 'quote';
   const x = rect.x + padding.x;
   const y = rect.y + (isQuote ? (rect.height - jumpHeight - fit.height) / 2 : 0);
 
-  if (article?.look === 'box') drawBox(context, builder, rect);
+  if (article?.variant === 'box') drawBox(context, builder, rect);
   if (hasPanel) builder.addRect(x, y, rect.width, fit.height, 'tint');
   if (article?.target) {
     const label = (article.headline ?? article.blocks[0]?.passage ?? article.kicker)?.text ?? '';
@@ -70,7 +72,7 @@ export function drawModule(
     const isCentered = isSideBySide && (hasPanel || isQuote);
     const offset = isCentered ? (fit.height - measureRows(rows)) / 2 : 0;
     drawRows(builder, rows, x + column.x, y + top + offset);
-    if (index > 0 && rows.length > 0 && article?.look !== 'box') {
+    if (index > 0 && rows.length > 0 && article?.variant !== 'box') {
       const ruleX = x + column.x - (context.gutter + HAIRLINE) / 2;
       builder.addRect(ruleX, y + top, HAIRLINE, fit.bodyBottom - top, 'rule');
     }

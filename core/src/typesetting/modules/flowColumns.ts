@@ -1,4 +1,6 @@
-import { EPSILON, sumBy } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
+import { EPSILON } from '../arithmetic';
 import { measureRows, type Row } from './Row';
 
 interface ColumnFill {

@@ -55,7 +55,7 @@ function createTemplate(
 function getSparseness({ article, textLength }: ArticleParts, span: number): number {
   if (article.figure) return 0.1;
   const emptyRatio = Math.max(0, 1 - textLength / (span * FULL_COLUMN_LENGTH));
-  return span * emptyRatio * (article.look === 'story' ? 0.6 : 1.6);
+  return span * emptyRatio * (article.variant === 'story' ? 0.6 : 1.6);
 }
 
 /** Returns the body in page columns, in one wide column, or both ways. */
@@ -70,11 +70,11 @@ function listBodySettings(parts: ArticleParts, span: number, width: number): Bod
     const canEnlarge = width > 20 * context.bodySize && textLength <= MAX_SHORT_LENGTH;
     return [createSetting(1, canEnlarge && !isRunningText)];
   }
-  const isProse = article.look === 'story' || article.look === 'picture';
+  const isProse = article.variant === 'story' || article.variant === 'picture';
   const isLong = textLength > MIN_LONG_LENGTH && !isLead;
   const isSingleColumn =
     span === 1 ||
-    article.look === 'quote' ||
+    article.variant === 'quote' ||
     article.blocks[0]?.kind === 'link' ||
     (context.columnCount === 2 && (!isProse || isLong));
   if (isSingleColumn) return [createSetting(1, false)];
@@ -92,9 +92,9 @@ function listBodySettings(parts: ArticleParts, span: number, width: number): Bod
 
 /** Returns how many of the opening rows stand above the figure. */
 function countHeadRows(parts: ArticleParts, width: number): number {
-  const { figure, look } = parts.article;
+  const { figure, variant } = parts.article;
   if (!figure || figure.kind === 'crossword') return Infinity;
-  const isPhotoFirst = look === 'story' ? parts.context.style.isPhotoFirst : look !== 'box';
+  const isPhotoFirst = variant === 'story' ? parts.context.style.isPhotoFirst : variant !== 'box';
   return figure.kind === 'photos' && isPhotoFirst ? 0 : parts.getHeaderRows(width).title.length;
 }
 
@@ -123,7 +123,7 @@ function listSideBySideTemplates(
   if (textLength > 2 * MAX_SHORT_LENGTH || context.columnCount < 3) return [];
   const maxPanelLength = MAX_PANEL_LENGTH * Math.round(span * (1 - figureWidth / width));
   const hasPanel =
-    textLength <= maxPanelLength && article.look !== 'box' && article.figure?.kind === 'photos';
+    textLength <= maxPanelLength && article.variant !== 'box' && article.figure?.kind === 'photos';
   const x = figureWidth + context.gutter;
   const columnWidth = width - x - (hasPanel ? context.gutter : 0);
   const textRows = addSpaceBefore(parts.getBodyRows(columnWidth, hasPanel), 0.3 * context.bodySize);
@@ -148,7 +148,7 @@ function listInsetTemplates(
   figureWidth: number,
 ): Template[] {
   const { context, article, textLength } = parts;
-  if (article.look === 'quote' || textLength <= MAX_PANEL_LENGTH / 2) return [];
+  if (article.variant === 'quote' || textLength <= MAX_PANEL_LENGTH / 2) return [];
   const figureX = width - figureWidth;
   const columnWidth = getSpanWidth(context, 1, width, span);
   const columns = createColumns(context, span, columnWidth).map(({ x }) => ({
@@ -166,8 +166,8 @@ function listInsetTemplates(
 /** Lists the ways to set an article across `span` page columns. Only the full span always has one. */
 export function listTemplates(parts: ArticleParts, span: number): Template[] {
   const { context, article, textLength, padding } = parts;
-  const { figure, look } = article;
-  const isSmallNote = !figure && look !== 'story' && textLength <= MAX_SHORT_LENGTH;
+  const { figure, variant } = article;
+  const isSmallNote = !figure && variant !== 'story' && textLength <= MAX_SHORT_LENGTH;
   if (context.columnCount === 2 && span === 1 && !isSmallNote) return [];
   const isCrossword = figure?.kind === 'crossword' && !figure.isSolved;
   // One column is too narrow for a crossword that is filled in by pencil.

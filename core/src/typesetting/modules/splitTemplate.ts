@@ -1,4 +1,5 @@
-import { clampValue } from '../arithmetic';
+import { clamp } from 'es-toolkit';
+
 import type { LayoutContext } from '../LayoutContext';
 import { arrangeHeader } from './arrangeTemplate';
 import { fillColumns } from './flowColumns';
@@ -67,7 +68,7 @@ export function splitTemplate(
   const { minHeight = 0, maxHeight = 0 } = figure ?? {};
   const textHeight = MIN_ROWS_PER_COLUMN * 1.5 * context.bodySize + getJumpLineHeight(context);
   const room = height - textHeight - arrangeHeader(context, template, 0).bottom;
-  const figureHeight = clampValue(room, minHeight, (minHeight + maxHeight) / 2);
+  const figureHeight = clamp(room, minHeight, (minHeight + maxHeight) / 2);
   const fittingCount = countFittingRows(context, template, height, figureHeight);
   if (fittingCount === null) return null;
   let rowCount = Math.min(fittingCount, body.length - Math.max(2, minRowCount - 2));

@@ -83,7 +83,7 @@ export class PageSetter {
     const { context, queue } = this;
     const [item] = queue.peekItems(1);
     const hasBanner = context.style.hasBanner && !context.isScreen;
-    if (!hasBanner || item?.article?.look !== 'story') return top;
+    if (!hasBanner || item?.article?.variant !== 'story') return top;
     const { article, section } = item;
     const { x, width } = context.frame;
     this.addAnchors(builder, { item }, top);

@@ -1,4 +1,6 @@
-import { getStretchedHeight, getStretchRatio, sumBy } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
+import { getStretchedHeight, getStretchRatio } from '../arithmetic';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { drawModule } from '../modules/drawModule';
 import type { Rect } from '../Page';
@@ -9,7 +11,7 @@ import { isHeadingBand, type Band, type Placement, type Stack } from './Band';
 export type PlacementListener = (placement: Placement, y: number) => void;
 
 function isBox(placement: Placement | undefined): boolean {
-  return placement?.item.article?.look === 'box';
+  return placement?.item.article?.variant === 'box';
 }
 
 /** Height that photos cannot absorb goes to the boxes, or else into the gaps. */
@@ -34,7 +36,7 @@ function drawStack(
   let y = rect.y;
   placements.forEach((placement, index) => {
     const { item, module } = placement;
-    const isFilling = isBox(placement) || (gapCount === 0 && item.article?.look === 'quote');
+    const isFilling = isBox(placement) || (gapCount === 0 && item.article?.variant === 'quote');
     const height =
       getStretchedHeight(module, ratio) + (isFilling ? slack / Math.max(1, boxCount) : 0);
     onPlacement(placement, y);

@@ -1,4 +1,5 @@
-import { sumBy } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { addPageLink } from '../modules/createEntryRows';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';

@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
+
 import type { IssueContent } from '../../issue/IssueContent';
-import { sumBy } from '../arithmetic';
 import type { Article } from '../articles/Article';
 import { cleanText } from '../articles/createArticle';
 import { getEditionLabel } from '../articles/getTitlePassage';

@@ -52,6 +52,9 @@ export function drawInvitation(
   const textTop = rect.y + (hasArt ? artHeight : 0);
   const y = (textTop + bottom - headlineStyle.lineHeight - bodyStyle.lineHeight) / 2;
   const box = { x: frame.x, y, width: frame.width };
-  builder.addLabel(text.invitation.headline, headlineStyle, box);
-  builder.addLabel(text.invitation.body, bodyStyle, { ...box, y: y + headlineStyle.lineHeight });
+  builder.addLabel(text.callForStories.headline, headlineStyle, box);
+  builder.addLabel(text.callForStories.body, bodyStyle, {
+    ...box,
+    y: y + headlineStyle.lineHeight,
+  });
 }

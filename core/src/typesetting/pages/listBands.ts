@@ -1,4 +1,6 @@
-import { EPSILON, sumBy, type HeightRange } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
+import { EPSILON, type HeightRange } from '../arithmetic';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { getBlankCost, type Module } from '../modules/Module';
 import { splitTemplate } from '../modules/splitTemplate';
@@ -115,7 +117,7 @@ function getMainCost(context: LayoutContext, item: LayoutItem, module: Module): 
   const { columnCount, style } = context;
   const splitCost = module.remainder ? SPLIT_COST[columnCount < 3 ? 'narrow' : 'wide'] : 0;
   const rowCount = module.template.body.length + (module.remainder?.body.length ?? 0);
-  const isLongStory = item.article?.look === 'story' && rowCount >= MIN_LONG_ROW_COUNT;
+  const isLongStory = item.article?.variant === 'story' && rowCount >= MIN_LONG_ROW_COUNT;
   const leadSpan = columnCount === 3 && style.sidebar !== 'none' ? 2 : columnCount;
   const spanError = item.kind === 'lead' ? Math.abs(module.template.span - leadSpan) : 0;
   const narrowness = item.kind === 'lead' && module.template.span < leadSpan ? 2 : 1;
@@ -132,7 +134,7 @@ export function listBands(
   const prefersBoxes = main.item.kind === 'lead' && context.style.sidebar === 'boxes';
   const sideCandidates = others.map(({ item, cost }) => ({
     item,
-    cost: cost + (prefersBoxes && item.article?.look !== 'box' ? SIDEBAR_STORY_COST : 0),
+    cost: cost + (prefersBoxes && item.article?.variant !== 'box' ? SIDEBAR_STORY_COST : 0),
   }));
   const bands: Band[] = [];
   for (let span = context.columnCount; span >= 1; span--) {

@@ -1,4 +1,6 @@
-import { sumBy, takeCheapest } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
+import { takeCheapest } from '../arithmetic';
 import { getAreaPercent, type LayoutContext } from '../LayoutContext';
 import { getBlankCost } from '../modules/Module';
 import { forceSplit } from '../modules/splitTemplate';
@@ -147,7 +149,7 @@ function getLoneLeadCost(
   if (items[0]?.kind !== 'lead' || context.columnCount < 3) return 0;
   const hasSecondStory = items.some(
     (item) =>
-      item.kind === 'article' && item.article?.look === 'story' && !page.items.includes(item),
+      item.kind === 'article' && item.article?.variant === 'story' && !page.items.includes(item),
   );
   return hasSecondStory || context.style.sidebar === 'none' ? 0 : LONE_LEAD_COST;
 }

@@ -1,4 +1,5 @@
-import { sumBy } from '../arithmetic';
+import { sumBy } from 'es-toolkit';
+
 import { FONTS } from '../fonts';
 import type { LineBox, LineElement, TextRun } from '../Page';
 import { canJustify, getTracking } from './justification';

@@ -1,4 +1,4 @@
-import { clampValue } from '../arithmetic';
+import { clamp } from 'es-toolkit';
 
 /** Word spaces, as multiples of their natural width. */
 const MIN_SPACE = 0.75;
@@ -49,5 +49,5 @@ export function getTracking(slack: number, spacesWidth: number, characterCount: 
   if (slack < 0) return Math.min(0, (slack + spacesWidth * (1 - MIN_SPACE)) / characterCount);
   const untrackedSlack = spacesWidth * (UNTRACKED_SPACE - 1);
   const sharedSlack = getStretchLimit(spacesWidth, characterCount, LOOSE_SPACE) - untrackedSlack;
-  return MAX_TRACKING * clampValue((slack - untrackedSlack) / sharedSlack, 0, 1);
+  return MAX_TRACKING * clamp((slack - untrackedSlack) / sharedSlack, 0, 1);
 }

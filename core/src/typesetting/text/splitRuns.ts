@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { FontId } from '../fonts';
 import type { TextRun } from '../Page';
-import { sumBy } from '../arithmetic';
 import { measureText } from './measureText';
 import { estimateFallbackWidth, isEmoji } from './scripts';
 
