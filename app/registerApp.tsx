@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/Services';
 import { handlePush } from '@/state/notifications/handlePush';
 import { getMessageContent } from '@/state/widget/widgetContent';
@@ -11,7 +11,9 @@ import { App } from './App';
 /** Starts the app. Each entry point calls it with its own services. */
 export function registerApp(services: Services): void {
   void SplashScreen.preventAutoHideAsync();
-  services.homeWidget.initialize(getMessageContent('signedOut', getDeviceLocale().language));
+  const { language } = services.getDeviceLocale();
+  void i18n.changeLanguage(language);
+  services.homeWidget.initialize(getMessageContent('signedOut', language));
   services.notifications.setPushHandler((data) => handlePush(services, data));
   registerRootComponent(() => <App services={services} />);
 }

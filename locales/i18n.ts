@@ -1,8 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
-
 import { de } from './de';
 import { en } from './en';
 
@@ -16,7 +14,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, de: { translation: de } },
-  lng: getDeviceLocale().language,
+  lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
   // React Native renders strings as text, never as markup.

@@ -1,9 +1,10 @@
 import type { AuthService } from './AuthService';
 import type { Backend } from './Backend';
-import type { CartoonRenderer } from './CartoonRenderer';
 import type { Billing } from './Billing';
+import type { CartoonRenderer } from './CartoonRenderer';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
+import type { DeviceLocale } from './DeviceLocale';
 import type { Dictation } from './Dictation';
 import type { DraftingModel } from './DraftingModel';
 import type { FileSharing } from './FileSharing';
@@ -35,6 +36,7 @@ export interface DeviceServices {
   dictation: Dictation;
   files: FileStore;
   fileSharing: FileSharing;
+  getDeviceLocale(): DeviceLocale;
   homeWidget: HomeWidget;
   links: LinkSource;
   notifications: Notifications;

@@ -10,9 +10,9 @@ import { LeaveAndDeleteRows } from '@/components/circle-settings/LeaveAndDeleteR
 import { OwnMembershipSection } from '@/components/circle-settings/OwnMembershipSection';
 import { PaperSection } from '@/components/circle-settings/PaperSection';
 import { PeopleSection } from '@/components/circle-settings/PeopleSection';
-import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
 import { AppBar } from '@/components/ui/AppBar';
 import { ListRow } from '@/components/ui/ListRow';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/Section';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
@@ -25,7 +25,7 @@ function CircleSettings(ownCircle: OwnCircle) {
   const isWeekly = !circle.isSpecialEdition;
   return (
     <Screen header={<AppBar title={t('circleSettings.title')} />}>
-      <ConnectionBanner />
+      <OfflineBanner blocksChanges />
       <CircleSummaryCard {...ownCircle} />
       {isEditor && !isWeekly && (
         <RowGroup>

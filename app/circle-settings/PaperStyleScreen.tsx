@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { StylePicker } from '@/components/circles/StylePicker';
-import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
 import { AppBar } from '@/components/ui/AppBar';
 import { Hint } from '@/components/ui/Hint';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
@@ -39,7 +39,7 @@ export function PaperStyleScreen({ route }: StaticScreenProps<{ circleId: string
     <CircleGate circleId={route.params.circleId} title={title} isForEditors>
       {({ circle }) => (
         <Screen header={<AppBar title={title} />}>
-          <ConnectionBanner />
+          <OfflineBanner blocksChanges />
           <Hint icon="information-outline" text={t('circleSettings.style.hint')} />
           <CircleStylePicker circle={circle} />
         </Screen>

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { ScheduleFields } from '@/components/circles/ScheduleFields';
-import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
 import { AppBar } from '@/components/ui/AppBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
 import { useAction } from '@/hooks/data/useAction';
@@ -65,7 +65,7 @@ function ScheduleForm({ circle }: { circle: Circle }) {
         </>
       }
     >
-      <ConnectionBanner />
+      <OfflineBanner blocksChanges />
       <ScheduleFields value={schedule} onChange={setSchedule} />
       <Banner
         icon="newspaper-variant-outline"

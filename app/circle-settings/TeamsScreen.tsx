@@ -6,12 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
-import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
 import { AppBar } from '@/components/ui/AppBar';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/Section';
 import { TextRow } from '@/components/ui/TextRow';
@@ -74,7 +74,7 @@ export function TeamsScreen({ route }: StaticScreenProps<{ circleId: string }>) 
     <CircleGate circleId={route.params.circleId} title={title} isForEditors>
       {({ circle }) => (
         <Screen header={<AppBar title={title} />}>
-          <ConnectionBanner />
+          <OfflineBanner blocksChanges />
           <TeamList circle={circle} />
         </Screen>
       )}

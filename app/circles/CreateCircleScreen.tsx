@@ -16,11 +16,11 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Hint } from '@/components/ui/Hint';
-import type { IconName } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import type { IconName } from '@/constants/IconName';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
@@ -29,7 +29,6 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useNow } from '@/hooks/ui/useNow';
 import { useTextField } from '@/hooks/ui/useTextField';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import { waitForMembership } from '@/state/circles/waitForMembership';
 import { showToast } from '@/state/ui/toastStore';
 
@@ -40,14 +39,10 @@ const KIND_ICONS: Record<CircleKind, IconName> = {
   company: 'briefcase-outline',
 };
 
-function getDefaultSchedule(): Schedule {
-  return { publishWeekday: 0, publishHour: 9, timeZone: getDeviceLocale().timeZone };
-}
-
 export function CreateCircleScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { backend } = useServices();
+  const { backend, getDeviceLocale } = useServices();
   const session = useSession();
   const { formatInstantDate } = useFormatter();
   const language = useLanguage();
@@ -56,7 +51,11 @@ export function CreateCircleScreen() {
   const [circleId] = useState(randomUUID);
   const nameField = useTextField(circleNameSchema);
   const [kind, setKind] = useState<CircleKind>('family');
-  const [schedule, setSchedule] = useState(getDefaultSchedule);
+  const [schedule, setSchedule] = useState<Schedule>(() => ({
+    publishWeekday: 0,
+    publishHour: 9,
+    timeZone: getDeviceLocale().timeZone,
+  }));
   const [chosenStyle, setChosenStyle] = useState<PaperStyleId | null>(null);
   const firstPublishTime = useMemo(() => getNextPublishTime(schedule, now), [schedule, now]);
   useDiscardGuard(nameField.text.trim() !== '');

@@ -3,20 +3,36 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ArchiveScreen } from '../archive/ArchiveScreen';
-import { cartoonScreens } from '../cartoon/cartoonScreens';
-import { circleSettingsScreens } from '../circle-settings/circleSettingsScreens';
-import { circleScreens } from '../circles/circleScreens';
+import { CartoonScreen } from '../cartoon/CartoonScreen';
+import { CircleSettingsScreen } from '../circle-settings/CircleSettingsScreen';
+import { MembersScreen } from '../circle-settings/MembersScreen';
+import { PaperStyleScreen } from '../circle-settings/PaperStyleScreen';
+import { RemovedMembersScreen } from '../circle-settings/RemovedMembersScreen';
+import { ReportsScreen } from '../circle-settings/ReportsScreen';
+import { ScheduleScreen } from '../circle-settings/ScheduleScreen';
+import { TeamScreen } from '../circle-settings/TeamScreen';
+import { TeamsScreen } from '../circle-settings/TeamsScreen';
 import { CirclesScreen } from '../circles/CirclesScreen';
+import { CreateCircleScreen } from '../circles/CreateCircleScreen';
+import { InviteScreen } from '../circles/InviteScreen';
+import { JoinScreen } from '../circles/JoinScreen';
 import { NewsroomScreen } from '../newsroom/NewsroomScreen';
-import { newsroomScreens } from '../newsroom/newsroomScreens';
-import { participationScreens } from '../participation/participationScreens';
-import { planScreens } from '../plans/planScreens';
-import { puzzleScreens } from '../puzzles/puzzleScreens';
-import { readerScreens } from '../reader/readerScreens';
+import { PostPreviewScreen } from '../newsroom/PostPreviewScreen';
+import { WritePostScreen } from '../newsroom/WritePostScreen';
+import { EventsScreen } from '../participation/EventsScreen';
+import { WeeklySetupScreen } from '../participation/WeeklySetupScreen';
+import { PlansScreen } from '../plans/PlansScreen';
+import { YearbookScreen } from '../plans/YearbookScreen';
+import { PuzzlesScreen } from '../puzzles/PuzzlesScreen';
+import { MyPaperScreen } from '../reader/MyPaperScreen';
+import { ReaderScreen } from '../reader/ReaderScreen';
+import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
+import { LicensesScreen } from '../settings/LicensesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
-import { settingsScreens } from '../settings/settingsScreens';
-import { specialEditionScreens } from '../special-edition/specialEditionScreens';
-import { publicScreens } from './publicScreens';
+import { ContributorsScreen } from '../special-edition/ContributorsScreen';
+import { EditionSetupScreen } from '../special-edition/EditionSetupScreen';
+import { GiftScreen } from '../special-edition/GiftScreen';
+import { publicScreens, READER_OPTIONS } from './publicScreens';
 import { TabBar } from './TabBar';
 
 const tabs = createBottomTabNavigator({
@@ -35,17 +51,33 @@ const rootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: tabs,
-    ...cartoonScreens,
-    ...circleScreens,
-    ...circleSettingsScreens,
-    ...newsroomScreens,
-    ...participationScreens,
-    ...planScreens,
+    Cartoon: { screen: CartoonScreen, options: { animation: 'slide_from_bottom' } },
+    CircleSettings: CircleSettingsScreen,
+    Members: MembersScreen,
+    PaperStyle: PaperStyleScreen,
+    RemovedMembers: RemovedMembersScreen,
+    Reports: ReportsScreen,
+    Schedule: ScheduleScreen,
+    Team: TeamScreen,
+    Teams: TeamsScreen,
+    CreateCircle: CreateCircleScreen,
+    Invite: InviteScreen,
+    Join: JoinScreen,
+    WritePost: { screen: WritePostScreen, options: { animation: 'slide_from_bottom' } },
+    PostPreview: PostPreviewScreen,
+    Events: EventsScreen,
+    WeeklySetup: WeeklySetupScreen,
+    Plans: PlansScreen,
+    Yearbook: YearbookScreen,
+    Puzzles: PuzzlesScreen,
+    Reader: { screen: ReaderScreen, options: READER_OPTIONS },
+    MyPaper: { screen: MyPaperScreen, options: READER_OPTIONS },
+    DeleteAccount: DeleteAccountScreen,
+    Licenses: LicensesScreen,
+    EditionSetup: EditionSetupScreen,
+    Contributors: ContributorsScreen,
+    Gift: GiftScreen,
     ...publicScreens,
-    ...puzzleScreens,
-    ...readerScreens,
-    ...settingsScreens,
-    ...specialEditionScreens,
   },
 });
 

@@ -5,8 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/constants/IconName';
 import { MAX_CONTENT_WIDTH, RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/context/ThemeContext';
 import { useStartPost } from '@/hooks/drafts/useStartPost';

@@ -1,6 +1,8 @@
-import { READER_OPTIONS } from '../reader/readerOptions';
 import { SampleIssueScreen } from '../reader/SampleIssueScreen';
 import { PrivacyScreen } from '../settings/PrivacyScreen';
+
+/** Only a swipe from the edge goes back, because a swipe anywhere else turns the page. */
+export const READER_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Screens that also open without a sign-in, so they cannot use the session. */
 export const publicScreens = {

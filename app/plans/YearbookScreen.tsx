@@ -18,8 +18,8 @@ import { Screen } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useServices } from '@/context/ServicesContext';
 import { useNow } from '@/hooks/ui/useNow';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 
 function getYear(instant: number, { timeZone }: Circle): number {
   return Number(getLocalTime(instant, timeZone).date.slice(0, 4));
@@ -32,6 +32,7 @@ function listYears(circle: Circle, latestYear: number): number[] {
 }
 
 function Yearbook({ circle }: { circle: Circle }) {
+  const { getDeviceLocale } = useServices();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountSection } from '@/components/settings/AccountSection';
-import { ConnectionBanner } from '@/components/settings/ConnectionBanner';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { NotificationSection } from '@/components/settings/NotificationSection';
 import { ProfileSection } from '@/components/settings/ProfileSection';
 import { AppText } from '@/components/ui/AppText';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useUser } from '@/hooks/account/useUser';
@@ -18,7 +18,7 @@ export function SettingsScreen() {
   const version = Constants.expoConfig?.version;
   return (
     <Screen header={<TabHeader title={t('common.tabs.Settings')} />}>
-      <ConnectionBanner />
+      <OfflineBanner blocksChanges />
       {user && <ProfileSection user={user} />}
       {user && <NotificationSection user={user} />}
       <DisplaySection />

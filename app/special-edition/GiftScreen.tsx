@@ -27,12 +27,11 @@ import { useCallable } from '@/hooks/data/useCallable';
 import { useRetryOnReconnect } from '@/hooks/data/useRetryOnReconnect';
 import { usePdfDelivery, type Delivery } from '@/hooks/issues/usePdfDelivery';
 import { useFormatter } from '@/hooks/ui/useFormatter';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 function Gift({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
-  const { backend, textSharing } = useServices();
+  const { backend, textSharing, getDeviceLocale } = useServices();
   const { formatInstantDate } = useFormatter();
   const { deliverPdf } = usePdfDelivery();
   const { id: circleId, name, honoree, openIssue } = circle;

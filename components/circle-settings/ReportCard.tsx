@@ -3,12 +3,13 @@ import type { ReportedItem } from '@inkfold/core/removal/groupReports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { AppText } from '../ui/AppText';
 import { TouchableCard } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
 

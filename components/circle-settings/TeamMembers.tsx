@@ -14,11 +14,11 @@ import { useErrorToast } from '@/hooks/ui/useErrorToast';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { getTeamMembersSource } from '@/services/queries/moderationSources';
 
-import { ConnectionBanner } from '../settings/ConnectionBanner';
 import { AppText } from '../ui/AppText';
 import { GroupedListItem } from '../ui/GroupedListItem';
 import { IconButton } from '../ui/IconButton';
 import { LoadingState } from '../ui/LoadingState';
+import { OfflineBanner } from '../ui/OfflineBanner';
 import { useContentStyle } from '../ui/Screen';
 import { RowGroup } from '../ui/Section';
 import { SheetRow } from '../ui/SheetRow';
@@ -53,7 +53,7 @@ export function TeamMembers({ team, nameRow, deleteRow }: TeamMembersProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap="lg" style={styles.header}>
-          <ConnectionBanner />
+          <OfflineBanner blocksChanges />
           <RowGroup>
             {nameRow}
             <SheetRow title={t('circleSettings.teams.addMember')} icon="account-plus-outline">

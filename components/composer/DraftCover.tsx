@@ -3,13 +3,14 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
 
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';
 import { MiniaturePaper } from '../circles/MiniaturePaper';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { DraftThumbnail } from './DraftThumbnail';
 
 const COVER_WIDTH = 168;

@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { useSession } from '@/context/SessionContext';
 import { useDraftPhotoUri, useDraftValue } from '@/hooks/drafts/useDrafts';
 
-import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 interface PhotoActionsProps {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/IconName';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
@@ -9,7 +10,7 @@ import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import type { DraftPhoto } from '@/state/drafts/Draft';
 
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { DraftThumbnail } from './DraftThumbnail';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import type { IconName } from '@/constants/IconName';
 import { SPACING } from '@/constants/layout';
 import { useOpenCircle } from '@/hooks/circles/useOpenCircle';
 import { useDraftStatus, useDraftValue } from '@/hooks/drafts/useDrafts';
@@ -16,7 +17,6 @@ import type { DraftStatus } from '@/state/drafts/getDraftStatus';
 import { AppBar } from '../ui/AppBar';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import type { IconName } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
 import { DraftCover } from './DraftCover';
 import { DraftNotice } from './DraftNotice';

@@ -1,6 +1,6 @@
 import type { PostKind } from '@inkfold/core/documents/post';
 
-import type { IconName } from '../ui/Icon';
+import type { IconName } from '@/constants/IconName';
 
 export const POST_KIND_ICONS: Record<PostKind, IconName> = {
   story: 'text',

@@ -1,8 +1,9 @@
 import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { TONES, type Tone } from '@/components/ui/tones';
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/constants/IconName';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { TONES, type Tone } from '@/constants/tones';
 import { createThemedStyles, useColors } from '@/context/ThemeContext';
 
 interface OptionButtonProps {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/constants/IconName';
+import type { Tone } from '@/constants/tones';
 import type { PurchaseStatus } from '@/state/plans/PurchaseFlow';
 
 import { Banner } from '../ui/Banner';
-import type { IconName } from '../ui/Icon';
-import type { Tone } from '../ui/tones';
 
 type NoticeStatus = Exclude<PurchaseStatus, 'purchased'>;
 

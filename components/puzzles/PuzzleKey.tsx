@@ -2,8 +2,9 @@ import * as Haptics from 'expo-haptics';
 import { useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/constants/IconName';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADIUS, SHADOWS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 

@@ -2,11 +2,12 @@ import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useServices } from '@/context/ServicesContext';
 import { useColors } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
 import type { Delivery } from '@/hooks/issues/usePdfDelivery';
 import { usePaperExport, type ExportState } from '@/hooks/reader/usePaperExport';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 
 import { AppText } from '../ui/AppText';
@@ -17,7 +18,6 @@ import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
-import type { PageCapture } from './OffscreenPageRenderer';
 
 interface ExportSheetProps {
   isOpen: boolean;
@@ -58,6 +58,7 @@ export function ExportSheet({
   onShowPrintPages,
   onClose,
 }: ExportSheetProps) {
+  const { getDeviceLocale } = useServices();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { state, exportPaper, resetExport } = usePaperExport(paper, stage);

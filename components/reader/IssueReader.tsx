@@ -40,7 +40,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const { backend } = useServices();
   const { issues, selection } = useSession();
   const loadPhoto = useStoredPhotoLoader(circleId);
-  const memory = usePositionStore(circle.id, issueId);
+  const positionStore = usePositionStore(circle.id, issueId);
   const hiddenItems = useHiddenItems(circleId);
   const expiry = usePhotoExpiry(circle, issue.publishAt);
   const isSaved = useStore(issues.storage.records, (records) => records[issueId]?.hasAllPhotos);
@@ -90,7 +90,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
         hasExpiredPhotos: expiry?.isExpired ?? false,
         requestPdf: (options) => backend.call(getIssuePdfContract, { ...options, issueId }),
       }}
-      memory={memory}
+      positionStore={positionStore}
       notice={
         shownExpiry?.isImminent && (
           <ReaderNotice icon="clock-outline" message={shownExpiry.title} onPress={openPlans} />

@@ -30,7 +30,7 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
   const navigation = useNavigation();
   const { backend } = useServices();
   const { photos } = useSession();
-  const memory = usePositionStore(null, `myPaper.${content.date}`);
+  const positionStore = usePositionStore(null, `myPaper.${content.date}`);
   const [selection, setSelection] = useState<{ circleId?: string; item: ItemReference | null }>({
     item: null,
   });
@@ -72,7 +72,7 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
         loadPhoto,
         requestPdf: (options) => backend.call(getMyPaperPdfContract, options),
       }}
-      memory={memory}
+      positionStore={positionStore}
       notice={notice}
       onPressItem={selectItem}
       onPressPuzzle={openSudoku}

@@ -5,13 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
+import type { PageCapture } from '@/state/reader/PageCapture';
 
 import { PageCanvas } from '../newspaper/PageCanvas';
-
-export interface PageCapture {
-  /** Resolves to a JPEG of `page`, taken after its photos are displayed. Capture one page at a time. */
-  capturePage(page: Page, palette: Palette, result: 'base64' | 'tmpfile'): Promise<string>;
-}
 
 interface CaptureRequest {
   id: number;

@@ -1,9 +1,9 @@
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { useMemo } from 'react';
 
+import { useServices } from '@/context/ServicesContext';
 import { useLazyLayout } from '@/hooks/reader/useLazyLayout';
 import { usePageCounter } from '@/hooks/reader/usePageCounter';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import type { Paper } from '@/state/reader/Paper';
 
 import { PageView } from '../newspaper/PageView';
@@ -12,6 +12,7 @@ import { ZoomViewer } from './ZoomViewer';
 
 /** The pages as they come out of the printer. */
 export function PrintPagesViewer({ paper, onClose }: { paper: Paper; onClose(): void }) {
+  const { getDeviceLocale } = useServices();
   const { content, hasExpiredPhotos, loadPhoto } = paper;
   const getPageCounter = usePageCounter();
   const palette = useMemo(() => getPalette(content.style, 'print'), [content.style]);

@@ -12,18 +12,19 @@ import { useColorScheme } from '@/context/ThemeContext';
 import type { Delivery } from '@/hooks/issues/usePdfDelivery';
 import { useClippingShare } from '@/hooks/reader/useClippingShare';
 import { usePageCounter } from '@/hooks/reader/usePageCounter';
-import { usePageNavigation, type PositionMemory } from '@/hooks/reader/usePageNavigation';
+import { usePageNavigation, type PositionStore } from '@/hooks/reader/usePageNavigation';
 import { useReadAloud } from '@/hooks/reader/useReadAloud';
 import { useScreenLayout } from '@/hooks/reader/useScreenLayout';
 import { useViewSize } from '@/hooks/ui/useViewSize';
 import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
+import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 
 import { AppBar } from '../ui/AppBar';
 import { IconButton } from '../ui/IconButton';
 import { ExportSheet } from './ExportSheet';
 import { getTappedPhotos } from './getTappedPhotos';
-import { OffscreenPageRenderer, type PageCapture } from './OffscreenPageRenderer';
+import { OffscreenPageRenderer } from './OffscreenPageRenderer';
 import { PageOverview } from './PageOverview';
 import { PageSkeleton } from './PageSkeleton';
 import { PhotoViewer } from './PhotoViewer';
@@ -40,7 +41,7 @@ type Overlay = { kind: 'overview' | 'printPages' } | { kind: 'photo'; photo: Pho
 /** Keep the callbacks stable: a new one renders the three mounted pages again. */
 interface ReaderProps {
   paper: Paper;
-  memory?: PositionMemory;
+  positionStore?: PositionStore;
   /** A `ReaderNotice`. */
   notice?: ReactNode;
   menuItems?: MenuItem[];
@@ -54,7 +55,7 @@ interface ReaderProps {
 /** The whole reading screen. It needs no session. */
 export function Reader({
   paper,
-  memory,
+  positionStore,
   notice,
   menuItems = [],
   onPressItem,
@@ -76,7 +77,7 @@ export function Reader({
   const [size, handleLayout] = useViewSize();
   const { visible, showPage, showAnchor, showText } = usePageNavigation(
     useScreenLayout(paper, size),
-    memory,
+    positionStore,
   );
   const { player, status, passageId } = useReadAloud(content, showText);
   const styleId = visible?.layout.options.style ?? content.style;

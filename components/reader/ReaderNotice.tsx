@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
 
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 interface ReaderNoticeProps {

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { RADIUS, SPACING } from '@/constants/layout';
 
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 interface ToolbarButtonProps {

@@ -5,12 +5,12 @@ import {
 } from '@inkfold/core/documents/user';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/constants/IconName';
 import { useUpdateUser } from '@/hooks/account/useUpdateUser';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 
 import { Banner } from '../ui/Banner';
-import type { IconName } from '../ui/Icon';
 import { RowGroup, Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { IconName } from '@/constants/IconName';
+
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 
 interface PrivacyCardProps {

@@ -2,11 +2,11 @@ import { occasionSchema, type Occasion } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/constants/IconName';
 import type { EditionFormState } from '@/hooks/special-edition/useEditionForm';
 
 import { Chip } from '../ui/Chip';
 import { Hint } from '../ui/Hint';
-import type { IconName } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';

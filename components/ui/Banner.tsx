@@ -1,14 +1,15 @@
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { TONES, type Tone } from '@/constants/tones';
 import { useColors } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Column, Row } from './Stack';
-import { TONES, type Tone } from './tones';
 
 interface BannerProps {
   message: string;

@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/IconName';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant =

@@ -1,10 +1,11 @@
 import * as Haptics from 'expo-haptics';
 
+import type { IconName } from '@/constants/IconName';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ChipProps {

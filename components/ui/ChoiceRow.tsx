@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { matchesSearch } from '@/locales/matchesSearch';
 
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';

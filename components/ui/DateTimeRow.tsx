@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/constants/IconName';
 import { useServices } from '@/context/ServicesContext';
 import { useColorScheme } from '@/context/ThemeContext';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { DateTimePickerProps } from '@/services/NativeViews';
 
 import { Button } from './Button';
-import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 

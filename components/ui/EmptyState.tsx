@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { PaperIllustration } from './PaperIllustration';
 import { Column } from './Stack';
 

@@ -1,7 +1,8 @@
 import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/IconName';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Stack';
 
 interface HintProps {

@@ -3,10 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
 import ICON_PATHS from '@/constants/generated/iconPaths.json';
+import type { IconName } from '@/constants/IconName';
 import { useColors } from '@/context/ThemeContext';
-
-/** To use a new Material Design icon, write its name in the code and run `npm run icons`. */
-export type IconName = keyof typeof ICON_PATHS;
 
 interface IconProps {
   name: IconName;

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/IconName';
 import { MIN_TARGET_SIZE, RADIUS } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { APP_FONTS } from '@/constants/fonts';
+import type { IconName } from '@/constants/IconName';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 
 const LINE_WIDTHS = ['100%', '100%', '100%', '100%', '62%'] as const;

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { TONES, type Tone } from '@/constants/tones';
 import { useColors } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Stack';
-import { TONES, type Tone } from './tones';
 
 interface PillProps {
   label: string;

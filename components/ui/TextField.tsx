@@ -2,6 +2,7 @@ import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import type { IconName } from '@/constants/IconName';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
@@ -9,7 +10,7 @@ import { createThemedStyles, useColors, useColorScheme } from '@/context/ThemeCo
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { IsInSheetContext } from './Sheet';
 import { Column, Row } from './Stack';
 

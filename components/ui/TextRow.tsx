@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import type { IconName } from '@/constants/IconName';
 import { useAction } from '@/hooks/data/useAction';
 import { useTextField } from '@/hooks/ui/useTextField';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
-import type { IconName } from './Icon';
 import { SheetRow } from './SheetRow';
 import { TextField } from './TextField';
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import { viewCapture } from '@/services/device/viewCapture';
 import type { DeviceServices } from '@/services/Services';
 
@@ -25,6 +26,7 @@ export function createPreviewServices(): DeviceServices {
     dictation: browserDictation,
     files: browserFileStore,
     fileSharing: browserFileSharing,
+    getDeviceLocale,
     homeWidget: {
       initialize() {},
       setContent: async ({ photoBase64, ...content }) =>

@@ -4,12 +4,11 @@ import { useRef } from 'react';
 
 import { useDeviceStore } from '@/context/DeviceStoreContext';
 import { useServices } from '@/context/ServicesContext';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 
 import { useLanguage } from '../ui/useLanguage';
 
 export function useSignIn() {
-  const { auth, backend } = useServices();
+  const { auth, backend, getDeviceLocale } = useServices();
   const deviceStore = useDeviceStore();
   const language = useLanguage();
   // A code works once, so a retry after a failed sign-in must reuse its token.

@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 
 import { useLanguage } from '../ui/useLanguage';
 import { useUser } from './useUser';
 
 /** Keeps the language and the time zone of the user's pushes equal to those of this phone. */
 export function useUserLocaleSync(): void {
-  const { database } = useServices();
+  const { database, getDeviceLocale } = useServices();
   const { data: user, isConfirmed } = useUser();
   const language = useLanguage();
 

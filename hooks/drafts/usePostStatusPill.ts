@@ -2,8 +2,8 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/ui/Icon';
-import type { Tone } from '@/components/ui/tones';
+import type { IconName } from '@/constants/IconName';
+import type { Tone } from '@/constants/tones';
 import type { DraftStatus } from '@/state/drafts/getDraftStatus';
 
 import { useFormatter } from '../ui/useFormatter';

@@ -4,8 +4,8 @@ import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import type { RefObject } from 'react';
 import { PixelRatio } from 'react-native';
 
-import type { PageCapture } from '@/components/reader/OffscreenPageRenderer';
 import { useServices } from '@/context/ServicesContext';
+import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 
 import { useToastAction } from '../data/useToastAction';

@@ -10,14 +10,14 @@ export interface VisiblePage {
   pageIndex: number;
 }
 
-export interface PositionMemory {
+export interface PositionStore {
   initialPosition: ReadingPosition | undefined;
   savePosition(position: ReadingPosition): void;
 }
 
 /** Tracks the visible page. The previous one stays visible until a new layout has reached the same text. */
-export function usePageNavigation(layout: PageLayout | undefined, memory?: PositionMemory) {
-  const [target, setTarget] = useState<Partial<PageTarget>>(memory?.initialPosition ?? {});
+export function usePageNavigation(layout: PageLayout | undefined, positionStore?: PositionStore) {
+  const [target, setTarget] = useState<Partial<PageTarget>>(positionStore?.initialPosition ?? {});
   const [visible, setVisible] = useState<VisiblePage>();
   const visibleIndex = visible?.pageIndex ?? 0;
   const pageIndex = useMemo(
@@ -33,7 +33,7 @@ export function usePageNavigation(layout: PageLayout | undefined, memory?: Posit
   const savePosition = useEffectEvent(() => {
     if (!visible) return;
     const { text } = createPageTarget(visible.layout, visible.pageIndex);
-    memory?.savePosition({ text, pageIndex: visible.pageIndex });
+    positionStore?.savePosition({ text, pageIndex: visible.pageIndex });
   });
   useEffect(() => savePosition(), [visiblePage]);
 

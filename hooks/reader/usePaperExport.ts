@@ -7,9 +7,8 @@ import type { Page } from '@inkfold/core/typesetting/Page';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 
-import type { PageCapture } from '@/components/reader/OffscreenPageRenderer';
 import { useServices } from '@/context/ServicesContext';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 import { startLayout } from '@/state/reader/startLayout';
 
@@ -31,6 +30,7 @@ function layoutInSlices(content: IssueContent, options: LayoutOptions): Promise<
 
 /** Shares or prints the server's PDF. Where the server cannot be reached, it captures the print pages on the phone. */
 export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null>) {
+  const { getDeviceLocale } = useServices();
   const { fileSharing } = useServices();
   const { deliverLocalPdf } = usePdfDelivery();
   const [state, setState] = useState<ExportState>({ status: 'idle' });

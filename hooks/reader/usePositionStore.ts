@@ -1,9 +1,9 @@
 import { useSession } from '@/context/SessionContext';
 import { getReadingPosition, saveReadingPosition } from '@/state/reader/readingPositionStore';
 
-import type { PositionMemory } from './usePageNavigation';
+import type { PositionStore } from './usePageNavigation';
 
-export function usePositionStore(circleId: string | null, paperId: string): PositionMemory {
+export function usePositionStore(circleId: string | null, paperId: string): PositionStore {
   const { readingPositions } = useSession();
   return {
     initialPosition: getReadingPosition(readingPositions, paperId),

@@ -6,7 +6,7 @@ import { getEditionDateRange } from '@inkfold/core/time/getEditionDateRange';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
+import { useServices } from '@/context/ServicesContext';
 
 import { useLanguage } from '../ui/useLanguage';
 import { useNow } from '../ui/useNow';
@@ -31,6 +31,7 @@ const optionalNameSchema = circleNameSchema.catch('');
 
 /** Holds the special-edition form, filled from `circle` or empty with null. */
 export function useEditionForm(circle: Circle | null) {
+  const { getDeviceLocale } = useServices();
   const { t } = useTranslation();
   const now = useNow();
   const appLanguage = useLanguage();

@@ -10,7 +10,7 @@ import { useLanguage } from '../ui/useLanguage';
 
 /** Updates the widget on a new issue, a revision, a report, and the end of a membership. */
 export function useWidgetSync(): void {
-  const { files, homeWidget } = useServices();
+  const services = useServices();
   const { photos } = useSession();
   const language = useLanguage();
   const { data: circles, isConfirmed } = useCircles();
@@ -21,11 +21,11 @@ export function useWidgetSync(): void {
     // The stored copy can be older than what a background push has put into the widget.
     if (!circles || !isConfirmed) return;
     let isCurrent = true;
-    loadWidgetContent({ files, photos }, circle, hiddenItems, language)
-      .then((content) => (isCurrent ? homeWidget.setContent(content) : undefined))
+    loadWidgetContent({ ...services, photos }, circle, hiddenItems, language)
+      .then((content) => (isCurrent ? services.homeWidget.setContent(content) : undefined))
       .catch((error: unknown) => console.warn('Updating the widget failed', error));
     return () => {
       isCurrent = false;
     };
-  }, [circles, circle, hiddenItems, isConfirmed, files, homeWidget, photos, language]);
+  }, [circles, circle, hiddenItems, isConfirmed, services, photos, language]);
 }

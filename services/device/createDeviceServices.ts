@@ -9,6 +9,7 @@ import { dictation } from './dictation';
 import { draftingModel } from './draftingModel';
 import { fileSharing } from './fileSharing';
 import { fileStore } from './fileStore';
+import { getDeviceLocale } from './getDeviceLocale';
 import { linkSource } from './linkSource';
 import { locationSource } from './locationSource';
 import { nativeViews } from './nativeViews';
@@ -27,6 +28,7 @@ export function createDeviceServices(): DeviceServices {
     dictation,
     files: fileStore,
     fileSharing,
+    getDeviceLocale,
     homeWidget,
     links: linkSource,
     notifications,

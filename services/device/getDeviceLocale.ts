@@ -1,16 +1,7 @@
 import { getPaperSize } from '@inkfold/core/getPaperSize';
-import type { Language, PaperSize } from '@inkfold/core/primitives';
 import { getCalendars, getLocales } from 'expo-localization';
 
-export interface DeviceLocale {
-  /** The first of the phone's languages that the app speaks. */
-  language: Language;
-  /** ISO 3166-1 alpha-2. */
-  regionCode: string | null;
-  timeZone: string;
-  uses24HourClock: boolean | null;
-  paperSize: PaperSize;
-}
+import type { DeviceLocale } from '../DeviceLocale';
 
 export function getDeviceLocale(): DeviceLocale {
   const locales = getLocales();

@@ -2,7 +2,6 @@ import { circleSchema } from '@inkfold/core/documents/circle';
 import type { PushData } from '@inkfold/core/pushData';
 
 import type { AuthService } from '@/services/AuthService';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
 import { getOwnReportsSpec } from '@/services/queries/participationSources';
 import type { Services } from '@/services/Services';
 
@@ -23,7 +22,7 @@ async function getUserId(auth: AuthService): Promise<string | null> {
 
 /** Runs for each incoming push, possibly without any UI, and puts a new issue into the widget. */
 export async function handlePush(services: Services, { kind, circleId }: PushData): Promise<void> {
-  const { auth, database, files, homeWidget, storage } = services;
+  const { auth, database, getDeviceLocale, homeWidget, storage } = services;
   const userId = await getUserId(auth);
   const language =
     (await loadDeviceStore(storage)).getState().language ?? getDeviceLocale().language;
@@ -37,6 +36,6 @@ export async function handlePush(services: Services, { kind, circleId }: PushDat
   const reports = await database.listDocuments(getOwnReportsSpec(circleId, userId));
   const hiddenItems = listHiddenItems(reports, []);
   const photos = new PhotoCache(services, userId);
-  const content = await loadWidgetContent({ files, photos }, circle, hiddenItems, language);
+  const content = await loadWidgetContent({ ...services, photos }, circle, hiddenItems, language);
   if ((await getUserId(auth)) === userId) await homeWidget.setContent(content);
 }

@@ -7,17 +7,16 @@ import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 
 import { createFormatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';
-import { getDeviceLocale } from '@/services/device/getDeviceLocale';
-import type { FileStore } from '@/services/FileStore';
+import type { DeviceLocale } from '@/services/DeviceLocale';
 import type { WidgetContent } from '@/services/HomeWidget';
+import type { Services } from '@/services/Services';
 
 import { redactCover } from '../participation/redactCover';
 import type { PhotoCache } from '../photos/PhotoCache';
 
 const PHOTO_SIZE = 520;
 
-interface PhotoSources {
-  files: FileStore;
+interface WidgetSources extends Pick<Services, 'files' | 'getDeviceLocale'> {
   photos: PhotoCache;
 }
 
@@ -44,11 +43,10 @@ export function getMessageContent(
 
 function formatNextPublication(
   { openIssue, isSpecialEdition }: Circle,
-  language: Language,
+  device: DeviceLocale,
 ): string {
   if (!openIssue) return '';
-  const t = i18n.getFixedT(language);
-  const device = { ...getDeviceLocale(), language };
+  const t = i18n.getFixedT(device.language);
   const formatter = createFormatter(t, device);
   const time = isSpecialEdition
     ? formatter.formatInstantDate(openIssue.publishAt)
@@ -58,7 +56,7 @@ function formatNextPublication(
 
 /** Returns '' on failure, because the text must update even if the photo cannot be downloaded. */
 async function loadLeadPhoto(
-  { files, photos }: PhotoSources,
+  { files, photos }: WidgetSources,
   circleId: string,
   { key }: Photo,
 ): Promise<string> {
@@ -73,7 +71,7 @@ async function loadLeadPhoto(
 }
 
 export async function loadWidgetContent(
-  sources: PhotoSources,
+  sources: WidgetSources,
   circle: Circle | undefined,
   hiddenItems: RedactionTarget[],
   language: Language,
@@ -81,7 +79,7 @@ export async function loadWidgetContent(
   const emptyContent = getMessageContent('noCircle', language);
   if (!circle) return emptyContent;
   const t = i18n.getFixedT(language);
-  const nextPublication = formatNextPublication(circle, language);
+  const nextPublication = formatNextPublication(circle, { ...sources.getDeviceLocale(), language });
   const issue = circle.latestIssue;
   if (!issue) {
     const headline = t('device.widget.firstIssue');

@@ -82,6 +82,13 @@ export function createTestServices(userId = 'anna') {
       shareFile: jest.fn(async () => {}),
       printFile: jest.fn(async () => {}),
     },
+    getDeviceLocale: () => ({
+      language: 'en',
+      regionCode: 'GB',
+      timeZone: 'Europe/Berlin',
+      uses24HourClock: true,
+      paperSize: 'a4',
+    }),
     homeWidget: { initialize: jest.fn(), setContent: jest.fn(async () => {}) },
     links: createLinks(),
     notifications: new FakeNotifications(),

@@ -1,4 +1,4 @@
-import type { ColorName } from '@/constants/colors';
+import type { ColorName } from './colors';
 
 export const TONES = {
   neutral: { text: 'primary', fill: 'tint' },

@@ -1,9 +1,0 @@
-import { CreateCircleScreen } from './CreateCircleScreen';
-import { InviteScreen } from './InviteScreen';
-import { JoinScreen } from './JoinScreen';
-
-export const circleScreens = {
-  CreateCircle: CreateCircleScreen,
-  Invite: InviteScreen,
-  Join: JoinScreen,
-};

@@ -1,4 +1,0 @@
-import { EventsScreen } from './EventsScreen';
-import { WeeklySetupScreen } from './WeeklySetupScreen';
-
-export const participationScreens = { Events: EventsScreen, WeeklySetup: WeeklySetupScreen };

@@ -1,4 +1,0 @@
-import { PlansScreen } from './PlansScreen';
-import { YearbookScreen } from './YearbookScreen';
-
-export const planScreens = { Plans: PlansScreen, Yearbook: YearbookScreen };

@@ -1,3 +1,0 @@
-import { PuzzlesScreen } from './PuzzlesScreen';
-
-export const puzzleScreens = { Puzzles: PuzzlesScreen };

@@ -1,4 +1,0 @@
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { LicensesScreen } from './LicensesScreen';
-
-export const settingsScreens = { DeleteAccount: DeleteAccountScreen, Licenses: LicensesScreen };

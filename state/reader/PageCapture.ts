@@ -1,0 +1,7 @@
+import type { Page } from '@inkfold/core/typesetting/Page';
+import type { Palette } from '@inkfold/core/typesetting/paperStyles';
+
+export interface PageCapture {
+  /** Resolves to a JPEG of `page`, taken after its photos are displayed. Capture one page at a time. */
+  capturePage(page: Page, palette: Palette, result: 'base64' | 'tmpfile'): Promise<string>;
+}
