@@ -1,7 +1,7 @@
 import { circleSchema } from '@inkfold/core/documents/circle';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { listDocuments } from '../functions/src/shared/documents';
+import { listDocuments } from '../functions/src/database/documents';
 
 /** Moves the cutoff of every open issue to now, or only that of the circle `circleId`. */
 export async function makeIssuesDue(firestore: Firestore, circleId?: string): Promise<void> {

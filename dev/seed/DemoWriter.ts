@@ -13,8 +13,8 @@ import { idSchema } from '@inkfold/core/primitives';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
 import { getEmailHash } from '../../functions/src/auth/signInState';
-import { publishIssueTask } from '../../functions/src/publication/publicationTasks';
-import { requireDocument } from '../../functions/src/shared/documents';
+import { publishIssueTask } from '../../functions/src/publication/publishIssue';
+import { requireDocument } from '../../functions/src/database/documents';
 import type { LocalBackend } from '../LocalBackend';
 import type { DemoPost } from './DemoPaper';
 import { renderScene, type SceneName } from './scenes/renderScene';

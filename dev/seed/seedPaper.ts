@@ -9,7 +9,7 @@ import { getDefaultStyle } from '@inkfold/core/plans/entitlements';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 import dayjs from 'dayjs';
 
-import { requireDocument } from '../../functions/src/shared/documents';
+import { requireDocument } from '../../functions/src/database/documents';
 import { createFakeReceipt } from '../fakes/fakeReceipt';
 import type { DemoPaper, DemoWeek } from './DemoPaper';
 import type { DemoWriter } from './DemoWriter';

@@ -3,8 +3,10 @@ import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createCircleFunctions } from './circles/createCircleFunctions';
 import { createLinkFunctions } from './links/createLinkFunctions';
 import { createMediaFunctions } from './media/createMediaFunctions';
+import { createParticipationFunctions } from './participation/createParticipationFunctions';
 import { createPdfFunctions } from './pdf/createPdfFunctions';
 import { createPublicationFunctions } from './publication/createPublicationFunctions';
+import { createReminderFunctions } from './reminders/createReminderFunctions';
 import { createRemovalFunctions } from './removal/createRemovalFunctions';
 import type { FunctionServices } from './services/FunctionServices';
 
@@ -16,8 +18,10 @@ export function createFunctions(services: FunctionServices) {
     ...createCircleFunctions(services),
     ...createLinkFunctions(services),
     ...createMediaFunctions(services),
+    ...createParticipationFunctions(services),
     ...createPdfFunctions(services),
     ...createPublicationFunctions(services),
+    ...createReminderFunctions(services),
     ...createRemovalFunctions(services),
   };
 }

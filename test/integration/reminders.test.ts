@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@inkfold/core/time/durations';
 
-import { remindMembers } from '../../functions/src/publication/remindMembers';
+import { remindMembers } from '../../functions/src/reminders/remindMembers';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from '../support/documents';
 import {

@@ -6,8 +6,8 @@ import { listStories } from '@inkfold/core/issue/IssueContent';
 
 import { runFunction } from '../../dev/runFunction';
 import { publishIssue } from '../../functions/src/publication/publishIssue';
-import { readIssueContent } from '../../functions/src/publication/readIssueContent';
-import { requireDocument } from '../../functions/src/shared/documents';
+import { readIssueContent } from '../../functions/src/issues/issueParts';
+import { requireDocument } from '../../functions/src/database/documents';
 
 export async function readData(backend, path) {
   return (await backend.services.firestore.doc(path).get()).data();

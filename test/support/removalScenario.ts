@@ -1,8 +1,8 @@
 import { issueSchema } from '@inkfold/core/documents/issue';
 
 import { getRenditionKey } from '../../functions/src/media/mediaKeys';
-import { readIssueContent } from '../../functions/src/publication/readIssueContent';
-import { requireDocument } from '../../functions/src/shared/documents';
+import { readIssueContent } from '../../functions/src/issues/issueParts';
+import { requireDocument } from '../../functions/src/database/documents';
 import { createTestBackend } from './createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from './documents';
 import { publishOpenIssue, readCircle, writeMessage } from './publication';

@@ -8,8 +8,8 @@ import { FieldValue, type DocumentReference, type Firestore } from 'firebase-adm
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { listDocuments } from '../database/documents';
 import type { DeviceToken, PushService } from '../services/PushService';
-import { listDocuments } from '../shared/documents';
 import { splitIntoChunks } from '../shared/splitIntoChunks';
 import type { PushMessage, PushSender } from './PushSender';
 

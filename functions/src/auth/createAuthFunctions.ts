@@ -6,9 +6,8 @@ import {
 import { registerDeviceContract, unregisterDeviceContract } from '@inkfold/core/contracts/devices';
 
 import type { FunctionServices } from '../services/FunctionServices';
-import { createPublicCallable } from '../shared/createCallable';
-import { createCommand } from '../shared/createCommand';
-import { requireUser } from '../shared/requireUser';
+import { requireUser } from '../shared/access';
+import { createCommand, createPublicCallable } from '../shared/createCallable';
 import { requestSignInCode } from './requestSignInCode';
 import { updateDisplayName } from './updateDisplayName';
 import { verifySignInCode } from './verifySignInCode';

@@ -13,9 +13,9 @@ import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { PublicCall } from '../shared/createCallable';
-import { parseSnapshot } from '../shared/documents';
 import { getClientNetwork } from '../shared/getClientNetwork';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { retryOnConflict } from '../shared/retryOnConflict';

@@ -1,8 +1,8 @@
 import type { updateDisplayNameContract } from '@inkfold/core/contracts/auth';
 
 import type { FunctionServices } from '../services/FunctionServices';
+import { requireUser } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { requireUser } from '../shared/requireUser';
 
 export async function updateDisplayName(
   { firestore }: FunctionServices,

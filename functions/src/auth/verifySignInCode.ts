@@ -6,9 +6,9 @@ import { AppError } from '@inkfold/core/errors';
 import { idSchema } from '@inkfold/core/primitives';
 import { z } from 'zod';
 
+import { findDocument, parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { PublicCall } from '../shared/createCallable';
-import { findDocument, parseSnapshot } from '../shared/documents';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import {
   getCodeHash,

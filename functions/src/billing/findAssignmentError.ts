@@ -6,7 +6,7 @@ import { isProductRedundant } from '@inkfold/core/plans/derivePlans';
 import { isSubscription } from '@inkfold/core/plans/products';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../shared/documents';
+import { parseSnapshot } from '../database/documents';
 import { listPurchases } from './purchaseDocuments';
 
 export interface Assignment {

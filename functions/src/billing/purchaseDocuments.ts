@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import { purchaseSchema, type Purchase } from '@inkfold/core/documents/purchase';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { parseSnapshot } from '../database/documents';
 import type { StorePurchaseKey } from '../services/ReceiptVerifier';
-import { parseSnapshot } from '../shared/documents';
 
 /** Google's purchase tokens are not valid ids, so the id holds a hash. */
 export function getPurchaseId({ store, storeTransactionId, isSandbox }: StorePurchaseKey): string {

@@ -4,10 +4,10 @@ import { idSchema } from '@inkfold/core/primitives';
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier';
 import type { TaskContract } from '../services/TaskQueue';
-import { findDocument } from '../shared/documents';
 import { applyStoreState } from './applyStoreState';
 import { findPurchase } from './purchaseDocuments';
 import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';

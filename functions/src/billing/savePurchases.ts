@@ -4,7 +4,7 @@ import { deriveCirclePlan, deriveUserPlan } from '@inkfold/core/plans/derivePlan
 import { paperStyleIdSchema } from '@inkfold/core/primitives';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../shared/documents';
+import { parseSnapshot } from '../database/documents';
 import { listPurchases, setPurchase } from './purchaseDocuments';
 
 export interface PurchaseChange {

@@ -2,10 +2,10 @@ import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
 import { AppError } from '@inkfold/core/errors';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 
-import { addOpenIssue } from '../publication/addOpenIssue';
+import { parseSnapshot } from '../database/documents';
+import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
-import { parseSnapshot } from '../shared/documents';
-import { requireUser } from '../shared/requireUser';
+import { requireUser } from '../shared/access';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { assertStyleAllowed } from './circleChecks';
 import {

@@ -3,8 +3,8 @@ import { membershipSchema, type Membership } from '@inkfold/core/documents/membe
 import { AppError } from '@inkfold/core/errors';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
+import { parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { parseSnapshot } from '../shared/documents';
 import { isEditionClosed } from './circleChecks';
 import { isInviteExpired, type InviteRecord } from './inviteRecords';
 import { getBlockReference, getMembershipReference } from './memberships';

@@ -6,7 +6,7 @@ import { isStyleAllowed } from '@inkfold/core/plans/entitlements';
 import type { PaperStyleId, Photo } from '@inkfold/core/primitives';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { findDocument } from '../shared/documents';
+import { findDocument } from '../database/documents';
 
 /** Rejects co-editors too, unlike `requireEditor`. */
 export function assertRoleIsEditor({ role }: Membership): void {

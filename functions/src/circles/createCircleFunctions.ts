@@ -31,8 +31,7 @@ import {
 } from '@inkfold/core/contracts/specialEditions';
 
 import type { FunctionServices } from '../services/FunctionServices';
-import { createCallable } from '../shared/createCallable';
-import { createCommand } from '../shared/createCommand';
+import { createCallable, createCommand } from '../shared/createCallable';
 import { getClientNetwork } from '../shared/getClientNetwork';
 import { createCircle } from './createCircle';
 import { deleteCircle } from './deleteCircle';

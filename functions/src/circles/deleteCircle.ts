@@ -1,13 +1,21 @@
 import type { deleteCircleContract } from '@inkfold/core/contracts/circles';
 import type { Circle } from '@inkfold/core/documents/circle';
+import { idSchema } from '@inkfold/core/primitives';
 import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
-import { deleteCircleTask } from '../removal/deleteCircleTask';
 import type { FunctionServices } from '../services/FunctionServices';
+import type { TaskContract } from '../services/TaskQueue';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { assertRoleIsEditor } from './circleChecks';
 import { getMembershipsQuery } from './memberships';
+
+/** Deletes every document and stored object of a circle that has a `deletedCircles` tombstone. */
+export const deleteCircleTask = {
+  name: 'deleteCircleData',
+  payload: z.object({ circleId: idSchema }),
+} satisfies TaskContract;
 
 /** Ends all access and publication with `transaction`, and enqueues the deletion of the content. */
 export async function startCircleDeletion(

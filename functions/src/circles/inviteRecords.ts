@@ -6,7 +6,7 @@ import { DAY_MS } from '@inkfold/core/time/durations';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { parseSnapshot } from '../shared/documents';
+import { parseSnapshot } from '../database/documents';
 
 /** For this long an expired code is reported as expired, and afterwards as unknown. */
 const EXPIRED_RETENTION_MS = 180 * DAY_MS;

@@ -7,8 +7,8 @@ import { AppError } from '@inkfold/core/errors';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import type { FunctionServices } from '../services/FunctionServices';
+import { requireUser } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { requireUser } from '../shared/requireUser';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { checkAdmission } from './checkAdmission';
 import type { InviteRecord } from './inviteRecords';

@@ -3,10 +3,10 @@ import type { listContributorsContract } from '@inkfold/core/contracts/specialEd
 import { membershipSchema } from '@inkfold/core/documents/membership';
 import { postSchema } from '@inkfold/core/documents/post';
 
+import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { listDocuments } from '../shared/documents';
 import { assertSpecialEdition } from './circleChecks';
 import { getMembershipsQuery } from './memberships';
 

@@ -1,8 +1,8 @@
 import { AppError } from '@inkfold/core/errors';
 import { HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument } from '../shared/documents';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { inviteRecordSchema, type InviteRecord } from './inviteRecords';
 

@@ -10,7 +10,7 @@ import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
-import { listDocuments, parseSnapshot } from '../shared/documents';
+import { listDocuments, parseSnapshot } from '../database/documents';
 
 export function getMembershipReference(
   firestore: Firestore,

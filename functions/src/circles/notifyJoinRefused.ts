@@ -3,8 +3,8 @@ import { instantSchema } from '@inkfold/core/primitives';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { z } from 'zod';
 
+import { parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { parseSnapshot } from '../shared/documents';
 import { notifyUsers } from '../shared/notifyUsers';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { listEditorIds } from './memberships';

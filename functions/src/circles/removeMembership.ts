@@ -2,8 +2,8 @@ import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
 import { membershipSchema, type Membership, type Role } from '@inkfold/core/documents/membership';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { parseSnapshot } from '../shared/documents';
 import { startCircleDeletion } from './deleteCircle';
 import { findMembership, getMembershipsQuery, getSeatCount } from './memberships';
 

@@ -9,10 +9,10 @@ import { isEditorRole } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
 import { instantSchema } from '@inkfold/core/primitives';
 
+import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { listDocuments } from '../shared/documents';
 import { assertRoleIsEditor } from './circleChecks';
 import { findMembership, getBlockReference } from './memberships';
 import { deleteMembership } from './removeMembership';

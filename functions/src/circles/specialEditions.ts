@@ -9,13 +9,12 @@ import { getEditionPublishTime, SPECIAL_EDITION_HOUR } from '@inkfold/core/time/
 import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { findEditableIssue, moveOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { findEditableIssue } from '../shared/findEditableIssue';
 import { addCircle } from './addCircle';
 import { assertSpecialEdition, assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
-import { moveOpenIssue } from './moveOpenIssue';
 import { omitUndefined } from './omitUndefined';
 
 function getValidPublishTime(editionDate: string, timeZone: string, now: number): number {

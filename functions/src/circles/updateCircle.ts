@@ -9,13 +9,12 @@ import { DAY_MS } from '@inkfold/core/time/durations';
 import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { findEditableIssue, moveOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { findEditableIssue } from '../shared/findEditableIssue';
 import { assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
 import { findCurrentInvite, getExpiryFields, isInviteExpired } from './inviteRecords';
-import { moveOpenIssue } from './moveOpenIssue';
 import { omitUndefined } from './omitUndefined';
 
 type UpdateRequest = RequestOf<typeof updateCircleContract>;

@@ -4,8 +4,8 @@ import { postSchema } from '@inkfold/core/documents/post';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
+import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument, listDocuments } from '../shared/documents';
 import { mapConcurrently } from '../shared/mapConcurrently';
 import { deletePhotos } from './deletePhotos';
 

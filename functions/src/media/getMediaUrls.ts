@@ -8,9 +8,9 @@ import { postSchema } from '@inkfold/core/documents/post';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getDocumentsById } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
-import { getDocumentsById } from '../shared/getDocumentsById';
 import { getRenditionKey } from './mediaKeys';
 
 /** Reads the documents that decide whether `userId` may see each of `records`. */

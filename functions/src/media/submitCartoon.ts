@@ -9,11 +9,10 @@ import { LIMITS } from '@inkfold/core/limits';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { getDocumentsById, parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
+import { requireContributor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { parseSnapshot } from '../shared/documents';
-import { getDocumentsById } from '../shared/getDocumentsById';
-import { requireContributor } from './requireContributor';
 
 type CartoonCall = Call<typeof submitCartoonContract>;
 

@@ -7,14 +7,13 @@ import type { Photo } from '@inkfold/core/primitives';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { findDocument, parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { requireEditor } from '../shared/access';
+import { requireContributor, requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { findDocument, parseSnapshot } from '../shared/documents';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { PHOTO_GRACE_PERIOD_MS } from './cleanUpPhotos';
 import { getRenditionKey } from './mediaKeys';
-import { requireContributor } from './requireContributor';
 import { storeRenditions } from './storeRenditions';
 
 type Upload = Pick<PhotoRecord, 'id' | 'circleId' | 'ownerId' | 'postId'>;

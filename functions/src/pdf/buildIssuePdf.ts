@@ -1,10 +1,19 @@
 import { circleSchema } from '@inkfold/core/documents/circle';
 import { issueSchema } from '@inkfold/core/documents/issue';
 import { getPaperSize } from '@inkfold/core/getPaperSize';
+import { idSchema } from '@inkfold/core/primitives';
+import { z } from 'zod';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument } from '../shared/documents';
+import type { TaskContract } from '../services/TaskQueue';
 import { storeIssuePdf } from './storeIssuePdf';
+
+/** Builds the default PDF of a published issue ahead of the first export. */
+export const buildIssuePdfTask = {
+  name: 'buildIssuePdf',
+  payload: z.object({ issueId: idSchema }),
+} satisfies TaskContract;
 
 /** Builds the variant that the circle most likely exports. `getIssuePdf` builds any other. */
 export async function buildIssuePdf(services: FunctionServices, issueId: string): Promise<void> {

@@ -8,8 +8,7 @@ import {
 import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable } from '../shared/createCallable';
 import { createTaskFunction } from '../shared/createTaskFunction';
-import { buildIssuePdf } from './buildIssuePdf';
-import { buildIssuePdfTask } from './buildIssuePdfTask';
+import { buildIssuePdf, buildIssuePdfTask } from './buildIssuePdf';
 import { getIssuePdf } from './getIssuePdf';
 import { getMyPaperPdf } from './getMyPaperPdf';
 import { getGiftCardPdf } from './giftCard/getGiftCardPdf';

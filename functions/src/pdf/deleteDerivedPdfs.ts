@@ -1,7 +1,6 @@
-import { getIssuePdfPrefix, getYearbookPrefix } from '../media/mediaKeys';
+import { getIssuePdfPrefix, getPersonalPdfPrefix, getYearbookPrefix } from '../media/mediaKeys';
 import type { FunctionServices } from '../services/FunctionServices';
 import { mapConcurrently } from '../shared/mapConcurrently';
-import { deletePersonalPdfs } from './deletePersonalPdfs';
 
 const DELETE_CONCURRENCY = 10;
 
@@ -31,4 +30,16 @@ export async function deleteDerivedPdfs(
   await mapConcurrently(personalPdfs.docs, DELETE_CONCURRENCY, ({ id }) =>
     deletePersonalPdfs(services, id),
   );
+}
+
+/** Deletes a user's My Paper PDFs and the record of their source circles. */
+export async function deletePersonalPdfs(
+  { firestore, mediaStore }: FunctionServices,
+  userId: string,
+): Promise<void> {
+  const prefix = getPersonalPdfPrefix(userId);
+  await mediaStore.deleteByPrefix(prefix);
+  await firestore.doc(`personalPdfs/${userId}`).delete();
+  // A build that finished between the two deletions still saw the record, and kept its output.
+  await mediaStore.deleteByPrefix(prefix);
 }

@@ -3,10 +3,10 @@ import { createFileName } from '@inkfold/core/createFileName';
 import { issueSchema } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 
+import { requireDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { requireDocument } from '../shared/documents';
 import { storeIssuePdf } from './storeIssuePdf';
 import { retryWhileStale } from './storePdf';
 

@@ -15,12 +15,11 @@ import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Language } from '@inkfold/core/primitives';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getDocumentsById, listDocuments, requireDocument } from '../database/documents';
+import { readIssueContent } from '../issues/issueParts';
 import { getPersonalPdfPrefix, getRenditionKey } from '../media/mediaKeys';
-import { readIssueContent } from '../publication/readIssueContent';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
-import { listDocuments, requireDocument } from '../shared/documents';
-import { getDocumentsById } from '../shared/getDocumentsById';
 import { getDigest } from './getDigest';
 import { retryWhileStale, storePdf } from './storePdf';
 

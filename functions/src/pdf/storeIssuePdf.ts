@@ -4,10 +4,10 @@ import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
 import { omitRecalledPhoto } from '@inkfold/core/issue/omitRecalledPhoto';
 import { arePhotosExpired, getEntitlements } from '@inkfold/core/plans/entitlements';
 
+import { findDocument } from '../database/documents';
+import { readIssueContent } from '../issues/issueParts';
 import { getIssuePdfPrefix, getRenditionKey } from '../media/mediaKeys';
-import { readIssueContent } from '../publication/readIssueContent';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument } from '../shared/documents';
 import { storePdf } from './storePdf';
 
 /** With `recent`, the issue's own photos print, but not the one that it recalls from a year ago. */

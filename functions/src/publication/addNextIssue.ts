@@ -3,9 +3,9 @@ import { getQueuedQuestionId } from '@inkfold/core/contracts/weekly';
 import { questionSchema } from '@inkfold/core/documents/question';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
+import { findDocument } from '../database/documents';
+import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument } from '../shared/documents';
-import { addOpenIssue } from './addOpenIssue';
 
 /** Adds the issue after `input.number` to `batch`, with the queued question if its author is still a member. */
 export async function addNextIssue(

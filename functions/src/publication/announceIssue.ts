@@ -5,9 +5,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import { getMembershipsQuery } from '../circles/memberships';
-import { buildIssuePdfTask } from '../pdf/buildIssuePdfTask';
+import { findDocument, listDocuments, parseSnapshot } from '../database/documents';
+import { buildIssuePdfTask } from '../pdf/buildIssuePdf';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument, listDocuments, parseSnapshot } from '../shared/documents';
 import { notifyUsers } from '../shared/notifyUsers';
 
 const SPECIAL_EDITION_BODY = {

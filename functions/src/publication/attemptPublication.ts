@@ -6,16 +6,16 @@ import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import { getNextPublishTime } from '@inkfold/core/time/schedule';
 
+import { parseSnapshot } from '../database/documents';
+import { writeIssueParts } from '../issues/issueParts';
+import { getHistoryReference } from '../issues/readHistory';
 import type { FunctionServices } from '../services/FunctionServices';
-import { parseSnapshot } from '../shared/documents';
 import { addNextIssue } from './addNextIssue';
 import { claimContributions } from './claimContributions';
-import { writeIssueParts } from './issuePartStorage';
 import { IssueWriter } from './IssueWriter';
 import { listPrintUpdates } from './listPrintUpdates';
 import { readCircleContext } from './readCircleContext';
 import { readContributions } from './readContributions';
-import { getHistoryReference } from './readHistory';
 
 const FIRST_REVISION = 1;
 

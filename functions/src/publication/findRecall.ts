@@ -7,9 +7,9 @@ import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 import { getInstant } from '@inkfold/core/time/zonedTime';
 
+import { listDocuments } from '../database/documents';
+import { readIssueContent } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
-import { listDocuments } from '../shared/documents';
-import { readIssueContent } from './readIssueContent';
 
 /** Half a week, so that consecutive issues never recall the same one. */
 const MAX_DISTANCE_MS = WEEK_MS / 2;

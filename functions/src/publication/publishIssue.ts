@@ -1,10 +1,18 @@
+import { idSchema } from '@inkfold/core/primitives';
 import { logger } from 'firebase-functions/logger';
+import { z } from 'zod';
 
+import { deleteStaleParts } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
+import type { TaskContract } from '../services/TaskQueue';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { announceIssue } from './announceIssue';
 import { attemptPublication } from './attemptPublication';
-import { deleteStaleParts } from './issuePartStorage';
+
+export const publishIssueTask = {
+  name: 'publishIssue',
+  payload: z.object({ issueId: idSchema }),
+} satisfies TaskContract;
 
 /** Publishes and announces a due issue. Safe to repeat, to overlap, and to resume after any step. */
 export async function publishIssue(services: FunctionServices, issueId: string): Promise<void> {

@@ -7,11 +7,11 @@ import { teamSchema } from '@inkfold/core/documents/team';
 import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { readMembers } from '../circles/readMembers';
+import { listDocuments } from '../database/documents';
+import { readHistory } from '../issues/readHistory';
 import type { FunctionServices } from '../services/FunctionServices';
-import { listDocuments } from '../shared/documents';
 import type { Contributions } from './readContributions';
-import { readHistory } from './readHistory';
-import { readMembers } from './readMembers';
 import { readSupplements } from './readSupplements';
 
 type CircleContext = Omit<CompositionInput, keyof Contributions['documents']>;

@@ -7,8 +7,12 @@ import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
 import { reactionSchema } from '@inkfold/core/documents/reaction';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { findDocument, listDocuments, parseSnapshot } from '../shared/documents';
-import { getDocumentsById } from '../shared/getDocumentsById';
+import {
+  findDocument,
+  getDocumentsById,
+  listDocuments,
+  parseSnapshot,
+} from '../database/documents';
 
 export interface Contributions {
   documents: Pick<

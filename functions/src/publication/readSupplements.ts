@@ -3,8 +3,8 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { crosswordSchema } from '@inkfold/core/puzzles/puzzleSchemas';
 import { logger } from 'firebase-functions/logger';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument } from '../shared/documents';
 import { fetchWeather } from './fetchWeather';
 import { findNextHoliday } from './findNextHoliday';
 import { findRecall } from './findRecall';

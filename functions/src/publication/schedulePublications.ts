@@ -1,6 +1,6 @@
+import { enqueueIssueTasks } from '../issues/enqueueIssueTasks';
 import type { FunctionServices } from '../services/FunctionServices';
-import { enqueueIssueTasks } from './enqueueIssueTasks';
-import { publishIssueTask } from './publicationTasks';
+import { publishIssueTask } from './publishIssue';
 
 /** Enqueues each due issue, and each published one whose task died before its announcement. */
 export async function schedulePublications(services: FunctionServices): Promise<void> {

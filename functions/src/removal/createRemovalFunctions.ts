@@ -8,15 +8,14 @@ import {
 import { REGION } from '@inkfold/core/region';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { deleteCircleTask } from '../circles/deleteCircle';
 import type { FunctionServices } from '../services/FunctionServices';
-import { createCallable } from '../shared/createCallable';
-import { createCommand } from '../shared/createCommand';
+import { createCallable, createCommand } from '../shared/createCallable';
 import { createTaskFunction } from '../shared/createTaskFunction';
 import { deleteAccountTask, enqueueDueAccountDeletions } from './accountDeletions';
 import { deleteAccount } from './deleteAccount';
 import { deleteAccountData } from './deleteAccountData';
 import { deleteCircleData } from './deleteCircleData';
-import { deleteCircleTask } from './deleteCircleTask';
 import { eraseItem, eraseItemTask } from './eraseItem';
 import { removeEvent } from './removeEvent';
 import { removeItem } from './removeItem';

@@ -4,11 +4,11 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { releaseUserPurchases } from '../billing/releasePurchases';
+import { findDocument, listDocuments, requireDocument } from '../database/documents';
 import { deletePhotos } from '../media/deletePhotos';
 import { getUserPrefix } from '../media/mediaKeys';
-import { deletePersonalPdfs } from '../pdf/deletePersonalPdfs';
+import { deletePersonalPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument, listDocuments, requireDocument } from '../shared/documents';
 import {
   accountDeletionSchema,
   getAccountDeletionReference,
@@ -17,8 +17,7 @@ import {
 } from './accountDeletions';
 import { deleteDocuments } from './deleteDocuments';
 import { endAccountAccess } from './endAccountAccess';
-import { incrementContentRevision } from './incrementContentRevision';
-import { redactIssues } from './redactIssues';
+import { incrementContentRevision, redactIssues } from './redactIssues';
 import { withdrawOpenQuestions } from './withdrawOpenQuestions';
 
 /** The collections whose documents end with the user, each with the field that names them. */

@@ -1,8 +1,8 @@
 import { membershipSchema } from '@inkfold/core/documents/membership';
 
 import { removeMembership } from '../circles/removeMembership';
+import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { listDocuments } from '../shared/documents';
 import { mapConcurrently } from '../shared/mapConcurrently';
 import { recordCircleIds } from './accountDeletions';
 

@@ -4,15 +4,12 @@ import { idSchema } from '@inkfold/core/primitives';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { listDocuments } from '../database/documents';
 import { deletePhotos } from '../media/deletePhotos';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
-import { listDocuments } from '../shared/documents';
-import { getReportsQuery } from './getReportsQuery';
-import { incrementContentRevision } from './incrementContentRevision';
-import { ITEM_SOURCES } from './itemSources';
-import { redactIssues } from './redactIssues';
-import type { ItemKey } from './requirePrintedItem';
+import { getReportsQuery, ITEM_SOURCES, type ItemKey } from './printedItems';
+import { incrementContentRevision, redactIssues } from './redactIssues';
 
 export const eraseItemTask = {
   name: 'eraseItem',

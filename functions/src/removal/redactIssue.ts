@@ -9,8 +9,7 @@ import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
-import { deleteStaleParts, writeIssueParts } from '../publication/issuePartStorage';
-import { readIssueContent } from '../publication/readIssueContent';
+import { deleteStaleParts, readIssueContent, writeIssueParts } from '../issues/issueParts';
 
 /** Returns false, and writes nothing, if `issue.revision` is no longer the stored revision. */
 function commitRevision(

@@ -1,12 +1,54 @@
 import { issueSchema } from '@inkfold/core/documents/issue';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
+import { listDocuments } from '../database/documents';
+import { deleteStaleParts } from '../issues/issueParts';
+import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
-import { listDocuments } from '../shared/documents';
-import { deleteStaleCopies } from './deleteStaleCopies';
 import { redactIssue } from './redactIssue';
 
 const MAX_PASS_COUNT = 10;
+
+/**
+ * Makes a publication in progress recompose, because it commits only if the circle is unchanged.
+ * Reads the circle, so `transaction` must not have written yet. Does nothing for a deleted circle.
+ */
+export async function incrementContentRevision(
+  firestore: Firestore,
+  circleId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const circle = await transaction.get(firestore.doc(`circles/${circleId}`));
+  if (circle.exists) transaction.update(circle.ref, { contentRevision: FieldValue.increment(1) });
+}
+
+/**
+ * Deletes the superseded parts and the PDFs of each issue that has `isCleanupPending`. The flag is
+ * cleared last, so a retry finds the issue although its content no longer names the author.
+ */
+async function deleteStaleCopies(services: FunctionServices, circleId: string): Promise<void> {
+  const { firestore } = services;
+  const { docs } = await firestore
+    .collection('issues')
+    .where('circleId', '==', circleId)
+    .where('isCleanupPending', '==', true)
+    .select('revision')
+    .get();
+  if (docs.length === 0) return;
+
+  const issueIds = docs.map(({ id }) => id);
+  await deleteDerivedPdfs(services, circleId, issueIds);
+  for (const issue of docs) {
+    await deleteStaleParts(firestore, issue.id);
+    await firestore.runTransaction(async (transaction) => {
+      const storedIssue = await transaction.get(issue.ref);
+      // A later revision has stale copies of its own, which its removal deletes.
+      if (storedIssue.get('revision') !== issue.get('revision')) return;
+      transaction.update(issue.ref, { isCleanupPending: FieldValue.delete() });
+    });
+  }
+}
 
 export interface Redaction {
   circleId: string;

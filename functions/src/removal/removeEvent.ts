@@ -1,10 +1,10 @@
 import type { removeEventContract } from '@inkfold/core/contracts/removal';
 import { eventSchema } from '@inkfold/core/documents/event';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { findDocument } from '../shared/documents';
 import { eraseItemDurably } from './eraseItem';
 
 /** Succeeds if the circle has no such event, so that a retry is harmless. */

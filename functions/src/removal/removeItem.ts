@@ -6,7 +6,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { eraseItemDurably } from './eraseItem';
-import { requirePrintedItem } from './requirePrintedItem';
+import { requirePrintedItem } from './printedItems';
 
 export async function removeItem(
   services: FunctionServices,

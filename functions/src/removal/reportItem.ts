@@ -9,7 +9,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { notifyUsers } from '../shared/notifyUsers';
-import { requirePrintedItem } from './requirePrintedItem';
+import { requirePrintedItem } from './printedItems';
 
 type ReportCall = Call<typeof reportItemContract>;
 

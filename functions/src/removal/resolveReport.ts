@@ -2,11 +2,11 @@ import type { resolveReportContract } from '@inkfold/core/contracts/removal';
 import { reportSchema } from '@inkfold/core/documents/report';
 import { AppError } from '@inkfold/core/errors';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { findDocument } from '../shared/documents';
-import { getReportsQuery } from './getReportsQuery';
+import { getReportsQuery } from './printedItems';
 import { removeItem } from './removeItem';
 
 export async function resolveReport(

@@ -2,9 +2,9 @@ import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQ
 import { circleSchema, getOpenIssueNumber } from '@inkfold/core/documents/circle';
 import { questionSchema, type Question } from '@inkfold/core/documents/question';
 
-import { addWeeklyQuestion } from '../publication/addWeeklyQuestion';
+import { listDocuments, parseSnapshot } from '../database/documents';
+import { addWeeklyQuestion } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
-import { listDocuments, parseSnapshot } from '../shared/documents';
 
 function withdrawQuestion(services: FunctionServices, question: Question): Promise<void> {
   const { firestore } = services;

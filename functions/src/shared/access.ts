@@ -5,10 +5,11 @@ import {
   membershipSchema,
   type Membership,
 } from '@inkfold/core/documents/membership';
+import { userSchema, type User } from '@inkfold/core/documents/user';
 import { AppError } from '@inkfold/core/errors';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from './documents';
+import { parseSnapshot } from '../database/documents';
 
 export interface CircleAccess {
   circle: Circle;
@@ -47,4 +48,31 @@ export async function requireEditor(
     throw new AppError('editorRequired', `role must be editor or coEditor, got ${role}`);
   }
   return access;
+}
+
+/** Accepts a member who may write posts, in a circle that has an open issue. */
+export async function requireContributor(
+  firestore: Firestore,
+  circleId: string,
+  userId: string,
+): Promise<CircleAccess> {
+  const access = await requireMember(firestore, circleId, userId);
+  if (access.membership.role === 'honoree') {
+    throw new AppError('permissionDenied', 'role honoree is read-only');
+  }
+  if (access.circle.openIssue === null) {
+    throw new AppError('issueClosed', `circleId ${circleId} has no open issue`);
+  }
+  return access;
+}
+
+/** An ID token stays valid for up to an hour after its account is deleted; this rejects it. */
+export async function requireUser(
+  firestore: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<User> {
+  const [snapshot] = await (transaction ?? firestore).getAll(firestore.doc(`users/${userId}`));
+  if (!snapshot?.exists) throw new AppError('unauthenticated', `users/${userId} does not exist`);
+  return parseSnapshot(userSchema, snapshot);
 }

@@ -83,3 +83,19 @@ export function createPublicCallable<C extends Contract>(
     {},
   );
 }
+
+/** Returns a callable for a contract with an empty response, whose handler returns nothing. */
+export function createCommand<Request extends z.ZodType>(
+  contract: Contract<Request, z.ZodType<Record<string, never>>>,
+  handle: (call: Call<Contract<Request>>) => Promise<void>,
+  options: RuntimeOptions = {},
+) {
+  return createCallable(
+    contract,
+    async (call) => {
+      await handle(call);
+      return {};
+    },
+    options,
+  );
+}

@@ -4,8 +4,8 @@ import type { PushData } from '@inkfold/core/pushData';
 import { isDaytime } from '@inkfold/core/time/zonedTime';
 import { logger } from 'firebase-functions/logger';
 
+import { parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { parseSnapshot } from './documents';
 
 export interface Notification {
   title: string;

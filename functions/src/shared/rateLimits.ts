@@ -3,8 +3,8 @@ import { SECOND_MS } from '@inkfold/core/time/durations';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { requireDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { requireDocument } from './documents';
 import { getKeyedHash } from './getKeyedHash';
 
 /** At most `limit` uses for each subject in each fixed window. */

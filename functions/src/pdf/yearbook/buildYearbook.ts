@@ -4,10 +4,10 @@ import { issueSchema } from '@inkfold/core/documents/issue';
 import { composeYearbook } from '@inkfold/core/editions/composeYearbook';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 
+import { findDocument, listDocuments } from '../../database/documents';
+import { readIssueContent } from '../../issues/issueParts';
 import { getRenditionKey } from '../../media/mediaKeys';
-import { readIssueContent } from '../../publication/readIssueContent';
 import type { FunctionServices } from '../../services/FunctionServices';
-import { findDocument, listDocuments } from '../../shared/documents';
 import { mapConcurrently } from '../../shared/mapConcurrently';
 import { storePdf } from '../storePdf';
 import {

@@ -8,10 +8,10 @@ import { AppError } from '@inkfold/core/errors';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
+import { parseSnapshot } from '../../database/documents';
 import type { FunctionServices } from '../../services/FunctionServices';
 import { requireMember } from '../../shared/access';
 import type { Call } from '../../shared/createCallable';
-import { parseSnapshot } from '../../shared/documents';
 import {
   buildYearbookTask,
   getBuildReference,

@@ -1,16 +1,24 @@
 import { groupItems } from '@inkfold/core/composition/groupItems';
 import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
 import { issueSchema } from '@inkfold/core/documents/issue';
+import { idSchema } from '@inkfold/core/primitives';
 import { isValidTimeZone } from '@inkfold/core/time/zonedTime';
 import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
+import { readMembers } from '../circles/readMembers';
+import { findDocument, parseSnapshot } from '../database/documents';
+import { getHistoryReference, readHistory } from '../issues/readHistory';
 import type { FunctionServices } from '../services/FunctionServices';
-import { findDocument, parseSnapshot } from '../shared/documents';
+import type { TaskContract } from '../services/TaskQueue';
 import { notifyUsers } from '../shared/notifyUsers';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { getReminderWindow } from './getReminderWindow';
-import { getHistoryReference, readHistory } from './readHistory';
-import { readMembers } from './readMembers';
+
+export const remindMembersTask = {
+  name: 'remindMembers',
+  payload: z.object({ issueId: idSchema }),
+} satisfies TaskContract;
 
 const WEEKLY_BODY = {
   en: 'The paper comes out tomorrow. A photo and a few lines are plenty.',

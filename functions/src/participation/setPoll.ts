@@ -3,10 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { setPollContract } from '@inkfold/core/contracts/weekly';
 
+import { requireEditableIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { requireEditableIssue } from './requireEditableIssue';
 
 type Contract = typeof setPollContract;
 

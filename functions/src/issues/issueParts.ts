@@ -1,11 +1,24 @@
 import { createHash } from 'node:crypto';
 
-import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
+import { issuePartSchema, issueSchema, type Issue } from '@inkfold/core/documents/issue';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
-import { splitIssueContent } from '@inkfold/core/issue/issueParts';
+import { joinIssueParts, splitIssueContent } from '@inkfold/core/issue/issueParts';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { findDocument } from '../shared/documents';
+import { findDocument, requireDocument } from '../database/documents';
+
+/** `issue` must be published. Rejects with `notFound` if a removal has replaced its parts since. */
+export async function readIssueContent(
+  firestore: Firestore,
+  issue: Pick<Issue, 'id' | 'partIds'>,
+): Promise<IssueContent> {
+  const parts = await Promise.all(
+    issue.partIds.map((partId) =>
+      requireDocument(issuePartSchema, firestore.doc(`issues/${issue.id}/parts/${partId}`)),
+    ),
+  );
+  return joinIssueParts(parts.map((part) => part.json));
+}
 
 /**
  * Stores `content` as the parts of `issue.revision`, and returns the `partIds` to commit with that

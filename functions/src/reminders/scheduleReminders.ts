@@ -2,9 +2,9 @@ import { HOUR_MS } from '@inkfold/core/time/durations';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { enqueueIssueTasks } from '../issues/enqueueIssueTasks';
 import type { FunctionServices } from '../services/FunctionServices';
-import { enqueueIssueTasks } from './enqueueIssueTasks';
-import { remindMembersTask } from './publicationTasks';
+import { remindMembersTask } from './remindMembers';
 
 /** From 10:00 to the end of the next day is 38 hours, and one more across a clock change. */
 const MAX_LEAD_TIME_MS = 39 * HOUR_MS;

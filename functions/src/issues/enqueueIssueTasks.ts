@@ -1,9 +1,20 @@
+import type { idSchema } from '@inkfold/core/primitives';
+import { REGION } from '@inkfold/core/region';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
+import type { z } from 'zod';
 
 import type { FunctionServices } from '../services/FunctionServices';
+import type { TaskContract } from '../services/TaskQueue';
 import { mapConcurrently } from '../shared/mapConcurrently';
-import type { publishIssueTask } from './publicationTasks';
+
+export const ISSUE_SCHEDULER_OPTIONS = { region: REGION, timeoutSeconds: 540 };
+
+/** Few attempts suffice, because the next scheduler run enqueues unfinished work again. */
+export const ISSUE_QUEUE_OPTIONS = {
+  retryConfig: { maxAttempts: 3, minBackoffSeconds: 20 },
+  rateLimits: { maxConcurrentDispatches: 400, maxDispatchesPerSecond: 200 },
+};
 
 const PAGE_SIZE = 500;
 const ENQUEUE_CONCURRENCY = 50;
@@ -14,7 +25,7 @@ const ENQUEUE_CONCURRENCY = 50;
  */
 export async function enqueueIssueTasks(
   { taskQueue }: FunctionServices,
-  task: typeof publishIssueTask,
+  task: TaskContract<z.ZodObject<{ issueId: typeof idSchema }>>,
   query: Query,
   isDue: (issue: QueryDocumentSnapshot) => boolean = () => true,
 ): Promise<void> {

@@ -5,7 +5,7 @@ import {
 } from '@inkfold/core/composition/PublicationHistory';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import { findDocument } from '../shared/documents';
+import { findDocument } from '../database/documents';
 
 export function getHistoryReference(firestore: Firestore, circleId: string): DocumentReference {
   return firestore.doc(`publicationHistories/${circleId}`);

@@ -1,5 +1,10 @@
 import { AppError } from '@inkfold/core/errors';
-import type { DocumentReference, DocumentSnapshot, Query } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+} from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 /** Documents do not store their id; the schemas receive it as the field `id`. */
@@ -33,4 +38,20 @@ export async function listDocuments<Schema extends z.ZodType>(
 ): Promise<z.output<Schema>[]> {
   const { docs } = await query.get();
   return docs.map((snapshot) => parseSnapshot(schema, snapshot));
+}
+
+/** Reads each distinct id once, in one request. The result omits documents that do not exist. */
+export async function getDocumentsById<Schema extends z.ZodType>(
+  schema: Schema,
+  collection: CollectionReference,
+  ids: readonly string[],
+): Promise<Map<string, z.output<Schema>>> {
+  if (ids.length === 0) return new Map();
+  const references = [...new Set(ids)].map((id) => collection.doc(id));
+  const snapshots = await collection.firestore.getAll(...references);
+  return new Map(
+    snapshots
+      .filter((snapshot) => snapshot.exists)
+      .map((snapshot) => [snapshot.id, parseSnapshot(schema, snapshot)]),
+  );
 }

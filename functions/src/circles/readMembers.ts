@@ -2,9 +2,8 @@ import { membershipSchema, type Membership } from '@inkfold/core/documents/membe
 import { userSchema, type User } from '@inkfold/core/documents/user';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getMembershipsQuery } from '../circles/memberships';
-import { listDocuments } from '../shared/documents';
-import { getDocumentsById } from '../shared/getDocumentsById';
+import { getDocumentsById, listDocuments } from '../database/documents';
+import { getMembershipsQuery } from './memberships';
 
 export type MemberProfile = Membership & Pick<User, 'birthday' | 'timeZone'>;
 

@@ -6,11 +6,10 @@ import {
 } from '@inkfold/core/contracts/weekly';
 import { getOpenIssueNumber } from '@inkfold/core/documents/circle';
 
+import { addWeeklyQuestion, requireEditableIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { addWeeklyQuestion } from './addWeeklyQuestion';
-import { requireEditableIssue } from './requireEditableIssue';
 
 type Contract = typeof setWeeklyQuestionContract;
 
