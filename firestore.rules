@@ -139,19 +139,39 @@ service cloud.firestore {
           || (isId(post.teamId) && getData('teams', post.teamId).circleId == post.circleId);
       }
 
+      // The fields of core/src/posts/kindFields.ts are optional: an earlier release omits later ones.
+      function getKindFields(post) {
+        return {
+          'recipientName': post.get('recipientName', ''),
+          'eventTime': post.get('eventTime', ''),
+          'ingredients': post.get('ingredients', '')
+        };
+      }
+
+      function hasValidKindFields(fields) {
+        return isText(fields.recipientName, 0, 40)
+          && fields.eventTime.matches('([0-9]{4}-[0-9]{2}-[0-9]{2}(T[0-9]{2}:[0-9]{2})?)?')
+          && isText(fields.ingredients, 0, 1000);
+      }
+
+      function hasValidKeys(post) {
+        return post.keys().removeAll(getKindFields(post).keys()).toSet()
+          == ['circleId', 'authorId', 'issueId', 'status', 'kind', 'headline', 'body', 'photoKeys',
+              'teamId', 'bylineName', 'isPinned', 'revision', 'lastWriteId', 'submittedAt',
+              'createdAt', 'updatedAt'].toSet();
+      }
+
       function hasValidContent(post) {
         return isText(post.headline, 0, 80)
           && isText(post.body, 0, 3000)
           && isText(post.bylineName, 0, 40)
-          && isText(post.ingredients, 0, 1000)
-          && isText(post.recipientName, 0, 40)
-          && post.eventTime.matches('([0-9]{4}-[0-9]{2}-[0-9]{2}(T[0-9]{2}:[0-9]{2})?)?')
+          && hasValidKindFields(getKindFields(post))
           && post.isPinned is bool
           && hasValidPhotoKeys(post.photoKeys)
           && hasValidTeam(post);
       }
 
-      // `cartoon` and `comic` are paid kinds, which only the server writes.
+      // Mirrors core/src/posts/postKinds.ts. Only the server writes `cartoon` and `comic`.
       function isAcceptedBy(circle, post) {
         return circle.isSpecialEdition
           ? post.kind in ['wish', 'memory'] && isBeforeCutoff(getData('issues', circle.openIssue.id))
@@ -161,8 +181,8 @@ service cloud.firestore {
 
       function isTombstone(post) {
         return post.status == 'deleted'
-          && [post.headline, post.body, post.bylineName, post.ingredients, post.recipientName,
-              post.eventTime].hasOnly([''])
+          && [post.headline, post.body, post.bylineName].hasOnly([''])
+          && getKindFields(post).values().hasOnly([''])
           && post.photoKeys == [] && post.teamId == null && post.isPinned is bool
           && (keepsFields(['kind']) || post.kind in
               ['story', 'recipe', 'photo', 'event', 'project', 'applause', 'wish', 'memory']);
@@ -186,9 +206,7 @@ service cloud.firestore {
 
       function isValidPost(post) {
         return isUser(post.authorId) && isId(post.circleId) && isContributor(post.circleId)
-          && hasFields(['circleId', 'authorId', 'issueId', 'status', 'kind', 'headline', 'body',
-              'photoKeys', 'teamId', 'bylineName', 'ingredients', 'recipientName', 'eventTime',
-              'isPinned', 'revision', 'lastWriteId', 'submittedAt', 'createdAt', 'updatedAt'])
+          && hasValidKeys(post)
           && post.issueId == null
           && post.revision is int
           && isText(post.lastWriteId, 1, 200)

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import * as materialIcons from '@mdi/js';
 
-const SOURCE_DIRECTORIES = ['app', 'components', 'hooks'];
+const SOURCE_DIRECTORIES = ['app', 'components', 'hooks', 'core/src/posts'];
 const OUTPUT_PATH = 'constants/generated/iconPaths.json';
 const STRING_LITERAL = /['"]([a-z][a-z0-9-]*)['"]/g;
 

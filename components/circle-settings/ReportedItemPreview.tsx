@@ -1,5 +1,6 @@
 import type { Report } from '@inkfold/core/documents/report';
 import { findPrintedItem, type PrintedItem } from '@inkfold/core/participation/findPrintedItem';
+import { KIND_FIELD_NAMES } from '@inkfold/core/posts/kindFields';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -15,7 +16,7 @@ import { StoredPhoto } from '../ui/StoredPhoto';
 
 function getPreview(item: PrintedItem) {
   if (item.type !== 'post') return { heading: item.heading, photos: [], text: item.text };
-  const texts = [item.recipientName, item.eventTime, item.ingredients, item.body];
+  const texts = [...KIND_FIELD_NAMES.map((name) => item[name]), item.body];
   return { heading: item.headline, photos: item.photos, text: texts.filter(Boolean).join('\n\n') };
 }
 

@@ -1,3 +1,4 @@
+import { POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -24,7 +25,10 @@ interface ComposerProps extends OwnCircle {
 /** Each part reads its own values from the draft store, so that typing does not re-render this. */
 export function Composer({ circle, membership, existingDraftId, onWriteAnother }: ComposerProps) {
   const draftId = useOpenDraft({ circle, membership }, existingDraftId);
-  const isPhotoEntry = useDraftValue(draftId, ({ fields }) => fields.kind === 'photo');
+  const isPhotoEntry = useDraftValue(
+    draftId,
+    ({ fields }) => POST_KINDS[fields.kind].isPhotoRequired,
+  );
   const [isResultVisible, setIsResultVisible] = useState(false);
 
   function showResult() {

@@ -1,8 +1,5 @@
-import { normalizeLine, normalizeText } from '@inkfold/core/composition/normalizeText';
-import { getPrintedHeadline } from '@inkfold/core/composition/proposeHeadline';
-import { createStory } from '@inkfold/core/issue/createIssueContent';
+import { composeStory } from '@inkfold/core/composition/composeStory';
 import { createPreviewContent } from '@inkfold/core/posts/createPreviewContent';
-import { clearUnusedFields } from '@inkfold/core/posts/postKinds';
 import type { Photo } from '@inkfold/core/primitives';
 import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
@@ -35,22 +32,17 @@ export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draf
   }
 
   const photos = useAsyncData(photoIds.join(), () => Promise.all(photoIds.map(measurePhoto)));
-  const story = useMemo(() => {
-    const printed = clearUnusedFields(fields);
-    return createStory({
-      id: draftId,
-      kind: printed.kind,
-      authorName: membership.displayName,
-      headline: getPrintedHeadline(printed),
-      body: normalizeText(printed.body),
-      photos: photos.data ?? [],
-      bylineName: normalizeLine(printed.bylineName),
-      teamName,
-      ingredients: normalizeText(printed.ingredients),
-      recipientName: normalizeLine(printed.recipientName),
-      eventTime: printed.eventTime,
-    });
-  }, [draftId, fields, membership.displayName, photos.data, teamName]);
+  const story = useMemo(
+    () =>
+      composeStory(fields, {
+        id: draftId,
+        authorId: membership.userId,
+        authorName: membership.displayName,
+        teamName,
+        photos: photos.data ?? [],
+      }),
+    [draftId, fields, membership, photos.data, teamName],
+  );
 
   // The masthead's logo is not one of the draft's photos.
   const loadPhoto: PhotoLoader = (photo, size) =>

@@ -1,3 +1,4 @@
+import type { KindField } from '@inkfold/core/posts/kindFields';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -9,11 +10,14 @@ import { useDraftField } from '@/hooks/drafts/useDrafts';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Stack';
 
-interface DraftTextInputProps extends TextInputProps {
+const MIN_HEIGHTS = { line: MIN_TARGET_SIZE, short: 84, tall: 136 };
+
+interface DraftTextInputProps extends Omit<TextInputProps, 'style'> {
   draftId: string;
-  name: 'headline' | 'body' | 'ingredients';
+  name: 'headline' | 'body' | KindField;
   label: string;
   limit: number;
+  size?: keyof typeof MIN_HEIGHTS;
 }
 
 /** A borderless input in the paper's type, which grows with its text. */
@@ -22,7 +26,7 @@ export function DraftTextInput({
   name,
   label,
   limit,
-  style,
+  size = 'line',
   ...inputProps
 }: DraftTextInputProps) {
   const { t } = useTranslation();
@@ -42,8 +46,7 @@ export function DraftTextInput({
         style={[
           TEXT_STYLES[name === 'headline' ? 'title' : 'prose'],
           styles.input,
-          { color: colors.text },
-          style,
+          { color: colors.text, minHeight: MIN_HEIGHTS[size] },
         ]}
       />
       {text.length > limit && (
@@ -56,5 +59,5 @@ export function DraftTextInput({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: MIN_TARGET_SIZE, padding: 0, textAlignVertical: 'top' },
+  input: { padding: 0, textAlignVertical: 'top' },
 });

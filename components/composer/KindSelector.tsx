@@ -1,5 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { listPostKinds } from '@inkfold/core/posts/postKinds';
+import { listPostKinds, POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,7 +8,6 @@ import { SPACING } from '@/constants/layout';
 import { useDraftField } from '@/hooks/drafts/useDrafts';
 
 import { Chip } from '../ui/Chip';
-import { POST_KIND_ICONS } from './postKindIcons';
 
 export function KindSelector({ draftId, circle }: { draftId: string; circle: Circle }) {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function KindSelector({ draftId, circle }: { draftId: string; circle: Cir
         <Chip
           key={kind}
           label={t(`composer.kinds.${kind}`)}
-          icon={POST_KIND_ICONS[kind]}
+          icon={POST_KINDS[kind].icon}
           isSelected={kind === selectedKind}
           onPress={() => setKind(kind)}
         />
@@ -36,7 +35,7 @@ export function KindSelector({ draftId, circle }: { draftId: string; circle: Cir
       {!circle.isSpecialEdition && (
         <Chip
           label={t('composer.kinds.cartoon')}
-          icon={POST_KIND_ICONS.cartoon}
+          icon={POST_KINDS.cartoon.icon}
           onPress={() => navigation.navigate('Cartoon', { circleId: circle.id })}
         />
       )}

@@ -1,8 +1,8 @@
 import { proposeHeadline } from '@inkfold/core/composition/proposeHeadline';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
+import { listKindFields, POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
 
@@ -10,9 +10,8 @@ import { Hint } from '../ui/Hint';
 import { Section } from '../ui/Section';
 import { Column } from '../ui/Stack';
 import { BodyToolbar } from './BodyToolbar';
-import { DraftNameField } from './DraftNameField';
 import { DraftTextInput } from './DraftTextInput';
-import { EventTimeFields } from './EventTimeFields';
+import { KindFieldInput } from './KindFieldInput';
 import { OccasionPrompts } from './OccasionPrompts';
 
 /** While it is empty, it shows the headline that would be printed. */
@@ -49,31 +48,18 @@ export function PostFields({ draftId, circle }: { draftId: string; circle: Circl
       label={t(kind === 'recipe' ? 'composer.steps' : 'composer.body')}
       placeholder={t(`composer.placeholders.${kind}`, { name: circle.honoree ?? circle.name })}
       limit={LIMITS.bodyLength}
-      style={kind === 'photo' ? styles.shortInput : styles.tallInput}
+      size={POST_KINDS[kind].isPhotoRequired ? 'short' : 'tall'}
     />
   );
   return (
     <Column>
       <HeadlineField draftId={draftId} />
-      {kind === 'applause' && <DraftNameField draftId={draftId} name="recipientName" />}
-      {kind === 'event' && <EventTimeFields draftId={draftId} />}
-      {kind === 'recipe' && (
-        <Section title={t('composer.ingredients')}>
-          <DraftTextInput
-            draftId={draftId}
-            name="ingredients"
-            label={t('composer.ingredients')}
-            placeholder={t('composer.ingredientsPlaceholder')}
-            limit={LIMITS.ingredientsLength}
-            style={styles.shortInput}
-          />
-        </Section>
-      )}
+      {listKindFields(kind).map((name) => (
+        <KindFieldInput key={name} draftId={draftId} name={name} />
+      ))}
       {kind === 'recipe' ? <Section title={t('composer.steps')}>{bodyInput}</Section> : bodyInput}
       <BodyToolbar draftId={draftId} language={circle.language} />
       <OccasionPrompts draftId={draftId} circle={circle} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ shortInput: { minHeight: 84 }, tallInput: { minHeight: 136 } });

@@ -1,4 +1,5 @@
 import { isEditorRole } from '@inkfold/core/documents/membership';
+import { LIMITS } from '@inkfold/core/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
-import { DraftNameField } from './DraftNameField';
+import { DraftLineField } from './DraftLineField';
 
 function BylineRow({ draftId }: { draftId: string }) {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ function BylineRow({ draftId }: { draftId: string }) {
   if (isExpanded) {
     return (
       <View style={styles.field}>
-        <DraftNameField draftId={draftId} name="bylineName" />
+        <DraftLineField draftId={draftId} name="bylineName" limit={LIMITS.displayNameLength} />
       </View>
     );
   }

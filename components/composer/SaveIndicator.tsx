@@ -1,4 +1,4 @@
-import { isPostBlank } from '@inkfold/core/posts/findPostProblem';
+import { isPostBlank } from '@inkfold/core/posts/getPostValidationError';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { AppError } from '@inkfold/core/errors';
-import { findPostProblem } from '@inkfold/core/posts/findPostProblem';
+import { getPostValidationError } from '@inkfold/core/posts/getPostValidationError';
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -27,8 +27,10 @@ export function SubmitBar({ draftId, circle, onSubmitted }: SubmitBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { drafts } = useSession();
-  const [isProblemVisible, setIsProblemVisible] = useState(false);
-  const problem = useDraftValue(draftId, (draft) => findPostProblem(getDraftContent(draft)));
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
+  const validationError = useDraftValue(draftId, (draft) =>
+    getPostValidationError(getDraftContent(draft)),
+  );
   const isEdit = useDraftValue(draftId, isDraftSubmitted);
   const isAddingPhotos = useDraftValue(draftId, (_draft, activity) => activity.isAddingPhotos);
 
@@ -41,17 +43,17 @@ export function SubmitBar({ draftId, circle, onSubmitted }: SubmitBarProps) {
   });
 
   function showPreview() {
-    if (problem === 'empty') setIsProblemVisible(true);
+    if (validationError === 'empty') setIsErrorVisible(true);
     else navigation.navigate('PostPreview', { circleId: circle.id, draftId });
   }
 
   return (
     <>
-      {problem && isProblemVisible && (
+      {validationError && isErrorVisible && (
         <Banner
           tone="danger"
           icon="alert-circle-outline"
-          message={t(`composer.problems.${problem}`)}
+          message={t(`composer.validationErrors.${validationError}`)}
         />
       )}
       <ErrorBanner error={submit.error} />
@@ -66,7 +68,7 @@ export function SubmitBar({ draftId, circle, onSubmitted }: SubmitBarProps) {
           label={t(isEdit ? 'composer.update' : 'composer.submit')}
           isLoading={submit.isPending || isAddingPhotos}
           style={styles.primary}
-          onPress={() => (problem ? setIsProblemVisible(true) : submit.run())}
+          onPress={() => (validationError ? setIsErrorVisible(true) : submit.run())}
         />
       </Row>
     </>

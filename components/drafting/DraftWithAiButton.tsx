@@ -1,5 +1,5 @@
 import type { ArticleText } from '@inkfold/core/drafting/ArticleText';
-import { findNotesProblem } from '@inkfold/core/drafting/findNotesProblem';
+import { getNotesValidationError } from '@inkfold/core/drafting/getNotesValidationError';
 import { LIMITS } from '@inkfold/core/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,8 +37,9 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
   const notes = { headline: request.headline, body: request.body };
 
   function startDraft() {
-    const problem = findNotesProblem(notes);
-    if (problem) return showToast(t(`device.drafting.${problem}`, { limit: LIMITS.bodyLength }));
+    const validationError = getNotesValidationError(notes);
+    if (validationError)
+      return showToast(t(`device.drafting.${validationError}`, { limit: LIMITS.bodyLength }));
     if (!editedDraft) setRequestCount(requestCount + 1);
     setIsOpen(true);
   }

@@ -1,6 +1,6 @@
 import { getPrintedHeadline } from '@inkfold/core/composition/proposeHeadline';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { isServerWrittenKind } from '@inkfold/core/posts/postKinds';
+import { isServerWrittenKind, POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,6 @@ import { usePostStatusPill } from '@/hooks/drafts/usePostStatusPill';
 
 import { DraftNotice } from '../composer/DraftNotice';
 import { DraftThumbnail } from '../composer/DraftThumbnail';
-import { POST_KIND_ICONS } from '../composer/postKindIcons';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -55,7 +54,7 @@ export function PostCard({ item, circle, hasNotice }: PostCardProps) {
             {photos[0] ? (
               <DraftThumbnail draftId={id} photoId={photos[0].id} />
             ) : (
-              <Icon name={POST_KIND_ICONS[fields.kind]} size={28} color="primary" />
+              <Icon name={POST_KINDS[fields.kind].icon} size={28} color="primary" />
             )}
           </View>
           <Column gap="xs" style={styles.texts}>

@@ -1,5 +1,5 @@
 import { LIMITS } from '@inkfold/core/limits';
-import { findOptionProblem } from '@inkfold/core/participation/findOptionProblem';
+import { getOptionValidationError } from '@inkfold/core/participation/getOptionValidationError';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -17,10 +17,13 @@ export function PollOptionFields({ options, hasSubmitted, onChange }: PollOption
   const { t } = useTranslation();
 
   function getError(index: number): string | undefined {
-    const problem = findOptionProblem(options, index);
-    if (problem === 'tooLong') return t('common.tooLong', { limit: LIMITS.pollOptionLength });
-    if (!problem || !hasSubmitted) return undefined;
-    return t(problem === 'empty' ? 'common.required' : 'participation.setup.duplicateOption');
+    const validationError = getOptionValidationError(options, index);
+    if (validationError === 'tooLong')
+      return t('common.tooLong', { limit: LIMITS.pollOptionLength });
+    if (!validationError || !hasSubmitted) return undefined;
+    return t(
+      validationError === 'empty' ? 'common.required' : 'participation.setup.duplicateOption',
+    );
   }
 
   return (

@@ -13,21 +13,11 @@ import { idSchema } from '@inkfold/core/primitives';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
 import { getEmailHash } from '../../functions/src/auth/signInState';
-import { publishIssueTask } from '../../functions/src/publication/publishIssue';
 import { requireDocument } from '../../functions/src/database/documents';
+import { publishIssueTask } from '../../functions/src/publication/publishIssue';
 import type { LocalBackend } from '../LocalBackend';
 import type { DemoPost } from './DemoPaper';
 import { renderScene, type SceneName } from './scenes/renderScene';
-
-const EMPTY_POST_FIELDS = {
-  kind: 'story',
-  teamId: null,
-  bylineName: '',
-  ingredients: '',
-  recipientName: '',
-  eventTime: '',
-  isPinned: false,
-};
 
 /** Returns `ruth@example.com` for `Grandma Ruth`. */
 export function getDemoEmail(name: string): string {
@@ -104,7 +94,7 @@ export class DemoWriter {
     );
     this.backend.now = this.backend.services.getNow() + MINUTE_MS;
     await this.writeDocument(`posts/${postId}`, {
-      ...postContentSchema.parse({ ...EMPTY_POST_FIELDS, ...fields, photoKeys }),
+      ...postContentSchema.parse({ ...fields, photoKeys }),
       circleId,
       authorId,
       issueId: null,

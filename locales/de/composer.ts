@@ -29,10 +29,12 @@ export const composer: typeof english = {
   headline: 'Überschrift',
   proposalHint: 'Optional. Sonst nehmen wir deine ersten Worte.',
   body: 'Text',
-  ingredients: 'Zutaten',
-  ingredientsPlaceholder: 'Eine pro Zeile',
   steps: 'Zubereitung',
-  recipientName: { label: 'Für wen?', placeholder: 'Eine Person oder ein Team' },
+  fields: {
+    bylineName: { label: 'Von wem stammt der Beitrag?', placeholder: 'Name' },
+    recipientName: { label: 'Für wen?', placeholder: 'Eine Person oder ein Team' },
+    ingredients: { label: 'Zutaten', placeholder: 'Eine pro Zeile' },
+  },
   eventDate: 'Datum',
   eventTime: 'Uhrzeit (optional)',
   removeEventTime: 'Uhrzeit weglassen',
@@ -42,7 +44,6 @@ export const composer: typeof english = {
   noTeam: 'Kein Team',
   byline: 'Schreibst du für jemanden?',
   bylineHint: 'Beide Namen werden gedruckt.',
-  bylineName: { label: 'Von wem stammt der Beitrag?', placeholder: 'Name' },
   pin: 'Zum Aufmacher machen',
   pinHint: 'Ganz oben auf der Titelseite.',
   privateUntil: 'Bis {{time}} siehst nur du diesen Beitrag.',
@@ -54,7 +55,7 @@ export const composer: typeof english = {
   submit: 'Einreichen',
   update: 'Übernehmen',
   openSettings: 'Handy-Einstellungen öffnen',
-  problems: {
+  validationErrors: {
     empty: 'Schreib zuerst eine Zeile oder füg ein Foto hinzu.',
     tooLong: 'Dein Text ist zu lang. Kürze das markierte Feld.',
     photoMissing: 'Zum Foto der Woche fehlt noch das Foto.',

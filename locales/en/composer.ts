@@ -27,10 +27,12 @@ export const composer = {
   headline: 'Headline',
   proposalHint: 'Optional. Otherwise we use your first words.',
   body: 'Text',
-  ingredients: 'Ingredients',
-  ingredientsPlaceholder: 'One on each line',
   steps: 'Steps',
-  recipientName: { label: 'For whom?', placeholder: 'A person or a team' },
+  fields: {
+    bylineName: { label: 'Whose story is this?', placeholder: 'Their name' },
+    recipientName: { label: 'For whom?', placeholder: 'A person or a team' },
+    ingredients: { label: 'Ingredients', placeholder: 'One on each line' },
+  },
   eventDate: 'Date',
   eventTime: 'Time (optional)',
   removeEventTime: 'Leave out the time',
@@ -40,7 +42,6 @@ export const composer = {
   noTeam: 'No team',
   byline: 'Writing for someone else?',
   bylineHint: 'Both your names are printed.',
-  bylineName: { label: 'Whose story is this?', placeholder: 'Their name' },
   pin: 'Make it the lead story',
   pinHint: 'At the top of the front page.',
   privateUntil: 'Only you can see this until {{time}}.',
@@ -52,7 +53,7 @@ export const composer = {
   submit: 'Submit',
   update: 'Update',
   openSettings: 'Open phone settings',
-  problems: {
+  validationErrors: {
     empty: 'Write a line or add a photo first.',
     tooLong: 'Your text is too long. Shorten the marked field.',
     photoMissing: 'A photo of the week needs a photo.',

@@ -1,27 +1,18 @@
 import {
   EMPTY_POST_CONTENT,
   postContentSchema,
-  postKindSchema,
+  postFieldsSchema,
   type Post,
   type PostContent,
 } from '@inkfold/core/documents/post';
+import { listKindTexts } from '@inkfold/core/posts/kindFields';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { refusalSchema } from '../sync/Refusal';
 
 /** Without length limits: text over a limit is kept on the phone until its author shortens it. */
-export const draftFieldsSchema = z.object({
-  kind: postKindSchema,
-  headline: z.string(),
-  body: z.string(),
-  teamId: z.string().nullable(),
-  bylineName: z.string(),
-  ingredients: z.string(),
-  recipientName: z.string(),
-  eventTime: z.string(),
-  isPinned: z.boolean(),
-});
+export const draftFieldsSchema = postFieldsSchema;
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 
 const draftPhotoSchema = z.object({
@@ -136,6 +127,6 @@ export function isDraftSubmitted({ intent }: Draft): boolean {
 
 /** Returns everything that the author typed, for the clipboard. */
 export function getDraftText({ fields }: Draft): string {
-  const { headline, recipientName, ingredients, body, bylineName } = fields;
-  return [headline, recipientName, ingredients, body, bylineName].filter(Boolean).join('\n\n');
+  const { headline, body, bylineName } = fields;
+  return [headline, ...listKindTexts(fields), body, bylineName].filter(Boolean).join('\n\n');
 }

@@ -1,6 +1,6 @@
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
-import { findPostProblem, isPostBlank } from '@inkfold/core/posts/findPostProblem';
+import { getPostValidationError, isPostBlank } from '@inkfold/core/posts/getPostValidationError';
 import { randomUUID } from 'expo-crypto';
 
 import type { PhotoPickResult } from '@/services/PhotoPicker';
@@ -81,7 +81,8 @@ export class Drafts {
     const content = getDraftContent(draft);
     const isBlank = isPostBlank(content) && !this.store.isAddingPhotos(id);
     if (draft.intent === 'draft' && isBlank) return this.deleteDraft(id);
-    if (draft.intent === 'hold' && !findPostProblem(content)) return this.setIntent(id, 'submit');
+    if (draft.intent === 'hold' && !getPostValidationError(content))
+      return this.setIntent(id, 'submit');
     this.sync.mergeLatestPosts();
     this.sync.loop.requestRun();
   }

@@ -1,7 +1,7 @@
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
-import { joinIssueParts } from '@inkfold/core/issue/issueParts';
+import { getPartJson, joinIssueParts } from '@inkfold/core/issue/issueParts';
 import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
 
 import type { Database } from '@/services/Database';
@@ -139,7 +139,7 @@ export class IssueCache {
       issue.partIds.map(async (partId) => {
         const part = await this.database.getDocument(getIssuePartSpec(issue.id, partId));
         if (!part) throw new AppError('notFound', `Issue ${issue.id} has no part ${partId}`);
-        return part.json;
+        return getPartJson(part);
       }),
     );
     const content = joinIssueParts(parts);

@@ -1,5 +1,6 @@
 import { composeIssue } from '@inkfold/core/composition/composeIssue';
 import { createCompositionInput } from '@inkfold/core/composition/CompositionInput';
+import { EMPTY_POST_CONTENT } from '@inkfold/core/documents/post';
 
 export function createMembers(overrides = {}) {
   const members = {
@@ -47,16 +48,10 @@ export function createPost(id, fields = {}) {
     circleId: 'circle',
     authorId: 'ben',
     status: 'submitted',
+    ...EMPTY_POST_CONTENT,
     kind: 'story',
     headline: `Headline ${id}`,
     body: 'We met two hundred sheep on the lane.',
-    photoKeys: [],
-    teamId: null,
-    bylineName: '',
-    ingredients: '',
-    recipientName: '',
-    eventTime: '',
-    isPinned: false,
     submittedAt: 1,
     createdAt: 1,
     ...fields,

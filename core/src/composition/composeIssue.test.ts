@@ -5,8 +5,8 @@ import {
   createPhotoRecords,
   createPost,
 } from '../../../test/support/compositionInput';
-import { postKindSchema } from '../documents/post';
 import { issueContentSchema, listStories } from '../issue/IssueContent';
+import { postKindSchema } from '../posts/postKinds';
 
 const HEADLINES = [
   'Traffic Jam, Mostly Sheep',

@@ -1,23 +1,10 @@
-import type { PostKind } from '../documents/post';
-import { sectionSchema, type Section, type Story } from '../issue/IssueContent';
+import type { Section, Story } from '../issue/IssueContent';
+import { POST_KINDS, sectionKindSchema } from '../posts/postKinds';
 import type { Language } from '../primitives';
 import { groupItems } from './groupItems';
 
-const SECTION_KINDS: Record<PostKind, Section['kind']> = {
-  story: 'stories',
-  project: 'projects',
-  applause: 'applause',
-  recipe: 'recipes',
-  photo: 'photos',
-  event: 'events',
-  cartoon: 'cartoons',
-  comic: 'cartoons',
-  wish: 'wishes',
-  memory: 'memories',
-};
-
 function getSectionKind({ kind, teamName }: Story): Section['kind'] {
-  return kind === 'story' && teamName ? 'named' : SECTION_KINDS[kind];
+  return kind === 'story' && teamName ? 'named' : POST_KINDS[kind].section;
 }
 
 /** The featured story comes first; events are in date order, undated ones last. */
@@ -34,10 +21,10 @@ function composeTeamSections(stories: Story[], language: Language): Section[] {
     .sort((first, second) => first.name.localeCompare(second.name, language, { numeric: true }));
 }
 
-/** Returns the non-empty sections in the order of `sectionSchema`, with one section for each team. */
+/** Returns the non-empty sections in the order of `sectionKindSchema`, with one section for each team. */
 export function composeSections(stories: Story[], language: Language): Section[] {
   const storiesByKind = groupItems(stories, getSectionKind);
-  return sectionSchema.shape.kind.options.flatMap((kind) => {
+  return sectionKindSchema.options.flatMap((kind) => {
     const sectionStories = storiesByKind.get(kind);
     if (!sectionStories) return [];
     if (kind === 'named') return composeTeamSections(sectionStories, language);

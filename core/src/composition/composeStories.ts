@@ -1,24 +1,17 @@
-import { z } from 'zod';
-
-import type { Post, PostKind } from '../documents/post';
+import type { Post } from '../documents/post';
 import type { Story } from '../issue/IssueContent';
-import { dateSchema, type Photo } from '../primitives';
+import { listKindTexts } from '../posts/kindFields';
+import { isServerWrittenKind, listPostKinds, type PostKind } from '../posts/postKinds';
+import type { Photo } from '../primitives';
+import { composeStory } from './composeStory';
 import type { CompositionCircle, CompositionInput } from './CompositionInput';
-import { normalizeLine, normalizeText } from './normalizeText';
-import { getPrintedHeadline } from './proposeHeadline';
 import { sortByTime } from './sortByTime';
 
-const eventTimeSchema = z.union([
-  dateSchema,
-  z.iso.datetime({ local: true, precision: -1 }).length('YYYY-MM-DDTHH:mm'.length),
-]);
-
-/** A post of a kind that the circle does not offer prints as the circle's plainest kind. */
+/** A kind that `circle` does not offer prints as `story`, or as `memory` in a special edition. */
 function getPrintedKind(kind: PostKind, circle: CompositionCircle): PostKind {
-  if (circle.isSpecialEdition) return kind === 'wish' ? 'wish' : 'memory';
-  if (kind === 'wish' || kind === 'memory') return 'story';
-  if (kind === 'project' || kind === 'applause') return circle.kind === 'company' ? kind : 'story';
-  return kind;
+  if (listPostKinds(circle).includes(kind)) return kind;
+  if (circle.isSpecialEdition) return 'memory';
+  return isServerWrittenKind(kind) ? kind : 'story';
 }
 
 /** `photoKeys` is client input, so a key counts only if the author uploaded it for this post. */
@@ -34,35 +27,27 @@ function listPhotos(post: Post, { photoRecords }: CompositionInput): Photo[] {
 }
 
 function hasContent(story: Story): boolean {
-  const { headline, ingredients, recipientName, photos } = story;
-  return Boolean(headline || ingredients || recipientName) || photos.length > 0;
+  return [story.headline, ...listKindTexts(story)].some(Boolean) || story.photos.length > 0;
 }
 
 /** Returns a story for each member's post that has something to print, in order of submission. */
 export function composeStories(input: CompositionInput): Story[] {
   const teamNames = new Map<string | null, string>(input.teams.map(({ id, name }) => [id, name]));
   return sortByTime(input.posts, (post) => post.submittedAt ?? post.createdAt)
-    .flatMap((post): Story[] => {
+    .flatMap((post) => {
       const author = input.members.get(post.authorId);
       if (!author) return [];
-      return [
+      const kind = getPrintedKind(post.kind, input.circle);
+      return composeStory(
+        { ...post, kind },
         {
           id: post.id,
           authorId: post.authorId,
-          authorName: normalizeLine(author.displayName),
-          isRemoved: false,
-          kind: getPrintedKind(post.kind, input.circle),
-          headline: getPrintedHeadline(post),
-          body: normalizeText(post.body),
-          photos: listPhotos(post, input),
-          bylineName: normalizeLine(post.bylineName),
+          authorName: author.displayName,
           teamName: teamNames.get(post.teamId) ?? '',
-          ingredients: normalizeText(post.ingredients),
-          recipientName: normalizeLine(post.recipientName),
-          eventTime: eventTimeSchema.safeParse(post.eventTime).data ?? '',
-          isFeatured: false,
+          photos: listPhotos(post, input),
         },
-      ];
+      );
     })
     .filter(hasContent);
 }

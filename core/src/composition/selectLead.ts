@@ -1,5 +1,6 @@
 import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';
+import { POST_KINDS } from '../posts/postKinds';
 import type { CompositionInput } from './CompositionInput';
 
 /** For this many issues after leading, an author ranks behind those who led less recently. */
@@ -20,17 +21,16 @@ function findPinnedStory(
   return stories.filter((story) => pinnedIds.has(story.id)).pop();
 }
 
-/** Returns 0 for a report with a photo, 1 for a report without, then 2 and 3 for the other kinds. */
+/** Returns 0 for a preferred kind with a photo and 1 without, then 2 and 3 for the other kinds. */
 function getTier({ kind, photos }: Story): number {
-  const isReport = kind === 'story' || kind === 'project';
-  return (isReport ? 0 : 2) + (photos.length > 0 ? 0 : 1);
+  return (POST_KINDS[kind].isLeadPreferred ? 0 : 2) + (photos.length > 0 ? 0 : 1);
 }
 
 function getSize(story: Story): number {
   return story.body.length + story.photos.length * PHOTO_CHARACTER_COUNT;
 }
 
-/** Returns an editor's pinned post, else the fullest story with a photo by an author who has not led lately. */
+/** Returns an editor's pinned post, else the first story by tier, then cooldown, then size. */
 export function selectLead(stories: Story[], input: CompositionInput): Story | null {
   function getCooldown({ authorId }: Story): number {
     const lastNumber = input.history.leadIssueNumbers[authorId] ?? -Infinity;

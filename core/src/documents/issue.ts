@@ -13,8 +13,8 @@ import {
 export const coverSchema = z.object({
   title: z.string(),
   date: dateSchema,
-  language: languageSchema,
-  style: paperStyleIdSchema,
+  language: languageSchema.catch('en'),
+  style: paperStyleIdSchema.catch('classic'),
   /** The post that `headline` and `photo` come from, if any. */
   postId: z.string().nullable().default(null),
   headline: z.string().nullable(),
@@ -49,6 +49,6 @@ export type Issue = z.infer<typeof issueSchema>;
 export const issuePartSchema = z.object({
   id: z.string(),
   circleId: idSchema,
-  schemaVersion: z.literal(1),
+  schemaVersion: z.number(),
   json: z.string(),
 });

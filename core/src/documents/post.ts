@@ -1,54 +1,37 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
+import { KIND_FIELDS, kindFieldsSchema, mapKindFields } from '../posts/kindFields';
+import { storedPostKindSchema } from '../posts/postKinds';
 import { idSchema, instantSchema } from '../primitives';
 
-/** `cartoon` and `comic` are paid kinds, which only the server writes. */
-export const postKindSchema = z.enum([
-  'story',
-  'recipe',
-  'photo',
-  'project',
-  'applause',
-  'event',
-  'wish',
-  'memory',
-  'cartoon',
-  'comic',
-]);
-export type PostKind = z.infer<typeof postKindSchema>;
-
-/** The fields that an author edits. An unused text field is the empty string. */
-export const postContentSchema = z.object({
-  kind: postKindSchema,
-  headline: z.string().max(LIMITS.headlineLength),
+/** The fields that an author edits, without the photos and without length limits. */
+export const postFieldsSchema = kindFieldsSchema.extend({
+  kind: storedPostKindSchema,
+  headline: z.string().default(''),
   /** For a recipe, the steps. For a cartoon or comic, the caption. */
-  body: z.string().max(LIMITS.bodyLength),
-  photoKeys: z.array(z.string()).max(LIMITS.photosPerPost),
-  teamId: z.string().nullable(),
+  body: z.string().default(''),
+  teamId: z.string().nullable().default(null),
   /** A person without an account, for whom the author writes. */
-  bylineName: z.string().max(LIMITS.displayNameLength),
-  /** Recipe: one ingredient a line. */
-  ingredients: z.string().max(LIMITS.ingredientsLength),
-  /** Applause: for whom. */
-  recipientName: z.string().max(LIMITS.displayNameLength),
-  /** Event: `YYYY-MM-DD`, or `YYYY-MM-DDTHH:mm` in the circle's time zone. */
-  eventTime: z.string().max(16),
+  bylineName: z.string().default(''),
   /** Requests the lead position. Honoured only when the author is an editor. */
-  isPinned: z.boolean(),
+  isPinned: z.boolean().default(false),
+});
+export type PostFields = z.infer<typeof postFieldsSchema>;
+
+/** What an author writes to a post document, within the limits of firestore.rules. */
+export const postContentSchema = postFieldsSchema.extend({
+  ...mapKindFields((name) => z.string().max(KIND_FIELDS[name].maxLength).default('')),
+  headline: z.string().max(LIMITS.headlineLength),
+  body: z.string().max(LIMITS.bodyLength),
+  bylineName: z.string().max(LIMITS.displayNameLength),
+  photoKeys: z.array(z.string()).max(LIMITS.photosPerPost),
 });
 export type PostContent = z.infer<typeof postContentSchema>;
 
 export const EMPTY_POST_CONTENT: Omit<PostContent, 'kind'> = {
-  headline: '',
-  body: '',
+  ...postFieldsSchema.omit({ kind: true }).parse({}),
   photoKeys: [],
-  teamId: null,
-  bylineName: '',
-  ingredients: '',
-  recipientName: '',
-  eventTime: '',
-  isPinned: false,
 };
 
 /** `posts/{id}`. Status `deleted` is a tombstone with empty content. */

@@ -1,5 +1,5 @@
 import { createDraftPrompt } from './createDraftPrompt';
-import { findNotesProblem } from './findNotesProblem';
+import { getNotesValidationError } from './getNotesValidationError';
 import { parseDraft } from './parseDraft';
 
 const NOTES = { headline: 'Sheep', body: 'left at 08:00, 1.200 sheep on the lane' };
@@ -49,13 +49,13 @@ describe('parseDraft', () => {
   });
 });
 
-describe('findNotesProblem', () => {
+describe('getNotesValidationError', () => {
   it.each([
     ['empty notes', '', ' \n ', 'tooShort'],
     ['two words', 'Sheep', 'lane', 'tooShort'],
     ['three words', 'Sheep', 'on\nlane', null],
     ['4000 characters', '', 'abc '.repeat(1000), 'tooLong'],
-  ])('classifies %s', (_title, headline, body, expectedProblem) => {
-    expect(findNotesProblem({ headline, body })).toBe(expectedProblem);
+  ])('classifies %s', (_title, headline, body, expectedError) => {
+    expect(getNotesValidationError({ headline, body })).toBe(expectedError);
   });
 });

@@ -2,48 +2,39 @@ import { z } from 'zod';
 
 import { circleKindSchema, occasionSchema } from '../documents/circle';
 import { eventKindSchema } from '../documents/event';
-import { postKindSchema } from '../documents/post';
+import { kindFieldsSchema } from '../posts/kindFields';
+import { sectionKindSchema, storedPostKindSchema } from '../posts/postKinds';
 import { dateSchema, languageSchema, paperStyleIdSchema, photoSchema } from '../primitives';
 import { crosswordSchema, quizSchema, sudokuSchema } from '../puzzles/puzzleSchemas';
+
+/** Raise it only for content that an earlier release would misread. See docs/extending.md. */
+export const ISSUE_SCHEMA_VERSION = 1;
 
 /** A member's item. When `isRemoved`, its texts and `authorId` are empty and it prints as "removed". */
 const authoredSchema = z.object({
   id: z.string(),
-  authorId: z.string(),
-  authorName: z.string(),
-  isRemoved: z.boolean(),
+  authorId: z.string().default(''),
+  authorName: z.string().default(''),
+  isRemoved: z.boolean().default(false),
 });
 
 /** A published post; `id` is the post's. The text fields mean what they mean in `PostContent`. */
 export const storySchema = authoredSchema.extend({
-  kind: postKindSchema,
-  headline: z.string(),
-  body: z.string(),
-  photos: z.array(photoSchema),
-  bylineName: z.string(),
-  teamName: z.string(),
-  ingredients: z.string(),
-  recipientName: z.string(),
-  eventTime: z.string(),
+  ...kindFieldsSchema.shape,
+  kind: storedPostKindSchema,
+  headline: z.string().default(''),
+  body: z.string().default(''),
+  photos: z.array(photoSchema).default([]),
+  bylineName: z.string().default(''),
+  teamName: z.string().default(''),
   /** The recipe, photo or applause of the week. */
-  isFeatured: z.boolean(),
+  isFeatured: z.boolean().default(false),
 });
 export type Story = z.infer<typeof storySchema>;
 
-/** Kind `named` is a team, a circle in My Paper or a month in a yearbook; only it has a `name`. */
+/** Only kind `named` has a `name`. */
 export const sectionSchema = z.object({
-  kind: z.enum([
-    'stories',
-    'named',
-    'projects',
-    'applause',
-    'recipes',
-    'photos',
-    'events',
-    'cartoons',
-    'wishes',
-    'memories',
-  ]),
+  kind: sectionKindSchema.catch('stories'),
   name: z.string(),
   stories: z.array(storySchema),
 });
@@ -78,7 +69,7 @@ export const calendarEntrySchema = z.object({
   id: z.string(),
   /** The member whose birthday it is, or who created the event. */
   authorId: z.string(),
-  kind: eventKindSchema,
+  kind: eventKindSchema.catch('event'),
   title: z.string(),
   date: dateSchema,
   /** Completed years of an anniversary; null for other kinds. */
@@ -120,19 +111,22 @@ export const recallSchema = quotedPostSchema.extend({
 });
 export type Recall = z.infer<typeof recallSchema>;
 
-/** Everything that an issue prints: the output of composition and the input of typesetting. */
+/**
+ * Everything that an issue prints: the output of composition and the input of typesetting.
+ * `default` covers content from an earlier release, and `catch` a value from a later one.
+ */
 export const issueContentSchema = z.object({
-  schemaVersion: z.literal(1),
-  edition: z.enum(['weekly', 'special', 'personal', 'yearbook']),
+  schemaVersion: z.literal(ISSUE_SCHEMA_VERSION).default(ISSUE_SCHEMA_VERSION),
+  edition: z.enum(['weekly', 'special', 'personal', 'yearbook']).default('weekly'),
   title: z.string(),
   /** Null in My Paper and in a yearbook. */
-  number: z.number().nullable(),
+  number: z.number().nullable().default(null),
   /** The publication date in the circle's time zone. */
   date: dateSchema,
-  language: languageSchema,
-  circleKind: circleKindSchema,
-  style: paperStyleIdSchema,
-  logo: photoSchema.nullable(),
+  language: languageSchema.catch('en'),
+  circleKind: circleKindSchema.catch('family'),
+  style: paperStyleIdSchema.catch('classic'),
+  logo: photoSchema.nullable().default(null),
   keepsake: z
     .object({
       occasion: occasionSchema,
@@ -140,23 +134,26 @@ export const issueContentSchema = z.object({
       dedication: z.string(),
       coverPhoto: photoSchema.nullable(),
     })
-    .nullable(),
+    .nullable()
+    .default(null),
   /** Not repeated in `sections`. Null in a quiet week and in a special edition. */
-  lead: storySchema.nullable(),
-  sections: z.array(sectionSchema),
-  letterGroups: z.array(letterGroupSchema),
+  lead: storySchema.nullable().default(null),
+  sections: z.array(sectionSchema).default([]),
+  letterGroups: z.array(letterGroupSchema).default([]),
   /** `authorId` is empty for a question from the bank. */
   weeklyQuestion: z
     .object({ authorId: z.string(), text: z.string(), answers: z.array(messageSchema) })
-    .nullable(),
-  leadershipQuestions: z.array(leadershipQuestionSchema),
+    .nullable()
+    .default(null),
+  leadershipQuestions: z.array(leadershipQuestionSchema).default([]),
   poll: z
     .object({
       question: z.string(),
       options: z.array(z.object({ text: z.string(), voteCount: z.number() })),
     })
-    .nullable(),
-  calendar: z.array(calendarEntrySchema),
+    .nullable()
+    .default(null),
+  calendar: z.array(calendarEntrySchema).default([]),
   holiday: z
     .object({
       name: z.string(),
@@ -165,15 +162,16 @@ export const issueContentSchema = z.object({
       /** The event that a member entered. Absent for a public holiday. */
       event: calendarEntrySchema.pick({ id: true, authorId: true }).optional(),
     })
-    .nullable(),
-  weather: weatherSchema.nullable(),
-  almanac: almanacSchema.nullable(),
-  recall: recallSchema.nullable(),
-  crossword: crosswordSchema.nullable(),
+    .nullable()
+    .default(null),
+  weather: weatherSchema.nullable().catch(null),
+  almanac: almanacSchema.nullable().default(null),
+  recall: recallSchema.nullable().default(null),
+  crossword: crosswordSchema.nullable().default(null),
   /** The previous issue's crossword, printed solved. */
-  previousCrossword: crosswordSchema.nullable(),
-  sudoku: sudokuSchema.nullable(),
-  quiz: quizSchema.nullable(),
+  previousCrossword: crosswordSchema.nullable().default(null),
+  sudoku: sudokuSchema.nullable().default(null),
+  quiz: quizSchema.nullable().default(null),
 });
 export type IssueContent = z.infer<typeof issueContentSchema>;
 

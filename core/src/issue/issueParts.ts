@@ -1,4 +1,5 @@
-import { issueContentSchema, type IssueContent } from './IssueContent';
+import { AppError } from '../errors';
+import { ISSUE_SCHEMA_VERSION, issueContentSchema, type IssueContent } from './IssueContent';
 
 /** A Firestore document holds at most 1,048,576 bytes. */
 export const MAX_PART_BYTES = 800_000;
@@ -37,7 +38,45 @@ function parseParts(parts: readonly string[]): unknown {
   }
 }
 
-/** `parts` holds the `json` field of each part, in the order of the issue's `partIds`. */
+function parseContent(stored: unknown): IssueContent {
+  const result = issueContentSchema.safeParse(stored);
+  if (result.success) return result.data;
+  // Only a later release writes another `schemaVersion`, or an enum value that has no fallback.
+  const unknownValue = result.error.issues.find(({ code }) => code === 'invalid_value');
+  if (!unknownValue) throw result.error;
+  throw new AppError('updateRequired', `${unknownValue.path.join('.')} has an unknown value`);
+}
+
+/** Returns whether `parsed` has every value of `stored`. It may have further keys. */
+function containsValues(parsed: unknown, stored: unknown): boolean {
+  if (typeof stored !== 'object' || stored === null) return parsed === stored;
+  if (typeof parsed !== 'object' || parsed === null) return false;
+  return Object.entries(stored).every(([key, value]) =>
+    containsValues(Reflect.get(parsed, key), value),
+  );
+}
+
+/** Throws `updateRequired` for a part from a later release, whose `json` may be encoded differently. */
+export function getPartJson(part: { schemaVersion: number; json: string }): string {
+  if (part.schemaVersion <= ISSUE_SCHEMA_VERSION) return part.json;
+  throw new AppError('updateRequired', `The part has schemaVersion ${part.schemaVersion}`);
+}
+
+/**
+ * `parts` holds the `json` field of each part, in the order of the issue's `partIds`. Drops unknown
+ * fields and replaces unknown kinds. Throws `updateRequired` if the content is too new to read.
+ */
 export function joinIssueParts(parts: readonly string[]): IssueContent {
-  return issueContentSchema.parse(parseParts(parts));
+  return parseContent(parseParts(parts));
+}
+
+/**
+ * For content that is stored again. Throws `updateRequired` if parsing drops or replaces a value:
+ * a rewrite would lose that value, and a redaction could not tell whose text it is.
+ */
+export function joinIssuePartsLosslessly(parts: readonly string[]): IssueContent {
+  const stored = parseParts(parts);
+  const content = parseContent(stored);
+  if (containsValues(content, stored)) return content;
+  throw new AppError('updateRequired', 'The content has a value that issueContentSchema lacks');
 }

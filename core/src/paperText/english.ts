@@ -1,19 +1,21 @@
-import type { PostKind } from '../documents/post';
+import type { PostKind } from '../posts/postKinds';
 import { createCountFormat, createDateFormats } from './formats';
 
-type Kickers = Partial<Record<PostKind, string>>;
-
-const kickers: Kickers = {
+/** A kind whose kicker is empty prints none. */
+const kickers: Record<PostKind, string> = {
+  story: '',
   recipe: 'Recipe',
   photo: 'In pictures',
   project: 'Project update',
   applause: 'Applause',
   event: 'Save the date',
+  wish: '',
+  memory: '',
   cartoon: 'Cartoon of the week',
   comic: 'Comic of the week',
 };
 
-const featuredKickers: Kickers = {
+const featuredKickers: Partial<Record<PostKind, string>> = {
   recipe: 'Recipe of the week',
   photo: 'Photo of the week',
   applause: 'Applause of the week',

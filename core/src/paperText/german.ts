@@ -4,11 +4,14 @@ import { createCountFormat, createDateFormats } from './formats';
 export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   ...createDateFormats('de', 'D. MMMM', (time) => `${time} Uhr`),
   kickers: {
+    story: '',
     recipe: 'Rezept',
     photo: 'Im Bild',
     project: 'Aus den Projekten',
     applause: 'Applaus',
     event: 'Zum Vormerken',
+    wish: '',
+    memory: '',
     cartoon: 'Cartoon der Woche',
     comic: 'Comic der Woche',
   },

@@ -1,7 +1,7 @@
 import { createIssueContent, createStory } from '../issue/createIssueContent';
 import { createMessageSchema } from './createMessageSchema';
-import { findOptionProblem } from './findOptionProblem';
 import { findPrintedItem } from './findPrintedItem';
+import { getOptionValidationError } from './getOptionValidationError';
 import { getPrintIssueNumber } from './getPrintIssueNumber';
 import { listEventOccurrences } from './listEventOccurrences';
 
@@ -27,14 +27,14 @@ describe('createMessageSchema', () => {
   });
 });
 
-describe('findOptionProblem', () => {
+describe('getOptionValidationError', () => {
   it.each([
     ['Hills', null],
     ['  ', 'empty'],
     ['x'.repeat(61), 'tooLong'],
     [' the  COAST', 'duplicate'],
-  ])('for %j after "The coast" returns %s', (option, expectedProblem) => {
-    expect(findOptionProblem(['The coast', option], 1)).toBe(expectedProblem);
+  ])('for %j after "The coast" returns %s', (option, expectedError) => {
+    expect(getOptionValidationError(['The coast', option], 1)).toBe(expectedError);
   });
 });
 

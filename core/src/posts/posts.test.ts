@@ -1,6 +1,6 @@
 import { CIRCLE_FIELDS } from '../../../test/support/defaultFields';
 import { EMPTY_POST_CONTENT } from '../documents/post';
-import { findPostProblem } from './findPostProblem';
+import { getPostValidationError } from './getPostValidationError';
 import { getTargetIssue } from './getTargetIssue';
 import { listPostKinds } from './postKinds';
 
@@ -11,7 +11,7 @@ const CIRCLE = {
   latestIssue: { number: 12 },
 };
 
-describe('findPostProblem', () => {
+describe('getPostValidationError', () => {
   it.each([
     [{ kind: 'story', body: 'Sheep' }, null],
     [{ kind: 'story', photoKeys: ['a'] }, null],
@@ -22,8 +22,8 @@ describe('findPostProblem', () => {
     [{ kind: 'photo', body: 'Sheep' }, 'photoMissing'],
     [{ kind: 'applause', body: 'Well done' }, 'recipientMissing'],
     [{ kind: 'event', body: 'Picnic' }, 'eventDateMissing'],
-  ])('classifies case %# as expected', (fields, expectedProblem) => {
-    expect(findPostProblem({ ...EMPTY_POST_CONTENT, ...fields })).toBe(expectedProblem);
+  ])('classifies case %# as expected', (fields, expectedError) => {
+    expect(getPostValidationError({ ...EMPTY_POST_CONTENT, ...fields })).toBe(expectedError);
   });
 });
 

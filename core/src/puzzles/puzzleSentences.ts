@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 
+import { splitSentences } from '../splitSentences';
 import { collapseWhitespace, containsAddress, listWords } from './puzzleWords';
 
 export const GAP = '____';
@@ -7,21 +8,6 @@ export const GAP = '____';
 const MIN_WORD_COUNT = 4;
 const MAX_TOKEN_LENGTH = 30;
 const MAX_EXCERPT_LENGTH = 80;
-const SENTENCE_END = /[.!?…]["”“’»«)]*$/;
-const ABBREVIATION = /^(?:\p{L}\.)+$|^(?:\d{1,2}|Mrs?|Ms|Dr|Prof|St|Nr|Fr|Hr|ca|bzw|vs)\.$/u;
-
-export function splitSentences(line: string): string[] {
-  const sentences: string[] = [];
-  let tokens: string[] = [];
-  for (const token of collapseWhitespace(line).split(' ')) {
-    tokens.push(token);
-    if (SENTENCE_END.test(token) && !ABBREVIATION.test(token)) {
-      sentences.push(tokens.join(' '));
-      tokens = [];
-    }
-  }
-  return [...sentences, tokens.join(' ')];
-}
 
 function isQuotable(sentence: string): boolean {
   return (
@@ -36,8 +22,8 @@ function isQuotable(sentence: string): boolean {
 export function listSentences(body: string): string[] {
   return body
     .split(/[\r\n]+/)
-    .flatMap(splitSentences)
-    .map((sentence) => collapseWhitespace(sentence.replace(/["„“”«»]/g, '')))
+    .flatMap((line) => splitSentences(collapseWhitespace(line)))
+    .map(({ text }) => collapseWhitespace(text.replace(/["„“”«»]/g, '')))
     .filter(isQuotable);
 }
 

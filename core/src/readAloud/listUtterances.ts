@@ -1,10 +1,10 @@
 import type { IssueContent } from '../issue/IssueContent';
 import type { Article } from '../typesetting/articles/Article';
-import { listSections } from '../typesetting/articles/listSections';
 import { getTitlePassage } from '../typesetting/articles/getTitlePassage';
+import { listSections } from '../typesetting/articles/listSections';
 import type { TextPosition } from '../typesetting/Page';
 import type { Passage } from '../typesetting/text/Passage';
-import { splitSentences } from './splitSentences';
+import { splitSpeech } from './splitSpeech';
 
 /** One sentence to speak, and where it starts in the laid-out pages. */
 export interface Utterance extends TextPosition {
@@ -21,7 +21,7 @@ function listPassages({ kicker, headline, byline, figure, blocks }: Article): Pa
 }
 
 function splitPassage({ id, text, speech }: Passage, articleId: string): Utterance[] {
-  return splitSentences(speech ?? text).map((sentence) => ({
+  return splitSpeech(speech ?? text).map((sentence) => ({
     text: sentence.text,
     articleId,
     passageId: id,

@@ -1,28 +1,32 @@
 import type { Story } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
+import type { KindField } from '../../posts/kindFields';
+import { listKindFields, POST_KINDS } from '../../posts/postKinds';
 import type { Article, FigureSource, TextBlock } from './Article';
 import { cleanText, createArticle, createBlocks } from './createArticle';
 
-/** A longer wish reads better as a story than in display type. */
+/** A longer body is set as a story, not in display type. */
 const MAX_QUOTE_LENGTH = 320;
 const MAX_PANEL_CAPTION_LENGTH = 120;
 const LIST_MARKER = /^[ \t]*[-*•][ \t]+/gm;
 
+/** The blocks that each of a kind's own fields prints above the body, if it is not empty. */
+const FIELD_PRINTERS: Record<KindField, (story: Story, text: PaperText) => TextBlock[]> = {
+  recipientName: ({ id, recipientName }, text) =>
+    createBlocks(`${id}/recipient`, 'strong', text.formatRecipient(recipientName)),
+  eventTime: ({ id, eventTime }, text) =>
+    createBlocks(`${id}/time`, 'strong', text.formatEventTime(eventTime)),
+  ingredients: ({ id, ingredients, body }, text) => [
+    ...createBlocks(`${id}/ingredientsLabel`, 'label', text.ingredients),
+    ...createBlocks(`${id}/ingredients`, 'bullet', ingredients.replace(LIST_MARKER, '')),
+    ...createBlocks(`${id}/methodLabel`, 'label', body.trim() && text.method, { isSpaced: true }),
+  ],
+};
+
 function getVariant({ kind, body, photos }: Story): Article['variant'] {
-  switch (kind) {
-    case 'recipe':
-    case 'applause':
-    case 'event':
-      return 'box';
-    case 'photo':
-    case 'cartoon':
-    case 'comic':
-      return photos.length > 0 ? 'picture' : 'story';
-    case 'wish':
-      return body.length <= MAX_QUOTE_LENGTH ? 'quote' : 'story';
-    default:
-      return 'story';
-  }
+  const { variant } = POST_KINDS[kind];
+  if (variant === 'picture' && photos.length === 0) return 'story';
+  return variant === 'quote' && body.length > MAX_QUOTE_LENGTH ? 'story' : variant;
 }
 
 function getByline(story: Story, text: PaperText): string {
@@ -30,27 +34,13 @@ function getByline(story: Story, text: PaperText): string {
     ? text.formatProxyAuthor(story.bylineName, story.authorName)
     : story.authorName;
   if (name === '' || getVariant(story) === 'quote') return name;
-  if (story.kind === 'memory') return text.formatMemoryByline(name);
-  if (story.kind === 'wish' || story.kind === 'applause') return text.formatSender(name);
-  return text.formatByline(name);
+  return text[POST_KINDS[story.kind].bylineFormat](name);
 }
 
-function listLeadingBlocks(story: Story, text: PaperText): TextBlock[] {
-  const { id, kind, ingredients, recipientName, eventTime } = story;
-  if (kind === 'applause' && recipientName) {
-    return createBlocks(`${id}/recipient`, 'strong', text.formatRecipient(recipientName));
-  }
-  if (kind === 'event') {
-    return createBlocks(`${id}/time`, 'strong', text.formatEventTime(eventTime));
-  }
-  if (kind !== 'recipe' || ingredients.trim() === '') return [];
-  return [
-    ...createBlocks(`${id}/ingredientsLabel`, 'label', text.ingredients),
-    ...createBlocks(`${id}/ingredients`, 'bullet', ingredients.replace(LIST_MARKER, '')),
-    ...createBlocks(`${id}/methodLabel`, 'label', story.body.trim() && text.method, {
-      isSpaced: true,
-    }),
-  ];
+function listFieldBlocks(story: Story, text: PaperText): TextBlock[] {
+  return listKindFields(story.kind)
+    .filter((name) => story[name].trim() !== '')
+    .flatMap((name) => FIELD_PRINTERS[name](story, text));
 }
 
 /** A comic whose body has one short line a panel prints each line under its panel. */
@@ -100,9 +90,9 @@ export function createStoryArticle(story: Story, text: PaperText, sectionName = 
     kicker: [kindLabel, teamName].filter(Boolean).join(' · '),
     headline: variant === 'quote' && repeatsBody(story) ? '' : story.headline,
     byline: getByline(story, text),
-    icon: kind === 'applause' || kind === 'event' ? kind : null,
+    icon: POST_KINDS[kind].printedIcon,
     figure,
-    blocks: [...listLeadingBlocks(story, text), ...(isBodyInFigure ? [] : bodyBlocks)],
+    blocks: [...listFieldBlocks(story, text), ...(isBodyInFigure ? [] : bodyBlocks)],
     target: { kind: 'post', postId: id },
   });
 }

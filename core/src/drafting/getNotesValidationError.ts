@@ -5,9 +5,12 @@ import type { ArticleText } from './ArticleText';
 /** From fewer words, the model could only invent an article. */
 const MIN_WORD_COUNT = 3;
 
-export type NotesProblem = 'tooShort' | 'tooLong';
+export type NotesValidationError = 'tooShort' | 'tooLong';
 
-export function findNotesProblem({ headline, body }: ArticleText): NotesProblem | null {
+export function getNotesValidationError({
+  headline,
+  body,
+}: ArticleText): NotesValidationError | null {
   const text = normalizeLine(`${headline} ${body}`);
   if (text.split(' ').length < MIN_WORD_COUNT) return 'tooShort';
   return text.length > LIMITS.headlineLength + 1 + LIMITS.bodyLength ? 'tooLong' : null;

@@ -1,23 +1,23 @@
-import { LIMITS } from '@inkfold/core/limits';
+import type { KindField } from '@inkfold/core/posts/kindFields';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftField } from '@/hooks/drafts/useDrafts';
 
 import { TextField } from '../ui/TextField';
 
-interface DraftNameFieldProps {
+interface DraftLineFieldProps {
   draftId: string;
-  name: 'bylineName' | 'recipientName';
+  name: 'bylineName' | Exclude<KindField, 'eventTime'>;
+  limit: number;
 }
 
-export function DraftNameField({ draftId, name }: DraftNameFieldProps) {
+export function DraftLineField({ draftId, name, limit }: DraftLineFieldProps) {
   const { t } = useTranslation();
   const [text, setText] = useDraftField(draftId, name);
-  const limit = LIMITS.displayNameLength;
   return (
     <TextField
-      label={t(`composer.${name}.label`)}
-      placeholder={t(`composer.${name}.placeholder`)}
+      label={t(`composer.fields.${name}.label`)}
+      placeholder={t(`composer.fields.${name}.placeholder`)}
       autoCapitalize="words"
       value={text}
       onChangeText={setText}

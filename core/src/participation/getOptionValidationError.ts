@@ -7,7 +7,7 @@ function getComparisonKey(option: string): string | undefined {
 }
 
 /** Returns why `pollInputSchema` would reject the option at `index`, or null. */
-export function findOptionProblem(
+export function getOptionValidationError(
   options: string[],
   index: number,
 ): 'empty' | 'tooLong' | 'duplicate' | null {

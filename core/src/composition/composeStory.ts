@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import type { PostFields } from '../documents/post';
+import { createStory } from '../issue/createIssueContent';
+import type { Story } from '../issue/IssueContent';
+import { KIND_FIELDS, mapKindFields } from '../posts/kindFields';
+import { dateSchema } from '../primitives';
+import { normalizeLine, normalizeText } from './normalizeText';
+import { getPrintedHeadline } from './proposeHeadline';
+
+const dateTimeSchema = z.union([
+  dateSchema,
+  z.iso.datetime({ local: true, precision: -1 }).length('YYYY-MM-DDTHH:mm'.length),
+]);
+
+const NORMALIZERS = {
+  line: normalizeLine,
+  text: normalizeText,
+  dateTime: (value: string) => dateTimeSchema.safeParse(value).data ?? '',
+};
+
+/** Converts a post to its printed form, for both the publication and the composer's preview. */
+export function composeStory(
+  post: PostFields,
+  context: Pick<Story, 'id' | 'authorId' | 'authorName' | 'teamName' | 'photos'>,
+): Story {
+  return createStory({
+    ...context,
+    ...mapKindFields((name) => NORMALIZERS[KIND_FIELDS[name].format](post[name])),
+    authorName: normalizeLine(context.authorName),
+    kind: post.kind,
+    headline: getPrintedHeadline(post),
+    body: normalizeText(post.body),
+    bylineName: normalizeLine(post.bylineName),
+  });
+}

@@ -1,0 +1,148 @@
+import { pick } from 'es-toolkit';
+
+import type { ReportTargetType } from '../documents/report';
+import type { Photo } from '../primitives';
+import { filterCrosswordClues } from '../puzzles/filterCrosswordClues';
+import { createStory } from './createIssueContent';
+import { listStories, type IssueContent, type Message, type Story } from './IssueContent';
+
+type MessageType = Exclude<ReportTargetType, 'post'>;
+
+/** `heading` is the headline or the question that a message responds to; empty for a question. */
+export type PrintedItem =
+  (Story & { type: 'post' }) | (Message & { type: MessageType; heading: string });
+
+/** Text or photos in an issue. `type` and `id` name the document that they come from. */
+export interface IssueItem {
+  type: ReportTargetType | 'event' | 'circlePhoto';
+  id: string;
+  /** Empty if the item belongs to no user. */
+  authorId: string;
+  photos?: Photo[];
+  /** Absent where the issue only quotes the document. */
+  printedItem?: PrintedItem;
+}
+
+/** `anonymize` is `remove`, and also replaces an id that contains `authorId`. */
+type Visitor = (item: IssueItem) => 'keep' | 'remove' | 'anonymize';
+
+/** The fields that hold nothing that a user can remove. */
+const UNATTRIBUTED_FIELDS = [
+  'schemaVersion',
+  'edition',
+  'title',
+  'number',
+  'date',
+  'language',
+  'circleKind',
+  'style',
+  'poll',
+  'weather',
+  'almanac',
+  'sudoku',
+] as const;
+
+function walkStory(story: Story, visit: Visitor): Story {
+  const { id, authorId, kind, photos } = story;
+  const printedItem = { ...story, type: 'post' } as const;
+  const action = visit({ type: 'post', id, authorId, photos, printedItem });
+  return action === 'keep' ? story : createStory({ id, kind, isRemoved: true });
+}
+
+function createMessageWalker(type: MessageType, heading: string, visit: Visitor) {
+  return (message: Message, index: number): Message => {
+    const { id, authorId } = message;
+    const action = visit({ type, id, authorId, printedItem: { ...message, type, heading } });
+    if (action === 'keep') return message;
+    // An answer's id ends in its author's user id, which must not outlive the account.
+    const removedId = action === 'anonymize' ? id.replace(authorId, `removed-${index}`) : id;
+    return { id: removedId, authorId: '', authorName: '', text: '', isRemoved: true };
+  };
+}
+
+/**
+ * Calls `visit` for each item in reading order, and returns `content` without the items that it
+ * rejects. Stories, letters, answers and questions become "removed" entries; the rest is dropped.
+ *
+ * No container of items is spread into the result, so a field that is added to `IssueContent`
+ * fails to compile until it is handled here.
+ */
+export function walkIssueContent(content: IssueContent, visit: Visitor): Required<IssueContent> {
+  const { keepsake, weeklyQuestion, holiday, recall } = content;
+  const authorIdsByPostId = new Map(listStories(content).map(({ id, authorId }) => [id, authorId]));
+
+  const isKept = (item: IssueItem) => visit(item) === 'keep';
+  const isEventKept = ({ id, authorId }: { id: string; authorId: string }) =>
+    isKept({ type: 'event', id, authorId });
+  const isQuoteKept = (quote: { postId: string; authorId: string; photo?: Photo | null }) =>
+    isKept({
+      type: 'post',
+      id: quote.postId,
+      authorId: quote.authorId,
+      photos: quote.photo ? [quote.photo] : [],
+    });
+  const walkCirclePhoto = (photo: Photo | null) =>
+    photo && isKept({ type: 'circlePhoto', id: photo.key, authorId: '', photos: [photo] })
+      ? photo
+      : null;
+
+  function walkQuiz(): IssueContent['quiz'] {
+    const questions = content.quiz?.questions.filter(({ postIds }) =>
+      postIds.every((postId) =>
+        isQuoteKept({ postId, authorId: authorIdsByPostId.get(postId) ?? '' }),
+      ),
+    );
+    return questions?.length ? { questions } : null;
+  }
+
+  return {
+    ...pick(content, UNATTRIBUTED_FIELDS),
+    logo: walkCirclePhoto(content.logo),
+    keepsake: keepsake && {
+      ...pick(keepsake, ['occasion', 'honoree', 'dedication']),
+      coverPhoto: walkCirclePhoto(keepsake.coverPhoto),
+    },
+    lead: content.lead && walkStory(content.lead, visit),
+    sections: content.sections.map(({ kind, name, stories }) => ({
+      kind,
+      name,
+      stories: stories.map((story) => walkStory(story, visit)),
+    })),
+    letterGroups: content.letterGroups.map((group) => ({
+      ...pick(group, ['postId', 'heartCount']),
+      ...(isQuoteKept(group)
+        ? pick(group, ['authorId', 'headline', 'isRemoved'])
+        : { authorId: '', headline: '', isRemoved: true }),
+      letters: group.letters.map(createMessageWalker('letter', group.headline, visit)),
+    })),
+    weeklyQuestion: weeklyQuestion && {
+      // The question of the week has no id, so it is removed only with its author.
+      ...(isKept({ type: 'question', id: '', authorId: weeklyQuestion.authorId })
+        ? pick(weeklyQuestion, ['authorId', 'text'])
+        : { authorId: '', text: '' }),
+      answers: weeklyQuestion.answers.map(
+        createMessageWalker('answer', weeklyQuestion.text, visit),
+      ),
+    },
+    leadershipQuestions: content.leadershipQuestions.map((question, index) => ({
+      ...createMessageWalker('question', '', visit)(question, index),
+      audience: question.audience,
+      answers: question.answers.map(createMessageWalker('answer', question.text, visit)),
+    })),
+    calendar: content.calendar.filter(isEventKept),
+    holiday: !holiday?.event || isEventKept(holiday.event) ? holiday : null,
+    recall: recall && isQuoteKept(recall) ? recall : null,
+    crossword: filterCrosswordClues(content.crossword, isQuoteKept),
+    previousCrossword: filterCrosswordClues(content.previousCrossword, isQuoteKept),
+    quiz: walkQuiz(),
+  };
+}
+
+export function listIssueItems(content: IssueContent): IssueItem[] {
+  const items: IssueItem[] = [];
+  walkIssueContent(content, (item) => {
+    items.push(item);
+    return 'keep';
+  });
+  return items;
+}

@@ -1,0 +1,43 @@
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+
+interface KindFieldDefinition {
+  /** Selects the composer's input and the normalization before printing. */
+  format: 'line' | 'text' | 'dateTime';
+  maxLength: number;
+  /** The validation error while the field is empty. Null if the field is optional. */
+  missingError: string | null;
+}
+
+/** The text fields that only some post kinds use. An unused field is the empty string. */
+export const KIND_FIELDS = {
+  recipientName: {
+    format: 'line',
+    maxLength: LIMITS.displayNameLength,
+    missingError: 'recipientMissing',
+  },
+  /** `YYYY-MM-DD`, or `YYYY-MM-DDTHH:mm` in the circle's time zone. */
+  eventTime: { format: 'dateTime', maxLength: 16, missingError: 'eventDateMissing' },
+  /** One ingredient a line. */
+  ingredients: { format: 'text', maxLength: LIMITS.ingredientsLength, missingError: null },
+} as const satisfies Record<string, KindFieldDefinition>;
+
+export type KindField = keyof typeof KIND_FIELDS;
+
+export function mapKindFields<Value>(getValue: (name: KindField) => Value) {
+  return mapValues(KIND_FIELDS, (_definition, name) => getValue(name));
+}
+
+/** Has no length limits. Data stored before a field existed parses with the field empty. */
+export const kindFieldsSchema = z.object(mapKindFields(() => z.string().default('')));
+
+export const KIND_FIELD_NAMES = kindFieldsSchema.keyof().options;
+
+/** Returns the values of the fields that hold typed text, as opposed to a picked date. */
+export function listKindTexts(values: Record<KindField, string>): string[] {
+  return KIND_FIELD_NAMES.filter((name) => KIND_FIELDS[name].format !== 'dateTime').map(
+    (name) => values[name],
+  );
+}
