@@ -10,16 +10,16 @@ import { PAPER_STYLES, type PaperStyle } from './paperStyles';
 interface PageMetrics {
   pageWidth: number;
   pageHeight: number;
-  /** The area inside the margins, including the masthead or the running head. */
+  /** The area inside the margins, including the masthead or the page header. */
   frame: Rect;
   columnCount: number;
   gutter: number;
   /** The body text's size, and the unit of all other sizes. */
   bodySize: number;
-  /** The size from which running heads, datelines and the index derive. It ignores large text settings. */
-  furnitureSize: number;
+  /** The base size of page headers, footers, datelines and the index. It ignores `textScale`. */
+  headerFooterFontSize: number;
   /** Font sizes are multiples of this. */
-  sizeStep: number;
+  fontSizeStep: number;
 }
 
 /** Everything that is constant during one layout. */
@@ -28,6 +28,8 @@ export interface LayoutContext extends PageMetrics {
   text: PaperText;
   language: Language;
   isScreen: boolean;
+  /** The page has three columns: regular print, or a tablet. */
+  isWide: boolean;
   isLargePrint: boolean;
   hasExpiredPhotos: boolean;
   /** The vertical space between two modules, with a rule in its middle. */
@@ -40,7 +42,7 @@ export const PAPER_SIZES = {
 };
 const MIN_COLUMN_EM = 11;
 const MIN_TABLET_COLUMN_EM = 14;
-/** The largest text setting still leaves this many em across and down a page. */
+/** `bodySize` is capped so that the frame is at least this many em wide and high. */
 const MIN_PAGE_WIDTH_EM = 6.5;
 const MIN_PAGE_HEIGHT_EM = 12;
 
@@ -48,33 +50,29 @@ function getPrintMetrics(geometry: PrintGeometry, style: PaperStyle, isLargePrin
   const { width, height } = PAPER_SIZES[geometry.paperSize];
   const margin = style.hasFrame ? 44 : 36;
   const bottomMargin = margin + 14;
+  const frameHeight = height - margin - bottomMargin;
   return {
     pageWidth: width,
     pageHeight: height,
-    frame: {
-      x: margin,
-      y: margin,
-      width: width - 2 * margin,
-      height: height - margin - bottomMargin,
-    },
+    frame: { x: margin, y: margin, width: width - 2 * margin, height: frameHeight },
     columnCount: isLargePrint ? 1 : 3,
     gutter: style.hasFrame ? 12 : 13 * style.spacingScale,
     bodySize: isLargePrint ? 18 : 10.5,
-    furnitureSize: isLargePrint ? 14 : 7.5,
-    sizeStep: 0.25,
+    headerFooterFontSize: isLargePrint ? 14 : 7.5,
+    fontSizeStep: 0.25,
   };
 }
 
 function getScreenMetrics(geometry: ScreenGeometry, style: PaperStyle, isLargePrint: boolean) {
   const { width, height, textScale, pixelRatio } = geometry;
   const isTablet = width >= 600;
-  const margin = (isTablet ? 32 : 16) + (style.hasFrame ? 2 : 0);
-  const verticalMargin = style.hasFrame ? 16 : 8;
+  const marginX = (isTablet ? 32 : 16) + (style.hasFrame ? 2 : 0);
+  const marginY = style.hasFrame ? 16 : 8;
   const frame = {
-    x: margin,
-    y: verticalMargin,
-    width: width - 2 * margin,
-    height: height - 2 * verticalMargin,
+    x: marginX,
+    y: marginY,
+    width: width - 2 * marginX,
+    height: height - 2 * marginY,
   };
   const gutter = isTablet ? 20 : 12;
   const bodySize = Math.min(
@@ -93,8 +91,8 @@ function getScreenMetrics(geometry: ScreenGeometry, style: PaperStyle, isLargePr
     columnCount: isLargePrint ? 1 : columnCount,
     gutter,
     bodySize,
-    furnitureSize: Math.min(isLargePrint ? 16 : isTablet ? 11 : 10, frame.height / 30),
-    sizeStep: 1 / pixelRatio,
+    headerFooterFontSize: Math.min(isLargePrint ? 16 : isTablet ? 11 : 10, frame.height / 30),
+    fontSizeStep: 1 / pixelRatio,
   };
 }
 
@@ -107,7 +105,7 @@ export function createLayoutContext(content: IssueContent, options: LayoutOption
       ? getPrintMetrics(geometry, style, isLargePrint)
       : getScreenMetrics(geometry, style, isLargePrint);
   if (!(metrics.bodySize > 0)) {
-    throw new RangeError(`geometry leaves no room for text, got ${JSON.stringify(geometry)}`);
+    throw new RangeError(`geometry must give a positive bodySize, got ${JSON.stringify(geometry)}`);
   }
   return {
     ...metrics,
@@ -115,6 +113,7 @@ export function createLayoutContext(content: IssueContent, options: LayoutOption
     text: getPaperText(content.language),
     language: content.language,
     isScreen: geometry.medium === 'screen',
+    isWide: metrics.columnCount === 3,
     isLargePrint,
     hasExpiredPhotos,
     moduleGap: 1.6 * metrics.bodySize * style.spacingScale,

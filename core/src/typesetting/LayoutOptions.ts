@@ -12,7 +12,7 @@ export interface ScreenGeometry {
   height: number;
   /** The text-size setting times the system font scale. 1 is 15 pt body text (Large Print: 24). */
   textScale: number;
-  /** Device pixels a point. Every font size becomes a whole number of pixels. */
+  /** Device pixels per point. Every font size becomes a whole number of pixels. */
   pixelRatio: number;
 }
 

@@ -49,7 +49,7 @@ export interface LineElement {
 
 /**
  * Text in a script that needs shaping (Arabic, Hebrew, Indic, Thai). The renderer wraps it and
- * orders it bidirectionally; the rectangle has room to spare.
+ * orders it bidirectionally; the rectangle is sized from an overestimate of its width.
  */
 export interface NativeTextElement extends Rect {
   kind: 'nativeText';

@@ -53,9 +53,9 @@ function createNativeText(
 export class PageBuilder {
   readonly page: Page;
 
-  constructor(number: number, width: number, height: number) {
+  constructor(pageNumber: number, width: number, height: number) {
     this.page = {
-      number,
+      number: pageNumber,
       width,
       height,
       elements: [],
@@ -83,7 +83,7 @@ export class PageBuilder {
     this.addRect(x + width - thickness, y, thickness, height, color);
   }
 
-  /** Draws one line that is not part of a passage, such as a folio, shortened to fit. Returns its width. */
+  /** Draws one line that is not part of a passage, such as a page number, truncated to fit. Returns its width. */
   addLabel(text: string, style: TextStyle, box: LineBox): number {
     const label = truncateText(text, style, box.width);
     if (label === '') return 0;

@@ -1,11 +1,22 @@
 import { clamp, sumBy } from 'es-toolkit';
 
+import type { Rect } from './Page';
+
 /** Absorbs floating-point error when lengths are compared. */
 export const EPSILON = 0.001;
 
-/** Returns the `count` items of lowest `cost`, lowest first. */
-export function takeCheapest<Item extends { cost: number }>(items: Item[], count: number): Item[] {
+/** Returns the `count` items of lowest `cost`, in ascending order. */
+export function selectLowestCost<Item extends { cost: number }>(
+  items: Item[],
+  count: number,
+): Item[] {
   return [...items].sort((first, second) => first.cost - second.cost).slice(0, count);
+}
+
+/** Returns a rectangle of `width` by `height` at the centre of `outer`. */
+export function getCenteredRect(outer: Rect, width: number, height: number): Rect {
+  const x = outer.x + (outer.width - width) / 2;
+  return { x, y: outer.y + (outer.height - height) / 2, width, height };
 }
 
 export interface HeightRange {

@@ -5,10 +5,10 @@ import { createLayoutContext } from './LayoutContext';
 import type { LayoutOptions } from './LayoutOptions';
 import { drawModule } from './modules/drawModule';
 import type { Page } from './Page';
-import { drawMasthead } from './pages/drawMasthead';
-import { createArticleItem } from './pages/LayoutItem';
-import { drawPageFrame } from './pages/pageFurniture';
 import { PageBuilder } from './PageBuilder';
+import { drawMasthead } from './pages/drawMasthead';
+import { drawPageFrame } from './pages/headerFooter';
+import { createArticleItem } from './pages/LayoutItem';
 
 export interface ClippingOptions extends Pick<LayoutOptions, 'style' | 'hasExpiredPhotos'> {
   width: number;

@@ -34,7 +34,7 @@ function listTargets(pages) {
 }
 
 describe.each(paperStyleIdSchema.options)('the %s style', (style) => {
-  it.each([PRINT, PHONE])('sets every part of an issue in $medium', (geometry) => {
+  it.each([PRINT, PHONE])('lays out every part of an issue in $medium', (geometry) => {
     const text = getPageText(layoutAllPages(createFullIssue(), { geometry, style })).replace(
       /\n/g,
       ' ',
@@ -109,7 +109,7 @@ describe('geometry', () => {
   it('rejects a screen without area', () => {
     expect(() =>
       layoutAllPages(createTypicalIssue(), { geometry: { ...PHONE, width: 0 } }),
-    ).toThrow('geometry leaves no room for text');
+    ).toThrow('geometry must give a positive bodySize');
   });
 
   it('finds a reading position again at another text size', () => {
@@ -119,7 +119,7 @@ describe('geometry', () => {
   });
 });
 
-describe('page make-up', () => {
+describe('page layout', () => {
   it('reads no late story for the first page', () => {
     const content = generateIssue({ seed: 'lazy', postCount: 100 });
     const getBody = jest.fn(() => 'Text');
@@ -148,7 +148,7 @@ describe('page make-up', () => {
     expect(pages.filter((page) => page.paragraphs.at(-1).isHeading)).toEqual([]);
   });
 
-  it.each([PRINT, PHONE])('sets all of 500 answers in $medium', (geometry) => {
+  it.each([PRINT, PHONE])('lays out all of 500 answers in $medium', (geometry) => {
     const answers = Array.from({ length: 500 }, (_, index) =>
       createMessage(`answer${index}`, 'Ben', 'Toast.'),
     );
@@ -158,7 +158,7 @@ describe('page make-up', () => {
     ).toHaveLength(500);
   });
 
-  it.each([PRINT, PHONE])('sets posts without any text in $medium', (geometry) => {
+  it.each([PRINT, PHONE])('lays out posts without any text in $medium', (geometry) => {
     const stories = [
       createStory({ id: 'empty' }),
       createStory({ id: 'mute', photos: [createPhoto('mute')] }),
@@ -258,7 +258,7 @@ describe('editions', () => {
 describe('layoutClipping', () => {
   const options = { width: 390, pixelRatio: 3 };
 
-  it('sets a whole story on one page', () => {
+  it('lays out a whole story on one page', () => {
     const page = layoutClipping(
       createTypicalIssue(),
       { ...LEAD_STORY, body: `${'Word '.repeat(598)}End` },

@@ -51,7 +51,7 @@ describe('characters', () => {
     expect(emojiRuns.map((run) => run.text)).toEqual([emoji]);
   });
 
-  it('sets Japanese as a fallback run', () => {
+  it('lays out Japanese as a fallback run', () => {
     expect(listRuns(layoutStory({ body: '京都へ' }))).toContainEqual(
       expect.objectContaining({ kind: 'fallback', text: '京都へ' }),
     );
@@ -100,7 +100,7 @@ describe('line breaks', () => {
     );
   });
 
-  it('sets twenty blank lines like one', () => {
+  it('lays out twenty blank lines like one', () => {
     expect(layoutStory({ body: `First${'\n'.repeat(21)}Second` })).toEqual(
       layoutStory({ body: 'First\n\nSecond' }),
     );

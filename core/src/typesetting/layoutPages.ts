@@ -5,15 +5,17 @@ import { createLayoutContext } from './LayoutContext';
 import type { LayoutOptions } from './LayoutOptions';
 import type { Page } from './Page';
 import { layoutCover } from './pages/layoutCover';
-import { PageSetter } from './pages/PageSetter';
+import { PageLayouter } from './pages/PageLayouter';
 import { createLine } from './text/createLine';
 
 /** Lays out one page for each iteration. Index entries have no page numbers yet. */
 export function* layoutPages(content: IssueContent, options: LayoutOptions): Generator<Page> {
   const context = createLayoutContext(content, options);
-  const setter = new PageSetter(context, content, listSections(content));
-  yield content.edition === 'yearbook' ? layoutCover(context, content) : setter.setFrontPage();
-  for (let number = 2; setter.hasItems(); number++) yield setter.setInsidePage(number);
+  const layouter = new PageLayouter(context, content, listSections(content));
+  yield content.edition === 'yearbook' ? layoutCover(context, content) : layouter.layoutFrontPage();
+  for (let pageNumber = 2; layouter.hasItems(); pageNumber++) {
+    yield layouter.layoutInsidePage(pageNumber);
+  }
 }
 
 /** Returns the complete `pages` with page numbers in the index. Other pages keep their identity. */

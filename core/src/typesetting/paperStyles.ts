@@ -11,7 +11,7 @@ export interface Palette {
   rule: string;
   /** Kickers, drop caps and bars. */
   accent: string;
-  /** The ground of boxes and photo placeholders. */
+  /** The background of boxes and photo placeholders. */
   tint: string;
   /** Solid colour bands, and the text on them. */
   band: string;
@@ -29,13 +29,14 @@ export interface PaperStyle {
     FontId
   >;
   colors: Record<'accent' | 'tint' | 'darkAccent' | 'darkTint', string>;
-  mastheadStyle: 'ears' | 'band' | 'logo' | 'keepsake' | 'display' | 'plain';
-  /** Masthead and headlines are set in capitals. */
+  /** `boxes` has the weather and the countdown beside the title in print. See `drawMasthead`. */
+  mastheadStyle: 'boxes' | 'band' | 'logo' | 'keepsake' | 'display' | 'plain';
+  /** Masthead and headlines are uppercase. */
   isUppercase: boolean;
-  /** Evens out the apparent size of the headline fonts. */
+  /** Multiplies headline sizes, to compensate for fonts that differ in apparent size. */
   headlineScale: number;
   headlineAlign: 'left' | 'center';
-  /** The lead's photo stands above its headline. */
+  /** The lead's photo is above its headline. */
   isPhotoFirst: boolean;
   /** What the front page's column beside the lead holds. */
   sidebar: 'none' | 'mixed' | 'boxes';
@@ -48,7 +49,7 @@ export interface PaperStyle {
   /** Multiplies gutters and the gaps between stories. */
   spacingScale: number;
   boxStyle: 'tint' | 'outline' | 'rule';
-  sectionHeadStyle: 'rules' | 'band' | 'title' | 'ornament';
+  sectionHeadingStyle: 'rules' | 'band' | 'title' | 'ornament';
 }
 
 const BASE_FONTS = {
@@ -70,7 +71,7 @@ const BASE_STYLE = {
   photoScale: 1,
   spacingScale: 1,
   boxStyle: 'tint',
-  sectionHeadStyle: 'rules',
+  sectionHeadingStyle: 'rules',
 } as const;
 
 export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
@@ -83,7 +84,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
       headline: 'PlayfairDisplay_700Bold',
     },
     colors: { accent: '#9A2B1E', tint: '#F2EDDF', darkAccent: '#F0A088', darkTint: '#2A2620' },
-    mastheadStyle: 'ears',
+    mastheadStyle: 'boxes',
     hasBanner: true,
     sidebar: 'mixed',
   },
@@ -101,7 +102,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
     headlineScale: 1.16,
     isPhotoFirst: true,
     photoScale: 1.1,
-    sectionHeadStyle: 'band',
+    sectionHeadingStyle: 'band',
   },
   business: {
     ...BASE_STYLE,
@@ -116,7 +117,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
     headlineScale: 0.94,
     sidebar: 'boxes',
     photoScale: 0.9,
-    sectionHeadStyle: 'title',
+    sectionHeadingStyle: 'title',
   },
   celebration: {
     ...BASE_STYLE,
@@ -135,7 +136,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
     hasFrame: true,
     spacingScale: 1.15,
     boxStyle: 'outline',
-    sectionHeadStyle: 'ornament',
+    sectionHeadingStyle: 'ornament',
   },
   magazine: {
     ...BASE_STYLE,
@@ -151,7 +152,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
     photoScale: 1.6,
     spacingScale: 1.3,
     boxStyle: 'rule',
-    sectionHeadStyle: 'title',
+    sectionHeadingStyle: 'title',
   },
   largePrint: {
     ...BASE_STYLE,
@@ -168,7 +169,7 @@ export const PAPER_STYLES: Record<PaperStyleId, PaperStyle> = {
     colors: { accent: '#000000', tint: '#EEEEEE', darkAccent: '#FFFFFF', darkTint: '#2A2A2A' },
     mastheadStyle: 'plain',
     boxStyle: 'rule',
-    sectionHeadStyle: 'title',
+    sectionHeadingStyle: 'title',
   },
 };
 

@@ -14,7 +14,7 @@ export function createTextStyle(
   size: number,
   { leading = context.isLargePrint ? 1.42 : 1.3, ...overrides }: StyleOverrides = {},
 ): TextStyle {
-  const fontSize = Math.max(1, Math.round(size / context.sizeStep)) * context.sizeStep;
+  const fontSize = Math.max(1, Math.round(size / context.fontSizeStep)) * context.fontSizeStep;
   return {
     fontId: context.style.fonts[role],
     fontSize,
@@ -30,7 +30,7 @@ export function createTextStyle(
   };
 }
 
-/** Spaced capitals; in Large Print, plain bold text. */
+/** Tracked uppercase; in Large Print, plain bold text. */
 export function createLabelStyle(
   context: LayoutContext,
   size: number,
@@ -53,9 +53,9 @@ export function createCaptionStyle(context: LayoutContext, overrides: StyleOverr
   return createTextStyle(context, 'italic', size, { color: 'muted', leading: 1.44, ...overrides });
 }
 
-/** Running heads, datelines, folios and the index. */
-export function createFurnitureStyle(context: LayoutContext, overrides: StyleOverrides = {}) {
-  return createLabelStyle(context, context.furnitureSize, { leading: 2, ...overrides });
+/** Page headers, page footers, datelines and the index. */
+export function createHeaderFooterStyle(context: LayoutContext, overrides: StyleOverrides = {}) {
+  return createLabelStyle(context, context.headerFooterFontSize, { leading: 2, ...overrides });
 }
 
 export function createHeadlineStyle(

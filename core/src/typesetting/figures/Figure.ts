@@ -1,16 +1,16 @@
 import type { HeightRange } from '../arithmetic';
 import type { PageBuilder } from '../PageBuilder';
 
-/** One way to set an article's photos or grid at a given width. It can take any height in its range. */
+/** One layout of an article's photos or grid at a given width. Its height is variable. */
 export interface Figure extends HeightRange {
-  /** The width that stays empty on its two sides. */
+  /** The total blank width on its left and right. */
   blankWidth: number;
   /** 0 at the preferred size; about 1 at a third of, or three times, that area. */
-  badness: number;
+  penalty: number;
   draw(builder: PageBuilder, x: number, y: number, height: number): void;
 }
 
-/** What the article allows its figure. */
+/** The size constraints of an article's figure. */
 export interface FigureSpace {
   width: number;
   maxHeight: number;

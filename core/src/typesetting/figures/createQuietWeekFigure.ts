@@ -1,7 +1,8 @@
+import { getCenteredRect } from '../arithmetic';
 import type { Figure, FigureSpace } from './Figure';
 
-const ART_WIDTH = 240;
-const ART_HEIGHT = 130;
+const VIEW_BOX_WIDTH = 240;
+const VIEW_BOX_HEIGHT = 130;
 const CUP = 'M84 62h66v12c0 20-13 34-33 34S84 94 84 74z';
 const SAUCER = 'M70 108h94c-3 6-10 9-18 9H88c-8 0-15-3-18-9z';
 const NEWSPAPER = 'M172 117l9-13h48l-9 13z';
@@ -13,22 +14,18 @@ const LINES =
 const STEAM =
   'M103 52c-7-9 7-14 0-24M117 52c-8-12 9-21 0-37M131 52c-7-9 7-14 0-24M196 28q5-6 10 0q5-6 10 0M181 42q4-5 8 0q4-5 8 0';
 
-/** A cup of tea on a windowsill. */
+/** Returns the illustration for an issue without posts: a cup of tea on a windowsill. */
 export function createQuietWeekFigure({ width, maxHeight }: FigureSpace): Figure {
-  const naturalHeight = Math.min((width * ART_HEIGHT) / ART_WIDTH, maxHeight);
+  const naturalHeight = Math.min((width * VIEW_BOX_HEIGHT) / VIEW_BOX_WIDTH, maxHeight);
   return {
     minHeight: 0.6 * naturalHeight,
     maxHeight: Math.min(1.3 * naturalHeight, maxHeight),
     blankWidth: 0,
-    badness: 0,
+    penalty: 0,
     draw(builder, x, y, height) {
-      const scale = 0.9 * Math.min(width / ART_WIDTH, height / ART_HEIGHT);
-      const rect = {
-        x: x + (width - ART_WIDTH * scale) / 2,
-        y: y + (height - ART_HEIGHT * scale) / 2,
-        width: ART_WIDTH * scale,
-        height: ART_HEIGHT * scale,
-      };
+      const scale = 0.9 * Math.min(width / VIEW_BOX_WIDTH, height / VIEW_BOX_HEIGHT);
+      const bounds = { x, y, width, height };
+      const rect = getCenteredRect(bounds, VIEW_BOX_WIDTH * scale, VIEW_BOX_HEIGHT * scale);
       const outline = { stroke: 'text', strokeWidth: 1.4, scale } as const;
       builder.addRect(x, y, width, height, 'tint');
       builder.addPath(rect, CUP + SAUCER + NEWSPAPER + POT, { ...outline, fill: 'background' });

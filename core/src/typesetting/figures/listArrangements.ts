@@ -15,7 +15,7 @@ export interface Arrangement {
 }
 
 /** Side-by-side stacks of photos. */
-type Strip = Photo[][];
+type PhotoRow = Photo[][];
 
 const MAX_ROW_LENGTH = 4;
 
@@ -23,42 +23,42 @@ function getStackAspectRatio(stack: Photo[]): number {
   return 1 / sumBy(stack, (photo) => 1 / getAspectRatio(photo));
 }
 
-/** Returns every division of `photos`, in order, into at most `maxRowCount` rows. */
-function listRowDivisions(photos: Photo[], maxRowCount: number): Strip[][] {
+/** Returns every partition of `photos`, in order, into at most `maxRowCount` rows. */
+function listRowPartitions(photos: Photo[], maxRowCount: number): PhotoRow[][] {
   if (photos.length === 0) return [[]];
   if (photos.length > maxRowCount * MAX_ROW_LENGTH) return [];
-  const divisions: Strip[][] = [];
+  const partitions: PhotoRow[][] = [];
   for (let length = 1; length <= Math.min(photos.length, MAX_ROW_LENGTH); length++) {
     const row = photos.slice(0, length).map((photo) => [photo]);
-    for (const rest of listRowDivisions(photos.slice(length), maxRowCount - 1))
-      divisions.push([row, ...rest]);
+    for (const rest of listRowPartitions(photos.slice(length), maxRowCount - 1))
+      partitions.push([row, ...rest]);
   }
-  return divisions;
+  return partitions;
 }
 
-/** Returns the divisions that start with one large photo beside a stack of two or three. */
-function listHeroDivisions(photos: Photo[]): Strip[][] {
+/** Returns the partitions that start with one large photo beside a stack of two or three. */
+function listFeaturedPartitions(photos: Photo[]): PhotoRow[][] {
   return [3, 4]
     .filter((length) => length <= photos.length)
     .flatMap((length) => {
-      const heroStrip = [photos.slice(0, 1), photos.slice(1, length)];
-      return listRowDivisions(photos.slice(length), 1).map((rest) => [heroStrip, ...rest]);
+      const featuredRow = [photos.slice(0, 1), photos.slice(1, length)];
+      return listRowPartitions(photos.slice(length), 1).map((rest) => [featuredRow, ...rest]);
     });
 }
 
-function arrangeStrips(strips: Strip[], width: number, gap: number): Arrangement {
+function arrangePhotoRows(rows: PhotoRow[], width: number, gap: number): Arrangement {
   const cells: PhotoCell[] = [];
   let top = 0;
-  for (const strip of strips) {
+  for (const row of rows) {
     const innerGapWidth = sumBy(
-      strip,
+      row,
       (stack) => gap * (stack.length - 1) * getStackAspectRatio(stack),
     );
-    const stripHeight =
-      (width - gap * (strip.length - 1) + innerGapWidth) / sumBy(strip, getStackAspectRatio);
+    const rowHeight =
+      (width - gap * (row.length - 1) + innerGapWidth) / sumBy(row, getStackAspectRatio);
     let x = 0;
-    for (const stack of strip) {
-      const stackWidth = (stripHeight - gap * (stack.length - 1)) * getStackAspectRatio(stack);
+    for (const stack of row) {
+      const stackWidth = (rowHeight - gap * (stack.length - 1)) * getStackAspectRatio(stack);
       let y = top;
       for (const photo of stack) {
         const height = stackWidth / getAspectRatio(photo);
@@ -67,7 +67,7 @@ function arrangeStrips(strips: Strip[], width: number, gap: number): Arrangement
       }
       x += stackWidth + gap;
     }
-    top += stripHeight + gap;
+    top += rowHeight + gap;
   }
   return { cells, height: top - gap };
 }
@@ -75,7 +75,7 @@ function arrangeStrips(strips: Strip[], width: number, gap: number): Arrangement
 /** Returns the ways to tile `width` with one to six photos. */
 export function listArrangements(photos: Photo[], width: number, gap: number): Arrangement[] {
   const maxRowCount = photos.length > 4 ? 3 : 2;
-  return [...listRowDivisions(photos, maxRowCount), ...listHeroDivisions(photos)]
-    .map((strips) => arrangeStrips(strips, width, gap))
+  return [...listRowPartitions(photos, maxRowCount), ...listFeaturedPartitions(photos)]
+    .map((rows) => arrangePhotoRows(rows, width, gap))
     .filter(({ cells }) => cells.every((cell) => cell.width > 0 && cell.height > 0));
 }

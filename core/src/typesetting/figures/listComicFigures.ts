@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
+import { getCenteredRect } from '../arithmetic';
 import type { FigureSource } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
-import { createTextRows } from '../modules/createTextRows';
-import { drawRows, measureRows } from '../modules/Row';
+import { createTextRows } from '../text/createTextRows';
+import { drawRows, measureRows } from '../text/Row';
 import { createTextStyle } from '../textStyles';
 import { drawPhoto, getAspectRatio } from './drawPhoto';
 import type { Figure, FigureSpace } from './Figure';
@@ -27,29 +28,23 @@ function createComicFigure(
   const captionHeight = gap / 2 + Math.max(0, ...captionRows.map(measureRows));
   const panelHeight = (cellWidth * photos.length) / sumBy(photos, getAspectRatio);
   const rowCount = Math.ceil(photos.length / columnCount);
-  const rowPitch = panelHeight + captionHeight + gap;
-  const height = rowCount * rowPitch - gap;
+  const rowStride = panelHeight + captionHeight + gap;
+  const height = rowCount * rowStride - gap;
   if (height > space.maxHeight) return null;
   const emptyCellCount = rowCount * columnCount - photos.length;
   return {
     minHeight: height,
     maxHeight: height,
     blankWidth: (emptyCellCount * cellWidth) / rowCount,
-    badness: Math.log((cellWidth * panelHeight * photos.length) / space.photoArea) ** 2,
+    penalty: Math.log((cellWidth * panelHeight * photos.length) / space.photoArea) ** 2,
     draw(builder, x, y) {
       photos.forEach((photo, index) => {
         const cellX = x + (index % columnCount) * (cellWidth + gap);
-        const cellY = y + Math.floor(index / columnCount) * rowPitch;
+        const cellY = y + Math.floor(index / columnCount) * rowStride;
         const photoWidth = Math.min(cellWidth, panelHeight * getAspectRatio(photo));
-        const photoHeight = photoWidth / getAspectRatio(photo);
-        const photoRect = {
-          x: cellX + (cellWidth - photoWidth) / 2,
-          y: cellY + (panelHeight - photoHeight) / 2,
-          width: photoWidth,
-          height: photoHeight,
-        };
-        drawPhoto(context, builder, photo, photoRect, postId);
         const panel = { x: cellX, y: cellY, width: cellWidth, height: panelHeight };
+        const photoRect = getCenteredRect(panel, photoWidth, photoWidth / getAspectRatio(photo));
+        drawPhoto(context, builder, photo, photoRect, postId);
         builder.addFrame(panel, Math.min(1.2, panelHeight), 'text');
         drawRows(builder, captionRows[index] ?? [], cellX, cellY + panelHeight + gap / 2);
       });
@@ -57,7 +52,7 @@ function createComicFigure(
   };
 }
 
-/** Returns a strip and a grid of two columns, as far as they fit. */
+/** Returns a single row of panels and a grid of two columns, omitting those that exceed `space`. */
 export function listComicFigures(context: LayoutContext, comic: Comic, space: FigureSpace) {
   const columnCounts = new Set([comic.photos.length, Math.min(2, comic.photos.length)]);
   return [...columnCounts]

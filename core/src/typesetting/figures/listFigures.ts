@@ -6,7 +6,7 @@ import { listComicFigures } from './listComicFigures';
 import { listPhotoFigures } from './listPhotoFigures';
 import { createCrosswordFigure, createSudokuFigure } from './puzzleFigures';
 
-/** Returns the ways to set `source` in `space`. Only a comic can have none. */
+/** Returns the layouts of `source` in `space`. Only a comic can have none. */
 export function listFigures(
   context: LayoutContext,
   source: FigureSource,

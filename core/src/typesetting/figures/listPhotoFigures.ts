@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Photo } from '../../primitives';
-import { takeCheapest } from '../arithmetic';
+import { selectLowestCost } from '../arithmetic';
 import type { LayoutContext } from '../LayoutContext';
 import type { PageBuilder } from '../PageBuilder';
+import { PENALTIES, PHOTOS } from '../tuning';
 import { drawPhoto } from './drawPhoto';
 import type { Figure, FigureSpace } from './Figure';
 import { listArrangements, type Arrangement } from './listArrangements';
@@ -15,12 +16,6 @@ export interface PhotoSet {
   isDrawing: boolean;
 }
 
-/** The smallest visible fraction of a cropped photo. */
-const MIN_VISIBLE = 0.901;
-/** A photo beyond this ratio is a panorama or a long screenshot, and is shown whole. */
-const MAX_CROPPED_ASPECT_RATIO = 2.1;
-const MIN_PHOTO_SIDE = 72;
-const ARRANGEMENT_COUNT = 3;
 /** Height ranges of reduced arrangements, as fractions of the allowed height. */
 const REDUCED_RANGES = [
   [0.8, 1],
@@ -29,44 +24,45 @@ const REDUCED_RANGES = [
 ] as const;
 
 function canCrop({ photos, isDrawing }: PhotoSet): boolean {
-  const isOrdinary = ({ width, height }: Photo) =>
-    Math.max(width / height, height / width) <= MAX_CROPPED_ASPECT_RATIO;
-  return !isDrawing && photos.every(isOrdinary);
+  const hasCroppableAspectRatio = ({ width, height }: Photo) =>
+    Math.max(width / height, height / width) <= PHOTOS.maxCroppedAspectRatio;
+  return !isDrawing && photos.every(hasCroppableAspectRatio);
 }
 
-/** The first of several photos should be the largest. */
-function getBadness({ cells }: Arrangement, scale: number, photoArea: number): number {
-  const preferredArea = photoArea / cells.length ** 0.6;
-  const totalBadness = sumBy(cells, ({ width, height, x, y }) => {
-    const emphasis = cells.length > 2 && x === 0 && y === 0 ? 2 : 1;
-    const areaError = Math.log((width * height * scale * scale) / (preferredArea * emphasis));
-    const smallness = Math.max(0, 1 - (Math.min(width, height) * scale) / MIN_PHOTO_SIDE);
-    return areaError * areaError + 8 * smallness;
+/** Returns the mean squared log error of the cell areas. The first of three or more should be doubled. */
+function getSizePenalty({ cells }: Arrangement, scale: number, photoArea: number): number {
+  const preferredArea = photoArea / cells.length ** PHOTOS.countExponent;
+  const totalPenalty = sumBy(cells, ({ width, height, x, y }) => {
+    const areaFactor = cells.length > 2 && x === 0 && y === 0 ? 2 : 1;
+    const areaError = Math.log((width * height * scale * scale) / (preferredArea * areaFactor));
+    const undersizeRatio = Math.max(0, 1 - (Math.min(width, height) * scale) / PHOTOS.minSide);
+    return areaError * areaError + PENALTIES.undersizedPhoto * undersizeRatio;
   });
-  return totalBadness / cells.length;
+  return totalPenalty / cells.length;
 }
 
 export function listPhotoFigures(
   context: LayoutContext,
-  set: PhotoSet,
+  photoSet: PhotoSet,
   { width, maxHeight, photoArea }: FigureSpace,
 ): Figure[] {
-  const visible = canCrop(set) ? MIN_VISIBLE : 1;
-  const arrangements = listArrangements(set.photos, width, Math.min(4, width / 60));
+  const visibleRatio = canCrop(photoSet) ? PHOTOS.minVisibleRatio : 1;
+  const arrangements = listArrangements(photoSet.photos, width, Math.min(4, width / 60));
 
-  /** An arrangement lower than cropping allows is scaled down and centred. */
+  const getCroppedHeight = ({ height }: Arrangement) => height * visibleRatio;
+  /** Below its cropped height, an arrangement is scaled down and centred. */
   const getScale = (arrangement: Arrangement, height: number) =>
-    Math.min(1, height / (arrangement.height * visible));
+    Math.min(1, height / getCroppedHeight(arrangement));
 
   const createFigure = (arrangement: Arrangement, minHeight: number, maxFigureHeight: number) => {
     const typicalScale = getScale(arrangement, (minHeight + maxFigureHeight) / 2);
-    const badness = getBadness(arrangement, typicalScale, photoArea);
+    const penalty = getSizePenalty(arrangement, typicalScale, photoArea);
     return {
       minHeight,
       maxHeight: maxFigureHeight,
       blankWidth: width * (1 - typicalScale),
-      badness,
-      cost: badness + 4 * (1 - typicalScale),
+      penalty,
+      cost: penalty + PENALTIES.scaledArrangement * (1 - typicalScale),
       draw(builder: PageBuilder, x: number, y: number, height: number) {
         const scaleX = getScale(arrangement, height);
         const scaleY = height / arrangement.height;
@@ -77,36 +73,32 @@ export function listPhotoFigures(
             width: cell.width * scaleX,
             height: cell.height * scaleY,
           };
-          drawPhoto(context, builder, cell.photo, rect, set.postId);
-          if (set.isDrawing) builder.addFrame(rect, Math.min(1.2, rect.width, rect.height), 'text');
+          drawPhoto(context, builder, cell.photo, rect, photoSet.postId);
+          if (photoSet.isDrawing)
+            builder.addFrame(rect, Math.min(1.2, rect.width, rect.height), 'text');
         }
       },
     };
   };
 
   const fullWidthFigures = arrangements
-    .filter(({ height }) => height * visible <= maxHeight)
-    .map((arrangement) =>
-      createFigure(
-        arrangement,
-        arrangement.height * visible,
-        Math.min(arrangement.height / visible, maxHeight),
-      ),
-    );
-  const figures = takeCheapest(fullWidthFigures, ARRANGEMENT_COUNT);
+    .filter((arrangement) => getCroppedHeight(arrangement) <= maxHeight)
+    .map((arrangement) => {
+      const heightLimit = Math.min(arrangement.height / visibleRatio, maxHeight);
+      return createFigure(arrangement, getCroppedHeight(arrangement), heightLimit);
+    });
+  const figures = selectLowestCost(fullWidthFigures, PHOTOS.arrangementCount);
   const needsReduction = figures.length === 0 || context.isScreen || context.columnCount === 1;
   if (!needsReduction) return figures;
   const reducedFigures = REDUCED_RANGES.flatMap(([minFraction, maxFraction]) => {
+    const minHeight = minFraction * maxHeight;
     const candidates = arrangements
-      .filter(({ height }) => height * visible > minFraction * maxHeight)
-      .map((arrangement) =>
-        createFigure(
-          arrangement,
-          minFraction * maxHeight,
-          Math.min(maxFraction * maxHeight, arrangement.height * visible),
-        ),
-      );
-    return takeCheapest(candidates, 1);
+      .filter((arrangement) => getCroppedHeight(arrangement) > minHeight)
+      .map((arrangement) => {
+        const heightLimit = Math.min(maxFraction * maxHeight, getCroppedHeight(arrangement));
+        return createFigure(arrangement, minHeight, heightLimit);
+      });
+    return selectLowestCost(candidates, 1);
   });
   return [...figures, ...reducedFigures];
 }

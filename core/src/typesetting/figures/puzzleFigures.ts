@@ -1,12 +1,14 @@
 import type { Crossword } from '../../puzzles/puzzleSchemas';
+import { getCenteredRect } from '../arithmetic';
 import type { LayoutContext } from '../LayoutContext';
 import type { PageBuilder } from '../PageBuilder';
 import { createTextStyle } from '../textStyles';
+import { PENALTIES } from '../tuning';
 import type { Figure, FigureSpace } from './Figure';
 
 const SUDOKU_SIZE = 9;
-/** Cell sizes in body sizes: for a pencil, and for a printed solution. */
-const PENCIL_CELL_EM = 2;
+/** Preferred cell sizes: for a grid that is filled in by hand, and for a printed solution. */
+const WRITABLE_CELL_EM = 2;
 const SOLUTION_CELL_EM = 1.05;
 /** The tint around a grid, in cells. */
 const GRID_PADDING = 0.3;
@@ -34,7 +36,7 @@ interface Grid {
   draw(builder: PageBuilder, position: GridPosition): void;
 }
 
-/** Centres a grid on a tinted ground, which fills what the grid leaves of the figure. */
+/** Centres a grid on a tinted background that covers the whole figure. */
 function createGridFigure(grid: Grid, { width, maxHeight }: FigureSpace): Figure {
   const { columnCount, rowCount, preferredCellSize } = grid;
   const paddedRowCount = rowCount + 2 * GRID_PADDING;
@@ -48,15 +50,13 @@ function createGridFigure(grid: Grid, { width, maxHeight }: FigureSpace): Figure
     minHeight: minCellSize * paddedRowCount,
     maxHeight: Math.min(1.1 * maxCellSize * paddedRowCount, maxHeight),
     blankWidth: (width - minCellSize * columnCount) / 6,
-    badness: 25 * Math.min(0, Math.log(maxCellSize / preferredCellSize)) ** 2,
+    penalty: PENALTIES.undersizedGrid * Math.min(0, Math.log(maxCellSize / preferredCellSize)) ** 2,
     draw(builder, x, y, height) {
       const cellSize = Math.min(maxCellSize, height / paddedRowCount);
       builder.addRect(x, y, width, height, 'tint');
-      grid.draw(builder, {
-        x: x + (width - cellSize * columnCount) / 2,
-        y: y + (height - cellSize * rowCount) / 2,
-        cellSize,
-      });
+      const bounds = { x, y, width, height };
+      const rect = getCenteredRect(bounds, cellSize * columnCount, cellSize * rowCount);
+      grid.draw(builder, { ...rect, cellSize });
     },
   };
 }
@@ -82,11 +82,9 @@ export function createSudokuFigure(context: LayoutContext, givens: string, space
       if (digit !== '0') drawCellText(context, builder, digit, cell);
     });
   };
-  const preferredCellSize = PENCIL_CELL_EM * context.bodySize;
-  return createGridFigure(
-    { columnCount: SUDOKU_SIZE, rowCount: SUDOKU_SIZE, preferredCellSize, draw: drawGrid },
-    space,
-  );
+  const preferredCellSize = WRITABLE_CELL_EM * context.bodySize;
+  const grid = { columnCount: SUDOKU_SIZE, rowCount: SUDOKU_SIZE, preferredCellSize };
+  return createGridFigure({ ...grid, draw: drawGrid }, space);
 }
 
 export function createCrosswordFigure(
@@ -121,6 +119,6 @@ export function createCrosswordFigure(
       builder.addLabel(String(number), numberStyle, box);
     }
   };
-  const preferredCellSize = (isSolved ? SOLUTION_CELL_EM : PENCIL_CELL_EM) * context.bodySize;
+  const preferredCellSize = (isSolved ? SOLUTION_CELL_EM : WRITABLE_CELL_EM) * context.bodySize;
   return createGridFigure({ columnCount, rowCount, preferredCellSize, draw: drawGrid }, space);
 }

@@ -1,31 +1,22 @@
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
 import type { Article } from '../articles/Article';
 import type { Figure } from '../figures/Figure';
 import { listFigures } from '../figures/listFigures';
 import type { LayoutContext } from '../LayoutContext';
+import type { Row } from '../text/Row';
+import { BODY_LENGTHS, PHOTOS } from '../tuning';
 import { createBodyRows } from './createBodyRows';
-import { createHeaderRows, type HeaderRows } from './createHeaderRows';
-import type { Row } from './Row';
+import { createHeaderRows } from './createHeaderRows';
 import type { Template } from './Template';
 
-/** From this many characters, a story's body is running text: it has a drop cap and prefers columns. */
-const MIN_RUNNING_TEXT_LENGTH = 200;
 const PUZZLE_TEXT_SCALE = 0.9;
-const MAX_FIGURE_HEIGHT_RATIO = 0.66;
-/** Room for the running head, a box's padding and a jump line around a figure. */
-const FIGURE_SURROUND_EM = 6;
-/** A single photo's preferred share of a page of three columns. */
-const PHOTO_SHARES = { story: 0.15, picture: 0.26, quote: 0.1, note: 0.1, box: 0.09 };
-const LEAD_PHOTO_SHARE = 0.3;
-const NARROW_PAGE_PHOTO_SHARE = 0.42;
+/** The height that a figure leaves for the page header, box padding and the "Continued" label. */
+const FIGURE_RESERVED_HEIGHT_EM = 6;
 
-/** Widths that are equal but were computed in different ways share an entry. */
-function getCached<Value>(cache: Map<number, Value>, width: number, createValue: () => Value) {
-  const key = Math.round(width * 100);
-  const value = cache.get(key) ?? createValue();
-  cache.set(key, value);
-  return value;
+/** Widths that differ only by floating-point error share a cache entry. */
+function memoizeByWidth<Value>(createValue: (width: number) => Value): (width: number) => Value {
+  return memoize(createValue, { getCacheKey: (width: number) => Math.round(width * 100) });
 }
 
 function getPadding({ style, bodySize }: LayoutContext, { variant }: Article): Template['padding'] {
@@ -39,10 +30,12 @@ export class ArticleParts {
   readonly textLength: number;
   readonly isRunningText: boolean;
   readonly padding: Template['padding'];
-  private readonly headerRows = new Map<number, HeaderRows>();
-  private readonly bodyRows = new Map<number, Row[]>();
-  private readonly enlargedBodyRows = new Map<number, Row[]>();
-  private readonly figures = new Map<number, Figure[]>();
+  readonly getHeaderRows = memoizeByWidth((width) =>
+    createHeaderRows(this.context, this.article, width, this.isLead),
+  );
+  readonly getFigures = memoizeByWidth((width) => this.createFigures(width));
+  private readonly getRegularRows = memoizeByWidth((width) => this.createRows(width, false));
+  private readonly getEnlargedRows = memoizeByWidth((width) => this.createRows(width, true));
 
   constructor(
     readonly context: LayoutContext,
@@ -50,52 +43,47 @@ export class ArticleParts {
     readonly isLead: boolean,
   ) {
     this.textLength = sumBy(article.blocks, (block) => block.passage.text.length);
-    this.isRunningText = article.variant === 'story' && this.textLength >= MIN_RUNNING_TEXT_LENGTH;
+    this.isRunningText =
+      article.variant === 'story' && this.textLength >= BODY_LENGTHS.minRunningText;
     this.padding = getPadding(context, article);
   }
 
-  getHeaderRows(width: number): HeaderRows {
-    return getCached(this.headerRows, width, () =>
-      createHeaderRows(this.context, this.article, width, this.isLead),
-    );
-  }
-
   /** The kicker, the headline and the byline. A quotation's byline ends its body instead. */
-  listOpeningRows(width: number): Row[] {
+  listHeaderRows(width: number): Row[] {
     const { title, byline } = this.getHeaderRows(width);
     return this.article.variant === 'quote' ? title : [...title, ...byline];
   }
 
   /** A short text may be enlarged, so that it fills its module. A quotation always is. */
   getBodyRows(width: number, isEnlarged = false): Row[] {
-    const { context, article, isLead, isRunningText } = this;
-    return getCached(isEnlarged ? this.enlargedBodyRows : this.bodyRows, width, () => {
-      const hasDropCap =
-        !context.isLargePrint && (isRunningText || (isLead && article.variant === 'story'));
-      const scale = this.getTextScale(width, isEnlarged);
-      const rows = createBodyRows(context, article, { width, scale, hasDropCap });
-      return article.variant === 'quote' ? [...rows, ...this.getHeaderRows(width).byline] : rows;
-    });
+    return isEnlarged ? this.getEnlargedRows(width) : this.getRegularRows(width);
   }
 
-  getFigures(width: number): Figure[] {
+  private createRows(width: number, isEnlarged: boolean): Row[] {
+    const { context, article, isLead, isRunningText } = this;
+    const hasDropCap =
+      !context.isLargePrint && (isRunningText || (isLead && article.variant === 'story'));
+    const scale = this.getTextScale(width, isEnlarged);
+    const rows = createBodyRows(context, article, { width, scale, hasDropCap });
+    return article.variant === 'quote' ? [...rows, ...this.getHeaderRows(width).byline] : rows;
+  }
+
+  private createFigures(width: number): Figure[] {
     const { context, article, isLead } = this;
-    const { frame, columnCount, style, bodySize } = context;
+    const { frame, isWide, style, bodySize } = context;
     const { figure, variant } = article;
     if (!figure) return [];
-    const share = isLead ? LEAD_PHOTO_SHARE : PHOTO_SHARES[variant] * style.photoScale;
-    const photoArea =
-      frame.width * frame.height * (columnCount < 3 ? NARROW_PAGE_PHOTO_SHARE : share);
+    const { areaRatios, narrowPageAreaRatio } = PHOTOS;
+    const areaRatio = isLead ? areaRatios.lead : areaRatios[variant] * style.photoScale;
+    const photoArea = frame.width * frame.height * (isWide ? areaRatio : narrowPageAreaRatio);
     const maxHeight = Math.min(
-      MAX_FIGURE_HEIGHT_RATIO * frame.height,
-      frame.height - FIGURE_SURROUND_EM * bodySize,
+      PHOTOS.maxHeightRatio * frame.height,
+      frame.height - FIGURE_RESERVED_HEIGHT_EM * bodySize,
     );
-    return getCached(this.figures, width, () =>
-      listFigures(context, figure, { width, maxHeight, photoArea }),
-    );
+    return listFigures(context, figure, { width, maxHeight, photoArea });
   }
 
-  /** Enlarged text grows with its width, so that its lines stay readable. */
+  /** The scale of enlarged text increases with `width`, which limits the characters per line. */
   private getTextScale(width: number, isEnlarged: boolean): number {
     const { variant, figure, target } = this.article;
     const widthEm = width / this.context.bodySize;

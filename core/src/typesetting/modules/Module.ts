@@ -2,11 +2,12 @@ import { sumBy } from 'es-toolkit';
 
 import type { HeightRange } from '../arithmetic';
 import { getAreaPercent, type LayoutContext } from '../LayoutContext';
+import { measureRows } from '../text/Row';
+import { BLANK_COSTS, MODULE_COSTS } from '../tuning';
 import { arrangeTemplate } from './arrangeTemplate';
-import { measureRows } from './Row';
 import type { Template } from './Template';
 
-/** A measured template: a rectangle that can take any height in its range. */
+/** A measured template: a rectangle whose height is variable. */
 export interface Module extends HeightRange {
   template: Template;
   /** In the unit of `getBlankCost`. */
@@ -17,23 +18,16 @@ export interface Module extends HeightRange {
 
 type Arrangement = ReturnType<typeof arrangeTemplate>;
 
-/** One or two lines under an inset photo look like its caption. */
-const MIN_ROWS_UNDER_INSET = 3;
-const STRAY_ROWS_COST = 8;
-const PANEL_BLANK_COST = 1.3;
-/** In print, a larger hole looks like a mistake. */
-const MAX_BLANK_PERCENT = 8;
-/** The cost of one percent of the page at badness 1. */
-const BADNESS_COST = 0.16;
-
-/** Rates an empty rectangle. One large hole costs more than several small ones. */
+/** Returns the cost of a blank rectangle, which is superlinear in its area. */
 export function getBlankCost(context: LayoutContext, width: number, height: number): number {
   const percent = getAreaPercent(context, width, Math.max(0, height));
-  const excess = Math.max(0, percent - MAX_BLANK_PERCENT);
-  return percent * (1 + 0.3 * percent) + (context.isScreen ? 0 : 8 * excess * excess);
+  const excess = context.isScreen ? 0 : Math.max(0, percent - BLANK_COSTS.maxPrintPercent);
+  return (
+    percent * (1 + BLANK_COSTS.quadratic * percent) + BLANK_COSTS.printExcess * excess * excess
+  );
 }
 
-/** Rates the empty space beside and below the figure, and at the ends of the columns. */
+/** Returns the cost of the blank space beside and below the figure, and at the ends of the columns. */
 function getInnerBlankCost(
   context: LayoutContext,
   { figure, figureWidth, columnWidth, padding, isSideBySide, hasPanel }: Template,
@@ -41,32 +35,24 @@ function getInnerBlankCost(
   stretch: number,
 ): number {
   const bottom = height - padding.y;
-  const gapHeight = sumBy([...columnRows.entries()], ([index, rows]) => {
-    const columnBottom = (header.columnTops[index] ?? 0) + measureRows(rows);
-    const isBesideFigure =
-      header.columnTops[index] === header.figureTop && columnBottom < header.bottom;
-    return Math.max(
-      0,
-      bottom + (isBesideFigure ? stretch : 0) - columnBottom - 1.5 * context.bodySize,
-    );
+  const tolerance = BLANK_COSTS.columnToleranceEm * context.bodySize;
+  const gapHeight = sumBy(columnRows, (rows, index) => {
+    const top = header.columnTops[index] ?? 0;
+    const columnBottom = top + measureRows(rows);
+    const isBesideFigure = top === header.figureTop && columnBottom < header.bottom;
+    return Math.max(0, bottom + (isBesideFigure ? stretch : 0) - columnBottom - tolerance);
   });
   const columnsCost = hasPanel
-    ? PANEL_BLANK_COST * getAreaPercent(context, columnWidth, gapHeight)
+    ? BLANK_COSTS.panel * getAreaPercent(context, columnWidth, gapHeight)
     : getBlankCost(context, columnWidth, gapHeight);
   if (!figure) return columnsCost;
-  const sidesCost = getBlankCost(
-    context,
-    figure.blankWidth,
-    (figure.minHeight + figure.maxHeight) / 2,
-  );
-  const figureBottom = header.figureTop + figure.maxHeight;
-  const underFigureCost = isSideBySide
-    ? getBlankCost(context, figureWidth, bottom - figureBottom)
-    : 0;
-  return columnsCost + sidesCost + underFigureCost;
+  const meanFigureHeight = (figure.minHeight + figure.maxHeight) / 2;
+  const sidesCost = getBlankCost(context, figure.blankWidth, meanFigureHeight);
+  const heightUnderFigure = isSideBySide ? bottom - (header.figureTop + figure.maxHeight) : 0;
+  return columnsCost + sidesCost + getBlankCost(context, figureWidth, heightUnderFigure);
 }
 
-/** Returns the fewest rows in a column that runs on under an inset figure; 0 if none does. */
+/** Returns the fewest rows in a column that continues under an inset figure; 0 if none does. */
 function countRowsUnderInset({ columns }: Template, { columnRows }: Arrangement): number {
   const rowCounts = columnRows
     .filter((_rows, index) => columns[index]?.isUnderFigure)
@@ -74,31 +60,32 @@ function countRowsUnderInset({ columns }: Template, { columnRows }: Arrangement)
   return rowCounts.some((count) => count > 0) ? Math.max(1, Math.min(...rowCounts)) : 0;
 }
 
-/** An inset figure stretches only as far as the text under it keeps enough lines. */
-function measureInset(context: LayoutContext, template: Template, lowest: Arrangement) {
+/** An inset figure stretches only as far as the text under it keeps `minRowsUnderInset` rows. */
+function measureInset(context: LayoutContext, template: Template, shortest: Arrangement) {
   const tallest = arrangeTemplate(context, template, template.figure?.maxHeight ?? 0);
-  const rowCount = countRowsUnderInset(template, lowest);
-  const canStretch =
-    rowCount === 0 || countRowsUnderInset(template, tallest) >= MIN_ROWS_UNDER_INSET;
+  const { minRowsUnderInset, orphanRows } = MODULE_COSTS;
+  const rowCount = countRowsUnderInset(template, shortest);
+  const canStretch = rowCount === 0 || countRowsUnderInset(template, tallest) >= minRowsUnderInset;
   return {
-    stretch: canStretch ? Math.max(0, tallest.height - lowest.height) : 0,
-    cost: rowCount > 0 && rowCount < MIN_ROWS_UNDER_INSET ? STRAY_ROWS_COST : 0,
+    stretch: canStretch ? Math.max(0, tallest.height - shortest.height) : 0,
+    cost: rowCount > 0 && rowCount < minRowsUnderInset ? orphanRows : 0,
   };
 }
 
 export function createModule(context: LayoutContext, template: Template): Module {
-  const { figure, columns, width, badness } = template;
+  const { figure, columns, width, penalty } = template;
   const { minHeight = 0, maxHeight = 0 } = figure ?? {};
-  const lowest = arrangeTemplate(context, template, minHeight);
+  const shortest = arrangeTemplate(context, template, minHeight);
   const { stretch, cost } = columns.every((column) => column.isUnderFigure)
     ? { stretch: maxHeight - minHeight, cost: 0 }
-    : measureInset(context, template, lowest);
-  const badnessCost = BADNESS_COST * badness * getAreaPercent(context, width, lowest.height);
+    : measureInset(context, template, shortest);
+  const areaPercent = getAreaPercent(context, width, shortest.height);
+  const penaltyCost = MODULE_COSTS.perPenaltyPercent * penalty * areaPercent;
   return {
     template,
-    minHeight: lowest.height,
-    maxHeight: lowest.height + stretch,
-    cost: cost + badnessCost + getInnerBlankCost(context, template, lowest, stretch),
+    minHeight: shortest.height,
+    maxHeight: shortest.height + stretch,
+    cost: cost + penaltyCost + getInnerBlankCost(context, template, shortest, stretch),
     remainder: null,
   };
 }

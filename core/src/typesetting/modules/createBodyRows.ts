@@ -1,6 +1,8 @@
 import type { Article, Block, BlockRole, TextBlock } from '../articles/Article';
 import { drawIcon } from '../figures/icons';
 import type { LayoutContext } from '../LayoutContext';
+import { createDropCapRows, createTextRows } from '../text/createTextRows';
+import { addSpaceBefore, decorateFirstRow, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
 import {
   createCaptionStyle,
@@ -9,8 +11,6 @@ import {
   createTextStyle,
 } from '../textStyles';
 import { createBarRows, createLinkRows } from './createEntryRows';
-import { createDropCapRows, createTextRows } from './createTextRows';
-import { addSpaceBefore, decorateFirstRow, type Row } from './Row';
 
 export interface BodyFormat {
   width: number;
@@ -21,7 +21,7 @@ export interface BodyFormat {
 
 /** A line shorter than this is an item of a list or a verse, so the next line gets no indent. */
 const MIN_PROSE_LENGTH = 60;
-const MIN_DEEP_CAP_LENGTH = 130;
+const MIN_THREE_LINE_CAP_LENGTH = 130;
 /** A clue, an answer or a caption of up to this many lines stays in one column. */
 const MAX_UNBROKEN_ROW_COUNT = 4;
 const BLOCK_ICONS: Partial<Record<BlockRole, 'dot' | 'heart'>> = { bullet: 'dot', hearts: 'heart' };
@@ -62,7 +62,7 @@ function getBlockStyle(context: LayoutContext, role: BlockRole, bodyStyle: TextS
   }
 }
 
-/** Rows whose marker or icon hangs in the left margin. */
+/** Rows with a hanging indent, which holds their marker or icon. */
 function createHangingRows(
   context: LayoutContext,
   { passage, marker = '', role }: TextBlock,
@@ -84,7 +84,7 @@ function createHangingRows(
   });
 }
 
-function createOpeningRows(
+function createDropCapBlockRows(
   context: LayoutContext,
   { passage }: TextBlock,
   style: TextStyle,
@@ -93,24 +93,13 @@ function createOpeningRows(
   if (style.align === 'center') return null;
   const getCapStyle = (size: number) =>
     createHeadlineStyle(context, 'leadHeadline', size, { color: 'accent' });
-  const isDeep =
+  const createRows = (lineCount: number, allowsShortLine: boolean) =>
+    createDropCapRows(passage, style, width, { lineCount, allowsShortLine, getCapStyle });
+  const allowsThreeLines =
     style.align === 'justify' &&
     width > 14 * style.fontSize &&
-    passage.text.length >= MIN_DEEP_CAP_LENGTH;
-  return (
-    (isDeep
-      ? createDropCapRows(passage, style, width, {
-          lineCount: 3,
-          allowsShortLine: false,
-          getCapStyle,
-        })
-      : null) ??
-    createDropCapRows(passage, style, width, {
-      lineCount: 2,
-      allowsShortLine: true,
-      getCapStyle,
-    })
-  );
+    passage.text.length >= MIN_THREE_LINE_CAP_LENGTH;
+  return (allowsThreeLines ? createRows(3, false) : null) ?? createRows(2, true);
 }
 
 function createTextBlockRows(
@@ -129,18 +118,19 @@ function createTextBlockRows(
     previous.role === 'body' &&
     previous.passage.text.length >= MIN_PROSE_LENGTH;
   if (followsProse && style.align === 'justify') {
-    return createTextRows(passage, style, width, {
-      indent: { width: style.fontSize, lineCount: 1 },
-    });
+    const indent = { width: style.fontSize, lineCount: 1 };
+    return createTextRows(passage, style, width, { indent });
   }
   const rows =
     marker !== undefined || BLOCK_ICONS[role]
       ? createHangingRows(context, block, style, width)
       : createTextRows(passage, style, width, { target });
-  const isKeptWhole = style.align !== 'justify' && rows.length <= MAX_UNBROKEN_ROW_COUNT;
+  const isUnbreakable = style.align !== 'justify' && rows.length <= MAX_UNBROKEN_ROW_COUNT;
   rows.forEach((row, index) => {
     const isLast = index === rows.length - 1;
-    row.keepsWithNext ||= isLast ? Boolean(block.keepsWithNext) || role === 'strong' : isKeptWhole;
+    row.keepsWithNext ||= isLast
+      ? Boolean(block.keepsWithNext) || role === 'strong'
+      : isUnbreakable;
   });
   if (!block.isSpaced && !followsProse) return rows;
   return addSpaceBefore(rows, bodyStyle.lineHeight * (style.align === 'justify' ? 1 : 0.45));
@@ -150,18 +140,17 @@ function createTextBlockRows(
 export function createBodyRows(
   context: LayoutContext,
   article: Article,
-  format: BodyFormat,
+  { width, scale, hasDropCap }: BodyFormat,
 ): Row[] {
-  const { width, scale, hasDropCap } = format;
   const bodyStyle = createBodyStyle(context, article, scale);
   const medium = context.isScreen ? 'screen' : 'print';
   return article.blocks.flatMap((block, index) => {
     if (block.kind === 'bar') return createBarRows(context, block, bodyStyle, width);
     if (block.kind === 'link') return createLinkRows(context, block, width);
     if (block.medium && block.medium !== medium) return [];
-    const openingRows =
-      hasDropCap && index === 0 && createOpeningRows(context, block, bodyStyle, width);
+    const dropCapRows =
+      hasDropCap && index === 0 && createDropCapBlockRows(context, block, bodyStyle, width);
     const previous = article.blocks[index - 1];
-    return openingRows || createTextBlockRows(context, block, previous, bodyStyle, width);
+    return dropCapRows || createTextBlockRows(context, block, previous, bodyStyle, width);
   });
 }

@@ -3,10 +3,10 @@ import type { LayoutContext } from '../LayoutContext';
 import type { LineBox } from '../Page';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
 import { measureLine } from '../text/createLine';
+import { createTextRows } from '../text/createTextRows';
+import { addSpaceBefore, decorateFirstRow, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
 import { createTextStyle } from '../textStyles';
-import { createTextRows } from './createTextRows';
-import { addSpaceBefore, decorateFirstRow, type Row } from './Row';
 
 /** Makes `box` a link to `anchorId`, with that anchor's page number at its right edge. */
 export function addPageLink(
@@ -52,7 +52,7 @@ export function createLinkRows(
   { passage, anchorId }: Extract<Block, { kind: 'link' }>,
   width: number,
 ): Row[] {
-  const size = context.bodySize * (context.columnCount > 2 ? 1.8 : 1.1);
+  const size = context.bodySize * (context.isWide ? 1.8 : 1.1);
   const style = createTextStyle(context, 'headline', size, { leading: 2.4 });
   const numberStyle = { ...style, color: 'accent' } as const;
   return decorateFirstRow(createTextRows(passage, style, width - 2 * size), (builder, x, y) => {

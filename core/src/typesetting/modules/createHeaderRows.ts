@@ -4,44 +4,49 @@ import type { Article } from '../articles/Article';
 import { drawIcon } from '../figures/icons';
 import type { LayoutContext } from '../LayoutContext';
 import { measureLine } from '../text/createLine';
+import { createTextRows } from '../text/createTextRows';
+import { addSpaceBefore, decorateFirstRow, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
 import { createCaptionStyle, createHeadlineStyle, createKickerStyle } from '../textStyles';
-import { createTextRows } from './createTextRows';
-import { addSpaceBefore, decorateFirstRow, type Row } from './Row';
 
-export interface HeaderRows {
+interface HeaderRows {
   /** The kicker and the headline. */
   title: Row[];
   byline: Row[];
 }
 
 const HEART_SIZE = 26;
-/** How far a headline grows or shrinks so that it fills exactly one line. */
-const MAX_GROWTH = 1.22;
+/** The range of scales within which a headline is fitted to exactly one line. */
+const MAX_ONE_LINE_SCALE = 1.22;
 const MIN_ONE_LINE_SCALE = 0.84;
+/** A headline is scaled down this far to fit its longest word; below that, the word is split. */
 const MIN_WORD_SCALE = 0.7;
+/** Leaves a margin for rounding the font size to `fontSizeStep`. */
+const FIT_WIDTH_RATIO = 0.97;
 
-/** Headlines grow with the width of their module. */
+/** Returns a font size that increases linearly with `width`. */
 function getHeadlineSize(context: LayoutContext, article: Article, width: number, isLead: boolean) {
-  const { bodySize, isLargePrint, isScreen, columnCount, style } = context;
+  const { bodySize, isLargePrint, isScreen, isWide, style } = context;
   if (isLargePrint) return bodySize * (isLead && !isScreen ? 1.6 : 1.2);
   const widthEm = width / bodySize;
-  const isMinor = article.variant !== 'story' && article.variant !== 'picture';
-  if (isMinor) return bodySize * style.headlineScale * (1.08 + 0.012 * widthEm);
-  const isPhone = isScreen && columnCount < 3;
+  const isSecondary = article.variant !== 'story' && article.variant !== 'picture';
+  if (isSecondary) return bodySize * style.headlineScale * (1.08 + 0.012 * widthEm);
+  const isPhone = isScreen && !isWide;
   const phoneScale = isLead ? 1 : 0.85;
   const pageScale = isLead ? 1.38 : 1;
   const ratio = (1 + 0.032 * widthEm) * (isPhone ? phoneScale : pageScale);
   return bodySize * style.headlineScale * Math.max(1.15, ratio);
 }
 
-/** Returns the factor that makes `text` fill one line, or at least keeps its words whole. */
+/** Returns the factor that makes `text` fill one line, or else fits its longest word in `width`. */
 function getFitScale(text: string, style: TextStyle, width: number, canGrow: boolean): number {
-  const oneLineScale = (0.97 * width) / measureLine(text, style);
-  if (oneLineScale >= MIN_ONE_LINE_SCALE) return Math.min(oneLineScale, canGrow ? MAX_GROWTH : 1);
+  const oneLineScale = (FIT_WIDTH_RATIO * width) / measureLine(text, style);
+  if (oneLineScale >= MIN_ONE_LINE_SCALE)
+    return Math.min(oneLineScale, canGrow ? MAX_ONE_LINE_SCALE : 1);
   const wordWidth = Math.max(...text.split(' ').map((word) => measureLine(word, style)));
+  // A headline of about three lines or more is scaled down, even if each word fits.
   const lengthScale = oneLineScale < 0.36 ? 0.88 : 1;
-  return clamp((0.97 * width) / wordWidth, MIN_WORD_SCALE, lengthScale);
+  return clamp((FIT_WIDTH_RATIO * width) / wordWidth, MIN_WORD_SCALE, lengthScale);
 }
 
 function createHeadlineRows(

@@ -1,12 +1,12 @@
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 
 import { EPSILON } from '../arithmetic';
-import { measureRows, type Row } from './Row';
+import { measureRows, type Row } from '../text/Row';
 
 interface ColumnFill {
   /** For each column, the index after its last row. */
   ends: number[];
-  /** The least extra height at which some column would take another row. */
+  /** The smallest increase of `bottom` at which some column would fit another row. */
   minOverflow: number;
 }
 
@@ -30,18 +30,18 @@ export function fillColumns(rows: readonly Row[], tops: number[], bottom: number
   return { ends, minOverflow };
 }
 
-/** Returns the rows of each column and their lowest edge, when the columns end as level as they can. */
+/** Returns the rows of each column and the bottom edge, which is minimised. */
 export function balanceColumns(rows: readonly Row[], tops: number[]) {
   const [firstTop = 0] = tops;
   if (tops.length === 1) {
     return { columnRows: [rows], bottom: rows.length > 0 ? firstTop + measureRows(rows) : 0 };
   }
-  const totalHeight = sumBy(rows, (row) => row.height) + sumBy(tops, (top) => top);
-  let limit = totalHeight / tops.length - (rows[0]?.height ?? 0);
-  let fill = fillColumns(rows, tops, limit);
+  const totalHeight = sumBy(rows, (row) => row.height) + sum(tops);
+  let maxBottom = totalHeight / tops.length - (rows[0]?.height ?? 0);
+  let fill = fillColumns(rows, tops, maxBottom);
   while (fill.ends.at(-1) !== rows.length) {
-    limit += fill.minOverflow;
-    fill = fillColumns(rows, tops, limit);
+    maxBottom += fill.minOverflow;
+    fill = fillColumns(rows, tops, maxBottom);
   }
   const { ends } = fill;
   const columnRows = ends.map((end, index) => rows.slice(ends[index - 1] ?? 0, end));

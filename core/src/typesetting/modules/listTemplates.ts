@@ -1,97 +1,74 @@
+import { range } from 'es-toolkit';
+
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
+import { addSpaceBefore } from '../text/Row';
+import { BODY_LENGTHS, MIN_ROWS_PER_COLUMN, PENALTIES } from '../tuning';
 import type { ArticleParts } from './ArticleParts';
-import { addSpaceBefore } from './Row';
-import type { Column, Template } from './Template';
+import { EMPTY_TEMPLATE, type Column, type Template } from './Template';
 
-type BodySetting = Pick<Template, 'body' | 'columns' | 'columnWidth' | 'badness'>;
-
-// Limits on the body's length, in characters.
-/** Up to this, it may be set as one column across its module. */
-const MAX_SHORT_LENGTH = 380;
-/** Up to this for each column, it stands on a panel beside its photo. */
-const MAX_PANEL_LENGTH = 260;
-/** Above this, it takes one wide column on a phone. */
-const MIN_LONG_LENGTH = 1100;
-/** This much makes a module of one column look filled. */
-const FULL_COLUMN_LENGTH = 90;
-
-/** A phone's gutter is narrow, so the eye would read across columns of few rows. */
-const MIN_ROWS_PER_COLUMN = { print: 3, screen: 4 };
-const LEAD_BADNESS_FACTOR = 4;
+type BodyLayout = Pick<Template, 'body' | 'columns' | 'columnWidth' | 'penalty'>;
 
 export function createColumns(context: LayoutContext, count: number, width: number): Column[] {
-  const columns: Column[] = [];
-  for (let index = 0; index < count; index++) {
-    columns.push({ x: index * (width + context.gutter), isUnderFigure: true });
-  }
-  return columns;
+  return range(count).map((index) => ({
+    x: index * (width + context.gutter),
+    isUnderFigure: true,
+  }));
 }
 
 function createTemplate(
   { context, padding, isLead }: ArticleParts,
   span: number,
-  { body, columns, columnWidth, badness }: BodySetting,
+  bodyLayout: BodyLayout,
   fields: Partial<Template>,
 ): Template {
-  return {
-    span,
-    width: getSpanWidth(context, span),
-    padding,
-    head: fields.head ?? [],
-    figure: fields.figure ?? null,
-    figureX: fields.figureX ?? 0,
-    figureWidth: fields.figureWidth ?? 0,
-    subhead: fields.subhead ?? [],
-    body,
-    columns,
-    columnWidth,
-    isSideBySide: fields.isSideBySide ?? false,
-    hasPanel: fields.hasPanel ?? false,
-    badness: badness + (fields.figure?.badness ?? 0) * (isLead ? LEAD_BADNESS_FACTOR : 1),
-  };
+  const figurePenalty = (fields.figure?.penalty ?? 0) * (isLead ? PENALTIES.leadFigureFactor : 1);
+  const penalty = bodyLayout.penalty + figurePenalty;
+  const width = getSpanWidth(context, span);
+  return { ...EMPTY_TEMPLATE, ...bodyLayout, ...fields, span, width, padding, penalty };
 }
 
-/** A few words look lost across several columns, unless a figure fills them. */
-function getSparseness({ article, textLength }: ArticleParts, span: number): number {
-  if (article.figure) return 0.1;
-  const emptyRatio = Math.max(0, 1 - textLength / (span * FULL_COLUMN_LENGTH));
-  return span * emptyRatio * (article.variant === 'story' ? 0.6 : 1.6);
+/** Returns a penalty that increases with the share of `span` columns that the text leaves empty. */
+function getSparseTextPenalty({ article, textLength }: ArticleParts, span: number): number {
+  const { withFigure, story, other } = PENALTIES.sparseText;
+  if (article.figure) return withFigure;
+  const emptyRatio = Math.max(0, 1 - textLength / (span * BODY_LENGTHS.fullColumn));
+  return span * emptyRatio * (article.variant === 'story' ? story : other);
 }
 
 /** Returns the body in page columns, in one wide column, or both ways. */
-function listBodySettings(parts: ArticleParts, span: number, width: number): BodySetting[] {
+function listBodyLayouts(parts: ArticleParts, span: number, width: number): BodyLayout[] {
   const { context, article, textLength, isLead, isRunningText } = parts;
-  const createSetting = (columnCount: number, isEnlarged: boolean, badness = 0): BodySetting => {
+  const createLayout = (columnCount: number, isEnlarged: boolean, penalty = 0): BodyLayout => {
     const columnWidth = getSpanWidth(context, 1, width, columnCount);
     const columns = createColumns(context, columnCount, columnWidth);
-    return { body: parts.getBodyRows(columnWidth, isEnlarged), columns, columnWidth, badness };
+    return { body: parts.getBodyRows(columnWidth, isEnlarged), columns, columnWidth, penalty };
   };
   if (context.columnCount === 1) {
-    const canEnlarge = width > 20 * context.bodySize && textLength <= MAX_SHORT_LENGTH;
-    return [createSetting(1, canEnlarge && !isRunningText)];
+    const canEnlarge = width > 20 * context.bodySize && textLength <= BODY_LENGTHS.maxShort;
+    return [createLayout(1, canEnlarge && !isRunningText)];
   }
   const isProse = article.variant === 'story' || article.variant === 'picture';
-  const isLong = textLength > MIN_LONG_LENGTH && !isLead;
+  const isLong = textLength > BODY_LENGTHS.minLong && !isLead;
   const isSingleColumn =
     span === 1 ||
     article.variant === 'quote' ||
     article.blocks[0]?.kind === 'link' ||
     (context.columnCount === 2 && (!isProse || isLong));
-  if (isSingleColumn) return [createSetting(1, false)];
-  if (textLength > MAX_SHORT_LENGTH) return [createSetting(span, false)];
+  if (isSingleColumn) return [createLayout(1, false)];
+  if (textLength > BODY_LENGTHS.maxShort) return [createLayout(span, false)];
 
-  const sparseness = getSparseness(parts, span);
-  const columnar = createSetting(span, false, sparseness / 2);
+  const sparsePenalty = getSparseTextPenalty(parts, span);
+  const multiColumnLayout = createLayout(span, false, sparsePenalty / 2);
   const minRowCount = MIN_ROWS_PER_COLUMN[context.isScreen ? 'screen' : 'print'] * span;
-  const hasEnoughRows = columnar.body.length >= minRowCount;
+  const hasEnoughRows = multiColumnLayout.body.length >= minRowCount;
   const isLeadWithoutPhoto = isLead && !article.figure && !context.isScreen;
-  if (hasEnoughRows && isRunningText && !isLeadWithoutPhoto) return [columnar];
-  const wide = createSetting(1, true, sparseness);
-  return hasEnoughRows ? [columnar, wide] : [wide];
+  if (hasEnoughRows && isRunningText && !isLeadWithoutPhoto) return [multiColumnLayout];
+  const wideLayout = createLayout(1, true, sparsePenalty);
+  return hasEnoughRows ? [multiColumnLayout, wideLayout] : [wideLayout];
 }
 
-/** Returns how many of the opening rows stand above the figure. */
-function countHeadRows(parts: ArticleParts, width: number): number {
+/** Returns how many of the header rows are above the figure. */
+function countUpperRows(parts: ArticleParts, width: number): number {
   const { figure, variant } = parts.article;
   if (!figure || figure.kind === 'crossword') return Infinity;
   const isPhotoFirst = variant === 'story' ? parts.context.style.isPhotoFirst : variant !== 'box';
@@ -100,19 +77,19 @@ function countHeadRows(parts: ArticleParts, width: number): number {
 
 /** The figure, if there is one, spans the module. */
 function listStackedTemplates(parts: ArticleParts, span: number, width: number): Template[] {
-  const settings = listBodySettings(parts, span, width);
-  const openingRows = parts.listOpeningRows(width);
-  const head = openingRows.slice(0, countHeadRows(parts, width));
-  const subhead = openingRows.slice(head.length);
+  const layouts = listBodyLayouts(parts, span, width);
+  const headerRows = parts.listHeaderRows(width);
+  const upperRows = headerRows.slice(0, countUpperRows(parts, width));
+  const lowerRows = headerRows.slice(upperRows.length);
   const figures = parts.article.figure ? parts.getFigures(width) : [null];
   return figures.flatMap((figure) =>
-    settings.map((setting) =>
-      createTemplate(parts, span, setting, { head, figure, figureWidth: width, subhead }),
+    layouts.map((layout) =>
+      createTemplate(parts, span, layout, { upperRows, figure, figureWidth: width, lowerRows }),
     ),
   );
 }
 
-/** All text stands in one column beside the figure. */
+/** All text is in one column beside the figure. */
 function listSideBySideTemplates(
   parts: ArticleParts,
   span: number,
@@ -120,27 +97,25 @@ function listSideBySideTemplates(
   figureWidth: number,
 ): Template[] {
   const { context, article, textLength, isLead } = parts;
-  if (textLength > 2 * MAX_SHORT_LENGTH || context.columnCount < 3) return [];
-  const maxPanelLength = MAX_PANEL_LENGTH * Math.round(span * (1 - figureWidth / width));
+  if (textLength > BODY_LENGTHS.maxSideBySide || !context.isWide) return [];
+  const maxPanelLength = BODY_LENGTHS.maxPanel * Math.round(span * (1 - figureWidth / width));
   const hasPanel =
     textLength <= maxPanelLength && article.variant !== 'box' && article.figure?.kind === 'photos';
   const x = figureWidth + context.gutter;
   const columnWidth = width - x - (hasPanel ? context.gutter : 0);
   const textRows = addSpaceBefore(parts.getBodyRows(columnWidth, hasPanel), 0.3 * context.bodySize);
-  const setting = {
-    body: [...parts.listOpeningRows(columnWidth), ...textRows],
+  const layout = {
+    body: [...parts.listHeaderRows(columnWidth), ...textRows],
     columns: [{ x, isUnderFigure: false }],
     columnWidth,
-    badness: (isLead ? 1.5 : 0) + (hasPanel ? 1 : 0),
+    penalty: (isLead ? PENALTIES.sideBySideLead : 0) + (hasPanel ? PENALTIES.panel : 0),
   };
-  return parts
-    .getFigures(figureWidth)
-    .map((figure) =>
-      createTemplate(parts, span, setting, { figure, figureWidth, isSideBySide: true, hasPanel }),
-    );
+  const fields = { figureWidth, isSideBySide: true, hasPanel };
+  const figures = parts.getFigures(figureWidth);
+  return figures.map((figure) => createTemplate(parts, span, layout, { ...fields, figure }));
 }
 
-/** The figure takes the module's last columns, and the body flows on under it. */
+/** The figure occupies the module's last columns, and the body continues under it. */
 function listInsetTemplates(
   parts: ArticleParts,
   span: number,
@@ -148,29 +123,28 @@ function listInsetTemplates(
   figureWidth: number,
 ): Template[] {
   const { context, article, textLength } = parts;
-  if (article.variant === 'quote' || textLength <= MAX_PANEL_LENGTH / 2) return [];
+  if (article.variant === 'quote' || textLength <= BODY_LENGTHS.minInset) return [];
   const figureX = width - figureWidth;
   const columnWidth = getSpanWidth(context, 1, width, span);
   const columns = createColumns(context, span, columnWidth).map(({ x }) => ({
     x,
     isUnderFigure: x + columnWidth > figureX,
   }));
-  const badness = parts.isLead && context.style.isPhotoFirst ? 3 : 0;
-  const setting = { body: parts.getBodyRows(columnWidth), columns, columnWidth, badness };
-  const head = parts.listOpeningRows(width);
-  return parts
-    .getFigures(figureWidth)
-    .map((figure) => createTemplate(parts, span, setting, { head, figure, figureX, figureWidth }));
+  const penalty = parts.isLead && context.style.isPhotoFirst ? PENALTIES.insetLead : 0;
+  const layout = { body: parts.getBodyRows(columnWidth), columns, columnWidth, penalty };
+  const fields = { upperRows: parts.listHeaderRows(width), figureX, figureWidth };
+  const figures = parts.getFigures(figureWidth);
+  return figures.map((figure) => createTemplate(parts, span, layout, { ...fields, figure }));
 }
 
-/** Lists the ways to set an article across `span` page columns. Only the full span always has one. */
+/** Lists the layouts of an article across `span` page columns. Only the full span always has one. */
 export function listTemplates(parts: ArticleParts, span: number): Template[] {
   const { context, article, textLength, padding } = parts;
   const { figure, variant } = article;
-  const isSmallNote = !figure && variant !== 'story' && textLength <= MAX_SHORT_LENGTH;
+  const isSmallNote = !figure && variant !== 'story' && textLength <= BODY_LENGTHS.maxShort;
   if (context.columnCount === 2 && span === 1 && !isSmallNote) return [];
   const isCrossword = figure?.kind === 'crossword' && !figure.isSolved;
-  // One column is too narrow for a crossword that is filled in by pencil.
+  // One column is too narrow for a crossword that is filled in by hand.
   const minFigureSpan = isCrossword ? Math.min(2, context.columnCount) : 1;
   if (span < minFigureSpan) return [];
 

@@ -20,7 +20,7 @@ export interface Band extends HeightRange {
   cost: number;
 }
 
-/** An item that a band may take, and the cost of taking it now. */
+/** An item that a band may include, and the cost of placing it ahead of its queue position. */
 export interface Candidate {
   item: LayoutItem;
   cost: number;

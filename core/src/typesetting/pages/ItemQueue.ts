@@ -1,3 +1,5 @@
+import { without } from 'es-toolkit';
+
 import type { ArticleSection } from '../articles/Article';
 import { MIN_HEADED_ARTICLE_COUNT } from '../articles/createArticle';
 import { FRONT_SECTION_ID } from '../articles/listSections';
@@ -11,22 +13,21 @@ function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: bo
   return !isFirst && articleCount >= minCount;
 }
 
-/** The items that no page has taken yet. They are created as pages come near them. */
+/** The unplaced items, in reading order. Ordered items are created lazily by `peekItems`. */
 export class ItemQueue {
-  /** Boxes that may fill a gap before their turn. */
+  /** Boxes that may be placed ahead of their section, to fill a gap. */
   floatingItems: LayoutItem[];
   private pendingItems: LayoutItem[] = [];
   private readonly placedItems = new WeakSet<LayoutItem>();
   private readonly source: Iterator<LayoutItem>;
 
   constructor(context: LayoutContext, sections: ArticleSection[]) {
-    this.floatingItems = sections
-      .filter((section) => section.placement === 'floating')
-      .flatMap((section) =>
-        [...section.listArticles()].map((article) =>
-          createArticleItem(context, section, article, false),
-        ),
-      );
+    const floatingSections = sections.filter((section) => section.placement === 'floating');
+    this.floatingItems = floatingSections.flatMap((section) =>
+      Array.from(section.listArticles(), (article) =>
+        createArticleItem(context, section, article, false),
+      ),
+    );
     this.source = this.generateItems(context, sections);
   }
 
@@ -60,8 +61,8 @@ export class ItemQueue {
 
   removeItem(item: LayoutItem): void {
     this.placedItems.add(item);
-    this.pendingItems = this.pendingItems.filter((other) => other !== item);
-    this.floatingItems = this.floatingItems.filter((other) => other !== item);
+    this.pendingItems = without(this.pendingItems, item);
+    this.floatingItems = without(this.floatingItems, item);
   }
 
   prependItem(item: LayoutItem): void {

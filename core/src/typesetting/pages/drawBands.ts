@@ -10,11 +10,14 @@ import { isHeadingBand, type Band, type Placement, type Stack } from './Band';
 /** Called before each module is drawn, with its top edge. */
 export type PlacementListener = (placement: Placement, y: number) => void;
 
+/** The most slack that one gap between bands absorbs, in `moduleGap`s. The remainder stays below. */
+const MAX_EXTRA_BAND_GAP_RATIO = 0.7;
+
 function isBox(placement: Placement | undefined): boolean {
   return placement?.item.article?.variant === 'box';
 }
 
-/** Height that photos cannot absorb goes to the boxes, or else into the gaps. */
+/** Slack that remains after the figures have stretched is added to the boxes, or else to the gaps. */
 function drawStack(
   context: LayoutContext,
   builder: PageBuilder,
@@ -27,7 +30,7 @@ function drawStack(
   const gapCount = placements.length - 1;
   const getGap = (index: number) =>
     isBox(placements[index]) && isBox(placements[index + 1]) ? 0.6 * moduleGap : moduleGap;
-  const gapsHeight = sumBy([...modules.keys()].slice(0, gapCount), getGap);
+  const gapsHeight = sumBy(modules.slice(0, -1), (_module, index) => getGap(index));
   const ratio = getStretchRatio(modules, rect.height - gapsHeight);
   const slack =
     rect.height - gapsHeight - sumBy(modules, (module) => getStretchedHeight(module, ratio));
@@ -36,9 +39,9 @@ function drawStack(
   let y = rect.y;
   placements.forEach((placement, index) => {
     const { item, module } = placement;
-    const isFilling = isBox(placement) || (gapCount === 0 && item.article?.variant === 'quote');
+    const takesSlack = isBox(placement) || (gapCount === 0 && item.article?.variant === 'quote');
     const height =
-      getStretchedHeight(module, ratio) + (isFilling ? slack / Math.max(1, boxCount) : 0);
+      getStretchedHeight(module, ratio) + (takesSlack ? slack / Math.max(1, boxCount) : 0);
     onPlacement(placement, y);
     drawModule(context, builder, item.article, module, { ...rect, y, height });
     const gap = getGap(index) + extraGap;
@@ -59,8 +62,8 @@ function drawBand(
   let x = context.frame.x;
   stacks.forEach((stack, index) => {
     const width = getSpanWidth(context, stack.span);
-    const neighbours = [...stack.placements, ...(stacks[index - 1]?.placements ?? [])];
-    if (index > 0 && stack.placements.length > 0 && !neighbours.some(isBox)) {
+    const adjacentPlacements = [...stack.placements, ...(stacks[index - 1]?.placements ?? [])];
+    if (index > 0 && stack.placements.length > 0 && !adjacentPlacements.some(isBox)) {
       builder.addRect(x - (context.gutter + HAIRLINE) / 2, y, HAIRLINE, height, 'rule');
     }
     drawStack(context, builder, stack, { x, y, width, height }, onPlacement);
@@ -68,7 +71,7 @@ function drawBand(
   });
 }
 
-/** The wide stack changes sides from band to band, unless the order matters. */
+/** In print, the wider of two stacks alternates sides by `parity`. A lead or continuation stays left. */
 function orderStacks(context: LayoutContext, { stacks }: Band, parity: number): Stack[] {
   const [main, side] = stacks;
   if (!main || !side?.placements.length || stacks.length > 2 || context.isScreen) return stacks;
@@ -81,16 +84,12 @@ function drawBandRule(context: LayoutContext, builder: PageBuilder, y: number, n
   const { frame, style } = context;
   const isBeforeHeading = isHeadingBand(next);
   const isBeforeBoxes = next.stacks.every((stack) => isBox(stack.placements[0]));
-  if (isBeforeBoxes || (isBeforeHeading && style.sectionHeadStyle !== 'rules')) return;
-  const isAccented = style.sectionHeadStyle === 'band' || style.sectionHeadStyle === 'ornament';
-  const thickness = isBeforeHeading || style.sectionHeadStyle === 'band' ? 2 : 0.75;
-  builder.addRect(
-    frame.x,
-    y - thickness / 2,
-    frame.width,
-    thickness,
-    isAccented ? 'accent' : 'text',
-  );
+  if (isBeforeBoxes || (isBeforeHeading && style.sectionHeadingStyle !== 'rules')) return;
+  const isAccented =
+    style.sectionHeadingStyle === 'band' || style.sectionHeadingStyle === 'ornament';
+  const thickness = isBeforeHeading || style.sectionHeadingStyle === 'band' ? 2 : 0.75;
+  const color = isAccented ? 'accent' : 'text';
+  builder.addRect(frame.x, y - thickness / 2, frame.width, thickness, color);
 }
 
 /** Draws `bands` from `top`, stretched towards `height`, and returns their bottom edge. */
@@ -106,7 +105,8 @@ export function drawBands(
   const bandsHeight = height - gapCount * moduleGap;
   const ratio = getStretchRatio(bands, bandsHeight);
   const slack = bandsHeight - sumBy(bands, (band) => getStretchedHeight(band, ratio));
-  const gap = moduleGap + Math.min(0.7 * moduleGap, slack / Math.max(1, gapCount));
+  const gap =
+    moduleGap + Math.min(MAX_EXTRA_BAND_GAP_RATIO * moduleGap, slack / Math.max(1, gapCount));
   let y = top;
   bands.forEach((band, index) => {
     const previous = bands[index - 1];

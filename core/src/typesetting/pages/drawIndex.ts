@@ -4,7 +4,7 @@ import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { addPageLink } from '../modules/createEntryRows';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
 import { measureLine } from '../text/createLine';
-import { createFurnitureStyle, createKickerStyle, createTextStyle } from '../textStyles';
+import { createHeaderFooterStyle, createKickerStyle, createTextStyle } from '../textStyles';
 
 export interface IndexEntry {
   anchorId: string;
@@ -13,13 +13,15 @@ export interface IndexEntry {
 
 const TABLE_ROW_COUNT = 2;
 export const MAX_INDEX_ENTRY_COUNT = 3 * TABLE_ROW_COUNT;
-const STRIP_LEADING = 3.4;
-/** Room for a page number of three digits, in em. */
-const NUMBER_WIDTH = 2.2;
+const INLINE_LEADING = 3.4;
+/** The width reserved for a page number of three digits. */
+const NUMBER_WIDTH_EM = 2.2;
 
-/** The height that the index takes from the foot of the front page, with the gap above it. */
-export function getIndexHeight({ columnCount, bodySize, furnitureSize }: LayoutContext): number {
-  return columnCount === 3 ? 5.6 * bodySize : (STRIP_LEADING + 0.6) * furnitureSize;
+/** Returns the top edge of the index, including the gap above it. */
+export function getIndexTop(context: LayoutContext): number {
+  const { frame, isWide, bodySize, headerFooterFontSize } = context;
+  const height = isWide ? 5.6 * bodySize : (INLINE_LEADING + 0.6) * headerFooterFontSize;
+  return frame.y + frame.height - height;
 }
 
 /** Keeps the first entries and the last one, which is the puzzles' when the issue has any. */
@@ -28,13 +30,9 @@ function limitEntries(entries: IndexEntry[], count: number): IndexEntry[] {
   return [...entries.slice(0, count - 1), ...entries.slice(-1)];
 }
 
-function drawTable(
-  context: LayoutContext,
-  builder: PageBuilder,
-  entries: IndexEntry[],
-  top: number,
-) {
+function drawIndexTable(context: LayoutContext, builder: PageBuilder, entries: IndexEntry[]) {
   const { frame, bodySize, gutter } = context;
+  const top = getIndexTop(context) + bodySize;
   const labelStyle = createKickerStyle(context, { leading: 2.2 });
   const style = createTextStyle(context, 'body', 0.95 * bodySize, { leading: 1.6 });
   const numberStyle = { ...style, fontId: context.style.fonts.bold };
@@ -44,7 +42,7 @@ function drawTable(
   limitEntries(entries, MAX_INDEX_ENTRY_COUNT).forEach((entry, index) => {
     const x = frame.x + (index % 3) * (width + gutter);
     const y = top + labelStyle.lineHeight + Math.floor(index / 3) * style.lineHeight;
-    builder.addLabel(entry.title, style, { x, y, width: width - NUMBER_WIDTH * style.fontSize });
+    builder.addLabel(entry.title, style, { x, y, width: width - NUMBER_WIDTH_EM * style.fontSize });
     addPageLink(builder, entry, numberStyle, { x, y, width });
     if (index % 3 > 0) builder.addRect(x - gutter / 2, y, HAIRLINE, style.lineHeight, 'rule');
     if (index + 3 < Math.min(entries.length, MAX_INDEX_ENTRY_COUNT)) {
@@ -54,15 +52,11 @@ function drawTable(
 }
 
 /** One line of as many entries as fit. */
-function drawStrip(
-  context: LayoutContext,
-  builder: PageBuilder,
-  entries: IndexEntry[],
-  top: number,
-) {
+function drawInlineIndex(context: LayoutContext, builder: PageBuilder, entries: IndexEntry[]) {
   const { frame } = context;
-  const style = createFurnitureStyle(context, { leading: STRIP_LEADING });
-  const numberWidth = NUMBER_WIDTH * style.fontSize;
+  const top = getIndexTop(context) + 0.6 * context.headerFooterFontSize;
+  const style = createHeaderFooterStyle(context, { leading: INLINE_LEADING });
+  const numberWidth = NUMBER_WIDTH_EM * style.fontSize;
   const gap = style.fontSize / 2;
   const measureEntry = ({ title }: IndexEntry) =>
     Math.min(measureLine(title, style) + gap + numberWidth, frame.width);
@@ -87,11 +81,9 @@ function drawStrip(
   }
 }
 
-/** Draws the index at the foot of the frame. */
+/** Draws the index at the bottom of the frame. */
 export function drawIndex(context: LayoutContext, builder: PageBuilder, entries: IndexEntry[]) {
   if (entries.length === 0) return;
-  const { frame, columnCount, bodySize, furnitureSize } = context;
-  const top = frame.y + frame.height - getIndexHeight(context);
-  if (columnCount === 3) drawTable(context, builder, entries, top + bodySize);
-  else drawStrip(context, builder, entries, top + 0.6 * furnitureSize);
+  if (context.isWide) drawIndexTable(context, builder, entries);
+  else drawInlineIndex(context, builder, entries);
 }

@@ -7,44 +7,44 @@ import { getEditionLabel } from '../articles/getTitlePassage';
 import { HOLIDAY_ID, WEATHER_ID } from '../articles/listNoticeSections';
 import { drawIcon } from '../figures/icons';
 import type { LayoutContext } from '../LayoutContext';
-import { createTextRows } from '../modules/createTextRows';
-import { decorateFirstRow, drawRows, measureRows } from '../modules/Row';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
 import type { PaperStyle } from '../paperStyles';
 import { measureLine } from '../text/createLine';
+import { createTextRows } from '../text/createTextRows';
+import { decorateFirstRow, drawRows, measureRows } from '../text/Row';
 import {
-  createFurnitureStyle,
+  createHeaderFooterStyle,
   createHeadlineStyle,
   createKickerStyle,
   createTextStyle,
 } from '../textStyles';
 import { drawTitle } from './drawTitle';
-import { drawLabelPair } from './pageFurniture';
+import { drawLabelPair } from './headerFooter';
 
 interface Masthead {
   context: LayoutContext;
   builder: PageBuilder;
   content: IssueContent;
-  /** The weather and the countdown, when they stand beside the title. */
-  ears: Article[];
+  /** The weather and the countdown, when they are drawn beside the title. */
+  boxes: Article[];
   titleHeight: number;
 }
 
-const EAR_WIDTH_RATIO = 0.17;
+const BOX_WIDTH_RATIO = 0.17;
 
 function getMastheadStyle(context: LayoutContext, { edition }: IssueContent) {
   return edition === 'special' && !context.isLargePrint ? 'keepsake' : context.style.mastheadStyle;
 }
 
 /** Returns the ids of the articles that the masthead prints. */
-export function listEarIds(context: LayoutContext, content: IssueContent): string[] {
-  const hasEars = getMastheadStyle(context, content) === 'ears' && !context.isScreen;
-  return hasEars && content.edition !== 'yearbook' ? [WEATHER_ID, HOLIDAY_ID] : [];
+export function listMastheadBoxIds(context: LayoutContext, content: IssueContent): string[] {
+  const hasBoxes = getMastheadStyle(context, content) === 'boxes' && !context.isScreen;
+  return hasBoxes && content.edition !== 'yearbook' ? [WEATHER_ID, HOLIDAY_ID] : [];
 }
 
-function drawEar({ context, builder, titleHeight }: Masthead, article: Article): void {
+function drawMastheadBox({ context, builder, titleHeight }: Masthead, article: Article): void {
   const { frame, bodySize } = context;
-  const width = EAR_WIDTH_RATIO * frame.width;
+  const width = BOX_WIDTH_RATIO * frame.width;
   const { icon, kicker, headline, blocks } = article;
   const align = article.id === WEATHER_ID ? 'left' : 'right';
   const valueStyle = createTextStyle(context, 'bold', 1.25 * bodySize, { align });
@@ -68,16 +68,16 @@ function getDate({ context, content }: Masthead): string {
 
 function getSummary({ context, content }: Masthead): string {
   const { weather, lead, sections } = content;
-  if (context.columnCount < 3) return weather ? `${Math.round(weather.high)}°` : '';
+  if (!context.isWide) return weather ? `${Math.round(weather.high)}°` : '';
   const storyCount = sumBy(sections, (section) => section.stories.length) + (lead ? 1 : 0);
   return storyCount > 0 ? context.text.formatStoryCount(storyCount) : '';
 }
 
-/** The number, the date and a summary between two rules. Returns the bottom edge. */
+/** Draws the issue number, the date and a summary between two rules. Returns the bottom edge. */
 function drawDateline(masthead: Masthead, top: number, color: 'text' | 'accent'): number {
   const { context, builder, content } = masthead;
   const { x, width } = context.frame;
-  const style = createFurnitureStyle(context);
+  const style = createHeaderFooterStyle(context);
   const y = top + 2.5;
   const label = getEditionLabel(content);
   const date = getDate(masthead);
@@ -92,13 +92,13 @@ function drawDateline(masthead: Masthead, top: number, color: 'text' | 'accent')
   return y + style.lineHeight;
 }
 
-function drawEarsMasthead(masthead: Masthead): number {
-  const { context, builder, content, ears, titleHeight: height } = masthead;
+function drawBoxesMasthead(masthead: Masthead): number {
+  const { context, builder, content, boxes, titleHeight: height } = masthead;
   const { x, y, width } = context.frame;
-  const inset = ears.length > 0 ? (EAR_WIDTH_RATIO + 0.02) * width : 0;
+  const inset = boxes.length > 0 ? (BOX_WIDTH_RATIO + 0.02) * width : 0;
   const rect = { x: x + inset, y, width: width - 2 * inset, height };
   drawTitle(context, builder, content, rect, { align: 'center', color: 'text' });
-  for (const ear of ears) drawEar(masthead, ear);
+  for (const box of boxes) drawMastheadBox(masthead, box);
   return drawDateline(masthead, y + 1.08 * height, 'text');
 }
 
@@ -124,26 +124,18 @@ function drawBandMasthead(masthead: Masthead): number {
   const badgeWidth = label ? measureLine(label, badgeStyle) + 1.6 * padding : 0;
   builder.addRect(x, y, width, height, 'band');
   const titleWidth = width - 3 * padding - badgeWidth;
-  const titleRect = {
-    x: x + padding,
-    y: y + 0.1 * height,
-    width: titleWidth,
-    height: 0.8 * height,
-  };
-  drawTitle(context, builder, content, titleRect, { align: 'left', color: 'onBand' });
+  const rect = { x: x + padding, y: y + 0.1 * height, width: titleWidth, height: 0.8 * height };
+  drawTitle(context, builder, content, rect, { align: 'left', color: 'onBand' });
   if (label) {
     const badgeHeight = badgeStyle.lineHeight;
     const slant = 0.15 * badgeHeight;
-    const box = {
-      x: x + width - padding - badgeWidth,
-      y: y + (height - badgeHeight) / 2,
-      width: badgeWidth,
-    };
+    const badgeX = x + width - padding - badgeWidth;
+    const box = { x: badgeX, y: y + (height - badgeHeight) / 2, width: badgeWidth };
     const outline = `M${slant} 0H${badgeWidth}L${badgeWidth - slant} ${badgeHeight}H0z`;
     builder.addPath({ ...box, height: badgeHeight }, outline, { fill: 'badge' });
     builder.addLabel(label, badgeStyle, box);
   }
-  const style = createFurnitureStyle(context, { leading: 2.3 });
+  const style = createHeaderFooterStyle(context, { leading: 2.3 });
   const summary = label ? getSummary(masthead) : getEditionLabel(content);
   drawLabelPair(context, builder, [getDate(masthead), summary], style, y + height);
   builder.addRect(x, y + height + style.lineHeight, width, 0.75, 'text');
@@ -155,13 +147,13 @@ function getShortDateline({ context, content }: Masthead): string {
   return [getEditionLabel(content), date].filter(Boolean).join(' · ');
 }
 
-/** For whom a special edition was made. Returns the bottom edge. */
+/** Draws a special edition's occasion and honoree. Returns the bottom edge. */
 function drawSubtitle({ context, builder, content }: Masthead, y: number): number {
   const { keepsake } = content;
   if (!keepsake) return y;
-  const { frame, furnitureSize, isLargePrint, text } = context;
+  const { frame, headerFooterFontSize, isLargePrint, text } = context;
   const subtitle = cleanText(text.occasions[keepsake.occasion](keepsake.honoree));
-  const size = furnitureSize * (isLargePrint ? 1 : context.isScreen ? 1.4 : 1.8);
+  const size = headerFooterFontSize * (isLargePrint ? 1 : context.isScreen ? 1.4 : 1.8);
   const style = createTextStyle(context, 'italic', size, {
     align: isLargePrint ? 'left' : 'center',
     isHeading: true,
@@ -173,7 +165,11 @@ function drawSubtitle({ context, builder, content }: Masthead, y: number): numbe
 function drawKeepsakeMasthead(masthead: Masthead): number {
   const { context, builder, content, titleHeight } = masthead;
   const { x, y, width } = context.frame;
-  const style = createFurnitureStyle(context, { color: 'accent', align: 'center', tracking: 0.2 });
+  const style = createHeaderFooterStyle(context, {
+    color: 'accent',
+    align: 'center',
+    tracking: 0.2,
+  });
   builder.addLabel(getShortDateline(masthead), style, { x, y, width });
   const rect = { x, y: y + style.lineHeight, width, height: 1.2 * titleHeight };
   drawTitle(context, builder, content, rect, { align: 'center', color: 'text' });
@@ -183,12 +179,12 @@ function drawKeepsakeMasthead(masthead: Masthead): number {
 function drawDisplayMasthead(masthead: Masthead): number {
   const { context, builder, content, titleHeight } = masthead;
   const { x, y, width } = context.frame;
-  const style = createFurnitureStyle(context);
+  const style = createHeaderFooterStyle(context);
   drawLabelPair(context, builder, [getDate(masthead), getEditionLabel(content)], style, y);
   builder.addRect(x, y + style.lineHeight, width, HAIRLINE, 'text');
   const rect = { x, y: y + style.lineHeight + 2, width, height: 1.35 * titleHeight };
   drawTitle(context, builder, content, rect, { align: 'left', color: 'accent' });
-  return rect.y + rect.height - context.furnitureSize / 2;
+  return rect.y + rect.height - context.headerFooterFontSize / 2;
 }
 
 function drawPlainMasthead(masthead: Masthead): number {
@@ -196,7 +192,9 @@ function drawPlainMasthead(masthead: Masthead): number {
   const { x, y, width } = context.frame;
   const rect = { x, y, width, height: 0.85 * titleHeight };
   drawTitle(context, builder, content, rect, { align: 'left', color: 'text' });
-  const style = createTextStyle(context, 'body', 1.15 * context.furnitureSize, { leading: 1.7 });
+  const style = createTextStyle(context, 'body', 1.15 * context.headerFooterFontSize, {
+    leading: 1.7,
+  });
   builder.addLabel(getShortDateline(masthead), style, { x, y: y + rect.height, width });
   const bottom = drawSubtitle(masthead, y + rect.height + style.lineHeight) + 2;
   builder.addRect(x, bottom, width, 2.5, 'text');
@@ -204,7 +202,7 @@ function drawPlainMasthead(masthead: Masthead): number {
 }
 
 const MASTHEAD_DRAWERS: Record<PaperStyle['mastheadStyle'], (masthead: Masthead) => number> = {
-  ears: drawEarsMasthead,
+  boxes: drawBoxesMasthead,
   band: drawBandMasthead,
   logo: drawLogoMasthead,
   keepsake: drawKeepsakeMasthead,
@@ -217,10 +215,10 @@ export function drawMasthead(
   context: LayoutContext,
   builder: PageBuilder,
   content: IssueContent,
-  ears: Article[],
+  boxes: Article[],
 ): number {
-  const { frame, isScreen, furnitureSize } = context;
+  const { frame, isScreen, headerFooterFontSize } = context;
   const titleHeight = isScreen ? Math.min(0.14 * frame.width, 0.1 * frame.height) : 62;
   const drawStyle = MASTHEAD_DRAWERS[getMastheadStyle(context, content)];
-  return drawStyle({ context, builder, content, ears, titleHeight }) + 1.1 * furnitureSize;
+  return drawStyle({ context, builder, content, boxes, titleHeight }) + 1.1 * headerFooterFontSize;
 }

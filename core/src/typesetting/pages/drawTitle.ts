@@ -2,19 +2,19 @@ import type { IssueContent } from '../../issue/IssueContent';
 import { getTitlePassage } from '../articles/getTitlePassage';
 import { addPhotoElement, getAspectRatio } from '../figures/drawPhoto';
 import type { LayoutContext } from '../LayoutContext';
-import { createTextRows } from '../modules/createTextRows';
-import { drawRows, measureRows, type Row } from '../modules/Row';
 import type { Rect } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { measureLine } from '../text/createLine';
+import { createTextRows } from '../text/createTextRows';
+import { drawRows, measureRows, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
 import { createHeadlineStyle } from '../textStyles';
 
 type TitleFormat = Pick<TextStyle, 'align' | 'color'>;
 
-const SHRINK_STEP = 0.93;
+const SHRINK_FACTOR = 0.93;
 
-/** Returns the title at the largest size at which it fits `height` with whole words. */
+/** Returns the title at the largest size at which it fits `height` without splitting a word. */
 function fitTitleRows(
   context: LayoutContext,
   content: IssueContent,
@@ -23,10 +23,10 @@ function fitTitleRows(
 ): Row[] {
   const passage = getTitlePassage(content);
   const words = passage.text.split(' ');
-  for (let size = height / 1.12; ; size *= SHRINK_STEP) {
+  for (let size = height / 1.12; ; size *= SHRINK_FACTOR) {
     const style = createHeadlineStyle(context, 'masthead', size, { ...format, leading: 1.1 });
-    const hasWholeWords = words.every((word) => measureLine(word, style) <= width);
-    if (!hasWholeWords && size > height / 3) continue;
+    const fitsEveryWord = words.every((word) => measureLine(word, style) <= width);
+    if (!fitsEveryWord && size > height / 3) continue;
     const rows = createTextRows(passage, style, width);
     if (measureRows(rows) <= height || size < 1) return rows;
   }

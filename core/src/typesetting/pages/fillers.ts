@@ -4,10 +4,10 @@ import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
 import { createCaptionStyle, createHeadlineStyle, createKickerStyle } from '../textStyles';
 
-const LINE_PITCH_EM = 2.4;
+const LINE_SPACING_EM = 2.4;
 const MIN_LINE_COUNT = 2;
 
-/** Rules the rest of the last printed page, below `top`, for handwriting. */
+/** Draws lines for handwritten notes below `top` on the last printed page. */
 export function drawNoteLines(
   context: LayoutContext,
   builder: PageBuilder,
@@ -19,17 +19,17 @@ export function drawNoteLines(
   const style = createKickerStyle(context, { align: context.style.headlineAlign });
   const labelY = top + 1.2 * context.moduleGap;
   const linesTop = labelY + style.lineHeight;
-  const pitch = LINE_PITCH_EM * context.bodySize;
-  const lineCount = Math.floor((y + height - linesTop) / pitch - 0.5);
+  const lineSpacing = LINE_SPACING_EM * context.bodySize;
+  const lineCount = Math.floor((y + height - linesTop) / lineSpacing - 0.5);
   if (lineCount < MIN_LINE_COUNT) return;
   builder.addLabel(context.text.notes[edition], style, { x, y: labelY, width });
   for (let index = 1; index <= lineCount; index++) {
-    builder.addRect(x, linesTop + index * pitch, width, HAIRLINE, 'rule');
+    builder.addRect(x, linesTop + index * lineSpacing, width, HAIRLINE, 'rule');
   }
 }
 
-/** Fills a gap at the foot of a printed page with a call for stories.  */
-export function drawInvitation(
+/** Fills a gap at the bottom of a printed page with a call for stories. */
+export function drawCallForStories(
   context: LayoutContext,
   builder: PageBuilder,
   top: number,
@@ -43,13 +43,17 @@ export function drawInvitation(
   const bodyStyle = createCaptionStyle(context, { align: 'center' });
 
   builder.addRect(rect.x, rect.y, rect.width, rect.height, 'tint');
-  const artHeight = rect.height - 7 * bodySize;
-  const hasArt = artHeight > 6 * bodySize;
-  if (hasArt) {
-    const art = createQuietWeekFigure({ width: rect.width, maxHeight: artHeight, photoArea: 0 });
-    art.draw(builder, rect.x, rect.y + bodySize, artHeight);
+  const illustrationHeight = rect.height - 7 * bodySize;
+  const hasIllustration = illustrationHeight > 6 * bodySize;
+  if (hasIllustration) {
+    const figure = createQuietWeekFigure({
+      width: rect.width,
+      maxHeight: illustrationHeight,
+      photoArea: 0,
+    });
+    figure.draw(builder, rect.x, rect.y + bodySize, illustrationHeight);
   }
-  const textTop = rect.y + (hasArt ? artHeight : 0);
+  const textTop = rect.y + (hasIllustration ? illustrationHeight : 0);
   const y = (textTop + bottom - headlineStyle.lineHeight - bodyStyle.lineHeight) / 2;
   const box = { x: frame.x, y, width: frame.width };
   builder.addLabel(text.callForStories.headline, headlineStyle, box);

@@ -1,5 +1,6 @@
+import { maxBy } from 'es-toolkit';
+
 import type { IssueContent } from '../../issue/IssueContent';
-import { takeCheapest } from '../arithmetic';
 import { getEditionLabel } from '../articles/getTitlePassage';
 import { createQuietWeekFigure } from '../figures/createQuietWeekFigure';
 import { listPhotoFigures } from '../figures/listPhotoFigures';
@@ -7,11 +8,11 @@ import type { LayoutContext } from '../LayoutContext';
 import type { Page } from '../Page';
 import { createHeadlineStyle, createLabelStyle } from '../textStyles';
 import { drawTitle } from './drawTitle';
-import { startPage } from './pageFurniture';
+import { createPageBuilder } from './headerFooter';
 
 const MAX_PHOTO_COUNT = 6;
 
-/** Returns the first photo of chapters spread over the year. */
+/** Returns the first photo of up to `MAX_PHOTO_COUNT` evenly spaced chapters. */
 function listCoverPhotos({ sections }: IssueContent) {
   const photos = sections.flatMap(
     ({ stories }) => stories.find((story) => story.photos.length > 0)?.photos.slice(0, 1) ?? [],
@@ -22,7 +23,7 @@ function listCoverPhotos({ sections }: IssueContent) {
 
 /** The yearbook's cover: title, a mosaic of the year's photos, and the year. */
 export function layoutCover(context: LayoutContext, content: IssueContent): Page {
-  const builder = startPage(context, 1);
+  const builder = createPageBuilder(context, 1);
   const { x, y, width, height } = context.frame;
   const titleRect = { x, y: y + 0.02 * height, width, height: 0.12 * height };
   drawTitle(context, builder, content, titleRect, { align: 'center', color: 'text' });
@@ -33,14 +34,8 @@ export function layoutCover(context: LayoutContext, content: IssueContent): Page
     photos.length > 0
       ? listPhotoFigures(context, { photos, postId: null, isDrawing: false }, space)
       : [createQuietWeekFigure(space)];
-  const [tallest] = takeCheapest(
-    figures.map((figure) => ({ figure, cost: figure.blankWidth - figure.maxHeight })),
-    1,
-  );
-  if (tallest) {
-    const { maxHeight } = tallest.figure;
-    tallest.figure.draw(builder, x, y + 0.48 * height - maxHeight / 2, maxHeight);
-  }
+  const figure = maxBy(figures, ({ maxHeight, blankWidth }) => maxHeight - blankWidth);
+  figure?.draw(builder, x, y + 0.48 * height - figure.maxHeight / 2, figure.maxHeight);
 
   const size = Math.min(0.1 * height, 0.25 * width);
   const labelStyle = createLabelStyle(context, 0.2 * size, { align: 'center', tracking: 0.25 });

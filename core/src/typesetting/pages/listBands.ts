@@ -4,22 +4,14 @@ import { EPSILON, type HeightRange } from '../arithmetic';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { getBlankCost, type Module } from '../modules/Module';
 import { splitTemplate } from '../modules/splitTemplate';
+import { BAND_COSTS, MAX_GAP_SCALE, SEARCH, SPLIT } from '../tuning';
 import { createSingleBand, type Band, type Candidate, type Placement, type Stack } from './Band';
 import type { LayoutItem } from './LayoutItem';
 
-const MAX_STACK_LENGTH = 5;
-/** How many of an item's modules are tried for each span. */
-const MAIN_MODULE_COUNT = 4;
-const SIDE_MODULE_COUNT = 3;
-const SPLIT_MODULE_COUNT = 2;
-const MIN_SPLIT_HEIGHT_RATIO = 0.18;
-const SPLIT_COST = { wide: 14, narrow: 7 };
-const MIN_LONG_ROW_COUNT = 16;
-const LEAD_SPAN_COST = 28;
-const EMPTY_STACK_COST = 40;
-const SIDEBAR_STORY_COST = 14;
-
-/** Returns the stack of `candidates`, in their order, whose height best matches `target`. */
+/**
+ * Returns the lowest-cost stack of `candidates`, in their order, beside modules of height `target`.
+ * A depth-first branch-and-bound search: a branch ends once its cost reaches the best found so far.
+ */
 function findSideStack(
   context: LayoutContext,
   candidates: Candidate[],
@@ -29,8 +21,9 @@ function findSideStack(
 ): Stack {
   const width = getSpanWidth(context, span);
   const otherWidth = context.frame.width - width;
+  const { emptyStack } = BAND_COSTS;
   const placements: Placement[] = [];
-  let best: Stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost: EMPTY_STACK_COST };
+  let best: Stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost: emptyStack };
   let bestCost = best.cost + getBlankCost(context, width, target.minHeight);
 
   function extendStack(startIndex: number, stack: HeightRange, stackCost: number): void {
@@ -38,12 +31,12 @@ function findSideStack(
     for (let index = startIndex; index < candidates.length; index++) {
       const candidate = candidates[index];
       if (!candidate) return;
-      let triedCount = 0;
+      let evaluatedCount = 0;
       for (const module of candidate.item.getModules(span)) {
         const minHeight = stack.minHeight + gap + module.minHeight;
         if (minHeight > heightLimit + EPSILON) continue;
-        if (++triedCount > SIDE_MODULE_COUNT) break;
-        const maxHeight = stack.maxHeight + 1.5 * gap + module.maxHeight;
+        if (++evaluatedCount > SEARCH.sideModuleCount) break;
+        const maxHeight = stack.maxHeight + MAX_GAP_SCALE.inStack * gap + module.maxHeight;
         const cost = stackCost + candidate.cost + module.cost;
         const excessCost = getBlankCost(context, otherWidth, minHeight - target.maxHeight);
         if (cost + excessCost >= bestCost) continue;
@@ -54,7 +47,7 @@ function findSideStack(
           bestCost = totalCost;
           best = { span, placements: [...placements], minHeight, maxHeight, cost };
         }
-        if (placements.length < MAX_STACK_LENGTH && minHeight < target.maxHeight) {
+        if (placements.length < SEARCH.maxStackModuleCount && minHeight < target.maxHeight) {
           extendStack(index + 1, { minHeight, maxHeight }, cost);
         }
         placements.pop();
@@ -99,32 +92,35 @@ function completeBand(
 function listMainModules(context: LayoutContext, item: LayoutItem, span: number, height: number) {
   const modules = item.getModules(span);
   const isFitting = (module: Module) => module.minHeight <= height + EPSILON;
-  const wholeModules = modules.filter(isFitting).slice(0, MAIN_MODULE_COUNT);
-  // On a wide page, an article that can be set whole is never split.
+  const unsplitModules = modules.filter(isFitting).slice(0, SEARCH.mainModuleCount);
+  // On a wide page, an article that fits unsplit is never split.
   const canSplit =
-    (context.columnCount < 3 || wholeModules.length === 0) &&
-    height >= MIN_SPLIT_HEIGHT_RATIO * context.frame.height;
+    (!context.isWide || unsplitModules.length === 0) &&
+    height >= SPLIT.minHeightRatio * context.frame.height;
   const splitModules: Module[] = [];
   for (const module of modules) {
-    if (!canSplit || splitModules.length === SPLIT_MODULE_COUNT) break;
+    if (!canSplit || splitModules.length === SEARCH.splitModuleCount) break;
     const splitModule = isFitting(module) ? null : splitTemplate(context, module.template, height);
     if (splitModule) splitModules.push(splitModule);
   }
-  return [...wholeModules, ...splitModules];
+  return [...unsplitModules, ...splitModules];
 }
 
+/** Returns the cost of splitting a band's main item, and of a lead's deviation from its span. */
 function getMainCost(context: LayoutContext, item: LayoutItem, module: Module): number {
-  const { columnCount, style } = context;
-  const splitCost = module.remainder ? SPLIT_COST[columnCount < 3 ? 'narrow' : 'wide'] : 0;
-  const rowCount = module.template.body.length + (module.remainder?.body.length ?? 0);
-  const isLongStory = item.article?.variant === 'story' && rowCount >= MIN_LONG_ROW_COUNT;
-  const leadSpan = columnCount === 3 && style.sidebar !== 'none' ? 2 : columnCount;
-  const spanError = item.kind === 'lead' ? Math.abs(module.template.span - leadSpan) : 0;
-  const narrowness = item.kind === 'lead' && module.template.span < leadSpan ? 2 : 1;
-  return splitCost * (isLongStory ? 1 : 2.5) + LEAD_SPAN_COST * spanError * narrowness;
+  const { columnCount, isWide, style } = context;
+  const { template, remainder } = module;
+  const rowCount = template.body.length + (remainder?.body.length ?? 0);
+  const isLongStory = item.article?.variant === 'story' && rowCount >= SPLIT.minLongRowCount;
+  const splitCostFactor = isLongStory ? 1 : SPLIT.shortArticleFactor;
+  const splitCost = remainder ? SPLIT.costs[isWide ? 'wide' : 'narrow'] * splitCostFactor : 0;
+  if (item.kind !== 'lead') return splitCost;
+  const leadSpan = isWide && style.sidebar !== 'none' ? 2 : columnCount;
+  const spanCostFactor = template.span < leadSpan ? BAND_COSTS.narrowLeadFactor : 1;
+  return splitCost + BAND_COSTS.leadSpan * Math.abs(template.span - leadSpan) * spanCostFactor;
 }
 
-/** Returns the bands, within `height` and `maxCost`, that set `main` beside some of `others`. */
+/** Returns the bands, within `height` and `maxCost`, that place `main` beside a subset of `others`. */
 export function listBands(
   context: LayoutContext,
   main: Candidate,
@@ -134,7 +130,7 @@ export function listBands(
   const prefersBoxes = main.item.kind === 'lead' && context.style.sidebar === 'boxes';
   const sideCandidates = others.map(({ item, cost }) => ({
     item,
-    cost: cost + (prefersBoxes && item.article?.variant !== 'box' ? SIDEBAR_STORY_COST : 0),
+    cost: cost + (prefersBoxes && item.article?.variant !== 'box' ? BAND_COSTS.sidebarStory : 0),
   }));
   const bands: Band[] = [];
   for (let span = context.columnCount; span >= 1; span--) {

@@ -12,7 +12,7 @@ export interface TextStyle {
   tracking: number;
   isUppercase: boolean;
   language: Language;
-  /** When false, only a word that is wider than its line is divided. */
+  /** When false, only a word that is wider than its line is split. */
   isHyphenated: boolean;
   /** A heading stays with the row that follows it. Like centred text, it has lines of even length. */
   isHeading: boolean;

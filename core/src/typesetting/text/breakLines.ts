@@ -1,5 +1,6 @@
+import { LINE_COSTS } from '../tuning';
 import { measureLine } from './createLine';
-import { getJustificationCost, getShrinkLimit, SHORT_LINE_COST } from './justification';
+import { getJustificationCost, getShrinkLimit } from './justification';
 import { splitFragments, type Fragment } from './splitFragments';
 import { measureRuns } from './splitRuns';
 import type { TextStyle } from './TextStyle';
@@ -19,7 +20,7 @@ export interface Indent {
   lineCount: number;
 }
 
-/** A break, with the cheapest way to reach it. Sums run from the paragraph's start to the next line's. */
+/** A break, with the lowest-cost path to it. Sums run from the paragraph's start to the next line's. */
 interface Breakpoint {
   offset: number;
   width: number;
@@ -31,17 +32,10 @@ interface Breakpoint {
 }
 
 export const NO_INDENT: Indent = { width: 0, lineCount: 0 };
-const BREAK_COSTS = { space: 0, legal: 5, hyphen: 22, forced: 250 };
-const REPEATED_HYPHEN_COST = 35;
-/** A last line that holds only the end of a hyphenated word. */
-const LAST_FRAGMENT_COST = 120;
-/** Only the fullest few lines that end at a break can be part of the best fit. */
+/** Line starts evaluated for each break, longest line first. Shorter lines are rarely optimal. */
 const MAX_START_COUNT = 4;
 /** In em. Text that exceeds the width even at this advance is not measured as one line. */
 const MIN_MEAN_ADVANCE = 0.4;
-const LINE_COST = 10;
-const BALANCED_LINE_COST = 300;
-const RAGGED_COST = 250;
 
 function listLines(lastBreakpoint: Breakpoint): BrokenLine[] {
   const lines: BrokenLine[] = [];
@@ -50,15 +44,18 @@ function listLines(lastBreakpoint: Breakpoint): BrokenLine[] {
       start: point.previous.offset,
       end: point.offset - (point.breakKind === 'space' ? 1 : 0),
       hasHyphen: point.breakKind === 'hyphen',
-      isShort: point.cost - point.previous.cost >= SHORT_LINE_COST,
+      isShort: point.cost - point.previous.cost >= LINE_COSTS.shortLine,
     });
   }
   return lines.reverse();
 }
 
 /**
- * Breaks a paragraph by total fit. An underfull line has a finite cost, so a solution always
- * exists. `text` has single spaces between words and none around them; `width` is in points.
+ * Breaks a paragraph by total fit (Knuth-Plass): for each break opportunity in turn, it records the
+ * earlier break from which the accumulated cost is lowest, then follows those links back from the
+ * end. An underfull line has a finite cost, so a solution always exists.
+ *
+ * `text` has single spaces between words and none around them; `width` is in points.
  */
 export function breakLines(
   text: string,
@@ -76,10 +73,11 @@ export function breakLines(
   const hyphenWidth = measureRuns('-', style.fontId) + style.tracking;
   const isJustified = style.align === 'justify';
   const isBalanced = style.isHeading || style.align === 'center';
-  const lineCost = isBalanced ? BALANCED_LINE_COST : LINE_COST;
+  const lineCost = isBalanced ? LINE_COSTS.balancedLine : LINE_COSTS.line;
+  const shortLineCost = LINE_COSTS.shortLine;
   const fragments = splitFragments(text, style, indentedWidth);
 
-  let latest: Breakpoint = {
+  let current: Breakpoint = {
     offset: 0,
     width: 0,
     spaceCount: 0,
@@ -88,40 +86,44 @@ export function breakLines(
     breakKind: 'space',
     previous: null,
   };
-  const breakpoints = [latest];
+  const breakpoints = [current];
   let earliestIndex = 0;
   for (const { text: fragmentText, width: fragmentWidth, breakKind } of fragments) {
     const isLast = breakpoints.length === fragments.length;
-    const endOffset = latest.offset + fragmentText.length;
-    const endWidth = latest.width + fragmentWidth + (breakKind === 'hyphen' ? hyphenWidth : 0);
-    const maxTriedCount = isLast || isBalanced ? Infinity : MAX_START_COUNT;
-    let bestStart = latest;
+    const endOffset = current.offset + fragmentText.length;
+    const endWidth = current.width + fragmentWidth + (breakKind === 'hyphen' ? hyphenWidth : 0);
+    const maxEvaluatedCount = isLast || isBalanced ? Infinity : MAX_START_COUNT;
+    let bestStart = current;
     let bestCost = Infinity;
-    for (let index = earliestIndex, triedCount = 0; triedCount < maxTriedCount; index++) {
+    for (
+      let index = earliestIndex, evaluatedCount = 0;
+      evaluatedCount < maxEvaluatedCount;
+      index++
+    ) {
       const start = breakpoints[index];
       if (!start) break;
       const lineWidth = start.lineCount < indent.lineCount ? indentedWidth : fullWidth;
       const slack = lineWidth - (endWidth - start.width);
-      const spacesWidth = (latest.spaceCount - start.spaceCount) * spaceWidth;
+      const spacesWidth = (current.spaceCount - start.spaceCount) * spaceWidth;
       const characterCount = endOffset - start.offset;
       const minSlack = isJustified ? -getShrinkLimit(spacesWidth, characterCount) : 0;
-      if (slack < minSlack && start !== latest) {
+      if (slack < minSlack && start !== current) {
         // A line that overflows even without a hyphen cannot reach a later break.
         if (index === earliestIndex && slack + hyphenWidth < minSlack) earliestIndex++;
         continue;
       }
-      triedCount++;
+      evaluatedCount++;
 
       let cost = start.cost + lineCost;
       if (cost >= bestCost) continue;
       if (!isLast || isBalanced || slack < 0) {
         cost += isJustified
           ? getJustificationCost(slack, spacesWidth, characterCount)
-          : (RAGGED_COST * slack * slack) / (lineWidth * lineWidth);
+          : (LINE_COSTS.ragged * slack * slack) / (lineWidth * lineWidth);
       }
-      if (breakKind === 'hyphen' && cost - start.cost >= SHORT_LINE_COST) cost += SHORT_LINE_COST;
+      if (breakKind === 'hyphen' && cost - start.cost >= shortLineCost) cost += shortLineCost;
       if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
-        cost += isLast && spacesWidth === 0 ? LAST_FRAGMENT_COST : REPEATED_HYPHEN_COST;
+        cost += isLast && spacesWidth === 0 ? LINE_COSTS.lastFragment : LINE_COSTS.repeatedHyphen;
       }
       if (cost < bestCost) {
         bestCost = cost;
@@ -129,16 +131,16 @@ export function breakLines(
       }
     }
     const spaceCount = breakKind === 'space' ? 1 : 0;
-    latest = {
+    current = {
       offset: endOffset + spaceCount,
-      width: latest.width + fragmentWidth + spaceCount * spaceWidth,
-      spaceCount: latest.spaceCount + spaceCount,
-      cost: bestCost + BREAK_COSTS[breakKind],
+      width: current.width + fragmentWidth + spaceCount * spaceWidth,
+      spaceCount: current.spaceCount + spaceCount,
+      cost: bestCost + LINE_COSTS.breaks[breakKind],
       lineCount: bestStart.lineCount + 1,
       breakKind,
       previous: bestStart,
     };
-    breakpoints.push(latest);
+    breakpoints.push(current);
   }
-  return listLines(latest);
+  return listLines(current);
 }

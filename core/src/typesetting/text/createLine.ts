@@ -9,11 +9,7 @@ import { applyCase, type TextStyle } from './TextStyle';
 const ALIGNMENT_RATIOS = { justify: 0, left: 0, center: 0.5, right: 1 };
 
 function countSpaces(text: string): number {
-  let spaceCount = 0;
-  for (let index = text.indexOf(' '); index >= 0; index = text.indexOf(' ', index + 1)) {
-    spaceCount++;
-  }
-  return spaceCount;
+  return text.split(' ').length - 1;
 }
 
 function countTrackedCharacters(run: MeasuredRun): number {

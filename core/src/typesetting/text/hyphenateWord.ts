@@ -15,7 +15,7 @@ const PATTERN_LOADERS: Record<Language, () => unknown> = {
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-/** A hyphenator keeps every word that it has seen, so it is replaced after this many. */
+/** A hyphenator caches every word without limit, so it is replaced after this many. */
 const MAX_CACHED_WORD_COUNT = 50_000;
 const dictionaries: Partial<Record<Language, Dictionary>> = {};
 

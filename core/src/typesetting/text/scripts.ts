@@ -20,7 +20,7 @@ export function isEmoji(grapheme: string): boolean {
   return EMOJI.test(grapheme);
 }
 
-/** Returns a generous width in em for a grapheme that no paper font has. */
+/** Returns an overestimate of the width in em of a grapheme that no paper font has. */
 export function estimateFallbackWidth(grapheme: string): number {
   if (!needsShaping(grapheme)) return 1;
   const letterCount = grapheme.replace(NONSPACING_MARKS, '').length;

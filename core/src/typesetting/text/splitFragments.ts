@@ -10,17 +10,17 @@ export interface Fragment {
   text: string;
   /** In em, with the style's tracking. */
   width: number;
-  /** What follows: a space, a hyphenation point, another legal break, or a break of last resort. */
+  /** What follows: a space, a hyphenation point, another legal break, or a forced break between graphemes. */
   breakKind: 'space' | 'hyphen' | 'legal' | 'forced';
 }
 
 interface Word {
   fragments: Fragment[];
-  /** The widest fragment, with room for a hyphen. */
+  /** The widest fragment, including the width of a hyphen. */
   minLineWidth: number;
 }
 
-type Division = 'none' | 'syllables' | 'graphemes';
+type Granularity = 'none' | 'syllables' | 'graphemes';
 
 const URL_PATTERN = /:\/\/|^www\.|\w@\w/;
 const PLAIN_WORD = /^["'(„“‘]*[A-Za-zÀ-ÿ'’]+[.,;:!?"')”“’]*$/;
@@ -35,20 +35,20 @@ function splitAtLegalBreaks(word: string): string[] {
   return Array.from(new LineBreaker(word), ({ substring }) => substring);
 }
 
-function divideSegment(segment: string, division: Division, style: TextStyle): string[] {
-  if (division === 'none') return [segment];
-  if (division === 'graphemes') return [...splitGraphemes(segment)];
+function splitSegment(segment: string, granularity: Granularity, style: TextStyle): string[] {
+  if (granularity === 'none') return [segment];
+  if (granularity === 'graphemes') return [...splitGraphemes(segment)];
   return hyphenateWord(segment, style.language);
 }
 
-function splitWord(word: string, preferredDivision: Division, style: TextStyle): Word {
-  const isUrl = preferredDivision !== 'graphemes' && URL_PATTERN.test(word);
+function splitWord(word: string, preferredGranularity: Granularity, style: TextStyle): Word {
+  const isUrl = preferredGranularity !== 'graphemes' && URL_PATTERN.test(word);
   const fragments: Fragment[] = [];
   for (const segment of splitAtLegalBreaks(word)) {
-    const urlDivision = segment.length > MAX_URL_SEGMENT_LENGTH ? 'graphemes' : 'none';
-    const division = isUrl ? urlDivision : preferredDivision;
-    const innerBreakKind = division === 'graphemes' ? 'forced' : 'hyphen';
-    divideSegment(segment, division, style).forEach((text, index, parts) => {
+    const urlGranularity = segment.length > MAX_URL_SEGMENT_LENGTH ? 'graphemes' : 'none';
+    const granularity = isUrl ? urlGranularity : preferredGranularity;
+    const innerBreakKind = granularity === 'graphemes' ? 'forced' : 'hyphen';
+    splitSegment(segment, granularity, style).forEach((text, index, parts) => {
       const casedText = applyCase(text, style);
       fragments.push({
         text,
@@ -78,7 +78,7 @@ function getWordCache(style: TextStyle): Map<string, Word> {
 
 /**
  * Splits `text`, whose words are separated by single spaces. A word with a fragment wider than
- * `maxWidth` (em) is divided further: into syllables, or failing that into graphemes.
+ * `maxWidth` (em) is split further: into syllables, or failing that into graphemes.
  */
 export function splitFragments(text: string, style: TextStyle, maxWidth: number): Fragment[] {
   const cache = getWordCache(style);

@@ -4,7 +4,7 @@ import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE, PageBuilder } from '../PageBuilder';
 import { measureLine } from '../text/createLine';
 import type { TextStyle } from '../text/TextStyle';
-import { createFurnitureStyle } from '../textStyles';
+import { createHeaderFooterStyle } from '../textStyles';
 
 /** Draws the double frame of a style that has one. */
 export function drawPageFrame({ style, isScreen }: LayoutContext, builder: PageBuilder): void {
@@ -19,13 +19,13 @@ export function drawPageFrame({ style, isScreen }: LayoutContext, builder: PageB
   drawBorder(outerInset + 3, HAIRLINE);
 }
 
-export function startPage(context: LayoutContext, number: number): PageBuilder {
-  const builder = new PageBuilder(number, context.pageWidth, context.pageHeight);
+export function createPageBuilder(context: LayoutContext, pageNumber: number): PageBuilder {
+  const builder = new PageBuilder(pageNumber, context.pageWidth, context.pageHeight);
   drawPageFrame(context, builder);
   return builder;
 }
 
-/** Draws one line across the frame. The right text takes what it needs, up to half. */
+/** Draws one line across the frame. `rightText` gets its natural width, up to half the frame. */
 export function drawLabelPair(
   { frame }: LayoutContext,
   builder: PageBuilder,
@@ -44,33 +44,37 @@ function getIssueName(content: IssueContent): string {
   return [getTitlePassage(content).text, getEditionLabel(content)].filter(Boolean).join(' · ');
 }
 
-export function getRunningHeadHeight(context: LayoutContext): number {
-  return 3.2 * context.furnitureSize + 2;
+export function getPageHeaderHeight(context: LayoutContext): number {
+  return 3.2 * context.headerFooterFontSize + 2;
 }
 
-export function drawRunningHead(
+export function drawPageHeader(
   context: LayoutContext,
   builder: PageBuilder,
   content: IssueContent,
   sectionTitle: string,
 ): void {
   const { frame, style, isScreen, isLargePrint } = context;
-  const color = style.mastheadStyle === 'ears' ? 'text' : 'accent';
-  const labelStyle = createFurnitureStyle(context, { color });
+  const color = style.mastheadStyle === 'boxes' ? 'text' : 'accent';
+  const labelStyle = createHeaderFooterStyle(context, { color });
   const name = isScreen && isLargePrint ? getTitlePassage(content).text : getIssueName(content);
-  if (style.mastheadStyle === 'ears') builder.addRect(frame.x, frame.y, frame.width, 2, color);
+  if (style.mastheadStyle === 'boxes') builder.addRect(frame.x, frame.y, frame.width, 2, color);
   drawLabelPair(context, builder, [name, sectionTitle], labelStyle, frame.y + 2);
   builder.addRect(frame.x, frame.y + 2 + labelStyle.lineHeight, frame.width, HAIRLINE, color);
 }
 
-/** The foot of a printed page. On a screen, the reader shows the page number. */
-export function drawFolio(context: LayoutContext, builder: PageBuilder, content: IssueContent) {
+/** Draws the title, date and page number in print. On a screen, the reader shows the page number. */
+export function drawPageFooter(
+  context: LayoutContext,
+  builder: PageBuilder,
+  content: IssueContent,
+) {
   const { frame, text, isScreen, style } = context;
   if (isScreen) return;
   const y = frame.y + frame.height + 7;
   const date = content.edition === 'yearbook' ? '' : text.formatDate(content.date);
   const label = [getTitlePassage(content).text, date].filter(Boolean).join(' · ');
-  const labelStyle = createFurnitureStyle(context, {
+  const labelStyle = createHeaderFooterStyle(context, {
     color: 'muted',
     isUppercase: false,
     tracking: 0,

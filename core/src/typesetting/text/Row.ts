@@ -1,6 +1,6 @@
 import type { PageBuilder } from '../PageBuilder';
 
-/** An indivisible strip of a column, usually one line of text. */
+/** An indivisible horizontal slice of a column, usually one line of text. */
 export interface Row {
   height: number;
   /** Dropped at the top of a column. */
@@ -30,13 +30,15 @@ export function addSpaceBefore(rows: Row[], spaceBefore: number): Row[] {
   return rows.map((row, index) => (index === 0 ? { ...row, spaceBefore } : row));
 }
 
-/** Returns `rows` with `decorate` drawn before the first of them, at the same position. */
-export function decorateFirstRow(rows: Row[], decorate: Row['draw']): Row[] {
-  const [firstRow, ...otherRows] = rows;
-  if (!firstRow) return rows;
+/** Returns `row` with `decorate` drawn before it, at the same position. */
+export function decorateRow(row: Row, decorate: Row['draw']): Row {
   const draw: Row['draw'] = (builder, x, y) => {
     decorate(builder, x, y);
-    firstRow.draw(builder, x, y);
+    row.draw(builder, x, y);
   };
-  return [{ ...firstRow, draw }, ...otherRows];
+  return { ...row, draw };
+}
+
+export function decorateFirstRow(rows: Row[], decorate: Row['draw']): Row[] {
+  return rows.map((row, index) => (index === 0 ? decorateRow(row, decorate) : row));
 }

@@ -1,24 +1,23 @@
-import type { Passage } from '../text/Passage';
 import { FONTS } from '../fonts';
 import type { TapTarget } from '../Page';
-import { breakLines, NO_INDENT, type BrokenLine, type Indent } from '../text/breakLines';
-import { createLine, getBaselineOffset, measureLine } from '../text/createLine';
-import { measureText } from '../text/measureText';
-import { needsShaping } from '../text/scripts';
-import type { TextStyle } from '../text/TextStyle';
-import { decorateFirstRow, type Row } from './Row';
+import { breakLines, NO_INDENT, type BrokenLine, type Indent } from './breakLines';
+import { createLine, getBaselineOffset, measureLine } from './createLine';
+import { measureText } from './measureText';
+import type { Passage } from './Passage';
+import { decorateFirstRow, decorateRow, type Row } from './Row';
+import { needsShaping } from './scripts';
+import type { TextStyle } from './TextStyle';
 
 export interface TextRowOptions {
   indent?: Indent;
   /** Moves every line to the right, within the width. */
   inset?: number;
-
   target?: TapTarget;
 }
 
 export interface DropCap {
   lineCount: number;
-  /** Accepts a line beside the initial that cannot be justified. */
+  /** Accepts a line beside the drop cap that cannot be justified. */
   allowsShortLine: boolean;
   getCapStyle(fontSize: number): TextStyle;
 }
@@ -82,28 +81,22 @@ export function createTextRows(
   options: TextRowOptions = {},
 ): Row[] {
   if (!passage) return [];
+  const { text } = passage;
   const { target, indent, inset = 0 } = options;
-  const rows = needsShaping(passage.text)
-    ? createShapedRows(passage, style, width, inset)
-    : createLineRows(
-        passage,
-        style,
-        width,
-        breakLines(passage.text, style, width - inset, indent),
-        options,
-      );
+  const lines = needsShaping(text) ? null : breakLines(text, style, width - inset, indent);
+  const rows = lines
+    ? createLineRows(passage, style, width, lines, options)
+    : createShapedRows(passage, style, width, inset);
   if (!target) return rows;
-  return rows.map((row) => ({
-    ...row,
-    draw(builder, x, y) {
-      row.draw(builder, x, y);
-      builder.addRegion(target, passage.text, { x, y, width, height: row.height });
-    },
-  }));
+  return rows.map((row) =>
+    decorateRow(row, (builder, x, y) =>
+      builder.addRegion(target, text, { x, y, width, height: row.height }),
+    ),
+  );
 }
 
 /**
- * Returns `passage` with an initial `lineCount` lines deep, or null if it has too few lines or does
+ * Returns `passage` with a drop cap `lineCount` lines high, or null if it has too few lines or does
  * not start with a plain capital letter.
  */
 export function createDropCapRows(
@@ -112,9 +105,9 @@ export function createDropCapRows(
   width: number,
   { lineCount, allowsShortLine, getCapStyle }: DropCap,
 ): Row[] | null {
-  const [opening, initial] = /^(\p{Lu})(?:(?=[\p{L}'’])| (?=.))/u.exec(passage.text) ?? [];
+  const [prefix, initial] = /^(\p{Lu})(?:(?=[\p{L}'’])| (?=.))/u.exec(passage.text) ?? [];
   const { fontId } = getCapStyle(style.fontSize);
-  if (!opening || !initial || measureText(initial, fontId) === null) return null;
+  if (!prefix || !initial || measureText(initial, fontId) === null) return null;
   if (needsShaping(passage.text)) return null;
   const lastLineTop = (lineCount - 1) * style.lineHeight;
   const capHeight = lastLineTop + FONTS[style.fontId].capHeight * style.fontSize;
@@ -126,7 +119,7 @@ export function createDropCapRows(
     width: capWidth + 0.3 * style.fontSize,
     lineCount: lineCount + (hasDescender ? 1 : 0),
   };
-  const start = opening.length;
+  const start = prefix.length;
   const lines = breakLines(passage.text.slice(start), style, width, indent);
   const leavesShortLine = lines.slice(0, indent.lineCount).some((line) => line.isShort);
   if (lines.length < indent.lineCount || (leavesShortLine && !allowsShortLine)) return null;

@@ -1,30 +1,34 @@
+import { partition } from 'es-toolkit';
+
 import type { IssueContent } from '../../issue/IssueContent';
 import type { Article, ArticleSection } from '../articles/Article';
 import { wrapArticles } from '../articles/createArticle';
 import { FRONT_SECTION_ID } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
 import { createHeaderRows } from '../modules/createHeaderRows';
-import { drawRows } from '../modules/Row';
 import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
-import { getMainPlacement, type Band, type Placement } from './Band';
+import { drawRows } from '../text/Row';
+import { getMainPlacement, type Band } from './Band';
 import { drawBands } from './drawBands';
-import { drawIndex, getIndexHeight, MAX_INDEX_ENTRY_COUNT, type IndexEntry } from './drawIndex';
-import { drawMasthead, listEarIds } from './drawMasthead';
-import { drawInvitation, drawNoteLines } from './fillers';
+import { drawIndex, getIndexTop, MAX_INDEX_ENTRY_COUNT, type IndexEntry } from './drawIndex';
+import { drawMasthead, listMastheadBoxIds } from './drawMasthead';
+import { drawCallForStories, drawNoteLines } from './fillers';
+import {
+  drawPageFooter,
+  drawPageHeader,
+  getPageHeaderHeight,
+  createPageBuilder,
+} from './headerFooter';
 import { ItemQueue } from './ItemQueue';
-import { createArticleItem, createContinuationItem } from './LayoutItem';
-import { drawFolio, drawRunningHead, getRunningHeadHeight, startPage } from './pageFurniture';
-import { planPage } from './planPage';
+import { createArticleItem, createContinuationItem, type LayoutItem } from './LayoutItem';
+import { getQueueLimits, planPage } from './planPage';
 
-/** More items than one page can hold. */
-const LOOKAHEAD_COUNTS = { wide: 36, narrow: 10 };
-
-/** Sets an issue's sections one page at a time. */
-export class PageSetter {
+/** Lays out an issue's sections one page at a time. */
+export class PageLayouter {
   private readonly queue: ItemQueue;
   private readonly sections: ArticleSection[];
-  private readonly ears: Article[] = [];
+  private readonly mastheadBoxes: Article[] = [];
   private readonly anchoredIds = new Set<string>();
 
   constructor(
@@ -33,7 +37,9 @@ export class PageSetter {
     sections: ArticleSection[],
   ) {
     this.sections = sections
-      .map((section) => (section.placement === 'floating' ? this.takeEars(section) : section))
+      .map((section) =>
+        section.placement === 'floating' ? this.extractMastheadBoxes(section) : section,
+      )
       .filter((section) => section.articleCount > 0);
     this.queue = new ItemQueue(context, this.sections);
   }
@@ -42,40 +48,42 @@ export class PageSetter {
     return this.queue.peekItems(1).length > 0;
   }
 
-  setFrontPage(): Page {
+  layoutFrontPage(): Page {
     const { context, content } = this;
-    const builder = startPage(context, 1);
-    const top = this.drawBanner(builder, drawMasthead(context, builder, content, this.ears));
+    const builder = createPageBuilder(context, 1);
+    const top = this.drawBanner(
+      builder,
+      drawMasthead(context, builder, content, this.mastheadBoxes),
+    );
     const hasIndex = content.edition !== 'special' && !(context.isLargePrint && context.isScreen);
     const bottom = context.frame.y + context.frame.height;
-    this.fillPage(builder, top, bottom - (hasIndex ? getIndexHeight(context) : 0));
+    this.fillPage(builder, top, hasIndex ? getIndexTop(context) : bottom);
     if (hasIndex) drawIndex(context, builder, this.listIndexEntries());
-    drawFolio(context, builder, content);
+    drawPageFooter(context, builder, content);
     return builder.page;
   }
 
-  setInsidePage(number: number): Page {
+  layoutInsidePage(pageNumber: number): Page {
     const { context, content } = this;
     const { y, height } = context.frame;
-    const builder = startPage(context, number);
-    const bands = this.fillPage(builder, y + getRunningHeadHeight(context), y + height);
+    const builder = createPageBuilder(context, pageNumber);
+    const bands = this.fillPage(builder, y + getPageHeaderHeight(context), y + height);
     const item = getMainPlacement(bands[0])?.item;
-    if (!item) throw new RangeError(`No row fits on page ${number}, whose height is ${height}`);
+    if (!item)
+      throw new RangeError(`No row fits on page ${pageNumber} with frame height ${height}`);
     const isTitled = item.kind !== 'heading' && item.section.id !== FRONT_SECTION_ID;
-    drawRunningHead(context, builder, content, isTitled ? item.section.title : '');
-    drawFolio(context, builder, content);
+    drawPageHeader(context, builder, content, isTitled ? item.section.title : '');
+    drawPageFooter(context, builder, content);
     return builder.page;
   }
 
   /** Moves the articles that the masthead prints out of `section`. */
-  private takeEars(section: ArticleSection): ArticleSection {
-    const earIds = listEarIds(this.context, this.content);
+  private extractMastheadBoxes(section: ArticleSection): ArticleSection {
+    const boxIds = listMastheadBoxIds(this.context, this.content);
     const articles = [...section.listArticles()];
-    this.ears.push(...articles.filter((article) => earIds.includes(article.id)));
-    return wrapArticles(
-      section,
-      articles.filter((article) => !earIds.includes(article.id)),
-    );
+    const [boxes, otherArticles] = partition(articles, ({ id }) => boxIds.includes(id));
+    this.mastheadBoxes.push(...boxes);
+    return wrapArticles(section, otherArticles);
   }
 
   /** Draws the lead's headline across the page, if the style has a banner. Returns its bottom edge. */
@@ -86,7 +94,7 @@ export class PageSetter {
     if (!hasBanner || item?.article?.variant !== 'story') return top;
     const { article, section } = item;
     const { x, width } = context.frame;
-    this.addAnchors(builder, { item }, top);
+    this.addAnchors(builder, item, top);
     const bottom = drawRows(builder, createHeaderRows(context, article, width, true).title, x, top);
     queue.removeItem(item);
     queue.prependItem(
@@ -97,33 +105,27 @@ export class PageSetter {
 
   private fillPage(builder: PageBuilder, top: number, bottom: number): Band[] {
     const { context, queue } = this;
-    const lookaheadCount = LOOKAHEAD_COUNTS[context.columnCount < 3 ? 'narrow' : 'wide'];
+    const { lookaheadCount } = getQueueLimits(context);
     const items = queue.peekItems(lookaheadCount);
     const height = bottom - top;
-    const hasFiller =
-      this.content.edition === 'weekly' && !context.isScreen && context.columnCount === 3;
-    const bands = planPage(context, {
-      hasFiller,
-      items,
-      floatingItems: queue.floatingItems,
-      hasMoreItems: items.length === lookaheadCount,
-      height,
-    });
-    const bandsBottom = drawBands(context, builder, bands, { top, height }, (placement, y) => {
-      const { item, module } = placement;
-      this.addAnchors(builder, placement, y);
+    const hasFiller = this.content.edition === 'weekly' && !context.isScreen && context.isWide;
+    const hasMoreItems = items.length === lookaheadCount;
+    const { floatingItems } = queue;
+    const bands = planPage(context, { items, floatingItems, hasMoreItems, hasFiller, height });
+    const bounds = { top, height };
+    const bandsBottom = drawBands(context, builder, bands, bounds, ({ item, module }, y) => {
+      this.addAnchors(builder, item, y);
       queue.removeItem(item);
       if (module.remainder) {
         queue.prependItem(createContinuationItem(context, item, module.remainder));
       }
     });
     if (!this.hasItems()) drawNoteLines(context, builder, this.content, bandsBottom);
-    else if (hasFiller) drawInvitation(context, builder, bandsBottom, bottom);
+    else if (hasFiller) drawCallForStories(context, builder, bandsBottom, bottom);
     return bands;
   }
 
-  private addAnchors(builder: PageBuilder, { item }: Pick<Placement, 'item'>, y: number): void {
-    const { section, article } = item;
+  private addAnchors(builder: PageBuilder, { section, article }: LayoutItem, y: number): void {
     const addAnchor = (kind: 'section' | 'story', id: string, title: string) => {
       if (!this.anchoredIds.has(id)) builder.page.anchors.push({ kind, id, title, y });
       this.anchoredIds.add(id);
@@ -138,7 +140,7 @@ export class PageSetter {
     const sectionEntries = this.sections
       .filter((section) => !this.anchoredIds.has(section.id))
       .map(({ id, title }) => ({ anchorId: id, title }));
-    if (this.context.columnCount < 3 && sectionEntries.length > 0) return sectionEntries;
+    if (!this.context.isWide && sectionEntries.length > 0) return sectionEntries;
     const storyEntries = this.queue
       .peekItems(MAX_INDEX_ENTRY_COUNT + 1)
       .flatMap(({ article }) =>

@@ -1,0 +1,215 @@
+/**
+ * The numbers that decide between alternative layouts. A change here moves content in every issue,
+ * back issues included. Dimensions that are only drawn, such as a rule's thickness, stay beside
+ * their drawing code.
+ *
+ * - A cost is in percent of the page's frame: 1 equals leaving about 1% of the page blank.
+ * - A penalty is a cost per area. `MODULE_COSTS.perPenaltyPercent` converts it.
+ * - A length counts characters. An `Em` value is a multiple of the body font size.
+ */
+
+/** Bounds on the page search. Higher counts compare more layouts and take longer. */
+export const SEARCH = {
+  /** Partial pages that are kept after each round. */
+  beamWidth: 4,
+  /** Bands that are kept for each main item, lowest cost first. */
+  bandsPerMainItem: 10,
+  /** Floating boxes that may be a band's main item. */
+  floatingMainCount: 2,
+  /** Modules that are evaluated for each item and span: as main item, in a side stack, and split. */
+  mainModuleCount: 4,
+  sideModuleCount: 3,
+  splitModuleCount: 2,
+  /** The search for a side stack is exponential in its module count. */
+  maxStackModuleCount: 5,
+  /** Below this available height, a headline with text under it does not fit. */
+  minBandHeightEm: 3,
+  /** A page filled to this ratio is not extended: stretched photos and gaps absorb the remainder. */
+  fullPageRatio: 0.92,
+};
+
+/**
+ * How far a page may depart from the queue's order. A narrow page is read from top to bottom, so
+ * reordering costs more there than on a wide page of three columns.
+ *
+ * - `lookaheadCount`: items passed to the search; more than one page can hold.
+ * - `orderedCount`, `floatingCount`: items of each kind that one band chooses from.
+ * - `mainCount`: how many of the ordered items may be the band's main item.
+ * - `skipCost`: for each queue position that an item moves forward.
+ * - `floatingCost`: for placing a floating box before its section.
+ */
+export const QUEUE_LIMITS = {
+  wide: {
+    lookaheadCount: 36,
+    orderedCount: 6,
+    floatingCount: 5,
+    mainCount: 3,
+    skipCost: 0.4,
+    floatingCost: 0,
+  },
+  narrow: {
+    lookaheadCount: 10,
+    orderedCount: 3,
+    floatingCount: 3,
+    mainCount: 2,
+    skipCost: 5,
+    floatingCost: 7,
+  },
+};
+
+/** How far a gap may grow without cost, as a multiple of `moduleGap`. More reads as blank space. */
+export const MAX_GAP_SCALE = { betweenBands: 1.3, inStack: 1.5 };
+
+/** The cost of a blank rectangle, for each percent of the page that it covers. */
+export const BLANK_COSTS = {
+  /** The quadratic term, which makes one large blank cost more than several small ones. */
+  quadratic: 0.3,
+  /** In print, each squared percent above `maxPrintPercent` adds `printExcess`: a near prohibition. */
+  maxPrintPercent: 8,
+  printExcess: 8,
+  /** Linear rates for blanks that appear intentional: on a tinted panel, and under the last article. */
+  panel: 1.3,
+  lastPage: 0.25,
+  /** Balanced columns differ by up to one line, so this much at a column's end is free. */
+  columnToleranceEm: 1.5,
+};
+
+export const PAGE_COSTS = {
+  /** For a band with the same shape as the band above it, so that a wide page varies. */
+  repeatedBand: 2,
+  /** For each floating box left unplaced. Otherwise the boxes accumulate on the last pages. */
+  pendingBox: 2,
+  /** For a wide front page whose only story is the lead. */
+  singleStoryFrontPage: 15,
+  /** The call for stories. The fixed part reserves it for large blanks; the rate keeps it small. */
+  filler: 45,
+  fillerPerPercent: 1.5,
+  /**
+   * When at most `maxItemCount` items remain and would fill less than `minPercent` of the last page,
+   * each missing percent costs `perPercent`. This favours fitting them in or moving more to that page.
+   */
+  underfullLastPage: { maxItemCount: 3, minPercent: 55, perPercent: 0.7 },
+};
+
+export const BAND_COSTS = {
+  /** For each column by which the lead's span differs from the style's. */
+  leadSpan: 28,
+  /** Multiplies `leadSpan` for a lead that is too narrow, and so no longer dominates the page. */
+  narrowLeadFactor: 2,
+  /** For columns beside the main item that hold nothing, in addition to their blank cost. */
+  emptyStack: 40,
+  /** For an article other than a box in a sidebar that the style reserves for boxes. */
+  sidebarStory: 14,
+};
+
+/** Continuing an article on the next page. */
+export const SPLIT = {
+  /** Few stories fit a narrow page whole, so a split costs less there. */
+  costs: { wide: 14, narrow: 7 },
+  /** Readers expect a split only in a story of `minLongRowCount` rows; any other costs this multiple. */
+  shortArticleFactor: 2.5,
+  minLongRowCount: 16,
+  /** With less of the page available, the article starts on the next page. */
+  minHeightRatio: 0.18,
+  /** The figure shrinks to leave this many rows in each column. */
+  targetRowsPerColumn: 3,
+  /** No part has fewer rows, so that no single line is left on either page. */
+  minRowCount: 2,
+};
+
+export const MODULE_COSTS = {
+  /** The cost of one percent of the page at penalty 1. */
+  perPenaltyPercent: 0.16,
+  /** Fewer than `minRowsUnderInset` rows under an inset photo can be mistaken for its caption. */
+  orphanRows: 8,
+  minRowsUnderInset: 3,
+};
+
+export const PENALTIES = {
+  /** Multiplies the penalty of the lead's figure, which is the largest element of the front page. */
+  leadFigureFactor: 4,
+  /** The lead's headline should span its module, not share the width with the photo. */
+  sideBySideLead: 1.5,
+  /** An inset photo follows the headline, which contradicts a style with `isPhotoFirst`. */
+  insetLead: 3,
+  /** A tinted panel is the fallback for text that cannot fill the column beside its photo. */
+  panel: 1,
+  /** Short text across several columns. Stories tolerate it better than notes; a figure fills the width. */
+  sparseText: { story: 0.6, other: 1.6, withFigure: 0.1 },
+  /** A photo whose shorter side is below `PHOTOS.minSide`. */
+  undersizedPhoto: 8,
+  /** Ranks a photo arrangement that is scaled down behind one that fills its width. */
+  scaledArrangement: 4,
+  /** Puzzle cells below their preferred size cannot be written in. */
+  undersizedGrid: 25,
+};
+
+/** The body lengths that select an article's templates. */
+export const BODY_LENGTHS = {
+  /** Text of this length for each column has no `sparseText` penalty. */
+  fullColumn: 90,
+  /** Shorter text cannot flow around an inset photo. */
+  minInset: 130,
+  /** From this length, a story has a drop cap and prefers columns to enlarged text. */
+  minRunningText: 200,
+  /** Up to this length for each column, text beside a photo is centred on a panel. */
+  maxPanel: 260,
+  /** Up to this length, the body may be one enlarged column across its module. */
+  maxShort: 380,
+  /** Longer text would be much taller than the figure beside it. */
+  maxSideBySide: 760,
+  /** Above this length, a story on a phone is one wide column, which is easier to read over pages. */
+  minLong: 1100,
+};
+
+/** With fewer rows, adjacent columns are misread as one line. A screen's narrow gutter needs more. */
+export const MIN_ROWS_PER_COLUMN = { print: 3, screen: 4 };
+
+export const PHOTOS = {
+  /** One photo's preferred share of a wide page, by article variant. The lead's is the largest. */
+  areaRatios: { lead: 0.3, story: 0.15, picture: 0.26, quote: 0.1, note: 0.1, box: 0.09 },
+  /** A narrow page holds about one article, so each photo gets a larger share. */
+  narrowPageAreaRatio: 0.42,
+  /** Each of n photos prefers 1 / n ** this of the area, so more photos get more area in total. */
+  countExponent: 0.6,
+  /** A figure leaves a third of the page for its headline and the start of its text. */
+  maxHeightRatio: 0.66,
+  /** Cropping may remove just under 10%, which absorbs height differences between columns. */
+  minVisibleRatio: 0.901,
+  /** A photo beyond this ratio is a panorama or a long screenshot, and is not cropped. */
+  maxCroppedAspectRatio: 2.1,
+  /** In points: one inch, below which faces are hard to recognise. */
+  minSide: 72,
+  /** Full-width arrangements that are kept for each figure. Each multiplies the template count. */
+  arrangementCount: 3,
+};
+
+/** Limits of justification. A line that exceeds them stays ragged. */
+export const JUSTIFICATION = {
+  /** Word spaces, as multiples of their natural width. Tracking starts above `untrackedSpace`. */
+  minSpace: 0.75,
+  untrackedSpace: 1.35,
+  looseSpace: 1.9,
+  maxSpace: 2.5,
+  /** In em. More tracking makes a line visibly lighter or darker than its neighbours. */
+  minTracking: -0.012,
+  maxTracking: 0.03,
+};
+
+/** Line breaking has its own scale: a line whose spaces reach `looseSpace` costs 100. */
+export const LINE_COSTS = {
+  /** For each line, so that fewer lines win a tie. A heading rarely gains a line to even them out. */
+  line: 10,
+  balancedLine: 300,
+  /** By break kind. A forced break splits a word between any two graphemes, so it is the last choice. */
+  breaks: { space: 0, legal: 5, hyphen: 22, forced: 250 },
+  /** For a hyphen on two consecutive lines, or before the last line. */
+  repeatedHyphen: 35,
+  /** For a last line that holds only the end of a hyphenated word. */
+  lastFragment: 120,
+  /** Multiplies the squared unused share of a ragged line, which evens out the line lengths. */
+  ragged: 250,
+  /** For a line between `looseSpace` and `maxSpace`, and for one that cannot be justified at all. */
+  looseLine: 400,
+  shortLine: 2000,
+};
