@@ -1,8 +1,9 @@
 import { getInviteContract } from '@inkfold/core/contracts/invites';
 
-import { createTestCircle, createTestMember, createTestUser } from '../support/documents';
+import { createTestMember, createTestUser } from '../support/documents';
 import { getButton, getDeviceCalls, getText, setOffline, signUp } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { createWeeklyCircle, getEarlyMorningZone } from './support/schedule';
 
 async function enterInviteCode(page, code) {
   await getButton(page, 'Join with code').click();
@@ -11,15 +12,23 @@ async function enterInviteCode(page, code) {
 }
 
 async function createInvitation(backend) {
-  const { circleId, editorId } = await createTestCircle(backend);
+  const { circleId, editorId } = await createWeeklyCircle(backend);
   const { code } = await backend.call(getInviteContract, editorId, { circleId });
   return { circleId, editorId, code };
 }
 
-test('acceptance 1: a new account creates a circle and sees its countdown', async ({ openApp }) => {
+test('a new account starts with the empty state of Circles', async ({ openApp }) => {
   const page = await openApp();
+
   await signUp(page, 'Anna');
+
   await expect(getText(page, 'Start the presses')).toBeVisible();
+});
+
+test('a new circle is listed with its countdown', async ({ openApp, backend }) => {
+  const page = await openApp(await createTestUser(backend), {
+    timezoneId: getEarlyMorningZone(backend),
+  });
 
   await getButton(page, 'Create a paper').click();
   await page.getByRole('textbox', { name: 'Name of the paper' }).fill('Home Times');
@@ -32,11 +41,8 @@ test('acceptance 1: a new account creates a circle and sees its countdown', asyn
   );
 });
 
-test('acceptance 2: a second user enters the invite code and appears in Members', async ({
-  openApp,
-  backend,
-}) => {
-  const { editorId } = await createTestCircle(backend);
+test('a user who joins with the invite code appears in Members', async ({ openApp, backend }) => {
+  const { editorId } = await createWeeklyCircle(backend);
   const editorPage = await openApp(editorId);
   await getButton(editorPage, /^Home Times/).click();
   await getButton(editorPage, /^Invite/)
@@ -53,7 +59,7 @@ test('acceptance 2: a second user enters the invite code and appears in Members'
   await expect(getText(editorPage, 'Grandma Ruth')).toBeVisible();
 });
 
-test('acceptance 7: the 16th join of a free circle shows that the paper is full', async ({
+test('the 16th join of a free circle shows that the paper is full', async ({
   openApp,
   backend,
 }) => {
@@ -104,11 +110,8 @@ test('shares an invitation that holds the link', async ({ openApp, backend }) =>
   expect(message).toContain(`https://inkfold.example/join/${code}`);
 });
 
-test('stays signed in and shows the stored circles after an offline restart', async ({
-  openApp,
-  backend,
-}) => {
-  const { editorId } = await createTestCircle(backend);
+test('shows the stored circles after an offline restart', async ({ openApp, backend }) => {
+  const { editorId } = await createWeeklyCircle(backend);
   const page = await openApp(editorId);
   await getButton(page, /^Home Times/).waitFor();
 

@@ -1,30 +1,45 @@
-import { createTestCircle, createTestMember, createTestPost } from '../support/documents';
+import { createTestMember, createTestPost } from '../support/documents';
 import { getButton, getDeviceCalls, getText, publishIssue } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { openPlans, openYearbook } from './support/plans';
+import { createWeeklyCircle } from './support/schedule';
 
-test('a purchase unlocks the yearbook for a second member', async ({ openApp, backend }) => {
-  const { circleId, editorId } = await createTestCircle(backend);
+async function createCircleWithIssue(backend, circleFields = {}) {
+  const { circleId, editorId } = await createWeeklyCircle(backend, circleFields);
   await createTestPost(backend, circleId, editorId);
   await publishIssue(backend, circleId);
-  const memberPage = await openApp(await createTestMember(backend, circleId));
+  return { editorId, memberId: await createTestMember(backend, circleId) };
+}
+
+test('a purchase unlocks the yearbook for a second member', async ({ openApp, backend }) => {
+  const { editorId, memberId } = await createCircleWithIssue(backend);
+  const memberPage = await openApp(memberId);
   await openYearbook(memberPage);
   await getButton(memberPage, 'See the plans').waitFor();
-
   const buyerPage = await openApp(editorId);
   await openPlans(buyerPage);
+
   await getButton(buyerPage, 'Subscribe for €3.99 a month').click();
 
   await expect(getText(buyerPage, 'Thank you!')).toBeVisible();
-  await getButton(memberPage, 'Make the yearbook').click();
-  await getButton(memberPage, 'Share PDF').click({ timeout: 90_000 });
+  await expect(getButton(memberPage, 'Make the yearbook')).toBeVisible();
+});
+
+test('a member of a paid circle shares the yearbook as a PDF', async ({ openApp, backend }) => {
+  const { memberId } = await createCircleWithIssue(backend, { planTier: 'plus' });
+  const page = await openApp(memberId);
+  await openYearbook(page);
+
+  await getButton(page, 'Make the yearbook').click();
+  await getButton(page, 'Share PDF').click({ timeout: 90_000 });
+
   await expect
-    .poll(() => getDeviceCalls(memberPage, 'shareFile'))
+    .poll(() => getDeviceCalls(page, 'shareFile'))
     .toMatchObject([{ fileName: expect.stringMatching(/^Home.Times.*\.pdf$/) }]);
 });
 
 test('the buyer changes from Plus to Club', async ({ openApp, backend }) => {
-  const { editorId } = await createTestCircle(backend);
+  const { editorId } = await createWeeklyCircle(backend);
   const page = await openApp(editorId);
   await openPlans(page);
   await getButton(page, /^Subscribe/).click();

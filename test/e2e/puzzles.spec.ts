@@ -15,10 +15,7 @@ const LONG_HEADLINES = [
   'Children Construct Magnificent Cardboard Castle Beneath Garden Trampoline',
 ];
 
-test('acceptance 11: an issue with three long headlines has no crossword', async ({
-  openApp,
-  backend,
-}) => {
+test('an issue with three long headlines has no crossword', async ({ openApp, backend }) => {
   const stories = LONG_HEADLINES.map((headline) => ({ headline, body: `${headline} today.` }));
   const { circleId, memberId } = await createCircleWithStories(backend, stories);
   const issueId = await publishIssue(backend, circleId);

@@ -51,10 +51,7 @@ async function restartOffline(page) {
   await openIssue(page);
 }
 
-test('acceptance check 8: exporting shares a PDF of several pages', async ({
-  backend,
-  openApp,
-}) => {
+test('exporting shares a PDF of several pages', async ({ backend, openApp }) => {
   const { page } = await openReader({ backend, openApp });
 
   await getButton(page, 'PDF').click();
@@ -65,10 +62,7 @@ test('acceptance check 8: exporting shares a PDF of several pages', async ({
   expect((await PDFDocument.load(bytes)).getPageCount()).toBeGreaterThan(1);
 });
 
-test('acceptance check 9: Large Print shows one column of large type', async ({
-  backend,
-  openApp,
-}) => {
+test('Large Print shows one column of large type', async ({ backend, openApp }) => {
   const { page, circleId, editorId } = await openReader({ backend, openApp });
   const classicLines = await measureBodyLines(page);
 

@@ -3,7 +3,7 @@ import { getLocalTime } from '@inkfold/core/time/zonedTime';
 
 import { renderScene } from '../../dev/seed/scenes/renderScene';
 import { getInviteCode, joinAsNewUser, readFields, readRole } from '../support/circles';
-import { createTestPost, createTestUser } from '../support/documents';
+import { createTestMember, createTestPost, createTestUser } from '../support/documents';
 import { createTestEdition } from '../support/specialEditions';
 import {
   getButton,
@@ -15,14 +15,7 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { chooseCoverPhoto, chooseEditionDate, openEditionSetup } from './support/plans';
-
-const EARLY_HOUR = 5;
-
-/** Returns a zone whose clock shows 05:xx now. The sign of an `Etc/GMT` zone is inverted. */
-function getEarlyMorningZone() {
-  const hoursBehindUtc = ((new Date().getUTCHours() - EARLY_HOUR + 36) % 24) - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
+import { getEarlyMorningZone } from './support/schedule';
 
 function getWishInput(page) {
   return page.getByRole('textbox', { name: 'Text', exact: true });
@@ -34,65 +27,123 @@ async function readOwnCircle(backend, userId) {
   return { id: snapshot.id, ...snapshot.data() };
 }
 
-test('acceptance 12: an edition dated today publishes at 08:00 and becomes read-only', async ({
-  openApp,
-  backend,
-}) => {
-  test.slow();
-  const timeZone = getEarlyMorningZone();
-  const today = getLocalTime(Date.now(), timeZone).date;
+/** Joins a new edition as a guest who has one submitted wish, and opens the composer. */
+async function openGuestComposer({ openApp, backend }) {
+  const edition = await createTestEdition(backend);
+  const guestId = await joinAsNewUser(backend, await getInviteCode(backend, edition));
+  await createTestPost(backend, edition.circleId, guestId, {
+    kind: 'wish',
+    headline: '',
+    body: 'Many happy returns.',
+  });
+  const page = await openApp(guestId);
+  await getButton(page, /^Ruth at Eighty/).waitFor();
+  await getButton(page, 'Write').click();
+  return { circleId: edition.circleId, page };
+}
+
+async function submitWishAfterPublication({ openApp, backend }) {
+  const { circleId, page } = await openGuestComposer({ openApp, backend });
+  await getWishInput(page).fill('One more thing, a minute late.');
+  await publishIssue(backend, circleId);
+  await getButton(page, 'Submit').click();
+  return page;
+}
+
+test('an edition dated today is scheduled for 08:00 local time', async ({ openApp, backend }) => {
+  const timeZone = getEarlyMorningZone(backend);
+  const today = getLocalTime(backend.services.getNow(), timeZone).date;
   const editorId = await createTestUser(backend);
-  const editorPage = await openApp(editorId, { timezoneId: timeZone });
-  await openEditionSetup(editorPage);
-  await editorPage.getByRole('textbox', { name: 'Whose birthday is it?' }).fill('Ruth');
-  await chooseEditionDate(editorPage, today);
-  await getButton(editorPage, 'Create and invite guests').click();
-  const code = await editorPage.getByTestId('invite-code').innerText();
-  const circle = await readOwnCircle(backend, editorId);
-  expect(getLocalTime(circle.openIssue.publishAt.toMillis(), timeZone)).toMatchObject({
+  const page = await openApp(editorId, { timezoneId: timeZone });
+  await openEditionSetup(page);
+
+  await page.getByRole('textbox', { name: 'Whose birthday is it?' }).fill('Ruth');
+  await chooseEditionDate(page, today);
+  await getButton(page, 'Create and invite guests').click();
+  await page.getByTestId('invite-code').waitFor();
+
+  const { openIssue } = await readOwnCircle(backend, editorId);
+  expect(getLocalTime(openIssue.publishAt.toMillis(), timeZone)).toMatchObject({
     date: today,
     hour: 8,
     minute: 0,
   });
-  const guestPage = await openApp(await joinAsNewUser(backend, code));
-  await getButton(guestPage, /^Happy Birthday, Ruth/).click();
-  await getButton(guestPage, 'Write something').click();
-  await getWishInput(guestPage).fill('Many happy returns.');
-  await getButton(guestPage, 'Submit').click();
-  await getText(guestPage, 'Thank you!').waitFor();
-  await getButton(guestPage, 'Write another').click();
-  await getWishInput(guestPage).fill('One more thing, a minute late.');
-
-  await publishIssue(backend, circle.id);
-  await getButton(guestPage, 'Submit').click();
-
-  await expect(getText(guestPage, 'This issue has already gone to press.')).toBeVisible();
-  await expect(getWishInput(guestPage)).toHaveValue('One more thing, a minute late.');
-  await getButton(guestPage, 'Close').click();
-  await openTab(guestPage, 'Newsroom');
-  await expect(getText(guestPage, 'The edition is out')).toBeVisible();
-  await expect(getText(guestPage, 'One more thing, a minute late')).toBeVisible();
-  await expect(getButton(guestPage, /Many happy returns/)).toHaveCount(0);
 });
 
-test('a guest without an account goes from the link to a sent wish', async ({
+test('a guest starts a second wish after sending the first', async ({ openApp, backend }) => {
+  const edition = await createTestEdition(backend);
+  const page = await openApp(await joinAsNewUser(backend, await getInviteCode(backend, edition)));
+  await getButton(page, /^Ruth at Eighty/).click();
+  await getButton(page, 'Write something').click();
+  await getWishInput(page).fill('Many happy returns.');
+  await getButton(page, 'Submit').click();
+  await getText(page, 'Thank you!').waitFor();
+
+  await getButton(page, 'Write another').click();
+
+  await expect(getWishInput(page)).toHaveValue('');
+});
+
+test('a wish that is rejected after publication stays in the composer', async ({
+  openApp,
+  backend,
+}) => {
+  const page = await submitWishAfterPublication({ openApp, backend });
+
+  await expect(getText(page, 'This issue has already gone to press.')).toBeVisible();
+  await expect(getWishInput(page)).toHaveValue('One more thing, a minute late.');
+});
+
+test('the Newsroom of a published edition lists only the unsent wish', async ({
+  openApp,
+  backend,
+}) => {
+  const page = await submitWishAfterPublication({ openApp, backend });
+  await getText(page, 'This issue has already gone to press.').waitFor();
+
+  await getButton(page, 'Close').click();
+  await openTab(page, 'Newsroom');
+
+  await expect(getText(page, 'The edition is out')).toBeVisible();
+  await expect(getText(page, 'One more thing, a minute late')).toBeVisible();
+  await expect(getButton(page, /Many happy returns/)).toHaveCount(0);
+});
+
+test('a guest without an account sends a wish from the invitation link', async ({
   openApp,
   backend,
 }) => {
   const edition = await createTestEdition(backend);
-  const guestPage = await openApp(null, { path: `/join/${await getInviteCode(backend, edition)}` });
+  const page = await openApp(null, { path: `/join/${await getInviteCode(backend, edition)}` });
 
-  await signUp(guestPage, 'Walter');
-  await getButton(guestPage, 'Join').click();
-  await getWishInput(guestPage).fill('Still first into the sea.');
-  await getButton(guestPage, 'Submit').click();
-  await getText(guestPage, 'Thank you!').waitFor();
+  await signUp(page, 'Walter');
+  await getButton(page, 'Join').click();
+  await getWishInput(page).fill('Still first into the sea.');
+  await getButton(page, 'Submit').click();
 
-  const editorPage = await openApp(edition.editorId);
-  await openTab(editorPage, 'Newsroom');
-  await getButton(editorPage, 'Who has written, 1 of 2 so far').click();
-  await expect(getText(editorPage, 'Walter')).toBeVisible();
-  await expect(editorPage.getByText('Still first into the sea.')).toHaveCount(0);
+  await expect(getText(page, 'Thank you!')).toBeVisible();
+});
+
+test('the organiser sees the names of contributors without their text', async ({
+  openApp,
+  backend,
+}) => {
+  const { circleId, editorId } = await createTestEdition(backend);
+  const guestId = await createTestMember(backend, circleId, {
+    displayName: 'Walter',
+    role: 'guest',
+  });
+  await createTestPost(backend, circleId, guestId, {
+    kind: 'wish',
+    body: 'Still first into the sea.',
+  });
+  const page = await openApp(editorId);
+  await openTab(page, 'Newsroom');
+
+  await getButton(page, 'Who has written, 1 of 2 so far').click();
+
+  await expect(getText(page, 'Walter')).toBeVisible();
+  await expect(page.getByText('Still first into the sea.')).toHaveCount(0);
 });
 
 test('the honoree opens the gift although the guest list is full', async ({ openApp, backend }) => {

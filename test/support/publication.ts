@@ -53,7 +53,7 @@ export function listLetterTexts(content) {
 
 /** Writes an unclaimed reaction, answer or question with the backend's time, and returns its id. */
 export async function writeMessage(backend, collectionName, { id = randomUUID(), ...fields }) {
-  const now = new Date(backend.now);
+  const now = new Date(backend.services.getNow());
   await backend.services.firestore
     .doc(`${collectionName}/${id}`)
     .set({ issueId: null, createdAt: now, updatedAt: now, ...fields });
@@ -65,6 +65,6 @@ export function writeLetter(backend, fields) {
 }
 
 export function writeEvent(backend, { id = randomUUID(), ...fields }) {
-  const updatedAt = new Date(backend.now);
+  const updatedAt = new Date(backend.services.getNow());
   return backend.services.firestore.doc(`events/${id}`).set({ updatedAt, ...fields });
 }

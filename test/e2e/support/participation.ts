@@ -2,9 +2,10 @@ import { setPollContract, setWeeklyQuestionContract } from '@inkfold/core/contra
 import { listClueCells, listClues } from '@inkfold/core/games/crosswordGame';
 import { expect } from '@playwright/test';
 
-import { createTestCircle, createTestMember, createTestPost } from '../../support/documents';
+import { createTestMember, createTestPost } from '../../support/documents';
 import { readCircle, readData, writeMessage } from '../../support/publication';
 import { getButton, openTab } from './actions';
+import { createWeeklyCircle } from './schedule';
 
 export const WEEKLY_QUESTION = 'What did you want to be at ten?';
 export const POLL = {
@@ -14,7 +15,7 @@ export const POLL = {
 
 /** Creates a circle whose member Ben has submitted `stories`. */
 export async function createCircleWithStories(backend, stories, circleFields = {}) {
-  const circle = await createTestCircle(backend, circleFields);
+  const circle = await createWeeklyCircle(backend, circleFields);
   const memberId = await createTestMember(backend, circle.circleId);
   const postIds = [];
   for (const { headline, body } of stories) {

@@ -5,9 +5,10 @@ import { FAMILY_PAPER } from '../../../dev/seed/familyPaper';
 import { renderScene } from '../../../dev/seed/scenes/renderScene';
 import { createRenditions } from '../../../functions/src/media/createRenditions';
 import { storeRenditions } from '../../../functions/src/media/storeRenditions';
-import { createTestCircle, createTestMember, createTestPost } from '../../support/documents';
+import { createTestMember, createTestPost } from '../../support/documents';
 import { publishOpenIssue } from '../../support/publication';
 import { getButton, getDeviceCalls, openTab } from './actions';
+import { createWeeklyCircle } from './schedule';
 
 /** Stores a photo as `uploadPhoto` does, whose dynamic import Playwright cannot compile. Returns its key. */
 async function storeScene({ services }, scene, record) {
@@ -17,14 +18,14 @@ async function storeScene({ services }, scene, record) {
   const { width, height } = renditions;
   await services.firestore
     .doc(`photos/${key}`)
-    .set({ ...record, width, height, createdAt: new Date() });
+    .set({ ...record, width, height, createdAt: new Date(services.getNow()) });
   return key;
 }
 
 /** Publishes one issue for each list of demo posts, the last of them `ageWeeks` ago. */
 export async function arrangeIssues(backend, postLists, { ageWeeks = 0, ...circleFields } = {}) {
-  backend.now = Date.now() - (postLists.length + ageWeeks) * WEEK_MS;
-  const { circleId, editorId } = await createTestCircle(backend, circleFields);
+  backend.now = backend.services.getNow() - (postLists.length + ageWeeks) * WEEK_MS;
+  const { circleId, editorId } = await createWeeklyCircle(backend, circleFields);
   const authorIds = {};
   for (const posts of postLists) {
     for (const { author, scenes = [], ...fields } of posts) {
