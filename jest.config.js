@@ -8,6 +8,10 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const ES_MODULE_PACKAGES =
   'fontkit|linebreak|restructure|unicode-trie|unicode-properties|dfa|brotli';
 
+// Thursday, 18:30 in Berlin: 62.5 hours before a publication on Sunday at 09:00.
+const fakeTimers = { now: Date.parse('2027-01-07T17:30:00Z') };
+const CLOCK_SETUP_FILE = '<rootDir>/test/support/setUpClock.ts';
+
 const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper,
@@ -22,6 +26,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
+      fakeTimers,
+      setupFilesAfterEnv: [CLOCK_SETUP_FILE],
       testMatch: ['<rootDir>/{core,functions,dev,scripts}/**/*.test.ts'],
     },
     {
@@ -45,7 +51,8 @@ module.exports = {
         ),
         ...otherIgnorePatterns,
       ],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setUpApp.ts'],
+      fakeTimers,
+      setupFilesAfterEnv: [CLOCK_SETUP_FILE, '<rootDir>/test/support/setUpApp.ts'],
     },
   ],
 };

@@ -197,16 +197,25 @@ describe('sign-out', () => {
     expect(listTokens(services.backend.handlers.unregisterDevice)).toEqual(['token-1']);
   });
 
-  it('clears the widget offline, and revokes the token again on reconnect', async () => {
+  async function signOutOffline() {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const services = createServices('granted');
     await renderApp(services);
     await act(async () => services.connectivity.setOnline(false));
     await signOut(services);
+    return services;
+  }
+
+  it('clears the widget after an offline sign-out', async () => {
+    const services = await signOutOffline();
     await waitForWidget(services, {
       masthead: 'Inkfold',
       headline: 'Sign in to see your latest issue here.',
     });
+  });
+
+  it('revokes the token again on reconnect after an offline sign-out', async () => {
+    const services = await signOutOffline();
     await act(async () => services.connectivity.setOnline(true));
     expect(services.notifications.revokeToken).toHaveBeenCalledTimes(2);
   });

@@ -1,13 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createWidget } from 'expo-widgets';
-import { AppRegistry } from 'react-native';
-import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidWidget';
+import { AppRegistry, NativeModules } from 'react-native';
 
 import { homeWidget as androidWidget } from './homeWidget.android';
 import { homeWidget as iosWidget } from './homeWidget.ios';
 
 const mockFiles = new Map();
 
+// The library is real, and only its native module is replaced. It reads `Platform.OS` on import.
+jest.mock('react-native-android-widget', () => {
+  const { NativeModules, Platform } = require('react-native');
+  NativeModules.AndroidWidget = {
+    drawWidgetById: jest.fn(),
+    getWidgetInfo: jest.fn(async () => []),
+  };
+  const platformOs = jest.replaceProperty(Platform, 'OS', 'android');
+  const library = jest.requireActual('react-native-android-widget');
+  platformOs.restore();
+  return library;
+});
 jest.mock('expo-widgets', () => ({
   widgetsDirectory: 'file:///group/',
   createWidget: jest.fn(() => ({ updateSnapshot: jest.fn() })),
@@ -95,15 +106,16 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
+  const { drawWidgetById, getWidgetInfo } = NativeModules.AndroidWidget;
+
   /** Returns the light tree that the library would hand to its native module. */
   async function runWidgetTask(width) {
-    const drawWidget = jest.spyOn(AndroidWidget, 'drawWidgetById');
     const registerTask = jest
       .spyOn(AppRegistry, 'registerHeadlessTask')
       .mockImplementation(() => {});
     androidWidget.initialize(SIGNED_OUT);
     await registerTask.mock.lastCall[1]()({ widgetAction: 'WIDGET_ADDED', width, height: 170 });
-    return drawWidget.mock.lastCall[0].light;
+    return drawWidgetById.mock.lastCall[0].light;
   }
 
   beforeEach(() => AsyncStorage.clear());
@@ -129,11 +141,9 @@ describe('Android', () => {
   });
 
   it('redraws an existing widget on setContent', async () => {
-    const drawWidget = jest.spyOn(AndroidWidget, 'drawWidgetById').mockClear();
-    jest
-      .spyOn(AndroidWidget, 'getWidgetInfo')
-      .mockResolvedValueOnce([{ widgetId: 7, width: 150, height: 170 }]);
+    drawWidgetById.mockClear();
+    getWidgetInfo.mockResolvedValueOnce([{ widgetId: 7, width: 150, height: 170 }]);
     await androidWidget.setContent(ISSUE);
-    expect(drawWidget.mock.calls).toEqual([[expect.anything(), 'LatestIssueSmall', 7]]);
+    expect(drawWidgetById.mock.calls).toEqual([[expect.anything(), 'LatestIssueSmall', 7]]);
   });
 });

@@ -159,13 +159,22 @@ it('offers a retry when drawing fails', async () => {
   expect(await screen.findByText(/could not be drawn/)).toBeTruthy();
 });
 
+it('shows an error after a timeout', async () => {
+  const services = createServices();
+  services.backend.handlers.submitCartoon.mockRejectedValueOnce(
+    new AppError('timeout', 'No response'),
+  );
+  await openSuggestion(services);
+  await submitWithTitle('Rush Hour');
+  expect(screen.getByRole('alert')).toBeTruthy();
+});
+
 it('repeats the same request after a timeout and a restart', async () => {
   const services = createServices();
   const { submitCartoon } = services.backend.handlers;
   submitCartoon.mockRejectedValueOnce(new AppError('timeout', 'No response'));
   const app = await openSuggestion(services);
   await submitWithTitle('Rush Hour');
-  expect(screen.getByRole('alert')).toBeTruthy();
   app.unmount();
 
   await openSuggestion(services);
@@ -203,11 +212,16 @@ it('shows a free circle the plans instead of the editor', async () => {
   expect(await screen.findByRole('button', { name: 'See the plans' })).toBeTruthy();
 });
 
-it('hides a dismissed suggestion until the next issue', async () => {
+it('hides a dismissed suggestion', async () => {
+  await openNewsroom(createServices());
+  await pressControl('Not now');
+  expect(screen.queryByRole('button', { name: 'Make a cartoon' })).toBeNull();
+});
+
+it('shows a dismissed suggestion again for the next issue', async () => {
   const services = createServices();
   await openNewsroom(services);
   await pressControl('Not now');
-  expect(screen.queryByRole('button', { name: 'Make a cartoon' })).toBeNull();
   await act(async () =>
     putCircle(services, { planTier: 'plus', openIssue: { id: 'next', publishAt: Date.now() } }),
   );

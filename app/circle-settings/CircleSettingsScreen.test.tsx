@@ -2,18 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putMembership, putUser } from '@/test/support/appData';
+import { mockListLayout } from '@/test/support/mockListLayout';
 import { pressControl, typeText } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 
 import { circleSettingsScreens } from './circleSettingsScreens';
 
-// Jest has no layout. With sizes of zero, FlashList would render every row and report the end.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 62 }),
-}));
+beforeEach(() => mockListLayout({ width: 390, height: 62 }));
 
 function createServices(circleFields = {}) {
   const services = createTestServices();

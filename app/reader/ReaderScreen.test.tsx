@@ -6,15 +6,10 @@ import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putUser } from '@/test/support/appData';
 import { createTypicalIssue } from '@/test/support/createFullIssue';
 import { putIssue, servePhotos } from '@/test/support/issueData';
+import { mockListLayout } from '@/test/support/mockListLayout';
 import { pressControl, renderApp } from '@/test/support/renderApp';
 
-// Jest has no layout, and a list without a size would load every page.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 320 }),
-}));
+beforeEach(() => mockListLayout({ width: 195, height: 320 }));
 
 const PDF_FILE = { url: 'https://media.test/issue.pdf', fileName: 'Home-Times.pdf' };
 const HIDDEN = { includeHiddenElements: true };

@@ -43,11 +43,16 @@ it('asks for notes instead of drafting from nothing', async () => {
   expect(generateDraft).not.toHaveBeenCalled();
 });
 
-it('shows the notes and the draft, and applies nothing on Discard', async () => {
-  const { onApply } = renderButton();
+it('shows the notes beside the draft', async () => {
+  renderButton();
   await pressControl('Draft with AI');
   expect(screen.getByText(NOTES.body)).toBeTruthy();
   expect(screen.getByText(DRAFT.body)).toBeTruthy();
+});
+
+it('applies nothing on Discard', async () => {
+  const { onApply } = renderButton();
+  await pressControl('Draft with AI');
   await pressControl('Discard');
   expect(onApply).not.toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import { createRandom } from '@inkfold/core/random';
 
 import type { WeatherSource } from '../../functions/src/services/WeatherSource';
 
-/** Returns made-up weather that is stable for a location and a date. */
+/** Returns generated weather that is deterministic for a location and a date. */
 export class FakeWeatherSource implements WeatherSource {
   async getForecast({ lat, lon }: GeoLocation, date: string): Promise<Weather> {
     const getRandom = createRandom(`${lat},${lon},${date}`);

@@ -15,7 +15,7 @@ export interface DemoLogin {
   description: string;
 }
 
-/** Fills the emulators with fictional papers, and returns the accounts worth signing in as. */
+/** Fills the emulators with fictional papers, and returns the demo accounts to sign in as. */
 export async function seedDemoData(): Promise<DemoLogin[]> {
   const writer = new DemoWriter(new LocalBackend(DEV_PROJECT_ID, getMediaDirectory()));
   for (const paper of PAPERS) await seedPaper(writer, paper);

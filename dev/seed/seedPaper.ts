@@ -115,7 +115,7 @@ async function addLettersAndQuestions(
   }
 }
 
-/** Founds the paper some weeks ago, and publishes its weeks through the production pipeline. */
+/** Creates the circle with a past date, and publishes its weeks through the production pipeline. */
 export async function seedPaper(writer: DemoWriter, paper: DemoPaper): Promise<void> {
   const { backend } = writer;
   const { name, kind, publishWeekday, product, weeks } = paper;

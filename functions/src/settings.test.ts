@@ -8,11 +8,12 @@ beforeEach(() => {
   Object.assign(process.env, PRODUCTION_SETTINGS);
 });
 
-it('normalizes the origin and splits lists', () => {
-  expect(readSettings()).toMatchObject({
-    LINK_ORIGIN: 'https://inkfold.example',
-    APPLE_ROOT_CERTIFICATES: ['AAAA', 'BBBB'],
-  });
+it('normalizes LINK_ORIGIN', () => {
+  expect(readSettings().LINK_ORIGIN).toBe('https://inkfold.example');
+});
+
+it('splits APPLE_ROOT_CERTIFICATES into a list', () => {
+  expect(readSettings().APPLE_ROOT_CERTIFICATES).toEqual(['AAAA', 'BBBB']);
 });
 
 it.each(Object.keys(PRODUCTION_SETTINGS))('names %s when it is missing', (name) => {

@@ -118,7 +118,7 @@ describe('buyProduct', () => {
     });
   });
 
-  it('returns the receipt of the requested product, and finishes nothing', async () => {
+  it('returns the receipt of the requested product', async () => {
     emitOnPurchase(Iap.purchaseUpdatedListener, SPECIAL, PLUS);
 
     const { transaction } = await createBilling('apple').buyProduct(REQUEST);
@@ -128,6 +128,13 @@ describe('buyProduct', () => {
       product: 'plusMonthly',
       token: 'plus-token',
     });
+  });
+
+  it('leaves the transaction unfinished', async () => {
+    emitOnPurchase(Iap.purchaseUpdatedListener, SPECIAL, PLUS);
+
+    await createBilling('apple').buyProduct(REQUEST);
+
     expect(Iap.finishTransaction).not.toHaveBeenCalled();
   });
 

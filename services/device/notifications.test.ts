@@ -95,11 +95,17 @@ it('dismisses delivered notifications even if revoking the token fails', async (
 });
 
 describe('watchTaps', () => {
-  it('delivers and clears the tap that started the app', () => {
+  it('delivers the tap that started the app', () => {
     const listener = jest.fn();
     ExpoNotifications.getLastNotificationResponse.mockReturnValueOnce(createResponse(DATA));
     notifications.watchTaps(listener);
     expect(listener.mock.calls).toEqual([[DATA]]);
+  });
+
+  it('clears the tap that started the app', () => {
+    ExpoNotifications.clearLastNotificationResponse.mockClear();
+    ExpoNotifications.getLastNotificationResponse.mockReturnValueOnce(createResponse(DATA));
+    notifications.watchTaps(jest.fn());
     expect(ExpoNotifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 

@@ -168,7 +168,7 @@ describe('sending', () => {
   });
 
   it('does not submit a post whose photo was refused', async () => {
-    server.uploadRefusal = 'photoUnreadable';
+    server.uploadErrorCode = 'photoUnreadable';
     await phone.writeDraft('Sheep');
     await phone.addPhoto('draft', 'a');
 

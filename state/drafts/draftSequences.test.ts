@@ -91,14 +91,14 @@ class Scenario {
     if (action === 'publish') server.publishIssue();
     if (action === 'toggleMembership') server.isMember = !server.isMember;
     if (action === 'toggleUploadRefusal') {
-      server.uploadRefusal = server.uploadRefusal ? null : 'photoLimit';
+      server.uploadErrorCode = server.uploadErrorCode ? null : 'photoLimit';
     }
     await jest.advanceTimersByTimeAsync(action === 'wait' ? 60_000 : 0);
   }
 
   /** Ends every fault, and does what the Newsroom asks of the user: open, close and retry. */
   async recover(phones) {
-    Object.assign(this.server, { isMember: true, uploadRefusal: null });
+    Object.assign(this.server, { isMember: true, uploadErrorCode: null });
     for (const phone of [...phones, ...phones]) {
       phone.setOnline(true);
       await phone.settle();

@@ -26,7 +26,7 @@ const PRICES: Record<Product, number> = {
 };
 const PERIOD_MS = { month: 30 * DAY_MS, year: 365 * DAY_MS };
 
-/** A store that takes no money. `FakeReceiptVerifier` accepts its receipts. */
+/** An in-memory `Billing` without payments. `FakeReceiptVerifier` accepts its receipts. */
 export class FakeBilling implements Billing {
   readonly store = 'google';
   /** How the user or the store answers each `buyProduct`. */

@@ -17,8 +17,8 @@ export class ModelPostServer {
   isMember = true;
   /** Makes `home` a special edition whose cutoff has passed. */
   isClosed = false;
-  /** An error code with which `uploadPhoto` refuses every new photo. */
-  uploadRefusal = null;
+  /** An error code with which `uploadPhoto` rejects every new photo. */
+  uploadErrorCode = null;
   now = 1;
 
   listPosts() {
@@ -70,7 +70,8 @@ export class ModelPostServer {
       value === SERVER_TIME ? this.now : value,
     ]);
     const post = { ...stored, ...Object.fromEntries(entries) };
-    if (!this.isWriteAllowed(stored, post)) throw new AppError('permissionDenied', 'Denied');
+    if (!this.isWriteAllowed(stored, post))
+      throw new AppError('permissionDenied', 'The write violates the post rules');
     this.posts.set(id, post);
     this.listeners.forEach((listener) => listener());
   }
@@ -84,13 +85,15 @@ export class ModelPostServer {
 
   uploadPhoto({ postId, key, base64 }) {
     this.uploadedKeys.push(key);
-    if (!this.isMember) throw new AppError('notMember', 'Denied');
-    if (this.isClosed) throw new AppError('issueClosed', 'Denied');
+    if (!this.isMember) throw new AppError('notMember', 'isMember is false');
+    if (this.isClosed) throw new AppError('issueClosed', 'isClosed is true');
     const photo = this.photos.get(key);
-    if (photo && photo.postId !== postId) throw new AppError('permissionDenied', 'Denied');
+    if (photo && photo.postId !== postId)
+      throw new AppError('permissionDenied', `The photo belongs to postId ${photo.postId}`);
     if (photo) return;
-    if (this.posts.get(postId)?.issueId) throw new AppError('issueClosed', 'Denied');
-    if (this.uploadRefusal) throw new AppError(this.uploadRefusal, 'Refused');
+    if (this.posts.get(postId)?.issueId)
+      throw new AppError('issueClosed', `postId ${postId} has an issueId`);
+    if (this.uploadErrorCode) throw new AppError(this.uploadErrorCode, 'uploadErrorCode is set');
     this.photos.set(key, { postId, content: atob(base64) });
   }
 

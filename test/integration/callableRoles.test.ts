@@ -5,7 +5,7 @@ import { createTestBackend } from '../support/createTestBackend';
 import { getValidRequests } from '../support/getValidRequests';
 import { restoreBackend } from '../support/removalScenario';
 
-// A rule gives each caller's outcome: `allowed`, or the code of the refusal.
+// A rule gives each caller's outcome: `allowed`, or the error code.
 
 function createRule(nonMember, member, coEditor = member, editor = coEditor) {
   const nonMembers = { outsider: nonMember, removed: nonMember, otherEditor: nonMember };

@@ -45,10 +45,15 @@ describe('createCircle', () => {
     userId = await createTestUser(backend);
   });
 
-  it('creates a free circle and returns its first publication time', async () => {
+  it('returns the first publication time', async () => {
     const response = await createCircle(userId);
 
     expect(response).toEqual({ circleId: 'circle-1', publishAt: SUNDAY_PUBLISH_AT });
+  });
+
+  it('stores a free circle with one member', async () => {
+    const response = await createCircle(userId);
+
     expect(await readCircle(response)).toMatchObject({
       name: 'Home Times',
       countries: ['DE'],

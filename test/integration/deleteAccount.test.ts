@@ -81,7 +81,9 @@ describe('deleteAccount', () => {
 
   it('keeps a logo that the user uploaded, without their id', async () => {
     const record = { circleId, ownerId: editorId, postId: null, width: 8, height: 8 };
-    await backend.services.firestore.doc('photos/logo').set({ ...record, createdAt: new Date() });
+    await backend.services.firestore
+      .doc('photos/logo')
+      .set({ ...record, createdAt: new Date(backend.now) });
     await deleteAccount(editorId);
     expect(await readData(backend, 'photos/logo')).toMatchObject({ ownerId: 'deleted' });
   });

@@ -94,11 +94,18 @@ describe('getYearbookPdf', () => {
     });
   });
 
-  it('reports a failure once and then builds again', async () => {
+  it('reports a failed build', async () => {
     runBeforeUpload(backend, () => Promise.reject(new Error('Unavailable')));
     await expect(buildYearbook()).rejects.toThrow('Unavailable');
 
     expect(await getYearbookPdf()).toEqual({ status: 'failed' });
+  });
+
+  it('builds again after a failure has been reported', async () => {
+    runBeforeUpload(backend, () => Promise.reject(new Error('Unavailable')));
+    await expect(buildYearbook()).rejects.toThrow('Unavailable');
+    await getYearbookPdf();
+
     expect(await buildYearbook()).toMatchObject({
       status: 'ready',
       fileName: 'Home-Times-2027.pdf',

@@ -198,14 +198,14 @@ describe('a join refused by a full circle', () => {
 });
 
 describe('guesses', () => {
-  async function guessWrongly(guessCount) {
-    for (let count = 0; count < guessCount; count++) {
+  async function submitUnknownCodes(codeCount) {
+    for (let count = 0; count < codeCount; count++) {
       await getErrorCodes([backend.call(previewInviteContract, userId, { code: UNKNOWN_CODE })]);
     }
   }
 
   it('rejects even a valid code after ten unknown ones', async () => {
-    await guessWrongly(10);
+    await submitUnknownCodes(10);
 
     await expect(joinCircle()).rejects.toMatchObject({
       code: 'rateLimited',
@@ -214,14 +214,14 @@ describe('guesses', () => {
   });
 
   it('accepts a code again after 15 minutes', async () => {
-    await guessWrongly(10);
+    await submitUnknownCodes(10);
     backend.now += 15 * MINUTE_MS;
 
     expect(await joinCircle()).toMatchObject({ circleId });
   });
 
   it('does not count valid codes', async () => {
-    await guessWrongly(9);
+    await submitUnknownCodes(9);
     await backend.call(previewInviteContract, userId, { code });
 
     expect(await joinCircle()).toMatchObject({ circleId });

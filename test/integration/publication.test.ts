@@ -172,7 +172,7 @@ describe('posts', () => {
     const { circleId, editorId } = await createTestCircle(backend);
     const photoKeys = ['foreign', 'own', 'missing'];
     const postId = await createTestPost(backend, circleId, editorId, { photoKeys });
-    const record = { circleId, postId, width: 800, height: 600, createdAt: new Date() };
+    const record = { circleId, postId, width: 800, height: 600, createdAt: new Date(backend.now) };
     await backend.services.firestore.doc('photos/own').set({ ...record, ownerId: editorId });
     await backend.services.firestore.doc('photos/foreign').set({ ...record, ownerId: 'other' });
 
@@ -183,8 +183,13 @@ describe('posts', () => {
 
   it('publishes the oddest documents that the rules accept', async () => {
     const { circleId, editorId } = await createTestCircle(backend);
-    const odd = { kind: 'event', eventTime: '2027-99-99', teamId: 'deleted', headline: '\u202e\0' };
-    await createTestPost(backend, circleId, editorId, { id: 'toString', ...odd });
+    const malformedFields = {
+      kind: 'event',
+      eventTime: '2027-99-99',
+      teamId: 'deleted',
+      headline: '\u202e\0',
+    };
+    await createTestPost(backend, circleId, editorId, { id: 'toString', ...malformedFields });
     await createTestPost(backend, circleId, editorId, { headline: '', body: '' });
     const event = { circleId, createdBy: editorId, kind: 'anniversary', title: '\ufffd' };
     await writeEvent(backend, { id: 'constructor', ...event, date: '0001-01-12' });

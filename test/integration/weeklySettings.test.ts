@@ -32,7 +32,13 @@ async function setAnsweredQuestion(text) {
 
 async function setVotedPoll() {
   const { pollId } = await setPoll(POLL);
-  const vote = { circleId, pollId, userId: editorId, optionIndex: 1, updatedAt: new Date() };
+  const vote = {
+    circleId,
+    pollId,
+    userId: editorId,
+    optionIndex: 1,
+    updatedAt: new Date(backend.now),
+  };
   await backend.services.firestore.doc(`votes/${pollId}_${editorId}`).set(vote);
   return pollId;
 }

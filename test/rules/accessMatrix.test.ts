@@ -22,7 +22,7 @@ import {
   setAs,
 } from '../support/rulesEnvironment';
 
-// The permitted users come last, so that a denied request always meets the seeded state.
+// The permitted users come last, so that a denied request always runs against the seeded state.
 const USER_IDS = ['signedOut', 'outsider', 'editor', 'member', 'owner'];
 const OWNER = ['owner'];
 const MEMBERS = ['editor', 'member', 'owner'];

@@ -14,7 +14,7 @@ export class ModelPhone {
   files = new MemoryFileStore();
   connection = createStore(() => true);
   requests = [];
-  /** Requests that the phone has given up on, and that can still reach the server. */
+  /** Requests that timed out on the client, and can still reach the server. */
   lateRequests = [];
   isSnapshotDue = false;
   evictCacheEntry = async () => false;
@@ -24,7 +24,7 @@ export class ModelPhone {
     server.listeners.add(() => (this.isSnapshotDue = true));
   }
 
-  /** Kills the process, if there is one, and starts from what is stored. */
+  /** Simulates a process restart: discards the in-memory state and loads the stored state. */
   async restart() {
     this.stop?.();
     this.lateRequests.push(...this.requests.splice(0));

@@ -1,6 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 
-// User ids name their part in the tests. `outsider` is the editor of `otherCircle`.
+// User ids name their role in the tests. `outsider` is the editor of `otherCircle`.
 
 export const PAST = new Date('2020-01-05T08:00:00Z');
 const FUTURE = new Date('2099-01-04T08:00:00Z');

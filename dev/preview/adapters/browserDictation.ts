@@ -15,12 +15,15 @@ export const browserDictation: Dictation = {
     const status = localStorage.getItem('dictation');
     if (status === 'permissionDenied' || status === 'unavailable') return { status };
     const timer = setInterval(() => onLevel(Math.random()), LEVEL_INTERVAL_MS);
-    const stopLevels = () => clearInterval(timer);
+    const stopLevelTimer = () => clearInterval(timer);
     async function transcribeAudio() {
-      stopLevels();
+      stopLevelTimer();
       if (localStorage.getItem('dictation') === 'failure') throw new Error('Simulated failure');
       return TRANSCRIPTS[language];
     }
-    return { status: 'recording', recording: { transcribe: transcribeAudio, discard: stopLevels } };
+    return {
+      status: 'recording',
+      recording: { transcribe: transcribeAudio, discard: stopLevelTimer },
+    };
   },
 };

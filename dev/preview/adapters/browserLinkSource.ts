@@ -1,7 +1,7 @@
 import type { LinkSource } from '@/services/LinkSource';
 
 const initialPath = location.pathname;
-// A reload then stands for a restart, not for opening the link again.
+// A reload then simulates a restart, and does not open the link again.
 history.replaceState(null, '', '/');
 
 /** Treats a page path such as `/join/K7QM4XTD` as the link `inkfold://join/K7QM4XTD`. */

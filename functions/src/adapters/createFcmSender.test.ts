@@ -50,16 +50,13 @@ it('sends at most 500 tokens in one multicast', async () => {
   expect(messages.map((message) => message.tokens.length)).toEqual([500, 1]);
 });
 
-it('reports an unregistered token as invalid and an outage as temporary', async () => {
-  const { send } = createSender({
-    unregistered: 'messaging/registration-token-not-registered',
-    unavailable: 'messaging/server-unavailable',
-  });
+it.each([
+  ['messaging/registration-token-not-registered', true],
+  ['messaging/server-unavailable', false],
+])('reports the error %s with isTokenInvalid %s', async (errorCode, isTokenInvalid) => {
+  const { send } = createSender({ rejected: errorCode });
 
-  const failures = await send(['valid', 'unregistered', 'unavailable'], PUSH_MESSAGE);
+  const failures = await send(['valid', 'rejected'], PUSH_MESSAGE);
 
-  expect(failures).toMatchObject([
-    { token: 'unregistered', isTokenInvalid: true },
-    { token: 'unavailable', isTokenInvalid: false },
-  ]);
+  expect(failures).toMatchObject([{ token: 'rejected', isTokenInvalid }]);
 });
