@@ -6,7 +6,7 @@ import { useDraftStatus, useDraftValue } from '@/hooks/drafts/useDrafts';
 import { useCopyText } from '@/hooks/ui/useCopyText';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { getDraftText } from '@/state/drafts/Draft';
-import { getRefusalError } from '@/state/sync/Refusal';
+import { deserializeWriteError } from '@/state/sync/WriteError';
 
 import { Banner } from '../ui/Banner';
 
@@ -41,7 +41,7 @@ export function DraftNotice({ draftId }: { draftId: string }) {
     return (
       <Banner
         {...dangerProps}
-        message={`${getErrorMessage(getRefusalError(refusal))} ${t('composer.notices.kept')}`}
+        message={`${getErrorMessage(deserializeWriteError(refusal))} ${t('composer.notices.kept')}`}
         action={isFinal ? { label: t('newsroom.copy'), onPress: copyDraftText } : retryAction}
       />
     );

@@ -4,8 +4,8 @@ import { useSession } from '@/context/SessionContext';
 import { useToastAction } from '@/hooks/data/useToastAction';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
-import { getRefusalError } from '@/state/sync/Refusal';
 import { isTransientError } from '@/state/sync/SyncLoop';
+import { deserializeWriteError } from '@/state/sync/WriteError';
 
 import { Button } from '../ui/Button';
 import { UnsentTextCard } from './UnsentTextCard';
@@ -19,7 +19,7 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
   const dismiss = useToastAction(() => outbox.dismissEntry(entry.path));
   if (!entry.refusal) return null;
 
-  const error = getRefusalError(entry.refusal);
+  const error = deserializeWriteError(entry.refusal);
   return (
     <UnsentTextCard
       title={t(`newsroom.refused.${entry.kind}.title`)}

@@ -5,6 +5,7 @@ import { useSession } from '@/context/SessionContext';
 import { useOwnAnswers } from '@/hooks/participation/useContributions';
 import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendAnswer } from '@/state/participation/contributionWrites';
+import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 
 import { MessageEditor } from './MessageEditor';
 
@@ -24,7 +25,7 @@ export function AnswerEditor({ circle, questionId, form, isCompact }: AnswerEdit
       circle={circle}
       kind="answer"
       message={answer}
-      textKey={`${circle.id}/${form}/${questionId}`}
+      textKey={getUnsentTextKey(circle.id, form, questionId)}
       characterLimit={LIMITS.answerLength}
       hint={usePrintHint(circle)}
       isCompact={isCompact}

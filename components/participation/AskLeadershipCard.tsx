@@ -8,6 +8,7 @@ import { useSession } from '@/context/SessionContext';
 import { useUnprintedQuestions } from '@/hooks/participation/useContributions';
 import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendQuestion } from '@/state/participation/contributionWrites';
+import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 
 import { MessageEditor, type SentMessage } from './MessageEditor';
 import { OrphanedTextCards } from './OrphanedTextCards';
@@ -28,7 +29,7 @@ export function AskLeadershipCard({ circle, audience }: LeadershipCardProps) {
   const hint = `${usePrintHint(circle)} ${t('participation.leadership.withName')}`;
 
   function renderEditor(question?: SentMessage) {
-    const textKey = `${circle.id}/question/${question?.id ?? NEW_QUESTION_ID}`;
+    const textKey = getUnsentTextKey(circle.id, 'question', question?.id ?? NEW_QUESTION_ID);
     return (
       <MessageEditor
         key={textKey}

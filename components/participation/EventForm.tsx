@@ -19,6 +19,7 @@ import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 import { sendEvent } from '@/state/participation/contributionWrites';
+import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 import { showToast } from '@/state/ui/toastStore';
 
 import { EVENT_ICONS } from './EventRow';
@@ -38,11 +39,15 @@ interface EventFormProps {
 export function EventForm({ circle, event, today, onSaved }: EventFormProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const formKey = `${circle.id}/event/${event?.id ?? 'new'}`;
-  const form = useUnsentText(formKey);
-  const title = useUnsentTextField(`${formKey}/title`, titleSchema, event?.title);
-  const unsentKind = useUnsentText(`${formKey}/kind`);
-  const unsentDate = useUnsentText(`${formKey}/date`);
+  const eventId = event?.id ?? 'new';
+  const form = useUnsentText(getUnsentTextKey(circle.id, 'event', eventId));
+  const title = useUnsentTextField(
+    getUnsentTextKey(circle.id, 'event', eventId, 'title'),
+    titleSchema,
+    event?.title,
+  );
+  const unsentKind = useUnsentText(getUnsentTextKey(circle.id, 'event', eventId, 'kind'));
+  const unsentDate = useUnsentText(getUnsentTextKey(circle.id, 'event', eventId, 'date'));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const kind = eventKindSchema.safeParse(unsentKind.text).data ?? event?.kind ?? 'birthday';
   const date = unsentDate.text ?? event?.date ?? null;

@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useSession } from '@/context/SessionContext';
 import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendLetter } from '@/state/participation/contributionWrites';
+import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 
 import { MessageEditor, type SentMessage } from './MessageEditor';
 
@@ -22,7 +23,7 @@ export function LetterEditor({ circle, postId, letter }: LetterEditorProps) {
       circle={circle}
       kind="letter"
       message={letter}
-      textKey={`${circle.id}/letter/${postId}`}
+      textKey={getUnsentTextKey(circle.id, 'letter', postId)}
       characterLimit={LIMITS.letterLength}
       hint={usePrintHint(circle)}
       onSend={(text) =>

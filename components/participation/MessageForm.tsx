@@ -15,10 +15,11 @@ import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
+import type { UnsentTextKey } from '@/state/participation/unsentTextStore';
 
 export interface MessageFormProps {
   /** The key of the unsent text. Remount the form when it changes. */
-  textKey: string;
+  textKey: UnsentTextKey;
   label: string;
   characterLimit: number;
   language: Language;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useUnsentText } from '@/hooks/participation/useUnsentText';
+import type { UnsentTextKey } from '@/state/participation/unsentTextStore';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 import { UnsentTextCard } from '../newsroom/UnsentTextCard';
@@ -8,7 +9,7 @@ import { Button } from '../ui/Button';
 
 interface OrphanedTextCardProps {
   variant: 'weeklyAnswer' | 'question' | 'formerCircle';
-  textKey: string;
+  textKey: UnsentTextKey;
 }
 
 /** An unsent text whose field no longer exists, to copy or discard. */

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/SessionContext';
+import { listOrphanedKeys } from '@/state/participation/unsentTextStore';
 
 import { OrphanedTextCard } from './OrphanedTextCard';
 
@@ -14,17 +15,9 @@ interface OrphanedTextCardsProps {
 
 /** Shows what the user typed, but did not send, into a field that a publication or an editor has closed. */
 export function OrphanedTextCards({ circleId, form, openIds }: OrphanedTextCardsProps) {
-  const prefix = `${circleId}/${form}/`;
   const textKeys = useStore(
     useSession().unsentTexts,
-    useShallow((texts) =>
-      Object.keys(texts).filter(
-        (key) =>
-          key.startsWith(prefix) &&
-          !openIds.includes(key.slice(prefix.length)) &&
-          texts[key]?.trim(),
-      ),
-    ),
+    useShallow((texts) => listOrphanedKeys(texts, circleId, form, openIds)),
   );
   return textKeys.map((textKey) => (
     <OrphanedTextCard key={textKey} variant={form} textKey={textKey} />

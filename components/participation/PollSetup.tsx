@@ -16,6 +16,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 import { useNow } from '@/hooks/ui/useNow';
+import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
@@ -30,14 +31,13 @@ export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null 
   const { backend } = useServices();
   const now = useNow();
   const circleId = circle.id;
-  const formKey = `${circleId}/setup/poll`;
-  const form = useUnsentText(formKey);
+  const form = useUnsentText(getUnsentTextKey(circleId, 'setup', 'poll'));
   const question = useUnsentTextField(
-    `${formKey}/question`,
+    getUnsentTextKey(circleId, 'setup', 'poll', 'question'),
     pollInputSchema.shape.question,
     poll?.question,
   );
-  const unsentOptions = useUnsentText(`${formKey}/options`);
+  const unsentOptions = useUnsentText(getUnsentTextKey(circleId, 'setup', 'poll', 'options'));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const options = optionsSchema.safeParse(parseJson(unsentOptions.text ?? null)).data ??
     poll?.options ?? ['', ''];

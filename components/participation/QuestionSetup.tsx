@@ -16,6 +16,7 @@ import { useAction } from '@/hooks/data/useAction';
 import { useLiveData } from '@/hooks/data/useLiveData';
 import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 import { getQuestionSource } from '@/services/queries/participationSources';
+import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 import { showToast } from '@/state/ui/toastStore';
 
 import { TopicCard } from './TopicCard';
@@ -31,7 +32,7 @@ export function QuestionSetup({ circleId, question }: QuestionSetupProps) {
   const { t } = useTranslation();
   const { backend } = useServices();
   const queued = useLiveData(getQuestionSource(circleId, getQueuedQuestionId(circleId))).data;
-  const textKey = `${circleId}/setup/question`;
+  const textKey = getUnsentTextKey(circleId, 'setup', 'question');
   const field = useUnsentTextField(textKey, textSchema);
   const { clearText } = useUnsentText(textKey);
 

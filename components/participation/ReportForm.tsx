@@ -13,6 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
+import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 import { showToast } from '@/state/ui/toastStore';
 
 const SUGGESTED_REASONS = ['hurtful', 'private', 'unsuitable', 'untrue'] as const;
@@ -28,7 +29,7 @@ interface ReportFormProps {
 export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
   const { t } = useTranslation();
   const { outbox } = useSession();
-  const textKey = `${circleId}/report/${item.type}/${item.id}`;
+  const textKey = getUnsentTextKey(circleId, 'report', item.type, item.id);
   const field = useUnsentTextField(textKey, reasonSchema);
   const { clearText } = useUnsentText(textKey);
 

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';
-import { clearUnsentTexts } from '@/state/participation/unsentTextStore';
+import { clearUnsentTexts, type UnsentTextKey } from '@/state/participation/unsentTextStore';
 
 import { useTextField, type TextFieldState } from '../ui/useTextField';
 
@@ -15,7 +15,7 @@ interface UnsentText {
 }
 
 /** Keeps what the user enters under `key`, across a closed sheet and a restart. */
-export function useUnsentText(key: string): UnsentText {
+export function useUnsentText(key: UnsentTextKey): UnsentText {
   const { unsentTexts } = useSession();
   return {
     text: useStore(unsentTexts, (texts) => texts[key]),
@@ -26,7 +26,7 @@ export function useUnsentText(key: string): UnsentText {
 
 /** A `useTextField` that starts from the unsent text under `key`, else from `savedText`. Remount it when `key` changes. */
 export function useUnsentTextField(
-  key: string,
+  key: UnsentTextKey,
   schema: z.ZodType<string>,
   savedText = '',
 ): TextFieldState {

@@ -18,6 +18,7 @@ import type { Services } from '@/services/Services';
 
 import { loadPersistedStore } from '../storage/loadPersistedStore';
 import { getCirclePath } from '../storage/storagePaths';
+import { addDefaults } from '../storage/StoredFormat';
 import { PanelImageCache } from './PanelImageCache';
 
 const panelSchema = panelSettingsSchema.extend({ id: z.string() });
@@ -30,9 +31,11 @@ const stateSchema = z.object({
   unconfirmedPostIds: z.array(z.string()),
   headline: z.string(),
   caption: z.string(),
-  panels: z.array(panelSchema),
+  panels: z.array(addDefaults(panelSchema, DEFAULT_PANEL_SETTINGS)),
 });
 type CartoonState = z.infer<typeof stateSchema>;
+
+const FORMAT = { schema: stateSchema };
 
 type CartoonServices = Pick<Services, 'backend' | 'cartoonRenderer' | 'files' | 'storage'>;
 
@@ -63,7 +66,7 @@ export class CartoonDraft {
     circleId: string,
   ): Promise<CartoonDraft> {
     const path = `${getCirclePath(userId, circleId)}/cartoon`;
-    const store = await loadPersistedStore(services.storage, path, stateSchema, createEmptyState());
+    const store = await loadPersistedStore(services.storage, path, FORMAT, createEmptyState());
     return new CartoonDraft(services, circleId, path, store);
   }
 

@@ -18,10 +18,9 @@ export function loadSelectionStore(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<SelectionStore> {
-  return loadPersistedStore(storage, `${getUserPath(userId)}/selection`, selectionSchema, {
-    circleId: null,
-    openedIssueIds: [],
-  });
+  const key = `${getUserPath(userId)}/selection`;
+  const initialState = { circleId: null, openedIssueIds: [] };
+  return loadPersistedStore(storage, key, { schema: selectionSchema }, initialState);
 }
 
 export function markIssueOpened(store: SelectionStore, issueId: string): void {

@@ -6,10 +6,12 @@ import {
   type PostContent,
 } from '@inkfold/core/documents/post';
 import { listKindTexts } from '@inkfold/core/posts/kindFields';
+import { omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import { refusalSchema } from '../sync/Refusal';
+import { addDefaults, type StoredFormat } from '../storage/StoredFormat';
+import { writeErrorSchema } from '../sync/WriteError';
 
 /** Without length limits: text over a limit is kept on the phone until its author shortens it. */
 export const draftFieldsSchema = postFieldsSchema;
@@ -27,19 +29,19 @@ export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 const postWriteSchema = z.object({
   id: z.string(),
   status: z.enum(['draft', 'submitted', 'deleted']),
-  content: postContentSchema,
+  content: addDefaults(postContentSchema, EMPTY_POST_CONTENT),
 });
 export type PostWrite = z.infer<typeof postWriteSchema>;
 
 /** The phone's copy of one of the user's unpublished posts. */
-export const draftSchema = z.object({
+const draftSchema = z.object({
   /** Stable on this phone, whereas a fork changes `postId`. */
   id: z.string(),
   postId: z.string(),
   circleId: z.string(),
   fields: draftFieldsSchema,
   photos: z.array(draftPhotoSchema),
-  /** What the server is to hold. `hold` sends nothing, so that a half-made edit is never printed. */
+  /** The post's target state on the server. `hold` sends nothing, so that an incomplete edit is never printed. */
   intent: z.enum(['draft', 'submit', 'hold', 'delete']),
   /** The server's version that this one descends from. `revision` is 0 before the first write. */
   base: z.object({
@@ -47,11 +49,11 @@ export const draftSchema = z.object({
     isSubmitted: z.boolean(),
     submittedAt: z.number().nullable(),
   }),
-  /** True if there is a change that no write has taken up. */
+  /** True if there is a change that no write includes yet. */
   isDirty: z.boolean(),
   /** Stored before it is sent, and resent unchanged until its outcome is known. */
   pendingWrite: postWriteSchema.nullable(),
-  refusal: refusalSchema.nullable(),
+  refusal: writeErrorSchema.nullable(),
   /** Why this draft became a separate post. Shown until the author dismisses it or submits. */
   forkReason: z.enum(['conflict', 'published']).nullable(),
   createdAt: z.number(),
@@ -73,6 +75,11 @@ export const BLANK_DRAFT: Draft = {
   refusal: null,
   forkReason: null,
   createdAt: 0,
+};
+
+/** A field that a stored draft lacks comes from `BLANK_DRAFT`. */
+export const DRAFT_FORMAT: StoredFormat<Draft> = {
+  schema: addDefaults(draftSchema, omit(BLANK_DRAFT, ['id', 'postId', 'circleId'])),
 };
 
 export function createDraft(id: string, circleId: string, fields: Partial<DraftFields>): Draft {
@@ -116,7 +123,7 @@ export function getDraftContent({ fields, photos }: Draft): PostContent {
   return { ...fields, photoKeys: photos.map(({ key }) => key) };
 }
 
-/** Returns whether the server holds everything that the phone does. */
+/** Returns whether the draft has no unsent change and no pending write. */
 export function isDraftSynced({ isDirty, pendingWrite }: Draft): boolean {
   return !isDirty && pendingWrite === null;
 }

@@ -7,7 +7,7 @@ export type DraftServices = Pick<
   'backend' | 'connectivity' | 'database' | 'files' | 'storage'
 >;
 
-/** What the steps of a sync work with. */
+/** The dependencies of the draft sync functions. */
 export interface DraftContext {
   services: DraftServices;
   store: DraftStore;

@@ -1,19 +1,25 @@
 import { AppError } from '@inkfold/core/errors';
+import { uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
 import { getUserPath } from '../storage/storagePaths';
-import { readStoredState, writeStoredState } from '../storage/storedState';
+import {
+  BACKUP_SUFFIX,
+  deleteStoredState,
+  readStoredState,
+  writeStoredState,
+} from '../storage/storedState';
 import { writeWithEviction, type EvictCacheEntry } from '../storage/writeWithEviction';
-import { draftSchema, type Draft } from './Draft';
+import { DRAFT_FORMAT, type Draft } from './Draft';
 
 const KEY_SUFFIX = '/draft';
 
 type StoreServices = Pick<Services, 'files' | 'storage'>;
 
-/** What is happening to a draft. It is not stored. */
+/** The transient state of a draft, which is not persisted. */
 export interface DraftActivity {
   /** The latest save to the phone failed. */
   saveError?: unknown;
@@ -29,7 +35,7 @@ export interface DraftState {
   activities: Record<string, DraftActivity>;
 }
 
-/** Holds drafts in memory and saves each change. They are under the user's path, so they outlast a membership. */
+/** Holds drafts in memory and saves each change. They are under the user's path, so they persist after a membership ends. */
 export class DraftStore {
   readonly state = createStore<DraftState>(() => ({ drafts: {}, activities: {} }));
   private isClosed = false;
@@ -47,16 +53,17 @@ export class DraftStore {
   ): Promise<DraftStore> {
     const store = new DraftStore(services, `${getUserPath(userId)}/drafts`, evictCacheEntry);
     const keys = await listKeys(services.storage, `${store.directory}/`);
+    const draftKeys = uniq(keys.map((key) => key.replace(BACKUP_SUFFIX, '')));
     const drafts = await Promise.all(
-      keys
+      draftKeys
         .filter((key) => key.endsWith(KEY_SUFFIX))
-        .map((key) => readStoredState(services.storage, key, draftSchema)),
+        .map((key) => readStoredState(services.storage, key, DRAFT_FORMAT)),
     );
     drafts.forEach((draft) => draft && store.addUnsavedDraft(draft));
     return store;
   }
 
-  /** Forgets all drafts and saves no more, before the user's stored data is deleted. */
+  /** Clears all drafts from memory and disables saving, before the user's stored data is deleted. */
   close(): void {
     this.isClosed = true;
     this.state.setState({ drafts: {} });
@@ -83,7 +90,7 @@ export class DraftStore {
     this.state.setState(({ drafts }) => ({ drafts: { ...drafts, [draft.id]: draft } }));
   }
 
-  /** Changes memory at once. It never rejects: a failed save becomes the draft's `saveError`. */
+  /** Updates `state` synchronously. It never rejects: a failed save becomes the draft's `saveError`. */
   async saveDraft(draft: Draft): Promise<void> {
     if (this.isClosed) return;
     this.addUnsavedDraft(draft);
@@ -114,7 +121,7 @@ export class DraftStore {
   async removeDraft(id: string): Promise<void> {
     this.state.setState(({ drafts: { [id]: _removed, ...drafts } }) => ({ drafts }));
     try {
-      await this.services.storage.removeItem(this.getKey(id));
+      await deleteStoredState(this.services.storage, this.getKey(id));
       await this.services.files.deleteDirectory(`${this.directory}/${id}`);
     } catch (error) {
       console.warn(`Deleting draft ${id} from the phone failed`, error);
@@ -133,10 +140,10 @@ export class DraftStore {
     });
   }
 
-  /** Reads the draft anew, so that a repeated attempt cannot overwrite a later change. */
+  /** Re-reads the draft, so that a retry cannot overwrite a later change. */
   private async writeLatestDraft(id: string): Promise<void> {
     const draft = this.findDraft(id);
-    if (draft) await writeStoredState(this.services.storage, this.getKey(id), draft);
+    if (draft) await writeStoredState(this.services.storage, this.getKey(id), DRAFT_FORMAT, draft);
   }
 
   private getKey(id: string): string {

@@ -8,7 +8,7 @@ import type { DraftContext } from './DraftContext';
 import { mergePosts } from './mergePosts';
 import { needsSync, syncDraft } from './syncDraft';
 
-/** The pause in typing after which a draft is sent. */
+/** The debounce delay between an edit and its sync. */
 export const SYNC_DELAY_MS = 2000;
 
 /** Excludes tombstones, which accumulate for as long as the account exists. */

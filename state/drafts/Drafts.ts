@@ -1,6 +1,7 @@
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import { getPostValidationError, isPostBlank } from '@inkfold/core/posts/getPostValidationError';
+import { partition } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import type { PhotoPickResult } from '@/services/PhotoPicker';
@@ -21,7 +22,7 @@ import { loadDraftPhoto } from './draftPhotos';
 import { DraftStore } from './DraftStore';
 import { DraftSync, SYNC_DELAY_MS } from './DraftSync';
 
-/** What the user can do with their unpublished posts. Each action works without a connection. */
+/** The actions on the user's unpublished posts. Each action works without a connection. */
 export class Drafts {
   readonly store: DraftStore;
   private readonly sync: DraftSync;
@@ -117,8 +118,7 @@ export class Drafts {
 
   movePhoto(id: string, photoId: string, index: number): Promise<void> {
     return this.editDraft(id, ({ photos }) => {
-      const moved = photos.filter((photo) => photo.id === photoId);
-      const others = photos.filter((photo) => photo.id !== photoId);
+      const [moved, others] = partition(photos, (photo) => photo.id === photoId);
       return { photos: [...others.slice(0, index), ...moved, ...others.slice(index)] };
     });
   }
@@ -143,7 +143,7 @@ export class Drafts {
     await this.setIntent(id, 'submit');
   }
 
-  /** Takes a submitted post out of the issue, and keeps it as a draft. */
+  /** Changes a submitted post back to a draft. */
   withdrawDraft(id: string): Promise<void> {
     return this.setIntent(id, 'draft');
   }
@@ -154,7 +154,7 @@ export class Drafts {
     await (isUnwritten ? this.store.removeDraft(id) : this.setIntent(id, 'delete'));
   }
 
-  /** Saves and sends again. Photos that have arrived are not sent a second time. */
+  /** Retries the save and the sync. Uploaded photos are not sent again. */
   async retryDraft(id: string): Promise<void> {
     this.store.setActivity(id, 'syncError', undefined);
     await this.store.updateDraft(id, () => ({ refusal: null }));

@@ -33,8 +33,8 @@ export async function draftArticle(
   const photoLabels = await Promise.all(photoUris.map((uri) => getPhotoLabels(model, uri)));
   const prompt = createDraftPrompt(language, notes, photoLabels);
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
-    const draft = parseDraft(parseJson(await model.generateDraft(prompt)), notes);
-    if (draft) return draft;
+    const aiDraft = parseDraft(parseJson(await model.generateDraft(prompt)), notes);
+    if (aiDraft) return aiDraft;
   }
-  throw new Error(`No valid draft in ${MAX_ATTEMPT_COUNT} attempts`);
+  throw new Error(`The model returned no valid aiDraft in ${MAX_ATTEMPT_COUNT} attempts`);
 }

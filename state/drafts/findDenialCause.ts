@@ -7,7 +7,7 @@ import type { DraftContext } from './DraftContext';
 
 export type DenialCause = 'notMember' | 'issueClosed' | 'teamDeleted' | 'permissionDenied';
 
-/** Finds out why the rules denied a write whose revision was right. The denial itself names no cause. */
+/** Determines why the rules denied a write with a valid `revision`. `permissionDenied` carries no cause. */
 export async function findDenialCause(
   { services: { database }, userId }: DraftContext,
   { circleId, fields, pendingWrite }: Draft,

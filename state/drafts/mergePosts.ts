@@ -12,8 +12,8 @@ function mergePost(store: DraftStore, draft: Draft, post: Post): Promise<void> |
 }
 
 /**
- * Applies the server's list of the user's unpublished posts. A draft with unsent changes is left
- * alone: its next write finds out about a conflict. A synced draft that is no longer among `posts`
+ * Applies the server's list of the user's unpublished posts. A draft with unsent changes is
+ * skipped: its next write detects a conflict. A synced draft that is no longer among `posts`
  * has been published or deleted, and is removed unless `isRetained`.
  */
 export async function mergePosts(

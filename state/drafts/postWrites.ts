@@ -11,7 +11,7 @@ function removeLoneSurrogates(value: unknown): unknown {
   return typeof value === 'string' ? value.replace(/\p{Cs}/gu, '') : value;
 }
 
-/** Also true for a write that was given up as denied, and that a delayed duplicate then completed. */
+/** Also true for a write that was treated as denied, and that a delayed duplicate then completed. */
 export function isLastWrittenBy(post: Post, draft: Draft): boolean {
   return post.lastWriteId.startsWith(`${draft.id}.`);
 }

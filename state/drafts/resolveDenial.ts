@@ -14,18 +14,18 @@ import type { DraftContext } from './DraftContext';
 import { findDenialCause } from './findDenialCause';
 import { createPostWrite, isLastWrittenBy } from './postWrites';
 
-const UNSENT = { isDirty: true, pendingWrite: null };
+const UNSENT_FIELDS = { isDirty: true, pendingWrite: null };
 
 function hasSameContent(draft: Draft, post: Post): boolean {
   const content = createPostWrite(draft)?.content;
   return JSON.stringify(content) === JSON.stringify(postContentSchema.parse(post));
 }
 
-/** Makes the draft a new post. It is never submitted by itself, so nothing can be printed twice. */
+/** Makes the draft a new post. It is never submitted automatically, so nothing can be printed twice. */
 function forkDraft(draft: Draft, forkReason: Draft['forkReason']): Partial<Draft> {
   const { kind } = draft.fields;
   return {
-    ...UNSENT,
+    ...UNSENT_FIELDS,
     postId: randomUUID(),
     fields: { ...draft.fields, kind: isServerWrittenKind(kind) ? 'photo' : kind },
     photos: draft.photos.map(({ id }) => ({ id, key: randomUUID(), status: 'waiting' })),
@@ -46,13 +46,13 @@ function resolveLockedPost({ store }: DraftContext, draft: Draft, post: Post): P
 /** `post` has been written since the draft's base. */
 async function resolveConflict({ store }: DraftContext, draft: Draft, post: Post): Promise<void> {
   if (post.status === 'deleted' || isLastWrittenBy(post, draft) || hasSameContent(draft, post)) {
-    // An edit does not put back into the issue what the other phone has taken out.
-    const isRetracted =
+    // An edit does not resubmit a post that another device has withdrawn.
+    const isWithdrawn =
       isDraftSubmitted(draft) && draft.base.isSubmitted && post.status !== 'submitted';
     return store.updateDraft(draft.id, () => ({
-      ...UNSENT,
+      ...UNSENT_FIELDS,
       base: getBase(post),
-      ...(isRetracted && { intent: 'draft', forkReason: 'conflict' }),
+      ...(isWithdrawn && { intent: 'draft', forkReason: 'conflict' }),
     }));
   }
   if (draft.intent === 'delete') return store.saveDraft(createDraftFromPost(post, draft));
@@ -62,8 +62,8 @@ async function resolveConflict({ store }: DraftContext, draft: Draft, post: Post
   ]);
 }
 
-function refuseDraft({ store }: DraftContext, id: string, code: ErrorCode): Promise<void> {
-  return store.updateDraft(id, () => ({ ...UNSENT, refusal: { code, params: {} } }));
+function setWriteError({ store }: DraftContext, id: string, code: ErrorCode): Promise<void> {
+  return store.updateDraft(id, () => ({ ...UNSENT_FIELDS, refusal: { code, params: {} } }));
 }
 
 async function resolveRuleDenial(
@@ -76,14 +76,14 @@ async function resolveRuleDenial(
   if (!draft) return;
   if (cause === 'teamDeleted') {
     const fields = { ...draft.fields, teamId: null };
-    return context.store.updateDraft(draft.id, () => ({ ...UNSENT, fields }));
+    return context.store.updateDraft(draft.id, () => ({ ...UNSENT_FIELDS, fields }));
   }
   if (cause === 'issueClosed' && post?.status === 'submitted') {
     return resolveLockedPost(context, draft, post);
   }
   const isDeletionUnsent = draft.intent === 'delete' && draft.pendingWrite?.status !== 'deleted';
-  if (isDeletionUnsent) return context.store.updateDraft(draft.id, () => UNSENT);
-  return refuseDraft(context, draft.id, cause);
+  if (isDeletionUnsent) return context.store.updateDraft(draft.id, () => UNSENT_FIELDS);
+  return setWriteError(context, draft.id, cause);
 }
 
 /** Reads the post after a denied write or upload. Resolves to it if the pending write had succeeded. */

@@ -1,14 +1,14 @@
 import { getErrorCode, type ErrorCode } from '@inkfold/core/errors';
 
-import { createRefusal } from '../sync/Refusal';
 import { isTransientError } from '../sync/SyncLoop';
+import { serializeWriteError } from '../sync/WriteError';
 import { getBase, type Draft, type DraftPhoto, type PostWrite } from './Draft';
 import type { DraftContext } from './DraftContext';
 import { setPhotoStatus, uploadDraftPhoto } from './draftPhotos';
 import { createPostWrite, getPostFields } from './postWrites';
 import { resolveDenial } from './resolveDenial';
 
-/** These concern the post, not the request. */
+/** The codes that result from the state of the post or membership, which `resolveDenial` handles. */
 const DENIAL_CODES: ErrorCode[] = ['permissionDenied', 'notMember', 'issueClosed'];
 
 function hasChangeToSend(draft: Draft): boolean {
@@ -66,7 +66,7 @@ async function sendPhoto(context: DraftContext, draft: Draft, photo: DraftPhoto)
     }
     await setPhotoStatus(context, draft.id, photo.key, 'refused');
     await context.store.updateDraft(draft.id, ({ intent }) => ({
-      refusal: intent === 'delete' ? null : createRefusal(error),
+      refusal: intent === 'delete' ? null : serializeWriteError(error),
     }));
     return false;
   }

@@ -1,8 +1,9 @@
 import type { Issue } from '@inkfold/core/documents/issue';
-import { AppError } from '@inkfold/core/errors';
+import { AppError, getErrorCode } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { getPartJson, joinIssueParts } from '@inkfold/core/issue/issueParts';
 import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
+import { chunk, sumBy } from 'es-toolkit';
 
 import type { Database } from '@/services/Database';
 import { getIssuePartSpec, getIssueSpec } from '@/services/queries/issueSources';
@@ -30,8 +31,7 @@ export interface IssueObserver {
 }
 
 export function logCacheFailure(error: unknown): void {
-  const isOffline = error instanceof AppError && error.code === 'offline';
-  if (!isOffline) console.warn('Updating the issue cache failed', error);
+  if (getErrorCode(error) !== 'offline') console.warn('Updating the issue cache failed', error);
 }
 
 /** Keeps opened issues and their photos on the phone, and evicts the least recently opened. */
@@ -59,14 +59,14 @@ export class IssueCache {
     const reportError = (error: unknown) => isActive && observer.onError(error);
     const storedCopy = this.readStoredIssue(issueId).then(deliverIssue, logCacheFailure);
 
-    const followIssue = async (issue: Issue | null) => {
+    const handleIssueSnapshot = async (issue: Issue | null) => {
       await storedCopy;
       if (issue?.status !== 'published')
         throw new AppError('notFound', `Issue ${issueId} is not published`);
       if (issue.revision > deliveredRevision) deliverIssue(await this.downloadIssue(issue));
     };
     const unsubscribe = this.database.watchDocument(getIssueSpec(issueId), {
-      onValue: (issue) => void followIssue(issue).catch(reportError),
+      onValue: (issue) => void handleIssueSnapshot(issue).catch(reportError),
       onError: reportError,
     });
     return () => {
@@ -75,11 +75,14 @@ export class IssueCache {
     };
   }
 
-  /** Replaces the stored copy if the server has a newer revision. */
+  /** Replaces the stored copy if the server has a newer revision, or deletes it if that requires an update. */
   async refreshIssue(storedIssue: Issue): Promise<void> {
     const issue = await this.database.getDocument(getIssueSpec(storedIssue.id));
-    if (!issue) await this.evictIssue(storedIssue);
-    else if (issue.revision > storedIssue.revision) await this.downloadIssue(issue);
+    if (!issue) return this.evictIssue(storedIssue);
+    if (issue.revision <= storedIssue.revision) return;
+    await this.downloadIssue(issue).catch((error: unknown) => {
+      if (getErrorCode(error) !== 'updateRequired') throw error;
+    });
   }
 
   /** Downloads the photos of a stored issue that are not on the phone yet. */
@@ -87,8 +90,7 @@ export class IssueCache {
     const record = this.storage.getRecord(issueId);
     if (!record) return;
     const { issue, photoKeys } = record;
-    for (let index = 0; index < photoKeys.length; index += PREFETCH_BATCH_SIZE) {
-      const keys = photoKeys.slice(index, index + PREFETCH_BATCH_SIZE);
+    for (const keys of chunk(photoKeys, PREFETCH_BATCH_SIZE)) {
       await Promise.all(
         keys.map((key) => this.photos.getPhoto(issue.circleId, key, PAGE_RENDITION_SIZE)),
       );
@@ -101,11 +103,11 @@ export class IssueCache {
   }
 
   /**
-   * Deletes the least recently opened issue and its photos, other than `keptIssueId`. Resolves to
+   * Deletes the least recently opened issue and its photos, other than `excludedIssueId`. Resolves to
    * false if there was none. Call it to free space when another write fails.
    */
-  async evictOldestIssue(keptIssueId?: string): Promise<boolean> {
-    const record = this.storage.listRecords().find(({ issue }) => issue.id !== keptIssueId);
+  async evictOldestIssue(excludedIssueId?: string): Promise<boolean> {
+    const record = this.storage.listRecords().find(({ issue }) => issue.id !== excludedIssueId);
     if (record) await this.evictIssue(record.issue);
     return record !== undefined;
   }
@@ -142,10 +144,16 @@ export class IssueCache {
         return getPartJson(part);
       }),
     );
-    const content = joinIssueParts(parts);
-    // A phone without free space can still read online.
-    await this.storeIssue({ issue, content }, parts).catch(logCacheFailure);
-    return { issue, content };
+    try {
+      const content = joinIssueParts(parts);
+      // A phone without free space can still read online.
+      await this.storeIssue({ issue, content }, parts).catch(logCacheFailure);
+      return { issue, content };
+    } catch (error) {
+      // The stored revision can contain items that the unreadable revision has removed.
+      if (getErrorCode(error) === 'updateRequired') await this.evictIssue(issue);
+      throw error;
+    }
   }
 
   private async storeIssue({ issue, content }: LoadedIssue, parts: string[]): Promise<void> {
@@ -154,7 +162,7 @@ export class IssueCache {
     const record: IssueRecord = {
       issue,
       openedAt: previous?.openedAt ?? Date.now(),
-      characterCount: parts.reduce((count, part) => count + part.length, 0),
+      characterCount: sumBy(parts, (part) => part.length),
       photoKeys: listIssuePhotos(content).map((photo) => photo.key),
       hasAllPhotos: previous?.hasAllPhotos ?? false,
     };
@@ -187,14 +195,14 @@ export class IssueCache {
   }
 
   /** Deletes thumbnails that belong to no stored issue first, and then whole issues. */
-  private async enforcePhotoLimit(keptIssueId: string): Promise<void> {
+  private async enforcePhotoLimit(excludedIssueId: string): Promise<void> {
     const isOverLimit = async () => (await this.photos.countBytes()) > this.limits.photoByteCount;
     if (!(await isOverLimit())) return;
     for (const { circleId, key } of await this.photos.listPhotos()) {
       await this.deleteUnusedPhotos(circleId, [key]);
     }
     while (await isOverLimit()) {
-      if (!(await this.evictOldestIssue(keptIssueId))) return;
+      if (!(await this.evictOldestIssue(excludedIssueId))) return;
     }
   }
 }

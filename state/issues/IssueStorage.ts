@@ -1,11 +1,13 @@
 import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
 import { parseJson } from '@inkfold/core/parseJson';
+import { keyBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { listKeys, type KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { getCirclePath, getUserPath } from '../storage/storagePaths';
+import { addDefaults } from '../storage/StoredFormat';
 
 const RECORD_SUFFIX = '/issueRecord.v1';
 
@@ -18,6 +20,15 @@ const issueRecordSchema = z.object({
   hasAllPhotos: z.boolean(),
 });
 export type IssueRecord = z.infer<typeof issueRecordSchema>;
+
+/** The values of the fields that a stored record lacks. */
+const RECORD_DEFAULTS: Omit<IssueRecord, 'issue'> = {
+  openedAt: 0,
+  characterCount: 0,
+  photoKeys: [],
+  hasAllPhotos: false,
+};
+const storedRecordSchema = addDefaults(issueRecordSchema, RECORD_DEFAULTS);
 
 /** Stores each issue as one record and one entry a part, because Android cannot read an entry over 2 MB. */
 export class IssueStorage {
@@ -34,11 +45,9 @@ export class IssueStorage {
     const keys = await listKeys(storage, `${getUserPath(userId)}/`);
     const entries = await storage.multiGet(keys.filter((key) => key.endsWith(RECORD_SUFFIX)));
     const records = entries.flatMap(
-      ([, json]) => issueRecordSchema.safeParse(parseJson(json)).data ?? [],
+      ([, json]) => storedRecordSchema.safeParse(parseJson(json)).data ?? [],
     );
-    issueStorage.records.setState(
-      Object.fromEntries(records.map((record) => [record.issue.id, record])),
-    );
+    issueStorage.records.setState(keyBy(records, (record) => record.issue.id));
     return issueStorage;
   }
 
@@ -48,9 +57,7 @@ export class IssueStorage {
 
   /** Returns the least recently opened first. */
   listRecords(): IssueRecord[] {
-    return Object.values(this.records.getState()).sort(
-      (first, second) => first.openedAt - second.openedAt,
-    );
+    return sortBy(Object.values(this.records.getState()), ['openedAt']);
   }
 
   /** Returns null if a part is missing. */
@@ -83,16 +90,17 @@ export class IssueStorage {
   }
 
   async deleteIssue(issue: Issue): Promise<void> {
-    this.forgetRecords((record) => record.issue.id === issue.id);
+    this.evictRecords((record) => record.issue.id === issue.id);
     await this.deleteEntries(issue);
   }
 
-  /** Drops records from memory only. */
-  forgetRecords(isMatch: (record: IssueRecord) => boolean): void {
-    const entries = Object.entries(this.records.getState()).filter(
-      ([, record]) => !isMatch(record),
+  /** Removes the matching records from memory only. */
+  evictRecords(isMatch: (record: IssueRecord) => boolean): void {
+    const records = this.listRecords().filter((record) => !isMatch(record));
+    this.records.setState(
+      keyBy(records, (record) => record.issue.id),
+      true,
     );
-    this.records.setState(Object.fromEntries(entries), true);
   }
 
   private async writeRecord(record: IssueRecord): Promise<void> {

@@ -10,7 +10,7 @@ import type { Services } from '@/services/Services';
 
 import { getUserPath } from '../storage/storagePaths';
 
-/** A poor connection must not hold up the sign-out. */
+/** Limits how long a slow connection delays the sign-out. */
 const UNREGISTER_TIMEOUT_MS = 4000;
 
 type RegistrationServices = Pick<Services, 'backend' | 'storage'>;

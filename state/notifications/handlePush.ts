@@ -26,7 +26,7 @@ export async function handlePush(services: Services, { kind, circleId }: PushDat
   const userId = await getUserId(auth);
   const language =
     (await loadDeviceStore(storage)).getState().language ?? getDeviceLocale().language;
-  // An offline sign-out on Android leaves the token valid until this first chance to revoke it.
+  // An offline sign-out on Android leaves the token valid until the next push revokes it here.
   if (userId === null) return resetDevice(services, language);
   if (kind !== 'issuePublished') return;
 

@@ -1,6 +1,5 @@
 import type { RequestInput } from '@inkfold/core/contracts/Contract';
 import { getErrorCode } from '@inkfold/core/errors';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { SERVER_TIME } from '@/services/Database';
@@ -8,10 +7,10 @@ import type { Services, Unsubscribe } from '@/services/Services';
 
 import { getUserPath } from '../storage/storagePaths';
 import { readStoredState, writeStoredState } from '../storage/storedState';
-import { createRefusal } from '../sync/Refusal';
 import { isTransientError, SyncLoop } from '../sync/SyncLoop';
+import { serializeWriteError } from '../sync/WriteError';
 import {
-  outboxEntrySchema,
+  OUTBOX_FORMAT,
   type FieldValue,
   type OUTBOX_CONTRACTS,
   type OutboxEntry,
@@ -49,10 +48,10 @@ export class Outbox {
   }
 
   static async load(services: OutboxServices, userId: string): Promise<Outbox> {
-    // Not under a circle's path: unsent text outlasts the membership.
+    // Not under a circle's path: unsent text must persist after the membership ends.
     const key = `${getUserPath(userId)}/outbox`;
     const outbox = new Outbox(services, key);
-    const entries = await readStoredState(services.storage, key, z.array(outboxEntrySchema));
+    const entries = await readStoredState(services.storage, key, OUTBOX_FORMAT);
     outbox.store.setState({ entries: entries ?? [] });
     return outbox;
   }
@@ -134,7 +133,7 @@ export class Outbox {
       if (this.isClosed) return;
       const entries = getNext(this.store.getState().entries);
       const unsentEntries = entries.filter(({ status }) => status !== 'sent');
-      await writeStoredState(this.services.storage, this.storageKey, unsentEntries);
+      await writeStoredState(this.services.storage, this.storageKey, OUTBOX_FORMAT, unsentEntries);
       this.store.setState({ entries });
     });
     this.lastSave = Promise.allSettled([save]);
@@ -167,7 +166,7 @@ export class Outbox {
       if (isTransientError(error) && this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT) {
         throw error;
       }
-      return { ...entry, status: 'refused', refusal: createRefusal(error) };
+      return { ...entry, status: 'refused', refusal: serializeWriteError(error) };
     }
   }
 

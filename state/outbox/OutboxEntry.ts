@@ -1,7 +1,9 @@
 import { removeItemContract, reportItemContract } from '@inkfold/core/contracts/removal';
+import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { refusalSchema } from '../sync/Refusal';
+import { addDefaults, type StoredFormat } from '../storage/StoredFormat';
+import { writeErrorSchema } from '../sync/WriteError';
 
 /** The idempotent callables that the outbox can send. */
 export const OUTBOX_CONTRACTS = {
@@ -26,17 +28,31 @@ const operationSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export const outboxEntrySchema = z.object({
+const outboxEntrySchema = z.object({
   /** A document path, or `<callable>/<targetType>/<targetId>`. The outbox holds one entry a path. */
   path: z.string(),
   circleId: z.string(),
   kind: z.enum(['heart', 'letter', 'answer', 'vote', 'question', 'event', 'report', 'removal']),
-  /** What the user typed, shown with a refusal. */
+  /** The user's input, which is displayed if the write is rejected. */
   text: z.string(),
   operation: operationSchema,
   createdAt: z.number(),
-  /** A `sent` entry stays in memory for a moment, until the listeners have delivered its result. */
+  /** A `sent` entry stays in memory for `SENT_RETENTION_MS`, until the listeners have delivered its result. */
   status: z.enum(['waiting', 'sent', 'refused']),
-  refusal: refusalSchema.nullable(),
+  refusal: writeErrorSchema.nullable(),
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+/** The values of the fields that a stored entry lacks. */
+const ENTRY_DEFAULTS: Omit<OutboxEntry, 'path' | 'circleId' | 'kind' | 'operation'> = {
+  text: '',
+  createdAt: 0,
+  status: 'waiting',
+  refusal: null,
+};
+
+export const OUTBOX_FORMAT: StoredFormat<OutboxEntry[]> = {
+  schema: z.array(addDefaults(outboxEntrySchema, ENTRY_DEFAULTS)),
+  // The latest entry of each `path` replaces the earlier ones.
+  mergeEntries: (states) => uniqBy(states.flat().reverse(), ({ path }) => path).reverse(),
+};

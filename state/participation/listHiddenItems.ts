@@ -1,5 +1,6 @@
 import type { Report } from '@inkfold/core/documents/report';
 import { redactionTargetSchema, type RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { OutboxEntry } from '../outbox/OutboxEntry';
 
@@ -15,7 +16,5 @@ export function listHiddenItems(reports: Report[], entries: OutboxEntry[]): Reda
   const items = [...reports, ...requests].map(({ targetType, targetId }) =>
     redactionTargetSchema.parse({ type: targetType, id: targetId }),
   );
-  return [...new Map(items.map((item) => [getItemKey(item), item]))]
-    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
-    .map(([, item]) => item);
+  return sortBy(uniqBy(items, getItemKey), [getItemKey]);
 }

@@ -1,3 +1,5 @@
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -5,44 +7,98 @@ import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { loadPersistedStore } from '../storage/loadPersistedStore';
 import { getUserPath } from '../storage/storagePaths';
+import type { StoredFormat } from '../storage/StoredFormat';
 
-/** What the user has entered into a field and not yet sent, by `<circleId>/<form>/<id>`. */
-export type UnsentTextStore = StoreApi<Record<string, string>>;
+/** The key segments that follow `<circleId>/<form>`, by form. A key without `field` names the whole form. */
+interface FormSegments {
+  letter: [postId: string];
+  weeklyAnswer: [questionId: string];
+  reply: [questionId: string];
+  question: [questionId: string];
+  report: [itemType: RedactionTarget['type'], itemId: string];
+  event: [eventId: string, field?: 'title' | 'kind' | 'date'];
+  setup: [topic: 'question'] | [topic: 'poll', field?: 'question' | 'options'];
+}
 
 /** The forms whose text is a letter, an answer or a question. */
-const MESSAGE_FORMS = ['letter', 'weeklyAnswer', 'reply', 'question'];
+const MESSAGE_FORMS = ['letter', 'weeklyAnswer', 'reply', 'question'] as const;
+
+const keySchema = z.string().brand<'UnsentTextKey'>();
+export type UnsentTextKey = z.infer<typeof keySchema>;
+
+type UnsentTexts = Record<UnsentTextKey, string>;
+/** The input of each form field that the user has not sent yet. */
+export type UnsentTextStore = StoreApi<UnsentTexts>;
+
+const FORMAT: StoredFormat<UnsentTexts> = {
+  schema: z.record(keySchema, z.string()),
+  mergeEntries: (states) => Object.assign({}, ...states),
+};
 
 export function loadUnsentTextStore(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<UnsentTextStore> {
-  const schema = z.record(z.string(), z.string());
-  return loadPersistedStore(storage, `${getUserPath(userId)}/unsentTexts`, schema, {});
+  return loadPersistedStore(storage, `${getUserPath(userId)}/unsentTexts`, FORMAT, {});
+}
+
+export function getUnsentTextKey<Form extends keyof FormSegments>(
+  circleId: string,
+  form: Form,
+  ...segments: FormSegments[Form]
+): UnsentTextKey {
+  return keySchema.parse([circleId, form, ...segments].join('/'));
+}
+
+function listEntries(texts: UnsentTexts) {
+  return Object.entries(texts).map(([key, text]) => {
+    const [circleId = '', form = '', id = ''] = key.split('/');
+    return { key: keySchema.parse(key), circleId, form, id, isBlank: text.trim() === '' };
+  });
 }
 
 /** Deletes the text under `key` and those under `key/`. */
-export function clearUnsentTexts(store: UnsentTextStore, key: string): void {
-  const entries = Object.entries(store.getState()).filter(
-    ([candidate]) => !`${candidate}/`.startsWith(`${key}/`),
-  );
-  store.setState(Object.fromEntries(entries), true);
+export function clearUnsentTexts(store: UnsentTextStore, key: UnsentTextKey): void {
+  const keys = listEntries(store.getState())
+    .map((entry) => entry.key)
+    .filter((candidate) => `${candidate}/`.startsWith(`${key}/`));
+  store.setState((texts) => omit(texts, keys), true);
 }
 
 /** Returns the keys of all texts in circles that are not in `currentCircleIds`. */
 export function listFormerCircleKeys(
-  texts: Record<string, string>,
+  texts: UnsentTexts,
   currentCircleIds: string[],
-): string[] {
-  return Object.keys(texts).filter(
-    (key) => !currentCircleIds.some((circleId) => key.startsWith(`${circleId}/`)),
-  );
+): UnsentTextKey[] {
+  return listEntries(texts)
+    .filter(({ circleId }) => !currentCircleIds.includes(circleId))
+    .map(({ key }) => key);
+}
+
+/** Returns the keys of the circle's non-blank texts in `form` whose id is not in `openIds`. */
+export function listOrphanedKeys(
+  texts: UnsentTexts,
+  circleId: string,
+  form: keyof FormSegments,
+  openIds: (string | null)[],
+): UnsentTextKey[] {
+  return listEntries(texts)
+    .filter((entry) => entry.circleId === circleId && entry.form === form)
+    .filter(({ id, isBlank }) => !isBlank && !openIds.includes(id))
+    .map(({ key }) => key);
+}
+
+/** Counts the forms that have a non-blank field. */
+export function countUnsentForms(store: UnsentTextStore): number {
+  const entries = listEntries(store.getState()).filter(({ isBlank }) => !isBlank);
+  return new Set(entries.map(({ circleId, form, id }) => `${circleId}/${form}/${id}`)).size;
 }
 
 /** Of former circles, keeps only the letters, answers and questions, which the Newsroom lists. */
 export function pruneUnsentTexts(store: UnsentTextStore, currentCircleIds: string[]): void {
-  const texts = store.getState();
-  for (const key of listFormerCircleKeys(texts, currentCircleIds)) {
-    const [, form = ''] = key.split('/');
-    if (!MESSAGE_FORMS.includes(form) || !texts[key]?.trim()) clearUnsentTexts(store, key);
+  for (const { key, circleId, form, isBlank } of listEntries(store.getState())) {
+    if (currentCircleIds.includes(circleId)) continue;
+    const isMessage = MESSAGE_FORMS.some((messageForm) => messageForm === form);
+    if (!isMessage || isBlank) clearUnsentTexts(store, key);
   }
 }

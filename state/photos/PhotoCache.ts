@@ -5,6 +5,7 @@ import {
   type MediaUrl,
   type RenditionSize,
 } from '@inkfold/core/contracts/media';
+import { delay, sumBy } from 'es-toolkit';
 
 import type { Services } from '@/services/Services';
 
@@ -79,7 +80,7 @@ export class PhotoCache {
   }
 
   async countBytes(): Promise<number> {
-    return (await this.listPhotos()).reduce((count, photo) => count + photo.byteCount, 0);
+    return sumBy(await this.listPhotos(), (photo) => photo.byteCount);
   }
 
   async deletePhoto(circleId: string, key: string): Promise<void> {
@@ -126,7 +127,7 @@ export class PhotoCache {
   }
 
   private async sendBatch(keys: string[], size: RenditionSize): Promise<MediaUrl[]> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await delay(0);
     if (this.openBatches.get(size)?.keys === keys) this.openBatches.delete(size);
     return (await this.services.backend.call(getMediaUrlsContract, { keys, size })).photos;
   }

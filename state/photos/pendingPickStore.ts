@@ -23,7 +23,6 @@ export function loadPendingPickStore(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<PendingPickStore> {
-  return loadPersistedStore(storage, `${getUserPath(userId)}/pendingPick`, stateSchema, {
-    pick: null,
-  });
+  const key = `${getUserPath(userId)}/pendingPick`;
+  return loadPersistedStore(storage, key, { schema: stateSchema }, { pick: null });
 }

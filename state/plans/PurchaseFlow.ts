@@ -34,7 +34,7 @@ function canRetry(error: unknown): boolean {
   return isTransientError(error) || getErrorCode(error) === 'storeUnavailable';
 }
 
-/** Takes store transactions to the server, and finishes each only after the server has recorded it. */
+/** Sends store transactions to the server, and finishes each only after the server has recorded it. */
 export class PurchaseFlow {
   private readonly targets: PurchaseTargets;
   private readonly recoveryLoop: SyncLoop;
@@ -116,7 +116,7 @@ export class PurchaseFlow {
     });
   }
 
-  /** Skips a transaction that the server refuses, such as that of another account on this phone. */
+  /** Skips a transaction that the server rejects, such as that of another account on this phone. */
   private async recordTransactions(transactions: StoreTransaction[]): Promise<Verification[]> {
     const verifications: Verification[] = [];
     for (const transaction of transactions) {

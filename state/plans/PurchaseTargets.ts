@@ -4,9 +4,13 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { getUserPath } from '../storage/storagePaths';
+import type { StoredFormat } from '../storage/StoredFormat';
 import { readStoredState, writeStoredState } from '../storage/storedState';
 
-const circleIdsSchema = z.partialRecord(productSchema, z.string().nullable());
+const FORMAT: StoredFormat<Partial<Record<Product, string | null>>> = {
+  schema: z.partialRecord(productSchema, z.string().nullable()),
+  mergeEntries: (states) => Object.assign({}, ...states),
+};
 
 /** Stores the circle for which each product is being bought, because a receipt does not name it. */
 export class PurchaseTargets {
@@ -20,12 +24,12 @@ export class PurchaseTargets {
   }
 
   async getCircleId(product: Product): Promise<string | null> {
-    const circleIds = await readStoredState(this.storage, this.key, circleIdsSchema);
+    const circleIds = await readStoredState(this.storage, this.key, FORMAT);
     return circleIds?.[product] ?? null;
   }
 
   async setCircleId(product: Product, circleId: string | null): Promise<void> {
-    const circleIds = await readStoredState(this.storage, this.key, circleIdsSchema);
-    await writeStoredState(this.storage, this.key, { ...circleIds, [product]: circleId });
+    const circleIds = await readStoredState(this.storage, this.key, FORMAT);
+    await writeStoredState(this.storage, this.key, FORMAT, { ...circleIds, [product]: circleId });
   }
 }

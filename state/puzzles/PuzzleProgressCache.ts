@@ -33,13 +33,18 @@ export class PuzzleProgressCache {
     const key = `${getCirclePath(this.userId, circleId)}/puzzles/${issueId}`;
     const store =
       this.stores.get(key) ??
-      (await loadPersistedStore(this.storage, key, puzzleProgressSchema, EMPTY_PROGRESS));
+      (await loadPersistedStore(
+        this.storage,
+        key,
+        { schema: puzzleProgressSchema },
+        EMPTY_PROGRESS,
+      ));
     this.stores.set(key, store);
     return store;
   }
 
-  /** Drops a circle's stores from memory; `clearStoredData` deletes the stored progress. */
-  forgetCircle(circleId: string): void {
+  /** Removes a circle's stores from memory; `clearStoredData` deletes the stored progress. */
+  evictCircle(circleId: string): void {
     const prefix = `${getCirclePath(this.userId, circleId)}/`;
     for (const key of this.stores.keys()) {
       if (key.startsWith(prefix)) this.stores.delete(key);

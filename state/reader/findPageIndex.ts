@@ -3,7 +3,7 @@ import { findPageByAnchor, findPageByPosition } from '@inkfold/core/typesetting/
 import type { ReadingPosition } from './readingPositionStore';
 import type { PageLayout } from './startLayout';
 
-/** Where the reader wants to be. It stays the same when the text size or the style changes. */
+/** The position to display, independent of text size and style. */
 export interface PageTarget extends ReadingPosition {
   /** Takes precedence over `text`. */
   anchorId?: string;

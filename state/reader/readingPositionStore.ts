@@ -33,9 +33,8 @@ export function loadReadingPositionStore(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<ReadingPositionStore> {
-  return loadPersistedStore(storage, `${getUserPath(userId)}/readingPositions`, stateSchema, {
-    entries: [],
-  });
+  const key = `${getUserPath(userId)}/readingPositions`;
+  return loadPersistedStore(storage, key, { schema: stateSchema }, { entries: [] });
 }
 
 export function getReadingPosition(
@@ -59,8 +58,8 @@ export function pruneReadingPositions(
   currentCircleIds: string[],
 ): void {
   const { entries } = store.getState();
-  const keptEntries = entries.filter(
+  const retainedEntries = entries.filter(
     ({ circleId }) => circleId === null || currentCircleIds.includes(circleId),
   );
-  if (keptEntries.length < entries.length) store.setState({ entries: keptEntries });
+  if (retainedEntries.length < entries.length) store.setState({ entries: retainedEntries });
 }

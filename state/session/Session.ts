@@ -94,7 +94,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
   };
 }
 
-/** Deletes what the phone holds of each circle that is not in `currentCircleIds`, except the user's own unsent writing. */
+/** Deletes the local data of each circle that is not in `currentCircleIds`, except the user's own unsent writing. */
 export async function clearFormerCircles(
   services: Services,
   session: Session,
@@ -104,19 +104,19 @@ export async function clearFormerCircles(
   pruneUnsentTexts(session.unsentTexts, currentCircleIds);
   for (const circleId of await listStoredIds(services, getCirclePath(session.userId, ''))) {
     if (currentCircleIds.includes(circleId)) continue;
-    session.issues.storage.forgetRecords(({ issue }) => issue.circleId === circleId);
-    session.puzzles.forgetCircle(circleId);
-    session.snapshots.forgetCircle(circleId);
+    session.issues.storage.evictRecords(({ issue }) => issue.circleId === circleId);
+    session.puzzles.evictCircle(circleId);
+    session.snapshots.evictCircle(circleId);
     await clearStoredData(services, getCirclePath(session.userId, circleId));
   }
 }
 
-/** Signs out and deletes everything that the phone holds of the user. `useSignedOutReset` then clears the widget. */
+/** Signs out and deletes all of the user's local data. `useSignedOutReset` then clears the widget. */
 export async function endSession(services: Services, session: Session): Promise<void> {
   await unregisterDevice(services, session.userId);
   await services.auth.signOut();
   session.drafts.store.close();
   session.outbox.close();
-  session.issues.storage.forgetRecords(() => true);
+  session.issues.storage.evictRecords(() => true);
   await clearStoredData(services, getUserPath(session.userId));
 }

@@ -2,15 +2,8 @@ import { getOwnMembershipsSource } from '@/services/queries/circleSources';
 import type { Services } from '@/services/Services';
 
 import { CartoonDraft } from '../cartoon/CartoonDraft';
+import { countUnsentForms } from '../participation/unsentTextStore';
 import type { Session } from './Session';
-
-/** The fields of one form share the first three segments of their keys. */
-function countUnsentForms({ unsentTexts }: Session): number {
-  const formKeys = Object.entries(unsentTexts.getState())
-    .filter(([, text]) => text.trim() !== '')
-    .map(([key]) => key.split('/', 3).join('/'));
-  return new Set(formKeys).size;
-}
 
 async function countCartoons(services: Services, { userId, snapshots }: Session): Promise<number> {
   const memberships = snapshots.getValue(getOwnMembershipsSource(userId)) ?? [];
@@ -25,6 +18,9 @@ export async function countUnsentWork(services: Services, session: Session): Pro
   const entries = session.outbox.store.getState().entries.filter(({ status }) => status !== 'sent');
   const cartoonCount = await countCartoons(services, session);
   return (
-    session.drafts.countUnsentDrafts() + entries.length + countUnsentForms(session) + cartoonCount
+    session.drafts.countUnsentDrafts() +
+    entries.length +
+    countUnsentForms(session.unsentTexts) +
+    cartoonCount
   );
 }

@@ -24,19 +24,21 @@ const deviceStateSchema = z.object({
   speechRate: z.number().positive(),
 });
 
-/** State that belongs to the phone and outlasts a sign-out. */
+/** State that belongs to the device and persists across a sign-out. */
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 export type DeviceStore = StoreApi<DeviceState>;
 
+const INITIAL_STATE: DeviceState = {
+  appearance: 'system',
+  language: null,
+  lastUserId: null,
+  pendingInviteCode: null,
+  pendingSignIn: null,
+  textScale: 1,
+  isLargePrint: false,
+  speechRate: 1,
+};
+
 export function loadDeviceStore(storage: KeyValueStorage): Promise<DeviceStore> {
-  return loadPersistedStore(storage, 'device', deviceStateSchema, {
-    appearance: 'system',
-    language: null,
-    lastUserId: null,
-    pendingInviteCode: null,
-    pendingSignIn: null,
-    textScale: 1,
-    isLargePrint: false,
-    speechRate: 1,
-  });
+  return loadPersistedStore(storage, 'device', { schema: deviceStateSchema }, INITIAL_STATE);
 }

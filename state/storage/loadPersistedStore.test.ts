@@ -5,7 +5,12 @@ import { MemoryStorage } from '@/test/fakes/MemoryStorage';
 import { loadPersistedStore } from './loadPersistedStore';
 
 function loadStore(storage) {
-  return loadPersistedStore(storage, 'note', z.object({ text: z.string() }), { text: '' });
+  return loadPersistedStore(
+    storage,
+    'note',
+    { schema: z.object({ text: z.string() }) },
+    { text: '' },
+  );
 }
 
 it('restores the state that an earlier store saved', async () => {

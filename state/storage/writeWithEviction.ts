@@ -1,4 +1,4 @@
-/** Deletes something that can be downloaded again. Resolves to false if nothing is left. */
+/** Deletes one cache entry. Resolves to false if the cache is empty. */
 export type EvictCacheEntry = () => Promise<boolean>;
 
 /** Repeats a failed `write` for as long as `evictCacheEntry` frees space. */

@@ -1,5 +1,6 @@
 import type { AppError } from '@inkfold/core/errors';
 import { parseJson } from '@inkfold/core/parseJson';
+import { omitBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { listKeys } from '@/services/KeyValueStorage';
@@ -29,7 +30,7 @@ export function parseSnapshotJson<Value>(
 
 /** The latest known value of each `LiveSource`, in memory and in storage. */
 export class SnapshotCache {
-  readonly store = createStore<Record<string, Snapshot>>(() => ({}));
+  readonly store = createStore<Partial<Record<string, Snapshot>>>(() => ({}));
 
   private constructor(
     private readonly services: CacheServices,
@@ -72,13 +73,10 @@ export class SnapshotCache {
     });
   }
 
-  /** Drops a circle's values from memory; `clearStoredData` deletes the stored ones. */
-  forgetCircle(circleId: string): void {
+  /** Removes a circle's values from memory; `clearStoredData` deletes the stored ones. */
+  evictCircle(circleId: string): void {
     const prefix = `${getCirclePath(this.userId, circleId)}/`;
-    const entries = Object.entries(this.store.getState()).filter(
-      ([key]) => !key.startsWith(prefix),
-    );
-    this.store.setState(Object.fromEntries(entries), true);
+    this.store.setState((snapshots) => omitBy(snapshots, (_, key) => key.startsWith(prefix)), true);
   }
 
   private setError(key: string, error: AppError | undefined): void {

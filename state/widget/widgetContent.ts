@@ -4,6 +4,7 @@ import { getIssueLink } from '@inkfold/core/issueLinks';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Language, Photo } from '@inkfold/core/primitives';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+import { maxBy } from 'es-toolkit';
 
 import { createFormatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';
@@ -22,8 +23,7 @@ interface WidgetSources extends Pick<Services, 'files' | 'getDeviceLocale'> {
 
 /** Returns the circle with the most recent issue, or else the first. */
 export function selectWidgetCircle(circles: Circle[]): Circle | undefined {
-  const getTime = (circle: Circle) => circle.latestIssue?.publishAt ?? 0;
-  return [...circles].sort((first, second) => getTime(second) - getTime(first))[0];
+  return maxBy(circles, (circle) => circle.latestIssue?.publishAt ?? 0);
 }
 
 export function getMessageContent(
