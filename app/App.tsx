@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FONT_ASSETS } from '@/constants/fonts';
 import { DeviceStoreContext } from '@/context/DeviceStoreContext';
-import { ServicesContext } from '@/context/ServicesContext';
+import { ServicesProvider } from '@/context/ServicesContext';
 import { useAsyncData } from '@/hooks/data/useAsyncData';
 import '@/locales/i18n';
 import type { Services } from '@/services/Services';
@@ -18,7 +18,7 @@ import { SessionGate } from './SessionGate';
 
 function AppContent({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const deviceStore = useAsyncData('device', () => loadDeviceStore(services.storage));
+  const deviceStore = useAsyncData(['deviceStore'], () => loadDeviceStore(services.storage));
   if (fontError ?? deviceStore.error) throw fontError ?? deviceStore.error;
   if (!areFontsLoaded || !deviceStore.data) return null;
   return (
@@ -35,11 +35,11 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ServicesContext value={services}>
+          <ServicesProvider services={services}>
             <ErrorBoundary>
               <AppContent services={services} />
             </ErrorBoundary>
-          </ServicesContext>
+          </ServicesProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -14,7 +14,7 @@ import { SignedInApp } from './SignedInApp';
 /** Remount it for each sign-in: `useAsyncData` would first return the previous, closed session. */
 function SessionLoader({ userId }: { userId: string }) {
   const services = useServices();
-  const session = useAsyncData(userId, () => loadSession(services, userId));
+  const session = useAsyncData(['session', userId], () => loadSession(services, userId));
   if (session.error) throw session.error;
   if (!session.data) return null;
   return (

@@ -21,7 +21,9 @@ export function CartoonScreen({
   const services = useServices();
   const { userId } = useSession();
   const ownCircle = useCircle(circleId);
-  const draft = useAsyncData(circleId, () => CartoonDraft.load(services, userId, circleId));
+  const draft = useAsyncData(['cartoonDraft', circleId], () =>
+    CartoonDraft.load(services, userId, circleId),
+  );
 
   if (!ownCircle.data || !draft.data) {
     return (

@@ -6,7 +6,11 @@ import { mockListLayout } from '@/test/support/mockListLayout';
 import { pressControl, typeText } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 
-import { circleSettingsScreens } from './circleSettingsScreens';
+import { CircleSettingsScreen } from './CircleSettingsScreen';
+import { MembersScreen } from './MembersScreen';
+import { RemovedMembersScreen } from './RemovedMembersScreen';
+import { ReportsScreen } from './ReportsScreen';
+import { TeamsScreen } from './TeamsScreen';
 
 beforeEach(() => mockListLayout({ width: 390, height: 62 }));
 
@@ -22,8 +26,8 @@ function createServices(circleFields = {}) {
   return services;
 }
 
-async function openScreen(routeName, services = createServices()) {
-  await renderScreen(services, circleSettingsScreens[routeName], { circleId: 'home' });
+async function openScreen(Screen, services = createServices()) {
+  await renderScreen(services, Screen, { circleId: 'home' });
   return services.backend.handlers;
 }
 
@@ -40,7 +44,7 @@ it.each([
     expected: ['Special edition', 'Reports', 'Delete this paper'],
   },
 ])('with $fields, the editorial rows are $expected', async ({ fields, expected }) => {
-  await openScreen('CircleSettings', createServices(fields));
+  await openScreen(CircleSettingsScreen, createServices(fields));
 
   const rows = ['Special edition', 'Publication time', 'Reports', 'Delete this paper'];
   expect(rows.filter(hasRow)).toEqual(expected);
@@ -48,7 +52,7 @@ it.each([
 
 it('keeps the typed name and asks for a connection when offline', async () => {
   const services = createServices();
-  await openScreen('CircleSettings', services);
+  await openScreen(CircleSettingsScreen, services);
   await act(async () => services.connectivity.setOnline(false));
 
   await pressControl(/^Name of the paper/);
@@ -60,7 +64,7 @@ it('keeps the typed name and asks for a connection when offline', async () => {
 });
 
 it('adds a country that was searched by its German name', async () => {
-  const { updateCircle } = await openScreen('CircleSettings');
+  const { updateCircle } = await openScreen(CircleSettingsScreen);
 
   await pressControl(/^Public holidays/);
   await typeText('Search', 'österreich');
@@ -74,7 +78,7 @@ it('rounds the location before it leaves the phone', async () => {
   const services = createServices();
   const location = { lat: 53.5611, lon: 9.9937 };
   services.location.getCoarseLocation.mockResolvedValue({ status: 'found', location });
-  const { updateCircle } = await openScreen('CircleSettings', services);
+  const { updateCircle } = await openScreen(CircleSettingsScreen, services);
 
   await pressControl(/^Sunrise and sunset/);
   await pressControl('Use my location');
@@ -83,7 +87,7 @@ it('rounds the location before it leaves the phone', async () => {
 });
 
 it('shows a note when the location permission is denied', async () => {
-  await openScreen('CircleSettings');
+  await openScreen(CircleSettingsScreen);
 
   await pressControl(/^Sunrise and sunset/);
   await pressControl('Use my location');
@@ -92,7 +96,7 @@ it('shows a note when the location permission is denied', async () => {
 });
 
 it('passes the chosen successor when the editor leaves', async () => {
-  const { leaveCircle } = await openScreen('CircleSettings');
+  const { leaveCircle } = await openScreen(CircleSettingsScreen);
 
   await pressControl('Leave this paper');
   await pressControl('Ben, Member');
@@ -104,7 +108,7 @@ it('passes the chosen successor when the editor leaves', async () => {
 it('warns the last member that leaving deletes the paper', async () => {
   const services = createServices();
   services.database.putDocument('memberships/home_ben', null);
-  await openScreen('CircleSettings', services);
+  await openScreen(CircleSettingsScreen, services);
 
   await pressControl('Leave this paper');
 
@@ -112,7 +116,7 @@ it('warns the last member that leaving deletes the paper', async () => {
 });
 
 it('retries a failed team creation with the same teamId', async () => {
-  const { createTeam } = await openScreen('Teams', createServices({ kind: 'club' }));
+  const { createTeam } = await openScreen(TeamsScreen, createServices({ kind: 'club' }));
   createTeam.mockRejectedValueOnce(new Error('Connection lost'));
 
   await pressControl('Add a team');
@@ -130,7 +134,7 @@ it('allows a removed member back after a confirmation', async () => {
   handlers.listRemovedMembers = () => ({
     members: [{ userId: 'cleo', displayName: 'Cleo', removedAt: 0 }],
   });
-  await openScreen('RemovedMembers', services);
+  await openScreen(RemovedMembersScreen, services);
 
   await pressControl(/^Cleo/);
   await pressControl('Allow back');
@@ -152,13 +156,13 @@ describe('with 500 members', () => {
     const services = createLargeClub();
     const runQuery = jest.spyOn(services.database, 'runQuery');
 
-    await openScreen('Members', services);
+    await openScreen(MembersScreen, services);
 
     expect(Math.max(...runQuery.mock.results.map(({ value }) => value.length))).toBe(30);
   });
 
   it('finds a member beyond the first page, ignoring accents', async () => {
-    await openScreen('Members', createLargeClub());
+    await openScreen(MembersScreen, createLargeClub());
 
     await typeText('Search', 'zoe');
 
@@ -178,7 +182,7 @@ describe('with two open reports on one answer', () => {
   }
 
   it('counts one pending decision', async () => {
-    await openScreen('CircleSettings', createReportedServices());
+    await openScreen(CircleSettingsScreen, createReportedServices());
 
     expect(screen.getByText('1 waiting for a decision')).toBeOnTheScreen();
   });
@@ -187,7 +191,7 @@ describe('with two open reports on one answer', () => {
     ['Keep', 'Keep in the paper', 'kept'],
     ['Remove', 'Remove for everyone', 'removed'],
   ])('%s resolves the report after a confirmation', async (action, confirmation, status) => {
-    const { resolveReport } = await openScreen('Reports', createReportedServices());
+    const { resolveReport } = await openScreen(ReportsScreen, createReportedServices());
 
     await pressControl('Answer, Rude');
     await pressControl(action);

@@ -30,7 +30,9 @@ export function PuzzlesScreen({
     () => issue.data && redactIssueContent(issue.data, hiddenItems),
     [issue.data, hiddenItems],
   );
-  const stored = useAsyncData(issueId, () => puzzles.loadStore(circleId, issueId));
+  const stored = useAsyncData(['puzzleProgress', issueId], () =>
+    puzzles.loadStore(circleId, issueId),
+  );
   const progress = stored.data;
   const header = <AppBar title={t('puzzles.title')} color="onPage" />;
 

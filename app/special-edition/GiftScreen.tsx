@@ -24,7 +24,6 @@ import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useCallable } from '@/hooks/data/useCallable';
-import { useRetryOnReconnect } from '@/hooks/data/useRetryOnReconnect';
 import { usePdfDelivery, type Delivery } from '@/hooks/issues/usePdfDelivery';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
@@ -36,7 +35,6 @@ function Gift({ circle }: { circle: Circle }) {
   const { deliverPdf } = usePdfDelivery();
   const { id: circleId, name, honoree, openIssue } = circle;
   const invite = useCallable(getGiftInviteContract, { circleId });
-  useRetryOnReconnect(invite);
 
   async function deliverCard(delivery: Delivery) {
     const { paperSize } = getDeviceLocale();

@@ -33,7 +33,7 @@ export function PanelEditor({ draft, panel, index }: PanelEditorProps) {
   const { t } = useTranslation();
   const [isCropOpen, setIsCropOpen] = useState(false);
   const image = usePanelImage(draft, panel);
-  const photoUri = useAsyncData(panel.id, () => draft.getPhotoUri(panel.id));
+  const photoUri = useAsyncData(['panelPhoto', panel.id], () => draft.getPhotoUri(panel.id));
   const updatePanel = (settings: Partial<PanelSettings>) => draft.updatePanel(panel.id, settings);
   const isSpeechTooLong = panel.speech.length > MAX_SPEECH_LENGTH;
 

@@ -23,7 +23,7 @@ export function SampleDrawing({ circleId, photoKey, width, style }: SampleDrawin
   const { cartoonRenderer } = useServices();
   const { photos } = useSession();
   const size = width * PIXELS_PER_POINT;
-  const { data, error } = useAsyncData(photoKey ?? null, async () => {
+  const { data, error } = useAsyncData(photoKey ? ['sampleDrawing', photoKey] : null, async () => {
     const photo = photoKey
       ? await photos.getPhoto(circleId, photoKey, getRenditionSize(size))
       : null;

@@ -34,7 +34,7 @@ function DraftingButton({ draftId, language }: BodyToolbarProps) {
   const headline = useDraftValue(draftId, ({ fields }) => fields.headline);
   const body = useDraftValue(draftId, ({ fields }) => fields.body);
   const photoIds = useDraftValue(draftId, ({ photos }) => photos).map(({ id }) => id);
-  const photoUris = useAsyncData(photoIds.join(), () =>
+  const photoUris = useAsyncData(['draftPhotoUris', photoIds], () =>
     Promise.all(photoIds.map((photoId) => drafts.loadPhoto(draftId, photoId))),
   );
   return (

@@ -31,7 +31,9 @@ export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draf
     return photo;
   }
 
-  const photos = useAsyncData(photoIds.join(), () => Promise.all(photoIds.map(measurePhoto)));
+  const photos = useAsyncData(['draftPhotoSizes', photoIds], () =>
+    Promise.all(photoIds.map(measurePhoto)),
+  );
   const story = useMemo(
     () =>
       composeStory(fields, {

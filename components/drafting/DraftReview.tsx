@@ -17,23 +17,23 @@ import { useTextField } from '@/hooks/ui/useTextField';
 
 interface DraftReviewProps {
   notes: ArticleText;
-  draft: ArticleText;
+  aiDraft: ArticleText;
   onEdit(text: ArticleText): void;
   onAccept(text: ArticleText): void;
   onDiscard(): void;
 }
 
 /** The notes and the draft: in two columns where the width allows, else one above the other. */
-export function DraftReview({ notes, draft, onEdit, onAccept, onDiscard }: DraftReviewProps) {
+export function DraftReview({ notes, aiDraft, onEdit, onAccept, onDiscard }: DraftReviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
   const [isEditing, setIsEditing] = useState(false);
-  const headline = useTextField(postContentSchema.shape.headline, draft.headline);
-  const body = useTextField(postContentSchema.shape.body.trim().min(1), draft.body);
+  const headline = useTextField(postContentSchema.shape.headline, aiDraft.headline);
+  const body = useTextField(postContentSchema.shape.body.trim().min(1), aiDraft.body);
 
   function editText(change: Partial<ArticleText>) {
-    const text = { ...draft, ...change };
+    const text = { ...aiDraft, ...change };
     headline.setText(text.headline);
     body.setText(text.body);
     onEdit(text);
@@ -56,7 +56,7 @@ export function DraftReview({ notes, draft, onEdit, onAccept, onDiscard }: Draft
           {notes.headline !== '' && <AppText variant="label">{notes.headline}</AppText>}
           <AppText variant="small">{notes.body}</AppText>
         </Column>
-        <Column gap="sm" style={[styles.pane, styles.draft, isWide && styles.column]}>
+        <Column gap="sm" style={[styles.pane, styles.aiDraft, isWide && styles.column]}>
           <Pill icon="creation-outline" tone="warning" label={t('device.drafting.suggestion')} />
           {isEditing ? (
             <>
@@ -77,10 +77,10 @@ export function DraftReview({ notes, draft, onEdit, onAccept, onDiscard }: Draft
           ) : (
             <>
               <AppText variant="heading" color="onPage">
-                {draft.headline}
+                {aiDraft.headline}
               </AppText>
               <AppText variant="prose" color="onPage">
-                {draft.body}
+                {aiDraft.body}
               </AppText>
             </>
           )}
@@ -117,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1 },
   pane: { padding: SPACING.lg, borderRadius: RADIUS.control },
   notes: { backgroundColor: colors.background },
-  draft: { backgroundColor: colors.page, borderWidth: 1, borderColor: colors.border },
+  aiDraft: { backgroundColor: colors.page, borderWidth: 1, borderColor: colors.border },
   bodyInput: { minHeight: 180 },
   action: { flexGrow: 1 },
 }));

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { ServicesContext } from '@/context/ServicesContext';
+import { ServicesProvider } from '@/context/ServicesContext';
 import { answerConfirmation } from '@/state/ui/confirmationStore';
 import { toastStore } from '@/state/ui/toastStore';
 import { createTestServices } from '@/test/fakes/createTestServices';
@@ -16,9 +16,9 @@ function renderButton({ notes = NOTES, isAvailable = true } = {}) {
   services.drafting.isAvailable.mockReturnValue(isAvailable);
   services.drafting.generateDraft.mockResolvedValue(JSON.stringify(DRAFT));
   const createElement = (text) => (
-    <ServicesContext value={services}>
+    <ServicesProvider services={services}>
       <DraftWithAiButton language="en" photoUris={[]} {...text} onApply={onApply} />
-    </ServicesContext>
+    </ServicesProvider>
   );
   const setText = (text) => screen.rerender(createElement(text));
   const onApply = jest.fn(setText);

@@ -1,6 +1,7 @@
 import type { ArticleText } from '@inkfold/core/drafting/ArticleText';
 import { getNotesValidationError } from '@inkfold/core/drafting/getNotesValidationError';
 import { LIMITS } from '@inkfold/core/limits';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,11 +26,11 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
   const { t } = useTranslation();
   const { drafting } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const [requestCount, setRequestCount] = useState(0);
+  const [requestId, setRequestId] = useState<string | null>(null);
   const [undo, setUndo] = useState<{ notes: ArticleText; accepted: ArticleText } | null>(null);
   // Outlasts the sheet, so that closing it by accident loses nothing that was typed.
-  const [editedDraft, setEditedDraft] = useState<ArticleText | null>(null);
-  const draft = useAsyncData(requestCount > 0 ? String(requestCount) : null, () =>
+  const [editedAiDraft, setEditedAiDraft] = useState<ArticleText | null>(null);
+  const aiDraft = useAsyncData(requestId ? ['aiDraft', requestId] : null, () =>
     draftArticle(drafting, request),
   );
   if (!drafting.isAvailable()) return null;
@@ -40,12 +41,12 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
     const validationError = getNotesValidationError(notes);
     if (validationError)
       return showToast(t(`device.drafting.${validationError}`, { limit: LIMITS.bodyLength }));
-    if (!editedDraft) setRequestCount(requestCount + 1);
+    if (!editedAiDraft) setRequestId(randomUUID());
     setIsOpen(true);
   }
 
   function endReview() {
-    setEditedDraft(null);
+    setEditedAiDraft(null);
     setIsOpen(false);
   }
 
@@ -79,18 +80,18 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
         <Chip icon="creation-outline" label={t('device.drafting.start')} onPress={startDraft} />
       )}
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('device.drafting.start')}>
-        {draft.data ? (
+        {aiDraft.data ? (
           <DraftReview
             notes={undo?.notes ?? notes}
-            draft={editedDraft ?? draft.data}
-            onEdit={setEditedDraft}
+            aiDraft={editedAiDraft ?? aiDraft.data}
+            onEdit={setEditedAiDraft}
             onAccept={acceptDraft}
             onDiscard={endReview}
           />
         ) : (
           <DraftProgress
-            hasFailed={Boolean(draft.error)}
-            onRetry={draft.retry}
+            hasFailed={Boolean(aiDraft.error)}
+            onRetry={aiDraft.retry}
             onCancel={() => setIsOpen(false)}
           />
         )}

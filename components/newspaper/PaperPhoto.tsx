@@ -5,7 +5,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAsyncData } from '@/hooks/data/useAsyncData';
-import { useRetryOnReconnect } from '@/hooks/data/useRetryOnReconnect';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { Icon } from '../ui/Icon';
@@ -31,8 +30,7 @@ export function PaperPhoto({
   onSettled,
 }: PaperPhotoProps) {
   const { photo, crop } = element;
-  const source = useAsyncData(`${photo.key}.${size}`, () => loadPhoto(photo, size));
-  useRetryOnReconnect(source);
+  const source = useAsyncData(['paperPhoto', photo.key, size], () => loadPhoto(photo, size));
 
   const isMissing = source.data === null || source.error !== undefined;
   const reportSettled = useEffectEvent(() => onSettled?.());

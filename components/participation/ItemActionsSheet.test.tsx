@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { ServicesContext } from '@/context/ServicesContext';
+import { ServicesProvider } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { loadSession } from '@/state/session/Session';
@@ -53,11 +53,11 @@ function TestReader({ session, target }) {
 async function renderSheet(services, target = POST) {
   const session = await loadSession(services, 'anna');
   const result = render(
-    <ServicesContext value={services}>
+    <ServicesProvider services={services}>
       <SessionContext value={session}>
         <TestReader session={session} target={target} />
       </SessionContext>
-    </ServicesContext>,
+    </ServicesProvider>,
   );
   await act(async () => {});
   return result;

@@ -1,8 +1,8 @@
 import { PRODUCTS, type Product } from '@inkfold/core/plans/products';
 import { useTranslation } from 'react-i18next';
 
+import type { Loadable } from '@/hooks/data/Loadable';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
-import type { Loadable } from '@/hooks/data/useLiveData';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import type { StoreProduct } from '@/services/Billing';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { Loadable } from '@/hooks/data/useLiveData';
+import type { Loadable } from '@/hooks/data/Loadable';
 import type { StoreProduct } from '@/services/Billing';
 
 import { AppText } from '../ui/AppText';

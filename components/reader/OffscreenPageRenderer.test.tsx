@@ -2,7 +2,7 @@ import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
-import { ServicesContext } from '@/context/ServicesContext';
+import { ServicesProvider } from '@/context/ServicesContext';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { createPhoto } from '@/test/support/createFullIssue';
 
@@ -24,9 +24,9 @@ async function startCapture(loadPhoto) {
   const services = createTestServices();
   const stage = createRef();
   render(
-    <ServicesContext value={services}>
+    <ServicesProvider services={services}>
       <OffscreenPageRenderer ref={stage} loadPhoto={loadPhoto} />
-    </ServicesContext>,
+    </ServicesProvider>,
   );
   await act(
     async () => void stage.current.capturePage(PAGE, getPalette('classic', 'print'), 'base64'),

@@ -1,4 +1,4 @@
-import type { Loadable } from '@/hooks/data/useLiveData';
+import type { Loadable } from '@/hooks/data/Loadable';
 
 import { AppBar } from '../ui/AppBar';
 import { LoadingState } from '../ui/LoadingState';

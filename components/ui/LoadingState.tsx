@@ -2,7 +2,7 @@ import { getErrorCode } from '@inkfold/core/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Loadable } from '@/hooks/data/useLiveData';
+import type { Loadable } from '@/hooks/data/Loadable';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import { Button } from './Button';

@@ -15,7 +15,7 @@ export function usePanelImage(draft: CartoonDraft, panel: Panel) {
     return () => clearTimeout(timer);
   }, [panel, debouncedPanel]);
 
-  const { data, error, retry } = useAsyncData(JSON.stringify(debouncedPanel), () =>
+  const { data, error, retry } = useAsyncData(['panelImage', debouncedPanel], () =>
     draft.renderPanel(debouncedPanel),
   );
   const [base64, setBase64] = useState(data);

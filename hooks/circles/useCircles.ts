@@ -7,7 +7,8 @@ import { useStore } from 'zustand';
 import { useSession } from '@/context/SessionContext';
 import { getCircleSource, getOwnMembershipsSource } from '@/services/queries/circleSources';
 
-import { useLiveData, useLiveDataList, type LiveData, type Loadable } from '../data/useLiveData';
+import type { Loadable } from '../data/Loadable';
+import { useLiveData, useLiveDataList, type LiveData } from '../data/useLiveData';
 
 const NOT_MEMBER_ERROR = new AppError('notMember', 'The circle is not among the memberships');
 

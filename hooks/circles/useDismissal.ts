@@ -10,7 +10,7 @@ import { useAsyncData } from '../data/useAsyncData';
 export function useDismissal(circleId: string, cardId: string, version: string) {
   const { storage } = useServices();
   const key = `${getCirclePath(useSession().userId, circleId)}/dismissals/${cardId}`;
-  const storedVersion = useAsyncData(key, () => storage.getItem(key)).data;
+  const storedVersion = useAsyncData(['storedItem', key], () => storage.getItem(key)).data;
   const [dismissedVersions, setDismissedVersions] = useState<Record<string, string>>({});
   return {
     /** Also true while loading, so that a dismissed card does not flash. */

@@ -9,7 +9,8 @@ import {
   getRoleMembersSource,
 } from '@/services/queries/moderationSources';
 
-import { useLiveData, useLiveDataList, type Loadable } from '../data/useLiveData';
+import type { Loadable } from '../data/Loadable';
+import { useLiveData, useLiveDataList } from '../data/useLiveData';
 import { useLanguage } from '../ui/useLanguage';
 
 export interface MemberList extends Loadable<Membership[]> {

@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 
 import { getTeamsSource } from '@/services/queries/circleSources';
 
-import { useLiveData, type Loadable } from '../data/useLiveData';
+import type { Loadable } from '../data/Loadable';
+import { useLiveData } from '../data/useLiveData';
 
 export function canHaveTeams({ kind, isSpecialEdition }: Circle): boolean {
   return !isSpecialEdition && (kind === 'club' || kind === 'company');

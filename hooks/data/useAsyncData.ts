@@ -1,30 +1,23 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { skipToken, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { useCounter } from '../ui/useCounter';
-import type { Loadable } from './useLiveData';
+import type { Loadable } from './Loadable';
 
-/** Calls `loadData` on mount, on `retry` and when `key` changes. With a null `key` it loads nothing. */
+/**
+ * Calls `loadData` on mount, on `retry`, when `queryKey` changes, and after a failure when the
+ * connection returns. Views with the same `queryKey` share the result. Null loads nothing.
+ */
 export function useAsyncData<Value>(
-  key: string | null,
+  queryKey: QueryKey | null,
   loadData: () => Promise<Value>,
 ): Loadable<Value> {
-  const [retryCount, retry] = useCounter();
-  const [result, setResult] = useState<{ requestId: string; data?: Value; error?: unknown }>();
-  const requestId = key === null ? null : `${retryCount}:${key}`;
-  const loadLatest = useEffectEvent(loadData);
-
-  useEffect(() => {
-    if (requestId === null) return;
-    let isCurrent = true;
-    loadLatest().then(
-      (data) => isCurrent && setResult({ requestId, data }),
-      (error: unknown) => isCurrent && setResult({ requestId, error }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [requestId]);
-
-  const current = result?.requestId === requestId ? result : undefined;
-  return { data: current?.data, error: current?.error, retry };
+  const queryClient = useQueryClient();
+  const { data, error } = useQuery({
+    queryKey: queryKey ?? [],
+    queryFn: queryKey ? loadData : skipToken,
+  });
+  return {
+    data,
+    error: error ?? undefined,
+    retry: () => void queryClient.resetQueries({ queryKey: queryKey ?? [], exact: true }),
+  };
 }

@@ -2,8 +2,8 @@ import type { Contract, RequestInput, ResponseOf } from '@inkfold/core/contracts
 
 import { useServices } from '@/context/ServicesContext';
 
+import type { Loadable } from './Loadable';
 import { useAsyncData } from './useAsyncData';
-import type { Loadable } from './useLiveData';
 
 /** Loads the response of a callable that only reads. With a null `request` it calls nothing. */
 export function useCallable<C extends Contract>(
@@ -11,8 +11,7 @@ export function useCallable<C extends Contract>(
   request: RequestInput<C> | null,
 ): Loadable<ResponseOf<C> | undefined> {
   const { backend } = useServices();
-  const key = request === null ? null : JSON.stringify([contract.name, request]);
-  return useAsyncData(key, async () =>
+  return useAsyncData(request === null ? null : [contract.name, request], async () =>
     request === null ? undefined : backend.call(contract, request),
   );
 }

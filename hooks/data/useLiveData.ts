@@ -9,16 +9,10 @@ import { parseSnapshotJson } from '@/state/sync/SnapshotCache';
 
 import { useCounter } from '../ui/useCounter';
 import { useStableArray } from '../ui/useStableArray';
+import type { Loadable } from './Loadable';
 import { useIsOnline } from './useIsOnline';
 
 const OFFLINE_ERROR = new AppError('offline', 'No stored copy and no connection');
-
-export interface Loadable<Value> {
-  /** Undefined until there is a value. */
-  data: Value | undefined;
-  error: unknown;
-  retry(): void;
-}
 
 export interface LiveData<Value> extends Loadable<Value> {
   /** False while `data` is only the stored copy. */

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { Loadable } from './Loadable';
 import { useIsOnline } from './useIsOnline';
-import type { Loadable } from './useLiveData';
 
 /** Retries a failed load when the connection returns. */
 export function useRetryOnReconnect({ error, retry }: Omit<Loadable<unknown>, 'data'>): void {

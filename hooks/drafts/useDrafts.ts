@@ -10,10 +10,9 @@ import type { DraftActivity } from '@/state/drafts/DraftStore';
 import { getDraftStatus, type DraftStatus } from '@/state/drafts/getDraftStatus';
 
 import type { OwnCircle } from '../circles/useCircles';
+import type { Loadable } from '../data/Loadable';
 import { useAsyncData } from '../data/useAsyncData';
 import { useIsOnline } from '../data/useIsOnline';
-import type { Loadable } from '../data/useLiveData';
-import { useRetryOnReconnect } from '../data/useRetryOnReconnect';
 
 export interface DraftListItem {
   draft: Draft;
@@ -84,7 +83,5 @@ export function useDraftList(): DraftListItem[] {
 /** Resolves a draft's photo to a file. A photo from another phone loads once there is a connection. */
 export function useDraftPhotoUri(id: string, photoId: string): Loadable<string> {
   const { drafts } = useSession();
-  const photo = useAsyncData(photoId, () => drafts.loadPhoto(id, photoId));
-  useRetryOnReconnect(photo);
-  return photo;
+  return useAsyncData(['draftPhoto', photoId], () => drafts.loadPhoto(id, photoId));
 }

@@ -6,8 +6,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '@/context/SessionContext';
 import type { LoadedIssue } from '@/state/issues/IssueCache';
 
+import type { Loadable } from '../data/Loadable';
 import { useIsOnline } from '../data/useIsOnline';
-import type { Loadable } from '../data/useLiveData';
 import { useRetryOnReconnect } from '../data/useRetryOnReconnect';
 import { useCounter } from '../ui/useCounter';
 import { useStableArray } from '../ui/useStableArray';

@@ -14,7 +14,7 @@ export function usePrintedHeadline(circleId: string, postId: string): string {
       .map(({ issue }) => `${issue.id}@${issue.revision}`)
       .join(),
   );
-  const story = useAsyncData(`${postId}:${storedRevisions}`, () =>
+  const story = useAsyncData(['storedStory', postId, storedRevisions], () =>
     findStoredStory(storage, circleId, postId),
   );
   const isHidden = useHiddenItems(circleId).some(

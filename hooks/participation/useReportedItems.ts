@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 
 import { getReportsSource } from '@/services/queries/moderationSources';
 
-import { useLiveData, type Loadable } from '../data/useLiveData';
+import type { Loadable } from '../data/Loadable';
+import { useLiveData } from '../data/useLiveData';
 
 /** For editors. Returns the items whose reports have `status`, the latest reported first. */
 export function useReportedItems(

@@ -14,14 +14,12 @@ import type { PurchaseStatus } from '@/state/plans/PurchaseFlow';
 
 import { useAction } from '../data/useAction';
 import { useAsyncData } from '../data/useAsyncData';
-import { useRetryOnReconnect } from '../data/useRetryOnReconnect';
 
 /** The selected product, what the user can do about it, and how their last attempt ended. */
 export function usePlanPurchase(circle: Circle, purchases: Purchase[]) {
   const { billing } = useServices();
   const session = useSession();
-  const products = useAsyncData('products', () => billing.getProducts());
-  useRetryOnReconnect(products);
+  const products = useAsyncData(['products'], () => billing.getProducts());
   const [chosenProduct, setChosenProduct] = useState<Product | null>(null);
   const [attemptStatus, setAttemptStatus] = useState<PurchaseStatus | null>(null);
 

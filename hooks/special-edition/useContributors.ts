@@ -7,18 +7,15 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { useServices } from '@/context/ServicesContext';
 
+import type { Loadable } from '../data/Loadable';
 import { useAsyncData } from '../data/useAsyncData';
-import type { Loadable } from '../data/useLiveData';
-import { useRetryOnReconnect } from '../data/useRetryOnReconnect';
 
 /** Others' posts cannot be watched, so this reloads when the screen regains focus or a guest joins. */
 export function useContributors({ id: circleId, memberCount }: Circle): Loadable<Contributor[]> {
   const { backend } = useServices();
-  const key = useIsFocused() ? `${circleId}:${memberCount}` : null;
-  const contributors = useAsyncData(
-    key,
+  const isFocused = useIsFocused();
+  return useAsyncData(
+    isFocused ? ['contributors', circleId, memberCount] : null,
     async () => (await backend.call(listContributorsContract, { circleId })).contributors,
   );
-  useRetryOnReconnect(contributors);
-  return contributors;
 }

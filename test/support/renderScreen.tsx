@@ -4,7 +4,7 @@ import { act, render } from '@testing-library/react-native';
 import { NavigationRoot } from '@/app/navigation/NavigationRoot';
 import { PreferencesProvider } from '@/app/PreferencesProvider';
 import { DeviceStoreContext } from '@/context/DeviceStoreContext';
-import { ServicesContext } from '@/context/ServicesContext';
+import { ServicesProvider } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
 import { loadDeviceStore } from '@/state/session/deviceStore';
 import { loadSession } from '@/state/session/Session';
@@ -18,7 +18,7 @@ const Stack = createNativeStackNavigator();
 export async function renderScreen(services, Screen, params = {}) {
   const session = await loadSession(services, 'anna');
   render(
-    <ServicesContext value={services}>
+    <ServicesProvider services={services}>
       <DeviceStoreContext value={await loadDeviceStore(services.storage)}>
         <PreferencesProvider>
           <SessionContext value={session}>
@@ -31,7 +31,7 @@ export async function renderScreen(services, Screen, params = {}) {
           </SessionContext>
         </PreferencesProvider>
       </DeviceStoreContext>
-    </ServicesContext>,
+    </ServicesProvider>,
   );
   await act(async () => {});
   return session;
