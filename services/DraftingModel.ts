@@ -1,4 +1,4 @@
-import type { DraftPrompt } from '@inkfold/core/drafting/createDraftPrompt';
+import type { AiDraftPrompt } from '@inkfold/core/drafting/createAiDraftPrompt';
 
 /** Models that run on the phone. Neither method uses the network. */
 export interface DraftingModel {
@@ -6,5 +6,5 @@ export interface DraftingModel {
   /** Returns English labels such as `beach`, the most confident first. */
   labelPhoto(uri: string): Promise<string[]>;
   /** Returns the unvalidated response, which should be JSON with `headline` and `body`. */
-  generateDraft(prompt: DraftPrompt): Promise<string>;
+  generateDraft(prompt: AiDraftPrompt): Promise<string>;
 }

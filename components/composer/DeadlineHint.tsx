@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';
 
-/** Until when the post stays private, and what being offline means for it. */
+/** Shows the publication time of the target issue, and a notice while offline. */
 export function DeadlineHint({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
   const { formatInstantDate, formatPublishTime } = useFormatter();

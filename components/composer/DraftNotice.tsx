@@ -10,7 +10,7 @@ import { deserializeWriteError } from '@/state/sync/WriteError';
 
 import { Banner } from '../ui/Banner';
 
-/** What went wrong with a draft and what to do about it. Renders nothing otherwise. */
+/** The draft's error or fork reason, with its recovery action. Renders nothing if there is none. */
 export function DraftNotice({ draftId }: { draftId: string }) {
   const { t } = useTranslation();
   const { drafts } = useSession();

@@ -8,7 +8,7 @@ import { LEVEL_COUNT } from '@/hooks/drafts/useDictation';
 const BAR_WIDTH = 4;
 const HEIGHT = 72;
 
-/** The loudness of the last seconds, newest on the right. */
+/** The recent microphone levels, newest on the right. */
 export function LevelMeter({ levels }: { levels: number[] }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -14,7 +14,7 @@ interface PhotoActionsProps {
   onDone(): void;
 }
 
-/** The whole photo, and the ways to move or remove it. */
+/** The uncropped photo, with actions to reorder or remove it. */
 export function PhotoActions({ draftId, photoId, onDone }: PhotoActionsProps) {
   const { t } = useTranslation();
   const { drafts } = useSession();

@@ -23,7 +23,7 @@ const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
 ] as const;
 
-function PickNote({ result }: { result: PhotoPickResult | null }) {
+function PickerNotice({ result }: { result: PhotoPickResult | null }) {
   const { t } = useTranslation();
   if (result?.status === 'permissionDenied') {
     return (
@@ -89,7 +89,7 @@ export function PhotoGrid({ draftId }: { draftId: string }) {
             </View>
           ))}
       </View>
-      <PickNote result={pickResult} />
+      <PickerNotice result={pickResult} />
       <ErrorBanner error={pick.error} />
       <Sheet
         isOpen={selection.isOpen}

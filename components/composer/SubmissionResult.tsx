@@ -42,7 +42,7 @@ interface SubmissionResultProps {
   onWriteAnother(): void;
 }
 
-/** Follows a submitted post until the server has it. Leaving early does not stop the sending. */
+/** Shows the sync status of a submitted post. Unmounting does not cancel the write. */
 export function SubmissionResult({
   draftId,
   circle,

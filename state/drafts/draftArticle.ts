@@ -1,6 +1,6 @@
 import type { ArticleText } from '@inkfold/core/drafting/ArticleText';
-import { createDraftPrompt } from '@inkfold/core/drafting/createDraftPrompt';
-import { parseDraft } from '@inkfold/core/drafting/parseDraft';
+import { createAiDraftPrompt } from '@inkfold/core/drafting/createAiDraftPrompt';
+import { parseAiDraft } from '@inkfold/core/drafting/parseAiDraft';
 import { parseJson } from '@inkfold/core/parseJson';
 import type { Language } from '@inkfold/core/primitives';
 
@@ -31,9 +31,9 @@ export async function draftArticle(
   { language, photoUris, ...notes }: DraftRequest,
 ): Promise<ArticleText> {
   const photoLabels = await Promise.all(photoUris.map((uri) => getPhotoLabels(model, uri)));
-  const prompt = createDraftPrompt(language, notes, photoLabels);
+  const prompt = createAiDraftPrompt(language, notes, photoLabels);
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
-    const aiDraft = parseDraft(parseJson(await model.generateDraft(prompt)), notes);
+    const aiDraft = parseAiDraft(parseJson(await model.generateDraft(prompt)), notes);
     if (aiDraft) return aiDraft;
   }
   throw new Error(`The model returned no valid aiDraft in ${MAX_ATTEMPT_COUNT} attempts`);

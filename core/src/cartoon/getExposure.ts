@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 const WHITE_PERCENTILE = 0.99;
 const BLACK_PERCENTILE = 0.01;
 const MAX_BLACK_POINT = 0.1;
-/** More would mostly amplify sensor noise. */
+/** A higher gain mostly amplifies sensor noise. */
 const MAX_GAIN = 5;
 const TARGET_WHITE = 0.96;
 const TARGET_MIDTONE = 0.4;

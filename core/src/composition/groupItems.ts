@@ -1,4 +1,7 @@
-/** `Map.groupBy`, which Hermes lacks. Groups and their items keep the order of `items`. */
+/**
+ * `Map.groupBy`, which Hermes lacks. Groups keep the order of `items`. es-toolkit's `groupBy` returns
+ * an object, which reorders numeric keys such as an id of digits.
+ */
 export function groupItems<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,

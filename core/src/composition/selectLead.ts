@@ -1,9 +1,11 @@
+import { sortBy } from 'es-toolkit';
+
 import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';
 import { POST_KINDS } from '../posts/postKinds';
 import type { CompositionInput } from './CompositionInput';
 
-/** For this many issues after leading, an author ranks behind those who led less recently. */
+/** For this many issues after an author's lead, `getCooldown` lowers the author's rank. */
 const LEAD_COOLDOWN_ISSUE_COUNT = 4;
 /** In a story's size, a photo counts as this many characters. */
 const PHOTO_CHARACTER_COUNT = 200;
@@ -36,11 +38,6 @@ export function selectLead(stories: Story[], input: CompositionInput): Story | n
     const lastNumber = input.history.leadIssueNumbers[authorId] ?? -Infinity;
     return Math.max(0, lastNumber + LEAD_COOLDOWN_ISSUE_COUNT + 1 - input.number);
   }
-  const [bestStory] = [...stories].sort(
-    (first, second) =>
-      getTier(first) - getTier(second) ||
-      getCooldown(first) - getCooldown(second) ||
-      getSize(second) - getSize(first),
-  );
+  const [bestStory] = sortBy(stories, [getTier, getCooldown, (story) => -getSize(story)]);
   return findPinnedStory(stories, input) ?? bestStory ?? null;
 }

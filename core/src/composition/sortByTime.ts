@@ -1,9 +1,9 @@
+import { sortBy } from 'es-toolkit';
+
 /** Returns a copy in ascending time order. Ties sort by `id`, so the input order has no effect. */
 export function sortByTime<Item extends { id: string }>(
   items: readonly Item[],
   getTime: (item: Item) => number,
 ): Item[] {
-  return [...items].sort(
-    (first, second) => getTime(first) - getTime(second) || (first.id < second.id ? -1 : 1),
-  );
+  return sortBy(items, [getTime, 'id']);
 }

@@ -1,21 +1,21 @@
-import { createDraftPrompt } from './createDraftPrompt';
+import { createAiDraftPrompt } from './createAiDraftPrompt';
 import { getNotesValidationError } from './getNotesValidationError';
-import { parseDraft } from './parseDraft';
+import { parseAiDraft } from './parseAiDraft';
 
 const NOTES = { headline: 'Sheep', body: 'left at 08:00, 1.200 sheep on the lane' };
 
-describe('createDraftPrompt', () => {
+describe('createAiDraftPrompt', () => {
   it("requests the paper's language", () => {
-    expect(createDraftPrompt('de', NOTES, []).instructions).toContain('in German');
+    expect(createAiDraftPrompt('de', NOTES, []).instructions).toContain('in German');
   });
 
   it('forbids invented facts', () => {
-    expect(createDraftPrompt('en', NOTES, []).instructions).toContain('NEVER invent');
+    expect(createAiDraftPrompt('en', NOTES, []).instructions).toContain('NEVER invent');
   });
 
   it('passes the normalized notes and the non-empty label lists as JSON', () => {
     const notes = { headline: ' Sheep ', body: 'He said "stop"\r\n\r\n\r\nWe did' };
-    expect(JSON.parse(createDraftPrompt('en', notes, [['sheep', 'road'], []]).input)).toEqual({
+    expect(JSON.parse(createAiDraftPrompt('en', notes, [['sheep', 'road'], []]).input)).toEqual({
       workingHeadline: 'Sheep',
       notes: 'He said "stop"\n\nWe did',
       photoLabels: [['sheep', 'road']],
@@ -23,10 +23,10 @@ describe('createDraftPrompt', () => {
   });
 });
 
-describe('parseDraft', () => {
+describe('parseAiDraft', () => {
   it('removes Markdown and surplus whitespace', () => {
     const response = { headline: '# **Sheep**\nahead', body: ' We **waited**.\n\n\n\nA lot. ' };
-    expect(parseDraft(response, NOTES)).toEqual({
+    expect(parseAiDraft(response, NOTES)).toEqual({
       headline: 'Sheep ahead',
       body: 'We waited.\n\nA lot.',
     });
@@ -34,7 +34,7 @@ describe('parseDraft', () => {
 
   it('accepts the numbers of the notes in another notation', () => {
     const response = { headline: '1,200 sheep', body: 'We left at 8 and met 1200 sheep.' };
-    expect(parseDraft(response, NOTES)).toEqual(response);
+    expect(parseAiDraft(response, NOTES)).toEqual(response);
   });
 
   it.each([
@@ -45,7 +45,7 @@ describe('parseDraft', () => {
     ['a body of 3001 characters', { headline: 'Sheep', body: 'a'.repeat(3001) }],
     ['a number that the notes lack', { headline: 'Sheep', body: 'We waited 45 minutes.' }],
   ])('rejects %s', (_title, response) => {
-    expect(parseDraft(response, NOTES)).toBeNull();
+    expect(parseAiDraft(response, NOTES)).toBeNull();
   });
 });
 

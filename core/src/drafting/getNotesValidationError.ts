@@ -2,7 +2,7 @@ import { normalizeLine } from '../composition/normalizeText';
 import { LIMITS } from '../limits';
 import type { ArticleText } from './ArticleText';
 
-/** From fewer words, the model could only invent an article. */
+/** Notes below this word count hold too few facts, so the model would invent some. */
 const MIN_WORD_COUNT = 3;
 
 export type NotesValidationError = 'tooShort' | 'tooLong';

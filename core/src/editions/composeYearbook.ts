@@ -1,3 +1,5 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
 import type { Circle } from '../documents/circle';
 import { createIssueContent } from '../issue/createIssueContent';
 import { listStories, type IssueContent, type Section } from '../issue/IssueContent';
@@ -13,15 +15,12 @@ export function composeYearbook(
   issues: readonly IssueContent[],
 ): IssueContent | null {
   const monthFormat = new Intl.DateTimeFormat(circle.language, { month: 'long', timeZone: 'UTC' });
-  const sortedIssues = [...issues].sort((first, second) => first.date.localeCompare(second.date));
-  const sections: Section[] = [];
-  for (const issue of sortedIssues) {
-    const name = monthFormat.format(new Date(issue.date));
-    const stories = listStories(issue).filter((story) => !story.isRemoved);
-    const previousSection = sections.at(-1);
-    if (previousSection?.name === name) previousSection.stories.push(...stories);
-    else if (stories.length > 0) sections.push({ kind: 'named', name, stories });
-  }
+  const sortedIssues = sortBy(issues, ['date']);
+  const issuesByMonth = groupBy(sortedIssues, ({ date }) => monthFormat.format(new Date(date)));
+  const sections = Object.entries(issuesByMonth).flatMap(([name, monthIssues]): Section[] => {
+    const stories = monthIssues.flatMap(listStories).filter((story) => !story.isRemoved);
+    return stories.length > 0 ? [{ kind: 'named', name, stories }] : [];
+  });
   const lastIssue = sortedIssues.at(-1);
   if (!lastIssue || sections.length === 0) return null;
   return createIssueContent({

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
 import { createRandom, shuffleItems, type Random } from '../random';
@@ -7,7 +9,7 @@ import type { Crossword, CrosswordClue } from './puzzleSchemas';
 
 const MIN_HEADLINE_COUNT = 4;
 const MIN_USABLE_WORD_COUNT = 6;
-/** Usable words do not always cross; a grid with fewer words than this is not worth printing. */
+/** Usable words do not always cross; a grid with fewer words than this is not printed. */
 const MIN_PLACED_WORD_COUNT = 4;
 const MAX_PLACED_WORD_COUNT = 14;
 const MIN_CANDIDATE_COUNT = 12;
@@ -17,7 +19,7 @@ const MAX_STORY_COUNT = 100;
 const WORD_ATTEMPT_COUNT = 480;
 /** In a grid's score, ten percentage points of density outweigh one more word. */
 const DENSITY_WEIGHT = 10;
-/** How many letters of length a word can gain by chance when an attempt orders the words. */
+/** The maximum random offset, in letters, added to a word's length when an attempt sorts the words. */
 const LENGTH_JITTER = 8;
 
 /**
@@ -69,9 +71,7 @@ function scoreGrid(grid: CrosswordGrid): number {
 
 /** Numbers the start cells in reading order; an across and a down word can share a number. */
 function createClues(placements: Placement[], candidates: Map<string, StoryClue>): CrosswordClue[] {
-  const orderedPlacements = [...placements].sort(
-    (first, second) => first.row - second.row || first.column - second.column,
-  );
+  const orderedPlacements = sortBy(placements, ['row', 'column']);
   const getStartKey = ({ row, column }: Placement) => `${row},${column}`;
   const startKeys = [...new Set(orderedPlacements.map(getStartKey))];
   return orderedPlacements.flatMap((placement) => {

@@ -6,15 +6,15 @@ import { listSentences } from './puzzleSentences';
 import { collapseWhitespace } from './puzzleWords';
 import {
   getComparisonKey,
-  listAuthorDrafts,
-  listNumberDrafts,
-  listSourceDrafts,
-  listWordDrafts,
-  type DraftLister,
-  type QuizDraft,
+  listAuthorCandidates,
+  listNumberCandidates,
+  listSourceCandidates,
+  listWordCandidates,
+  type CandidateLister,
+  type QuizCandidate,
   type QuizOption,
   type QuizSource,
-} from './quizDrafts';
+} from './quizCandidates';
 
 const MAX_QUESTION_COUNT = 5;
 const DISTRACTOR_COUNT = 2;
@@ -22,7 +22,12 @@ const MAX_SOURCE_COUNT = 10;
 const MAX_SENTENCES_PER_SOURCE = 6;
 /** A headline that more stories share identifies none of them. */
 const MAX_STORIES_PER_HEADLINE = 3;
-const DRAFT_LISTERS = [listAuthorDrafts, listWordDrafts, listSourceDrafts, listNumberDrafts];
+const CANDIDATE_LISTERS = [
+  listAuthorCandidates,
+  listWordCandidates,
+  listSourceCandidates,
+  listNumberCandidates,
+];
 
 function selectSources(stories: Story[], getRandom: Random): QuizSource[] {
   const storiesByHeadline = new Map<string, Story[]>();
@@ -51,22 +56,29 @@ function selectSources(stories: Story[], getRandom: Random): QuizSource[] {
     );
 }
 
-/** Returns null if `draft` has too few distractors that differ from the answer and each other. */
-function createQuestion(draft: QuizDraft, postId: string, getRandom: Random): QuizQuestion | null {
+/** Returns null if `candidate` has too few distractors that differ from the answer and each other. */
+function createQuestion(
+  candidate: QuizCandidate,
+  postId: string,
+  getRandom: Random,
+): QuizQuestion | null {
   const distractorsByKey = new Map<string, QuizOption>(
-    draft.distractors.map((option) => [getComparisonKey(option.text), option]),
+    candidate.distractors.map((option) => [getComparisonKey(option.text), option]),
   );
-  distractorsByKey.delete(getComparisonKey(draft.answer));
+  distractorsByKey.delete(getComparisonKey(candidate.answer));
   if (distractorsByKey.size < DISTRACTOR_COUNT) return null;
   const distractors = shuffleItems([...distractorsByKey.values()], getRandom).slice(
     0,
     DISTRACTOR_COUNT,
   );
-  const options = shuffleItems([draft.answer, ...distractors.map(({ text }) => text)], getRandom);
+  const options = shuffleItems(
+    [candidate.answer, ...distractors.map(({ text }) => text)],
+    getRandom,
+  );
   return {
-    text: draft.text,
+    text: candidate.text,
     options,
-    answerIndex: options.indexOf(draft.answer),
+    answerIndex: options.indexOf(candidate.answer),
     postIds: [...new Set([postId, ...distractors.map((option) => option.postId)])],
   };
 }
@@ -79,13 +91,17 @@ export function generateQuiz(stories: Story[], language: Language, seed: string)
   const questions: QuizQuestion[] = [];
   const usedTexts = new Set<string>();
 
-  function addQuestion(listDrafts: DraftLister): void {
+  function addQuestion(listCandidates: CandidateLister): void {
     for (const source of sources) {
       const otherSources = sources.filter((other) => other !== source);
-      for (const draft of listDrafts(source, shuffleItems(otherSources, getRandom), language)) {
-        const quotedText = draft.sentence ?? draft.text;
+      for (const candidate of listCandidates(
+        source,
+        shuffleItems(otherSources, getRandom),
+        language,
+      )) {
+        const quotedText = candidate.sentence ?? candidate.text;
         if (usedTexts.has(quotedText)) continue;
-        const question = createQuestion(draft, source.story.id, getRandom);
+        const question = createQuestion(candidate, source.story.id, getRandom);
         if (!question) continue;
         questions.push(question);
         usedTexts.add(quotedText);
@@ -96,8 +112,8 @@ export function generateQuiz(stories: Story[], language: Language, seed: string)
   }
 
   for (let round = 0; round < MAX_QUESTION_COUNT; round++) {
-    for (const listDrafts of DRAFT_LISTERS) {
-      if (questions.length < MAX_QUESTION_COUNT) addQuestion(listDrafts);
+    for (const listCandidates of CANDIDATE_LISTERS) {
+      if (questions.length < MAX_QUESTION_COUNT) addQuestion(listCandidates);
     }
   }
   return questions.length > 0 ? { questions } : null;

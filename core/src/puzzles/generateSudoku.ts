@@ -12,7 +12,7 @@ function listCandidates(cells: number[], index: number): number[] {
   return DIGITS.filter((digit) => peerIndexes.every((peerIndex) => cells[peerIndex] !== digit));
 }
 
-/** Fills `cells` from `index` on by backtracking. Returns false at a dead end. */
+/** Fills `cells` from `index` on by backtracking. Returns false if no completion exists. */
 function fillCells(cells: number[], index: number, getRandom: Random): boolean {
   if (index === SUDOKU_CELL_COUNT) return true;
   for (const digit of shuffleItems(listCandidates(cells, index), getRandom)) {

@@ -27,7 +27,7 @@ export function listSentences(body: string): string[] {
     .filter(isQuotable);
 }
 
-/** Orders `texts` so that those with the fewest words of `headline`, which give least away, come first. */
+/** Sorts `texts` by their count of words from `headline`, ascending: such words reveal the answer. */
 export function sortByHeadlineOverlap(texts: string[], headline: string): string[] {
   const headlineLetters = new Set(listWords(headline).map((word) => word.letters));
   return texts

@@ -67,6 +67,6 @@ export interface ArticleSection {
    * - `floating`: may move forward to fill a gap.
    */
   placement: 'news' | 'named' | 'chapter' | 'floating';
-  /** Lazy, so that the first page does not pay for the whole issue. */
+  /** Lazy, so that laying out the first page converts only the articles that it needs. */
   listArticles(): Iterable<Article>;
 }

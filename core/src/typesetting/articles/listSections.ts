@@ -36,7 +36,7 @@ function createStorySection(
   );
 }
 
-function createDedication({ keepsake }: IssueContent): Article | null {
+function createDedicationArticle({ keepsake }: IssueContent): Article | null {
   if (!keepsake || (!keepsake.coverPhoto && keepsake.dedication.trim() === '')) return null;
   return createArticle('dedication', 'quote', {
     figure: keepsake.coverPhoto && {
@@ -49,7 +49,7 @@ function createDedication({ keepsake }: IssueContent): Article | null {
   });
 }
 
-function createContents(chapters: ArticleSection[], text: PaperText): Article {
+function createContentsArticle(chapters: ArticleSection[], text: PaperText): Article {
   return createArticle('contents', 'story', {
     headline: text.contents,
     blocks: chapters.map(({ id, title }): Block => ({
@@ -60,7 +60,7 @@ function createContents(chapters: ArticleSection[], text: PaperText): Article {
   });
 }
 
-function createQuietWeek({ edition }: IssueContent, text: PaperText): Article {
+function createQuietWeekArticle({ edition }: IssueContent, text: PaperText): Article {
   const { headline, body } = edition === 'weekly' ? text.quietWeek : text.emptyEdition;
   return createArticle('quietWeek', 'story', {
     headline,
@@ -73,14 +73,16 @@ function createFrontSection(content: IssueContent, storySections: ArticleSection
   const text = getPaperText(content.language);
   const hasStories = storySections.length > 0;
   const articles = [
-    createDedication(content),
-    content.edition === 'yearbook' && hasStories ? createContents(storySections, text) : null,
+    createDedicationArticle(content),
+    content.edition === 'yearbook' && hasStories
+      ? createContentsArticle(storySections, text)
+      : null,
     content.lead && createStoryArticle(content.lead, text),
   ];
   const isEmpty = !hasStories && articles.every((article) => article === null);
   return wrapArticles(
     { id: FRONT_SECTION_ID, title: text.sections.front, placement: 'news' },
-    isEmpty ? [createQuietWeek(content, text)] : articles,
+    isEmpty ? [createQuietWeekArticle(content, text)] : articles,
   );
 }
 

@@ -22,7 +22,7 @@ export interface QuizOption {
   postId: string;
 }
 
-export interface QuizDraft {
+export interface QuizCandidate {
   text: string;
   answer: string;
   /** Wrong options. They may repeat each other or `answer`. */
@@ -32,17 +32,17 @@ export interface QuizDraft {
 }
 
 /** Returns the possible questions of one kind about `source`. */
-export type DraftLister = (
+export type CandidateLister = (
   source: QuizSource,
   otherSources: QuizSource[],
   language: Language,
-) => QuizDraft[];
+) => QuizCandidate[];
 
 const STANDALONE_NUMBER = /(?:^| )([1-9]\d{0,3})(?= |[.,!?]$|, )/;
 const FIRST_YEAR = 1900;
 const MAX_WORD_OPTION_COUNT = 8;
 
-/** Texts with the same key look the same to a reader. */
+/** Options with the same key count as duplicates. */
 export function getComparisonKey(text: string): string {
   const wordLetters = listWords(text).map((word) => word.letters);
   return wordLetters.join(' ') || collapseWhitespace(text);
@@ -53,7 +53,7 @@ function containsKey(source: QuizSource, key: string): boolean {
   return source.bodyKeys.some((bodyKey) => bodyKey.includes(key));
 }
 
-export const listAuthorDrafts: DraftLister = (source, otherSources, language) => {
+export const listAuthorCandidates: CandidateLister = (source, otherSources, language) => {
   const { story, headline, sameHeadlineStories } = source;
   // With a byline or a shared headline, more than one name would be right.
   if (story.bylineName !== '' || sameHeadlineStories.length > 1) return [];
@@ -69,7 +69,7 @@ export const listAuthorDrafts: DraftLister = (source, otherSources, language) =>
   ];
 };
 
-export const listSourceDrafts: DraftLister = (source, otherSources, language) =>
+export const listSourceCandidates: CandidateLister = (source, otherSources, language) =>
   sortByHeadlineOverlap(source.sentences, source.headline).map((sentence) => {
     const excerpt = getExcerpt(sentence);
     const excerptKey = getComparisonKey(excerpt);
@@ -84,13 +84,13 @@ export const listSourceDrafts: DraftLister = (source, otherSources, language) =>
   });
 
 /** A gap has one right option only if no other text under the same headline fits around it. */
-function createGapDraft(
+function createGapCandidate(
   source: QuizSource,
   sentence: string,
   answer: string,
   options: QuizOption[],
   formatQuestion: (headline: string, sentence: string) => string,
-): QuizDraft[] {
+): QuizCandidate[] {
   const letters = normalizeLetters(answer);
   const excerpt = getExcerpt(insertGaps(sentence, letters));
   const text = formatQuestion(source.headline, excerpt);
@@ -114,13 +114,15 @@ function listNounOptions(sources: QuizSource[], language: Language): QuizOption[
   return options.slice(0, MAX_WORD_OPTION_COUNT);
 }
 
-export const listWordDrafts: DraftLister = (source, otherSources, language) => {
+export const listWordCandidates: CandidateLister = (source, otherSources, language) => {
   const options = listNounOptions([...otherSources, source], language);
   const { formatWordQuestion } = PUZZLE_TEXT[language];
   return source.sentences.flatMap((sentence) =>
     listNouns(sentence, language)
       .slice(-1)
-      .flatMap((noun) => createGapDraft(source, sentence, noun.text, options, formatWordQuestion)),
+      .flatMap((noun) =>
+        createGapCandidate(source, sentence, noun.text, options, formatWordQuestion),
+      ),
   );
 };
 
@@ -131,7 +133,7 @@ function listNearbyNumbers(value: number): number[] {
   return [-2, -1, 1, 2].map((factor) => value + factor * step).filter((nearby) => nearby > 1);
 }
 
-export const listNumberDrafts: DraftLister = (source, _otherSources, language) =>
+export const listNumberCandidates: CandidateLister = (source, _otherSources, language) =>
   source.sentences.flatMap((sentence) => {
     const answer = STANDALONE_NUMBER.exec(sentence)?.[1];
     if (answer === undefined) return [];
@@ -140,5 +142,5 @@ export const listNumberDrafts: DraftLister = (source, _otherSources, language) =
       postId: source.story.id,
     }));
     const { formatNumberQuestion } = PUZZLE_TEXT[language];
-    return createGapDraft(source, sentence, answer, options, formatNumberQuestion);
+    return createGapCandidate(source, sentence, answer, options, formatNumberQuestion);
   });

@@ -5,17 +5,17 @@ import type { ArticleText } from './ArticleText';
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', de: 'German' };
 
 /** The model ranks `instructions` above `input`, so only `input` holds the member's text. */
-export interface DraftPrompt {
+export interface AiDraftPrompt {
   instructions: string;
   input: string;
 }
 
 /** `photoLabels` has one list of labels for each photo. */
-export function createDraftPrompt(
+export function createAiDraftPrompt(
   language: Language,
   notes: ArticleText,
   photoLabels: string[][],
-): DraftPrompt {
+): AiDraftPrompt {
   const instructions = [
     "You turn a member's notes into a short article for a private newspaper that their family, friends or colleagues read.",
     `Write the headline and the body in ${LANGUAGE_NAMES[language]}.`,

@@ -11,7 +11,7 @@ function removeMarkdown(text: string): string {
   return text.replace(MARKDOWN_MARKERS, '');
 }
 
-const draftSchema = z.object({
+const aiDraftSchema = z.object({
   headline: z
     .string()
     .overwrite((text) => normalizeLine(removeMarkdown(text)))
@@ -30,9 +30,9 @@ function listNumbers({ headline, body }: ArticleText): number[] {
 }
 
 /** Returns null if `response` is malformed, exceeds a limit, or has a number that `notes` lacks. */
-export function parseDraft(response: unknown, notes: ArticleText): ArticleText | null {
-  const draft = draftSchema.safeParse(response).data;
-  if (!draft) return null;
+export function parseAiDraft(response: unknown, notes: ArticleText): ArticleText | null {
+  const aiDraft = aiDraftSchema.safeParse(response).data;
+  if (!aiDraft) return null;
   const knownNumbers = new Set(listNumbers(notes));
-  return listNumbers(draft).every((number) => knownNumbers.has(number)) ? draft : null;
+  return listNumbers(aiDraft).every((number) => knownNumbers.has(number)) ? aiDraft : null;
 }
