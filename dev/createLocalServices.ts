@@ -2,6 +2,7 @@ import { getApps, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createDatabase } from '../functions/src/database/Database';
 import type { FunctionServices } from '../functions/src/services/FunctionServices';
 import { getAddress } from './environment';
 import { FakeMailer } from './fakes/FakeMailer';
@@ -23,8 +24,9 @@ export function getLocalApp(projectId: string): App {
 export function createLocalServices(projectId: string, mediaDirectory: string) {
   const app = getLocalApp(projectId);
   const mediaAddress = process.env.MEDIA_ADDRESS ?? getAddress('devServer');
-  return {
-    firestore: getFirestore(app),
+  const firestore = getFirestore(app);
+  const services = {
+    db: createDatabase(firestore),
     auth: getAuth(app),
     getNow: Date.now,
     getHashSecret: () => 'local-hash-secret',
@@ -41,6 +43,8 @@ export function createLocalServices(projectId: string, mediaDirectory: string) {
       androidCertificateFingerprints: [],
     }),
   } satisfies FunctionServices;
+  // Seeds and tests also write as a phone does, and read documents as they are stored.
+  return { ...services, firestore };
 }
 
 export type LocalServices = ReturnType<typeof createLocalServices>;

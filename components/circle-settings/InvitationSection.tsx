@@ -1,5 +1,6 @@
 import { updateSpecialEditionContract } from '@inkfold/core/contracts/specialEditions';
 import { isEditorRole } from '@inkfold/core/documents/membership';
+import { canInviteMembers } from '@inkfold/core/invites/invitePermissions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +8,8 @@ import { useServices } from '@/context/ServicesContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
+import { useNow } from '@/hooks/ui/useNow';
 
-import { canInviteMembers } from '../newsroom/canInviteMembers';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
@@ -21,6 +22,7 @@ export function InvitationSection({ circle, membership }: OwnCircle) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { backend } = useServices();
+  const canInvite = canInviteMembers(circle, membership, useNow());
   const circleId = circle.id;
   const updateCircle = useUpdateCircle(circleId);
   const [isInvitingAllowed, setIsInvitingAllowed] = useOptimisticValue(
@@ -35,7 +37,7 @@ export function InvitationSection({ circle, membership }: OwnCircle) {
     (inviteValidityDays) => updateCircle({ inviteValidityDays }),
   );
   const isEditor = isEditorRole(membership.role);
-  if (!canInviteMembers({ circle, membership })) return null;
+  if (!canInvite) return null;
 
   return (
     <Section title={t('circleSettings.sections.invitations')}>

@@ -1,6 +1,7 @@
 import { deleteCircleContract } from '@inkfold/core/contracts/circles';
 import { leaveCircleContract } from '@inkfold/core/contracts/members';
 import type { Membership } from '@inkfold/core/documents/membership';
+import { canDeleteCircle } from '@inkfold/core/members/memberPermissions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -79,7 +80,7 @@ export function LeaveAndDeleteRows({ circle: { id: circleId, name }, membership 
       ) : (
         <ActionRow {...leaveRow} isDestructive performAction={leaveCircle} />
       )}
-      {isEditor && (
+      {canDeleteCircle(membership) && (
         <ActionRow
           title={t('circleSettings.deletion.action')}
           icon="trash-can-outline"

@@ -1,3 +1,4 @@
+import { canInviteMembers } from '@inkfold/core/invites/invitePermissions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,13 +6,13 @@ import { View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
-import { canInviteMembers } from './canInviteMembers';
 
 interface Step {
   name: 'invite' | 'write' | 'read';
@@ -46,6 +47,7 @@ function StepMarker({
 export function FirstWeekGuide({ circle, membership, hasPost }: OwnCircle & { hasPost: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canInvite = canInviteMembers(circle, membership, useNow());
   const params = { circleId: circle.id };
   const allSteps: Step[] = [
     {
@@ -56,9 +58,7 @@ export function FirstWeekGuide({ circle, membership, hasPost }: OwnCircle & { ha
     { name: 'write', isDone: hasPost, open: () => navigation.navigate('WritePost', params) },
     { name: 'read', isDone: false, open: () => navigation.navigate('SampleIssue') },
   ];
-  const steps = allSteps.filter(
-    ({ name }) => name !== 'invite' || canInviteMembers({ circle, membership }),
-  );
+  const steps = allSteps.filter(({ name }) => name !== 'invite' || canInvite);
   const nextIndex = steps.findIndex(({ isDone }) => !isDone);
 
   return (

@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { canInviteMembers } from '@inkfold/core/invites/invitePermissions';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Stack';
 import { TabHeader } from '../ui/TabHeader';
-import { canInviteMembers } from './canInviteMembers';
 
 function Countdown({ circle, publishAt }: { circle: Circle; publishAt: number }) {
   const { t } = useTranslation();
@@ -57,10 +57,11 @@ function Countdown({ circle, publishAt }: { circle: Circle; publishAt: number })
 export function NewsroomHeader({ circle, membership }: OwnCircle) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canInvite = canInviteMembers(circle, membership, useNow());
   const params = { circleId: circle.id };
   const actions = (
     <>
-      {canInviteMembers({ circle, membership }) && (
+      {canInvite && (
         <IconButton
           icon="account-plus-outline"
           color="onHeader"

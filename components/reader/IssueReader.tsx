@@ -2,8 +2,8 @@ import { getIssuePdfContract } from '@inkfold/core/contracts/pdf';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
-import { omitRecalledPhoto } from '@inkfold/core/issue/omitRecalledPhoto';
 import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
+import { applyAppearance, getIssueAppearance } from '@inkfold/core/plans/issueAppearance';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
@@ -16,6 +16,7 @@ import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { useStoredPhotoLoader } from '@/hooks/photos/useStoredPhotoLoader';
 import { usePhotoExpiry } from '@/hooks/reader/usePhotoExpiry';
 import { usePositionStore } from '@/hooks/reader/usePositionStore';
+import { useNow } from '@/hooks/ui/useNow';
 import { markIssueOpened } from '@/state/circles/selectionStore';
 import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 
@@ -47,13 +48,15 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const [item, setItem] = useState<ItemReference | null>(null);
   useEffect(() => markIssueOpened(selection, issueId), [selection, issueId]);
 
-  // An issue keeps the style it was published in, except that Large Print applies at once.
-  const style = circle.style === 'largePrint' ? circle.style : publishedContent.style;
-  const hasPhotoLimit = expiry !== null;
-  const content = useMemo(() => {
-    const visibleContent = { ...redactIssueContent(publishedContent, hiddenItems), style };
-    return hasPhotoLimit ? omitRecalledPhoto(visibleContent) : visibleContent;
-  }, [publishedContent, hiddenItems, style, hasPhotoLimit]);
+  const { style, photoScope } = getIssueAppearance(
+    circle,
+    { style: publishedContent.style, publishAt: issue.publishAt },
+    useNow(),
+  );
+  const content = useMemo(
+    () => applyAppearance(redactIssueContent(publishedContent, hiddenItems), { style, photoScope }),
+    [publishedContent, hiddenItems, style, photoScope],
+  );
 
   const openPuzzles = useCallback(
     (puzzle?: PuzzleKind) => navigation.navigate('Puzzles', { circleId, issueId, puzzle }),
@@ -87,7 +90,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
       paper={{
         content,
         loadPhoto,
-        hasExpiredPhotos: expiry?.isExpired ?? false,
+        hasExpiredPhotos: photoScope === 'none',
         requestPdf: (options) => backend.call(getIssuePdfContract, { ...options, issueId }),
       }}
       positionStore={positionStore}

@@ -10,9 +10,12 @@ function isTimestamp(value: unknown): value is { toMillis(): number } {
   return typeof value === 'object' && value !== null && 'toMillis' in value;
 }
 
-/** Epoch milliseconds. Parses a Firestore Timestamp, and the number that the phone persists. */
+/**
+ * Epoch milliseconds. Parses a Firestore Timestamp, and the number that the phone persists. Its input
+ * type is `Date`, which the server passes to Firestore in updates and filters.
+ */
 export const instantSchema = z.preprocess(
-  (value) => (isTimestamp(value) ? value.toMillis() : value),
+  (value: Date) => (isTimestamp(value) ? value.toMillis() : value),
   z.number(),
 );
 

@@ -7,7 +7,7 @@ import {
 } from '@inkfold/core/contracts/auth';
 import { getInviteContract, joinCircleContract } from '@inkfold/core/contracts/invites';
 import { uploadPhotoContract } from '@inkfold/core/contracts/media';
-import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
+import type { Circle } from '@inkfold/core/documents/circle';
 import { postContentSchema } from '@inkfold/core/documents/post';
 import { idSchema } from '@inkfold/core/primitives';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
@@ -49,10 +49,7 @@ export class DemoWriter {
   }
 
   getCircle(circleId: string): Promise<Circle> {
-    return requireDocument(
-      circleSchema,
-      this.backend.services.firestore.doc(`circles/${circleId}`),
-    );
+    return requireDocument(this.backend.services.db.circles.doc(circleId));
   }
 
   async addMembers(circleId: string, editorId: string, names: string[]): Promise<void> {

@@ -4,7 +4,6 @@ import { verifyPurchaseContract } from '@inkfold/core/contracts/billing';
 import { createCircleContract, createTeamContract } from '@inkfold/core/contracts/circles';
 import { setMemberTeamContract } from '@inkfold/core/contracts/members';
 import { setPollContract, setWeeklyQuestionContract } from '@inkfold/core/contracts/weekly';
-import { issueSchema } from '@inkfold/core/documents/issue';
 import { getDefaultStyle } from '@inkfold/core/plans/entitlements';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 import dayjs from 'dayjs';
@@ -63,8 +62,7 @@ async function addAnswersAndVotes(
   if (poll) await backend.call(setPollContract, editorId, { circleId, poll });
   const { openIssue } = await writer.getCircle(circleId);
   const { questionId, pollId } = await requireDocument(
-    issueSchema,
-    backend.services.firestore.doc(`issues/${openIssue?.id}`),
+    backend.services.db.issues.doc(openIssue?.id ?? ''),
   );
   for (const [name, text] of Object.entries(question?.answers ?? {})) {
     const userId = await writer.getUserId(name);

@@ -16,6 +16,7 @@ import { createFcmSender } from './adapters/createFcmSender';
 import { createSmtpMailer } from './adapters/createSmtpMailer';
 import { createStoreReceiptVerifier } from './adapters/createStoreReceiptVerifier';
 import { createFunctions } from './createFunctions';
+import { createDatabase } from './database/Database';
 import { readSettings, SECRETS, type Settings } from './settings';
 
 // The Firebase CLI loads this module without settings to list the functions, so they are read in
@@ -27,16 +28,16 @@ onInit(() => {
 setGlobalOptions({ secrets: SECRETS });
 
 const app = initializeApp();
-const firestore = getFirestore(app);
+const db = createDatabase(getFirestore(app));
 
 module.exports = createFunctions({
-  firestore,
+  db,
   auth: getAuth(app),
   getNow: Date.now,
   getHashSecret: () => settings.HASH_SECRET,
   mailer: createSmtpMailer(() => ({ url: settings.SMTP_URL, from: settings.MAIL_FROM })),
   mediaStore: createBucketMediaStore(() => getStorage(app).bucket(settings.MEDIA_BUCKET)),
-  pushService: createDevicePushService(firestore, {
+  pushService: createDevicePushService(db, {
     android: createFcmSender(getMessaging(app)),
     ios: createApnsSender(() => ({
       production: settings.APNS_ENVIRONMENT === 'production',

@@ -7,9 +7,9 @@ it('rejects requireMember for a user without a membership', async () => {
   const { circleId } = await createTestCircle(backend);
   const outsiderId = await createTestUser(backend);
 
-  await expect(
-    requireMember(backend.services.firestore, circleId, outsiderId),
-  ).rejects.toMatchObject({ code: 'notMember' });
+  await expect(requireMember(backend.services.db, circleId, outsiderId)).rejects.toMatchObject({
+    code: 'notMember',
+  });
 });
 
 it('accepts requireEditor for the role coEditor', async () => {
@@ -17,7 +17,7 @@ it('accepts requireEditor for the role coEditor', async () => {
   const { circleId } = await createTestCircle(backend);
   const userId = await createTestMember(backend, circleId, { role: 'coEditor' });
 
-  const { membership } = await requireEditor(backend.services.firestore, circleId, userId);
+  const { membership } = await requireEditor(backend.services.db, circleId, userId);
 
   expect(membership.role).toBe('coEditor');
 });

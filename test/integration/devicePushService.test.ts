@@ -13,7 +13,7 @@ let backend, senders, pushService;
 beforeEach(async () => {
   backend = await createTestBackend();
   senders = { ios: jest.fn(async () => []), android: jest.fn(async () => []) };
-  pushService = createDevicePushService(backend.services.firestore, senders);
+  pushService = createDevicePushService(backend.services.db, senders);
   backend.services.pushService = pushService;
   jest.spyOn(logger, 'warn').mockImplementation();
 });

@@ -1,4 +1,5 @@
-import { splitIntoChunks } from '../../functions/src/shared/splitIntoChunks';
+import { chunk } from 'es-toolkit';
+
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle } from '../support/documents';
 import { publishOpenIssue, writeEvent } from '../support/publication';
@@ -15,7 +16,7 @@ it('publishes with 2,000 of 2,001 yearly events whose ids have the maximum lengt
     date: '2020-01-12',
   };
   const eventIds = Array.from({ length: 2001 }, (_, index) => String(index).padStart(200, 'a'));
-  for (const ids of splitIntoChunks(eventIds, 500)) {
+  for (const ids of chunk(eventIds, 500)) {
     const batch = firestore.batch();
     for (const id of ids)
       batch.set(firestore.doc(`events/${id}`), { ...event, updatedAt: new Date(backend.now) });

@@ -1,26 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
-import { circleSchema } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
 import { listStories } from '@inkfold/core/issue/IssueContent';
 
 import { runFunction } from '../../dev/runFunction';
-import { publishIssue } from '../../functions/src/publication/publishIssue';
-import { readIssueContent } from '../../functions/src/issues/issueParts';
 import { requireDocument } from '../../functions/src/database/documents';
+import { readIssueContent } from '../../functions/src/issues/issueParts';
+import { publishIssue } from '../../functions/src/publication/publishIssue';
 
 export async function readData(backend, path) {
   return (await backend.services.firestore.doc(path).get()).data();
 }
 
 export function readCircle(backend, circleId) {
-  return requireDocument(circleSchema, backend.services.firestore.doc(`circles/${circleId}`));
+  return requireDocument(backend.services.db.circles.doc(circleId));
 }
 
 export async function readContent(backend, issueId) {
-  const { firestore } = backend.services;
-  const issue = await requireDocument(issueSchema, firestore.doc(`issues/${issueId}`));
-  return readIssueContent(firestore, issue);
+  const { db } = backend.services;
+  const issue = await requireDocument(db.issues.doc(issueId));
+  return readIssueContent(db, issue);
 }
 
 /** Runs the scheduled function `schedulerName` and the tasks it enqueues, but no follow-up task. */

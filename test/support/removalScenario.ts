@@ -1,8 +1,6 @@
-import { issueSchema } from '@inkfold/core/documents/issue';
-
-import { getRenditionKey } from '../../functions/src/media/mediaKeys';
-import { readIssueContent } from '../../functions/src/issues/issueParts';
 import { requireDocument } from '../../functions/src/database/documents';
+import { readIssueContent } from '../../functions/src/issues/issueParts';
+import { getRenditionKey } from '../../functions/src/media/mediaKeys';
 import { createTestBackend } from './createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from './documents';
 import { publishOpenIssue, readCircle, writeMessage } from './publication';
@@ -21,9 +19,9 @@ const OTHER_STORIES = [
 ];
 
 export async function readIssue(backend, issueId) {
-  const { firestore } = backend.services;
-  const issue = await requireDocument(issueSchema, firestore.doc(`issues/${issueId}`));
-  return { issue, content: await readIssueContent(firestore, issue) };
+  const { db } = backend.services;
+  const issue = await requireDocument(db.issues.doc(issueId));
+  return { issue, content: await readIssueContent(db, issue) };
 }
 
 /** Publishes the open issue `delayMs` after its cutoff, and returns its id. */

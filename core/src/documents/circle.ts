@@ -46,6 +46,8 @@ export const circleSchema = z.object({
   memberCount: z.number(),
   memberLimit: z.number(),
   planTier: planTierSchema,
+  /** The paid style that the end of a plan replaced with the default style. */
+  lapsedStyle: paperStyleIdSchema.nullable().optional(),
   isSpecialEdition: z.boolean(),
   occasion: occasionSchema.nullable(),
   honoree: z.string().nullable(),
@@ -65,6 +67,10 @@ export const circleSchema = z.object({
     .nullable(),
   /** Incremented by each publication and removal. */
   contentRevision: z.number(),
+  /** Written by each join, so that each one changes the update time. */
+  lastJoinedAt: instantSchema.optional(),
+  /** When the editors were last notified that the circle is full. */
+  joinRefusalNotifiedAt: instantSchema.optional(),
   /** Null after the creator's account is deleted. */
   createdBy: idSchema.nullable(),
   createdAt: instantSchema,
@@ -74,4 +80,12 @@ export type Circle = z.infer<typeof circleSchema>;
 /** Returns the number that the open issue gets at publication. */
 export function getOpenIssueNumber({ latestIssue }: Pick<Circle, 'latestIssue'>): number {
   return (latestIssue?.number ?? 0) + 1;
+}
+
+/** A special edition closes at its publication time, even if the publication task is late. */
+export function isEditionClosed(
+  { isSpecialEdition, openIssue }: Pick<Circle, 'isSpecialEdition' | 'openIssue'>,
+  now: number,
+): boolean {
+  return isSpecialEdition && (openIssue === null || now >= openIssue.publishAt);
 }

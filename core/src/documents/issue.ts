@@ -41,6 +41,16 @@ export const issueSchema = z.object({
   revision: z.number(),
   cover: coverSchema.nullable(),
   sourceAuthorIds: z.array(idSchema),
+  /** True from publication until the push is sent and the PDF is enqueued. */
+  isAnnouncementPending: z.boolean().default(false),
+  /** True from a removal until the superseded parts and PDFs are deleted. */
+  isCleanupPending: z.boolean().default(false),
+  /** Incremented by each batch of a publication, so that each one changes the update time. */
+  batchCount: z.number().default(0),
+  /** The last reminder run, stored in epoch milliseconds. It applies while `publishAt` is unchanged. */
+  reminderCheck: z
+    .object({ publishAt: z.number(), nextAt: z.number(), checkedAt: z.number() })
+    .optional(),
   createdAt: instantSchema,
 });
 export type Issue = z.infer<typeof issueSchema>;

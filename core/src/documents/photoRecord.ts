@@ -11,6 +11,8 @@ export const photoRecordSchema = z.object({
   postId: idSchema.nullable(),
   width: z.number(),
   height: z.number(),
+  /** When `cleanUpPhotos` next checks that the photo is in use. Absent once it is printed. */
+  nextCheckAt: instantSchema.optional(),
   createdAt: instantSchema,
 });
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;

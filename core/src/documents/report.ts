@@ -14,6 +14,8 @@ export const reportSchema = z.object({
   issueId: idSchema,
   targetType: reportTargetTypeSchema,
   targetId: z.string(),
+  /** Lets account deletion find the reports about a user. */
+  targetAuthorId: idSchema.optional(),
   reporterId: idSchema,
   reason: z.string(),
   status: z.enum(['open', 'kept', 'removed']),

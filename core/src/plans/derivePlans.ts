@@ -1,7 +1,6 @@
 import type { Circle, PlanTier } from '../documents/circle';
 import { isPurchaseActive, type Purchase } from '../documents/purchase';
 import type { User } from '../documents/user';
-import type { PaperStyleId } from '../primitives';
 import { getDefaultStyle, getEntitlements, isStyleAllowed } from './entitlements';
 import { isSubscription, PRODUCTS, type Product } from './products';
 
@@ -18,10 +17,7 @@ function getActiveProducts(purchases: PlanPurchase[]): Product[] {
   return purchases.filter(isPurchaseActive).map(({ product }) => product);
 }
 
-type CircleStyles = Pick<Circle, 'style'> & {
-  /** The paid style that a lapse replaced with the default style. */
-  lapsedStyle: PaperStyleId | null;
-};
+type CircleStyles = Pick<Circle, 'style' | 'lapsedStyle'>;
 
 /** The lapsed style returns with the plan, unless an editor has chosen another style since. */
 function deriveStyles(

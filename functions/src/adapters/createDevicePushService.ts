@@ -1,16 +1,15 @@
 import { createHash } from 'node:crypto';
 
-import { deviceTokenSchema } from '@inkfold/core/contracts/devices';
 import type { NotificationKind } from '@inkfold/core/documents/user';
-import { idSchema, instantSchema } from '@inkfold/core/primitives';
 import { HOUR_MS, WEEK_MS } from '@inkfold/core/time/durations';
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import { chunk } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
-import { z } from 'zod';
 
+import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
+import type { Device } from '../database/serverDocuments';
 import type { DeviceToken, PushService } from '../services/PushService';
-import { splitIntoChunks } from '../shared/splitIntoChunks';
 import type { PushMessage, PushSender } from './PushSender';
 
 type Platform = DeviceToken['platform'];
@@ -25,26 +24,18 @@ const TIME_TO_LIVE_MS: Record<NotificationKind, number> = {
   joinRefused: WEEK_MS,
 };
 
-/** `devices/{SHA-256 of the token}`. Keyed by token, so that a phone belongs to one user at a time. */
-const deviceSchema = z.object({
-  userId: idSchema,
-  token: deviceTokenSchema,
-  registeredAt: instantSchema,
-});
-type Device = z.infer<typeof deviceSchema>;
-
 export function createDevicePushService(
-  firestore: Firestore,
+  db: Database,
   senders: Record<Platform, PushSender>,
 ): PushService {
-  function getReference(tokenValue: string): DocumentReference {
-    return firestore.doc(`devices/${createHash('sha256').update(tokenValue).digest('hex')}`);
+  function getReference(tokenValue: string) {
+    return db.devices.doc(createHash('sha256').update(tokenValue).digest('hex'));
   }
 
   async function listDevices(userIds: string[]): Promise<Device[]> {
     const chunks = await Promise.all(
-      splitIntoChunks(userIds, MAX_IN_FILTER_SIZE).map((ids) =>
-        listDocuments(deviceSchema, firestore.collection('devices').where('userId', 'in', ids)),
+      chunk(userIds, MAX_IN_FILTER_SIZE).map((ids) =>
+        listDocuments(db.devices.where('userId', 'in', ids)),
       ),
     );
     return chunks.flat();
@@ -82,7 +73,7 @@ export function createDevicePushService(
     },
 
     async unregisterDevice(userId, token) {
-      await firestore.runTransaction(async (transaction) => {
+      await db.runTransaction(async (transaction) => {
         const snapshot = await transaction.get(getReference(token.value));
         if (snapshot.get('userId') === userId) transaction.delete(snapshot.ref);
       });

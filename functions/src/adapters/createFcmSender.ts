@@ -1,7 +1,7 @@
 import { getAndroidChannelId } from '@inkfold/core/getAndroidChannelId';
+import { chunk } from 'es-toolkit';
 import type { Messaging, MulticastMessage } from 'firebase-admin/messaging';
 
-import { splitIntoChunks } from '../shared/splitIntoChunks';
 import type { PushFailure, PushMessage, PushSender } from './PushSender';
 
 const MAX_MULTICAST_TOKEN_COUNT = 500;
@@ -33,7 +33,7 @@ function createMulticastMessage(tokens: string[], message: PushMessage): Multica
 export function createFcmSender(messaging: Pick<Messaging, 'sendEachForMulticast'>): PushSender {
   return async (allTokens, message) => {
     const failures: PushFailure[] = [];
-    for (const tokens of splitIntoChunks(allTokens, MAX_MULTICAST_TOKEN_COUNT)) {
+    for (const tokens of chunk(allTokens, MAX_MULTICAST_TOKEN_COUNT)) {
       const result = await messaging.sendEachForMulticast(createMulticastMessage(tokens, message));
       tokens.forEach((token, index) => {
         const reason = result.responses[index]?.error?.code;

@@ -24,7 +24,7 @@ export function createAuthFunctions(services: FunctionServices) {
       updateDisplayName(services, call),
     ),
     registerDevice: createCommand(registerDeviceContract, async ({ userId, request }) => {
-      await requireUser(services.firestore, userId);
+      await requireUser(services.db, userId);
       await services.pushService.registerDevice(userId, request.token);
     }),
     unregisterDevice: createCommand(unregisterDeviceContract, ({ userId, request }) =>

@@ -9,22 +9,21 @@ import {
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import { AppError } from '@inkfold/core/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@inkfold/core/time/durations';
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { PublicCall } from '../shared/createCallable';
 import { getClientNetwork } from '../shared/getClientNetwork';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { renderSignInMail } from './renderSignInMail';
-import { getCodeHash, getSignInStateReference, signInStateSchema } from './signInState';
+import { getCodeHash, getSignInStateReference } from './signInState';
 
 const MAX_REQUESTS_PER_DAY = 10;
 
-/** Allows 300 people on one Wi-Fi two codes each. */
+/** Allows 300 users behind one address two codes each. */
 export const SIGN_IN_NETWORK_LIMIT: RateLimit = {
   name: 'signInNetwork',
   limit: 600,
@@ -52,15 +51,23 @@ function assertRequestAllowed(requestTimes: number[], now: number): void {
   }
 }
 
-async function recordRequest(reference: DocumentReference, now: number): Promise<void> {
-  const snapshot = await reference.get();
-  const state = parseSnapshot(signInStateSchema, snapshot);
-  const requestTimes = state.requestTimes.filter((time) => time > now - DAY_MS);
-  assertRequestAllowed(requestTimes, now);
-  const fields = { requestTimes: [...requestTimes, now], deleteAt: new Date(now + DAY_MS) };
+async function recordRequest(
+  services: FunctionServices,
+  email: string,
+  now: number,
+): Promise<void> {
+  const snapshot = await getSignInStateReference(services, email).get();
+  const recentTimes = snapshot.data()?.requestTimes.filter((time) => time > now - DAY_MS) ?? [];
+  assertRequestAllowed(recentTimes, now);
+
+  const requestTimes = [...recentTimes, now];
+  const deleteAt = now + DAY_MS;
   await (snapshot.exists
-    ? reference.update(fields, { lastUpdateTime: snapshot.updateTime })
-    : reference.create(fields));
+    ? snapshot.ref.update(
+        { requestTimes, deleteAt: new Date(deleteAt) },
+        { lastUpdateTime: snapshot.updateTime },
+      )
+    : snapshot.ref.create({ requestTimes, deleteAt, code: null }));
 }
 
 /** The code is stored once its mail is sent, so a failed mail leaves the previous code valid. */
@@ -71,7 +78,7 @@ export async function requestSignInCode(
   const now = services.getNow();
   const reference = getSignInStateReference(services, email);
   await consumeRateLimit(services, SIGN_IN_NETWORK_LIMIT, getClientNetwork(rawRequest));
-  await retryOnConflict(() => recordRequest(reference, now));
+  await retryOnConflict(() => recordRequest(services, email, now));
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {

@@ -5,18 +5,15 @@ import { requireUser } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 
 export async function updateDisplayName(
-  { firestore }: FunctionServices,
+  { db }: FunctionServices,
   { userId, request: { displayName } }: Call<typeof updateDisplayNameContract>,
 ): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
-    const user = await requireUser(firestore, userId, transaction);
+  await db.runTransaction(async (transaction) => {
+    const user = await requireUser(db, userId, transaction);
     const memberships = await transaction.get(
-      firestore
-        .collection('memberships')
-        .where('userId', '==', userId)
-        .where('displayName', '==', user.displayName),
+      db.memberships.where('userId', '==', userId).where('displayName', '==', user.displayName),
     );
-    transaction.update(firestore.doc(`users/${userId}`), { displayName });
+    transaction.update(db.users.doc(userId), { displayName });
     for (const { ref } of memberships.docs) transaction.update(ref, { displayName });
   });
 }

@@ -3,26 +3,16 @@ import { randomUUID, timingSafeEqual } from 'node:crypto';
 import type { verifySignInCodeContract } from '@inkfold/core/contracts/auth';
 import type { RequestOf, ResponseOf } from '@inkfold/core/contracts/Contract';
 import { AppError } from '@inkfold/core/errors';
-import { idSchema } from '@inkfold/core/primitives';
-import { z } from 'zod';
 
-import { findDocument, parseSnapshot } from '../database/documents';
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { PublicCall } from '../shared/createCallable';
 import { retryOnConflict } from '../shared/retryOnConflict';
-import {
-  getCodeHash,
-  getEmailHash,
-  getSignInStateReference,
-  signInStateSchema,
-} from './signInState';
+import { getCodeHash, getEmailHash, getSignInStateReference } from './signInState';
 
 type VerifyRequest = RequestOf<typeof verifySignInCodeContract>;
 
 const MAX_ATTEMPT_COUNT = 5;
-
-/** `emails/{emailHash}`. The address itself is stored nowhere. */
-const emailIndexSchema = z.object({ userId: idSchema });
 
 function createAttemptsExceededError(): AppError {
   return new AppError('signInAttemptsExceeded', `failedAttemptCount reached ${MAX_ATTEMPT_COUNT}`, {
@@ -36,8 +26,8 @@ async function consumeCode(
   { email, code }: VerifyRequest,
 ): Promise<void> {
   const snapshot = await getSignInStateReference(services, email).get();
-  const storedCode = parseSnapshot(signInStateSchema, snapshot).code;
-  if (storedCode === null || services.getNow() >= storedCode.expiresAt) {
+  const storedCode = snapshot.data()?.code;
+  if (!storedCode || services.getNow() >= storedCode.expiresAt) {
     throw new AppError('signInCodeExpired', 'The code is missing, used or past expiresAt');
   }
   if (storedCode.failedAttemptCount >= MAX_ATTEMPT_COUNT) throw createAttemptsExceededError();
@@ -61,17 +51,18 @@ async function getOrCreateUserId(
   services: FunctionServices,
   { email, language, timeZone }: VerifyRequest,
 ): Promise<string> {
-  const { firestore } = services;
-  const indexReference = firestore.doc(`emails/${getEmailHash(services, email)}`);
-  const index = await findDocument(emailIndexSchema, indexReference);
+  const { db } = services;
+  const indexReference = db.emails.doc(getEmailHash(services, email));
+  const index = await findDocument(indexReference);
   // The index can outlive its user while an account deletion is in progress.
-  if (index && (await firestore.doc(`users/${index.userId}`).get()).exists) return index.userId;
+  if (index && (await db.users.doc(index.userId).get()).exists) return index.userId;
 
   const userId = randomUUID();
-  await firestore
+  await db
     .batch()
     .set(indexReference, { userId })
-    .create(firestore.doc(`users/${userId}`), {
+    .create(db.users.doc(userId), {
+      id: userId,
       displayName: '',
       birthday: null,
       language,
@@ -79,7 +70,7 @@ async function getOrCreateUserId(
       mutedNotifications: [],
       plan: 'none',
       planOwnerOf: [],
-      createdAt: new Date(services.getNow()),
+      createdAt: services.getNow(),
     })
     .commit();
   return userId;

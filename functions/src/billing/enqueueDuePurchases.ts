@@ -4,12 +4,11 @@ import { recheckPurchaseTask } from './recheckPurchase';
 const PAGE_SIZE = 200;
 
 export async function enqueueDuePurchases({
-  firestore,
+  db,
   taskQueue,
   getNow,
 }: FunctionServices): Promise<void> {
-  const query = firestore
-    .collection('purchases')
+  const query = db.purchases
     .where('nextCheckAt', '<=', new Date(getNow()))
     .orderBy('nextCheckAt')
     .select('nextCheckAt')

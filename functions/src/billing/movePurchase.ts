@@ -4,18 +4,18 @@ import { isPurchaseActive } from '@inkfold/core/documents/purchase';
 import { AppError } from '@inkfold/core/errors';
 import { isSubscription } from '@inkfold/core/plans/products';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
 import { findAssignmentError } from './findAssignmentError';
-import { findPurchase } from './purchaseDocuments';
 import { savePurchases } from './savePurchases';
 
 export function movePurchase(
-  { firestore }: FunctionServices,
+  { db }: FunctionServices,
   { userId, request: { purchaseId, circleId } }: Call<typeof movePurchaseContract>,
 ): Promise<ResponseOf<typeof movePurchaseContract>> {
-  return firestore.runTransaction(async (transaction) => {
-    const purchase = await findPurchase(firestore, transaction, purchaseId);
+  return db.runTransaction(async (transaction) => {
+    const purchase = await findDocument(db.purchases.doc(purchaseId), transaction);
     if (purchase?.userId !== userId) {
       throw new AppError('notFound', `userId ${userId} has no purchaseId ${purchaseId}`);
     }
@@ -28,13 +28,13 @@ export function movePurchase(
     if (purchase.circleId === circleId) return { purchase };
     const errorCode =
       purchase.circleId === null || isSubscription(purchase.product)
-        ? await findAssignmentError(firestore, transaction, { purchase, userId, circleId })
+        ? await findAssignmentError(db, transaction, { purchase, userId, circleId })
         : 'purchaseAlreadyUsed';
     if (errorCode) {
       throw new AppError(errorCode, `purchaseId ${purchaseId} cannot cover circleId ${circleId}`);
     }
     const moved = { ...purchase, circleId };
-    await savePurchases(firestore, transaction, [{ before: purchase, after: moved }]);
+    await savePurchases(db, transaction, [{ before: purchase, after: moved }]);
     return { purchase: moved };
   });
 }

@@ -1,4 +1,4 @@
-import { purchaseSchema, type Purchase } from '@inkfold/core/documents/purchase';
+import type { Purchase } from '@inkfold/core/documents/purchase';
 import { getErrorCode } from '@inkfold/core/errors';
 import { idSchema } from '@inkfold/core/primitives';
 import { logger } from 'firebase-functions/logger';
@@ -9,7 +9,6 @@ import type { FunctionServices } from '../services/FunctionServices';
 import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier';
 import type { TaskContract } from '../services/TaskQueue';
 import { applyStoreState } from './applyStoreState';
-import { findPurchase } from './purchaseDocuments';
 import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';
 
 export const recheckPurchaseTask = {
@@ -40,19 +39,19 @@ async function getCurrentState(
 
 /** Applies the store's current state. An unknown `purchaseId` is ignored: the app has yet to send its receipt. */
 export async function recheckPurchase(
-  { firestore, receiptVerifier, getNow }: FunctionServices,
+  { db, receiptVerifier, getNow }: FunctionServices,
   purchaseId: string,
 ): Promise<void> {
-  const purchase = await findDocument(purchaseSchema, firestore.doc(`purchases/${purchaseId}`));
+  const purchase = await findDocument(db.purchases.doc(purchaseId));
   if (!purchase) return;
   const checkedAt = getNow();
   const storePurchase = await getCurrentState(receiptVerifier, purchase);
-  await firestore.runTransaction(async (transaction) => {
-    const before = await findPurchase(firestore, transaction, purchaseId);
+  await db.runTransaction(async (transaction) => {
+    const before = await findDocument(db.purchases.doc(purchaseId), transaction);
     if (!before) return;
-    const replaced = await findReplacedPurchase(firestore, transaction, storePurchase);
+    const replaced = await findReplacedPurchase(db, transaction, storePurchase);
     const after = applyStoreState(before, storePurchase, checkedAt);
-    await saveWithReplaced(firestore, transaction, { before, after }, replaced);
+    await saveWithReplaced(db, transaction, { before, after }, replaced);
   });
   await acknowledgePaidPurchase(receiptVerifier, storePurchase);
 }

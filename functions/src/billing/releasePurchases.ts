@@ -1,31 +1,28 @@
 import { isSubscription } from '@inkfold/core/plans/products';
 
+import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { listPurchases } from './purchaseDocuments';
 import { savePurchases } from './savePurchases';
 
 /** For account deletion: unlinks the buyer. What was paid for keeps covering its circle. */
-export function releaseUserPurchases(
-  { firestore }: FunctionServices,
-  userId: string,
-): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const purchases = await listPurchases(firestore, transaction, 'userId', userId);
+export function releaseUserPurchases({ db }: FunctionServices, userId: string): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const purchases = await listDocuments(db.purchases.where('userId', '==', userId), transaction);
     const changes = purchases.map((before) => ({ before, after: { ...before, userId: null } }));
-    await savePurchases(firestore, transaction, changes);
+    await savePurchases(db, transaction, changes);
   });
 }
 
 /** For circle deletion: frees subscriptions for another circle. A consumable stays used. */
-export function releaseCirclePurchases(
-  { firestore }: FunctionServices,
-  circleId: string,
-): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const purchases = await listPurchases(firestore, transaction, 'circleId', circleId);
+export function releaseCirclePurchases({ db }: FunctionServices, circleId: string): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const purchases = await listDocuments(
+      db.purchases.where('circleId', '==', circleId),
+      transaction,
+    );
     const changes = purchases
       .filter(({ product }) => isSubscription(product))
       .map((before) => ({ before, after: { ...before, circleId: null } }));
-    await savePurchases(firestore, transaction, changes);
+    await savePurchases(db, transaction, changes);
   });
 }

@@ -1,48 +1,38 @@
-import { circleSchema } from '@inkfold/core/documents/circle';
 import type { Purchase } from '@inkfold/core/documents/purchase';
 import { deriveCirclePlan, deriveUserPlan } from '@inkfold/core/plans/derivePlans';
-import { paperStyleIdSchema } from '@inkfold/core/primitives';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { uniq } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../database/documents';
-import { listPurchases, setPurchase } from './purchaseDocuments';
+import type { Database } from '../database/Database';
+import { getDocumentsById, listDocuments } from '../database/documents';
 
 export interface PurchaseChange {
   before: Purchase | null;
   after: Purchase;
 }
 
-/** Only billing uses `lapsedStyle`, which is absent before the circle's first purchase. */
-const billedCircleSchema = circleSchema.extend({
-  lapsedStyle: paperStyleIdSchema.nullable().default(null),
-});
-
-const COLLECTIONS = { circleId: 'circles', userId: 'users' } as const;
-
-/** Returns each existing circle or user that `changes` affect, with its purchases after the changes. */
+/** Returns each circle or user that `changes` affect, with its purchases after the changes. */
 async function readAffected(
-  firestore: Firestore,
+  db: Database,
   transaction: Transaction,
   changes: PurchaseChange[],
-  field: keyof typeof COLLECTIONS,
+  field: 'circleId' | 'userId',
 ) {
   const changedPurchases = changes.map(({ after }) => after);
   const changedIds = new Set(changedPurchases.map(({ id }) => id));
   const affectedIds = changes
     .flatMap(({ before, after }) => [before?.[field], after[field]])
     .filter((id) => typeof id === 'string');
-  const affected = await Promise.all(
-    [...new Set(affectedIds)].map(async (id) => {
-      const snapshot = await transaction.get(firestore.doc(`${COLLECTIONS[field]}/${id}`));
-      const storedPurchases = await listPurchases(firestore, transaction, field, id);
+  return Promise.all(
+    uniq(affectedIds).map(async (id) => {
+      const storedPurchases = await listDocuments(db.purchases.where(field, '==', id), transaction);
       const purchases = [
         ...storedPurchases.filter((purchase) => !changedIds.has(purchase.id)),
         ...changedPurchases.filter((purchase) => purchase[field] === id),
       ];
-      return { snapshot, purchases };
+      return { id, purchases };
     }),
   );
-  return affected.filter(({ snapshot }) => snapshot.exists);
 }
 
 /**
@@ -50,18 +40,31 @@ async function readAffected(
  * Nothing else changes a plan. It reads first, so call it before any other write of `transaction`.
  */
 export async function savePurchases(
-  firestore: Firestore,
+  db: Database,
   transaction: Transaction,
   changes: PurchaseChange[],
 ): Promise<void> {
-  const circles = await readAffected(firestore, transaction, changes, 'circleId');
-  const users = await readAffected(firestore, transaction, changes, 'userId');
-  for (const { after } of changes) setPurchase(firestore, transaction, after);
-  for (const { snapshot, purchases } of circles) {
-    const circle = parseSnapshot(billedCircleSchema, snapshot);
-    transaction.update(snapshot.ref, deriveCirclePlan(circle, purchases));
+  const circles = await readAffected(db, transaction, changes, 'circleId');
+  const users = await readAffected(db, transaction, changes, 'userId');
+  const [circlesById, usersById] = await Promise.all([
+    getDocumentsById(
+      db.circles,
+      circles.map(({ id }) => id),
+      transaction,
+    ),
+    getDocumentsById(
+      db.users,
+      users.map(({ id }) => id),
+      transaction,
+    ),
+  ]);
+
+  for (const { after } of changes) transaction.set(db.purchases.doc(after.id), after);
+  for (const { id, purchases } of circles) {
+    const circle = circlesById.get(id);
+    if (circle) transaction.update(db.circles.doc(id), deriveCirclePlan(circle, purchases));
   }
-  for (const { snapshot, purchases } of users) {
-    transaction.update(snapshot.ref, deriveUserPlan(purchases));
+  for (const { id, purchases } of users) {
+    if (usersById.has(id)) transaction.update(db.users.doc(id), deriveUserPlan(purchases));
   }
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import type { StorePurchaseKey } from '../services/ReceiptVerifier';
-import { getPurchaseId } from './purchaseDocuments';
+import { getPurchaseId } from './getPurchaseId';
 import { recheckPurchaseTask } from './recheckPurchase';
 
 const appleNotificationSchema = z.object({ signedPayload: z.string() });

@@ -1,26 +1,28 @@
 import { isPurchaseActive, type Purchase } from '@inkfold/core/documents/purchase';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
+import { findDocument } from '../database/documents';
 import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier';
-import { findPurchase, getPurchaseId } from './purchaseDocuments';
+import { getPurchaseId } from './getPurchaseId';
 import { savePurchases, type PurchaseChange } from './savePurchases';
 
 /** Returns the subscription that a plan change on Google Play replaces, unless that is recorded already. */
 export async function findReplacedPurchase(
-  firestore: Firestore,
+  db: Database,
   transaction: Transaction,
   storePurchase: StorePurchase,
 ): Promise<Purchase | null> {
   const { replacedTransactionId } = storePurchase;
   if (replacedTransactionId === null) return null;
   const id = getPurchaseId({ ...storePurchase, storeTransactionId: replacedTransactionId });
-  const purchase = await findPurchase(firestore, transaction, id);
+  const purchase = await findDocument(db.purchases.doc(id), transaction);
   return purchase?.status === 'replaced' ? null : purchase;
 }
 
 /** Saves `change`, and ends `replaced` as soon as its successor is paid. */
 export async function saveWithReplaced(
-  firestore: Firestore,
+  db: Database,
   transaction: Transaction,
   change: PurchaseChange,
   replaced: Purchase | null,
@@ -32,7 +34,7 @@ export async function saveWithReplaced(
       after: { ...replaced, status: 'replaced', willRenew: false, nextCheckAt: null },
     });
   }
-  await savePurchases(firestore, transaction, changes);
+  await savePurchases(db, transaction, changes);
 }
 
 /** Call it after the commit: a purchase that was never recorded should be refunded. */

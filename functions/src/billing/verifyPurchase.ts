@@ -3,14 +3,16 @@ import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import { isPurchaseActive, type Purchase } from '@inkfold/core/documents/purchase';
 import { AppError } from '@inkfold/core/errors';
 import { isSubscription } from '@inkfold/core/plans/products';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { StorePurchase } from '../services/ReceiptVerifier';
 import type { Call } from '../shared/createCallable';
 import { applyStoreState } from './applyStoreState';
 import { findAssignmentError, type Assignment } from './findAssignmentError';
-import { findPurchase, getPurchaseId } from './purchaseDocuments';
+import { getPurchaseId } from './getPurchaseId';
 import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';
 
 type Result = ResponseOf<typeof verifyPurchaseContract>;
@@ -42,7 +44,7 @@ function createPurchase(storePurchase: StorePurchase, now: number): Purchase {
 
 /** A receipt never moves a purchase that is in use: only a subscription that had lapsed is free again. */
 async function assignCircle(
-  firestore: Firestore,
+  db: Database,
   transaction: Transaction,
   assignment: Assignment,
   previous: Purchase | null,
@@ -52,7 +54,7 @@ async function assignCircle(
   const hadLapsed = isSubscription(purchase.product) && previous && !isPurchaseActive(previous);
   const assignmentError: AssignmentError | null =
     purchase.circleId === null || hadLapsed
-      ? await findAssignmentError(firestore, transaction, assignment)
+      ? await findAssignmentError(db, transaction, assignment)
       : 'purchaseAlreadyUsed';
   return { purchase: assignmentError ? purchase : { ...purchase, circleId }, assignmentError };
 }
@@ -62,18 +64,18 @@ function hasEnded(purchase: Purchase): boolean {
 }
 
 export async function verifyPurchase(
-  { firestore, receiptVerifier, getNow }: FunctionServices,
+  { db, receiptVerifier, getNow }: FunctionServices,
   { userId, request: { receipt, circleId } }: Call<typeof verifyPurchaseContract>,
 ): Promise<Result> {
   const checkedAt = getNow();
   const storePurchase = await receiptVerifier.verifyReceipt(receipt);
-  const result = await firestore.runTransaction(async (transaction): Promise<Result> => {
+  const result = await db.runTransaction(async (transaction): Promise<Result> => {
     const purchaseId = getPurchaseId(storePurchase);
-    const stored = await findPurchase(firestore, transaction, purchaseId);
+    const stored = await findDocument(db.purchases.doc(purchaseId), transaction);
     if (!canClaim(userId, storePurchase, stored)) {
       throw new AppError('purchaseOwnedByOtherUser', `purchaseId ${purchaseId} has another owner`);
     }
-    const replaced = await findReplacedPurchase(firestore, transaction, storePurchase);
+    const replaced = await findReplacedPurchase(db, transaction, storePurchase);
     const previous = stored ?? replaced;
     const purchase: Purchase = {
       ...applyStoreState(
@@ -87,9 +89,9 @@ export async function verifyPurchase(
     const assigned =
       circleId === null || hasEnded(purchase)
         ? { purchase, assignmentError: null }
-        : await assignCircle(firestore, transaction, { purchase, userId, circleId }, previous);
+        : await assignCircle(db, transaction, { purchase, userId, circleId }, previous);
     const change = { before: stored, after: assigned.purchase };
-    await saveWithReplaced(firestore, transaction, change, replaced);
+    await saveWithReplaced(db, transaction, change, replaced);
     return assigned;
   });
   // An ended purchase is saved before it is rejected, so that a refund or a lapse applies at once.

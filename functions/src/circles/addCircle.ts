@@ -1,19 +1,14 @@
-import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
+import type { Circle } from '@inkfold/core/documents/circle';
 import { AppError } from '@inkfold/core/errors';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 
-import { parseSnapshot } from '../database/documents';
+import { getSnapshots } from '../database/documents';
 import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
-import { requireUser } from '../shared/access';
+import { getMembershipReference, requireUser } from '../shared/access';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { assertStyleAllowed } from './circleChecks';
-import {
-  assertBelowCircleLimit,
-  createMembershipFields,
-  getMembershipReference,
-  getSeatCount,
-} from './memberships';
+import { assertBelowCircleLimit, createMembership, getSeatCount } from './memberships';
 
 type CircleFields = Pick<
   Circle,
@@ -52,16 +47,16 @@ const DEFAULT_FIELDS = {
 } as const;
 
 /** Returns the open issue's time if `userId` has already created this circle, and null if the id is free. */
-async function findEarlierResult(
-  { firestore }: FunctionServices,
+async function findExistingPublishTime(
+  { db }: FunctionServices,
   { circleId, userId }: NewCircle,
 ): Promise<number | null> {
-  const [snapshot, tombstone] = await firestore.getAll(
-    firestore.doc(`circles/${circleId}`),
-    firestore.doc(`deletedCircles/${circleId}`),
-  );
-  if (!snapshot?.exists && !tombstone?.exists) return null;
-  const circle = snapshot?.exists ? parseSnapshot(circleSchema, snapshot) : null;
+  const [snapshot, tombstone] = await getSnapshots([
+    db.circles.doc(circleId),
+    db.deletedCircles.doc(circleId),
+  ]);
+  if (!snapshot.exists && !tombstone.exists) return null;
+  const circle = snapshot.data();
   if (circle?.createdBy === userId && circle.openIssue) return circle.openIssue.publishAt;
   throw new AppError('permissionDenied', `circleId ${circleId} is already in use`);
 }
@@ -70,25 +65,25 @@ async function writeCircle(
   services: FunctionServices,
   { circleId, userId, fields, publishAt }: NewCircle,
 ): Promise<void> {
-  const { firestore } = services;
+  const { db } = services;
   const now = services.getNow();
-  const circle = { ...DEFAULT_FIELDS, ...fields };
+  const circle = { ...DEFAULT_FIELDS, ...fields, id: circleId };
   assertStyleAllowed(circle, circle.style);
-  const user = await requireUser(firestore, userId);
-  await assertBelowCircleLimit(firestore, userId);
+  const user = await requireUser(db, userId);
+  await assertBelowCircleLimit(db, userId);
 
-  const batch = firestore.batch();
-  batch.create(firestore.doc(`circles/${circleId}`), {
+  const batch = db.batch();
+  batch.create(db.circles.doc(circleId), {
     ...circle,
     memberCount: getSeatCount(circle, 'editor'),
     memberLimit: getEntitlements(circle).memberLimit,
-    openIssue: addOpenIssue(services, batch, { circle: { ...circle, id: circleId }, publishAt }),
+    openIssue: { id: addOpenIssue(services, batch, { circle, publishAt }), publishAt },
     createdBy: userId,
-    createdAt: new Date(now),
+    createdAt: now,
   });
   batch.set(
-    getMembershipReference(firestore, circleId, userId),
-    createMembershipFields(circleId, user, 'editor', now),
+    getMembershipReference(db, circleId, userId),
+    createMembership(circleId, user, 'editor', now),
   );
   await batch.commit();
 }
@@ -99,8 +94,8 @@ export function addCircle(
   newCircle: NewCircle,
 ): Promise<{ circleId: string; publishAt: number }> {
   return retryOnConflict(async () => {
-    const earlierPublishAt = await findEarlierResult(services, newCircle);
-    if (earlierPublishAt === null) await writeCircle(services, newCircle);
-    return { circleId: newCircle.circleId, publishAt: earlierPublishAt ?? newCircle.publishAt };
+    const existingPublishAt = await findExistingPublishTime(services, newCircle);
+    if (existingPublishAt === null) await writeCircle(services, newCircle);
+    return { circleId: newCircle.circleId, publishAt: existingPublishAt ?? newCircle.publishAt };
   });
 }

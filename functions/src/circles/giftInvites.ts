@@ -14,12 +14,12 @@ function resolveGiftInvite(
   { userId, request: { circleId } }: GiftCall,
   { shouldReplace }: { shouldReplace: boolean },
 ): Promise<GiftInvite> {
-  const { firestore } = services;
-  return firestore.runTransaction(async (transaction) => {
-    const { circle } = await requireEditor(firestore, circleId, userId, transaction);
+  const { db } = services;
+  return db.runTransaction(async (transaction) => {
+    const { circle } = await requireEditor(db, circleId, userId, transaction);
     assertSpecialEdition(circle);
     const { id: code } = await getOrCreateInvite(
-      firestore,
+      db,
       { circleId, kind: 'gift', expiresAt: null },
       { now: services.getNow(), shouldReplace },
       transaction,

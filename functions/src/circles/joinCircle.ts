@@ -4,24 +4,24 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import type { Role } from '@inkfold/core/documents/membership';
 import type { User } from '@inkfold/core/documents/user';
 import { AppError } from '@inkfold/core/errors';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
+import type { InviteRecord } from '../database/serverDocuments';
 import type { FunctionServices } from '../services/FunctionServices';
-import { requireUser } from '../shared/access';
+import { getMembershipReference, requireUser } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { retryOnConflict } from '../shared/retryOnConflict';
-import { checkAdmission } from './checkAdmission';
-import type { InviteRecord } from './inviteRecords';
 import { lookUpInvite } from './lookUpInvite';
 import {
   assertBelowCircleLimit,
-  createMembershipFields,
-  getMembershipReference,
+  createMembership,
+  getDefaultRole,
   getMembershipsQuery,
-  getOrdinaryRole,
   getSeatCount,
 } from './memberships';
 import { notifyJoinRefused } from './notifyJoinRefused';
+import { requireAdmission } from './requireAdmission';
 
 /** Honorees are outside `memberLimit`, so the gift link needs a limit of its own. */
 const MAX_HONOREE_COUNT = 5;
@@ -30,8 +30,8 @@ function createCircleFullError(circle: Circle, limit: number): AppError {
   return new AppError('circleFull', `circleId ${circle.id} is at its limit of ${limit}`, { limit });
 }
 
-async function countHonorees(firestore: Firestore, circleId: string): Promise<number> {
-  const query = getMembershipsQuery(firestore, circleId).where('role', '==', 'honoree');
+async function countHonorees(db: Database, circleId: string): Promise<number> {
+  const query = getMembershipsQuery(db, circleId).where('role', '==', 'honoree');
   return (await query.count().get()).data().count;
 }
 
@@ -41,7 +41,7 @@ async function assertCapacity(
   role: Role,
 ): Promise<void> {
   if (role === 'honoree') {
-    const honoreeCount = await countHonorees(services.firestore, circle.id);
+    const honoreeCount = await countHonorees(services.db, circle.id);
     if (honoreeCount >= MAX_HONOREE_COUNT) throw createCircleFullError(circle, MAX_HONOREE_COUNT);
   } else if (circle.memberCount >= circle.memberLimit) {
     await notifyJoinRefused(services, circle);
@@ -54,27 +54,27 @@ async function addMembership(
   invite: InviteRecord,
   user: User,
 ): Promise<Role> {
-  const { firestore } = services;
-  const { circle, circleSnapshot, membership } = await checkAdmission(services, invite, user.id);
+  const { db } = services;
+  const { circle, lastUpdateTime, membership } = await requireAdmission(services, invite, user.id);
   if (membership) return membership.role;
 
-  const role = invite.kind === 'gift' ? 'honoree' : getOrdinaryRole(circle);
+  const role = invite.kind === 'gift' ? 'honoree' : getDefaultRole(circle);
   await assertCapacity(services, circle, role);
   // `lastJoinedAt` advances the circle's update time even when `memberCount` stays the same, so
   // the precondition serializes all joins.
-  await firestore
+  await db
     .batch()
     .update(
-      circleSnapshot.ref,
+      db.circles.doc(circle.id),
       {
         memberCount: circle.memberCount + getSeatCount(circle, role),
         lastJoinedAt: FieldValue.serverTimestamp(),
       },
-      { lastUpdateTime: circleSnapshot.updateTime },
+      { lastUpdateTime },
     )
     .create(
-      getMembershipReference(firestore, circle.id, user.id),
-      createMembershipFields(circle.id, user, role, services.getNow()),
+      getMembershipReference(db, circle.id, user.id),
+      createMembership(circle.id, user, role, services.getNow()),
     )
     .commit();
   return role;
@@ -87,13 +87,13 @@ export async function joinCircle(
 ): Promise<ResponseOf<typeof joinCircleContract>> {
   const invite = await lookUpInvite(services, code, { userId, network });
   const [user, { membership }] = await Promise.all([
-    requireUser(services.firestore, userId),
-    checkAdmission(services, invite, userId),
+    requireUser(services.db, userId),
+    requireAdmission(services, invite, userId),
   ]);
   if (membership) return { circleId: invite.circleId, role: membership.role };
 
   // Reads that do not depend on the circle stay outside the retry, to keep the conflict window short.
-  await assertBelowCircleLimit(services.firestore, userId);
+  await assertBelowCircleLimit(services.db, userId);
   const role = await retryOnConflict(() => addMembership(services, invite, user));
   return { circleId: invite.circleId, role };
 }

@@ -10,13 +10,13 @@ export async function leaveCircle(
   services: FunctionServices,
   { userId, request: { circleId, successorId = null } }: Call<typeof leaveCircleContract>,
 ): Promise<void> {
-  const { firestore } = services;
-  await firestore.runTransaction(async (transaction) => {
-    const { circle, membership } = await requireMember(firestore, circleId, userId, transaction);
+  const { db } = services;
+  await db.runTransaction(async (transaction) => {
+    const { circle, membership } = await requireMember(db, circleId, userId, transaction);
     const successor =
       successorId === null || successorId === userId
         ? null
-        : await requireMembership(firestore, circleId, successorId, transaction);
+        : await requireMembership(db, circleId, successorId, transaction);
     await deleteMembership(services, circle, membership, successor, transaction);
   });
 }

@@ -1,7 +1,6 @@
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { listContributorsContract } from '@inkfold/core/contracts/specialEditions';
-import { membershipSchema } from '@inkfold/core/documents/membership';
-import { postSchema } from '@inkfold/core/documents/post';
+import { countBy } from 'es-toolkit';
 
 import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -12,32 +11,28 @@ import { getMembershipsQuery } from './memberships';
 
 /** Reads only the `authorId` of each post, because the content is secret until publication. */
 export async function listContributors(
-  { firestore }: FunctionServices,
+  { db }: FunctionServices,
   { userId, request: { circleId } }: Call<typeof listContributorsContract>,
 ): Promise<ResponseOf<typeof listContributorsContract>> {
-  const { circle } = await requireEditor(firestore, circleId, userId);
+  const { circle } = await requireEditor(db, circleId, userId);
   assertSpecialEdition(circle);
   const [memberships, posts] = await Promise.all([
-    listDocuments(membershipSchema, getMembershipsQuery(firestore, circleId)),
-    listDocuments(
-      postSchema.pick({ authorId: true }),
-      firestore
-        .collection('posts')
-        .where('circleId', '==', circleId)
-        .where('status', 'in', ['submitted', 'published'])
-        .select('authorId'),
-    ),
+    listDocuments(getMembershipsQuery(db, circleId)),
+    db.posts
+      .where('circleId', '==', circleId)
+      .where('status', 'in', ['submitted', 'published'])
+      .select('authorId')
+      .get(),
   ]);
 
-  const postCounts = new Map<string, number>();
-  for (const { authorId } of posts) postCounts.set(authorId, (postCounts.get(authorId) ?? 0) + 1);
+  const postCounts = countBy(posts.docs, (post) => post.get('authorId'));
   const contributors = memberships
     .filter(({ role }) => role !== 'honoree')
     .sort((first, second) => first.joinedAt - second.joinedAt)
     .map((membership) => ({
       userId: membership.userId,
       displayName: membership.displayName,
-      postCount: postCounts.get(membership.userId) ?? 0,
+      postCount: postCounts[membership.userId] ?? 0,
     }));
   return { contributors };
 }

@@ -2,9 +2,9 @@ import { AppError } from '@inkfold/core/errors';
 import { HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
 
 import { findDocument } from '../database/documents';
+import type { InviteRecord } from '../database/serverDocuments';
 import type { FunctionServices } from '../services/FunctionServices';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
-import { inviteRecordSchema, type InviteRecord } from './inviteRecords';
 
 const USER_GUESS_LIMIT: RateLimit = {
   name: 'inviteGuessUser',
@@ -12,7 +12,7 @@ const USER_GUESS_LIMIT: RateLimit = {
   windowMs: 15 * MINUTE_MS,
 };
 
-/** Leaves room for 300 people on one Wi-Fi who join at once and mistype. */
+/** Allows 300 users behind one address two mistyped codes each. */
 const NETWORK_GUESS_LIMIT: RateLimit = {
   name: 'inviteGuessNetwork',
   limit: 600,
@@ -27,7 +27,7 @@ export async function lookUpInvite(
 ): Promise<InviteRecord> {
   const undoUserGuess = await consumeRateLimit(services, USER_GUESS_LIMIT, userId);
   const undoNetworkGuess = await consumeRateLimit(services, NETWORK_GUESS_LIMIT, network);
-  const invite = await findDocument(inviteRecordSchema, services.firestore.doc(`invites/${code}`));
+  const invite = await findDocument(services.db.invites.doc(code));
   if (invite === null) throw new AppError('inviteUnknown', 'code matches no invite');
   await Promise.all([undoUserGuess(), undoNetworkGuess()]);
   return invite;

@@ -1,13 +1,12 @@
 import type { getInviteContract, Invite } from '@inkfold/core/contracts/invites';
-import { isEditorRole } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
 import { getInviteLink } from '@inkfold/core/invites/inviteLinks';
+import { getInviteError } from '@inkfold/core/invites/invitePermissions';
 import { DAY_MS } from '@inkfold/core/time/durations';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { assertEditionNotClosed } from './circleChecks';
 import { getOrCreateInvite } from './inviteRecords';
 
 type InviteCall = Call<typeof getInviteContract>;
@@ -17,19 +16,21 @@ function resolveInvite(
   { userId, request: { circleId } }: InviteCall,
   { shouldReplace }: { shouldReplace: boolean },
 ): Promise<Invite> {
-  const { firestore } = services;
+  const { db } = services;
   const requireAccess = shouldReplace ? requireEditor : requireMember;
-  return firestore.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const now = services.getNow();
-    const { circle, membership } = await requireAccess(firestore, circleId, userId, transaction);
-    if (!circle.canMembersInvite && !isEditorRole(membership.role)) {
-      throw new AppError('inviteNotAllowed', `canMembersInvite is false in circleId ${circleId}`);
-    }
-    assertEditionNotClosed(circle, now);
+    const { circle, membership } = await requireAccess(db, circleId, userId, transaction);
+    const errorCode = getInviteError(circle, membership, now);
+    if (errorCode)
+      throw new AppError(
+        errorCode,
+        `role ${membership.role} cannot invite to circleId ${circleId}`,
+      );
 
     const expiresAt = circle.isSpecialEdition ? null : now + circle.inviteValidityDays * DAY_MS;
     const invite = await getOrCreateInvite(
-      firestore,
+      db,
       { circleId, kind: 'member', expiresAt },
       { now, shouldReplace },
       transaction,

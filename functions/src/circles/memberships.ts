@@ -1,92 +1,68 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import {
-  getMembershipId,
-  membershipSchema,
-  type Membership,
-  type Role,
-} from '@inkfold/core/documents/membership';
+import { getMembershipId, type Membership, type Role } from '@inkfold/core/documents/membership';
 import type { User } from '@inkfold/core/documents/user';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
-import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { listDocuments, parseSnapshot } from '../database/documents';
+import type { Database } from '../database/Database';
+import { findDocument, listDocuments } from '../database/documents';
+import { getMembershipReference } from '../shared/access';
 
-export function getMembershipReference(
-  firestore: Firestore,
-  circleId: string,
-  userId: string,
-): DocumentReference {
-  return firestore.doc(`memberships/${getMembershipId(circleId, userId)}`);
+export function getBlockReference(db: Database, circleId: string, userId: string) {
+  return db.blockedMembers.doc(getMembershipId(circleId, userId));
 }
 
-/** `blockedMembers/{circleId_userId}` exists while a removed member may not rejoin. */
-export function getBlockReference(
-  firestore: Firestore,
-  circleId: string,
-  userId: string,
-): DocumentReference {
-  return firestore.doc(`blockedMembers/${getMembershipId(circleId, userId)}`);
-}
-
-export function getMembershipsQuery(firestore: Firestore, circleId: string): Query {
-  return firestore.collection('memberships').where('circleId', '==', circleId);
+export function getMembershipsQuery(db: Database, circleId: string) {
+  return db.memberships.where('circleId', '==', circleId);
 }
 
 /** Returns the user ids of the editor and the co-editors. */
-export async function listEditorIds(firestore: Firestore, circleId: string): Promise<string[]> {
-  const query = getMembershipsQuery(firestore, circleId).where('role', 'in', [
-    'editor',
-    'coEditor',
-  ]);
-  return (await listDocuments(membershipSchema, query)).map(({ userId }) => userId);
-}
-
-export async function findMembership(
-  firestore: Firestore,
-  circleId: string,
-  userId: string,
-  transaction: Transaction,
-): Promise<Membership | null> {
-  const snapshot = await transaction.get(getMembershipReference(firestore, circleId, userId));
-  return snapshot.exists ? parseSnapshot(membershipSchema, snapshot) : null;
+export async function listEditorIds(db: Database, circleId: string): Promise<string[]> {
+  const query = getMembershipsQuery(db, circleId).where('role', 'in', ['editor', 'coEditor']);
+  return (await listDocuments(query)).map(({ userId }) => userId);
 }
 
 /** For the subject of a request. For the caller, use `requireMember`. */
 export async function requireMembership(
-  firestore: Firestore,
+  db: Database,
   circleId: string,
   memberId: string,
   transaction: Transaction,
 ): Promise<Membership> {
-  const membership = await findMembership(firestore, circleId, memberId, transaction);
+  const membership = await findDocument(
+    getMembershipReference(db, circleId, memberId),
+    transaction,
+  );
   if (membership === null) {
     throw new AppError('notFound', `memberId ${memberId} is not in circleId ${circleId}`);
   }
   return membership;
 }
 
-export function createMembershipFields(circleId: string, user: User, role: Role, now: number) {
+export function createMembership(
+  circleId: string,
+  user: User,
+  role: Role,
+  now: number,
+): Membership {
   const { id: userId, displayName } = user;
-  return { circleId, userId, role, displayName, teamId: null, joinedAt: new Date(now) };
+  const id = getMembershipId(circleId, userId);
+  return { id, circleId, userId, role, displayName, teamId: null, joinedAt: now };
 }
 
-/** Returns what a membership adds to `memberCount`. A special edition's organiser and honorees are free. */
+/** Returns what a membership adds to `memberCount`. A special edition's editor and honorees add 0. */
 export function getSeatCount(circle: Pick<Circle, 'isSpecialEdition'>, role: Role): number {
   return circle.isSpecialEdition && (role === 'editor' || role === 'honoree') ? 0 : 1;
 }
 
-export function getOrdinaryRole(circle: Pick<Circle, 'isSpecialEdition'>): Role {
+export function getDefaultRole(circle: Pick<Circle, 'isSpecialEdition'>): Role {
   return circle.isSpecialEdition ? 'guest' : 'member';
 }
 
-export async function assertBelowCircleLimit(firestore: Firestore, userId: string): Promise<void> {
+export async function assertBelowCircleLimit(db: Database, userId: string): Promise<void> {
   const limit = LIMITS.circlesPerUser;
-  const result = await firestore
-    .collection('memberships')
-    .where('userId', '==', userId)
-    .count()
-    .get();
+  const result = await db.memberships.where('userId', '==', userId).count().get();
   if (result.data().count >= limit) {
     throw new AppError('circleLimit', `userId ${userId} already has ${limit} circles`, { limit });
   }

@@ -1,22 +1,17 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { instantSchema } from '@inkfold/core/primitives';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import { z } from 'zod';
 
-import { parseSnapshot } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { notifyUsers } from '../shared/notifyUsers';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { listEditorIds } from './memberships';
 
-const notificationStateSchema = z.object({ joinRefusalNotifiedAt: instantSchema.default(0) });
-
 /** Records the notification, or returns false if one was sent in the last 24 hours. */
 async function claimNotification(services: FunctionServices, circleId: string): Promise<boolean> {
   const now = services.getNow();
-  const snapshot = await services.firestore.doc(`circles/${circleId}`).get();
-  const { joinRefusalNotifiedAt } = parseSnapshot(notificationStateSchema, snapshot);
-  if (!snapshot.exists || now - joinRefusalNotifiedAt < DAY_MS) return false;
+  const snapshot = await services.db.circles.doc(circleId).get();
+  const notifiedAt = snapshot.data()?.joinRefusalNotifiedAt ?? 0;
+  if (!snapshot.exists || now - notifiedAt < DAY_MS) return false;
   await snapshot.ref.update(
     { joinRefusalNotifiedAt: new Date(now) },
     { lastUpdateTime: snapshot.updateTime },
@@ -24,10 +19,10 @@ async function claimNotification(services: FunctionServices, circleId: string): 
   return true;
 }
 
-/** Tells the editors, at most once a day, that someone was refused because the circle is full. */
+/** Notifies the editors, at most once in 24 hours, that a join failed at `memberLimit`. */
 export async function notifyJoinRefused(services: FunctionServices, circle: Circle): Promise<void> {
   if (!(await retryOnConflict(() => claimNotification(services, circle.id)))) return;
-  await notifyUsers(services, await listEditorIds(services.firestore, circle.id), {
+  await notifyUsers(services, await listEditorIds(services.db, circle.id), {
     title: circle.name,
     body: {
       en: `Someone would like to join, but all ${circle.memberLimit} places are taken.`,

@@ -2,8 +2,8 @@ import type { InvitePreview, previewInviteContract } from '@inkfold/core/contrac
 
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
-import { checkAdmission } from './checkAdmission';
 import { lookUpInvite } from './lookUpInvite';
+import { requireAdmission } from './requireAdmission';
 
 export async function previewInvite(
   services: FunctionServices,
@@ -11,7 +11,7 @@ export async function previewInvite(
   network: string,
 ): Promise<InvitePreview> {
   const invite = await lookUpInvite(services, code, { userId, network });
-  const { circle, membership } = await checkAdmission(services, invite, userId);
+  const { circle, membership } = await requireAdmission(services, invite, userId);
   return {
     circleId: circle.id,
     name: circle.name,

@@ -1,7 +1,7 @@
-import { membershipSchema, type Membership } from '@inkfold/core/documents/membership';
-import { userSchema, type User } from '@inkfold/core/documents/user';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Membership } from '@inkfold/core/documents/membership';
+import type { User } from '@inkfold/core/documents/user';
 
+import type { Database } from '../database/Database';
 import { getDocumentsById, listDocuments } from '../database/documents';
 import { getMembershipsQuery } from './memberships';
 
@@ -9,22 +9,20 @@ export type MemberProfile = Membership & Pick<User, 'birthday' | 'timeZone'>;
 
 /** Returns the circle's members by user id. A member whose account is being deleted is omitted. */
 export async function readMembers(
-  firestore: Firestore,
+  db: Database,
   circleId: string,
 ): Promise<Map<string, MemberProfile>> {
-  const memberships = await listDocuments(
-    membershipSchema,
-    getMembershipsQuery(firestore, circleId),
-  );
+  const memberships = await listDocuments(getMembershipsQuery(db, circleId));
   const users = await getDocumentsById(
-    userSchema.pick({ birthday: true, timeZone: true }),
-    firestore.collection('users'),
+    db.users,
     memberships.map(({ userId }) => userId),
   );
   return new Map(
     memberships.flatMap((membership) => {
       const user = users.get(membership.userId);
-      return user ? [[membership.userId, { ...membership, ...user }]] : [];
+      if (!user) return [];
+      const { birthday, timeZone } = user;
+      return [[membership.userId, { ...membership, birthday, timeZone }]];
     }),
   );
 }

@@ -1,25 +1,27 @@
-import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
-import { membershipSchema, type Membership, type Role } from '@inkfold/core/documents/membership';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { Membership, Role } from '@inkfold/core/documents/membership';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../database/documents';
+import type { Database } from '../database/Database';
+import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
+import { getMembershipReference } from '../shared/access';
 import { startCircleDeletion } from './deleteCircle';
-import { findMembership, getMembershipsQuery, getSeatCount } from './memberships';
+import { getMembershipsQuery, getSeatCount } from './memberships';
 
-/** An honoree comes last, so that the gift survives the departure of everyone else. */
+/** `honoree` is included, so that a special edition is not deleted when all its guests leave. */
 const SUCCESSION_ORDER: Role[] = ['coEditor', 'member', 'guest', 'honoree'];
 
 async function findSuccessor(
-  firestore: Firestore,
+  db: Database,
   circleId: string,
   transaction: Transaction,
 ): Promise<Membership | null> {
-  const memberships = getMembershipsQuery(firestore, circleId);
+  const memberships = getMembershipsQuery(db, circleId);
   for (const role of SUCCESSION_ORDER) {
     const query = memberships.where('role', '==', role).orderBy('joinedAt').limit(1);
-    const [longestServing] = (await transaction.get(query)).docs;
-    if (longestServing) return parseSnapshot(membershipSchema, longestServing);
+    const [earliestMember] = await listDocuments(query, transaction);
+    if (earliestMember) return earliestMember;
   }
   return null;
 }
@@ -32,16 +34,16 @@ export async function deleteMembership(
   chosenSuccessor: Membership | null,
   transaction: Transaction,
 ): Promise<void> {
-  const { firestore } = services;
+  const { db } = services;
   let memberCount = circle.memberCount - getSeatCount(circle, membership.role);
   if (membership.role === 'editor') {
-    const successor = chosenSuccessor ?? (await findSuccessor(firestore, circle.id, transaction));
+    const successor = chosenSuccessor ?? (await findSuccessor(db, circle.id, transaction));
     if (!successor) return startCircleDeletion(services, circle, transaction);
-    transaction.update(firestore.doc(`memberships/${successor.id}`), { role: 'editor' });
+    transaction.update(db.memberships.doc(successor.id), { role: 'editor' });
     memberCount += getSeatCount(circle, 'editor') - getSeatCount(circle, successor.role);
   }
-  transaction.delete(firestore.doc(`memberships/${membership.id}`));
-  transaction.update(firestore.doc(`circles/${circle.id}`), { memberCount });
+  transaction.delete(db.memberships.doc(membership.id));
+  transaction.update(db.circles.doc(circle.id), { memberCount });
 }
 
 /**
@@ -53,12 +55,14 @@ export async function removeMembership(
   circleId: string,
   userId: string,
 ): Promise<void> {
-  const { firestore } = services;
-  await firestore.runTransaction(async (transaction) => {
-    const circleSnapshot = await transaction.get(firestore.doc(`circles/${circleId}`));
-    const membership = await findMembership(firestore, circleId, userId, transaction);
-    if (!circleSnapshot.exists || membership === null) return;
-    const circle = parseSnapshot(circleSchema, circleSnapshot);
-    await deleteMembership(services, circle, membership, null, transaction);
+  const { db } = services;
+  await db.runTransaction(async (transaction) => {
+    const circle = await findDocument(db.circles.doc(circleId), transaction);
+    const membership = await findDocument(
+      getMembershipReference(db, circleId, userId),
+      transaction,
+    );
+    if (circle && membership)
+      await deleteMembership(services, circle, membership, null, transaction);
   });
 }

@@ -1,63 +1,58 @@
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
-import {
-  removedMemberSchema,
-  type listRemovedMembersContract,
-  type removeMemberContract,
-  type unblockMemberContract,
+import type {
+  listRemovedMembersContract,
+  removeMemberContract,
+  unblockMemberContract,
 } from '@inkfold/core/contracts/members';
-import { isEditorRole } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
-import { instantSchema } from '@inkfold/core/primitives';
+import { canRemoveMember } from '@inkfold/core/members/memberPermissions';
 
-import { listDocuments } from '../database/documents';
+import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { requireEditor } from '../shared/access';
+import { getMembershipReference, requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { assertRoleIsEditor } from './circleChecks';
-import { findMembership, getBlockReference } from './memberships';
+import { getBlockReference } from './memberships';
 import { deleteMembership } from './removeMembership';
-
-const blockSchema = removedMemberSchema.extend({ removedAt: instantSchema });
 
 /** Succeeds if `memberId` is not a member, so that a retry is harmless. */
 export async function removeMember(
   services: FunctionServices,
   { userId, request: { circleId, memberId } }: Call<typeof removeMemberContract>,
 ): Promise<void> {
-  const { firestore } = services;
-  await firestore.runTransaction(async (transaction) => {
-    const { circle, membership } = await requireEditor(firestore, circleId, userId, transaction);
-    if (memberId === userId) {
-      throw new AppError('permissionDenied', 'memberId is the caller; use leaveCircle');
-    }
-    const member = await findMembership(firestore, circleId, memberId, transaction);
+  const { db } = services;
+  await db.runTransaction(async (transaction) => {
+    const { circle, membership } = await requireEditor(db, circleId, userId, transaction);
+    const member = await findDocument(getMembershipReference(db, circleId, memberId), transaction);
     if (member === null) return;
-    if (isEditorRole(member.role)) assertRoleIsEditor(membership);
+    if (!canRemoveMember(membership, member)) {
+      throw new AppError('permissionDenied', `userId ${userId} cannot remove memberId ${memberId}`);
+    }
 
     await deleteMembership(services, circle, member, null, transaction);
-    transaction.set(getBlockReference(firestore, circleId, memberId), {
+    transaction.set(getBlockReference(db, circleId, memberId), {
       circleId,
       userId: memberId,
       displayName: member.displayName,
-      removedAt: new Date(services.getNow()),
+      removedAt: services.getNow(),
     });
   });
 }
 
 export async function listRemovedMembers(
-  { firestore }: FunctionServices,
+  { db }: FunctionServices,
   { userId, request: { circleId } }: Call<typeof listRemovedMembersContract>,
 ): Promise<ResponseOf<typeof listRemovedMembersContract>> {
-  await requireEditor(firestore, circleId, userId);
-  const query = firestore.collection('blockedMembers').where('circleId', '==', circleId);
-  const members = await listDocuments(blockSchema, query);
-  return { members: members.sort((first, second) => second.removedAt - first.removedAt) };
+  await requireEditor(db, circleId, userId);
+  const query = db.blockedMembers.where('circleId', '==', circleId);
+  const members = await listDocuments(query);
+  members.sort((first, second) => second.removedAt - first.removedAt);
+  return { members: members.map(({ circleId: _circleId, ...member }) => member) };
 }
 
 export async function unblockMember(
-  { firestore }: FunctionServices,
+  { db }: FunctionServices,
   { userId, request: { circleId, memberId } }: Call<typeof unblockMemberContract>,
 ): Promise<void> {
-  await requireEditor(firestore, circleId, userId);
-  await getBlockReference(firestore, circleId, memberId).delete();
+  await requireEditor(db, circleId, userId);
+  await getBlockReference(db, circleId, memberId).delete();
 }

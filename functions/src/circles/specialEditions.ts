@@ -7,6 +7,7 @@ import {
 import { AppError } from '@inkfold/core/errors';
 import { getEditionPublishTime, SPECIAL_EDITION_HOUR } from '@inkfold/core/time/schedule';
 import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
+import { isUndefined, omitBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { findEditableIssue, moveOpenIssue } from '../issues/openIssue';
@@ -15,7 +16,6 @@ import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { addCircle } from './addCircle';
 import { assertSpecialEdition, assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
-import { omitUndefined } from './omitUndefined';
 
 function getValidPublishTime(editionDate: string, timeZone: string, now: number): number {
   const today = getLocalTime(now, timeZone).date;
@@ -56,15 +56,15 @@ export async function createSpecialEdition(
 }
 
 async function applyUpdate(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   { userId, request }: Call<typeof updateSpecialEditionContract>,
   transaction: Transaction,
 ): Promise<number> {
   const now = getNow();
   const { circleId, coverPhotoKey, dedication, ...fields } = request;
-  const { circle } = await requireEditor(firestore, circleId, userId, transaction);
+  const { circle } = await requireEditor(db, circleId, userId, transaction);
   assertSpecialEdition(circle);
-  const issue = await findEditableIssue(firestore, circle, now, transaction);
+  const issue = await findEditableIssue(db, circle, now, transaction);
   if (issue === null) {
     throw new AppError('issueClosed', `Special edition ${circleId} is due or published`);
   }
@@ -73,14 +73,17 @@ async function applyUpdate(
   const timeZone = fields.timeZone ?? circle.timeZone;
   const editionDate = fields.editionDate ?? getLocalTime(issue.publishAt, circle.timeZone).date;
   const publishAt = getValidPublishTime(editionDate, timeZone, now);
-  const changes = omitUndefined({
-    ...fields,
-    dedication: dedication === '' ? null : dedication,
-    coverPhoto: await resolveCirclePhoto(firestore, circleId, coverPhotoKey),
-    publishWeekday: getLocalTime(publishAt, timeZone).weekday,
-  });
-  transaction.update(firestore.doc(`circles/${circleId}`), changes);
-  moveOpenIssue(firestore, issue, publishAt, transaction);
+  const changes = omitBy(
+    {
+      ...fields,
+      dedication: dedication === '' ? null : dedication,
+      coverPhoto: await resolveCirclePhoto(db, circleId, coverPhotoKey),
+      publishWeekday: getLocalTime(publishAt, timeZone).weekday,
+    },
+    isUndefined,
+  );
+  transaction.update(db.circles.doc(circleId), changes);
+  moveOpenIssue(db, issue, publishAt, transaction);
   return publishAt;
 }
 
@@ -88,7 +91,7 @@ export async function updateSpecialEdition(
   services: FunctionServices,
   call: Call<typeof updateSpecialEditionContract>,
 ): Promise<ResponseOf<typeof updateSpecialEditionContract>> {
-  const publishAt = await services.firestore.runTransaction((transaction) =>
+  const publishAt = await services.db.runTransaction((transaction) =>
     applyUpdate(services, call, transaction),
   );
   return { publishAt };

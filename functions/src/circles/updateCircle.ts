@@ -7,15 +7,16 @@ import { AppError } from '@inkfold/core/errors';
 import { roundLocation } from '@inkfold/core/roundLocation';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { isUndefined, omitBy } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
 import { findEditableIssue, moveOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
 import { findCurrentInvite, getExpiryFields, isInviteExpired } from './inviteRecords';
-import { omitUndefined } from './omitUndefined';
 
 type UpdateRequest = RequestOf<typeof updateCircleContract>;
 
@@ -43,32 +44,31 @@ function getChangedSchedule(circle: Circle, request: UpdateRequest): Schedule | 
 }
 
 /** Returns the issue's question if it comes from the bank and so exists in every language. */
-async function findBankQuestion(
-  firestore: Firestore,
-  issue: Issue | null,
-  transaction: Transaction,
-): Promise<DocumentReference | null> {
+async function findBankQuestion(db: Database, issue: Issue | null, transaction: Transaction) {
   if (!issue?.questionId) return null;
-  const snapshot = await transaction.get(firestore.doc(`questions/${issue.questionId}`));
-  return snapshot.get('authorId') === null ? snapshot.ref : null;
+  const snapshot = await transaction.get(db.questions.doc(issue.questionId));
+  return snapshot.data()?.authorId === null ? snapshot.ref : null;
 }
 
 async function applyUpdate(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   { userId, request }: Call<typeof updateCircleContract>,
   transaction: Transaction,
 ): Promise<number | null> {
   const now = getNow();
   const { circleId, logoKey, location, ...fields } = request;
-  const { circle } = await requireEditor(firestore, circleId, userId, transaction);
+  const { circle } = await requireEditor(db, circleId, userId, transaction);
   assertUpdateAllowed(circle, request);
-  const logo = await resolveCirclePhoto(firestore, circleId, logoKey);
-  const issue = await findEditableIssue(firestore, circle, now, transaction);
-  const question = await findBankQuestion(firestore, issue, transaction);
-  const invite = await findCurrentInvite(firestore, { circleId, kind: 'member' }, transaction);
+  const logo = await resolveCirclePhoto(db, circleId, logoKey);
+  const issue = await findEditableIssue(db, circle, now, transaction);
+  const question = await findBankQuestion(db, issue, transaction);
+  const invite = await findCurrentInvite(db, { circleId, kind: 'member' }, transaction);
 
-  const changes = omitUndefined({ ...fields, logo, location: location && roundLocation(location) });
-  transaction.set(firestore.doc(`circles/${circleId}`), changes, { merge: true });
+  const changes = omitBy(
+    { ...fields, logo, location: location && roundLocation(location) },
+    isUndefined,
+  );
+  transaction.set(db.circles.doc(circleId), changes, { merge: true });
 
   const { language = circle.language, inviteValidityDays = circle.inviteValidityDays } = fields;
   if (question && language !== circle.language) {
@@ -77,13 +77,13 @@ async function applyUpdate(
   }
   if (invite && !isInviteExpired(invite, now) && inviteValidityDays !== circle.inviteValidityDays) {
     const expiresAt = now + inviteValidityDays * DAY_MS;
-    transaction.update(firestore.doc(`invites/${invite.id}`), getExpiryFields(expiresAt));
+    transaction.update(db.invites.doc(invite.id), getExpiryFields(expiresAt));
   }
 
   const schedule = getChangedSchedule(circle, request);
   if (issue === null || schedule === null) return circle.openIssue?.publishAt ?? null;
   const publishAt = getNextPublishTime(schedule, now);
-  moveOpenIssue(firestore, issue, publishAt, transaction);
+  moveOpenIssue(db, issue, publishAt, transaction);
   return publishAt;
 }
 
@@ -92,7 +92,7 @@ export async function updateCircle(
   services: FunctionServices,
   call: Call<typeof updateCircleContract>,
 ): Promise<ResponseOf<typeof updateCircleContract>> {
-  const publishAt = await services.firestore.runTransaction((transaction) =>
+  const publishAt = await services.db.runTransaction((transaction) =>
     applyUpdate(services, call, transaction),
   );
   return { publishAt };

@@ -1,57 +1,56 @@
 import { AppError } from '@inkfold/core/errors';
-import type {
-  CollectionReference,
-  DocumentReference,
-  DocumentSnapshot,
-  Query,
-} from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import { uniq } from 'es-toolkit';
+import type { DocumentData, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 
-/** Documents do not store their id; the schemas receive it as the field `id`. */
-export function parseSnapshot<Schema extends z.ZodType>(
-  schema: Schema,
-  snapshot: DocumentSnapshot,
-): z.output<Schema> {
-  return schema.parse({ ...snapshot.data(), id: snapshot.id });
+export async function findDocument<Model>(
+  reference: DocumentReference<Model>,
+  transaction?: Transaction,
+): Promise<Model | null> {
+  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
+  return snapshot.data() ?? null;
 }
 
-export async function findDocument<Schema extends z.ZodType>(
-  schema: Schema,
-  reference: DocumentReference,
-): Promise<z.output<Schema> | null> {
-  const snapshot = await reference.get();
-  return snapshot.exists ? parseSnapshot(schema, snapshot) : null;
-}
-
-export async function requireDocument<Schema extends z.ZodType>(
-  schema: Schema,
-  reference: DocumentReference,
-): Promise<z.output<Schema>> {
-  const document = await findDocument(schema, reference);
+export async function requireDocument<Model>(
+  reference: DocumentReference<Model>,
+  transaction?: Transaction,
+): Promise<Model> {
+  const document = await findDocument(reference, transaction);
   if (document === null) throw new AppError('notFound', `${reference.path} does not exist`);
   return document;
 }
 
-export async function listDocuments<Schema extends z.ZodType>(
-  schema: Schema,
-  query: Query,
-): Promise<z.output<Schema>[]> {
-  const { docs } = await query.get();
-  return docs.map((snapshot) => parseSnapshot(schema, snapshot));
+export async function listDocuments<Model>(
+  query: Query<Model>,
+  transaction?: Transaction,
+): Promise<Model[]> {
+  const { docs } = await (transaction ? transaction.get(query) : query.get());
+  return docs.map((snapshot) => snapshot.data());
+}
+
+/** Reads `references` in one request. Unlike the SDK's `getAll`, it keeps the type of each one. */
+export function getSnapshots<References extends DocumentReference[]>(
+  references: [...References],
+  transaction?: Transaction,
+) {
+  const reader = transaction ?? references[0]?.firestore;
+  return Promise.resolve(reader?.getAll(...references) ?? []) as Promise<{
+    [Index in keyof References]: Awaited<ReturnType<References[Index]['get']>>;
+  }>;
 }
 
 /** Reads each distinct id once, in one request. The result omits documents that do not exist. */
-export async function getDocumentsById<Schema extends z.ZodType>(
-  schema: Schema,
-  collection: CollectionReference,
+export async function getDocumentsById<Model extends DocumentData>(
+  collection: { doc(id: string): DocumentReference<Model> },
   ids: readonly string[],
-): Promise<Map<string, z.output<Schema>>> {
-  if (ids.length === 0) return new Map();
-  const references = [...new Set(ids)].map((id) => collection.doc(id));
-  const snapshots = await collection.firestore.getAll(...references);
-  return new Map(
-    snapshots
-      .filter((snapshot) => snapshot.exists)
-      .map((snapshot) => [snapshot.id, parseSnapshot(schema, snapshot)]),
-  );
+  transaction?: Transaction,
+): Promise<Map<string, Model>> {
+  const documents = new Map<string, Model>();
+  for (const snapshot of await getSnapshots(
+    uniq(ids).map((id) => collection.doc(id)),
+    transaction,
+  )) {
+    const document = snapshot.data();
+    if (document) documents.set(snapshot.id, document);
+  }
+  return documents;
 }

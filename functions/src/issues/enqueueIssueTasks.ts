@@ -2,11 +2,11 @@ import type { idSchema } from '@inkfold/core/primitives';
 import { REGION } from '@inkfold/core/region';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
+import pMap from 'p-map';
 import type { z } from 'zod';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
-import { mapConcurrently } from '../shared/mapConcurrently';
 
 export const ISSUE_SCHEDULER_OPTIONS = { region: REGION, timeoutSeconds: 540 };
 
@@ -40,7 +40,7 @@ export async function enqueueIssueTasks(
   let pageQuery: Query | null = query.limit(PAGE_SIZE);
   while (pageQuery) {
     const issues: QueryDocumentSnapshot[] = (await pageQuery.get()).docs;
-    await mapConcurrently(issues.filter(isDue), ENQUEUE_CONCURRENCY, enqueueTask);
+    await pMap(issues.filter(isDue), enqueueTask, { concurrency: ENQUEUE_CONCURRENCY });
     pageQuery = issues.length === PAGE_SIZE ? pageQuery.startAfter(issues.at(-1)) : null;
   }
 }

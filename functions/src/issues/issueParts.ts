@@ -1,21 +1,19 @@
 import { createHash } from 'node:crypto';
 
-import { issuePartSchema, issueSchema, type Issue } from '@inkfold/core/documents/issue';
+import type { Issue } from '@inkfold/core/documents/issue';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { joinIssueParts, splitIssueContent } from '@inkfold/core/issue/issueParts';
-import type { Firestore } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
 import { findDocument, requireDocument } from '../database/documents';
 
 /** `issue` must be published. Rejects with `notFound` if a removal has replaced its parts since. */
 export async function readIssueContent(
-  firestore: Firestore,
+  db: Database,
   issue: Pick<Issue, 'id' | 'partIds'>,
 ): Promise<IssueContent> {
   const parts = await Promise.all(
-    issue.partIds.map((partId) =>
-      requireDocument(issuePartSchema, firestore.doc(`issues/${issue.id}/parts/${partId}`)),
-    ),
+    issue.partIds.map((partId) => requireDocument(db.getIssueParts(issue.id).doc(partId))),
   );
   return joinIssueParts(parts.map((part) => part.json));
 }
@@ -26,7 +24,7 @@ export async function readIssueContent(
  * Call `deleteStaleParts` after the commit, whether or not it succeeded.
  */
 export async function writeIssueParts(
-  firestore: Firestore,
+  db: Database,
   issue: Pick<Issue, 'id' | 'circleId' | 'revision'>,
   content: IssueContent,
 ): Promise<string[]> {
@@ -34,19 +32,19 @@ export async function writeIssueParts(
   for (const json of splitIssueContent(content)) {
     const hash = createHash('sha256').update(json).digest('hex').slice(0, 20);
     const partId = `${issue.revision}-${partIds.length}-${hash}`;
-    await firestore
-      .doc(`issues/${issue.id}/parts/${partId}`)
-      .set({ circleId: issue.circleId, schemaVersion: content.schemaVersion, json });
+    await db
+      .getIssueParts(issue.id)
+      .doc(partId)
+      .set({ id: partId, circleId: issue.circleId, schemaVersion: content.schemaVersion, json });
     partIds.push(partId);
   }
   return partIds;
 }
 
 /** Deletes the parts that the issue does not list, except those staged for a later revision. */
-export async function deleteStaleParts(firestore: Firestore, issueId: string): Promise<void> {
-  const reference = firestore.doc(`issues/${issueId}`);
-  const issue = await findDocument(issueSchema, reference);
-  const { docs } = await reference.collection('parts').select().get();
+export async function deleteStaleParts(db: Database, issueId: string): Promise<void> {
+  const issue = await findDocument(db.issues.doc(issueId));
+  const { docs } = await db.getIssueParts(issueId).select().get();
   const staleParts = docs.filter(
     ({ id }) => !issue || (!issue.partIds.includes(id) && parseInt(id, 10) <= issue.revision),
   );

@@ -1,34 +1,30 @@
 import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
+import type { Issue } from '@inkfold/core/documents/issue';
 import type { Question } from '@inkfold/core/documents/question';
 import { AppError } from '@inkfold/core/errors';
-import type {
-  DocumentData,
-  DocumentReference,
-  Firestore,
-  Transaction,
-} from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../database/documents';
+import type { Database } from '../database/Database';
+import { requireDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 
 /** A `WriteBatch` or a `Transaction`. */
 export interface DocumentWriter {
-  set(reference: DocumentReference, data: DocumentData): unknown;
+  set<Model>(reference: DocumentReference<Model>, document: Model): unknown;
 }
 
 /** Adds a question with audience `all` to `writer` and returns its id, which is random unless given. */
 export function addWeeklyQuestion(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   writer: DocumentWriter,
   { id, ...fields }: Pick<Question, 'circleId' | 'issueId' | 'text' | 'authorId'> & { id?: string },
 ): string {
-  const questions = firestore.collection('questions');
-  const reference = id ? questions.doc(id) : questions.doc();
-  const now = new Date(getNow());
+  const reference = id ? db.questions.doc(id) : db.questions.doc();
+  const now = getNow();
   writer.set(reference, {
     ...fields,
+    id: reference.id,
     audience: 'all',
     isPrinted: false,
     createdAt: now,
@@ -48,14 +44,14 @@ interface OpenIssueOptions {
 
 /**
  * Adds an open issue to `writer`, with its question of the week unless the circle is a special
- * edition. Returns the value for the circle's `openIssue` field, which the caller writes.
+ * edition. Returns its id; the caller writes the circle's `openIssue`.
  */
 export function addOpenIssue(
   services: FunctionServices,
   writer: DocumentWriter,
   { circle, publishAt, issueNumber = 1, question }: OpenIssueOptions,
-): { id: string; publishAt: Date } {
-  const reference = services.firestore.collection('issues').doc();
+): string {
+  const reference = services.db.issues.doc();
   const questionId = circle.isSpecialEdition
     ? null
     : addWeeklyQuestion(services, writer, {
@@ -65,10 +61,11 @@ export function addOpenIssue(
         authorId: question?.authorId ?? null,
       });
   writer.set(reference, {
+    id: reference.id,
     circleId: circle.id,
     status: 'open',
     number: null,
-    publishAt: new Date(publishAt),
+    publishAt,
     claimedAt: null,
     questionId,
     pollId: null,
@@ -76,34 +73,36 @@ export function addOpenIssue(
     revision: 0,
     cover: null,
     sourceAuthorIds: [],
-    createdAt: new Date(services.getNow()),
+    isAnnouncementPending: false,
+    isCleanupPending: false,
+    batchCount: 0,
+    createdAt: services.getNow(),
   });
-  return { id: reference.id, publishAt: new Date(publishAt) };
+  return reference.id;
 }
 
 /** Returns the open issue, or null if it is due or a publication has claimed it. */
 export async function findEditableIssue(
-  firestore: Firestore,
+  db: Database,
   { openIssue }: Circle,
   now: number,
   transaction: Transaction,
 ): Promise<Issue | null> {
   if (openIssue === null) return null;
-  const snapshot = await transaction.get(firestore.doc(`issues/${openIssue.id}`));
-  const issue = parseSnapshot(issueSchema, snapshot);
+  const issue = await requireDocument(db.issues.doc(openIssue.id), transaction);
   return issue.claimedAt === null && issue.publishAt > now ? issue : null;
 }
 
 /** Returns the open issue of a weekly circle, read in `transaction`, if its cutoff has not passed. */
 export async function requireEditableIssue(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   transaction: Transaction,
   circle: Circle,
 ): Promise<Issue> {
   if (circle.isSpecialEdition || circle.openIssue === null) {
     throw new AppError('invalidInput', `circleId ${circle.id} has no weekly issue`);
   }
-  const issue = await findEditableIssue(firestore, circle, getNow(), transaction);
+  const issue = await findEditableIssue(db, circle, getNow(), transaction);
   if (issue === null) {
     throw new AppError(
       'publicationInProgress',
@@ -114,12 +113,12 @@ export async function requireEditableIssue(
 }
 
 export function moveOpenIssue(
-  firestore: Firestore,
+  db: Database,
   issue: Issue,
   publishAt: number,
   transaction: Transaction,
 ): void {
   const time = new Date(publishAt);
-  transaction.update(firestore.doc(`issues/${issue.id}`), { publishAt: time });
-  transaction.update(firestore.doc(`circles/${issue.circleId}`), { 'openIssue.publishAt': time });
+  transaction.update(db.issues.doc(issue.id), { publishAt: time });
+  transaction.update(db.circles.doc(issue.circleId), { 'openIssue.publishAt': time });
 }

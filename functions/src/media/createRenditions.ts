@@ -25,14 +25,14 @@ function throwUnreadableError(): never {
   throw new AppError('photoUnreadable', 'bytes are not a complete, decodable image');
 }
 
-function checkFormat(bytes: Buffer): void {
+function assertFormatSupported(bytes: Buffer): void {
   const format = detectImageFormat(bytes) ?? throwUnreadableError();
   if (!SUPPORTED_FORMATS.includes(format)) {
     throw new AppError('photoFormatUnsupported', `format ${format} is not supported`, { format });
   }
 }
 
-async function checkPixelCount(bytes: Buffer): Promise<void> {
+async function assertBelowPixelLimit(bytes: Buffer): Promise<void> {
   const { width, height } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadableError);
@@ -49,8 +49,8 @@ async function checkPixelCount(bytes: Buffer): Promise<void> {
 
 /** Returns upright sRGB JPEG files without metadata. Transparency is flattened onto white. */
 export async function createRenditions(bytes: Buffer): Promise<Renditions> {
-  checkFormat(bytes);
-  await checkPixelCount(bytes);
+  assertFormatSupported(bytes);
+  await assertBelowPixelLimit(bytes);
   // The default `failOn` level, `warning`, would refuse the harmless defects of many camera files.
   const { data, info } = await sharp(bytes, { failOn: 'error' })
     .autoOrient()

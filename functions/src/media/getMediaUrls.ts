@@ -1,30 +1,27 @@
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { getMediaUrlsContract, MediaUrl } from '@inkfold/core/contracts/media';
-import { circleSchema } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
-import { getMembershipId, membershipSchema } from '@inkfold/core/documents/membership';
-import { photoRecordSchema, type PhotoRecord } from '@inkfold/core/documents/photoRecord';
-import { postSchema } from '@inkfold/core/documents/post';
+import { getMembershipId } from '@inkfold/core/documents/membership';
+import type { PhotoRecord } from '@inkfold/core/documents/photoRecord';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
-import type { Firestore } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
 import { getDocumentsById } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
 import { getRenditionKey } from './mediaKeys';
 
 /** Reads the documents that decide whether `userId` may see each of `records`. */
-async function readAccessDocuments(firestore: Firestore, userId: string, records: PhotoRecord[]) {
+async function readAccessDocuments(db: Database, userId: string, records: PhotoRecord[]) {
   const circleIds = records.map((record) => record.circleId);
   const membershipIds = circleIds.map((circleId) => getMembershipId(circleId, userId));
   const postIds = records.flatMap((record) => record.postId ?? []);
   const [circles, memberships, posts] = await Promise.all([
-    getDocumentsById(circleSchema, firestore.collection('circles'), circleIds),
-    getDocumentsById(membershipSchema, firestore.collection('memberships'), membershipIds),
-    getDocumentsById(postSchema, firestore.collection('posts'), postIds),
+    getDocumentsById(db.circles, circleIds),
+    getDocumentsById(db.memberships, membershipIds),
+    getDocumentsById(db.posts, postIds),
   ]);
   const issueIds = [...posts.values()].flatMap((post) => post.issueId ?? []);
-  const issues = await getDocumentsById(issueSchema, firestore.collection('issues'), issueIds);
+  const issues = await getDocumentsById(db.issues, issueIds);
   return { circles, memberships, posts, issues };
 }
 
@@ -52,11 +49,11 @@ function getPhotoStatus(
 }
 
 export async function getMediaUrls(
-  { firestore, mediaStore, getNow }: FunctionServices,
+  { db, mediaStore, getNow }: FunctionServices,
   { userId, request: { keys, size } }: Call<typeof getMediaUrlsContract>,
 ): Promise<ResponseOf<typeof getMediaUrlsContract>> {
-  const records = await getDocumentsById(photoRecordSchema, firestore.collection('photos'), keys);
-  const documents = await readAccessDocuments(firestore, userId, [...records.values()]);
+  const records = await getDocumentsById(db.photos, keys);
+  const documents = await readAccessDocuments(db, userId, [...records.values()]);
 
   async function getMediaUrl(key: string): Promise<MediaUrl> {
     const record = records.get(key);

@@ -2,24 +2,24 @@ import { randomUUID } from 'node:crypto';
 
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { submitCartoonContract } from '@inkfold/core/contracts/media';
-import { photoRecordSchema } from '@inkfold/core/documents/photoRecord';
-import { EMPTY_POST_CONTENT, postSchema, type Post } from '@inkfold/core/documents/post';
+import { EMPTY_POST_CONTENT, type Post } from '@inkfold/core/documents/post';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { getDocumentsById, parseSnapshot } from '../database/documents';
+import type { Database } from '../database/Database';
+import { findDocument, getDocumentsById } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireContributor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 
 type CartoonCall = Call<typeof submitCartoonContract>;
 
-async function checkPanelOwner(firestore: Firestore, { userId, request }: CartoonCall) {
+async function assertPanelOwner(db: Database, { userId, request }: CartoonCall) {
   const { circleId, postId, photoKeys } = request;
-  const photos = firestore.collection('photos');
-  const records = await getDocumentsById(photoRecordSchema, photos, photoKeys);
+
+  const records = await getDocumentsById(db.photos, photoKeys);
   for (const key of photoKeys) {
     const record = records.get(key);
     if (record?.ownerId !== userId || record.circleId !== circleId || record.postId !== postId) {
@@ -28,13 +28,12 @@ async function checkPanelOwner(firestore: Firestore, { userId, request }: Cartoo
   }
 }
 
-async function checkPostCount(
-  firestore: Firestore,
+async function assertBelowPostLimit(
+  db: Database,
   transaction: Transaction,
   { userId, request }: CartoonCall,
 ) {
-  const submittedPosts = firestore
-    .collection('posts')
+  const submittedPosts = db.posts
     .where('circleId', '==', request.circleId)
     .where('authorId', '==', userId)
     .where('status', '==', 'submitted')
@@ -48,7 +47,7 @@ async function checkPostCount(
 }
 
 /** A retry finds the first call's post, which the author may have withdrawn since. */
-function checkIsRetry(post: Post, { userId, request }: CartoonCall): void {
+function assertIsRetry(post: Post, { userId, request }: CartoonCall): void {
   const isSameKind = post.kind === request.kind || post.status === 'deleted';
   if (post.authorId !== userId || post.circleId !== request.circleId || !isSameKind) {
     throw new AppError('permissionDenied', `postId ${post.id} belongs to another post`);
@@ -57,14 +56,13 @@ function checkIsRetry(post: Post, { userId, request }: CartoonCall): void {
 
 /** Returns the posts to overwrite with a tombstone. One whose request is still under way does not exist yet. */
 async function listReplacedPosts(
-  firestore: Firestore,
+  db: Database,
   transaction: Transaction,
   { userId, request }: CartoonCall,
 ): Promise<Pick<Post, 'id' | 'revision'>[]> {
   const replacedPosts = [];
   for (const id of request.replacedPostIds.filter((candidate) => candidate !== request.postId)) {
-    const snapshot = await transaction.get(firestore.doc(`posts/${id}`));
-    const post = snapshot.exists ? parseSnapshot(postSchema, snapshot) : null;
+    const post = await findDocument(db.posts.doc(id), transaction);
     const isReplaceable =
       !post ||
       (post.authorId === userId && post.circleId === request.circleId && post.issueId === null);
@@ -74,23 +72,23 @@ async function listReplacedPosts(
 }
 
 export async function submitCartoon(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   call: CartoonCall,
 ): Promise<ResponseOf<typeof submitCartoonContract>> {
   const { postId, circleId, kind, headline, body, photoKeys } = call.request;
-  const { circle } = await requireContributor(firestore, circleId, call.userId);
+  const { circle } = await requireContributor(db, circleId, call.userId);
   if (!getEntitlements(circle).hasExtras) {
     throw new AppError('planRequired', `planTier ${circle.planTier} excludes kind ${kind}`);
   }
-  await checkPanelOwner(firestore, call);
+  await assertPanelOwner(db, call);
 
-  const reference = firestore.doc(`posts/${postId}`);
-  await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    if (snapshot.exists) return checkIsRetry(parseSnapshot(postSchema, snapshot), call);
-    await checkPostCount(firestore, transaction, call);
-    const replacedPosts = await listReplacedPosts(firestore, transaction, call);
-    const now = new Date(getNow());
+  const reference = db.posts.doc(postId);
+  await db.runTransaction(async (transaction) => {
+    const storedPost = await findDocument(reference, transaction);
+    if (storedPost) return assertIsRetry(storedPost, call);
+    await assertBelowPostLimit(db, transaction, call);
+    const replacedPosts = await listReplacedPosts(db, transaction, call);
+    const now = getNow();
     const emptyPost = {
       ...EMPTY_POST_CONTENT,
       circleId,
@@ -102,8 +100,9 @@ export async function submitCartoon(
       updatedAt: now,
     };
     for (const { id, revision } of replacedPosts) {
-      transaction.set(firestore.doc(`posts/${id}`), {
+      transaction.set(db.posts.doc(id), {
         ...emptyPost,
+        id,
         status: 'deleted',
         revision: revision + 1,
         submittedAt: null,
@@ -111,6 +110,7 @@ export async function submitCartoon(
     }
     transaction.create(reference, {
       ...emptyPost,
+      id: postId,
       headline,
       body,
       photoKeys,

@@ -1,13 +1,12 @@
 import type { uploadPhotoContract } from '@inkfold/core/contracts/media';
-import { photoRecordSchema, type PhotoRecord } from '@inkfold/core/documents/photoRecord';
-import { postSchema } from '@inkfold/core/documents/post';
+import type { PhotoRecord } from '@inkfold/core/documents/photoRecord';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import type { Photo } from '@inkfold/core/primitives';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import type { Firestore } from 'firebase-admin/firestore';
 
-import { findDocument, parseSnapshot } from '../database/documents';
+import type { Database } from '../database/Database';
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireContributor, requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
@@ -32,15 +31,15 @@ function decodeBase64(base64: string): Buffer {
   return Buffer.from(base64, 'base64');
 }
 
-function checkKeyOwner(record: PhotoRecord, { id, circleId, ownerId, postId }: Upload): void {
+function assertKeyOwner(record: PhotoRecord, { id, circleId, ownerId, postId }: Upload): void {
   if (record.ownerId !== ownerId || record.circleId !== circleId || record.postId !== postId) {
     throw new AppError('permissionDenied', `key ${id} belongs to another upload`);
   }
 }
 
-async function checkPostEditable(firestore: Firestore, upload: Upload): Promise<void> {
+async function assertPostEditable(db: Database, upload: Upload): Promise<void> {
   if (upload.postId === null) return;
-  const post = await findDocument(postSchema, firestore.doc(`posts/${upload.postId}`));
+  const post = await findDocument(db.posts.doc(upload.postId));
   if (post === null) return;
   if (post.authorId !== upload.ownerId || post.circleId !== upload.circleId) {
     throw new AppError('permissionDenied', `postId ${post.id} has another author or circle`);
@@ -50,12 +49,9 @@ async function checkPostEditable(firestore: Firestore, upload: Upload): Promise<
   }
 }
 
-async function checkUploadCount(firestore: Firestore, { ownerId, postId }: Upload): Promise<void> {
+async function assertBelowUploadLimit(db: Database, { ownerId, postId }: Upload): Promise<void> {
   if (postId === null) return;
-  const uploads = firestore
-    .collection('photos')
-    .where('ownerId', '==', ownerId)
-    .where('postId', '==', postId);
+  const uploads = db.photos.where('ownerId', '==', ownerId).where('postId', '==', postId);
   const uploadCount = (await uploads.count().get()).data().count;
   if (uploadCount >= MAX_UPLOADS_PER_POST) {
     throw new AppError('photoLimit', `postId ${postId} has ${uploadCount} uploads`, {
@@ -66,18 +62,17 @@ async function checkUploadCount(firestore: Firestore, { ownerId, postId }: Uploa
 
 /** The record is written before the bytes, so that only the owner of a key writes its objects. */
 async function writeRecord(services: FunctionServices, upload: Upload, photo: Photo) {
-  const { id, ...fields } = upload;
-  const reference = services.firestore.doc(`photos/${id}`);
+  const reference = services.db.photos.doc(upload.id);
   const now = services.getNow();
-  await services.firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    if (snapshot.exists) checkKeyOwner(parseSnapshot(photoRecordSchema, snapshot), upload);
+  await services.db.runTransaction(async (transaction) => {
+    const record = await findDocument(reference, transaction);
+    if (record) assertKeyOwner(record, upload);
     transaction.set(reference, {
-      ...fields,
+      ...upload,
       width: photo.width,
       height: photo.height,
-      createdAt: new Date(now),
-      nextCheckAt: new Date(now + PHOTO_GRACE_PERIOD_MS),
+      createdAt: now,
+      nextCheckAt: now + PHOTO_GRACE_PERIOD_MS,
     });
   });
 }
@@ -86,22 +81,22 @@ export async function uploadPhoto(
   services: FunctionServices,
   { userId, request }: Call<typeof uploadPhotoContract>,
 ): Promise<Photo> {
-  const { firestore, mediaStore } = services;
+  const { db, mediaStore } = services;
   const { circleId, postId, key } = request;
   const upload = { id: key, circleId, ownerId: userId, postId };
   const bytes = decodeBase64(request.base64);
   const requireRole = postId === null ? requireEditor : requireContributor;
-  await requireRole(firestore, circleId, userId);
+  await requireRole(db, circleId, userId);
 
-  const record = await findDocument(photoRecordSchema, firestore.doc(`photos/${key}`));
+  const record = await findDocument(db.photos.doc(key));
   if (record === null) {
-    await checkUploadCount(firestore, upload);
+    await assertBelowUploadLimit(db, upload);
   } else {
-    checkKeyOwner(record, upload);
+    assertKeyOwner(record, upload);
     const isComplete = await mediaStore.hasKey(getRenditionKey(circleId, key, 1600));
     if (isComplete) return { key, width: record.width, height: record.height };
   }
-  await checkPostEditable(firestore, upload);
+  await assertPostEditable(db, upload);
 
   const { createRenditions } = await import('./createRenditions');
   const renditions = await createRenditions(bytes);

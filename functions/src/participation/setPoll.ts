@@ -15,25 +15,23 @@ export async function setPoll(
   services: FunctionServices,
   { userId, request: { circleId, poll } }: Call<Contract>,
 ): Promise<ResponseOf<Contract>> {
-  const { firestore } = services;
-  const { circle } = await requireEditor(firestore, circleId, userId);
-  const polls = firestore.collection('polls');
+  const { db } = services;
+  const { circle } = await requireEditor(db, circleId, userId);
 
-  return firestore.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const issue = await requireEditableIssue(services, transaction, circle);
     const fields = poll && { circleId, issueId: issue.id, ...poll };
     if (issue.pollId !== null) {
-      const currentPoll = await transaction.get(polls.doc(issue.pollId));
-      if (isDeepStrictEqual(currentPoll.data(), fields)) return { pollId: issue.pollId };
-      const votes = await transaction.get(
-        firestore.collection('votes').where('pollId', '==', issue.pollId).select(),
-      );
+      const currentPoll = await transaction.get(db.polls.doc(issue.pollId));
+      const isUnchanged = isDeepStrictEqual(currentPoll.data(), { id: issue.pollId, ...fields });
+      if (isUnchanged) return { pollId: issue.pollId };
+      const votes = await transaction.get(db.votes.where('pollId', '==', issue.pollId).select());
       for (const { ref } of [currentPoll, ...votes.docs]) transaction.delete(ref);
     }
-    const reference = polls.doc();
-    if (fields) transaction.set(reference, fields);
+    const reference = db.polls.doc();
+    if (fields) transaction.set(reference, { id: reference.id, ...fields });
     const pollId = fields && reference.id;
-    transaction.update(firestore.doc(`issues/${issue.id}`), { pollId });
+    transaction.update(db.issues.doc(issue.id), { pollId });
     return { pollId };
   });
 }

@@ -21,19 +21,17 @@ export async function setWeeklyQuestion(
   services: FunctionServices,
   { userId, request: { circleId, text } }: Call<Contract>,
 ): Promise<ResponseOf<Contract>> {
-  const { firestore } = services;
-  const { circle } = await requireEditor(firestore, circleId, userId);
-  const questions = firestore.collection('questions');
-  const queuedReference = questions.doc(getQueuedQuestionId(circleId));
+  const { db } = services;
+  const { circle } = await requireEditor(db, circleId, userId);
 
-  const appliesTo = await firestore.runTransaction(async (transaction) => {
+  const queuedReference = db.questions.doc(getQueuedQuestionId(circleId));
+
+  const appliesTo = await db.runTransaction(async (transaction) => {
     const { id: issueId, questionId } = await requireEditableIssue(services, transaction, circle);
     const [question, queuedQuestion, answers] = await Promise.all([
-      questionId === null ? null : transaction.get(questions.doc(questionId)),
+      questionId === null ? null : transaction.get(db.questions.doc(questionId)),
       transaction.get(queuedReference),
-      transaction.get(
-        firestore.collection('answers').where('questionId', '==', questionId).limit(1),
-      ),
+      transaction.get(db.answers.where('questionId', '==', questionId ?? '').limit(1)),
     ]);
     const newText = text ?? getBankQuestion(circle, getOpenIssueNumber(circle));
     const fields = { circleId, text: newText, authorId: text === null ? null : userId };
@@ -42,7 +40,7 @@ export async function setWeeklyQuestion(
       transaction.delete(queuedReference);
       return 'nextIssue';
     }
-    if (question?.get('text') === newText) return 'openIssue';
+    if (question?.data()?.text === newText) return 'openIssue';
     if (question?.exists && !answers.empty) {
       if (text !== null) {
         addWeeklyQuestion(services, transaction, {
@@ -54,8 +52,8 @@ export async function setWeeklyQuestion(
       return 'nextIssue';
     }
     if (question) transaction.delete(question.ref);
-    if (queuedQuestion.get('text') === newText) transaction.delete(queuedReference);
-    transaction.update(firestore.doc(`issues/${issueId}`), {
+    if (queuedQuestion.data()?.text === newText) transaction.delete(queuedReference);
+    transaction.update(db.issues.doc(issueId), {
       questionId: addWeeklyQuestion(services, transaction, { ...fields, issueId }),
     });
     return 'openIssue';

@@ -1,5 +1,3 @@
-import { circleSchema } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
 import { getPaperSize } from '@inkfold/core/getPaperSize';
 import { idSchema } from '@inkfold/core/primitives';
 import { z } from 'zod';
@@ -17,10 +15,10 @@ export const buildIssuePdfTask = {
 
 /** Builds the variant that the circle most likely exports. `getIssuePdf` builds any other. */
 export async function buildIssuePdf(services: FunctionServices, issueId: string): Promise<void> {
-  const { firestore } = services;
-  const issue = await findDocument(issueSchema, firestore.doc(`issues/${issueId}`));
+  const { db } = services;
+  const issue = await findDocument(db.issues.doc(issueId));
   if (issue?.status !== 'published') return;
-  const circle = await findDocument(circleSchema, firestore.doc(`circles/${issue.circleId}`));
+  const circle = await findDocument(db.circles.doc(issue.circleId));
   if (circle === null) return;
   const paperSize = getPaperSize(circle.countries[0]);
   await storeIssuePdf(services, circle, issue, { paperSize, isLargePrint: false });

@@ -1,6 +1,7 @@
+import pMap from 'p-map';
+
 import { getIssuePdfPrefix, getPersonalPdfPrefix, getYearbookPrefix } from '../media/mediaKeys';
 import type { FunctionServices } from '../services/FunctionServices';
-import { mapConcurrently } from '../shared/mapConcurrently';
 
 const DELETE_CONCURRENCY = 10;
 
@@ -13,33 +14,33 @@ export async function deleteDerivedPdfs(
   circleId: string,
   issueIds: readonly string[],
 ): Promise<void> {
-  const { firestore, mediaStore } = services;
+  const { db, mediaStore } = services;
   const prefixes = [
     ...issueIds.map((issueId) => getIssuePdfPrefix(circleId, issueId)),
     getYearbookPrefix(circleId),
   ];
-  await mapConcurrently(prefixes, DELETE_CONCURRENCY, (prefix) =>
-    mediaStore.deleteByPrefix(prefix),
-  );
+  await pMap(prefixes, (prefix) => mediaStore.deleteByPrefix(prefix), {
+    concurrency: DELETE_CONCURRENCY,
+  });
 
   const [yearbooks, personalPdfs] = await Promise.all([
-    firestore.collection('yearbooks').where('circleId', '==', circleId).get(),
-    firestore.collection('personalPdfs').where('circleIds', 'array-contains', circleId).get(),
+    db.yearbooks.where('circleId', '==', circleId).get(),
+    db.personalPdfs.where('circleIds', 'array-contains', circleId).get(),
   ]);
-  await mapConcurrently(yearbooks.docs, DELETE_CONCURRENCY, ({ ref }) => ref.delete());
-  await mapConcurrently(personalPdfs.docs, DELETE_CONCURRENCY, ({ id }) =>
-    deletePersonalPdfs(services, id),
-  );
+  await pMap(yearbooks.docs, ({ ref }) => ref.delete(), { concurrency: DELETE_CONCURRENCY });
+  await pMap(personalPdfs.docs, ({ id }) => deletePersonalPdfs(services, id), {
+    concurrency: DELETE_CONCURRENCY,
+  });
 }
 
 /** Deletes a user's My Paper PDFs and the record of their source circles. */
 export async function deletePersonalPdfs(
-  { firestore, mediaStore }: FunctionServices,
+  { db, mediaStore }: FunctionServices,
   userId: string,
 ): Promise<void> {
   const prefix = getPersonalPdfPrefix(userId);
   await mediaStore.deleteByPrefix(prefix);
-  await firestore.doc(`personalPdfs/${userId}`).delete();
+  await db.personalPdfs.doc(userId).delete();
   // A build that finished between the two deletions still saw the record, and kept its output.
   await mediaStore.deleteByPrefix(prefix);
 }

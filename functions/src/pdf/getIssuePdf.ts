@@ -1,6 +1,5 @@
 import type { getIssuePdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
 import { createFileName } from '@inkfold/core/createFileName';
-import { issueSchema } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 
 import { requireDocument } from '../database/documents';
@@ -14,10 +13,10 @@ export function getIssuePdf(
   services: FunctionServices,
   { userId, request: { issueId, ...printOptions } }: Call<typeof getIssuePdfContract>,
 ): Promise<PdfFile> {
-  const { firestore, mediaStore } = services;
+  const { db, mediaStore } = services;
   return retryWhileStale(async () => {
-    const issue = await requireDocument(issueSchema, firestore.doc(`issues/${issueId}`));
-    const { circle } = await requireMember(firestore, issue.circleId, userId);
+    const issue = await requireDocument(db.issues.doc(issueId));
+    const { circle } = await requireMember(db, issue.circleId, userId);
     if (issue.status !== 'published' || issue.cover === null) {
       throw new AppError('notFound', `issueId ${issueId} is not published`);
     }

@@ -1,9 +1,6 @@
 import type { getMyPaperPdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
 import { createFileName } from '@inkfold/core/createFileName';
-import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
-import { membershipSchema } from '@inkfold/core/documents/membership';
-import { userSchema } from '@inkfold/core/documents/user';
+import type { Circle } from '@inkfold/core/documents/circle';
 import { composePersonalIssue } from '@inkfold/core/editions/composePersonalIssue';
 import {
   canReadPersonalIssue,
@@ -13,9 +10,14 @@ import { AppError } from '@inkfold/core/errors';
 import { listStories } from '@inkfold/core/issue/IssueContent';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Language } from '@inkfold/core/primitives';
-import type { Firestore } from 'firebase-admin/firestore';
 
-import { getDocumentsById, listDocuments, requireDocument } from '../database/documents';
+import type { Database } from '../database/Database';
+import {
+  findDocument,
+  getDocumentsById,
+  listDocuments,
+  requireDocument,
+} from '../database/documents';
 import { readIssueContent } from '../issues/issueParts';
 import { getPersonalPdfPrefix, getRenditionKey } from '../media/mediaKeys';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -32,16 +34,15 @@ interface Source {
   hasExpiredPhotos: boolean;
 }
 
-async function listCircles(firestore: Firestore, userId: string): Promise<Circle[]> {
-  const query = firestore.collection('memberships').where('userId', '==', userId);
-  const circleIds = (await listDocuments(membershipSchema, query)).map(({ circleId }) => circleId);
-  const circles = await getDocumentsById(circleSchema, firestore.collection('circles'), circleIds);
+async function listCircles(db: Database, userId: string): Promise<Circle[]> {
+  const query = db.memberships.where('userId', '==', userId);
+  const circleIds = (await listDocuments(query)).map(({ circleId }) => circleId);
+  const circles = await getDocumentsById(db.circles, circleIds);
   return [...circles.values()];
 }
 
 async function listSources(services: FunctionServices, circles: Circle[]): Promise<Source[]> {
-  const collection = services.firestore.collection('issues');
-  const issues = await getDocumentsById(issueSchema, collection, listPersonalIssueIds(circles));
+  const issues = await getDocumentsById(services.db.issues, listPersonalIssueIds(circles));
   return circles.flatMap((circle) => {
     const issue = issues.get(circle.latestIssue?.id ?? '');
     if (!issue) return [];
@@ -52,11 +53,11 @@ async function listSources(services: FunctionServices, circles: Circle[]): Promi
 }
 
 /** Returns My Paper, and the circle of each photo that has not expired. */
-async function composeContent(firestore: Firestore, sources: Source[], language: Language) {
+async function composeContent(db: Database, sources: Source[], language: Language) {
   const circleIdsByPhotoKey = new Map<string, string>();
   const issues = await Promise.all(
     sources.map(async (source) => {
-      const issue = await readIssueContent(firestore, source);
+      const issue = await readIssueContent(db, source);
       const photos = source.hasExpiredPhotos
         ? []
         : listStories(issue).flatMap(({ photos }) => photos);
@@ -71,9 +72,9 @@ async function composeContent(firestore: Firestore, sources: Source[], language:
 
 /** Records the source circles for `deleteDerivedPdfs`, and drops the PDFs of earlier sources. */
 async function recordSources(services: FunctionServices, userId: string, sources: Source[]) {
-  const reference = services.firestore.doc(`personalPdfs/${userId}`);
+  const reference = services.db.personalPdfs.doc(userId);
   const digest = getDigest(sources);
-  if ((await reference.get()).get('digest') === digest) return;
+  if ((await findDocument(reference))?.digest === digest) return;
   await services.mediaStore.deleteByPrefix(getPersonalPdfPrefix(userId));
   await reference.set({ digest, circleIds: sources.map((source) => source.circleId) });
 }
@@ -82,19 +83,15 @@ export function getMyPaperPdf(
   services: FunctionServices,
   { userId, request: { paperSize, isLargePrint } }: Call<typeof getMyPaperPdfContract>,
 ): Promise<PdfFile> {
-  const { firestore, mediaStore } = services;
+  const { db, mediaStore } = services;
   return retryWhileStale(async () => {
-    const user = await requireDocument(userSchema, firestore.doc(`users/${userId}`));
-    const circles = await listCircles(firestore, userId);
+    const user = await requireDocument(db.users.doc(userId));
+    const circles = await listCircles(db, userId);
     if (!canReadPersonalIssue(user, circles)) {
       throw new AppError('planRequired', `userId ${userId} has no plan and no paid circle`);
     }
     const sources = await listSources(services, circles);
-    const { content, circleIdsByPhotoKey } = await composeContent(
-      firestore,
-      sources,
-      user.language,
-    );
+    const { content, circleIdsByPhotoKey } = await composeContent(db, sources, user.language);
     await recordSources(services, userId, sources);
 
     const digest = getDigest(sources);
@@ -111,9 +108,9 @@ export function getMyPaperPdf(
         },
       }),
       async isCurrent() {
-        const record = await firestore.doc(`personalPdfs/${userId}`).get();
+        const record = await findDocument(db.personalPdfs.doc(userId));
         const currentSources = await listSources(services, circles);
-        return record.get('digest') === digest && getDigest(currentSources) === digest;
+        return record?.digest === digest && getDigest(currentSources) === digest;
       },
     });
     if (!isStored) return null;

@@ -1,18 +1,24 @@
+import type { Issue, issueSchema } from '@inkfold/core/documents/issue';
+import type { postSchema } from '@inkfold/core/documents/post';
+import type { questionSchema } from '@inkfold/core/documents/question';
 import {
   FieldValue,
-  type DocumentData,
   type DocumentReference,
   type QueryDocumentSnapshot,
   type Timestamp,
   type WriteBatch,
 } from 'firebase-admin/firestore';
 
+import type { StoredFields } from '../database/Collection';
+
 const MAX_UPDATES_PER_BATCH = 400;
+
+type IssueFields = StoredFields<typeof issueSchema>;
 
 /** Applies only if the document is unchanged since `snapshot`. */
 export interface DocumentUpdate {
   snapshot: QueryDocumentSnapshot;
-  fields: DocumentData;
+  fields: Partial<StoredFields<typeof postSchema> | StoredFields<typeof questionSchema>>;
 }
 
 /**
@@ -21,14 +27,14 @@ export interface DocumentUpdate {
  */
 export class IssueWriter {
   constructor(
-    private readonly reference: DocumentReference,
+    private readonly reference: DocumentReference<Issue, IssueFields>,
     private lastUpdateTime: Timestamp,
   ) {}
 
   /** Commits `updates` in batches. The last batch is `finalBatch`, which also sets `issueFields`. */
   async commitUpdates(
     updates: DocumentUpdate[],
-    issueFields: DocumentData = {},
+    issueFields: Partial<IssueFields> = {},
     finalBatch = this.reference.firestore.batch(),
   ): Promise<void> {
     const remainingUpdates = [...updates];
@@ -42,7 +48,7 @@ export class IssueWriter {
   private async commitBatch(
     batch: WriteBatch,
     updates: DocumentUpdate[],
-    issueFields: DocumentData,
+    issueFields: Partial<IssueFields>,
   ): Promise<void> {
     for (const { snapshot, fields } of updates) {
       batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });

@@ -1,6 +1,5 @@
 import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import { getQueuedQuestionId } from '@inkfold/core/contracts/weekly';
-import { questionSchema } from '@inkfold/core/documents/question';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { findDocument } from '../database/documents';
@@ -13,10 +12,16 @@ export async function addNextIssue(
   batch: WriteBatch,
   { circle, number, members }: CompositionInput,
   publishAt: number,
-): Promise<{ id: string; publishAt: Date }> {
-  const reference = services.firestore.doc(`questions/${getQueuedQuestionId(circle.id)}`);
-  const queuedQuestion = await findDocument(questionSchema, reference);
+) {
+  const reference = services.db.questions.doc(getQueuedQuestionId(circle.id));
+  const queuedQuestion = await findDocument(reference);
   if (queuedQuestion) batch.delete(reference);
   const question = members.has(queuedQuestion?.authorId ?? '') ? queuedQuestion : null;
-  return addOpenIssue(services, batch, { circle, publishAt, issueNumber: number + 1, question });
+  const id = addOpenIssue(services, batch, {
+    circle,
+    publishAt,
+    issueNumber: number + 1,
+    question,
+  });
+  return { id, publishAt: new Date(publishAt) };
 }

@@ -1,11 +1,8 @@
-import { circleSchema } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
-import { membershipSchema } from '@inkfold/core/documents/membership';
 import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import { getMembershipsQuery } from '../circles/memberships';
-import { findDocument, listDocuments, parseSnapshot } from '../database/documents';
+import { findDocument, listDocuments } from '../database/documents';
 import { buildIssuePdfTask } from '../pdf/buildIssuePdf';
 import type { FunctionServices } from '../services/FunctionServices';
 import { notifyUsers } from '../shared/notifyUsers';
@@ -17,13 +14,13 @@ const SPECIAL_EDITION_BODY = {
 
 /** Sends the push and enqueues the PDF of a published issue, at least once. Failures of both are only logged. */
 export async function announceIssue(services: FunctionServices, issueId: string): Promise<void> {
-  const { firestore, taskQueue } = services;
-  const snapshot = await firestore.doc(`issues/${issueId}`).get();
-  if (snapshot.get('isAnnouncementPending') !== true) return;
-  const { circleId, number } = parseSnapshot(issueSchema, snapshot);
+  const { db, taskQueue } = services;
+  const issue = await findDocument(db.issues.doc(issueId));
+  if (!issue?.isAnnouncementPending) return;
+  const { circleId, number } = issue;
   const [circle, memberships] = await Promise.all([
-    findDocument(circleSchema, firestore.doc(`circles/${circleId}`)),
-    listDocuments(membershipSchema, getMembershipsQuery(firestore, circleId)),
+    findDocument(db.circles.doc(circleId)),
+    listDocuments(getMembershipsQuery(db, circleId)),
   ]);
   if (!circle) return;
 
@@ -46,5 +43,5 @@ export async function announceIssue(services: FunctionServices, issueId: string)
   } catch (error) {
     logger.error(`Enqueueing ${buildIssuePdfTask.name} failed`, { issueId }, error);
   }
-  await snapshot.ref.update({ isAnnouncementPending: FieldValue.delete() });
+  await db.issues.doc(issueId).update({ isAnnouncementPending: FieldValue.delete() });
 }

@@ -1,14 +1,13 @@
 import { composeIssue } from '@inkfold/core/composition/composeIssue';
 import { getNextHistory } from '@inkfold/core/composition/getNextHistory';
-import { circleSchema } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
+import type { circleSchema } from '@inkfold/core/documents/circle';
+import type { issueSchema } from '@inkfold/core/documents/issue';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import { getNextPublishTime } from '@inkfold/core/time/schedule';
 
-import { parseSnapshot } from '../database/documents';
+import type { StoredFields } from '../database/Collection';
 import { writeIssueParts } from '../issues/issueParts';
-import { getHistoryReference } from '../issues/readHistory';
 import type { FunctionServices } from '../services/FunctionServices';
 import { addNextIssue } from './addNextIssue';
 import { claimContributions } from './claimContributions';
@@ -28,33 +27,33 @@ export async function attemptPublication(
   services: FunctionServices,
   issueId: string,
 ): Promise<boolean> {
-  const { firestore } = services;
+  const { db } = services;
   const now = services.getNow();
-  const issueSnapshot = await firestore.doc(`issues/${issueId}`).get();
-  if (!issueSnapshot.updateTime) return false;
-  const issue = parseSnapshot(issueSchema, issueSnapshot);
+  const issueSnapshot = await db.issues.doc(issueId).get();
+  const issue = issueSnapshot.data();
+  if (!issue || !issueSnapshot.updateTime) return false;
   if (issue.status !== 'open' || issue.publishAt > now) return false;
 
   const { circleId } = issue;
-  const circleSnapshot = await firestore.doc(`circles/${circleId}`).get();
-  if (!circleSnapshot.exists) return false;
-  const circle = parseSnapshot(circleSchema, circleSnapshot);
+  const circleSnapshot = await db.circles.doc(circleId).get();
+  const circle = circleSnapshot.data();
+  if (!circle) return false;
   // Counting from `now` yields one issue after an outage, not one for each missed week.
   const nextPublishAt = getNextPublishTime(circle, now);
 
   const writer = new IssueWriter(issueSnapshot.ref, issueSnapshot.updateTime);
   await claimContributions(services, issue, writer);
   const [contributions, context] = await Promise.all([
-    readContributions(firestore, issue),
+    readContributions(db, issue),
     readCircleContext(services, circle, issue, nextPublishAt),
   ]);
   const input = { ...contributions.documents, ...context };
   const content = composeIssue(input);
-  const partIds = await writeIssueParts(firestore, { ...issue, revision: FIRST_REVISION }, content);
+  const partIds = await writeIssueParts(db, { ...issue, revision: FIRST_REVISION }, content);
 
-  const batch = firestore.batch();
+  const batch = db.batch();
   const summary = { number: input.number, revision: FIRST_REVISION, cover: getCover(content) };
-  const circleFields = {
+  const circleFields: Partial<StoredFields<typeof circleSchema>> = {
     openIssue: circle.isSpecialEdition
       ? null
       : await addNextIssue(services, batch, input, nextPublishAt),
@@ -62,14 +61,14 @@ export async function attemptPublication(
     contentRevision: circle.contentRevision + 1,
   };
   batch.update(circleSnapshot.ref, circleFields, { lastUpdateTime: circleSnapshot.updateTime });
-  batch.set(getHistoryReference(firestore, circleId), {
+  batch.set(db.publicationHistories.doc(circleId), {
     circleId,
     ...getNextHistory(input, content),
   });
   if (content.crossword) {
-    batch.set(firestore.doc(`crosswords/${issueId}`), { circleId, issueId, ...content.crossword });
+    batch.set(db.crosswords.doc(issueId), { circleId, issueId, ...content.crossword });
   }
-  const issueFields = {
+  const issueFields: Partial<StoredFields<typeof issueSchema>> = {
     ...summary,
     status: 'published',
     partIds,

@@ -3,8 +3,10 @@ import { sortByTime } from '@inkfold/core/composition/sortByTime';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { LIMITS } from '@inkfold/core/limits';
 import { instantSchema } from '@inkfold/core/primitives';
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
+import { queryUnclaimed } from '../issues/queryUnclaimed';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { IssueWriter } from './IssueWriter';
 
@@ -13,12 +15,14 @@ function getTime(snapshot: QueryDocumentSnapshot, field: 'submittedAt' | 'create
 }
 
 /** Returns each author's oldest posts, up to the limit less those that an earlier attempt claimed. */
-async function listClaimablePosts(firestore: Firestore, issue: Issue) {
-  const posts = firestore.collection('posts').where('circleId', '==', issue.circleId);
+async function listClaimablePosts(db: Database, issue: Issue) {
   const [claimedPosts, unclaimedPosts] = await Promise.all([
-    posts.where('issueId', '==', issue.id).select('authorId').get(),
-    posts
-      .where('issueId', '==', null)
+    db.posts
+      .where('circleId', '==', issue.circleId)
+      .where('issueId', '==', issue.id)
+      .select('authorId')
+      .get(),
+    queryUnclaimed(db.posts, issue.circleId)
       .where('status', '==', 'submitted')
       .select('authorId', 'submittedAt')
       .get(),
@@ -35,13 +39,8 @@ async function listClaimablePosts(firestore: Firestore, issue: Issue) {
   );
 }
 
-async function listClaimableMessages(firestore: Firestore, issue: Issue, collectionName: string) {
-  const { docs } = await firestore
-    .collection(collectionName)
-    .where('circleId', '==', issue.circleId)
-    .where('issueId', '==', null)
-    .select('createdAt', 'audience')
-    .get();
+async function listClaimableMessages(query: Query, issue: Issue) {
+  const { docs } = await query.get();
   // An unclaimed question with audience `all` is queued for the next issue.
   return docs.filter(
     (message) =>
@@ -51,17 +50,20 @@ async function listClaimableMessages(firestore: Firestore, issue: Issue, collect
 
 /** Sets `issueId` on the posts, reactions, answers and questions sent up to the cutoff, which locks them. */
 export async function claimContributions(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   issue: Issue,
   writer: IssueWriter,
 ): Promise<void> {
   // `claimedAt` comes first: from then on the rules refuse answers and votes for this issue.
   if (issue.claimedAt === null) await writer.commitUpdates([], { claimedAt: new Date(getNow()) });
   const snapshots = await Promise.all([
-    listClaimablePosts(firestore, issue),
-    listClaimableMessages(firestore, issue, 'reactions'),
-    listClaimableMessages(firestore, issue, 'answers'),
-    listClaimableMessages(firestore, issue, 'questions'),
+    listClaimablePosts(db, issue),
+    listClaimableMessages(queryUnclaimed(db.reactions, issue.circleId).select('createdAt'), issue),
+    listClaimableMessages(queryUnclaimed(db.answers, issue.circleId).select('createdAt'), issue),
+    listClaimableMessages(
+      queryUnclaimed(db.questions, issue.circleId).select('createdAt', 'audience'),
+      issue,
+    ),
   ]);
   const updates = snapshots.flat().map((snapshot) => ({ snapshot, fields: { issueId: issue.id } }));
   if (updates.length > 0) await writer.commitUpdates(updates);

@@ -1,7 +1,6 @@
 import { getDateInYear, getYear } from '@inkfold/core/composition/composeCalendar';
 import { composeRecall } from '@inkfold/core/composition/composeRecall';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
 import type { Recall } from '@inkfold/core/issue/IssueContent';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import { WEEK_MS } from '@inkfold/core/time/durations';
@@ -16,16 +15,14 @@ const MAX_DISTANCE_MS = WEEK_MS / 2;
 
 /** Returns "one year ago today" from the issue nearest to one year before `date`. */
 export async function findRecall(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   circle: Circle,
   date: string,
 ): Promise<Recall | null> {
   const targetDate = getDateInYear(date, getYear(date) - 1);
   const targetTime = getInstant(targetDate, circle.publishHour, circle.timeZone);
   const issues = await listDocuments(
-    issueSchema,
-    firestore
-      .collection('issues')
+    db.issues
       .where('circleId', '==', circle.id)
       .where('status', '==', 'published')
       .where('publishAt', '>=', new Date(targetTime - MAX_DISTANCE_MS))
@@ -36,6 +33,6 @@ export async function findRecall(
       Math.abs(first.publishAt - targetTime) - Math.abs(second.publishAt - targetTime),
   );
   if (!issue) return null;
-  const content = await readIssueContent(firestore, issue);
+  const content = await readIssueContent(db, issue);
   return composeRecall(content, arePhotosExpired(circle, issue.publishAt, getNow()));
 }

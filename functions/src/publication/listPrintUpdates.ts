@@ -3,8 +3,8 @@ import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent
 import type { DocumentUpdate } from './IssueWriter';
 import type { Contributions } from './readContributions';
 
-const PUBLISHED_POST_FIELDS = { status: 'published' };
-const DRAFT_POST_FIELDS = { status: 'draft', issueId: null, submittedAt: null };
+const PUBLISHED_POST_FIELDS = { status: 'published' } as const;
+const DRAFT_POST_FIELDS = { status: 'draft', issueId: null, submittedAt: null } as const;
 
 /** Marks what `content` prints. A claimed post that is blank, or by a former member, becomes a draft. */
 export function listPrintUpdates(

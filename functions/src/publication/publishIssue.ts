@@ -17,14 +17,13 @@ export const publishIssueTask = {
 /** Publishes and announces a due issue. Safe to repeat, to overlap, and to resume after any step. */
 export async function publishIssue(services: FunctionServices, issueId: string): Promise<void> {
   try {
-    let attemptCount = 0;
-    const hasCommitted = await retryOnConflict(() => {
-      attemptCount++;
-      return attemptPublication(services, issueId);
+    const shouldAnnounce = await retryOnConflict(async (attemptNumber) => {
+      const hasCommitted = await attemptPublication(services, issueId);
+      // After a conflict with an overlapping run, only the run that committed sends the push.
+      return hasCommitted || attemptNumber === 1;
     });
-    await deleteStaleParts(services.firestore, issueId);
-    // A run that lost to an overlapping one leaves the push to the winner.
-    if (hasCommitted || attemptCount === 1) await announceIssue(services, issueId);
+    await deleteStaleParts(services.db, issueId);
+    if (shouldAnnounce) await announceIssue(services, issueId);
   } catch (error) {
     logger.error('Publication failed', { issueId }, error);
     throw error;

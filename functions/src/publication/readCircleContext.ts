@@ -1,13 +1,11 @@
 import { YEARLY_EVENT_KINDS } from '@inkfold/core/composition/composeCalendar';
 import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import { getOpenIssueNumber, type Circle } from '@inkfold/core/documents/circle';
-import { eventSchema } from '@inkfold/core/documents/event';
 import type { Issue } from '@inkfold/core/documents/issue';
-import { teamSchema } from '@inkfold/core/documents/team';
 import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
-import type { Firestore } from 'firebase-admin/firestore';
 
 import { readMembers } from '../circles/readMembers';
+import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
 import { readHistory } from '../issues/readHistory';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -23,14 +21,11 @@ type CircleContext = Omit<CompositionInput, keyof Contributions['documents']>;
 const MAX_EVENTS_PER_QUERY = 2000;
 
 /** Past one-off events are not read, so the cost does not grow with the circle's age. */
-async function listEvents(firestore: Firestore, circleId: string, date: string) {
-  const events = firestore
-    .collection('events')
-    .where('circleId', '==', circleId)
-    .limit(MAX_EVENTS_PER_QUERY);
+async function listEvents(db: Database, circleId: string, date: string) {
+  const events = db.events.where('circleId', '==', circleId).limit(MAX_EVENTS_PER_QUERY);
   const [yearlyEvents, upcomingEvents] = await Promise.all([
-    listDocuments(eventSchema, events.where('kind', 'in', YEARLY_EVENT_KINDS)),
-    listDocuments(eventSchema, events.where('date', '>=', date)),
+    listDocuments(events.where('kind', 'in', YEARLY_EVENT_KINDS)),
+    listDocuments(events.where('date', '>=', date)),
   ]);
   return [
     ...yearlyEvents,
@@ -45,15 +40,15 @@ export async function readCircleContext(
   issue: Issue,
   nextPublishAt: number,
 ): Promise<CircleContext> {
-  const { firestore } = services;
+  const { db } = services;
   const { date } = getLocalTime(issue.publishAt, circle.timeZone);
   const nextDate = getLocalTime(nextPublishAt, circle.timeZone).date;
   const endDate = nextDate > date ? addDays(nextDate, -1) : date;
   const [members, teams, events, history, supplements] = await Promise.all([
-    readMembers(firestore, circle.id),
-    listDocuments(teamSchema, firestore.collection('teams').where('circleId', '==', circle.id)),
-    listEvents(firestore, circle.id, date),
-    readHistory(firestore, circle.id),
+    readMembers(db, circle.id),
+    listDocuments(db.teams.where('circleId', '==', circle.id)),
+    listEvents(db, circle.id, date),
+    readHistory(db, circle.id),
     circle.isSpecialEdition ? {} : readSupplements(services, circle, date),
   ]);
   const number = getOpenIssueNumber(circle);

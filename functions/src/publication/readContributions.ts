@@ -1,18 +1,9 @@
 import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import type { Issue } from '@inkfold/core/documents/issue';
-import { photoRecordSchema } from '@inkfold/core/documents/photoRecord';
-import { pollSchema, voteSchema } from '@inkfold/core/documents/poll';
-import { postSchema } from '@inkfold/core/documents/post';
-import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
-import { reactionSchema } from '@inkfold/core/documents/reaction';
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import {
-  findDocument,
-  getDocumentsById,
-  listDocuments,
-  parseSnapshot,
-} from '../database/documents';
+import type { Database } from '../database/Database';
+import { findDocument, getDocumentsById, listDocuments } from '../database/documents';
 
 export interface Contributions {
   documents: Pick<
@@ -31,51 +22,46 @@ export interface Contributions {
   questionSnapshots: QueryDocumentSnapshot[];
 }
 
-async function readPoll(firestore: Firestore, { pollId }: Issue) {
+async function readPoll(db: Database, { pollId }: Issue) {
   if (pollId === null) return { poll: null, votes: [] };
   const [poll, votes] = await Promise.all([
-    findDocument(pollSchema, firestore.doc(`polls/${pollId}`)),
-    listDocuments(voteSchema, firestore.collection('votes').where('pollId', '==', pollId)),
+    findDocument(db.polls.doc(pollId)),
+    listDocuments(db.votes.where('pollId', '==', pollId)),
   ]);
   return { poll, votes };
 }
 
 /** Reads the documents that `issue` has claimed, and those they refer to. */
-export async function readContributions(
-  firestore: Firestore,
-  issue: Issue,
-): Promise<Contributions> {
-  const queryClaimed = (name: string) =>
-    firestore.collection(name).where('issueId', '==', issue.id);
+export async function readContributions(db: Database, issue: Issue): Promise<Contributions> {
   const [postResult, questionResult, reactions, answers, pollDocuments] = await Promise.all([
-    // An attempt that died during its commit may have set some posts to `published`.
-    queryClaimed('posts').where('status', 'in', ['submitted', 'published']).get(),
-    queryClaimed('questions').get(),
-    listDocuments(reactionSchema, queryClaimed('reactions')),
-    listDocuments(answerSchema, queryClaimed('answers')),
-    readPoll(firestore, issue),
+    // An attempt that failed during its commit may have set some posts to `published`.
+    db.posts
+      .where('issueId', '==', issue.id)
+      .where('status', 'in', ['submitted', 'published'])
+      .get(),
+    db.questions.where('issueId', '==', issue.id).get(),
+    listDocuments(db.reactions.where('issueId', '==', issue.id)),
+    listDocuments(db.answers.where('issueId', '==', issue.id)),
+    readPoll(db, issue),
   ]);
-  const posts = postResult.docs.map((post) => parseSnapshot(postSchema, post));
+  const posts = postResult.docs.map((post) => post.data());
   const newQuestions = questionResult.docs.map((question) => ({
-    ...parseSnapshot(questionSchema, question),
+    ...question.data(),
     isPrinted: false,
   }));
   const newQuestionIds = new Set(newQuestions.map(({ id }) => id));
 
   const [photoRecords, quotedPosts, answeredQuestions] = await Promise.all([
     getDocumentsById(
-      photoRecordSchema,
-      firestore.collection('photos'),
+      db.photos,
       posts.flatMap(({ photoKeys }) => photoKeys),
     ),
     getDocumentsById(
-      postSchema,
-      firestore.collection('posts'),
+      db.posts,
       reactions.map(({ postId }) => postId),
     ),
     getDocumentsById(
-      questionSchema,
-      firestore.collection('questions'),
+      db.questions,
       answers.map(({ questionId }) => questionId).filter((id) => !newQuestionIds.has(id)),
     ),
   ]);

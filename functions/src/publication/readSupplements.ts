@@ -16,7 +16,7 @@ export async function readSupplements(
   circle: Circle,
   date: string,
 ): Promise<Supplements> {
-  const { firestore, weatherSource } = services;
+  const { db, weatherSource } = services;
   const { location, latestIssue } = circle;
 
   // Only the error's name is logged: the message of a JSON error quotes its input.
@@ -26,14 +26,15 @@ export async function readSupplements(
     return null;
   }
 
-  const [holiday, weather, recall, previousCrossword] = await Promise.all([
+  const [holiday, weather, recall, crossword] = await Promise.all([
     findNextHoliday(circle, date),
     weatherSource &&
       location &&
       fetchWeather(weatherSource, location, date).catch((error) => logOmission('weather', error)),
     findRecall(services, circle, date).catch((error) => logOmission('recall', error)),
-    latestIssue && findDocument(crosswordSchema, firestore.doc(`crosswords/${latestIssue.id}`)),
+    latestIssue && findDocument(db.crosswords.doc(latestIssue.id)),
   ]);
   const almanac = location && getAlmanac(location, date, circle.timeZone);
+  const previousCrossword = crossword && crosswordSchema.parse(crossword);
   return { holiday, weather, almanac, recall, previousCrossword };
 }

@@ -1,14 +1,14 @@
 import { groupItems } from '@inkfold/core/composition/groupItems';
-import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
+import type { Circle } from '@inkfold/core/documents/circle';
 import { idSchema } from '@inkfold/core/primitives';
 import { isValidTimeZone } from '@inkfold/core/time/zonedTime';
-import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { readMembers } from '../circles/readMembers';
-import { findDocument, parseSnapshot } from '../database/documents';
-import { getHistoryReference, readHistory } from '../issues/readHistory';
+import type { Database } from '../database/Database';
+import { findDocument } from '../database/documents';
+import { queryUnclaimed } from '../issues/queryUnclaimed';
+import { readHistory } from '../issues/readHistory';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 import { notifyUsers } from '../shared/notifyUsers';
@@ -30,25 +30,22 @@ const SPECIAL_EDITION_BODY = {
 };
 
 /** Returns the users with an unprinted post, letter, answer or question. Hearts and votes do not count. */
-async function listContributorIds(firestore: Firestore, circleId: string): Promise<string[]> {
-  const queryUnclaimed = (name: string) =>
-    firestore.collection(name).where('circleId', '==', circleId).where('issueId', '==', null);
-  const results = await Promise.all(
-    [
-      queryUnclaimed('posts').where('status', '==', 'submitted'),
-      queryUnclaimed('reactions').where('kind', '==', 'letter'),
-      queryUnclaimed('answers'),
-      queryUnclaimed('questions'),
-    ].map((query) => query.select('authorId', 'userId').get()),
-  );
+async function listContributorIds(db: Database, circleId: string): Promise<string[]> {
+  const results = await Promise.all([
+    queryUnclaimed(db.posts, circleId).where('status', '==', 'submitted').select('authorId').get(),
+    queryUnclaimed(db.reactions, circleId).where('kind', '==', 'letter').select('userId').get(),
+    queryUnclaimed(db.answers, circleId).select('userId').get(),
+    queryUnclaimed(db.questions, circleId).select('authorId').get(),
+  ]);
+
   return results.flatMap(({ docs }) =>
     docs.map((item) => item.get('authorId') ?? item.get('userId')),
   );
 }
 
 /** Returns a reminder window for each time zone of the circle's members. */
-async function listWindows(firestore: Firestore, circle: Circle, publishAt: number) {
-  const members = await readMembers(firestore, circle.id);
+async function listWindows(db: Database, circle: Circle, publishAt: number) {
+  const members = await readMembers(db, circle.id);
   return [...groupItems([...members.values()], ({ timeZone }) => timeZone)].map(
     ([timeZone, zoneMembers]) => ({
       ...getReminderWindow(publishAt, isValidTimeZone(timeZone) ? timeZone : circle.timeZone),
@@ -58,30 +55,31 @@ async function listWindows(firestore: Firestore, circle: Circle, publishAt: numb
 }
 
 async function attemptReminder(services: FunctionServices, issueId: string): Promise<void> {
-  const { firestore } = services;
+  const { db } = services;
   const now = services.getNow();
-  const snapshot = await firestore.doc(`issues/${issueId}`).get();
-  if (!snapshot.exists) return;
-  const { circleId, publishAt } = parseSnapshot(issueSchema, snapshot);
-  const circle = await findDocument(circleSchema, firestore.doc(`circles/${circleId}`));
+  const snapshot = await db.issues.doc(issueId).get();
+  const issue = snapshot.data();
+  if (!issue) return;
+  const { circleId, publishAt } = issue;
+  const circle = await findDocument(db.circles.doc(circleId));
   if (circle?.openIssue?.id !== issueId || publishAt <= now) return;
 
-  const windows = await listWindows(firestore, circle, publishAt);
+  const windows = await listWindows(db, circle, publishAt);
   const dueUserIds = windows
     .filter(({ startTime, endTime }) => startTime <= now && now < endTime)
     .flatMap(({ userIds }) => userIds);
-  const { remindedUserIds } = await readHistory(firestore, circleId);
-  const contributorIds = dueUserIds.length > 0 ? await listContributorIds(firestore, circleId) : [];
+  const { remindedUserIds } = await readHistory(db, circleId);
+  const contributorIds = dueUserIds.length > 0 ? await listContributorIds(db, circleId) : [];
   const excludedIds = new Set([...remindedUserIds, ...contributorIds]);
   const recipientIds = dueUserIds.filter((userId) => !excludedIds.has(userId));
   const laterTimes = windows.map(({ startTime }) => startTime).filter((time) => time > now);
 
-  // Recorded before the push: a lost reminder is better than a second one.
-  const batch = firestore.batch();
+  // Recorded before the push: a reminder is sent at most once.
+  const batch = db.batch();
   const reminderCheck = { publishAt, nextAt: Math.min(publishAt, ...laterTimes), checkedAt: now };
   batch.update(snapshot.ref, { reminderCheck }, { lastUpdateTime: snapshot.updateTime });
   batch.set(
-    getHistoryReference(firestore, circleId),
+    db.publicationHistories.doc(circleId),
     { circleId, remindedUserIds: [...remindedUserIds, ...recipientIds] },
     { merge: true },
   );

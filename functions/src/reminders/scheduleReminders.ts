@@ -1,6 +1,6 @@
+import { issueSchema } from '@inkfold/core/documents/issue';
 import { HOUR_MS } from '@inkfold/core/time/durations';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { enqueueIssueTasks } from '../issues/enqueueIssueTasks';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -9,19 +9,15 @@ import { remindMembersTask } from './remindMembers';
 /** From 10:00 to the end of the next day is 38 hours, and one more across a clock change. */
 const MAX_LEAD_TIME_MS = 39 * HOUR_MS;
 
-/** The issue's `reminderCheck` field, in epoch milliseconds. It applies while `publishAt` is unchanged. */
-const reminderCheckSchema = z.object({ publishAt: z.number(), nextAt: z.number() }).optional();
-
 function isCheckDue(issue: DocumentSnapshot, now: number): boolean {
-  const check = reminderCheckSchema.parse(issue.get('reminderCheck'));
+  const check = issueSchema.shape.reminderCheck.parse(issue.get('reminderCheck'));
   return !check || check.publishAt !== issue.get('publishAt').toMillis() || check.nextAt <= now;
 }
 
 /** Enqueues each open issue in which a member's reminder may be due. */
 export async function scheduleReminders(services: FunctionServices): Promise<void> {
   const now = services.getNow();
-  const upcomingIssues = services.firestore
-    .collection('issues')
+  const upcomingIssues = services.db.issues
     .where('status', '==', 'open')
     .where('publishAt', '>', new Date(now))
     .where('publishAt', '<=', new Date(now + MAX_LEAD_TIME_MS))

@@ -1,8 +1,9 @@
-import { idSchema, instantSchema } from '@inkfold/core/primitives';
+import { idSchema } from '@inkfold/core/primitives';
 import { HOUR_MS } from '@inkfold/core/time/durations';
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import type { Database } from '../database/Database';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 
@@ -14,35 +15,20 @@ export const deleteAccountTask = {
   payload: z.object({ userId: idSchema }),
 } satisfies TaskContract;
 
-/** `accountDeletions/{userId}`: exists until a run completes after the user's tokens have expired. */
-export const accountDeletionSchema = z.object({
-  requestedAt: instantSchema,
-  /** The circles to redact. Recorded before the documents that name them are deleted. */
-  circleIds: z.array(idSchema).default([]),
-});
-
-export function getAccountDeletionReference(
-  firestore: Firestore,
-  userId: string,
-): DocumentReference {
-  return firestore.doc(`accountDeletions/${userId}`);
-}
-
 export async function recordCircleIds(
-  firestore: Firestore,
+  db: Database,
   userId: string,
   circleIds: string[],
 ): Promise<void> {
   if (circleIds.length === 0) return;
-  await getAccountDeletionReference(firestore, userId).update({
+  await db.accountDeletions.doc(userId).update({
     circleIds: FieldValue.arrayUnion(...new Set(circleIds)),
   });
 }
 
 /** Starts the final run of each deletion: it catches late writes, and resumes a task that gave up. */
 export async function enqueueDueAccountDeletions(services: FunctionServices): Promise<void> {
-  const { docs } = await services.firestore
-    .collection('accountDeletions')
+  const { docs } = await services.db.accountDeletions
     .where('requestedAt', '<=', new Date(services.getNow() - TOKEN_LIFETIME_MS))
     .select()
     .get();

@@ -1,43 +1,46 @@
+import type { Query } from 'firebase-admin/firestore';
+
 import { releaseCirclePurchases } from '../billing/releasePurchases';
+import type { Database } from '../database/Database';
 import { getCirclePrefix } from '../media/mediaKeys';
 import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
 import { deleteDocuments } from './deleteDocuments';
 
-/** The collections whose documents carry `circleId` and end with their circle. */
-const CIRCLE_COLLECTIONS = [
-  'memberships',
-  'blockedMembers',
-  'invites',
-  'issues',
-  'crosswords',
-  'publicationHistories',
-  'posts',
-  'photos',
-  'reactions',
-  'questions',
-  'answers',
-  'polls',
-  'votes',
-  'events',
-  'reports',
-  'teams',
-];
+/** Returns the queries for the documents that are deleted with the circle. */
+function listCircleQueries(db: Database, circleId: string): Query[] {
+  return [
+    db.memberships.where('circleId', '==', circleId),
+    db.blockedMembers.where('circleId', '==', circleId),
+    db.invites.where('circleId', '==', circleId),
+    db.issues.where('circleId', '==', circleId),
+    db.crosswords.where('circleId', '==', circleId),
+    db.publicationHistories.where('circleId', '==', circleId),
+    db.posts.where('circleId', '==', circleId),
+    db.photos.where('circleId', '==', circleId),
+    db.reactions.where('circleId', '==', circleId),
+    db.questions.where('circleId', '==', circleId),
+    db.answers.where('circleId', '==', circleId),
+    db.polls.where('circleId', '==', circleId),
+    db.votes.where('circleId', '==', circleId),
+    db.events.where('circleId', '==', circleId),
+    db.reports.where('circleId', '==', circleId),
+    db.teams.where('circleId', '==', circleId),
+    db.getCircleIssueParts(circleId),
+  ];
+}
 
 export async function deleteCircleData(
   services: FunctionServices,
   circleId: string,
 ): Promise<void> {
-  const { firestore, mediaStore } = services;
+  const { db, mediaStore } = services;
   // The task is enqueued before the transaction that deletes the circle, which can still fail.
-  const tombstone = await firestore.doc(`deletedCircles/${circleId}`).get();
+  const tombstone = await db.deletedCircles.doc(circleId).get();
   if (!tombstone.exists) throw new Error(`${tombstone.ref.path} does not exist yet`);
 
   await releaseCirclePurchases(services, circleId);
-  for (const name of CIRCLE_COLLECTIONS) {
-    await deleteDocuments(firestore.collection(name).where('circleId', '==', circleId));
-  }
-  await deleteDocuments(firestore.collectionGroup('parts').where('circleId', '==', circleId));
+  for (const query of listCircleQueries(db, circleId)) await deleteDocuments(query);
   // Stored objects go last: a PDF build that finishes later finds no issue and deletes its output.
   await deleteDerivedPdfs(services, circleId, []);
   await mediaStore.deleteByPrefix(getCirclePrefix(circleId));

@@ -1,6 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
-
-import { mapConcurrently } from '../shared/mapConcurrently';
+import pMap from 'p-map';
 
 const PAGE_SIZE = 500;
 const DELETE_CONCURRENCY = 50;
@@ -10,7 +9,7 @@ export async function deleteDocuments(query: Query): Promise<void> {
   let deletedCount: number;
   do {
     const { docs } = await query.select().limit(PAGE_SIZE).get();
-    await mapConcurrently(docs, DELETE_CONCURRENCY, ({ ref }) => ref.delete());
+    await pMap(docs, ({ ref }) => ref.delete(), { concurrency: DELETE_CONCURRENCY });
     deletedCount = docs.length;
   } while (deletedCount === PAGE_SIZE);
 }

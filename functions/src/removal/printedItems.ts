@@ -1,49 +1,13 @@
-import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
-import { EMPTY_POST_CONTENT } from '@inkfold/core/documents/post';
-import type { Report, ReportTargetType } from '@inkfold/core/documents/report';
+import type { Issue } from '@inkfold/core/documents/issue';
+import { EMPTY_POST_CONTENT, type Post } from '@inkfold/core/documents/post';
+import type { Answer, Question } from '@inkfold/core/documents/question';
+import type { Reaction } from '@inkfold/core/documents/reaction';
+import type { Report } from '@inkfold/core/documents/report';
 import { AppError } from '@inkfold/core/errors';
-import { idSchema } from '@inkfold/core/primitives';
-import type { DocumentData, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
 import { findDocument } from '../database/documents';
-
-interface ItemSource {
-  collection: string;
-  authorField: string;
-  /** The update that erases the item. The document stays, so a late write cannot recreate it. */
-  erasedFields: DocumentData;
-  isItem(document: DocumentData): boolean;
-  isErased(document: DocumentData): boolean;
-}
-
-const TEXT_ERASURE: Pick<ItemSource, 'erasedFields' | 'isErased'> = {
-  erasedFields: { text: '' },
-  isErased: ({ text }) => text === '',
-};
-
-/** Where each type of printed item is stored. */
-export const ITEM_SOURCES: Record<ReportTargetType, ItemSource> = {
-  post: {
-    collection: 'posts',
-    authorField: 'authorId',
-    erasedFields: { ...EMPTY_POST_CONTENT, status: 'hidden' },
-    isItem: () => true,
-    isErased: ({ status }) => status === 'hidden',
-  },
-  letter: {
-    ...TEXT_ERASURE,
-    collection: 'reactions',
-    authorField: 'userId',
-    isItem: ({ kind }) => kind === 'letter',
-  },
-  answer: { ...TEXT_ERASURE, collection: 'answers', authorField: 'userId', isItem: () => true },
-  question: {
-    ...TEXT_ERASURE,
-    collection: 'questions',
-    authorField: 'authorId',
-    isItem: ({ audience }) => audience !== 'all',
-  },
-};
 
 export type ItemKey = Pick<Report, 'circleId' | 'targetType' | 'targetId'>;
 
@@ -54,33 +18,84 @@ export interface PrintedItem {
   isErased: boolean;
 }
 
+/** The document that holds a post, letter, answer or question. */
+interface ItemSource extends Pick<Post, 'circleId' | 'issueId'> {
+  authorId: string | null;
+  isErased: boolean;
+  /** Erases the content. The document stays, so a late write cannot recreate it. */
+  erase(transaction: Transaction): void;
+}
+
+/** Returns null also for a heart and for a question of the week, which cannot be reported or removed. */
+export async function findItemSource(
+  db: Database,
+  { targetType, targetId }: ItemKey,
+  transaction?: Transaction,
+): Promise<ItemSource | null> {
+  function createTextSource(
+    reference: DocumentReference<unknown, { text: string }>,
+    { circleId, issueId, text }: Reaction | Answer | Question,
+    authorId: string | null,
+  ): ItemSource {
+    return {
+      circleId,
+      issueId,
+      authorId,
+      isErased: text === '',
+      erase: (writer) => writer.update(reference, { text: '' }),
+    };
+  }
+
+  switch (targetType) {
+    case 'post': {
+      const reference = db.posts.doc(targetId);
+      const post = await findDocument(reference, transaction);
+      return (
+        post && {
+          ...post,
+          isErased: post.status === 'hidden',
+          erase: (writer) => writer.update(reference, { ...EMPTY_POST_CONTENT, status: 'hidden' }),
+        }
+      );
+    }
+    case 'letter': {
+      const reference = db.reactions.doc(targetId);
+      const letter = await findDocument(reference, transaction);
+      return letter?.kind === 'letter' ? createTextSource(reference, letter, letter.userId) : null;
+    }
+    case 'answer': {
+      const reference = db.answers.doc(targetId);
+      const answer = await findDocument(reference, transaction);
+      return answer && createTextSource(reference, answer, answer.userId);
+    }
+    case 'question': {
+      const reference = db.questions.doc(targetId);
+      const question = await findDocument(reference, transaction);
+      return question && question.audience !== 'all'
+        ? createTextSource(reference, question, question.authorId)
+        : null;
+    }
+  }
+}
+
 /** Rejects an unpublished item exactly like a missing one, because it is secret until publication. */
 export async function requirePrintedItem(
-  firestore: Firestore,
+  db: Database,
   { circleId, targetType, targetId }: ItemKey,
   transaction?: Transaction,
 ): Promise<PrintedItem> {
-  const source = ITEM_SOURCES[targetType];
-  const reference = firestore.doc(`${source.collection}/${targetId}`);
-  const [snapshot] = await (transaction ?? firestore).getAll(reference);
-  const document = snapshot?.data();
-  if (document?.circleId === circleId && document.issueId && source.isItem(document)) {
-    const issue = await findDocument(issueSchema, firestore.doc(`issues/${document.issueId}`));
-    if (issue?.status === 'published') {
-      const authorId = idSchema.parse(document[source.authorField]);
-      return { authorId, issue, isErased: source.isErased(document) };
-    }
+  const source = await findItemSource(db, { circleId, targetType, targetId }, transaction);
+  if (source?.circleId === circleId && source.issueId && source.authorId) {
+    const issue = await findDocument(db.issues.doc(source.issueId));
+    if (issue?.status === 'published')
+      return { authorId: source.authorId, issue, isErased: source.isErased };
   }
   throw new AppError('notFound', `circleId ${circleId} has no printed ${targetType} ${targetId}`);
 }
 
 /** Returns the query for all members' reports on one item. */
-export function getReportsQuery(
-  firestore: Firestore,
-  { circleId, targetType, targetId }: ItemKey,
-): Query {
-  return firestore
-    .collection('reports')
+export function getReportsQuery(db: Database, { circleId, targetType, targetId }: ItemKey) {
+  return db.reports
     .where('circleId', '==', circleId)
     .where('targetType', '==', targetType)
     .where('targetId', '==', targetId);

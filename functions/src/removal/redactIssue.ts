@@ -7,27 +7,32 @@ import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
+import { getSnapshots } from '../database/documents';
 import { deleteStaleParts, readIssueContent, writeIssueParts } from '../issues/issueParts';
 
 /** Returns false, and writes nothing, if `issue.revision` is no longer the stored revision. */
 function commitRevision(
-  firestore: Firestore,
+  db: Database,
   issue: Issue,
   content: IssueContent,
   partIds: string[],
 ): Promise<boolean> {
-  const circleReference = firestore.doc(`circles/${issue.circleId}`);
-  const issueReference = firestore.doc(`issues/${issue.id}`);
-  const crosswordReference = firestore.doc(`crosswords/${issue.id}`);
+  const circleReference = db.circles.doc(issue.circleId);
+  const issueReference = db.issues.doc(issue.id);
+  const crosswordReference = db.crosswords.doc(issue.id);
   const revision = issue.revision + 1;
   const cover = getCover(content);
-  return firestore.runTransaction(async (transaction) => {
-    const [circle, storedIssue] = await transaction.getAll(circleReference, issueReference);
-    if (!circle?.exists || storedIssue?.get('revision') !== issue.revision) return false;
+  return db.runTransaction(async (transaction) => {
+    const [circle, storedIssue] = await getSnapshots(
+      [circleReference, issueReference],
+      transaction,
+    );
+    if (!circle.exists || storedIssue.data()?.revision !== issue.revision) return false;
 
-    const isLatest = circle.get('latestIssue.id') === issue.id;
+    const isLatest = circle.data()?.latestIssue?.id === issue.id;
     transaction.update(circleReference, {
       contentRevision: FieldValue.increment(1),
       ...(isLatest && { 'latestIssue.revision': revision, 'latestIssue.cover': cover }),
@@ -50,9 +55,9 @@ function commitRevision(
 }
 
 /** Returns null if another removal has replaced the parts since `issue` was read. */
-async function findIssueContent(firestore: Firestore, issue: Issue): Promise<IssueContent | null> {
+async function findIssueContent(db: Database, issue: Issue): Promise<IssueContent | null> {
   try {
-    return await readIssueContent(firestore, issue);
+    return await readIssueContent(db, issue);
   } catch (error) {
     if (getErrorCode(error) === 'notFound') return null;
     throw error;
@@ -64,18 +69,18 @@ async function findIssueContent(firestore: Firestore, issue: Issue): Promise<Iss
  * false after a conflict with another removal; the caller then reads the issue again.
  */
 export async function redactIssue(
-  firestore: Firestore,
+  db: Database,
   issue: Issue,
   target: RedactionTarget,
 ): Promise<boolean> {
-  const content = await findIssueContent(firestore, issue);
+  const content = await findIssueContent(db, issue);
   if (content === null) return false;
   const redacted = redactIssueContent(content, [target]);
   if (isDeepStrictEqual(redacted, content)) return true;
 
   const nextIssue = { ...issue, revision: issue.revision + 1 };
-  const partIds = await writeIssueParts(firestore, nextIssue, redacted);
-  const isCommitted = await commitRevision(firestore, issue, redacted, partIds);
-  if (!isCommitted) await deleteStaleParts(firestore, issue.id);
+  const partIds = await writeIssueParts(db, nextIssue, redacted);
+  const isCommitted = await commitRevision(db, issue, redacted, partIds);
+  if (!isCommitted) await deleteStaleParts(db, issue.id);
   return isCommitted;
 }

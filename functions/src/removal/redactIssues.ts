@@ -1,7 +1,7 @@
-import { issueSchema } from '@inkfold/core/documents/issue';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
 import { deleteStaleParts } from '../issues/issueParts';
 import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
@@ -15,11 +15,11 @@ const MAX_PASS_COUNT = 10;
  * Reads the circle, so `transaction` must not have written yet. Does nothing for a deleted circle.
  */
 export async function incrementContentRevision(
-  firestore: Firestore,
+  db: Database,
   circleId: string,
   transaction: Transaction,
 ): Promise<void> {
-  const circle = await transaction.get(firestore.doc(`circles/${circleId}`));
+  const circle = await transaction.get(db.circles.doc(circleId));
   if (circle.exists) transaction.update(circle.ref, { contentRevision: FieldValue.increment(1) });
 }
 
@@ -28,9 +28,8 @@ export async function incrementContentRevision(
  * cleared last, so a retry finds the issue although its content no longer names the author.
  */
 async function deleteStaleCopies(services: FunctionServices, circleId: string): Promise<void> {
-  const { firestore } = services;
-  const { docs } = await firestore
-    .collection('issues')
+  const { db } = services;
+  const { docs } = await db.issues
     .where('circleId', '==', circleId)
     .where('isCleanupPending', '==', true)
     .select('revision')
@@ -40,8 +39,8 @@ async function deleteStaleCopies(services: FunctionServices, circleId: string): 
   const issueIds = docs.map(({ id }) => id);
   await deleteDerivedPdfs(services, circleId, issueIds);
   for (const issue of docs) {
-    await deleteStaleParts(firestore, issue.id);
-    await firestore.runTransaction(async (transaction) => {
+    await deleteStaleParts(db, issue.id);
+    await db.runTransaction(async (transaction) => {
       const storedIssue = await transaction.get(issue.ref);
       // A later revision has stale copies of its own, which its removal deletes.
       if (storedIssue.get('revision') !== issue.get('revision')) return;
@@ -70,19 +69,18 @@ export async function redactIssues(
   services: FunctionServices,
   { circleId, target, authorId, firstPublishAt }: Redaction,
 ): Promise<void> {
-  const { firestore } = services;
-  const query = firestore
-    .collection('issues')
+  const { db } = services;
+  const query = db.issues
     .where('circleId', '==', circleId)
     .where('sourceAuthorIds', 'array-contains', authorId)
     .where('publishAt', '>=', new Date(firstPublishAt));
   const redactedIssueIds = new Set<string>();
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-    const issues = await listDocuments(issueSchema, query);
+    const issues = await listDocuments(query);
     const pendingIssues = issues.filter(({ id }) => !redactedIssueIds.has(id));
     if (pendingIssues.length === 0) return deleteStaleCopies(services, circleId);
     for (const issue of pendingIssues) {
-      if (await redactIssue(firestore, issue, target)) redactedIssueIds.add(issue.id);
+      if (await redactIssue(db, issue, target)) redactedIssueIds.add(issue.id);
     }
   }
   throw new Error(`circleId ${circleId} has unredacted issues after ${MAX_PASS_COUNT} passes`);

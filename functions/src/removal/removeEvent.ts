@@ -1,5 +1,4 @@
 import type { removeEventContract } from '@inkfold/core/contracts/removal';
-import { eventSchema } from '@inkfold/core/documents/event';
 
 import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -12,9 +11,9 @@ export async function removeEvent(
   services: FunctionServices,
   { userId, request: { circleId, eventId } }: Call<typeof removeEventContract>,
 ): Promise<void> {
-  const { firestore } = services;
-  await requireEditor(firestore, circleId, userId);
-  const event = await findDocument(eventSchema, firestore.doc(`events/${eventId}`));
+  const { db } = services;
+  await requireEditor(db, circleId, userId);
+  const event = await findDocument(db.events.doc(eventId));
   if (event?.circleId !== circleId) return;
   await eraseItemDurably(services, {
     circleId,

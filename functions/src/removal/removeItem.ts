@@ -12,8 +12,8 @@ export async function removeItem(
   services: FunctionServices,
   { userId, request }: Call<typeof removeItemContract>,
 ): Promise<void> {
-  const { membership } = await requireMember(services.firestore, request.circleId, userId);
-  const { authorId, issue } = await requirePrintedItem(services.firestore, request);
+  const { membership } = await requireMember(services.db, request.circleId, userId);
+  const { authorId, issue } = await requirePrintedItem(services.db, request);
   if (authorId !== userId && !isEditorRole(membership.role)) {
     throw new AppError(
       'editorRequired',

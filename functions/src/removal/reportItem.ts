@@ -25,19 +25,20 @@ function getReportId({ userId, request: { targetType, targetId } }: ReportCall):
 }
 
 /** Returns whether it added an open report to the queue. */
-function createReport({ firestore, getNow }: FunctionServices, call: ReportCall): Promise<boolean> {
-  const reference = firestore.doc(`reports/${getReportId(call)}`);
-  return firestore.runTransaction(async (transaction) => {
-    const item = await requirePrintedItem(firestore, call.request, transaction);
+function createReport({ db, getNow }: FunctionServices, call: ReportCall): Promise<boolean> {
+  const reference = db.reports.doc(getReportId(call));
+  return db.runTransaction(async (transaction) => {
+    const item = await requirePrintedItem(db, call.request, transaction);
     if ((await transaction.get(reference)).exists) return false;
     transaction.create(reference, {
       ...call.request,
+      id: reference.id,
       issueId: item.issue.id,
       reporterId: call.userId,
-      // Lets account deletion find the reports about the user.
+
       targetAuthorId: item.authorId,
       status: item.isErased ? 'removed' : 'open',
-      createdAt: new Date(getNow()),
+      createdAt: getNow(),
     });
     return !item.isErased;
   });
@@ -48,7 +49,7 @@ async function notifyEditors(
   circle: Circle,
   call: ReportCall,
 ): Promise<void> {
-  const editorIds = await listEditorIds(services.firestore, circle.id);
+  const editorIds = await listEditorIds(services.db, circle.id);
   const recipientIds = editorIds.filter((id) => id !== call.userId);
   await notifyUsers(services, recipientIds, {
     title: circle.name,
@@ -62,7 +63,7 @@ export async function reportItem(
   services: FunctionServices,
   call: ReportCall,
 ): Promise<ResponseOf<typeof reportItemContract>> {
-  const { circle } = await requireMember(services.firestore, call.request.circleId, call.userId);
+  const { circle } = await requireMember(services.db, call.request.circleId, call.userId);
   if (await createReport(services, call)) await notifyEditors(services, circle, call);
   return { reportId: getReportId(call) };
 }

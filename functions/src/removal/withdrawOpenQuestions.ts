@@ -1,33 +1,36 @@
 import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
-import { circleSchema, getOpenIssueNumber } from '@inkfold/core/documents/circle';
-import { questionSchema, type Question } from '@inkfold/core/documents/question';
+import { getOpenIssueNumber } from '@inkfold/core/documents/circle';
+import type { Question } from '@inkfold/core/documents/question';
 
-import { listDocuments, parseSnapshot } from '../database/documents';
+import { findDocument, listDocuments } from '../database/documents';
 import { addWeeklyQuestion } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 
-function withdrawQuestion(services: FunctionServices, question: Question): Promise<void> {
-  const { firestore } = services;
-  const { circleId, issueId } = question;
-  return firestore.runTransaction(async (transaction) => {
-    const [circleSnapshot, issue] = await transaction.getAll(
-      firestore.doc(`circles/${circleId}`),
-      firestore.doc(`issues/${issueId}`),
-    );
-    if (!circleSnapshot?.exists || issue?.get('status') !== 'open') return;
-    if (issue.get('questionId') !== question.id) return;
+function withdrawQuestion(
+  services: FunctionServices,
+  question: Question,
+  issueId: string,
+): Promise<void> {
+  const { db } = services;
+  const { circleId } = question;
+  return db.runTransaction(async (transaction) => {
+    const circle = await findDocument(db.circles.doc(circleId), transaction);
+    const issue = await findDocument(db.issues.doc(issueId), transaction);
+    if (!circle || issue?.status !== 'open' || issue.questionId !== question.id) return;
 
-    const reference = firestore.doc(`questions/${question.id}`);
-    const answersQuery = firestore.collection('answers').where('questionId', '==', question.id);
+    const reference = db.questions.doc(question.id);
+    const answersQuery = db.answers.where('questionId', '==', question.id);
     if (!(await transaction.get(answersQuery.limit(1))).empty) {
       transaction.update(reference, { text: '', authorId: null });
       return;
     }
-    const circle = parseSnapshot(circleSchema, circleSnapshot);
+
     const text = getBankQuestion(circle, getOpenIssueNumber(circle));
     const fields = { circleId, issueId, text, authorId: null };
     transaction.delete(reference);
-    transaction.update(issue.ref, { questionId: addWeeklyQuestion(services, transaction, fields) });
+    transaction.update(db.issues.doc(issueId), {
+      questionId: addWeeklyQuestion(services, transaction, fields),
+    });
   });
 }
 
@@ -39,12 +42,11 @@ export async function withdrawOpenQuestions(
   services: FunctionServices,
   authorId: string,
 ): Promise<void> {
-  const query = services.firestore
-    .collection('questions')
+  const query = services.db.questions
     .where('authorId', '==', authorId)
     .where('audience', '==', 'all')
     .where('isPrinted', '==', false);
-  for (const question of await listDocuments(questionSchema, query)) {
-    if (question.issueId !== null) await withdrawQuestion(services, question);
+  for (const question of await listDocuments(query)) {
+    if (question.issueId !== null) await withdrawQuestion(services, question, question.issueId);
   }
 }

@@ -1,6 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
-import type { Firestore } from 'firebase-admin/firestore';
 
+import type { Database } from '../database/Database';
 import type { Mailer } from './Mailer';
 import type { MediaStore } from './MediaStore';
 import type { PushService } from './PushService';
@@ -10,7 +10,7 @@ import type { WeatherSource } from './WeatherSource';
 
 /** What an entry point hands to `createFunctions`. */
 export interface FunctionServices {
-  firestore: Firestore;
+  db: Database;
   auth: Auth;
   /** Returns epoch milliseconds. */
   getNow(): number;

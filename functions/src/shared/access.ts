@@ -1,48 +1,47 @@
-import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
-import {
-  getMembershipId,
-  isEditorRole,
-  membershipSchema,
-  type Membership,
-} from '@inkfold/core/documents/membership';
-import { userSchema, type User } from '@inkfold/core/documents/user';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { getMembershipId, isEditorRole, type Membership } from '@inkfold/core/documents/membership';
+import type { User } from '@inkfold/core/documents/user';
 import { AppError } from '@inkfold/core/errors';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../database/documents';
+import type { Database } from '../database/Database';
+import { findDocument, getSnapshots } from '../database/documents';
 
 export interface CircleAccess {
   circle: Circle;
   membership: Membership;
 }
 
+export function getMembershipReference(db: Database, circleId: string, userId: string) {
+  return db.memberships.doc(getMembershipId(circleId, userId));
+}
+
 export async function requireMember(
-  firestore: Firestore,
+  db: Database,
   circleId: string,
   userId: string,
   transaction?: Transaction,
 ): Promise<CircleAccess> {
-  const [circle, membership] = await (transaction ?? firestore).getAll(
-    firestore.doc(`circles/${circleId}`),
-    firestore.doc(`memberships/${getMembershipId(circleId, userId)}`),
+  const [circleSnapshot, membershipSnapshot] = await getSnapshots(
+    [db.circles.doc(circleId), getMembershipReference(db, circleId, userId)],
+    transaction,
   );
-  if (!circle?.exists || !membership?.exists) {
+  const circle = circleSnapshot.data();
+  const membership = membershipSnapshot.data();
+  if (!circle || !membership) {
     throw new AppError('notMember', `userId ${userId} has no membership in circleId ${circleId}`);
   }
-  return {
-    circle: parseSnapshot(circleSchema, circle),
-    membership: parseSnapshot(membershipSchema, membership),
-  };
+  return { circle, membership };
 }
 
 /** Accepts the roles `editor` and `coEditor`. */
 export async function requireEditor(
-  firestore: Firestore,
+  db: Database,
   circleId: string,
   userId: string,
   transaction?: Transaction,
 ): Promise<CircleAccess> {
-  const access = await requireMember(firestore, circleId, userId, transaction);
+  const access = await requireMember(db, circleId, userId, transaction);
   const { role } = access.membership;
   if (!isEditorRole(role)) {
     throw new AppError('editorRequired', `role must be editor or coEditor, got ${role}`);
@@ -52,11 +51,11 @@ export async function requireEditor(
 
 /** Accepts a member who may write posts, in a circle that has an open issue. */
 export async function requireContributor(
-  firestore: Firestore,
+  db: Database,
   circleId: string,
   userId: string,
 ): Promise<CircleAccess> {
-  const access = await requireMember(firestore, circleId, userId);
+  const access = await requireMember(db, circleId, userId);
   if (access.membership.role === 'honoree') {
     throw new AppError('permissionDenied', 'role honoree is read-only');
   }
@@ -68,11 +67,11 @@ export async function requireContributor(
 
 /** An ID token stays valid for up to an hour after its account is deleted; this rejects it. */
 export async function requireUser(
-  firestore: Firestore,
+  db: Database,
   userId: string,
   transaction?: Transaction,
 ): Promise<User> {
-  const [snapshot] = await (transaction ?? firestore).getAll(firestore.doc(`users/${userId}`));
-  if (!snapshot?.exists) throw new AppError('unauthenticated', `users/${userId} does not exist`);
-  return parseSnapshot(userSchema, snapshot);
+  const user = await findDocument(db.users.doc(userId), transaction);
+  if (!user) throw new AppError('unauthenticated', `users/${userId} does not exist`);
+  return user;
 }

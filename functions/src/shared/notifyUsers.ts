@@ -1,10 +1,10 @@
-import { userSchema } from '@inkfold/core/documents/user';
-import type { Language } from '@inkfold/core/primitives';
+import { groupItems } from '@inkfold/core/composition/groupItems';
+import { languageSchema, type Language } from '@inkfold/core/primitives';
 import type { PushData } from '@inkfold/core/pushData';
 import { isDaytime } from '@inkfold/core/time/zonedTime';
 import { logger } from 'firebase-functions/logger';
 
-import { parseSnapshot } from '../database/documents';
+import { getDocumentsById } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 
 export interface Notification {
@@ -20,26 +20,27 @@ async function sendNotification(
   userIds: string[],
   { title, body, data, collapseId }: Notification,
 ): Promise<void> {
-  const { firestore, pushService } = services;
-  const snapshots = await firestore.getAll(...userIds.map((id) => firestore.doc(`users/${id}`)));
-  const groups = new Map<string, { language: Language; isSilent: boolean; userIds: string[] }>();
-  for (const snapshot of snapshots.filter(({ exists }) => exists)) {
-    const { id, language, timeZone, mutedNotifications } = parseSnapshot(userSchema, snapshot);
-    if (mutedNotifications.includes(data.kind)) continue;
-    const isSilent = !isDaytime(services.getNow(), timeZone);
-    const groupKey = `${language}:${isSilent}`;
-    const group = groups.get(groupKey) ?? { language, isSilent, userIds: [] };
-    group.userIds.push(id);
-    groups.set(groupKey, group);
-  }
-  await Promise.all(
-    [...groups.values()].map((group) =>
-      pushService.send(group.userIds, title, body[group.language], data, {
-        collapseId,
-        isSilent: group.isSilent,
-      }),
-    ),
+  const { db, pushService } = services;
+  const users = await getDocumentsById(db.users, userIds);
+  const recipients = [...users.values()].filter(
+    ({ mutedNotifications }) => !mutedNotifications.includes(data.kind),
   );
+  const pushes = languageSchema.options.flatMap((language) => {
+    const groups = groupItems(
+      recipients.filter((user) => user.language === language),
+      ({ timeZone }) => !isDaytime(services.getNow(), timeZone),
+    );
+    return [...groups].map(([isSilent, group]) =>
+      pushService.send(
+        group.map(({ id }) => id),
+        title,
+        body[language],
+        data,
+        { collapseId, isSilent },
+      ),
+    );
+  });
+  await Promise.all(pushes);
 }
 
 /**

@@ -1,7 +1,6 @@
 import { AppError } from '@inkfold/core/errors';
 import { SECOND_MS } from '@inkfold/core/time/durations';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { requireDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -13,9 +12,6 @@ export interface RateLimit {
   limit: number;
   windowMs: number;
 }
-
-/** `rateLimits/{keyed hash of subject and window}`. The TTL policy on `deleteAt` removes it. */
-const counterSchema = z.object({ count: z.number() });
 
 /**
  * Counts one use by `subject` and returns a function that undoes it. The increment precedes the
@@ -29,14 +25,14 @@ export async function consumeRateLimit(
   const now = services.getNow();
   const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
   const counterId = getKeyedHash(services, name, `${windowEnd}:${subject}`);
-  const reference = services.firestore.doc(`rateLimits/${counterId}`);
+  const reference = services.db.rateLimits.doc(counterId);
   async function addToCount(delta: number): Promise<void> {
-    const fields = { count: FieldValue.increment(delta), deleteAt: new Date(windowEnd) };
+    const fields = { count: FieldValue.increment(delta), deleteAt: windowEnd };
     await reference.set(fields, { merge: true });
   }
 
   await addToCount(1);
-  const { count } = await requireDocument(counterSchema, reference);
+  const { count } = await requireDocument(reference);
   if (count <= limit) return () => addToCount(-1);
 
   await addToCount(-1);

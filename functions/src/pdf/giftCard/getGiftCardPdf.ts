@@ -14,8 +14,8 @@ export async function getGiftCardPdf(
   services: FunctionServices,
   { userId, request: { circleId, paperSize } }: Call<typeof getGiftCardPdfContract>,
 ): Promise<PdfFile> {
-  const { firestore, mediaStore } = services;
-  const { circle } = await requireEditor(firestore, circleId, userId);
+  const { db, mediaStore } = services;
+  const { circle } = await requireEditor(db, circleId, userId);
   const invite = await getGiftInvite(services, { userId, request: { circleId } });
   const key = `${getGiftCardPrefix(circleId)}${paperSize}.pdf`;
   const { renderGiftCard } = await import('./renderGiftCard');

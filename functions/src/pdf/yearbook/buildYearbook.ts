@@ -1,22 +1,20 @@
 import type { YearbookRequest } from '@inkfold/core/contracts/pdf';
-import { circleSchema, type Circle } from '@inkfold/core/documents/circle';
-import { issueSchema } from '@inkfold/core/documents/issue';
+import type { Circle } from '@inkfold/core/documents/circle';
 import { composeYearbook } from '@inkfold/core/editions/composeYearbook';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import pMap from 'p-map';
 
 import { findDocument, listDocuments } from '../../database/documents';
+import type { YearbookBuild } from '../../database/serverDocuments';
 import { readIssueContent } from '../../issues/issueParts';
 import { getRenditionKey } from '../../media/mediaKeys';
 import type { FunctionServices } from '../../services/FunctionServices';
-import { mapConcurrently } from '../../shared/mapConcurrently';
 import { storePdf } from '../storePdf';
 import {
   createYearQuery,
   getBuildReference,
   getVariantPrefix,
   getYearbookKey,
-  yearbookBuildSchema,
-  type YearbookBuild,
 } from './yearbookBuilds';
 
 const READ_CONCURRENCY = 8;
@@ -27,27 +25,27 @@ type UpdateBuild = (fields: Partial<Pick<YearbookBuild, 'status' | 'progress'>>)
 
 /** The returned function does nothing once a removal or a newer build has replaced the record. */
 function createBuildUpdater(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   request: YearbookRequest,
   pdfKey: string,
 ): UpdateBuild {
-  const reference = getBuildReference(firestore, request);
+  const reference = getBuildReference(db, request);
   return (fields) =>
-    firestore.runTransaction(async (transaction) => {
-      if ((await transaction.get(reference)).get('pdfKey') !== pdfKey) return;
+    db.runTransaction(async (transaction) => {
+      if ((await findDocument(reference, transaction))?.pdfKey !== pdfKey) return;
       transaction.update(reference, { ...fields, updatedAt: new Date(getNow()) });
     });
 }
 
 async function readYearbook(
-  { firestore }: FunctionServices,
+  { db }: FunctionServices,
   circle: Circle,
   { year, isLargePrint }: YearbookRequest,
 ): Promise<IssueContent | null> {
-  const issues = await listDocuments(issueSchema, createYearQuery(firestore, circle, year));
-  const contents = await mapConcurrently(issues, READ_CONCURRENCY, (issue) =>
-    readIssueContent(firestore, issue),
-  );
+  const issues = await listDocuments(createYearQuery(db, circle, year));
+  const contents = await pMap(issues, (issue) => readIssueContent(db, issue), {
+    concurrency: READ_CONCURRENCY,
+  });
   return composeYearbook(isLargePrint ? { ...circle, style: 'largePrint' } : circle, contents);
 }
 
@@ -57,7 +55,7 @@ async function storeYearbook(
   request: YearbookRequest,
   updateBuild: UpdateBuild,
 ): Promise<void> {
-  const { firestore, mediaStore } = services;
+  const { db, mediaStore } = services;
   const content = await readYearbook(services, circle, request);
   if (content === null) return updateBuild({ status: 'empty' });
 
@@ -79,7 +77,7 @@ async function storeYearbook(
       onProgress: reportProgress,
     }),
     async isCurrent() {
-      const currentCircle = await findDocument(circleSchema, firestore.doc(`circles/${circle.id}`));
+      const currentCircle = await findDocument(db.circles.doc(circle.id));
       return currentCircle !== null && getYearbookKey(currentCircle, request) === key;
     },
   });
@@ -91,10 +89,10 @@ export async function buildYearbook(
   services: FunctionServices,
   request: YearbookRequest,
 ): Promise<void> {
-  const { firestore } = services;
+  const { db } = services;
   const [circle, build] = await Promise.all([
-    findDocument(circleSchema, firestore.doc(`circles/${request.circleId}`)),
-    findDocument(yearbookBuildSchema, getBuildReference(firestore, request)),
+    findDocument(db.circles.doc(request.circleId)),
+    findDocument(getBuildReference(db, request)),
   ]);
   if (circle === null || build?.status !== 'building') return;
   if (build.pdfKey !== getYearbookKey(circle, request)) return;

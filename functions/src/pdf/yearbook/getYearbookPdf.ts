@@ -8,31 +8,25 @@ import { AppError } from '@inkfold/core/errors';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
-import { parseSnapshot } from '../../database/documents';
+import { findDocument } from '../../database/documents';
+import type { YearbookBuild } from '../../database/serverDocuments';
 import type { FunctionServices } from '../../services/FunctionServices';
 import { requireMember } from '../../shared/access';
 import type { Call } from '../../shared/createCallable';
-import {
-  buildYearbookTask,
-  getBuildReference,
-  getYearbookKey,
-  yearbookBuildSchema,
-  type YearbookBuild,
-} from './yearbookBuilds';
+import { buildYearbookTask, getBuildReference, getYearbookKey } from './yearbookBuilds';
 
-/** A build that reports no progress for this long has died, and starts again. */
+/** A build that reports no progress for this long counts as failed, and is restarted. */
 export const STALLED_BUILD_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Returns the build of `pdfKey`, or null after recording a new one that the caller must enqueue. */
 function findOrRecordBuild(
-  { firestore, getNow }: FunctionServices,
+  { db, getNow }: FunctionServices,
   request: YearbookRequest,
   pdfKey: string,
 ): Promise<YearbookBuild | null> {
-  const reference = getBuildReference(firestore, request);
-  return firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    const build = snapshot.exists ? parseSnapshot(yearbookBuildSchema, snapshot) : null;
+  const reference = getBuildReference(db, request);
+  return db.runTransaction(async (transaction) => {
+    const build = await findDocument(reference, transaction);
     const isStalled =
       build?.status === 'building' && getNow() - build.updatedAt > STALLED_BUILD_TIMEOUT_MS;
     if (build?.pdfKey === pdfKey && !isStalled) return build;
@@ -41,7 +35,7 @@ function findOrRecordBuild(
       pdfKey,
       status: 'building',
       progress: 0,
-      updatedAt: new Date(getNow()),
+      updatedAt: getNow(),
     });
     return null;
   });
@@ -51,7 +45,7 @@ async function enqueueBuild(services: FunctionServices, request: YearbookRequest
   try {
     await services.taskQueue.enqueue(buildYearbookTask, request);
   } catch (error) {
-    await getBuildReference(services.firestore, request).delete();
+    await getBuildReference(services.db, request).delete();
     throw error;
   }
 }
@@ -60,8 +54,8 @@ export async function getYearbookPdf(
   services: FunctionServices,
   { userId, request }: Call<typeof getYearbookPdfContract>,
 ): Promise<YearbookStatus> {
-  const { firestore, mediaStore } = services;
-  const { circle } = await requireMember(firestore, request.circleId, userId);
+  const { db, mediaStore } = services;
+  const { circle } = await requireMember(db, request.circleId, userId);
   if (!getEntitlements(circle).hasExtras) {
     throw new AppError('planRequired', `planTier ${circle.planTier} excludes the yearbook`);
   }
@@ -76,7 +70,7 @@ export async function getYearbookPdf(
     case 'empty':
       throw new AppError('notFound', `year ${request.year} has no story`);
     case 'failed':
-      await getBuildReference(firestore, request).delete();
+      await getBuildReference(db, request).delete();
       return { status: 'failed' };
     case 'ready': {
       const fileName = createFileName(circle.name, request.year);

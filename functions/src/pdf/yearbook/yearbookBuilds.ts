@@ -1,10 +1,8 @@
 import { yearbookRequestSchema, type YearbookRequest } from '@inkfold/core/contracts/pdf';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { instantSchema } from '@inkfold/core/primitives';
 import { getInstant } from '@inkfold/core/time/zonedTime';
-import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
+import type { Database } from '../../database/Database';
 import { getYearbookPrefix } from '../../media/mediaKeys';
 import type { TaskContract } from '../../services/TaskQueue';
 import { getDigest } from '../getDigest';
@@ -14,26 +12,12 @@ export const buildYearbookTask = {
   payload: yearbookRequestSchema,
 } satisfies TaskContract;
 
-/** `yearbooks/{id}`: the latest build of one variant. Only the server reads and writes it. */
-export const yearbookBuildSchema = z.object({
-  circleId: z.string(),
-  pdfKey: z.string(),
-  /** `empty` means that no issue of the year has a story. */
-  status: z.enum(['building', 'ready', 'empty', 'failed']),
-  progress: z.number(),
-  updatedAt: instantSchema,
-});
-export type YearbookBuild = z.infer<typeof yearbookBuildSchema>;
-
 function getVariant({ year, paperSize, isLargePrint }: YearbookRequest): string {
   return `${year}-${paperSize}-${isLargePrint ? 'largePrint' : 'regular'}`;
 }
 
-export function getBuildReference(
-  firestore: Firestore,
-  request: YearbookRequest,
-): DocumentReference {
-  return firestore.doc(`yearbooks/${request.circleId}_${getVariant(request)}`);
+export function getBuildReference(db: Database, request: YearbookRequest) {
+  return db.yearbooks.doc(`${request.circleId}_${getVariant(request)}`);
 }
 
 /** Covers every version of the variant that `request` names. */
@@ -48,11 +32,10 @@ export function getYearbookKey(circle: Circle, request: YearbookRequest): string
   return `${getVariantPrefix(request)}${digest}.pdf`;
 }
 
-export function createYearQuery(firestore: Firestore, circle: Circle, year: number): Query {
+export function createYearQuery(db: Database, circle: Circle, year: number) {
   const getYearStart = (startYear: number) =>
     new Date(getInstant(`${startYear}-01-01`, 0, circle.timeZone));
-  return firestore
-    .collection('issues')
+  return db.issues
     .where('circleId', '==', circle.id)
     .where('status', '==', 'published')
     .where('publishAt', '>=', getYearStart(year))

@@ -1,0 +1,86 @@
+// The schemas of the documents that no client reads. The others are in core/src/documents.
+
+import { publicationHistorySchema } from '@inkfold/core/composition/PublicationHistory';
+import { deviceTokenSchema } from '@inkfold/core/contracts/devices';
+import { removedMemberSchema } from '@inkfold/core/contracts/members';
+import { idSchema, instantSchema } from '@inkfold/core/primitives';
+import { crosswordSchema } from '@inkfold/core/puzzles/puzzleSchemas';
+import { z } from 'zod';
+
+/** `signInCodes/{emailHash}`. The TTL policy on `deleteAt` removes it. */
+export const signInStateSchema = z.object({
+  /** When codes were requested in the last 24 hours, stored in epoch milliseconds, oldest first. */
+  requestTimes: z.array(z.number()).default([]),
+  /** Null before the first mail is sent, and after the code is used. */
+  code: z
+    .object({ hash: z.string(), expiresAt: instantSchema, failedAttemptCount: z.number() })
+    .nullable()
+    .default(null),
+  deleteAt: instantSchema,
+});
+
+/** `emails/{emailHash}`. The address itself is stored nowhere. */
+export const emailIndexSchema = z.object({ userId: idSchema });
+
+/** `rateLimits/{keyed hash of subject and window}`. The TTL policy on `deleteAt` removes it. */
+export const rateLimitCounterSchema = z.object({ count: z.number(), deleteAt: instantSchema });
+
+/** `devices/{SHA-256 of the token}`. Keyed by token, so that a phone belongs to one user at a time. */
+export const deviceSchema = z.object({
+  userId: idSchema,
+  token: deviceTokenSchema,
+  registeredAt: instantSchema,
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+/** `invites/{code}`. The TTL policy on `deleteAt` removes it. */
+export const inviteRecordSchema = z.object({
+  id: z.string(),
+  circleId: idSchema,
+  kind: z.enum(['member', 'gift']),
+  /** False once the code has been replaced. */
+  isCurrent: z.boolean(),
+  /** Null for a gift code, and for a guest code, which ends when its edition closes. */
+  expiresAt: instantSchema.nullable(),
+  deleteAt: instantSchema.nullable().default(null),
+});
+export type InviteRecord = z.infer<typeof inviteRecordSchema>;
+
+/** `blockedMembers/{circleId_userId}`: exists while a removed member may not rejoin. */
+export const blockedMemberSchema = removedMemberSchema.extend({
+  circleId: idSchema,
+  removedAt: instantSchema,
+});
+
+/** `deletedCircles/{circleId}`: the tombstone of a circle. */
+export const deletedCircleSchema = z.object({ deletedAt: instantSchema });
+
+/** `accountDeletions/{userId}`: exists until a run completes after the user's tokens have expired. */
+export const accountDeletionSchema = z.object({
+  requestedAt: instantSchema,
+  /** The circles to redact. Recorded before the documents that name them are deleted. */
+  circleIds: z.array(idSchema).default([]),
+});
+
+/** `publicationHistories/{circleId}`. */
+export const historyRecordSchema = publicationHistorySchema.extend({ circleId: idSchema });
+
+/** `crosswords/{issueId}`: the issue's crossword, whose solution the next issue prints. */
+export const crosswordRecordSchema = crosswordSchema.extend({
+  circleId: idSchema,
+  issueId: idSchema,
+});
+
+/** `yearbooks/{id}`: the latest build of one variant. */
+export const yearbookBuildSchema = z.object({
+  circleId: z.string(),
+  pdfKey: z.string(),
+  /** `empty` means that no issue of the year has a story. */
+  status: z.enum(['building', 'ready', 'empty', 'failed']),
+  progress: z.number(),
+  updatedAt: instantSchema,
+});
+export type YearbookBuild = z.infer<typeof yearbookBuildSchema>;
+
+/** `personalPdfs/{userId}`: the sources of the user's stored My Paper PDFs. */
+export const personalPdfSchema = z.object({ digest: z.string(), circleIds: z.array(idSchema) });
