@@ -15,7 +15,16 @@ import { PRODUCTION_SETTINGS } from '../support/productionSettings';
 
 // The bundle must be inside the repository to resolve its external packages.
 const BUNDLE_PATH = path.resolve(`functions/lib/test-${process.pid}.js`);
-const LIGHT_PACKAGES = ['firebase-admin', 'firebase-functions', 'nodemailer', 'suncalc', 'zod'];
+const LIGHT_PACKAGES = [
+  'es-toolkit',
+  'firebase-admin',
+  'firebase-functions',
+  'nodemailer',
+  'p-map',
+  'p-retry',
+  'suncalc',
+  'zod',
+];
 const HEAVY_PACKAGES = [...Object.keys(dependencies), '@google-cloud/storage'].filter(
   (name) => !LIGHT_PACKAGES.includes(name),
 );

@@ -28,14 +28,17 @@ export async function listDocuments<Model>(
 }
 
 /** Reads `references` in one request. Unlike the SDK's `getAll`, it keeps the type of each one. */
-export function getSnapshots<References extends DocumentReference[]>(
+export async function getSnapshots<References extends DocumentReference[]>(
   references: [...References],
   transaction?: Transaction,
 ) {
-  const reader = transaction ?? references[0]?.firestore;
-  return Promise.resolve(reader?.getAll(...references) ?? []) as Promise<{
+  // `getAll` rejects an empty list.
+  const snapshots = references[0]
+    ? await (transaction ?? references[0].firestore).getAll(...references)
+    : [];
+  return snapshots as {
     [Index in keyof References]: Awaited<ReturnType<References[Index]['get']>>;
-  }>;
+  };
 }
 
 /** Reads each distinct id once, in one request. The result omits documents that do not exist. */

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { Issue } from '@inkfold/core/documents/issue';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
-import { joinIssueParts, splitIssueContent } from '@inkfold/core/issue/issueParts';
+import { getPartJson, joinIssueParts, splitIssueContent } from '@inkfold/core/issue/issueParts';
 
 import type { Database } from '../database/Database';
 import { findDocument, requireDocument } from '../database/documents';
@@ -11,11 +11,12 @@ import { findDocument, requireDocument } from '../database/documents';
 export async function readIssueContent(
   db: Database,
   issue: Pick<Issue, 'id' | 'partIds'>,
+  joinParts = joinIssueParts,
 ): Promise<IssueContent> {
   const parts = await Promise.all(
     issue.partIds.map((partId) => requireDocument(db.getIssueParts(issue.id).doc(partId))),
   );
-  return joinIssueParts(parts.map((part) => part.json));
+  return joinParts(parts.map(getPartJson));
 }
 
 /**

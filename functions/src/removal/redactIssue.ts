@@ -5,6 +5,7 @@ import { getErrorCode } from '@inkfold/core/errors';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import { joinIssuePartsLosslessly } from '@inkfold/core/issue/issueParts';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -57,7 +58,7 @@ function commitRevision(
 /** Returns null if another removal has replaced the parts since `issue` was read. */
 async function findIssueContent(db: Database, issue: Issue): Promise<IssueContent | null> {
   try {
-    return await readIssueContent(db, issue);
+    return await readIssueContent(db, issue, joinIssuePartsLosslessly);
   } catch (error) {
     if (getErrorCode(error) === 'notFound') return null;
     throw error;
