@@ -15,10 +15,13 @@ const FIREBASE = {
   message: 'Only services/firebase/ imports firebase.',
 };
 
-function banLayers(...layers) {
+const LAYERS = ['app', 'components', 'hooks', 'context', 'state', 'services'];
+
+function banLayersAbove(layer) {
+  const higherLayers = LAYERS.slice(0, LAYERS.indexOf(layer));
   return {
-    regex: `^(@/|(\\.\\./)+)(${layers.join('|')})/`,
-    message: 'Imports run one way: app, components and hooks, state and services, core.',
+    regex: `^(@/|(\\.\\./)+)(${higherLayers.join('|')})/`,
+    message: `Imports run one way: ${LAYERS.join(', ')}.`,
   };
 }
 
@@ -70,13 +73,16 @@ module.exports = defineConfig([
   // A `jest.mock` factory is hoisted above the imports, so it has to use `require`.
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  restrictImports(['index.ts', 'app/**', 'widgets/**'], [FIREBASE]),
-  restrictImports(['{components,hooks,context}/**'], [FIREBASE, banLayers('app')]),
+  restrictImports(['index.ts', 'app/**'], [FIREBASE]),
+  restrictImports(['components/**'], [FIREBASE, banLayersAbove('components')]),
+  restrictImports(['hooks/**'], [FIREBASE, banLayersAbove('hooks')]),
+  restrictImports(['context/**'], [FIREBASE, banLayersAbove('context')]),
+  restrictImports(['state/**'], [FIREBASE, banLayersAbove('state')]),
   restrictImports(
-    ['{state,services,constants,locales}/**'],
-    [FIREBASE, banLayers('app', 'components', 'hooks', 'context')],
+    ['{services,widgets,constants,locales}/**'],
+    [FIREBASE, banLayersAbove('services')],
   ),
-  restrictImports(['services/firebase/**'], [banLayers('app', 'components', 'hooks', 'context')]),
+  restrictImports(['services/firebase/**'], [banLayersAbove('services')]),
   restrictImports(
     ['functions/**'],
     [FIREBASE, { regex: '^@/', message: 'functions/ imports only core.' }],

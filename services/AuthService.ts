@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Services';
+import type { Unsubscribe } from './Unsubscribe';
 
 export interface AuthService {
   /** Calls `listener` once the stored sign-in is restored, and on each change. */

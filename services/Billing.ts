@@ -2,7 +2,7 @@ import type { Receipt } from '@inkfold/core/contracts/billing';
 import type { Purchase, Store } from '@inkfold/core/documents/purchase';
 import type { Product } from '@inkfold/core/plans/products';
 
-import type { Unsubscribe } from './Services';
+import type { Unsubscribe } from './Unsubscribe';
 
 export interface StoreProduct {
   product: Product;

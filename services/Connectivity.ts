@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Services';
+import type { Unsubscribe } from './Unsubscribe';
 
 export interface Connectivity {
   isOnline(): boolean;

@@ -1,7 +1,7 @@
 import type { AppError } from '@inkfold/core/errors';
 import type { z } from 'zod';
 
-import type { Unsubscribe } from './Services';
+import type { Unsubscribe } from './Unsubscribe';
 
 /** A field value that the server replaces with its own time. */
 export const SERVER_TIME = Symbol('SERVER_TIME');

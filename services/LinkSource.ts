@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Services';
+import type { Unsubscribe } from './Unsubscribe';
 
 export interface LinkSource {
   /** Calls `listener` with the URL that started the app, if any, and with each later one. */

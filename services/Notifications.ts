@@ -2,7 +2,7 @@ import type { deviceTokenSchema } from '@inkfold/core/contracts/devices';
 import type { PushData } from '@inkfold/core/pushData';
 import type { z } from 'zod';
 
-import type { Unsubscribe } from './Services';
+import type { Unsubscribe } from './Unsubscribe';
 
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 

@@ -55,5 +55,3 @@ export interface Services extends FirebaseServices, DeviceServices {
   billing: Billing;
   operator: Operator;
 }
-
-export type Unsubscribe = () => void;

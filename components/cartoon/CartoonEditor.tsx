@@ -81,8 +81,8 @@ export function CartoonEditor({ circle, draft, suggestedPhotoKey }: CartoonEdito
       }
     >
       <ErrorBanner error={addPanels.error} />
-      {addPanels.problem && (
-        <Banner tone="warning" message={t(`cartoon.photos.${addPanels.problem}`)} />
+      {addPanels.photoError && (
+        <Banner tone="warning" message={t(`cartoon.photos.${addPanels.photoError}`)} />
       )}
       {panel ? (
         <>

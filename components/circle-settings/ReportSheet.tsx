@@ -35,19 +35,19 @@ function DecisionButtons({ report, onResolved }: { report: Report; onResolved():
     showToast(t(`${prefix}.done`));
   }
 
-  const keeping = useAction(() => resolveReport('kept'));
+  const keepAction = useAction(() => resolveReport('kept'));
   const removal = useAction(() => resolveReport('removed'));
   return (
     <Column gap="sm">
-      <ErrorBanner error={keeping.error ?? removal.error} />
+      <ErrorBanner error={keepAction.error ?? removal.error} />
       {report.status === 'open' && (
         <Button
           label={t('circleSettings.reports.decisions.kept.action')}
           icon="check"
           variant="outline"
-          isLoading={keeping.isPending}
+          isLoading={keepAction.isPending}
           isDisabled={removal.isPending}
-          onPress={keeping.run}
+          onPress={keepAction.run}
         />
       )}
       <Button
@@ -55,7 +55,7 @@ function DecisionButtons({ report, onResolved }: { report: Report; onResolved():
         icon="trash-can-outline"
         variant="danger"
         isLoading={removal.isPending}
-        isDisabled={keeping.isPending}
+        isDisabled={keepAction.isPending}
         onPress={removal.run}
       />
     </Column>

@@ -8,7 +8,7 @@ import type { DraftStatus } from '@/state/drafts/getDraftStatus';
 
 import { Banner } from '../ui/Banner';
 
-const PROBLEM_STATUSES: DraftStatus[] = ['unsaved', 'refused', 'held'];
+const ERROR_STATUSES: DraftStatus[] = ['unsaved', 'refused', 'held'];
 
 /** Counts the posts that need the user, or else the drafts that are about to miss the issue. */
 export function AttentionBanner({ items, circle }: { items: DraftListItem[]; circle: Circle }) {
@@ -16,11 +16,11 @@ export function AttentionBanner({ items, circle }: { items: DraftListItem[]; cir
   const now = useNow();
   if (!circle.openIssue) return null;
 
-  const problemCount = items.filter(
-    ({ draft, status }) => draft.forkReason !== null || PROBLEM_STATUSES.includes(status),
+  const errorCount = items.filter(
+    ({ draft, status }) => draft.forkReason !== null || ERROR_STATUSES.includes(status),
   ).length;
-  if (problemCount > 0) {
-    const message = t('newsroom.attention', { count: problemCount });
+  if (errorCount > 0) {
+    const message = t('newsroom.attention', { count: errorCount });
     return <Banner tone="warning" icon="alert-outline" message={message} />;
   }
 

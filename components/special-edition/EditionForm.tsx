@@ -45,7 +45,7 @@ export function EditionForm({ circle }: { circle: Circle | null }) {
 
   const saving = useAction(async () => {
     const values = form.validateForm();
-    if (!values) return showToast(form.problemSummary);
+    if (!values) return showToast(form.errorSummary);
     await saveEdition(values);
     if (circle) {
       showToast(t('specialEdition.form.saved'));

@@ -9,7 +9,7 @@ import { useAction } from '../data/useAction';
 import { useRecoverablePicker } from '../photos/useRecoverablePicker';
 
 export type PanelSource = PhotoSource | { photoKey: string };
-type PhotoProblem = 'permissionDenied' | 'unreadable' | 'expired';
+type PhotoError = 'permissionDenied' | 'unreadable' | 'expired';
 
 /** Adds a panel for each chosen photo, from the picker or from one of the member's posts. */
 export function useAddPanels(
@@ -19,26 +19,26 @@ export function useAddPanels(
 ) {
   const pickPhotos = useRecoverablePicker();
   const { photos } = useSession();
-  const [problem, setProblem] = useState<PhotoProblem | null>(null);
+  const [photoError, setPhotoError] = useState<PhotoError | null>(null);
 
   async function getPhotoUris(source: PanelSource): Promise<string[]> {
     if (typeof source === 'object') {
       const photo = await photos.getPhoto(circleId, source.photoKey, 1600);
       if (photo.status === 'available') return [photo.uri];
-      setProblem('expired');
+      setPhotoError('expired');
       return [];
     }
     const maxCount = PANEL_COUNTS.comic.max - draft.store.getState().panels.length;
     const result = await pickPhotos(source, { circleId, maxCount, draft: null });
-    if (result.status === 'permissionDenied') setProblem('permissionDenied');
+    if (result.status === 'permissionDenied') setPhotoError('permissionDenied');
     if (result.status !== 'picked') return [];
-    if (result.unreadableCount > 0) setProblem('unreadable');
+    if (result.unreadableCount > 0) setPhotoError('unreadable');
     return result.photos.slice(0, maxCount).map(({ uri }) => uri);
   }
 
   const action = useAction(async (source: PanelSource) => {
-    setProblem(null);
+    setPhotoError(null);
     for (const uri of await getPhotoUris(source)) onAdded(await draft.addPanel(uri));
   });
-  return { ...action, problem };
+  return { ...action, photoError };
 }

@@ -43,9 +43,9 @@ export function useDictation(fieldKey: string, language: Language, onText: (text
   const recording = useRef(failedRecording);
   const isMounted = useRef(false);
 
-  function reportProblem(problem: 'noSpeech' | 'transcriptionFailed') {
-    if (isMounted.current) setStatus(problem);
-    else showToast(t(`composer.dictation.${problem}`));
+  function reportFailure(failure: 'noSpeech' | 'transcriptionFailed') {
+    if (isMounted.current) setStatus(failure);
+    else showToast(t(`composer.dictation.${failure}`));
   }
 
   /** Reports nothing if the user cancels during the transcription. */
@@ -56,11 +56,11 @@ export function useDictation(fieldKey: string, language: Language, onText: (text
       const text = await recording.current?.transcribe();
       if (!recording.current) return;
       if (text) onText(text);
-      else reportProblem('noSpeech');
+      else reportFailure('noSpeech');
     } catch {
       if (!recording.current) return;
       addFailedRecording(failedRecordings, fieldKey, recording.current);
-      reportProblem('transcriptionFailed');
+      reportFailure('transcriptionFailed');
     }
   }
 

@@ -66,7 +66,7 @@ export function useEditionForm(circle: Circle | null) {
   );
   const isNameProposed = nameField.text.trim() === '' && proposedName !== '';
 
-  function findDateProblem(): string | undefined {
+  function getDateValidationError(): string | undefined {
     if (isDatePassed) return t('errors.editionDatePassed');
     return editionDate === null ? t('specialEdition.form.dateMissing') : undefined;
   }
@@ -90,9 +90,9 @@ export function useEditionForm(circle: Circle | null) {
     updateOptions: (changes: Partial<EditionOptions>) =>
       setOptions((current) => ({ ...current, ...changes })),
     dateRange,
-    dateError: isDateRequired || isDatePassed ? findDateProblem() : undefined,
+    dateError: isDateRequired || isDatePassed ? getDateValidationError() : undefined,
     /** Says why `validateForm` fails, for a field that may be scrolled out of view. */
-    problemSummary: findDateProblem() ?? t('specialEdition.form.invalid'),
+    errorSummary: getDateValidationError() ?? t('specialEdition.form.invalid'),
     proposedName,
     isNameProposed,
     title: isNameProposed ? proposedName : nameField.text.trim(),

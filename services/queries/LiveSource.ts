@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Database, DocumentSpec, Observer, QuerySpec } from '../Database';
-import type { Unsubscribe } from '../Services';
+import type { Unsubscribe } from '../Unsubscribe';
 
 /** Server data that the app watches, and stores for offline use. */
 export interface LiveSource<Value> {

@@ -1,6 +1,6 @@
 import { postSchema, type Post } from '@inkfold/core/documents/post';
 
-import type { Unsubscribe } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { SyncLoop } from '../sync/SyncLoop';
 import type { Draft } from './Draft';

@@ -5,7 +5,7 @@ import { partition } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import type { PhotoPickResult } from '@/services/PhotoPicker';
-import type { Unsubscribe } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import type { EvictCacheEntry } from '../storage/writeWithEviction';
 import {

@@ -7,7 +7,7 @@ import { chunk, sumBy } from 'es-toolkit';
 
 import type { Database } from '@/services/Database';
 import { getIssuePartSpec, getIssueSpec } from '@/services/queries/issueSources';
-import type { Unsubscribe } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { PAGE_RENDITION_SIZE, type PhotoCache } from '../photos/PhotoCache';
 import { writeWithEviction } from '../storage/writeWithEviction';

@@ -3,7 +3,8 @@ import { getErrorCode } from '@inkfold/core/errors';
 import { createStore } from 'zustand/vanilla';
 
 import { SERVER_TIME } from '@/services/Database';
-import type { Services, Unsubscribe } from '@/services/Services';
+import type { Services } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { getUserPath } from '../storage/storagePaths';
 import { readStoredState, writeStoredState } from '../storage/storedState';

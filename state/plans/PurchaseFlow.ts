@@ -5,7 +5,8 @@ import { getErrorCode } from '@inkfold/core/errors';
 import type { Product } from '@inkfold/core/plans/products';
 
 import type { StoreOutcome, StoreTransaction } from '@/services/Billing';
-import type { Services, Unsubscribe } from '@/services/Services';
+import type { Services } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { isTransientError, SyncLoop } from '../sync/SyncLoop';
 import { PurchaseTargets } from './PurchaseTargets';

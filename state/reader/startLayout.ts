@@ -3,7 +3,7 @@ import type { LayoutOptions } from '@inkfold/core/typesetting/LayoutOptions';
 import { layoutPages, resolvePageReferences } from '@inkfold/core/typesetting/layoutPages';
 import type { Page } from '@inkfold/core/typesetting/Page';
 
-import type { Unsubscribe } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 /** Half a frame at 60 Hz. A slice ends with the first page that exceeds it. */
 const SLICE_DURATION_MS = 8;

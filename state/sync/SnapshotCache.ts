@@ -5,7 +5,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { listKeys } from '@/services/KeyValueStorage';
 import type { LiveSource } from '@/services/queries/LiveSource';
-import type { Services, Unsubscribe } from '@/services/Services';
+import type { Services } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { getCirclePath, getUserPath } from '../storage/storagePaths';
 

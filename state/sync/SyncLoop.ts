@@ -2,7 +2,7 @@ import { getErrorCode, type ErrorCode } from '@inkfold/core/errors';
 import type { Random } from '@inkfold/core/random';
 
 import type { Connectivity } from '@/services/Connectivity';
-import type { Unsubscribe } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;

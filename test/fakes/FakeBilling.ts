@@ -15,7 +15,7 @@ import type {
   StoreProduct,
   StoreTransaction,
 } from '@/services/Billing';
-import type { Unsubscribe } from '@/services/Services';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 
 const PRICES: Record<Product, number> = {
   plusMonthly: 3.99,
