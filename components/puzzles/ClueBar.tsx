@@ -8,8 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-
-import { useIsTallWindow } from './PuzzleKey';
+import { useIsTallWindow } from '@/hooks/ui/useIsTallWindow';
 
 const MAX_FONT_SCALE = 1.4;
 

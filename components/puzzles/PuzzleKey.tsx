@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -7,12 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/IconName';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADIUS, SHADOWS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-
-const TALL_WINDOW_HEIGHT = 700;
-
-export function useIsTallWindow(): boolean {
-  return useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-}
+import { useIsTallWindow } from '@/hooks/ui/useIsTallWindow';
 
 interface PuzzleKeyProps {
   label: string;
