@@ -2,14 +2,20 @@ import redactedIssue from '@/test/samples/v1/redactedIssue.json';
 import specialEdition from '@/test/samples/v1/specialEdition.json';
 import weeklyIssue from '@/test/samples/v1/weeklyIssue.json';
 
-import { joinIssueParts } from './issueParts';
+import { joinIssueParts, joinIssuePartsLosslessly } from './issueParts';
 
-it.each([
+const SAMPLES = [
   ['a weekly issue', weeklyIssue],
   ['a weekly issue with removed items', redactedIssue],
   ['a special edition', specialEdition],
-])('reads every value of %s of version 1', (_name, sample) => {
+];
+
+it.each(SAMPLES)('reads every value of %s of version 1', (_name, sample) => {
   const { schemaVersion: _schemaVersion, ...expectedContent } = sample;
 
   expect(joinIssueParts([JSON.stringify(sample)])).toMatchObject(expectedContent);
+});
+
+it.each(SAMPLES)('can rewrite %s of version 1', (_name, sample) => {
+  expect(() => joinIssuePartsLosslessly([JSON.stringify(sample)])).not.toThrow();
 });
