@@ -18,7 +18,7 @@ import type { Notifications } from './Notifications';
 import type { Operator } from './Operator';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Speech } from './Speech';
-import type { StoreReview } from './StoreReview';
+import type { AppStore } from './AppStore';
 import type { TextSharing } from './TextSharing';
 import type { ViewCapture } from './ViewCapture';
 
@@ -44,7 +44,7 @@ export interface DeviceServices {
   photoPicker: PhotoPicker;
   speech: Speech;
   storage: KeyValueStorage;
-  storeReview: StoreReview;
+  appStore: AppStore;
   textSharing: TextSharing;
   viewCapture: ViewCapture;
   views: NativeViews;

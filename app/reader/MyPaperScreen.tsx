@@ -1,5 +1,6 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { canReadPersonalIssue } from '@inkfold/core/editions/personalIssueAccess';
+import { getErrorCode } from '@inkfold/core/errors';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,8 @@ import { AppBar } from '@/components/ui/AppBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/context/ServicesContext';
+import { useToastAction } from '@/hooks/data/useToastAction';
 import { useUser } from '@/hooks/account/useUser';
 import { useCircles } from '@/hooks/circles/useCircles';
 import { useMyPaper } from '@/hooks/issues/useMyPaper';
@@ -30,6 +33,28 @@ function MessageScreen({ reason, children }: { reason: 'empty' | 'plan'; childre
   );
 }
 
+function MissingIssuesNotice({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { t } = useTranslation();
+  const { appStore } = useServices();
+  const openListing = useToastAction(() => appStore.openListing());
+  if (getErrorCode(error) === 'updateRequired') {
+    return (
+      <ReaderNotice
+        icon="cellphone-arrow-down"
+        message={t('reader.myPaper.updateRequired')}
+        onPress={() => void openListing.run()}
+      />
+    );
+  }
+  return (
+    <ReaderNotice
+      icon="cloud-off-outline"
+      message={t('reader.myPaper.incomplete')}
+      onPress={onRetry}
+    />
+  );
+}
+
 function MyPaper({ circles }: { circles: Circle[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,13 +71,7 @@ function MyPaper({ circles }: { circles: Circle[] }) {
     );
   }
   if (!content) return <ReaderLoadingScreen state={{ error, retry }} />;
-  const notice = error ? (
-    <ReaderNotice
-      icon="cloud-off-outline"
-      message={t('reader.myPaper.incomplete')}
-      onPress={retry}
-    />
-  ) : null;
+  const notice = error ? <MissingIssuesNotice error={error} onRetry={retry} /> : null;
   return <MyPaperReader content={content} sources={sources} notice={notice} />;
 }
 

@@ -11,7 +11,7 @@ import { RowGroup, Section } from '../ui/Section';
 export function AboutSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { storeReview } = useServices();
+  const { appStore } = useServices();
   const circle = useSelectedCircle().data?.circle;
   return (
     <Section title={t('settings.sections.about')}>
@@ -27,7 +27,7 @@ export function AboutSection() {
         <ActionRow
           title={t('settings.rate')}
           icon="heart-outline"
-          performAction={() => storeReview.requestReview()}
+          performAction={() => appStore.requestReview()}
         />
         <ListRow
           title={t('settings.privacy.title')}

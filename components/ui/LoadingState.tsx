@@ -8,6 +8,7 @@ import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { CardListSkeleton } from './Skeleton';
+import { UpdateRequiredState } from './UpdateRequiredState';
 
 interface LoadingStateProps {
   state: Pick<Loadable<unknown>, 'error' | 'retry'>;
@@ -19,7 +20,9 @@ export function LoadingState({ state, skeleton = <CardListSkeleton /> }: Loading
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   if (!state.error) return skeleton;
-  const isOffline = getErrorCode(state.error) === 'offline';
+  const errorCode = getErrorCode(state.error);
+  if (errorCode === 'updateRequired') return <UpdateRequiredState />;
+  const isOffline = errorCode === 'offline';
   return (
     <EmptyState
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}

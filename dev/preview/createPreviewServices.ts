@@ -38,7 +38,10 @@ export function createPreviewServices(): DeviceServices {
     photoPicker: browserPhotoPicker,
     speech: silentSpeech,
     storage: AsyncStorage,
-    storeReview: { requestReview: async () => recordDeviceCall('requestReview') },
+    appStore: {
+      openListing: async () => recordDeviceCall('openListing'),
+      requestReview: async () => recordDeviceCall('requestReview'),
+    },
     textSharing: {
       shareText: async (subject, message) => recordDeviceCall('shareText', { subject, message }),
     },

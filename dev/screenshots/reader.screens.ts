@@ -8,6 +8,7 @@ import {
   openIssue,
   WEEKLY_POSTS,
 } from '../../test/e2e/support/reading';
+import { createTestMember } from '../../test/support/documents';
 import { captureScreen } from './captureScreen';
 
 test.use({ deviceScaleFactor: 2 });
@@ -87,6 +88,27 @@ test('sample issue and My Paper', async ({ openApp, backend }) => {
   await getButton(page, /^My Paper/).click();
   await getPageCounter(page).waitFor();
   await captureScreen(page, 'reader-my-paper');
+});
+
+test('issue from a later version', async ({ openApp, backend }) => {
+  const { firestore } = backend.services;
+  const { circleId, editorId } = await arrangeIssues(backend, WEEKLY_POSTS.slice(0, 1), {
+    planTier: 'plus',
+  });
+  const parts = await firestore.collectionGroup('parts').where('circleId', '==', circleId).get();
+  for (const part of parts.docs) await part.ref.update({ schemaVersion: 99 });
+  const other = await arrangeIssues(backend, WEEKLY_POSTS.slice(1, 2));
+  await createTestMember(backend, other.circleId, { userId: editorId });
+  const page = await openApp(editorId);
+  await getButton(page, /^My Paper/).click();
+  await getPageCounter(page).waitFor();
+  await captureScreen(page, 'reader-update-my-paper');
+
+  const memberPage = await openApp(await createTestMember(backend, circleId));
+  await openTab(memberPage, 'Archive');
+  await getButton(memberPage, /^No\. 1,/).click();
+  await getText(memberPage, 'Update Inkfold').waitFor();
+  await captureScreen(memberPage, 'reader-update');
 });
 
 for (const style of paperStyleIdSchema.options) {

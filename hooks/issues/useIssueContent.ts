@@ -1,6 +1,7 @@
 import type { Issue } from '@inkfold/core/documents/issue';
-import { AppError } from '@inkfold/core/errors';
+import { AppError, getErrorCode } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import { omit } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';
@@ -32,7 +33,13 @@ export function useIssues(inputIds: string[]): Loadable<LoadedIssue[]> & { data:
               ? previous
               : { ...previous, [issueId]: loaded },
           ),
-        onError: (error) => setFailure({ issueId, error }),
+        onError(error) {
+          setFailure({ issueId, error });
+          // The loaded revision can contain items that the unreadable revision has removed.
+          if (getErrorCode(error) === 'updateRequired') {
+            setLoadedIssues((previous) => omit(previous, [issueId]));
+          }
+        },
       }),
     );
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

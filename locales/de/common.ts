@@ -13,6 +13,12 @@ export const common: typeof english = {
   noMatches: 'Dazu haben wir nichts gefunden.',
   choose: 'Auswählen',
   errorTitle: 'Da ist etwas schiefgegangen',
+  update: {
+    title: 'Aktualisiere Inkfold',
+    message:
+      'Diese Ausgabe braucht eine neuere Version der App. Deine Entwürfe und früheren Ausgaben bleiben erhalten.',
+    openStore: 'Zum Update',
+  },
   offlineTitle: 'Du bist offline',
   offlineNote: 'Keine Verbindung. Du siehst, was auf diesem Handy gespeichert ist.',
   tooLong: 'Zu lang: höchstens {{limit}} Zeichen.',

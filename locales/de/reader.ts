@@ -74,5 +74,6 @@ export const reader: typeof english = {
       '„Meine Zeitung“ bündelt die neuesten Ausgaben all deiner Kreise. Es gibt sie mit Plus und Club.',
     seePlans: 'Tarife ansehen',
     incomplete: 'Einige deiner Zeitungen konnten noch nicht geladen werden.',
+    updateRequired: 'Aktualisiere Inkfold, um hier alle Zeitungen zu lesen.',
   },
 };

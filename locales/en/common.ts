@@ -11,6 +11,12 @@ export const common = {
   noMatches: 'Nothing matches your search.',
   choose: 'Choose',
   errorTitle: 'Something went wrong',
+  update: {
+    title: 'Update Inkfold',
+    message:
+      'This issue needs a newer version of the app. Updating keeps your drafts and back issues.',
+    openStore: 'Get the update',
+  },
   offlineTitle: 'You are offline',
   offlineNote: 'Offline. Showing what is saved on this phone.',
   tooLong: 'Too long: at most {{limit}} characters.',

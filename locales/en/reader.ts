@@ -65,5 +65,6 @@ export const reader = {
     planMessage: 'My Paper combines the latest issues of all your circles. It comes with a plan.',
     seePlans: 'See the plans',
     incomplete: 'Some of your papers couldn’t be loaded yet.',
+    updateRequired: 'Update Inkfold to read all your papers here.',
   },
 };

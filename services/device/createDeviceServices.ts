@@ -16,7 +16,7 @@ import { nativeViews } from './nativeViews';
 import { notifications } from './notifications';
 import { photoPicker } from './photoPicker';
 import { speech } from './speech';
-import { storeReview } from './storeReview';
+import { appStore } from './appStore';
 import { textSharing } from './textSharing';
 import { viewCapture } from './viewCapture';
 
@@ -36,7 +36,7 @@ export function createDeviceServices(): DeviceServices {
     photoPicker,
     speech,
     storage: AsyncStorage,
-    storeReview,
+    appStore,
     textSharing,
     viewCapture,
     views: nativeViews,

@@ -131,7 +131,13 @@ export class IssueCache {
     const key = `${issue.id}.${issue.revision}`;
     const download =
       this.downloads.get(key) ??
-      this.fetchAndStore(issue).finally(() => this.downloads.delete(key));
+      this.fetchAndStore(issue)
+        .catch(async (error: unknown) => {
+          // The stored revision can contain items that the unreadable revision has removed.
+          if (getErrorCode(error) === 'updateRequired') await this.evictIssue(issue);
+          throw error;
+        })
+        .finally(() => this.downloads.delete(key));
     this.downloads.set(key, download);
     return download;
   }
@@ -144,16 +150,10 @@ export class IssueCache {
         return getPartJson(part);
       }),
     );
-    try {
-      const content = joinIssueParts(parts);
-      // A phone without free space can still read online.
-      await this.storeIssue({ issue, content }, parts).catch(logCacheFailure);
-      return { issue, content };
-    } catch (error) {
-      // The stored revision can contain items that the unreadable revision has removed.
-      if (getErrorCode(error) === 'updateRequired') await this.evictIssue(issue);
-      throw error;
-    }
+    const content = joinIssueParts(parts);
+    // A phone without free space can still read online.
+    await this.storeIssue({ issue, content }, parts).catch(logCacheFailure);
+    return { issue, content };
   }
 
   private async storeIssue({ issue, content }: LoadedIssue, parts: string[]): Promise<void> {

@@ -32,6 +32,14 @@ describe('syncIssueCache', () => {
     expect(services.files.contents.size).toBe(0);
   });
 
+  it('erases a stored issue whose next revision has a later schemaVersion', async () => {
+    putIssue(services, { revision: 2, schemaVersion: 99 }, { lead: null });
+
+    await syncIssueCache(services, session, createCircle(2));
+
+    expect([...services.storage.entries.values()].join()).not.toContain('Airing Cupboard');
+  });
+
   it('keeps the revised issue readable offline', async () => {
     putIssue(services, { revision: 2 }, { lead: null });
     await syncIssueCache(services, session, createCircle(2));

@@ -100,7 +100,7 @@ export function createTestServices(userId = 'anna') {
     },
     speech: new FakeSpeech(),
     storage: new MemoryStorage(),
-    storeReview: { requestReview: jest.fn(async () => {}) },
+    appStore: { openListing: jest.fn(async () => {}), requestReview: jest.fn(async () => {}) },
     textSharing: { shareText: jest.fn(async () => {}) },
     viewCapture: { captureView: jest.fn(async () => 'file:///capture.jpg') },
     views: { pickerPresentation: 'dialog', DateTimePicker: View, SheetTextInput: TextInput },

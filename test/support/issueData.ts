@@ -15,6 +15,7 @@ export function putIssue(services, issueFields = {}, contentFields = {}) {
     number = 1,
     revision = 1,
     publishAt = Date.now(),
+    schemaVersion = 1,
   } = issueFields;
   const content = createIssueContent({
     title: 'Home Times',
@@ -28,7 +29,7 @@ export function putIssue(services, issueFields = {}, contentFields = {}) {
     const partId = `${revision}-${index}`;
     services.database.documents.set(`issues/${id}/parts/${partId}`, {
       circleId,
-      schemaVersion: 1,
+      schemaVersion,
       json,
     });
     return partId;

@@ -1,4 +1,0 @@
-export interface StoreReview {
-  /** Lets the user rate the app in their store. */
-  requestReview(): Promise<void>;
-}
