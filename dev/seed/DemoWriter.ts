@@ -8,7 +8,7 @@ import {
 import { getInviteContract, joinCircleContract } from '@inkfold/core/contracts/invites';
 import { uploadPhotoContract } from '@inkfold/core/contracts/media';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { postContentSchema } from '@inkfold/core/documents/post';
+import { EMPTY_POST_CONTENT, postContentSchema } from '@inkfold/core/documents/post';
 import { idSchema } from '@inkfold/core/primitives';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
@@ -91,7 +91,7 @@ export class DemoWriter {
     );
     this.backend.now = this.backend.services.getNow() + MINUTE_MS;
     await this.writeDocument(`posts/${postId}`, {
-      ...postContentSchema.parse({ ...fields, photoKeys }),
+      ...postContentSchema.parse({ ...EMPTY_POST_CONTENT, kind: 'story', ...fields, photoKeys }),
       circleId,
       authorId,
       issueId: null,
