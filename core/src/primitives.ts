@@ -10,12 +10,15 @@ function isTimestamp(value: unknown): value is { toMillis(): number } {
   return typeof value === 'object' && value !== null && 'toMillis' in value;
 }
 
+/** A `Date`. Without `toFixed`, the SDK's `UpdateData` type would also accept a number for it. */
+type StoredInstant = Date & { toFixed?: never };
+
 /**
  * Epoch milliseconds. Parses a Firestore Timestamp, and the number that the phone persists. Its input
  * type is `Date`, which the server passes to Firestore in updates and filters.
  */
 export const instantSchema = z.preprocess(
-  (value: Date) => (isTimestamp(value) ? value.toMillis() : value),
+  (value: StoredInstant) => (isTimestamp(value) ? value.toMillis() : value),
   z.number(),
 );
 

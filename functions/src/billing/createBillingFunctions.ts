@@ -7,9 +7,8 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable } from '../shared/createCallable';
 import { createTaskFunction } from '../shared/createTaskFunction';
-import { enqueueDuePurchases } from './enqueueDuePurchases';
 import { movePurchase } from './movePurchase';
-import { recheckPurchase, recheckPurchaseTask } from './recheckPurchase';
+import { enqueueDuePurchases, recheckPurchase, recheckPurchaseTask } from './recheckPurchase';
 import { handleAppleNotification, handleGoogleNotification } from './storeNotifications';
 import { verifyPurchase } from './verifyPurchase';
 

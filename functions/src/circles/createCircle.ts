@@ -1,10 +1,108 @@
 import type { createCircleContract } from '@inkfold/core/contracts/circles';
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { AppError } from '@inkfold/core/errors';
+import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import { getNextPublishTime } from '@inkfold/core/time/schedule';
 
+import { getSnapshots } from '../database/documents';
+import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
+import { getMembershipReference, requireUser } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { addCircle } from './addCircle';
+import { retryOnConflict } from '../shared/retryOnConflict';
+import { assertStyleAllowed } from './circleChecks';
+import { assertBelowCircleLimit, createMembership, getSeatCount } from './memberships';
+
+type CircleFields = Pick<
+  Circle,
+  | 'name'
+  | 'kind'
+  | 'style'
+  | 'language'
+  | 'countries'
+  | 'publishWeekday'
+  | 'publishHour'
+  | 'timeZone'
+  | 'canMembersInvite'
+  | 'isSpecialEdition'
+> &
+  Partial<Pick<Circle, 'occasion' | 'honoree' | 'dedication' | 'editionDate'>>;
+
+interface NewCircle {
+  circleId: string;
+  userId: string;
+  fields: CircleFields;
+  publishAt: number;
+}
+
+const DEFAULT_FIELDS = {
+  location: null,
+  logo: null,
+  inviteValidityDays: 30,
+  planTier: 'free',
+  occasion: null,
+  honoree: null,
+  dedication: null,
+  coverPhoto: null,
+  editionDate: null,
+  latestIssue: null,
+  contentRevision: 0,
+} as const;
+
+/** Returns the open issue's time if `userId` has already created this circle, and null if the id is free. */
+async function findExistingPublishTime(
+  { db }: FunctionServices,
+  { circleId, userId }: NewCircle,
+): Promise<number | null> {
+  const [snapshot, tombstone] = await getSnapshots([
+    db.circles.doc(circleId),
+    db.deletedCircles.doc(circleId),
+  ]);
+  if (!snapshot.exists && !tombstone.exists) return null;
+  const circle = snapshot.data();
+  if (circle?.createdBy === userId && circle.openIssue) return circle.openIssue.publishAt;
+  throw new AppError('permissionDenied', `circleId ${circleId} is already in use`);
+}
+
+async function writeCircle(
+  services: FunctionServices,
+  { circleId, userId, fields, publishAt }: NewCircle,
+): Promise<void> {
+  const { db } = services;
+  const now = services.getNow();
+  const circle = { ...DEFAULT_FIELDS, ...fields, id: circleId };
+  assertStyleAllowed(circle, circle.style);
+  const user = await requireUser(db, userId);
+  await assertBelowCircleLimit(db, userId);
+
+  const batch = db.batch();
+  batch.create(db.circles.doc(circleId), {
+    ...circle,
+    memberCount: getSeatCount(circle, 'editor'),
+    memberLimit: getEntitlements(circle).memberLimit,
+    openIssue: { id: addOpenIssue(services, batch, { circle, publishAt }), publishAt },
+    createdBy: userId,
+    createdAt: now,
+  });
+  batch.set(
+    getMembershipReference(db, circleId, userId),
+    createMembership(circleId, user, 'editor', now),
+  );
+  await batch.commit();
+}
+
+/** Writes a free circle, its editor and its first open issue. A repeated call writes nothing. */
+export function addCircle(
+  services: FunctionServices,
+  newCircle: NewCircle,
+): Promise<{ circleId: string; publishAt: number }> {
+  return retryOnConflict(async () => {
+    const existingPublishAt = await findExistingPublishTime(services, newCircle);
+    if (existingPublishAt === null) await writeCircle(services, newCircle);
+    return { circleId: newCircle.circleId, publishAt: existingPublishAt ?? newCircle.publishAt };
+  });
+}
 
 export function createCircle(
   services: FunctionServices,

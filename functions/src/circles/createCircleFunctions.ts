@@ -33,16 +33,16 @@ import {
 import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable, createCommand } from '../shared/createCallable';
 import { getClientNetwork } from '../shared/getClientNetwork';
+import { previewInvite } from './admission';
 import { createCircle } from './createCircle';
 import { deleteCircle } from './deleteCircle';
 import { getGiftInvite, regenerateGiftInvite } from './giftInvites';
 import { joinCircle } from './joinCircle';
-import { leaveCircle } from './leaveCircle';
 import { listContributors } from './listContributors';
 import { getInvite, regenerateInvite } from './memberInvites';
 import { setMemberRole, transferEditorRole } from './memberRoles';
-import { previewInvite } from './previewInvite';
 import { listRemovedMembers, removeMember, unblockMember } from './removedMembers';
+import { leaveCircle } from './removeMembership';
 import { setMemberName } from './setMemberName';
 import { createSpecialEdition, updateSpecialEdition } from './specialEditions';
 import { createTeam, deleteTeam, renameTeam, setMemberTeam } from './teams';

@@ -12,7 +12,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireUser } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { retryOnConflict } from '../shared/retryOnConflict';
-import { lookUpInvite } from './lookUpInvite';
+import { lookUpInvite, requireAdmission } from './admission';
 import {
   assertBelowCircleLimit,
   createMembership,
@@ -21,7 +21,6 @@ import {
   getSeatCount,
 } from './memberships';
 import { notifyJoinRefused } from './notifyJoinRefused';
-import { requireAdmission } from './requireAdmission';
 
 /** Honorees are outside `memberLimit`, so the gift link needs a limit of its own. */
 const MAX_HONOREE_COUNT = 5;

@@ -1,3 +1,4 @@
+import type { leaveCircleContract } from '@inkfold/core/contracts/members';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Membership, Role } from '@inkfold/core/documents/membership';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -5,9 +6,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/Database';
 import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { getMembershipReference } from '../shared/access';
+import { getMembershipReference, requireMember } from '../shared/access';
+import type { Call } from '../shared/createCallable';
 import { startCircleDeletion } from './deleteCircle';
-import { getMembershipsQuery, getSeatCount } from './memberships';
+import { getMembershipsQuery, getSeatCount, requireMembership } from './memberships';
 
 /** `honoree` is included, so that a special edition is not deleted when all its guests leave. */
 const SUCCESSION_ORDER: Role[] = ['coEditor', 'member', 'guest', 'honoree'];
@@ -64,5 +66,20 @@ export async function removeMembership(
     );
     if (circle && membership)
       await deleteMembership(services, circle, membership, null, transaction);
+  });
+}
+
+export async function leaveCircle(
+  services: FunctionServices,
+  { userId, request: { circleId, successorId = null } }: Call<typeof leaveCircleContract>,
+): Promise<void> {
+  const { db } = services;
+  await db.runTransaction(async (transaction) => {
+    const { circle, membership } = await requireMember(db, circleId, userId, transaction);
+    const successor =
+      successorId === null || successorId === userId
+        ? null
+        : await requireMembership(db, circleId, successorId, transaction);
+    await deleteMembership(services, circle, membership, successor, transaction);
   });
 }

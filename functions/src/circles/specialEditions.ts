@@ -14,8 +14,8 @@ import { findEditableIssue, moveOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { addCircle } from './addCircle';
 import { assertSpecialEdition, assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
+import { addCircle } from './createCircle';
 
 function getValidPublishTime(editionDate: string, timeZone: string, now: number): number {
   const today = getLocalTime(now, timeZone).date;

@@ -8,10 +8,9 @@ import {
 import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable } from '../shared/createCallable';
 import { createTaskFunction } from '../shared/createTaskFunction';
-import { buildIssuePdf, buildIssuePdfTask } from './buildIssuePdf';
-import { getIssuePdf } from './getIssuePdf';
 import { getMyPaperPdf } from './getMyPaperPdf';
 import { getGiftCardPdf } from './giftCard/getGiftCardPdf';
+import { buildIssuePdf, buildIssuePdfTask, getIssuePdf } from './issuePdf';
 import { buildYearbook } from './yearbook/buildYearbook';
 import { getYearbookPdf } from './yearbook/getYearbookPdf';
 import { buildYearbookTask } from './yearbook/yearbookBuilds';

@@ -3,7 +3,7 @@ import { logger } from 'firebase-functions/logger';
 
 import { getMembershipsQuery } from '../circles/memberships';
 import { findDocument, listDocuments } from '../database/documents';
-import { buildIssuePdfTask } from '../pdf/buildIssuePdf';
+import { buildIssuePdfTask } from '../pdf/issuePdf';
 import type { FunctionServices } from '../services/FunctionServices';
 import { notifyUsers } from '../shared/notifyUsers';
 

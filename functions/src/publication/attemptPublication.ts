@@ -1,15 +1,19 @@
 import { composeIssue } from '@inkfold/core/composition/composeIssue';
+import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import { getNextHistory } from '@inkfold/core/composition/getNextHistory';
+import { getQueuedQuestionId } from '@inkfold/core/contracts/weekly';
 import type { circleSchema } from '@inkfold/core/documents/circle';
 import type { issueSchema } from '@inkfold/core/documents/issue';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import { getNextPublishTime } from '@inkfold/core/time/schedule';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import type { StoredFields } from '../database/Collection';
+import { findDocument } from '../database/documents';
 import { writeIssueParts } from '../issues/issueParts';
+import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
-import { addNextIssue } from './addNextIssue';
 import { claimContributions } from './claimContributions';
 import { IssueWriter } from './IssueWriter';
 import { listPrintUpdates } from './listPrintUpdates';
@@ -17,6 +21,26 @@ import { readCircleContext } from './readCircleContext';
 import { readContributions } from './readContributions';
 
 const FIRST_REVISION = 1;
+
+/** Adds the issue after `input.number` to `batch`, with the queued question if its author is still a member. */
+async function addNextIssue(
+  services: FunctionServices,
+  batch: WriteBatch,
+  { circle, number, members }: CompositionInput,
+  publishAt: number,
+) {
+  const reference = services.db.questions.doc(getQueuedQuestionId(circle.id));
+  const queuedQuestion = await findDocument(reference);
+  if (queuedQuestion) batch.delete(reference);
+  const question = members.has(queuedQuestion?.authorId ?? '') ? queuedQuestion : null;
+  const id = addOpenIssue(services, batch, {
+    circle,
+    publishAt,
+    issueNumber: number + 1,
+    question,
+  });
+  return { id, publishAt: new Date(publishAt) };
+}
 
 /**
  * Claims, composes and commits the issue if it is open and due, and returns whether it did. The

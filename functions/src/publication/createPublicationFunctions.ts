@@ -3,8 +3,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { ISSUE_QUEUE_OPTIONS, ISSUE_SCHEDULER_OPTIONS } from '../issues/enqueueIssueTasks';
 import type { FunctionServices } from '../services/FunctionServices';
 import { createTaskFunction } from '../shared/createTaskFunction';
-import { publishIssue, publishIssueTask } from './publishIssue';
-import { schedulePublications } from './schedulePublications';
+import { publishIssue, publishIssueTask, schedulePublications } from './publishIssue';
 
 export function createPublicationFunctions(services: FunctionServices) {
   return {

@@ -2,6 +2,7 @@ import { idSchema } from '@inkfold/core/primitives';
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { enqueueIssueTasks } from '../issues/enqueueIssueTasks';
 import { deleteStaleParts } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
@@ -28,4 +29,17 @@ export async function publishIssue(services: FunctionServices, issueId: string):
     logger.error('Publication failed', { issueId }, error);
     throw error;
   }
+}
+
+/** Enqueues each due issue, and each published one whose task failed before its announcement. */
+export async function schedulePublications(services: FunctionServices): Promise<void> {
+  const { issues } = services.db;
+  const unannouncedIssues = issues.where('isAnnouncementPending', '==', true).select('publishAt');
+  const dueIssues = issues
+    .where('status', '==', 'open')
+    .where('publishAt', '<=', new Date(services.getNow()))
+    .orderBy('publishAt')
+    .select('publishAt');
+  await enqueueIssueTasks(services, publishIssueTask, unannouncedIssues);
+  await enqueueIssueTasks(services, publishIssueTask, dueIssues);
 }

@@ -1,7 +1,7 @@
 import { groupItems } from '@inkfold/core/composition/groupItems';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { idSchema } from '@inkfold/core/primitives';
-import { isValidTimeZone } from '@inkfold/core/time/zonedTime';
+import { addDays, getInstant, getLocalTime, isValidTimeZone } from '@inkfold/core/time/zonedTime';
 import { z } from 'zod';
 
 import { readMembers } from '../circles/readMembers';
@@ -13,7 +13,6 @@ import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 import { notifyUsers } from '../shared/notifyUsers';
 import { retryOnConflict } from '../shared/retryOnConflict';
-import { getReminderWindow } from './getReminderWindow';
 
 export const remindMembersTask = {
   name: 'remindMembers',
@@ -28,6 +27,21 @@ const SPECIAL_EDITION_BODY = {
   en: 'The special edition comes out tomorrow. There is still time for your wish.',
   de: 'Morgen erscheint die Sonderausgabe. Noch ist Zeit für deinen Gruß.',
 };
+
+const START_HOUR = 10;
+const END_HOUR = 21;
+
+/** Returns when a reminder may arrive: in daytime on the day before `publishAt`, both in `timeZone`. */
+function getReminderWindow(
+  publishAt: number,
+  timeZone: string,
+): { startTime: number; endTime: number } {
+  const date = addDays(getLocalTime(publishAt, timeZone).date, -1);
+  return {
+    startTime: getInstant(date, START_HOUR, timeZone),
+    endTime: getInstant(date, END_HOUR, timeZone),
+  };
+}
 
 /** Returns the users with an unprinted post, letter, answer or question. Hearts and votes do not count. */
 async function listContributorIds(db: Database, circleId: string): Promise<string[]> {

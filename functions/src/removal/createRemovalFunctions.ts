@@ -17,10 +17,8 @@ import { deleteAccount } from './deleteAccount';
 import { deleteAccountData } from './deleteAccountData';
 import { deleteCircleData } from './deleteCircleData';
 import { eraseItem, eraseItemTask } from './eraseItem';
-import { removeEvent } from './removeEvent';
-import { removeItem } from './removeItem';
-import { reportItem } from './reportItem';
-import { resolveReport } from './resolveReport';
+import { removeEvent, removeItem } from './removeItem';
+import { reportItem, resolveReport } from './reports';
 
 /** A redaction holds two copies of an issue's content in memory. */
 const CALLABLE_OPTIONS = { memory: '1GiB', concurrency: 8, timeoutSeconds: 120 } as const;

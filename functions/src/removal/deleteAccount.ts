@@ -1,6 +1,34 @@
+import pMap from 'p-map';
+
+import { removeMembership } from '../circles/removeMembership';
+import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { deleteAccountTask } from './accountDeletions';
-import { endAccountAccess } from './endAccountAccess';
+import { deleteAccountTask, recordCircleIds } from './accountDeletions';
+
+const CIRCLE_CONCURRENCY = 10;
+
+/** Deletes the user's memberships, devices, email index and sign-in record. Idempotent. */
+export async function endAccountAccess(services: FunctionServices, userId: string): Promise<void> {
+  const { db, auth, pushService } = services;
+  const memberships = await listDocuments(db.memberships.where('userId', '==', userId));
+  const circleIds = memberships.map(({ circleId }) => circleId);
+  await recordCircleIds(db, userId, circleIds);
+  await pMap(circleIds, (circleId) => removeMembership(services, circleId, userId), {
+    concurrency: CIRCLE_CONCURRENCY,
+  });
+
+  await pushService.unregisterAllDevices(userId);
+  // A new sign-in can reassign the index entry to a new user, so it is deleted where it is read.
+  await db.runTransaction(async (transaction) => {
+    const emails = await transaction.get(db.emails.where('userId', '==', userId));
+    for (const { id, ref } of emails.docs) {
+      transaction.delete(ref).delete(db.signInCodes.doc(id));
+    }
+  });
+  // Unlike `deleteUser`, this succeeds for a user who does not exist.
+  const { failureCount } = await auth.deleteUsers([userId]);
+  if (failureCount > 0) throw new Error(`deleteUsers failed for userId ${userId}`);
+}
 
 /**
  * The first write is irreversible: without `users/{userId}` no callable admits the user

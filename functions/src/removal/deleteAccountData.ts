@@ -9,8 +9,8 @@ import { getUserPrefix } from '../media/mediaKeys';
 import { deletePersonalPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
 import { recordCircleIds, TOKEN_LIFETIME_MS } from './accountDeletions';
+import { endAccountAccess } from './deleteAccount';
 import { deleteDocuments } from './deleteDocuments';
-import { endAccountAccess } from './endAccountAccess';
 import { incrementContentRevision, redactIssues } from './redactIssues';
 import { withdrawOpenQuestions } from './withdrawOpenQuestions';
 

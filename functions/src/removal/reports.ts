@@ -1,15 +1,18 @@
 import { createHash } from 'node:crypto';
 
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
-import type { reportItemContract } from '@inkfold/core/contracts/removal';
+import type { reportItemContract, resolveReportContract } from '@inkfold/core/contracts/removal';
 import type { Circle } from '@inkfold/core/documents/circle';
+import { AppError } from '@inkfold/core/errors';
 
 import { listEditorIds } from '../circles/memberships';
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { requireMember } from '../shared/access';
+import { requireEditor, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { notifyUsers } from '../shared/notifyUsers';
-import { requirePrintedItem } from './printedItems';
+import { getReportsQuery, requirePrintedItem } from './printedItems';
+import { removeItem } from './removeItem';
 
 type ReportCall = Call<typeof reportItemContract>;
 
@@ -66,4 +69,24 @@ export async function reportItem(
   const { circle } = await requireMember(services.db, call.request.circleId, call.userId);
   if (await createReport(services, call)) await notifyEditors(services, circle, call);
   return { reportId: getReportId(call) };
+}
+
+export async function resolveReport(
+  services: FunctionServices,
+  { userId, request: { circleId, reportId, status } }: Call<typeof resolveReportContract>,
+): Promise<void> {
+  const { db } = services;
+  await requireEditor(db, circleId, userId);
+  const report = await findDocument(db.reports.doc(reportId));
+  if (report?.circleId !== circleId) {
+    throw new AppError('notFound', `circleId ${circleId} has no reportId ${reportId}`);
+  }
+  const itemKey = { circleId, targetType: report.targetType, targetId: report.targetId };
+  if (status === 'removed') return removeItem(services, { userId, request: itemKey });
+
+  const openReportsQuery = getReportsQuery(db, itemKey).where('status', '==', 'open');
+  await db.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(openReportsQuery);
+    for (const { ref } of docs) transaction.update(ref, { status });
+  });
 }
