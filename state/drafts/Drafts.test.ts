@@ -167,7 +167,7 @@ describe('sending', () => {
     expect(server.uploadedKeys).toEqual(getDraft().photos.map(({ key }) => key));
   });
 
-  it('does not submit a post whose photo was refused', async () => {
+  it('does not submit a post whose photo upload was rejected', async () => {
     server.uploadErrorCode = 'photoUnreadable';
     await phone.writeDraft('Sheep');
     await phone.addPhoto('draft', 'a');
@@ -181,7 +181,7 @@ describe('sending', () => {
     });
   });
 
-  it('holds back the edit of a submitted post while the composer is open', async () => {
+  it('does not send the edit of a submitted post while the composer is open', async () => {
     await phone.submitPost('Sheep');
 
     await phone.writeDraft('Sheep and go');

@@ -148,7 +148,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-it('loses no text or photo, and submits no post unasked, in any sequence on two phones', async () => {
+it('loses no text or photo, and submits no post automatically, in any sequence on two phones', async () => {
   const property = fc.asyncProperty(createStepsArbitrary(2), async (steps) => {
     const { scenario, phones } = await runScenario(2, steps);
 

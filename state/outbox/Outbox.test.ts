@@ -84,7 +84,7 @@ it('retries after a timeout', async () => {
   expect(listStoredTexts()).toEqual(['Hello']);
 });
 
-it('keeps a refused entry with its reason and text across a restart', async () => {
+it('keeps a rejected entry with its error and text across a restart', async () => {
   failNextWrite('permissionDenied');
   await sendLetter('Hello');
   await runTimers();
@@ -108,7 +108,7 @@ it('treats a denial as success when an earlier attempt has been printed', async 
   expect(listEntries()).toEqual([]);
 });
 
-it('lets later entries pass one that keeps failing with internal', async () => {
+it('sends later entries after one fails repeatedly with internal', async () => {
   await outbox.callFunction('reportItem', {
     circleId: 'home',
     targetType: 'post',
