@@ -1,12 +1,12 @@
-import { useUserLocaleSync } from '@/hooks/account/useUserLocaleSync';
-import { useFormerCircleCleanup } from '@/hooks/circles/useFormerCircleCleanup';
+import { useUserLocaleSync } from '@/hooks/account/useUser';
+import { useFormerCircleCleanup } from '@/hooks/circles/useCircles';
 import { usePendingInvite } from '@/hooks/circles/useInviteLinks';
 import { useBackgroundSync } from '@/hooks/drafts/useBackgroundSync';
 import { useIssueCacheSync } from '@/hooks/issues/useIssueCacheSync';
 import { useExternalNavigation } from '@/hooks/notifications/useExternalNavigation';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { usePhotoRecovery } from '@/hooks/photos/usePhotoRecovery';
-import { usePurchaseRecovery } from '@/hooks/plans/usePurchaseRecovery';
+import { usePurchaseRecovery } from '@/hooks/plans/usePlanPurchase';
 import { useWidgetSync } from '@/hooks/widget/useWidgetSync';
 
 /** Background work that lasts as long as the sign-in. It can navigate. */

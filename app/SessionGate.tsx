@@ -4,7 +4,7 @@ import { useSignedOutReset } from '@/hooks/account/useSignedOutReset';
 import { useUserId } from '@/hooks/account/useUserId';
 import { useInviteLinks } from '@/hooks/circles/useInviteLinks';
 import { useAsyncData } from '@/hooks/data/useAsyncData';
-import { useIssueLinks } from '@/hooks/notifications/useIssueLinks';
+import { useIssueLinks } from '@/hooks/notifications/useExternalNavigation';
 import { loadSession } from '@/state/session/Session';
 
 import { NavigationRoot } from './navigation/NavigationRoot';

@@ -1,4 +1,4 @@
-import { REGION } from '@inkfold/core/region';
+import { REGION } from '@inkfold/core/appIdentity';
 
 import { getAddress } from './environment';
 import { DEV_PROJECT_ID } from './ports';

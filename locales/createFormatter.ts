@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
 import { getSupportedTimeZone } from '@inkfold/core/time/zonedTime';
 import type { TFunction } from 'i18next';
 
-import type { DeviceLocale } from '@/services/DeviceLocale';
+import type { DeviceLocale } from '@/services/Services';
 
 const SUNDAY_UTC = Date.UTC(2023, 0, 1);
 

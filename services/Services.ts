@@ -1,26 +1,101 @@
-import type { AuthService } from './AuthService';
-import type { Backend } from './Backend';
+import type { Contract, RequestInput, ResponseOf } from '@inkfold/core/contracts/Contract';
+import type { GeoLocation } from '@inkfold/core/documents/circle';
+import type { Language, PaperSize } from '@inkfold/core/primitives';
+import type { View } from 'react-native';
+
 import type { Billing } from './Billing';
 import type { CartoonRenderer } from './CartoonRenderer';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
-import type { DeviceLocale } from './DeviceLocale';
 import type { Dictation } from './Dictation';
 import type { DraftingModel } from './DraftingModel';
-import type { FileSharing } from './FileSharing';
 import type { FileStore } from './FileStore';
 import type { HomeWidget } from './HomeWidget';
 import type { KeyValueStorage } from './KeyValueStorage';
-import type { LinkSource } from './LinkSource';
-import type { LocationSource } from './LocationSource';
 import type { NativeViews } from './NativeViews';
 import type { Notifications } from './Notifications';
-import type { Operator } from './Operator';
 import type { PhotoPicker } from './PhotoPicker';
-import type { Speech } from './Speech';
-import type { AppStore } from './AppStore';
-import type { TextSharing } from './TextSharing';
-import type { ViewCapture } from './ViewCapture';
+import type { Unsubscribe } from './Unsubscribe';
+
+export type LocationResult =
+  { status: 'found'; location: GeoLocation } | { status: 'permissionDenied' | 'unavailable' };
+
+export type SharedFileType = 'pdf' | 'jpeg';
+
+export interface DeviceLocale {
+  /** The first of the phone's languages that the app speaks. */
+  language: Language;
+  /** ISO 3166-1 alpha-2. */
+  regionCode: string | null;
+  timeZone: string;
+  uses24HourClock: boolean | null;
+  paperSize: PaperSize;
+}
+
+/** Hands files to other apps. Only the latest downloaded or written file is kept. */
+export interface FileSharing {
+  /** Resolves to the local URI. */
+  downloadFile(url: string, fileName: string): Promise<string>;
+  /** Resolves to the local URI. */
+  writeFile(bytes: Uint8Array, fileName: string): Promise<string>;
+  /** Opens the system share sheet. Resolves also when the user dismisses it. */
+  shareFile(uri: string, type: SharedFileType): Promise<void>;
+  /** Opens the system print dialog for a PDF. Resolves also when the user dismisses it. */
+  printFile(uri: string): Promise<void>;
+}
+
+/** The App Store or Google Play. */
+export interface AppStore {
+  /** Opens the app's page, where the user can install an update. */
+  openListing(): Promise<void>;
+  /** Lets the user rate the app in their store. */
+  requestReview(): Promise<void>;
+}
+
+export interface Speech {
+  /** Resolves when `text` has been spoken or was stopped. A `rate` of 1 is the normal speed. */
+  speakText(text: string, language: Language, rate: number): Promise<'done' | 'stopped'>;
+  stopSpeaking(): Promise<void>;
+}
+
+export interface ViewCapture {
+  /** Resolves to a JPEG of `view`: its bytes in base64, or the URI of a temporary file. */
+  captureView(view: View, result: 'base64' | 'tmpfile'): Promise<string>;
+}
+
+export interface TextSharing {
+  /** Opens the system share sheet. Resolves also when the user dismisses it. */
+  shareText(subject: string, message: string): Promise<void>;
+}
+
+export interface LocationSource {
+  /** Asks for the permission if needed, and reads the phone's approximate position once. */
+  getCoarseLocation(): Promise<LocationResult>;
+}
+
+export interface LinkSource {
+  /** Calls `listener` with the URL that started the app, if any, and with each later one. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
+export interface AuthService {
+  /** Calls `listener` once the stored sign-in is restored, and on each change. */
+  watchUserId(listener: (userId: string | null) => void): Unsubscribe;
+  signInWithToken(customToken: string): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+/** The person or company that runs this deployment and is responsible for its users' data. */
+interface Operator {
+  name: string;
+  postalAddress: string;
+  email: string;
+}
+
+interface Backend {
+  /** Invokes a callable function. Rejects with an `AppError`. */
+  call<C extends Contract>(contract: C, request: RequestInput<C>): Promise<ResponseOf<C>>;
+}
 
 export interface FirebaseServices {
   auth: AuthService;

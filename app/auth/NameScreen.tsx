@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { AppText } from '@/components/ui/AppText';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { COLORS } from '@/constants/colors';

@@ -11,8 +11,8 @@ import { OwnMembershipSection } from '@/components/circle-settings/OwnMembership
 import { PaperSection } from '@/components/circle-settings/PaperSection';
 import { PeopleSection } from '@/components/circle-settings/PeopleSection';
 import { AppBar } from '@/components/ui/AppBar';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/Section';
 import type { OwnCircle } from '@/hooks/circles/useCircles';

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { StylePicker } from '@/components/circles/StylePicker';
 import { AppBar } from '@/components/ui/AppBar';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { Hint } from '@/components/ui/Hint';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useCircles';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { showToast } from '@/state/ui/toastStore';
 

@@ -15,7 +15,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/Section';
 import { useServices } from '@/context/ServicesContext';
-import { useCallable } from '@/hooks/data/useCallable';
+import { useCallable } from '@/hooks/data/useAsyncData';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';

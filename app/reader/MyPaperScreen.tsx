@@ -13,9 +13,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/context/ServicesContext';
-import { useToastAction } from '@/hooks/data/useToastAction';
 import { useUser } from '@/hooks/account/useUser';
 import { useCircles } from '@/hooks/circles/useCircles';
+import { useToastAction } from '@/hooks/data/useAction';
 import { useMyPaper } from '@/hooks/issues/useMyPaper';
 
 function MessageScreen({ reason, children }: { reason: 'empty' | 'plan'; children: ReactNode }) {

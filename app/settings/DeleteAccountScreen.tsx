@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';

@@ -7,7 +7,7 @@ import { DisplaySection } from '@/components/settings/DisplaySection';
 import { NotificationSection } from '@/components/settings/NotificationSection';
 import { ProfileSection } from '@/components/settings/ProfileSection';
 import { AppText } from '@/components/ui/AppText';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useUser } from '@/hooks/account/useUser';

@@ -13,20 +13,45 @@ import { useSession } from '@/context/SessionContext';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
 import { useArchive } from '@/hooks/issues/useArchive';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useNow } from '@/hooks/ui/useNow';
 
-import { Banner } from '../ui/Banner';
+import { Banner, OfflineBanner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { Hint } from '../ui/Hint';
 import { LoadingState } from '../ui/LoadingState';
-import { OfflineBanner } from '../ui/OfflineBanner';
 import { useContentStyle } from '../ui/Screen';
 import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { ArchiveSkeleton } from './ArchiveSkeleton';
 import { ArchiveTile } from './ArchiveTile';
-import { EmptyArchive } from './EmptyArchive';
 
 const GUTTER = SPACING.lg;
+
+function EmptyArchive({ circle: { openIssue } }: { circle: Circle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatInstantDate } = useFormatter();
+  const message = openIssue
+    ? t('archive.emptyMessageWithDate', {
+        date: formatInstantDate(openIssue.publishAt),
+      })
+    : t('archive.emptyMessage');
+  return (
+    <EmptyState icon="archive-outline" title={t('archive.emptyTitle')} message={message}>
+      <Button
+        label={t('archive.openNewsroom')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Newsroom' })}
+      />
+      <Button
+        label={t('auth.sample')}
+        variant="outline"
+        onPress={() => navigation.navigate('SampleIssue')}
+      />
+    </EmptyState>
+  );
+}
 
 function PhotoLimitNote({ circle }: { circle: Circle }) {
   const { t } = useTranslation();

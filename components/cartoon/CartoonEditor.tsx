@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { AppBar } from '@/components/ui/AppBar';
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAddPanels, type PanelSource } from '@/hooks/cartoon/useAddPanels';

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';

@@ -1,5 +1,4 @@
-import { dragCrop, type PhotoSize } from '@inkfold/core/cartoon/cropGeometry';
-import { MAX_ZOOM, type Crop } from '@inkfold/core/cartoon/panel';
+import { dragCrop, MAX_ZOOM, type Crop, type PhotoSize } from '@inkfold/core/cartoon/panel';
 import Slider from '@react-native-community/slider';
 import { clamp } from 'es-toolkit';
 import { Image } from 'expo-image';

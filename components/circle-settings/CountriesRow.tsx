@@ -4,16 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useCircles';
 import { useAction } from '@/hooks/data/useAction';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { getCountryName, searchCountries } from '@/locales/countries';
 
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';

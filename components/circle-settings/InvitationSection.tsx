@@ -5,8 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import type { OwnCircle } from '@/hooks/circles/useCircles';
-import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useUpdateCircle, type OwnCircle } from '@/hooks/circles/useCircles';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { useNow } from '@/hooks/ui/useNow';
 

@@ -4,14 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useCircles';
 import { useAction } from '@/hooks/data/useAction';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { SheetRow } from '../ui/SheetRow';
 
 function LocationForm({ circle, onSaved }: { circle: Circle; onSaved(): void }) {

@@ -7,14 +7,13 @@ import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useCircles';
 import { useAction } from '@/hooks/data/useAction';
 import { uploadCirclePhoto } from '@/state/photos/uploadCirclePhoto';
 
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { SheetRow } from '../ui/SheetRow';
 import { StoredPhoto } from '../ui/StoredPhoto';
 

@@ -13,9 +13,9 @@ import { useSheetItem } from '@/hooks/ui/useSheetItem';
 import { matchesSearch } from '@/locales/matchesSearch';
 
 import { AppText } from '../ui/AppText';
+import { OfflineBanner } from '../ui/Banner';
 import { GroupedListItem } from '../ui/GroupedListItem';
 import { LoadingState } from '../ui/LoadingState';
-import { OfflineBanner } from '../ui/OfflineBanner';
 import { ProgressBar } from '../ui/ProgressBar';
 import { useContentStyle } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';

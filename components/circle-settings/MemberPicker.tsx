@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/data/useAction';
 import { matchesSearch } from '@/locales/matchesSearch';
 
 import { AppText } from '../ui/AppText';
-import { ErrorBanner } from '../ui/ErrorBanner';
+import { ErrorBanner } from '../ui/Banner';
 import { LoadingState } from '../ui/LoadingState';
 import { SearchField } from '../ui/SearchField';
 import { MemberRow } from './MemberRow';

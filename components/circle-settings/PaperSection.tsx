@@ -3,7 +3,7 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateCircle } from '@/hooks/circles/useUpdateCircle';
+import { useUpdateCircle } from '@/hooks/circles/useCircles';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { getZoneCity } from '@/locales/createFormatter';

@@ -9,8 +9,8 @@ import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
 import { AppText } from '../ui/AppText';
+import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';

@@ -10,15 +10,15 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { useLiveData } from '@/hooks/data/useLiveData';
-import { useErrorToast } from '@/hooks/ui/useErrorToast';
+import { useErrorToast } from '@/hooks/ui/useErrorMessage';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { getTeamMembersSource } from '@/services/queries/moderationSources';
 
 import { AppText } from '../ui/AppText';
+import { OfflineBanner } from '../ui/Banner';
 import { GroupedListItem } from '../ui/GroupedListItem';
 import { IconButton } from '../ui/IconButton';
 import { LoadingState } from '../ui/LoadingState';
-import { OfflineBanner } from '../ui/OfflineBanner';
 import { useContentStyle } from '../ui/Screen';
 import { RowGroup } from '../ui/Section';
 import { SheetRow } from '../ui/SheetRow';

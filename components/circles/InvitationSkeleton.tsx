@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/layout';
 import { Card } from '../ui/Card';
 import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
-import { QR_SIZE } from './InviteCode';
+import { QR_SIZE } from './InvitationCard';
 
 /** The shape of an `InvitationCard` with its `InviteCode`. */
 export function InvitationSkeleton() {

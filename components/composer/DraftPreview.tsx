@@ -9,7 +9,7 @@ import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useTeams } from '@/hooks/circles/useTeams';
 import { useAsyncData } from '@/hooks/data/useAsyncData';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
-import { useStoredPhotoLoader } from '@/hooks/photos/useStoredPhotoLoader';
+import { useStoredPhotoLoader } from '@/hooks/photos/usePhoto';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { StoryPreview } from '../newspaper/StoryPreview';

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDraftField } from '@/hooks/drafts/useDrafts';
 
-import { DateRow } from '../ui/DateRow';
+import { DateRow, TimeRow, type ClockTime } from '../ui/DateTimeRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
-import { TimeRow, type ClockTime } from '../ui/TimeRow';
 
 function parseClockTime(text: string): ClockTime {
   return { hour: Number(text.slice(0, 2)), minute: Number(text.slice(3)) };

@@ -7,12 +7,11 @@ import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
-import { useRecoverablePicker } from '@/hooks/photos/useRecoverablePicker';
+import { useRecoverablePicker } from '@/hooks/photos/usePhotoRecovery';
 import { useSheetItem } from '@/hooks/ui/useSheetItem';
 import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 
-import { Banner } from '../ui/Banner';
-import { ErrorBanner } from '../ui/ErrorBanner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { PhotoActions } from './PhotoActions';

@@ -1,6 +1,7 @@
 import { proposeHeadline } from '@inkfold/core/composition/proposeHeadline';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
+import { KIND_FIELDS, type KindField } from '@inkfold/core/posts/kindFields';
 import { listKindFields, POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +11,31 @@ import { Hint } from '../ui/Hint';
 import { Section } from '../ui/Section';
 import { Column } from '../ui/Stack';
 import { BodyToolbar } from './BodyToolbar';
+import { DraftLineField } from './DraftLineField';
 import { DraftTextInput } from './DraftTextInput';
-import { KindFieldInput } from './KindFieldInput';
+import { EventTimeFields } from './EventTimeFields';
 import { OccasionPrompts } from './OccasionPrompts';
+
+/** The input for one of a post kind's own fields. */
+function KindFieldInput({ draftId, name }: { draftId: string; name: KindField }) {
+  const { t } = useTranslation();
+  if (name === 'eventTime') return <EventTimeFields draftId={draftId} />;
+  const { format, maxLength } = KIND_FIELDS[name];
+  if (format === 'line') return <DraftLineField draftId={draftId} name={name} limit={maxLength} />;
+  const label = t(`composer.fields.${name}.label`);
+  return (
+    <Section title={label}>
+      <DraftTextInput
+        draftId={draftId}
+        name={name}
+        label={label}
+        placeholder={t(`composer.fields.${name}.placeholder`)}
+        limit={maxLength}
+        size="short"
+      />
+    </Section>
+  );
+}
 
 /** While it is empty, it shows the headline that would be printed. */
 function HeadlineField({ draftId }: { draftId: string }) {

@@ -12,9 +12,8 @@ import { useAction } from '@/hooks/data/useAction';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import { getDraftContent, isDraftSubmitted } from '@/state/drafts/Draft';
 
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Row } from '../ui/Stack';
 
 interface SubmitBarProps {

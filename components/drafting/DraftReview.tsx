@@ -1,5 +1,5 @@
 import { postContentSchema } from '@inkfold/core/documents/post';
-import type { ArticleText } from '@inkfold/core/drafting/ArticleText';
+import type { ArticleText } from '@inkfold/core/drafting/parseAiDraft';
 import { LIMITS } from '@inkfold/core/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

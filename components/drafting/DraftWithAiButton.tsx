@@ -1,5 +1,5 @@
-import type { ArticleText } from '@inkfold/core/drafting/ArticleText';
 import { getNotesValidationError } from '@inkfold/core/drafting/getNotesValidationError';
+import type { ArticleText } from '@inkfold/core/drafting/parseAiDraft';
 import { LIMITS } from '@inkfold/core/limits';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';

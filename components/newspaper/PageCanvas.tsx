@@ -1,7 +1,13 @@
-import type { NativeTextElement, Page, PageElement } from '@inkfold/core/typesetting/Page';
+import type {
+  NativeTextElement,
+  Page,
+  PageElement,
+  PathElement,
+} from '@inkfold/core/typesetting/Page';
 import type { Palette } from '@inkfold/core/typesetting/paperStyles';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { PAGE_RENDITION_SIZE } from '@/state/photos/PhotoCache';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
@@ -9,7 +15,28 @@ import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 import { getRectStyle } from './getRectStyle';
 import { PaperLine } from './PaperLine';
 import { PaperPhoto } from './PaperPhoto';
-import { PaperShape } from './PaperShape';
+
+function PaperShape({ shape, palette }: { shape: PathElement; palette: Palette }) {
+  // Android clips an SVG to its bounds, and a stroke extends beyond the path's.
+  const padding = shape.strokeWidth * shape.scale;
+  const width = shape.width + 2 * padding;
+  const height = shape.height + 2 * padding;
+  return (
+    <View style={getRectStyle({ x: shape.x - padding, y: shape.y - padding, width, height })}>
+      <Svg width={width} height={height}>
+        <Path
+          d={shape.data}
+          transform={`translate(${padding} ${padding}) scale(${shape.scale})`}
+          fill={shape.fill ? palette[shape.fill] : 'none'}
+          stroke={shape.stroke ? palette[shape.stroke] : 'none'}
+          strokeWidth={shape.strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
 
 export interface PageCanvasProps {
   page: Page;

@@ -9,7 +9,7 @@ import type { DraftListItem } from '@/hooks/drafts/useDrafts';
 import { getDraftText } from '@/state/drafts/Draft';
 import { listFormerCircleKeys } from '@/state/participation/unsentTextStore';
 
-import { OrphanedTextCard } from '../participation/OrphanedTextCard';
+import { OrphanedTextCard } from '../participation/OrphanedTextCards';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { RefusedEntryCard } from './RefusedEntryCard';

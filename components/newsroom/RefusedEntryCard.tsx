@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useToastAction } from '@/hooks/data/useToastAction';
+import { useToastAction } from '@/hooks/data/useAction';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
 import { isTransientError } from '@/state/sync/SyncLoop';

@@ -8,10 +8,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { DateRow } from '@/components/ui/DateRow';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { DateRow } from '@/components/ui/DateTimeRow';
 import { Hint } from '@/components/ui/Hint';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';

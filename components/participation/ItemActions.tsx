@@ -13,7 +13,7 @@ import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
-import { useToastAction } from '@/hooks/data/useToastAction';
+import { useToastAction } from '@/hooks/data/useAction';
 import { useUnprintedLetters } from '@/hooks/participation/useContributions';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';

@@ -7,12 +7,27 @@ import {
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RefusedEntryCard } from '@/components/newsroom/RefusedEntryCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCircle } from '@/hooks/circles/useCircles';
+import { useOutboxEntries } from '@/hooks/participation/useOutbox';
+import type { OutboxEntry } from '@/state/outbox/OutboxEntry';
 
 import { ItemActions } from './ItemActions';
 import { ItemHeader } from './ItemHeader';
-import { RefusedWrites } from './RefusedWrites';
+
+function getItemId({ operation }: OutboxEntry) {
+  if (operation.type === 'call') return operation.request.targetId;
+  if (operation.type === 'set') return operation.fields.postId ?? operation.fields.questionId;
+  return undefined;
+}
+
+/** The user's writes about one printed item that the server has refused. */
+function RefusedWrites({ circleId, itemId }: { circleId: string; itemId: string }) {
+  return useOutboxEntries(circleId)
+    .filter((entry) => getItemId(entry) === itemId)
+    .map((entry) => <RefusedEntryCard key={entry.path} entry={entry} />);
+}
 
 interface ItemActionsSheetProps {
   circleId: string;

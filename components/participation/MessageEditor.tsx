@@ -1,22 +1,50 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useToastAction } from '@/hooks/data/useToastAction';
+import { useToastAction } from '@/hooks/data/useAction';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
 import { useUnsentText } from '@/hooks/participation/useUnsentText';
 import { withdrawContribution } from '@/state/participation/contributionWrites';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 import { MessageForm, type MessageFormProps } from './MessageForm';
-import { PrintStatusPill, type SentContribution } from './PrintStatusPill';
 
 export type SentMessage = SentContribution & { id: string; circleId: string; text: string };
+
+interface SentContribution {
+  isPending: boolean;
+  /** Set once a publication has claimed it. */
+  issueId?: string | null;
+  createdAt: number;
+}
+
+/** Says whether a contribution has reached the server, and which issue prints it. */
+function PrintStatusPill({
+  circle,
+  contribution: { isPending, issueId, createdAt },
+}: {
+  circle: Circle;
+  contribution: SentContribution;
+}) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (isPending && !isOnline) {
+    return <Pill tone="warning" icon="cloud-off-outline" label={t('participation.waiting')} />;
+  }
+  if (isPending) return <Pill icon="cloud-upload-outline" label={t('participation.sending')} />;
+  if (issueId) return <Pill icon="newspaper" label={t('participation.printed')} />;
+  const number = getPrintIssueNumber(circle, createdAt);
+  return <Pill tone="success" icon="check" label={t('participation.printsIn', { number })} />;
+}
 
 interface MessageEditorProps extends Pick<
   MessageFormProps,

@@ -6,8 +6,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { appendDictation } from '@/components/composer/appendDictation';
 import { DictationButton } from '@/components/composer/DictationButton';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Hint } from '@/components/ui/Hint';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';

@@ -7,8 +7,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Hint } from '@/components/ui/Hint';
 import { Pill } from '@/components/ui/Pill';
 import { TextField } from '@/components/ui/TextField';

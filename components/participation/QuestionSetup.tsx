@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Hint } from '@/components/ui/Hint';
 import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';

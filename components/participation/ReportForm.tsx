@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AppText } from '@/components/ui/AppText';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useSession } from '@/context/SessionContext';

@@ -4,23 +4,41 @@ import { ENTITLEMENTS, getEntitlements } from '@inkfold/core/plans/entitlements'
 import { PRODUCTS } from '@inkfold/core/plans/products';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/constants/IconName';
+import type { Tone } from '@/constants/tones';
 import { useMovePurchase } from '@/hooks/plans/useMovePurchase';
 import { usePlanPurchase } from '@/hooks/plans/usePlanPurchase';
+import type { PurchaseStatus } from '@/state/plans/PurchaseFlow';
 
 import { AppBar } from '../ui/AppBar';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Hint } from '../ui/Hint';
 import { Screen } from '../ui/Screen';
 import { BenefitTable } from './BenefitTable';
 import { PlanHero } from './PlanHero';
 import { PlanTerms } from './PlanTerms';
 import { PurchaseButton } from './PurchaseButton';
-import { PurchaseStatusBanner } from './PurchaseStatusBanner';
 import { PurchaseSuccess } from './PurchaseSuccess';
 import { SubscriptionPicker } from './SubscriptionPicker';
 import { SubscriptionSection } from './SubscriptionSection';
+
+type NoticeStatus = Exclude<PurchaseStatus, 'purchased'>;
+
+const APPEARANCES: Record<NoticeStatus, { tone: Tone; icon: IconName }> = {
+  pending: { tone: 'warning', icon: 'clock-outline' },
+  unconfirmed: { tone: 'warning', icon: 'cloud-clock-outline' },
+  unassigned: { tone: 'warning', icon: 'information-outline' },
+  alreadyOwned: { tone: 'warning', icon: 'restore' },
+  canceled: { tone: 'neutral', icon: 'information-outline' },
+  scheduled: { tone: 'success', icon: 'calendar-check-outline' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+};
+
+function PurchaseStatusBanner({ status }: { status: NoticeStatus }) {
+  const { t } = useTranslation();
+  return <Banner {...APPEARANCES[status]} message={t(`plans.results.${status}`)} />;
+}
 
 export function PlanOverview({ circle, purchases }: { circle: Circle; purchases: Purchase[] }) {
   const { t } = useTranslation();

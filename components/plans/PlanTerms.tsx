@@ -7,13 +7,11 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/data/useAction';
-import { useToastAction } from '@/hooks/data/useToastAction';
+import { useAction, useToastAction } from '@/hooks/data/useAction';
 
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Column, Row } from '../ui/Stack';
 
 /** Purchases are made under each store's standard terms. */

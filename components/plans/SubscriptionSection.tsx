@@ -8,9 +8,8 @@ import { useMovePurchase } from '@/hooks/plans/useMovePurchase';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { ActionRow } from '../ui/ActionRow';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { ChoiceRow } from '../ui/ChoiceRow';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
 

@@ -6,9 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useYearbookBuild } from '@/hooks/plans/useYearbookBuild';
 
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Stack';
 

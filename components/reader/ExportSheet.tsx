@@ -11,9 +11,8 @@ import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';

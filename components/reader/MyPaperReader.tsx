@@ -7,7 +7,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { usePositionStore } from '@/hooks/reader/usePositionStore';
+import { usePositionStore } from '@/hooks/reader/usePageNavigation';
 import type { LoadedIssue } from '@/state/issues/IssueCache';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useLazyLayout } from '@/hooks/reader/useLazyLayout';
-import { usePageCounter } from '@/hooks/reader/usePageCounter';
+import { usePageCounter } from '@/hooks/reader/useScreenLayout';
 import type { Paper } from '@/state/reader/Paper';
 
 import { PageView } from '../newspaper/PageView';

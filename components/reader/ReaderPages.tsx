@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { usePageCounter } from '@/hooks/reader/usePageCounter';
 import type { VisiblePage } from '@/hooks/reader/usePageNavigation';
+import { usePageCounter } from '@/hooks/reader/useScreenLayout';
 import type { ViewSize } from '@/hooks/ui/useViewSize';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 

@@ -6,7 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/constants/IconName';
-import { useUpdateUser } from '@/hooks/account/useUpdateUser';
+import { useUpdateUser } from '@/hooks/account/useUser';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 

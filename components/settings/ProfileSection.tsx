@@ -4,11 +4,11 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useUpdateUser } from '@/hooks/account/useUpdateUser';
+import { useUpdateUser } from '@/hooks/account/useUser';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { useNow } from '@/hooks/ui/useNow';
 
-import { DateRow } from '../ui/DateRow';
+import { DateRow } from '../ui/DateTimeRow';
 import { Hint } from '../ui/Hint';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';

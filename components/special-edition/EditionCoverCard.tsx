@@ -12,10 +12,9 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';
 import { MiniaturePaper } from '../circles/MiniaturePaper';
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Column, Row } from '../ui/Stack';
 import { StoredPhoto } from '../ui/StoredPhoto';
 

@@ -6,18 +6,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
-import { useEditionForm } from '@/hooks/special-edition/useEditionForm';
-import { useSaveEdition } from '@/hooks/special-edition/useSaveEdition';
+import { useEditionForm, useSaveEdition } from '@/hooks/special-edition/useEditionForm';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { LANGUAGE_OPTIONS } from '@/locales/languageOptions';
 import { showToast } from '@/state/ui/toastStore';
 
 import { StylePicker } from '../circles/StylePicker';
 import { AppBar } from '../ui/AppBar';
-import { Banner } from '../ui/Banner';
+import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Screen } from '../ui/Screen';
 import { RowGroup, Section } from '../ui/Section';
 import { EditionCoverCard } from './EditionCoverCard';

@@ -6,7 +6,7 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { TimeZoneRow } from '../circles/TimeZoneRow';
 import { Banner } from '../ui/Banner';
-import { DateRow } from '../ui/DateRow';
+import { DateRow } from '../ui/DateTimeRow';
 import { Hint } from '../ui/Hint';
 import { RowGroup, Section } from '../ui/Section';
 

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
-import { useToastAction } from '@/hooks/data/useToastAction';
+import { useToastAction } from '@/hooks/data/useAction';
 
 import { ListRow, type ListRowProps } from './ListRow';
 

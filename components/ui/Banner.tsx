@@ -1,10 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/IconName';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TONES, type Tone } from '@/constants/tones';
 import { useColors } from '@/context/ThemeContext';
+import { useIsOnline } from '@/hooks/data/useIsOnline';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -50,3 +53,18 @@ const styles = StyleSheet.create({
   banner: { padding: SPACING.md, borderRadius: RADIUS.control },
   action: { alignSelf: 'flex-end', marginVertical: -SPACING.xs },
 });
+
+/** Renders nothing without an `error`. */
+export function ErrorBanner({ error }: { error: unknown }) {
+  const getErrorMessage = useErrorMessage();
+  if (!error) return null;
+  return <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />;
+}
+
+/** Renders nothing while online. With `blocksChanges`, it says that the screen's changes need a connection. */
+export function OfflineBanner({ blocksChanges = false }: { blocksChanges?: boolean }) {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+  const message = t(blocksChanges ? 'circleSettings.offline' : 'common.offlineNote');
+  return <Banner tone="warning" icon="cloud-off-outline" message={message} />;
+}

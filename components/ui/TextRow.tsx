@@ -7,8 +7,8 @@ import { useAction } from '@/hooks/data/useAction';
 import { useTextField } from '@/hooks/ui/useTextField';
 
 import { AppText } from './AppText';
+import { ErrorBanner } from './Banner';
 import { Button } from './Button';
-import { ErrorBanner } from './ErrorBanner';
 import { SheetRow } from './SheetRow';
 import { TextField } from './TextField';
 

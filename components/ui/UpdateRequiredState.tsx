@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { useToastAction } from '@/hooks/data/useToastAction';
+import { useToastAction } from '@/hooks/data/useAction';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

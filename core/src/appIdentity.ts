@@ -2,3 +2,6 @@
 export const APP_ID = 'app.inkfold';
 
 export const URL_SCHEME = 'inkfold';
+
+/** Frankfurt: the region of the functions, the database and the bucket. */
+export const REGION = 'europe-west3';

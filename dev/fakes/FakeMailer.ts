@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '../../functions/src/services/Mailer';
+import type { Mail, Mailer } from '../../functions/src/services/FunctionServices';
 
 /** Records sent mail in memory. */
 export class FakeMailer implements Mailer {

@@ -2,7 +2,7 @@ import type { GeoLocation } from '@inkfold/core/documents/circle';
 import type { Weather } from '@inkfold/core/issue/IssueContent';
 import { createRandom } from '@inkfold/core/random';
 
-import type { WeatherSource } from '../../functions/src/services/WeatherSource';
+import type { WeatherSource } from '../../functions/src/services/FunctionServices';
 
 /** Returns generated weather that is deterministic for a location and a date. */
 export class FakeWeatherSource implements WeatherSource {

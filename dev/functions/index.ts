@@ -1,4 +1,4 @@
-import { REGION } from '@inkfold/core/region';
+import { REGION } from '@inkfold/core/appIdentity';
 import { getFunctions } from 'firebase-admin/functions';
 import { onRequest } from 'firebase-functions/https';
 

@@ -1,7 +1,7 @@
 import { createAuthFunctions } from './auth/createAuthFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createCircleFunctions } from './circles/createCircleFunctions';
-import { createLinkFunctions } from './links/createLinkFunctions';
+import { createLinkFunctions } from './links/serveLinks';
 import { createMediaFunctions } from './media/createMediaFunctions';
 import { createParticipationFunctions } from './participation/createParticipationFunctions';
 import { createPdfFunctions } from './pdf/createPdfFunctions';

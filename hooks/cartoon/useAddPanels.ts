@@ -6,7 +6,7 @@ import type { PhotoSource } from '@/services/PhotoPicker';
 import type { CartoonDraft } from '@/state/cartoon/CartoonDraft';
 
 import { useAction } from '../data/useAction';
-import { useRecoverablePicker } from '../photos/useRecoverablePicker';
+import { useRecoverablePicker } from '../photos/usePhotoRecovery';
 
 export type PanelSource = PhotoSource | { photoKey: string };
 type PhotoError = 'permissionDenied' | 'unreadable' | 'expired';

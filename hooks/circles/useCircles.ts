@@ -1,11 +1,15 @@
+import { updateCircleContract } from '@inkfold/core/contracts/circles';
+import type { RequestInput, ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Membership } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { getCircleSource, getOwnMembershipsSource } from '@/services/queries/circleSources';
+import { clearFormerCircles } from '@/state/session/Session';
 
 import type { Loadable } from '../data/Loadable';
 import { useLiveData, useLiveDataList, type LiveData } from '../data/useLiveData';
@@ -73,4 +77,27 @@ export function useSelectedCircle(): Loadable<OwnCircle | null> {
   const selected =
     circles.data?.find(({ circle }) => circle.id === selectedId) ?? circles.data?.[0];
   return { ...circles, data: circles.data && (selected ?? null) };
+}
+
+type CircleChanges = Omit<RequestInput<typeof updateCircleContract>, 'circleId'>;
+
+export function useUpdateCircle(
+  circleId: string,
+): (changes: CircleChanges) => Promise<ResponseOf<typeof updateCircleContract>> {
+  const { backend } = useServices();
+  return (changes) => backend.call(updateCircleContract, { circleId, ...changes });
+}
+
+/** Clears a circle from the phone once the server confirms that the membership has ended. */
+export function useFormerCircleCleanup(): void {
+  const services = useServices();
+  const session = useSession();
+  const { data: memberships, isConfirmed } = useOwnMemberships();
+  useEffect(() => {
+    if (!memberships || !isConfirmed) return;
+    const circleIds = memberships.map((membership) => membership.circleId);
+    clearFormerCircles(services, session, circleIds).catch((error: unknown) =>
+      console.warn('Clearing former circles failed', error),
+    );
+  }, [memberships, isConfirmed, services, session]);
 }

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { useErrorToast } from '../ui/useErrorMessage';
+
 export interface Action<Args extends unknown[]> {
   /** Resolves to whether the action succeeded. A call while one is pending is ignored. */
   run(...args: Args): Promise<boolean>;
@@ -37,4 +39,11 @@ export function useAction<Args extends unknown[]>(
   }
 
   return { run: runAction, isPending, error, clearError: () => setError(undefined) };
+}
+
+/** A `useAction` whose failure appears as a toast. */
+export function useToastAction<Args extends unknown[]>(
+  perform: (...args: Args) => Promise<unknown>,
+): Action<Args> {
+  return useAction(perform, useErrorToast());
 }

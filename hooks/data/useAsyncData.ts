@@ -1,4 +1,7 @@
+import type { Contract, RequestInput, ResponseOf } from '@inkfold/core/contracts/Contract';
 import { skipToken, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
 
 import type { Loadable } from './Loadable';
 
@@ -20,4 +23,15 @@ export function useAsyncData<Value>(
     error: error ?? undefined,
     retry: () => void queryClient.resetQueries({ queryKey: queryKey ?? [], exact: true }),
   };
+}
+
+/** Loads the response of a callable that only reads. With a null `request` it calls nothing. */
+export function useCallable<C extends Contract>(
+  contract: C,
+  request: RequestInput<C> | null,
+): Loadable<ResponseOf<C> | undefined> {
+  const { backend } = useServices();
+  return useAsyncData(request === null ? null : [contract.name, request], async () =>
+    request === null ? undefined : backend.call(contract, request),
+  );
 }

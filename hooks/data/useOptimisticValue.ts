@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useErrorToast } from '../ui/useErrorToast';
+import { useErrorToast } from '../ui/useErrorMessage';
 
 /** Shows a change until `savedValue` reflects it. If `saveValue` rejects, it reverts and says why. */
 export function useOptimisticValue<Value>(

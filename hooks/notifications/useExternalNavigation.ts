@@ -1,4 +1,5 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import { parseIssueLink } from '@inkfold/core/issueLinks';
 import type { PushData } from '@inkfold/core/pushData';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
@@ -41,4 +42,13 @@ export function useExternalNavigation(): void {
     openTarget({ kind: 'issuePublished', ...pendingIssue });
     issueLinkStore.setState({ pendingIssue: null });
   }, [pendingIssue]);
+}
+
+/** Mounted once for the whole run, so that the link that started the app opens for one user only. */
+export function useIssueLinks(): void {
+  const { links } = useServices();
+  useEffect(
+    () => links.subscribe((url) => issueLinkStore.setState({ pendingIssue: parseIssueLink(url) })),
+    [links],
+  );
 }

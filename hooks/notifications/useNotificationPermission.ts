@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import type { NotificationPermission } from '@/services/Notifications';
-import { notificationPermissionStore } from '@/state/notifications/notificationPermissionStore';
+import { notificationPermissionStore } from '@/state/notifications/deviceRegistration';
 
 export interface NotificationPermissionState {
   /** Null until it has been read. */

@@ -8,8 +8,7 @@ import { withdrawContribution } from '@/state/participation/contributionWrites';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
-import type { Action } from '../data/useAction';
-import { useToastAction } from '../data/useToastAction';
+import { useToastAction, type Action } from '../data/useAction';
 
 /** Asks first. The creator deletes through the outbox; an editor removes another member's event through the server. */
 export function useDeleteEvent(onDeleted: () => void): Action<[CircleEvent]> {

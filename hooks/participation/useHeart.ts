@@ -10,8 +10,8 @@ import {
 import { sendHeart, withdrawContribution } from '@/state/participation/contributionWrites';
 import { showToast } from '@/state/ui/toastStore';
 
+import { useToastAction } from '../data/useAction';
 import { useLiveData } from '../data/useLiveData';
-import { useToastAction } from '../data/useToastAction';
 import { usePendingWrites } from './useOutbox';
 
 /** Returns the user's heart on a post, if any. A printed heart can no longer be toggled. */

@@ -1,7 +1,9 @@
 import type { RenditionSize } from '@inkfold/core/contracts/media';
+import { useCallback } from 'react';
 
 import { useSession } from '@/context/SessionContext';
 import type { PhotoResult } from '@/state/photos/PhotoCache';
+import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import type { Loadable } from '../data/Loadable';
 import { useAsyncData } from '../data/useAsyncData';
@@ -14,4 +16,10 @@ export function usePhoto(
 ): Loadable<PhotoResult> {
   const { photos } = useSession();
   return useAsyncData(['photo', key, size], () => photos.getPhoto(circleId, key, size));
+}
+
+/** Returns a `PhotoLoader` for the uploaded photos of a circle. */
+export function useStoredPhotoLoader(circleId: string): PhotoLoader {
+  const { photos } = useSession();
+  return useCallback(({ key }, size) => photos.getUri(circleId, key, size), [photos, circleId]);
 }

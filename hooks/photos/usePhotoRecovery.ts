@@ -3,9 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
+import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 import { CartoonDraft } from '@/state/cartoon/CartoonDraft';
+import type { PendingPick } from '@/state/photos/pendingPickStore';
 
-import { useErrorToast } from '../ui/useErrorToast';
+import { useErrorToast } from '../ui/useErrorMessage';
 
 /** If Android killed the app while the picker was open, adds the photos to their draft and reopens it. */
 export function usePhotoRecovery(): void {
@@ -36,4 +38,21 @@ export function usePhotoRecovery(): void {
 
   const startRecovery = useEffectEvent(() => void recoverPhotos().catch(showError));
   useEffect(() => startRecovery(), []);
+}
+
+/** Returns a function that opens the picker, and stores `pick` meanwhile for `usePhotoRecovery`. */
+export function useRecoverablePicker(): (
+  source: PhotoSource,
+  pick: PendingPick,
+) => Promise<PhotoPickResult> {
+  const { photoPicker } = useServices();
+  const { pendingPick } = useSession();
+  return async (source, pick) => {
+    pendingPick.setState({ pick });
+    try {
+      return await photoPicker.pickPhotos(source, pick.maxCount);
+    } finally {
+      pendingPick.setState({ pick: null });
+    }
+  };
 }

@@ -6,7 +6,7 @@ import {
   getPlanOffer,
 } from '@inkfold/core/plans/getPlanOffer';
 import type { Product } from '@inkfold/core/plans/products';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
@@ -60,4 +60,10 @@ export function usePlanPurchase(circle: Circle, purchases: Purchase[]) {
     status: getStatus(),
     subscription: circle.isSpecialEdition ? undefined : findSubscription(context),
   };
+}
+
+/** Completes interrupted purchases for as long as the user is signed in. */
+export function usePurchaseRecovery(): void {
+  const { purchases } = useSession();
+  useEffect(() => purchases.start(), [purchases]);
 }

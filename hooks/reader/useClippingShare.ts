@@ -8,7 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 
-import { useToastAction } from '../data/useToastAction';
+import { useToastAction } from '../data/useAction';
 
 /** Wide enough for two columns, on every phone. */
 const CLIPPING_WIDTH = 420;

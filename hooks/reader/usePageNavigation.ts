@@ -1,8 +1,13 @@
 import type { TextPosition } from '@inkfold/core/typesetting/Page';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { useSession } from '@/context/SessionContext';
 import { createPageTarget, findPageIndex, type PageTarget } from '@/state/reader/findPageIndex';
-import type { ReadingPosition } from '@/state/reader/readingPositionStore';
+import {
+  getReadingPosition,
+  saveReadingPosition,
+  type ReadingPosition,
+} from '@/state/reader/readingPositionStore';
 import type { PageLayout } from '@/state/reader/startLayout';
 
 export interface VisiblePage {
@@ -44,5 +49,14 @@ export function usePageNavigation(layout: PageLayout | undefined, positionStore?
     },
     showAnchor: useCallback((anchorId: string) => setTarget({ anchorId }), []),
     showText: useCallback((text: TextPosition) => setTarget({ text }), []),
+  };
+}
+
+export function usePositionStore(circleId: string | null, paperId: string): PositionStore {
+  const { readingPositions } = useSession();
+  return {
+    initialPosition: getReadingPosition(readingPositions, paperId),
+    savePosition: (position) =>
+      saveReadingPosition(readingPositions, { paperId, circleId, position }),
   };
 }

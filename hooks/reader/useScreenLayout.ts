@@ -1,5 +1,6 @@
 import type { LayoutOptions } from '@inkfold/core/typesetting/LayoutOptions';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useDeviceState } from '@/context/DeviceStoreContext';
@@ -27,4 +28,13 @@ export function useScreenLayout(
     [size, textScale, pixelRatio, style, hasExpiredPhotos],
   );
   return useLazyLayout(content, options);
+}
+
+/** Returns a function that yields `Page 2`, and `Page 2 of 14` once the layout is complete. */
+export function usePageCounter(): (layout: PageLayout | undefined, pageIndex: number) => string {
+  const { t } = useTranslation();
+  return (layout, pageIndex) =>
+    layout?.isComplete
+      ? t('reader.pageOf', { number: pageIndex + 1, total: layout.pages.length })
+      : t('reader.page', { number: pageIndex + 1 });
 }

@@ -2,6 +2,8 @@ import { AppError, getErrorCode } from '@inkfold/core/errors';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/state/ui/toastStore';
+
 /** Returns a function that turns any error into a sentence for the user. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
@@ -12,4 +14,10 @@ export function useErrorMessage(): (error: unknown) => string {
     },
     [t],
   );
+}
+
+/** Returns a function that reports a failure, for a control that has no room for an `ErrorBanner`. */
+export function useErrorToast(): (error: unknown) => void {
+  const getErrorMessage = useErrorMessage();
+  return (error) => showToast(getErrorMessage(error));
 }

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { requestReview, storeUrl } from 'expo-store-review';
 
-import type { AppStore } from '../AppStore';
+import type { AppStore } from '../Services';
 
 /** For an iOS build without `APP_STORE_ID`, which has no page of its own. */
 const APP_STORE_HOME_URL = 'https://apps.apple.com';

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharing } from '../FileSharing';
+import type { FileSharing } from '../Services';
 
 const FILE_TYPES = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },

@@ -1,7 +1,7 @@
 import { getPaperSize } from '@inkfold/core/getPaperSize';
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { DeviceLocale } from '../DeviceLocale';
+import type { DeviceLocale } from '../Services';
 
 export function getDeviceLocale(): DeviceLocale {
   const locales = getLocales();

@@ -1,6 +1,6 @@
 import * as Linking from 'expo-linking';
 
-import type { LinkSource } from '../LinkSource';
+import type { LinkSource } from '../Services';
 
 export const linkSource: LinkSource = {
   subscribe(listener) {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@inkfold/core/time/durations';
 import * as Location from 'expo-location';
 
-import type { LocationSource } from '../LocationSource';
+import type { LocationSource } from '../Services';
 
 export const locationSource: LocationSource = {
   async getCoarseLocation() {

@@ -1,6 +1,6 @@
 import { speak, stop } from 'expo-speech';
 
-import type { Speech } from '../Speech';
+import type { Speech } from '../Services';
 
 export const speech: Speech = {
   speakText: (text, language, rate) =>

@@ -1,6 +1,6 @@
 import Share from 'react-native-share';
 
-import type { TextSharing } from '../TextSharing';
+import type { TextSharing } from '../Services';
 
 export const textSharing: TextSharing = {
   async shareText(subject, message) {

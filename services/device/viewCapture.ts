@@ -1,6 +1,6 @@
 import { captureRef } from 'react-native-view-shot';
 
-import type { ViewCapture } from '../ViewCapture';
+import type { ViewCapture } from '../Services';
 
 export const viewCapture: ViewCapture = {
   captureView: (view, result) => captureRef(view, { format: 'jpg', quality: 0.85, result }),

@@ -1,4 +1,4 @@
-import { REGION } from '@inkfold/core/region';
+import { REGION } from '@inkfold/core/appIdentity';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';

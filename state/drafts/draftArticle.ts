@@ -1,6 +1,5 @@
-import type { ArticleText } from '@inkfold/core/drafting/ArticleText';
 import { createAiDraftPrompt } from '@inkfold/core/drafting/createAiDraftPrompt';
-import { parseAiDraft } from '@inkfold/core/drafting/parseAiDraft';
+import { parseAiDraft, type ArticleText } from '@inkfold/core/drafting/parseAiDraft';
 import { parseJson } from '@inkfold/core/parseJson';
 import type { Language } from '@inkfold/core/primitives';
 

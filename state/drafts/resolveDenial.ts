@@ -1,4 +1,7 @@
+import { circleSchema } from '@inkfold/core/documents/circle';
+import { getMembershipId, membershipSchema } from '@inkfold/core/documents/membership';
 import { postContentSchema, postSchema, type Post } from '@inkfold/core/documents/post';
+import { teamSchema } from '@inkfold/core/documents/team';
 import type { ErrorCode } from '@inkfold/core/errors';
 import { isServerWrittenKind } from '@inkfold/core/posts/postKinds';
 import { randomUUID } from 'expo-crypto';
@@ -11,10 +14,35 @@ import {
   type Draft,
 } from './Draft';
 import type { DraftContext } from './DraftContext';
-import { findDenialCause } from './findDenialCause';
 import { createPostWrite, isLastWrittenBy } from './postWrites';
 
 const UNSENT_FIELDS = { isDirty: true, pendingWrite: null };
+
+type DenialCause = 'notMember' | 'issueClosed' | 'teamDeleted' | 'permissionDenied';
+
+/** Determines why the rules denied a write with a valid `revision`. `permissionDenied` carries no cause. */
+async function findDenialCause(
+  { services: { database }, userId }: DraftContext,
+  { circleId, fields, pendingWrite }: Draft,
+): Promise<DenialCause> {
+  const membership = await database.getDocument({
+    path: `memberships/${getMembershipId(circleId, userId)}`,
+    schema: membershipSchema,
+  });
+  if (!membership) return 'notMember';
+
+  const circle = await database.getDocument({ path: `circles/${circleId}`, schema: circleSchema });
+  if (circle?.isSpecialEdition) return 'issueClosed';
+
+  const { teamId } = pendingWrite?.content ?? fields;
+  if (teamId === null) return 'permissionDenied';
+  const teams = await database.listDocuments({
+    collection: 'teams',
+    schema: teamSchema,
+    where: { circleId },
+  });
+  return teams.some(({ id }) => id === teamId) ? 'permissionDenied' : 'teamDeleted';
+}
 
 function hasSameContent(draft: Draft, post: Post): boolean {
   const content = createPostWrite(draft)?.content;

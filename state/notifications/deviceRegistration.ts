@@ -4,8 +4,9 @@ import {
   unregisterDeviceContract,
 } from '@inkfold/core/contracts/devices';
 import { parseJson } from '@inkfold/core/parseJson';
+import { createStore } from 'zustand/vanilla';
 
-import type { DeviceToken } from '@/services/Notifications';
+import type { DeviceToken, NotificationPermission } from '@/services/Notifications';
 import type { Services } from '@/services/Services';
 
 import { getUserPath } from '../storage/storagePaths';
@@ -40,3 +41,6 @@ export async function unregisterDevice(
     .call({ ...unregisterDeviceContract, timeoutMs: UNREGISTER_TIMEOUT_MS }, { token })
     .catch((error: unknown) => console.warn('Unregistering the device failed', error));
 }
+
+/** Shared, so that a grant on any screen also registers the device. Null until it has been read. */
+export const notificationPermissionStore = createStore<NotificationPermission | null>(() => null);

@@ -1,9 +1,8 @@
 import { circleSchema } from '@inkfold/core/documents/circle';
 import type { PushData } from '@inkfold/core/pushData';
 
-import type { AuthService } from '@/services/AuthService';
 import { getOwnReportsSpec } from '@/services/queries/participationSources';
-import type { Services } from '@/services/Services';
+import type { AuthService, Services } from '@/services/Services';
 
 import { listHiddenItems } from '../participation/listHiddenItems';
 import { PhotoCache } from '../photos/PhotoCache';

@@ -3,7 +3,7 @@ import type { Utterance } from '@inkfold/core/readAloud/listUtterances';
 import type { TextPosition } from '@inkfold/core/typesetting/Page';
 import { createStore } from 'zustand/vanilla';
 
-import type { Speech } from '@/services/Speech';
+import type { Speech } from '@/services/Services';
 
 export interface ReadAloudState {
   status: 'idle' | 'playing' | 'paused';

@@ -8,9 +8,8 @@ import { maxBy } from 'es-toolkit';
 
 import { createFormatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';
-import type { DeviceLocale } from '@/services/DeviceLocale';
 import type { WidgetContent } from '@/services/HomeWidget';
-import type { Services } from '@/services/Services';
+import type { DeviceLocale, Services } from '@/services/Services';
 
 import { redactCover } from '../participation/redactCover';
 import type { PhotoCache } from '../photos/PhotoCache';

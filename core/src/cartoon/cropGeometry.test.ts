@@ -1,4 +1,4 @@
-import { dragCrop, getCropRect } from './cropGeometry';
+import { dragCrop, getCropRect } from './panel';
 
 const LANDSCAPE = { width: 1600, height: 800 };
 const CENTRE = { zoom: 1, x: 0.5, y: 0.5 };

@@ -1,6 +1,6 @@
 import { normalizeLine, normalizeText } from '../composition/normalizeText';
 import type { Language } from '../primitives';
-import type { ArticleText } from './ArticleText';
+import type { ArticleText } from './parseAiDraft';
 
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', de: 'German' };
 

@@ -1,6 +1,6 @@
 import { normalizeLine } from '../composition/normalizeText';
 import { LIMITS } from '../limits';
-import type { ArticleText } from './ArticleText';
+import type { ArticleText } from './parseAiDraft';
 
 /** Notes below this word count hold too few facts, so the model would invent some. */
 const MIN_WORD_COUNT = 3;

@@ -2,10 +2,15 @@ import { z } from 'zod';
 
 import { normalizeLine, normalizeText } from '../composition/normalizeText';
 import { LIMITS } from '../limits';
-import type { ArticleText } from './ArticleText';
 
 const MARKDOWN_MARKERS = /\*\*|^#+ /gm;
 const THOUSANDS_SEPARATOR = /(\d)[.,](?=\d{3}\b)/g;
+
+/** A member's notes, or the draft that a model has written from them. */
+export interface ArticleText {
+  headline: string;
+  body: string;
+}
 
 function removeMarkdown(text: string): string {
   return text.replace(MARKDOWN_MARKERS, '');

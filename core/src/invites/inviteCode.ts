@@ -1,3 +1,5 @@
+import { URL_SCHEME } from '../appIdentity';
+
 export const INVITE_CODE_LENGTH = 8;
 
 /** No vowels, so that a code spells no word, and no letter that looks like a digit. */
@@ -33,4 +35,14 @@ export function parseInviteCode(input: string): string | null {
 /** Returns `K7QM-4XTD` for `K7QM4XTD`. */
 export function formatInviteCode(code: string): string {
   return `${code.slice(0, GROUP_LENGTH)}-${code.slice(GROUP_LENGTH)}`;
+}
+
+/** Returns the universal link, which opens the app if it is installed and the landing page if not. */
+export function getInviteLink(origin: string, code: string): string {
+  return `${origin}/join/${code}`;
+}
+
+/** Returns the custom-scheme link, which works only where the app is installed. */
+export function getInviteAppLink(code: string): string {
+  return `${URL_SCHEME}://join/${code}`;
 }

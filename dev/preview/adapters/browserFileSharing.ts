@@ -1,6 +1,6 @@
 import { AppError } from '@inkfold/core/errors';
 
-import type { FileSharing } from '@/services/FileSharing';
+import type { FileSharing } from '@/services/Services';
 
 import { recordDeviceCall } from '../recordDeviceCall';
 

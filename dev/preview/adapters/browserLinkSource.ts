@@ -1,4 +1,4 @@
-import type { LinkSource } from '@/services/LinkSource';
+import type { LinkSource } from '@/services/Services';
 
 const initialPath = location.pathname;
 // A reload then simulates a restart, and does not open the link again.

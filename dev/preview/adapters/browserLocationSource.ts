@@ -1,4 +1,4 @@
-import type { LocationSource } from '@/services/LocationSource';
+import type { LocationSource } from '@/services/Services';
 
 /** Reports Hamburg. Setting `localStorage.denyLocationPermission` imitates a denied permission. */
 export const browserLocationSource: LocationSource = {

@@ -1,4 +1,4 @@
-import type { Speech } from '@/services/Speech';
+import type { Speech } from '@/services/Services';
 
 import { recordDeviceCall } from '../recordDeviceCall';
 

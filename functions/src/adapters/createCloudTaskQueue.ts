@@ -1,4 +1,4 @@
-import { REGION } from '@inkfold/core/region';
+import { REGION } from '@inkfold/core/appIdentity';
 import type { Functions } from 'firebase-admin/functions';
 
 import type { TaskQueue } from '../services/TaskQueue';

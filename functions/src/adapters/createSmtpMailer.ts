@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@inkfold/core/time/durations';
 
-import type { Mailer } from '../services/Mailer';
+import type { Mailer } from '../services/FunctionServices';
 
 export interface SmtpSettings {
   url: string;

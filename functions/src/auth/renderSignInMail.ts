@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_VALIDITY_MINUTES } from '@inkfold/core/contracts/auth';
 import type { Language } from '@inkfold/core/primitives';
 
-import type { Mail } from '../services/Mailer';
+import type { Mail } from '../services/FunctionServices';
 import { escapeHtml } from '../shared/escapeHtml';
 
 const TEXTS = {

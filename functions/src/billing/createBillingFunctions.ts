@@ -1,5 +1,5 @@
+import { REGION } from '@inkfold/core/appIdentity';
 import { movePurchaseContract, verifyPurchaseContract } from '@inkfold/core/contracts/billing';
-import { REGION } from '@inkfold/core/region';
 import { onRequest } from 'firebase-functions/https';
 import { onMessagePublished } from 'firebase-functions/pubsub';
 import { onSchedule } from 'firebase-functions/scheduler';

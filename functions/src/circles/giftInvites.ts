@@ -1,5 +1,5 @@
 import type { getGiftInviteContract, GiftInvite } from '@inkfold/core/contracts/specialEditions';
-import { getInviteLink } from '@inkfold/core/invites/inviteLinks';
+import { getInviteLink } from '@inkfold/core/invites/inviteCode';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';

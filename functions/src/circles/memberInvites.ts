@@ -1,6 +1,6 @@
 import type { getInviteContract, Invite } from '@inkfold/core/contracts/invites';
 import { AppError } from '@inkfold/core/errors';
-import { getInviteLink } from '@inkfold/core/invites/inviteLinks';
+import { getInviteLink } from '@inkfold/core/invites/inviteCode';
 import { getInviteError } from '@inkfold/core/invites/invitePermissions';
 import { DAY_MS } from '@inkfold/core/time/durations';
 

@@ -1,3 +1,4 @@
+import type { setMemberNameContract } from '@inkfold/core/contracts/members';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { getMembershipId, type Membership, type Role } from '@inkfold/core/documents/membership';
 import type { User } from '@inkfold/core/documents/user';
@@ -7,7 +8,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import { findDocument, listDocuments } from '../database/documents';
-import { getMembershipReference } from '../shared/access';
+import type { FunctionServices } from '../services/FunctionServices';
+import { getMembershipReference, requireMember } from '../shared/access';
+import type { Call } from '../shared/createCallable';
 
 export function getBlockReference(db: Database, circleId: string, userId: string) {
   return db.blockedMembers.doc(getMembershipId(circleId, userId));
@@ -66,4 +69,12 @@ export async function assertBelowCircleLimit(db: Database, userId: string): Prom
   if (result.data().count >= limit) {
     throw new AppError('circleLimit', `userId ${userId} already has ${limit} circles`, { limit });
   }
+}
+
+export async function setMemberName(
+  { db }: FunctionServices,
+  { userId, request: { circleId, displayName } }: Call<typeof setMemberNameContract>,
+): Promise<void> {
+  await requireMember(db, circleId, userId);
+  await getMembershipReference(db, circleId, userId).update({ displayName });
 }

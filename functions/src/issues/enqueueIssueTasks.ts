@@ -1,5 +1,5 @@
+import { REGION } from '@inkfold/core/appIdentity';
 import type { idSchema } from '@inkfold/core/primitives';
-import { REGION } from '@inkfold/core/region';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';

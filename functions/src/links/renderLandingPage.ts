@@ -1,6 +1,5 @@
 import { APP_ID } from '@inkfold/core/appIdentity';
-import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
-import { getInviteAppLink } from '@inkfold/core/invites/inviteLinks';
+import { formatInviteCode, getInviteAppLink } from '@inkfold/core/invites/inviteCode';
 import type { Language } from '@inkfold/core/primitives';
 
 import type { LinkSettings } from '../services/FunctionServices';

@@ -1,9 +1,9 @@
+import { APP_ID, REGION } from '@inkfold/core/appIdentity';
 import { parseInviteCode } from '@inkfold/core/invites/inviteCode';
 import { languageSchema } from '@inkfold/core/primitives';
-import type { HttpsFunction } from 'firebase-functions/https';
+import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 
-import type { LinkSettings } from '../services/FunctionServices';
-import { createAppleAppSiteAssociation, createAssetLinks } from './associationFiles';
+import type { FunctionServices, LinkSettings } from '../services/FunctionServices';
 import { CONTENT_SECURITY_POLICY } from './landingPageAssets';
 import { renderLandingPage } from './renderLandingPage';
 
@@ -19,6 +19,29 @@ const PAGE_HEADERS = {
   'Referrer-Policy': 'no-referrer',
   'X-Content-Type-Options': 'nosniff',
 };
+
+/** Makes iOS open `/join/*` links in the app. */
+function createAppleAppSiteAssociation({ appleTeamId }: LinkSettings): object {
+  return {
+    applinks: {
+      details: [{ appIDs: [`${appleTeamId}.${APP_ID}`], components: [{ '/': '/join/*' }] }],
+    },
+  };
+}
+
+/** Lets Android verify the app's intent filter for this host. */
+function createAssetLinks({ androidCertificateFingerprints }: LinkSettings): object {
+  return [
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: {
+        namespace: 'android_app',
+        package_name: APP_ID,
+        sha256_cert_fingerprints: androidCertificateFingerprints,
+      },
+    },
+  ];
+}
 
 export function serveLinks(
   settings: LinkSettings,
@@ -38,4 +61,13 @@ export function serveLinks(
     .status(code ? 200 : 404)
     .set(PAGE_HEADERS)
     .send(renderLandingPage(code, language, settings));
+}
+
+export function createLinkFunctions(services: FunctionServices) {
+  return {
+    // Firebase Hosting rewrites every path to this function; see firebase.json.
+    serveLinks: onRequest({ region: REGION }, (request, response) =>
+      serveLinks(services.getLinkSettings(), request, response),
+    ),
+  };
 }

@@ -1,9 +1,9 @@
+import { REGION } from '@inkfold/core/appIdentity';
 import {
   getMediaUrlsContract,
   submitCartoonContract,
   uploadPhotoContract,
 } from '@inkfold/core/contracts/media';
-import { REGION } from '@inkfold/core/region';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { FunctionServices } from '../services/FunctionServices';

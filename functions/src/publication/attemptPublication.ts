@@ -6,6 +6,7 @@ import type { circleSchema } from '@inkfold/core/documents/circle';
 import type { issueSchema } from '@inkfold/core/documents/issue';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
+import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
 import { getNextPublishTime } from '@inkfold/core/time/schedule';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
@@ -15,12 +16,33 @@ import { writeIssueParts } from '../issues/issueParts';
 import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { claimContributions } from './claimContributions';
-import { IssueWriter } from './IssueWriter';
-import { listPrintUpdates } from './listPrintUpdates';
+import { IssueWriter, type DocumentUpdate } from './IssueWriter';
 import { readCircleContext } from './readCircleContext';
-import { readContributions } from './readContributions';
+import { readContributions, type Contributions } from './readContributions';
 
 const FIRST_REVISION = 1;
+
+const PUBLISHED_POST_FIELDS = { status: 'published' } as const;
+const DRAFT_POST_FIELDS = { status: 'draft', issueId: null, submittedAt: null } as const;
+
+/** Marks what `content` prints. A claimed post that is blank, or by a former member, becomes a draft. */
+function listPrintUpdates(
+  { postSnapshots, questionSnapshots }: Contributions,
+  content: IssueContent,
+): DocumentUpdate[] {
+  const printedPostIds = new Set(listStories(content).map(({ id }) => id));
+  const printedQuestionIds = new Set(content.leadershipQuestions.map(({ id }) => id));
+  const postUpdates = postSnapshots
+    .map((snapshot) => ({
+      snapshot,
+      fields: printedPostIds.has(snapshot.id) ? PUBLISHED_POST_FIELDS : DRAFT_POST_FIELDS,
+    }))
+    .filter(({ snapshot, fields }) => snapshot.get('status') !== fields.status);
+  const questionUpdates = questionSnapshots
+    .filter((snapshot) => snapshot.get('audience') === 'all' || printedQuestionIds.has(snapshot.id))
+    .map((snapshot) => ({ snapshot, fields: { isPrinted: true } }));
+  return [...postUpdates, ...questionUpdates];
+}
 
 /** Adds the issue after `input.number` to `batch`, with the queued question if its author is still a member. */
 async function addNextIssue(

@@ -2,7 +2,7 @@ import type { GeoLocation } from '@inkfold/core/documents/circle';
 import { weatherSchema, type Weather } from '@inkfold/core/issue/IssueContent';
 import { SECOND_MS } from '@inkfold/core/time/durations';
 
-import type { WeatherSource } from '../services/WeatherSource';
+import type { WeatherSource } from '../services/FunctionServices';
 
 const WEATHER_TIMEOUT_MS = 5 * SECOND_MS;
 

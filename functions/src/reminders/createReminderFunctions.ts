@@ -1,10 +1,38 @@
+import { issueSchema } from '@inkfold/core/documents/issue';
+import { HOUR_MS } from '@inkfold/core/time/durations';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { ISSUE_QUEUE_OPTIONS, ISSUE_SCHEDULER_OPTIONS } from '../issues/enqueueIssueTasks';
+import {
+  enqueueIssueTasks,
+  ISSUE_QUEUE_OPTIONS,
+  ISSUE_SCHEDULER_OPTIONS,
+} from '../issues/enqueueIssueTasks';
 import type { FunctionServices } from '../services/FunctionServices';
 import { createTaskFunction } from '../shared/createTaskFunction';
 import { remindMembers, remindMembersTask } from './remindMembers';
-import { scheduleReminders } from './scheduleReminders';
+
+/** From 10:00 to the end of the next day is 38 hours, and one more across a clock change. */
+const MAX_LEAD_TIME_MS = 39 * HOUR_MS;
+
+function isCheckDue(issue: DocumentSnapshot, now: number): boolean {
+  const check = issueSchema.shape.reminderCheck.parse(issue.get('reminderCheck'));
+  return !check || check.publishAt !== issue.get('publishAt').toMillis() || check.nextAt <= now;
+}
+
+/** Enqueues each open issue in which a member's reminder may be due. */
+async function scheduleReminders(services: FunctionServices): Promise<void> {
+  const now = services.getNow();
+  const upcomingIssues = services.db.issues
+    .where('status', '==', 'open')
+    .where('publishAt', '>', new Date(now))
+    .where('publishAt', '<=', new Date(now + MAX_LEAD_TIME_MS))
+    .orderBy('publishAt')
+    .select('publishAt', 'reminderCheck');
+  await enqueueIssueTasks(services, remindMembersTask, upcomingIssues, (issue) =>
+    isCheckDue(issue, now),
+  );
+}
 
 export function createReminderFunctions(services: FunctionServices) {
   return {

@@ -1,3 +1,4 @@
+import { REGION } from '@inkfold/core/appIdentity';
 import {
   deleteAccountContract,
   removeEventContract,
@@ -5,7 +6,6 @@ import {
   reportItemContract,
   resolveReportContract,
 } from '@inkfold/core/contracts/removal';
-import { REGION } from '@inkfold/core/region';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { deleteCircleTask } from '../circles/deleteCircle';

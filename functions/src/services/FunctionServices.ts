@@ -1,12 +1,28 @@
+import type { GeoLocation } from '@inkfold/core/documents/circle';
+import type { Weather } from '@inkfold/core/issue/IssueContent';
 import type { Auth } from 'firebase-admin/auth';
 
 import type { Database } from '../database/Database';
-import type { Mailer } from './Mailer';
 import type { MediaStore } from './MediaStore';
 import type { PushService } from './PushService';
 import type { ReceiptVerifier } from './ReceiptVerifier';
 import type { TaskQueue } from './TaskQueue';
-import type { WeatherSource } from './WeatherSource';
+
+export interface WeatherSource {
+  /** `date` is `YYYY-MM-DD`. */
+  getForecast(location: GeoLocation, date: string): Promise<Weather>;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
 
 /** What an entry point hands to `createFunctions`. */
 export interface FunctionServices {

@@ -1,6 +1,6 @@
+import { REGION } from '@inkfold/core/appIdentity';
 import type { Contract, RequestOf, ResponseOf } from '@inkfold/core/contracts/Contract';
 import { AppError, type ErrorCode } from '@inkfold/core/errors';
-import { REGION } from '@inkfold/core/region';
 import {
   HttpsError,
   onCall,

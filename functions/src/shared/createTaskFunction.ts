@@ -1,4 +1,4 @@
-import { REGION } from '@inkfold/core/region';
+import { REGION } from '@inkfold/core/appIdentity';
 import { onTaskDispatched, type TaskQueueOptions } from 'firebase-functions/tasks';
 import type { z } from 'zod';
 

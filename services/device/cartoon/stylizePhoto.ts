@@ -1,6 +1,5 @@
-import { getCropRect } from '@inkfold/core/cartoon/cropGeometry';
 import { getExposure, type Exposure } from '@inkfold/core/cartoon/getExposure';
-import type { Crop, LineStrength } from '@inkfold/core/cartoon/panel';
+import { getCropRect, type Crop, type LineStrength } from '@inkfold/core/cartoon/panel';
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { ShaderSurface } from './ShaderSurface';

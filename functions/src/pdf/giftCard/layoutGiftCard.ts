@@ -7,8 +7,8 @@ import type { FontId } from '@inkfold/core/typesetting/fonts';
 import { PAPER_SIZES } from '@inkfold/core/typesetting/LayoutContext';
 import type { Page, PageElement, PathElement } from '@inkfold/core/typesetting/Page';
 import { PAPER_STYLES, type ColorRole } from '@inkfold/core/typesetting/paperStyles';
+import { toQR } from 'toqr';
 
-import { createQrCodeElement } from './createQrCodeElement';
 import { GIFT_CARD_TEXT } from './giftCardText';
 
 export type GiftCardCircle = Pick<
@@ -23,6 +23,27 @@ const CENTER = WIDTH / 2;
 const TEXT_WIDTH = 310;
 const QR_CODE = { y: 312, size: 112, margin: 14 };
 const { fonts } = PAPER_STYLES.celebration;
+
+/** Returns the code as one path, `size` points wide. The caller leaves a blank margin around it. */
+function createQrCodeElement(text: string, x: number, y: number, size: number): PathElement {
+  const modules = toQR(text);
+  const rowLength = Math.sqrt(modules.length);
+  const squares = [...modules].map((isDark, index) =>
+    isDark ? `M${index % rowLength} ${Math.floor(index / rowLength)}h1v1h-1z` : '',
+  );
+  return {
+    kind: 'path',
+    x,
+    y,
+    width: size,
+    height: size,
+    data: squares.join(''),
+    scale: size / rowLength,
+    fill: 'text',
+    stroke: null,
+    strokeWidth: 0,
+  };
+}
 
 function createText(
   text: string,
