@@ -133,6 +133,17 @@ service cloud.firestore {
           && (keys.size() < 5 || isId(keys[4])) && (keys.size() < 6 || isId(keys[5]));
       }
 
+      function hasValidCaptions(captions) {
+        let padded = captions.concat(['', '', '', '', '', '']);
+        return captions.size() <= 6
+          && isText(padded[0], 0, 200) && isText(padded[1], 0, 200) && isText(padded[2], 0, 200)
+          && isText(padded[3], 0, 200) && isText(padded[4], 0, 200) && isText(padded[5], 0, 200);
+      }
+
+      function hasValidOrder(writtenAt, seriesId) {
+        return (writtenAt == null || writtenAt is int) && (seriesId == null || isId(seriesId));
+      }
+
       // An unchanged `teamId` is not checked, so deleting a team does not lock its posts.
       function hasValidTeam(post) {
         return post.teamId == null || keepsFields(['teamId'])
@@ -155,7 +166,8 @@ service cloud.firestore {
       }
 
       function hasValidKeys(post) {
-        return post.keys().removeAll(getKindFields(post).keys()).toSet()
+        return post.keys().removeAll(getKindFields(post).keys())
+            .removeAll(['photoCaptions', 'writtenAt', 'seriesId']).toSet()
           == ['circleId', 'authorId', 'issueId', 'status', 'kind', 'headline', 'body', 'photoKeys',
               'teamId', 'bylineName', 'isPinned', 'revision', 'lastWriteId', 'submittedAt',
               'createdAt', 'updatedAt'].toSet();
@@ -168,6 +180,7 @@ service cloud.firestore {
           && hasValidKindFields(getKindFields(post))
           && post.isPinned is bool
           && hasValidPhotoKeys(post.photoKeys)
+          && hasValidCaptions(post.get('photoCaptions', []))
           && hasValidTeam(post);
       }
 
@@ -175,7 +188,7 @@ service cloud.firestore {
       function isAcceptedBy(circle, post) {
         return circle.isSpecialEdition
           ? post.kind in ['wish', 'memory'] && isBeforeCutoff(getData('issues', circle.openIssue.id))
-          : post.kind in ['story', 'recipe', 'photo', 'event']
+          : post.kind in ['story', 'recipe', 'photo', 'event', 'serious']
             || (circle.kind == 'company' && post.kind in ['project', 'applause']);
       }
 
@@ -183,9 +196,11 @@ service cloud.firestore {
         return post.status == 'deleted'
           && [post.headline, post.body, post.bylineName].hasOnly([''])
           && getKindFields(post).values().hasOnly([''])
-          && post.photoKeys == [] && post.teamId == null && post.isPinned is bool
+          && post.photoKeys == [] && post.get('photoCaptions', []) == []
+          && post.teamId == null && post.isPinned is bool
           && (keepsFields(['kind']) || post.kind in
-              ['story', 'recipe', 'photo', 'event', 'project', 'applause', 'wish', 'memory']);
+              ['story', 'recipe', 'photo', 'event', 'serious', 'project', 'applause', 'wish',
+                'memory']);
       }
 
       function wasSubmitted() {
@@ -212,6 +227,7 @@ service cloud.firestore {
           && isText(post.lastWriteId, 1, 200)
           && post.updatedAt == request.time
           && hasValidSubmittedAt(post)
+          && hasValidOrder(post.get('writtenAt', null), post.get('seriesId', null))
           && (post.status in ['draft', 'submitted']
             ? hasValidContent(post) && isAcceptedBy(getData('circles', post.circleId), post)
             : isTombstone(post) && canDiscardFrom(getData('circles', post.circleId)));

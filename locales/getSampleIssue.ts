@@ -47,6 +47,7 @@ export function getSampleIssue(language: Language): IssueContent {
         headline: texts.letter.headline,
         isRemoved: false,
         heartCount: 5,
+        hearts: [],
         letters: [createMessage(recipe.authorName, texts.letter.text)],
       },
     ],

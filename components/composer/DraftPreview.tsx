@@ -42,6 +42,7 @@ export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draf
         authorName: membership.displayName,
         teamName,
         photos: photos.data ?? [],
+        captions: [],
       }),
     [draftId, fields, membership, photos.data, teamName],
   );

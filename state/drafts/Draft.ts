@@ -23,6 +23,7 @@ const draftPhotoSchema = z.object({
   /** The upload's key. The server binds a key to one post, so a fork gets new keys. */
   key: z.string(),
   status: z.enum(['waiting', 'uploaded', 'refused']),
+  caption: z.string().optional(),
 });
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 
@@ -104,10 +105,11 @@ export function createDraftFromPost(post: Post, previous?: Draft): Draft {
     postId: post.id,
     circleId: post.circleId,
     fields: draftFieldsSchema.parse(post),
-    photos: post.photoKeys.map((key) => ({
+    photos: post.photoKeys.map((key, index) => ({
       id: previous?.photos.find((photo) => photo.key === key)?.id ?? key,
       key,
       status: 'uploaded',
+      caption: post.photoCaptions[index],
     })),
     intent: post.status === 'submitted' ? 'submit' : 'draft',
     base: getBase(post),
@@ -120,7 +122,11 @@ export function createDraftFromPost(post: Post, previous?: Draft): Draft {
 }
 
 export function getDraftContent({ fields, photos }: Draft): PostContent {
-  return { ...fields, photoKeys: photos.map(({ key }) => key) };
+  return {
+    ...fields,
+    photoKeys: photos.map(({ key }) => key),
+    photoCaptions: photos.map(({ caption }) => caption ?? ''),
+  };
 }
 
 /** Returns whether the draft has no unsent change and no pending write. */

@@ -151,12 +151,23 @@ export function createFullIssue(fields: Partial<IssueContent> = {}): IssueConten
         postId: 'shed',
         headline: 'The Shed',
         heartCount: 5,
+        hearts: [],
         letters: [
           createMessage('letter1', 'Ilse', 'It leans, but it leans with confidence. Well done.'),
           createMessage('letter2', 'Walter', 'Timber prices have gone up since my day.'),
         ],
       },
-      { ...quotedPost, postId: 'snow', headline: 'First Snow', heartCount: 2, letters: [] },
+      {
+        ...quotedPost,
+        postId: 'snow',
+        headline: 'First Snow',
+        heartCount: 2,
+        hearts: [
+          { authorId: 'lena', authorName: 'Lena' },
+          { authorId: 'tom', authorName: 'Tom' },
+        ],
+        letters: [],
+      },
     ],
     leadershipQuestions: [
       {

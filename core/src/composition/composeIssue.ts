@@ -1,6 +1,7 @@
 import { createIssueContent } from '../issue/createIssueContent';
 import type { IssueContent } from '../issue/IssueContent';
 import { getDefaultStyle, isStyleAllowed } from '../plans/entitlements';
+import { isSensitivePost } from '../posts/seriousNews';
 import { generateCrossword } from '../puzzles/generateCrossword';
 import { generateQuiz } from '../puzzles/generateQuiz';
 import { generateSudoku } from '../puzzles/generateSudoku';
@@ -33,6 +34,7 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
   const { id, language } = input.circle;
   const stories = markFeaturedStories(composeStories(input), input.history);
   const lead = selectLead(stories, input);
+  const puzzleStories = stories.filter((story) => !isSensitivePost(story));
   const seed = `${id}:${input.number}`;
   return {
     ...input.supplements,
@@ -46,9 +48,9 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
     poll: composePoll(input),
     calendar: composeCalendar(input),
     holiday: composeHoliday(input),
-    crossword: generateCrossword(stories, language, seed),
+    crossword: generateCrossword(puzzleStories, language, seed),
     sudoku: generateSudoku(seed),
-    quiz: generateQuiz(stories, language, seed),
+    quiz: generateQuiz(puzzleStories, language, seed),
   };
 }
 

@@ -2,6 +2,7 @@ import type { LetterGroup } from '../issue/IssueContent';
 import { composeMessages } from './composeMessages';
 import type { CompositionInput } from './CompositionInput';
 import { groupItems } from './groupItems';
+import { normalizeLine } from './normalizeText';
 import { getPrintedHeadline } from './proposeHeadline';
 import { sortByTime } from './sortByTime';
 
@@ -23,12 +24,33 @@ export function composeLetterGroups(input: CompositionInput): LetterGroup[] {
         members,
       );
       if (post?.status !== 'published' || post.circleId !== circle.id) {
-        return { postId, authorId: '', headline: '', isRemoved: true, heartCount: 0, letters };
+        return {
+          postId,
+          authorId: '',
+          headline: '',
+          isRemoved: true,
+          heartCount: 0,
+          hearts: [],
+          letters,
+        };
       }
-      const heartCount = reactions.filter(({ kind }) => kind === 'heart').length;
+      const hearts = reactions
+        .filter(({ kind }) => kind === 'heart')
+        .map(({ userId }) => ({
+          authorId: userId,
+          authorName: normalizeLine(members.get(userId)?.displayName ?? ''),
+        }));
       // A photo without text has no headline, so its author's name identifies it.
       const headline = getPrintedHeadline(post) || (members.get(post.authorId)?.displayName ?? '');
-      return { postId, authorId: post.authorId, headline, isRemoved: false, heartCount, letters };
+      return {
+        postId,
+        authorId: post.authorId,
+        headline,
+        isRemoved: false,
+        heartCount: hearts.length,
+        hearts,
+        letters,
+      };
     })
     .filter((group) => group.letters.length > 0 || group.heartCount > 0)
     .sort(

@@ -5,7 +5,8 @@ import { isServerWrittenKind, listPostKinds, type PostKind } from '../posts/post
 import type { Photo } from '../primitives';
 import { composeStory } from './composeStory';
 import type { CompositionCircle, CompositionInput } from './CompositionInput';
-import { sortByTime } from './sortByTime';
+import { markSeries } from './markSeries';
+import { sortPosts } from './sortPosts';
 
 /** A kind that `circle` does not offer prints as `story`, or as `memory` in a special edition. */
 function getPrintedKind(kind: PostKind, circle: CompositionCircle): PostKind {
@@ -30,14 +31,15 @@ function hasContent(story: Story): boolean {
   return [story.headline, ...listKindTexts(story)].some(Boolean) || story.photos.length > 0;
 }
 
-/** Returns a story for each member's post that has something to print, in order of submission. */
+/** Returns a story for each member's post that has something to print, in print order. */
 export function composeStories(input: CompositionInput): Story[] {
   const teamNames = new Map<string | null, string>(input.teams.map(({ id, name }) => [id, name]));
-  return sortByTime(input.posts, (post) => post.submittedAt ?? post.createdAt)
+  const stories = sortPosts(input.posts)
     .flatMap((post) => {
       const author = input.members.get(post.authorId);
       if (!author) return [];
       const kind = getPrintedKind(post.kind, input.circle);
+      const photos = listPhotos(post, input);
       return composeStory(
         { ...post, kind },
         {
@@ -45,9 +47,11 @@ export function composeStories(input: CompositionInput): Story[] {
           authorId: post.authorId,
           authorName: author.displayName,
           teamName: teamNames.get(post.teamId) ?? '',
-          photos: listPhotos(post, input),
+          photos,
+          captions: photos.map(({ key }) => post.photoCaptions[post.photoKeys.indexOf(key)] ?? ''),
         },
       );
     })
     .filter(hasContent);
+  return markSeries(stories, input.posts);
 }

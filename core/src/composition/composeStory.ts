@@ -22,12 +22,13 @@ const NORMALIZERS = {
 /** Converts a post to its printed form, for both the publication and the composer's preview. */
 export function composeStory(
   post: PostFields,
-  context: Pick<Story, 'id' | 'authorId' | 'authorName' | 'teamName' | 'photos'>,
+  context: Pick<Story, 'id' | 'authorId' | 'authorName' | 'teamName' | 'photos' | 'captions'>,
 ): Story {
   return createStory({
     ...context,
     ...mapKindFields((name) => NORMALIZERS[KIND_FIELDS[name].format](post[name])),
     authorName: normalizeLine(context.authorName),
+    captions: context.captions.map(normalizeLine),
     kind: post.kind,
     headline: getPrintedHeadline(post),
     body: normalizeText(post.body),

@@ -1,4 +1,5 @@
 import type { Story } from '../issue/IssueContent';
+import { isSensitivePost } from '../posts/seriousNews';
 import { FEATURED_KINDS, type FeaturedKind, type PublicationHistory } from './PublicationHistory';
 
 function selectFeaturedStory(
@@ -9,6 +10,7 @@ function selectFeaturedStory(
   const getLastNumber = (story: Story) => history.featureIssueNumbers[kind][story.authorId] ?? 0;
   return stories
     .filter((story) => story.kind === kind && (kind !== 'photo' || story.photos.length > 0))
+    .filter((story) => !isSensitivePost(story))
     .sort((first, second) => getLastNumber(first) - getLastNumber(second))[0];
 }
 

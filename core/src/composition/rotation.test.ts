@@ -25,12 +25,15 @@ function composeIssues(posts, issueCount) {
 
 describe('the lead', () => {
   const long = createPost('long', { body: 'Long. '.repeat(100) });
-  const photo = createPost('photo', { photoKeys: ['a'] });
+  const photo = createPost('photo', { authorId: 'cleo', photoKeys: ['a'] });
   const longPhoto = createPost('long-photo', { ...long, id: 'long-photo', photoKeys: ['b'] });
 
   it.each([
     ['a story with a photo before a longer one without', [long, photo], 'photo'],
     ['the fullest story with a photo', [photo, longPhoto], 'long-photo'],
+    ['not a later story of the same author', [long, { ...longPhoto, submittedAt: 2 }], 'long'],
+    ['a report of a death', [photo, { ...long, body: 'Uncle Peter died on Tuesday.' }], 'long'],
+    ['not a post of the kind serious', [photo, { ...longPhoto, kind: 'serious' }], 'photo'],
     ['a story before a recipe', [{ ...longPhoto, kind: 'recipe' }, long], 'long'],
     ['a recipe when there is no story', [{ ...long, kind: 'recipe' }], 'long'],
     ["an editor's pinned post", [photo, { ...long, authorId: 'anna', isPinned: true }], 'long'],

@@ -1,8 +1,9 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';
 import { POST_KINDS } from '../posts/postKinds';
+import { detectSeriousNews } from '../posts/seriousNews';
 import type { CompositionInput } from './CompositionInput';
 
 /** For this many issues after an author's lead, `getCooldown` lowers the author's rank. */
@@ -20,7 +21,9 @@ function findPinnedStory(
       .filter((post) => post.isPinned && isEditorRole(members.get(post.authorId)?.role ?? 'member'))
       .map((post) => post.id),
   );
-  return stories.filter((story) => pinnedIds.has(story.id)).pop();
+  return stories
+    .filter((story) => pinnedIds.has(story.id) && [story.id, ''].includes(story.seriesId))
+    .pop();
 }
 
 /** Returns 0 for a preferred kind with a photo and 1 without, then 2 and 3 for the other kinds. */
@@ -29,15 +32,29 @@ function getTier({ kind, photos }: Story): number {
 }
 
 function getSize(story: Story): number {
-  return story.body.length + story.photos.length * PHOTO_CHARACTER_COUNT;
+  return story.headline.length + story.body.length + story.photos.length * PHOTO_CHARACTER_COUNT;
 }
 
-/** Returns an editor's pinned post, else the first story by tier, then cooldown, then size. */
-export function selectLead(stories: Story[], input: CompositionInput): Story | null {
+/** An author's posts print in the order written, so only the first of a section can lead. */
+function listLeadCandidates(stories: Story[]): Story[] {
+  return uniqBy(stories, ({ authorId, kind }) => `${authorId}/${kind}`);
+}
+
+/**
+ * Returns an editor's pinned post, else a story that reports a death, else the first by tier, then
+ * cooldown, then size. Posts of the kind `serious` print above the lead.
+ */
+export function selectLead(allStories: Story[], input: CompositionInput): Story | null {
+  const stories = allStories.filter(({ kind }) => kind !== 'serious');
   function getCooldown({ authorId }: Story): number {
     const lastNumber = input.history.leadIssueNumbers[authorId] ?? -Infinity;
     return Math.max(0, lastNumber + LEAD_COOLDOWN_ISSUE_COUNT + 1 - input.number);
   }
-  const [bestStory] = sortBy(stories, [getTier, getCooldown, (story) => -getSize(story)]);
+  const [bestStory] = sortBy(listLeadCandidates(stories), [
+    (story) => Number(detectSeriousNews(story) !== 'death'),
+    getTier,
+    getCooldown,
+    (story) => -getSize(story),
+  ]);
   return findPinnedStory(stories, input) ?? bestStory ?? null;
 }

@@ -19,6 +19,8 @@ export const coverSchema = z.object({
   postId: z.string().nullable().default(null),
   headline: z.string().nullable(),
   photo: photoSchema.nullable(),
+  /** `serious` if the post is of that kind; `quiet` if any post of the issue matches the word check. */
+  tone: z.enum(['regular', 'quiet', 'serious']).catch('regular'),
 });
 export type Cover = z.infer<typeof coverSchema>;
 

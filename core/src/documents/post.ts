@@ -16,6 +16,10 @@ export const postFieldsSchema = kindFieldsSchema.extend({
   bylineName: z.string().default(''),
   /** Requests the lead position. Honoured only when the author is an editor. */
   isPinned: z.boolean().default(false),
+  /** The phone's time when the author began the post. It orders the posts of that author only. */
+  writtenAt: z.number().nullable().default(null),
+  /** Shared by an author's posts that print as one picture story. */
+  seriesId: z.string().nullable().default(null),
 });
 export type PostFields = z.infer<typeof postFieldsSchema>;
 
@@ -26,12 +30,18 @@ export const postContentSchema = postFieldsSchema.extend({
   body: z.string().max(LIMITS.bodyLength),
   bylineName: z.string().max(LIMITS.displayNameLength),
   photoKeys: z.array(z.string()).max(LIMITS.photosPerPost),
+  /** In the order of `photoKeys`. A missing entry is an empty caption. */
+  photoCaptions: z
+    .array(z.string().max(LIMITS.captionLength))
+    .max(LIMITS.photosPerPost)
+    .default([]),
 });
 export type PostContent = z.infer<typeof postContentSchema>;
 
 export const EMPTY_POST_CONTENT: Omit<PostContent, 'kind'> = {
   ...postFieldsSchema.omit({ kind: true }).parse({}),
   photoKeys: [],
+  photoCaptions: [],
 };
 
 /** `posts/{id}`. Status `deleted` is a tombstone with empty content. */

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { z } from 'zod';
 
 import { circleKindSchema, occasionSchema } from '../documents/circle';
@@ -25,6 +26,10 @@ export const storySchema = authoredSchema.extend({
   headline: z.string().default(''),
   body: z.string().default(''),
   photos: z.array(photoSchema).default([]),
+  /** In the order of `photos`. A missing entry is an empty caption. */
+  captions: z.array(z.string()).default([]),
+  /** The id of the first story of a picture story that spans several posts; otherwise empty. */
+  seriesId: z.string().default(''),
   bylineName: z.string().default(''),
   teamName: z.string().default(''),
   /** The recipe, photo or applause of the week. */
@@ -54,6 +59,8 @@ const quotedPostSchema = z.object({
 
 export const letterGroupSchema = quotedPostSchema.extend({
   heartCount: z.number(),
+  /** Who sent the hearts. Fewer than `heartCount` in a back issue and after an account's deletion. */
+  hearts: z.array(authoredSchema.pick({ authorId: true, authorName: true })).default([]),
   letters: z.array(messageSchema),
 });
 export type LetterGroup = z.infer<typeof letterGroupSchema>;
@@ -175,8 +182,12 @@ export const issueContentSchema = z.object({
 });
 export type IssueContent = z.infer<typeof issueContentSchema>;
 
-/** Returns the lead and then every section's stories, in reading order. */
-export function listStories(content: IssueContent): Story[] {
-  const sectionStories = content.sections.flatMap((section) => section.stories);
-  return content.lead ? [content.lead, ...sectionStories] : sectionStories;
+/** Returns the serious news, the lead and then the other sections' stories, in reading order. */
+export function listStories({ lead, sections }: IssueContent): Story[] {
+  const [seriousSections, otherSections] = partition(sections, ({ kind }) => kind === 'serious');
+  return [
+    ...seriousSections.flatMap((section) => section.stories),
+    ...(lead ? [lead] : []),
+    ...otherSections.flatMap((section) => section.stories),
+  ];
 }

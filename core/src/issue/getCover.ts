@@ -1,5 +1,11 @@
 import type { Cover } from '../documents/issue';
-import { listStories, type IssueContent } from './IssueContent';
+import { isSensitivePost } from '../posts/seriousNews';
+import { listStories, type IssueContent, type Story } from './IssueContent';
+
+function getTone(stories: Story[]): Cover['tone'] {
+  if (stories[0]?.kind === 'serious') return 'serious';
+  return stories.some(isSensitivePost) ? 'quiet' : 'regular';
+}
 
 /** A special edition shows its honoree and cover photo; a weekly issue, its first remaining story. */
 export function getCover(content: IssueContent): Cover {
@@ -13,9 +19,11 @@ export function getCover(content: IssueContent): Cover {
       postId: null,
       headline: keepsake.honoree,
       photo: keepsake.coverPhoto,
+      tone: 'regular',
     };
   }
-  const story = listStories(content).find(({ isRemoved }) => !isRemoved);
+  const stories = listStories(content).filter(({ isRemoved }) => !isRemoved);
+  const [story] = stories;
   const headline = story ? story.headline || story.authorName : null;
   return {
     title,
@@ -25,5 +33,6 @@ export function getCover(content: IssueContent): Cover {
     postId: story?.id ?? null,
     headline,
     photo: story?.photos[0] ?? null,
+    tone: getTone(stories),
   };
 }

@@ -49,7 +49,7 @@ it('lists each printed or quoted author once in getSourceAuthorIds', () => {
   const content = createContent({
     lead: { authorId: 'a' },
     sections: [{ stories: [{ authorId: 'b' }, { authorId: 'a' }, { authorId: '' }] }],
-    letterGroups: [{ authorId: 'c', letters: [{ authorId: 'd' }] }],
+    letterGroups: [{ authorId: 'c', hearts: [], letters: [{ authorId: 'd' }] }],
     weeklyQuestion: { authorId: 'e', answers: [{ authorId: 'f' }] },
     leadershipQuestions: [{ authorId: 'g', answers: [{ authorId: 'h' }] }],
     calendar: [{ authorId: 'i' }],

@@ -14,7 +14,7 @@ export type PrintedItem =
 
 /** Text or photos in an issue. `type` and `id` name the document that they come from. */
 export interface IssueItem {
-  type: ReportTargetType | 'event' | 'circlePhoto';
+  type: ReportTargetType | 'event' | 'heart' | 'circlePhoto';
   id: string;
   /** Empty if the item belongs to no user. */
   authorId: string;
@@ -113,6 +113,8 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
       ...(isQuoteKept(group)
         ? pick(group, ['authorId', 'headline', 'isRemoved'])
         : { authorId: '', headline: '', isRemoved: true }),
+      // A heart has no id, so it is removed only with its sender.
+      hearts: group.hearts.filter(({ authorId }) => isKept({ type: 'heart', id: '', authorId })),
       letters: group.letters.map(createMessageWalker('letter', group.headline, visit)),
     })),
     weeklyQuestion: weeklyQuestion && {

@@ -9,6 +9,7 @@ const kickers: Record<PostKind, string> = {
   project: 'Project update',
   applause: 'Applause',
   event: 'Save the date',
+  serious: 'Serious news',
   wish: '',
   memory: '',
   cartoon: 'Cartoon of the week',
@@ -23,10 +24,13 @@ const featuredKickers: Partial<Record<PostKind, string>> = {
 
 export const ENGLISH_TEXT = {
   ...createDateFormats('en', 'D MMMM', (time) => time),
+  /** The kicker of serious news that reports a death. */
+  inMemory: 'In memory',
   kickers,
   featuredKickers,
   sections: {
     front: 'Front page',
+    serious: 'Serious news',
     stories: 'Stories',
     projects: 'Projects',
     applause: 'Applause',

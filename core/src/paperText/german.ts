@@ -3,7 +3,9 @@ import { createCountFormat, createDateFormats } from './formats';
 
 export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   ...createDateFormats('de', 'D. MMMM', (time) => `${time} Uhr`),
+  inMemory: 'In Gedenken',
   kickers: {
+    serious: 'Ernste Nachricht',
     story: '',
     recipe: 'Rezept',
     photo: 'Im Bild',
@@ -22,6 +24,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   },
   sections: {
     front: 'Titelseite',
+    serious: 'Ernste Nachricht',
     stories: 'Geschichten',
     projects: 'Projekte',
     applause: 'Applaus',

@@ -10,6 +10,7 @@ export const postKindSchema = z.enum([
   'project',
   'applause',
   'event',
+  'serious',
   'wish',
   'memory',
   'cartoon',
@@ -22,6 +23,7 @@ export const storedPostKindSchema = postKindSchema.catch('story');
 
 /** In print order. `named` is a team, a circle in My Paper or a month in a yearbook. */
 export const sectionKindSchema = z.enum([
+  'serious',
   'stories',
   'named',
   'projects',
@@ -106,6 +108,7 @@ export const POST_KINDS = {
     variant: 'box',
     printedIcon: 'event',
   },
+  serious: { ...DEFAULTS, icon: 'candle', section: 'serious' },
   wish: {
     ...DEFAULTS,
     icon: 'heart-outline',
@@ -127,10 +130,10 @@ type PostKindList = readonly [PostKind, ...PostKind[]];
 
 /** test/rules/postKinds.test.ts checks that firestore.rules accepts exactly these. */
 const WRITABLE_KINDS: Record<CircleKind | 'specialEdition', PostKindList> = {
-  family: ['story', 'recipe', 'photo', 'event'],
-  friends: ['story', 'recipe', 'photo', 'event'],
-  club: ['story', 'recipe', 'photo', 'event'],
-  company: ['story', 'project', 'applause', 'photo', 'event', 'recipe'],
+  family: ['story', 'recipe', 'photo', 'event', 'serious'],
+  friends: ['story', 'recipe', 'photo', 'event', 'serious'],
+  club: ['story', 'recipe', 'photo', 'event', 'serious'],
+  company: ['story', 'project', 'applause', 'photo', 'event', 'recipe', 'serious'],
   specialEdition: ['wish', 'memory'],
 };
 

@@ -46,8 +46,8 @@ describe('getTargetIssue', () => {
 
 describe('listPostKinds', () => {
   it.each([
-    ['club', false, ['story', 'recipe', 'photo', 'event']],
-    ['company', false, ['story', 'project', 'applause', 'photo', 'event', 'recipe']],
+    ['club', false, ['story', 'recipe', 'photo', 'event', 'serious']],
+    ['company', false, ['story', 'project', 'applause', 'photo', 'event', 'recipe', 'serious']],
     ['company', true, ['wish', 'memory']],
   ])('lists the kinds of a %s with isSpecialEdition %s', (kind, isSpecialEdition, expected) => {
     expect(listPostKinds({ kind, isSpecialEdition })).toEqual(expected);

@@ -38,6 +38,7 @@ const content = createIssueContent({
       headline: 'Anna’s cat',
       isRemoved: false,
       heartCount: 1,
+      hearts: [],
       letters: [{ ...benAuthor, id: 'letter', text: 'Lovely' }],
     },
   ],
