@@ -1,4 +1,4 @@
-import { redactCrossword } from '../removal/redactCrossword';
+import { filterCrosswordClues } from '../puzzles/filterCrosswordClues';
 import {
   deleteLetter,
   getCrosswordStatus,
@@ -104,7 +104,7 @@ describe('getCrosswordStatus', () => {
   });
 
   it('ignores the letters of a clue that a later revision removed', () => {
-    const revised = redactCrossword(CROSSWORD, (clue) => clue === WAX);
+    const revised = filterCrosswordClues(CROSSWORD, (clue) => clue !== WAX);
 
     expect(getCrosswordStatus(revised, { ...SOLUTION, 7: 'E', 8: '' }).isSolved).toBe(true);
   });

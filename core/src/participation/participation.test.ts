@@ -43,7 +43,7 @@ describe('findPrintedItem', () => {
   const content = createIssueContent({
     lead: createStory({ id: 'removed', isRemoved: true }),
     sections: [{ kind: 'stories', name: '', stories: [createStory({ id: 'story' })] }],
-    letterGroups: [{ headline: 'Sheep', letters: [createMessage('letter')] }],
+    letterGroups: [{ headline: 'Sheep', hearts: [], letters: [createMessage('letter')] }],
     weeklyQuestion: { text: 'Tea?', answers: [createMessage('answer')] },
     leadershipQuestions: [{ ...createMessage('question'), answers: [createMessage('reply')] }],
   });
