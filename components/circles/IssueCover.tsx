@@ -19,19 +19,21 @@ interface IssueCoverProps {
 export function IssueCover({ circleId, cover, width }: IssueCoverProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { headline, photo } = redactCover(cover, useHiddenItems(circleId));
+  const { headline, photo, tone } = redactCover(cover, useHiddenItems(circleId));
+  const illustration = tone === 'regular' ? <LandscapeIllustration styleId={cover.style} /> : null;
   return (
     <MiniaturePaper
       title={cover.title}
       styleId={cover.style}
       headline={headline ?? t('circles.quietHeadline', { lng: cover.language })}
       dateline={formatDate(cover.date)}
+      isSerious={tone === 'serious'}
       width={width}
       picture={
         photo ? (
           <StoredPhoto circleId={circleId} photoKey={photo.key} style={StyleSheet.absoluteFill} />
         ) : (
-          <LandscapeIllustration styleId={cover.style} />
+          illustration
         )
       }
     />

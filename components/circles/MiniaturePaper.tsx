@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { RADIUS, SHADOWS } from '@/constants/layout';
 
 import { Masthead } from './Masthead';
+import { MiniatureNotice } from './MiniatureNotice';
 
 export const PAPER_ASPECT_RATIO = 1.4;
 const LINE_COUNT = 16;
@@ -17,8 +18,10 @@ interface MiniaturePaperProps {
   headline: string;
   /** The small line under the masthead. */
   dateline?: string;
-  /** Fills the picture's frame. */
+  /** Fills the picture's frame. With null, the text follows the headline. */
   picture: ReactNode;
+  /** Prints the headline in the frame of serious news, without the picture. */
+  isSerious?: boolean;
   width: number;
 }
 
@@ -40,6 +43,7 @@ export function MiniaturePaper({
   headline,
   dateline,
   picture,
+  isSerious = false,
   width,
 }: MiniaturePaperProps) {
   const paperStyle = PAPER_STYLES[styleId];
@@ -64,6 +68,33 @@ export function MiniaturePaper({
     >
       {headline}
     </Text>
+  );
+
+  const leadStory = (
+    <>
+      {!paperStyle.isPhotoFirst && headlineText}
+      {picture !== null && (
+        <View
+          style={[
+            styles.pictureRow,
+            { height: 46 * unit * Math.min(1.35, paperStyle.photoScale), gap: 3 * unit },
+          ]}
+        >
+          <View style={[styles.fill, { backgroundColor: palette.tint }]}>{picture}</View>
+          {styleId === 'business' && (
+            <View
+              style={{
+                width: 24 * unit,
+                backgroundColor: palette.tint,
+                borderTopWidth: unit,
+                borderColor: palette.accent,
+              }}
+            />
+          )}
+        </View>
+      )}
+      {paperStyle.isPhotoFirst && headlineText}
+    </>
   );
 
   return (
@@ -112,26 +143,11 @@ export function MiniaturePaper({
           )}
         </View>
       </View>
-      {!paperStyle.isPhotoFirst && headlineText}
-      <View
-        style={[
-          styles.pictureRow,
-          { height: 46 * unit * Math.min(1.35, paperStyle.photoScale), gap: 3 * unit },
-        ]}
-      >
-        <View style={[styles.fill, { backgroundColor: palette.tint }]}>{picture}</View>
-        {styleId === 'business' && (
-          <View
-            style={{
-              width: 24 * unit,
-              backgroundColor: palette.tint,
-              borderTopWidth: unit,
-              borderColor: palette.accent,
-            }}
-          />
-        )}
-      </View>
-      {paperStyle.isPhotoFirst && headlineText}
+      {isSerious ? (
+        <MiniatureNotice headline={headline} styleId={styleId} unit={unit} />
+      ) : (
+        leadStory
+      )}
       <View style={styles.fill}>
         <Svg
           width={contentWidth}

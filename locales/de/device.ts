@@ -42,6 +42,10 @@ export const device: typeof english = {
     noCircle: 'Gründe eine Zeitung oder tritt einer bei.',
     firstIssue: 'Die erste Ausgabe ist in Arbeit.',
     quietWeek: 'Eine ruhige Woche',
+    tones: {
+      quiet: 'Neues aus der Woche',
+      serious: 'Diese Ausgabe enthält eine ernste Nachricht.',
+    },
     next: 'Nächste: {{time}}',
   },
 };

@@ -40,6 +40,7 @@ export const device = {
     noCircle: 'Create or join a paper to see it here.',
     firstIssue: 'The first issue is in the making.',
     quietWeek: 'A quiet week',
+    tones: { quiet: 'News from the week', serious: 'This issue has serious news.' },
     next: 'Next: {{time}}',
   },
 };

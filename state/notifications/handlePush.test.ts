@@ -68,6 +68,14 @@ it('omits the headline and photo of a lead that the user has reported', async ()
   });
 });
 
+it.each([
+  ['serious', 'This issue has serious news.'],
+  ['quiet', 'News from the week'],
+])('replaces the headline and photo of a cover with the tone %s', async (tone, headline) => {
+  const services = createServices({ cover: { tone, photo: PHOTO } });
+  expect(await getContentAfterPush(services)).toMatchObject({ headline, photoBase64: '' });
+});
+
 it('omits an expired photo', async () => {
   const services = createServices({ publishAt: Date.now() - 91 * DAY_MS });
   expect((await getContentAfterPush(services)).photoBase64).toBe('');

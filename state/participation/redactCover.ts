@@ -8,5 +8,5 @@ export function redactCover(cover: Cover, hiddenItems: RedactionTarget[]): Cover
   const isHidden = hiddenItems.some(({ type, id }) => type === 'post' && id === cover.postId);
   if (!isHidden) return cover;
   const headline = i18n.getFixedT(cover.language)('circles.hiddenLeadHeadline');
-  return { ...cover, headline, photo: null };
+  return { ...cover, headline, photo: null, tone: cover.tone === 'serious' ? 'quiet' : cover.tone };
 }

@@ -90,7 +90,12 @@ export async function loadWidgetContent(
       nextPublication,
     };
   }
-  const { headline, photo } = redactCover(issue.cover, hiddenItems);
+  const cover = redactCover(issue.cover, hiddenItems);
+  // Anyone can see a home screen, and nobody should learn of a death from it.
+  const { headline, photo } =
+    cover.tone === 'regular'
+      ? cover
+      : { headline: t(`device.widget.tones.${cover.tone}`), photo: null };
   const hasPhoto = photo && !arePhotosExpired(circle, issue.publishAt, Date.now());
   return {
     masthead: issue.cover.title,

@@ -84,6 +84,20 @@ describe('the announcement', () => {
     ]);
   });
 
+  it.each([
+    ['has the kind serious', { kind: 'serious' }],
+    ['matches the word check', { body: 'Uncle Peter died on Tuesday.' }],
+  ])('omits the greeting when a post %s', async (_title, fields) => {
+    const { circleId, editorId } = await createTestCircle(backend);
+    await createTestPost(backend, circleId, editorId, fields);
+
+    await publishOpenIssue(backend, circleId);
+
+    expect(backend.services.pushService.sentPushes).toMatchObject([
+      { body: 'Issue No. 1 is out.' },
+    ]);
+  });
+
   it('enqueues the PDF although the push fails', async () => {
     const { circleId, issueId } = await createTestCircle(backend);
     jest.spyOn(logger, 'error').mockImplementation();
