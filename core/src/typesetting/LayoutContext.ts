@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import type { IssueContent } from '../issue/IssueContent';
 import { getPaperText, type PaperText } from '../paperText/getPaperText';
-import type { Language } from '../primitives';
+import type { Language, PaperStyleId } from '../primitives';
 import type { LayoutOptions, PrintGeometry, ScreenGeometry } from './LayoutOptions';
 import type { Rect } from './Page';
 import { PAPER_STYLES, type PaperStyle } from './paperStyles';
@@ -40,8 +40,12 @@ export const PAPER_SIZES = {
   a4: { width: 595.28, height: 841.89 },
   letter: { width: 612, height: 792 },
 };
-const MIN_COLUMN_EM = 11;
-const MIN_TABLET_COLUMN_EM = 14;
+const MIN_TABLET_WIDTH = 600;
+const SCREEN_GUTTER_EM = 1.5;
+/** About 32 characters. Narrower columns cannot be justified evenly. */
+const MIN_COLUMN_EM = 15;
+/** The body text's size on a screen at `textScale` 1. */
+export const SCREEN_BODY_SIZES = { regular: 15, largePrint: 24 };
 /** `bodySize` is capped so that the frame is at least this many em wide and high. */
 const MIN_PAGE_WIDTH_EM = 6.5;
 const MIN_PAGE_HEIGHT_EM = 12;
@@ -56,39 +60,44 @@ function getPrintMetrics(geometry: PrintGeometry, style: PaperStyle, isLargePrin
     pageHeight: height,
     frame: { x: margin, y: margin, width: width - 2 * margin, height: frameHeight },
     columnCount: isLargePrint ? 1 : 3,
-    gutter: style.hasFrame ? 12 : 13 * style.spacingScale,
+    gutter: style.hasFrame ? 14 : Math.min(18, 16 * style.spacingScale),
     bodySize: isLargePrint ? 18 : 10.5,
     headerFooterFontSize: isLargePrint ? 14 : 7.5,
     fontSizeStep: 0.25,
   };
 }
 
+type ScreenSize = Pick<ScreenGeometry, 'width' | 'height'>;
+
+function getScreenFrame({ width, height }: ScreenSize, style: PaperStyle): Rect {
+  const x = (width >= MIN_TABLET_WIDTH ? 32 : 16) + (style.hasFrame ? 2 : 0);
+  const y = style.hasFrame ? 16 : 8;
+  return { x, y, width: width - 2 * x, height: height - 2 * y };
+}
+
+function getMaxBodySize(frame: Rect): number {
+  return Math.min(frame.width / MIN_PAGE_WIDTH_EM, frame.height / MIN_PAGE_HEIGHT_EM);
+}
+
+/** Returns the `textScale` above which the text on a page of `size` grows no further. */
+export function getMaxTextScale(size: ScreenSize, styleId: PaperStyleId): number {
+  const baseSize = SCREEN_BODY_SIZES[styleId === 'largePrint' ? 'largePrint' : 'regular'];
+  return getMaxBodySize(getScreenFrame(size, PAPER_STYLES[styleId])) / baseSize;
+}
+
 function getScreenMetrics(geometry: ScreenGeometry, style: PaperStyle, isLargePrint: boolean) {
   const { width, height, textScale, pixelRatio } = geometry;
-  const isTablet = width >= 600;
-  const marginX = (isTablet ? 32 : 16) + (style.hasFrame ? 2 : 0);
-  const marginY = style.hasFrame ? 16 : 8;
-  const frame = {
-    x: marginX,
-    y: marginY,
-    width: width - 2 * marginX,
-    height: height - 2 * marginY,
-  };
-  const gutter = isTablet ? 20 : 12;
-  const bodySize = Math.min(
-    (isLargePrint ? 24 : 15) * textScale,
-    frame.width / MIN_PAGE_WIDTH_EM,
-    frame.height / MIN_PAGE_HEIGHT_EM,
-  );
-  const countColumns = (minEm: number) =>
-    Math.floor((frame.width + gutter) / (minEm * bodySize + gutter));
-  const columnCount =
-    countColumns(MIN_TABLET_COLUMN_EM) >= 3 ? 3 : clamp(countColumns(MIN_COLUMN_EM), 1, 2);
+  const isTablet = width >= MIN_TABLET_WIDTH;
+  const frame = getScreenFrame(geometry, style);
+  const baseSize = SCREEN_BODY_SIZES[isLargePrint ? 'largePrint' : 'regular'];
+  const bodySize = Math.min(baseSize * textScale, getMaxBodySize(frame));
+  const gutter = SCREEN_GUTTER_EM * bodySize;
+  const columnCount = Math.floor((frame.width + gutter) / (MIN_COLUMN_EM * bodySize + gutter));
   return {
     pageWidth: width,
     pageHeight: height,
     frame,
-    columnCount: isLargePrint ? 1 : columnCount,
+    columnCount: isLargePrint ? 1 : clamp(columnCount, 1, 3),
     gutter,
     bodySize,
     headerFooterFontSize: Math.min(isLargePrint ? 16 : isTablet ? 11 : 10, frame.height / 30),

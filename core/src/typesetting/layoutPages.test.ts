@@ -72,8 +72,9 @@ describe.each(paperStyleIdSchema.options)('the %s style', (style) => {
 
 describe('geometry', () => {
   it.each([
-    ['two columns at the default size', {}, 'classic', 2],
-    ['one column when two would be narrower than 11 em', { textScale: 1.2 }, 'classic', 1],
+    ['one column at the default size', {}, 'classic', 1],
+    ['one column at a small size', { width: 430, textScale: 0.9 }, 'classic', 1],
+    ['two columns when each holds 32 characters', { width: 520 }, 'classic', 2],
     ['one column in Large Print', {}, 'largePrint', 1],
   ])('gives a phone %s', (_description, fields, style, expectedCount) => {
     const pages = layoutAllPages(createTypicalIssue(), {
