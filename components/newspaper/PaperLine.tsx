@@ -1,7 +1,8 @@
 import { FONTS } from '@inkfold/core/typesetting/fonts';
 import type { LineElement, TextRun } from '@inkfold/core/typesetting/Page';
+import { getLineCenter } from '@inkfold/core/typesetting/text/createLine';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 /** Extra width, so that a run which measures slightly wider on the phone is not clipped. */
 const OVERFLOW_EM = 2;
@@ -51,7 +52,7 @@ function getRunStyle(run: TextRun, line: LineElement): TextStyle {
 }
 
 export function PaperLine({ line, color }: { line: LineElement; color: string }) {
-  return line.runs.map((run, index) => (
+  const runs = line.runs.map((run, index) => (
     <Text
       key={index}
       numberOfLines={1}
@@ -62,8 +63,12 @@ export function PaperLine({ line, color }: { line: LineElement; color: string })
       {run.kind === 'text' ? renderWords(run.text, line) : run.text}
     </Text>
   ));
+  if (!line.isUpsideDown) return runs;
+  const { x, y } = getLineCenter(line);
+  return <View style={[styles.upsideDown, { transformOrigin: [x, y, 0] }]}>{runs}</View>;
 }
 
 const styles = StyleSheet.create({
   run: { position: 'absolute', includeFontPadding: false, writingDirection: 'ltr' },
+  upsideDown: { position: 'absolute', inset: 0, transform: [{ rotate: '180deg' }] },
 });

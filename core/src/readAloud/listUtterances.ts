@@ -1,5 +1,5 @@
 import type { IssueContent } from '../issue/IssueContent';
-import type { Article } from '../typesetting/articles/Article';
+import { listBlockPassages, type Article } from '../typesetting/articles/Article';
 import { getTitlePassage } from '../typesetting/articles/getTitlePassage';
 import { listSections } from '../typesetting/articles/listSections';
 import type { TextPosition } from '../typesetting/Page';
@@ -15,7 +15,7 @@ export interface Utterance extends TextPosition {
 
 function listPassages({ kicker, headline, byline, figure, blocks }: Article): Passage[] {
   const captions = figure?.kind === 'comic' ? figure.captions : [];
-  return [kicker, headline, byline, ...captions, ...blocks.map((block) => block.passage)].filter(
+  return [kicker, headline, byline, ...captions, ...blocks.flatMap(listBlockPassages)].filter(
     (passage) => passage !== null,
   );
 }

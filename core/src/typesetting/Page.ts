@@ -45,6 +45,8 @@ export interface LineElement {
   /** Points added after every U+0020, on top of `tracking`. May be negative. */
   wordSpacing: number;
   runs: TextRun[];
+  /** The line is rotated by 180 degrees about the point that `getLineCenter` returns. */
+  isUpsideDown?: boolean;
 }
 
 /**

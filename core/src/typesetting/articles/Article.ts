@@ -6,7 +6,15 @@ import type { Passage } from '../text/Passage';
 
 export type BlockRole =
   /** Running text: justified in a story, large in a quotation. */
-  'body' | 'strong' | 'signature' | 'label' | 'bullet' | 'hearts' | 'footnote';
+  | 'body'
+  /** A line that keeps its break, as in a poem or an address. It is ragged, and its overflow hangs. */
+  | 'verse'
+  | 'strong'
+  | 'signature'
+  | 'label'
+  | 'bullet'
+  | 'hearts'
+  | 'footnote';
 
 export interface TextBlock {
   kind: 'text';
@@ -15,15 +23,26 @@ export interface TextBlock {
   /** Separated from the block before it. */
   isSpaced?: boolean;
   keepsWithNext?: boolean;
-  /** A number or letter that hangs in the left margin. */
+  /** A bullet, number or letter that hangs in the left margin. */
   marker?: string;
   target?: TapTarget;
   /** Printed only in this medium. */
   medium?: 'print' | 'screen';
 }
 
+export interface TableBlock {
+  kind: 'table';
+  /** Each row has one cell for each of `alignments`. An empty cell is null. */
+  rows: (Passage | null)[][];
+  /** A column of numbers is aligned right. */
+  alignments: readonly ('left' | 'right')[];
+  hasHeader: boolean;
+  isSpaced?: boolean;
+}
+
 export type Block =
   | TextBlock
+  | TableBlock
   | { kind: 'bar'; passage: Passage; fraction: number; valueText: string }
   | { kind: 'link'; passage: Passage; anchorId: string };
 
@@ -69,4 +88,9 @@ export interface ArticleSection {
   placement: 'news' | 'named' | 'chapter' | 'floating';
   /** Lazy, so that laying out the first page converts only the articles that it needs. */
   listArticles(): Iterable<Article>;
+}
+
+export function listBlockPassages(block: Block): Passage[] {
+  if (block.kind !== 'table') return [block.passage];
+  return block.rows.flat().filter((cell) => cell !== null);
 }

@@ -1,6 +1,6 @@
 import { memoize, sumBy } from 'es-toolkit';
 
-import type { Article } from '../articles/Article';
+import { listBlockPassages, type Article } from '../articles/Article';
 import type { Figure } from '../figures/Figure';
 import { listFigures } from '../figures/listFigures';
 import type { LayoutContext } from '../LayoutContext';
@@ -42,7 +42,7 @@ export class ArticleParts {
     readonly article: Article,
     readonly isLead: boolean,
   ) {
-    this.textLength = sumBy(article.blocks, (block) => block.passage.text.length);
+    this.textLength = sumBy(article.blocks.flatMap(listBlockPassages), ({ text }) => text.length);
     this.isRunningText =
       article.variant === 'story' && this.textLength >= BODY_LENGTHS.minRunningText;
     this.padding = getPadding(context, article);

@@ -4,13 +4,10 @@ import type { LayoutContext } from '../LayoutContext';
 import { createDropCapRows, createTextRows } from '../text/createTextRows';
 import { addSpaceBefore, decorateFirstRow, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
-import {
-  createCaptionStyle,
-  createHeadlineStyle,
-  createKickerStyle,
-  createTextStyle,
-} from '../textStyles';
+import { createHeadlineStyle } from '../textStyles';
+import { createBodyStyle, getBlockStyle } from './blockStyles';
 import { createBarRows, createLinkRows } from './createEntryRows';
+import { createTableRows } from './createTableRows';
 
 export interface BodyFormat {
   width: number;
@@ -25,42 +22,6 @@ const MIN_THREE_LINE_CAP_LENGTH = 130;
 /** A clue, an answer or a caption of up to this many lines stays in one column. */
 const MAX_UNBROKEN_ROW_COUNT = 4;
 const BLOCK_ICONS: Partial<Record<BlockRole, 'dot' | 'heart'>> = { bullet: 'dot', hearts: 'heart' };
-
-function createBodyStyle(context: LayoutContext, { variant }: Article, scale: number): TextStyle {
-  const { bodySize, isLargePrint, style } = context;
-  if (isLargePrint) return createTextStyle(context, 'body', bodySize);
-  if (variant === 'quote') {
-    const size = bodySize * scale * style.headlineScale;
-    return createTextStyle(context, 'quote', size, { align: 'center', leading: 1.22 });
-  }
-  const isEnlarged = scale > 1;
-  const raggedAlign =
-    isEnlarged && variant !== 'box' && variant !== 'note' ? style.headlineAlign : 'left';
-  return createTextStyle(context, 'body', bodySize * scale, {
-    align: variant === 'story' && !isEnlarged ? 'justify' : raggedAlign,
-    isHyphenated: variant === 'story' && !isEnlarged,
-  });
-}
-
-function getBlockStyle(context: LayoutContext, role: BlockRole, bodyStyle: TextStyle): TextStyle {
-  switch (role) {
-    case 'body':
-    case 'bullet':
-      return bodyStyle;
-    case 'strong':
-      return { ...bodyStyle, fontId: context.style.fonts.bold };
-    case 'signature':
-    case 'hearts':
-      return createCaptionStyle(context);
-    case 'label':
-      return { ...createKickerStyle(context), lineHeight: bodyStyle.lineHeight };
-    case 'footnote':
-      return createTextStyle(context, 'italic', context.bodySize * 0.7, {
-        color: 'muted',
-        align: 'right',
-      });
-  }
-}
 
 /** Rows with a hanging indent, which holds their marker or icon. */
 function createHangingRows(
@@ -147,6 +108,7 @@ export function createBodyRows(
   return article.blocks.flatMap((block, index) => {
     if (block.kind === 'bar') return createBarRows(context, block, bodyStyle, width);
     if (block.kind === 'link') return createLinkRows(context, block, width);
+    if (block.kind === 'table') return createTableRows(context, block, width);
     if (block.medium && block.medium !== medium) return [];
     const dropCapRows =
       hasDropCap && index === 0 && createDropCapBlockRows(context, block, bodyStyle, width);

@@ -1,12 +1,13 @@
 import { clamp } from 'es-toolkit';
 
 import { EPSILON } from '../arithmetic';
-import type { Article } from '../articles/Article';
+import { listBlockPassages, type Article } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
 import type { Rect } from '../Page';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
 import { drawRows, measureRows } from '../text/Row';
 import { createKickerStyle, createLabelStyle } from '../textStyles';
+import { applyDirection } from './applyDirection';
 import { arrangeTemplate } from './arrangeTemplate';
 import type { Module } from './Module';
 import { getContinuedLabelHeight } from './splitTemplate';
@@ -44,9 +45,11 @@ export function drawModule(
   context: LayoutContext,
   builder: PageBuilder,
   article: Article | null,
-  { template, remainder }: Module,
+  module: Module,
   rect: Rect,
 ): void {
+  const { remainder } = module;
+  const template = applyDirection(module.template);
   const { padding, figure, columns, isSideBySide, hasPanel } = template;
   const labelHeight = remainder ? getContinuedLabelHeight(context) : 0;
   const arrangement = fitFigure(context, template, rect.height - labelHeight);
@@ -58,7 +61,8 @@ export function drawModule(
   if (article?.variant === 'box') drawBox(context, builder, rect);
   if (hasPanel) builder.addRect(x, y, rect.width, arrangement.height, 'tint');
   if (article?.target) {
-    const label = (article.headline ?? article.blocks[0]?.passage ?? article.kicker)?.text ?? '';
+    const [firstPassage] = article.blocks.flatMap(listBlockPassages);
+    const label = (article.headline ?? firstPassage ?? article.kicker)?.text ?? '';
     builder.addRegion(article.target, label, rect);
   }
   drawRows(builder, template.upperRows, x, y + padding.y);
@@ -71,7 +75,8 @@ export function drawModule(
     const offset = isCentered ? (arrangement.height - measureRows(rows)) / 2 : 0;
     drawRows(builder, rows, x + column.x, y + top + offset);
     if (index > 0 && rows.length > 0 && article?.variant !== 'box') {
-      const ruleX = x + column.x - (context.gutter + HAIRLINE) / 2;
+      const ruleX =
+        x + Math.max(column.x, columns[index - 1]?.x ?? 0) - (context.gutter + HAIRLINE) / 2;
       builder.addRect(ruleX, y + top, HAIRLINE, arrangement.bodyBottom - top, 'rule');
     }
   });

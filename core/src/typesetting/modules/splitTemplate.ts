@@ -70,7 +70,11 @@ export function splitTemplate(
   const minRemainderCount = Math.max(minRowCount, targetRowsPerColumn * columns.length - 2);
   let rowCount = Math.min(fittingCount, body.length - minRemainderCount);
   while (body[rowCount - 1]?.keepsWithNext) rowCount--;
-  if (rowCount >= minRowCount * columns.length) return splitBody(context, template, rowCount);
+  if (rowCount >= minRowCount * columns.length) {
+    const header = body[rowCount]?.repeatedHeader;
+    const rows = header ? [...body.slice(0, rowCount), header, ...body.slice(rowCount)] : body;
+    return splitBody(context, { ...template, body: rows }, rowCount);
+  }
   const canEndAtFigure = figure !== null && !context.isWide && body.length > 0;
   return canEndAtFigure ? splitBody(context, template, 0) : null;
 }

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import type { IssueContent } from '../../issue/IssueContent';
-import type { Article } from '../articles/Article';
+import { listBlockPassages, type Article } from '../articles/Article';
 import { cleanText } from '../articles/createArticle';
 import { getEditionLabel } from '../articles/getTitlePassage';
 import { HOLIDAY_ID, WEATHER_ID } from '../articles/listNoticeSections';
@@ -56,7 +56,9 @@ function drawMastheadBox({ context, builder, titleHeight }: Masthead, article: A
     ...decorateFirstRow(valueRows, (_builder, x, y) => {
       if (icon) drawIcon(builder, icon, { x, y, size }, 'text');
     }),
-    ...blocks.flatMap((block) => createTextRows(block.passage, detailStyle, width)),
+    ...blocks
+      .flatMap(listBlockPassages)
+      .flatMap((passage) => createTextRows(passage, detailStyle, width)),
   ];
   const x = align === 'left' ? frame.x : frame.x + frame.width - width;
   drawRows(builder, rows, x, frame.y + (titleHeight - measureRows(rows)) / 2);

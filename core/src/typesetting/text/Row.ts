@@ -6,6 +6,10 @@ export interface Row {
   /** Dropped at the top of a column. */
   spaceBefore: number;
   keepsWithNext: boolean;
+  /** The text runs from right to left, and so do the columns that hold it. */
+  isRightToLeft?: boolean;
+  /** The header of this row's table, which precedes the row at the top of a page. */
+  repeatedHeader?: Row;
   draw(builder: PageBuilder, x: number, y: number): void;
 }
 
@@ -24,6 +28,16 @@ export function drawRows(builder: PageBuilder, rows: readonly Row[], x: number, 
     top += row.height;
   }
   return top;
+}
+
+/** Returns `rows` as one row, which no column or page break can split. */
+export function joinRows(rows: readonly Row[]): Row {
+  return {
+    height: measureRows(rows),
+    spaceBefore: rows[0]?.spaceBefore ?? 0,
+    keepsWithNext: rows.at(-1)?.keepsWithNext ?? false,
+    draw: (builder, x, y) => drawRows(builder, rows, x, y),
+  };
 }
 
 export function addSpaceBefore(rows: Row[], spaceBefore: number): Row[] {

@@ -21,3 +21,8 @@ export interface TextStyle {
 export function applyCase(text: string, style: TextStyle): string {
   return style.isUppercase ? text.toUpperCase() : text;
 }
+
+/** Returns `style` without justification and hyphenation. */
+export function getRaggedStyle(style: TextStyle): TextStyle {
+  return style.align === 'justify' ? { ...style, align: 'left', isHyphenated: false } : style;
+}

@@ -21,6 +21,11 @@ export function getBaselineOffset(style: TextStyle): number {
   return (style.lineHeight + FONTS[style.fontId].capHeight * style.fontSize) / 2;
 }
 
+/** Returns the middle of a line's capitals. */
+export function getLineCenter({ x, width, baseline, fontSize }: LineElement) {
+  return { x: x + width / 2, y: baseline - 0.35 * fontSize };
+}
+
 /** Returns the width in points of `text` on one line at natural spacing. */
 export function measureLine(text: string, style: TextStyle): number {
   const casedText = applyCase(text, style);

@@ -129,3 +129,9 @@ export function createDropCapRows(
     builder.page.elements.push(createLine(initial, capStyle, { x, y: top, width }));
   });
 }
+
+/** Returns the widths in points of `passage` on one line, and of its widest word. */
+export function measurePassage({ text }: Passage, style: TextStyle) {
+  const wordWidths = text.split(' ').map((word) => measureLine(word, style));
+  return { width: measureLine(text, style), wordWidth: Math.max(...wordWidths) };
+}

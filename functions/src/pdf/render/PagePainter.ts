@@ -8,6 +8,7 @@ import type {
   TextRun,
 } from '@inkfold/core/typesetting/Page';
 import type { Palette } from '@inkfold/core/typesetting/paperStyles';
+import { getLineCenter } from '@inkfold/core/typesetting/text/createLine';
 
 import { findEmojiPath } from '../text/findEmojiPath';
 import { shapeText, sumWidths } from '../text/shapeText';
@@ -36,7 +37,8 @@ export class PagePainter {
       if (element.kind !== 'line') this.textWriter.flush();
       switch (element.kind) {
         case 'line':
-          for (const run of element.runs) this.drawRun(element, run);
+          if (element.isUpsideDown) this.drawUpsideDownLine(element);
+          else this.drawLine(element);
           break;
         case 'nativeText':
           this.drawNativeText(element);
@@ -53,6 +55,19 @@ export class PagePainter {
       }
     }
     this.textWriter.flush();
+  }
+
+  private drawLine(line: LineElement): void {
+    for (const run of line.runs) this.drawRun(line, run);
+  }
+
+  private drawUpsideDownLine(line: LineElement): void {
+    const { x, y } = getLineCenter(line);
+    this.textWriter.flush();
+    this.document.save().rotate(180, { origin: [x, y] });
+    this.drawLine(line);
+    this.textWriter.flush();
+    this.document.restore();
   }
 
   private drawRun(line: LineElement, run: TextRun): void {

@@ -1,0 +1,152 @@
+import { sumBy } from 'es-toolkit';
+
+import { EPSILON } from '../arithmetic';
+import type { TableBlock } from '../articles/Article';
+import type { LayoutContext } from '../LayoutContext';
+import { HAIRLINE } from '../PageBuilder';
+import type { ColorRole } from '../paperStyles';
+import { createTextRows, measurePassage } from '../text/createTextRows';
+import type { Passage } from '../text/Passage';
+import { drawRows, joinRows, measureRows, type Row } from '../text/Row';
+import { getDirection } from '../text/scripts';
+import type { TextStyle } from '../text/TextStyle';
+import { createKickerStyle, createTextStyle } from '../textStyles';
+import {
+  fitTableColumns,
+  getMinTableWidth,
+  type ColumnExtent,
+  type TableColumn,
+} from './fitTableColumns';
+
+type Cells = readonly (Passage | null)[];
+
+interface TableFormat {
+  bodyStyle: TextStyle;
+  headerStyle: TextStyle;
+  extents: ColumnExtent[];
+  gap: number;
+}
+
+/** The text sizes that are tried in turn, until the columns fit side by side. */
+const TEXT_SCALES = [1, 0.9, 0.8];
+const GAP_EM = 0.6;
+const PADDING_EM = 0.22;
+/** A longer word, such as a URL, is split rather than widening its column. */
+const MAX_WORD_EM = 9;
+/** A table of up to this many rows stays in one column. A longer one keeps two rows together at each end. */
+const MAX_UNBROKEN_ROW_COUNT = 6;
+/** Cells side by side cannot be split, so taller ones are stacked. A share of the page's height. */
+const MAX_TIER_HEIGHT_RATIO = 0.3;
+
+function createFormat(context: LayoutContext, table: TableBlock, scale: number): TableFormat {
+  const bodyStyle = createTextStyle(context, 'body', context.bodySize * scale);
+  const { lineHeight, fontSize } = bodyStyle;
+  const headerStyle = createKickerStyle(context, { color: 'text', isHeading: false });
+  headerStyle.lineHeight = Math.max(headerStyle.lineHeight, lineHeight);
+  const extents = table.alignments.map((alignment, index): ColumnExtent => {
+    const sizes = table.rows.flatMap(({ [index]: cell }, rowIndex) =>
+      cell ? measurePassage(cell, table.hasHeader && rowIndex === 0 ? headerStyle : bodyStyle) : [],
+    );
+    const wordWidth = Math.max(0, ...sizes.map((size) => size.wordWidth));
+    return {
+      minWidth: Math.min(wordWidth, MAX_WORD_EM * fontSize) + EPSILON,
+      maxWidth: Math.max(0, ...sizes.map((size) => size.width)) + EPSILON,
+      isNumeric: alignment === 'right',
+    };
+  });
+  return { bodyStyle, headerStyle, extents, gap: GAP_EM * fontSize };
+}
+
+/** Large Print, and a table that fits at no smaller size either, keep the body size. */
+function selectFormat(context: LayoutContext, table: TableBlock, width: number): TableFormat {
+  for (const scale of context.isLargePrint ? [] : TEXT_SCALES) {
+    const format = createFormat(context, table, scale);
+    if (getMinTableWidth(format.extents, format.gap) <= width) return format;
+  }
+  return createFormat(context, table, 1);
+}
+
+/** Returns the width in points at which no cell of `table` wraps. */
+export function getNaturalTableWidth(context: LayoutContext, table: TableBlock): number {
+  const { extents, gap } = createFormat(context, table, 1);
+  return sumBy(extents, (extent) => extent.maxWidth + gap) - gap;
+}
+
+function createTierRows(
+  cells: Cells,
+  columns: (TableColumn & Pick<TextStyle, 'align'>)[],
+  style: TextStyle,
+  { width, maxHeight }: { width: number; maxHeight: number },
+): Row[] {
+  const stacks = columns.map(({ index, x, align, width: columnWidth }) => ({
+    x,
+    rows: createTextRows(cells[index] ?? null, { ...style, align }, columnWidth),
+  }));
+  const height = Math.max(...stacks.map((stack) => measureRows(stack.rows)));
+  if (height > maxHeight) {
+    return columns.flatMap(({ index }) => createTextRows(cells[index] ?? null, style, width));
+  }
+  const draw: Row['draw'] = (builder, x, y) => {
+    for (const stack of stacks) drawRows(builder, stack.rows, x + stack.x, y);
+  };
+  return [{ height, spaceBefore: 0, keepsWithNext: true, draw }];
+}
+
+function createRuleRow(width: number, padding: number, color: ColorRole): Row {
+  return {
+    height: padding + HAIRLINE,
+    spaceBefore: 0,
+    keepsWithNext: false,
+    draw: (builder, x, y) => builder.addRect(x, y + padding, width, HAIRLINE, color),
+  };
+}
+
+/** Returns `row` as decoration, which screen readers and read-aloud do not meet a second time. */
+function createRepeatedRow(row: Row): Row {
+  const draw: Row['draw'] = (builder, x, y) => {
+    const paragraphCount = builder.page.paragraphs.length;
+    row.draw(builder, x, y);
+    builder.page.paragraphs.splice(paragraphCount);
+  };
+  return { ...row, draw };
+}
+
+/** Returns the rows of `table`, `width` points wide. A right-to-left table starts at the right. */
+export function createTableRows(context: LayoutContext, table: TableBlock, width: number): Row[] {
+  const { bodyStyle, headerStyle, extents, gap } = selectFormat(context, table, width);
+  const text = table.rows.flatMap((cells) => cells.map((cell) => cell?.text ?? '')).join(' ');
+  const isRightToLeft = getDirection(text) === 'rtl';
+  const tiers = fitTableColumns(extents, width, gap).map((columns) =>
+    columns.map((column) => ({
+      ...column,
+      x: isRightToLeft ? width - column.x - column.width : column.x,
+      align: isRightToLeft ? 'right' : (table.alignments[column.index] ?? 'left'),
+    })),
+  );
+  const padding = PADDING_EM * bodyStyle.fontSize;
+  const maxHeight = MAX_TIER_HEIGHT_RATIO * context.frame.height;
+  const rowCount = table.rows.length;
+  const rowGroups = table.rows.map((cells, index) => {
+    const isHeader = table.hasHeader && index === 0;
+    const style = isHeader ? headerStyle : bodyStyle;
+    const parts = [
+      ...tiers.flatMap((columns) => createTierRows(cells, columns, style, { width, maxHeight })),
+      createRuleRow(width, padding, isHeader ? 'text' : 'rule'),
+    ];
+    const rows = measureRows(parts) <= maxHeight ? [joinRows(parts)] : parts;
+    const isNearEnd = index <= Number(table.hasHeader) || index === rowCount - 2;
+    const keepsWithNext = index < rowCount - 1 && (rowCount <= MAX_UNBROKEN_ROW_COUNT || isNearEnd);
+    return rows.map((row, partIndex) => ({
+      ...row,
+      spaceBefore: partIndex === 0 ? padding : 0,
+      keepsWithNext:
+        partIndex === rows.length - 1
+          ? keepsWithNext
+          : row.keepsWithNext || partIndex === rows.length - 2,
+    }));
+  });
+  const [headerRows = [], ...bodyGroups] = rowGroups;
+  const header = table.hasHeader && headerRows.length === 1 ? headerRows[0] : undefined;
+  const repeatedHeader = header && createRepeatedRow(header);
+  return [...headerRows, ...bodyGroups.flat().map((row) => ({ ...row, repeatedHeader }))];
+}

@@ -1,0 +1,89 @@
+import { range, sum, sumBy } from 'es-toolkit';
+
+import { EPSILON } from '../arithmetic';
+
+/** In points. */
+export interface ColumnExtent {
+  /** The width of the column's widest word. */
+  minWidth: number;
+  /** The width at which no cell of the column wraps. */
+  maxWidth: number;
+  isNumeric: boolean;
+}
+
+export interface TableColumn {
+  index: number;
+  x: number;
+  width: number;
+}
+
+/** The most that a numeric column widens, as a multiple of the gap. Text columns take the rest. */
+const MAX_NUMERIC_GROWTH = 3;
+
+/** Returns the narrowest width of `extents` side by side. */
+export function getMinTableWidth(extents: readonly ColumnExtent[], gap: number): number {
+  return sumBy(extents, (extent) => extent.minWidth + gap) - gap;
+}
+
+/** The narrowest columns get their full width first, so that dates and scores do not wrap. */
+function shrinkColumns(extents: readonly ColumnExtent[], width: number): number[] {
+  const widths = extents.map((extent) => Math.min(extent.minWidth, width));
+  let spareWidth = width - sum(widths);
+  extents
+    .map(({ minWidth, maxWidth }, index) => ({ index, minWidth, deficit: maxWidth - minWidth }))
+    .sort((first, second) => first.deficit - second.deficit)
+    .forEach(({ index, minWidth, deficit }, rank) => {
+      const growth = Math.min(deficit, spareWidth / (extents.length - rank));
+      widths[index] = Math.min(minWidth, width) + growth;
+      spareWidth -= growth;
+    });
+  return widths;
+}
+
+function growColumns(extents: readonly ColumnExtent[], spareWidth: number, gap: number): number[] {
+  const textCount = extents.filter((extent) => !extent.isNumeric).length;
+  const share = spareWidth / extents.length;
+  const numericGrowth = textCount === 0 ? share : Math.min(share, MAX_NUMERIC_GROWTH * gap);
+  const textGrowth = (spareWidth - numericGrowth * (extents.length - textCount)) / textCount;
+  return extents.map(
+    ({ maxWidth, isNumeric }) => maxWidth + (isNumeric ? numericGrowth : textGrowth),
+  );
+}
+
+function fitTier(
+  extents: readonly ColumnExtent[],
+  firstIndex: number,
+  width: number,
+  gap: number,
+): TableColumn[] {
+  const contentWidth = width - gap * (extents.length - 1);
+  const spareWidth = contentWidth - sumBy(extents, (extent) => extent.maxWidth);
+  const widths =
+    spareWidth >= 0 ? growColumns(extents, spareWidth, gap) : shrinkColumns(extents, contentWidth);
+  return widths.map((columnWidth, index) => ({
+    index: firstIndex + index,
+    x: sum(widths.slice(0, index)) + index * gap,
+    width: columnWidth,
+  }));
+}
+
+/**
+ * Returns the columns of each tier, which is one line of cells. A table has one tier unless its words
+ * cannot fit `width`. Then the first column stands alone, over as many tiers as the others need.
+ */
+export function fitTableColumns(
+  extents: readonly ColumnExtent[],
+  width: number,
+  gap: number,
+): TableColumn[][] {
+  const fits = (start: number, end: number) =>
+    getMinTableWidth(extents.slice(start, end), gap) <= width + EPSILON;
+  if (fits(0, extents.length)) return [fitTier(extents, 0, width, gap)];
+  const starts = [0];
+  for (const index of range(1, extents.length)) {
+    if (index === 1 || !fits(starts.at(-1) ?? 0, index + 1)) starts.push(index);
+  }
+  return starts.map((start, tierIndex) =>
+    fitTier(extents.slice(start, starts[tierIndex + 1]), start, width, gap),
+  );
+}
