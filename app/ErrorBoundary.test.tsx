@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Text } from 'react-native';
 
-import { ServicesContext } from '@/context/ServicesContext';
+import { ServicesProvider } from '@/context/ServicesContext';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { pressControl } from '@/test/support/renderApp';
 
@@ -16,11 +16,11 @@ function Content({ getText }) {
 
 function renderBoundary(getText) {
   render(
-    <ServicesContext value={createTestServices()}>
+    <ServicesProvider services={createTestServices()}>
       <ErrorBoundary>
         <Content getText={getText} />
       </ErrorBoundary>
-    </ServicesContext>,
+    </ServicesProvider>,
   );
 }
 

@@ -70,7 +70,7 @@ it('generates again after a response with an invented number', async () => {
 it('rejects after two malformed responses', async () => {
   AppleFoundationModels.generateText.mockResolvedValue([{ type: 'text', text: '{"headline":' }]);
   await expect(draftArticle(draftingModel, REQUEST)).rejects.toThrow(
-    'No valid draft in 2 attempts',
+    'The model returned no valid aiDraft in 2 attempts',
   );
 });
 
