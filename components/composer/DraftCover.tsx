@@ -1,5 +1,5 @@
-import { getPrintedHeadline } from '@inkfold/core/composition/proposeHeadline';
 import type { Circle } from '@inkfold/core/documents/circle';
+import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,7 +33,7 @@ export function DraftCover({ draftId, circle, badgeIcon }: DraftCoverProps) {
       <MiniaturePaper
         title={circle.name}
         styleId={circle.style}
-        headline={getPrintedHeadline(fields) || t(`composer.kinds.${fields.kind}`)}
+        headline={getPostTitle(fields, circle.language) || t(`composer.kinds.${fields.kind}`)}
         width={COVER_WIDTH}
         picture={
           photoId ? (

@@ -1,8 +1,8 @@
-import { proposeHeadline } from '@inkfold/core/composition/proposeHeadline';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
 import { KIND_FIELDS, type KindField } from '@inkfold/core/posts/kindFields';
 import { listKindFields, POST_KINDS } from '@inkfold/core/posts/postKinds';
+import { splitPost } from '@inkfold/core/text/splitPost';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
@@ -38,10 +38,10 @@ function KindFieldInput({ draftId, name }: { draftId: string; name: KindField })
 }
 
 /** While it is empty, it shows the headline that would be printed. */
-function HeadlineField({ draftId }: { draftId: string }) {
+function HeadlineField({ draftId, circle }: { draftId: string; circle: Circle }) {
   const { t } = useTranslation();
   const proposal = useDraftValue(draftId, ({ fields }) =>
-    fields.headline === '' ? proposeHeadline(fields.body) : null,
+    fields.headline === '' ? (splitPost(fields, circle.language).headline?.text ?? '') : null,
   );
   return (
     <Column gap="xs">
@@ -76,7 +76,7 @@ export function PostFields({ draftId, circle }: { draftId: string; circle: Circl
   );
   return (
     <Column>
-      <HeadlineField draftId={draftId} />
+      <HeadlineField draftId={draftId} circle={circle} />
       {listKindFields(kind).map((name) => (
         <KindFieldInput key={name} draftId={draftId} name={name} />
       ))}

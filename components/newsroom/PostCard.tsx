@@ -1,6 +1,6 @@
-import { getPrintedHeadline } from '@inkfold/core/composition/proposeHeadline';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { isServerWrittenKind, POST_KINDS } from '@inkfold/core/posts/postKinds';
+import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export function PostCard({ item, circle, hasNotice }: PostCardProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pill = usePostStatusPill(item, circle);
   const { id, fields, photos } = item.draft;
-  const title = getPrintedHeadline(fields) || t(`composer.kinds.${fields.kind}`);
+  const title = getPostTitle(fields, circle.language) || t(`composer.kinds.${fields.kind}`);
   const openSheet = () => setIsSheetOpen(true);
   const closeSheet = () => setIsSheetOpen(false);
   const editPost = () => navigation.navigate('WritePost', { circleId: circle.id, draftId: id });

@@ -60,7 +60,7 @@ export function ItemActionsSheet({ circleId, content, item, ...handlers }: ItemA
       isOpen={printedItem !== null}
       onClose={onClose}
       title={t('participation.item.allActions')}
-      header={<ItemHeader circleId={circleId} item={shownItem} />}
+      header={<ItemHeader circleId={circleId} item={shownItem} language={content.language} />}
     >
       <RefusedWrites circleId={circleId} itemId={shownItem.id} />
       <ItemActions key={shownItem.id} {...ownCircle} {...handlers} item={shownItem} />

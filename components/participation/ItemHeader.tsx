@@ -1,4 +1,6 @@
 import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
+import type { Language } from '@inkfold/core/primitives';
+import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,8 +9,14 @@ import { Column, Row } from '@/components/ui/Stack';
 import { StoredPhoto } from '@/components/ui/StoredPhoto';
 import { RADIUS } from '@/constants/layout';
 
+interface ItemHeaderProps {
+  circleId: string;
+  item: PrintedItem;
+  language: Language;
+}
+
 /** Identifies the printed item that a sheet acts on. */
-export function ItemHeader({ circleId, item }: { circleId: string; item: PrintedItem }) {
+export function ItemHeader({ circleId, item, language }: ItemHeaderProps) {
   const { t } = useTranslation();
   const isPost = item.type === 'post';
   const photo = isPost ? item.photos[0] : undefined;
@@ -23,7 +31,7 @@ export function ItemHeader({ circleId, item }: { circleId: string; item: Printed
           numberOfLines={item.type === 'question' ? undefined : 3}
           maxFontSizeMultiplier={1.5}
         >
-          {isPost ? item.headline || item.body : item.text}
+          {isPost ? getPostTitle(item, language) || t(`composer.kinds.${item.kind}`) : item.text}
         </AppText>
         {name !== '' && (
           <AppText variant="small" color="muted">

@@ -9,9 +9,9 @@ import { usePrintedHeadline } from '@/hooks/participation/usePrintedHeadline';
 import { LetterEditor } from './LetterEditor';
 import { TopicCard } from './TopicCard';
 
-function AnsweredHeadline({ circleId, postId }: { circleId: string; postId: string }) {
+function AnsweredHeadline({ circle, postId }: { circle: Circle; postId: string }) {
   const { t } = useTranslation();
-  const headline = usePrintedHeadline(circleId, postId);
+  const headline = usePrintedHeadline(circle, postId);
   if (headline === '') return null;
   return <AppText variant="strong">{t('participation.letter.subject', { headline })}</AppText>;
 }
@@ -25,7 +25,7 @@ export function LettersCard({ circle }: { circle: Circle }) {
     <TopicCard kicker={t('participation.letter.listTitle')}>
       {letters.map((letter) => (
         <Column key={letter.id} gap="sm">
-          <AnsweredHeadline circleId={circle.id} postId={letter.postId} />
+          <AnsweredHeadline circle={circle} postId={letter.postId} />
           <LetterEditor circle={circle} postId={letter.postId} letter={letter} />
         </Column>
       ))}

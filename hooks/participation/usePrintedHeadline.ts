@@ -1,3 +1,5 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';
@@ -7,7 +9,7 @@ import { useAsyncData } from '../data/useAsyncData';
 import { useHiddenItems } from './useHiddenItems';
 
 /** Returns '' if the post is removed or hidden, or if its issue is not stored on this phone. */
-export function usePrintedHeadline(circleId: string, postId: string): string {
+export function usePrintedHeadline({ id: circleId, language }: Circle, postId: string): string {
   const { storage } = useSession().issues;
   const storedRevisions = useStore(storage.records, (records) =>
     Object.values(records)
@@ -20,5 +22,5 @@ export function usePrintedHeadline(circleId: string, postId: string): string {
   const isHidden = useHiddenItems(circleId).some(
     ({ type, id }) => type === 'post' && id === postId,
   );
-  return isHidden ? '' : (story.data?.headline ?? '');
+  return isHidden || !story.data ? '' : getPostTitle(story.data, language);
 }

@@ -1,9 +1,9 @@
 import type { LetterGroup } from '../issue/IssueContent';
+import { getPostTitle } from '../text/getPostTitle';
 import { composeMessages } from './composeMessages';
 import type { CompositionInput } from './CompositionInput';
 import { groupItems } from './groupItems';
 import { normalizeLine } from './normalizeText';
-import { getPrintedHeadline } from './proposeHeadline';
 import { sortByTime } from './sortByTime';
 
 /**
@@ -40,8 +40,9 @@ export function composeLetterGroups(input: CompositionInput): LetterGroup[] {
           authorId: userId,
           authorName: normalizeLine(members.get(userId)?.displayName ?? ''),
         }));
-      // A photo without text has no headline, so its author's name identifies it.
-      const headline = getPrintedHeadline(post) || (members.get(post.authorId)?.displayName ?? '');
+      // A photo without text has no title, so its author's name identifies it.
+      const headline =
+        getPostTitle(post, circle.language) || (members.get(post.authorId)?.displayName ?? '');
       return {
         postId,
         authorId: post.authorId,

@@ -6,7 +6,6 @@ import type { Story } from '../issue/IssueContent';
 import { KIND_FIELDS, mapKindFields } from '../posts/kindFields';
 import { dateSchema } from '../primitives';
 import { normalizeLine, normalizeText } from './normalizeText';
-import { getPrintedHeadline } from './proposeHeadline';
 
 const dateTimeSchema = z.union([
   dateSchema,
@@ -30,7 +29,7 @@ export function composeStory(
     authorName: normalizeLine(context.authorName),
     captions: context.captions.map(normalizeLine),
     kind: post.kind,
-    headline: getPrintedHeadline(post),
+    headline: normalizeLine(post.headline),
     body: normalizeText(post.body),
     bylineName: normalizeLine(post.bylineName),
   });

@@ -1,5 +1,6 @@
 import type { Cover } from '../documents/issue';
 import { isSensitivePost } from '../posts/seriousNews';
+import { getPostTitle } from '../text/getPostTitle';
 import { listStories, type IssueContent, type Story } from './IssueContent';
 
 function getTone(stories: Story[]): Cover['tone'] {
@@ -24,7 +25,7 @@ export function getCover(content: IssueContent): Cover {
   }
   const stories = listStories(content).filter(({ isRemoved }) => !isRemoved);
   const [story] = stories;
-  const headline = story ? story.headline || story.authorName : null;
+  const headline = story ? getPostTitle(story, language) || story.authorName : null;
   return {
     title,
     date,

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import { splitSentences } from '../splitSentences';
+import { splitSentences } from '../text/splitSentences';
 import { collapseWhitespace, containsAddress, listWords } from './puzzleWords';
 
 export const GAP = '____';

@@ -1,4 +1,4 @@
-import { splitSentences, type Sentence } from '../splitSentences';
+import { splitSentences, type Sentence } from '../text/splitSentences';
 
 const MAX_UTTERANCE_LENGTH = 400;
 const SPEAKABLE = /[\p{L}\p{N}\p{Extended_Pictographic}]/u;

@@ -1,0 +1,61 @@
+import type { TextLanguage } from './detectLanguage';
+import { joinWrappedLines } from './joinWrappedLines';
+import { isMailHeader } from './mailLines';
+import { parseLine } from './parseLine';
+import { isTableRow, parseTable } from './parseTable';
+import type { ProseBlock, ProseText } from './ProseBlock';
+import { readLines, splitLineGroups, type SourceLine } from './readLines';
+
+/** A longer line is a paragraph, whatever stands around it. */
+const MAX_KEPT_LINE_LENGTH = 72;
+
+function isShortLine(line: SourceLine | undefined): line is SourceLine {
+  return line?.marker === '' && line.text.length <= MAX_KEPT_LINE_LENGTH;
+}
+
+function isSpaced({ isAfterBlank, isAfterRule }: SourceLine): boolean {
+  return isAfterBlank || isAfterRule;
+}
+
+/** Two short lines with no blank line between them belong to a poem, an address or the like. */
+function getKind(line: SourceLine, index: number, lines: SourceLine[]): ProseText['kind'] {
+  if (line.marker !== '') return 'item';
+  if (isMailHeader(line.text)) return 'line';
+  const nextLine = lines[index + 1];
+  const hasShortNeighbor =
+    (isShortLine(lines[index - 1]) && !isSpaced(line)) ||
+    (isShortLine(nextLine) && !isSpaced(nextLine));
+  return isShortLine(line) && hasShortNeighbor ? 'line' : 'paragraph';
+}
+
+function parseProse(lines: SourceLine[], language: TextLanguage): ProseText[] {
+  return joinWrappedLines(lines).map((line, index, joinedLines) => ({
+    ...parseLine(line.text, language),
+    kind: getKind(line, index, joinedLines),
+    isSpaced: isSpaced(line),
+    ...(line.marker !== '' && { marker: line.marker }),
+    ...(line.isQuoted && { isQuoted: true }),
+  }));
+}
+
+/** Converts a body, a letter or an answer, as typed or pasted, to the blocks that print. */
+export function parseText(text: string, language: TextLanguage): ProseBlock[] {
+  const groups = splitLineGroups(
+    readLines(text),
+    (line, previousLine) => line.isAfterBlank || !isTableRow(line) || !isTableRow(previousLine),
+  );
+  const parts: ProseBlock[][] = [];
+  let proseLines: SourceLine[][] = [];
+  for (const group of groups) {
+    const table = parseTable(group, language);
+    if (table) {
+      parts.push(parseProse(proseLines.flat(), language), [table]);
+      proseLines = [];
+    } else {
+      proseLines.push(group);
+    }
+  }
+  return [...parts.flat(), ...parseProse(proseLines.flat(), language)].map((block, index) =>
+    index === 0 ? { ...block, isSpaced: false } : block,
+  );
+}

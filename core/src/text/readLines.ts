@@ -1,0 +1,94 @@
+import { normalizeText } from '../composition/normalizeText';
+import { replaceStyledLetters } from './replaceStyledLetters';
+import { listLowerCaseWords, MONTH_NAMES } from './words';
+
+/** A non-blank line of a member's text. */
+export interface SourceLine {
+  /** Without quote prefix and list marker, but with the white space that aligns a table. */
+  text: string;
+  /** `text` with its list marker as typed, which in a table is part of the row. */
+  markedText: string;
+  /** The bullet or number that the line starts with; otherwise empty. */
+  marker: string;
+  isQuoted: boolean;
+  isAfterBlank: boolean;
+  /** A row of dashes or the like precedes the line. */
+  isAfterRule: boolean;
+}
+
+/** `>50 guests` and `>:(` are not quotations. */
+const QUOTE_PREFIX = /^ ?(?:> ?)*>(?: |$|(?=\p{L}))/u;
+const RULE = /^[-_=*~+|:─—\s]+$/;
+const MIN_RULE_LENGTH = 3;
+const SIGNATURE_DELIMITER = '--';
+const RULED_TITLE = /^[-_=]{3,} ?(\p{L}[\p{L} ]{0,40}?) ?[-_=]{3,}$/u;
+const BULLET = /^\s*(?:[•◦▪‣●·]\s*|[-*–]\s+|-(?=\p{L}))(?=\S)/u;
+const NUMBER = /^\s*(\d{1,2}[.)]|\(\d{1,2}\)|[a-h]\))\s+(?=\S)/;
+
+function isRule(text: string): boolean {
+  return text === SIGNATURE_DELIMITER || (text.length >= MIN_RULE_LENGTH && RULE.test(text));
+}
+
+function splitLines(text: string): SourceLine[] {
+  const lines: SourceLine[] = [];
+  let [isAfterBlank, isAfterRule] = [false, false];
+  for (const line of normalizeText(replaceStyledLetters(text)).split('\n')) {
+    const content = line.replace(QUOTE_PREFIX, '');
+    if (content.trim() === '') {
+      isAfterBlank = true;
+    } else if (isRule(content)) {
+      isAfterRule = true;
+    } else {
+      const isQuoted = content !== line;
+      const text = content.replace(RULED_TITLE, '$1');
+      lines.push({ text, markedText: text, marker: '', isQuoted, isAfterBlank, isAfterRule });
+      [isAfterBlank, isAfterRule] = [false, false];
+    }
+  }
+  return lines;
+}
+
+/** Returns the index of a numbered line in its list, with `a)` as 1. Null for a date or other text. */
+function getItemNumber(text: string): number | null {
+  const [prefix, marker] = NUMBER.exec(text) ?? [];
+  if (!prefix || !marker) return null;
+  const [firstWord = ''] = listLowerCaseWords(text.slice(prefix.length, prefix.length + 12));
+  if (MONTH_NAMES.has(firstWord)) return null;
+  return Number(/\d+/.exec(marker)?.[0] ?? marker.charCodeAt(0) - 'a'.charCodeAt(0) + 1);
+}
+
+/** One dash signs a text (`- Opa`) and one number is an ordinal (`1. FC`), so a list needs two. */
+function extractMarkers(lines: SourceLine[]): SourceLine[] {
+  const bulletCount = lines.filter(({ text }) => BULLET.test(text)).length;
+  const itemNumbers = new Set(lines.map(({ text }) => getItemNumber(text)));
+  return lines.map((line, index) => {
+    const isIntroduced = lines[index - 1]?.text.endsWith(':');
+    if (BULLET.test(line.text) && (bulletCount > 1 || isIntroduced || line.text.startsWith('•'))) {
+      return { ...line, text: line.text.replace(BULLET, ''), marker: '•' };
+    }
+    const number = getItemNumber(line.text);
+    if (number === null || !(itemNumbers.has(number - 1) || itemNumbers.has(number + 1)))
+      return line;
+    const marker = NUMBER.exec(line.text)?.[1] ?? '';
+    return { ...line, text: line.text.replace(NUMBER, ''), marker };
+  });
+}
+
+/** Returns the lines of `text` that have something to print. */
+export function readLines(text: string): SourceLine[] {
+  return extractMarkers(splitLines(text));
+}
+
+/** Splits `lines` before each line for which `isBoundary` holds. */
+export function splitLineGroups(
+  lines: SourceLine[],
+  isBoundary: (line: SourceLine, previousLine: SourceLine) => boolean,
+): SourceLine[][] {
+  const groups: SourceLine[][] = [];
+  lines.forEach((line, index) => {
+    const previousLine = lines[index - 1];
+    if (!previousLine || isBoundary(line, previousLine)) groups.push([]);
+    groups.at(-1)?.push(line);
+  });
+  return groups;
+}
