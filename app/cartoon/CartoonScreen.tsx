@@ -7,23 +7,16 @@ import { CartoonPlanOffer } from '@/components/cartoon/CartoonPlanOffer';
 import { AppBar } from '@/components/ui/AppBar';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useServices } from '@/context/ServicesContext';
-import { useSession } from '@/context/SessionContext';
+import { useCartoonDraft } from '@/hooks/cartoon/useCartoonDraft';
 import { useCircle } from '@/hooks/circles/useCircles';
-import { useAsyncData } from '@/hooks/data/useAsyncData';
-import { CartoonDraft } from '@/state/cartoon/CartoonDraft';
 
 export function CartoonScreen({
   route,
 }: StaticScreenProps<{ circleId: string; photoKey?: string }>) {
   const { circleId, photoKey } = route.params;
   const { t } = useTranslation();
-  const services = useServices();
-  const { userId } = useSession();
   const ownCircle = useCircle(circleId);
-  const draft = useAsyncData(['cartoonDraft', circleId], () =>
-    CartoonDraft.load(services, userId, circleId),
-  );
+  const draft = useCartoonDraft(circleId);
 
   if (!ownCircle.data || !draft.data) {
     return (

@@ -12,13 +12,21 @@ interface ChipProps {
   label: string;
   onPress(): void;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** If given, the chip is one option of a choice; otherwise it is a button. */
   isSelected?: boolean;
   /** Replaces an abbreviated `label` for screen readers. */
   spokenLabel?: string;
 }
 
-export function Chip({ label, onPress, icon, isSelected, spokenLabel = label }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  isSelected,
+  spokenLabel = label,
+}: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'primary';
 
@@ -39,6 +47,7 @@ export function Chip({ label, onPress, icon, isSelected, spokenLabel = label }: 
       <AppText variant="label" color={color}>
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
     </Touchable>
   );
 }

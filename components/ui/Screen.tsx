@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/constants/colors';
@@ -23,6 +27,7 @@ interface ScreenProps {
   isScrollDisabled?: boolean;
   /** Also keeps the button that follows the focused field above the keyboard. */
   hasActionBelowField?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -48,6 +53,7 @@ export function Screen({
   background = 'background',
   isScrollDisabled,
   hasActionBelowField,
+  scrollRef,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -63,6 +69,7 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={
             (footer ? footerHeight : 0) +
             SPACING.xxxl +

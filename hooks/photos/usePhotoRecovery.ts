@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
-import { CartoonDraft } from '@/state/cartoon/CartoonDraft';
 import type { PendingPick } from '@/state/photos/pendingPickStore';
 
 import { useErrorToast } from '../ui/useErrorMessage';
@@ -13,7 +12,7 @@ import { useErrorToast } from '../ui/useErrorMessage';
 export function usePhotoRecovery(): void {
   const navigation = useNavigation();
   const services = useServices();
-  const { userId, drafts, pendingPick } = useSession();
+  const { cartoons, drafts, pendingPick } = useSession();
   const showError = useErrorToast();
 
   async function recoverPhotos() {
@@ -31,7 +30,7 @@ export function usePhotoRecovery(): void {
       navigation.navigate('WritePost', { circleId, draftId: draft.id });
       return;
     }
-    const cartoon = await CartoonDraft.load(services, userId, circleId);
+    const cartoon = await cartoons.loadDraft(circleId);
     for (const { uri } of photos) await cartoon.addPanel(uri);
     navigation.navigate('Cartoon', { circleId });
   }

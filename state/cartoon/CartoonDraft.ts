@@ -37,10 +37,14 @@ type CartoonState = z.infer<typeof stateSchema>;
 
 const FORMAT = { schema: stateSchema };
 
-type CartoonServices = Pick<Services, 'backend' | 'cartoonRenderer' | 'files' | 'storage'>;
+export type CartoonServices = Pick<Services, 'backend' | 'cartoonRenderer' | 'files' | 'storage'>;
 
 function createEmptyState(): CartoonState {
   return { postId: randomUUID(), unconfirmedPostIds: [], headline: '', caption: '', panels: [] };
+}
+
+export function isCartoonUnfinished({ panels }: CartoonState): boolean {
+  return panels.length > 0;
 }
 
 export function getCartoonKind(panels: Panel[]): 'cartoon' | 'comic' {

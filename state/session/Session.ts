@@ -1,6 +1,7 @@
 import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
+import { CartoonDraftCache } from '../cartoon/CartoonDraftCache';
 import { loadSelectionStore, type SelectionStore } from '../circles/selectionStore';
 import { Drafts } from '../drafts/Drafts';
 import {
@@ -32,6 +33,7 @@ import { SnapshotCache } from '../sync/SnapshotCache';
 /** The signed-in user's state on this phone. */
 export interface Session {
   userId: string;
+  cartoons: CartoonDraftCache;
   drafts: Drafts;
   failedRecordings: FailedRecordingStore;
   outbox: Outbox;
@@ -79,6 +81,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
   const drafts = await Drafts.load(services, userId, () => issues.evictOldestIssue());
   return {
     userId,
+    cartoons: new CartoonDraftCache(services, userId),
     drafts,
     failedRecordings: createFailedRecordingStore(),
     outbox,
@@ -105,6 +108,7 @@ export async function clearFormerCircles(
   for (const circleId of await listStoredIds(services, getCirclePath(session.userId, ''))) {
     if (currentCircleIds.includes(circleId)) continue;
     session.issues.storage.evictRecords(({ issue }) => issue.circleId === circleId);
+    session.cartoons.evictCircle(circleId);
     session.puzzles.evictCircle(circleId);
     session.snapshots.evictCircle(circleId);
     await clearStoredData(services, getCirclePath(session.userId, circleId));

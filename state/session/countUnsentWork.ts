@@ -1,7 +1,7 @@
 import { getOwnMembershipsSource } from '@/services/queries/circleSources';
 import type { Services } from '@/services/Services';
 
-import { CartoonDraft } from '../cartoon/CartoonDraft';
+import { CartoonDraft, isCartoonUnfinished } from '../cartoon/CartoonDraft';
 import { countUnsentForms } from '../participation/unsentTextStore';
 import type { Session } from './Session';
 
@@ -10,7 +10,7 @@ async function countCartoons(services: Services, { userId, snapshots }: Session)
   const cartoons = await Promise.all(
     memberships.map(({ circleId }) => CartoonDraft.load(services, userId, circleId)),
   );
-  return cartoons.filter(({ store }) => store.getState().panels.length > 0).length;
+  return cartoons.filter(({ store }) => isCartoonUnfinished(store.getState())).length;
 }
 
 /** Resolves to the number of drafts, texts and writes that exist only on this phone, and that a sign-out would delete. */

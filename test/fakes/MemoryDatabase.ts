@@ -37,13 +37,20 @@ export class MemoryDatabase {
     return this.addListener(() => observer.onValue(this.runQuery(spec)));
   }
 
-  async setDocument(path, fields) {
+  setDocument(path, fields) {
+    return this.setDocuments({ [path]: fields });
+  }
+
+  async setDocuments(fieldsByPath) {
     this.requireConnection();
-    const entries = Object.entries(fields).map(([name, value]) => [
-      name,
-      value === SERVER_TIME ? Date.now() : value,
-    ]);
-    this.putDocument(path, { ...this.documents.get(path), ...Object.fromEntries(entries) });
+    for (const [path, fields] of Object.entries(fieldsByPath)) {
+      const entries = Object.entries(fields).map(([name, value]) => [
+        name,
+        value === SERVER_TIME ? Date.now() : value,
+      ]);
+      this.documents.set(path, { ...this.documents.get(path), ...Object.fromEntries(entries) });
+    }
+    this.notifyListeners();
   }
 
   async deleteDocument(path) {
