@@ -1,3 +1,4 @@
+import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -14,7 +15,6 @@ import { useSession } from '@/context/SessionContext';
 import { useAsyncData } from '@/hooks/data/useAsyncData';
 import { useIssueContent } from '@/hooks/issues/useIssueContent';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
-import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 
 /** Shows `puzzle`, or the overview if it is not given or the issue lacks it. */
 export function PuzzlesScreen({

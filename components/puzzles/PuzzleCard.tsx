@@ -1,3 +1,4 @@
+import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 
 export const THUMBNAIL_SIZE = 80;
 

@@ -3,6 +3,7 @@ import { getQuizStatus } from '@inkfold/core/games/quizGame';
 import { getSudokuStatus, isGivenCell, listDigits } from '@inkfold/core/games/sudokuGame';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { BLOCKED_CELL } from '@inkfold/core/puzzles/CrosswordGrid';
+import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -15,7 +16,7 @@ import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormatter } from '@/hooks/ui/useFormatter';
-import type { PuzzleKind, PuzzleProgressStore } from '@/state/puzzles/PuzzleProgressCache';
+import type { PuzzleProgressStore } from '@/state/puzzles/PuzzleProgressCache';
 
 import { GridThumbnail } from './GridThumbnail';
 import { PuzzleCard, THUMBNAIL_SIZE } from './PuzzleCard';

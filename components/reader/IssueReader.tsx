@@ -4,6 +4,7 @@ import type { Issue } from '@inkfold/core/documents/issue';
 import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
 import { applyAppearance, getIssueAppearance } from '@inkfold/core/plans/issueAppearance';
+import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
@@ -18,7 +19,6 @@ import { usePositionStore } from '@/hooks/reader/usePageNavigation';
 import { usePhotoExpiry } from '@/hooks/reader/usePhotoExpiry';
 import { useNow } from '@/hooks/ui/useNow';
 import { markIssueOpened } from '@/state/circles/selectionStore';
-import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 
 import { HeartButton } from '../participation/HeartButton';
 import { ItemActionsSheet } from '../participation/ItemActionsSheet';

@@ -1,6 +1,7 @@
 import type { Story } from '@inkfold/core/issue/IssueContent';
 import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
 import type { Photo } from '@inkfold/core/primitives';
+import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
 import type { TapTarget } from '@inkfold/core/typesetting/Page';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
@@ -15,7 +16,6 @@ import { usePageNavigation, type PositionStore } from '@/hooks/reader/usePageNav
 import { useReadAloud } from '@/hooks/reader/useReadAloud';
 import { usePageCounter, useScreenLayout } from '@/hooks/reader/useScreenLayout';
 import { useViewSize } from '@/hooks/ui/useViewSize';
-import type { PuzzleKind } from '@/state/puzzles/PuzzleProgressCache';
 import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 

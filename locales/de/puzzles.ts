@@ -37,6 +37,11 @@ export const puzzles: typeof english = {
     almost: 'Fast! Irgendwo steckt noch ein Fehler.',
     solvedMessage: 'Du bist bestens informiert.',
   },
+  solution: {
+    title: 'Letzte Auflösung',
+    description: 'Das vorige Kreuzworträtsel, ausgefüllt.',
+    open: 'Ansehen',
+  },
   sudoku: {
     title: 'Sudoku',
     description: 'Jede Ziffer einmal pro Zeile, Spalte und Block.',

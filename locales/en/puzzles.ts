@@ -35,6 +35,11 @@ export const puzzles = {
     almost: 'Almost! Something isn’t right yet.',
     solvedMessage: 'You really know this week’s news.',
   },
+  solution: {
+    title: 'Last issue’s solution',
+    description: 'The previous crossword, filled in.',
+    open: 'Show',
+  },
   sudoku: {
     title: 'Sudoku',
     description: 'Each digit once in every row, column and box.',

@@ -14,7 +14,6 @@ const puzzleProgressSchema = z.object({
 });
 
 export type PuzzleProgress = z.infer<typeof puzzleProgressSchema>;
-export type PuzzleKind = keyof PuzzleProgress;
 export type PuzzleProgressStore = StoreApi<PuzzleProgress>;
 
 const EMPTY_PROGRESS: PuzzleProgress = { crossword: {}, sudoku: EMPTY_SUDOKU_BOARD, quiz: {} };

@@ -9,6 +9,11 @@ export function getQuestionKey({ text, options }: QuizQuestion): string {
   return createRandom(JSON.stringify([text, options]))().toString(36);
 }
 
+/** Returns the options that no removal has emptied. `index` refers to `question.options`. */
+export function listOptions({ options }: QuizQuestion): { text: string; index: number }[] {
+  return options.map((text, index) => ({ text, index })).filter(({ text }) => text !== '');
+}
+
 export function getChoice(choices: QuizChoices, question: QuizQuestion): number | undefined {
   return choices[getQuestionKey(question)];
 }

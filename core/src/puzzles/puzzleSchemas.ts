@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 export const crosswordClueSchema = z.object({
@@ -35,3 +36,24 @@ export type QuizQuestion = z.infer<typeof quizQuestionSchema>;
 
 export const quizSchema = z.object({ questions: z.array(quizQuestionSchema) });
 export type Quiz = z.infer<typeof quizSchema>;
+
+/** `solution` is the previous issue's crossword, solved. */
+export type PuzzleKind = 'crossword' | 'sudoku' | 'quiz' | 'solution';
+
+interface Puzzles {
+  crossword: Crossword | null;
+  sudoku: Sudoku | null;
+  quiz: Quiz | null;
+  previousCrossword: Crossword | null;
+}
+
+/** Returns the kinds that an issue has, in the order of its puzzle page. */
+export function listPuzzleKinds(puzzles: Puzzles): PuzzleKind[] {
+  const { crossword, sudoku, quiz, previousCrossword } = puzzles;
+  return compact<PuzzleKind | null>([
+    crossword && 'crossword',
+    sudoku && 'sudoku',
+    quiz && 'quiz',
+    previousCrossword && 'solution',
+  ]);
+}

@@ -58,8 +58,8 @@ describe('listUtterances', () => {
         'A high of 7 degrees, a low of 1.',
         'Sledge Meets Hedge',
         'Puzzles',
-        'Across',
-        'How closely did you read?',
+        'Crossword',
+        'Quiz',
       ]),
     );
   });

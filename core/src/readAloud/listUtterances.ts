@@ -1,6 +1,6 @@
 import type { IssueContent } from '../issue/IssueContent';
-import { listBlockPassages, type Article } from '../typesetting/articles/Article';
 import { getTitlePassage } from '../typesetting/articles/getTitlePassage';
+import { listArticlePassages } from '../typesetting/articles/listArticlePassages';
 import { listSections } from '../typesetting/articles/listSections';
 import type { TextPosition } from '../typesetting/Page';
 import type { Passage } from '../typesetting/text/Passage';
@@ -11,13 +11,6 @@ export interface Utterance extends TextPosition {
   text: string;
   /** Shared by all sentences of one story or box, so that a player can skip it. */
   articleId: string;
-}
-
-function listPassages({ kicker, headline, byline, figure, blocks }: Article): Passage[] {
-  const captions = figure?.kind === 'comic' ? figure.captions : [];
-  return [kicker, headline, byline, ...captions, ...blocks.flatMap(listBlockPassages)].filter(
-    (passage) => passage !== null,
-  );
 }
 
 function splitPassage({ id, text, speech }: Passage, articleId: string): Utterance[] {
@@ -34,10 +27,10 @@ export function listUtterances(content: IssueContent): Utterance[] {
   const utterances = splitPassage(getTitlePassage(content), 'masthead');
   for (const section of listSections(content)) {
     const sectionUtterances = [...section.listArticles()].flatMap((article) =>
-      listPassages(article).flatMap((passage) => splitPassage(passage, article.id)),
+      listArticlePassages(article).flatMap((passage) => splitPassage(passage, article.id)),
     );
     const [first] = sectionUtterances;
-    if (first && (section.placement === 'named' || section.placement === 'chapter')) {
+    if (first && section.placement !== 'news' && section.placement !== 'floating') {
       utterances.push({ ...first, text: section.title });
     }
     for (const utterance of sectionUtterances) utterances.push(utterance);

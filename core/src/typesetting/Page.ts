@@ -1,4 +1,5 @@
 import type { Photo } from '../primitives';
+import type { PuzzleKind } from '../puzzles/puzzleSchemas';
 import type { FontId } from './fonts';
 import type { ColorRole } from './paperStyles';
 import type { TextStyle } from './text/TextStyle';
@@ -106,7 +107,7 @@ export type TapTarget =
   | { kind: 'question'; questionId: string }
   /** `postId` is null for a cover photo and a recalled photo. */
   | { kind: 'photo'; photo: Photo; postId: string | null }
-  | { kind: 'puzzle'; puzzle: 'crossword' | 'sudoku' | 'quiz' }
+  | { kind: 'puzzle'; puzzle: PuzzleKind }
   /** An index entry: opens the page that has the `Anchor` with this id. */
   | { kind: 'link'; anchorId: string };
 

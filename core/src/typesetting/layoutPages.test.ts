@@ -61,9 +61,9 @@ describe.each(paperStyleIdSchema.options)('the %s style', (style) => {
       'Bright spells',
       'Sunrise at 08:12',
       'Sledge Meets Hedge',
-      'Across',
+      'Crossword',
       'Sudoku',
-      'How closely did you read?',
+      'Quiz',
       'Last issue’s solution',
     ];
     expect(expectedTexts.filter((expectedText) => !text.includes(expectedText))).toEqual([]);

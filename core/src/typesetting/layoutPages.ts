@@ -13,7 +13,7 @@ export function* layoutPages(content: IssueContent, options: LayoutOptions): Gen
   const context = createLayoutContext(content, options);
   const layouter = new PageLayouter(context, content, listSections(content));
   yield content.edition === 'yearbook' ? layoutCover(context, content) : layouter.layoutFrontPage();
-  for (let pageNumber = 2; layouter.hasItems(); pageNumber++) {
+  for (let pageNumber = 2; layouter.hasPages(); pageNumber++) {
     yield layouter.layoutInsidePage(pageNumber);
   }
 }

@@ -1,5 +1,4 @@
 import type { Photo } from '../../primitives';
-import type { Crossword } from '../../puzzles/puzzleSchemas';
 import type { IconName } from '../figures/icons';
 import type { TapTarget } from '../Page';
 import type { Passage } from '../text/Passage';
@@ -49,7 +48,6 @@ export type Block =
 export type FigureSource =
   | { kind: 'photos'; photos: Photo[]; postId: string | null; isDrawing: boolean }
   | { kind: 'comic'; photos: Photo[]; postId: string; captions: Passage[] }
-  | { kind: 'crossword'; crossword: Crossword; isSolved: boolean }
   | { kind: 'sudoku'; givens: string }
   | { kind: 'quietWeek' };
 
@@ -84,8 +82,9 @@ export interface ArticleSection {
    * - `named`: always headed.
    * - `chapter`: headed, and starts a page.
    * - `floating`: may move forward to fill a gap.
+   * - `separate`: the puzzles, which `PuzzleLayouter` draws after all other sections.
    */
-  placement: 'news' | 'named' | 'chapter' | 'floating';
+  placement: 'news' | 'named' | 'chapter' | 'floating' | 'separate';
   /** Lazy, so that laying out the first page converts only the articles that it needs. */
   listArticles(): Iterable<Article>;
 }

@@ -1,104 +1,47 @@
 import type { IssueContent } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
-import type { Crossword, Quiz, Sudoku } from '../../puzzles/puzzleSchemas';
-import type { Article, ArticleSection, TextBlock } from './Article';
+import { listPuzzleKinds, type PuzzleKind, type Sudoku } from '../../puzzles/puzzleSchemas';
+import type { Passage } from '../text/Passage';
+import type { Article, ArticleSection } from './Article';
 import { createArticle, createBlocks, wrapArticles } from './createArticle';
 
-const OPTION_LETTERS = 'ABCDEFGH';
-const CLUE_GAP = /_{2,}/g;
+export const PUZZLE_SECTION_ID = 'puzzles';
 
-function createPlayHint(id: string, text: PaperText): TextBlock[] {
-  const options = { medium: 'screen', speech: '', isSpaced: true } as const;
-  return createBlocks(`${id}/hint`, 'label', text.tapToPlay, options);
+/** The one passage of a puzzle that both print and screen show, and so the one that is read aloud. */
+export function getPuzzleTitle(kind: PuzzleKind, text: PaperText): Passage {
+  return { id: `${kind}/headline`, text: text.puzzleTitles[kind] };
 }
 
-function listClueBlocks(crossword: Crossword, dir: 'across' | 'down', text: PaperText) {
-  const clues = crossword.clues.filter((clue) => clue.dir === dir);
-  if (clues.length === 0) return [];
-  return [
-    ...createBlocks(`crossword/${dir}`, 'label', text[dir], { isSpaced: true }),
-    ...clues.flatMap(({ number, text: clueText }) =>
-      createBlocks(`crossword/${dir}/${number}`, 'body', clueText, {
-        marker: String(number),
-        speech: `${number}: ${clueText.replace(CLUE_GAP, text.spokenGap)}`,
-      }),
-    ),
-  ];
-}
-
-function createCrosswordArticle(crossword: Crossword, text: PaperText): Article {
-  return createArticle('crossword', 'note', {
-    headline: text.crossword,
-    byline: text.crosswordHelp,
-    figure: { kind: 'crossword', crossword, isSolved: false },
-    blocks: [
-      ...listClueBlocks(crossword, 'across', text),
-      ...listClueBlocks(crossword, 'down', text),
-      ...createPlayHint('crossword', text),
-    ],
-    target: { kind: 'puzzle', puzzle: 'crossword' },
-  });
+/** A Sudoku that is the only puzzle gets no page of its own, and fills a gap among the stories. */
+export function hasPuzzlePage(content: IssueContent): boolean {
+  return listPuzzleKinds(content).some((kind) => kind !== 'sudoku');
 }
 
 function createSudokuArticle({ givens }: Sudoku, text: PaperText): Article {
+  const hintOptions = { medium: 'screen', speech: '', isSpaced: true } as const;
   return createArticle('sudoku', 'note', {
-    headline: text.sudoku,
+    headline: text.puzzleTitles.sudoku,
     figure: { kind: 'sudoku', givens },
     blocks: [
       ...createBlocks('sudoku/help', 'signature', text.sudokuHelp),
-      ...createPlayHint('sudoku', text),
+      ...createBlocks('sudoku/hint', 'label', text.tapToPlay, hintOptions),
     ],
     target: { kind: 'puzzle', puzzle: 'sudoku' },
   });
 }
 
-function createQuizArticle({ questions }: Quiz, text: PaperText): Article {
-  const answers = questions.map(
-    ({ answerIndex }, index) => `${index + 1}${OPTION_LETTERS.charAt(answerIndex).toLowerCase()}`,
-  );
-  const questionBlocks = questions.flatMap((question, index) => [
-    ...createBlocks(`quiz/${index}/text`, 'strong', question.text, {
-      marker: String(index + 1),
-      isSpaced: true,
-      speech: question.text.replace(CLUE_GAP, text.spokenGap),
-    }),
-    ...question.options.flatMap((option, optionIndex) => {
-      const marker = OPTION_LETTERS.charAt(optionIndex);
-      return createBlocks(`quiz/${index}/${marker}`, 'body', option, {
-        marker,
-        speech: `${marker}: ${option}`,
-        keepsWithNext: optionIndex < question.options.length - 1,
-      });
-    }),
-  ]);
-  return createArticle('quiz', 'box', {
-    kicker: text.quiz,
-    headline: text.quizHeadline,
-    blocks: [
-      ...questionBlocks,
-      ...createBlocks('quiz/answers', 'footnote', text.formatQuizAnswers(answers.join(', ')), {
-        medium: 'print',
-        speech: '',
-        isSpaced: true,
-      }),
-      ...createPlayHint('quiz', text),
-    ],
-    target: { kind: 'puzzle', puzzle: 'quiz' },
-  });
-}
-
+/** The articles of a `separate` section hold only the titles. `PuzzleLayouter` draws the puzzles. */
 export function createPuzzleSection(content: IssueContent, text: PaperText): ArticleSection {
-  const { crossword, sudoku, quiz, previousCrossword } = content;
-  const isSudokuAlone = !crossword && !quiz?.questions.length && !previousCrossword;
-  const placement = isSudokuAlone ? 'floating' : 'named';
-  return wrapArticles({ id: 'puzzles', title: text.sections.puzzles, placement }, [
-    crossword && createCrosswordArticle(crossword, text),
-    sudoku && createSudokuArticle(sudoku, text),
-    quiz?.questions.length ? createQuizArticle(quiz, text) : null,
-    previousCrossword &&
-      createArticle('solution', 'note', {
-        kicker: text.previousSolution,
-        figure: { kind: 'crossword', crossword: previousCrossword, isSolved: true },
-      }),
-  ]);
+  const heading = { id: PUZZLE_SECTION_ID, title: text.sections.puzzles };
+  if (!hasPuzzlePage(content)) {
+    const article = content.sudoku && createSudokuArticle(content.sudoku, text);
+    return wrapArticles({ ...heading, placement: 'floating' }, [article]);
+  }
+  return wrapArticles(
+    { ...heading, placement: 'separate' },
+    listPuzzleKinds(content).map((kind) => ({
+      ...createArticle(kind, 'note', {}),
+      headline: getPuzzleTitle(kind, text),
+    })),
+  );
 }

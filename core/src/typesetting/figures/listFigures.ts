@@ -4,7 +4,7 @@ import { createQuietWeekFigure } from './createQuietWeekFigure';
 import type { Figure, FigureSpace } from './Figure';
 import { listComicFigures } from './listComicFigures';
 import { listPhotoFigures } from './listPhotoFigures';
-import { createCrosswordFigure, createSudokuFigure } from './puzzleFigures';
+import { createSudokuFigure } from './puzzleFigures';
 
 /** Returns the layouts of `source` in `space`. Only a comic can have none. */
 export function listFigures(
@@ -17,8 +17,6 @@ export function listFigures(
       return listPhotoFigures(context, source, space);
     case 'comic':
       return listComicFigures(context, source, space);
-    case 'crossword':
-      return [createCrosswordFigure(context, source.crossword, source.isSolved, space)];
     case 'sudoku':
       return [createSudokuFigure(context, source.givens, space)];
     case 'quietWeek':

@@ -1,3 +1,4 @@
+import { BLOCKED_CELL } from '../../puzzles/CrosswordGrid';
 import type { Crossword } from '../../puzzles/puzzleSchemas';
 import { getCenteredRect } from '../arithmetic';
 import type { LayoutContext } from '../LayoutContext';
@@ -7,11 +8,13 @@ import { PENALTIES } from '../tuning';
 import type { Figure, FigureSpace } from './Figure';
 
 const SUDOKU_SIZE = 9;
-/** Preferred cell sizes: for a grid that is filled in by hand, and for a printed solution. */
+/** The preferred cell size of a Sudoku among the stories. */
 const WRITABLE_CELL_EM = 2;
-const SOLUTION_CELL_EM = 1.05;
-/** The tint around a grid, in cells. */
+/** The tint around that Sudoku, in cells. */
 const GRID_PADDING = 0.3;
+/** In points. A smaller cell belongs to a thumbnail, and has no letter or digit. */
+const MIN_LETTERED_CELL_SIZE = 7.5;
+const MIN_NUMBERED_CELL_SIZE = 14;
 
 interface GridPosition {
   x: number;
@@ -19,106 +22,117 @@ interface GridPosition {
   cellSize: number;
 }
 
-function drawCellText(
-  context: LayoutContext,
-  builder: PageBuilder,
-  text: string,
-  { x, y, cellSize }: GridPosition,
-): void {
-  const style = createTextStyle(context, 'label', cellSize * 0.55, { align: 'center' });
-  builder.addLabel(text, { ...style, lineHeight: cellSize }, { x, y, width: cellSize });
-}
-
-interface Grid {
+/** A puzzle's cells, which can be drawn at any size. */
+export interface Grid {
   columnCount: number;
   rowCount: number;
-  preferredCellSize: number;
   draw(builder: PageBuilder, position: GridPosition): void;
-}
-
-/** Centres a grid on a tinted background that covers the whole figure. */
-function createGridFigure(grid: Grid, { width, maxHeight }: FigureSpace): Figure {
-  const { columnCount, rowCount, preferredCellSize } = grid;
-  const paddedRowCount = rowCount + 2 * GRID_PADDING;
-  const maxCellSize = Math.min(
-    width / (columnCount + 2 * GRID_PADDING),
-    maxHeight / paddedRowCount,
-    1.5 * preferredCellSize,
-  );
-  const minCellSize = Math.min(maxCellSize, 0.85 * preferredCellSize);
-  return {
-    minHeight: minCellSize * paddedRowCount,
-    maxHeight: Math.min(1.1 * maxCellSize * paddedRowCount, maxHeight),
-    blankWidth: (width - minCellSize * columnCount) / 6,
-    penalty: PENALTIES.undersizedGrid * Math.min(0, Math.log(maxCellSize / preferredCellSize)) ** 2,
-    draw(builder, x, y, height) {
-      const cellSize = Math.min(maxCellSize, height / paddedRowCount);
-      builder.addRect(x, y, width, height, 'tint');
-      const bounds = { x, y, width, height };
-      const rect = getCenteredRect(bounds, cellSize * columnCount, cellSize * rowCount);
-      grid.draw(builder, { ...rect, cellSize });
-    },
-  };
 }
 
 function getCell({ x, y, cellSize }: GridPosition, row: number, column: number): GridPosition {
   return { x: x + column * cellSize, y: y + row * cellSize, cellSize };
 }
 
-export function createSudokuFigure(context: LayoutContext, givens: string, space: FigureSpace) {
-  const drawGrid = (builder: PageBuilder, position: GridPosition) => {
+function drawCellText(
+  context: LayoutContext,
+  builder: PageBuilder,
+  text: string,
+  { x, y, cellSize }: GridPosition,
+  sizeRatio: number,
+): void {
+  const style = createTextStyle(context, 'label', cellSize * sizeRatio, { align: 'center' });
+  builder.addLabel(text, { ...style, lineHeight: cellSize }, { x, y, width: cellSize });
+}
+
+export function createSudokuGrid(context: LayoutContext, givens: string): Grid {
+  function draw(builder: PageBuilder, position: GridPosition): void {
     const { x, y, cellSize } = position;
     const size = SUDOKU_SIZE * cellSize;
+    const lineScale = Math.min(1, cellSize / MIN_NUMBERED_CELL_SIZE);
     builder.addRect(x, y, size, size, 'background');
+    [...givens].forEach((digit, index) => {
+      if (digit === '0') return;
+      const cell = getCell(position, Math.floor(index / SUDOKU_SIZE), index % SUDOKU_SIZE);
+      if (cellSize >= MIN_LETTERED_CELL_SIZE) drawCellText(context, builder, digit, cell, 0.55);
+      else builder.addRect(cell.x, cell.y, cellSize, cellSize, 'rule');
+    });
     for (let index = 1; index < SUDOKU_SIZE; index++) {
-      const thickness = index % 3 === 0 ? 1.2 : 0.4;
+      const thickness = (index % 3 === 0 ? 1.2 : 0.4) * lineScale;
       const offset = index * cellSize - thickness / 2;
       builder.addRect(x + offset, y, thickness, size, 'text');
       builder.addRect(x, y + offset, size, thickness, 'text');
     }
-    builder.addFrame({ x, y, width: size, height: size }, 1.4, 'text');
-    [...givens].forEach((digit, index) => {
-      const cell = getCell(position, Math.floor(index / SUDOKU_SIZE), index % SUDOKU_SIZE);
-      if (digit !== '0') drawCellText(context, builder, digit, cell);
-    });
-  };
-  const preferredCellSize = WRITABLE_CELL_EM * context.bodySize;
-  const grid = { columnCount: SUDOKU_SIZE, rowCount: SUDOKU_SIZE, preferredCellSize };
-  return createGridFigure({ ...grid, draw: drawGrid }, space);
+    builder.addFrame({ x, y, width: size, height: size }, 1.4 * lineScale, 'text');
+  }
+  return { columnCount: SUDOKU_SIZE, rowCount: SUDOKU_SIZE, draw };
 }
 
-export function createCrosswordFigure(
+export function createCrosswordGrid(
   context: LayoutContext,
   { grid, clues }: Crossword,
-  isSolved: boolean,
-  space: FigureSpace,
-): Figure {
+  { isSolved }: { isSolved: boolean },
+): Grid {
   const cells = grid.flatMap((letters, row) =>
-    [...letters].flatMap((letter, column) => (letter === '#' ? [] : [{ letter, row, column }])),
+    [...letters].flatMap((letter, column) =>
+      letter === BLOCKED_CELL ? [] : [{ letter, row, column }],
+    ),
   );
   const columnCount = Math.max(1, ...grid.map((letters) => letters.length));
   const rowCount = grid.length;
-  const numberedClues = new Map(clues.map((clue) => [clue.number, clue]));
-  const drawGrid = (builder: PageBuilder, position: GridPosition) => {
+
+  function drawNumbers(builder: PageBuilder, position: GridPosition): void {
+    const { cellSize } = position;
+    const size = (context.isLargePrint ? 0.43 : 0.3) * cellSize;
+    const style = createTextStyle(context, 'label', size, { leading: 1.15 });
+    const cluesByNumber = new Map(clues.map((clue) => [clue.number, clue]));
+    for (const { number, row, column } of cluesByNumber.values()) {
+      const { x, y } = getCell(position, row, column);
+      builder.addLabel(String(number), style, { x: x + 0.07 * cellSize, y, width: 0.9 * cellSize });
+    }
+  }
+
+  function draw(builder: PageBuilder, position: GridPosition): void {
     const { x, y, cellSize } = position;
-    builder.addPath(
-      { x, y, width: cellSize * columnCount, height: cellSize * rowCount },
-      cells.map(({ row, column }) => `M${column} ${row}h1v1h-1z`).join(''),
-      { fill: 'background', stroke: 'text', strokeWidth: 0.7 / cellSize, scale: cellSize },
-    );
-    if (isSolved) {
-      for (const { letter, row, column } of cells) {
-        drawCellText(context, builder, letter, getCell(position, row, column));
-      }
-      return;
+    const rect = { x, y, width: cellSize * columnCount, height: cellSize * rowCount };
+    const lineWidth = Math.min(0.7, cellSize / 20);
+    builder.addRect(x, y, rect.width, rect.height, 'rule');
+    builder.addPath(rect, cells.map(({ row, column }) => `M${column} ${row}h1v1h-1z`).join(''), {
+      fill: 'background',
+      stroke: 'text',
+      strokeWidth: lineWidth / cellSize,
+      scale: cellSize,
+    });
+    builder.addFrame(rect, 2 * lineWidth, 'text');
+    if (!isSolved && cellSize >= MIN_NUMBERED_CELL_SIZE) drawNumbers(builder, position);
+    if (!isSolved || cellSize < MIN_LETTERED_CELL_SIZE) return;
+    for (const { letter, row, column } of cells) {
+      drawCellText(context, builder, letter, getCell(position, row, column), 0.7);
     }
-    const numberStyle = createTextStyle(context, 'label', 0.3 * cellSize, { leading: 1.3 });
-    for (const { number, row, column } of numberedClues.values()) {
-      const cell = getCell(position, row, column);
-      const box = { x: cell.x + 0.07 * cellSize, y: cell.y, width: 0.9 * cellSize };
-      builder.addLabel(String(number), numberStyle, box);
-    }
+  }
+  return { columnCount, rowCount, draw };
+}
+
+/** A Sudoku among the stories, centred on a tinted background that covers the whole figure. */
+export function createSudokuFigure(
+  context: LayoutContext,
+  givens: string,
+  { width, maxHeight }: FigureSpace,
+): Figure {
+  const preferredCellSize = WRITABLE_CELL_EM * context.bodySize;
+  const paddedSize = SUDOKU_SIZE + 2 * GRID_PADDING;
+  const maxCellSize = Math.min(Math.min(width, maxHeight) / paddedSize, 1.5 * preferredCellSize);
+  const minCellSize = Math.min(maxCellSize, 0.85 * preferredCellSize);
+  return {
+    minHeight: minCellSize * paddedSize,
+    maxHeight: Math.min(1.1 * maxCellSize * paddedSize, maxHeight),
+    blankWidth: (width - minCellSize * SUDOKU_SIZE) / 6,
+    penalty: PENALTIES.undersizedGrid * Math.min(0, Math.log(maxCellSize / preferredCellSize)) ** 2,
+    draw(builder, x, y, height) {
+      const cellSize = Math.min(maxCellSize, height / paddedSize);
+      const size = cellSize * SUDOKU_SIZE;
+      builder.addRect(x, y, width, height, 'tint');
+      const rect = getCenteredRect({ x, y, width, height }, size, size);
+      createSudokuGrid(context, givens).draw(builder, { ...rect, cellSize });
+    },
   };
-  const preferredCellSize = (isSolved ? SOLUTION_CELL_EM : WRITABLE_CELL_EM) * context.bodySize;
-  return createGridFigure({ columnCount, rowCount, preferredCellSize, draw: drawGrid }, space);
 }

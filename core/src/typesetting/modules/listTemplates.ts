@@ -70,7 +70,7 @@ function listBodyLayouts(parts: ArticleParts, span: number, width: number): Body
 /** Returns how many of the header rows are above the figure. */
 function countUpperRows(parts: ArticleParts, width: number): number {
   const { figure, variant } = parts.article;
-  if (!figure || figure.kind === 'crossword') return Infinity;
+  if (!figure) return Infinity;
   const isPhotoFirst = variant === 'story' ? parts.context.style.isPhotoFirst : variant !== 'box';
   return figure.kind === 'photos' && isPhotoFirst ? 0 : parts.getHeaderRows(width).title.length;
 }
@@ -143,15 +143,11 @@ export function listTemplates(parts: ArticleParts, span: number): Template[] {
   const { figure, variant } = article;
   const isSmallNote = !figure && variant !== 'story' && textLength <= BODY_LENGTHS.maxShort;
   if (context.columnCount === 2 && span === 1 && !isSmallNote) return [];
-  const isCrossword = figure?.kind === 'crossword' && !figure.isSolved;
-  // One column is too narrow for a crossword that is filled in by hand.
-  const minFigureSpan = isCrossword ? Math.min(2, context.columnCount) : 1;
-  if (span < minFigureSpan) return [];
 
   const width = getSpanWidth(context, span) - 2 * padding.x;
   const templates = listStackedTemplates(parts, span, width);
-  if (figure?.kind !== 'photos' && !isCrossword) return templates;
-  for (let figureSpan = minFigureSpan; figureSpan < span; figureSpan++) {
+  if (figure?.kind !== 'photos') return templates;
+  for (let figureSpan = 1; figureSpan < span; figureSpan++) {
     const figureWidth = getSpanWidth(context, figureSpan, width, span);
     templates.push(
       ...listSideBySideTemplates(parts, span, width, figureWidth),

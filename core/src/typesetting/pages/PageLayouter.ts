@@ -8,6 +8,7 @@ import type { LayoutContext } from '../LayoutContext';
 import { createHeaderRows } from '../modules/createHeaderRows';
 import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
+import { PuzzleLayouter } from '../puzzles/PuzzleLayouter';
 import { drawRows } from '../text/Row';
 import { getMainPlacement, type Band } from './Band';
 import { drawBands } from './drawBands';
@@ -27,6 +28,7 @@ import { getQueueLimits, planPage } from './planPage';
 /** Lays out an issue's sections one page at a time. */
 export class PageLayouter {
   private readonly queue: ItemQueue;
+  private readonly puzzles: PuzzleLayouter;
   private readonly sections: ArticleSection[];
   private readonly mastheadBoxes: Article[] = [];
   private readonly anchoredIds = new Set<string>();
@@ -41,10 +43,16 @@ export class PageLayouter {
         section.placement === 'floating' ? this.extractMastheadBoxes(section) : section,
       )
       .filter((section) => section.articleCount > 0);
-    this.queue = new ItemQueue(context, this.sections);
+    const queuedSections = this.sections.filter((section) => section.placement !== 'separate');
+    this.queue = new ItemQueue(context, queuedSections);
+    this.puzzles = new PuzzleLayouter(context, content);
   }
 
-  hasItems(): boolean {
+  hasPages(): boolean {
+    return this.hasItems() || this.puzzles.hasPages();
+  }
+
+  private hasItems(): boolean {
     return this.queue.peekItems(1).length > 0;
   }
 
@@ -64,6 +72,7 @@ export class PageLayouter {
   }
 
   layoutInsidePage(pageNumber: number): Page {
+    if (!this.hasItems()) return this.puzzles.layoutPage(pageNumber);
     const { context, content } = this;
     const { y, height } = context.frame;
     const builder = createPageBuilder(context, pageNumber);
@@ -120,7 +129,9 @@ export class PageLayouter {
         queue.prependItem(createContinuationItem(context, item, module.remainder));
       }
     });
-    if (!this.hasItems()) drawNoteLines(context, builder, this.content, bandsBottom);
+    const sharesPage = builder.page.number > 1 && !this.hasItems();
+    if (sharesPage && this.puzzles.drawBelow(builder, bandsBottom)) return bands;
+    if (!this.hasPages()) drawNoteLines(context, builder, this.content, bandsBottom);
     else if (hasFiller) drawCallForStories(context, builder, bandsBottom, bottom);
     return bands;
   }

@@ -1,0 +1,116 @@
+import type { IssueContent } from '../../issue/IssueContent';
+import { createPuzzleSection, hasPuzzlePage } from '../articles/createPuzzleSection';
+import type { LayoutContext } from '../LayoutContext';
+import type { Page } from '../Page';
+import type { PageBuilder } from '../PageBuilder';
+import { createSectionHeadingRow } from '../pages/createSectionHeadingRow';
+import { drawNoteLines } from '../pages/fillers';
+import {
+  createPageBuilder,
+  drawPageFooter,
+  drawPageHeader,
+  getPageHeaderHeight,
+} from '../pages/headerFooter';
+import { arrangeLargePrintPuzzles } from './arrangeLargePrintPuzzles';
+import { arrangePuzzles } from './arrangePuzzles';
+import { createPuzzleMenu } from './createPuzzleMenu';
+import { createRowsPanel, stackPanels, type Panel } from './Panel';
+
+/** The smallest type, as a multiple of the body size, that is accepted to save a page. */
+const MIN_SHARED_PAGE_SCALE = 0.89;
+/** The longest clues and questions that any release has stored fit one page well above this. */
+const MIN_OWN_PAGE_SCALE = 0.3;
+/** On a shorter screen page, the page header names the section in place of a heading. */
+const MIN_HEADED_PAGE_HEIGHT_EM = 32;
+
+/** Lays out the puzzles after the last story: one page, or in Large Print as many as they need. */
+export class PuzzleLayouter {
+  private isPending: boolean;
+  private isAnchored = false;
+  /** One for each remaining page, once the first has been laid out. */
+  private pagePanels: Panel[] | undefined;
+
+  constructor(
+    private readonly context: LayoutContext,
+    private readonly content: IssueContent,
+  ) {
+    this.isPending = hasPuzzlePage(content);
+  }
+
+  hasPages(): boolean {
+    return this.isPending;
+  }
+
+  /** Draws all puzzles below `storiesBottom` on the last printed page of stories, if they fit. */
+  drawBelow(builder: PageBuilder, storiesBottom: number): boolean {
+    const { isScreen, isLargePrint, moduleGap } = this.context;
+    if (!this.isPending || isScreen || isLargePrint) return false;
+    const top = storiesBottom + moduleGap;
+    const panel = this.arrangeHeadedPuzzles(this.getHeightBelow(top), MIN_SHARED_PAGE_SCALE);
+    if (!panel) return false;
+    this.isPending = false;
+    this.drawPanel(builder, panel, top);
+    return true;
+  }
+
+  layoutPage(pageNumber: number): Page {
+    const { context, content } = this;
+    const builder = createPageBuilder(context, pageNumber);
+    const top = context.frame.y + getPageHeaderHeight(context);
+    this.pagePanels ??= this.listPagePanels(this.getHeightBelow(top));
+    const panel = this.pagePanels.shift();
+    if (!panel) throw new RangeError(`No puzzle fits on page ${pageNumber}`);
+    this.isPending = this.pagePanels.length > 0;
+    drawPageHeader(
+      context,
+      builder,
+      content,
+      this.hasHeading() ? '' : context.text.sections.puzzles,
+    );
+    this.drawPanel(builder, panel, top);
+    drawPageFooter(context, builder, content);
+    return builder.page;
+  }
+
+  private getHeightBelow(top: number): number {
+    return this.context.frame.y + this.context.frame.height - top;
+  }
+
+  private hasHeading(): boolean {
+    const { isLargePrint, frame, bodySize } = this.context;
+    return !isLargePrint && frame.height >= MIN_HEADED_PAGE_HEIGHT_EM * bodySize;
+  }
+
+  private addHeading(panel: Panel): Panel {
+    const { context, content } = this;
+    const row = createSectionHeadingRow(context, createPuzzleSection(content, context.text));
+    return stackPanels([createRowsPanel([row]), panel], 0.7 * context.bodySize);
+  }
+
+  private arrangeHeadedPuzzles(height: number, minScale: number): Panel | null {
+    const headingHeight = this.addHeading(createRowsPanel([])).minHeight;
+    const panel = arrangePuzzles(this.context, this.content, height - headingHeight, minScale);
+    return panel && this.addHeading(panel);
+  }
+
+  private listPagePanels(height: number): Panel[] {
+    const { context, content } = this;
+    if (context.isScreen) {
+      const menu = createPuzzleMenu(context, content);
+      return [this.hasHeading() ? this.addHeading(menu) : menu];
+    }
+    if (context.isLargePrint) return arrangeLargePrintPuzzles(context, content, height);
+    const panel = this.arrangeHeadedPuzzles(height, MIN_OWN_PAGE_SCALE);
+    return panel ? [panel] : [];
+  }
+
+  private drawPanel(builder: PageBuilder, panel: Panel, top: number): void {
+    const { context, content } = this;
+    const { id, title } = createPuzzleSection(content, context.text);
+    if (!this.isAnchored) builder.page.anchors.push({ kind: 'section', id, title, y: top });
+    this.isAnchored = true;
+    const height = Math.min(panel.maxHeight, this.getHeightBelow(top));
+    panel.draw(builder, context.frame.x, top, height);
+    if (!this.isPending) drawNoteLines(context, builder, content, top + height);
+  }
+}
