@@ -1,5 +1,5 @@
 import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
-import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
+import { hideItems } from '@inkfold/core/removal/hideItems';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function PuzzlesScreen({
   const issue = useIssueContent(circleId, issueId);
   const hiddenItems = useHiddenItems(circleId);
   const content = useMemo(
-    () => issue.data && redactIssueContent(issue.data, hiddenItems),
+    () => issue.data && hideItems(issue.data, hiddenItems),
     [issue.data, hiddenItems],
   );
   const stored = useAsyncData(['puzzleProgress', issueId], () =>

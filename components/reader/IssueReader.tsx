@@ -5,7 +5,7 @@ import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent
 import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
 import { applyAppearance, getIssueAppearance } from '@inkfold/core/plans/issueAppearance';
 import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
-import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
+import { hideItems } from '@inkfold/core/removal/hideItems';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
     useNow(),
   );
   const content = useMemo(
-    () => applyAppearance(redactIssueContent(publishedContent, hiddenItems), { style, photoScope }),
+    () => applyAppearance(hideItems(publishedContent, hiddenItems), { style, photoScope }),
     [publishedContent, hiddenItems, style, photoScope],
   );
 

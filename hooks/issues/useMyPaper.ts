@@ -1,13 +1,13 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { composePersonalIssue } from '@inkfold/core/editions/composePersonalIssue';
 import { listPersonalIssueIds } from '@inkfold/core/editions/personalIssueAccess';
-import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
+import { getItemKey, hideItems } from '@inkfold/core/removal/hideItems';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';
 import { getOwnReportsSource } from '@/services/queries/participationSources';
-import { getItemKey, listHiddenItems } from '@/state/participation/listHiddenItems';
+import { listHiddenItems } from '@/state/participation/listHiddenItems';
 
 import { useLiveDataList } from '../data/useLiveData';
 import { useLanguage } from '../ui/useLanguage';
@@ -35,7 +35,7 @@ export function useMyPaper(circles: Circle[]) {
     () =>
       issues.map(({ issue, content }) => ({
         issue,
-        content: redactIssueContent(content, hiddenItems),
+        content: hideItems(content, hiddenItems),
       })),
     [issues, hiddenItems],
   );

@@ -1,8 +1,9 @@
+import { getItemKey } from '@inkfold/core/removal/hideItems';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 
 import { useSession } from '@/context/SessionContext';
 import { getOwnReportsSource } from '@/services/queries/participationSources';
-import { getItemKey, listHiddenItems } from '@/state/participation/listHiddenItems';
+import { listHiddenItems } from '@/state/participation/listHiddenItems';
 
 import { useLiveData } from '../data/useLiveData';
 import { useStableArray } from '../ui/useStableArray';

@@ -1,12 +1,9 @@
 import type { Report } from '@inkfold/core/documents/report';
+import { getItemKey } from '@inkfold/core/removal/hideItems';
 import { redactionTargetSchema, type RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { OutboxEntry } from '../outbox/OutboxEntry';
-
-export function getItemKey({ type, id }: RedactionTarget): string {
-  return `${type}/${id}`;
-}
 
 /** Returns the targets of `reports` and of the reports and removals in the outbox, each once, sorted. */
 export function listHiddenItems(reports: Report[], entries: OutboxEntry[]): RedactionTarget[] {

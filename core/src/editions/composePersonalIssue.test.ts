@@ -1,4 +1,5 @@
 import { createIssueContent, createStory } from '../issue/createIssueContent';
+import { listSections as listArticleSections } from '../typesetting/articles/listSections';
 import { composePersonalIssue } from './composePersonalIssue';
 
 function createIssue(title, date, stories, fields = {}) {
@@ -92,5 +93,48 @@ describe('composePersonalIssue', () => {
     ];
 
     expect(composePersonalIssue(issues, 'en').calendar).toHaveLength(1);
+  });
+});
+
+describe('the sections of My Paper', () => {
+  function getArticleIdsByTitle(issues) {
+    const sections = listArticleSections(composePersonalIssue(issues, 'en'));
+    return Object.fromEntries(
+      sections.map((section) => [section.title, [...section.listArticles()].map(({ id }) => id)]),
+    );
+  }
+
+  it("print a letter under its own circle's name", () => {
+    const letters = [{ id: 'letter', authorName: 'Ben', text: 'Lovely' }];
+    const letterGroups = [{ postId: 'old', headline: 'Snow', heartCount: 0, hearts: [], letters }];
+
+    expect(getArticleIdsByTitle([{ ...FAMILY, letterGroups }, CLUB])).toEqual({
+      'Front page': ['a'],
+      'Home Times': ['b', 'letters/old'],
+      'Club News': ['c', 'd'],
+    });
+  });
+
+  it("print an anniversary under its own circle's name", () => {
+    const calendar = [{ id: 'event', kind: 'anniversary', title: 'Wedding', date: '2027-01-12' }];
+
+    expect(getArticleIdsByTitle([{ ...FAMILY, calendar }, CLUB])).toEqual({
+      'Front page': ['a'],
+      'Home Times': ['b', 'calendar/anniversaries'],
+      'Club News': ['c', 'd'],
+    });
+  });
+
+  it('name each circle in a quiet week', () => {
+    const issues = [
+      createIssue('Home Times', '2027-01-10', []),
+      createIssue('Club News', '2027-01-08', []),
+    ];
+
+    expect(getArticleIdsByTitle(issues)).toEqual({
+      'Front page': ['quietWeek'],
+      'Home Times': ['section/0/quiet'],
+      'Club News': ['section/1/quiet'],
+    });
   });
 });

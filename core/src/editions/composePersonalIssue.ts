@@ -1,9 +1,10 @@
+import { uniqBy } from 'es-toolkit';
+
 import { createIssueContent } from '../issue/createIssueContent';
 import {
   listStories,
   type CalendarEntry,
   type IssueContent,
-  type Section,
   type Story,
 } from '../issue/IssueContent';
 import type { Language } from '../primitives';
@@ -22,9 +23,8 @@ function selectLead(issues: readonly IssueContent[]): Story | null {
   return leads.find((lead) => lead.photos.length > 0) ?? leads[0] ?? null;
 }
 
-function createSection(issue: IssueContent, lead: Story | null): Section {
-  const stories = listStories(issue).filter((story) => !story.isRemoved && story.id !== lead?.id);
-  return { kind: 'named', name: issue.title, stories };
+function listOtherStories(issue: IssueContent, lead: Story | null): Story[] {
+  return listStories(issue).filter((story) => !story.isRemoved && story.id !== lead?.id);
 }
 
 /** A member's own birthday has their user id, and can have another `title` in each circle. */
@@ -32,11 +32,25 @@ function getMergeKey({ id, authorId, kind, title, date }: CalendarEntry): string
   return id === authorId ? id : `${kind}:${date}:${title}`;
 }
 
-/** An entry that several circles print appears once. */
-function mergeCalendars(issues: readonly IssueContent[]): IssueContent['calendar'] {
-  const entries = issues.flatMap((issue) => issue.calendar);
-  const entriesByKey = new Map(entries.map((entry) => [getMergeKey(entry), entry]));
-  return [...entriesByKey.values()].sort((first, second) => first.date.localeCompare(second.date));
+/** Returns `issues` with each calendar entry only in the first issue that prints it. */
+function removeRepeatedDates(issues: readonly IssueContent[]): IssueContent[] {
+  const firstEntries = new Set(
+    uniqBy(
+      issues.flatMap((issue) => issue.calendar),
+      getMergeKey,
+    ),
+  );
+  return issues.map((issue) => ({
+    ...issue,
+    calendar: issue.calendar.filter((entry) => firstEntries.has(entry)),
+  }));
+}
+
+/** A circle in a quiet week has a section too, which says so. */
+function hasSection(issue: IssueContent, lead: Story | null): boolean {
+  const { letterGroups, calendar } = issue;
+  const itemCount = listOtherStories(issue, lead).length + letterGroups.length + calendar.length;
+  return itemCount > 0 || listStories(issue).length === 0;
 }
 
 /**
@@ -51,6 +65,9 @@ export function composePersonalIssue(
   const [newestIssue] = sortedIssues;
   if (!newestIssue) return null;
   const lead = selectLead(sortedIssues);
+  const sectionIssues = removeRepeatedDates(sortedIssues).filter((issue) =>
+    hasSection(issue, lead),
+  );
   return createIssueContent({
     edition: 'personal',
     title: TITLES[language],
@@ -58,11 +75,17 @@ export function composePersonalIssue(
     language,
     style: 'classic',
     lead,
-    sections: sortedIssues
-      .map((issue) => createSection(issue, lead))
-      .filter((section) => section.stories.length > 0),
-    letterGroups: sortedIssues.flatMap((issue) => issue.letterGroups),
-    calendar: mergeCalendars(sortedIssues),
+    sections: sectionIssues.map((issue) => ({
+      kind: 'named',
+      name: issue.title,
+      stories: listOtherStories(issue, lead),
+    })),
+    letterGroups: sectionIssues.flatMap((issue, sectionIndex) =>
+      issue.letterGroups.map((group) => ({ ...group, sectionIndex })),
+    ),
+    calendar: sectionIssues.flatMap((issue, sectionIndex) =>
+      issue.calendar.map((entry) => ({ ...entry, sectionIndex })),
+    ),
     sudoku: newestIssue.sudoku,
   });
 }

@@ -17,7 +17,12 @@ const authoredSchema = z.object({
   authorId: z.string().default(''),
   authorName: z.string().default(''),
   isRemoved: z.boolean().default(false),
+  /** Set beside `isRemoved` by `hideItems`, in one reader's copy. It is never stored. */
+  isHidden: z.boolean().optional(),
 });
+
+/** Only in My Paper: the index in `sections` of the circle that printed the entry. */
+const sectionIndexSchema = z.number().optional();
 
 /** A published post; `id` is the post's. The text fields mean what they mean in `PostContent`. */
 export const storySchema = authoredSchema.extend({
@@ -55,6 +60,7 @@ const quotedPostSchema = z.object({
   authorId: z.string(),
   headline: z.string(),
   isRemoved: z.boolean(),
+  isHidden: authoredSchema.shape.isHidden,
 });
 
 export const letterGroupSchema = quotedPostSchema.extend({
@@ -62,6 +68,7 @@ export const letterGroupSchema = quotedPostSchema.extend({
   /** Who sent the hearts. Fewer than `heartCount` in a back issue and after an account's deletion. */
   hearts: z.array(authoredSchema.pick({ authorId: true, authorName: true })).default([]),
   letters: z.array(messageSchema),
+  sectionIndex: sectionIndexSchema,
 });
 export type LetterGroup = z.infer<typeof letterGroupSchema>;
 
@@ -81,6 +88,7 @@ export const calendarEntrySchema = z.object({
   date: dateSchema,
   /** Completed years of an anniversary; null for other kinds. */
   yearCount: z.number().nullable(),
+  sectionIndex: sectionIndexSchema,
 });
 export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
 

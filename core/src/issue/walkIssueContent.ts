@@ -4,7 +4,13 @@ import type { ReportTargetType } from '../documents/report';
 import type { Photo } from '../primitives';
 import { filterCrosswordClues } from '../puzzles/filterCrosswordClues';
 import { createStory } from './createIssueContent';
-import { listStories, type IssueContent, type Message, type Story } from './IssueContent';
+import {
+  listStories,
+  type IssueContent,
+  type LetterGroup,
+  type Message,
+  type Story,
+} from './IssueContent';
 
 type MessageType = Exclude<ReportTargetType, 'post'>;
 
@@ -23,8 +29,16 @@ export interface IssueItem {
   printedItem?: PrintedItem;
 }
 
-/** `anonymize` is `remove`, and also replaces an id that contains `authorId`. */
-type Visitor = (item: IssueItem) => 'keep' | 'remove' | 'anonymize';
+/**
+ * `anonymize` is `remove`, and also replaces an id that contains `authorId`. `hide` is `remove`,
+ * and also sets `isHidden` unless the item was removed already.
+ */
+type Action = 'keep' | 'remove' | 'anonymize' | 'hide';
+type Visitor = (item: IssueItem) => Action;
+
+function getRemovalFlags(action: Action, { isRemoved }: { isRemoved: boolean }) {
+  return { isRemoved: true, ...(action === 'hide' && !isRemoved && { isHidden: true }) };
+}
 
 /** The fields that hold nothing that a user can remove. */
 const UNATTRIBUTED_FIELDS = [
@@ -46,7 +60,14 @@ function walkStory(story: Story, visit: Visitor): Story {
   const { id, authorId, kind, photos } = story;
   const printedItem = { ...story, type: 'post' } as const;
   const action = visit({ type: 'post', id, authorId, photos, printedItem });
-  return action === 'keep' ? story : createStory({ id, kind, isRemoved: true });
+  return action === 'keep' ? story : createStory({ id, kind, ...getRemovalFlags(action, story) });
+}
+
+function walkLetterSubject(group: LetterGroup, visit: Visitor) {
+  const action = visit({ type: 'post', id: group.postId, authorId: group.authorId });
+  return action === 'keep'
+    ? pick(group, ['authorId', 'headline', 'isRemoved'])
+    : { authorId: '', headline: '', ...getRemovalFlags(action, group) };
 }
 
 function createMessageWalker(type: MessageType, heading: string, visit: Visitor) {
@@ -56,7 +77,13 @@ function createMessageWalker(type: MessageType, heading: string, visit: Visitor)
     if (action === 'keep') return message;
     // An answer's id ends in its author's user id, which must not outlive the account.
     const removedId = action === 'anonymize' ? id.replace(authorId, `removed-${index}`) : id;
-    return { id: removedId, authorId: '', authorName: '', text: '', isRemoved: true };
+    return {
+      id: removedId,
+      authorId: '',
+      authorName: '',
+      text: '',
+      ...getRemovalFlags(action, message),
+    };
   };
 }
 
@@ -110,9 +137,7 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
     })),
     letterGroups: content.letterGroups.map((group) => ({
       ...pick(group, ['postId', 'heartCount']),
-      ...(isQuoteKept(group)
-        ? pick(group, ['authorId', 'headline', 'isRemoved'])
-        : { authorId: '', headline: '', isRemoved: true }),
+      ...walkLetterSubject(group, visit),
       // A heart has no id, so it is removed only with its sender.
       hearts: group.hearts.filter(({ authorId }) => isKept({ type: 'heart', id: '', authorId })),
       letters: group.letters.map(createMessageWalker('letter', group.headline, visit)),

@@ -73,6 +73,11 @@ export const ENGLISH_TEXT = {
   removedPost: 'This post was removed.',
   removedMessage: 'This contribution was removed.',
   removedQuestion: 'This question was removed.',
+  hiddenPost: 'This post is hidden for you.',
+  hiddenMessage: 'This contribution is hidden for you.',
+  hiddenQuestion: 'This question is hidden for you.',
+  hiddenHeadline: 'A post that is hidden for you',
+  quietCircle: 'A quiet week. The latest issue had no stories.',
   notes: { weekly: 'Notes for the next issue', special: 'In your own hand' },
   callForStories: {
     headline: 'Your story could stand here',
@@ -80,7 +85,7 @@ export const ENGLISH_TEXT = {
   },
   removedHeadline: 'A post that was removed',
   photo: 'Photo',
-  expiredPhoto: 'Photo in the archive',
+  expiredPhoto: 'Photo no longer shown',
   sendHeart: 'Send a heart',
   calendar: {
     birthdays: 'Birthdays',

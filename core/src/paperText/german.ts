@@ -67,6 +67,11 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   removedPost: 'Dieser Beitrag wurde entfernt.',
   removedMessage: 'Diese Zuschrift wurde entfernt.',
   removedQuestion: 'Diese Frage wurde entfernt.',
+  hiddenPost: 'Dieser Beitrag ist für dich ausgeblendet.',
+  hiddenMessage: 'Diese Zuschrift ist für dich ausgeblendet.',
+  hiddenQuestion: 'Diese Frage ist für dich ausgeblendet.',
+  hiddenHeadline: 'Ein für dich ausgeblendeter Beitrag',
+  quietCircle: 'Eine ruhige Woche. Die letzte Ausgabe hatte keine Beiträge.',
   notes: {
     weekly: 'Notizen für die nächste Ausgabe',
     special: 'Platz für ein paar Zeilen von Hand',
@@ -77,7 +82,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   },
   removedHeadline: 'Ein entfernter Beitrag',
   photo: 'Foto',
-  expiredPhoto: 'Foto im Archiv',
+  expiredPhoto: 'Foto nicht mehr sichtbar',
   sendHeart: 'Ein Herz senden',
   calendar: {
     birthdays: 'Geburtstage',

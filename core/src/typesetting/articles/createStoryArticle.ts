@@ -71,7 +71,11 @@ export function createStoryArticle(story: Story, text: PaperText, sectionName = 
   const { id, kind } = story;
   if (story.isRemoved) {
     return createArticle(id, 'box', {
-      blocks: createBlocks(`${id}/removed`, 'signature', text.removedPost),
+      blocks: createBlocks(
+        `${id}/removed`,
+        'signature',
+        story.isHidden ? text.hiddenPost : text.removedPost,
+      ),
     });
   }
   const kindLabel = (story.isFeatured && text.featuredKickers[kind]) || text.kickers[kind];

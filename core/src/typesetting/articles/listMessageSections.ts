@@ -22,7 +22,12 @@ const MAX_FLOATING_ANSWER_COUNT = 6;
 function createLetterBlocks(message: Message, target: TapTarget, text: PaperText): TextBlock[] {
   const { id } = message;
   if (message.isRemoved) {
-    return createBlocks(`${id}/removed`, 'signature', text.removedMessage, { isSpaced: true });
+    return createBlocks(
+      `${id}/removed`,
+      'signature',
+      message.isHidden ? text.hiddenMessage : text.removedMessage,
+      { isSpaced: true },
+    );
   }
   return [
     ...createBlocks(`${id}/text`, 'body', message.text, {
@@ -49,14 +54,20 @@ function createHeartBlocks(group: LetterGroup, text: PaperText): TextBlock[] {
   return createBlocks(`letters/${group.postId}/hearts`, 'hearts', heartText);
 }
 
+function getRemovedHeadline({ isHidden }: LetterGroup, text: PaperText): string {
+  return isHidden ? text.hiddenHeadline : text.removedHeadline;
+}
+
 function getQuotedHeadline(group: LetterGroup, text: PaperText): string {
-  return group.isRemoved ? text.removedHeadline : text.formatQuotation(group.headline);
+  return group.isRemoved ? getRemovedHeadline(group, text) : text.formatQuotation(group.headline);
 }
 
 function createLetterArticle(group: LetterGroup, kicker: string, text: PaperText): Article {
   return createArticle(`letters/${group.postId}`, 'note', {
     kicker,
-    headline: group.isRemoved ? text.removedHeadline : text.formatLetterSubject(group.headline),
+    headline: group.isRemoved
+      ? getRemovedHeadline(group, text)
+      : text.formatLetterSubject(group.headline),
     blocks: [
       ...group.letters.flatMap((letter) =>
         createLetterBlocks(letter, { kind: 'letter', letterId: letter.id }, text),
@@ -114,9 +125,10 @@ function createAnswersSection({ weeklyQuestion }: IssueContent, text: PaperText)
 
 function createLeadershipArticle(question: LeadershipQuestion, text: PaperText): Article {
   const { id, isRemoved, answers, authorName } = question;
+  const removedText = question.isHidden ? text.hiddenQuestion : text.removedQuestion;
   return createArticle(`question/${id}`, 'box', {
     kicker: text.leadershipQuestions[question.audience],
-    headline: isRemoved ? text.removedQuestion : question.text,
+    headline: isRemoved ? removedText : question.text,
     byline: isRemoved || !authorName ? '' : text.formatAsker(authorName),
     blocks: answers.flatMap((answer) => createAnswerBlocks(answer, text)),
     target: isRemoved ? null : { kind: 'question', questionId: id },

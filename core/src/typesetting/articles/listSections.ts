@@ -9,6 +9,7 @@ import {
   getBoxPlacement,
   wrapArticles,
 } from './createArticle';
+import { createCircleSection } from './createCircleSection';
 import { createPuzzleSection } from './createPuzzleSection';
 import { createStoryArticle } from './createStoryArticle';
 import { listMessageSections } from './listMessageSections';
@@ -61,7 +62,7 @@ function createContentsArticle(chapters: ArticleSection[], text: PaperText): Art
 }
 
 function createQuietWeekArticle({ edition }: IssueContent, text: PaperText): Article {
-  const { headline, body } = edition === 'weekly' ? text.quietWeek : text.emptyEdition;
+  const { headline, body } = edition === 'special' ? text.emptyEdition : text.quietWeek;
   return createArticle('quietWeek', 'story', {
     headline,
     figure: { kind: 'quietWeek' },
@@ -90,14 +91,20 @@ function createFrontSection(content: IssueContent, storySections: ArticleSection
 export function listSections(content: IssueContent): ArticleSection[] {
   const text = getPaperText(content.language);
   const hasArticles = (section: ArticleSection) => section.articleCount > 0;
-  const storySections = content.sections
-    .map((section, index) => createStorySection(section, index, content))
-    .filter(hasArticles);
+  const storySections = content.sections.map((section, index) =>
+    createStorySection(section, index, content),
+  );
+  const innerSections =
+    content.edition === 'personal'
+      ? storySections.map((section, index) => createCircleSection(section, index, content))
+      : [
+          ...storySections,
+          ...listMessageSections(content, text),
+          ...listNoticeSections(content, text),
+        ];
   return [
-    createFrontSection(content, storySections),
-    ...storySections,
-    ...listMessageSections(content, text),
-    ...listNoticeSections(content, text),
+    createFrontSection(content, storySections.filter(hasArticles)),
+    ...innerSections,
     createPuzzleSection(content, text),
   ].filter(hasArticles);
 }

@@ -1,0 +1,40 @@
+import { listStories, type IssueContent } from '../issue/IssueContent';
+import { walkIssueContent } from '../issue/walkIssueContent';
+import type { RedactionTarget } from './RedactionTarget';
+
+export function getItemKey({ type, id }: { type: string; id: string }): string {
+  return `${type}/${id}`;
+}
+
+/** Returns the ids of all posts of the picture story that `postId` belongs to, or else `postId`. */
+export function listSeriesPostIds(content: IssueContent, postId: string): string[] {
+  const stories = listStories(content);
+  const seriesId = stories.find(({ id }) => id === postId)?.seriesId;
+  if (!seriesId) return [postId];
+  return stories.filter((story) => story.seriesId === seriesId).map(({ id }) => id);
+}
+
+/**
+ * Returns one reader's copy of `content`, without the text, names and photos of `hiddenItems`.
+ * Every screen and PDF gets its content from here. Returns `content` itself if it has none of them.
+ */
+export function hideItems(
+  content: IssueContent,
+  hiddenItems: readonly RedactionTarget[],
+): IssueContent {
+  const hiddenKeys = new Set(
+    hiddenItems.flatMap(({ type, id }) =>
+      (type === 'post' ? listSeriesPostIds(content, id) : [id]).map((itemId) =>
+        getItemKey({ type, id: itemId }),
+      ),
+    ),
+  );
+  let hasHiddenItem = false;
+  const copy = walkIssueContent(content, (item) => {
+    const authorKey = getItemKey({ type: 'author', id: item.authorId });
+    if (!hiddenKeys.has(getItemKey(item)) && !hiddenKeys.has(authorKey)) return 'keep';
+    hasHiddenItem = true;
+    return 'hide';
+  });
+  return hasHiddenItem ? copy : content;
+}
