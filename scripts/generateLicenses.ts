@@ -55,7 +55,7 @@ function readPackage([name, directory]: [string, string]) {
   const text = readLicenseFile(directory, isFont ? /^LICENSE_FONT$/ : /^licen[cs]e/i);
   const fontName = name.slice(FONT_SCOPE.length).replace(/-/g, ' ');
   return {
-    name: isFont ? fontName.replace(/\b(ibm|kr|sc|\w)/g, (start) => start.toUpperCase()) : name,
+    name: isFont ? fontName.replace(/\b(ibm|jp|kr|sc|\w)/g, (start) => start.toUpperCase()) : name,
     isFont,
     license: isFont ? 'OFL-1.1' : (readManifest(directory).license ?? ''),
     copyright: (text.match(COPYRIGHT_LINE) ?? []).map((line) => line.trim()).join('\n'),
