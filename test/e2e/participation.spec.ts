@@ -153,6 +153,7 @@ test('an answer that was sent offline before a restart is printed', async ({
   await getButton(page, 'Edit answer').waitFor();
 
   await page.reload();
+  await openTab(page, 'Newsroom');
   await setOffline(page, false);
   await expect.poll(() => listCircleDocuments(backend, 'answers', circleId)).toHaveLength(1);
   const content = await readContent(backend, await publishIssue(backend, circleId));
@@ -171,6 +172,7 @@ test('a vote that was changed offline before a restart is printed', async ({
   await page.getByRole('radio', { name: 'In the mountains', checked: true }).waitFor();
 
   await page.reload();
+  await openTab(page, 'Newsroom');
   await setOffline(page, false);
   await expect
     .poll(() => listCircleDocuments(backend, 'votes', circleId))
