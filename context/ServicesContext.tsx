@@ -1,3 +1,4 @@
+import { getErrorCode } from '@inkfold/core/errors';
 import {
   notifyManager,
   onlineManager,
@@ -7,6 +8,7 @@ import {
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 
 import type { Services } from '@/services/Services';
+import { getBackoffMs } from '@/state/sync/SyncLoop';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -23,6 +25,12 @@ function createQueryClient(): QueryClient {
         gcTime: 0,
         // Many queries read the phone's storage, and the others report `offline` themselves.
         networkMode: 'always',
+        // A short outage, or one of the media host alone, ends without a reconnect. The delay has no
+        // jitter, because each new value would restart the timer.
+        refetchInterval: ({ state }) =>
+          onlineManager.isOnline() &&
+          getErrorCode(state.error) === 'offline' &&
+          getBackoffMs(state.errorUpdateCount + 1, () => 1),
         refetchOnReconnect: ({ state }) => state.status === 'error',
         refetchOnWindowFocus: false,
         retry: false,

@@ -100,13 +100,13 @@ interface Backend {
 export interface FirebaseServices {
   auth: AuthService;
   backend: Backend;
+  connectivity: Connectivity;
   database: Database;
 }
 
 /** What a phone provides and a browser or a test lacks. */
 export interface DeviceServices {
   cartoonRenderer: CartoonRenderer;
-  connectivity: Connectivity;
   drafting: DraftingModel;
   dictation: Dictation;
   files: FileStore;

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createBilling } from './device/createBilling';
+import { createConnectivity } from './device/createConnectivity';
 import { createDeviceServices } from './device/createDeviceServices';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { getDevicePersistence } from './firebase/getDevicePersistence';
@@ -18,11 +19,10 @@ export function createServices(): Services {
     EXPO_PUBLIC_OPERATOR_ADDRESS: process.env.EXPO_PUBLIC_OPERATOR_ADDRESS,
     EXPO_PUBLIC_OPERATOR_EMAIL: process.env.EXPO_PUBLIC_OPERATOR_EMAIL,
   });
-  const deviceServices = createDeviceServices();
   const clients = initializeFirebase(firebaseOptions, getDevicePersistence());
   return {
-    ...deviceServices,
-    ...createFirebaseServices(clients, deviceServices.connectivity),
+    ...createDeviceServices(),
+    ...createFirebaseServices(clients, createConnectivity()),
     billing: createBilling(Platform.OS === 'ios' ? 'apple' : 'google'),
     operator,
   };

@@ -140,6 +140,31 @@ describe('Reader', () => {
     expect(services.fileSharing.printFile).toHaveBeenCalledWith('file:///exports/Home-Times.pdf');
   });
 
+  it('asks before it prints without the photos that it cannot load', async () => {
+    const services = createServices();
+    const rejectOffline = () => Promise.reject(new AppError('offline', 'No response'));
+    services.backend.handlers.getMediaUrls = rejectOffline;
+    services.backend.handlers.getIssuePdf = rejectOffline;
+    await openReader(services);
+
+    await pressControl('Print');
+    await pressControl(/^Print the paper/);
+
+    expect(await screen.findByText(/^\d+ photos aren’t on this phone/)).toBeTruthy();
+    expect(services.fileSharing.printFile).not.toHaveBeenCalled();
+  });
+
+  it('retries a failed photo without a reconnect', async () => {
+    const services = createServices();
+    services.backend.handlers.getMediaUrls = () =>
+      Promise.reject(new AppError('offline', 'No response'));
+    await openReader(services);
+
+    servePhotos(services);
+
+    expect(await screen.findAllByTestId('paper-photo', HIDDEN)).not.toEqual([]);
+  });
+
   it('shows why the server refused the PDF', async () => {
     const services = await openReader();
     services.backend.handlers.getIssuePdf = () =>
@@ -182,7 +207,7 @@ describe('Reader', () => {
     await screen.findByRole('button', { name: 'Read now' });
     await act(async () => services.connectivity.setOnline(false));
     await pressControl('Read now');
-    await screen.findByText('You are offline');
+    await screen.findByText('No connection');
 
     await act(async () => services.connectivity.setOnline(true));
 

@@ -30,6 +30,23 @@ interface ExportSheetProps {
 function ExportProgress({ state, onCancel }: { state: ExportState; onCancel(): void }) {
   const { t } = useTranslation();
   const colors = useColors();
+  if (state.status === 'missingPhotos') {
+    const count = state.photoCount;
+    return (
+      <Column>
+        <Banner
+          tone="warning"
+          icon="image-off-outline"
+          message={t('reader.export.missingPhotos', { count })}
+        />
+        <Button
+          label={t('reader.export.continueWithoutPhotos', { count })}
+          onPress={state.continueExport}
+        />
+        <Button label={t('common.cancel')} variant="outline" onPress={onCancel} />
+      </Column>
+    );
+  }
   const isCapturing = state.status === 'capturing';
   const message = isCapturing
     ? t('reader.export.capturing', { number: state.pageNumber, total: state.pageCount })

@@ -74,3 +74,8 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'internal';
 }
+
+/** Returns whether `error` means that no response arrived. The request may still have succeeded. */
+export function isConnectionError(error: unknown): boolean {
+  return ['offline', 'timeout'].includes(getErrorCode(error));
+}

@@ -17,5 +17,5 @@ export function connectToEmulators(
   });
   connectFirestoreEmulator(clients.firestore, host, portBase + PORT_OFFSETS.firestore);
   connectFunctionsEmulator(clients.functions, host, portBase + PORT_OFFSETS.functions);
-  return clients;
+  return { ...clients, firestoreOrigin: `http://${host}:${portBase + PORT_OFFSETS.firestore}` };
 }

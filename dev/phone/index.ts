@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import { registerApp } from '@/app/registerApp';
+import { createConnectivity } from '@/services/device/createConnectivity';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import { getDevicePersistence } from '@/services/firebase/getDevicePersistence';
@@ -14,7 +15,6 @@ import { connectToEmulators } from './connectToEmulators';
 const [host, metroPort] = Constants.expoConfig?.hostUri?.split(':') ?? [];
 if (!host) throw new Error('expoConfig.hostUri is missing: start this entry with `npm run dev`');
 
-const deviceServices = createDeviceServices();
 const clients = connectToEmulators(
   host,
   Number(metroPort) - PORT_OFFSETS.metro,
@@ -22,8 +22,8 @@ const clients = connectToEmulators(
 );
 
 registerApp({
-  ...deviceServices,
-  ...createFirebaseServices(clients, deviceServices.connectivity),
+  ...createDeviceServices(),
+  ...createFirebaseServices(clients, createConnectivity()),
   billing: new FakeBilling(),
   operator: DEV_OPERATOR,
 });

@@ -5,7 +5,6 @@ import { viewCapture } from '@/services/device/viewCapture';
 import type { DeviceServices } from '@/services/Services';
 
 import { browserCartoonRenderer } from './adapters/browserCartoonRenderer';
-import { browserConnectivity } from './adapters/browserConnectivity';
 import { browserDictation } from './adapters/browserDictation';
 import { browserDraftingModel } from './adapters/browserDraftingModel';
 import { browserFileSharing } from './adapters/browserFileSharing';
@@ -21,7 +20,6 @@ import { recordDeviceCall } from './recordDeviceCall';
 export function createPreviewServices(): DeviceServices {
   return {
     cartoonRenderer: browserCartoonRenderer,
-    connectivity: browserConnectivity,
     drafting: browserDraftingModel,
     dictation: browserDictation,
     files: browserFileStore,

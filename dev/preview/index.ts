@@ -8,14 +8,14 @@ import { FakeBilling } from '@/test/fakes/FakeBilling';
 import { DEV_OPERATOR } from '../devOperator';
 import { connectToEmulators } from '../phone/connectToEmulators';
 import { PORT_OFFSETS } from '../ports';
+import { browserConnectivity } from './adapters/browserConnectivity';
 import { createPreviewServices } from './createPreviewServices';
 
-const deviceServices = createPreviewServices();
 const portBase = Number(location.port) - PORT_OFFSETS.preview;
 const clients = connectToEmulators(location.hostname, portBase, browserLocalPersistence);
 const services = {
-  ...deviceServices,
-  ...createFirebaseServices(clients, deviceServices.connectivity),
+  ...createPreviewServices(),
+  ...createFirebaseServices(clients, browserConnectivity),
   billing: new FakeBilling(),
   operator: DEV_OPERATOR,
 };

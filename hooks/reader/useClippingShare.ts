@@ -1,3 +1,4 @@
+import { AppError } from '@inkfold/core/errors';
 import type { Story } from '@inkfold/core/issue/IssueContent';
 import { layoutClipping } from '@inkfold/core/typesetting/layoutClipping';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
@@ -5,6 +6,7 @@ import type { RefObject } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { omitMissingPhotos } from '@/state/reader/omitMissingPhotos';
 import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 
@@ -15,13 +17,20 @@ const CLIPPING_WIDTH = 420;
 
 /** Returns a function that shares one story as a picture. */
 export function useClippingShare(
-  { content, hasExpiredPhotos }: Paper,
+  { content, hasExpiredPhotos, loadPhoto }: Paper,
   stage: RefObject<PageCapture | null>,
 ): (story: Story) => void {
   const { fileSharing } = useServices();
   const share = useToastAction(async (story: Story) => {
     const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
-    const page = layoutClipping(content, story, options);
+    const { pages, missingPhotoCount } = await omitMissingPhotos(
+      [layoutClipping(content, story, options)],
+      loadPhoto,
+    );
+    const [page] = pages;
+    if (!page || missingPhotoCount > 0) {
+      throw new AppError('offline', `Loading ${missingPhotoCount} photos of the clipping failed`);
+    }
     const uri = await stage.current?.capturePage(
       page,
       getPalette(content.style, 'light'),

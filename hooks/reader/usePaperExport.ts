@@ -1,6 +1,6 @@
 import type { PrintOptions } from '@inkfold/core/contracts/pdf';
 import { createFileName } from '@inkfold/core/createFileName';
-import { getErrorCode } from '@inkfold/core/errors';
+import { getErrorCode, isConnectionError } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { LayoutOptions } from '@inkfold/core/typesetting/LayoutOptions';
 import type { Page } from '@inkfold/core/typesetting/Page';
@@ -8,6 +8,7 @@ import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { omitMissingPhotos } from '@/state/reader/omitMissingPhotos';
 import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 import { startLayout } from '@/state/reader/startLayout';
@@ -17,6 +18,7 @@ import { usePdfDelivery, type Delivery } from '../issues/usePdfDelivery';
 export type ExportState =
   | { status: 'idle'; error?: unknown }
   | { status: 'preparing' }
+  | { status: 'missingPhotos'; photoCount: number; continueExport(): void }
   | { status: 'capturing'; pageNumber: number; pageCount: number };
 
 function layoutInSlices(content: IssueContent, options: LayoutOptions): Promise<Page[]> {
@@ -30,8 +32,7 @@ function layoutInSlices(content: IssueContent, options: LayoutOptions): Promise<
 
 /** Shares or prints the server's PDF. Where the server cannot be reached, it captures the print pages on the phone. */
 export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null>) {
-  const { getDeviceLocale } = useServices();
-  const { fileSharing } = useServices();
+  const { fileSharing, getDeviceLocale } = useServices();
   const { deliverLocalPdf } = usePdfDelivery();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const controller = useRef<AbortController>(null);
@@ -44,15 +45,25 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
       const { url, fileName } = await paper.requestPdf(options);
       return await fileSharing.downloadFile(url, fileName);
     } catch (error) {
-      if (['offline', 'timeout'].includes(getErrorCode(error))) return null;
+      if (isConnectionError(error)) return null;
       throw error;
     }
+  }
+
+  /** Resolves when the user accepts the gaps, and rejects when the export is canceled. */
+  function confirmMissingPhotos(photoCount: number, signal: AbortSignal): Promise<void> {
+    return new Promise((continueExport, reject) => {
+      const cancelExport = () => reject(new Error('The export was canceled'));
+      if (signal.aborted) return cancelExport();
+      signal.addEventListener('abort', cancelExport);
+      setState({ status: 'missingPhotos', photoCount, continueExport: () => continueExport() });
+    });
   }
 
   async function capturePdf({ paperSize, isLargePrint }: PrintOptions, signal: AbortSignal) {
     const { content, hasExpiredPhotos } = paper;
     const style = isLargePrint ? 'largePrint' : content.style;
-    const [{ createImagePdf }, pages] = await Promise.all([
+    const [{ createImagePdf }, allPages] = await Promise.all([
       import('@/state/reader/createImagePdf'),
       layoutInSlices(content, {
         geometry: { medium: 'print', paperSize },
@@ -60,6 +71,8 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
         hasExpiredPhotos,
       }),
     ]);
+    const { pages, missingPhotoCount } = await omitMissingPhotos(allPages, paper.loadPhoto);
+    if (missingPhotoCount > 0) await confirmMissingPhotos(missingPhotoCount, signal);
     const bytes = await createImagePdf(content.title, pages, (page) => {
       if (signal.aborted || !stage.current) throw new Error('The export was canceled');
       setState({ status: 'capturing', pageNumber: page.number, pageCount: pages.length });

@@ -7,7 +7,7 @@ export const archive: typeof english = {
   emptyMessage: 'Hier sammeln sich alle eure Ausgaben.',
   emptyMessageWithDate: 'Die erste erscheint am {{date}}. Hier sammeln sich alle eure Ausgaben.',
   openNewsroom: 'Beitrag schreiben',
-  olderOffline: 'Ältere Ausgaben siehst du, sobald du wieder online bist.',
+  olderOffline: 'Ältere Ausgaben siehst du, sobald Inkfold wieder verbunden ist.',
   photoLimit:
     'Fotos bleiben {{dayCount}} Tage, Texte für immer. Tippe hier, um auch die Fotos zu behalten.',
 };

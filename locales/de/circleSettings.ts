@@ -2,7 +2,7 @@ import type { circleSettings as english } from '../en/circleSettings';
 
 export const circleSettings: typeof english = {
   title: 'Zeitung verwalten',
-  offline: 'Du bist offline. Für Änderungen brauchst du eine Verbindung.',
+  offline: 'Keine Verbindung zu Inkfold. Ändern kannst du etwas, sobald sie wieder steht.',
   saved: 'Gespeichert',
   noAccess: 'Kein Zugang',
   sections: {

@@ -1,7 +1,8 @@
 import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
-  offline: 'Dafür brauchst du Internet. Versuch es noch einmal, sobald du wieder online bist.',
+  offline:
+    'Dafür brauchst du eine Verbindung zu Inkfold. Versuch es gleich noch einmal oder in einem anderen Netz.',
   timeout: 'Das hat zu lange gedauert. Prüf deine Verbindung und versuch es noch einmal.',
   internal: 'Das hat nicht geklappt. Bitte versuch es noch einmal.',
   invalidInput: 'An deiner Eingabe stimmt etwas nicht. Bitte sieh sie noch einmal durch.',

@@ -58,7 +58,7 @@ export const plans: typeof english = {
       'Ihr seid {{memberCount}} Personen. Mit Plus bleiben alle dabei, aber niemand kann neu beitreten.',
     unusedPurchase: 'Du hast ein Andenken bezahlt und noch nicht eingelöst.',
     notSold: 'Das wird in deinem Store zurzeit nicht angeboten.',
-    offline: 'Für Preise und Käufe brauchst du Internet.',
+    offline: 'Für Preise und Käufe brauchst du eine Verbindung zu Inkfold.',
     gracePeriod:
       'Die letzte Zahlung ist fehlgeschlagen. Aktualisiere deine Zahlungsart, damit der Tarif bleibt.',
   },

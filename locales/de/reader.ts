@@ -51,7 +51,14 @@ export const reader: typeof english = {
     print: { title: 'Drucken', standard: 'Zeitung drucken', largePrint: 'Im Großdruck drucken' },
     paperSizes: { a4: 'DIN A4', letter: 'US Letter' },
     largePrintHint: 'Eine Spalte und große Schrift',
-    offline: 'Du bist offline. Dein Handy erstellt das PDF deshalb aus Bildern der Seiten.',
+    offline:
+      'Keine Verbindung zu Inkfold. Dein Handy erstellt das PDF deshalb aus Bildern der Seiten.',
+    missingPhotos_one:
+      'Ein Foto ist nicht auf diesem Handy und ließ sich nicht laden. Sein Platz bliebe leer.',
+    missingPhotos_other:
+      '{{count}} Fotos sind nicht auf diesem Handy und ließen sich nicht laden. Ihr Platz bliebe leer.',
+    continueWithoutPhotos_one: 'Ohne das Foto weiter',
+    continueWithoutPhotos_other: 'Ohne diese Fotos weiter',
     preparing: 'Die Seiten werden vorbereitet …',
     capturing: 'Seite {{number}} von {{total}} wird vorbereitet …',
   },

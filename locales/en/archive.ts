@@ -5,6 +5,6 @@ export const archive = {
   emptyMessage: 'Every issue is kept here.',
   emptyMessageWithDate: 'The first one comes out on {{date}}. Every issue is kept here.',
   openNewsroom: 'Write for the first issue',
-  olderOffline: 'Older issues appear once you are back online.',
+  olderOffline: 'Older issues appear once Inkfold is connected again.',
   photoLimit: 'Photos stay for {{dayCount}} days, stories for good. Tap to keep the photos too.',
 };

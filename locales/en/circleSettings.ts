@@ -1,6 +1,6 @@
 export const circleSettings = {
   title: 'Paper settings',
-  offline: 'You are offline. Changing settings needs a connection.',
+  offline: 'No connection to Inkfold. You can change settings once it is back.',
   saved: 'Saved',
   noAccess: 'No access',
   sections: {

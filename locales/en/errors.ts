@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@inkfold/core/errors';
 
 export const errors: Record<ErrorCode, string> = {
-  offline: 'This needs a connection. Try again once you are back online.',
+  offline: 'This needs a connection to Inkfold. Try again in a moment, or on another network.',
   timeout: 'That took too long. Check your connection and try again.',
   internal: 'That didn’t work. Please try again.',
   invalidInput: 'Something in your entry isn’t right. Please check it.',

@@ -55,7 +55,7 @@ export const plans = {
       'There are {{memberCount}} of you. With Plus everyone stays, but nobody new can join.',
     unusedPurchase: 'You have paid for a Keepsake that you haven’t used yet.',
     notSold: 'Your store doesn’t offer this at the moment.',
-    offline: 'Prices and purchases need a connection.',
+    offline: 'Prices and purchases need a connection to Inkfold.',
     gracePeriod: 'The last payment failed. Update your payment method to keep the plan.',
   },
   results: {

@@ -43,7 +43,13 @@ export const reader = {
     print: { title: 'Print', standard: 'Print the paper', largePrint: 'Print a Large Print copy' },
     paperSizes: { a4: 'A4 pages', letter: 'US Letter pages' },
     largePrintHint: 'One column and large type',
-    offline: 'You are offline, so your phone makes the PDF from pictures of the pages.',
+    offline: 'No connection to Inkfold, so your phone makes the PDF from pictures of the pages.',
+    missingPhotos_one:
+      'One photo isn’t on this phone and couldn’t be loaded. Its space would stay empty.',
+    missingPhotos_other:
+      '{{count}} photos aren’t on this phone and couldn’t be loaded. Their spaces would stay empty.',
+    continueWithoutPhotos_one: 'Continue without it',
+    continueWithoutPhotos_other: 'Continue without them',
     preparing: 'Getting the pages ready…',
     capturing: 'Page {{number}} of {{total}} is being prepared…',
   },

@@ -4,7 +4,6 @@ import { homeWidget } from '@/widgets/homeWidget';
 
 import type { DeviceServices } from '../Services';
 import { cartoonRenderer } from './cartoon/cartoonRenderer';
-import { createConnectivity } from './createConnectivity';
 import { dictation } from './dictation';
 import { draftingModel } from './draftingModel';
 import { fileSharing } from './fileSharing';
@@ -23,7 +22,6 @@ import { viewCapture } from './viewCapture';
 export function createDeviceServices(): DeviceServices {
   return {
     cartoonRenderer,
-    connectivity: createConnectivity(),
     drafting: draftingModel,
     dictation,
     files: fileStore,

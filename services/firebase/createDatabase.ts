@@ -23,9 +23,10 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import type { Connectivity } from '../Connectivity';
 import { SERVER_TIME, type Database, type Observer, type QuerySpec } from '../Database';
+import type { Unsubscribe } from '../Unsubscribe';
 import { runRequest } from './runRequest';
+import type { ServerConnectivity } from './ServerConnectivity';
 import { toAppError } from './toAppError';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -52,22 +53,39 @@ function parseQuery<Value>(schema: z.ZodType<Value>, { docs }: QuerySnapshot): V
   return docs.map((snapshot) => parseData(schema, snapshot));
 }
 
-/** Drops snapshots from the SDK's memory cache, which is empty after an offline start. */
-function createSnapshotObserver<Snapshot extends { metadata: SnapshotMetadata }, Value>(
+/**
+ * Drops snapshots from the SDK's memory cache, which is empty after an offline start. The listener
+ * waits for the server until its first confirmed snapshot, and again after each cached one.
+ */
+function watchSnapshots<Snapshot extends { metadata: SnapshotMetadata }, Value>(
+  connectivity: ServerConnectivity,
+  listen: (onNext: (snapshot: Snapshot) => void, onError: (error: unknown) => void) => Unsubscribe,
   parseSnapshot: (snapshot: Snapshot) => Value,
   observer: Observer<Value>,
-) {
-  const reportError = (error: unknown) => observer.onError(toAppError(error));
-  return {
-    error: reportError,
-    next(snapshot: Snapshot) {
-      if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
-      try {
-        observer.onValue(parseSnapshot(snapshot));
-      } catch (error) {
-        reportError(error);
-      }
-    },
+): Unsubscribe {
+  let stopTracking = connectivity.trackResponse();
+
+  function handleError(error: unknown): void {
+    stopTracking();
+    observer.onError(toAppError(error));
+  }
+
+  function handleSnapshot(snapshot: Snapshot): void {
+    const { fromCache, hasPendingWrites } = snapshot.metadata;
+    stopTracking();
+    if (fromCache) stopTracking = connectivity.trackResponse();
+    if (fromCache || hasPendingWrites) return;
+    try {
+      observer.onValue(parseSnapshot(snapshot));
+    } catch (error) {
+      handleError(error);
+    }
+  }
+
+  const unsubscribe = listen(handleSnapshot, handleError);
+  return () => {
+    stopTracking();
+    unsubscribe();
   };
 }
 
@@ -80,8 +98,8 @@ function toFirestoreFields(fields: Record<string, unknown>): Record<string, unkn
   );
 }
 
-export function createDatabase(firestore: Firestore, connectivity: Connectivity): Database {
-  // The SDK cannot observe a phone's connection, and would reconnect only after its backoff.
+export function createDatabase(firestore: Firestore, connectivity: ServerConnectivity): Database {
+  // On its own, the SDK reconnects after a backoff of up to 60 s, and waits minutes for a stream that hangs.
   connectivity.subscribe(() => {
     void (connectivity.isOnline() ? enableNetwork(firestore) : disableNetwork(firestore));
   });
@@ -97,22 +115,19 @@ export function createDatabase(firestore: Firestore, connectivity: Connectivity)
         parseQuery(spec.schema, await getDocsFromServer(createQuery(firestore, spec))),
       ),
     watchDocument: ({ path, schema }, observer) =>
-      onSnapshot(
-        doc(firestore, path),
-        LISTEN_OPTIONS,
-        createSnapshotObserver(
-          (snapshot: DocumentSnapshot) => parseDocument(schema, snapshot),
-          observer,
-        ),
+      watchSnapshots(
+        connectivity,
+        (onNext, onError) => onSnapshot(doc(firestore, path), LISTEN_OPTIONS, onNext, onError),
+        (snapshot: DocumentSnapshot) => parseDocument(schema, snapshot),
+        observer,
       ),
     watchQuery: (spec, observer) =>
-      onSnapshot(
-        createQuery(firestore, spec),
-        LISTEN_OPTIONS,
-        createSnapshotObserver(
-          (snapshot: QuerySnapshot) => parseQuery(spec.schema, snapshot),
-          observer,
-        ),
+      watchSnapshots(
+        connectivity,
+        (onNext, onError) =>
+          onSnapshot(createQuery(firestore, spec), LISTEN_OPTIONS, onNext, onError),
+        (snapshot: QuerySnapshot) => parseQuery(spec.schema, snapshot),
+        observer,
       ),
     setDocument: (path, fields) =>
       runRequest(connectivity, () =>

@@ -6,12 +6,21 @@ import type { Connectivity } from '../Connectivity';
 import type { FirebaseServices } from '../Services';
 import { createDatabase } from './createDatabase';
 import type { FirebaseClients } from './initializeFirebase';
+import { probeFirestore } from './probeFirestore';
 import { REQUEST_TIMEOUT_MS, runRequest } from './runRequest';
+import { ServerConnectivity } from './ServerConnectivity';
+
+/** A request body of this many characters takes seconds to send on a weak connection. */
+const MIN_UPLOAD_LENGTH = 50_000;
 
 export function createFirebaseServices(
-  { auth, firestore, functions }: FirebaseClients,
-  connectivity: Connectivity,
+  { auth, firestore, firestoreOrigin, functions }: FirebaseClients,
+  deviceConnectivity: Connectivity,
 ): FirebaseServices {
+  const { projectId = '' } = firestore.app.options;
+  const connectivity = new ServerConnectivity(deviceConnectivity, () =>
+    probeFirestore(firestoreOrigin, projectId),
+  );
   return {
     auth: {
       watchUserId: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
@@ -25,15 +34,16 @@ export function createFirebaseServices(
         const { name, timeoutMs = REQUEST_TIMEOUT_MS } = contract;
         const callFunction = httpsCallable(functions, name, { timeout: timeoutMs });
         // The SDK would send an undefined field as null, which an optional field rejects.
-        const data: unknown = JSON.parse(JSON.stringify(request ?? null));
+        const json = JSON.stringify(request ?? null);
         const responseSchema: C['response'] = contract.response;
         return runRequest(
           connectivity,
-          async () => responseSchema.parse((await callFunction(data)).data),
-          timeoutMs,
+          async () => responseSchema.parse((await callFunction(JSON.parse(json))).data),
+          { timeoutMs, isUpload: json.length >= MIN_UPLOAD_LENGTH },
         );
       },
     },
+    connectivity,
     database: createDatabase(firestore, connectivity),
   };
 }

@@ -7,6 +7,8 @@ import { getFunctions, type Functions } from 'firebase/functions';
 export interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
+  /** Where the REST API of `firestore` is served. */
+  firestoreOrigin: string;
   functions: Functions;
 }
 
@@ -18,6 +20,7 @@ export function initializeFirebase(
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    firestoreOrigin: 'https://firestore.googleapis.com',
     functions: getFunctions(app, REGION),
   };
 }

@@ -22,3 +22,12 @@ it('maps a callable that responds with status 500 to internal', async () => {
 
   expect(error.code).toBe('internal');
 });
+
+it.each([200, 503, 511])('maps an HTML page with status %i to offline', async (status) => {
+  const error = await getCallableError(async () => ({
+    status,
+    json: () => Promise.reject(new SyntaxError('Unexpected token <')),
+  }));
+
+  expect(error.code).toBe('offline');
+});

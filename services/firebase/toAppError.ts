@@ -15,12 +15,18 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   'auth/network-request-failed': 'offline',
   'auth/timeout': 'timeout',
   'functions/deadline-exceeded': 'timeout',
+  'functions/unavailable': 'offline',
   'functions/unauthenticated': 'unauthenticated',
 };
 
-/** The Functions SDK ends each message with the HTTP status, which is 0 if no response arrived. */
+/**
+ * The Functions SDK ends a message with the HTTP status: 0 if no response arrived, and 511 from a
+ * captive portal. A portal that answers 200 with its own page fails the SDK's JSON check instead.
+ */
+const NO_CALLABLE_RESPONSE_PATTERN = /\[(0|511)\]$|^Response is not valid JSON/;
+
 function isCallableNetworkError({ code, message }: z.infer<typeof firebaseErrorSchema>): boolean {
-  return code === 'functions/internal' && message.endsWith('[0]');
+  return code.startsWith('functions/') && NO_CALLABLE_RESPONSE_PATTERN.test(message);
 }
 
 export function toAppError(error: unknown): AppError {

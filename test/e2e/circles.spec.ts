@@ -119,5 +119,7 @@ test('shows the stored circles after an offline restart', async ({ openApp, back
   await page.reload();
 
   await expect(getButton(page, /^Home Times/)).toBeVisible();
-  await expect(getText(page, 'Offline. Showing what is saved on this phone.')).toBeVisible();
+  await expect(
+    getText(page, 'No connection to Inkfold. Showing what is saved on this phone.'),
+  ).toBeVisible();
 });

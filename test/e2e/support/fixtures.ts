@@ -6,6 +6,12 @@ import { DEV_PROJECT_ID } from '../../../dev/ports';
 
 export { expect };
 
+/**
+ * The Firestore SDK requests this after a failed connection, but only where `Image` is a global: in
+ * a browser, and not on a phone. Chromium cannot resolve the host; see `getChromiumOptions`.
+ */
+const BROWSER_SDK_PROBE_URL = 'https://www.google.com/images/cleardot.gif';
+
 export const test = baseTest.extend({
   /** The production handlers in this process, on the same emulators and media as the app. For arranging data. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter
@@ -25,6 +31,7 @@ export const test = baseTest.extend({
       context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
       context.on('request', (request) => {
         const { protocol, hostname, href } = new URL(request.url());
+        if (href.startsWith(BROWSER_SDK_PROBE_URL)) return;
         if (protocol.startsWith('http') && hostname !== LOOPBACK_HOST) foreignUrls.push(href);
       });
       const page = await context.newPage();
