@@ -63,16 +63,14 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
   async function capturePdf({ paperSize, isLargePrint }: PrintOptions, signal: AbortSignal) {
     const { content, hasExpiredPhotos } = paper;
     const style = isLargePrint ? 'largePrint' : content.style;
-    const [{ createImagePdf }, allPages] = await Promise.all([
-      import('@/state/reader/createImagePdf'),
-      layoutInSlices(content, {
-        geometry: { medium: 'print', paperSize },
-        style,
-        hasExpiredPhotos,
-      }),
-    ]);
+    const allPages = await layoutInSlices(content, {
+      geometry: { medium: 'print', paperSize },
+      style,
+      hasExpiredPhotos,
+    });
     const { pages, missingPhotoCount } = await omitMissingPhotos(allPages, paper.loadPhoto);
     if (missingPhotoCount > 0) await confirmMissingPhotos(missingPhotoCount, signal);
+    const { createImagePdf } = await import('@/state/reader/createImagePdf');
     const bytes = await createImagePdf(content.title, pages, (page) => {
       if (signal.aborted || !stage.current) throw new Error('The export was canceled');
       setState({ status: 'capturing', pageNumber: page.number, pageCount: pages.length });
