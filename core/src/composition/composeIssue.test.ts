@@ -25,10 +25,10 @@ function listSectionIds({ sections }) {
 }
 
 describe('stories', () => {
-  it('proposes a headline for a post without one', () => {
+  it('stores a post without a headline as it was written', () => {
     const story = composeOneStory({ headline: ' ', body: 'We moved. It rained.' });
 
-    expect(story.headline).toBe('We moved');
+    expect(story).toMatchObject({ headline: '', body: 'We moved. It rained.' });
   });
 
   it('omits a post without text and photos', () => {

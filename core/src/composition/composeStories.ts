@@ -28,7 +28,9 @@ function listPhotos(post: Post, { photoRecords }: CompositionInput): Photo[] {
 }
 
 function hasContent(story: Story): boolean {
-  return [story.headline, ...listKindTexts(story)].some(Boolean) || story.photos.length > 0;
+  return (
+    [story.headline, story.body, ...listKindTexts(story)].some(Boolean) || story.photos.length > 0
+  );
 }
 
 /** Returns a story for each member's post that has something to print, in print order. */

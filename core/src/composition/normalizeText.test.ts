@@ -7,6 +7,8 @@ it.each([
   ['control characters', 'Be\u0000ll\u0007 \u202eringing\ufffc', 'Bell ringing'],
   ['lone surrogates', 'Cut\ud83d off\udc4d', 'Cut off'],
   ['decomposed umlauts', 'Gru\u0308ße', 'Grüße'],
+  ['the gaps of a table', '\tP\tW \nAnn\u00a0  2   1\n', '\tP\tW\nAnn   2   1'],
+  ['an indented line', '\t One two ', 'One two'],
   ['whitespace only', ' \n\t\u200b\n', ''],
 ])('normalizes %s', (_title, text, expected) => {
   expect(normalizeText(text)).toBe(expected);

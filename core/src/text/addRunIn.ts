@@ -1,3 +1,4 @@
+import { isMailHeader } from './mailLines';
 import type { ProseBlock } from './ProseBlock';
 import { splitSentences } from './splitSentences';
 import { createWordSet, LEADING_WORDS, listLowerCaseWords } from './words';
@@ -35,6 +36,7 @@ export function getPhraseLength(sentence: string, maxLength: number): number {
 export function addRunIn(blocks: ProseBlock[]): ProseBlock[] {
   const [first, ...others] = blocks;
   if (!first || first.kind === 'table' || first.kind === 'item') return blocks;
+  if (isMailHeader(first.text)) return blocks;
   const sentence = splitSentences(first.text)[0]?.text ?? '';
   const end = getPhraseLength(sentence, MAX_RUN_IN_LENGTH);
   // The author's own emphasis or link marks the opening already.

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, uniq } from 'es-toolkit';
 
 import type { Language } from '../primitives';
 import { createWordSet, listLowerCaseWords } from './words';
@@ -45,10 +45,13 @@ const MIN_FREQUENT_SHARE = 0.15;
 /** From this share of words with letters that English and German lack, a text is in neither. */
 const MIN_FOREIGN_SHARE = 0.2;
 const MIN_FOREIGN_WORD_COUNT = 3;
+/** A sentence of this many different words, hardly any of them frequent, is in another language. */
+const MIN_UNKNOWN_WORD_COUNT = 20;
+const MAX_UNKNOWN_SCORE = 1;
 const ADDRESS = /(?:https?:\/\/|www\.|@)\S+/g;
 const NON_LATIN_LETTER = /(?![a-zß-ɏḀ-ỿ])\p{L}/gu;
 const KANA = /[ぁ-ヺ]/;
-const FOREIGN_LETTER = /[^a-zäöüß\d]/;
+const FOREIGN_LETTER = /[^a-zäöüß\d]|ää|öö/;
 
 function hasOtherScript(words: string[]): boolean {
   const letters = words.join('');
@@ -60,11 +63,16 @@ function hasForeignSpelling(words: string[]): boolean {
   return foreignCount >= Math.max(MIN_FOREIGN_WORD_COUNT, MIN_FOREIGN_SHARE * words.length);
 }
 
-/** Counts frequent words. A text that is too short to tell has `paperLanguage`. */
+/** A list or a table has no frequent words either, but it has line breaks. */
+function isUnknownProse(sample: string, words: string[], score: number): boolean {
+  const isProse = !sample.includes('\n') && /(?: \p{Ll}+){4}/u.test(sample);
+  return score <= MAX_UNKNOWN_SCORE && words.length >= MIN_UNKNOWN_WORD_COUNT && isProse;
+}
+
+/** Counts distinct frequent words. A text that is too short to tell has `paperLanguage`. */
 export function detectLanguage(text: string, paperLanguage: Language): TextLanguage {
-  const words = listLowerCaseWords(
-    text.slice(0, SAMPLE_LENGTH).normalize('NFKC').replace(ADDRESS, ''),
-  );
+  const sample = text.slice(0, SAMPLE_LENGTH).normalize('NFKC').replace(ADDRESS, '');
+  const words = uniq(listLowerCaseWords(sample));
   if (KANA.test(text) && hasOtherScript(words)) return 'ja';
   const scores = WORD_SETS.map(({ language, wordSet }) => ({
     language,
@@ -72,6 +80,7 @@ export function detectLanguage(text: string, paperLanguage: Language): TextLangu
   }));
   const paperScore = scores.find(({ language }) => language === paperLanguage)?.score ?? 0;
   const best = maxBy(scores, ({ score }) => score) ?? { language: paperLanguage, score: 0 };
+  if (isUnknownProse(sample, words, best.score)) return 'other';
   const isRunningText = best.score >= MIN_FREQUENT_SHARE * words.length;
   if (!isRunningText && (hasOtherScript(words) || hasForeignSpelling(words))) return 'other';
   return isRunningText && best.score >= paperScore + MIN_SCORE_LEAD ? best.language : paperLanguage;

@@ -1,4 +1,4 @@
-import { maxBy, range, sumBy } from 'es-toolkit';
+import { maxBy, range, sumBy, uniq } from 'es-toolkit';
 
 import type { TextLanguage } from './detectLanguage';
 import { isMailHeader } from './mailLines';
@@ -29,10 +29,30 @@ function listSpacedCells(text: string): Cell[] {
   return [...text.matchAll(SPACED_CELL)].map((match) => ({ text: match[0], offset: match.index }));
 }
 
-/** Tests whether `line` has columns. A table needs two such lines in a row. */
-export function isTableRow({ text }: SourceLine): boolean {
+function hasColumns({ text }: SourceLine): boolean {
   if (PIPE_ROW.test(text)) return true;
   return /\t| {2}/.test(text) && listSpacedCells(text).length > 1 && !isMailHeader(text);
+}
+
+/** In `Ollie Ward 11`, the name is so long that one space is left before the number's column. */
+function fitsColumns({ markedText: text }: SourceLine, row: SourceLine): boolean {
+  const offset = listSpacedCells(row.markedText).at(-1)?.offset ?? 0;
+  return text[offset - 1] === ' ' && NUMERIC_CELL.test(text.slice(offset));
+}
+
+/** Tests whether two consecutive lines can be rows of one table. */
+export function areTableRows(first: SourceLine, second: SourceLine): boolean {
+  if (hasColumns(first)) return hasColumns(second) || fitsColumns(second, first);
+  return hasColumns(second) && fitsColumns(first, second);
+}
+
+/** Drops the columns that are empty in all rows. */
+function splitAtTabs(texts: string[]): string[][] {
+  const rows = texts.map((text) => text.split('\t'));
+  const usedIndexes = uniq(
+    rows.flatMap((row) => row.flatMap((text, index) => (text.trim() === '' ? [] : index))),
+  ).sort((first, second) => first - second);
+  return rows.map((row) => usedIndexes.map((index) => row[index] ?? ''));
 }
 
 /** Splits a cell that is so long that one space is left before the next column. */
@@ -70,7 +90,7 @@ function splitRows(texts: string[]): string[][] | null {
   const isComplete = rows.every((cells) => cells.length === columns.length);
   if (texts.every((text) => text.includes('\t'))) {
     // A spreadsheet leaves an empty cell between two tabs; a person types two tabs to align.
-    if (!isComplete) return texts.map((text) => text.split('\t'));
+    if (!isComplete || texts.some((text) => text.startsWith('\t'))) return splitAtTabs(texts);
   } else {
     const isAligned = rows.every((cells) => cells[1]?.offset === columns[1]?.offset);
     const hasWideGap = texts.some((text) => /\S(?: {3}|\t)/.test(text));
@@ -88,7 +108,7 @@ function hasHeaderRow([header = [], ...rows]: string[][]): boolean {
   );
 }
 
-/** Converts consecutive lines that pass `isTableRow`. Returns null if they form no table. */
+/** Converts consecutive lines that pass `areTableRows`. Returns null if they form no table. */
 export function parseTable(lines: SourceLine[], language: TextLanguage): ProseTable | null {
   const cellTexts = lines.length > 1 && splitRows(lines.map(({ markedText }) => markedText));
   if (!cellTexts) return null;

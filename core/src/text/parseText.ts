@@ -1,8 +1,9 @@
 import type { TextLanguage } from './detectLanguage';
+import { getGreetingLength } from './getGreetingLength';
 import { joinWrappedLines } from './joinWrappedLines';
 import { isMailHeader } from './mailLines';
 import { parseLine } from './parseLine';
-import { isTableRow, parseTable } from './parseTable';
+import { areTableRows, parseTable } from './parseTable';
 import type { ProseBlock, ProseText } from './ProseBlock';
 import { readLines, splitLineGroups, type SourceLine } from './readLines';
 
@@ -20,7 +21,7 @@ function isSpaced({ isAfterBlank, isAfterRule }: SourceLine): boolean {
 /** Two short lines with no blank line between them belong to a poem, an address or the like. */
 function getKind(line: SourceLine, index: number, lines: SourceLine[]): ProseText['kind'] {
   if (line.marker !== '') return 'item';
-  if (isMailHeader(line.text)) return 'line';
+  if (isMailHeader(line.text) || getGreetingLength(line.text) === line.text.length) return 'line';
   const nextLine = lines[index + 1];
   const hasShortNeighbor =
     (isShortLine(lines[index - 1]) && !isSpaced(line)) ||
@@ -42,7 +43,7 @@ function parseProse(lines: SourceLine[], language: TextLanguage): ProseText[] {
 export function parseText(text: string, language: TextLanguage): ProseBlock[] {
   const groups = splitLineGroups(
     readLines(text),
-    (line, previousLine) => line.isAfterBlank || !isTableRow(line) || !isTableRow(previousLine),
+    (line, previousLine) => line.isAfterBlank || !areTableRows(previousLine, line),
   );
   const parts: ProseBlock[][] = [];
   let proseLines: SourceLine[][] = [];
