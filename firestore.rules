@@ -309,10 +309,13 @@ service cloud.firestore {
     }
 
     match /answers/{answerId} {
-      function canAnswer(circleId, question) {
-        return question.circleId == circleId && (question.audience == 'all'
-          ? isBeforeCutoff(getData('issues', question.issueId))
-          : question.isPrinted && isEditor(circleId));
+      // A removed answer keeps its document, so an editor's next one is `questionId_n_userId`.
+      function canAnswer(answer, question) {
+        return question.circleId == answer.circleId && (question.audience == 'all'
+          ? answerId == answer.questionId + '_' + answer.userId
+            && isBeforeCutoff(getData('issues', question.issueId))
+          : answerId.matches(answer.questionId + '(_[1-9][0-9]?)?_' + answer.userId)
+            && question.isPrinted && isEditor(answer.circleId));
       }
 
       function isValidAnswer(answer) {
@@ -322,8 +325,8 @@ service cloud.firestore {
           && answer.issueId == null
           && hasServerTimestamps()
           && isText(answer.text, 1, 300)
-          && isId(answerId) && answerId == answer.questionId + '_' + answer.userId
-          && canAnswer(answer.circleId, getData('questions', answer.questionId));
+          && isId(answerId) && isId(answer.questionId)
+          && canAnswer(answer, getData('questions', answer.questionId));
       }
 
       allow get, delete: if isMissing() && isOwnId(answerId);
@@ -381,7 +384,8 @@ service cloud.firestore {
 
       allow get, delete: if isMissing();
       allow read: if isMember(resource.data.circleId);
-      allow create: if isId(eventId) && isValidEvent(request.resource.data);
+      // In an issue, an entry with its creator's id is a profile's birthday, which no editor can remove.
+      allow create: if isId(eventId) && !isUser(eventId) && isValidEvent(request.resource.data);
       allow update: if keepsFields(['circleId', 'createdBy']) && isValidEvent(request.resource.data);
       allow delete: if isUser(resource.data.createdBy) && isContributor(resource.data.circleId);
     }

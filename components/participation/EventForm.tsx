@@ -1,4 +1,4 @@
-import { YEARLY_EVENT_KINDS } from '@inkfold/core/composition/composeCalendar';
+import { YEARLY_EVENT_KINDS } from '@inkfold/core/calendar/yearlyDates';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { eventKindSchema, type CircleEvent, type EventKind } from '@inkfold/core/documents/event';
 import { LIMITS } from '@inkfold/core/limits';

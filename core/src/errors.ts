@@ -25,6 +25,7 @@ export const errorCodeSchema = z.enum([
   'circleLimit',
   'memberBlocked',
   'teamLimit',
+  'teamNameTaken',
   'postLimit',
   'photoLimit',
   'photoTooLarge',

@@ -29,6 +29,7 @@ export const errors: typeof english = {
     'Du kannst bei höchstens {{limit}} Zeitungen dabei sein. Verlass zuerst eine andere.',
   memberBlocked:
     'Du wurdest aus dieser Zeitung entfernt. Die Redaktionsleitung muss dich erst wieder zulassen.',
+  teamNameTaken: 'So heißt schon ein anderes Team.',
   teamLimit: 'Eine Zeitung kann höchstens {{limit}} Teams haben.',
   postLimit: 'Pro Ausgabe kannst du {{limit}} Beiträge einreichen. Heb diesen für die nächste auf.',
   photoLimit: 'Mehr als {{limit}} Fotos sind nicht möglich.',

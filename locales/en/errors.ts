@@ -23,6 +23,7 @@ export const errors: Record<ErrorCode, string> = {
   circleFull: 'This paper is full. Its editor can make room for more people.',
   circleLimit: 'You can belong to {{limit}} papers at most. Leave one first.',
   memberBlocked: 'You were removed from this paper. An editor has to let you back in.',
+  teamNameTaken: 'Another team already has this name.',
   teamLimit: 'A paper can have {{limit}} teams at most.',
   postLimit: 'You can send {{limit}} posts for each issue. Keep this one for the next.',
   photoLimit: 'You have reached the limit of {{limit}} photos.',

@@ -43,6 +43,9 @@ export function getValidRequests(scenario, userId) {
     deleteTeam: { circleId, teamId: 'team' },
     setWeeklyQuestion: { circleId, text: 'What made you laugh?' },
     setPoll: { circleId, poll: { question: 'Tea?', options: ['Yes', 'No'] } },
+    listAnsweredQuestions: { circleId, questionIds: ['question'] },
+    getCalendar: { circleId },
+    updateEvent: { circleId, eventId: 'event', kind: 'event', title: 'Fair', date: '2027-03-02' },
 
     getInvite: { circleId },
     regenerateInvite: { circleId },

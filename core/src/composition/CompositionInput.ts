@@ -1,3 +1,5 @@
+import type { EventPost } from '../calendar/CircleDate';
+import type { IssuePlan } from '../calendar/IssuePlan';
 import type { Circle } from '../documents/circle';
 import type { CircleEvent } from '../documents/event';
 import type { Membership } from '../documents/membership';
@@ -8,6 +10,7 @@ import type { Answer, Question } from '../documents/question';
 import type { Reaction } from '../documents/reaction';
 import type { Team } from '../documents/team';
 import type { IssueContent } from '../issue/IssueContent';
+import { ISSUE_INTERVAL_DAY_COUNT } from '../time/schedule';
 import { addDays } from '../time/zonedTime';
 import { createEmptyHistory, type PublicationHistory } from './PublicationHistory';
 
@@ -43,9 +46,9 @@ export interface CompositionInput {
   number: number;
   /** The publication date in the circle's time zone. */
   date: string;
-  /** From the previous issue's date to the day before the next issue's, both inclusive. */
-  calendarRange: { startDate: string; endDate: string };
-  /** Current members by user id. Nothing by any other user prints. */
+  /** Its open issue is this one. */
+  issuePlan: IssuePlan;
+  /** Current members by user id. No post, message or vote by any other user prints. */
   members: ReadonlyMap<string, Member>;
   teams: Team[];
   posts: Post[];
@@ -60,6 +63,8 @@ export interface CompositionInput {
   poll: Poll | null;
   votes: Vote[];
   events: CircleEvent[];
+  /** The Event posts of earlier issues. */
+  eventPosts: EventPost[];
   history: PublicationHistory;
   supplements: Partial<Supplements>;
 }
@@ -69,7 +74,11 @@ export function createCompositionInput(
   fields: Pick<CompositionInput, 'circle' | 'number' | 'date'> & Partial<CompositionInput>,
 ): CompositionInput {
   return {
-    calendarRange: { startDate: fields.date, endDate: addDays(fields.date, 6) },
+    issuePlan: {
+      startDate: fields.date,
+      openIssue: { number: fields.number, date: fields.date },
+      followingDate: addDays(fields.date, ISSUE_INTERVAL_DAY_COUNT),
+    },
     members: new Map(),
     teams: [],
     posts: [],
@@ -81,6 +90,7 @@ export function createCompositionInput(
     poll: null,
     votes: [],
     events: [],
+    eventPosts: [],
     history: createEmptyHistory(),
     supplements: {},
     ...fields,

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { printedDatesSchema } from '../calendar/scheduleDates';
+
 const numbersByIdSchema = z.record(z.string(), z.number()).default({});
 
 export const FEATURED_KINDS = ['recipe', 'photo', 'applause'] as const;
 export type FeaturedKind = (typeof FEATURED_KINDS)[number];
 
-/** `publicationHistories/{circleId}`. Only the server reads it. It holds ids and numbers, no text. */
+/** `publicationHistories/{circleId}`. Only the server reads it. It holds ids, dates and numbers, no text. */
 export const publicationHistorySchema = z.object({
   /** By user id, the number of the last issue that the user led. */
   leadIssueNumbers: numbersByIdSchema,
@@ -13,8 +15,8 @@ export const publicationHistorySchema = z.object({
   featureIssueNumbers: z
     .object({ recipe: numbersByIdSchema, photo: numbersByIdSchema, applause: numbersByIdSchema })
     .prefault({}),
-  /** By `getCalendarKey`, the year of the last printed birthday or anniversary. */
-  calendarYears: numbersByIdSchema,
+  /** The printed occurrences from the latest issue's date on. */
+  printedDates: printedDatesSchema.default({}),
   /** Users who got the reminder for the open issue. */
   remindedUserIds: z.array(z.string()).default([]),
 });

@@ -32,9 +32,12 @@ it.each([
   ['is later', { date: '2027-03-29' }],
   ['has passed', { date: '2027-03-06' }],
   ['has another kind', { kind: 'event' }],
-  ['is by a former member', { createdBy: 'dora' }],
 ])('keeps the public holiday when the event %s', (_title, fields) => {
   expect(composeWithEvent(fields).holiday).toEqual(EASTER);
+});
+
+it("counts down to a former member's holiday", () => {
+  expect(composeWithEvent({ createdBy: 'dora' }).holiday.name).toBe('Spring break');
 });
 
 it("lists the event's creator as a source author", () => {

@@ -1,6 +1,6 @@
+import { listEventDates } from '../calendar/CircleDate';
 import type { IssueContent } from '../issue/IssueContent';
 import { countDays } from '../time/zonedTime';
-import { listCalendarEntries } from './composeCalendar';
 import type { CompositionInput } from './CompositionInput';
 import { sortByTime } from './sortByTime';
 
@@ -8,7 +8,9 @@ import { sortByTime } from './sortByTime';
 export function composeHoliday(input: CompositionInput): IssueContent['holiday'] {
   const publicHoliday = input.supplements.holiday ?? null;
   const [entry] = sortByTime(
-    listCalendarEntries(input).filter(({ kind, date }) => kind === 'holiday' && date >= input.date),
+    listEventDates(input.events).filter(
+      ({ kind, date }) => kind === 'holiday' && date >= input.date,
+    ),
     ({ date }) => Date.parse(date),
   );
   if (!entry || (publicHoliday && publicHoliday.date <= entry.date)) return publicHoliday;

@@ -5,7 +5,7 @@ import { isSensitivePost } from '../posts/seriousNews';
 import { generateCrossword } from '../puzzles/generateCrossword';
 import { generateQuiz } from '../puzzles/generateQuiz';
 import { generateSudoku } from '../puzzles/generateSudoku';
-import { composeCalendar } from './composeCalendar';
+import { composeCalendar, createCalendar } from './composeCalendar';
 import { composeHoliday } from './composeHoliday';
 import { composeLetterGroups } from './composeLetterGroups';
 import { composePoll } from './composePoll';
@@ -46,7 +46,7 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
     ),
     letterGroups: composeLetterGroups(input),
     poll: composePoll(input),
-    calendar: composeCalendar(input),
+    calendar: composeCalendar(createCalendar(input, stories)),
     holiday: composeHoliday(input),
     crossword: generateCrossword(puzzleStories, language, seed),
     sudoku: generateSudoku(seed),

@@ -7,7 +7,7 @@ import { groupItems } from './groupItems';
 import { normalizeLine, normalizeText } from './normalizeText';
 import { sortByTime } from './sortByTime';
 
-type Questions = Pick<IssueContent, 'weeklyQuestion' | 'leadershipQuestions'>;
+type Questions = Pick<IssueContent, 'weeklyQuestion' | 'extraQuestions' | 'leadershipQuestions'>;
 type Audience = LeadershipQuestion['audience'];
 
 export const LEADERSHIP_AUDIENCES: Partial<Record<CircleKind, Audience>> = {
@@ -48,8 +48,13 @@ export function composeQuestions(input: CompositionInput): Questions {
   const listAnswers = (questionId: string) =>
     composeMessages(answersByQuestionId.get(questionId) ?? [], members);
 
-  const weeklyQuestion = questions.find(({ audience }) => audience === 'all');
-  const weeklyAnswers = weeklyQuestion ? listAnswers(weeklyQuestion.id) : [];
+  // The latest is the open issue's own; any other lost its text with its author's account.
+  const [weeklyQuestion = null, ...extraQuestions] = sortByTime(
+    questions.filter(({ audience }) => audience === 'all'),
+    ({ createdAt }) => -createdAt,
+  )
+    .map(({ id, authorId, text }) => ({ authorId: authorId ?? '', text, answers: listAnswers(id) }))
+    .filter((question) => question.answers.length > 0);
   const storedQuestions = sortByTime(questions, ({ createdAt }) => createdAt).flatMap(
     (question) => composeLeadershipQuestion(question, listAnswers(question.id), members) ?? [],
   );
@@ -61,14 +66,8 @@ export function composeQuestions(input: CompositionInput): Questions {
     .filter((question) => question.answers.length > 0);
 
   return {
-    weeklyQuestion:
-      weeklyQuestion && weeklyAnswers.length > 0
-        ? {
-            authorId: weeklyQuestion.authorId ?? '',
-            text: weeklyQuestion.text,
-            answers: weeklyAnswers,
-          }
-        : null,
+    weeklyQuestion,
+    extraQuestions,
     leadershipQuestions: [...storedQuestions, ...deletedQuestions],
   };
 }

@@ -73,13 +73,14 @@ export const deleteCircleContract = {
   response: z.object({}),
 } satisfies Contract;
 
-/** Clubs and companies only. Repeating the call with the same `teamId` creates one team. Errors: teamLimit. */
+/** Clubs and companies only. Repeating the call with the same `teamId` creates one team. Errors: teamLimit, teamNameTaken. */
 export const createTeamContract = {
   name: 'createTeam',
   request: z.object({ circleId: idSchema, teamId: newIdSchema, name: teamNameSchema }),
   response: z.object({}),
 } satisfies Contract;
 
+/** Errors: teamNameTaken. */
 export const renameTeamContract = {
   name: 'renameTeam',
   request: z.object({ circleId: idSchema, teamId: idSchema, name: teamNameSchema }),

@@ -43,7 +43,7 @@ export const removeItemContract = {
   timeoutMs: REMOVAL_TIMEOUT_MS,
 } satisfies Contract;
 
-/** Editors only. Deletes the event and its entries in published issues. Idempotent. */
+/** For the event's creator and for editors. Deletes it and its entries in published issues. Idempotent. */
 export const removeEventContract = {
   name: 'removeEvent',
   request: z.object({ circleId: idSchema, eventId: idSchema }),
@@ -54,7 +54,10 @@ export const removeEventContract = {
 /** Ends the caller's access before it responds; a task then deletes their content. Idempotent. */
 export const deleteAccountContract = {
   name: 'deleteAccount',
-  request: emptySchema,
+  request: z.object({
+    /** Leaves the events that the caller entered to their circles. */
+    keepsEvents: z.boolean().default(false),
+  }),
   response: emptySchema,
   timeoutMs: REMOVAL_TIMEOUT_MS,
 } satisfies Contract;

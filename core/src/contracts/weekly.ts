@@ -22,6 +22,18 @@ export function getQueuedQuestionId(circleId: string): string {
   return `${circleId}_queued`;
 }
 
+export const MAX_OPEN_QUESTION_COUNT = 50;
+
+/** Editors only. Returns those of the questions to which an issue prints an answer that is not removed. */
+export const listAnsweredQuestionsContract = {
+  name: 'listAnsweredQuestions',
+  request: z.object({
+    circleId: idSchema,
+    questionIds: z.array(idSchema).max(MAX_OPEN_QUESTION_COUNT),
+  }),
+  response: z.object({ questionIds: z.array(idSchema) }),
+} satisfies Contract;
+
 export const pollInputSchema = z.object({
   question: createLineSchema(LIMITS.questionLength),
   options: z

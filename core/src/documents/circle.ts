@@ -25,6 +25,14 @@ export const locationSchema = z.object({
 });
 export type GeoLocation = z.infer<typeof locationSchema>;
 
+const openIssueSchema = z.object({
+  id: idSchema,
+  publishAt: instantSchema,
+  /** Set if the schedule changes while the issue is due, so that a new time zone does not change its date. */
+  date: dateSchema.optional(),
+});
+export type OpenIssue = z.infer<typeof openIssueSchema>;
+
 /** `circles/{id}`. Only the server writes it. Members can read it, so it holds no invite code. */
 export const circleSchema = z.object({
   id: idSchema,
@@ -55,7 +63,7 @@ export const circleSchema = z.object({
   coverPhoto: photoSchema.nullable(),
   editionDate: dateSchema.nullable(),
   /** Null once a special edition is published. */
-  openIssue: z.object({ id: idSchema, publishAt: instantSchema }).nullable(),
+  openIssue: openIssueSchema.nullable(),
   latestIssue: z
     .object({
       id: idSchema,

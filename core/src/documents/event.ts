@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../primitives';
+import type { CircleKind } from './circle';
 
 /** `birthday`, `anniversary` and `workAnniversary` recur yearly from `date`. */
 export const eventKindSchema = z.enum([
@@ -12,14 +13,21 @@ export const eventKindSchema = z.enum([
 ]);
 export type EventKind = z.infer<typeof eventKindSchema>;
 
+/** In the order of the form. Mirrors `isEventKindOf` in firestore.rules. */
+export function listEventKinds(circleKind: CircleKind): EventKind[] {
+  const kinds: EventKind[] = ['birthday', 'event', 'anniversary', 'holiday'];
+  return circleKind === 'company' ? [...kinds, 'workAnniversary'] : kinds;
+}
+
 /** `events/{id}`. For a birthday or a work anniversary, `title` is the person's name. */
 export const eventSchema = z.object({
   id: z.string(),
   circleId: idSchema,
+  /** `DELETED_USER_ID` if the creator deleted their account and left the event to the circle. */
   createdBy: idSchema,
   kind: eventKindSchema,
   title: z.string(),
-  /** `YYYY-MM-DD`. The rules check the shape, not the calendar. */
+  /** `YYYY-MM-DD`. See `hasYear` for a yearly date without a year. */
   date: z.string(),
   updatedAt: instantSchema,
 });

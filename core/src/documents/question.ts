@@ -19,7 +19,12 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
-/** `answers/{questionId_userId}`: to the question of the week, or an editor's to a printed `board` or `boss` question. */
+/** `removedCount` is the number of the user's removed answers to the question, which keep their ids. */
+export function getAnswerId(questionId: string, userId: string, removedCount = 0): string {
+  return removedCount === 0 ? `${questionId}_${userId}` : `${questionId}_${removedCount}_${userId}`;
+}
+
+/** `answers/{getAnswerId}`: to the question of the week, or an editor's to a printed `board` or `boss` question. */
 export const answerSchema = z.object({
   id: z.string(),
   circleId: idSchema,

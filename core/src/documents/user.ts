@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { dateSchema, idSchema, instantSchema, languageSchema } from '../primitives';
 
+/** Replaces the user id in what a circle keeps after the account is deleted. */
+export const DELETED_USER_ID = 'deleted';
+
 export const notificationKindSchema = z.enum([
   'issuePublished',
   'reminder',

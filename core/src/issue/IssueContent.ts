@@ -72,6 +72,14 @@ export const letterGroupSchema = quotedPostSchema.extend({
 });
 export type LetterGroup = z.infer<typeof letterGroupSchema>;
 
+/** `authorId` is empty for a question from the bank. */
+const weeklyQuestionSchema = z.object({
+  authorId: z.string(),
+  text: z.string(),
+  answers: z.array(messageSchema),
+});
+export type WeeklyQuestion = z.infer<typeof weeklyQuestionSchema>;
+
 /** A new question for the board or the boss, or an earlier one repeated above its answers. */
 export const leadershipQuestionSchema = messageSchema.extend({
   audience: z.enum(['board', 'boss']),
@@ -81,7 +89,7 @@ export type LeadershipQuestion = z.infer<typeof leadershipQuestionSchema>;
 
 export const calendarEntrySchema = z.object({
   id: z.string(),
-  /** The member whose birthday it is, or who created the event. */
+  /** The member whose birthday it is, or who created the event or the post. */
   authorId: z.string(),
   kind: eventKindSchema.catch('event'),
   title: z.string(),
@@ -89,6 +97,8 @@ export const calendarEntrySchema = z.object({
   /** Completed years of an anniversary; null for other kinds. */
   yearCount: z.number().nullable(),
   sectionIndex: sectionIndexSchema,
+  /** True if `id` is that of an Event post. */
+  isPost: z.boolean().optional(),
 });
 export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
 
@@ -155,11 +165,9 @@ export const issueContentSchema = z.object({
   lead: storySchema.nullable().default(null),
   sections: z.array(sectionSchema).default([]),
   letterGroups: z.array(letterGroupSchema).default([]),
-  /** `authorId` is empty for a question from the bank. */
-  weeklyQuestion: z
-    .object({ authorId: z.string(), text: z.string(), answers: z.array(messageSchema) })
-    .nullable()
-    .default(null),
+  weeklyQuestion: weeklyQuestionSchema.nullable().default(null),
+  /** Answered questions of the week that were replaced when their author's account was deleted. */
+  extraQuestions: z.array(weeklyQuestionSchema).default([]),
   leadershipQuestions: z.array(leadershipQuestionSchema).default([]),
   poll: z
     .object({

@@ -51,6 +51,7 @@ it('lists each printed or quoted author once in getSourceAuthorIds', () => {
     sections: [{ stories: [{ authorId: 'b' }, { authorId: 'a' }, { authorId: '' }] }],
     letterGroups: [{ authorId: 'c', hearts: [], letters: [{ authorId: 'd' }] }],
     weeklyQuestion: { authorId: 'e', answers: [{ authorId: 'f' }] },
+    extraQuestions: [],
     leadershipQuestions: [{ authorId: 'g', answers: [{ authorId: 'h' }] }],
     calendar: [{ authorId: 'i' }],
     recall: { authorId: 'j' },

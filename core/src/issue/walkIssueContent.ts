@@ -6,10 +6,12 @@ import { filterCrosswordClues } from '../puzzles/filterCrosswordClues';
 import { createStory } from './createIssueContent';
 import {
   listStories,
+  type CalendarEntry,
   type IssueContent,
   type LetterGroup,
   type Message,
   type Story,
+  type WeeklyQuestion,
 } from './IssueContent';
 
 type MessageType = Exclude<ReportTargetType, 'post'>;
@@ -113,6 +115,22 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
       ? photo
       : null;
 
+  function isCalendarEntryKept({ id, authorId, isPost }: CalendarEntry): boolean {
+    if (isPost) return isQuoteKept({ postId: id, authorId });
+    // A profile's birthday has the member's id. It is no event, so it is removed only with the member.
+    return isEventKept({ id: id === authorId ? '' : id, authorId });
+  }
+
+  function walkWeeklyQuestion({ authorId, text, answers }: WeeklyQuestion): WeeklyQuestion {
+    // The question of the week has no id, so it is removed only with its author.
+    return {
+      ...(isKept({ type: 'question', id: '', authorId })
+        ? { authorId, text }
+        : { authorId: '', text: '' }),
+      answers: answers.map(createMessageWalker('answer', text, visit)),
+    };
+  }
+
   function walkQuiz(): IssueContent['quiz'] {
     const questions = content.quiz?.questions.filter(({ postIds }) =>
       postIds.every((postId) =>
@@ -142,21 +160,14 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
       hearts: group.hearts.filter(({ authorId }) => isKept({ type: 'heart', id: '', authorId })),
       letters: group.letters.map(createMessageWalker('letter', group.headline, visit)),
     })),
-    weeklyQuestion: weeklyQuestion && {
-      // The question of the week has no id, so it is removed only with its author.
-      ...(isKept({ type: 'question', id: '', authorId: weeklyQuestion.authorId })
-        ? pick(weeklyQuestion, ['authorId', 'text'])
-        : { authorId: '', text: '' }),
-      answers: weeklyQuestion.answers.map(
-        createMessageWalker('answer', weeklyQuestion.text, visit),
-      ),
-    },
+    weeklyQuestion: weeklyQuestion && walkWeeklyQuestion(weeklyQuestion),
+    extraQuestions: content.extraQuestions.map(walkWeeklyQuestion),
     leadershipQuestions: content.leadershipQuestions.map((question, index) => ({
       ...createMessageWalker('question', '', visit)(question, index),
       audience: question.audience,
       answers: question.answers.map(createMessageWalker('answer', question.text, visit)),
     })),
-    calendar: content.calendar.filter(isEventKept),
+    calendar: content.calendar.filter(isCalendarEntryKept),
     holiday: !holiday?.event || isEventKept(holiday.event) ? holiday : null,
     recall: recall && isQuoteKept(recall) ? recall : null,
     crossword: filterCrosswordClues(content.crossword, isQuoteKept),

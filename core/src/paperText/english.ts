@@ -92,6 +92,7 @@ export const ENGLISH_TEXT = {
     anniversaries: 'Anniversaries',
     workAnniversaries: 'Work anniversaries',
     upcoming: 'Coming up',
+    past: 'Recently',
   },
   countdown: 'Countdown',
   today: 'Today',

@@ -89,6 +89,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     anniversaries: 'Jahrestage',
     workAnniversaries: 'Dienstjubiläen',
     upcoming: 'Demnächst',
+    past: 'Kürzlich',
   },
   countdown: 'Countdown',
   today: 'Heute',

@@ -1,4 +1,4 @@
-import { getDateInYear, getYear, YEARLY_EVENT_KINDS } from '../composition/composeCalendar';
+import { getDateInYear, getYear, YEARLY_EVENT_KINDS } from '../calendar/yearlyDates';
 import { sortByTime } from '../composition/sortByTime';
 import type { CircleEvent } from '../documents/event';
 import { DAY_MS } from '../time/durations';

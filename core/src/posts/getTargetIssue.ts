@@ -1,5 +1,5 @@
 import type { Circle } from '../documents/circle';
-import { getNextPublishTime } from '../time/schedule';
+import { getFollowingPublishTime } from '../time/schedule';
 
 export interface TargetIssue {
   number: number;
@@ -13,5 +13,5 @@ export function getTargetIssue(circle: Circle, submittedAt: number): TargetIssue
   const number = (circle.latestIssue?.number ?? 0) + 1;
   if (submittedAt <= publishAt) return { number, publishAt };
   if (circle.isSpecialEdition) return null;
-  return { number: number + 1, publishAt: getNextPublishTime(circle, submittedAt) };
+  return { number: number + 1, publishAt: getFollowingPublishTime(circle, publishAt, submittedAt) };
 }

@@ -7,5 +7,7 @@ import { idSchema } from '../primitives';
 export const redactionTargetSchema = z.object({
   type: z.enum([...reportTargetTypeSchema.options, 'event', 'author']),
   id: idSchema,
+  /** With type `author`: the user's events stay, and only lose their creator. */
+  keepsEvents: z.boolean().optional(),
 });
 export type RedactionTarget = z.infer<typeof redactionTargetSchema>;

@@ -1,4 +1,4 @@
-import { getNextPublishTime } from './schedule';
+import { getFollowingPublishTime, getMovedPublishTime, getNextPublishTime } from './schedule';
 
 describe('getNextPublishTime', () => {
   it.each([
@@ -20,4 +20,49 @@ describe('getNextPublishTime', () => {
       expect(new Date(publishTime).toISOString()).toBe(expected);
     },
   );
+});
+
+const SUNDAY_MORNING = { publishWeekday: 0, publishHour: 9, timeZone: 'Europe/Berlin' };
+
+describe('getFollowingPublishTime', () => {
+  const publishAt = Date.parse('2027-01-10T08:00Z');
+
+  it.each([
+    ['an unchanged schedule', {}, '2027-01-10T08:00Z', '2027-01-17T08:00Z'],
+    ['a later hour', { publishHour: 18 }, '2027-01-10T08:00Z', '2027-01-17T17:00Z'],
+    ['a day three days later', { publishWeekday: 3 }, '2027-01-10T08:05Z', '2027-01-13T08:00Z'],
+    [
+      'an outage that ends hours before the next time',
+      {},
+      '2027-01-17T05:00Z',
+      '2027-01-24T08:00Z',
+    ],
+  ])('keeps issues apart after %s', (_title, fields, now, expectedTime) => {
+    const schedule = { ...SUNDAY_MORNING, ...fields };
+
+    expect(getFollowingPublishTime(schedule, publishAt, Date.parse(now))).toBe(
+      Date.parse(expectedTime),
+    );
+  });
+});
+
+describe('getMovedPublishTime', () => {
+  const circle = { latestIssue: { publishAt: Date.parse('2027-01-10T08:00Z') } };
+  const publishAt = Date.parse('2027-01-17T08:00Z');
+
+  it.each([
+    [{ publishHour: 18 }, '2027-01-10T10:00Z', '2027-01-17T17:00Z'],
+    [{ timeZone: 'America/Los_Angeles' }, '2027-01-10T10:00Z', '2027-01-17T17:00Z'],
+    [{ publishWeekday: 2 }, '2027-01-10T10:00Z', '2027-01-19T08:00Z'],
+    [{ publishWeekday: 3 }, '2027-01-10T10:00Z', '2027-01-13T08:00Z'],
+    [{ publishWeekday: 4 }, '2027-01-14T07:30Z', '2027-01-21T08:00Z'],
+    [{ publishHour: 10 }, '2027-01-17T07:30Z', '2027-01-17T09:00Z'],
+    [{ timeZone: 'Europe/Paris' }, '2027-01-17T07:30Z', '2027-01-17T08:00Z'],
+  ])('returns for the change %j at %s the time %s', (fields, now, expectedTime) => {
+    const schedule = { ...SUNDAY_MORNING, ...fields };
+
+    expect(getMovedPublishTime(schedule, circle, publishAt, Date.parse(now))).toBe(
+      Date.parse(expectedTime),
+    );
+  });
 });

@@ -4,11 +4,13 @@ import type {
   renameTeamContract,
 } from '@inkfold/core/contracts/circles';
 import type { setMemberTeamContract } from '@inkfold/core/contracts/members';
+import type { Team } from '@inkfold/core/documents/team';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
+import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireEditor, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
@@ -27,6 +29,22 @@ async function requireTeam(
   return snapshot.ref;
 }
 
+/** Ignores case and spaces, so "U 12" and "u12" are one name. */
+function getNameKey(name: string): string {
+  return name.toLowerCase().replaceAll(' ', '');
+}
+
+function assertNameAvailable(teams: Team[], teamId: string, name: string): void {
+  const team = teams.find(
+    (other) => other.id !== teamId && getNameKey(other.name) === getNameKey(name),
+  );
+  if (team) throw new AppError('teamNameTaken', `teamId ${team.id} already has this name`);
+}
+
+function listTeams(db: Database, circleId: string, transaction: Transaction): Promise<Team[]> {
+  return listDocuments(db.teams.where('circleId', '==', circleId), transaction);
+}
+
 export async function createTeam(
   { db }: FunctionServices,
   { userId, request: { circleId, teamId, name } }: Call<typeof createTeamContract>,
@@ -41,10 +59,11 @@ export async function createTeam(
     if (team.exists) throw new AppError('permissionDenied', `teamId ${teamId} is already in use`);
 
     const limit = LIMITS.teamsPerCircle;
-    const teams = await transaction.get(db.teams.where('circleId', '==', circleId));
-    if (teams.size >= limit) {
+    const teams = await listTeams(db, circleId, transaction);
+    if (teams.length >= limit) {
       throw new AppError('teamLimit', `circleId ${circleId} already has ${limit} teams`, { limit });
     }
+    assertNameAvailable(teams, teamId, name);
     transaction.create(team.ref, { id: teamId, circleId, name });
   });
 }
@@ -55,7 +74,9 @@ export async function renameTeam(
 ): Promise<void> {
   await db.runTransaction(async (transaction) => {
     await requireEditor(db, circleId, userId, transaction);
-    transaction.update(await requireTeam(db, circleId, teamId, transaction), { name });
+    const teamReference = await requireTeam(db, circleId, teamId, transaction);
+    assertNameAvailable(await listTeams(db, circleId, transaction), teamId, name);
+    transaction.update(teamReference, { name });
   });
 }
 

@@ -6,12 +6,12 @@ import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import { roundLocation } from '@inkfold/core/roundLocation';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
+import { getIssueDate, getMovedPublishTime, type Schedule } from '@inkfold/core/time/schedule';
 import { isUndefined, omitBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
-import { findEditableIssue, moveOpenIssue } from '../issues/openIssue';
+import { findEditableIssue, moveOpenIssue, requireOpenWeeklyIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
@@ -54,7 +54,7 @@ async function applyUpdate(
   { db, getNow }: FunctionServices,
   { userId, request }: Call<typeof updateCircleContract>,
   transaction: Transaction,
-): Promise<number | null> {
+): Promise<number> {
   const now = getNow();
   const { circleId, logoKey, location, ...fields } = request;
   const { circle } = await requireEditor(db, circleId, userId, transaction);
@@ -81,8 +81,14 @@ async function applyUpdate(
   }
 
   const schedule = getChangedSchedule(circle, request);
-  if (issue === null || schedule === null) return circle.openIssue?.publishAt ?? null;
-  const publishAt = getNextPublishTime(schedule, now);
+  const openIssue = requireOpenWeeklyIssue(circle);
+  if (schedule === null) return openIssue.publishAt;
+  if (issue === null) {
+    const date = getIssueDate(openIssue, circle.timeZone);
+    transaction.update(db.circles.doc(circleId), { 'openIssue.date': date });
+    return openIssue.publishAt;
+  }
+  const publishAt = getMovedPublishTime(schedule, circle, issue.publishAt, now);
   moveOpenIssue(db, issue, publishAt, transaction);
   return publishAt;
 }

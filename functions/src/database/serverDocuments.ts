@@ -60,10 +60,17 @@ export const accountDeletionSchema = z.object({
   requestedAt: instantSchema,
   /** The circles to redact. Recorded before the documents that name them are deleted. */
   circleIds: z.array(idSchema).default([]),
+  /** The user has left their events to the circles. */
+  keepsEvents: z.boolean().default(false),
 });
 
 /** `publicationHistories/{circleId}`. */
-export const historyRecordSchema = publicationHistorySchema.extend({ circleId: idSchema });
+export const historyRecordSchema = publicationHistorySchema.extend({
+  circleId: idSchema,
+  /** Only release 1.0 wrote it, in place of `printedDates`. See `readMigratedHistory`. */
+  calendarYears: z.record(z.string(), z.number()).optional(),
+});
+export type HistoryRecord = z.infer<typeof historyRecordSchema>;
 
 /** `crosswords/{issueId}`: the issue's crossword, whose solution the next issue prints. */
 export const crosswordRecordSchema = crosswordSchema.extend({

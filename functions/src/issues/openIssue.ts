@@ -1,5 +1,5 @@
 import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
-import type { Circle } from '@inkfold/core/documents/circle';
+import type { Circle, OpenIssue } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import type { Question } from '@inkfold/core/documents/question';
 import { AppError } from '@inkfold/core/errors';
@@ -93,21 +93,23 @@ export async function findEditableIssue(
   return issue.claimedAt === null && issue.publishAt > now ? issue : null;
 }
 
+export function requireOpenWeeklyIssue({ id, isSpecialEdition, openIssue }: Circle): OpenIssue {
+  if (isSpecialEdition || openIssue === null) {
+    throw new AppError('invalidInput', `circleId ${id} has no weekly issue`);
+  }
+  return openIssue;
+}
+
 /** Returns the open issue of a weekly circle, read in `transaction`, if its cutoff has not passed. */
 export async function requireEditableIssue(
   { db, getNow }: FunctionServices,
   transaction: Transaction,
   circle: Circle,
 ): Promise<Issue> {
-  if (circle.isSpecialEdition || circle.openIssue === null) {
-    throw new AppError('invalidInput', `circleId ${circle.id} has no weekly issue`);
-  }
+  const { id } = requireOpenWeeklyIssue(circle);
   const issue = await findEditableIssue(db, circle, getNow(), transaction);
   if (issue === null) {
-    throw new AppError(
-      'publicationInProgress',
-      `issueId ${circle.openIssue.id} is past its cutoff`,
-    );
+    throw new AppError('publicationInProgress', `issueId ${id} is past its cutoff`);
   }
   return issue;
 }

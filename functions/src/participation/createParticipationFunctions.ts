@@ -1,9 +1,17 @@
-import { setPollContract, setWeeklyQuestionContract } from '@inkfold/core/contracts/weekly';
+import { getCalendarContract, updateEventContract } from '@inkfold/core/contracts/calendar';
+import {
+  listAnsweredQuestionsContract,
+  setPollContract,
+  setWeeklyQuestionContract,
+} from '@inkfold/core/contracts/weekly';
 
 import type { FunctionServices } from '../services/FunctionServices';
-import { createCallable } from '../shared/createCallable';
+import { createCallable, createCommand } from '../shared/createCallable';
+import { getCalendar } from './getCalendar';
+import { listAnsweredQuestions } from './listAnsweredQuestions';
 import { setPoll } from './setPoll';
 import { setWeeklyQuestion } from './setWeeklyQuestion';
+import { updateEvent } from './updateEvent';
 
 export function createParticipationFunctions(services: FunctionServices) {
   return {
@@ -11,5 +19,10 @@ export function createParticipationFunctions(services: FunctionServices) {
       setWeeklyQuestion(services, call),
     ),
     setPoll: createCallable(setPollContract, (call) => setPoll(services, call)),
+    listAnsweredQuestions: createCallable(listAnsweredQuestionsContract, (call) =>
+      listAnsweredQuestions(services, call),
+    ),
+    getCalendar: createCallable(getCalendarContract, (call) => getCalendar(services, call)),
+    updateEvent: createCommand(updateEventContract, (call) => updateEvent(services, call)),
   };
 }

@@ -1,3 +1,4 @@
+import { planIssues } from '@inkfold/core/calendar/IssuePlan';
 import { composeIssue } from '@inkfold/core/composition/composeIssue';
 import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import { getNextHistory } from '@inkfold/core/composition/getNextHistory';
@@ -7,7 +8,7 @@ import type { issueSchema } from '@inkfold/core/documents/issue';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
-import { getNextPublishTime } from '@inkfold/core/time/schedule';
+import { getFollowingPublishTime } from '@inkfold/core/time/schedule';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
 import type { StoredFields } from '../database/Collection';
@@ -44,17 +45,19 @@ function listPrintUpdates(
   return [...postUpdates, ...questionUpdates];
 }
 
-/** Adds the issue after `input.number` to `batch`, with the queued question if its author is still a member. */
+/** Adds the issue after `input.number` to `batch`, with the queued question unless its author's account is being deleted. */
 async function addNextIssue(
   services: FunctionServices,
   batch: WriteBatch,
-  { circle, number, members }: CompositionInput,
+  { circle, number }: CompositionInput,
   publishAt: number,
 ) {
   const reference = services.db.questions.doc(getQueuedQuestionId(circle.id));
   const queuedQuestion = await findDocument(reference);
   if (queuedQuestion) batch.delete(reference);
-  const question = members.has(queuedQuestion?.authorId ?? '') ? queuedQuestion : null;
+  const authorId = queuedQuestion?.authorId;
+  const author = authorId && (await findDocument(services.db.users.doc(authorId)));
+  const question = author ? queuedQuestion : null;
   const id = addOpenIssue(services, batch, {
     circle,
     publishAt,
@@ -84,14 +87,14 @@ export async function attemptPublication(
   const circleSnapshot = await db.circles.doc(circleId).get();
   const circle = circleSnapshot.data();
   if (!circle) return false;
-  // Counting from `now` yields one issue after an outage, not one for each missed week.
-  const nextPublishAt = getNextPublishTime(circle, now);
+  const issuePlan = planIssues(circle, { ...circle.openIssue, publishAt: issue.publishAt }, now);
+  const nextPublishAt = getFollowingPublishTime(circle, issue.publishAt, now);
 
   const writer = new IssueWriter(issueSnapshot.ref, issueSnapshot.updateTime);
   await claimContributions(services, issue, writer);
   const [contributions, context] = await Promise.all([
     readContributions(db, issue),
-    readCircleContext(services, circle, issue, nextPublishAt),
+    readCircleContext(services, circle, issuePlan),
   ]);
   const input = { ...contributions.documents, ...context };
   const content = composeIssue(input);

@@ -1,4 +1,4 @@
-import { getDateInYear, getYear } from '@inkfold/core/composition/composeCalendar';
+import { getDateInYear, getYear } from '@inkfold/core/calendar/yearlyDates';
 import { composeRecall } from '@inkfold/core/composition/composeRecall';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Recall } from '@inkfold/core/issue/IssueContent';

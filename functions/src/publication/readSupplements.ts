@@ -10,7 +10,7 @@ import { findNextHoliday } from './findNextHoliday';
 import { findRecall } from './findRecall';
 import { getAlmanac } from './getAlmanac';
 
-/** Returns the boxes of a weekly issue dated `date`. Weather and recall are omitted if they fail. */
+/** Returns the boxes of a weekly issue dated `date`. The holiday, weather and recall are omitted if they fail. */
 export async function readSupplements(
   services: FunctionServices,
   circle: Circle,
@@ -27,7 +27,7 @@ export async function readSupplements(
   }
 
   const [holiday, weather, recall, crossword] = await Promise.all([
-    findNextHoliday(circle, date),
+    findNextHoliday(circle, date).catch((error) => logOmission('holiday', error)),
     weatherSource &&
       location &&
       fetchWeather(weatherSource, location, date).catch((error) => logOmission('weather', error)),

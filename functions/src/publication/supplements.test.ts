@@ -16,6 +16,10 @@ describe('findNextHoliday', () => {
       { name: 'Unabhängigkeitstag', date: '2027-07-04', dayCount: 7 },
     ],
     [['GR'], 'de', '2027-10-24', { name: 'Ohi Day', date: '2027-10-28', dayCount: 4 }],
+    [['GB'], 'en', '2027-08-22', { name: 'Summer bank holiday', date: '2027-08-30', dayCount: 8 }],
+    [['CA'], 'en', '2027-10-03', { name: 'Thanksgiving', date: '2027-10-11', dayCount: 8 }],
+    [['US'], 'en', '2027-08-29', { name: 'Labor Day', date: '2027-09-06', dayCount: 8 }],
+    [['CA'], 'en', '2027-08-29', { name: 'Labour Day', date: '2027-09-06', dayCount: 8 }],
     [['XX'], 'en', '2027-03-21', null],
     [[], 'en', '2027-03-21', null],
   ])('returns for %j in %s on %s the holiday %j', async (countries, language, date, expected) => {

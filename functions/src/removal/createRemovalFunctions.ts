@@ -17,7 +17,8 @@ import { deleteAccount } from './deleteAccount';
 import { deleteAccountData } from './deleteAccountData';
 import { deleteCircleData } from './deleteCircleData';
 import { eraseItem, eraseItemTask } from './eraseItem';
-import { removeEvent, removeItem } from './removeItem';
+import { removeEvent } from './removeEvent';
+import { removeItem } from './removeItem';
 import { reportItem, resolveReport } from './reports';
 
 /** A redaction holds two copies of an issue's content in memory. */
@@ -49,11 +50,9 @@ export function createRemovalFunctions(services: FunctionServices) {
       (call) => removeEvent(services, call),
       CALLABLE_OPTIONS,
     ),
-    deleteAccount: createCommand(
-      deleteAccountContract,
-      ({ userId }) => deleteAccount(services, userId),
-      { timeoutSeconds: CALLABLE_OPTIONS.timeoutSeconds },
-    ),
+    deleteAccount: createCommand(deleteAccountContract, (call) => deleteAccount(services, call), {
+      timeoutSeconds: CALLABLE_OPTIONS.timeoutSeconds,
+    }),
     eraseItem: createTaskFunction(
       eraseItemTask,
       (erasure) => eraseItem(services, erasure),

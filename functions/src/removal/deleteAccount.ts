@@ -1,8 +1,10 @@
+import type { deleteAccountContract } from '@inkfold/core/contracts/removal';
 import pMap from 'p-map';
 
 import { removeMembership } from '../circles/removeMembership';
 import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
+import type { Call } from '../shared/createCallable';
 import { deleteAccountTask, recordCircleIds } from './accountDeletions';
 
 const CIRCLE_CONCURRENCY = 10;
@@ -34,12 +36,15 @@ export async function endAccountAccess(services: FunctionServices, userId: strin
  * The first write is irreversible: without `users/{userId}` no callable admits the user
  * to a circle, and the deletion record makes the scheduler finish whatever fails after it.
  */
-export async function deleteAccount(services: FunctionServices, userId: string): Promise<void> {
+export async function deleteAccount(
+  services: FunctionServices,
+  { userId, request: { keepsEvents } }: Call<typeof deleteAccountContract>,
+): Promise<void> {
   const { db, taskQueue, getNow } = services;
 
   await db
     .batch()
-    .set(db.accountDeletions.doc(userId), { requestedAt: getNow() }, { merge: true })
+    .set(db.accountDeletions.doc(userId), { requestedAt: getNow(), keepsEvents }, { merge: true })
     .delete(db.users.doc(userId))
     .commit();
   await taskQueue.enqueue(deleteAccountTask, { userId });

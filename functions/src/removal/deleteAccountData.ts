@@ -1,3 +1,4 @@
+import { DELETED_USER_ID } from '@inkfold/core/documents/user';
 import { idSchema } from '@inkfold/core/primitives';
 import type { Query } from 'firebase-admin/firestore';
 
@@ -13,8 +14,6 @@ import { endAccountAccess } from './deleteAccount';
 import { deleteDocuments } from './deleteDocuments';
 import { incrementContentRevision, redactIssues } from './redactIssues';
 import { withdrawOpenQuestions } from './withdrawOpenQuestions';
-
-const DELETED_OWNER_ID = 'deleted';
 
 /** Returns the queries for the documents that are deleted with the user. */
 function listUserQueries(db: Database, userId: string): Query[] {
@@ -46,7 +45,7 @@ async function deleteUserPhotos(services: FunctionServices, userId: string): Pro
   const postPhotos = records.filter(({ postId }) => postId !== null);
   await deletePhotos(services, postPhotos);
   for (const { id } of records.filter(({ postId }) => postId === null)) {
-    await db.photos.doc(id).update({ ownerId: DELETED_OWNER_ID });
+    await db.photos.doc(id).update({ ownerId: DELETED_USER_ID });
   }
 }
 
@@ -55,14 +54,20 @@ async function clearCircleCreator(db: Database, userId: string): Promise<void> {
   for (const { ref } of docs) await ref.update({ createdBy: null });
 }
 
+async function clearEventCreator(db: Database, userId: string): Promise<void> {
+  const { docs } = await db.events.where('createdBy', '==', userId).get();
+  for (const { ref } of docs) await ref.update({ createdBy: DELETED_USER_ID });
+}
+
 async function redactAuthor(
   services: FunctionServices,
   circleId: string,
   authorId: string,
+  keepsEvents: boolean,
 ): Promise<void> {
   const { db } = services;
   await db.runTransaction((transaction) => incrementContentRevision(db, circleId, transaction));
-  const target = { type: 'author', id: authorId } as const;
+  const target = { type: 'author', id: authorId, keepsEvents } as const;
   await redactIssues(services, { circleId, target, authorId, firstPublishAt: 0 });
 }
 
@@ -77,11 +82,12 @@ export async function deleteAccountData(services: FunctionServices, userId: stri
   const ownedQueries = listUserQueries(db, userId);
   const issuesQuery = db.issues.where('sourceAuthorIds', 'array-contains', userId);
   await recordCircleIds(db, userId, await listCircleIds([...ownedQueries, issuesQuery]));
+  const { circleIds, requestedAt, keepsEvents } = await requireDocument(recordReference);
   await withdrawOpenQuestions(services, userId);
+  if (keepsEvents) await clearEventCreator(db, userId);
   for (const query of ownedQueries) await deleteDocuments(query);
 
-  const { circleIds, requestedAt } = await requireDocument(recordReference);
-  for (const circleId of circleIds) await redactAuthor(services, circleId, userId);
+  for (const circleId of circleIds) await redactAuthor(services, circleId, userId, keepsEvents);
 
   await deleteUserPhotos(services, userId);
   await deletePersonalPdfs(services, userId);

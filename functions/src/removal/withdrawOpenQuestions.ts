@@ -19,15 +19,18 @@ function withdrawQuestion(
     if (!circle || issue?.status !== 'open' || issue.questionId !== question.id) return;
 
     const reference = db.questions.doc(question.id);
-    const answersQuery = db.answers.where('questionId', '==', question.id);
-    if (!(await transaction.get(answersQuery.limit(1))).empty) {
+    const answers = await listDocuments(
+      db.answers.where('questionId', '==', question.id),
+      transaction,
+    );
+    if (answers.some(({ userId }) => userId !== question.authorId)) {
       transaction.update(reference, { text: '', authorId: null });
-      return;
+    } else {
+      transaction.delete(reference);
     }
 
     const text = getBankQuestion(circle, getOpenIssueNumber(circle));
     const fields = { circleId, issueId, text, authorId: null };
-    transaction.delete(reference);
     transaction.update(db.issues.doc(issueId), {
       questionId: addWeeklyQuestion(services, transaction, fields),
     });
@@ -35,8 +38,8 @@ function withdrawQuestion(
 }
 
 /**
- * Replaces each open question of the week by `authorId` with one from the bank. An answered
- * question only loses its text, so that the other members' answers still print.
+ * Replaces each open question of the week by `authorId` with one from the bank. A question that
+ * other members have answered stays beside it without its text, so that their answers still print.
  */
 export async function withdrawOpenQuestions(
   services: FunctionServices,

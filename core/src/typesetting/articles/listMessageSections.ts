@@ -105,7 +105,10 @@ function createLettersSection({ letterGroups }: IssueContent, text: PaperText): 
   );
 }
 
-function createAnswersSection({ weeklyQuestion }: IssueContent, text: PaperText): ArticleSection {
+function createAnswersSection(
+  { weeklyQuestion, extraQuestions }: IssueContent,
+  text: PaperText,
+): ArticleSection {
   const title = text.sections.answers;
   if (!weeklyQuestion?.answers.length) {
     return wrapArticles({ id: 'answers', title, placement: 'news' }, []);
@@ -113,9 +116,12 @@ function createAnswersSection({ weeklyQuestion }: IssueContent, text: PaperText)
   const isShort = weeklyQuestion.answers.length <= MAX_FLOATING_ANSWER_COUNT;
   return createSection(
     { id: 'answers', title, placement: isShort ? 'floating' : 'news' },
-    [weeklyQuestion],
+    [weeklyQuestion, ...extraQuestions].map((question, index) => ({
+      ...question,
+      id: index === 0 ? 'weeklyQuestion' : `extraQuestion/${index}`,
+    })),
     (question) =>
-      createArticle('weeklyQuestion', 'box', {
+      createArticle(question.id, 'box', {
         kicker: text.weeklyQuestion,
         headline: question.text || text.removedQuestion,
         blocks: question.answers.flatMap((answer) => createAnswerBlocks(answer, text)),

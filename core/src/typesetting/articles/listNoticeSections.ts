@@ -2,26 +2,31 @@ import { sumBy } from 'es-toolkit';
 
 import type { CalendarEntry, IssueContent } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
+import { getPollShares } from '../../participation/getPollShares';
 import type { Article, ArticleSection, Block } from './Article';
 import { createArticle, createBlocks, createPassage, wrapArticles } from './createArticle';
 
 export const WEATHER_ID = 'weather';
 export const HOLIDAY_ID = 'holiday';
 
-const CALENDAR_GROUPS = {
-  birthdays: ['birthday'],
-  anniversaries: ['anniversary'],
-  workAnniversaries: ['workAnniversary'],
-  upcoming: ['event', 'holiday'],
-} satisfies Record<string, CalendarEntry['kind'][]>;
+type CalendarGroup = keyof PaperText['calendar'];
+
+/** An event is `past` if it was entered too late for the previous issue, or if this one was delayed. */
+function getCalendarGroup({ kind, date }: CalendarEntry, issueDate: string): CalendarGroup {
+  if (kind === 'birthday') return 'birthdays';
+  if (kind === 'anniversary') return 'anniversaries';
+  if (kind === 'workAnniversary') return 'workAnniversaries';
+  return date < issueDate ? 'past' : 'upcoming';
+}
 
 function createCalendarArticle(
-  group: keyof typeof CALENDAR_GROUPS,
-  { calendar }: IssueContent,
+  group: CalendarGroup,
+  content: IssueContent,
   text: PaperText,
 ): Article | null {
-  const kinds: CalendarEntry['kind'][] = CALENDAR_GROUPS[group];
-  const entries = calendar.filter((entry) => kinds.includes(entry.kind));
+  const entries = content.calendar.filter(
+    (entry) => getCalendarGroup(entry, content.date) === group,
+  );
   if (entries.length === 0) return null;
   return createArticle(`calendar/${group}`, 'box', {
     kicker: text.calendar[group],
@@ -39,9 +44,12 @@ function createCalendarArticle(
 function createPollArticle({ poll }: IssueContent, text: PaperText): Article | null {
   if (!poll) return null;
   const voteCount = sumBy(poll.options, (option) => option.voteCount);
+  const shares = getPollShares(poll.options.map((option) => option.voteCount));
   const bars = poll.options.flatMap((option, index): Block[] => {
     const fraction = voteCount > 0 ? option.voteCount / voteCount : 0;
-    const valueText = text.formatPercent(Math.round(fraction * 100));
+    const share = shares?.[index];
+    const valueText =
+      share === undefined ? text.formatVoteCount(option.voteCount) : text.formatPercent(share);
     const passage = createPassage(`poll/${index}`, option.text, `${option.text}: ${valueText}`);
     return passage ? [{ kind: 'bar', passage, fraction, valueText }] : [];
   });
@@ -136,6 +144,7 @@ export function listNoticeSections(content: IssueContent, text: PaperText): Arti
       createCalendarArticle('anniversaries', content, text),
       createCalendarArticle('workAnniversaries', content, text),
       createCalendarArticle('upcoming', content, text),
+      createCalendarArticle('past', content, text),
       createHolidayArticle(content, text),
     ]),
     createNotices('poll', [createPollArticle(content, text)]),

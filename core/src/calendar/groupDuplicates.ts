@@ -1,0 +1,43 @@
+import { sortBy } from 'es-toolkit';
+
+import { circleDateSchema, type CircleDate } from './CircleDate';
+
+/** The dates that name the same thing. Only the first prints. */
+export type DuplicateGroup = [CircleDate, ...CircleDate[]];
+
+interface ComparableDate extends CircleDate {
+  words: string[];
+}
+
+/** Ignores case and accents. An apostrophe stays, so that "Ben's dog" does not contain "Ben". */
+function listWords(title: string): string[] {
+  const foldedTitle = title.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  return foldedTitle.toLowerCase().match(/[^\s,.!&()"„“”]+/g) ?? [title];
+}
+
+/** A person has several names, such as "Ruth" and "Grandma Ruth". Other titles must have equal words. */
+function isDuplicate(candidate: ComparableDate, original: ComparableDate): boolean {
+  if (candidate.kind !== original.kind) return false;
+  if (candidate.source === 'profile' && original.source === 'profile') return false;
+  if (candidate.kind !== 'birthday' && candidate.words.length < original.words.length) return false;
+  return candidate.words.every((word) => original.words.includes(word));
+}
+
+/** Groups the dates of one day. The longest title comes first, so "Ida and Tom" prints for "Ida". */
+export function groupDuplicates(dates: CircleDate[]): DuplicateGroup[] {
+  const candidates = sortBy(
+    dates.map((circleDate) => ({ ...circleDate, words: listWords(circleDate.title) })),
+    [
+      ({ words }) => -words.length,
+      ({ source }) => circleDateSchema.shape.source.options.indexOf(source),
+      'id',
+    ],
+  );
+  const groups: [ComparableDate, ...ComparableDate[]][] = [];
+  for (const candidate of candidates) {
+    const group = groups.find(([original]) => isDuplicate(candidate, original));
+    if (group) group.push(candidate);
+    else groups.push([candidate]);
+  }
+  return groups;
+}

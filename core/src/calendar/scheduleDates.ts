@@ -1,0 +1,130 @@
+import { range, sortBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { groupItems } from '../composition/groupItems';
+import type { CircleDate } from './CircleDate';
+import { groupDuplicates, type DuplicateGroup } from './groupDuplicates';
+import { getPrintIssue, type IssuePlan } from './IssuePlan';
+import { getDateInYear, getYear, isYearlyKind } from './yearlyDates';
+
+/** Longer than a UUID. Clients choose ids of up to 200 characters, which could fill the history document. */
+const MAX_KEY_ID_LENGTH = 40;
+
+/** By `getOccurrenceKey`, the number of the issue that printed the occurrence. */
+export const printedDatesSchema = z.record(z.string(), z.number());
+export type PrintedDates = z.infer<typeof printedDatesSchema>;
+
+export interface Calendar {
+  dates: CircleDate[];
+  plan: IssuePlan;
+  printedDates: PrintedDates;
+}
+
+/** Both dates are inclusive. */
+interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+/** `late` means that the issue comes out after the day. */
+export type PrintStatus =
+  | { status: 'printed'; issueNumber: number }
+  | { status: 'inTime' | 'late'; issueNumber: number; issueDate: string };
+
+/** One entry in the paper: a day, the dates that name it, and the issue that prints it. */
+export type Occurrence = PrintStatus & { date: string; circleDates: DuplicateGroup };
+
+type DateId = Pick<CircleDate, 'source' | 'id'>;
+
+export function isSameCircleDate(first: DateId, second: DateId): boolean {
+  return first.source === second.source && first.id === second.id;
+}
+
+/** The key has the day, so a date that is corrected after it has printed prints again. */
+export function getOccurrenceKey({ source, id }: DateId, date: string): string {
+  return `${date}_${source}_${id.slice(-MAX_KEY_ID_LENGTH)}`;
+}
+
+function listOccurrenceDates({ kind, date }: CircleDate, { startDate, endDate }: DateRange) {
+  const candidates = isYearlyKind(kind)
+    ? range(getYear(startDate), getYear(endDate) + 1).map((year) => getDateInYear(date, year))
+    : [date];
+  return candidates.filter((day) => day >= date && day >= startDate && day <= endDate);
+}
+
+function getPrintStatus(calendar: Calendar, group: DuplicateGroup, date: string): PrintStatus {
+  const printedNumber = group
+    .map((circleDate) => calendar.printedDates[getOccurrenceKey(circleDate, date)])
+    .find((issueNumber) => issueNumber !== undefined);
+  if (printedNumber !== undefined) return { status: 'printed', issueNumber: printedNumber };
+  const issue = getPrintIssue(calendar.plan, date);
+  const status = issue.date <= date ? 'inTime' : 'late';
+  return { status, issueNumber: issue.number, issueDate: issue.date };
+}
+
+/**
+ * Decides which issue prints each occurrence in `dateRange`, and returns them by day. Publication
+ * and every screen that names an issue for a date use this function.
+ */
+export function scheduleDates(calendar: Calendar, dateRange: DateRange): Occurrence[] {
+  const entries = calendar.dates.flatMap((circleDate) =>
+    listOccurrenceDates(circleDate, dateRange).map((date) => ({ date, circleDate })),
+  );
+  const entriesByDate = groupItems(sortBy(entries, ['date']), ({ date }) => date);
+  return [...entriesByDate].flatMap(([date, dayEntries]) =>
+    groupDuplicates(dayEntries.map(({ circleDate }) => circleDate)).map((circleDates) => ({
+      ...getPrintStatus(calendar, circleDates, date),
+      date,
+      circleDates,
+    })),
+  );
+}
+
+/** Returns the occurrences that the open issue prints. */
+export function listDueOccurrences(calendar: Calendar): Occurrence[] {
+  const { startDate, followingDate, openIssue } = calendar.plan;
+  return scheduleDates(calendar, { startDate, endDate: followingDate }).filter(
+    ({ issueNumber }) => issueNumber === openIssue.number,
+  );
+}
+
+/** Returns `printedDates` after the open issue, without the days before it and without deleted dates. */
+export function getNextPrintedDates(calendar: Calendar): PrintedDates {
+  const { number, date: startDate } = calendar.plan.openIssue;
+  const endDate = getDateInYear(startDate, getYear(startDate) + 1);
+  return Object.fromEntries(
+    scheduleDates(calendar, { startDate, endDate })
+      .filter(({ issueNumber }) => issueNumber <= number)
+      .flatMap(({ circleDates, date, issueNumber }) =>
+        circleDates.map((circleDate) => [getOccurrenceKey(circleDate, date), issueNumber]),
+      ),
+  );
+}
+
+/**
+ * Returns the first occurrence that `circleDate` has once it is saved, apart from one that has both
+ * printed and passed. Returns null if there is none.
+ */
+export function findNextOccurrence(
+  calendar: Calendar,
+  circleDate: CircleDate,
+  today: string,
+): Occurrence | null {
+  const isOwnDate = (other: CircleDate) => isSameCircleDate(other, circleDate);
+  const dates = [...calendar.dates.filter((other) => !isOwnDate(other)), circleDate];
+  const endYear = Math.max(getYear(today) + 1, getYear(circleDate.date));
+  const dateRange = { startDate: calendar.plan.startDate, endDate: `${endYear}-12-31` };
+  const occurrence = listOccurrenceDates(circleDate, dateRange)
+    .flatMap((date) => scheduleDates({ ...calendar, dates }, { startDate: date, endDate: date }))
+    .filter(({ circleDates }) => circleDates.some(isOwnDate))
+    .find(({ status, date }) => status !== 'printed' || date >= today);
+  return occurrence ?? null;
+}
+
+/** Returns the occurrences that would print in time, but only after their day with `nextPlan`. */
+export function listDelayedOccurrences(calendar: Calendar, nextPlan: IssuePlan): Occurrence[] {
+  const dateRange = { startDate: calendar.plan.openIssue.date, endDate: nextPlan.openIssue.date };
+  return scheduleDates({ ...calendar, plan: nextPlan }, dateRange).filter(
+    ({ status }) => status === 'late',
+  );
+}

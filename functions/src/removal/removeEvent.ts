@@ -1,0 +1,62 @@
+import type { removeEventContract } from '@inkfold/core/contracts/removal';
+import { isEditorRole } from '@inkfold/core/documents/membership';
+import { AppError } from '@inkfold/core/errors';
+import { listIssueItems } from '@inkfold/core/issue/walkIssueContent';
+
+import type { Database } from '../database/Database';
+import { findDocument, listDocuments } from '../database/documents';
+import { readIssueContent } from '../issues/issueParts';
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireMember } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { eraseItemDurably } from './eraseItem';
+
+/** Returns the creator of an event that has no document, from the latest issue that prints it. */
+async function findPrintedCreatorId(
+  db: Database,
+  circleId: string,
+  eventId: string,
+): Promise<string | undefined> {
+  const issues = await listDocuments(
+    db.issues
+      .where('circleId', '==', circleId)
+      .where('status', '==', 'published')
+      .orderBy('number', 'desc'),
+  );
+  for (const issue of issues) {
+    const items = listIssueItems(await readIssueContent(db, issue));
+    const item = items.find(({ type, id }) => type === 'event' && id === eventId);
+    if (item) return item.authorId;
+  }
+  return undefined;
+}
+
+/**
+ * Succeeds if there is nothing to remove, so that a retry is harmless. Release 1.0 of the app deletes
+ * only the document of a member's own event, so for an editor a missing one is sought in the issues.
+ */
+export async function removeEvent(
+  services: FunctionServices,
+  { userId, request: { circleId, eventId } }: Call<typeof removeEventContract>,
+): Promise<void> {
+  const { db } = services;
+  const { role } = (await requireMember(db, circleId, userId)).membership;
+  const event = await findDocument(db.events.doc(eventId));
+  let authorId = event?.circleId === circleId ? event.createdBy : undefined;
+  if (isEditorRole(role)) {
+    authorId ??= await findPrintedCreatorId(db, circleId, eventId);
+  } else if (authorId && authorId !== userId) {
+    throw new AppError(
+      'editorRequired',
+      `role must be editor or coEditor to remove another member's event, got ${role}`,
+    );
+  }
+  if (!authorId) return;
+  await eraseItemDurably(services, {
+    circleId,
+    targetType: 'event',
+    targetId: eventId,
+    authorId,
+    firstPublishAt: 0,
+  });
+}
