@@ -2,9 +2,9 @@ import { composeTestIssue } from '../../../../test/support/compositionInput';
 import { listSections } from './listSections';
 
 function listArticles(fields) {
-  return listSections({ ...composeTestIssue(), ...fields }).flatMap((section) =>
-    Array.from({ length: section.articleCount }, (_, index) => section.(index)),
-  );
+  return listSections({ ...composeTestIssue(), ...fields }).flatMap((section) => [
+    ...section.listArticles(),
+  ]);
 }
 
 it.each([
