@@ -1,12 +1,7 @@
-import type {
-  NativeTextElement,
-  Page,
-  PageElement,
-  PathElement,
-} from '@inkfold/core/typesetting/Page';
+import type { Page, PageElement, PathElement } from '@inkfold/core/typesetting/Page';
 import type { Palette } from '@inkfold/core/typesetting/paperStyles';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { PAGE_RENDITION_SIZE } from '@/state/photos/PhotoCache';
@@ -15,6 +10,7 @@ import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 import { getRectStyle } from './getRectStyle';
 import { PaperLine } from './PaperLine';
 import { PaperPhoto } from './PaperPhoto';
+import { PaperTextBlock } from './PaperTextBlock';
 
 function PaperShape({ shape, palette }: { shape: PathElement; palette: Palette }) {
   // Android clips an SVG to its bounds, and a stroke extends beyond the path's.
@@ -46,26 +42,6 @@ export interface PageCanvasProps {
   onPhotoSettled?(elementIndex: number): void;
 }
 
-function WrappedText({ element, color }: { element: NativeTextElement; color: string }) {
-  return (
-    <Text
-      allowFontScaling={false}
-      style={{
-        ...getRectStyle(element),
-        color,
-        fontFamily: element.fontId,
-        fontSize: element.fontSize,
-        lineHeight: element.lineHeight,
-        textAlign: element.align,
-        writingDirection: element.direction,
-        includeFontPadding: false,
-      }}
-    >
-      {element.text}
-    </Text>
-  );
-}
-
 /** Draws a laid-out page. It is hidden from screen readers, which get whole paragraphs from `PageView`. */
 export const PageCanvas = memo(function PageCanvas({
   page,
@@ -78,7 +54,7 @@ export const PageCanvas = memo(function PageCanvas({
       case 'line':
         return <PaperLine key={index} line={element} color={palette[element.color]} />;
       case 'nativeText':
-        return <WrappedText key={index} element={element} color={palette[element.color]} />;
+        return <PaperTextBlock key={index} element={element} palette={palette} />;
       case 'path':
         return <PaperShape key={index} shape={element} palette={palette} />;
       case 'rect':

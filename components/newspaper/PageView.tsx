@@ -55,7 +55,7 @@ export const PageView = memo(function PageView({
     }
     return (
       <Pressable
-        role={target.kind === 'link' ? 'link' : 'button'}
+        role={target.kind === 'link' || target.kind === 'url' ? 'link' : 'button'}
         aria-label={region.label}
         testID={`region-${target.kind}`}
         hitSlop={getHitSlop(region)}

@@ -10,6 +10,8 @@ const OVERFLOW_EM = 2;
 const FONT_SIZE_EPSILON = 0.001;
 /** A colour emoji glyph is up to 1.25 times as wide as its font size. */
 const EMOJI_SCALE = 0.85;
+/** Extra height above and below a fallback run, so that its marks are not clipped. */
+const MARK_HEIGHT_EM = 0.3;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** React Native has no word spacing, so each space is a span with its own letter spacing. */
@@ -47,7 +49,13 @@ function getRunStyle(run: TextRun, line: LineElement): TextStyle {
         textAlign: 'center',
       };
     case 'fallback':
-      return style;
+      return {
+        ...style,
+        left: style.left - overflowWidth / 2,
+        top: style.top - MARK_HEIGHT_EM * line.fontSize,
+        lineHeight: style.lineHeight + 2 * MARK_HEIGHT_EM * line.fontSize,
+        textAlign: 'center',
+      };
   }
 }
 

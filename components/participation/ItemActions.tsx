@@ -1,6 +1,7 @@
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import type { Story } from '@inkfold/core/issue/IssueContent';
 import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
+import { getItemText } from '@inkfold/core/participation/getItemText';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useToastAction } from '@/hooks/data/useAction';
 import { useUnprintedLetters } from '@/hooks/participation/useContributions';
+import { useCopyText } from '@/hooks/ui/useCopyText';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
@@ -57,6 +59,13 @@ export function ItemActions({
     await outbox.callFunction('removeItem', target);
     onClose();
     showToast(t('participation.removal.done'));
+  });
+
+  const text = getItemText(item);
+  const copyText = useCopyText();
+  const copy = useToastAction(async () => {
+    onClose();
+    await copyText(text);
   });
 
   function shareStory(story: Story) {
@@ -102,6 +111,14 @@ export function ItemActions({
           title={t('participation.item.shareClipping')}
           trailing={null}
           onPress={() => shareStory(item)}
+        />
+      )}
+      {text !== '' && (
+        <ListRow
+          icon="content-copy"
+          title={t('newsroom.copy')}
+          trailing={null}
+          onPress={() => void copy.run()}
         />
       )}
       {item.type === 'question' && isEditor && (

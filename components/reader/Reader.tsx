@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColorScheme } from '@/context/ThemeContext';
 import type { Delivery } from '@/hooks/issues/usePdfDelivery';
 import { useClippingShare } from '@/hooks/reader/useClippingShare';
+import { useOpenLink } from '@/hooks/reader/useOpenLink';
 import { usePageNavigation, type PositionStore } from '@/hooks/reader/usePageNavigation';
 import { useReadAloud } from '@/hooks/reader/useReadAloud';
 import { usePageCounter, useScreenLayout } from '@/hooks/reader/useScreenLayout';
@@ -67,6 +68,7 @@ export function Reader({
   const insets = useSafeAreaInsets();
   const colorScheme = useColorScheme();
   const getPageCounter = usePageCounter();
+  const openLink = useOpenLink();
   const [sheet, setSheet] = useState<'textSize' | 'export' | 'menu' | null>(null);
   const [delivery, setDelivery] = useState<Delivery>('share');
   const [overlay, setOverlay] = useState<Overlay | null>(null);
@@ -88,6 +90,8 @@ export function Reader({
         case 'link':
           player.stop();
           return showAnchor(target.anchorId);
+        case 'url':
+          return void openLink(target.url);
         case 'photo':
           return setOverlay(target);
         case 'puzzle':
@@ -103,7 +107,7 @@ export function Reader({
           return onPressItem({ type: 'question', id: target.questionId });
       }
     },
-    [player, showAnchor, onPressItem, onPressPuzzle],
+    [player, showAnchor, openLink, onPressItem, onPressPuzzle],
   );
   const renderAccentHeart = useCallback(
     (postId: string) => renderHeart?.(postId, palette.accent),

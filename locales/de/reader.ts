@@ -13,6 +13,7 @@ export const reader: typeof english = {
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
   menu: 'Mehr',
+  linkCopied: 'Der Link ließ sich nicht öffnen und wurde deshalb kopiert.',
   printPages: 'Druckseiten ansehen',
   puzzles: 'Rätsel lösen',
   savedOffline: 'Auf diesem Handy gespeichert',

@@ -11,6 +11,7 @@ export const reader = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   menu: 'More',
+  linkCopied: 'This link could not be opened, so it has been copied.',
   printPages: 'See the printed pages',
   puzzles: 'Solve the puzzles',
   savedOffline: 'Saved on this phone',

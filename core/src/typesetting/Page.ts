@@ -21,8 +21,8 @@ export interface TextRun {
    * - `text`: `fontId` has every character. Draw it with default shaping (kerning and ligatures)
    *   and with the line's `tracking` and `wordSpacing`.
    * - `emoji`: one emoji grapheme. Draw it `fontSize` wide, centred in `width`.
-   * - `fallback`: no paper font has these characters (CJK, symbols). Draw them in a fallback font
-   *   without extra spacing; `width` allows 1 em for each grapheme.
+   * - `fallback`: no paper font has these characters (CJK, a Hebrew phrase, symbols). Shape them in
+   *   a fallback font without extra spacing, centred in `width`, which is an estimate.
    */
   kind: 'text' | 'emoji' | 'fallback';
   text: string;
@@ -32,7 +32,7 @@ export interface TextRun {
   fontId: FontId;
 }
 
-/** One line of text that the engine has broken and spaced. */
+/** One line of text that the engine has broken and spaced, or the part of it in one format. */
 export interface LineElement {
   kind: 'line';
   x: number;
@@ -41,6 +41,8 @@ export interface LineElement {
   width: number;
   fontSize: number;
   color: ColorRole;
+  /** `ja` selects the Japanese forms of Chinese characters. */
+  language: string;
   /** Points added after every character of a `text` run, spaces included. May be negative. */
   tracking: number;
   /** Points added after every U+0020, on top of `tracking`. May be negative. */
@@ -50,19 +52,30 @@ export interface LineElement {
   isUpsideDown?: boolean;
 }
 
+/** A range of a `NativeTextElement` in another font or colour. */
+export interface NativeTextSpan {
+  start: number;
+  end: number;
+  fontId: FontId;
+  color: ColorRole;
+}
+
 /**
  * Text in a script that needs shaping (Arabic, Hebrew, Indic, Thai). The renderer wraps it and
- * orders it bidirectionally; the rectangle is sized from an overestimate of its width.
+ * orders it bidirectionally; the rectangle is sized from an estimate of its width.
  */
 export interface NativeTextElement extends Rect {
   kind: 'nativeText';
   /** In logical order, without line breaks. It may hold Latin text and emoji too. */
   text: string;
+  /** Sorted, and never overlapping. */
+  spans: NativeTextSpan[];
   /** The font of the characters that it covers. */
   fontId: FontId;
   fontSize: number;
   lineHeight: number;
   color: ColorRole;
+  language: string;
   direction: 'ltr' | 'rtl';
   /** Physical alignment, whatever the `direction`. */
   align: 'left' | 'center' | 'right';
@@ -108,6 +121,8 @@ export type TapTarget =
   /** `postId` is null for a cover photo and a recalled photo. */
   | { kind: 'photo'; photo: Photo; postId: string | null }
   | { kind: 'puzzle'; puzzle: PuzzleKind }
+  /** A web, mail or phone link in a member's text. */
+  | { kind: 'url'; url: string }
   /** An index entry: opens the page that has the `Anchor` with this id. */
   | { kind: 'link'; anchorId: string };
 

@@ -1,11 +1,10 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { LineBox, NativeTextElement, Page, PathElement, Rect, TapTarget } from './Page';
+import type { LineBox, Page, PathElement, Rect, TapTarget } from './Page';
 import type { ColorRole } from './paperStyles';
 import { createLine, measureLine } from './text/createLine';
 import type { Passage } from './text/Passage';
-import { getDirection, needsShaping } from './text/scripts';
-import { applyCase, type TextStyle } from './text/TextStyle';
+import type { TextStyle } from './text/TextStyle';
 
 type PathPaint = Partial<Pick<PathElement, 'fill' | 'stroke' | 'strokeWidth' | 'scale'>>;
 
@@ -25,28 +24,6 @@ function truncateText(text: string, style: TextStyle, width: number): string {
   const getTruncatedText = () => `${graphemes.join('').trimEnd()}…`;
   while (graphemes.length > 0 && measureLine(getTruncatedText(), style) > width) graphemes.pop();
   return getTruncatedText();
-}
-
-function createNativeText(
-  text: string,
-  style: TextStyle,
-  box: LineBox,
-  direction: 'ltr' | 'rtl',
-): NativeTextElement {
-  const { fontId, fontSize, lineHeight, color, align } = style;
-  const startAlign = direction === 'rtl' ? 'right' : 'left';
-  return {
-    kind: 'nativeText',
-    ...box,
-    height: lineHeight,
-    text: applyCase(text, style),
-    fontId,
-    fontSize,
-    lineHeight,
-    color,
-    direction,
-    align: align === 'center' || align === 'right' ? align : startAlign,
-  };
 }
 
 /** Collects what is drawn on one page. */
@@ -87,9 +64,7 @@ export class PageBuilder {
   addLabel(text: string, style: TextStyle, box: LineBox): number {
     const label = truncateText(text, style, box.width);
     if (label === '') return 0;
-    const element = needsShaping(label)
-      ? createNativeText(label, style, box, 'ltr')
-      : createLine(label, style, box);
+    const element = createLine(label, style, box);
     this.page.elements.push(element);
     return element.width;
   }
@@ -106,20 +81,6 @@ export class PageBuilder {
     const passageId = passage.id;
     this.page.paragraphs.push({ x, y, width, height, passageId, offset: start, text, isHeading });
     return false;
-  }
-
-  /** Draws a line that the renderer shapes. Consecutive lines of a passage become one block. */
-  addNativeLine(passage: Passage, start: number, end: number, style: TextStyle, box: LineBox) {
-    const rect = { ...box, height: style.lineHeight };
-    const isContinuation = this.addParagraph(passage, start, end, rect, style.isHeading);
-    const block = this.page.elements.at(-1);
-    if (isContinuation && block?.kind === 'nativeText') {
-      block.text = applyCase(this.page.paragraphs.at(-1)?.text ?? '', style);
-      block.height += style.lineHeight;
-    } else {
-      const text = passage.text.slice(start, end);
-      this.page.elements.push(createNativeText(text, style, box, getDirection(passage.text)));
-    }
   }
 
   /** Consecutive rows with the same `target` object become one region. */

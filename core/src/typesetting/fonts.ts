@@ -55,3 +55,7 @@ export const FONTS = {
 } satisfies Record<string, FontFace>;
 
 export type FontId = keyof typeof FONTS;
+
+export function isBoldFont(fontId: FontId): boolean {
+  return /_[6-9]00/.test(fontId);
+}

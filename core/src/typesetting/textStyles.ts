@@ -7,6 +7,26 @@ type StyleOverrides = Partial<Omit<TextStyle, 'fontSize' | 'lineHeight'>> & {
   leading?: number;
 };
 
+const LABEL_TRACKING = 0.07;
+const SIGNATURE_SCALE = 0.7;
+/** The estimates come from the PDF's fonts, and a phone's system fonts can be wider. */
+const NATIVE_WIDTH_RATIOS = { print: 0.97, screen: 0.9 };
+
+function roundFontSize({ fontSizeStep }: LayoutContext, size: number): number {
+  return Math.max(1, Math.round(size / fontSizeStep)) * fontSizeStep;
+}
+
+/** Small tracked capitals; in Large Print, plain bold text. */
+function getSignatureFormat(context: LayoutContext): TextStyle['signatureFormat'] {
+  const { style, bodySize, isLargePrint } = context;
+  return {
+    fontId: style.fonts.label,
+    fontSize: roundFontSize(context, bodySize * (isLargePrint ? 1 : SIGNATURE_SCALE)),
+    tracking: isLargePrint ? 0 : LABEL_TRACKING,
+    isUppercase: !isLargePrint,
+  };
+}
+
 /** Returns ragged text in the paper style's font for `role`, at the nearest allowed size. */
 export function createTextStyle(
   context: LayoutContext,
@@ -14,7 +34,7 @@ export function createTextStyle(
   size: number,
   { leading = context.isLargePrint ? 1.42 : 1.3, ...overrides }: StyleOverrides = {},
 ): TextStyle {
-  const fontSize = Math.max(1, Math.round(size / context.fontSizeStep)) * context.fontSizeStep;
+  const fontSize = roundFontSize(context, size);
   return {
     fontId: context.style.fonts[role],
     fontSize,
@@ -26,6 +46,8 @@ export function createTextStyle(
     language: context.language,
     isHyphenated: false,
     isHeading: false,
+    signatureFormat: getSignatureFormat(context),
+    nativeWidthRatio: NATIVE_WIDTH_RATIOS[context.isScreen ? 'screen' : 'print'],
     ...overrides,
   };
 }
@@ -38,7 +60,7 @@ export function createLabelStyle(
 ): TextStyle {
   return createTextStyle(context, 'label', size, {
     leading: 1.5,
-    ...(!context.isLargePrint && { tracking: 0.07, isUppercase: true }),
+    ...(!context.isLargePrint && { tracking: LABEL_TRACKING, isUppercase: true }),
     ...overrides,
   });
 }

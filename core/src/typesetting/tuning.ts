@@ -192,8 +192,10 @@ export const JUSTIFICATION = {
   looseSpace: 1.9,
   maxSpace: 2.5,
   /** In em. More tracking makes a line visibly lighter or darker than its neighbours. */
-  minTracking: -0.012,
+  minTracking: -0.02,
   maxTracking: 0.03,
+  /** A paragraph with a larger share of short lines is ragged throughout. */
+  maxShortLineRatio: 0.15,
 };
 
 /** Line breaking has its own scale: a line whose spaces reach `looseSpace` costs 100. */
@@ -202,11 +204,9 @@ export const LINE_COSTS = {
   line: 10,
   balancedLine: 300,
   /** By break kind. A forced break splits a word between any two graphemes, so it is the last choice. */
-  breaks: { space: 0, legal: 5, hyphen: 22, forced: 250 },
+  breaks: { space: 0, legal: 5, syllable: 8, hyphen: 240, forced: 500 },
   /** For a hyphen on two consecutive lines, or before the last line. */
   repeatedHyphen: 35,
-  /** For a last line that holds only the end of a hyphenated word. */
-  lastFragment: 120,
   /** Multiplies the squared unused share of a ragged line, which evens out the line lengths. */
   ragged: 250,
   /** For a line between `looseSpace` and `maxSpace`, and for one that cannot be justified at all. */

@@ -1,12 +1,18 @@
-import type { Article, Block, BlockRole, TextBlock } from '../articles/Article';
-import { drawIcon } from '../figures/icons';
+import type { Article, Block, TextBlock } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
-import { createDropCapRows, createTextRows } from '../text/createTextRows';
-import { addSpaceBefore, decorateFirstRow, type Row } from '../text/Row';
+import {
+  addTapTarget,
+  createDropCapRows,
+  createTextRows,
+  getPassageStyle,
+} from '../text/createTextRows';
+import { addSpaceBefore, type Row } from '../text/Row';
+import { needsNativeLayout } from '../text/scripts';
 import type { TextStyle } from '../text/TextStyle';
 import { createHeadlineStyle } from '../textStyles';
 import { createBodyStyle, getBlockStyle } from './blockStyles';
 import { createBarRows, createLinkRows } from './createEntryRows';
+import { createListItemRows, createVerseRows, isListItem } from './createHangingRows';
 import { createTableRows } from './createTableRows';
 
 export interface BodyFormat {
@@ -16,33 +22,23 @@ export interface BodyFormat {
   hasDropCap: boolean;
 }
 
-/** A line shorter than this is an item of a list or a verse, so the next line gets no indent. */
+/** What the blocks of one article share. */
+interface Body extends BodyFormat {
+  context: LayoutContext;
+  blocks: Block[];
+  bodyStyle: TextStyle;
+}
+
+/** A shorter paragraph, such as a greeting, is followed by no indent. */
 const MIN_PROSE_LENGTH = 60;
 const MIN_THREE_LINE_CAP_LENGTH = 130;
-/** A clue, an answer or a caption of up to this many lines stays in one column. */
-const MAX_UNBROKEN_ROW_COUNT = 4;
-const BLOCK_ICONS: Partial<Record<BlockRole, 'dot' | 'heart'>> = { bullet: 'dot', hearts: 'heart' };
+/** A paragraph of up to this many lines stays in one column. */
+const MAX_UNBROKEN_ROW_COUNT = 5;
+/** The space between two blocks, in lines. Justified text keeps its lines level across columns. */
+const BLOCK_SPACES = { justified: 1, ragged: 0.45 };
 
-/** Rows with a hanging indent, which holds their marker or icon. */
-function createHangingRows(
-  context: LayoutContext,
-  { passage, marker = '', role }: TextBlock,
-  style: TextStyle,
-  width: number,
-): Row[] {
-  const icon = BLOCK_ICONS[role];
-  const inset = style.fontSize * (icon ? 1.15 : 1.6);
-  const markerStyle = {
-    ...style,
-    fontId: context.style.fonts.bold,
-    color: 'accent',
-    align: 'right',
-  } as const;
-  return decorateFirstRow(createTextRows(passage, style, width, { inset }), (builder, x, y) => {
-    const size = 0.85 * style.fontSize;
-    if (icon) drawIcon(builder, icon, { x, y: y + (style.lineHeight - size) / 2, size }, 'accent');
-    else builder.addLabel(marker, markerStyle, { x, y, width: inset - 0.35 * style.fontSize });
-  });
+function isParagraph(block: Block | undefined): block is TextBlock {
+  return block?.kind === 'text' && block.role === 'body' && !isListItem(block);
 }
 
 function createDropCapBlockRows(
@@ -63,56 +59,75 @@ function createDropCapBlockRows(
   return (allowsThreeLines ? createRows(3, false) : null) ?? createRows(2, true);
 }
 
-function createTextBlockRows(
-  context: LayoutContext,
-  block: TextBlock,
-  previous: Block | undefined,
-  bodyStyle: TextStyle,
-  width: number,
-): Row[] {
-  const { role, passage, target, marker } = block;
-  const style = getBlockStyle(context, role, bodyStyle);
-  const followsProse =
-    role === 'body' &&
-    marker === undefined &&
-    previous?.kind === 'text' &&
-    previous.role === 'body' &&
-    previous.passage.text.length >= MIN_PROSE_LENGTH;
-  if (followsProse && style.align === 'justify') {
-    const indent = { width: style.fontSize, lineCount: 1 };
-    return createTextRows(passage, style, width, { indent });
-  }
-  const rows =
-    marker !== undefined || BLOCK_ICONS[role]
-      ? createHangingRows(context, block, style, width)
-      : createTextRows(passage, style, width, { target });
-  const isUnbreakable = style.align !== 'justify' && rows.length <= MAX_UNBROKEN_ROW_COUNT;
+/** A label, and a line that introduces a list or a table, stay with what follows. */
+function keepsWithNextBlock(block: TextBlock, next: Block | undefined): boolean {
+  if (block.keepsWithNext || block.role === 'strong') return true;
+  return next !== undefined && block.passage.text.endsWith(':');
+}
+
+/** Keeps a short paragraph whole, and two lines of a longer one together at each end. */
+function keepLinesTogether(rows: Row[], keepsWithNext: boolean): void {
+  const lastIndex = rows.length - 1;
   rows.forEach((row, index) => {
-    const isLast = index === rows.length - 1;
-    row.keepsWithNext ||= isLast
-      ? Boolean(block.keepsWithNext) || role === 'strong'
-      : isUnbreakable;
+    const isKept = rows.length <= MAX_UNBROKEN_ROW_COUNT || index === 0 || index === lastIndex - 1;
+    row.keepsWithNext ||= index === lastIndex ? keepsWithNext : isKept;
   });
-  if (!block.isSpaced && !followsProse) return rows;
-  return addSpaceBefore(rows, bodyStyle.lineHeight * (style.align === 'justify' ? 1 : 0.45));
+}
+
+function createBlockLines(body: Body, block: TextBlock, index: number, isIndented: boolean): Row[] {
+  const { context, blocks, bodyStyle, width, hasDropCap } = body;
+  const style = getBlockStyle(context, block.role, bodyStyle);
+  if (isListItem(block)) return createListItemRows(context, block, blocks, style, width);
+  if (block.role === 'verse') return createVerseRows(block, style, width);
+  const allowsDropCap = hasDropCap && index === 0 && block.role === 'body';
+  const dropCapRows = allowsDropCap ? createDropCapBlockRows(context, block, style, width) : null;
+  const indent = isIndented ? { width: style.fontSize, lineCount: 1 } : undefined;
+  return dropCapRows ?? createTextRows(block.passage, style, width, { indent });
+}
+
+/** A paragraph that follows another is indented in justified text, and spaced in ragged text. */
+function createTextBlockRows(body: Body, block: TextBlock, index: number): Row[] {
+  const { blocks, bodyStyle, width } = body;
+  const { passage, target } = block;
+  const previous = blocks[index - 1];
+  const isJustified =
+    getPassageStyle(passage, bodyStyle).align === 'justify' && !needsNativeLayout(passage.text);
+  const followsProse =
+    isParagraph(block) && isParagraph(previous) && previous.passage.text.length >= MIN_PROSE_LENGTH;
+  const isIndented = followsProse && isJustified;
+  const lines = createBlockLines(body, block, index, isIndented);
+  keepLinesTogether(lines, keepsWithNextBlock(block, blocks[index + 1]));
+  const rows = target ? addTapTarget(lines, target, passage, width) : lines;
+  const isSpaced = block.isSpaced || followsProse || previous?.kind === 'table';
+  if (isIndented || !isSpaced) return rows;
+  const lineCount = BLOCK_SPACES[isJustified ? 'justified' : 'ragged'];
+  return addSpaceBefore(rows, lineCount * bodyStyle.lineHeight);
 }
 
 /** Returns the rows of all the article's blocks for one column width. */
 export function createBodyRows(
   context: LayoutContext,
   article: Article,
-  { width, scale, hasDropCap }: BodyFormat,
+  format: BodyFormat,
 ): Row[] {
+  const { blocks } = article;
+  const { width, scale } = format;
   const bodyStyle = createBodyStyle(context, article, scale);
+  const body = { ...format, context, blocks, bodyStyle };
   const medium = context.isScreen ? 'screen' : 'print';
-  return article.blocks.flatMap((block, index) => {
-    if (block.kind === 'bar') return createBarRows(context, block, bodyStyle, width);
-    if (block.kind === 'link') return createLinkRows(context, block, width);
-    if (block.kind === 'table') return createTableRows(context, block, width);
-    if (block.medium && block.medium !== medium) return [];
-    const dropCapRows =
-      hasDropCap && index === 0 && createDropCapBlockRows(context, block, bodyStyle, width);
-    const previous = article.blocks[index - 1];
-    return dropCapRows || createTextBlockRows(context, block, previous, bodyStyle, width);
+  return blocks.flatMap((block, index) => {
+    switch (block.kind) {
+      case 'bar':
+        return createBarRows(context, block, bodyStyle, width);
+      case 'link':
+        return createLinkRows(context, block, width);
+      case 'table':
+        return addSpaceBefore(
+          createTableRows(context, block, width),
+          BLOCK_SPACES.ragged * bodyStyle.lineHeight,
+        );
+      case 'text':
+        return (block.medium ?? medium) === medium ? createTextBlockRows(body, block, index) : [];
+    }
   });
 }

@@ -1,11 +1,6 @@
-/** A range of a passage's text with its own format. `start` and `end` are UTF-16 indexes. */
-export interface PassageSpan {
-  start: number;
-  end: number;
-  isBold?: boolean;
-  isItalic?: boolean;
-  /** Makes the range a link, if the scheme is http, https, mailto or tel. */
-  url?: string;
+import type { TextSpan } from '../../text/RichText';
+
+export interface PassageSpan extends TextSpan {
   /** The author's name after a brief or a caption, in small grey capitals. */
   isSignature?: boolean;
 }

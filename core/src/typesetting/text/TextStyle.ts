@@ -1,4 +1,3 @@
-import type { Language } from '../../primitives';
 import type { FontId } from '../fonts';
 import type { ColorRole } from '../paperStyles';
 
@@ -11,11 +10,16 @@ export interface TextStyle {
   /** In em. */
   tracking: number;
   isUppercase: boolean;
-  language: Language;
+  /** As in `Passage`. */
+  language: string;
   /** When false, only a word that is wider than its line is split. */
   isHyphenated: boolean;
   /** A heading stays with the row that follows it. Like centred text, it has lines of even length. */
   isHeading: boolean;
+  /** Replaces these fields within a signature. */
+  signatureFormat: Pick<TextStyle, 'fontId' | 'fontSize' | 'tracking' | 'isUppercase'>;
+  /** The share of a line's width that text may fill by estimate, if the renderer wraps it. */
+  nativeWidthRatio: number;
 }
 
 export function applyCase(text: string, style: TextStyle): string {

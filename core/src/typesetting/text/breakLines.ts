@@ -1,6 +1,8 @@
 import { LINE_COSTS } from '../tuning';
 import { measureLine } from './createLine';
 import { getJustificationCost, getShrinkLimit } from './justification';
+import type { PassageSpan } from './Passage';
+import { NO_SPANS } from './spans';
 import { splitFragments, type Fragment } from './splitFragments';
 import { measureRuns } from './splitRuns';
 import type { TextStyle } from './TextStyle';
@@ -18,6 +20,11 @@ export interface BrokenLine {
 export interface Indent {
   width: number;
   lineCount: number;
+}
+
+interface BreakOptions {
+  indent?: Indent;
+  spans?: readonly PassageSpan[];
 }
 
 /** A break, with the lowest-cost path to it. Sums run from the paragraph's start to the next line's. */
@@ -61,10 +68,10 @@ export function breakLines(
   text: string,
   style: TextStyle,
   width: number,
-  indent: Indent = NO_INDENT,
+  { indent = NO_INDENT, spans = NO_SPANS }: BreakOptions = {},
 ): BrokenLine[] {
   const mayFitOneLine = text.length * MIN_MEAN_ADVANCE * style.fontSize < width;
-  if (mayFitOneLine && measureLine(text, style) <= width - indent.width) {
+  if (mayFitOneLine && measureLine(text, style, spans) <= width - indent.width) {
     return [{ start: 0, end: text.length, hasHyphen: false, isShort: false }];
   }
   const fullWidth = width / style.fontSize;
@@ -75,7 +82,7 @@ export function breakLines(
   const isBalanced = style.isHeading || style.align === 'center';
   const lineCost = isBalanced ? LINE_COSTS.balancedLine : LINE_COSTS.line;
   const shortLineCost = LINE_COSTS.shortLine;
-  const fragments = splitFragments(text, style, indentedWidth);
+  const fragments = splitFragments(text, style, Math.min(indentedWidth, fullWidth), spans);
 
   let current: Breakpoint = {
     offset: 0,
@@ -123,7 +130,7 @@ export function breakLines(
       }
       if (breakKind === 'hyphen' && cost - start.cost >= shortLineCost) cost += shortLineCost;
       if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
-        cost += isLast && spacesWidth === 0 ? LINE_COSTS.lastFragment : LINE_COSTS.repeatedHyphen;
+        cost += LINE_COSTS.repeatedHyphen;
       }
       if (cost < bestCost) {
         bestCost = cost;

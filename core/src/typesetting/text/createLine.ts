@@ -3,13 +3,30 @@ import { sumBy } from 'es-toolkit';
 import { FONTS } from '../fonts';
 import type { LineBox, LineElement, TextRun } from '../Page';
 import { canJustify, getTracking } from './justification';
+import type { PassageSpan } from './Passage';
+import { splitStyledText, type StyledText } from './spans';
 import { measureRuns, splitRuns, type MeasuredRun } from './splitRuns';
 import { applyCase, type TextStyle } from './TextStyle';
 
-const ALIGNMENT_RATIOS = { justify: 0, left: 0, center: 0.5, right: 1 };
+/** Lengths are in points. */
+interface MeasuredText {
+  style: TextStyle;
+  runs: MeasuredRun[];
+  width: number;
+  /** These count only in `text` runs, since no other run is spaced. */
+  characterCount: number;
+  spaceCount: number;
+  spacesWidth: number;
+}
 
-function countSpaces(text: string): number {
-  return text.split(' ').length - 1;
+/** The points that a line adds to the natural spacing. */
+type Spacing = Pick<LineElement, 'tracking' | 'wordSpacing'>;
+
+const ALIGNMENT_RATIOS = { justify: 0, left: 0, center: 0.5, right: 1 };
+const NATURAL_SPACING: Spacing = { tracking: 0, wordSpacing: 0 };
+
+function countSpaces(run: MeasuredRun): number {
+  return run.kind === 'text' ? run.text.split(' ').length - 1 : 0;
 }
 
 function countTrackedCharacters(run: MeasuredRun): number {
@@ -27,11 +44,85 @@ export function getLineCenter({ x, width, baseline, fontSize }: LineElement) {
 }
 
 /** Returns the width in points of `text` on one line at natural spacing. */
-export function measureLine(text: string, style: TextStyle): number {
+export function measureLine(
+  text: string,
+  style: TextStyle,
+  spans?: readonly PassageSpan[],
+): number {
+  if (spans?.length) {
+    return sumBy(splitStyledText(text, spans, style), (part) => measureLine(part.text, part.style));
+  }
   const casedText = applyCase(text, style);
   return (
     (measureRuns(casedText, style.fontId) + casedText.length * style.tracking) * style.fontSize
   );
+}
+
+function measurePart({ text, style }: StyledText): MeasuredText {
+  const { fontId, fontSize, tracking } = style;
+  const runs = splitRuns(applyCase(text, style), fontId);
+  const characterCount = sumBy(runs, countTrackedCharacters);
+  const spaceCount = sumBy(runs, countSpaces);
+  const width = (sumBy(runs, (run) => run.width) + characterCount * tracking) * fontSize;
+  const spacesWidth = spaceCount * measureRuns(' ', fontId) * fontSize;
+  return { style, runs, width, characterCount, spaceCount, spacesWidth };
+}
+
+/** A line is stretched only if `isJustified`, and always tightened to fit `width`. */
+function getSpacing(
+  parts: readonly MeasuredText[],
+  { fontSize }: TextStyle,
+  width: number,
+  isJustified: boolean,
+): Spacing {
+  const slack = (width - sumBy(parts, (part) => part.width)) / fontSize;
+  if (slack >= 0 && !isJustified) return NATURAL_SPACING;
+  const characterCount = sumBy(parts, (part) => part.characterCount);
+  const spaceCount = sumBy(parts, (part) => part.spaceCount);
+  const spacesWidth = sumBy(parts, (part) => part.spacesWidth) / fontSize;
+  if (!canJustify(slack, spacesWidth, characterCount)) return NATURAL_SPACING;
+  const tracking = getTracking(slack, spacesWidth, characterCount);
+  const wordSpacing = spaceCount > 0 ? (slack - tracking * characterCount) / spaceCount : 0;
+  return { tracking: tracking * fontSize, wordSpacing: wordSpacing * fontSize };
+}
+
+/** Returns `part` as an element at `x` 0. */
+function createElement(part: MeasuredText, spacing: Spacing, baseline: number): LineElement {
+  const { fontSize, color, language } = part.style;
+  const { wordSpacing } = spacing;
+  const tracking = part.style.tracking * fontSize + spacing.tracking;
+  let width = 0;
+  const runs = part.runs.map((run): TextRun => {
+    const x = width;
+    const runWidth =
+      run.width * fontSize +
+      countTrackedCharacters(run) * tracking +
+      countSpaces(run) * wordSpacing;
+    width += runWidth;
+    return { kind: run.kind, text: run.text, x, width: runWidth, fontId: run.fontId };
+  });
+  const format = { fontSize, color, language, tracking, wordSpacing };
+  return { kind: 'line', x: 0, baseline, width, ...format, runs };
+}
+
+/** Spaces one line in `box`, and returns an element for each of `parts`, on the baseline of `style`. */
+export function createStyledLine(
+  parts: readonly StyledText[],
+  style: TextStyle,
+  box: LineBox,
+  isJustified: boolean,
+): LineElement[] {
+  const measuredParts = parts.map(measurePart);
+  const spacing = getSpacing(measuredParts, style, box.width, isJustified);
+  const baseline = box.y + getBaselineOffset(style);
+  const elements = measuredParts.map((part) => createElement(part, spacing, baseline));
+  const slack = box.width - sumBy(elements, (element) => element.width);
+  let x = box.x + slack * ALIGNMENT_RATIOS[style.align];
+  for (const element of elements) {
+    element.x = x;
+    x += element.width;
+  }
+  return elements;
 }
 
 /** Spaces `text` in `box`. It is stretched only if `isJustified`, and always tightened to fit. */
@@ -41,36 +132,9 @@ export function createLine(
   box: LineBox,
   isJustified = false,
 ): LineElement {
-  const { fontSize, fontId } = style;
-  const measuredRuns = splitRuns(applyCase(text, style), fontId);
-  const characterCount = sumBy(measuredRuns, countTrackedCharacters);
-  const spaceCount = countSpaces(text);
-  const spacesWidth = spaceCount * measureRuns(' ', fontId);
-  const naturalWidth = sumBy(measuredRuns, (run) => run.width) + characterCount * style.tracking;
-  const slack = box.width / fontSize - naturalWidth;
-  const isAdjusted = slack < 0 || (isJustified && canJustify(slack, spacesWidth, characterCount));
-  const addedTracking = isAdjusted ? getTracking(slack, spacesWidth, characterCount) : 0;
-  const tracking = style.tracking + addedTracking;
-  const wordSpacing =
-    isAdjusted && spaceCount > 0 ? (slack - addedTracking * characterCount) / spaceCount : 0;
-
-  let lineWidth = 0;
-  const runs = measuredRuns.map((run): TextRun => {
-    const spacing = countTrackedCharacters(run) * tracking + countSpaces(run.text) * wordSpacing;
-    const x = lineWidth;
-    const width = (run.width + spacing) * fontSize;
-    lineWidth += width;
-    return { kind: run.kind, text: run.text, x, width, fontId: run.fontId };
-  });
-  return {
-    kind: 'line',
-    x: box.x + (box.width - lineWidth) * ALIGNMENT_RATIOS[style.align],
-    baseline: box.y + getBaselineOffset(style),
-    width: lineWidth,
-    fontSize,
-    color: style.color,
-    tracking: tracking * fontSize,
-    wordSpacing: wordSpacing * fontSize,
-    runs,
-  };
+  const part = measurePart({ text, style });
+  const spacing = getSpacing([part], style, box.width, isJustified);
+  const element = createElement(part, spacing, box.y + getBaselineOffset(style));
+  element.x = box.x + (box.width - element.width) * ALIGNMENT_RATIOS[style.align];
+  return element;
 }

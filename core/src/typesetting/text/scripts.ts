@@ -1,29 +1,51 @@
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-/** The Indic scripts, Thai, Lao, Tibetan, Myanmar and Khmer. */
-const SOUTH_ASIAN = /[\u0900-\u109f\u1780-\u17ff]/;
-/** Tamil, Telugu, Kannada, Malayalam and Sinhala. */
-const WIDE_SOUTH_ASIAN = /[\u0b80-\u0dff]/;
-const NONSPACING_MARKS = /\p{Mn}/gu;
+/** Hebrew, Arabic, N'Ko and their neighbours, the presentation forms, and Adlam. */
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]|\ud83a[\udd00-\udd5f]/;
+/**
+ * The scripts whose widths depend on the renderer's font: Armenian to Georgian, Ethiopic, Khmer,
+ * Mongolian, Ol Chiki, Tifinagh, Syloti Nagri, Javanese, and the right-to-left ones.
+ */
+const NATIVE_SCRIPTS =
+  /[\u0530-\u10ff\u1200-\u139f\u1780-\u18af\u1c50-\u1cbf\u2d30-\u2d7f\ua800-\ua82f\ua980-\ua9df\ufb1d-\ufdff\ufe70-\ufefc]|\ud83a[\udd00-\udd5f]/;
+/** Thai, Lao, Myanmar, Khmer and Javanese. Only a dictionary finds the ends of their words. */
+const UNSPACED_SCRIPTS = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\ua980-\ua9df]/;
+/** Telugu, Kannada, Tibetan, Myanmar, Khmer and Javanese stack consonants below the baseline. */
+const STACKING_SCRIPTS = /[\u0c00-\u0cff\u0f00-\u109f\u1780-\u17ff\ua980-\ua9df]/;
+const LETTERS = /[\p{L}\p{M}]/gu;
+/** An address is in Latin letters whatever the language around it. */
+const ADDRESSES = /(?:https?:\/\/|www\.|@)\S+/g;
 const EMOJI = /\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}\u20e3]/u;
+/** From this share of a passage's letters, the renderer wraps the passage. */
+const MIN_NATIVE_SHARE = 1 / 3;
 
-/** Whether `text` holds a script that the renderer must shape and wrap. */
-export function needsShaping(text: string): boolean {
-  return RIGHT_TO_LEFT.test(text) || SOUTH_ASIAN.test(text);
+/** Returns the share (0-1) of the letters of `text` that match `pattern`. */
+function getLetterShare(text: string, pattern: RegExp): number {
+  if (!pattern.test(text)) return 0;
+  const letters = text.replace(ADDRESSES, '').match(LETTERS) ?? [];
+  return letters.filter((letter) => pattern.test(letter)).length / Math.max(1, letters.length);
 }
 
-/** The direction of the first letter. */
+/** Whether the renderer must wrap `text`. A few such words among others are `fallback` runs instead. */
+export function needsNativeLayout(text: string): boolean {
+  return getLetterShare(text, NATIVE_SCRIPTS) >= MIN_NATIVE_SHARE;
+}
+
+/** The direction of most letters, so that a foreign first word does not decide it. */
 export function getDirection(text: string): 'ltr' | 'rtl' {
-  return RIGHT_TO_LEFT.test(/\p{L}/u.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
+  return getLetterShare(text, RIGHT_TO_LEFT) > 0.5 ? 'rtl' : 'ltr';
+}
+
+export function hasRightToLeftScript(text: string): boolean {
+  return RIGHT_TO_LEFT.test(text);
+}
+
+export function hasUnspacedScript(text: string): boolean {
+  return UNSPACED_SCRIPTS.test(text);
+}
+
+export function hasStackingScript(text: string): boolean {
+  return STACKING_SCRIPTS.test(text);
 }
 
 export function isEmoji(grapheme: string): boolean {
   return EMOJI.test(grapheme);
-}
-
-/** Returns an overestimate of the width in em of a grapheme that no paper font has. */
-export function estimateFallbackWidth(grapheme: string): number {
-  if (!needsShaping(grapheme)) return 1;
-  const letterCount = grapheme.replace(NONSPACING_MARKS, '').length;
-  if (RIGHT_TO_LEFT.test(grapheme)) return letterCount * 0.64;
-  return letterCount * (WIDE_SOUTH_ASIAN.test(grapheme) ? 1 : 0.7);
 }

@@ -1,63 +1,85 @@
 import { sumBy } from 'es-toolkit';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { FontId } from '../fonts';
+import { isBoldFont, type FontId } from '../fonts';
 import type { TextRun } from '../Page';
+import { estimateFallbackWidth } from './estimateFallbackWidth';
 import { measureText } from './measureText';
-import { estimateFallbackWidth, isEmoji } from './scripts';
+import { hasRightToLeftScript, isEmoji } from './scripts';
 
 /** A run before it is scaled and spaced. `width` is in em. */
 export type MeasuredRun = Omit<TextRun, 'x'>;
+type Run = Omit<MeasuredRun, 'width'>;
 
 const EMOJI_WIDTH = 1.25;
 
 /** Source Serif covers Greek, Cyrillic and extended Latin, which most display fonts lack. */
 function getSubstituteFont(fontId: FontId): FontId {
-  return /_[45]00/.test(fontId) ? 'SourceSerif4_400Regular' : 'SourceSerif4_700Bold';
+  return isBoldFont(fontId) ? 'SourceSerif4_700Bold' : 'SourceSerif4_400Regular';
 }
 
-function measureInPaperFont(text: string, fontId: FontId): MeasuredRun | null {
-  for (const candidateId of [fontId, getSubstituteFont(fontId)]) {
-    const width = measureText(text, candidateId);
-    if (width !== null) return { kind: 'text', text, width, fontId: candidateId };
-  }
-  return null;
+function findPaperFontRun(text: string, fontId: FontId): Run | null {
+  const candidateIds = [fontId, getSubstituteFont(fontId)];
+  const paperFontId = candidateIds.find((candidateId) => measureText(text, candidateId) !== null);
+  return paperFontId ? { kind: 'text', text, fontId: paperFontId } : null;
 }
 
-function measureGrapheme(text: string, fontId: FontId): MeasuredRun {
-  const run = measureInPaperFont(text, fontId);
-  if (run) return run;
-  return isEmoji(text)
-    ? { kind: 'emoji', text, width: EMOJI_WIDTH, fontId }
-    : { kind: 'fallback', text, width: estimateFallbackWidth(text), fontId };
+function createGraphemeRun(text: string, fontId: FontId): Run {
+  return (
+    findPaperFontRun(text, fontId) ?? { kind: isEmoji(text) ? 'emoji' : 'fallback', text, fontId }
+  );
 }
 
 /** A word that one font covers stays in that font, even if `fontId` has some of its letters. */
-function measureWord(word: string, fontId: FontId): MeasuredRun[] {
-  const run = measureInPaperFont(word, fontId);
+function splitWord(word: string, fontId: FontId): Run[] {
+  const run = findPaperFontRun(word, fontId);
   if (run) return word === '' ? [] : [run];
-  return Array.from(splitGraphemes(word), (grapheme) => measureGrapheme(grapheme, fontId));
+  return Array.from(splitGraphemes(word), (grapheme) => createGraphemeRun(grapheme, fontId));
+}
+
+function isRightToLeft(run: Run | undefined): run is Run {
+  return run?.kind === 'fallback' && hasRightToLeftScript(run.text);
+}
+
+/** Makes one run of right-to-left words and the spaces and signs between them, so that it is reordered whole. */
+function joinRightToLeftPhrases(runs: readonly Run[]): Run[] {
+  const joinedRuns: Run[] = [];
+  for (const run of runs) {
+    const [phrase, separator] = joinedRuns.slice(-2);
+    const isNeutral = separator?.kind === 'text' && !/\p{L}/u.test(separator.text);
+    if (isNeutral && isRightToLeft(phrase) && isRightToLeft(run)) {
+      phrase.text += separator.text + run.text;
+      joinedRuns.pop();
+    } else {
+      joinedRuns.push(run);
+    }
+  }
+  return joinedRuns;
+}
+
+function measureRun({ kind, text, fontId }: Run): number {
+  if (kind === 'emoji') return EMOJI_WIDTH;
+  return (
+    (kind === 'text' ? measureText(text, fontId) : null) ?? estimateFallbackWidth(text, fontId)
+  );
 }
 
 /** Splits `text` wherever the font changes, and around each emoji. */
 export function splitRuns(text: string, fontId: FontId): MeasuredRun[] {
   const width = measureText(text, fontId);
   if (width !== null) return [{ kind: 'text', text, width, fontId }];
-  const runs: MeasuredRun[] = [];
+  const runs: Run[] = [];
   for (const run of text
     .split(' ')
-    .flatMap((word, index) => measureWord(index > 0 ? ` ${word}` : word, fontId))) {
+    .flatMap((word, index) => splitWord(index > 0 ? ` ${word}` : word, fontId))) {
     const previous = runs.at(-1);
     if (run.kind !== 'emoji' && previous?.kind === run.kind && previous.fontId === run.fontId) {
       previous.text += run.text;
-      previous.width += run.width;
     } else {
       runs.push(run);
     }
   }
-  return runs.map((run) =>
-    run.kind === 'text' ? { ...run, width: measureText(run.text, run.fontId) ?? run.width } : run,
-  );
+  return joinRightToLeftPhrases(runs).map((run) => ({ ...run, width: measureRun(run) }));
 }
 
 /** Returns the width in em of any text, including emoji and characters that `fontId` lacks. */

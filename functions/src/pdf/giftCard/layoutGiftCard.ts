@@ -7,6 +7,7 @@ import type { FontId } from '@inkfold/core/typesetting/fonts';
 import { PAPER_SIZES } from '@inkfold/core/typesetting/LayoutContext';
 import type { Page, PageElement, PathElement } from '@inkfold/core/typesetting/Page';
 import { PAPER_STYLES, type ColorRole } from '@inkfold/core/typesetting/paperStyles';
+import { getDirection } from '@inkfold/core/typesetting/text/scripts';
 import { toQR } from 'toqr';
 
 import { GIFT_CARD_TEXT } from './giftCardText';
@@ -63,7 +64,9 @@ function createText(
     fontSize,
     lineHeight,
     color,
-    direction: /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u.test(text) ? 'rtl' : 'ltr',
+    spans: [],
+    language: 'other',
+    direction: getDirection(text),
     align: 'center',
   };
 }

@@ -7,11 +7,11 @@ import type {
   Rect,
   TextRun,
 } from '@inkfold/core/typesetting/Page';
-import type { Palette } from '@inkfold/core/typesetting/paperStyles';
+import type { ColorRole, Palette } from '@inkfold/core/typesetting/paperStyles';
 import { getLineCenter } from '@inkfold/core/typesetting/text/createLine';
 
 import { findEmojiPath } from '../text/findEmojiPath';
-import { shapeText, sumWidths } from '../text/shapeText';
+import { shapeText, sumWidths, type ShapedSegment } from '../text/shapeText';
 import type { TextWriter } from '../text/TextWriter';
 import { wrapNativeText } from '../text/wrapNativeText';
 
@@ -21,6 +21,8 @@ export type PagePhotos = ReadonlyMap<PhotoElement, Buffer | null>;
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 /** From the middle of a line box down to the baseline, in em. */
 const BASELINE_OFFSET = 0.32;
+/** A fallback run that is wider than its estimate takes this much from the spaces around it, then shrinks. */
+const MAX_OVERHANG_EM = 0.15;
 const PLACEHOLDER_ICON = { size: 24, data: 'M2 4H22V20H2ZM2 17L8 10L13 15L16 12L22 18' };
 
 /** Draws laid-out pages into a PDFKit document. It makes no layout decisions. */
@@ -82,21 +84,41 @@ export class PagePainter {
     if (emojiPath)
       return this.textWriter.writeEmoji(emojiPath, x + run.width / 2, baseline, fontSize);
 
-    const segments = shapeText(run.text, run.fontId, 'ltr');
+    const segments = shapeText(run.text, run.fontId, 'ltr', { language: line.language });
     const width = sumWidths(segments);
-    const fittedFontSize = width * fontSize > run.width ? run.width / width : fontSize;
+    const fittedFontSize = Math.min(fontSize, (run.width + MAX_OVERHANG_EM * fontSize) / width);
     const left = x + (run.width - width * fittedFontSize) / 2;
-    this.textWriter.writeSegments(segments, left, baseline, { fontSize: fittedFontSize, color });
+    this.drawSegments(segments, left, baseline, fittedFontSize, line.color);
+  }
+
+  /** Draws `segments` side by side, starting at `x`. */
+  private drawSegments(
+    segments: readonly ShapedSegment[],
+    x: number,
+    baseline: number,
+    fontSize: number,
+    defaultColor: ColorRole,
+  ): void {
+    let left = x;
+    for (const segment of segments) {
+      const width = segment.width * fontSize;
+      if (segment.kind === 'emoji') {
+        this.textWriter.writeEmoji(segment.path, left + width / 2, baseline, fontSize);
+      } else {
+        const color = this.palette[segment.color ?? defaultColor];
+        this.textWriter.writeGlyphs(segment, left, baseline, { fontSize, color });
+      }
+      left += width;
+    }
   }
 
   private drawNativeText(element: NativeTextElement): void {
     const { lines, fontSize, lineHeight } = wrapNativeText(element);
-    const style = { fontSize, color: this.palette[element.color] };
     lines.forEach((segments, lineIndex) => {
       const slack = element.width - sumWidths(segments) * fontSize;
       const x = element.x + slack * ALIGNMENT_FACTORS[element.align];
       const baseline = element.y + (lineIndex + 0.5) * lineHeight + BASELINE_OFFSET * fontSize;
-      this.textWriter.writeSegments(segments, x, baseline, style);
+      this.drawSegments(segments, x, baseline, fontSize, element.color);
     });
   }
 

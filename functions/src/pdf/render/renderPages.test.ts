@@ -35,7 +35,8 @@ function createLine(text, fields = {}, kind = 'text') {
 
 function createNativeText(text, direction) {
   const style = { fontId: FONT_ID, fontSize: 10, lineHeight: 15, color: 'text', align: 'left' };
-  return { kind: 'nativeText', x: 20, y: 20, width: 300, height: 30, ...style, text, direction };
+  const rect = { x: 20, y: 20, width: 300, height: 30 };
+  return { kind: 'nativeText', ...rect, ...style, text, spans: [], direction };
 }
 
 function renderPdf(pages, options = {}) {

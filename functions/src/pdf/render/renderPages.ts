@@ -45,10 +45,16 @@ function addBookmarks({ outline }: PDFKit.PDFDocument, page: Page, section: PDFK
   return currentSection;
 }
 
+/** A PDF's URI is ASCII. An address that does not parse keeps its characters, percent-encoded. */
+function encodeUrl(url: string): string {
+  return URL.canParse(url) ? new URL(url).href : encodeURI(url);
+}
+
 function addLinks(document: PDFKit.PDFDocument, page: Page): void {
   for (const { id, y } of page.anchors) document.addNamedDestination(id, 'XYZ', 0, y, 0);
   for (const { x, y, width, height, target } of page.regions) {
     if (target.kind === 'link') document.goTo(x, y, width, height, target.anchorId);
+    if (target.kind === 'url') document.link(x, y, width, height, encodeUrl(target.url));
   }
 }
 

@@ -5,7 +5,7 @@ import type { Font } from 'fontkit';
 import { EmbeddedFont, formatUtf16 } from './EmbeddedFont';
 import { openPaperFont } from './fontFiles';
 import { RunEncoder } from './RunEncoder';
-import type { GlyphSegment, ShapedSegment } from './shapeText';
+import type { GlyphSegment } from './shapeText';
 
 export interface TextStyle {
   fontSize: number;
@@ -21,8 +21,8 @@ export interface TextSpacing {
 
 /** How far an emoji reaches above the baseline, in em. */
 const EMOJI_ASCENT = 0.86;
-/** Shaping reorders this script's letters, so copied text needs the original order. */
-const REORDERING_SCRIPT = /\p{sc=Devanagari}/u;
+/** Shaping reorders or splits the letters of these South Asian scripts, so copied text needs the original. */
+const REORDERING_SCRIPT = /[\u0900-\u109f\u1780-\u17ff\ua980-\ua9df]/;
 
 function formatNumber(value: number): number {
   return Math.round(value * 1000) / 1000;
@@ -62,18 +62,23 @@ export class TextWriter {
     this.addOperators(encoder.embeddedFont, style, tracking, body);
   }
 
-  /** Writes `segments` side by side, starting at `x`. */
-  writeSegments(segments: readonly ShapedSegment[], x: number, baseline: number, style: TextStyle) {
+  /** Positions each glyph by itself, because marks have offsets in both directions. */
+  writeGlyphs({ text, font, run }: GlyphSegment, x: number, baseline: number, style: TextStyle) {
+    const embeddedFont = this.getEmbeddedFont(font);
+    const scale = style.fontSize / font.unitsPerEm;
+    const operators: string[] = [];
     let left = x;
-    for (const segment of segments) {
-      const width = segment.width * style.fontSize;
-      if (segment.kind === 'emoji') {
-        this.writeEmoji(segment.path, left + width / 2, baseline, style.fontSize);
-      } else {
-        this.writeGlyphs(segment, left, baseline, style);
-      }
-      left += width;
+    for (const [index, { xAdvance, xOffset, yOffset }] of run.positions.entries()) {
+      const glyph = run.glyphs[index] ?? font.getGlyph(0);
+      const matrix = formatTextMatrix(left + xOffset * scale, baseline);
+      operators.push(
+        `${matrix} ${formatNumber(yOffset * scale)} Ts (${embeddedFont.encodeGlyph(glyph)}) Tj`,
+      );
+      left += xAdvance * scale;
     }
+    const body = `${operators.join(' ')} 0 Ts`;
+    const span = `/Span << /ActualText <feff${formatUtf16(text)}> >> BDC ${body} EMC`;
+    this.addOperators(embeddedFont, style, 0, REORDERING_SCRIPT.test(text) ? span : body);
   }
 
   writeEmoji(filePath: string, centerX: number, baseline: number, fontSize: number): void {
@@ -101,30 +106,6 @@ export class TextWriter {
       new EmbeddedFont(this.document, font, `T${this.embeddedFonts.size}`);
     this.embeddedFonts.set(font, embeddedFont);
     return embeddedFont;
-  }
-
-  /** Positions each glyph by itself, because marks have offsets in both directions. */
-  private writeGlyphs(
-    { text, font, run }: GlyphSegment,
-    x: number,
-    baseline: number,
-    style: TextStyle,
-  ) {
-    const embeddedFont = this.getEmbeddedFont(font);
-    const scale = style.fontSize / font.unitsPerEm;
-    const operators: string[] = [];
-    let left = x;
-    for (const [index, { xAdvance, xOffset, yOffset }] of run.positions.entries()) {
-      const glyph = run.glyphs[index] ?? font.getGlyph(0);
-      const matrix = formatTextMatrix(left + xOffset * scale, baseline);
-      operators.push(
-        `${matrix} ${formatNumber(yOffset * scale)} Ts (${embeddedFont.encodeGlyph(glyph)}) Tj`,
-      );
-      left += xAdvance * scale;
-    }
-    const body = `${operators.join(' ')} 0 Ts`;
-    const span = `/Span << /ActualText <feff${formatUtf16(text)}> >> BDC ${body} EMC`;
-    this.addOperators(embeddedFont, style, 0, REORDERING_SCRIPT.test(text) ? span : body);
   }
 
   private addOperators(font: EmbeddedFont, style: TextStyle, tracking: number, body: string) {

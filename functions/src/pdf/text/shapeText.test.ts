@@ -14,7 +14,8 @@ describe('shapeText', () => {
     ['مرحبا', 'NotoNaskhArabic-Regular'],
     ['שלום', 'NotoSerifHebrew-Regular'],
     ['नमस्ते', 'NotoSerifDevanagari-Regular'],
-    ['世界こんにちは', 'NotoSansSC-Regular'],
+    ['世界', 'NotoSansSC-Regular'],
+    ['世界こんにちは', 'NotoSansJP-Regular'],
     ['안녕', 'NotoSansKR-Regular'],
   ])('sets %s in %s', (text, expectedName) => {
     const segments = shapeText(text, FONT_ID, 'ltr');

@@ -1,4 +1,6 @@
 import type { FontId } from '@inkfold/core/typesetting/fonts';
+import type { NativeTextSpan } from '@inkfold/core/typesetting/Page';
+import type { ColorRole } from '@inkfold/core/typesetting/paperStyles';
 import createBidi from 'bidi-js';
 import type { Font, GlyphRun } from 'fontkit';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
@@ -8,28 +10,39 @@ import { findFont, openReplacementFont } from './fontFiles';
 
 export type Direction = 'ltr' | 'rtl';
 
+interface ShapeOptions {
+  /** `ja` selects Japanese forms, and so do kana in the text. */
+  language?: string;
+  spans?: readonly NativeTextSpan[];
+}
+
 export interface GlyphSegment {
   kind: 'glyphs';
   text: string;
   font: Font;
   run: GlyphRun;
   width: number;
+  /** Set within a span. */
+  color?: ColorRole;
 }
 
 /** `width` is in em. */
 export type ShapedSegment = GlyphSegment | { kind: 'emoji'; path: string; width: number };
 
-/** Text of one font and bidi level, which starts at `index` in the input. */
+/** Text of one font, colour and bidi level, which starts at `index` in the input. */
 interface TextSegment {
   index: number;
   level: number;
   text: string;
   /** A font, or the path of an emoji image. */
   source: Font | string;
+  color?: ColorRole;
 }
 
 const REPLACEMENT_MARK = '\ufffd';
 const EMOJI = /\p{Emoji_Presentation}|\ufe0f|\u20e3|\p{Emoji_Modifier}/u;
+const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
+const BENGALI = /\p{sc=Bengali}/u;
 const EMOJI_WIDTH_EM = 1.15;
 
 const bidi = createBidi();
@@ -38,24 +51,36 @@ function isRightToLeft(level: number): boolean {
   return level % 2 === 1;
 }
 
-function resolveGrapheme(grapheme: string, fontId: FontId): Pick<TextSegment, 'text' | 'source'> {
+function resolveGrapheme(
+  grapheme: string,
+  fontId: FontId,
+  isJapanese: boolean,
+): Pick<TextSegment, 'text' | 'source'> {
   const source =
     (EMOJI.test(grapheme) ? findEmojiPath(grapheme) : null) ??
-    findFont(grapheme, fontId) ??
+    findFont(grapheme, fontId, isJapanese) ??
     findEmojiPath(grapheme);
   if (source !== null) return { text: grapheme, source };
   return { text: REPLACEMENT_MARK, source: openReplacementFont(fontId) };
 }
 
-function splitSegments(text: string, fontId: FontId, levels: Uint8Array): TextSegment[] {
+function splitSegments(
+  text: string,
+  fontId: FontId,
+  levels: Uint8Array,
+  { language, spans = [] }: ShapeOptions,
+): TextSegment[] {
+  const isJapanese = language === 'ja' || KANA.test(text);
   const segments: TextSegment[] = [];
   for (const { segment: grapheme, index } of graphemeSegments(text)) {
     const level = levels[index] ?? 0;
+    const span = spans.find(({ start, end }) => start <= index && index < end);
     const mirroredGrapheme = isRightToLeft(level) ? bidi.getMirroredCharacter(grapheme) : null;
-    const segment = { index, level, ...resolveGrapheme(mirroredGrapheme ?? grapheme, fontId) };
+    const glyph = resolveGrapheme(mirroredGrapheme ?? grapheme, span?.fontId ?? fontId, isJapanese);
+    const segment = { index, level, color: span?.color, ...glyph };
     const previous = segments.at(-1);
-    const isEmoji = typeof segment.source === 'string';
-    if (!isEmoji && previous?.source === segment.source && previous.level === level) {
+    const isSameFont = typeof segment.source !== 'string' && previous?.source === segment.source;
+    if (isSameFont && previous.level === level && previous.color === segment.color) {
       previous.text += segment.text;
     } else {
       segments.push(segment);
@@ -64,16 +89,24 @@ function splitSegments(text: string, fontId: FontId, levels: Uint8Array): TextSe
   return segments;
 }
 
-function shapeSegment({ text, level, source }: TextSegment): ShapedSegment {
+function shapeSegment({ text, level, source, color }: TextSegment): ShapedSegment {
   if (typeof source === 'string') return { kind: 'emoji', path: source, width: EMOJI_WIDTH_EM };
-  const run = source.layout(text, [], null, null, isRightToLeft(level) ? 'rtl' : 'ltr');
-  return { kind: 'glyphs', text, font: source, run, width: run.advanceWidth / source.unitsPerEm };
+  // fontkit gives Bengali vowels their word-initial form inside a word too, which breaks the top bar.
+  const features = BENGALI.test(text) ? { init: false } : [];
+  const run = source.layout(text, features, null, null, isRightToLeft(level) ? 'rtl' : 'ltr');
+  const width = run.advanceWidth / source.unitsPerEm;
+  return { kind: 'glyphs', text, font: source, run, width, color };
 }
 
 /** Shapes one line in any script, and returns its segments from left to right. */
-export function shapeText(text: string, fontId: FontId, direction: Direction): ShapedSegment[] {
+export function shapeText(
+  text: string,
+  fontId: FontId,
+  direction: Direction,
+  options: ShapeOptions = {},
+): ShapedSegment[] {
   const embedding = bidi.getEmbeddingLevels(text, direction);
-  const segments = splitSegments(text, fontId, embedding.levels);
+  const segments = splitSegments(text, fontId, embedding.levels, options);
   const segmentsByIndex = new Map(segments.map((segment) => [segment.index, segment]));
   return bidi
     .getReorderedIndices(text, embedding)

@@ -7,6 +7,7 @@ function wrapText(text, height = 300) {
     fontSize: 10,
     lineHeight: 15,
     direction: 'rtl',
+    spans: [],
   };
   return wrapNativeText({ ...style, text, width: 100, height });
 }
