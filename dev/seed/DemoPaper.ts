@@ -8,7 +8,6 @@ import type { SceneName } from './scenes/renderScene';
 
 export interface DemoPost extends Partial<PostContent> {
   author: string;
-  headline: string;
   body: string;
   scenes?: SceneName[];
 }

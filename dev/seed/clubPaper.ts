@@ -33,12 +33,11 @@ export const CLUB_PAPER: DemoPaper = {
         {
           author: 'Marek',
           headline: 'Second Place in the Regional League',
-          body: 'One hold separated us from the title. It was a blue one, and we have ordered a copy to practise on.',
+          body: 'One hold separated us from the title. It was a blue one, and we have ordered a copy to practise on.\n\nTeam\tTops\tZones\tPts\nCrux Club\t18\t22\t58\nChalk Bag\t17\t23\t57\nNorth Face\t12\t19\t43',
         },
         {
           author: 'Aisha',
-          headline: 'Lost Property Box Is Full',
-          body: 'Eleven left shoes, two right shoes and a trumpet. Please collect them by Friday.',
+          body: 'lost property box is FULL. eleven left shoes, two right shoes and a trumpet',
         },
       ],
       leadershipQuestions: { Jonas: 'Could the wall open an hour earlier on Saturdays?' },

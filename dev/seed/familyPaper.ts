@@ -27,14 +27,26 @@ export const FAMILY_PAPER: DemoPaper = {
         {
           author: WALTER,
           scenes: ['garden'],
-          headline: 'Greenhouse Finished, Two Screws Left Over',
-          body: 'The instructions promised an afternoon and took nine days. It has stood since Tuesday. I have put the spare screws in a labelled jar, in case the reason for them becomes clear.',
+          body: [
+            'Dear all,',
+            '',
+            'the greenhouse is finished.  The instructions promised "an easy',
+            'afternoon" and took nine days. It has stood since Tuesday. I have',
+            'put the two spare screws in a labelled jar, in case the reason for',
+            'them becomes clear.',
+            '',
+            'Love,',
+            'Walter',
+          ].join('\r\n'),
         },
         {
           author: 'Ilse',
           scenes: ['harbour'],
-          headline: 'Greetings from Copenhagen',
-          body: 'Everyone here is tall, calm and on a bicycle. I have learned four words of Danish, and three of them are pastries.',
+          body: 'copenhagen!! everyone here is tall, calm and on a bicycle 🚲',
+        },
+        {
+          author: RUTH,
+          body: 'Capt. Harris from next door has mended the gate. I gave him a jar of plum jam.',
         },
         {
           author: 'Maya',
@@ -56,7 +68,8 @@ export const FAMILY_PAPER: DemoPaper = {
         {
           author: 'Ben',
           scenes: ['snowman'],
-          headline: 'Snowman Wears Grandpa’s Funeral Hat',
+          photoCaptions: ['Gerald, shortly before the sun came out'],
+          headline: 'Snowman Wears Grandpa’s Best Hat',
           body: 'Theo and Nia worked from breakfast until their gloves gave out. He is called Gerald, he is taller than Maya, and he faces the road so that he has something to look at.\nThe hat was borrowed without consultation. Its owner came out to complain, and stayed to straighten the scarf.',
         },
         {
@@ -74,9 +87,18 @@ export const FAMILY_PAPER: DemoPaper = {
         },
         {
           author: 'Sam',
-          scenes: ['lake', 'crag'],
-          headline: 'Rowing Lesson Goes in Circles',
-          body: 'We hired the boat for an hour and saw the same duck six times. Afterwards we walked up to the cliffs to watch people who know what they are doing.',
+          scenes: ['lake', 'crag', 'sheep', 'harbour', 'lighthouse', 'beach'],
+          photoCaptions: ['We saw the same duck six times.', 'People who know what they are doing'],
+          seriesId: 'weekend-away',
+          headline: 'Our weekend away',
+          body: 'too many photos sorry',
+        },
+        {
+          author: 'Sam',
+          scenes: ['garden', 'cake'],
+          photoCaptions: ['', 'The last morning. Ben had two slices.'],
+          seriesId: 'weekend-away',
+          body: '',
         },
         {
           author: RUTH,
@@ -105,8 +127,12 @@ export const FAMILY_PAPER: DemoPaper = {
         { ...sample.cake, author: WALTER, kind: 'recipe', scenes: ['cake'] },
         {
           author: 'Ilse',
-          headline: 'Driving Test Passed at the Third Attempt',
-          body: 'The examiner remembered me, which did not help. Lifts are available from Saturday, to places without roundabouts. 🚗',
+          body: 'passed my driving test lol 🚗 third time lucky',
+        },
+        {
+          author: 'Sam',
+          headline: '𝗖𝗮𝗺𝗽𝗶𝗻𝗴 list',
+          body: 'Bring:\n- a sleeping bag, the warm one\n- a torch\n- _real_ coffee\n\n*Do not* let Ben pack the tent. Directions: www.example.org/campsite',
         },
       ],
       letters: {
@@ -134,8 +160,7 @@ export const FAMILY_PAPER: DemoPaper = {
         {
           author: 'Ben',
           scenes: ['garden'],
-          headline: 'Sunflower Now Taller than Its Gardener',
-          body: 'Grandpa measures it every morning. We suspect that he stands a little straighter each time.',
+          body: "Hi everyone! The sunflower is now taller than Grandpa. He measures it every morning - it's 6'2\" and counting...",
         },
       ],
       poll: {
