@@ -23,7 +23,7 @@ export function StoryPreview({ content, story, loadPhoto }: StoryPreviewProps) {
   const [width, setWidth] = useState(0);
   const page = useMemo(
     () =>
-      width > 0 ? layoutClipping(content, story, { width, pixelRatio: PixelRatio.get() }) : null,
+      width > 0 ? layoutClipping(content, [story], { width, pixelRatio: PixelRatio.get() }) : null,
     [content, story, width],
   );
   return (

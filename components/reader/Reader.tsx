@@ -228,7 +228,8 @@ export function Reader({
       {overlay?.kind === 'printPages' && <PrintPagesViewer paper={paper} onClose={closeOverlay} />}
       <TextSizeSheet
         isOpen={sheet === 'textSize'}
-        isPaperLargePrint={content.style === 'largePrint'}
+        paperStyle={content.style}
+        pageSize={size}
         onClose={closeSheet}
       />
       <ExportSheet

@@ -1,11 +1,18 @@
+import type { PaperStyleId } from '@inkfold/core/primitives';
+import { SCREEN_BODY_SIZES } from '@inkfold/core/typesetting/LayoutContext';
+import {
+  listTextSizePercents,
+  TEXT_SIZE_PERCENTS,
+} from '@inkfold/core/typesetting/listTextSizePercents';
 import { PAPER_STYLES } from '@inkfold/core/typesetting/paperStyles';
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useDeviceState, useDeviceStore } from '@/context/DeviceStoreContext';
 import { useColors } from '@/context/ThemeContext';
+import type { ViewSize } from '@/hooks/ui/useViewSize';
 
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
@@ -14,28 +21,29 @@ import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
 import { SwitchRow } from '../ui/SwitchRow';
 
-const MIN_PERCENT = 80;
-const MAX_PERCENT = 200;
-const STEP_PERCENT = 10;
-/** The sizes of body text at 100%. See `ScreenGeometry.textScale`. */
-const BODY_SIZE = 15;
-const LARGE_PRINT_BODY_SIZE = 24;
+const { min: MIN_PERCENT, max: MAX_PERCENT, step: STEP_PERCENT } = TEXT_SIZE_PERCENTS;
 
 interface TextSizeSheetProps {
   isOpen: boolean;
-  /** The paper itself is set in Large Print, so the personal switch has no effect. */
-  isPaperLargePrint: boolean;
+  paperStyle: PaperStyleId;
+  /** Limits the text size. Null until the reader has been measured. */
+  pageSize: ViewSize | null;
   onClose(): void;
 }
 
-export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSheetProps) {
+export function TextSizeSheet({ isOpen, paperStyle, pageSize, onClose }: TextSizeSheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const deviceStore = useDeviceStore();
-  const percent = Math.round(useDeviceState('textScale') * 100);
+  const { fontScale } = useWindowDimensions();
   const isLargePrint = useDeviceState('isLargePrint');
+  const isPaperLargePrint = paperStyle === 'largePrint';
   const isLargeSample = isLargePrint || isPaperLargePrint;
-  const sampleSize = ((isLargeSample ? LARGE_PRINT_BODY_SIZE : BODY_SIZE) * percent) / 100;
+  const percents =
+    pageSize && listTextSizePercents(pageSize, isLargePrint ? 'largePrint' : paperStyle, fontScale);
+  const maxPercent = percents?.at(-1) ?? MAX_PERCENT;
+  const percent = Math.min(maxPercent, Math.round(useDeviceState('textScale') * 100));
+  const sampleSize = (SCREEN_BODY_SIZES[isLargeSample ? 'largePrint' : 'regular'] * percent) / 100;
   const setPercent = (value: number) => deviceStore.setState({ textScale: value / 100 });
 
   return (
@@ -67,7 +75,8 @@ export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSh
             accessibilityLabel={t('reader.textSize.title')}
             value={percent}
             minimumValue={MIN_PERCENT}
-            maximumValue={MAX_PERCENT}
+            maximumValue={maxPercent}
+            disabled={maxPercent === MIN_PERCENT}
             step={STEP_PERCENT}
             tapToSeek
             onValueChange={setPercent}
@@ -81,7 +90,7 @@ export function TextSizeSheet({ isOpen, isPaperLargePrint, onClose }: TextSizeSh
             color="primary"
             fill="tint"
             label={t('reader.textSize.larger')}
-            isDisabled={percent >= MAX_PERCENT}
+            isDisabled={percent >= maxPercent}
             onPress={() => setPercent(percent + STEP_PERCENT)}
           />
         </Row>

@@ -12,7 +12,7 @@ import type { Paper } from '@/state/reader/Paper';
 
 import { useToastAction } from '../data/useAction';
 
-/** Wide enough for two columns, on every phone. */
+/** About a large phone's width, so that the picture is legible in a chat. */
 const CLIPPING_WIDTH = 420;
 
 /** Returns a function that shares one story as a picture. */
@@ -24,7 +24,7 @@ export function useClippingShare(
   const share = useToastAction(async (story: Story) => {
     const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
     const { pages, missingPhotoCount } = await omitMissingPhotos(
-      [layoutClipping(content, story, options)],
+      [layoutClipping(content, [story], options)],
       loadPhoto,
     );
     const [page] = pages;

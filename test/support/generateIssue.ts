@@ -25,7 +25,8 @@ export interface IssueShape {
   photoSizes?: [number, number][];
 }
 
-function pickItem<Item>(items: Item[], getRandom: Random, skew = 1): Item {
+/** A `skew` above 1 favours the first items. */
+export function pickItem<Item>(items: readonly Item[], getRandom: Random, skew = 1): Item {
   const item = items[Math.floor(getRandom() ** skew * items.length)];
   if (item === undefined) throw new RangeError('items must not be empty');
   return item;

@@ -4,6 +4,7 @@ import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';
 import { POST_KINDS } from '../posts/postKinds';
 import { detectSeriousNews } from '../posts/seriousNews';
+import { splitPost } from '../text/splitPost';
 import type { CompositionInput } from './CompositionInput';
 
 /** For this many issues after an author's lead, `getCooldown` lowers the author's rank. */
@@ -42,7 +43,7 @@ function listLeadCandidates(stories: Story[]): Story[] {
 
 /**
  * Returns an editor's pinned post, else a story that reports a death, else the first by tier, then
- * cooldown, then size. Posts of the kind `serious` print above the lead.
+ * cooldown, then whether it has a headline, then size. Posts of the kind `serious` print above the lead.
  */
 export function selectLead(allStories: Story[], input: CompositionInput): Story | null {
   const stories = allStories.filter(({ kind }) => kind !== 'serious');
@@ -54,6 +55,7 @@ export function selectLead(allStories: Story[], input: CompositionInput): Story 
     (story) => Number(detectSeriousNews(story) !== 'death'),
     getTier,
     getCooldown,
+    (story) => Number(!splitPost(story, input.circle.language).headline),
     (story) => -getSize(story),
   ]);
   return findPinnedStory(stories, input) ?? bestStory ?? null;

@@ -1,5 +1,5 @@
 import type { PostKind } from '../posts/postKinds';
-import { createCountFormat, createDateFormats } from './formats';
+import { createCountFormat, createDateFormats, formatList } from './formats';
 
 /** A kind whose kicker is empty prints none. */
 const kickers: Record<PostKind, string> = {
@@ -62,12 +62,16 @@ export const ENGLISH_TEXT = {
     headline: 'Room for Your Own Words',
     body: 'No stories had arrived when this edition went to press. Some things are best said in person, over a cup of tea.',
   },
+  inBrief: 'In brief',
+  alsoThisWeek: 'Also this week',
+  forEveryone: 'Also in this issue',
+  birthday: 'Birthday',
   inside: 'Inside',
   contents: 'Contents',
   ingredients: 'Ingredients',
   method: 'Method',
   letterKicker: 'Letters to the editor',
-  heartsKicker: 'Readers loved',
+  heartsKicker: 'Hearts',
   weeklyQuestion: 'Question of the week',
   leadershipQuestions: { board: 'Questions for the board', boss: 'Questions for the boss' },
   removedPost: 'This post was removed.',
@@ -83,6 +87,7 @@ export const ENGLISH_TEXT = {
     headline: 'Your story could stand here',
     body: 'A photo and two lines are all it takes. The next issue is open.',
   },
+  untitledPost: 'An earlier post',
   removedHeadline: 'A post that was removed',
   photo: 'Photo',
   expiredPhoto: 'Photo no longer shown',
@@ -141,6 +146,18 @@ export const ENGLISH_TEXT = {
   formatVoteCount: createCountFormat('vote', 'votes'),
   formatHeartCount: (count: number): string =>
     count === 1 ? 'A heart from one reader' : `Hearts from ${count} readers`,
+  /** `names` are some or all of the `count` senders. */
+  formatHeartSenders: (names: string[], count: number): string => {
+    const otherCount = count - names.length;
+    const others = otherCount === 1 ? 'one other' : `${otherCount} others`;
+    const list = formatList(otherCount > 0 ? [...names, others] : names, 'and');
+    return `${count === 1 ? 'A heart' : 'Hearts'} from ${list}`;
+  },
+  formatPictureCount: createCountFormat('picture', 'pictures'),
+  formatPictureRange: (first: number, last: number): string =>
+    first === last ? `Picture ${first}` : `Pictures ${first} to ${last}`,
+  formatPhotoCredit: (name: string, count: number): string =>
+    `${count === 1 ? 'Photo' : 'Photos'}: ${name}`,
   formatByline: (name: string) => `By ${name}`,
   formatProxyAuthor: (name: string, authorName: string) => `${name}, sent in by ${authorName}`,
   formatMemoryByline: (name: string) => `A memory from ${name}`,

@@ -32,3 +32,8 @@ export function createDateFormats(
 export function createCountFormat(singular: string, plural: string) {
   return (count: number) => `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns a list such as `Ann, Ben and Tom`. */
+export function formatList(items: string[], conjunction: string): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}

@@ -1,5 +1,5 @@
 import type { ENGLISH_TEXT } from './english';
-import { createCountFormat, createDateFormats } from './formats';
+import { createCountFormat, createDateFormats, formatList } from './formats';
 
 export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   ...createDateFormats('de', 'D. MMMM', (time) => `${time} Uhr`),
@@ -56,12 +56,16 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     headline: 'Platz für eigene Worte',
     body: 'Bis Redaktionsschluss sind keine Beiträge eingegangen. Manches sagt man ohnehin am besten persönlich, bei einer Tasse Kaffee.',
   },
+  inBrief: 'Kurz notiert',
+  alsoThisWeek: 'Außerdem in dieser Woche',
+  forEveryone: 'Außerdem in dieser Ausgabe',
+  birthday: 'Geburtstag',
   inside: 'In dieser Ausgabe',
   contents: 'Inhalt',
   ingredients: 'Zutaten',
   method: 'Zubereitung',
   letterKicker: 'Post an die Redaktion',
-  heartsKicker: 'Das kam gut an',
+  heartsKicker: 'Herzen',
   weeklyQuestion: 'Frage der Woche',
   leadershipQuestions: { board: 'Fragen an den Vorstand', boss: 'Fragen an die Chefetage' },
   removedPost: 'Dieser Beitrag wurde entfernt.',
@@ -80,6 +84,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     headline: 'Hier ist Platz für die nächste Geschichte',
     body: 'Ein Foto und zwei Zeilen genügen. Die nächste Ausgabe ist schon in Arbeit.',
   },
+  untitledPost: 'Ein früherer Beitrag',
   removedHeadline: 'Ein entfernter Beitrag',
   photo: 'Foto',
   expiredPhoto: 'Foto nicht mehr sichtbar',
@@ -138,6 +143,16 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   formatYearCount: createCountFormat('Jahr', 'Jahre'),
   formatVoteCount: createCountFormat('Stimme', 'Stimmen'),
   formatHeartCount: (count) => (count === 1 ? 'Ein Herz dafür' : `${count} Herzen dafür`),
+  formatHeartSenders: (names, count) => {
+    const otherCount = count - names.length;
+    const others = otherCount === 1 ? 'einer weiteren Person' : `${otherCount} weiteren`;
+    const list = formatList(otherCount > 0 ? [...names, others] : names, 'und');
+    return `${count === 1 ? 'Ein Herz' : 'Herzen'} von ${list}`;
+  },
+  formatPictureCount: createCountFormat('Bild', 'Bilder'),
+  formatPictureRange: (first, last) =>
+    first === last ? `Bild ${first}` : `Bilder ${first} bis ${last}`,
+  formatPhotoCredit: (name, count) => `${count === 1 ? 'Foto' : 'Fotos'}: ${name}`,
   formatByline: (name) => `Von ${name}`,
   formatProxyAuthor: (name, authorName) => `${name}, eingesandt von ${authorName}`,
   formatMemoryByline: (name) => `Eine Erinnerung von ${name}`,

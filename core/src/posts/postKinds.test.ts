@@ -2,7 +2,6 @@ import { createPost } from '../../../test/support/compositionInput';
 import { circleKindSchema } from '../documents/circle';
 import { postSchema } from '../documents/post';
 import { createStory } from '../issue/createIssueContent';
-import { getPaperText } from '../paperText/getPaperText';
 import { createStoryArticle } from '../typesetting/articles/createStoryArticle';
 import { KIND_FIELD_NAMES, KIND_FIELDS } from './kindFields';
 import { isServerWrittenKind, listKindFields, listPostKinds, postKindSchema } from './postKinds';
@@ -24,10 +23,10 @@ it.each(KIND_FIELD_NAMES)('prints the field %s for a kind that uses it', (name) 
   const [value, expectedText] =
     KIND_FIELDS[name].format === 'dateTime' ? ['2027-05-01', '1 May'] : ['Plums', 'Plums'];
 
-  const article = createStoryArticle(
-    createStory({ id: 'a', kind, [name]: value }),
-    getPaperText('en'),
-  );
+  const article = createStoryArticle(createStory({ id: 'a', kind, [name]: value }), {
+    language: 'en',
+    date: '2027-01-10',
+  });
 
   expect(article.blocks.map(({ passage }) => passage.text).join(' ')).toContain(expectedText);
 });

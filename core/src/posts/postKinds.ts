@@ -43,7 +43,7 @@ interface PostKindDefinition {
   /** The kind's own fields, in the order of the composer and the paper. */
   fields: readonly KindField[];
   /** The preferred variant of the printed `Article`. */
-  variant: 'story' | 'picture' | 'quote' | 'box';
+  variant: 'story' | 'picture' | 'notice' | 'quote' | 'box';
   /** The function of `PaperText` that formats the author's name. */
   bylineFormat: 'formatByline' | 'formatSender' | 'formatMemoryByline';
   /** A name in `typesetting/figures/icons.ts`. */
@@ -108,7 +108,7 @@ export const POST_KINDS = {
     variant: 'box',
     printedIcon: 'event',
   },
-  serious: { ...DEFAULTS, icon: 'candle', section: 'serious' },
+  serious: { ...DEFAULTS, icon: 'candle', section: 'serious', variant: 'notice' },
   wish: {
     ...DEFAULTS,
     icon: 'heart-outline',

@@ -67,7 +67,7 @@ function getPrintMetrics(geometry: PrintGeometry, style: PaperStyle, isLargePrin
   };
 }
 
-type ScreenSize = Pick<ScreenGeometry, 'width' | 'height'>;
+export type ScreenSize = Pick<ScreenGeometry, 'width' | 'height'>;
 
 function getScreenFrame({ width, height }: ScreenSize, style: PaperStyle): Rect {
   const x = (width >= MIN_TABLET_WIDTH ? 32 : 16) + (style.hasFrame ? 2 : 0);

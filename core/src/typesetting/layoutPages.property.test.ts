@@ -1,20 +1,23 @@
+import { upperFirst } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { createFullIssue, createPhoto } from '../../../test/support/createFullIssue';
 import { generateIssue } from '../../../test/support/generateIssue';
+import { generateUntidyIssue } from '../../../test/support/generateUntidyIssue';
 import {
   findElementsOutside,
   findOverlaps,
   getLineText,
   listElements,
 } from '../../../test/support/inspectPages';
+import { groupItems } from '../composition/groupItems';
 import { listStories } from '../issue/IssueContent';
 import { paperStyleIdSchema } from '../primitives';
 import { listUtterances } from '../readAloud/listUtterances';
 import { findPageByPosition } from './findPage';
 import { layoutAllPages } from './layoutPages';
 
-const PARAMETERS = { seed: 2027, numRuns: 25, endOnFailure: true };
+const PARAMETERS = { seed: 2027, numRuns: 40, endOnFailure: true };
 const EXTRA_WORDS = [
   'Наталья',
   'Δημήτρης',
@@ -54,6 +57,10 @@ const generatedIssueArbitrary = fc
     language: fc.constantFrom('en', 'de'),
   })
   .map((shape) => generateIssue({ ...shape, extraWords: EXTRA_WORDS, photoSizes: PHOTO_SIZES }));
+const untidyIssueArbitrary = fc
+  .tuple(fc.nat().map(String), fc.integer({ min: 1, max: 9 }))
+  .map(([seed, postCount]) => generateUntidyIssue(seed, postCount));
+const storyIssueArbitrary = fc.oneof(generatedIssueArbitrary, untidyIssueArbitrary);
 const fullIssueArbitrary = fc
   .record({
     language: fc.constantFrom('en', 'de'),
@@ -67,11 +74,11 @@ const fullIssueArbitrary = fc
     logo: fc.constantFrom(null, createPhoto('logo', 900, 300)),
   })
   .map((fields) => createFullIssue(fields));
-const issueArbitrary = fc.oneof(generatedIssueArbitrary, fullIssueArbitrary);
+const issueArbitrary = fc.oneof(generatedIssueArbitrary, untidyIssueArbitrary, fullIssueArbitrary);
 
 function checkLayouts(contentArbitrary, checkPages) {
   const property = fc.property(contentArbitrary, optionsArbitrary, (content, options) => {
-    checkPages(layoutAllPages(content, options), content);
+    checkPages(layoutAllPages(content, options), content, options);
   });
   fc.assert(property, PARAMETERS);
 }
@@ -85,21 +92,80 @@ function normalizeDrawnText(text) {
   return text.toUpperCase().replace(/[\s-]/g, '');
 }
 
+/** Returns the letters and digits, which parsing a post keeps in order, whatever it does to punctuation. */
+function keepWordCharacters(text) {
+  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Returns the placed text of the passages whose id matches. */
+function getPlacedText(pages, idPattern) {
+  const paragraphs = pages
+    .flatMap((page) => page.paragraphs)
+    .filter(({ passageId }) => new RegExp(idPattern).test(passageId));
+  return paragraphs.map((paragraph) => paragraph.text).join('');
+}
+
+function listStoryAnchorIds(pages) {
+  return pages.flatMap((page) =>
+    page.anchors.filter(({ kind }) => kind === 'story').map(({ id }) => id),
+  );
+}
+
 describe('layoutAllPages, for any issue, style and geometry', () => {
   it('places each character of a story once and in order', () => {
     checkLayouts(generatedIssueArbitrary, (pages, content) => {
-      const paragraphs = pages.flatMap((page) => page.paragraphs);
-      for (const { id, headline, body } of listStories(content)) {
-        const placedText = paragraphs
-          .filter(({ passageId }) => new RegExp(`^${id}/(headline|body)`).test(passageId))
-          .map((paragraph) => paragraph.text);
-        expect(removeSpaces(placedText.join(''))).toBe(removeSpaces(headline + body));
+      for (const { id, headline, body, authorName } of listStories(content)) {
+        const placedText = getPlacedText(pages, `^${id}/(headline|body)`);
+        const unsignedText = placedText.replace(new RegExp(`${authorName}$`), '');
+        expect(removeSpaces(unsignedText)).toBe(
+          removeSpaces(upperFirst(headline) + upperFirst(body)),
+        );
+      }
+    });
+  });
+
+  it('places each word of an untidy post once and in order', () => {
+    checkLayouts(untidyIssueArbitrary, (pages, content) => {
+      for (const { id, headline, body, authorName } of listStories(content)) {
+        const placedText = getPlacedText(pages, `^${id}/(greeting|headline|body)`);
+        const unsignedText = placedText.replace(new RegExp(`${authorName}$`), '');
+        expect(keepWordCharacters(unsignedText)).toBe(keepWordCharacters(headline + body));
+      }
+    });
+  });
+
+  it('places each caption once and in order', () => {
+    checkLayouts(untidyIssueArbitrary, (pages, content) => {
+      for (const { id, captions } of listStories(content)) {
+        const placedText = getPlacedText(pages, `^${id}/caption`);
+        expect(removeSpaces(placedText)).toBe(removeSpaces(captions.join('')));
+      }
+    });
+  });
+
+  it("places an author's posts of one section in the order written", () => {
+    checkLayouts(untidyIssueArbitrary, (pages, content) => {
+      const placedIds = listStoryAnchorIds(pages);
+      for (const { stories } of content.sections) {
+        for (const authorStories of groupItems(stories, (story) => story.authorId).values()) {
+          const expectedIds = authorStories.map(({ id }) => id);
+          expect(placedIds.filter((id) => expectedIds.includes(id))).toEqual(expectedIds);
+        }
+      }
+    });
+  });
+
+  it('prints no photo below 130 dpi', () => {
+    checkLayouts(untidyIssueArbitrary, (pages, _content, { geometry }) => {
+      const minDpi = geometry.medium === 'print' ? 130 : 71.9;
+      for (const { photo, crop, width } of listElements(pages, 'photo')) {
+        expect((72 * crop.width * photo.width) / width).toBeGreaterThanOrEqual(minDpi);
       }
     });
   });
 
   it('draws the text of each accessible paragraph', () => {
-    checkLayouts(generatedIssueArbitrary, (pages) => {
+    checkLayouts(storyIssueArbitrary, (pages) => {
       for (const { elements, paragraphs } of pages) {
         const texts = elements.map((element) =>
           element.kind === 'line' ? getLineText(element) : (element.text ?? ''),
@@ -113,7 +179,7 @@ describe('layoutAllPages, for any issue, style and geometry', () => {
   });
 
   it('places each photo once', () => {
-    checkLayouts(generatedIssueArbitrary, (pages, content) => {
+    checkLayouts(storyIssueArbitrary, (pages, content) => {
       const placedKeys = listElements(pages, 'photo').map(({ photo }) => photo.key);
       const expectedKeys = listStories(content).flatMap(({ photos }) =>
         photos.map(({ key }) => key),

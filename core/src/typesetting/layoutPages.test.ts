@@ -40,7 +40,7 @@ describe.each(paperStyleIdSchema.options)('the %s style', (style) => {
       ' ',
     );
     const expectedTexts = [
-      'By Lily, sent in by Ben',
+      'Lily, sent in by Ben',
       'This post was removed.',
       'Recipe of the week',
       '175 g flour',
@@ -52,7 +52,7 @@ describe.each(paperStyleIdSchema.options)('the %s style', (style) => {
       'Cartoon of the week',
       'Stand back.',
       'On “The Shed”',
-      'Hearts from 2 readers',
+      'Hearts from Lena and Tom',
       'Slightly burnt toast.',
       'Asked by Priya',
       'The mountains',
@@ -146,7 +146,7 @@ describe('page layout', () => {
 
   it.each([PRINT, PHONE])('ends no page with a headline alone in $medium', (geometry) => {
     const pages = layoutAllPages(generateIssue({ seed: 'headlines', postCount: 60 }), { geometry });
-    expect(pages.filter((page) => page.paragraphs.at(-1).isHeading)).toEqual([]);
+    expect(pages.filter((page) => page.paragraphs.at(-1)?.isHeading)).toEqual([]);
   });
 
   it.each([PRINT, PHONE])('lays out all of 500 answers in $medium', (geometry) => {
@@ -262,14 +262,14 @@ describe('layoutClipping', () => {
   it('lays out a whole story on one page', () => {
     const page = layoutClipping(
       createTypicalIssue(),
-      { ...LEAD_STORY, body: `${'Word '.repeat(598)}End` },
+      [{ ...LEAD_STORY, body: `${'Word '.repeat(598)}End` }],
       options,
     );
     expect(getPageText([page])).toMatch(/End$/);
   });
 
   it('ends the page just below the story', () => {
-    const page = layoutClipping(createTypicalIssue(), SHORT_STORIES[2], options);
+    const page = layoutClipping(createTypicalIssue(), [SHORT_STORIES[2]], options);
     const { y, height } = page.paragraphs.at(-1);
     expect(page.height - y - height).toBeLessThan(20);
   });

@@ -67,9 +67,8 @@ export const BLANK_COSTS = {
   /** In print, each squared percent above `maxPrintPercent` adds `printExcess`: a near prohibition. */
   maxPrintPercent: 8,
   printExcess: 8,
-  /** Linear rates for blanks that appear intentional: on a tinted panel, and under the last article. */
-  panel: 1.3,
-  lastPage: 0.25,
+  /** The linear rate under the last article, where a blank appears intentional. */
+  lastPage: { print: 0.8, screen: 0.25 },
   /** Balanced columns differ by up to one line, so this much at a column's end is free. */
   columnToleranceEm: 1.5,
 };
@@ -96,8 +95,10 @@ export const BAND_COSTS = {
   leadSpan: 28,
   /** Multiplies `leadSpan` for a lead that is too narrow, and so no longer dominates the page. */
   narrowLeadFactor: 2,
+  /** For a Sudoku that moves ahead of the stories. */
+  earlyPuzzle: 15,
   /** For columns beside the main item that hold nothing, in addition to their blank cost. */
-  emptyStack: 40,
+  emptyStack: { print: 80, screen: 1000 },
   /** For an article other than a box in a sidebar that the style reserves for boxes. */
   sidebarStory: 14,
 };
@@ -115,14 +116,22 @@ export const SPLIT = {
   targetRowsPerColumn: 3,
   /** No part has fewer rows, so that no single line is left on either page. */
   minRowCount: 2,
+  /** A text with fewer rows, such as a caption, stays with its headline and photo. */
+  minBodyRowCount: 6,
 };
 
 export const MODULE_COSTS = {
   /** The cost of one percent of the page at penalty 1. */
   perPenaltyPercent: 0.16,
+  /** The lead's penalty counts for at least this percent of the page, so that shrinking does not pay. */
+  minLeadPercent: 40,
   /** Fewer than `minRowsUnderInset` rows under an inset photo can be mistaken for its caption. */
   orphanRows: 8,
   minRowsUnderInset: 3,
+  /** Text beside a photo is at least this fraction of its height, so that no panel stays empty. */
+  minSideTextRatio: 0.6,
+  /** On a wide page, the frame of serious news can grow by this much. */
+  noticeStretchEm: 6,
 };
 
 export const PENALTIES = {
@@ -132,8 +141,12 @@ export const PENALTIES = {
   sideBySideLead: 1.5,
   /** An inset photo follows the headline, which contradicts a style with `isPhotoFirst`. */
   insetLead: 3,
-  /** A tinted panel is the fallback for text that cannot fill the column beside its photo. */
-  panel: 1,
+  /** A table whose cells wrap. */
+  narrowTable: 6,
+  /** Multiplies the penalty of a photo above its preferred size, where it competes with the lead. */
+  oversizedPhotoFactor: 2,
+  /** Three or more photos of similar size look like a contact sheet. */
+  noMainPhoto: 2.5,
   /** Short text across several columns. Stories tolerate it better than notes; a figure fills the width. */
   sparseText: { story: 0.6, other: 1.6, withFigure: 0.1 },
   /** A photo whose shorter side is below `PHOTOS.minSide`. */
@@ -150,24 +163,33 @@ export const BODY_LENGTHS = {
   fullColumn: 90,
   /** Shorter text cannot flow around an inset photo. */
   minInset: 130,
-  /** From this length, a story has a drop cap and prefers columns to enlarged text. */
+  /** From this length, a story is justified, and has a byline and a drop cap. */
   minRunningText: 200,
-  /** Up to this length for each column, text beside a photo is centred on a panel. */
-  maxPanel: 260,
+  /** Up to this length, a post without a headline is a brief or a picture's caption. */
+  maxBrief: 180,
   /** Up to this length, the body may be one enlarged column across its module. */
   maxShort: 380,
   /** Longer text would be much taller than the figure beside it. */
   maxSideBySide: 760,
-  /** Above this length, a story on a phone is one wide column, which is easier to read over pages. */
-  minLong: 1100,
 };
 
-/** With fewer rows, adjacent columns are misread as one line. A screen's narrow gutter needs more. */
-export const MIN_ROWS_PER_COLUMN = { print: 3, screen: 4 };
+/** With fewer rows, adjacent columns are misread as one line. */
+export const MIN_ROWS_PER_COLUMN = 4;
 
 export const PHOTOS = {
   /** One photo's preferred share of a wide page, by article variant. The lead's is the largest. */
-  areaRatios: { lead: 0.3, story: 0.15, picture: 0.26, quote: 0.1, note: 0.1, box: 0.09 },
+  areaRatios: {
+    lead: 0.34,
+    story: 0.15,
+    short: 0.15,
+    picture: 0.18,
+    series: 0.18,
+    notice: 0.1,
+    quote: 0.1,
+    note: 0.1,
+    box: 0.09,
+    briefs: 0,
+  },
   /** A narrow page holds about one article, so each photo gets a larger share. */
   narrowPageAreaRatio: 0.42,
   /** Each of n photos prefers 1 / n ** this of the area, so more photos get more area in total. */
@@ -180,6 +202,12 @@ export const PHOTOS = {
   maxCroppedAspectRatio: 2.1,
   /** In points: one inch, below which faces are hard to recognise. */
   minSide: 72,
+  /** 130 dpi in print, with a margin for the rounding of a rendition's size. */
+  minPixelsPerPoint: { print: 132 / 72, screen: 1 },
+  /** The main photo has at least this multiple of any other's area. */
+  minMainAreaRatio: 1.7,
+  /** A narrower caption has one or two words a line. */
+  minCaptionWidthEm: 9,
   /** Full-width arrangements that are kept for each figure. Each multiplies the template count. */
   arrangementCount: 3,
 };

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Photo } from '../../primitives';
 import type { IconName } from '../figures/icons';
 import type { TapTarget } from '../Page';
@@ -45,8 +47,29 @@ export type Block =
   | { kind: 'bar'; passage: Passage; fraction: number; valueText: string }
   | { kind: 'link'; passage: Passage; anchorId: string };
 
+export interface PhotoSet {
+  photos: Photo[];
+  /** In the order of `photos`. */
+  captions?: (Passage | null)[];
+  postId: string | null;
+  /** A drawing is framed and never cropped. */
+  isDrawing: boolean;
+  /** These photos follow their story's main photo, so none of them needs to dominate. */
+  isSecondary?: boolean;
+  /** The large photo of three is on the right. */
+  isMirrored?: boolean;
+}
+
+/** A post that an article prints. */
+export interface PostReference {
+  id: string;
+  authorId: string;
+  /** Names the post in the page overview and in PDF bookmarks. */
+  title: string;
+}
+
 export type FigureSource =
-  | { kind: 'photos'; photos: Photo[]; postId: string | null; isDrawing: boolean }
+  | ({ kind: 'photos' } & PhotoSet)
   | { kind: 'comic'; photos: Photo[]; postId: string; captions: Passage[] }
   | { kind: 'sudoku'; givens: string }
   | { kind: 'quietWeek' };
@@ -56,13 +79,25 @@ export interface Article {
   id: string;
   /**
    * - `story`: a large headline over justified columns.
+   * - `short`: a headline over a few ragged lines, under the figure.
    * - `picture`: a large figure over a caption.
+   * - `series`: a part of a picture story, with its few words above the figure.
+   * - `briefs`: several short posts under one heading. Each block's `target` names its post.
+   * - `notice`: serious news in a frame.
    * - `quote`: centred display text.
    * - `note`: a small headline over ragged text.
    * - `box`: a note in the style's box.
    */
-  variant: 'story' | 'picture' | 'quote' | 'note' | 'box';
+  variant:
+    'story' | 'short' | 'picture' | 'series' | 'briefs' | 'notice' | 'quote' | 'note' | 'box';
+  /** A page that starts with a `sensitive` article holds no `light` one. */
+  tone: 'sensitive' | 'neutral' | 'light';
+  /** The position in a picture story, whose parts span the page and follow each other directly. */
+  sequence: 'first' | 'next' | null;
+  posts: PostReference[];
   kicker: Passage | null;
+  /** A line such as "Dear all," above the headline. */
+  greeting: Passage | null;
   headline: Passage | null;
   byline: Passage | null;
   icon: IconName | null;
@@ -79,12 +114,13 @@ export interface ArticleSection {
   articleCount: number;
   /**
    * - `news`: headed when it is long enough.
-   * - `named`: always headed.
+   * - `named`: always headed, and holds no floating box.
+   * - `labelled`: headed by a small label.
    * - `chapter`: headed, and starts a page.
    * - `floating`: may move forward to fill a gap.
    * - `separate`: the puzzles, which `PuzzleLayouter` draws after all other sections.
    */
-  placement: 'news' | 'named' | 'chapter' | 'floating' | 'separate';
+  placement: 'news' | 'named' | 'labelled' | 'chapter' | 'floating' | 'separate';
   /** Lazy, so that laying out the first page converts only the articles that it needs. */
   listArticles(): Iterable<Article>;
 }
@@ -92,4 +128,13 @@ export interface ArticleSection {
 export function listBlockPassages(block: Block): Passage[] {
   if (block.kind !== 'table') return [block.passage];
   return block.rows.flat().filter((cell) => cell !== null);
+}
+
+/** Whether `article` is a member's text under a full-size headline. */
+export function isProseArticle({ variant }: Article): boolean {
+  return ['story', 'short', 'picture', 'series'].includes(variant);
+}
+
+export function getTextLength({ blocks }: Pick<Article, 'blocks'>): number {
+  return sumBy(blocks.flatMap(listBlockPassages), ({ text }) => text.length);
 }

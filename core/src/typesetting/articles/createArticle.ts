@@ -47,7 +47,7 @@ export function createBlocks(
   return blocks;
 }
 
-type ArticleFields = Partial<Pick<Article, 'icon' | 'figure' | 'blocks' | 'target'>> & {
+type ArticleFields = Partial<Pick<Article, 'tone' | 'icon' | 'figure' | 'blocks' | 'target'>> & {
   kicker?: string;
   headline?: string;
   headlineSpeech?: string;
@@ -62,6 +62,10 @@ export function createArticle(
   return {
     id,
     variant,
+    tone: fields.tone ?? 'light',
+    sequence: null,
+    posts: [],
+    greeting: null,
     kicker: createPassage(`${id}/kicker`, fields.kicker ?? ''),
     headline: createPassage(`${id}/headline`, fields.headline ?? '', fields.headlineSpeech),
     byline: createPassage(`${id}/byline`, fields.byline ?? ''),

@@ -1,102 +1,168 @@
-import type { Story } from '../../issue/IssueContent';
-import type { PaperText } from '../../paperText/getPaperText';
-import type { KindField } from '../../posts/kindFields';
-import { listKindFields, POST_KINDS } from '../../posts/postKinds';
-import type { Article, FigureSource, TextBlock } from './Article';
+import type { IssueContent, Story } from '../../issue/IssueContent';
+import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import { POST_KINDS } from '../../posts/postKinds';
+import { detectSeriousNews, isSensitivePost } from '../../posts/seriousNews';
+import { getPostTitle } from '../../text/getPostTitle';
+import { parseLine } from '../../text/parseLine';
+import { parseText } from '../../text/parseText';
+import { repeatsOpening } from '../../text/repeatsOpening';
+import { capitalizeRichText } from '../../text/RichText';
+import { appendSignature } from '../text/Passage';
+import { needsNativeLayout } from '../text/scripts';
+import { BODY_LENGTHS } from '../tuning';
+import {
+  getTextLength,
+  listBlockPassages,
+  type Article,
+  type Block,
+  type FigureSource,
+} from './Article';
 import { cleanText, createArticle, createBlocks } from './createArticle';
+import { createProseBlocks, createRichPassage } from './createProseBlocks';
+import { listFieldBlocks } from './listFieldBlocks';
+import { selectStoryForm, type StoryForm } from './selectStoryForm';
 
-/** A longer body is set as a story, not in display type. */
-const MAX_QUOTE_LENGTH = 320;
-const MAX_PANEL_CAPTION_LENGTH = 120;
-const LIST_MARKER = /^[ \t]*[-*•][ \t]+/gm;
+export type StoryIssue = Pick<IssueContent, 'language' | 'date'>;
 
-/** The blocks that each of a kind's own fields prints above the body, if it is not empty. */
-const FIELD_PRINTERS: Record<KindField, (story: Story, text: PaperText) => TextBlock[]> = {
-  recipientName: ({ id, recipientName }, text) =>
-    createBlocks(`${id}/recipient`, 'strong', text.formatRecipient(recipientName)),
-  eventTime: ({ id, eventTime }, text) =>
-    createBlocks(`${id}/time`, 'strong', text.formatEventTime(eventTime)),
-  ingredients: ({ id, ingredients, body }, text) => [
-    ...createBlocks(`${id}/ingredientsLabel`, 'label', text.ingredients),
-    ...createBlocks(`${id}/ingredients`, 'bullet', ingredients.replace(LIST_MARKER, '')),
-    ...createBlocks(`${id}/methodLabel`, 'label', body.trim() && text.method, { isSpaced: true }),
-  ],
-};
-
-function getVariant({ kind, body, photos }: Story): Article['variant'] {
-  const { variant } = POST_KINDS[kind];
-  if (variant === 'picture' && photos.length === 0) return 'story';
-  return variant === 'quote' && body.length > MAX_QUOTE_LENGTH ? 'story' : variant;
+export interface StoryOptions {
+  /** The heading above the story, which its kicker does not repeat. */
+  sectionName?: string;
+  /** The story opens a page or a picture story, so even a single sentence becomes its headline. */
+  prefersHeadline?: boolean;
+  /** Replaces the name of the story's kind. */
+  kicker?: string;
 }
 
-function getByline(story: Story, text: PaperText): string {
-  const name = story.bylineName
-    ? text.formatProxyAuthor(story.bylineName, story.authorName)
-    : story.authorName;
-  if (name === '' || getVariant(story) === 'quote') return name;
+const MAX_PANEL_CAPTION_LENGTH = 120;
+/** Emoji, exclamation marks and laughter, none of which belongs beside serious news. */
+const LIGHT_TEXT = /\p{Extended_Pictographic}|!|\b(?:lol|(?:ha|hi){2,}|party)\b/iu;
+
+function getTone(story: Story): Article['tone'] {
+  if (isSensitivePost(story)) return 'sensitive';
+  const isLight =
+    POST_KINDS[story.kind].isServerWritten ||
+    story.kind === 'applause' ||
+    LIGHT_TEXT.test([story.headline, story.body, ...story.captions].join(' '));
+  return isLight ? 'light' : 'neutral';
+}
+
+function getKindLabel(story: Story, issueDate: string, text: PaperText): string {
+  const { kind, isFeatured, eventTime } = story;
+  if (kind === 'serious' && detectSeriousNews(story) === 'death') return text.inMemory;
+  const isPastEvent = kind === 'event' && eventTime !== '' && eventTime.slice(0, 10) < issueDate;
+  if (isPastEvent) return '';
+  return (isFeatured && text.featuredKickers[kind]) || text.kickers[kind];
+}
+
+function getAuthorName({ authorName, bylineName }: Story, text: PaperText): string {
+  return cleanText(bylineName ? text.formatProxyAuthor(bylineName, authorName) : authorName);
+}
+
+function getByline(story: Story, { variant, headline, blocks }: StoryForm, text: PaperText) {
+  const name = getAuthorName(story, text);
+  if (name === '' || variant === 'quote' || variant === 'notice') return name;
+  const isBarePhoto = story.photos.length > 0 && !headline && blocks.length === 0;
+  if (isBarePhoto && !POST_KINDS[story.kind].isServerWritten) {
+    return text.formatPhotoCredit(name, story.photos.length);
+  }
   return text[POST_KINDS[story.kind].bylineFormat](name);
 }
 
-function listFieldBlocks(story: Story, text: PaperText): TextBlock[] {
-  return listKindFields(story.kind)
-    .filter((name) => story[name].trim() !== '')
-    .flatMap((name) => FIELD_PRINTERS[name](story, text));
+/** Returns `blocks` with `name` after their last word, or null if the name needs a byline. */
+function signBlocks(blocks: Block[], variant: Article['variant'], name: string): Block[] | null {
+  const last = blocks.at(-1);
+  const isShort =
+    ['short', 'picture', 'briefs'].includes(variant) &&
+    getTextLength({ blocks }) < BODY_LENGTHS.minRunningText;
+  if (!isShort || last?.kind !== 'text' || last.role !== 'body' || last.marker) return null;
+  // The renderer sets a shaped script in one style, so the name would read as a part of the text.
+  if (needsNativeLayout(last.passage.text)) return null;
+  return [...blocks.slice(0, -1), { ...last, passage: appendSignature(last.passage, name) }];
 }
 
 /** A comic whose body has one short line a panel prints each line under its panel. */
-function createFigure(story: Story, bodyBlocks: TextBlock[]): FigureSource | null {
+function createFigure(story: Story, form: StoryForm, bodyBlocks: Block[]): FigureSource | null {
   const { id: postId, kind, photos } = story;
+  const { language } = form;
   if (photos.length === 0) return null;
-  const captions = bodyBlocks.map((block) => block.passage);
-  const hasPanelCaptions =
-    captions.length === photos.length &&
-    captions.every((caption) => caption.text.length <= MAX_PANEL_CAPTION_LENGTH);
   if (kind === 'comic') {
-    return { kind: 'comic', photos, postId, captions: hasPanelCaptions ? captions : [] };
+    const lines = bodyBlocks.flatMap(listBlockPassages);
+    const hasPanelCaptions =
+      lines.length === photos.length &&
+      lines.every((line) => line.text.length <= MAX_PANEL_CAPTION_LENGTH);
+    return { kind: 'comic', photos, postId, captions: hasPanelCaptions ? lines : [] };
   }
-  return { kind: 'photos', photos, postId, isDrawing: kind === 'cartoon' };
-}
-
-/** A headline that the composer proposed is the start of the body. */
-function repeatsBody({ headline, body }: Story): boolean {
-  return cleanText(body).startsWith(
-    cleanText(headline)
-      .replace(/[.…]+$/, '')
-      .trimEnd(),
-  );
-}
-
-/** `sectionName` is the heading above the story, which its kicker does not repeat. */
-export function createStoryArticle(story: Story, text: PaperText, sectionName = ''): Article {
-  const { id, kind } = story;
-  if (story.isRemoved) {
-    return createArticle(id, 'box', {
-      blocks: createBlocks(
-        `${id}/removed`,
-        'signature',
-        story.isHidden ? text.hiddenPost : text.removedPost,
-      ),
-    });
-  }
-  const kindLabel = (story.isFeatured && text.featuredKickers[kind]) || text.kickers[kind];
-  const teamName = story.teamName === sectionName ? '' : story.teamName;
-  const variant = getVariant(story);
-  const body = story.body.trim();
-  const isQuoted = variant === 'quote' && /^[\p{L}\p{N}]/u.test(body);
-  const bodyBlocks = createBlocks(
-    `${id}/body`,
-    'body',
-    isQuoted ? text.formatQuotation(body) : body,
-  );
-  const figure = createFigure(story, bodyBlocks);
-  const isBodyInFigure = figure?.kind === 'comic' && figure.captions.length > 0;
-  return createArticle(id, variant, {
-    kicker: [kindLabel, teamName].filter(Boolean).join(' · '),
-    headline: variant === 'quote' && repeatsBody(story) ? '' : story.headline,
-    byline: getByline(story, text),
-    icon: POST_KINDS[kind].printedIcon,
-    figure,
-    blocks: [...listFieldBlocks(story, text), ...(isBodyInFigure ? [] : bodyBlocks)],
-    target: { kind: 'post', postId: id },
+  const captions = photos.map((_photo, index) => {
+    const caption = story.captions[index];
+    const richText = caption ? capitalizeRichText(parseLine(caption, language)) : null;
+    return createRichPassage(`${postId}/caption/${index}`, richText, language);
   });
+  return { kind: 'photos', photos, captions, postId, isDrawing: kind === 'cartoon' };
+}
+
+/** A wish prints whole, with its greeting, between quotation marks. */
+function applyQuotation(story: Story, form: StoryForm, text: PaperText): StoryForm {
+  const body = story.body.trim();
+  if (form.variant !== 'quote' || !/^[\p{L}\p{N}]/u.test(body)) return form;
+  const hasOwnHeadline = story.headline !== '' && !repeatsOpening(story.headline, body);
+  return {
+    ...form,
+    greeting: hasOwnHeadline ? form.greeting : null,
+    blocks: parseText(text.formatQuotation(body), form.language),
+  };
+}
+
+function createRemovedArticle({ id, isHidden }: Story, text: PaperText): Article {
+  return createArticle(id, 'note', {
+    tone: 'neutral',
+    blocks: createBlocks(
+      `${id}/removed`,
+      'signature',
+      isHidden ? text.hiddenPost : text.removedPost,
+    ),
+  });
+}
+
+export function createStoryArticle(
+  story: Story,
+  issue: StoryIssue,
+  { sectionName = '', prefersHeadline = false, kicker }: StoryOptions = {},
+): Article {
+  const text = getPaperText(issue.language);
+  if (story.isRemoved) return createRemovedArticle(story, text);
+  const { id, authorId, kind } = story;
+  const tone = getTone(story);
+  const teamName = story.teamName === sectionName ? '' : story.teamName;
+  const selectedForm = selectStoryForm(
+    story,
+    issue.language,
+    prefersHeadline || tone === 'sensitive',
+  );
+  const form = applyQuotation(story, selectedForm, text);
+  const { variant, language } = form;
+  const bodyBlocks = createProseBlocks(`${id}/body`, form.blocks, language);
+  const figure = createFigure(story, form, bodyBlocks);
+  const isBodyInFigure = figure?.kind === 'comic' && figure.captions.length > 0;
+  const blocks = [...listFieldBlocks(story, text), ...(isBodyInFigure ? [] : bodyBlocks)];
+  const hasPlainByline = POST_KINDS[kind].bylineFormat === 'formatByline';
+  const signedBlocks = hasPlainByline
+    ? signBlocks(blocks, variant, getAuthorName(story, text))
+    : null;
+  const title = form.headline?.text ?? (getPostTitle(story, issue.language) || story.authorName);
+  return {
+    ...createArticle(id, variant, {
+      tone,
+      kicker: [kicker ?? getKindLabel(story, issue.date, text), teamName]
+        .filter(Boolean)
+        .join(' · '),
+      byline: signedBlocks ? '' : getByline(story, form, text),
+      icon: POST_KINDS[kind].printedIcon,
+      figure,
+      blocks: signedBlocks ?? blocks,
+      target: { kind: 'post', postId: id },
+    }),
+    posts: [{ id, authorId, title }],
+    greeting: createRichPassage(`${id}/greeting`, form.greeting, language),
+    headline: createRichPassage(`${id}/headline`, form.headline, language),
+  };
 }

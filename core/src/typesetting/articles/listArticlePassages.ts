@@ -3,9 +3,10 @@ import { listBlockPassages, type Article } from './Article';
 
 /** Returns every passage of `article`, in reading order. */
 export function listArticlePassages(article: Article): Passage[] {
-  const { kicker, headline, byline, figure, blocks } = article;
-  const captions = figure?.kind === 'comic' ? figure.captions : [];
-  return [kicker, headline, byline, ...captions, ...blocks.flatMap(listBlockPassages)].filter(
+  const { kicker, greeting, headline, byline, figure, blocks } = article;
+  const captions = figure?.kind === 'comic' || figure?.kind === 'photos' ? figure.captions : [];
+  const bodyPassages = blocks.flatMap(listBlockPassages);
+  return [kicker, greeting, headline, byline, ...(captions ?? []), ...bodyPassages].filter(
     (passage) => passage !== null,
   );
 }

@@ -4,9 +4,13 @@ import type {
   LetterGroup,
   Message,
 } from '../../issue/IssueContent';
-import type { PaperText } from '../../paperText/getPaperText';
+import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import type { Language } from '../../primitives';
+import { detectLanguage } from '../../text/detectLanguage';
+import { getPostTitle } from '../../text/getPostTitle';
+import { parseText } from '../../text/parseText';
 import type { TapTarget } from '../Page';
-import type { Article, ArticleSection, TextBlock } from './Article';
+import type { Article, ArticleSection, Block, TextBlock } from './Article';
 import {
   createArticle,
   createBlocks,
@@ -15,62 +19,73 @@ import {
   MIN_HEADED_ARTICLE_COUNT,
   wrapArticles,
 } from './createArticle';
+import { createProseBlocks } from './createProseBlocks';
 
 /** A question with more answers than this is a section rather than a box that fills a gap. */
 const MAX_FLOATING_ANSWER_COUNT = 6;
+/** A post with more hearts names the first senders and counts the others. */
+const MAX_HEART_NAME_COUNT = 8;
 
-function createLetterBlocks(message: Message, target: TapTarget, text: PaperText): TextBlock[] {
-  const { id } = message;
-  if (message.isRemoved) {
-    return createBlocks(
-      `${id}/removed`,
-      'signature',
-      message.isHidden ? text.hiddenMessage : text.removedMessage,
-      { isSpaced: true },
-    );
+function createMessageBlocks(
+  { id, text }: Message,
+  paperLanguage: Language,
+  options: Pick<TextBlock, 'target' | 'keepsWithNext'>,
+): Block[] {
+  const language = detectLanguage(text, paperLanguage);
+  return createProseBlocks(`${id}/text`, parseText(text, language), language, options);
+}
+
+function createLetterBlocks(message: Message, target: TapTarget, language: Language): Block[] {
+  const { id, isRemoved, isHidden, authorName } = message;
+  const text = getPaperText(language);
+  if (isRemoved) {
+    const note = isHidden ? text.hiddenMessage : text.removedMessage;
+    return createBlocks(`${id}/removed`, 'signature', note, { isSpaced: true });
   }
   return [
-    ...createBlocks(`${id}/text`, 'body', message.text, {
-      target,
-      isSpaced: true,
-      keepsWithNext: true,
-    }),
-    ...createBlocks(`${id}/name`, 'signature', message.authorName, { target }),
+    ...createMessageBlocks(message, language, { target, keepsWithNext: true }).map(
+      (block, index) => (index === 0 ? { ...block, isSpaced: true } : block),
+    ),
+    ...createBlocks(`${id}/name`, 'signature', authorName, { target }),
   ];
 }
 
-function createAnswerBlocks(answer: Message, text: PaperText): TextBlock[] {
+function createAnswerBlocks(answer: Message, language: Language): Block[] {
   const target: TapTarget = { kind: 'answer', answerId: answer.id };
-  if (answer.isRemoved) return createLetterBlocks(answer, target, text);
+  if (answer.isRemoved) return createLetterBlocks(answer, target, language);
   return [
     ...createBlocks(`${answer.id}/name`, 'strong', answer.authorName, { target, isSpaced: true }),
-    ...createBlocks(`${answer.id}/text`, 'body', answer.text, { target }),
+    ...createMessageBlocks(answer, language, { target }),
   ];
 }
 
-function createHeartBlocks(group: LetterGroup, text: PaperText): TextBlock[] {
-  if (group.heartCount === 0) return [];
-  const heartText = text.formatHeartCount(group.heartCount);
-  return createBlocks(`letters/${group.postId}/hearts`, 'hearts', heartText);
+/** A back issue has only the number of hearts, not their senders. */
+function createHeartBlocks({ postId, heartCount, hearts }: LetterGroup, text: PaperText) {
+  if (heartCount === 0) return [];
+  const names = hearts.map(({ authorName }) => authorName).filter(Boolean);
+  const heartText =
+    names.length > 0
+      ? text.formatHeartSenders(names.slice(0, MAX_HEART_NAME_COUNT), heartCount)
+      : text.formatHeartCount(heartCount);
+  return createBlocks(`letters/${postId}/hearts`, 'hearts', heartText);
 }
 
-function getRemovedHeadline({ isHidden }: LetterGroup, text: PaperText): string {
-  return isHidden ? text.hiddenHeadline : text.removedHeadline;
+/** Names the post that `group` answers. A back issue may have stored a greeting as its headline. */
+function getSubject(group: LetterGroup, language: Language, format: (title: string) => string) {
+  const text = getPaperText(language);
+  if (group.isRemoved) return group.isHidden ? text.hiddenHeadline : text.removedHeadline;
+  const title = getPostTitle({ headline: group.headline, body: '' }, language);
+  return title ? format(title) : text.untitledPost;
 }
 
-function getQuotedHeadline(group: LetterGroup, text: PaperText): string {
-  return group.isRemoved ? getRemovedHeadline(group, text) : text.formatQuotation(group.headline);
-}
-
-function createLetterArticle(group: LetterGroup, kicker: string, text: PaperText): Article {
+function createLetterArticle(group: LetterGroup, kicker: string, language: Language): Article {
+  const text = getPaperText(language);
   return createArticle(`letters/${group.postId}`, 'note', {
     kicker,
-    headline: group.isRemoved
-      ? getRemovedHeadline(group, text)
-      : text.formatLetterSubject(group.headline),
+    headline: getSubject(group, language, text.formatLetterSubject),
     blocks: [
       ...group.letters.flatMap((letter) =>
-        createLetterBlocks(letter, { kind: 'letter', letterId: letter.id }, text),
+        createLetterBlocks(letter, { kind: 'letter', letterId: letter.id }, language),
       ),
       ...createHeartBlocks(group, text),
     ],
@@ -78,26 +93,32 @@ function createLetterArticle(group: LetterGroup, kicker: string, text: PaperText
 }
 
 /** Posts that got hearts but no letter share one box. */
-function createHeartsArticle(groups: LetterGroup[], text: PaperText): Article {
+function createHeartsArticle(groups: LetterGroup[], language: Language): Article {
+  const text = getPaperText(language);
   return createArticle('hearts', 'box', {
     kicker: text.heartsKicker,
-    blocks: groups.flatMap((group) => [
-      ...createBlocks(`letters/${group.postId}/subject`, 'strong', getQuotedHeadline(group, text), {
-        isSpaced: true,
-      }),
-      ...createHeartBlocks(group, text),
-    ]),
+    blocks: groups.flatMap((group) => {
+      const subject = getSubject(group, language, text.formatQuotation);
+      return [
+        ...createBlocks(`letters/${group.postId}/subject`, 'strong', subject, { isSpaced: true }),
+        ...createHeartBlocks(group, text),
+      ];
+    }),
   });
 }
 
-function createLettersSection({ letterGroups }: IssueContent, text: PaperText): ArticleSection {
+function createLettersSection(
+  { letterGroups, language }: IssueContent,
+  text: PaperText,
+): ArticleSection {
   const heartGroups = letterGroups.filter((group) => !group.letters.length && group.heartCount > 0);
   const writtenGroups = letterGroups.filter((group) => group.letters.length > 0);
   const kicker = writtenGroups.length < MIN_HEADED_ARTICLE_COUNT.print ? text.letterKicker : '';
   const articleFactories = writtenGroups.map(
-    (group) => () => createLetterArticle(group, kicker, text),
+    (group) => () => createLetterArticle(group, kicker, language),
   );
-  if (heartGroups.length > 0) articleFactories.push(() => createHeartsArticle(heartGroups, text));
+  if (heartGroups.length > 0)
+    articleFactories.push(() => createHeartsArticle(heartGroups, language));
   return createSection(
     { id: 'letters', title: text.sections.letters, placement: 'news' },
     articleFactories,
@@ -106,7 +127,7 @@ function createLettersSection({ letterGroups }: IssueContent, text: PaperText): 
 }
 
 function createAnswersSection(
-  { weeklyQuestion, extraQuestions }: IssueContent,
+  { weeklyQuestion, extraQuestions, language }: IssueContent,
   text: PaperText,
 ): ArticleSection {
   const title = text.sections.answers;
@@ -124,19 +145,20 @@ function createAnswersSection(
       createArticle(question.id, 'box', {
         kicker: text.weeklyQuestion,
         headline: question.text || text.removedQuestion,
-        blocks: question.answers.flatMap((answer) => createAnswerBlocks(answer, text)),
+        blocks: question.answers.flatMap((answer) => createAnswerBlocks(answer, language)),
       }),
   );
 }
 
-function createLeadershipArticle(question: LeadershipQuestion, text: PaperText): Article {
+function createLeadershipArticle(question: LeadershipQuestion, language: Language): Article {
+  const text = getPaperText(language);
   const { id, isRemoved, answers, authorName } = question;
   const removedText = question.isHidden ? text.hiddenQuestion : text.removedQuestion;
   return createArticle(`question/${id}`, 'box', {
     kicker: text.leadershipQuestions[question.audience],
     headline: isRemoved ? removedText : question.text,
     byline: isRemoved || !authorName ? '' : text.formatAsker(authorName),
-    blocks: answers.flatMap((answer) => createAnswerBlocks(answer, text)),
+    blocks: answers.flatMap((answer) => createAnswerBlocks(answer, language)),
     target: isRemoved ? null : { kind: 'question', questionId: id },
   });
 }
@@ -154,7 +176,7 @@ export function listMessageSections(content: IssueContent, text: PaperText): Art
         placement: getBoxPlacement(content.leadershipQuestions.length),
       },
       content.leadershipQuestions,
-      (question) => createLeadershipArticle(question, text),
+      (question) => createLeadershipArticle(question, content.language),
     ),
   ];
 }

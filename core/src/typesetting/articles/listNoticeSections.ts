@@ -3,8 +3,10 @@ import { sumBy } from 'es-toolkit';
 import type { CalendarEntry, IssueContent } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
 import { getPollShares } from '../../participation/getPollShares';
+import { splitPost } from '../../text/splitPost';
 import type { Article, ArticleSection, Block } from './Article';
 import { createArticle, createBlocks, createPassage, wrapArticles } from './createArticle';
+import { createProseBlocks, createRichPassage } from './createProseBlocks';
 
 export const WEATHER_ID = 'weather';
 export const HOLIDAY_ID = 'holiday';
@@ -70,6 +72,7 @@ function createWeatherArticle({ weather }: IssueContent, text: PaperText): Artic
   const high = Math.round(weather.high);
   const low = Math.round(weather.low);
   return createArticle(WEATHER_ID, 'box', {
+    tone: 'neutral',
     kicker: text.sections.weather,
     headline: `${high}° / ${low}°`,
     headlineSpeech: text.formatTemperatures(high, low),
@@ -82,6 +85,7 @@ function createAlmanacArticle({ almanac }: IssueContent, text: PaperText): Artic
   if (!almanac) return null;
   const { sunrise, sunset, moonPhase } = almanac;
   return createArticle('almanac', 'box', {
+    tone: 'neutral',
     kicker: text.almanac,
     headline: text.moonPhases[moonPhase],
     icon: moonPhase,
@@ -106,7 +110,7 @@ function createHolidayArticle({ holiday }: IssueContent, text: PaperText): Artic
   });
 }
 
-function createRecallArticle({ recall }: IssueContent, text: PaperText): Article | null {
+function createRecallArticle({ recall, language }: IssueContent, text: PaperText): Article | null {
   if (!recall) return null;
   const kicker = text.sections.recall;
   if (recall.isRemoved) {
@@ -114,9 +118,9 @@ function createRecallArticle({ recall }: IssueContent, text: PaperText): Article
     return createArticle('recalledPost', 'box', { kicker, blocks });
   }
   const source = `${text.formatIssueNumber(recall.issueNumber)}, ${text.formatDate(recall.date)}`;
-  return createArticle('recalledPost', 'box', {
+  const parts = splitPost({ headline: recall.headline, body: recall.excerpt }, language);
+  const article = createArticle('recalledPost', 'box', {
     kicker,
-    headline: recall.headline,
     byline: recall.authorName && text.formatByline(recall.authorName),
     figure: recall.photo && {
       kind: 'photos',
@@ -125,10 +129,15 @@ function createRecallArticle({ recall }: IssueContent, text: PaperText): Article
       isDrawing: false,
     },
     blocks: [
-      ...createBlocks('recall/excerpt', 'body', recall.excerpt),
+      ...createProseBlocks('recall/excerpt', parts.blocks, parts.language),
       ...createBlocks('recall/source', 'signature', source),
     ],
   });
+  return {
+    ...article,
+    greeting: createRichPassage('recalledPost/greeting', parts.greeting, parts.language),
+    headline: createRichPassage('recalledPost/headline', parts.headline, parts.language),
+  };
 }
 
 /** The small boxes that may move forward to fill gaps. */

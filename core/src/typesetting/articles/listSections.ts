@@ -1,19 +1,19 @@
 import type { IssueContent, Section } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import { arrangeStories, type ArrangedStories } from './arrangeStories';
 import type { Article, ArticleSection, Block } from './Article';
 import {
   cleanText,
   createArticle,
   createBlocks,
-  createSection,
   getBoxPlacement,
   wrapArticles,
 } from './createArticle';
 import { createCircleSection } from './createCircleSection';
 import { createPuzzleSection } from './createPuzzleSection';
-import { createStoryArticle } from './createStoryArticle';
 import { listMessageSections } from './listMessageSections';
 import { listNoticeSections } from './listNoticeSections';
+import { listStoryArticles } from './listStoryArticles';
 
 export const FRONT_SECTION_ID = 'front';
 
@@ -26,15 +26,16 @@ function createStorySection(
   const namedPlacement = content.edition === 'yearbook' ? 'chapter' : 'named';
   const kindPlacement =
     kind === 'applause' || kind === 'events' ? getBoxPlacement(stories.length) : 'news';
-  return createSection(
-    {
-      id: `section/${index}`,
-      title: kind === 'named' ? cleanText(name) || text.sections.stories : text.sections[kind],
-      placement: kind === 'named' ? namedPlacement : kindPlacement,
-    },
-    stories,
-    (story) => createStoryArticle(story, text, name),
-  );
+  const placement = kind === 'named' ? namedPlacement : kindPlacement;
+  const remainingCount = stories.filter((story) => !story.isRemoved).length;
+  return {
+    id: `section/${index}`,
+    title: kind === 'named' ? cleanText(name) || text.sections.stories : text.sections[kind],
+    // Notes on removed stories get no heading of their own.
+    placement: remainingCount === 0 && stories.length > 0 ? 'news' : placement,
+    articleCount: remainingCount || Math.min(1, stories.length),
+    listArticles: () => listStoryArticles(stories, content, { sectionName: name }),
+  };
 }
 
 function createDedicationArticle({ keepsake }: IssueContent): Article | null {
@@ -70,28 +71,38 @@ function createQuietWeekArticle({ edition }: IssueContent, text: PaperText): Art
   });
 }
 
-function createFrontSection(content: IssueContent, storySections: ArticleSection[]) {
+/** Serious news opens the front page. The lead then follows under a label, as an ordinary story. */
+function listFrontSections(
+  content: IssueContent,
+  { notices, leadStories, removedStories, sections }: ArrangedStories,
+  chapters: ArticleSection[],
+): ArticleSection[] {
   const text = getPaperText(content.language);
-  const hasStories = storySections.length > 0;
-  const articles = [
+  const hasNotices = notices.length > 0;
+  const hasStories = sections.some(({ stories }) => stories.some((story) => !story.isRemoved));
+  const openingArticles = [
     createDedicationArticle(content),
-    content.edition === 'yearbook' && hasStories
-      ? createContentsArticle(storySections, text)
-      : null,
-    content.lead && createStoryArticle(content.lead, text),
+    content.edition === 'yearbook' && hasStories ? createContentsArticle(chapters, text) : null,
+    ...listStoryArticles(hasNotices ? notices : leadStories, content, { prefersHeadline: true }),
+  ].filter((article) => article !== null);
+  const isEmpty = !hasStories && openingArticles.length === 0;
+  return [
+    wrapArticles({ id: FRONT_SECTION_ID, title: text.sections.front, placement: 'news' }, [
+      ...(isEmpty ? [createQuietWeekArticle(content, text)] : openingArticles),
+      ...listStoryArticles(removedStories, content),
+    ]),
+    wrapArticles({ id: 'afterNotices', title: text.alsoThisWeek, placement: 'labelled' }, [
+      ...listStoryArticles(hasNotices ? leadStories : [], content),
+    ]),
   ];
-  const isEmpty = !hasStories && articles.every((article) => article === null);
-  return wrapArticles(
-    { id: FRONT_SECTION_ID, title: text.sections.front, placement: 'news' },
-    isEmpty ? [createQuietWeekArticle(content, text)] : articles,
-  );
 }
 
 /** Returns the non-empty sections in reading order: the input of both layout and read-aloud. */
 export function listSections(content: IssueContent): ArticleSection[] {
   const text = getPaperText(content.language);
   const hasArticles = (section: ArticleSection) => section.articleCount > 0;
-  const storySections = content.sections.map((section, index) =>
+  const stories = arrangeStories(content);
+  const storySections = stories.sections.map((section, index) =>
     createStorySection(section, index, content),
   );
   const innerSections =
@@ -103,7 +114,7 @@ export function listSections(content: IssueContent): ArticleSection[] {
           ...listNoticeSections(content, text),
         ];
   return [
-    createFrontSection(content, storySections.filter(hasArticles)),
+    ...listFrontSections(content, stories, storySections.filter(hasArticles)),
     ...innerSections,
     createPuzzleSection(content, text),
   ].filter(hasArticles);

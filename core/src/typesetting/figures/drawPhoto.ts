@@ -4,10 +4,21 @@ import type { Rect } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { measureLine } from '../text/createLine';
 import { createCaptionStyle } from '../textStyles';
+import { PHOTOS } from '../tuning';
 import { drawIcon } from './icons';
 
 export function getAspectRatio({ width, height }: { width: number; height: number }): number {
   return width / height;
+}
+
+/** Returns the factor by which `size` can grow before `photo`, covering it, is too coarse. */
+export function getMaxPhotoScale(
+  { isScreen }: LayoutContext,
+  photo: Photo,
+  size: Pick<Rect, 'width' | 'height'>,
+): number {
+  const pixelsPerPoint = Math.min(photo.width / size.width, photo.height / size.height);
+  return pixelsPerPoint / PHOTOS.minPixelsPerPoint[isScreen ? 'screen' : 'print'];
 }
 
 /** Draws `photo` over all of `rect`, cropping both sides of the axis that is too long. */

@@ -6,9 +6,12 @@ import { getAspectRatio } from './drawPhoto';
 
 export interface PhotoCell extends Rect {
   photo: Photo;
+  rowIndex: number;
+  /** False for the upper photos of a stack, which have no room for a caption. */
+  isAtRowBottom: boolean;
 }
 
-/** Photos that tile a rectangle at their own aspect ratios. */
+/** Photos that tile a rectangle at their own aspect ratios. `cells` are in the photos' order. */
 export interface Arrangement {
   cells: PhotoCell[];
   height: number;
@@ -18,6 +21,11 @@ export interface Arrangement {
 type PhotoRow = Photo[][];
 
 const MAX_ROW_LENGTH = 4;
+
+/** Returns the gap between two photos of a figure that is `width` wide. */
+export function getPhotoGap(width: number): number {
+  return Math.min(6, width / 60);
+}
 
 function getStackAspectRatio(stack: Photo[]): number {
   return 1 / sumBy(stack, (photo) => 1 / getAspectRatio(photo));
@@ -46,10 +54,15 @@ function listFeaturedPartitions(photos: Photo[]): PhotoRow[][] {
     });
 }
 
+/** Returns the partition with a stack of two before one large photo. */
+function listMirroredPartitions(photos: Photo[]): PhotoRow[][] {
+  return photos.length === 3 ? [[[photos.slice(0, 2), photos.slice(2)]]] : [];
+}
+
 function arrangePhotoRows(rows: PhotoRow[], width: number, gap: number): Arrangement {
   const cells: PhotoCell[] = [];
   let top = 0;
-  for (const row of rows) {
+  for (const [rowIndex, row] of rows.entries()) {
     const innerGapWidth = sumBy(
       row,
       (stack) => gap * (stack.length - 1) * getStackAspectRatio(stack),
@@ -62,7 +75,8 @@ function arrangePhotoRows(rows: PhotoRow[], width: number, gap: number): Arrange
       let y = top;
       for (const photo of stack) {
         const height = stackWidth / getAspectRatio(photo);
-        cells.push({ photo, x, y, width: stackWidth, height });
+        const isAtRowBottom = photo === stack.at(-1);
+        cells.push({ photo, x, y, width: stackWidth, height, rowIndex, isAtRowBottom });
         y += height + gap;
       }
       x += stackWidth + gap;
@@ -72,10 +86,18 @@ function arrangePhotoRows(rows: PhotoRow[], width: number, gap: number): Arrange
   return { cells, height: top - gap };
 }
 
-/** Returns the ways to tile `width` with one to six photos. */
-export function listArrangements(photos: Photo[], width: number, gap: number): Arrangement[] {
+/** Returns the ways to tile `width` with one to six photos. `isMirrored` puts a stack on the left. */
+export function listArrangements(
+  photos: Photo[],
+  width: number,
+  isMirrored = false,
+): Arrangement[] {
+  const gap = getPhotoGap(width);
   const maxRowCount = photos.length > 4 ? 3 : 2;
-  return [...listRowPartitions(photos, maxRowCount), ...listFeaturedPartitions(photos)]
+  const stackedPartitions = isMirrored
+    ? listMirroredPartitions(photos)
+    : listFeaturedPartitions(photos);
+  return [...listRowPartitions(photos, maxRowCount), ...stackedPartitions]
     .map((rows) => arrangePhotoRows(rows, width, gap))
     .filter(({ cells }) => cells.every((cell) => cell.width > 0 && cell.height > 0));
 }

@@ -1,20 +1,18 @@
 import { sumBy } from 'es-toolkit';
 
-import type { Photo } from '../../primitives';
 import { selectLowestCost } from '../arithmetic';
+import type { PhotoSet } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
-import type { PageBuilder } from '../PageBuilder';
 import { PENALTIES, PHOTOS } from '../tuning';
-import { drawPhoto } from './drawPhoto';
+import { getMaxPhotoScale } from './drawPhoto';
 import type { Figure, FigureSpace } from './Figure';
 import { listArrangements, type Arrangement } from './listArrangements';
-
-export interface PhotoSet {
-  photos: Photo[];
-  postId: string | null;
-  /** A drawing is framed and never cropped. */
-  isDrawing: boolean;
-}
+import {
+  drawArrangement,
+  getWidthScale,
+  measureArrangement,
+  type MeasuredArrangement,
+} from './measureArrangement';
 
 /** Height ranges of reduced arrangements, as fractions of the allowed height. */
 const REDUCED_RANGES = [
@@ -23,81 +21,93 @@ const REDUCED_RANGES = [
   [0.3, 0.6],
 ] as const;
 
-function canCrop({ photos, isDrawing }: PhotoSet): boolean {
-  const hasCroppableAspectRatio = ({ width, height }: Photo) =>
-    Math.max(width / height, height / width) <= PHOTOS.maxCroppedAspectRatio;
-  return !isDrawing && photos.every(hasCroppableAspectRatio);
-}
-
-/** Returns the mean squared log error of the cell areas. The first of three or more should be doubled. */
-function getSizePenalty({ cells }: Arrangement, scale: number, photoArea: number): number {
+/** Returns the mean squared log error of the cell areas. A main photo should have double the area. */
+function getSizePenalty(
+  { cells }: Arrangement,
+  scale: number,
+  photoArea: number,
+  hasMainPhoto: boolean,
+): number {
   const preferredArea = photoArea / cells.length ** PHOTOS.countExponent;
   const totalPenalty = sumBy(cells, ({ width, height, x, y }) => {
-    const areaFactor = cells.length > 2 && x === 0 && y === 0 ? 2 : 1;
+    const areaFactor = hasMainPhoto && x === 0 && y === 0 ? 2 : 1;
     const areaError = Math.log((width * height * scale * scale) / (preferredArea * areaFactor));
     const undersizeRatio = Math.max(0, 1 - (Math.min(width, height) * scale) / PHOTOS.minSide);
-    return areaError * areaError + PENALTIES.undersizedPhoto * undersizeRatio;
+    const oversizeFactor = areaError > 0 ? PENALTIES.oversizedPhotoFactor : 1;
+    return oversizeFactor * areaError * areaError + PENALTIES.undersizedPhoto * undersizeRatio;
   });
   return totalPenalty / cells.length;
 }
 
+function isFirstPhotoDominant({ cells }: Arrangement): boolean {
+  const [firstArea = 0, ...otherAreas] = cells.map(({ width, height }) => width * height);
+  return firstArea >= PHOTOS.minMainAreaRatio * Math.max(...otherAreas);
+}
+
+/** Returns the fraction of the arrangement's area that its photos cover at `scale`. */
+function getCoveredRatio(context: LayoutContext, { cells }: Arrangement, scale: number): number {
+  const coveredArea = sumBy(cells, (cell) => {
+    const photoScale = Math.min(1, getMaxPhotoScale(context, cell.photo, cell) / scale);
+    return cell.width * cell.height * photoScale ** 2;
+  });
+  return (scale * coveredArea) / sumBy(cells, (cell) => cell.width * cell.height);
+}
+
+/** Returns the layouts of `photoSet`. It has none only if its captions do not fit. */
 export function listPhotoFigures(
   context: LayoutContext,
   photoSet: PhotoSet,
   { width, maxHeight, photoArea }: FigureSpace,
 ): Figure[] {
-  const visibleRatio = canCrop(photoSet) ? PHOTOS.minVisibleRatio : 1;
-  const arrangements = listArrangements(photoSet.photos, width, Math.min(4, width / 60));
+  const { photos, isSecondary, isDrawing, isMirrored } = photoSet;
+  const hasMainPhoto = photos.length > 2 && !isSecondary && !isDrawing;
+  const arrangements = listArrangements(photos, width, isMirrored).flatMap(
+    (arrangement) => measureArrangement(context, photoSet, arrangement, width) ?? [],
+  );
 
-  const getCroppedHeight = ({ height }: Arrangement) => height * visibleRatio;
-  /** Below its cropped height, an arrangement is scaled down and centred. */
-  const getScale = (arrangement: Arrangement, height: number) =>
-    Math.min(1, height / getCroppedHeight(arrangement));
-
-  const createFigure = (arrangement: Arrangement, minHeight: number, maxFigureHeight: number) => {
-    const typicalScale = getScale(arrangement, (minHeight + maxFigureHeight) / 2);
-    const penalty = getSizePenalty(arrangement, typicalScale, photoArea);
-    return {
-      minHeight,
-      maxHeight: maxFigureHeight,
-      blankWidth: width * (1 - typicalScale),
+  /** `low` and `high` bound the height of the photos, without their captions. */
+  function createFigure(arrangement: MeasuredArrangement, low: number, high: number) {
+    const scale = getWidthScale(arrangement, (low + high) / 2);
+    const coveredRatio = getCoveredRatio(context, arrangement, scale);
+    const penalty =
+      getSizePenalty(arrangement, scale, photoArea, hasMainPhoto) +
+      (hasMainPhoto && !isFirstPhotoDominant(arrangement) ? PENALTIES.noMainPhoto : 0);
+    const figure: Figure = {
+      minHeight: low + arrangement.captionHeight,
+      maxHeight: high + arrangement.captionHeight,
+      blankWidth: width * (1 - coveredRatio),
       penalty,
-      cost: penalty + PENALTIES.scaledArrangement * (1 - typicalScale),
-      draw(builder: PageBuilder, x: number, y: number, height: number) {
-        const scaleX = getScale(arrangement, height);
-        const scaleY = height / arrangement.height;
-        for (const cell of arrangement.cells) {
-          const rect = {
-            x: x + (width * (1 - scaleX)) / 2 + cell.x * scaleX,
-            y: y + cell.y * scaleY,
-            width: cell.width * scaleX,
-            height: cell.height * scaleY,
-          };
-          drawPhoto(context, builder, cell.photo, rect, photoSet.postId);
-          if (photoSet.isDrawing)
-            builder.addFrame(rect, Math.min(1.2, rect.width, rect.height), 'text');
-        }
-      },
+      draw: (builder, x, y, height) =>
+        drawArrangement(context, builder, photoSet, arrangement, { x, y, height }),
     };
-  };
+    return { ...figure, cost: penalty + PENALTIES.scaledArrangement * (1 - coveredRatio) };
+  }
 
-  const fullWidthFigures = arrangements
-    .filter((arrangement) => getCroppedHeight(arrangement) <= maxHeight)
-    .map((arrangement) => {
-      const heightLimit = Math.min(arrangement.height / visibleRatio, maxHeight);
-      return createFigure(arrangement, getCroppedHeight(arrangement), heightLimit);
-    });
+  const getHeightLimit = (arrangement: MeasuredArrangement, fraction: number) =>
+    Math.min(arrangement.maxHeight, fraction * (maxHeight - arrangement.captionHeight));
+
+  const fullWidthFigures = arrangements.flatMap((arrangement) => {
+    const high = getHeightLimit(arrangement, 1);
+    const low = arrangement.croppedHeight;
+    return low <= high ? createFigure(arrangement, low, high) : [];
+  });
   const figures = selectLowestCost(fullWidthFigures, PHOTOS.arrangementCount);
-  const needsReduction = figures.length === 0 || context.isScreen || context.columnCount === 1;
-  if (!needsReduction) return figures;
-  const reducedFigures = REDUCED_RANGES.flatMap(([minFraction, maxFraction]) => {
-    const minHeight = minFraction * maxHeight;
-    const candidates = arrangements
-      .filter((arrangement) => getCroppedHeight(arrangement) > minHeight)
-      .map((arrangement) => {
-        const heightLimit = Math.min(maxFraction * maxHeight, getCroppedHeight(arrangement));
-        return createFigure(arrangement, minHeight, heightLimit);
-      });
+  if (figures.length > 0 && context.isWide) return figures;
+
+  // Captions are broken for their photo's full width, so only a single photo can shrink above one.
+  const reducibleArrangements = arrangements.filter(
+    ({ captionHeight, cells }) =>
+      captionHeight === 0 || (cells.length === 1 && captionHeight < maxHeight / 2),
+  );
+  const reducedFigures = REDUCED_RANGES.flatMap(([minFraction, maxFraction], index) => {
+    const isSmallest = index === REDUCED_RANGES.length - 1;
+    const candidates = reducibleArrangements.flatMap((arrangement) => {
+      const high = Math.min(getHeightLimit(arrangement, maxFraction), arrangement.croppedHeight);
+      const low = minFraction * (maxHeight - arrangement.captionHeight);
+      if (low < high) return createFigure(arrangement, low, high);
+      // A photo with few pixels is smaller than every range.
+      return isSmallest && figures.length === 0 ? createFigure(arrangement, high, high) : [];
+    });
     return selectLowestCost(candidates, 1);
   });
   return [...figures, ...reducedFigures];

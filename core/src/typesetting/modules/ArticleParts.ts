@@ -1,13 +1,16 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
-import { listBlockPassages, type Article } from '../articles/Article';
+import { getTextLength, type Article, type TableBlock } from '../articles/Article';
 import type { Figure } from '../figures/Figure';
 import { listFigures } from '../figures/listFigures';
 import type { LayoutContext } from '../LayoutContext';
 import type { Row } from '../text/Row';
 import { BODY_LENGTHS, PHOTOS } from '../tuning';
 import { createBodyRows } from './createBodyRows';
+import { isCenteredNotice } from './blockStyles';
+import { createBriefRows } from './createBriefRows';
 import { createHeaderRows } from './createHeaderRows';
+import { createHeartRows } from './createHeartRows';
 import type { Template } from './Template';
 
 const PUZZLE_TEXT_SCALE = 0.9;
@@ -19,7 +22,12 @@ function memoizeByWidth<Value>(createValue: (width: number) => Value): (width: n
   return memoize(createValue, { getCacheKey: (width: number) => Math.round(width * 100) });
 }
 
-function getPadding({ style, bodySize }: LayoutContext, { variant }: Article): Template['padding'] {
+function getPadding(context: LayoutContext, { variant }: Article): Template['padding'] {
+  const { style, bodySize, frame, isWide } = context;
+  if (variant === 'notice') {
+    const padding = isWide ? 2.8 * bodySize : 0.065 * Math.min(frame.width, frame.height);
+    return { x: padding, y: padding };
+  }
   if (variant !== 'box') return { x: 0, y: 0 };
   const padding = 0.85 * bodySize;
   return { x: style.boxStyle === 'rule' ? 0 : Math.min(padding, 14), y: padding };
@@ -29,6 +37,9 @@ function getPadding({ style, bodySize }: LayoutContext, { variant }: Article): T
 export class ArticleParts {
   readonly textLength: number;
   readonly isRunningText: boolean;
+  readonly tables: TableBlock[];
+  /** The byline follows the text, as under a quotation. */
+  readonly isSignedBelow: boolean;
   readonly padding: Template['padding'];
   readonly getHeaderRows = memoizeByWidth((width) =>
     createHeaderRows(this.context, this.article, width, this.isLead),
@@ -42,16 +53,18 @@ export class ArticleParts {
     readonly article: Article,
     readonly isLead: boolean,
   ) {
-    this.textLength = sumBy(article.blocks.flatMap(listBlockPassages), ({ text }) => text.length);
+    this.textLength = getTextLength(article);
     this.isRunningText =
       article.variant === 'story' && this.textLength >= BODY_LENGTHS.minRunningText;
+    this.isSignedBelow = article.variant === 'quote' || article.variant === 'notice';
+    this.tables = article.blocks.filter((block) => block.kind === 'table');
     this.padding = getPadding(context, article);
   }
 
-  /** The kicker, the headline and the byline. A quotation's byline ends its body instead. */
+  /** The title, and the byline unless that ends the body. */
   listHeaderRows(width: number): Row[] {
     const { title, byline } = this.getHeaderRows(width);
-    return this.article.variant === 'quote' ? title : [...title, ...byline];
+    return this.isSignedBelow ? title : [...title, ...byline];
   }
 
   /** A short text may be enlarged, so that it fills its module. A quotation always is. */
@@ -60,36 +73,64 @@ export class ArticleParts {
   }
 
   private createRows(width: number, isEnlarged: boolean): Row[] {
-    const { context, article, isLead, isRunningText } = this;
+    const { context, article, isRunningText } = this;
+    const { variant, tone, headline, greeting, byline, target } = article;
+    if (variant === 'briefs') return createBriefRows(context, article, width);
+    // Without a headline, the text starts with a bold run-in or a greeting.
     const hasDropCap =
-      !context.isLargePrint && (isRunningText || (isLead && article.variant === 'story'));
+      isRunningText &&
+      headline !== null &&
+      !greeting &&
+      tone !== 'sensitive' &&
+      !context.isLargePrint;
     const scale = this.getTextScale(width, isEnlarged);
-    const rows = createBodyRows(context, article, { width, scale, hasDropCap });
-    return article.variant === 'quote' ? [...rows, ...this.getHeaderRows(width).byline] : rows;
+    const createRows = (textWidth: number) =>
+      createBodyRows(context, article, { width: textWidth, scale, hasDropCap });
+    if (this.isSignedBelow) {
+      const rows = createRows(width);
+      const lastRows = rows.slice(-1).map((row) => ({ ...row, keepsWithNext: byline !== null }));
+      return [...rows.slice(0, -1), ...lastRows, ...this.getHeaderRows(width).byline];
+    }
+    if (byline) return createRows(width);
+    const isCentered = context.style.headlineAlign === 'center';
+    return createHeartRows(context, target, { width, isCentered }, createRows);
+  }
+
+  /** Returns one photo's preferred share of the page. */
+  private getPhotoAreaRatio(): number {
+    const { context, article, isLead } = this;
+    const { areaRatios, narrowPageAreaRatio } = PHOTOS;
+    if (!context.isWide) return narrowPageAreaRatio;
+    if (isLead || article.sequence === 'first') return areaRatios.lead;
+    return areaRatios[article.variant] * context.style.photoScale;
   }
 
   private createFigures(width: number): Figure[] {
-    const { context, article, isLead } = this;
-    const { frame, isWide, style, bodySize } = context;
-    const { figure, variant } = article;
-    if (!figure) return [];
-    const { areaRatios, narrowPageAreaRatio } = PHOTOS;
-    const areaRatio = isLead ? areaRatios.lead : areaRatios[variant] * style.photoScale;
-    const photoArea = frame.width * frame.height * (isWide ? areaRatio : narrowPageAreaRatio);
+    const { context, article, padding } = this;
+    const { frame, bodySize } = context;
+    if (!article.figure) return [];
+    const photoArea = frame.width * frame.height * this.getPhotoAreaRatio();
     const maxHeight = Math.min(
       PHOTOS.maxHeightRatio * frame.height,
-      frame.height - FIGURE_RESERVED_HEIGHT_EM * bodySize,
+      frame.height -
+        FIGURE_RESERVED_HEIGHT_EM * bodySize -
+        (article.variant === 'notice' ? padding.y : 0),
     );
-    return listFigures(context, figure, { width, maxHeight, photoArea });
+    return listFigures(context, article.figure, { width, maxHeight, photoArea });
   }
 
   /** The scale of enlarged text increases with `width`, which limits the characters per line. */
   private getTextScale(width: number, isEnlarged: boolean): number {
-    const { variant, figure, target } = this.article;
-    const widthEm = width / this.context.bodySize;
+    const { context, article, isLead } = this;
+    const { variant, figure, target } = article;
+    const widthEm = width / context.bodySize;
     if (target?.kind === 'puzzle') return PUZZLE_TEXT_SCALE;
-    if (variant === 'quote') return (this.context.isScreen ? 1.05 : 1.2) + 0.01 * widthEm;
+    if (variant === 'quote') return (context.isScreen ? 1.05 : 1.2) + 0.01 * widthEm;
+    if (variant === 'notice')
+      return isCenteredNotice(article) ? Math.max(1, 0.95 + 0.008 * widthEm) : 1;
     if (!isEnlarged || variant === 'box' || variant === 'note') return 1;
-    return Math.max(1.1, 0.96 + 0.008 * widthEm) * (this.isLead && !figure ? 1.2 : 1);
+    if (isLead && !figure) return 1.2 * Math.max(1.1, 0.96 + 0.008 * widthEm);
+    if (context.columnCount === 1) return 1;
+    return variant === 'story' ? Math.max(1.1, 0.96 + 0.008 * widthEm) : 0.88 + 0.0065 * widthEm;
   }
 }

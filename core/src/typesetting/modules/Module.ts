@@ -30,7 +30,7 @@ export function getBlankCost(context: LayoutContext, width: number, height: numb
 /** Returns the cost of the blank space beside and below the figure, and at the ends of the columns. */
 function getInnerBlankCost(
   context: LayoutContext,
-  { figure, figureWidth, columnWidth, padding, isSideBySide, hasPanel }: Template,
+  { figure, figureWidth, columnWidth, padding, isSideBySide }: Template,
   { header, columnRows, height }: Arrangement,
   stretch: number,
 ): number {
@@ -42,12 +42,10 @@ function getInnerBlankCost(
     const isBesideFigure = top === header.figureTop && columnBottom < header.bottom;
     return Math.max(0, bottom + (isBesideFigure ? stretch : 0) - columnBottom - tolerance);
   });
-  const columnsCost = hasPanel
-    ? BLANK_COSTS.panel * getAreaPercent(context, columnWidth, gapHeight)
-    : getBlankCost(context, columnWidth, gapHeight);
+  const columnsCost = getBlankCost(context, columnWidth, gapHeight);
   if (!figure) return columnsCost;
   const meanFigureHeight = (figure.minHeight + figure.maxHeight) / 2;
-  const sidesCost = getBlankCost(context, figure.blankWidth, meanFigureHeight);
+  const sidesCost = 2 * getBlankCost(context, figure.blankWidth / 2, meanFigureHeight);
   const heightUnderFigure = isSideBySide ? bottom - (header.figureTop + figure.maxHeight) : 0;
   return columnsCost + sidesCost + getBlankCost(context, figureWidth, heightUnderFigure);
 }
@@ -79,12 +77,15 @@ export function createModule(context: LayoutContext, template: Template): Module
   const { stretch, cost } = columns.every((column) => column.isUnderFigure)
     ? { stretch: maxHeight - minHeight, cost: 0 }
     : measureInset(context, template, shortest);
-  const areaPercent = getAreaPercent(context, width, shortest.height);
+  const areaPercent = Math.max(
+    template.minPenaltyPercent,
+    getAreaPercent(context, width, shortest.height),
+  );
   const penaltyCost = MODULE_COSTS.perPenaltyPercent * penalty * areaPercent;
   return {
     template,
     minHeight: shortest.height,
-    maxHeight: shortest.height + stretch,
+    maxHeight: shortest.height + stretch + template.maxSlack,
     cost: cost + penaltyCost + getInnerBlankCost(context, template, shortest, stretch),
     remainder: null,
   };

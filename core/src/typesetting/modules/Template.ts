@@ -26,10 +26,12 @@ export interface Template {
   columnWidth: number;
   /** All text is in one column beside the figure. Such a template is never split. */
   isSideBySide: boolean;
-  /** The column beside the figure is centred on a tinted panel. */
-  hasPanel: boolean;
+  /** The blank height that the module can add around its content without cost. */
+  maxSlack: number;
   /** The deviation from the preferred layout, on the scale of `Figure.penalty`. */
   penalty: number;
+  /** `penalty` counts for the module's area, or for this percent of the page if that is more. */
+  minPenaltyPercent: number;
 }
 
 export const EMPTY_TEMPLATE: Template = {
@@ -45,6 +47,7 @@ export const EMPTY_TEMPLATE: Template = {
   columns: [{ x: 0, isUnderFigure: true }],
   columnWidth: 0,
   isSideBySide: false,
-  hasPanel: false,
+  maxSlack: 0,
   penalty: 0,
+  minPenaltyPercent: 0,
 };

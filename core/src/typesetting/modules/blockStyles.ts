@@ -1,26 +1,58 @@
-import type { Article, BlockRole } from '../articles/Article';
+import { getTextLength, type Article, type BlockRole } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
 import { getRaggedStyle, type TextStyle } from '../text/TextStyle';
 import { createCaptionStyle, createKickerStyle, createTextStyle } from '../textStyles';
 
+/** Longer serious news is aligned left, because centred lines are slow to read. */
+const MAX_CENTERED_NOTICE_LENGTH = 420;
+
+export function isCenteredNotice(article: Article): boolean {
+  return (
+    article.variant === 'notice' &&
+    getTextLength(article) <= MAX_CENTERED_NOTICE_LENGTH &&
+    article.blocks.every((block) => block.kind === 'text' && block.marker === undefined)
+  );
+}
+
 export function createBodyStyle(
   context: LayoutContext,
-  { variant }: Article,
+  article: Article,
   scale: number,
 ): TextStyle {
   const { bodySize, isLargePrint, style } = context;
+  const size = bodySize * scale;
   if (isLargePrint) return createTextStyle(context, 'body', bodySize);
-  if (variant === 'quote') {
-    const size = bodySize * scale * style.headlineScale;
-    return createTextStyle(context, 'quote', size, { align: 'center', leading: 1.22 });
+  const isPlainText = article.blocks.every(
+    (block) => block.kind === 'text' && block.marker === undefined,
+  );
+  const raggedAlign = isPlainText ? style.headlineAlign : 'left';
+  switch (article.variant) {
+    case 'quote':
+      return createTextStyle(context, 'quote', size * style.headlineScale, {
+        align: 'center',
+        leading: 1.22,
+      });
+    case 'notice':
+      return createTextStyle(context, 'body', size, {
+        align: isCenteredNotice(article) ? 'center' : 'left',
+        leading: 1.45,
+      });
+    case 'story':
+      return scale > 1
+        ? createTextStyle(context, 'body', size, { align: raggedAlign })
+        : createTextStyle(context, 'body', size, { align: 'justify', isHyphenated: true });
+    case 'series':
+      return createTextStyle(context, article.sequence === 'first' ? 'italic' : 'body', size, {
+        align: raggedAlign,
+      });
+    case 'short':
+    case 'picture':
+      return createTextStyle(context, 'body', size, { align: raggedAlign });
+    case 'briefs':
+    case 'note':
+    case 'box':
+      return createTextStyle(context, 'body', size);
   }
-  const isEnlarged = scale > 1;
-  const raggedAlign =
-    isEnlarged && variant !== 'box' && variant !== 'note' ? style.headlineAlign : 'left';
-  return createTextStyle(context, 'body', bodySize * scale, {
-    align: variant === 'story' && !isEnlarged ? 'justify' : raggedAlign,
-    isHyphenated: variant === 'story' && !isEnlarged,
-  });
 }
 
 export function getBlockStyle(

@@ -1,21 +1,26 @@
 import { clamp } from 'es-toolkit';
 
-import type { Article } from '../articles/Article';
+import { isProseArticle, type Article } from '../articles/Article';
 import { drawIcon } from '../figures/icons';
 import type { LayoutContext } from '../LayoutContext';
 import { measureLine } from '../text/createLine';
 import { createTextRows } from '../text/createTextRows';
 import { addSpaceBefore, decorateFirstRow, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
-import { createCaptionStyle, createHeadlineStyle, createKickerStyle } from '../textStyles';
+import {
+  createCaptionStyle,
+  createHeadlineStyle,
+  createKickerStyle,
+  createTextStyle,
+} from '../textStyles';
+import { createHeartRows, hasHeartButton, HEART_SIZE } from './createHeartRows';
 
 interface HeaderRows {
-  /** The kicker and the headline. */
+  /** The kicker, the greeting and the headline. */
   title: Row[];
   byline: Row[];
 }
 
-const HEART_SIZE = 26;
 /** The range of scales within which a headline is fitted to exactly one line. */
 const MAX_ONE_LINE_SCALE = 1.22;
 const MIN_ONE_LINE_SCALE = 0.84;
@@ -29,11 +34,12 @@ function getHeadlineSize(context: LayoutContext, article: Article, width: number
   const { bodySize, isLargePrint, isScreen, isWide, style } = context;
   if (isLargePrint) return bodySize * (isLead && !isScreen ? 1.6 : 1.2);
   const widthEm = width / bodySize;
-  const isSecondary = article.variant !== 'story' && article.variant !== 'picture';
-  if (isSecondary) return bodySize * style.headlineScale * (1.08 + 0.012 * widthEm);
+  if (article.variant === 'notice') return bodySize * (1.1 + 0.032 * widthEm);
+  if (!isProseArticle(article)) return bodySize * style.headlineScale * (1.08 + 0.012 * widthEm);
   const isPhone = isScreen && !isWide;
   const phoneScale = isLead ? 1 : 0.85;
-  const pageScale = isLead ? 1.38 : 1;
+  const isProminent = isLead || (article.variant === 'series' && article.sequence === 'first');
+  const pageScale = isProminent ? 1.38 : article.variant === 'story' ? 1 : 0.9;
   const ratio = (1 + 0.032 * widthEm) * (isPhone ? phoneScale : pageScale);
   return bodySize * style.headlineScale * Math.max(1.15, ratio);
 }
@@ -49,6 +55,21 @@ function getFitScale(text: string, style: TextStyle, width: number, canGrow: boo
   return clamp((FIT_WIDTH_RATIO * width) / wordWidth, MIN_WORD_SCALE, lengthScale);
 }
 
+/** Serious news is set in the text's own typeface, whatever the style's headlines look like. */
+function createArticleHeadlineStyle(
+  context: LayoutContext,
+  { variant, tone }: Article,
+  isLead: boolean,
+  size: number,
+): TextStyle {
+  if (tone !== 'sensitive' || context.isLargePrint) {
+    return createHeadlineStyle(context, isLead ? 'leadHeadline' : 'headline', size);
+  }
+  const role = variant === 'notice' || isLead ? 'body' : 'bold';
+  const serifSize = variant === 'notice' ? size : (0.9 * size) / context.style.headlineScale;
+  return createTextStyle(context, role, serifSize, { leading: 1.18, isHeading: true });
+}
+
 function createHeadlineRows(
   context: LayoutContext,
   article: Article,
@@ -58,17 +79,19 @@ function createHeadlineRows(
 ): Row[] {
   const { headline, icon, variant } = article;
   if (!headline) return [];
-  const role = isLead ? 'leadHeadline' : 'headline';
+  const createStyle = (size: number) => createArticleHeadlineStyle(context, article, isLead, size);
   const size = getHeadlineSize(context, article, width, isLead);
   const inset = icon ? 1.35 * size : 0;
-  const baseStyle = createHeadlineStyle(context, role, size);
-  const canGrow = variant === 'story' && !context.isLargePrint;
+  const baseStyle = createStyle(size);
+  const canGrow =
+    (variant === 'story' || isLead) && article.tone !== 'sensitive' && !context.isLargePrint;
   const fittedSize = size * getFitScale(headline.text, baseStyle, width - inset, canGrow);
-  const style = createHeadlineStyle(context, role, Math.max(context.bodySize, fittedSize), {
+  const style = {
+    ...createStyle(Math.max(context.bodySize, fittedSize)),
     align,
     // Several headline fonts have old-style digits, which make a temperature hard to read.
     ...(variant === 'box' && /^-?\d/.test(headline.text) && { fontId: context.style.fonts.bold }),
-  });
+  };
   const rows = createTextRows(headline, style, width, { inset });
   if (!icon) return rows;
   return decorateFirstRow(rows, (builder, x, y) =>
@@ -76,29 +99,63 @@ function createHeadlineRows(
   );
 }
 
-/** On a screen, a post's byline leaves a square for the reader's heart button. */
 function createBylineRows(
   context: LayoutContext,
   { byline, target, variant }: Article,
   width: number,
   align: TextStyle['align'],
 ): Row[] {
+  const color = variant === 'notice' ? 'muted' : 'accent';
   const style =
-    variant === 'quote'
-      ? createKickerStyle(context, { align, isHeading: false })
+    variant === 'quote' || variant === 'notice'
+      ? createKickerStyle(context, { align, color, isHeading: false })
       : createCaptionStyle(context, { align });
-  if (!context.isScreen || target?.kind !== 'post') return createTextRows(byline, style, width);
-  const lineHeight = Math.max(style.lineHeight, 0.85 * HEART_SIZE);
-  const inset = align === 'center' ? HEART_SIZE : 0;
-  const rows = createTextRows(byline, { ...style, lineHeight }, width - HEART_SIZE, { inset });
-  return decorateFirstRow(rows, (builder, x, y) =>
-    builder.addRegion({ kind: 'heart', postId: target.postId }, context.text.sendHeart, {
-      x: x + width - HEART_SIZE,
-      y: y + (lineHeight - HEART_SIZE) / 2,
-      width: HEART_SIZE,
-      height: HEART_SIZE,
-    }),
+  const lineHeight = Math.max(
+    style.lineHeight,
+    hasHeartButton(context, target) ? 0.85 * HEART_SIZE : 0,
   );
+  return createHeartRows(context, target, { width, isCentered: align === 'center' }, (textWidth) =>
+    createTextRows(byline, { ...style, lineHeight }, textWidth),
+  );
+}
+
+function createRuleRow(height: number, draw: Row['draw']): Row {
+  return { height, spaceBefore: 0, keepsWithNext: true, draw };
+}
+
+function getAlignment({ style, isLargePrint }: LayoutContext, article: Article) {
+  const isCentered = article.variant === 'quote' || article.variant === 'notice';
+  if (isCentered && !isLargePrint) return 'center';
+  return isProseArticle(article) ? style.headlineAlign : 'left';
+}
+
+function createTitleRows(context: LayoutContext, article: Article, width: number, isLead: boolean) {
+  const { variant, tone, kicker, greeting } = article;
+  const { bodySize, isLargePrint, isWide } = context;
+  const align = getAlignment(context, article);
+  const isNotice = variant === 'notice';
+  const kickerColor = tone === 'sensitive' ? 'text' : 'accent';
+  const greetingSize = bodySize * (isWide && (isLead || isNotice) ? 1.25 : 1);
+  const greetingStyle = createTextStyle(context, 'italic', greetingSize, {
+    align,
+    color: 'muted',
+    isHeading: true,
+  });
+  const spacing = (isNotice ? 0.6 : 0.1) * bodySize;
+  const rows = [
+    ...createTextRows(kicker, createKickerStyle(context, { align, color: kickerColor }), width),
+    ...addSpaceBefore(createTextRows(greeting, greetingStyle, width), spacing),
+    ...addSpaceBefore(createHeadlineRows(context, article, width, isLead, align), spacing),
+  ];
+  if (variant === 'briefs') {
+    const drawRule: Row['draw'] = (builder, x, y) => builder.addRect(x, y, width, 2, 'accent');
+    return [createRuleRow(0.5 * bodySize, drawRule), ...rows];
+  }
+  if (!isNotice || isLargePrint) return rows;
+  const ruleWidth = 3.5 * bodySize;
+  const drawRule: Row['draw'] = (builder, x, y) =>
+    builder.addRect(x + (width - ruleWidth) / 2, y + 0.85 * bodySize, ruleWidth, 0.75, 'text');
+  return [...rows, createRuleRow(1.4 * bodySize, drawRule)];
 }
 
 export function createHeaderRows(
@@ -107,18 +164,10 @@ export function createHeaderRows(
   width: number,
   isLead: boolean,
 ): HeaderRows {
-  const { variant, kicker } = article;
-  const { bodySize, style, isLargePrint } = context;
-  const storyAlign = variant === 'story' || variant === 'picture' ? style.headlineAlign : 'left';
-  const align = variant === 'quote' && !isLargePrint ? 'center' : storyAlign;
-  const headlineRows = createHeadlineRows(context, article, width, isLead, align);
-  const bylineRows = createBylineRows(context, article, width, align);
-  const titleRows = [
-    ...createTextRows(kicker, createKickerStyle(context, { align }), width),
-    ...addSpaceBefore(headlineRows, 0.1 * bodySize),
-  ];
+  const bylineRows = createBylineRows(context, article, width, getAlignment(context, article));
+  const bylineSpacing = (article.variant === 'notice' ? 0.7 : 0.25) * context.bodySize;
   return {
-    title: article.isTitleDrawn ? [] : titleRows,
-    byline: addSpaceBefore(bylineRows, 0.25 * bodySize),
+    title: article.isTitleDrawn ? [] : createTitleRows(context, article, width, isLead),
+    byline: addSpaceBefore(bylineRows, bylineSpacing),
   };
 }

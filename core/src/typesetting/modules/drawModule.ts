@@ -32,6 +32,12 @@ function drawBox({ style }: LayoutContext, builder: PageBuilder, rect: Rect): vo
   else builder.addRect(x, y, width, 3, 'accent');
 }
 
+function drawNoticeFrame(builder: PageBuilder, rect: Rect): void {
+  const { x, y, width, height } = rect;
+  builder.addFrame(rect, HAIRLINE, 'text');
+  builder.addFrame({ x: x + 3, y: y + 3, width: width - 6, height: height - 6 }, 1.6, 'text');
+}
+
 function drawContinuedLabel(context: LayoutContext, builder: PageBuilder, rect: Rect): void {
   const { height, ...box } = rect;
   const size = Math.min(createKickerStyle(context).fontSize, 1.2 * context.headerFooterFontSize);
@@ -50,19 +56,20 @@ export function drawModule(
 ): void {
   const { remainder } = module;
   const template = applyDirection(module.template);
-  const { padding, figure, columns, isSideBySide, hasPanel } = template;
+  const { padding, figure, columns, isSideBySide } = template;
   const labelHeight = remainder ? getContinuedLabelHeight(context) : 0;
   const arrangement = fitFigure(context, template, rect.height - labelHeight);
   const { header, columnRows, figureHeight } = arrangement;
-  const isQuote = article?.variant === 'quote';
+  const isCentered = article?.variant === 'quote' || article?.variant === 'notice';
   const x = rect.x + padding.x;
-  const y = rect.y + (isQuote ? (rect.height - labelHeight - arrangement.height) / 2 : 0);
+  const y = rect.y + (isCentered ? (rect.height - labelHeight - arrangement.height) / 2 : 0);
 
   if (article?.variant === 'box') drawBox(context, builder, rect);
-  if (hasPanel) builder.addRect(x, y, rect.width, arrangement.height, 'tint');
+  if (article?.variant === 'notice') drawNoticeFrame(builder, rect);
   if (article?.target) {
     const [firstPassage] = article.blocks.flatMap(listBlockPassages);
-    const label = (article.headline ?? firstPassage ?? article.kicker)?.text ?? '';
+    const label =
+      (article.headline ?? firstPassage ?? article.byline ?? article.kicker)?.text ?? '';
     builder.addRegion(article.target, label, rect);
   }
   drawRows(builder, template.upperRows, x, y + padding.y);
@@ -71,10 +78,10 @@ export function drawModule(
   columns.forEach((column, index) => {
     const rows = columnRows[index] ?? [];
     const top = header.columnTops[index] ?? 0;
-    const isCentered = isSideBySide && (hasPanel || isQuote);
-    const offset = isCentered ? (arrangement.height - measureRows(rows)) / 2 : 0;
+    const slack = arrangement.height - 2 * padding.y - measureRows(rows);
+    const offset = isSideBySide && isCentered ? slack / 2 : 0;
     drawRows(builder, rows, x + column.x, y + top + offset);
-    if (index > 0 && rows.length > 0 && article?.variant !== 'box') {
+    if (index > 0 && rows.length > 0 && padding.y === 0) {
       const ruleX =
         x + Math.max(column.x, columns[index - 1]?.x ?? 0) - (context.gutter + HAIRLINE) / 2;
       builder.addRect(ruleX, y + top, HAIRLINE, arrangement.bodyBottom - top, 'rule');

@@ -1,91 +1,86 @@
-import { range } from 'es-toolkit';
-
-import { getSpanWidth, type LayoutContext } from '../LayoutContext';
-import { addSpaceBefore } from '../text/Row';
-import { BODY_LENGTHS, MIN_ROWS_PER_COLUMN, PENALTIES } from '../tuning';
+import { getSpanWidth } from '../LayoutContext';
+import { addSpaceBefore, measureRows } from '../text/Row';
+import { BODY_LENGTHS, MODULE_COSTS, PENALTIES } from '../tuning';
 import type { ArticleParts } from './ArticleParts';
-import { EMPTY_TEMPLATE, type Column, type Template } from './Template';
+import { createColumns, listBodyLayouts, type BodyLayout } from './listBodyLayouts';
+import { EMPTY_TEMPLATE, type Template } from './Template';
 
-type BodyLayout = Pick<Template, 'body' | 'columns' | 'columnWidth' | 'penalty'>;
+/** The share of a frame's width that the photo of serious news takes. */
+const NOTICE_FIGURE_RATIO = 0.42;
 
-export function createColumns(context: LayoutContext, count: number, width: number): Column[] {
-  return range(count).map((index) => ({
-    x: index * (width + context.gutter),
-    isUnderFigure: true,
-  }));
+/** On a phone, serious news may have a page to itself. */
+function getMaxSlack({ context, article }: ArticleParts): number {
+  if (article.variant !== 'notice') return 0;
+  const isPhone = context.isScreen && context.columnCount === 1;
+  return isPhone ? context.frame.height : MODULE_COSTS.noticeStretchEm * context.bodySize;
 }
 
 function createTemplate(
-  { context, padding, isLead }: ArticleParts,
+  parts: ArticleParts,
   span: number,
   bodyLayout: BodyLayout,
   fields: Partial<Template>,
 ): Template {
+  const { context, padding, isLead } = parts;
   const figurePenalty = (fields.figure?.penalty ?? 0) * (isLead ? PENALTIES.leadFigureFactor : 1);
   const penalty = bodyLayout.penalty + figurePenalty;
   const width = getSpanWidth(context, span);
-  return { ...EMPTY_TEMPLATE, ...bodyLayout, ...fields, span, width, padding, penalty };
-}
-
-/** Returns a penalty that increases with the share of `span` columns that the text leaves empty. */
-function getSparseTextPenalty({ article, textLength }: ArticleParts, span: number): number {
-  const { withFigure, story, other } = PENALTIES.sparseText;
-  if (article.figure) return withFigure;
-  const emptyRatio = Math.max(0, 1 - textLength / (span * BODY_LENGTHS.fullColumn));
-  return span * emptyRatio * (article.variant === 'story' ? story : other);
-}
-
-/** Returns the body in page columns, in one wide column, or both ways. */
-function listBodyLayouts(parts: ArticleParts, span: number, width: number): BodyLayout[] {
-  const { context, article, textLength, isLead, isRunningText } = parts;
-  const createLayout = (columnCount: number, isEnlarged: boolean, penalty = 0): BodyLayout => {
-    const columnWidth = getSpanWidth(context, 1, width, columnCount);
-    const columns = createColumns(context, columnCount, columnWidth);
-    return { body: parts.getBodyRows(columnWidth, isEnlarged), columns, columnWidth, penalty };
+  const maxSlack = getMaxSlack(parts);
+  const minPenaltyPercent = isLead ? MODULE_COSTS.minLeadPercent : 0;
+  return {
+    ...EMPTY_TEMPLATE,
+    ...bodyLayout,
+    ...fields,
+    span,
+    width,
+    padding,
+    penalty,
+    minPenaltyPercent,
+    maxSlack,
   };
-  if (context.columnCount === 1) {
-    const canEnlarge = width > 20 * context.bodySize && textLength <= BODY_LENGTHS.maxShort;
-    return [createLayout(1, canEnlarge && !isRunningText)];
-  }
-  const isProse = article.variant === 'story' || article.variant === 'picture';
-  const isLong = textLength > BODY_LENGTHS.minLong && !isLead;
-  const isSingleColumn =
-    span === 1 ||
-    article.variant === 'quote' ||
-    article.blocks[0]?.kind === 'link' ||
-    (context.columnCount === 2 && (!isProse || isLong));
-  if (isSingleColumn) return [createLayout(1, false)];
-  if (textLength > BODY_LENGTHS.maxShort) return [createLayout(span, false)];
+}
 
-  const sparsePenalty = getSparseTextPenalty(parts, span);
-  const multiColumnLayout = createLayout(span, false, sparsePenalty / 2);
-  const minRowCount = MIN_ROWS_PER_COLUMN[context.isScreen ? 'screen' : 'print'] * span;
-  const hasEnoughRows = multiColumnLayout.body.length >= minRowCount;
-  const isLeadWithoutPhoto = isLead && !article.figure && !context.isScreen;
-  if (hasEnoughRows && isRunningText && !isLeadWithoutPhoto) return [multiColumnLayout];
-  const wideLayout = createLayout(1, true, sparsePenalty);
-  return hasEnoughRows ? [multiColumnLayout, wideLayout] : [wideLayout];
+function isPhotoFirst({ context, article, isLead }: ArticleParts): boolean {
+  if (article.figure?.kind !== 'photos') return false;
+  switch (article.variant) {
+    case 'box':
+    case 'series':
+      return false;
+    case 'story':
+      return context.style.isPhotoFirst;
+    case 'short':
+      return context.style.isPhotoFirst || !isLead;
+    default:
+      return true;
+  }
 }
 
 /** Returns how many of the header rows are above the figure. */
 function countUpperRows(parts: ArticleParts, width: number): number {
   const { figure, variant } = parts.article;
-  if (!figure) return Infinity;
-  const isPhotoFirst = variant === 'story' ? parts.context.style.isPhotoFirst : variant !== 'box';
-  return figure.kind === 'photos' && isPhotoFirst ? 0 : parts.getHeaderRows(width).title.length;
+  if (!figure || variant === 'series') return Infinity;
+  return isPhotoFirst(parts) ? 0 : parts.getHeaderRows(width).title.length;
 }
 
 /** The figure, if there is one, spans the module. */
 function listStackedTemplates(parts: ArticleParts, span: number, width: number): Template[] {
+  const { context, article } = parts;
   const layouts = listBodyLayouts(parts, span, width);
   const headerRows = parts.listHeaderRows(width);
   const upperRows = headerRows.slice(0, countUpperRows(parts, width));
   const lowerRows = headerRows.slice(upperRows.length);
-  const figures = parts.article.figure ? parts.getFigures(width) : [null];
+  const figures = article.figure ? parts.getFigures(width) : [null];
   return figures.flatMap((figure) =>
-    layouts.map((layout) =>
-      createTemplate(parts, span, layout, { upperRows, figure, figureWidth: width, lowerRows }),
-    ),
+    layouts.map((layout) => {
+      const fields = { upperRows, figure, figureWidth: width, lowerRows };
+      if (article.variant !== 'series') return createTemplate(parts, span, layout, fields);
+      const textRows = addSpaceBefore(layout.body, 0.25 * context.bodySize);
+      return createTemplate(parts, span, layout, {
+        ...fields,
+        upperRows: [...upperRows, ...textRows],
+        body: [],
+      });
+    }),
   );
 }
 
@@ -98,21 +93,23 @@ function listSideBySideTemplates(
 ): Template[] {
   const { context, article, textLength, isLead } = parts;
   if (textLength > BODY_LENGTHS.maxSideBySide || !context.isWide) return [];
-  const maxPanelLength = BODY_LENGTHS.maxPanel * Math.round(span * (1 - figureWidth / width));
-  const hasPanel =
-    textLength <= maxPanelLength && article.variant !== 'box' && article.figure?.kind === 'photos';
-  const x = figureWidth + context.gutter;
-  const columnWidth = width - x - (hasPanel ? context.gutter : 0);
-  const textRows = addSpaceBefore(parts.getBodyRows(columnWidth, hasPanel), 0.3 * context.bodySize);
+  const isNotice = article.variant === 'notice';
+  const x = figureWidth + context.gutter * (isNotice ? 1.5 : 1);
+  const columnWidth = width - x;
+  const textRows = addSpaceBefore(parts.getBodyRows(columnWidth), 0.3 * context.bodySize);
   const layout = {
     body: [...parts.listHeaderRows(columnWidth), ...textRows],
     columns: [{ x, isUnderFigure: false }],
     columnWidth,
-    penalty: (isLead ? PENALTIES.sideBySideLead : 0) + (hasPanel ? PENALTIES.panel : 0),
+    penalty: isLead ? PENALTIES.sideBySideLead : 0,
   };
-  const fields = { figureWidth, isSideBySide: true, hasPanel };
-  const figures = parts.getFigures(figureWidth);
-  return figures.map((figure) => createTemplate(parts, span, layout, { ...fields, figure }));
+  const maxFigureHeight = measureRows(layout.body) / MODULE_COSTS.minSideTextRatio;
+  return parts
+    .getFigures(figureWidth)
+    .filter((figure) => isNotice || figure.maxHeight <= maxFigureHeight)
+    .map((figure) =>
+      createTemplate(parts, span, layout, { figureWidth, isSideBySide: true, figure }),
+    );
 }
 
 /** The figure occupies the module's last columns, and the body continues under it. */
@@ -123,7 +120,10 @@ function listInsetTemplates(
   figureWidth: number,
 ): Template[] {
   const { context, article, textLength } = parts;
-  if (article.variant === 'quote' || textLength <= BODY_LENGTHS.minInset) return [];
+  const canFlow =
+    !parts.isSignedBelow ||
+    (article.variant === 'notice' && textLength > BODY_LENGTHS.maxSideBySide);
+  if (!canFlow || parts.tables.length > 0 || textLength <= BODY_LENGTHS.minInset) return [];
   const figureX = width - figureWidth;
   const columnWidth = getSpanWidth(context, 1, width, span);
   const columns = createColumns(context, span, columnWidth).map(({ x }) => ({
@@ -139,14 +139,23 @@ function listInsetTemplates(
 
 /** Lists the layouts of an article across `span` page columns. Only the full span always has one. */
 export function listTemplates(parts: ArticleParts, span: number): Template[] {
-  const { context, article, textLength, padding } = parts;
+  const { context, article, padding } = parts;
   const { figure, variant } = article;
-  const isSmallNote = !figure && variant !== 'story' && textLength <= BODY_LENGTHS.maxShort;
-  if (context.columnCount === 2 && span === 1 && !isSmallNote) return [];
+  const isFullWidth = variant === 'notice' || article.sequence !== null;
+  if (isFullWidth && span < context.columnCount) return [];
 
   const width = getSpanWidth(context, span) - 2 * padding.x;
   const templates = listStackedTemplates(parts, span, width);
-  if (figure?.kind !== 'photos') return templates;
+  if (figure?.kind !== 'photos' || article.sequence) return templates;
+  if (variant === 'notice' && span > 1) {
+    return [
+      ...templates,
+      ...listSideBySideTemplates(parts, span, width, NOTICE_FIGURE_RATIO * width),
+      ...listInsetTemplates(parts, 2, width, getSpanWidth(context, 1, width, 2)).map(
+        (template) => ({ ...template, span, width: getSpanWidth(context, span) }),
+      ),
+    ];
+  }
   for (let figureSpan = 1; figureSpan < span; figureSpan++) {
     const figureWidth = getSpanWidth(context, figureSpan, width, span);
     templates.push(

@@ -57,7 +57,7 @@ export function splitTemplate(
   height: number,
 ): Module | null {
   const { figure, body, columns, isSideBySide } = template;
-  if (isSideBySide) return null;
+  if (isSideBySide || body.length < SPLIT.minBodyRowCount) return null;
   const { targetRowsPerColumn, minRowCount } = SPLIT;
   const { minHeight = 0, maxHeight = 0 } = figure ?? {};
   const textHeight =
@@ -75,7 +75,7 @@ export function splitTemplate(
     const rows = header ? [...body.slice(0, rowCount), header, ...body.slice(rowCount)] : body;
     return splitBody(context, { ...template, body: rows }, rowCount);
   }
-  const canEndAtFigure = figure !== null && !context.isWide && body.length > 0;
+  const canEndAtFigure = figure !== null && !context.isWide;
   return canEndAtFigure ? splitBody(context, template, 0) : null;
 }
 

@@ -1,4 +1,6 @@
 import type { HeightRange } from '../arithmetic';
+import { getPhotoGap } from '../figures/listArrangements';
+import type { LayoutContext } from '../LayoutContext';
 import type { Module } from '../modules/Module';
 import type { LayoutItem } from './LayoutItem';
 
@@ -24,6 +26,8 @@ export interface Band extends HeightRange {
 export interface Candidate {
   item: LayoutItem;
   cost: number;
+  /** The unplaced earlier items of the same author, which must print first. */
+  predecessors: LayoutItem[];
 }
 
 export function getMainPlacement(band: Band | undefined): Placement | undefined {
@@ -32,6 +36,19 @@ export function getMainPlacement(band: Band | undefined): Placement | undefined 
 
 export function isHeadingBand(band: Band): boolean {
   return getMainPlacement(band)?.item.kind === 'heading';
+}
+
+/** Returns the gap above `item`'s band if it is fixed, as under a heading. Other gaps can grow. */
+export function getFixedGap(
+  context: LayoutContext,
+  previous: Band,
+  item: LayoutItem | undefined,
+): number | null {
+  if (isHeadingBand(previous)) return 0.6 * context.moduleGap;
+  if (!item?.isAttached) return null;
+  const [module] = item.getModules(context.columnCount);
+  const startsWithText = (module?.template.upperRows.length ?? 0) > 0;
+  return startsWithText ? 0.5 * context.moduleGap : getPhotoGap(context.frame.width);
 }
 
 /** Returns a band of one module across the page. */

@@ -1,16 +1,59 @@
 import { without } from 'es-toolkit';
 
 import type { ArticleSection } from '../articles/Article';
-import { MIN_HEADED_ARTICLE_COUNT } from '../articles/createArticle';
+import { MIN_HEADED_ARTICLE_COUNT, wrapArticles } from '../articles/createArticle';
 import { FRONT_SECTION_ID } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
 import { createArticleItem, createHeadingItem, type LayoutItem } from './LayoutItem';
+import { listLayoutArticles } from './listLayoutArticles';
 
 function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: boolean): boolean {
   const { placement, articleCount } = section;
   if (placement !== 'news') return placement !== 'floating';
   const minCount = MIN_HEADED_ARTICLE_COUNT[context.isScreen ? 'screen' : 'print'];
   return !isFirst && articleCount >= minCount;
+}
+
+/** Returns `items` without the headings that no article follows, because it has moved forward. */
+export function omitEmptyHeadings(items: LayoutItem[]): LayoutItem[] {
+  return items.filter(
+    (item, index) => item.kind !== 'heading' || (items[index + 1]?.kind ?? 'heading') !== 'heading',
+  );
+}
+
+function* generateArticleItems(context: LayoutContext, section: ArticleSection) {
+  let isFirst = section.id === FRONT_SECTION_ID;
+  for (const article of section.listArticles()) {
+    for (const part of listLayoutArticles(context, article, isFirst)) {
+      yield createArticleItem(context, section, part, isFirst);
+      isFirst = false;
+    }
+  }
+}
+
+function* generateItems(
+  context: LayoutContext,
+  sections: ArticleSection[],
+  boxItems: LayoutItem[],
+) {
+  const firstSection = sections.find(
+    ({ id, placement }) => id !== FRONT_SECTION_ID && placement !== 'labelled',
+  );
+  // What follows a team's section is for the whole circle, and must not appear to be the team's.
+  const circleSection = wrapArticles(
+    { id: 'circle', title: context.text.forEveryone, placement: 'news' },
+    [],
+  );
+  for (const [index, section] of sections.entries()) {
+    if (hasHeading(context, section, section === firstSection)) {
+      yield createHeadingItem(context, section);
+    } else if (sections[index - 1]?.placement === 'named') {
+      yield createHeadingItem(context, circleSection);
+    }
+    yield* section.placement === 'floating'
+      ? boxItems.filter((item) => item.section === section)
+      : generateArticleItems(context, section);
+  }
 }
 
 /** The unplaced items, in reading order. Ordered items are created lazily by `peekItems`. */
@@ -23,39 +66,21 @@ export class ItemQueue {
 
   constructor(context: LayoutContext, sections: ArticleSection[]) {
     const floatingSections = sections.filter((section) => section.placement === 'floating');
-    this.floatingItems = floatingSections.flatMap((section) =>
-      Array.from(section.listArticles(), (article) =>
-        createArticleItem(context, section, article, false),
-      ),
-    );
-    this.source = this.generateItems(context, sections);
-  }
-
-  private *generateItems(context: LayoutContext, sections: ArticleSection[]) {
-    const firstSection = sections.find((section) => section.id !== FRONT_SECTION_ID);
-    let isLead = true;
-    for (const section of sections) {
-      if (section.placement === 'floating') {
-        yield* this.floatingItems.filter((item) => item.section === section);
-        continue;
-      }
-      if (hasHeading(context, section, section === firstSection)) {
-        yield createHeadingItem(context, section);
-      }
-      for (const article of section.listArticles()) {
-        yield createArticleItem(context, section, article, isLead);
-        isLead = false;
-      }
-    }
+    const boxItems = floatingSections.flatMap((section) => [
+      ...generateArticleItems(context, section),
+    ]);
+    this.floatingItems = boxItems.filter(({ article }) => !article?.sequence);
+    this.source = generateItems(context, sections, boxItems);
   }
 
   /** Returns the next `count` items, or all of them if there are fewer. */
   peekItems(count: number): LayoutItem[] {
-    while (this.pendingItems.length < count) {
+    while (this.pendingItems.length < count || this.pendingItems.at(-1)?.kind === 'heading') {
       const next = this.source.next();
       if (next.done) break;
       if (!this.placedItems.has(next.value)) this.pendingItems.push(next.value);
     }
+    this.pendingItems = omitEmptyHeadings(this.pendingItems);
     return this.pendingItems.slice(0, count);
   }
 

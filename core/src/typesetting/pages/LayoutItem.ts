@@ -1,13 +1,15 @@
 import { EPSILON, selectLowestCost } from '../arithmetic';
-import type { Article, ArticleSection, Block } from '../articles/Article';
+import type { Article, ArticleSection } from '../articles/Article';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { ArticleParts } from '../modules/ArticleParts';
-import { createColumns, listTemplates } from '../modules/listTemplates';
+import { createColumns } from '../modules/listBodyLayouts';
+import { listTemplates } from '../modules/listTemplates';
 import { createModule, type Module } from '../modules/Module';
 import { getContinuedLabelHeight } from '../modules/splitTemplate';
 import { EMPTY_TEMPLATE, type Template } from '../modules/Template';
+import { measureLine } from '../text/createLine';
 import type { Row } from '../text/Row';
-import { createCaptionStyle, createHeadlineStyle } from '../textStyles';
+import { createCaptionStyle, createHeadlineStyle, createTextStyle } from '../textStyles';
 import { createSectionHeadingRow } from './createSectionHeadingRow';
 
 /** An entry of the queue from which pages are filled. */
@@ -30,18 +32,18 @@ export class LayoutItem {
       Infinity,
     ));
   }
-}
 
-/** A comic whose captioned panels do not fit the page prints as drawings above its lines. */
-function applyComicFallback(context: LayoutContext, article: Article): Article {
-  const { figure } = article;
-  if (figure?.kind !== 'comic') return article;
-  if (new ArticleParts(context, article, false).getFigures(context.frame.width).length > 0)
-    return article;
-  const { photos, postId, captions } = figure;
-  const captionBlocks = captions.map((passage): Block => ({ kind: 'text', role: 'body', passage }));
-  const blocks = [...captionBlocks, ...article.blocks];
-  return { ...article, figure: { kind: 'photos', photos, postId, isDrawing: true }, blocks };
+  /** Whether the item is a later part of a picture story, which follows the part before it directly. */
+  get isAttached(): boolean {
+    return this.kind === 'article' && this.article?.sequence === 'next';
+  }
+
+  sharesAuthorWith(other: LayoutItem): boolean {
+    const otherPosts = other.article?.posts ?? [];
+    return (this.article?.posts ?? []).some(
+      ({ authorId }) => authorId !== '' && otherPosts.some((post) => post.authorId === authorId),
+    );
+  }
 }
 
 export function createArticleItem(
@@ -50,7 +52,7 @@ export function createArticleItem(
   article: Article,
   isLead: boolean,
 ): LayoutItem {
-  const parts = new ArticleParts(context, applyComicFallback(context, article), isLead);
+  const parts = new ArticleParts(context, article, isLead);
   return new LayoutItem(context, isLead ? 'lead' : 'article', section, article, (span) =>
     listTemplates(parts, span),
   );
@@ -63,8 +65,8 @@ export function createHeadingItem(context: LayoutContext, section: ArticleSectio
   ]);
 }
 
-/** Names the article and the page on which it started. */
-function createContinuedFromRow(
+/** Names the article that continues, and the previous page. */
+export function createContinuedFromRow(
   context: LayoutContext,
   article: Article | null,
   width: number,
@@ -73,8 +75,12 @@ function createContinuedFromRow(
   const title = (article?.headline ?? article?.kicker)?.text ?? '';
   const titleSize = context.bodySize * context.style.headlineScale;
   const { lineHeight } = style;
-  const titleStyle = { ...createHeadlineStyle(context, 'headline', titleSize), lineHeight };
-  const hasTitle = title !== '' && width > 14 * context.bodySize;
+  const headlineStyle =
+    article?.tone === 'sensitive'
+      ? createTextStyle(context, 'bold', context.bodySize)
+      : createHeadlineStyle(context, 'headline', titleSize);
+  const titleStyle = { ...headlineStyle, lineHeight };
+  const hasTitle = title !== '' && measureLine(title, titleStyle) <= width;
   return {
     height: lineHeight * (hasTitle ? 2 : 1),
     spaceBefore: 0,
@@ -98,7 +104,8 @@ export function createContinuationItem(
   const isOnGrid = isBodyOnly && Math.abs(columnWidth - getSpanWidth(context, 1)) < EPSILON;
   const hasLabel = isBodyOnly && getContinuedLabelHeight(context) > 0;
   return new LayoutItem(context, 'continuation', section, article, (span) => {
-    if (span !== remainder.span && (!isOnGrid || !context.isWide)) return [];
+    const canChangeSpan = isOnGrid && context.isWide && !article?.sequence;
+    if (span !== remainder.span && !canChangeSpan) return [];
     const width = getSpanWidth(context, span);
     const labelWidth = width - 2 * padding.x;
     const rows = hasLabel ? [createContinuedFromRow(context, article, labelWidth)] : upperRows;

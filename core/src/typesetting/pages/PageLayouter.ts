@@ -1,6 +1,4 @@
-import { partition } from 'es-toolkit';
-
-import type { IssueContent } from '../../issue/IssueContent';
+import { listStories, type IssueContent } from '../../issue/IssueContent';
 import type { Article, ArticleSection } from '../articles/Article';
 import { wrapArticles } from '../articles/createArticle';
 import { FRONT_SECTION_ID } from '../articles/listSections';
@@ -12,8 +10,8 @@ import { PuzzleLayouter } from '../puzzles/PuzzleLayouter';
 import { drawRows } from '../text/Row';
 import { getMainPlacement, type Band } from './Band';
 import { drawBands } from './drawBands';
-import { drawIndex, getIndexTop, MAX_INDEX_ENTRY_COUNT, type IndexEntry } from './drawIndex';
-import { drawMasthead, listMastheadBoxIds } from './drawMasthead';
+import { drawIndex, getIndexHeight, type IndexEntry } from './drawIndex';
+import { drawMasthead, hasMastheadBoxes, type MastheadOptions } from './drawMasthead';
 import { drawCallForStories, drawNoteLines } from './fillers';
 import {
   drawPageFooter,
@@ -22,25 +20,70 @@ import {
   createPageBuilder,
 } from './headerFooter';
 import { ItemQueue } from './ItemQueue';
-import { createArticleItem, createContinuationItem, type LayoutItem } from './LayoutItem';
-import { getQueueLimits, planPage } from './planPage';
+import {
+  createArticleItem,
+  createContinuationItem,
+  createContinuedFromRow,
+  type LayoutItem,
+} from './LayoutItem';
+import { getQueueLimits } from './listCandidates';
+import { selectMastheadBoxes } from './mastheadBoxes';
+import { planPage } from './planPage';
+
+/** The upcoming items whose headlines the index may list. */
+const INDEX_STORY_COUNT = 10;
+/** So few stories and one section make two or three wide pages, which need no index. */
+const MAX_UNINDEXED_STORY_COUNT = 10;
+/** A shorter page needs all its height for the photos of a picture story. */
+const MIN_SEQUENCE_TITLE_FRAME_EM = 24;
+
+function isSensitive(article: Article | null | undefined): boolean {
+  return article?.tone === 'sensitive';
+}
+
+/** The stories that simply follow the lead, and boxes that may be anywhere, need no index entry. */
+function listIndexSections([, ...sections]: ArticleSection[]): ArticleSection[] {
+  const innerSections = sections.filter(({ placement }) => placement !== 'labelled');
+  return innerSections.filter(
+    ({ placement }, index) => placement !== 'floating' && !(index === 0 && placement === 'news'),
+  );
+}
 
 /** Lays out an issue's sections one page at a time. */
 export class PageLayouter {
   private readonly queue: ItemQueue;
   private readonly puzzles: PuzzleLayouter;
   private readonly sections: ArticleSection[];
-  private readonly mastheadBoxes: Article[] = [];
+  private readonly masthead: MastheadOptions;
   private readonly anchoredIds = new Set<string>();
+  /** The article that started the most recent picture story. */
+  private sequenceStart: Article | null = null;
+  /** Whether a page so far has held serious news, after which no filler is playful. */
+  private hasSensitiveArticle = false;
 
   constructor(
     private readonly context: LayoutContext,
     private readonly content: IssueContent,
     sections: ArticleSection[],
   ) {
+    const [firstArticle] = sections[0]?.listArticles() ?? [];
+    const isSober = isSensitive(firstArticle);
+    const floatingArticles = sections.flatMap((section) =>
+      section.placement === 'floating' ? [...section.listArticles()] : [],
+    );
+    const boxes = hasMastheadBoxes(context, content)
+      ? selectMastheadBoxes(context, content, floatingArticles, isSober)
+      : {};
+    this.masthead = { boxes, isSober };
+    const isInMasthead = ({ id }: Article) => id === boxes.left?.id || id === boxes.right?.id;
     this.sections = sections
       .map((section) =>
-        section.placement === 'floating' ? this.extractMastheadBoxes(section) : section,
+        section.placement === 'floating'
+          ? wrapArticles(
+              section,
+              [...section.listArticles()].filter((article) => !isInMasthead(article)),
+            )
+          : section,
       )
       .filter((section) => section.articleCount > 0);
     const queuedSections = this.sections.filter((section) => section.placement !== 'separate');
@@ -59,14 +102,27 @@ export class PageLayouter {
   layoutFrontPage(): Page {
     const { context, content } = this;
     const builder = createPageBuilder(context, 1);
-    const top = this.drawBanner(
-      builder,
-      drawMasthead(context, builder, content, this.mastheadBoxes),
-    );
-    const hasIndex = content.edition !== 'special' && !(context.isLargePrint && context.isScreen);
-    const bottom = context.frame.y + context.frame.height;
-    this.fillPage(builder, top, hasIndex ? getIndexTop(context) : bottom);
-    if (hasIndex) drawIndex(context, builder, this.listIndexEntries());
+    const top = this.drawBanner(builder, drawMasthead(context, builder, content, this.masthead));
+    const indexSections = content.edition === 'special' ? [] : listIndexSections(this.sections);
+    const isShortIssue =
+      context.isWide &&
+      indexSections.length < 2 &&
+      listStories(content).length <= MAX_UNINDEXED_STORY_COUNT;
+    const entryCount = isShortIssue ? 0 : indexSections.length;
+    const indexHeight = getIndexHeight(context, entryCount);
+    const bottom = context.frame.y + context.frame.height - indexHeight;
+    this.fillPage(builder, top, bottom);
+    if (indexHeight > 0) {
+      const sections = indexSections
+        .filter(({ id }) => !this.anchoredIds.has(id))
+        .map(({ id, title }) => ({ anchorId: id, title }));
+      drawIndex(context, builder, {
+        sections,
+        stories: this.listUpcomingStories(),
+        top: bottom,
+        entryCount,
+      });
+    }
     drawPageFooter(context, builder, content);
     return builder.page;
   }
@@ -76,23 +132,28 @@ export class PageLayouter {
     const { context, content } = this;
     const { y, height } = context.frame;
     const builder = createPageBuilder(context, pageNumber);
-    const bands = this.fillPage(builder, y + getPageHeaderHeight(context), y + height);
+    const top = this.drawSequenceTitle(builder, y + getPageHeaderHeight(context));
+    const bands = this.fillPage(builder, top, y + height);
     const item = getMainPlacement(bands[0])?.item;
     if (!item)
       throw new RangeError(`No row fits on page ${pageNumber} with frame height ${height}`);
-    const isTitled = item.kind !== 'heading' && item.section.id !== FRONT_SECTION_ID;
+    const isTitled =
+      item.kind !== 'heading' &&
+      item.section.id !== FRONT_SECTION_ID &&
+      item.section.placement !== 'labelled';
     drawPageHeader(context, builder, content, isTitled ? item.section.title : '');
     drawPageFooter(context, builder, content);
     return builder.page;
   }
 
-  /** Moves the articles that the masthead prints out of `section`. */
-  private extractMastheadBoxes(section: ArticleSection): ArticleSection {
-    const boxIds = listMastheadBoxIds(this.context, this.content);
-    const articles = [...section.listArticles()];
-    const [boxes, otherArticles] = partition(articles, ({ id }) => boxIds.includes(id));
-    this.mastheadBoxes.push(...boxes);
-    return wrapArticles(section, otherArticles);
+  /** Names the picture story that continues at `top`, if one does. Returns the bottom edge. */
+  private drawSequenceTitle(builder: PageBuilder, top: number): number {
+    const { context } = this;
+    const [item] = this.queue.peekItems(1);
+    const { x, width, height } = context.frame;
+    if (!item?.isAttached || height < MIN_SEQUENCE_TITLE_FRAME_EM * context.bodySize) return top;
+    const row = createContinuedFromRow(context, this.sequenceStart, width);
+    return drawRows(builder, [row], x, top) + 0.5 * context.bodySize;
   }
 
   /** Draws the lead's headline across the page, if the style has a banner. Returns its bottom edge. */
@@ -100,7 +161,8 @@ export class PageLayouter {
     const { context, queue } = this;
     const [item] = queue.peekItems(1);
     const hasBanner = context.style.hasBanner && !context.isScreen;
-    if (!hasBanner || item?.article?.variant !== 'story') return top;
+    const isStory = item?.article?.variant === 'story' || item?.article?.variant === 'short';
+    if (!hasBanner || !isStory || !item.article?.headline) return top;
     const { article, section } = item;
     const { x, width } = context.frame;
     this.addAnchors(builder, item, top);
@@ -120,19 +182,33 @@ export class PageLayouter {
     const hasFiller = this.content.edition === 'weekly' && !context.isScreen && context.isWide;
     const hasMoreItems = items.length === lookaheadCount;
     const { floatingItems } = queue;
-    const bands = planPage(context, { items, floatingItems, hasMoreItems, hasFiller, height });
+    const isSober = isSensitive(items.find(({ article }) => article)?.article);
+    const bands = planPage(context, {
+      items,
+      floatingItems,
+      hasMoreItems,
+      hasFiller,
+      isSober,
+      height,
+    });
     const bounds = { top, height };
     const bandsBottom = drawBands(context, builder, bands, bounds, ({ item, module }, y) => {
       this.addAnchors(builder, item, y);
       queue.removeItem(item);
+      this.hasSensitiveArticle ||= isSensitive(item.article);
+      if (item.article?.sequence === 'first') this.sequenceStart = item.article;
       if (module.remainder) {
         queue.prependItem(createContinuationItem(context, item, module.remainder));
       }
     });
-    const sharesPage = builder.page.number > 1 && !this.hasItems();
+    const sharesPage =
+      bottom === context.frame.y + context.frame.height && !isSober && !this.hasItems();
     if (sharesPage && this.puzzles.drawBelow(builder, bandsBottom)) return bands;
-    if (!this.hasPages()) drawNoteLines(context, builder, this.content, bandsBottom);
-    else if (hasFiller) drawCallForStories(context, builder, bandsBottom, bottom);
+    if (!this.hasPages() || this.hasSensitiveArticle) {
+      drawNoteLines(context, builder, this.content, bandsBottom, { bottom, isSober });
+    } else if (hasFiller) {
+      drawCallForStories(context, builder, bandsBottom, bottom);
+    }
     return bands;
   }
 
@@ -142,24 +218,19 @@ export class PageLayouter {
       this.anchoredIds.add(id);
     };
     addAnchor('section', section.id, section.title);
-    if (article?.target?.kind !== 'post') return;
-    addAnchor('story', article.id, (article.headline ?? article.byline)?.text ?? section.title);
+    for (const { id, title } of article?.posts ?? []) addAnchor('story', id, title);
   }
 
-  /** The sections that start after the front page; on a wide page, upcoming headlines fill the rest. */
-  private listIndexEntries(): IndexEntry[] {
-    const sectionEntries = this.sections
-      .filter((section) => !this.anchoredIds.has(section.id))
-      .map(({ id, title }) => ({ anchorId: id, title }));
-    if (!this.context.isWide && sectionEntries.length > 0) return sectionEntries;
-    const storyEntries = this.queue
-      .peekItems(MAX_INDEX_ENTRY_COUNT + 1)
-      .flatMap(({ article }) =>
-        article?.target?.kind === 'post' && article.headline && !this.anchoredIds.has(article.id)
-          ? [{ anchorId: article.id, title: article.headline.text }]
-          : [],
-      );
-    const freeCount = Math.max(0, MAX_INDEX_ENTRY_COUNT - sectionEntries.length);
-    return [...storyEntries.slice(0, freeCount), ...sectionEntries];
+  /** Returns the next headlines, except for those that would look wrong under this page's serious news. */
+  private listUpcomingStories(): IndexEntry[] {
+    return this.queue.peekItems(INDEX_STORY_COUNT).flatMap(({ article }) => {
+      const isListed =
+        article?.target?.kind === 'post' &&
+        !this.anchoredIds.has(article.id) &&
+        (article.tone === 'neutral' || (article.tone === 'light' && !this.masthead.isSober));
+      return isListed && article.headline
+        ? { anchorId: article.id, title: article.headline.text }
+        : [];
+    });
   }
 }

@@ -4,10 +4,25 @@ import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE } from '../PageBuilder';
 import { measureLine } from '../text/createLine';
 import type { Row } from '../text/Row';
-import { createHeadlineStyle } from '../textStyles';
+import { createHeadlineStyle, createKickerStyle } from '../textStyles';
+
+function createLabelRow(context: LayoutContext, title: string): Row {
+  const { width } = context.frame;
+  const style = createKickerStyle(context, { color: 'muted', leading: 1.8 });
+  return {
+    height: style.lineHeight,
+    spaceBefore: 0,
+    keepsWithNext: true,
+    draw(builder, x, y) {
+      builder.addLabel(title, style, { x, y, width });
+      builder.addRect(x, y + style.lineHeight, width, 0.75, 'text');
+    },
+  };
+}
 
 /** The title of a section across the page, on one line. */
 export function createSectionHeadingRow(context: LayoutContext, section: ArticleSection): Row {
+  if (section.placement === 'labelled') return createLabelRow(context, section.title);
   const { frame, bodySize, style, isWide } = context;
   const { width } = frame;
   const { title } = section;

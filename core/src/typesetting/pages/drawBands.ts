@@ -5,7 +5,14 @@ import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { drawModule } from '../modules/drawModule';
 import type { Rect } from '../Page';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
-import { isHeadingBand, type Band, type Placement, type Stack } from './Band';
+import {
+  getFixedGap,
+  getMainPlacement,
+  isHeadingBand,
+  type Band,
+  type Placement,
+  type Stack,
+} from './Band';
 
 /** Called before each module is drawn, with its top edge. */
 export type PlacementListener = (placement: Placement, y: number) => void;
@@ -15,6 +22,11 @@ const MAX_EXTRA_BAND_GAP_RATIO = 0.7;
 
 function isBox(placement: Placement | undefined): boolean {
   return placement?.item.article?.variant === 'box';
+}
+
+/** Whether the article's own box, frame or rule separates it from the one above. */
+function hasTopEdge(placement: Placement | undefined): boolean {
+  return ['box', 'briefs', 'notice'].includes(placement?.item.article?.variant ?? '');
 }
 
 /** Slack that remains after the figures have stretched is added to the boxes, or else to the gaps. */
@@ -45,7 +57,7 @@ function drawStack(
     onPlacement(placement, y);
     drawModule(context, builder, item.article, module, { ...rect, y, height });
     const gap = getGap(index) + extraGap;
-    if (index < gapCount && !isBox(placement) && !isBox(placements[index + 1])) {
+    if (index < gapCount && !isBox(placement) && !hasTopEdge(placements[index + 1])) {
       builder.addRect(rect.x, y + height + gap / 2, rect.width, HAIRLINE, 'rule');
     }
     y += height + gap;
@@ -71,11 +83,13 @@ function drawBand(
   });
 }
 
-/** In print, the wider of two stacks alternates sides by `parity`. A lead or continuation stays left. */
+/** In print, the wider of two stacks alternates sides by `parity`. A lead, a continuation and an author's earlier post stay left. */
 function orderStacks(context: LayoutContext, { stacks }: Band, parity: number): Stack[] {
   const [main, side] = stacks;
   if (!main || !side?.placements.length || stacks.length > 2 || context.isScreen) return stacks;
   if (main.placements[0]?.item.kind !== 'article') return stacks;
+  const mainItem = main.placements[0].item;
+  if (side.placements.some(({ item }) => item.sharesAuthorWith(mainItem))) return stacks;
   const isWideFirst = main.span > side.span;
   return isWideFirst === (parity % 2 === 0) ? stacks : [side, main];
 }
@@ -83,8 +97,11 @@ function orderStacks(context: LayoutContext, { stacks }: Band, parity: number): 
 function drawBandRule(context: LayoutContext, builder: PageBuilder, y: number, next: Band): void {
   const { frame, style } = context;
   const isBeforeHeading = isHeadingBand(next);
-  const isBeforeBoxes = next.stacks.every((stack) => isBox(stack.placements[0]));
-  if (isBeforeBoxes || (isBeforeHeading && style.sectionHeadingStyle !== 'rules')) return;
+  const isBeforeBoxes = next.stacks.every((stack) => hasTopEdge(stack.placements[0]));
+  const isBeforeLabel =
+    isBeforeHeading && getMainPlacement(next)?.item.section.placement === 'labelled';
+  if (isBeforeBoxes || isBeforeLabel || (isBeforeHeading && style.sectionHeadingStyle !== 'rules'))
+    return;
   const isAccented =
     style.sectionHeadingStyle === 'band' || style.sectionHeadingStyle === 'ornament';
   const thickness = isBeforeHeading || style.sectionHeadingStyle === 'band' ? 2 : 0.75;
@@ -101,21 +118,25 @@ export function drawBands(
   onPlacement: PlacementListener,
 ): number {
   const { moduleGap } = context;
-  const gapCount = Math.max(0, bands.length - 1);
-  const bandsHeight = height - gapCount * moduleGap;
+  const fixedGaps = bands.map((band, index) => {
+    const previous = bands[index - 1];
+    return previous ? getFixedGap(context, previous, getMainPlacement(band)?.item) : 0;
+  });
+  const flexibleGapCount = fixedGaps.filter((fixedGap) => fixedGap === null).length;
+  const bandsHeight = height - sumBy(fixedGaps, (fixedGap) => fixedGap ?? moduleGap);
   const ratio = getStretchRatio(bands, bandsHeight);
   const slack = bandsHeight - sumBy(bands, (band) => getStretchedHeight(band, ratio));
   const gap =
-    moduleGap + Math.min(MAX_EXTRA_BAND_GAP_RATIO * moduleGap, slack / Math.max(1, gapCount));
+    moduleGap +
+    Math.min(MAX_EXTRA_BAND_GAP_RATIO * moduleGap, slack / Math.max(1, flexibleGapCount));
   let y = top;
   bands.forEach((band, index) => {
-    const previous = bands[index - 1];
-    if (previous && isHeadingBand(previous)) {
-      y += 0.6 * moduleGap;
-    } else if (previous) {
+    const fixedGap = fixedGaps[index] ?? null;
+    const isAfterFrame = getMainPlacement(bands[index - 1])?.item.article?.variant === 'notice';
+    if (fixedGap === null && !isAfterFrame) {
       drawBandRule(context, builder, y + gap * (isHeadingBand(band) ? 1 : 0.5), band);
-      y += gap;
     }
+    y += fixedGap ?? gap;
     const bandHeight = getStretchedHeight(band, ratio);
     const stacks = orderStacks(context, band, builder.page.number + index + 1);
     drawBand(context, builder, stacks, { y, height: bandHeight }, onPlacement);

@@ -1,67 +1,38 @@
-import { sumBy } from 'es-toolkit';
-
-import type { IssueContent } from '../../issue/IssueContent';
-import { listBlockPassages, type Article } from '../articles/Article';
+import { listStories, type IssueContent } from '../../issue/IssueContent';
 import { cleanText } from '../articles/createArticle';
 import { getEditionLabel } from '../articles/getTitlePassage';
-import { HOLIDAY_ID, WEATHER_ID } from '../articles/listNoticeSections';
-import { drawIcon } from '../figures/icons';
+import { groupSeries } from '../articles/listStoryArticles';
 import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
 import type { PaperStyle } from '../paperStyles';
 import { measureLine } from '../text/createLine';
 import { createTextRows } from '../text/createTextRows';
-import { decorateFirstRow, drawRows, measureRows } from '../text/Row';
-import {
-  createHeaderFooterStyle,
-  createHeadlineStyle,
-  createKickerStyle,
-  createTextStyle,
-} from '../textStyles';
+import { drawRows } from '../text/Row';
+import { createHeaderFooterStyle, createHeadlineStyle, createTextStyle } from '../textStyles';
 import { drawTitle } from './drawTitle';
 import { drawLabelPair } from './headerFooter';
+import { BOX_WIDTH_RATIO, drawMastheadBoxes, type MastheadBoxes } from './mastheadBoxes';
 
-interface Masthead {
+export interface MastheadOptions {
+  boxes: MastheadBoxes;
+  /** The page starts with serious news, so the title is black, without a colour band. */
+  isSober: boolean;
+}
+
+interface Masthead extends MastheadOptions {
   context: LayoutContext;
   builder: PageBuilder;
   content: IssueContent;
-  /** The weather and the countdown, when they are drawn beside the title. */
-  boxes: Article[];
   titleHeight: number;
 }
-
-const BOX_WIDTH_RATIO = 0.17;
 
 function getMastheadStyle(context: LayoutContext, { edition }: IssueContent) {
   return edition === 'special' && !context.isLargePrint ? 'keepsake' : context.style.mastheadStyle;
 }
 
-/** Returns the ids of the articles that the masthead prints. */
-export function listMastheadBoxIds(context: LayoutContext, content: IssueContent): string[] {
+export function hasMastheadBoxes(context: LayoutContext, content: IssueContent): boolean {
   const hasBoxes = getMastheadStyle(context, content) === 'boxes' && !context.isScreen;
-  return hasBoxes && content.edition !== 'yearbook' ? [WEATHER_ID, HOLIDAY_ID] : [];
-}
-
-function drawMastheadBox({ context, builder, titleHeight }: Masthead, article: Article): void {
-  const { frame, bodySize } = context;
-  const width = BOX_WIDTH_RATIO * frame.width;
-  const { icon, kicker, headline, blocks } = article;
-  const align = article.id === WEATHER_ID ? 'left' : 'right';
-  const valueStyle = createTextStyle(context, 'bold', 1.25 * bodySize, { align });
-  const detailStyle = createTextStyle(context, 'body', 0.8 * bodySize, { align, leading: 1.15 });
-  const size = valueStyle.lineHeight;
-  const valueRows = createTextRows(headline, valueStyle, width, { inset: icon ? 1.2 * size : 0 });
-  const rows = [
-    ...createTextRows(kicker, createKickerStyle(context, { align }), width),
-    ...decorateFirstRow(valueRows, (_builder, x, y) => {
-      if (icon) drawIcon(builder, icon, { x, y, size }, 'text');
-    }),
-    ...blocks
-      .flatMap(listBlockPassages)
-      .flatMap((passage) => createTextRows(passage, detailStyle, width)),
-  ];
-  const x = align === 'left' ? frame.x : frame.x + frame.width - width;
-  drawRows(builder, rows, x, frame.y + (titleHeight - measureRows(rows)) / 2);
+  return hasBoxes && content.edition !== 'yearbook';
 }
 
 function getDate({ context, content }: Masthead): string {
@@ -69,9 +40,9 @@ function getDate({ context, content }: Masthead): string {
 }
 
 function getSummary({ context, content }: Masthead): string {
-  const { weather, lead, sections } = content;
+  const { weather } = content;
   if (!context.isWide) return weather ? `${Math.round(weather.high)}°` : '';
-  const storyCount = sumBy(sections, (section) => section.stories.length) + (lead ? 1 : 0);
+  const storyCount = groupSeries(listStories(content).filter((story) => !story.isRemoved)).length;
   return storyCount > 0 ? context.text.formatStoryCount(storyCount) : '';
 }
 
@@ -97,10 +68,10 @@ function drawDateline(masthead: Masthead, top: number, color: 'text' | 'accent')
 function drawBoxesMasthead(masthead: Masthead): number {
   const { context, builder, content, boxes, titleHeight: height } = masthead;
   const { x, y, width } = context.frame;
-  const inset = boxes.length > 0 ? (BOX_WIDTH_RATIO + 0.02) * width : 0;
+  const inset = boxes.left || boxes.right ? (BOX_WIDTH_RATIO + 0.02) * width : 0;
   const rect = { x: x + inset, y, width: width - 2 * inset, height };
   drawTitle(context, builder, content, rect, { align: 'center', color: 'text' });
-  for (const box of boxes) drawMastheadBox(masthead, box);
+  drawMastheadBoxes(context, builder, boxes, height);
   return drawDateline(masthead, y + 1.08 * height, 'text');
 }
 
@@ -108,10 +79,11 @@ function drawLogoMasthead(masthead: Masthead): number {
   const { context, builder, content, titleHeight } = masthead;
   const rect = { ...context.frame, height: 0.8 * titleHeight };
   drawTitle(context, builder, content, rect, { align: 'left', color: 'text' });
-  return drawDateline(masthead, rect.y + 0.92 * titleHeight, 'accent');
+  return drawDateline(masthead, rect.y + 0.92 * titleHeight, masthead.isSober ? 'text' : 'accent');
 }
 
 function drawBandMasthead(masthead: Masthead): number {
+  if (masthead.isSober) return drawLogoMasthead(masthead);
   const { context, builder, content, titleHeight } = masthead;
   const { x, y, width } = context.frame;
   const height = 1.1 * titleHeight;
@@ -185,7 +157,10 @@ function drawDisplayMasthead(masthead: Masthead): number {
   drawLabelPair(context, builder, [getDate(masthead), getEditionLabel(content)], style, y);
   builder.addRect(x, y + style.lineHeight, width, HAIRLINE, 'text');
   const rect = { x, y: y + style.lineHeight + 2, width, height: 1.35 * titleHeight };
-  drawTitle(context, builder, content, rect, { align: 'left', color: 'accent' });
+  drawTitle(context, builder, content, rect, {
+    align: 'left',
+    color: masthead.isSober ? 'text' : 'accent',
+  });
   return rect.y + rect.height - context.headerFooterFontSize / 2;
 }
 
@@ -217,10 +192,12 @@ export function drawMasthead(
   context: LayoutContext,
   builder: PageBuilder,
   content: IssueContent,
-  boxes: Article[],
+  options: MastheadOptions,
 ): number {
   const { frame, isScreen, headerFooterFontSize } = context;
   const titleHeight = isScreen ? Math.min(0.14 * frame.width, 0.1 * frame.height) : 62;
   const drawStyle = MASTHEAD_DRAWERS[getMastheadStyle(context, content)];
-  return drawStyle({ context, builder, content, boxes, titleHeight }) + 1.1 * headerFooterFontSize;
+  return (
+    drawStyle({ context, builder, content, titleHeight, ...options }) + 1.1 * headerFooterFontSize
+  );
 }

@@ -7,22 +7,30 @@ import { createCaptionStyle, createHeadlineStyle, createKickerStyle } from '../t
 const LINE_SPACING_EM = 2.4;
 const MIN_LINE_COUNT = 2;
 
-/** Draws lines for handwritten notes below `top` on the last printed page. */
+/** Draws lines for handwritten notes below `top` on a printed page. `isSober` gives them a quiet title. */
 export function drawNoteLines(
   context: LayoutContext,
   builder: PageBuilder,
   { edition }: IssueContent,
   top: number,
+  { bottom = context.frame.y + context.frame.height, isSober = false } = {},
 ): void {
   if (context.isScreen || (edition !== 'weekly' && edition !== 'special')) return;
-  const { x, y, width, height } = context.frame;
-  const style = createKickerStyle(context, { align: context.style.headlineAlign });
+  const { x, width } = context.frame;
+  const style = createKickerStyle(context, {
+    align: context.style.headlineAlign,
+    color: isSober ? 'muted' : 'accent',
+  });
   const labelY = top + 1.2 * context.moduleGap;
   const linesTop = labelY + style.lineHeight;
   const lineSpacing = LINE_SPACING_EM * context.bodySize;
-  const lineCount = Math.floor((y + height - linesTop) / lineSpacing - 0.5);
+  const lineCount = Math.floor((bottom - linesTop) / lineSpacing - 0.5);
   if (lineCount < MIN_LINE_COUNT) return;
-  builder.addLabel(context.text.notes[edition], style, { x, y: labelY, width });
+  builder.addLabel(context.text.notes[isSober ? 'special' : edition], style, {
+    x,
+    y: labelY,
+    width,
+  });
   for (let index = 1; index <= lineCount; index++) {
     builder.addRect(x, linesTop + index * lineSpacing, width, HAIRLINE, 'rule');
   }

@@ -17,20 +17,24 @@ function findSideStack(
   candidates: Candidate[],
   span: number,
   target: HeightRange,
-  heightLimit: number,
+  { heightLimit, bandItems }: { heightLimit: number; bandItems: LayoutItem[] },
 ): Stack {
   const width = getSpanWidth(context, span);
   const otherWidth = context.frame.width - width;
-  const { emptyStack } = BAND_COSTS;
+  const emptyStack = BAND_COSTS.emptyStack[context.isScreen ? 'screen' : 'print'];
   const placements: Placement[] = [];
   let best: Stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost: emptyStack };
   let bestCost = best.cost + getBlankCost(context, width, target.minHeight);
+
+  const isPlaced = (item: LayoutItem) =>
+    bandItems.includes(item) || placements.some((placement) => placement.item === item);
 
   function extendStack(startIndex: number, stack: HeightRange, stackCost: number): void {
     const gap = placements.length > 0 ? context.moduleGap : 0;
     for (let index = startIndex; index < candidates.length; index++) {
       const candidate = candidates[index];
       if (!candidate) return;
+      if (!candidate.predecessors.every(isPlaced)) continue;
       let evaluatedCount = 0;
       for (const module of candidate.item.getModules(span)) {
         const minHeight = stack.minHeight + gap + module.minHeight;
@@ -69,16 +73,17 @@ function completeBand(
 ): Band {
   const stacks = [...main.stacks];
   let { minHeight, maxHeight } = main;
-  let unusedCandidates = candidates;
   for (const span of sideSpans) {
     const target = { minHeight, maxHeight };
-    const stack = findSideStack(context, unusedCandidates, span, target, heightLimit);
+    const bandItems = stacks.flatMap(({ placements }) => placements.map(({ item }) => item));
+    const unusedCandidates = candidates.filter(({ item }) => !bandItems.includes(item));
+    const stack = findSideStack(context, unusedCandidates, span, target, {
+      heightLimit,
+      bandItems,
+    });
     stacks.push(stack);
     minHeight = Math.max(minHeight, stack.minHeight);
     maxHeight = Math.max(minHeight, Math.min(maxHeight, stack.maxHeight));
-    unusedCandidates = unusedCandidates.filter(({ item }) =>
-      stack.placements.every((placement) => placement.item !== item),
-    );
   }
   const cost = sumBy(
     stacks,
@@ -95,7 +100,7 @@ function listMainModules(context: LayoutContext, item: LayoutItem, span: number,
   const unsplitModules = modules.filter(isFitting).slice(0, SEARCH.mainModuleCount);
   // On a wide page, an article that fits unsplit is never split.
   const canSplit =
-    (!context.isWide || unsplitModules.length === 0) &&
+    (context.isWide ? unsplitModules.length === 0 : span === context.columnCount) &&
     height >= SPLIT.minHeightRatio * context.frame.height;
   const splitModules: Module[] = [];
   for (const module of modules) {
@@ -107,14 +112,22 @@ function listMainModules(context: LayoutContext, item: LayoutItem, span: number,
 }
 
 /** Returns the cost of splitting a band's main item, and of a lead's deviation from its span. */
-function getMainCost(context: LayoutContext, item: LayoutItem, module: Module): number {
+function getMainCost(
+  context: LayoutContext,
+  item: LayoutItem,
+  module: Module,
+  hasOtherStory: boolean,
+): number {
   const { columnCount, isWide, style } = context;
   const { template, remainder } = module;
   const rowCount = template.body.length + (remainder?.body.length ?? 0);
   const isLongStory = item.article?.variant === 'story' && rowCount >= SPLIT.minLongRowCount;
   const splitCostFactor = isLongStory ? 1 : SPLIT.shortArticleFactor;
   const splitCost = remainder ? SPLIT.costs[isWide ? 'wide' : 'narrow'] * splitCostFactor : 0;
-  if (item.kind !== 'lead') return splitCost;
+  const isFullWidth = item.article?.variant === 'notice' || Boolean(item.article?.sequence);
+  if (item.kind !== 'lead' || isFullWidth) return splitCost;
+  // A week's only story takes the span that suits its photo.
+  if (isWide && !hasOtherStory && template.span > 1) return splitCost;
   const leadSpan = isWide && style.sidebar !== 'none' ? 2 : columnCount;
   const spanCostFactor = template.span < leadSpan ? BAND_COSTS.narrowLeadFactor : 1;
   return splitCost + BAND_COSTS.leadSpan * Math.abs(template.span - leadSpan) * spanCostFactor;
@@ -128,16 +141,18 @@ export function listBands(
   { height, maxCost }: { height: number; maxCost: number },
 ): Band[] {
   const prefersBoxes = main.item.kind === 'lead' && context.style.sidebar === 'boxes';
-  const sideCandidates = others.map(({ item, cost }) => ({
+  const sideCandidates = others.map(({ item, cost, predecessors }) => ({
     item,
+    predecessors,
     cost: cost + (prefersBoxes && item.article?.variant !== 'box' ? BAND_COSTS.sidebarStory : 0),
   }));
+  const hasOtherStory = others.some(({ item }) => item.article?.posts.length);
   const bands: Band[] = [];
   for (let span = context.columnCount; span >= 1; span--) {
     const freeSpan = context.columnCount - span;
     const sideSpanOptions = freeSpan === 2 ? [[2], [1, 1]] : [freeSpan === 1 ? [1] : []];
     for (const module of listMainModules(context, main.item, span, height)) {
-      const mainCost = main.cost + getMainCost(context, main.item, module);
+      const mainCost = main.cost + getMainCost(context, main.item, module, hasOtherStory);
       if (mainCost + module.cost >= maxCost) continue;
       const mainBand = createSingleBand(main.item, module);
       for (const sideSpans of sideSpanOptions) {

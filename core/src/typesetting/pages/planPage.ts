@@ -1,13 +1,15 @@
-import { minBy, range, sumBy, takeWhile } from 'es-toolkit';
+import { minBy, range, sumBy } from 'es-toolkit';
 
 import { selectLowestCost } from '../arithmetic';
 import { getAreaPercent, type LayoutContext } from '../LayoutContext';
 import { getBlankCost } from '../modules/Module';
 import { forceSplit } from '../modules/splitTemplate';
-import { BLANK_COSTS, MAX_GAP_SCALE, PAGE_COSTS, QUEUE_LIMITS, SEARCH } from '../tuning';
-import { createSingleBand, getMainPlacement, type Band, type Candidate } from './Band';
+import { BLANK_COSTS, MAX_GAP_SCALE, PAGE_COSTS, SEARCH } from '../tuning';
+import { createSingleBand, getFixedGap, getMainPlacement, type Band } from './Band';
+import { omitEmptyHeadings } from './ItemQueue';
 import type { LayoutItem } from './LayoutItem';
 import { listBands } from './listBands';
+import { listCandidates } from './listCandidates';
 
 export interface PageRequest {
   /** The next items in order. The first of them must start this page. */
@@ -17,10 +19,12 @@ export interface PageRequest {
   hasMoreItems: boolean;
   /** Whether the call for stories will fill a gap at the bottom of the page. */
   hasFiller: boolean;
+  /** Whether the page starts with serious news, and so holds no light article. */
+  isSober: boolean;
   height: number;
 }
 
-/** The upper part of a page. `minHeight` and `maxHeight` include a gap after each band. */
+/** The upper part of a page. `minHeight` and `maxHeight` include the gaps between its bands. */
 interface PartialPage {
   bands: Band[];
   items: LayoutItem[];
@@ -28,23 +32,6 @@ interface PartialPage {
   minHeight: number;
   maxHeight: number;
   cost: number;
-}
-
-export function getQueueLimits({ isWide }: LayoutContext) {
-  return QUEUE_LIMITS[isWide ? 'wide' : 'narrow'];
-}
-
-/** Returns the items up to the next heading, and the floating items that are not among them. */
-function listCandidates(context: LayoutContext, page: PartialPage) {
-  const { orderedCount, floatingCount, skipCost, floatingCost } = getQueueLimits(context);
-  const items = takeWhile(page.items.slice(0, orderedCount), (item) => item.kind !== 'heading');
-  return {
-    ordered: items.map((item, index): Candidate => ({ item, cost: index * skipCost })),
-    floating: page.floatingItems
-      .filter((item) => !items.includes(item))
-      .slice(0, floatingCount)
-      .map((item): Candidate => ({ item, cost: floatingCost })),
-  };
 }
 
 function isSameShape(band: Band, other: Band | undefined): boolean {
@@ -57,17 +44,26 @@ function isSameShape(band: Band, other: Band | undefined): boolean {
   );
 }
 
+/** Returns the range of the gap between `page` and a band whose main item is `item`. */
+function getGapRange(context: LayoutContext, page: PartialPage, item: LayoutItem | undefined) {
+  const previous = page.bands.at(-1);
+  const fixedGap = previous ? getFixedGap(context, previous, item) : 0;
+  const { moduleGap } = context;
+  return { min: fixedGap ?? moduleGap, max: fixedGap ?? MAX_GAP_SCALE.betweenBands * moduleGap };
+}
+
 function appendBand(context: LayoutContext, page: PartialPage, band: Band): PartialPage {
   const placedItems: LayoutItem[] = [];
   for (const stack of band.stacks) for (const { item } of stack.placements) placedItems.push(item);
   const isUnplaced = (item: LayoutItem) => !placedItems.includes(item);
   const isRepeated = context.isWide && isSameShape(band, page.bands.at(-1));
+  const gap = getGapRange(context, page, placedItems[0]);
   return {
     bands: [...page.bands, band],
-    items: page.items.filter(isUnplaced),
+    items: omitEmptyHeadings(page.items.filter(isUnplaced)),
     floatingItems: page.floatingItems.filter(isUnplaced),
-    minHeight: page.minHeight + band.minHeight + context.moduleGap,
-    maxHeight: page.maxHeight + band.maxHeight + MAX_GAP_SCALE.betweenBands * context.moduleGap,
+    minHeight: page.minHeight + gap.min + band.minHeight,
+    maxHeight: page.maxHeight + gap.max + band.maxHeight,
     cost: page.cost + band.cost + (isRepeated ? PAGE_COSTS.repeatedBand : 0),
   };
 }
@@ -95,15 +91,9 @@ function extendPage(
   bestCost: number,
 ) {
   const page = appendHeading(context, start);
-  const height = request.height - page.minHeight;
+  const height = request.height - page.minHeight - getGapRange(context, page, page.items[0]).min;
   if (height < SEARCH.minBandHeightEm * context.bodySize) return [];
-  const { ordered, floating } = listCandidates(context, page);
-  const { mainCount } = getQueueLimits(context);
-  const mustPlaceFirstItem = start.bands.length === 0 || page !== start;
-  const mainCandidates = mustPlaceFirstItem
-    ? ordered.slice(0, 1)
-    : [...ordered.slice(0, mainCount), ...floating.slice(0, SEARCH.floatingMainCount)];
-  const candidates = [...ordered, ...floating];
+  const { all: candidates, main: mainCandidates } = listCandidates(context, page, request.isSober);
   const maxCost = bestCost - page.cost;
   return mainCandidates.flatMap((main) => {
     const others = candidates.filter((candidate) => candidate !== main);
@@ -131,7 +121,8 @@ function getSingleStoryCost(
 ): number {
   if (items[0]?.kind !== 'lead' || !context.isWide || context.style.sidebar === 'none') return 0;
   const isStory = (item: LayoutItem) =>
-    item.kind === 'article' && item.article?.variant === 'story';
+    item.kind === 'article' && Boolean(item.article?.posts.length);
+  if (!items.some(isStory)) return 0;
   const hasSecondStory = items.some((item) => isStory(item) && !page.items.includes(item));
   return hasSecondStory ? 0 : PAGE_COSTS.singleStoryFrontPage;
 }
@@ -140,11 +131,12 @@ function getSingleStoryCost(
 function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRequest): number {
   const { filler, fillerPerPercent, pendingBox, underfullLastPage } = PAGE_COSTS;
   const { maxItemCount, minPercent, perPercent } = underfullLastPage;
-  const blankHeight = Math.max(0, request.height - page.maxHeight + context.moduleGap);
+  const blankHeight = Math.max(0, request.height - page.maxHeight);
   const blankPercent = getAreaPercent(context, context.frame.width, blankHeight);
   const isQueueShort = !request.hasMoreItems && page.items.length <= maxItemCount;
   const isLast = (isQueueShort && page.items.length === 0) || isAtChapterStart(page);
-  if (isLast && !isSplit(page)) return page.cost + BLANK_COSTS.lastPage * blankPercent;
+  if (isLast && !isSplit(page))
+    return page.cost + BLANK_COSTS.lastPage[context.isScreen ? 'screen' : 'print'] * blankPercent;
 
   const fillerCost = request.hasFiller ? filler + fillerPerPercent * blankPercent : Infinity;
   const blankCost = Math.min(getBlankCost(context, context.frame.width, blankHeight), fillerCost);
@@ -163,7 +155,8 @@ function forceFirstItem(context: LayoutContext, start: PartialPage, height: numb
     .flatMap((span) => item.getModules(span))
     .filter(({ template }) => template.columns.every((column) => column.isUnderFigure));
   const shortest = minBy(stackedModules, (module) => module.minHeight);
-  const module = shortest && forceSplit(context, shortest.template, height - page.minHeight);
+  const availableHeight = height - page.minHeight - getGapRange(context, page, item).min;
+  const module = shortest && forceSplit(context, shortest.template, availableHeight);
   return module ? [...page.bands, createSingleBand(item, module)] : page.bands;
 }
 

@@ -1,0 +1,106 @@
+import { sumBy } from 'es-toolkit';
+
+import { groupItems } from '../../composition/groupItems';
+import type { Story } from '../../issue/IssueContent';
+import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import type { Article } from './Article';
+import { createArticle, createBlocks } from './createArticle';
+import { createStoryArticle, type StoryIssue, type StoryOptions } from './createStoryArticle';
+
+/** More briefs than this start another article, so that each fits beside a story. */
+const MAX_BRIEF_COUNT = 5;
+/** A brief moves up by at most this many stories to join others. */
+const BRIEF_LOOKAHEAD_COUNT = 12;
+
+/** Returns each story alone, except for the parts of a picture story, which stay together. */
+export function groupSeries(stories: readonly Story[]): Story[][] {
+  return [...groupItems(stories, (story) => story.seriesId || story).values()];
+}
+
+/** Returns an article for each part, so that each remains its own post to tap or to remove. */
+function createSeriesArticles(parts: Story[], issue: StoryIssue, options: StoryOptions): Article[] {
+  const text = getPaperText(issue.language);
+  const countPhotos = (stories: Story[]) => sumBy(stories, ({ photos }) => photos.length);
+  return parts.map((story, index): Article => {
+    const isFirst = index === 0;
+    const kicker = story.kind === 'story' ? text.formatPictureCount(countPhotos(parts)) : undefined;
+    const article = isFirst
+      ? createStoryArticle(story, issue, { ...options, prefersHeadline: true, kicker })
+      : createStoryArticle({ ...story, kind: 'photo', authorName: '', bylineName: '' }, issue, {
+          sectionName: story.teamName,
+          kicker: '',
+        });
+    const hasFewWords = ['short', 'picture'].includes(article.variant) && article.figure !== null;
+    const variant = hasFewWords ? 'series' : article.variant;
+    if (isFirst) return { ...article, variant, sequence: 'first' };
+
+    // On a screen, a part without words needs a line that can be tapped.
+    const firstNumber = countPhotos(parts.slice(0, index)) + 1;
+    const label = text.formatPictureRange(firstNumber, firstNumber + story.photos.length - 1);
+    const labelBlocks = createBlocks(`${story.id}/range`, 'signature', label, {
+      medium: 'screen',
+      speech: '',
+    });
+    const blocks = article.blocks.length > 0 ? article.blocks : labelBlocks;
+    const posts = article.posts.map((post) => ({ ...post, title: '' }));
+    return { ...article, variant, sequence: 'next', blocks, posts };
+  });
+}
+
+function mergeBriefs(briefs: Article[], text: PaperText): Article {
+  const posts = briefs.flatMap((brief) => brief.posts);
+  const blocks = briefs.flatMap(({ blocks: briefBlocks, target }) =>
+    briefBlocks.map((block) => ({ ...block, target: target ?? undefined })),
+  );
+  const tone = briefs.some((brief) => brief.tone === 'light') ? 'light' : 'neutral';
+  const article = createArticle(`briefs/${posts[0]?.id}`, 'briefs', { tone, blocks });
+  const headline = { id: `${article.id}/headline`, text: text.inBrief };
+  return { ...article, headline, posts };
+}
+
+/** Removes the briefs that can join the first from `articles`. None passes its author's earlier post. */
+function extractBriefs(articles: Article[]): { briefs: Article[]; others: Article[] } {
+  const briefs: Article[] = [];
+  const others: Article[] = [];
+  for (const article of articles) {
+    const authorId = article.posts[0]?.authorId;
+    const canJoin =
+      article.variant === 'briefs' &&
+      briefs.length < MAX_BRIEF_COUNT &&
+      !others.some(({ posts }) => authorId && posts[0]?.authorId === authorId);
+    (canJoin ? briefs : others).push(article);
+  }
+  return { briefs, others };
+}
+
+/** Converts `stories` lazily and in order. Briefs that are close together become one article. */
+export function* listStoryArticles(
+  stories: readonly Story[],
+  issue: StoryIssue,
+  options: StoryOptions = {},
+): Generator<Article> {
+  const groups = groupSeries(stories).values();
+  let pendingArticles: Article[] = [];
+  function convertStories(articleCount: number): void {
+    while (pendingArticles.length < articleCount) {
+      const parts = groups.next().value;
+      const first = parts?.[0];
+      if (!first) return;
+      if (parts.length > 1) pendingArticles.push(...createSeriesArticles(parts, issue, options));
+      else pendingArticles.push(createStoryArticle(first, issue, options));
+    }
+  }
+
+  for (convertStories(1); pendingArticles[0]; convertStories(1)) {
+    const [article, ...laterArticles] = pendingArticles;
+    if (article?.variant === 'briefs') {
+      convertStories(BRIEF_LOOKAHEAD_COUNT);
+      const { briefs, others } = extractBriefs(pendingArticles);
+      pendingArticles = others;
+      yield mergeBriefs(briefs, getPaperText(issue.language));
+    } else if (article) {
+      pendingArticles = laterArticles;
+      yield article;
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import type { Article, TextBlock } from '../articles/Article';
+import type { LayoutContext } from '../LayoutContext';
+import { HAIRLINE } from '../PageBuilder';
+import type { Row } from '../text/Row';
+import { createBodyRows } from './createBodyRows';
+import { createHeartRows } from './createHeartRows';
+
+/** The space above and below the rule between two briefs. A screen needs taller tap targets. */
+const RULE_MARGIN_EM = { print: 0.5, screen: 0.7 };
+
+/** Returns the rows of an article of briefs, one for each block: a rule, then its unbroken text. */
+export function createBriefRows(context: LayoutContext, article: Article, width: number): Row[] {
+  const margin = RULE_MARGIN_EM[context.isScreen ? 'screen' : 'print'] * context.bodySize;
+  const ruleRow: Row = {
+    height: margin,
+    spaceBefore: margin,
+    keepsWithNext: true,
+    draw: (builder, x, y) => builder.addRect(x, y, width, HAIRLINE, 'rule'),
+  };
+  const createEntryRows = (block: TextBlock) =>
+    createHeartRows(context, block.target, { width, isCentered: false }, (textWidth) =>
+      createBodyRows(
+        context,
+        { ...article, blocks: [block] },
+        { width: textWidth, scale: 1, hasDropCap: false },
+      ),
+    ).map((row, index, rows) => ({ ...row, keepsWithNext: index < rows.length - 1 }));
+  return article.blocks.flatMap((block) =>
+    block.kind === 'text' ? [ruleRow, ...createEntryRows(block)] : [],
+  );
+}

@@ -1,0 +1,68 @@
+import { takeWhile } from 'es-toolkit';
+
+import type { LayoutContext } from '../LayoutContext';
+import { BAND_COSTS, QUEUE_LIMITS, SEARCH } from '../tuning';
+import { getMainPlacement, type Band, type Candidate } from './Band';
+import type { LayoutItem } from './LayoutItem';
+
+interface PageState {
+  bands: Band[];
+  /** The unplaced items, in order. */
+  items: LayoutItem[];
+  floatingItems: LayoutItem[];
+}
+
+export function getQueueLimits({ isWide }: LayoutContext) {
+  return QUEUE_LIMITS[isWide ? 'wide' : 'narrow'];
+}
+
+/**
+ * Returns the items that the next band may hold, and those of them that may be its main item.
+ * `isSober` excludes light articles.
+ */
+export function listCandidates(
+  context: LayoutContext,
+  { bands, items, floatingItems }: PageState,
+  isSober: boolean,
+): { all: Candidate[]; main: Candidate[] } {
+  const { orderedCount, floatingCount, mainCount, skipCost, floatingCost } =
+    getQueueLimits(context);
+  const [nextItem] = items;
+  if (nextItem?.isAttached) {
+    const candidates = [{ item: nextItem, cost: 0, predecessors: [] }];
+    return { all: candidates, main: candidates };
+  }
+  const isAllowed = ({ article }: LayoutItem) => !isSober || article?.tone !== 'light';
+  const sectionItems = takeWhile(items, (item) => item.kind !== 'heading');
+  // Serious news is neither passed nor moved up, and a picture story is not moved up.
+  const isPinned = ({ article }: LayoutItem) => article?.variant === 'notice';
+  const orderedItems = (nextItem && isPinned(nextItem) ? [nextItem] : sectionItems)
+    .filter((item) => item === nextItem || !(item.article?.sequence || isPinned(item)))
+    .filter(isAllowed)
+    .slice(0, orderedCount);
+  const ordered = orderedItems.map((item, index) => ({
+    item,
+    cost: index * skipCost,
+    predecessors: sectionItems
+      .slice(0, sectionItems.indexOf(item))
+      .filter((other) => other.sharesAuthorWith(item)),
+  }));
+
+  const lastItem = getMainPlacement(bands.at(-1))?.item;
+  const isInTeamSection = (lastItem ?? nextItem)?.section.placement === 'named';
+  const floating = (isInTeamSection ? [] : floatingItems)
+    .filter((item) => !orderedItems.includes(item) && isAllowed(item))
+    .slice(0, floatingCount)
+    .map((item) => ({
+      item,
+      cost: floatingCost + (item.article?.target?.kind === 'puzzle' ? BAND_COSTS.earlyPuzzle : 0),
+      predecessors: [],
+    }));
+
+  const readyCandidates = ordered.filter(({ predecessors }) => predecessors.length === 0);
+  const mustPlaceFirstItem = !lastItem || lastItem.kind === 'heading';
+  const main = mustPlaceFirstItem
+    ? readyCandidates.slice(0, 1)
+    : [...readyCandidates.slice(0, mainCount), ...floating.slice(0, SEARCH.floatingMainCount)];
+  return { all: [...ordered, ...floating], main };
+}
