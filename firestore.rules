@@ -391,7 +391,8 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
-      allow read: if isUser(resource.data.reporterId) || isEditor(resource.data.circleId);
+      // Editors call `listReports`, which names no reporter and omits reports about the caller.
+      allow read: if isUser(resource.data.reporterId);
     }
 
     match /purchases/{purchaseId} {

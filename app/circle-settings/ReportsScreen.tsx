@@ -1,5 +1,5 @@
+import type { ReportedItem } from '@inkfold/core/contracts/removal';
 import { reportSchema, type Report } from '@inkfold/core/documents/report';
-import type { ReportedItem } from '@inkfold/core/removal/groupReports';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
@@ -30,7 +30,7 @@ function ReportQueue({ circleId }: { circleId: string }) {
     <Screen header={<AppBar title={t('circleSettings.reports.title')} />} isScrollDisabled>
       <FlashList
         data={items.data ?? []}
-        keyExtractor={(item) => item.latestReport.id}
+        keyExtractor={(item) => item.reportId}
         contentContainerStyle={contentStyle}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={

@@ -1,7 +1,7 @@
+import type { ReportedItem } from '@inkfold/core/contracts/removal';
 import type { ReportTargetType } from '@inkfold/core/documents/report';
-import type { ReportedItem } from '@inkfold/core/removal/groupReports';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/IconName';
 import { SPACING } from '@/constants/layout';
@@ -24,21 +24,38 @@ const STATUS_TONES = { open: 'warning', kept: 'success', removed: 'danger' } as 
 export function ReportCard({ item, onPress }: { item: ReportedItem; onPress(): void }) {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatter();
-  const { targetType, status, createdAt } = item.latestReport;
+  const { targetType, status, reportedAt, authorName } = item;
   const typeName = t(`circleSettings.reports.targetTypes.${targetType}`);
   const reason = item.reasons[0] ?? t('circleSettings.reports.noReason');
+  const title =
+    item.title || t(`circleSettings.reports.${status === 'removed' ? 'removedTitle' : 'noText'}`);
+  const byline = authorName && t('circleSettings.reports.byline', { name: authorName });
+  const label = [typeName, title, byline, reason].filter(Boolean).join(', ');
   return (
-    <TouchableCard label={`${typeName}, ${reason}`} onPress={onPress} style={styles.card}>
+    <TouchableCard label={label} onPress={onPress} style={styles.card}>
       <Row>
         <Column gap="sm" style={styles.texts}>
           <Pill label={typeName} icon={TARGET_ICONS[targetType]} tone={STATUS_TONES[status]} />
-          <AppText variant="subheading" numberOfLines={3}>
-            {reason}
-          </AppText>
+          <View>
+            <AppText variant="subheading" numberOfLines={3}>
+              {title}
+            </AppText>
+            {byline !== '' && (
+              <AppText variant="small" color="muted">
+                {byline}
+              </AppText>
+            )}
+          </View>
+          <Row gap="sm">
+            <Icon name="flag-outline" size={18} color="muted" />
+            <AppText numberOfLines={3} style={styles.texts}>
+              {reason}
+            </AppText>
+          </Row>
           <AppText variant="small" color="muted">
             {t('circleSettings.reports.reportCount', {
               count: item.reportCount,
-              date: formatInstantDate(createdAt),
+              date: formatInstantDate(reportedAt),
             })}
           </AppText>
         </Column>

@@ -1,6 +1,4 @@
-import { resolveReportContract } from '@inkfold/core/contracts/removal';
-import type { Report } from '@inkfold/core/documents/report';
-import type { ReportedItem } from '@inkfold/core/removal/groupReports';
+import { resolveReportContract, type ReportedItem } from '@inkfold/core/contracts/removal';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
@@ -16,7 +14,7 @@ import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { ReportedItemPreview } from './ReportedItemPreview';
 
-function DecisionButtons({ report, onResolved }: { report: Report; onResolved(): void }) {
+function DecisionButtons({ item, onResolved }: { item: ReportedItem; onResolved(): void }) {
   const { t } = useTranslation();
   const { backend } = useServices();
 
@@ -29,7 +27,7 @@ function DecisionButtons({ report, onResolved }: { report: Report; onResolved():
       isDestructive: status === 'removed',
     });
     if (!isConfirmed) return;
-    const { circleId, id: reportId } = report;
+    const { circleId, reportId } = item;
     await backend.call(resolveReportContract, { circleId, reportId, status });
     onResolved();
     showToast(t(`${prefix}.done`));
@@ -40,7 +38,7 @@ function DecisionButtons({ report, onResolved }: { report: Report; onResolved():
   return (
     <Column gap="sm">
       <ErrorBanner error={keepAction.error ?? removal.error} />
-      {report.status === 'open' && (
+      {item.status === 'open' && (
         <Button
           label={t('circleSettings.reports.decisions.kept.action')}
           icon="check"
@@ -68,24 +66,21 @@ interface ReportSheetProps {
   onClose(): void;
 }
 
-export function ReportSheet({
-  item: { latestReport, reasons },
-  isOpen,
-  onClose,
-}: ReportSheetProps) {
+export function ReportSheet({ item, isOpen, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
-  const title = t(`circleSettings.reports.targetTypes.${latestReport.targetType}`);
+  const { reasons } = item;
+  const title = t(`circleSettings.reports.targetTypes.${item.targetType}`);
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      <ReportedItemPreview report={latestReport} />
+      <ReportedItemPreview report={item} />
       <Section title={t('circleSettings.reports.reasons')}>
         {reasons.map((reason) => (
           <AppText key={reason}>{reason}</AppText>
         ))}
         {reasons.length === 0 && <AppText>{t('circleSettings.reports.noReason')}</AppText>}
       </Section>
-      {latestReport.status !== 'removed' && (
-        <DecisionButtons key={latestReport.id} report={latestReport} onResolved={onClose} />
+      {item.status !== 'removed' && (
+        <DecisionButtons key={item.reportId} item={item} onResolved={onClose} />
       )}
     </Sheet>
   );

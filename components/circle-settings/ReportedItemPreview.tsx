@@ -1,4 +1,4 @@
-import type { Report } from '@inkfold/core/documents/report';
+import type { ReportedItem } from '@inkfold/core/contracts/removal';
 import { findPrintedItem, type PrintedItem } from '@inkfold/core/participation/findPrintedItem';
 import { KIND_FIELD_NAMES } from '@inkfold/core/posts/kindFields';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ function getPreview(item: PrintedItem) {
 }
 
 /** The reported item as a clipping from its issue. */
-export function ReportedItemPreview({ report }: { report: Report }) {
+export function ReportedItemPreview({ report }: { report: ReportedItem }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const content = useIssueContent(report.circleId, report.issueId);

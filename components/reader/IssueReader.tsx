@@ -13,7 +13,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
+import { useHiddenItems, useUnsentHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { useStoredPhotoLoader } from '@/hooks/photos/usePhoto';
 import { usePositionStore } from '@/hooks/reader/usePageNavigation';
 import { usePhotoExpiry } from '@/hooks/reader/usePhotoExpiry';
@@ -43,6 +43,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const loadPhoto = useStoredPhotoLoader(circleId);
   const positionStore = usePositionStore(circle.id, issueId);
   const hiddenItems = useHiddenItems(circleId);
+  const listUnsentItems = useUnsentHiddenItems();
   const expiry = usePhotoExpiry(circle, issue.publishAt);
   const isSaved = useStore(issues.storage.records, (records) => records[issueId]?.hasAllPhotos);
   const [item, setItem] = useState<ItemReference | null>(null);
@@ -91,7 +92,12 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
         content,
         loadPhoto,
         hasExpiredPhotos: photoScope === 'none',
-        requestPdf: (options) => backend.call(getIssuePdfContract, { ...options, issueId }),
+        requestPdf: (options) =>
+          backend.call(getIssuePdfContract, {
+            ...options,
+            issueId,
+            hiddenItems: listUnsentItems(),
+          }),
       }}
       positionStore={positionStore}
       notice={

@@ -7,6 +7,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
+import { useUnsentHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { usePositionStore } from '@/hooks/reader/usePageNavigation';
 import type { LoadedIssue } from '@/state/issues/IssueCache';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
@@ -30,6 +31,7 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
   const navigation = useNavigation();
   const { backend } = useServices();
   const { photos } = useSession();
+  const listUnsentItems = useUnsentHiddenItems();
   const positionStore = usePositionStore(null, `myPaper.${content.date}`);
   const [selection, setSelection] = useState<{ circleId?: string; item: ItemReference | null }>({
     item: null,
@@ -70,7 +72,8 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
       paper={{
         content,
         loadPhoto,
-        requestPdf: (options) => backend.call(getMyPaperPdfContract, options),
+        requestPdf: (options) =>
+          backend.call(getMyPaperPdfContract, { ...options, hiddenItems: listUnsentItems() }),
       }}
       positionStore={positionStore}
       notice={notice}

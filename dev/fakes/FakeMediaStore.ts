@@ -49,17 +49,18 @@ export class FakeMediaStore implements MediaStore {
   }
 
   async deleteByPrefix(prefix: string): Promise<void> {
-    const keys = await this.listKeys();
-    await Promise.all(keys.filter((key) => key.startsWith(prefix)).map((key) => this.delete(key)));
+    const keys = await this.listKeys(prefix);
+    await Promise.all(keys.map((key) => this.delete(key)));
   }
 
-  async listKeys(): Promise<string[]> {
+  async listKeys(prefix = ''): Promise<string[]> {
     await mkdir(this.directory, { recursive: true });
     const entries = await readdir(this.directory, { recursive: true, withFileTypes: true });
     return entries
       .filter((entry) => entry.isFile())
       .map((entry) => path.relative(this.directory, path.join(entry.parentPath, entry.name)))
-      .map((relativePath) => relativePath.split(path.sep).join('/'));
+      .map((relativePath) => relativePath.split(path.sep).join('/'))
+      .filter((key) => key.startsWith(prefix));
   }
 
   private getPath(key: string): string {

@@ -16,3 +16,9 @@ export function useHiddenItems(circleId: string | null): RedactionTarget[] {
   const entries = useOutboxEntries(circleId);
   return useStableArray(listHiddenItems(reports.data ?? [], entries), getItemKey);
 }
+
+/** Returns a getter for the `hiddenItems` of a PDF request: those that the server may not know yet. */
+export function useUnsentHiddenItems(): () => RedactionTarget[] {
+  const { outbox } = useSession();
+  return () => listHiddenItems([], outbox.store.getState().entries);
+}

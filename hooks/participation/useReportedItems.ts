@@ -1,18 +1,21 @@
+import { listReportsContract, type ReportedItem } from '@inkfold/core/contracts/removal';
 import type { Report } from '@inkfold/core/documents/report';
-import { groupReports, type ReportedItem } from '@inkfold/core/removal/groupReports';
-import { useMemo } from 'react';
 
-import { getReportsSource } from '@/services/queries/moderationSources';
+import { useServices } from '@/context/ServicesContext';
 
+import { useUser } from '../account/useUser';
 import type { Loadable } from '../data/Loadable';
-import { useLiveData } from '../data/useLiveData';
+import { useAsyncData } from '../data/useAsyncData';
 
-/** For editors. Returns the items whose reports have `status`, the latest reported first. */
+/** For editors. Returns the items whose reports have `status`, and follows each report and decision. */
 export function useReportedItems(
   circleId: string,
   status: Report['status'],
 ): Loadable<ReportedItem[]> {
-  const reports = useLiveData(getReportsSource(circleId, status));
-  const data = useMemo(() => reports.data && groupReports(reports.data), [reports.data]);
-  return { ...reports, data };
+  const { backend } = useServices();
+  const reportRevision = useUser().data?.reportRevision;
+  return useAsyncData([listReportsContract.name, circleId, status, reportRevision], async () => {
+    const { items } = await backend.call(listReportsContract, { circleId, status });
+    return items;
+  });
 }

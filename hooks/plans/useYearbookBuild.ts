@@ -9,6 +9,7 @@ import { useServices } from '@/context/ServicesContext';
 
 import { useAction } from '../data/useAction';
 import { usePdfDelivery, type Delivery } from '../issues/usePdfDelivery';
+import { useUnsentHiddenItems } from '../participation/useHiddenItems';
 
 const POLL_INTERVAL_MS = 1500;
 
@@ -16,10 +17,12 @@ const POLL_INTERVAL_MS = 1500;
 export function useYearbookBuild(request: YearbookRequest) {
   const { backend } = useServices();
   const { deliverPdf } = usePdfDelivery();
+  const listUnsentItems = useUnsentHiddenItems();
   const [build, setBuild] = useState<YearbookStatus | null>(null);
 
   async function refreshBuild(): Promise<YearbookStatus> {
-    const latestBuild = await backend.call(getYearbookPdfContract, request);
+    const hiddenItems = listUnsentItems();
+    const latestBuild = await backend.call(getYearbookPdfContract, { ...request, hiddenItems });
     setBuild(latestBuild);
     return latestBuild;
   }

@@ -136,6 +136,8 @@ export const circleSettings: typeof english = {
     reasons: 'Grund der Meldung',
     noReason: 'Ohne Begründung',
     byline: 'Von {{name}}',
+    noText: 'Fotos ohne Text',
+    removedTitle: 'Nicht mehr in der Zeitung',
     itemRemoved: 'Dieser Inhalt wurde aus der Zeitung entfernt.',
     emptyTitle: {
       open: 'Alles in Ordnung',

@@ -133,6 +133,8 @@ export const circleSettings = {
     reasons: 'Why it was reported',
     noReason: 'No reason given',
     byline: 'By {{name}}',
+    noText: 'Photos without text',
+    removedTitle: 'No longer in the paper',
     itemRemoved: 'This has been removed from the paper.',
     emptyTitle: { open: 'All clear', kept: 'Nothing kept yet', removed: 'Nothing removed yet' },
     emptyMessage: {

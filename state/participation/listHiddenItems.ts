@@ -1,7 +1,6 @@
 import type { Report } from '@inkfold/core/documents/report';
-import { getItemKey } from '@inkfold/core/removal/hideItems';
+import { mergeHiddenItems } from '@inkfold/core/removal/hideItems';
 import { redactionTargetSchema, type RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
-import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { OutboxEntry } from '../outbox/OutboxEntry';
 
@@ -10,8 +9,8 @@ export function listHiddenItems(reports: Report[], entries: OutboxEntry[]): Reda
   const requests = entries.flatMap(({ operation, status }) =>
     operation.type === 'call' && status !== 'refused' ? [operation.request] : [],
   );
-  const items = [...reports, ...requests].map(({ targetType, targetId }) =>
+  const items = requests.map(({ targetType, targetId }) =>
     redactionTargetSchema.parse({ type: targetType, id: targetId }),
   );
-  return sortBy(uniqBy(items, getItemKey), [getItemKey]);
+  return mergeHiddenItems(reports, items);
 }

@@ -1,8 +1,15 @@
-import { reportItemContract, resolveReportContract } from '@inkfold/core/contracts/removal';
+import { setMemberRoleContract } from '@inkfold/core/contracts/members';
+import {
+  listReportsContract,
+  removeItemContract,
+  reportItemContract,
+  resolveReportContract,
+} from '@inkfold/core/contracts/removal';
 
+import { readFields } from '../support/circles';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from '../support/documents';
-import { createRemovalScenario, readIssue } from '../support/removalScenario';
+import { createRemovalScenario, publishWithoutPdf, readIssue } from '../support/removalScenario';
 
 let backend;
 let scenario;
@@ -31,6 +38,122 @@ async function listReports() {
 async function listReportStatuses() {
   return (await listReports()).map(({ status }) => status);
 }
+
+async function listQueue(userId, status = 'open') {
+  const request = { circleId: scenario.circleId, status };
+  return (await backend.call(listReportsContract, userId, request)).items;
+}
+
+function appointCoEditor(memberId) {
+  const { circleId, editorId } = scenario;
+  return backend.call(setMemberRoleContract, editorId, { circleId, memberId, role: 'coEditor' });
+}
+
+async function readReportRevision(userId) {
+  return (await readFields(backend, `users/${userId}`)).reportRevision;
+}
+
+describe('listReports', () => {
+  it('names the item and its author, and no reporter', async () => {
+    const { circleId, issueId, editorId, readerId } = scenario;
+    const reportId = await sendReport(readerId);
+
+    expect(await listQueue(editorId)).toEqual([
+      {
+        circleId,
+        issueId,
+        targetType: 'post',
+        targetId: 'markedPost',
+        status: 'open',
+        reportId,
+        reportedAt: backend.now,
+        reportCount: 1,
+        reasons: ['Rude'],
+        title: 'Zanzibar Adventure',
+        authorName: 'Quetzal',
+      },
+    ]);
+  });
+
+  it('returns no text of a removed item', async () => {
+    await resolveReport(scenario.editorId, await sendReport(scenario.readerId), 'removed');
+
+    expect(await listQueue(scenario.editorId, 'removed')).toMatchObject([
+      { title: '', authorName: '' },
+    ]);
+  });
+
+  it.each(['kept', 'removed'])('has a new reportRevision after the decision %s', async (status) => {
+    await resolveReport(scenario.editorId, await sendReport(scenario.readerId), status);
+
+    expect(await readReportRevision(scenario.editorId)).toBe(2);
+  });
+});
+
+describe("a report on a co-editor's post", () => {
+  let reportId;
+  beforeEach(async () => {
+    await appointCoEditor(scenario.authorId);
+    reportId = await sendReport(scenario.readerId);
+  });
+
+  it('is pushed to the other editor only', () => {
+    const { sentPushes } = backend.services.pushService;
+
+    expect(sentPushes.flatMap(({ userIds }) => userIds)).toEqual([scenario.editorId]);
+  });
+
+  it("leaves the author's user document unchanged", async () => {
+    expect(await readReportRevision(scenario.authorId)).toBeUndefined();
+  });
+
+  it('is not listed for the author', async () => {
+    expect(await listQueue(scenario.authorId)).toEqual([]);
+  });
+
+  it('is not listed for the author after the decision', async () => {
+    await resolveReport(scenario.editorId, reportId, 'kept');
+
+    expect(await listQueue(scenario.authorId, 'kept')).toEqual([]);
+  });
+
+  it('rejects a decision by the author with notFound', async () => {
+    await expect(resolveReport(scenario.authorId, reportId, 'kept')).rejects.toMatchObject({
+      code: 'notFound',
+    });
+  });
+});
+
+describe("a report on the only editor's post", () => {
+  let reportId;
+  beforeEach(async () => {
+    reportId = await sendReport(scenario.readerId, { targetId: 'post0' });
+  });
+
+  it('is listed for that editor', async () => {
+    expect(await listQueue(scenario.editorId)).toMatchObject([{ reportId }]);
+  });
+
+  it('passes to a co-editor who is appointed later', async () => {
+    await appointCoEditor(scenario.authorId);
+
+    expect(await listQueue(scenario.editorId)).toEqual([]);
+    expect(await listQueue(scenario.authorId)).toMatchObject([{ reportId }]);
+  });
+});
+
+it('removes all posts of a picture story with one of them', async () => {
+  const { circleId, authorId } = scenario;
+  for (const id of ['first', 'second']) {
+    await createTestPost(backend, circleId, authorId, { id, seriesId: 'first' });
+  }
+  await publishWithoutPdf(backend, circleId);
+
+  const request = { circleId, targetType: 'post', targetId: 'first' };
+  await backend.call(removeItemContract, authorId, request);
+
+  expect(await readFields(backend, 'posts/second')).toMatchObject({ status: 'hidden' });
+});
 
 describe('reportItem', () => {
   it('queues an open report on an answer', async () => {

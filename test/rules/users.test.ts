@@ -21,6 +21,7 @@ it.each([
   ['mutedNotifications', 'reminder', ['reminder']],
   ['plan', 'club', 'none'],
   ['planOwnerOf', ['circle'], []],
+  ['reportRevision', 1, deleteField()],
   ['createdAt', SERVER_TIME, USER.createdAt],
   ['isAdmin', true, deleteField()],
 ])('denies an invalid %s and allows a valid one (case %#)', async (field, invalid, valid) => {

@@ -82,6 +82,7 @@ export function getValidRequests(scenario, userId) {
     getGiftCardPdf: { circleId, paperSize: 'a4' },
 
     reportItem: { ...item, reason: 'Too private' },
+    listReports: { circleId, status: 'open' },
     resolveReport: { circleId, reportId, status: 'kept' },
     removeItem: item,
     removeEvent: { circleId, eventId: 'event' },

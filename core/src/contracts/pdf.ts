@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { idSchema, paperSizeSchema } from '../primitives';
+import { redactionTargetSchema } from '../removal/RedactionTarget';
 import { MINUTE_MS } from '../time/durations';
 import type { Contract } from './Contract';
 
 const PDF_TIMEOUT_MS = 5 * MINUTE_MS;
+const MAX_UNSENT_ITEM_COUNT = 500;
 
 /** `url` is valid for 15 minutes. `fileName` ends in `.pdf` and is safe as one path segment. */
 export const pdfFileSchema = z.object({ url: z.string(), fileName: z.string() });
@@ -17,10 +19,16 @@ const printOptionsSchema = z.object({
 });
 export type PrintOptions = z.output<typeof printOptionsSchema>;
 
+/** A PDF omits the items that the caller has reported. */
+const copyOptionsSchema = printOptionsSchema.extend({
+  /** Omitted too: the targets of reports and removals that are still in the phone's outbox. */
+  hiddenItems: z.array(redactionTargetSchema).max(MAX_UNSENT_ITEM_COUNT).optional(),
+});
+
 /** Builds the PDF if it is missing. */
 export const getIssuePdfContract = {
   name: 'getIssuePdf',
-  request: printOptionsSchema.extend({ issueId: idSchema }),
+  request: copyOptionsSchema.extend({ issueId: idSchema }),
   response: pdfFileSchema,
   timeoutMs: PDF_TIMEOUT_MS,
 } satisfies Contract;
@@ -28,12 +36,12 @@ export const getIssuePdfContract = {
 /** Fails with `planRequired`, or with `notFound` if none of the user's circles has an issue yet. */
 export const getMyPaperPdfContract = {
   name: 'getMyPaperPdf',
-  request: printOptionsSchema,
+  request: copyOptionsSchema,
   response: pdfFileSchema,
   timeoutMs: PDF_TIMEOUT_MS,
 } satisfies Contract;
 
-export const yearbookRequestSchema = printOptionsSchema.extend({
+export const yearbookRequestSchema = copyOptionsSchema.extend({
   circleId: idSchema,
   /** A calendar year in the circle's time zone. */
   year: z.int().min(2000).max(2200),

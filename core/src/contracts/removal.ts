@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { reportTargetTypeSchema } from '../documents/report';
+import { reportSchema, reportTargetTypeSchema } from '../documents/report';
 import { LIMITS } from '../limits';
 import { idSchema, textSchema } from '../primitives';
 import type { Contract } from './Contract';
@@ -23,7 +23,36 @@ export const reportItemContract = {
   response: z.object({ reportId: z.string() }),
 } satisfies Contract;
 
-/** Editors only. The decision applies to every open report on the same item. */
+/** All reports on one item, described by the latest. It does not name the reporters. */
+const reportedItemSchema = reportSchema
+  .pick({ circleId: true, issueId: true, targetType: true, targetId: true, status: true })
+  .extend({
+    reportId: z.string(),
+    reportedAt: z.number(),
+    reportCount: z.number(),
+    /** The distinct reasons that are not empty. */
+    reasons: z.array(z.string()),
+    /** The item's headline or opening words. Empty if it has no text or has been removed. */
+    title: z.string(),
+    /** Empty if the item has been removed. */
+    authorName: z.string(),
+  });
+export type ReportedItem = z.infer<typeof reportedItemSchema>;
+
+/**
+ * Editors only. Returns the items whose reports have `status`, the latest reported first. It omits
+ * the caller's own items while the circle has another editor.
+ */
+export const listReportsContract = {
+  name: 'listReports',
+  request: z.object({ circleId: idSchema, status: reportSchema.shape.status }),
+  response: z.object({ items: z.array(reportedItemSchema) }),
+} satisfies Contract;
+
+/**
+ * Editors only. The decision applies to every open report on the same item. A report that
+ * `listReports` omits fails with `notFound`.
+ */
 export const resolveReportContract = {
   name: 'resolveReport',
   request: z.object({

@@ -6,7 +6,7 @@ import { idSchema, instantSchema } from '../primitives';
 export const reportTargetTypeSchema = z.enum(['post', 'letter', 'answer', 'question']);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
-/** `reports/{id}`. Only the server writes it. It copies no text: the queue reads the item from its issue. */
+/** `reports/{id}`. Only the server writes it, and only its reporter reads it. It copies no text of the item. */
 export const reportSchema = z.object({
   id: z.string(),
   circleId: idSchema,
@@ -14,7 +14,7 @@ export const reportSchema = z.object({
   issueId: idSchema,
   targetType: reportTargetTypeSchema,
   targetId: z.string(),
-  /** Lets account deletion find the reports about a user. */
+  /** Keeps the report from its subject, and lets account deletion find the reports about a user. */
   targetAuthorId: idSchema.optional(),
   reporterId: idSchema,
   reason: z.string(),

@@ -13,7 +13,7 @@ export const notificationKindSchema = z.enum([
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
-/** `users/{uid}`. The server creates it and owns `plan` and `planOwnerOf`. */
+/** `users/{uid}`. The server creates it and owns `plan`, `planOwnerOf` and `reportRevision`. */
 export const userSchema = z.object({
   id: idSchema,
   /** Empty until the user has entered a name. */
@@ -26,6 +26,8 @@ export const userSchema = z.object({
   mutedNotifications: z.array(notificationKindSchema),
   plan: z.enum(['none', 'plus', 'club']),
   planOwnerOf: z.array(idSchema),
+  /** Incremented when a report that the user may decide changes, so that the app lists them again. */
+  reportRevision: z.number().optional(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

@@ -9,8 +9,8 @@ const REPORTS = [
 
 it('returns one entry an item, with its latest report and its report count', () => {
   expect(groupReports(REPORTS)).toMatchObject([
-    { latestReport: { id: 'r1' }, reportCount: 3 },
-    { latestReport: { id: 'r2' }, reportCount: 1 },
+    { reportId: 'r1', reportCount: 3 },
+    { reportId: 'r2', reportCount: 1 },
   ]);
 });
 

@@ -1,23 +1,25 @@
+import type { ReportedItem } from '../contracts/removal';
 import type { Report } from '../documents/report';
 
-/** All reports on one item. One decision resolves them all. */
-export interface ReportedItem {
-  latestReport: Report;
-  reportCount: number;
-  /** The distinct reasons that are not empty. */
-  reasons: string[];
+type ReportGroup = Omit<ReportedItem, 'title' | 'authorName'>;
+
+function createGroup({ id, createdAt, ...report }: Report): ReportGroup {
+  const { circleId, issueId, targetType, targetId, status } = report;
+  const item = { circleId, issueId, targetType, targetId, status };
+  return { ...item, reportId: id, reportedAt: createdAt, reportCount: 0, reasons: [] };
 }
 
-/** `reports` must be ordered from newest to oldest; so is the result. */
-export function groupReports(reports: Report[]): ReportedItem[] {
-  const items = new Map<string, ReportedItem>();
+/** Returns one group an item. `reports` must be ordered from newest to oldest; so is the result. */
+export function groupReports(reports: Report[]): ReportGroup[] {
+  const groups = new Map<string, ReportGroup>();
   for (const report of reports) {
     const key = `${report.targetType}/${report.targetId}`;
-    const item = items.get(key) ?? { latestReport: report, reportCount: 0, reasons: [] };
-    item.reportCount++;
-    if (report.reason !== '' && !item.reasons.includes(report.reason))
-      item.reasons.push(report.reason);
-    items.set(key, item);
+    const group = groups.get(key) ?? createGroup(report);
+    group.reportCount++;
+    if (report.reason !== '' && !group.reasons.includes(report.reason)) {
+      group.reasons.push(report.reason);
+    }
+    groups.set(key, group);
   }
-  return [...items.values()];
+  return [...groups.values()];
 }

@@ -1,9 +1,24 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import type { Report } from '../documents/report';
 import { listStories, type IssueContent } from '../issue/IssueContent';
 import { walkIssueContent } from '../issue/walkIssueContent';
 import type { RedactionTarget } from './RedactionTarget';
 
 export function getItemKey({ type, id }: { type: string; id: string }): string {
   return `${type}/${id}`;
+}
+
+/** Returns the targets of a reader's `reports` and their `unsentItems`, each once, sorted. */
+export function mergeHiddenItems(
+  reports: readonly Pick<Report, 'targetType' | 'targetId'>[],
+  unsentItems: readonly RedactionTarget[],
+): RedactionTarget[] {
+  const reportedItems = reports.map(({ targetType, targetId }) => ({
+    type: targetType,
+    id: targetId,
+  }));
+  return sortBy(uniqBy([...reportedItems, ...unsentItems], getItemKey), [getItemKey]);
 }
 
 /** Returns the ids of all posts of the picture story that `postId` belongs to, or else `postId`. */

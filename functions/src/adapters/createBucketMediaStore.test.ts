@@ -12,7 +12,7 @@ const UPLOAD_OPTIONS = {
 
 /** The storage library's boundary: one bucket whose every file is `file`. */
 function createStore(file) {
-  const bucket = { file: jest.fn(() => file), deleteFiles: jest.fn() };
+  const bucket = { file: jest.fn(() => file), deleteFiles: jest.fn(), getFiles: jest.fn() };
   return { bucket, mediaStore: createBucketMediaStore(() => bucket) };
 }
 
@@ -69,6 +69,13 @@ describe('createBucketMediaStore', () => {
     await createStore({ delete: deleteFile }).mediaStore.delete('a');
 
     expect(deleteFile).toHaveBeenCalledWith({ ignoreNotFound: true });
+  });
+
+  it('lists the keys under a prefix', async () => {
+    const { bucket, mediaStore } = createStore({});
+    bucket.getFiles.mockImplementation(async ({ prefix }) => [[{ name: `${prefix}1.pdf` }]]);
+
+    expect(await mediaStore.listKeys('circles/a/')).toEqual(['circles/a/1.pdf']);
   });
 
   it('deletes by prefix', async () => {

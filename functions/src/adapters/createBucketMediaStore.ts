@@ -41,6 +41,11 @@ export function createBucketMediaStore(getBucket: () => Bucket): MediaStore {
       return exists;
     },
 
+    async listKeys(prefix) {
+      const [files] = await getBucket().getFiles({ prefix });
+      return files.map((file) => file.name);
+    },
+
     async getUrl(key) {
       const [url] = await getBucket()
         .file(key)

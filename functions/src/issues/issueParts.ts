@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import type { Issue } from '@inkfold/core/documents/issue';
+import { getErrorCode } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { getPartJson, joinIssueParts, splitIssueContent } from '@inkfold/core/issue/issueParts';
+import pRetry from 'p-retry';
 
 import type { Database } from '../database/Database';
 import { findDocument, requireDocument } from '../database/documents';
@@ -17,6 +19,18 @@ export async function readIssueContent(
     issue.partIds.map((partId) => requireDocument(db.getIssueParts(issue.id).doc(partId))),
   );
   return joinParts(parts.map(getPartJson));
+}
+
+/** Like `readIssueContent`, but follows a removal that has replaced the parts since `issue` was read. */
+export function readLatestContent(db: Database, issue: Issue): Promise<IssueContent> {
+  return pRetry(
+    async (attemptNumber) =>
+      readIssueContent(
+        db,
+        attemptNumber === 1 ? issue : await requireDocument(db.issues.doc(issue.id)),
+      ),
+    { retries: 3, minTimeout: 0, shouldRetry: ({ error }) => getErrorCode(error) === 'notFound' },
+  );
 }
 
 /**

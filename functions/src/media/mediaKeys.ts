@@ -14,8 +14,24 @@ export function getRenditionKey(circleId: string, photoKey: string, size: Rendit
   return `${getCirclePrefix(circleId)}photos/${photoKey}/${size}.jpg`;
 }
 
+/** Returns the directory, within an issue's or the yearbooks' prefix, of one reader's own copies. */
+export function getReaderDirectory(userId: string): string {
+  return `readers/${userId}/`;
+}
+
+export function getIssuesPrefix(circleId: string): string {
+  return `${getCirclePrefix(circleId)}issues/`;
+}
+
 export function getIssuePdfPrefix(circleId: string, issueId: string): string {
-  return `${getCirclePrefix(circleId)}issues/${issueId}/`;
+  return `${getIssuesPrefix(circleId)}${issueId}/`;
+}
+
+/** Parses `issues/{issueId}/[readers/{readerId}/]{revision}-{variant}.pdf`. */
+export function parseIssuePdfKey(key: string) {
+  const [, issueId = '', readerId = null, revision] =
+    /\/issues\/([^/]+)\/(?:readers\/([^/]+)\/)?(\d+)-/.exec(key) ?? [];
+  return { issueId, readerId, revision: Number(revision) };
 }
 
 export function getYearbookPrefix(circleId: string): string {

@@ -8,6 +8,7 @@ import {
 import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable } from '../shared/createCallable';
 import { createTaskFunction } from '../shared/createTaskFunction';
+import { deletePdfsTask } from '../media/deletePdfs';
 import { getMyPaperPdf } from './getMyPaperPdf';
 import { getGiftCardPdf } from './giftCard/getGiftCardPdf';
 import { buildIssuePdf, buildIssuePdfTask, getIssuePdf } from './issuePdf';
@@ -45,6 +46,16 @@ export function createPdfFunctions(services: FunctionServices) {
         ...RENDER_OPTIONS,
         retryConfig: { maxAttempts: 5, minBackoffSeconds: 30 },
         rateLimits: { maxConcurrentDispatches: 200, maxDispatchesPerSecond: 100 },
+      },
+    ),
+    deletePdfs: createTaskFunction(
+      deletePdfsTask,
+      ({ prefix }) => services.mediaStore.deleteByPrefix(prefix),
+      {
+        timeoutSeconds: 60,
+        // Retries for about two days.
+        retryConfig: { maxAttempts: 60, minBackoffSeconds: 10, maxBackoffSeconds: 3600 },
+        rateLimits: { maxConcurrentDispatches: 20 },
       },
     ),
     buildYearbook: createTaskFunction(

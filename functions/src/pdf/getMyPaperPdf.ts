@@ -1,3 +1,4 @@
+import type { RenditionSize } from '@inkfold/core/contracts/media';
 import type { getMyPaperPdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
 import { createFileName } from '@inkfold/core/createFileName';
 import type { Circle } from '@inkfold/core/documents/circle';
@@ -10,6 +11,8 @@ import { AppError } from '@inkfold/core/errors';
 import { listStories } from '@inkfold/core/issue/IssueContent';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Language } from '@inkfold/core/primitives';
+import { hideItems } from '@inkfold/core/removal/hideItems';
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 
 import type { Database } from '../database/Database';
 import {
@@ -23,7 +26,8 @@ import { getPersonalPdfPrefix, getRenditionKey } from '../media/mediaKeys';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
 import { getDigest } from './getDigest';
-import { retryWhileStale, storePdf } from './storePdf';
+import { readHiddenItems } from './readHiddenItems';
+import { renderIssueContent, retryWhileStale, storePdf } from './storePdf';
 
 /** One circle's latest issue, with everything about it that changes the PDF. */
 interface Source {
@@ -53,11 +57,16 @@ async function listSources(services: FunctionServices, circles: Circle[]): Promi
 }
 
 /** Returns My Paper, and the circle of each photo that has not expired. */
-async function composeContent(db: Database, sources: Source[], language: Language) {
+async function composeContent(
+  db: Database,
+  sources: Source[],
+  hiddenItems: RedactionTarget[],
+  language: Language,
+) {
   const circleIdsByPhotoKey = new Map<string, string>();
   const issues = await Promise.all(
     sources.map(async (source) => {
-      const issue = await readIssueContent(db, source);
+      const issue = hideItems(await readIssueContent(db, source), hiddenItems);
       const photos = source.hasExpiredPhotos
         ? []
         : listStories(issue).flatMap(({ photos }) => photos);
@@ -70,19 +79,11 @@ async function composeContent(db: Database, sources: Source[], language: Languag
   return { content, circleIdsByPhotoKey };
 }
 
-/** Records the source circles for `deleteDerivedPdfs`, and drops the PDFs of earlier sources. */
-async function recordSources(services: FunctionServices, userId: string, sources: Source[]) {
-  const reference = services.db.personalPdfs.doc(userId);
-  const digest = getDigest(sources);
-  if ((await findDocument(reference))?.digest === digest) return;
-  await services.mediaStore.deleteByPrefix(getPersonalPdfPrefix(userId));
-  await reference.set({ digest, circleIds: sources.map((source) => source.circleId) });
-}
-
 export function getMyPaperPdf(
   services: FunctionServices,
-  { userId, request: { paperSize, isLargePrint } }: Call<typeof getMyPaperPdfContract>,
+  { userId, request }: Call<typeof getMyPaperPdfContract>,
 ): Promise<PdfFile> {
+  const { paperSize, isLargePrint } = request;
   const { db, mediaStore } = services;
   return retryWhileStale(async () => {
     const user = await requireDocument(db.users.doc(userId));
@@ -91,22 +92,33 @@ export function getMyPaperPdf(
       throw new AppError('planRequired', `userId ${userId} has no plan and no paid circle`);
     }
     const sources = await listSources(services, circles);
-    const { content, circleIdsByPhotoKey } = await composeContent(db, sources, user.language);
-    await recordSources(services, userId, sources);
-
+    const circleIds = sources.map(({ circleId }) => circleId);
+    const hiddenItems = await readHiddenItems(db, userId, circleIds, request.hiddenItems);
+    const { content, circleIdsByPhotoKey } = await composeContent(
+      db,
+      sources,
+      hiddenItems,
+      user.language,
+    );
     const digest = getDigest(sources);
+    const prefix = getPersonalPdfPrefix(userId);
+    const versionPrefix = `${prefix}${digest}-${getDigest(hiddenItems)}`;
     const style = isLargePrint ? 'largePrint' : content.style;
-    const key = `${getPersonalPdfPrefix(userId)}${digest}-${user.language}-${style}-${paperSize}.pdf`;
-    const isStored = await storePdf(mediaStore, {
+    const key = `${versionPrefix}-${user.language}-${style}-${paperSize}.pdf`;
+    async function loadPhoto(photoKey: string, size: RenditionSize) {
+      const circleId = circleIdsByPhotoKey.get(photoKey);
+      return circleId ? mediaStore.getBytes(getRenditionKey(circleId, photoKey, size)) : null;
+    }
+
+    const isStored = await storePdf(services, {
       key,
-      prepare: async () => ({
-        content: { ...content, style },
-        paperSize,
-        async loadPhoto(photoKey, size) {
-          const circleId = circleIdsByPhotoKey.get(photoKey);
-          return circleId ? mediaStore.getBytes(getRenditionKey(circleId, photoKey, size)) : null;
-        },
-      }),
+      prefix,
+      isStaleKey: (storedKey) => !storedKey.startsWith(versionPrefix),
+      async render(openOutput) {
+        // `deleteDerivedPdfs` finds the PDF by this record.
+        await db.personalPdfs.doc(userId).set({ digest, circleIds });
+        await renderIssueContent({ ...content, style }, { paperSize, loadPhoto }, openOutput);
+      },
       async isCurrent() {
         const record = await findDocument(db.personalPdfs.doc(userId));
         const currentSources = await listSources(services, circles);

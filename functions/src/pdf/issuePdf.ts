@@ -4,26 +4,58 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import { getPaperSize } from '@inkfold/core/getPaperSize';
+import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { applyAppearance, getIssueAppearance } from '@inkfold/core/plans/issueAppearance';
 import { idSchema } from '@inkfold/core/primitives';
+import { hideItems } from '@inkfold/core/removal/hideItems';
 import { z } from 'zod';
 
+import type { Database } from '../database/Database';
 import { findDocument, requireDocument } from '../database/documents';
-import { readIssueContent } from '../issues/issueParts';
-import { getIssuePdfPrefix, getRenditionKey } from '../media/mediaKeys';
+import { readIssueContent, readLatestContent } from '../issues/issueParts';
+import {
+  getIssuePdfPrefix,
+  getReaderDirectory,
+  getRenditionKey,
+  parseIssuePdfKey,
+} from '../media/mediaKeys';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { retryWhileStale, storePdf } from './storePdf';
+import { getDigest } from './getDigest';
+import { readHiddenItems } from './readHiddenItems';
+import { renderIssueContent, retryWhileStale, storePdf } from './storePdf';
+
+/** The copy of an issue for a reader who has hidden some of its items. */
+interface ReaderCopy {
+  readerId: string;
+  /** Identifies the hidden items. */
+  digest: string;
+  content: IssueContent;
+}
+
+/** Returns null if the reader gets the same PDF as everyone else. */
+async function findReaderCopy(
+  db: Database,
+  issue: Issue,
+  { userId, request }: Call<typeof getIssuePdfContract>,
+): Promise<ReaderCopy | null> {
+  const hiddenItems = await readHiddenItems(db, userId, [issue.circleId], request.hiddenItems);
+  if (hiddenItems.length === 0) return null;
+  const publishedContent = await readLatestContent(db, issue);
+  const content = hideItems(publishedContent, hiddenItems);
+  if (content === publishedContent) return null;
+  return { readerId: userId, digest: getDigest(hiddenItems), content };
+}
 
 /** Returns the media key of a published issue's PDF, or null if a removal made the build stale. */
 async function storeIssuePdf(
-  { db, mediaStore, getNow }: FunctionServices,
-  circle: Circle,
-  issue: Issue,
+  services: FunctionServices,
+  { circle, issue, copy }: { circle: Circle; issue: Issue; copy: ReaderCopy | null },
   { paperSize, isLargePrint }: PrintOptions,
 ): Promise<string | null> {
+  const { db, mediaStore, getNow } = services;
   const appearance = getIssueAppearance(
     circle,
     { publishAt: issue.publishAt, style: issue.cover?.style ?? circle.style },
@@ -31,19 +63,31 @@ async function storeIssuePdf(
   );
   const style = isLargePrint ? 'largePrint' : appearance.style;
   const { photoScope } = appearance;
-  const variant = `${issue.revision}-${style}-${paperSize}-${photoScope}`;
-  const key = `${getIssuePdfPrefix(circle.id, issue.id)}${variant}.pdf`;
-  const isStored = await storePdf(mediaStore, {
+  const prefix = getIssuePdfPrefix(circle.id, issue.id);
+  const versionPrefix = copy
+    ? `${prefix}${getReaderDirectory(copy.readerId)}${issue.revision}-${copy.digest}`
+    : `${prefix}${issue.revision}`;
+  const key = `${versionPrefix}-${style}-${paperSize}-${photoScope}.pdf`;
+  const isStored = await storePdf(services, {
     key,
-    async prepare() {
-      const content = await readIssueContent(db, issue);
-      return {
-        content: applyAppearance(content, { style, photoScope }),
-        paperSize,
-        hasExpiredPhotos: photoScope === 'none',
-        loadPhoto: (photoKey, size) =>
-          mediaStore.getBytes(getRenditionKey(circle.id, photoKey, size)),
-      };
+    prefix,
+    isStaleKey(storedKey) {
+      const { revision, readerId } = parseIssuePdfKey(storedKey);
+      if (revision !== issue.revision) return revision < issue.revision;
+      return readerId === copy?.readerId && !storedKey.startsWith(versionPrefix);
+    },
+    async render(openOutput) {
+      const content = copy?.content ?? (await readIssueContent(db, issue));
+      await renderIssueContent(
+        applyAppearance(content, { style, photoScope }),
+        {
+          paperSize,
+          hasExpiredPhotos: photoScope === 'none',
+          loadPhoto: (photoKey, size) =>
+            mediaStore.getBytes(getRenditionKey(circle.id, photoKey, size)),
+        },
+        openOutput,
+      );
     },
     async isCurrent() {
       const currentIssue = await findDocument(db.issues.doc(issue.id));
@@ -67,13 +111,15 @@ export async function buildIssuePdf(services: FunctionServices, issueId: string)
   const circle = await findDocument(db.circles.doc(issue.circleId));
   if (circle === null) return;
   const paperSize = getPaperSize(circle.countries[0]);
-  await storeIssuePdf(services, circle, issue, { paperSize, isLargePrint: false });
+  await storeIssuePdf(services, { circle, issue, copy: null }, { paperSize, isLargePrint: false });
 }
 
 export function getIssuePdf(
   services: FunctionServices,
-  { userId, request: { issueId, ...printOptions } }: Call<typeof getIssuePdfContract>,
+  call: Call<typeof getIssuePdfContract>,
 ): Promise<PdfFile> {
+  const { userId, request } = call;
+  const { issueId } = request;
   const { db, mediaStore } = services;
   return retryWhileStale(async () => {
     const issue = await requireDocument(db.issues.doc(issueId));
@@ -81,7 +127,8 @@ export function getIssuePdf(
     if (issue.status !== 'published' || issue.cover === null) {
       throw new AppError('notFound', `issueId ${issueId} is not published`);
     }
-    const key = await storeIssuePdf(services, circle, issue, printOptions);
+    const copy = await findReaderCopy(db, issue, call);
+    const key = await storeIssuePdf(services, { circle, issue, copy }, request);
     if (key === null) return null;
     const fileName = createFileName(issue.cover.title, issue.cover.date);
     return { url: await mediaStore.getUrl(key), fileName };

@@ -1,6 +1,7 @@
 import { REGION } from '@inkfold/core/appIdentity';
 import {
   deleteAccountContract,
+  listReportsContract,
   removeEventContract,
   removeItemContract,
   reportItemContract,
@@ -17,6 +18,7 @@ import { deleteAccount } from './deleteAccount';
 import { deleteAccountData } from './deleteAccountData';
 import { deleteCircleData } from './deleteCircleData';
 import { eraseItem, eraseItemTask } from './eraseItem';
+import { listReports } from './listReports';
 import { removeEvent } from './removeEvent';
 import { removeItem } from './removeItem';
 import { reportItem, resolveReport } from './reports';
@@ -35,6 +37,11 @@ const QUEUE_OPTIONS = {
 export function createRemovalFunctions(services: FunctionServices) {
   return {
     reportItem: createCallable(reportItemContract, (call) => reportItem(services, call)),
+    listReports: createCallable(
+      listReportsContract,
+      (call) => listReports(services, call),
+      CALLABLE_OPTIONS,
+    ),
     resolveReport: createCommand(
       resolveReportContract,
       (call) => resolveReport(services, call),

@@ -7,7 +7,7 @@ import type { Database } from '../database/Database';
 import { findDocument, listDocuments, requireDocument } from '../database/documents';
 import { deletePhotos } from '../media/deletePhotos';
 import { getUserPrefix } from '../media/mediaKeys';
-import { deletePersonalPdfs } from '../pdf/deleteDerivedPdfs';
+import { deleteLeftoverPdfs, deletePersonalPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
 import { recordCircleIds, TOKEN_LIFETIME_MS } from './accountDeletions';
 import { endAccountAccess } from './deleteAccount';
@@ -87,7 +87,10 @@ export async function deleteAccountData(services: FunctionServices, userId: stri
   if (keepsEvents) await clearEventCreator(db, userId);
   for (const query of ownedQueries) await deleteDocuments(query);
 
-  for (const circleId of circleIds) await redactAuthor(services, circleId, userId, keepsEvents);
+  for (const circleId of circleIds) {
+    await redactAuthor(services, circleId, userId, keepsEvents);
+    await deleteLeftoverPdfs(services, circleId, userId);
+  }
 
   await deleteUserPhotos(services, userId);
   await deletePersonalPdfs(services, userId);

@@ -9,6 +9,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 import { findItemSource, getReportsQuery, type ItemKey } from './printedItems';
 import { incrementContentRevision, redactIssues } from './redactIssues';
+import { incrementReportRevisions, listReviewerIds } from './reviewers';
 
 export const eraseItemTask = {
   name: 'eraseItem',
@@ -27,10 +28,14 @@ type Erasure = z.infer<typeof eraseItemTask.payload>;
 function eraseSource(db: Database, key: ItemKey, authorId: string): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const source = await findItemSource(db, key, transaction);
-    const reports = await transaction.get(getReportsQuery(db, key));
+    const { docs } = await transaction.get(getReportsQuery(db, key));
+    const reports = docs.filter((report) => report.data().status !== 'removed');
+    const reviewerIds =
+      reports.length > 0 ? await listReviewerIds(db, key.circleId, authorId, transaction) : [];
     await incrementContentRevision(db, key.circleId, transaction);
     if (source?.authorId === authorId) source.erase(transaction);
-    for (const { ref } of reports.docs) transaction.update(ref, { status: 'removed' });
+    for (const { ref } of reports) transaction.update(ref, { status: 'removed' });
+    incrementReportRevisions(db, reviewerIds, transaction);
   });
 }
 

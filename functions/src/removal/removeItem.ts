@@ -1,12 +1,23 @@
 import type { removeItemContract } from '@inkfold/core/contracts/removal';
+import type { Issue } from '@inkfold/core/documents/issue';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
+import { listSeriesPostIds } from '@inkfold/core/removal/hideItems';
 
+import type { Database } from '../database/Database';
+import { readLatestContent } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { eraseItemDurably } from './eraseItem';
-import { requirePrintedItem } from './printedItems';
+import { requirePrintedItem, type ItemKey } from './printedItems';
+
+/** Returns the other posts of the item's picture story. */
+async function listCompanionIds(db: Database, issue: Issue, key: ItemKey): Promise<string[]> {
+  if (key.targetType !== 'post') return [];
+  const postIds = listSeriesPostIds(await readLatestContent(db, issue), key.targetId);
+  return postIds.filter((postId) => postId !== key.targetId);
+}
 
 export async function removeItem(
   services: FunctionServices,
@@ -20,5 +31,14 @@ export async function removeItem(
       `role must be editor or coEditor to remove another author's item, got ${membership.role}`,
     );
   }
-  await eraseItemDurably(services, { ...request, authorId, firstPublishAt: issue.publishAt });
+  // The named item goes last, so that a retry still finds the rest of its picture story.
+  const targetIds = [...(await listCompanionIds(services.db, issue, request)), request.targetId];
+  for (const targetId of targetIds) {
+    await eraseItemDurably(services, {
+      ...request,
+      targetId,
+      authorId,
+      firstPublishAt: issue.publishAt,
+    });
+  }
 }

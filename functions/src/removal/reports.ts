@@ -2,10 +2,8 @@ import { createHash } from 'node:crypto';
 
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { reportItemContract, resolveReportContract } from '@inkfold/core/contracts/removal';
-import type { Circle } from '@inkfold/core/documents/circle';
 import { AppError } from '@inkfold/core/errors';
 
-import { listEditorIds } from '../circles/memberships';
 import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor, requireMember } from '../shared/access';
@@ -13,6 +11,7 @@ import type { Call } from '../shared/createCallable';
 import { notifyUsers } from '../shared/notifyUsers';
 import { getReportsQuery, requirePrintedItem } from './printedItems';
 import { removeItem } from './removeItem';
+import { incrementReportRevisions, listReviewerIds } from './reviewers';
 
 type ReportCall = Call<typeof reportItemContract>;
 
@@ -27,38 +26,26 @@ function getReportId({ userId, request: { targetType, targetId } }: ReportCall):
   return hash.digest('hex').slice(0, 32);
 }
 
-/** Returns whether it added an open report to the queue. */
-function createReport({ db, getNow }: FunctionServices, call: ReportCall): Promise<boolean> {
+/** Returns the editors who have a new report to decide. */
+function createReport({ db, getNow }: FunctionServices, call: ReportCall): Promise<string[]> {
   const reference = db.reports.doc(getReportId(call));
   return db.runTransaction(async (transaction) => {
     const item = await requirePrintedItem(db, call.request, transaction);
-    if ((await transaction.get(reference)).exists) return false;
+    if ((await transaction.get(reference)).exists) return [];
+    const reviewerIds = item.isErased
+      ? []
+      : await listReviewerIds(db, call.request.circleId, item.authorId, transaction);
     transaction.create(reference, {
       ...call.request,
       id: reference.id,
       issueId: item.issue.id,
       reporterId: call.userId,
-
       targetAuthorId: item.authorId,
       status: item.isErased ? 'removed' : 'open',
       createdAt: getNow(),
     });
-    return !item.isErased;
-  });
-}
-
-async function notifyEditors(
-  services: FunctionServices,
-  circle: Circle,
-  call: ReportCall,
-): Promise<void> {
-  const editorIds = await listEditorIds(services.db, circle.id);
-  const recipientIds = editorIds.filter((id) => id !== call.userId);
-  await notifyUsers(services, recipientIds, {
-    title: circle.name,
-    body: PUSH_BODY,
-    data: { kind: 'report', circleId: circle.id },
-    collapseId: getReportId(call),
+    incrementReportRevisions(db, reviewerIds, transaction);
+    return reviewerIds;
   });
 }
 
@@ -67,7 +54,14 @@ export async function reportItem(
   call: ReportCall,
 ): Promise<ResponseOf<typeof reportItemContract>> {
   const { circle } = await requireMember(services.db, call.request.circleId, call.userId);
-  if (await createReport(services, call)) await notifyEditors(services, circle, call);
+  const reviewerIds = await createReport(services, call);
+  const recipientIds = reviewerIds.filter((id) => id !== call.userId);
+  await notifyUsers(services, recipientIds, {
+    title: circle.name,
+    body: PUSH_BODY,
+    data: { kind: 'report', circleId: circle.id },
+    collapseId: getReportId(call),
+  });
   return { reportId: getReportId(call) };
 }
 
@@ -78,7 +72,8 @@ export async function resolveReport(
   const { db } = services;
   await requireEditor(db, circleId, userId);
   const report = await findDocument(db.reports.doc(reportId));
-  if (report?.circleId !== circleId) {
+  const reviewerIds = await listReviewerIds(db, circleId, report?.targetAuthorId);
+  if (report?.circleId !== circleId || !reviewerIds.includes(userId)) {
     throw new AppError('notFound', `circleId ${circleId} has no reportId ${reportId}`);
   }
   const itemKey = { circleId, targetType: report.targetType, targetId: report.targetId };
@@ -88,5 +83,6 @@ export async function resolveReport(
   await db.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(openReportsQuery);
     for (const { ref } of docs) transaction.update(ref, { status });
+    incrementReportRevisions(db, reviewerIds, transaction);
   });
 }

@@ -7,6 +7,7 @@ export interface MediaStore {
   /** Returns null if `key` does not exist. */
   getBytes(key: string): Promise<Buffer | null>;
   hasKey(key: string): Promise<boolean>;
+  listKeys(prefix: string): Promise<string[]>;
   /** Returns a URL that is valid for 15 minutes. */
   getUrl(key: string): Promise<string>;
   /** Succeeds if `key` does not exist. */

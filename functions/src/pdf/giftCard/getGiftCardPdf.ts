@@ -1,30 +1,49 @@
 import type { getGiftCardPdfContract, PdfFile } from '@inkfold/core/contracts/pdf';
 import { createFileName } from '@inkfold/core/createFileName';
+import type { Circle } from '@inkfold/core/documents/circle';
 
 import { getGiftInvite } from '../../circles/giftInvites';
+import { findDocument } from '../../database/documents';
 import { getGiftCardPrefix } from '../../media/mediaKeys';
 import type { FunctionServices } from '../../services/FunctionServices';
 import { requireEditor } from '../../shared/access';
 import type { Call } from '../../shared/createCallable';
-import { PDF_CONTENT_TYPE } from '../storePdf';
+import { getDigest } from '../getDigest';
+import { retryWhileStale, storePdf } from '../storePdf';
 import { GIFT_CARD_TEXT } from './giftCardText';
 
-/** Renders on each call, so that the card always has the current gift code and dedication. */
-export async function getGiftCardPdf(
+/** Covers every field of `circle` that the card prints. */
+function getCardDigest({ name, language, honoree, dedication, editionDate }: Circle): string {
+  return getDigest([name, language, honoree, dedication, editionDate]);
+}
+
+export function getGiftCardPdf(
   services: FunctionServices,
   { userId, request: { circleId, paperSize } }: Call<typeof getGiftCardPdfContract>,
 ): Promise<PdfFile> {
   const { db, mediaStore } = services;
-  const { circle } = await requireEditor(db, circleId, userId);
-  const invite = await getGiftInvite(services, { userId, request: { circleId } });
-  const key = `${getGiftCardPrefix(circleId)}${paperSize}.pdf`;
-  const { renderGiftCard } = await import('./renderGiftCard');
-  await renderGiftCard(
-    circle,
-    invite,
-    paperSize,
-    mediaStore.createWriteStream(key, PDF_CONTENT_TYPE),
-  );
-  const fileName = createFileName(circle.name, GIFT_CARD_TEXT[circle.language].fileSuffix);
-  return { url: await mediaStore.getUrl(key), fileName };
+  return retryWhileStale(async () => {
+    const { circle } = await requireEditor(db, circleId, userId);
+    const invite = await getGiftInvite(services, { userId, request: { circleId } });
+    const digest = getCardDigest(circle);
+    const prefix = getGiftCardPrefix(circleId);
+    const versionPrefix = `${prefix}${digest}-${getDigest(invite)}`;
+    const key = `${versionPrefix}-${paperSize}.pdf`;
+    const isStored = await storePdf(services, {
+      key,
+      prefix,
+      isStaleKey: (storedKey) => !storedKey.startsWith(versionPrefix),
+      async render(openOutput) {
+        const { renderGiftCard } = await import('./renderGiftCard');
+        await renderGiftCard(circle, invite, paperSize, openOutput());
+      },
+      async isCurrent() {
+        const currentCircle = await findDocument(db.circles.doc(circleId));
+        return currentCircle !== null && getCardDigest(currentCircle) === digest;
+      },
+    });
+    if (!isStored) return null;
+    const fileName = createFileName(circle.name, GIFT_CARD_TEXT[circle.language].fileSuffix);
+    return { url: await mediaStore.getUrl(key), fileName };
+  });
 }

@@ -1,7 +1,7 @@
-import type { YearbookRequest } from '@inkfold/core/contracts/pdf';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { composeYearbook } from '@inkfold/core/editions/composeYearbook';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
+import { hideItems } from '@inkfold/core/removal/hideItems';
 import pMap from 'p-map';
 
 import { findDocument, listDocuments } from '../../database/documents';
@@ -9,12 +9,13 @@ import type { YearbookBuild } from '../../database/serverDocuments';
 import { readIssueContent } from '../../issues/issueParts';
 import { getRenditionKey } from '../../media/mediaKeys';
 import type { FunctionServices } from '../../services/FunctionServices';
-import { storePdf } from '../storePdf';
+import { renderIssueContent, storePdf } from '../storePdf';
 import {
   createYearQuery,
   getBuildReference,
   getVariantPrefix,
   getYearbookKey,
+  type BuildRequest,
 } from './yearbookBuilds';
 
 const READ_CONCURRENCY = 8;
@@ -26,7 +27,7 @@ type UpdateBuild = (fields: Partial<Pick<YearbookBuild, 'status' | 'progress'>>)
 /** The returned function does nothing once a removal or a newer build has replaced the record. */
 function createBuildUpdater(
   { db, getNow }: FunctionServices,
-  request: YearbookRequest,
+  request: BuildRequest,
   pdfKey: string,
 ): UpdateBuild {
   const reference = getBuildReference(db, request);
@@ -40,24 +41,31 @@ function createBuildUpdater(
 async function readYearbook(
   { db }: FunctionServices,
   circle: Circle,
-  { year, isLargePrint }: YearbookRequest,
+  { year, isLargePrint, hiddenItems = [] }: BuildRequest,
 ): Promise<IssueContent | null> {
   const issues = await listDocuments(createYearQuery(db, circle, year));
-  const contents = await pMap(issues, (issue) => readIssueContent(db, issue), {
-    concurrency: READ_CONCURRENCY,
-  });
+  const contents = await pMap(
+    issues,
+    async (issue) => hideItems(await readIssueContent(db, issue), hiddenItems),
+    {
+      concurrency: READ_CONCURRENCY,
+    },
+  );
   return composeYearbook(isLargePrint ? { ...circle, style: 'largePrint' } : circle, contents);
 }
 
 async function storeYearbook(
   services: FunctionServices,
   circle: Circle,
-  request: YearbookRequest,
+  request: BuildRequest,
   updateBuild: UpdateBuild,
 ): Promise<void> {
   const { db, mediaStore } = services;
   const content = await readYearbook(services, circle, request);
-  if (content === null) return updateBuild({ status: 'empty' });
+  if (content === null) {
+    await mediaStore.deleteByPrefix(getVariantPrefix(request));
+    return updateBuild({ status: 'empty' });
+  }
 
   let reportedProgress = 0;
   async function reportProgress(progress: number): Promise<void> {
@@ -67,15 +75,21 @@ async function storeYearbook(
   }
 
   const key = getYearbookKey(circle, request);
-  const isStored = await storePdf(mediaStore, {
+  const isStored = await storePdf(services, {
     key,
-    prepare: async () => ({
-      content,
-      paperSize: request.paperSize,
-      loadPhoto: (photoKey, size) =>
-        mediaStore.getBytes(getRenditionKey(circle.id, photoKey, size)),
-      onProgress: reportProgress,
-    }),
+    prefix: getVariantPrefix(request),
+    isStaleKey: (storedKey) => storedKey !== key,
+    render: (openOutput) =>
+      renderIssueContent(
+        content,
+        {
+          paperSize: request.paperSize,
+          loadPhoto: (photoKey, size) =>
+            mediaStore.getBytes(getRenditionKey(circle.id, photoKey, size)),
+          onProgress: reportProgress,
+        },
+        openOutput,
+      ),
     async isCurrent() {
       const currentCircle = await findDocument(db.circles.doc(circle.id));
       return currentCircle !== null && getYearbookKey(currentCircle, request) === key;
@@ -87,7 +101,7 @@ async function storeYearbook(
 /** A stale task does nothing: the next `getYearbookPdf` call derives a new key and enqueues again. */
 export async function buildYearbook(
   services: FunctionServices,
-  request: YearbookRequest,
+  request: BuildRequest,
 ): Promise<void> {
   const { db } = services;
   const [circle, build] = await Promise.all([
@@ -99,7 +113,6 @@ export async function buildYearbook(
 
   const updateBuild = createBuildUpdater(services, request, build.pdfKey);
   try {
-    await services.mediaStore.deleteByPrefix(getVariantPrefix(request));
     await storeYearbook(services, circle, request, updateBuild);
   } catch (error) {
     await updateBuild({ status: 'failed' });

@@ -1,19 +1,22 @@
-import type {
-  getYearbookPdfContract,
-  YearbookRequest,
-  YearbookStatus,
-} from '@inkfold/core/contracts/pdf';
+import type { getYearbookPdfContract, YearbookStatus } from '@inkfold/core/contracts/pdf';
 import { createFileName } from '@inkfold/core/createFileName';
 import { AppError } from '@inkfold/core/errors';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
+import type { Database } from '../../database/Database';
 import { findDocument } from '../../database/documents';
 import type { YearbookBuild } from '../../database/serverDocuments';
 import type { FunctionServices } from '../../services/FunctionServices';
 import { requireMember } from '../../shared/access';
 import type { Call } from '../../shared/createCallable';
-import { buildYearbookTask, getBuildReference, getYearbookKey } from './yearbookBuilds';
+import { readHiddenItems } from '../readHiddenItems';
+import {
+  buildYearbookTask,
+  getBuildReference,
+  getYearbookKey,
+  type BuildRequest,
+} from './yearbookBuilds';
 
 /** A build that reports no progress for this long counts as failed, and is restarted. */
 export const STALLED_BUILD_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -21,7 +24,7 @@ export const STALLED_BUILD_TIMEOUT_MS = 5 * MINUTE_MS;
 /** Returns the build of `pdfKey`, or null after recording a new one that the caller must enqueue. */
 function findOrRecordBuild(
   { db, getNow }: FunctionServices,
-  request: YearbookRequest,
+  request: BuildRequest,
   pdfKey: string,
 ): Promise<YearbookBuild | null> {
   const reference = getBuildReference(db, request);
@@ -41,7 +44,7 @@ function findOrRecordBuild(
   });
 }
 
-async function enqueueBuild(services: FunctionServices, request: YearbookRequest): Promise<void> {
+async function enqueueBuild(services: FunctionServices, request: BuildRequest): Promise<void> {
   try {
     await services.taskQueue.enqueue(buildYearbookTask, request);
   } catch (error) {
@@ -50,15 +53,27 @@ async function enqueueBuild(services: FunctionServices, request: YearbookRequest
   }
 }
 
+async function createBuildRequest(
+  db: Database,
+  {
+    userId,
+    request: { hiddenItems: unsentItems, ...request },
+  }: Call<typeof getYearbookPdfContract>,
+): Promise<BuildRequest> {
+  const hiddenItems = await readHiddenItems(db, userId, [request.circleId], unsentItems);
+  return hiddenItems.length === 0 ? request : { ...request, readerId: userId, hiddenItems };
+}
+
 export async function getYearbookPdf(
   services: FunctionServices,
-  { userId, request }: Call<typeof getYearbookPdfContract>,
+  call: Call<typeof getYearbookPdfContract>,
 ): Promise<YearbookStatus> {
   const { db, mediaStore } = services;
-  const { circle } = await requireMember(db, request.circleId, userId);
+  const { circle } = await requireMember(db, call.request.circleId, call.userId);
   if (!getEntitlements(circle).hasExtras) {
     throw new AppError('planRequired', `planTier ${circle.planTier} excludes the yearbook`);
   }
+  const request = await createBuildRequest(db, call);
   const pdfKey = getYearbookKey(circle, request);
   const build = await findOrRecordBuild(services, request, pdfKey);
   switch (build?.status) {
@@ -73,6 +88,11 @@ export async function getYearbookPdf(
       await getBuildReference(db, request).delete();
       return { status: 'failed' };
     case 'ready': {
+      // `deletePdfsTask` can delete the file of a source that has become current again.
+      if (!(await mediaStore.hasKey(pdfKey))) {
+        await getBuildReference(db, request).delete();
+        return getYearbookPdf(services, call);
+      }
       const fileName = createFileName(circle.name, request.year);
       return { status: 'ready', url: await mediaStore.getUrl(pdfKey), fileName };
     }

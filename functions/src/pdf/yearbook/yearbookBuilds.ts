@@ -1,34 +1,43 @@
-import { yearbookRequestSchema, type YearbookRequest } from '@inkfold/core/contracts/pdf';
+import { yearbookRequestSchema } from '@inkfold/core/contracts/pdf';
 import type { Circle } from '@inkfold/core/documents/circle';
+import { idSchema } from '@inkfold/core/primitives';
 import { getInstant } from '@inkfold/core/time/zonedTime';
+import type { z } from 'zod';
 
 import type { Database } from '../../database/Database';
-import { getYearbookPrefix } from '../../media/mediaKeys';
+import { getReaderDirectory, getYearbookPrefix } from '../../media/mediaKeys';
 import type { TaskContract } from '../../services/TaskQueue';
 import { getDigest } from '../getDigest';
 
+/** With a `readerId`, the build is that reader's own copy, without all of their `hiddenItems`. */
+const buildRequestSchema = yearbookRequestSchema.extend({ readerId: idSchema.optional() });
+export type BuildRequest = z.output<typeof buildRequestSchema>;
+
 export const buildYearbookTask = {
   name: 'buildYearbook',
-  payload: yearbookRequestSchema,
+  payload: buildRequestSchema,
 } satisfies TaskContract;
 
-function getVariant({ year, paperSize, isLargePrint }: YearbookRequest): string {
+function getVariant({ year, paperSize, isLargePrint }: BuildRequest): string {
   return `${year}-${paperSize}-${isLargePrint ? 'largePrint' : 'regular'}`;
 }
 
-export function getBuildReference(db: Database, request: YearbookRequest) {
-  return db.yearbooks.doc(`${request.circleId}_${getVariant(request)}`);
+export function getBuildReference(db: Database, request: BuildRequest) {
+  const segments = [request.circleId, getVariant(request), request.readerId];
+  return db.yearbooks.doc(segments.filter(Boolean).join('_'));
 }
 
 /** Covers every version of the variant that `request` names. */
-export function getVariantPrefix(request: YearbookRequest): string {
-  return `${getYearbookPrefix(request.circleId)}${getVariant(request)}/`;
+export function getVariantPrefix(request: BuildRequest): string {
+  const directory = request.readerId ? getReaderDirectory(request.readerId) : '';
+  return `${getYearbookPrefix(request.circleId)}${directory}${getVariant(request)}/`;
 }
 
 /** `contentRevision` changes with each publication and removal, so polling reads no issues. */
-export function getYearbookKey(circle: Circle, request: YearbookRequest): string {
+export function getYearbookKey(circle: Circle, request: BuildRequest): string {
   const { contentRevision, name, language, style, logo } = circle;
-  const digest = getDigest([contentRevision, name, language, style, logo?.key]);
+  const { hiddenItems = [] } = request;
+  const digest = getDigest([contentRevision, name, language, style, logo?.key, ...hiddenItems]);
   return `${getVariantPrefix(request)}${digest}.pdf`;
 }
 
