@@ -41,7 +41,8 @@ function shortenSentence(sentence: string): string {
  */
 export function getPostTitle(post: PostText, paperLanguage: Language): string {
   const { headline, blocks } = splitPost(post, paperLanguage);
-  if (headline) return headline.text;
+  // Back issues quote a post by a stored title alone, which may be `more` or `Capt`.
+  if (headline && (blocks.length > 0 || isMeaningfulTitle(headline.text))) return headline.text;
   const sentence = blocks
     .flatMap((block) => (block.kind === 'table' ? [] : listCandidates(block)))
     .find(isMeaningfulTitle);

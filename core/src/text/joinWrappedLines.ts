@@ -1,3 +1,4 @@
+import { getGreetingLength } from './getGreetingLength';
 import { isMailHeader, isSignOff } from './mailLines';
 import { splitLineGroups, type SourceLine } from './readLines';
 import { LEADING_WORDS, listLowerCaseWords, startsWithLowerCase } from './words';
@@ -86,13 +87,19 @@ function joinGroup(lines: SourceLine[], width: number): SourceLine[] {
   );
 }
 
+/** Some mail programs paste a blank line after each wrapped line, also in the middle of a sentence. */
+function isDoubleSpaced(line: SourceLine, { text }: SourceLine): boolean {
+  return text.length >= MIN_WRAP_WIDTH && /[\p{L},]$/u.test(text) && startsWithLowerCase(line.text);
+}
+
 function isCertainBreak(line: SourceLine, previousLine: SourceLine): boolean {
   return (
-    line.isAfterBlank ||
+    (line.isAfterBlank && !isDoubleSpaced(line, previousLine)) ||
     line.isAfterRule ||
     line.marker !== '' ||
     line.isQuoted !== previousLine.isQuoted ||
     isSignOff(line.text) ||
+    getGreetingLength(previousLine.text) === previousLine.text.length ||
     isMailHeader(line.text) ||
     isMailHeader(previousLine.text)
   );

@@ -40,8 +40,19 @@ function fitsColumns({ markedText: text }: SourceLine, row: SourceLine): boolean
   return text[offset - 1] === ' ' && NUMERIC_CELL.test(text.slice(offset));
 }
 
+/** After an empty row a table goes on with numbers. A row without any is the next table's header. */
+function continuesTable(row: SourceLine, line: SourceLine): boolean {
+  if (!hasColumns(row) || !hasColumns(line)) return false;
+  const cells = listSpacedCells(line.markedText);
+  return (
+    cells.length === listSpacedCells(row.markedText).length &&
+    cells.some(({ text }) => NUMERIC_CELL.test(text))
+  );
+}
+
 /** Tests whether two consecutive lines can be rows of one table. */
 export function areTableRows(first: SourceLine, second: SourceLine): boolean {
+  if (second.isAfterBlank) return continuesTable(first, second);
   if (hasColumns(first)) return hasColumns(second) || fitsColumns(second, first);
   return hasColumns(second) && fitsColumns(first, second);
 }

@@ -26,6 +26,10 @@ describe('wrapped lines', () => {
     expect(blocks).toMatchObject([{ text: PARAGRAPH, isQuoted: true }]);
   });
 
+  it('rejoins lines with a blank line after each', () => {
+    expect(listTexts(parseText(WRAPPED_LINES.join('\n\n'), 'en'))).toEqual([PARAGRAPH]);
+  });
+
   it('rejoins a German line before a noun', () => {
     const lines = ['Wir sind gestern gut angekommen und haben gleich am', 'Strand gegessen.'];
     expect(listTexts(parseLines(lines, 'de'))).toEqual([lines.join(' ')]);
@@ -121,6 +125,8 @@ describe('tables', () => {
     ['no-break spaces', 'Name\u00a0\u00a0\u00a0Goals\nOllie Ward\u00a0 11\nSam\u00a0 \u00a09'],
     ['pipes', '| Name | Goals |\n|---|---|\n| Ollie Ward | 11 |\n| Sam | 9 |'],
     ['a rule under the header', 'Name\tGoals\n-----------\nOllie Ward\t11\nSam\t9'],
+    ['an empty row', 'Name\tGoals\nOllie Ward\t11\n\t\nSam\t9'],
+    ['a code fence', '```\nName\tGoals\nOllie Ward\t11\nSam\t9```'],
     ['an empty last column', 'Name\tGoals\t\r\nOllie Ward\t11\t\r\nSam\t9\t\r\n'],
     ['an empty first column', '\tName\tGoals\n\tOllie Ward\t11\n\tSam\t9'],
   ])('reads rows with %s', (_title, text) => {
@@ -146,6 +152,11 @@ describe('tables', () => {
   it('finds no header in a list of results', () => {
     const [table] = parseText('First XI\tMelton\t2-2\nLadies\tOadby\t0-2', 'en');
     expect(table.hasHeader).toBe(false);
+  });
+
+  it('keeps two tables with headers apart', () => {
+    const blocks = parseText('Name\tGoals\nAnn\t2\n\nName\tCards\nBen\t1', 'en');
+    expect(blocks.map(({ kind }) => kind)).toEqual(['table', 'table']);
   });
 
   it('keeps the text around a table', () => {

@@ -43,7 +43,7 @@ function parseProse(lines: SourceLine[], language: TextLanguage): ProseText[] {
 export function parseText(text: string, language: TextLanguage): ProseBlock[] {
   const groups = splitLineGroups(
     readLines(text),
-    (line, previousLine) => line.isAfterBlank || !areTableRows(previousLine, line),
+    (line, previousLine) => !areTableRows(previousLine, line),
   );
   const parts: ProseBlock[][] = [];
   let proseLines: SourceLine[][] = [];

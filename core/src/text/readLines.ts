@@ -18,10 +18,12 @@ export interface SourceLine {
 
 /** `>50 guests` and `>:(` are not quotations. */
 const QUOTE_PREFIX = /^ ?(?:> ?)*>(?: |$|(?=\p{L}))/u;
-const RULE = /^[-_=*~+|:─—\s]+$/;
+/** A row of dashes or the like, or the fence that messengers put around aligned text. */
+const RULE = /^[-_=*~+|:─—`\s]+$/;
 const MIN_RULE_LENGTH = 3;
 const SIGNATURE_DELIMITER = '--';
 const RULED_TITLE = /^[-_=]{3,} ?(\p{L}[\p{L} ]{0,40}?) ?[-_=]{3,}$/u;
+const FENCE = /^```|```$/g;
 const BULLET = /^\s*(?:[•◦▪‣●·]\s*|[-*–]\s+|-(?=\p{L}))(?=\S)/u;
 const NUMBER = /^\s*(\d{1,2}[.)]|\(\d{1,2}\)|[a-h]\))\s+(?=\S)/;
 
@@ -40,7 +42,7 @@ function splitLines(text: string): SourceLine[] {
       isAfterRule = true;
     } else {
       const isQuoted = content !== line;
-      const text = content.replace(RULED_TITLE, '$1');
+      const text = content.replace(RULED_TITLE, '$1').replace(FENCE, '');
       lines.push({ text, markedText: text, marker: '', isQuoted, isAfterBlank, isAfterRule });
       [isAfterBlank, isAfterRule] = [false, false];
     }

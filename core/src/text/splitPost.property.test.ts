@@ -12,7 +12,7 @@ const OPTIONS = { seed: 16, numRuns: 1000 };
 const WORDS =
   `Hi Dear all the and Oma we Straße 1. 2. a) 12 5-4 Dr. z.B. Subject: Love, שלום 晴れ。 🎉
   www.example.org/a_b ann@example.org`.split(/\s+/);
-const MARKS = [...'*_"\'.,!?:|->•(', '**', '--', '...', '---'];
+const MARKS = [...'*_"\'.,!?:|->•(', '**', '--', '...', '---', '```'];
 const SEPARATORS = [' ', ' ', ' ', '', '\n', '\n', '\n\n', '\r\n', '\t', '   ', '\n> ', '\n- '];
 const WRAPPED_LINE = 'It rained. The men came on Monday and left again on the\n';
 

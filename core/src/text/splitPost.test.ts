@@ -146,6 +146,10 @@ describe('getPostTitle', () => {
     expect(getPostTitle({ headline: '*𝗕𝗶𝗴* "news"', body: 'Text' }, 'en')).toBe('Big “news”');
   });
 
+  it.each(['Dear all', 'more', 'Capt'])('drops the stored title %j', (headline) => {
+    expect(getPostTitle({ headline, body: '' }, 'en')).toBe('');
+  });
+
   it('cuts a long text between whole emoji', () => {
     const title = getPostTitle({ headline: '', body: `Us${'👨‍👩‍👧'.repeat(12)}` }, 'en');
     expect(title).toBe(`Us${'👨‍👩‍👧'.repeat(7)}…`);

@@ -43,7 +43,9 @@ export async function arrangeIssues(backend, postLists, { ageWeeks = 0, ...circl
   return { circleId, editorId };
 }
 
-export const WEEKLY_POSTS = FAMILY_PAPER.weeks.map((week) => week.posts);
+export const WEEKLY_POSTS = FAMILY_PAPER.weeks.map((week) =>
+  week.posts.map((post) => ({ headline: '', ...post })),
+);
 
 /** Opens an issue from the Archive, and waits until all its pages are laid out. */
 export async function openIssue(page, number = 1) {
