@@ -4,7 +4,7 @@ import type {
   AdvanceRange,
   FallbackTable,
 } from '@inkfold/core/typesetting/text/estimateFallbackWidth';
-import { meanBy, range } from 'es-toolkit';
+import { mean, range } from 'es-toolkit';
 
 import { findFont } from '../functions/src/pdf/text/fontFiles';
 import { shapeText, sumWidths } from '../functions/src/pdf/text/shapeText';
@@ -26,49 +26,67 @@ const RANGES = [
 ] as const;
 const ARABIC_RANGE = [0x0620, 0x06ff] as const;
 const ARABIC_LETTER = /(?=\p{L})\p{sc=Arabic}/u;
-const ARABIC_JOINER = '\u0640';
-const BLOCK_LENGTH = 0x80;
+const TATWEEL = '\u0640';
+/** Ligatures, kerning and initial forms make Arabic prose narrower than the sum of its joined letters. */
+const JOINED_WIDTH_RATIO = 0.92;
+/** Frequent consonants (k, t, n, y, r, s) of each script whose marks can have a width. */
+const CONSONANTS = [
+  'कतनयरस',
+  'কতনযরস',
+  'ਕਤਨਯਰਸ',
+  'કતનયરસ',
+  'କତନଯରସ',
+  'கதநயரஸ',
+  'కతనయరస',
+  'ಕತನಯರಸ',
+  'കതനയരസ',
+  'කතනයරස',
+  'ကတနယရသ',
+  'កតនយរស',
+  'ꦏꦠꦤꦪꦫꦱ',
+  'ꠇꠔꠘꠞꠡ',
+].join('');
 /** The signs that join two consonants into a narrower conjunct. Tamil's does not. */
-const VIRAMA = /[\u094d\u09cd\u0a4d\u0acd\u0b4d\u0c4d\u0ccd\u0d4d\u1039\u17d2]/;
+const VIRAMA = /[\u094d\u09cd\u0a4d\u0acd\u0b4d\u0c4d\u0ccd\u0d4d\u1039\u17d2\ua9c0]/;
 
 function measureText(text: string): number {
   return sumWidths(shapeText(text, FONT_ID, ARABIC_LETTER.test(text) ? 'rtl' : 'ltr'));
 }
 
-/** Returns some consonants of the block of `codePoint`. Indic blocks start with their vowels. */
-function listConsonants(codePoint: number): string[] {
-  const blockStart = codePoint - (codePoint % BLOCK_LENGTH);
-  const isIndic = blockStart >= 0x0900 && blockStart < 0x0d80;
-  const offsets = isIndic ? [0x15, 0x24, 0x28, 0x2f, 0x30, 0x38] : [0x01, 0x04, 0x0f, 0x14];
-  return offsets.map((offset) => String.fromCodePoint(blockStart + offset));
+/** Returns the consonants of `CONSONANTS` that are in the same font as `mark`. */
+function listConsonants(mark: string): string[] {
+  const font = findFont(mark, FONT_ID);
+  return [...CONSONANTS].filter((consonant) => findFont(consonant, FONT_ID) === font);
+}
+
+/** Returns the mean width that `mark` adds to a consonant, or to a pair of them if it is a virama. */
+function measureMark(mark: string): number {
+  const consonants = listConsonants(mark);
+  const followers = VIRAMA.test(mark) ? consonants : [''];
+  const additions = consonants.flatMap((left) =>
+    followers.map(
+      (right) => measureText(left + mark + right) - measureText(left) - measureText(right),
+    ),
+  );
+  return additions.length === 0 ? 0 : mean(additions);
+}
+
+/** Returns the width of an Arabic `letter` that is joined to the letter before it and to `follower`. */
+function measureJoinedLetter(letter: string, follower: string): number {
+  const width = measureText(TATWEEL + letter + follower) - measureText(TATWEEL + follower);
+  return JOINED_WIDTH_RATIO * width;
 }
 
 /** Returns what `character` adds to the width of a word, in the middle of that word. */
 function measureCharacter(character: string): number {
   if (!findFont(character, FONT_ID)) return 1;
-  if (ARABIC_LETTER.test(character)) {
-    return measureText(ARABIC_JOINER + character + ARABIC_JOINER) - 2 * measureText(ARABIC_JOINER);
-  }
-  if (!/\p{M}/u.test(character)) return measureText(character);
-  const consonants = listConsonants(character.codePointAt(0) ?? 0);
-  if (VIRAMA.test(character)) {
-    const pairs = consonants.flatMap((left) => consonants.map((right) => ({ left, right })));
-    return meanBy(
-      pairs,
-      ({ left, right }) =>
-        measureText(left + character + right) - measureText(left) - measureText(right),
-    );
-  }
-  const font = findFont(character, FONT_ID);
-  const bases = consonants.filter((consonant) => findFont(consonant + character, FONT_ID) === font);
-  if (bases.length === 0 || /\p{sc=Arabic}|\p{sc=Hebrew}|\p{sc=Inherited}/u.test(character))
-    return 0;
-  return meanBy(bases, (base) => measureText(base + character) - measureText(base));
+  if (ARABIC_LETTER.test(character)) return measureJoinedLetter(character, TATWEEL);
+  return /\p{M}/u.test(character) ? measureMark(character) : measureText(character);
 }
 
 function measureFinalCharacter(character: string): number {
-  if (!ARABIC_LETTER.test(character)) return measureCharacter(character);
-  return measureText(ARABIC_JOINER + character) - measureText(ARABIC_JOINER);
+  const isLetter = ARABIC_LETTER.test(character);
+  return isLetter ? measureJoinedLetter(character, '') : measureCharacter(character);
 }
 
 function measureRange(

@@ -7,7 +7,6 @@ import {
   getPassageStyle,
 } from '../text/createTextRows';
 import { addSpaceBefore, type Row } from '../text/Row';
-import { needsNativeLayout } from '../text/scripts';
 import type { TextStyle } from '../text/TextStyle';
 import { createHeadlineStyle } from '../textStyles';
 import { createBodyStyle, getBlockStyle } from './blockStyles';
@@ -29,8 +28,8 @@ interface Body extends BodyFormat {
   bodyStyle: TextStyle;
 }
 
-/** A shorter paragraph, such as a greeting, is followed by no indent. */
 const MIN_PROSE_LENGTH = 60;
+const SENTENCE_END = /[.!?…。！？]\P{L}{0,2}$/u;
 const MIN_THREE_LINE_CAP_LENGTH = 130;
 /** A paragraph of up to this many lines stays in one column. */
 const MAX_UNBROKEN_ROW_COUNT = 5;
@@ -39,6 +38,11 @@ const BLOCK_SPACES = { justified: 1, ragged: 0.45 };
 
 function isParagraph(block: Block | undefined): block is TextBlock {
   return block?.kind === 'text' && block.role === 'body' && !isListItem(block);
+}
+
+/** A short block is a greeting or an entry, unless it is a sentence with a blank line after it. */
+function endsParagraph({ passage: { text } }: TextBlock, next: TextBlock): boolean {
+  return text.length >= MIN_PROSE_LENGTH || (Boolean(next.isSpaced) && SENTENCE_END.test(text));
 }
 
 function createDropCapBlockRows(
@@ -90,10 +94,9 @@ function createTextBlockRows(body: Body, block: TextBlock, index: number): Row[]
   const { blocks, bodyStyle, width } = body;
   const { passage, target } = block;
   const previous = blocks[index - 1];
-  const isJustified =
-    getPassageStyle(passage, bodyStyle).align === 'justify' && !needsNativeLayout(passage.text);
+  const isJustified = getPassageStyle(passage, bodyStyle).align === 'justify';
   const followsProse =
-    isParagraph(block) && isParagraph(previous) && previous.passage.text.length >= MIN_PROSE_LENGTH;
+    isParagraph(block) && isParagraph(previous) && endsParagraph(previous, block);
   const isIndented = followsProse && isJustified;
   const lines = createBlockLines(body, block, index, isIndented);
   keepLinesTogether(lines, keepsWithNextBlock(block, blocks[index + 1]));

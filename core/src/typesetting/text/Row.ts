@@ -6,6 +6,8 @@ export interface Row {
   /** Dropped at the top of a column. */
   spaceBefore: number;
   keepsWithNext: boolean;
+  /** The line ends in a hyphen, so a page should not end after it. */
+  endsInWord?: boolean;
   /** The text runs from right to left, and so do the columns that hold it. */
   isRightToLeft?: boolean;
   /** The header of this row's table, which precedes the row at the top of a page. */

@@ -1,4 +1,5 @@
 import { generateIssue } from '../../../../test/support/generateIssue';
+import { readDeclaration } from '../../../../test/support/udhr';
 import { listStories } from '../../issue/IssueContent';
 import { breakLines } from './breakLines';
 import { createLine } from './createLine';
@@ -90,5 +91,39 @@ describe.each(['en', 'de'])('justified %s text in a print column', (language) =>
     const spaceWidth = measureText(' ', BODY_STYLE.fontId) * BODY_STYLE.fontSize;
     const factors = createJustifiedLines(language).map((line) => 1 + line.wordSpacing / spaceWidth);
     expect(Math.max(...factors)).toBeLessThanOrEqual(2.501);
+  });
+});
+
+describe('hyphenation', () => {
+  function listHyphenatedLines(text, language) {
+    const widths = Array.from({ length: 60 }, (_, index) => 120 + index);
+    return widths
+      .flatMap((width) => listLineTexts(text, width, { ...BODY_STYLE, language }))
+      .filter((line) => line.endsWith('-'));
+  }
+
+  it.each([
+    ['en', 'eng', 0.2],
+    ['de', 'deu_1996', 0.33],
+  ])('keeps hyphenated lines of formal %s prose within the limit', (language, code, maxShare) => {
+    const lines = readDeclaration(code).flatMap((text) =>
+      breakLines(text, { ...BODY_STYLE, language }, PRINT_COLUMN_WIDTH),
+    );
+    expect(lines.filter((line) => line.hasHyphen).length / lines.length).toBeLessThan(maxShare);
+  });
+
+  it.each([
+    ['en', 'we met Rupert and Alexandra with Christopher in Loughborough at ten'],
+    ['de', 'wir sind mit Katharina und Maximilians Hund zu Frau Obermüller und Sabine hin'],
+  ])('keeps %s names whole', (language, text) => {
+    expect(listHyphenatedLines(text, language)).toEqual([]);
+  });
+
+  it('keeps the last word of a paragraph whole', () => {
+    expect(listHyphenatedLines('and so we all went to the celebration.', 'en')).toEqual([]);
+  });
+
+  it('splits a name that is wider than its line', () => {
+    expect(listLineTexts('Christopher', 45)).toEqual(['Christo-', 'pher']);
   });
 });

@@ -3,22 +3,18 @@ import type { PageBuilder } from '../PageBuilder';
 import { breakLines } from './breakLines';
 import type { Passage } from './Passage';
 import type { Row } from './Row';
-import { getDirection, hasStackingScript, hasUnspacedScript } from './scripts';
+import { getDirection, hasUnspacedScript } from './scripts';
 import { getLinkUrl, getSpanStyle, NO_SPANS, sliceSpans } from './spans';
 import { getRaggedStyle, type TextStyle } from './TextStyle';
 
-/** These scripts have marks above and below their letters. */
-const LEADINGS = { marked: 1.55, stacking: 1.8 };
 /** A column may end inside a word of an unspaced script only after this many lines without a space. */
 const MAX_UNBROKEN_LINE_COUNT = 4;
 
 function getNativeStyle(text: string, style: TextStyle): TextStyle {
-  const leading = hasStackingScript(text) ? LEADINGS.stacking : LEADINGS.marked;
   const { align } = getRaggedStyle(style);
   const { fontId, fontSize } = style;
   return {
     ...style,
-    lineHeight: Math.max(style.lineHeight, leading * fontSize),
     align: align === 'left' && getDirection(text) === 'rtl' ? 'right' : align,
     tracking: 0,
     isHyphenated: false,
@@ -91,7 +87,9 @@ export function createNativeRows(
   const { text, spans } = passage;
   const style = getNativeStyle(text, baseStyle);
   const lineWidth = width - inset;
-  const lines = breakLines(text, style, lineWidth * style.nativeWidthRatio, { spans });
+  // A heading needs no margin for error: shrinking it is less visible than an empty line under it.
+  const widthRatio = style.isHeading ? 1 : style.nativeWidthRatio;
+  const lines = breakLines(text, style, lineWidth * widthRatio, { spans });
   const isRightToLeft = getDirection(text) === 'rtl';
   const isUnspaced = hasUnspacedScript(text);
   let unbrokenCount = 0;

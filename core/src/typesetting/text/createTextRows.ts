@@ -9,7 +9,7 @@ import { canHyphenate } from './hyphenateWord';
 import { measureText } from './measureText';
 import type { Passage } from './Passage';
 import { decorateFirstRow, decorateRow, type Row } from './Row';
-import { needsNativeLayout } from './scripts';
+import { getMinLeading, needsNativeLayout } from './scripts';
 import { NO_SPANS, sliceSpans, splitStyledText } from './spans';
 import { getRaggedStyle, type TextStyle } from './TextStyle';
 
@@ -37,10 +37,16 @@ interface Paragraph {
 /** From the baseline down to a link's underline, in em. */
 const UNDERLINE_OFFSET = 0.14;
 
-/** Returns `style` in the passage's language, and ragged if that language cannot be hyphenated. */
-export function getPassageStyle({ language }: Passage, style: TextStyle): TextStyle {
-  if (language === undefined || language === style.language) return style;
-  return { ...(canHyphenate(language) ? style : getRaggedStyle(style)), language };
+/** Returns `style` for the passage's language and script. It is ragged if it cannot be hyphenated. */
+export function getPassageStyle(passage: Passage, style: TextStyle): TextStyle {
+  const { text, language = style.language } = passage;
+  const minLineHeight = getMinLeading(text, style.isHeading) * style.fontSize;
+  if (language === style.language && minLineHeight <= style.lineHeight) return style;
+  return {
+    ...(canHyphenate(language) && !needsNativeLayout(text) ? style : getRaggedStyle(style)),
+    language,
+    lineHeight: Math.max(style.lineHeight, minLineHeight),
+  };
 }
 
 /** Text that leaves many justified lines short, such as a list of names, is ragged throughout. */
@@ -113,6 +119,7 @@ function createLineRows(
     height,
     spaceBefore: 0,
     keepsWithNext: style.isHeading || index < indent.lineCount - 1,
+    endsInWord: line.hasHyphen,
     draw(builder, x, y) {
       const offset = inset + (index < indent.lineCount ? indent.width : 0);
       drawLine(builder, paragraph, line, { x: x + offset, y, width: width - offset });

@@ -20,6 +20,8 @@ export interface FallbackTable {
 const UNITS_PER_EM = 100;
 const BOLD_WIDTH_RATIO = 1.07;
 const ZERO_WIDTH = /[\p{Mn}\p{Cf}]/u;
+const HANGUL = /[\uac00-\ud7a3]/;
+const HANGUL_WIDTH = 0.92;
 const LETTER = /\p{L}/u;
 
 function indexRanges(ranges: AdvanceRange[]): Map<string, number> {
@@ -51,6 +53,7 @@ export function estimateFallbackWidth(text: string, fontId: FontId): number {
     const isFinal = finalAdvances.has(character) && !LETTER.test(characters[index + 1] ?? '');
     const advance = (isFinal ? finalAdvances : advances).get(character);
     if (advance !== undefined) width += advance * ratio;
+    else if (HANGUL.test(character)) width += HANGUL_WIDTH;
     else if (!ZERO_WIDTH.test(character)) width += measureText(character, fontId) ?? 1;
   });
   return Math.max(0, width);

@@ -1,4 +1,6 @@
 const CAPITALIZED_WORD = /^(?:\P{L}*|\p{Ll}['’])(\p{Lu}\p{L}*)/u;
+const ENGLISH_CALENDAR_WORD =
+  /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)days?|(?:Janu|Febru)ary|(?:Septem|Octo|Novem|Decem)ber|Christmas)$/;
 const NON_GERMAN_LETTER = /[^A-Za-zÄÖÜäöüß]/;
 /** German capitalises every noun. A shorter one is kept whole too, which covers most first names. */
 const MIN_GERMAN_NOUN_LENGTH = 7;
@@ -22,7 +24,7 @@ const GERMAN_TITLE = /^(?:Herrn?|Frau|Familie|Oma|Opa|Onkel|Tante|Dr\.|Prof\.|St
 /** Whether `word` may be a name, which is not hyphenated. */
 export function mayBeName(word: string, language: string): boolean {
   const letters = CAPITALIZED_WORD.exec(word)?.[1];
-  if (letters === undefined) return false;
+  if (letters === undefined || ENGLISH_CALENDAR_WORD.test(letters)) return false;
   if (language !== 'de' || letters.length < MIN_GERMAN_NOUN_LENGTH) return true;
   const isFirstName = [letters, letters.replace(/s$/, '')].some((name) =>
     LONG_FIRST_NAMES.has(name),

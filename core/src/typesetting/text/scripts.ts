@@ -10,6 +10,10 @@ const NATIVE_SCRIPTS =
 const UNSPACED_SCRIPTS = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\ua980-\ua9df]/;
 /** Telugu, Kannada, Tibetan, Myanmar, Khmer and Javanese stack consonants below the baseline. */
 const STACKING_SCRIPTS = /[\u0c00-\u0cff\u0f00-\u109f\u1780-\u17ff\ua980-\ua9df]/;
+/** Chinese, Japanese and Korean characters fill the whole em. */
+const SQUARE_SCRIPTS = /[\u3040-\u9fff\uac00-\ud7af]/;
+/** Vietnamese letters, which can have two accents. */
+const STACKED_ACCENTS = /[\u1ea0-\u1ef9]/;
 const LETTERS = /[\p{L}\p{M}]/gu;
 /** An address is in Latin letters whatever the language around it. */
 const ADDRESSES = /(?:https?:\/\/|www\.|@)\S+/g;
@@ -42,8 +46,11 @@ export function hasUnspacedScript(text: string): boolean {
   return UNSPACED_SCRIPTS.test(text);
 }
 
-export function hasStackingScript(text: string): boolean {
-  return STACKING_SCRIPTS.test(text);
+/** Returns the line height that the main script of `text` needs, as a multiple of the font size. */
+export function getMinLeading(text: string, isHeading: boolean): number {
+  if (needsNativeLayout(text)) return STACKING_SCRIPTS.test(text) ? 1.8 : 1.55;
+  if (!isHeading && getLetterShare(text, SQUARE_SCRIPTS) > 0.5) return 1.5;
+  return STACKED_ACCENTS.test(text) ? 1.28 : 0;
 }
 
 export function isEmoji(grapheme: string): boolean {

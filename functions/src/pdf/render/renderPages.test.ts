@@ -66,6 +66,8 @@ describe('renderPages', () => {
     ['هذا نص عربي', 'rtl'],
     ['שלום עולם', 'rtl'],
     ['हिन्दी किताब', 'ltr'],
+    ['น้ำดื่ม', 'ltr'],
+    ['கொடு', 'ltr'],
   ])('keeps the shaped text %s selectable', async (text, direction) => {
     expect(await extractText(createNativeText(text, direction))).toBe(text);
   });
@@ -137,6 +139,18 @@ describe('renderPages', () => {
         .match(/\/Title \(.*\)/g)
         .sort(),
     ).toEqual(['/Title (Apple cake)', '/Title (Recipes)']);
+  });
+
+  it.each([
+    ['https://example.org/a?b=1', 'https://example.org/a?b=1'],
+    ['https://example.org/Grüße', 'https://example.org/Gr%C3%BC%C3%9Fe'],
+    ['mailto:anna@example.org', 'mailto:anna@example.org'],
+  ])('links a region to %s', async (url, expectedUrl) => {
+    const regions = [{ x: 20, y: 20, width: 80, height: 12, target: { kind: 'url', url } }];
+
+    const bytes = await renderPdf([createPage([], { regions })]);
+
+    expect(bytes.toString('latin1')).toContain(`/URI (${expectedUrl})`);
   });
 
   it('stops loading photos while the output accepts no data', async () => {

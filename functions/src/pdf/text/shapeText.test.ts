@@ -1,7 +1,9 @@
 import path from 'node:path';
 
+import { measureRuns } from '@inkfold/core/typesetting/text/splitRuns';
 import fc from 'fast-check';
 
+import { readDeclaration } from '../../../../test/support/udhr';
 import { shapeText, sumWidths } from './shapeText';
 
 const FONT_ID = 'SourceSerif4_400Regular';
@@ -21,6 +23,22 @@ describe('shapeText', () => {
     const segments = shapeText(text, FONT_ID, 'ltr');
 
     expect(segments.map(({ font }) => font.postscriptName)).toEqual([expectedName]);
+  });
+
+  it('sets kanji without kana in the Japanese font if the language is ja', () => {
+    const [{ font }] = shapeText('直接', FONT_ID, 'ltr', { language: 'ja' });
+
+    expect(font.postscriptName).toBe('NotoSansJP-Regular');
+  });
+
+  it('keeps the word-initial form of a Bengali vowel out of the middle of a word', () => {
+    const [{ run }] = shapeText('কারের', FONT_ID, 'ltr');
+
+    expect(run.glyphs.map(({ name }) => name)).toContain('uni09C7');
+  });
+
+  it('orders Adlam words from right to left', () => {
+    expect(shapeText('𞤀𞤁 𞤂𞤃', FONT_ID, 'rtl').map(({ text }) => text)).toEqual(['𞤂𞤃', ' ', '𞤀𞤁']);
   });
 
   it('uses a bold fallback for a bold paper font', () => {
@@ -59,6 +77,10 @@ describe('shapeText', () => {
       [0, 0x36f],
       [0x590, 0x6ff],
       [0x900, 0x97f],
+      [0x980, 0xdff],
+      [0xe00, 0x109f],
+      [0x1780, 0x18af],
+      [0xa980, 0xa9df],
       [0x1100, 0x11ff],
       [0x2000, 0x206f],
       [0xd800, 0xdfff],
@@ -76,5 +98,36 @@ describe('shapeText', () => {
       ),
       { seed: 1, numRuns: 1000 },
     );
+  });
+});
+
+describe('each major script', () => {
+  const CODES =
+    `amh arb ben bod cmn_hans cmn_hant fuf_adlm guj heb hin hye jpn kan kat khm kor lao mal
+    mya pan pes_1 sin tam tel tha urd vie zgh`.split(/\s+/);
+  const readSample = (code) => [...readDeclaration(code).join(' ')].slice(0, 400).join('');
+
+  it.each([
+    ...[...CODES, 'jav_java', 'khk_mong'].map((code) => [code, readSample(code)]),
+    ['Odia', 'ସମସ୍ତ ମନୁଷ୍ୟ'],
+    ['Ol Chiki', 'ᱥᱟᱱᱛᱟᱲᱤ'],
+    ['N’Ko', 'ߒߞߏ'],
+    ['Syloti Nagri', 'ꠍꠤꠟꠐꠤ'],
+  ])('has a glyph for each character of %s', (_name, text) => {
+    const segments = shapeText(text, FONT_ID, 'ltr');
+
+    expect(
+      segments
+        .filter(({ text, run }) => text.includes('\ufffd') || run.glyphs.some(({ id }) => id === 0))
+        .map((segment) => segment.text),
+    ).toEqual([]);
+  });
+
+  it.each(CODES)('is as wide in %s as the engine estimates, within 5%%', (code) => {
+    const text = readSample(code);
+
+    const width = sumWidths(shapeText(text, FONT_ID, 'ltr'));
+
+    expect(measureRuns(text, FONT_ID) / width).toBeCloseTo(1, 1);
   });
 });

@@ -1,6 +1,7 @@
 import type { FontId } from '@inkfold/core/typesetting/fonts';
 import type { NativeTextSpan } from '@inkfold/core/typesetting/Page';
 import type { ColorRole } from '@inkfold/core/typesetting/paperStyles';
+import { hasRightToLeftScript } from '@inkfold/core/typesetting/text/scripts';
 import createBidi from 'bidi-js';
 import type { Font, GlyphRun } from 'fontkit';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
@@ -49,6 +50,14 @@ const bidi = createBidi();
 
 function isRightToLeft(level: number): boolean {
   return level % 2 === 1;
+}
+
+/** bidi-js reads UTF-16 units and takes each surrogate for a left-to-right letter. The length is kept. */
+function replaceAstralCharacters(text: string): string {
+  return text.replace(/[\u{10000}-\u{10ffff}]/gu, (character) => {
+    if (hasRightToLeftScript(character)) return 'אא';
+    return /\p{L}/u.test(character) ? 'aa' : '**';
+  });
 }
 
 function resolveGrapheme(
@@ -105,7 +114,7 @@ export function shapeText(
   direction: Direction,
   options: ShapeOptions = {},
 ): ShapedSegment[] {
-  const embedding = bidi.getEmbeddingLevels(text, direction);
+  const embedding = bidi.getEmbeddingLevels(replaceAstralCharacters(text), direction);
   const segments = splitSegments(text, fontId, embedding.levels, options);
   const segmentsByIndex = new Map(segments.map((segment) => [segment.index, segment]));
   return bidi

@@ -1,7 +1,7 @@
 import { sumWidths } from './shapeText';
 import { wrapNativeText } from './wrapNativeText';
 
-function wrapText(text, height = 300) {
+function wrapText(text, height = 300, fields = {}) {
   const style = {
     fontId: 'SourceSerif4_400Regular',
     fontSize: 10,
@@ -9,7 +9,7 @@ function wrapText(text, height = 300) {
     direction: 'rtl',
     spans: [],
   };
-  return wrapNativeText({ ...style, text, width: 100, height });
+  return wrapNativeText({ ...style, text, width: 100, height, ...fields });
 }
 
 describe('wrapNativeText', () => {
@@ -31,6 +31,24 @@ describe('wrapNativeText', () => {
         .map(({ text }) => text)
         .join(''),
     ).toBe('a'.repeat(200));
+  });
+
+  it('breaks Thai between words, although it has no spaces', () => {
+    const { lines } = wrapText('คิดถึงครอบครัวโรงเรียน', 300, { width: 50, direction: 'ltr' });
+
+    expect(lines.map(([{ text }]) => text)).toEqual(['คิดถึง', 'ครอบครัว', 'โรงเรียน']);
+  });
+
+  it('sets a span in its own font and colour', () => {
+    const spans = [{ start: 5, end: 9, fontId: 'SourceSerif4_700Bold', color: 'accent' }];
+
+    const [[segment]] = wrapText('שלום עולם', 300, { spans }).lines;
+
+    expect([segment.text, segment.font.postscriptName, segment.color]).toEqual([
+      'עולם',
+      'NotoSerifHebrew-Bold',
+      'accent',
+    ]);
   });
 
   it('keeps the font size of text that fits', () => {

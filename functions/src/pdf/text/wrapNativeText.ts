@@ -25,6 +25,8 @@ interface Word extends TextRange {
 
 type ShapeRange = (range: TextRange) => ShapedSegment[];
 
+/** The Thai and Lao signs for repetition and abbreviation, which stay with their word. */
+const TRAILING_SIGN = /^[\u0e2f\u0e46\u0eaf\u0ec6]/;
 const SHRINK_FACTOR = 0.97;
 const ROUNDING_TOLERANCE = 0.01;
 
@@ -33,6 +35,7 @@ function listDictionaryBreaks(text: string): number[] {
   if (!hasUnspacedScript(text)) return [];
   return Array.from(new Intl.Segmenter('th', { granularity: 'word' }).segment(text))
     .filter(({ index, isWordLike }) => isWordLike && hasUnspacedScript(text.charAt(index - 1)))
+    .filter(({ segment }) => !TRAILING_SIGN.test(segment))
     .map(({ index }) => index);
 }
 

@@ -1,0 +1,28 @@
+import { createStory } from '../issue/createIssueContent';
+import { getItemText } from './getItemText';
+
+function createPost(fields) {
+  return { ...createStory({ id: 'post', ...fields }), type: 'post' };
+}
+
+describe('getItemText', () => {
+  it('returns the headline, the body and the captions of a post', () => {
+    const post = createPost({
+      headline: 'Rome',
+      body: 'It *was* hot.',
+      captions: ['', 'The Forum'],
+    });
+
+    expect(getItemText(post)).toBe('Rome\n\nIt *was* hot.\n\nThe Forum');
+  });
+
+  it('leaves out a headline that only repeats the opening', () => {
+    const post = createPost({ headline: 'We are home', body: 'We are home. It rains.' });
+
+    expect(getItemText(post)).toBe('We are home. It rains.');
+  });
+
+  it('returns the text of a letter without the headline that it answers', () => {
+    expect(getItemText({ type: 'letter', heading: 'Rome', text: 'Well done!' })).toBe('Well done!');
+  });
+});
