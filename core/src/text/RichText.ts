@@ -34,6 +34,18 @@ export function sliceRichText(
   };
 }
 
+/** Joins two texts with a space. Returns `second` if `first` is null. */
+export function joinRichTexts(first: RichText | null, second: RichText): RichText {
+  if (!first) return second;
+  const offset = first.text.length + 1;
+  const spans = second.spans.map((span) => ({
+    ...span,
+    start: span.start + offset,
+    end: span.end + offset,
+  }));
+  return { text: `${first.text} ${second.text}`, spans: [...first.spans, ...spans] };
+}
+
 /** A first word in lower case. `iPhone` does not match, nor a script without title case. */
 const LOWER_CASE_OPENING =
   /^([“„‘‚«»(¿¡]*)((?=\p{Ll})[a-zà-ɏά-ώа-џ])(?=[\p{Ll}’-]*(?![\p{L}\p{N}’-]))/u;

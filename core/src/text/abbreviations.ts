@@ -10,11 +10,14 @@ export const LEADING_ABBREVIATIONS = createWordSet(`
 
 /** Abbreviations that can also be the last word of a sentence. */
 export const AMBIGUOUS_ABBREVIATIONS = createWordSet(`
-  etc st rd ave jr sr jnr snr inc ltd co corp dept est ft lb lbs oz tsp tbsp hrs mins min max sec
-  jan feb apr jun jul aug sep sept oct nov dec mon tue tues thu thur thurs fri utd gen vol pp
+  etc st rd ave jr sr jnr snr inc ltd co corp dept est ft lb lbs oz tsp tbsp hrs mins min sec
+  feb apr jun jul aug sep sept oct nov dec mon tue tues thu thur thurs fri utd gen vol pp
   usw uvm str std sek mio mrd tsd pkt pck päck el tl msp gr kl stk abs abt bd jh jhd chr okt dez
   mo di mi fr sa mind eigtl vllt urspr allg
 `);
+
+/** Abbreviations that are also a word or a name. They continue a sentence only before a number. */
+export const NUMBER_ABBREVIATIONS = createWordSet('no max jan');
 
 /** Words that are capitalised only at the start of a sentence. */
 export const SENTENCE_OPENERS = createWordSet(`

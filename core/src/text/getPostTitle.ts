@@ -5,7 +5,7 @@ import { isMeaningfulTitle } from './isMeaningfulTitle';
 import { getMailSubject, isMailHeader } from './mailLines';
 import type { ProseText } from './ProseBlock';
 import { capitalizeRichText, sliceRichText } from './RichText';
-import { removeFullStop, splitPost, type PostText } from './splitPost';
+import { removeFinalMark, splitPost, type PostText } from './splitPost';
 import { splitSentences } from './splitSentences';
 import { truncateText } from './truncateText';
 import { LEADING_WORDS } from './words';
@@ -26,7 +26,7 @@ function listCandidates(block: ProseText): string[] {
 
 /** Shortens a long sentence, and leaves no `and` or `the` before the ellipsis. */
 function shortenSentence(sentence: string): string {
-  const title = sentence.replace(/[,:;]$/, '');
+  const title = sentence.replace(/[,;]$/, '');
   const shortTitle =
     title.length > LIMITS.headlineLength ? truncateText(title, MAX_SHORTENED_LENGTH) : title;
   if (!shortTitle.endsWith('…')) return shortTitle;
@@ -47,5 +47,5 @@ export function getPostTitle(post: PostText, paperLanguage: Language): string {
     .flatMap((block) => (block.kind === 'table' ? [] : listCandidates(block)))
     .find(isMeaningfulTitle);
   if (!sentence) return '';
-  return shortenSentence(capitalizeRichText(removeFullStop({ text: sentence, spans: [] })).text);
+  return shortenSentence(capitalizeRichText(removeFinalMark({ text: sentence, spans: [] })).text);
 }

@@ -54,10 +54,7 @@ describe('wrapped lines', () => {
   });
 
   it('keeps the lines of a mail header', () => {
-    const header = [
-      'From: Hillside Primary School and Nursery, the office of the',
-      'Subject: trip',
-    ];
+    const header = ['From: Hillside Primary School and Nursery, the office of the', 'To: Grace'];
     expect(listTexts(parseLines([...header, ...WRAPPED_LINES]))).toEqual([...header, PARAGRAPH]);
   });
 
@@ -91,7 +88,16 @@ describe('wrapped lines', () => {
   });
 });
 
+it('sets the subject of an email in bold', () => {
+  const blocks = parseText('Subject: Re: School trip', 'en');
+  expect(listTexts(blocks)).toEqual(['Subject: Re: <b>School trip</b>']);
+});
+
 describe('lists', () => {
+  it('keeps the line that introduces a list', () => {
+    expect(parseText('Bring:\n- a tent', 'en').map(({ kind }) => kind)).toEqual(['line', 'item']);
+  });
+
   it.each([
     ['- tent\n- torch', ['•', '•']],
     ['* tent\n* torch', ['•', '•']],

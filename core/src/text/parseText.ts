@@ -1,11 +1,12 @@
 import type { TextLanguage } from './detectLanguage';
 import { getGreetingLength } from './getGreetingLength';
 import { joinWrappedLines } from './joinWrappedLines';
-import { isMailHeader } from './mailLines';
+import { getMailSubject, isMailHeader } from './mailLines';
 import { parseLine } from './parseLine';
 import { areTableRows, parseTable } from './parseTable';
 import type { ProseBlock, ProseText } from './ProseBlock';
 import { readLines, splitLineGroups, type SourceLine } from './readLines';
+import type { RichText } from './RichText';
 
 /** A longer line is a paragraph, whatever stands around it. */
 const MAX_KEPT_LINE_LENGTH = 72;
@@ -18,11 +19,25 @@ function isSpaced({ isAfterBlank, isAfterRule }: SourceLine): boolean {
   return isAfterBlank || isAfterRule;
 }
 
+/** A greeting, or the line that introduces a list. */
+function isIntroduction(line: SourceLine, nextLine: SourceLine): boolean {
+  if (getGreetingLength(line.text) === line.text.length) return true;
+  return isShortLine(line) && nextLine.marker !== '';
+}
+
+/** The subject is the title of a pasted email, so it stands out among the header lines. */
+function emphasizeSubject(richText: RichText): RichText {
+  const { text, spans } = richText;
+  const start = text.length - getMailSubject(text).length;
+  if (start === text.length || spans.length > 0) return richText;
+  return { text, spans: [{ start, end: text.length, isBold: true }] };
+}
+
 /** Two short lines with no blank line between them belong to a poem, an address or the like. */
 function getKind(line: SourceLine, index: number, lines: SourceLine[]): ProseText['kind'] {
   if (line.marker !== '') return 'item';
-  if (isMailHeader(line.text) || getGreetingLength(line.text) === line.text.length) return 'line';
   const nextLine = lines[index + 1];
+  if (isMailHeader(line.text) || (nextLine && isIntroduction(line, nextLine))) return 'line';
   const hasShortNeighbor =
     (isShortLine(lines[index - 1]) && !isSpaced(line)) ||
     (isShortLine(nextLine) && !isSpaced(nextLine));
@@ -31,7 +46,7 @@ function getKind(line: SourceLine, index: number, lines: SourceLine[]): ProseTex
 
 function parseProse(lines: SourceLine[], language: TextLanguage): ProseText[] {
   return joinWrappedLines(lines).map((line, index, joinedLines) => ({
-    ...parseLine(line.text, language),
+    ...emphasizeSubject(parseLine(line.text, language)),
     kind: getKind(line, index, joinedLines),
     isSpaced: isSpaced(line),
     ...(line.marker !== '' && { marker: line.marker }),

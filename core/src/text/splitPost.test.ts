@@ -21,6 +21,7 @@ describe('splitPost', () => {
     ['Am 3. Mai war Hochzeit. Alle kamen.', ['Am 3. Mai war Hochzeit', 'Alle kamen.']],
     ['We start at 9 a.m. Bring boots.', ['We start at 9 a.m.', 'Bring boots.']],
     ['\r\n\r\nPlum cake\r\n\r\n2 eggs', ['Plum cake', '2 eggs']],
+    ['Lost property:\n- a scarf\n- a hat', ['Lost property', 'a scarf', 'a hat']],
     ['best trip everrr 🎉🎉', ['Best trip everrr 🎉🎉']],
     ['iPhone found in the fridge', ['iPhone found in the fridge']],
   ])('promotes the first sentence of %j once', (body, expectedParts) => {
@@ -36,7 +37,7 @@ describe('splitPost', () => {
     '“We won. At last,” he said.',
     'Bring these things:\nA tent',
     'The frost is on the window\nThe kettle is on',
-    'Subject: The trip on Friday',
+    'From: The school office',
   ])('promotes nothing in %j', (body) => {
     expect(listParts(body)).toEqual(['', '', ...body.split('\n')]);
   });
@@ -65,6 +66,10 @@ describe('splitPost', () => {
     'Liebe Kolleginnen und Kollegen,',
     'Sehr geehrte Damen und Herren,\n',
     'Moin zusammen!',
+    'Hello hello!!',
+    'Team,\n',
+    'Hi oma,',
+    'Hi everyone, hope you’re all well!',
   ])('splits off the greeting %j', (greeting) => {
     expect(listParts(`${greeting} we have moved.`)).toEqual([greeting.trim(), 'We have moved']);
   });
@@ -78,6 +83,13 @@ describe('splitPost', () => {
     'Dear Old Blighty',
   ])('keeps the author’s headline %j', (headline) => {
     expect(listParts('It was fun.', headline)).toEqual(['', headline, 'It was fun.']);
+  });
+
+  it('takes a polite first sentence on its own line into the greeting', () => {
+    expect(listParts('Dear all,\n\nI hope you are well. We have moved.')).toEqual([
+      'Dear all, I hope you are well.',
+      'We have moved',
+    ]);
   });
 
   it('takes a greeting out of the headline field', () => {

@@ -7,7 +7,7 @@ import { parseLine } from './parseLine';
 import { parseText } from './parseText';
 import type { ProseBlock, ProseText } from './ProseBlock';
 import { repeatsOpening } from './repeatsOpening';
-import { capitalizeRichText, sliceRichText, type RichText } from './RichText';
+import { capitalizeRichText, joinRichTexts, sliceRichText, type RichText } from './RichText';
 import { endsWithAbbreviation, splitSentences } from './splitSentences';
 import { LEADING_WORDS, listLowerCaseWords, startsWithLowerCase } from './words';
 
@@ -53,7 +53,9 @@ function hasOpenPair(text: string): boolean {
 
 /** Tests whether `sentence`, the first of `opening`, is complete without the text after it. */
 function isWhole(sentence: string, opening: ProseText, nextBlock?: ProseBlock): boolean {
-  if (UNFINISHED.test(sentence) || hasOpenPair(sentence)) return false;
+  const isListNext = nextBlock?.kind === 'table' || nextBlock?.kind === 'item';
+  const isListTitle = isListNext && sentence === opening.text && sentence.endsWith(':');
+  if ((UNFINISHED.test(sentence) && !isListTitle) || hasOpenPair(sentence)) return false;
   const words = listLowerCaseWords(sentence);
   if (TERMINATED.test(sentence)) return words.length > 1 || /[。！？]/.test(sentence);
   if (LEADING_WORDS.has(words.at(-1) ?? '')) return false;
@@ -63,18 +65,18 @@ function isWhole(sentence: string, opening: ProseText, nextBlock?: ProseBlock): 
   return opening.kind === 'paragraph' && !startsWithLowerCase(nextBlock.text);
 }
 
-/** Removes the full stop that a headline does not need. */
-export function removeFullStop(sentence: RichText): RichText {
+/** Removes the full stop or colon that a headline does not need. */
+export function removeFinalMark(sentence: RichText): RichText {
   const { text } = sentence;
-  const hasFullStop = /[^.][.。]$/.test(text) && !endsWithAbbreviation(text);
-  return hasFullStop ? sliceRichText(sentence, 0, text.length - 1) : sentence;
+  const hasMark = /[^.][.。:]$/.test(text) && !endsWithAbbreviation(text);
+  return hasMark ? sliceRichText(sentence, 0, text.length - 1) : sentence;
 }
 
 function promoteSentence(parts: PostParts, maxLength: number): PostParts {
   const opening = getOpeningBlock(parts.blocks);
   const sentence = opening && maxLength > 0 && splitSentences(opening.text)[0]?.text;
   if (!opening || !sentence) return parts;
-  const headline = removeFullStop(sliceRichText(opening, 0, sentence.length));
+  const headline = removeFinalMark(sliceRichText(opening, 0, sentence.length));
   const isPromoted =
     headline.text.length <= maxLength &&
     !headline.spans.some(({ url }) => url) &&
@@ -92,7 +94,8 @@ function extractGreeting(parts: PostParts): PostParts {
   if (!opening || length === 0) return parts;
   const blocks = removeOpening(opening, parts.blocks, length);
   if (blocks.length === 0) return parts;
-  return { ...parts, greeting: sliceRichText(opening, 0, length), blocks };
+  const greeting = joinRichTexts(parts.greeting, sliceRichText(opening, 0, length));
+  return { ...parts, greeting, blocks };
 }
 
 function addCapitals(parts: PostParts): PostParts {
@@ -123,6 +126,8 @@ export function splitPost(
   if (getGreetingLength(title.text) < title.text.length) {
     return addCapitals({ ...parts, headline: title });
   }
-  const greetedParts = title.text === '' ? extractGreeting(parts) : { ...parts, greeting: title };
+  // A greeting can take two steps: `Dear all,` and, on the next line, `I hope you are well.`
+  const firstParts = title.text === '' ? extractGreeting(parts) : { ...parts, greeting: title };
+  const greetedParts = extractGreeting(firstParts);
   return addCapitals(promoteSentence(greetedParts, maxPromotedLength));
 }

@@ -23,6 +23,8 @@ it.each([
   ['We won! 🎉 Next week again', ['We won! 🎉', 'Next week again']],
   ['Passed 🚗 Now I need a car', ['Passed 🚗', 'Now I need a car']],
   ['long story. the van is fine', ['long story.', 'the van is fine']],
+  ['🎉 We won!', ['🎉 We won!']],
+  ['Das ist Max. Er wiegt max. 4 kg.', ['Das ist Max.', 'Er wiegt max. 4 kg.']],
   ['', []],
 ])('splits %j into %j', (line, expectedTexts) => {
   expect(splitSentences(line).map(({ text }) => text)).toEqual(expectedTexts);

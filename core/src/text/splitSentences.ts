@@ -1,6 +1,7 @@
 import {
   AMBIGUOUS_ABBREVIATIONS,
   LEADING_ABBREVIATIONS,
+  NUMBER_ABBREVIATIONS,
   ORDINAL_DETERMINERS,
   ORDINAL_NOUNS,
   SENTENCE_OPENERS,
@@ -65,13 +66,14 @@ export function endsWithAbbreviation(text: string): boolean {
 function endsSentence(tokens: string[], index: number): boolean {
   const token = tokens[index] ?? '';
   const nextToken = tokens[index + 1] ?? '';
-  if (!TERMINATOR.test(token)) return EMOJI_END.test(token) && opensSentence(nextToken);
+  if (!TERMINATOR.test(token))
+    return index > 0 && EMOJI_END.test(token) && opensSentence(nextToken);
   if (WEAK_TERMINATOR.test(token)) return !startsWithLowerCase(nextToken);
   const stem = getStem(token);
   // The second half of `z. B.` or `d. h.`
   const spacedStem = `${getStem(tokens[index - 1] ?? '')}.${stem}`;
   if (LEADING_ABBREVIATIONS.has(stem) || LEADING_ABBREVIATIONS.has(spacedStem)) return false;
-  if (stem === 'no') return !/^\d/.test(nextToken);
+  if (NUMBER_ABBREVIATIONS.has(stem)) return !/^\d/.test(nextToken);
   if (ORDINAL.test(stem)) return !isOrdinal(tokens, index);
   return !endsWithAbbreviation(token) || opensSentence(nextToken);
 }
