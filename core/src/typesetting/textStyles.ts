@@ -47,6 +47,7 @@ export function createTextStyle(
     isHyphenated: false,
     isHeading: false,
     signatureFormat: getSignatureFormat(context),
+    breaksBeforeSignature: context.isLargePrint,
     nativeWidthRatio: NATIVE_WIDTH_RATIOS[context.isScreen ? 'screen' : 'print'],
     ...overrides,
   };

@@ -63,10 +63,8 @@ function createDropCapBlockRows(
   return (allowsThreeLines ? createRows(3, false) : null) ?? createRows(2, true);
 }
 
-/** A label, and a line that introduces a list or a table, stay with what follows. */
-function keepsWithNextBlock(block: TextBlock, next: Block | undefined): boolean {
-  if (block.keepsWithNext || block.role === 'strong') return true;
-  return next !== undefined && block.passage.text.endsWith(':');
+function introducesBlock({ passage }: TextBlock, next: Block | undefined): boolean {
+  return next !== undefined && passage.text.endsWith(':');
 }
 
 /** Keeps a short paragraph whole, and two lines of a longer one together at each end. */
@@ -97,9 +95,11 @@ function createTextBlockRows(body: Body, block: TextBlock, index: number): Row[]
   const isJustified = getPassageStyle(passage, bodyStyle).align === 'justify';
   const followsProse =
     isParagraph(block) && isParagraph(previous) && endsParagraph(previous, block);
-  const isIndented = followsProse && isJustified;
+  const isIntroduction = introducesBlock(block, blocks[index + 1]);
+  const isLabel = isIntroduction && passage.text.length < MIN_PROSE_LENGTH;
+  const isIndented = followsProse && isJustified && !isLabel;
   const lines = createBlockLines(body, block, index, isIndented);
-  keepLinesTogether(lines, keepsWithNextBlock(block, blocks[index + 1]));
+  keepLinesTogether(lines, block.keepsWithNext || block.role === 'strong' || isIntroduction);
   const rows = target ? addTapTarget(lines, target, passage, width) : lines;
   const isSpaced = block.isSpaced || followsProse || previous?.kind === 'table';
   if (isIndented || !isSpaced) return rows;

@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 
 import { EPSILON } from '../arithmetic';
-import type { TableBlock } from '../articles/Article';
+import { listBlockPassages, type TableBlock } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE } from '../PageBuilder';
 import type { ColorRole } from '../paperStyles';
 import { createTextRows, measurePassage } from '../text/createTextRows';
 import type { Passage } from '../text/Passage';
-import { drawRows, joinRows, measureRows, type Row } from '../text/Row';
+import { addSpaceBefore, drawRows, joinRows, measureRows, type Row } from '../text/Row';
 import { getDirection } from '../text/scripts';
 import type { TextStyle } from '../text/TextStyle';
 import { createKickerStyle, createTextStyle } from '../textStyles';
@@ -19,6 +19,7 @@ import {
 } from './fitTableColumns';
 
 type Cells = readonly (Passage | null)[];
+type AlignedColumn = TableColumn & Pick<TextStyle, 'align'>;
 
 interface TableFormat {
   bodyStyle: TextStyle;
@@ -33,10 +34,11 @@ const GAP_EM = 0.6;
 const PADDING_EM = 0.22;
 /** A longer word, such as a URL, is split rather than widening its column. */
 const MAX_WORD_EM = 9;
-/** A table of up to this many rows stays in one column. A longer one keeps two rows together at each end. */
+/** A table within both limits stays on one page. A larger one keeps two rows together at each end. */
 const MAX_UNBROKEN_ROW_COUNT = 6;
+const MAX_UNBROKEN_HEIGHT_RATIO = 0.6;
 /** Cells side by side cannot be split, so taller ones are stacked. A share of the page's height. */
-const MAX_TIER_HEIGHT_RATIO = 0.3;
+const MAX_ROW_HEIGHT_RATIO = 0.3;
 
 function createFormat(context: LayoutContext, table: TableBlock, scale: number): TableFormat {
   const bodyStyle = createTextStyle(context, 'body', context.bodySize * scale);
@@ -74,7 +76,7 @@ export function getNaturalTableWidth(context: LayoutContext, table: TableBlock):
 
 function createTierRows(
   cells: Cells,
-  columns: (TableColumn & Pick<TextStyle, 'align'>)[],
+  columns: AlignedColumn[],
   style: TextStyle,
   { width, maxHeight }: { width: number; maxHeight: number },
 ): Row[] {
@@ -111,42 +113,58 @@ function createRepeatedRow(row: Row): Row {
   return { ...row, draw };
 }
 
-/** Returns the rows of `table`, `width` points wide. A right-to-left table starts at the right. */
-export function createTableRows(context: LayoutContext, table: TableBlock, width: number): Row[] {
-  const { bodyStyle, headerStyle, extents, gap } = selectFormat(context, table, width);
-  const text = table.rows.flatMap((cells) => cells.map((cell) => cell?.text ?? '')).join(' ');
-  const isRightToLeft = getDirection(text) === 'rtl';
-  const tiers = fitTableColumns(extents, width, gap).map((columns) =>
+/** Returns the columns of each tier. A right-to-left table starts at the right. */
+function listTiers(
+  table: TableBlock,
+  { extents, gap }: TableFormat,
+  width: number,
+): AlignedColumn[][] {
+  const texts = listBlockPassages(table).map((cell) => cell.text);
+  const isRightToLeft = getDirection(texts.join(' ')) === 'rtl';
+  return fitTableColumns(extents, width, gap).map((columns) =>
     columns.map((column) => ({
       ...column,
       x: isRightToLeft ? width - column.x - column.width : column.x,
       align: isRightToLeft ? 'right' : (table.alignments[column.index] ?? 'left'),
     })),
   );
-  const padding = PADDING_EM * bodyStyle.fontSize;
-  const maxHeight = MAX_TIER_HEIGHT_RATIO * context.frame.height;
-  const rowCount = table.rows.length;
-  const rowGroups = table.rows.map((cells, index) => {
+}
+
+/** Returns the `Row`s of each of the table's rows: one, unless the table's row is too tall for that. */
+function listRowGroups(context: LayoutContext, table: TableBlock, width: number): Row[][] {
+  const format = selectFormat(context, table, width);
+  const tiers = listTiers(table, format, width);
+  const padding = PADDING_EM * format.bodyStyle.fontSize;
+  const maxHeight = MAX_ROW_HEIGHT_RATIO * context.frame.height;
+  return table.rows.map((cells, index) => {
     const isHeader = table.hasHeader && index === 0;
-    const style = isHeader ? headerStyle : bodyStyle;
-    const parts = [
-      ...tiers.flatMap((columns) => createTierRows(cells, columns, style, { width, maxHeight })),
-      createRuleRow(width, padding, isHeader ? 'text' : 'rule'),
-    ];
-    const rows = measureRows(parts) <= maxHeight ? [joinRows(parts)] : parts;
-    const isNearEnd = index <= Number(table.hasHeader) || index === rowCount - 2;
-    const keepsWithNext = index < rowCount - 1 && (rowCount <= MAX_UNBROKEN_ROW_COUNT || isNearEnd);
-    return rows.map((row, partIndex) => ({
+    const style = isHeader ? format.headerStyle : format.bodyStyle;
+    const cellRows = tiers.flatMap((columns) =>
+      createTierRows(cells, columns, style, { width, maxHeight }),
+    );
+    const ruleRow = createRuleRow(width, padding, isHeader ? 'text' : 'rule');
+    const rows = [...cellRows.slice(0, -1), joinRows([...cellRows.slice(-1), ruleRow])];
+    return addSpaceBefore(measureRows(rows) <= maxHeight ? [joinRows(rows)] : rows, padding);
+  });
+}
+
+/** Returns the rows of `table`, `width` points wide. */
+export function createTableRows(context: LayoutContext, table: TableBlock, width: number): Row[] {
+  const groups = listRowGroups(context, table, width);
+  const lastIndex = groups.length - 1;
+  const isUnbroken =
+    groups.length <= MAX_UNBROKEN_ROW_COUNT &&
+    measureRows(groups.flat()) <= MAX_UNBROKEN_HEIGHT_RATIO * context.frame.height;
+  const [header, ...headerOverflow] = table.hasHeader ? (groups[0] ?? []) : [];
+  const repeatedHeader =
+    header && headerOverflow.length === 0 ? createRepeatedRow(header) : undefined;
+  return groups.flatMap((rows, index) => {
+    const isNearEnd = index <= (table.hasHeader ? 1 : 0) || index === lastIndex - 1;
+    const keepsWithNext = index < lastIndex && (isUnbroken || isNearEnd);
+    return rows.map((row) => ({
       ...row,
-      spaceBefore: partIndex === 0 ? padding : 0,
-      keepsWithNext:
-        partIndex === rows.length - 1
-          ? keepsWithNext
-          : row.keepsWithNext || partIndex === rows.length - 2,
+      keepsWithNext: row === rows.at(-1) ? keepsWithNext : row.keepsWithNext,
+      repeatedHeader: index > 0 ? repeatedHeader : undefined,
     }));
   });
-  const [headerRows = [], ...bodyGroups] = rowGroups;
-  const header = table.hasHeader && headerRows.length === 1 ? headerRows[0] : undefined;
-  const repeatedHeader = header && createRepeatedRow(header);
-  return [...headerRows, ...bodyGroups.flat().map((row) => ({ ...row, repeatedHeader }))];
 }

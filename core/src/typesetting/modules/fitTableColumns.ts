@@ -17,8 +17,8 @@ export interface TableColumn {
   width: number;
 }
 
-/** The most that a numeric column widens, as a multiple of the gap. Text columns take the rest. */
-const MAX_NUMERIC_GROWTH = 3;
+/** The most that every column widens, as a multiple of the gap. */
+const MAX_BASE_GROWTH = 4;
 
 /** Returns the narrowest width of `extents` side by side. */
 export function getMinTableWidth(extents: readonly ColumnExtent[], gap: number): number {
@@ -40,13 +40,15 @@ function shrinkColumns(extents: readonly ColumnExtent[], width: number): number[
   return widths;
 }
 
+/** Every column gains a little, and the text columns share the remainder in proportion to their widths. */
 function growColumns(extents: readonly ColumnExtent[], spareWidth: number, gap: number): number[] {
-  const textCount = extents.filter((extent) => !extent.isNumeric).length;
+  const textWidth = sumBy(extents, (extent) => (extent.isNumeric ? 0 : extent.maxWidth));
   const share = spareWidth / extents.length;
-  const numericGrowth = textCount === 0 ? share : Math.min(share, MAX_NUMERIC_GROWTH * gap);
-  const textGrowth = (spareWidth - numericGrowth * (extents.length - textCount)) / textCount;
+  const baseGrowth = textWidth === 0 ? share : Math.min(share, MAX_BASE_GROWTH * gap);
+  const remainder = spareWidth - baseGrowth * extents.length;
   return extents.map(
-    ({ maxWidth, isNumeric }) => maxWidth + (isNumeric ? numericGrowth : textGrowth),
+    ({ maxWidth, isNumeric }) =>
+      maxWidth + baseGrowth + (isNumeric ? 0 : (remainder * maxWidth) / textWidth),
   );
 }
 

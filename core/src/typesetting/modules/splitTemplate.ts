@@ -24,6 +24,12 @@ function createSplitModule(context: LayoutContext, start: Template, remainder: T
   return { ...module, minHeight, maxHeight: module.maxHeight + labelHeight, remainder };
 }
 
+/** A table continues under its header, unless so few rows fit that repeating it would never end. */
+function listRemainingRows(body: Row[], rowCount: number): Row[] {
+  const header = rowCount > 1 ? body[rowCount]?.repeatedHeader : undefined;
+  return header ? [header, ...body.slice(rowCount)] : body.slice(rowCount);
+}
+
 function splitBody(context: LayoutContext, template: Template, rowCount: number): Module {
   const start = { ...template, body: template.body.slice(0, rowCount) };
   return createSplitModule(context, start, {
@@ -31,7 +37,7 @@ function splitBody(context: LayoutContext, template: Template, rowCount: number)
     upperRows: [],
     figure: null,
     lowerRows: [],
-    body: template.body.slice(rowCount),
+    body: listRemainingRows(template.body, rowCount),
     columns: template.columns.map(({ x }) => ({ x, isUnderFigure: true })),
     penalty: 0,
   });
@@ -69,12 +75,8 @@ export function splitTemplate(
   // The remainder may fall two rows short of its target, because its last column can end early.
   const minRemainderCount = Math.max(minRowCount, targetRowsPerColumn * columns.length - 2);
   let rowCount = Math.min(fittingCount, body.length - minRemainderCount);
-  while (body[rowCount - 1]?.keepsWithNext) rowCount--;
-  if (rowCount >= minRowCount * columns.length) {
-    const header = body[rowCount]?.repeatedHeader;
-    const rows = header ? [...body.slice(0, rowCount), header, ...body.slice(rowCount)] : body;
-    return splitBody(context, { ...template, body: rows }, rowCount);
-  }
+  while (body[rowCount - 1]?.keepsWithNext || body[rowCount - 1]?.endsInWord) rowCount--;
+  if (rowCount >= minRowCount * columns.length) return splitBody(context, template, rowCount);
   const canEndAtFigure = figure !== null && !context.isWide;
   return canEndAtFigure ? splitBody(context, template, 0) : null;
 }

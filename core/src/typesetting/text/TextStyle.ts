@@ -18,6 +18,8 @@ export interface TextStyle {
   isHeading: boolean;
   /** Replaces these fields within a signature. */
   signatureFormat: Pick<TextStyle, 'fontId' | 'fontSize' | 'tracking' | 'isUppercase'>;
+  /** A signature at the size of the text would read as its last word, so it gets its own line. */
+  breaksBeforeSignature: boolean;
   /** The share of a line's width that text may fill by estimate, if the renderer wraps it. */
   nativeWidthRatio: number;
 }

@@ -82,6 +82,7 @@ export function breakLines(
   const isBalanced = style.isHeading || style.align === 'center';
   const lineCost = isBalanced ? LINE_COSTS.balancedLine : LINE_COSTS.line;
   const shortLineCost = LINE_COSTS.shortLine;
+  const signatureStart = spans.find((span) => span.isSignature)?.start;
   const fragments = splitFragments(text, style, Math.min(indentedWidth, fullWidth), spans);
 
   let current: Breakpoint = {
@@ -132,6 +133,7 @@ export function breakLines(
       if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
         cost += LINE_COSTS.repeatedHyphen;
       }
+      if (start.offset === signatureStart) cost += LINE_COSTS.orphanSignature;
       if (cost < bestCost) {
         bestCost = cost;
         bestStart = start;

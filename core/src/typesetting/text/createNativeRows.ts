@@ -10,17 +10,19 @@ import { getRaggedStyle, type TextStyle } from './TextStyle';
 /** A column may end inside a word of an unspaced script only after this many lines without a space. */
 const MAX_UNBROKEN_LINE_COUNT = 4;
 
-function getNativeStyle(text: string, style: TextStyle): TextStyle {
+/** Returns the physical alignment of `text`, which is ragged and starts at the right if its script does. */
+export function getNativeAlign(text: string, style: TextStyle): TextStyle['align'] {
   const { align } = getRaggedStyle(style);
-  const { fontId, fontSize } = style;
+  return align === 'left' && getDirection(text) === 'rtl' ? 'right' : align;
+}
+
+function getNativeStyle(text: string, style: TextStyle): TextStyle {
   return {
     ...style,
-    align: align === 'left' && getDirection(text) === 'rtl' ? 'right' : align,
+    align: getNativeAlign(text, style),
     tracking: 0,
     isHyphenated: false,
-    // A block has one font size, and these scripts have no capitals.
     isUppercase: false,
-    signatureFormat: { fontId, fontSize, tracking: 0, isUppercase: false },
   };
 }
 

@@ -59,12 +59,20 @@ describe('spans', () => {
     });
   });
 
-  it('keeps a signature at the body size in Large Print', () => {
+  it('sets a signature at the body size on its own line in Large Print', () => {
     const passage = appendSignature({ id: 'brief', text: 'Rain.' }, 'Tom');
 
     const page = drawBlocks([createParagraph(passage)], { style: 'largePrint' });
 
-    expect(findElement(page, 'Tom').fontSize).toBe(18);
+    expect(findElement(page, 'Tom')).toMatchObject({ x: 0, fontSize: 18 });
+  });
+
+  it('sets the signature of right-to-left text under it, at the right', () => {
+    const passage = appendSignature({ id: 'brief', text: 'הלכנו לים' }, 'Tom');
+
+    const { x, width } = findElement(drawBlocks([createParagraph(passage)]), 'TOM');
+
+    expect(x + width).toBeCloseTo(PRINT_COLUMN_WIDTH);
   });
 });
 

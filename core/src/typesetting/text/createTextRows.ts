@@ -1,22 +1,18 @@
 import { FONTS } from '../fonts';
-import type { LineBox, LineElement, Rect, TapTarget } from '../Page';
-import { HAIRLINE, type PageBuilder } from '../PageBuilder';
-import { JUSTIFICATION } from '../tuning';
-import { breakLines, NO_INDENT, type BrokenLine, type Indent } from './breakLines';
-import { createLine, createStyledLine, getBaselineOffset, measureLine } from './createLine';
-import { createNativeRows } from './createNativeRows';
+import type { TapTarget } from '../Page';
+import { NO_INDENT } from './breakLines';
+import { createLine, getBaselineOffset, measureLine } from './createLine';
+import { createNativeRows, getNativeAlign } from './createNativeRows';
 import { canHyphenate } from './hyphenateWord';
 import { measureText } from './measureText';
+import { breakParagraph, createLineRows, type LineOptions } from './Paragraph';
 import type { Passage } from './Passage';
 import { decorateFirstRow, decorateRow, type Row } from './Row';
 import { getMinLeading, needsNativeLayout } from './scripts';
-import { NO_SPANS, sliceSpans, splitStyledText } from './spans';
+import { NO_SPANS, sliceSpans } from './spans';
 import { getRaggedStyle, type TextStyle } from './TextStyle';
 
-export interface TextRowOptions {
-  indent?: Indent;
-  /** Moves every line to the right, within the width. */
-  inset?: number;
+export interface TextRowOptions extends LineOptions {
   target?: TapTarget;
 }
 
@@ -26,16 +22,6 @@ export interface DropCap {
   allowsShortLine: boolean;
   getCapStyle(fontSize: number): TextStyle;
 }
-
-/** A passage, broken into lines. A drop cap draws what precedes the first line. */
-interface Paragraph {
-  passage: Passage;
-  style: TextStyle;
-  lines: BrokenLine[];
-}
-
-/** From the baseline down to a link's underline, in em. */
-const UNDERLINE_OFFSET = 0.14;
 
 /** Returns `style` for the passage's language and script. It is ragged if it cannot be hyphenated. */
 export function getPassageStyle(passage: Passage, style: TextStyle): TextStyle {
@@ -49,100 +35,52 @@ export function getPassageStyle(passage: Passage, style: TextStyle): TextStyle {
   };
 }
 
-/** Text that leaves many justified lines short, such as a list of names, is ragged throughout. */
-function breakParagraph(
+function createPassageRows(
+  passage: Passage,
+  baseStyle: TextStyle,
+  width: number,
+  options: TextRowOptions,
+): Row[] {
+  const { indent = NO_INDENT, inset = 0 } = options;
+  const style = getPassageStyle(passage, baseStyle);
+  return needsNativeLayout(passage.text)
+    ? createNativeRows(passage, style, width, inset)
+    : createLineRows(breakParagraph(passage, style, width - inset, indent), width, options);
+}
+
+/** Returns null if the passage has no signature, or if that can end the last line of its text. */
+function createSeparatelySignedRows(
   passage: Passage,
   style: TextStyle,
   width: number,
-  indent: Indent,
-  start = 0,
-): Paragraph {
-  const text = passage.text.slice(start);
-  const spans = sliceSpans(passage.spans ?? NO_SPANS, start, passage.text.length);
-  const lines = breakLines(text, style, width, { indent, spans });
-  const shortLineCount = lines.filter((line) => line.isShort).length;
-  if (shortLineCount > Math.max(1, JUSTIFICATION.maxShortLineRatio * lines.length)) {
-    return breakParagraph(passage, { ...style, align: 'left' }, width, indent, start);
-  }
-  if (start === 0) return { passage, style, lines };
-  const shiftLine = (line: BrokenLine) => ({
-    ...line,
-    start: line.start + start,
-    end: line.end + start,
-  });
-  return { passage, style, lines: lines.map(shiftLine) };
-}
-
-function drawLink(
-  builder: PageBuilder,
-  link: LineElement,
-  url: string,
-  row: Pick<Rect, 'y' | 'height'>,
-) {
-  const { x, width, baseline, fontSize, color } = link;
-  builder.addRect(x, baseline + UNDERLINE_OFFSET * fontSize, width, HAIRLINE, color);
-  const label = url.replace(/^\w+:\/*/, '');
-  builder.addRegion({ kind: 'url', url }, label, { ...row, x, width });
-}
-
-function drawLine(
-  builder: PageBuilder,
-  { passage, style, lines }: Paragraph,
-  line: BrokenLine,
-  box: LineBox,
-): void {
-  const hyphen = line.hasHyphen ? '-' : '';
-  const text = passage.text.slice(line.start, line.end) + hyphen;
-  const isJustified = style.align === 'justify' && line !== lines.at(-1);
-  // The hyphen has the format of the letter that follows it.
-  const spans = sliceSpans(passage.spans ?? NO_SPANS, line.start, line.end + hyphen.length);
-  if (spans.length === 0) {
-    builder.page.elements.push(createLine(text, style, box, isJustified));
-    return;
-  }
-  const parts = splitStyledText(text, spans, style);
-  createStyledLine(parts, style, box, isJustified).forEach((element, index) => {
-    builder.page.elements.push(element);
-    const url = parts[index]?.url;
-    if (url) drawLink(builder, element, url, { y: box.y, height: style.lineHeight });
-  });
-}
-
-function createLineRows(
-  paragraph: Paragraph,
-  width: number,
-  { indent = NO_INDENT, inset = 0 }: TextRowOptions,
-): Row[] {
-  const { passage, style, lines } = paragraph;
-  const height = style.lineHeight;
-  return lines.map((line, index) => ({
-    height,
-    spaceBefore: 0,
-    keepsWithNext: style.isHeading || index < indent.lineCount - 1,
-    endsInWord: line.hasHyphen,
-    draw(builder, x, y) {
-      const offset = inset + (index < indent.lineCount ? indent.width : 0);
-      drawLine(builder, paragraph, line, { x: x + offset, y, width: width - offset });
-      const rect = { x, y, width, height };
-      builder.addParagraph(passage, index === 0 ? 0 : line.start, line.end, rect, style.isHeading);
-    },
-  }));
+  options: TextRowOptions,
+): Row[] | null {
+  const signature = passage.spans?.find((span) => span.isSignature);
+  if (!signature) return null;
+  const { start } = signature;
+  const text = passage.text.slice(0, start).trimEnd();
+  if (!style.breaksBeforeSignature && !needsNativeLayout(text) && !needsNativeLayout(passage.text))
+    return null;
+  const { inset = 0 } = options;
+  const spans = passage.spans?.filter((span) => span !== signature);
+  const textRows = createPassageRows({ ...passage, text, spans }, style, width, options);
+  const signatureStyle = { ...style, align: getNativeAlign(text, style) };
+  const paragraph = breakParagraph(passage, signatureStyle, width - inset, NO_INDENT, start);
+  return [...textRows, ...createLineRows(paragraph, width, { inset }, start)];
 }
 
 /** Returns a row for each line of `passage`. Lines are spaced only when they are drawn. */
 export function createTextRows(
   passage: Passage | null,
-  baseStyle: TextStyle,
+  style: TextStyle,
   width: number,
   options: TextRowOptions = {},
 ): Row[] {
   if (!passage) return [];
-  const { target, indent = NO_INDENT, inset = 0 } = options;
-  const style = getPassageStyle(passage, baseStyle);
-  const rows = needsNativeLayout(passage.text)
-    ? createNativeRows(passage, style, width, inset)
-    : createLineRows(breakParagraph(passage, style, width - inset, indent), width, options);
-  return target ? addTapTarget(rows, target, passage, width) : rows;
+  const rows =
+    createSeparatelySignedRows(passage, style, width, options) ??
+    createPassageRows(passage, style, width, options);
+  return options.target ? addTapTarget(rows, options.target, passage, width) : rows;
 }
 
 /** Makes `rows` a tap region, under the links in them. */

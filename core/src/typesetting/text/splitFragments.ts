@@ -15,11 +15,18 @@ export interface Fragment {
   /** In em, with the style's tracking. */
   width: number;
   /**
-   * What follows: a space, a hyphenation point, another legal break, a syllable of a script without
-   * spaces, or a forced break between graphemes.
+   * What follows:
+   * - `space`, `hyphen`: a space, or a hyphenation point.
+   * - `legal`: another break that Unicode allows.
+   * - `syllable`: a syllable of a script without spaces.
+   * - `address`: another segment of a web or mail address.
+   * - `opaque`: a character of a segment so long that nobody reads it.
+   * - `forced`: any grapheme.
    */
-  breakKind: 'space' | 'hyphen' | 'legal' | 'syllable' | 'forced';
+  breakKind: 'space' | 'hyphen' | 'legal' | 'syllable' | 'address' | 'opaque' | 'forced';
 }
+
+type Part = Omit<Fragment, 'width'>;
 
 interface Word {
   fragments: Fragment[];
@@ -29,14 +36,16 @@ interface Word {
 
 type Granularity = 'none' | 'syllables' | 'graphemes';
 
-const URL_PATTERN = /:\/\/|^www\.|\w@\w|\w\.[a-z]{2,}\//;
+const ADDRESS = /:\/\/|^www\.|\w@\w|\w\.[a-z]{2,}\//;
 const PLAIN_WORD = /^["'(„“‘]*[A-Za-zÀ-ÿ'’]+[.,;:!?"')”“’]*$/;
 /** Thai and Lao vowels that are written before their consonant, and the signs that join a consonant below. */
 const JOINS_NEXT = /[\u0e40-\u0e44\u0ec0-\u0ec4\u1039\u17d2\ua9c0]$/;
 /** A vowel that is written after its consonant, or a Myanmar consonant that ends its syllable. */
 const JOINS_PREVIOUS = /^[\u0e2f-\u0e33\u0e45\u0e46\u0eb0-\u0eb3\u0ec6\p{M}\p{P}]|\u103a/u;
-/** A URL gets no hyphen. It breaks after its separators, and anywhere in a longer segment. */
-const MAX_URL_SEGMENT_LENGTH = 8;
+/** A full stop or a hyphen starts the next line, so that it is not read as punctuation. */
+const ADDRESS_SEPARATOR = /(?=[.?#_-][a-z\d])|(?<=[/@=&])(?=[a-z\d])/i;
+const MAX_SEGMENT_LENGTH = 9;
+const MAX_READABLE_SEGMENT_LENGTH = 16;
 const MAX_HYPHEN_WIDTH = 0.5;
 const MAX_CACHED_WORD_COUNT = 20_000;
 const wordCaches = new Map<string, Map<string, Word>>();
@@ -62,41 +71,52 @@ function splitUnspacedText(text: string): string[] {
   return syllables;
 }
 
-/** Returns the parts of `segment`, and the kind of the breaks between them. */
-function splitSegment(
-  segment: string,
-  granularity: Granularity,
-  language: string,
-): [string[], Fragment['breakKind']] {
-  if (granularity === 'graphemes') return [[...splitGraphemes(segment)], 'forced'];
-  if (hasUnspacedScript(segment)) return [splitUnspacedText(segment), 'syllable'];
-  return [granularity === 'none' ? [segment] : hyphenateWord(segment, language), 'hyphen'];
+function createParts(texts: string[], innerBreakKind: Part['breakKind']): Part[] {
+  return texts.map((text, index) => ({
+    text,
+    breakKind: index < texts.length - 1 ? innerBreakKind : 'legal',
+  }));
+}
+
+/** An address gets no hyphen. It breaks at its separators, and anywhere in a long segment. */
+function splitAddress(address: string): Part[] {
+  return address.split(ADDRESS_SEPARATOR).flatMap((segment) => {
+    const parts = segment.length > MAX_SEGMENT_LENGTH ? [...splitGraphemes(segment)] : [segment];
+    const innerBreakKind = segment.length > MAX_READABLE_SEGMENT_LENGTH ? 'opaque' : 'forced';
+    return parts.map((text, index) => ({
+      text,
+      breakKind: index < parts.length - 1 ? innerBreakKind : 'address',
+    }));
+  });
+}
+
+function splitSegment(segment: string, granularity: Granularity, language: string): Part[] {
+  if (granularity === 'graphemes') return createParts([...splitGraphemes(segment)], 'forced');
+  if (hasUnspacedScript(segment)) return createParts(splitUnspacedText(segment), 'syllable');
+  return createParts(
+    granularity === 'none' ? [segment] : hyphenateWord(segment, language),
+    'hyphen',
+  );
 }
 
 function splitWord(
   word: string,
-  preferredGranularity: Granularity,
+  granularity: Granularity,
   style: TextStyle,
   spans = NO_SPANS,
 ): Word {
-  const isUrl =
-    preferredGranularity !== 'graphemes' && (URL_PATTERN.test(word) || spans.some(getLinkUrl));
-  const fragments: Fragment[] = [];
-  let start = 0;
-  for (const segment of splitAtLegalBreaks(word)) {
-    const urlGranularity = segment.length > MAX_URL_SEGMENT_LENGTH ? 'graphemes' : 'none';
-    const granularity = isUrl ? urlGranularity : preferredGranularity;
-    const [parts, innerBreakKind] = splitSegment(segment, granularity, style.language);
-    parts.forEach((text, index) => {
-      const partSpans = sliceSpans(spans, start, start + text.length);
-      start += text.length;
-      fragments.push({
-        text,
-        width: measureLine(text, style, partSpans) / style.fontSize,
-        breakKind: index < parts.length - 1 ? innerBreakKind : 'legal',
-      });
-    });
-  }
+  const isAddress = granularity !== 'graphemes' && (ADDRESS.test(word) || spans.some(getLinkUrl));
+  const parts = isAddress
+    ? splitAddress(word)
+    : splitAtLegalBreaks(word).flatMap((segment) =>
+        splitSegment(segment, granularity, style.language),
+      );
+  let end = 0;
+  const fragments = parts.map(({ text, breakKind }): Fragment => {
+    end += text.length;
+    const width = measureLine(text, style, sliceSpans(spans, end - text.length, end));
+    return { text, width: width / style.fontSize, breakKind };
+  });
   const lastFragment = fragments.at(-1);
   if (lastFragment) lastFragment.breakKind = 'space';
   let minLineWidth = 0;
