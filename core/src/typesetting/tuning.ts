@@ -67,6 +67,8 @@ export const BLANK_COSTS = {
   /** In print, each squared percent above `maxPrintPercent` adds `printExcess`: a near prohibition. */
   maxPrintPercent: 8,
   printExcess: 8,
+  /** A narrow page may end early, which looks better than a photo that is scaled down to fill it. */
+  narrowPageBottom: { linear: 0.3, quadratic: 0.022 },
   /** The linear rate under the last article, where a blank appears intentional. */
   lastPage: { print: 0.8, screen: 0.25 },
   /** Balanced columns differ by up to one line, so this much at a column's end is free. */
@@ -80,6 +82,8 @@ export const PAGE_COSTS = {
   pendingBox: 2,
   /** For a wide front page whose only story is the lead. */
   singleStoryFrontPage: 15,
+  /** The last stories may cost this much more if that lets the puzzles share their page. */
+  sharedPuzzlePage: 30,
   /** The call for stories. The fixed part reserves it for large blanks; the rate keeps it small. */
   filler: 45,
   fillerPerPercent: 1.5,
@@ -106,7 +110,7 @@ export const BAND_COSTS = {
 /** Continuing an article on the next page. */
 export const SPLIT = {
   /** Few stories fit a narrow page whole, so a split costs less there. */
-  costs: { wide: 14, narrow: 7 },
+  costs: { wide: 14, narrow: 9 },
   /** Readers expect a split only in a story of `minLongRowCount` rows; any other costs this multiple. */
   shortArticleFactor: 2.5,
   minLongRowCount: 16,
@@ -151,7 +155,7 @@ export const PENALTIES = {
   sparseText: { story: 0.6, other: 1.6, withFigure: 0.1 },
   /** A photo whose shorter side is below `PHOTOS.minSide`. */
   undersizedPhoto: 8,
-  /** Ranks a photo arrangement that is scaled down behind one that fills its width. */
+  /** Multiplies the share of its width that a scaled-down photo arrangement leaves blank. */
   scaledArrangement: 4,
   /** Puzzle cells below their preferred size cannot be written in. */
   undersizedGrid: 25,

@@ -71,6 +71,7 @@ export function listPhotoFigures(
     const coveredRatio = getCoveredRatio(context, arrangement, scale);
     const penalty =
       getSizePenalty(arrangement, scale, photoArea, hasMainPhoto) +
+      PENALTIES.scaledArrangement * (1 - coveredRatio) +
       (hasMainPhoto && !isFirstPhotoDominant(arrangement) ? PENALTIES.noMainPhoto : 0);
     const figure: Figure = {
       minHeight: low + arrangement.captionHeight,
@@ -80,7 +81,7 @@ export function listPhotoFigures(
       draw: (builder, x, y, height) =>
         drawArrangement(context, builder, photoSet, arrangement, { x, y, height }),
     };
-    return { ...figure, cost: penalty + PENALTIES.scaledArrangement * (1 - coveredRatio) };
+    return { ...figure, cost: penalty };
   }
 
   const getHeightLimit = (arrangement: MeasuredArrangement, fraction: number) =>

@@ -24,6 +24,9 @@ interface HeaderRows {
 /** The range of scales within which a headline is fitted to exactly one line. */
 const MAX_ONE_LINE_SCALE = 1.22;
 const MIN_ONE_LINE_SCALE = 0.84;
+const MIN_TWO_LINE_SCALE = 0.74;
+/** Two lines hold less than twice one line, because they break between words. */
+const TWO_LINE_FILL = 1.86;
 /** A headline is scaled down this far to fit its longest word; below that, the word is split. */
 const MIN_WORD_SCALE = 0.7;
 /** Leaves a margin for rounding the font size to `fontSizeStep`. */
@@ -50,8 +53,9 @@ function getFitScale(text: string, style: TextStyle, width: number, canGrow: boo
   if (oneLineScale >= MIN_ONE_LINE_SCALE)
     return Math.min(oneLineScale, canGrow ? MAX_ONE_LINE_SCALE : 1);
   const wordWidth = Math.max(...text.split(' ').map((word) => measureLine(word, style)));
-  // A headline of about three lines or more is scaled down, even if each word fits.
-  const lengthScale = oneLineScale < 0.36 ? 0.88 : 1;
+  // A long headline is scaled down to two lines, or else slightly, even if each word fits.
+  const twoLineScale = TWO_LINE_FILL * oneLineScale;
+  const lengthScale = twoLineScale >= MIN_TWO_LINE_SCALE ? Math.min(1, twoLineScale) : 0.88;
   return clamp((FIT_WIDTH_RATIO * width) / wordWidth, MIN_WORD_SCALE, lengthScale);
 }
 

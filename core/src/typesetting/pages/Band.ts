@@ -26,7 +26,7 @@ export interface Band extends HeightRange {
 export interface Candidate {
   item: LayoutItem;
   cost: number;
-  /** The unplaced earlier items of the same author, which must print first. */
+  /** The unplaced items that must print before this one. */
   predecessors: LayoutItem[];
 }
 

@@ -11,7 +11,7 @@ function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: bo
   const { placement, articleCount } = section;
   if (placement !== 'news') return placement !== 'floating';
   const minCount = MIN_HEADED_ARTICLE_COUNT[context.isScreen ? 'screen' : 'print'];
-  return !isFirst && articleCount >= minCount;
+  return !isFirst && section.id !== FRONT_SECTION_ID && articleCount >= minCount;
 }
 
 /** Returns `items` without the headings that no article follows, because it has moved forward. */

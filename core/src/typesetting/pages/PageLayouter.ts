@@ -12,7 +12,7 @@ import { getMainPlacement, type Band } from './Band';
 import { drawBands } from './drawBands';
 import { drawIndex, getIndexHeight, type IndexEntry } from './drawIndex';
 import { drawMasthead, hasMastheadBoxes, type MastheadOptions } from './drawMasthead';
-import { drawCallForStories, drawNoteLines } from './fillers';
+import { drawNoteLines, fillWeeklyGap } from './fillers';
 import {
   drawPageFooter,
   drawPageHeader,
@@ -29,6 +29,7 @@ import {
 import { getQueueLimits } from './listCandidates';
 import { selectMastheadBoxes } from './mastheadBoxes';
 import { planPage } from './planPage';
+import { planSharedPage } from './planSharedPage';
 
 /** The upcoming items whose headlines the index may list. */
 const INDEX_STORY_COUNT = 10;
@@ -183,15 +184,12 @@ export class PageLayouter {
     const hasMoreItems = items.length === lookaheadCount;
     const { floatingItems } = queue;
     const isSober = isSensitive(items.find(({ article }) => article)?.article);
-    const bands = planPage(context, {
-      items,
-      floatingItems,
-      hasMoreItems,
-      hasFiller,
-      isSober,
-      height,
-    });
-    const bounds = { top, height };
+    const request = { items, floatingItems, hasMoreItems, hasFiller, isSober, height };
+    const plan = { bands: planPage(context, request), height };
+    const allowsPuzzles = bottom === context.frame.y + context.frame.height && !isSober;
+    const sharedPlan = allowsPuzzles ? planSharedPage(context, request, plan.bands, this.puzzles) : null;
+    const { bands, height: bandsHeight } = sharedPlan ?? plan;
+    const bounds = { top, height: bandsHeight };
     const bandsBottom = drawBands(context, builder, bands, bounds, ({ item, module }, y) => {
       this.addAnchors(builder, item, y);
       queue.removeItem(item);
@@ -201,14 +199,10 @@ export class PageLayouter {
         queue.prependItem(createContinuationItem(context, item, module.remainder));
       }
     });
-    const sharesPage =
-      bottom === context.frame.y + context.frame.height && !isSober && !this.hasItems();
-    if (sharesPage && this.puzzles.drawBelow(builder, bandsBottom)) return bands;
-    if (!this.hasPages() || this.hasSensitiveArticle) {
-      drawNoteLines(context, builder, this.content, bandsBottom, { bottom, isSober });
-    } else if (hasFiller) {
-      drawCallForStories(context, builder, bandsBottom, bottom);
-    }
+    if (allowsPuzzles && !this.hasItems() && this.puzzles.drawBelow(builder, bandsBottom)) return bands;
+    const gap = { top: bandsBottom, bottom, isSober, isLastPage: !this.hasPages() };
+    if (hasFiller && !this.hasSensitiveArticle) fillWeeklyGap(context, builder, this.content, gap);
+    else if (hasFiller || gap.isLastPage) drawNoteLines(context, builder, this.content, bandsBottom, gap);
     return bands;
   }
 

@@ -6,6 +6,9 @@ import { createCaptionStyle, createHeadlineStyle, createKickerStyle } from '../t
 
 const LINE_SPACING_EM = 2.4;
 const MIN_LINE_COUNT = 2;
+/** A gap of up to this height holds one filler. A taller one holds the call for stories and lines. */
+const MAX_FILLER_HEIGHT_EM = 26;
+const SHARED_CALL_HEIGHT_EM = 17;
 
 /** Draws lines for handwritten notes below `top` on a printed page. `isSober` gives them a quiet title. */
 export function drawNoteLines(
@@ -26,7 +29,7 @@ export function drawNoteLines(
   const lineSpacing = LINE_SPACING_EM * context.bodySize;
   const lineCount = Math.floor((bottom - linesTop) / lineSpacing - 0.5);
   if (lineCount < MIN_LINE_COUNT) return;
-  builder.addLabel(context.text.notes[isSober ? 'special' : edition], style, {
+  builder.addLabel(context.text.notes[isSober ? 'sober' : edition], style, {
     x,
     y: labelY,
     width,
@@ -37,7 +40,7 @@ export function drawNoteLines(
 }
 
 /** Fills a gap at the bottom of a printed page with a call for stories. */
-export function drawCallForStories(
+function drawCallForStories(
   context: LayoutContext,
   builder: PageBuilder,
   top: number,
@@ -69,4 +72,23 @@ export function drawCallForStories(
     ...box,
     y: y + headlineStyle.lineHeight,
   });
+}
+
+/** Fills the gap under the articles of a printed weekly page. */
+export function fillWeeklyGap(
+  context: LayoutContext,
+  builder: PageBuilder,
+  content: IssueContent,
+  { top, bottom, isLastPage }: { top: number; bottom: number; isLastPage: boolean },
+): void {
+  const { bodySize } = context;
+  if (bottom - top > MAX_FILLER_HEIGHT_EM * bodySize) {
+    const callBottom = top + SHARED_CALL_HEIGHT_EM * bodySize;
+    drawCallForStories(context, builder, top, callBottom);
+    drawNoteLines(context, builder, content, callBottom, { bottom });
+  } else if (isLastPage) {
+    drawNoteLines(context, builder, content, top, { bottom });
+  } else {
+    drawCallForStories(context, builder, top, bottom);
+  }
 }

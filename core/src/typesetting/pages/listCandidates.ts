@@ -16,6 +16,14 @@ export function getQueueLimits({ isWide }: LayoutContext) {
   return QUEUE_LIMITS[isWide ? 'wide' : 'narrow'];
 }
 
+/** An author's posts keep their order, and so do the boxes of one section, such as its dates. */
+function listPredecessors(item: LayoutItem, items: LayoutItem[]): LayoutItem[] {
+  const isBox = item.section.placement === 'floating';
+  return items
+    .slice(0, items.indexOf(item))
+    .filter((other) => (isBox ? other.section === item.section : other.sharesAuthorWith(item)));
+}
+
 /**
  * Returns the items that the next band may hold, and those of them that may be its main item.
  * `isSober` excludes light articles.
@@ -43,9 +51,7 @@ export function listCandidates(
   const ordered = orderedItems.map((item, index) => ({
     item,
     cost: index * skipCost,
-    predecessors: sectionItems
-      .slice(0, sectionItems.indexOf(item))
-      .filter((other) => other.sharesAuthorWith(item)),
+    predecessors: listPredecessors(item, sectionItems),
   }));
 
   const lastItem = getMainPlacement(bands.at(-1))?.item;
@@ -56,13 +62,14 @@ export function listCandidates(
     .map((item) => ({
       item,
       cost: floatingCost + (item.article?.target?.kind === 'puzzle' ? BAND_COSTS.earlyPuzzle : 0),
-      predecessors: [],
+      predecessors: listPredecessors(item, floatingItems),
     }));
 
-  const readyCandidates = ordered.filter(({ predecessors }) => predecessors.length === 0);
+  const isReady = ({ predecessors }: Candidate) => predecessors.length === 0;
   const mustPlaceFirstItem = !lastItem || lastItem.kind === 'heading';
-  const main = mustPlaceFirstItem
-    ? readyCandidates.slice(0, 1)
-    : [...readyCandidates.slice(0, mainCount), ...floating.slice(0, SEARCH.floatingMainCount)];
+  const main = [
+    ...ordered.filter(isReady).slice(0, mustPlaceFirstItem ? 1 : mainCount),
+    ...floating.filter(isReady).slice(0, mustPlaceFirstItem ? 0 : SEARCH.floatingMainCount),
+  ];
   return { all: [...ordered, ...floating], main };
 }

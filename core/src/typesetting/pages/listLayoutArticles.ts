@@ -24,7 +24,9 @@ function needsGroups(
 ) {
   const hasCaptions = photoSet.captions?.some(Boolean) ?? false;
   if (article.sequence) return true;
-  if (photoSet.photos.length <= MAX_GROUP_SIZE) return hasCaptions && !context.isWide;
+  // Two photos in one figure are of equal size, which is too small for the lead on a phone.
+  const isLeadPair = isLead && photoSet.photos.length === 2;
+  if (photoSet.photos.length <= MAX_GROUP_SIZE) return (hasCaptions || isLeadPair) && !context.isWide;
   return hasCaptions || !context.isWide || (isLead && article.variant !== 'story');
 }
 

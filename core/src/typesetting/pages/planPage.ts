@@ -127,6 +127,14 @@ function getSingleStoryCost(
   return hasSecondStory ? 0 : PAGE_COSTS.singleStoryFrontPage;
 }
 
+function getBottomBlankCost(context: LayoutContext, height: number): number {
+  const { width } = context.frame;
+  if (context.isWide) return getBlankCost(context, width, height);
+  const percent = getAreaPercent(context, width, height);
+  const { linear, quadratic } = BLANK_COSTS.narrowPageBottom;
+  return percent * (linear + quadratic * percent);
+}
+
 /** Returns the cost of `page` if it ends after its current bands. */
 function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRequest): number {
   const { filler, fillerPerPercent, pendingBox, underfullLastPage } = PAGE_COSTS;
@@ -139,7 +147,7 @@ function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRe
     return page.cost + BLANK_COSTS.lastPage[context.isScreen ? 'screen' : 'print'] * blankPercent;
 
   const fillerCost = request.hasFiller ? filler + fillerPerPercent * blankPercent : Infinity;
-  const blankCost = Math.min(getBlankCost(context, context.frame.width, blankHeight), fillerCost);
+  const blankCost = Math.min(getBottomBlankCost(context, blankHeight), fillerCost);
   const remainingPercent = isQueueShort ? estimateAreaPercent(context, page.items) : 100;
   const underfullCost = perPercent * Math.max(0, minPercent - remainingPercent);
   const pendingCost = context.isWide ? pendingBox * page.floatingItems.length : 0;

@@ -41,6 +41,14 @@ export class PuzzleLayouter {
     return this.isPending;
   }
 
+  /** Returns the height that `drawBelow` needs, or null if that is more than `maxHeight`. */
+  getSharedHeight(maxHeight: number): number | null {
+    const { isScreen, isLargePrint, moduleGap } = this.context;
+    if (!this.isPending || isScreen || isLargePrint) return null;
+    const panel = this.arrangeHeadedPuzzles(maxHeight - moduleGap, MIN_SHARED_PAGE_SCALE);
+    return panel && panel.minHeight + moduleGap + 1;
+  }
+
   /** Draws all puzzles below `storiesBottom` on the last printed page of stories, if they fit. */
   drawBelow(builder: PageBuilder, storiesBottom: number): boolean {
     const { isScreen, isLargePrint, moduleGap } = this.context;
