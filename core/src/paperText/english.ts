@@ -82,7 +82,11 @@ export const ENGLISH_TEXT = {
   hiddenQuestion: 'This question is hidden for you.',
   hiddenHeadline: 'A post that is hidden for you',
   quietCircle: 'A quiet week. The latest issue had no stories.',
-  notes: { weekly: 'Notes for the next issue', special: 'In your own hand', sober: 'For your own thoughts' },
+  notes: {
+    weekly: 'Notes for the next issue',
+    special: 'In your own hand',
+    sober: 'For your own thoughts',
+  },
   callForStories: {
     headline: 'Your story could stand here',
     body: 'A photo and two lines are all it takes. The next issue is open.',

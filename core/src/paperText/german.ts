@@ -78,7 +78,9 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   quietCircle: 'Eine ruhige Woche. Die letzte Ausgabe hatte keine Beiträge.',
   notes: {
     weekly: 'Notizen für die nächste Ausgabe',
-    special: 'Platz für ein paar Zeilen von Hand', sober: 'Für eigene Gedanken' },
+    special: 'Platz für ein paar Zeilen von Hand',
+    sober: 'Für eigene Gedanken',
+  },
   callForStories: {
     headline: 'Hier ist Platz für die nächste Geschichte',
     body: 'Ein Foto und zwei Zeilen genügen. Die nächste Ausgabe ist schon in Arbeit.',

@@ -52,7 +52,7 @@ const MIN_PAGE_HEIGHT_EM = 12;
 
 function getPrintMetrics(geometry: PrintGeometry, style: PaperStyle, isLargePrint: boolean) {
   const { width, height } = PAPER_SIZES[geometry.paperSize];
-  const margin = style.hasFrame ? 44 : 36;
+  const margin = style.hasFrame ? 39 : 36;
   const bottomMargin = margin + 14;
   const frameHeight = height - margin - bottomMargin;
   return {

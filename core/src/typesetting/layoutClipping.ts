@@ -49,7 +49,7 @@ export function layoutClipping(
   const articles = [...listStoryArticles(stories, content)].flatMap((article) =>
     listLayoutArticles(context, omitTargets(article), false),
   );
-  const isSober = articles[0]?.tone === 'sensitive';
+  const isSober = articles[0]?.tone === 'serious';
   const top = drawMasthead(context, builder, content, { boxes: {}, isSober });
   const section = wrapArticles({ id: 'clipping', title: '', placement: 'news' }, articles);
   const bands = articles.map((article) => {
@@ -60,7 +60,7 @@ export function layoutClipping(
     const moduleHeight = (minHeight + maxHeight - template.maxSlack) / 2;
     return createSingleBand(item, { ...module, minHeight: moduleHeight, maxHeight: moduleHeight });
   });
-  const bottom = drawBands(context, builder, bands, { top, height: Infinity }, () => undefined);
+  const { bottom } = drawBands(context, builder, bands, { top, height: Infinity }, () => undefined);
   builder.page.height = Math.ceil(bottom + frame.x);
   drawPageFrame(context, builder);
   return builder.page;

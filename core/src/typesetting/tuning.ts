@@ -81,7 +81,7 @@ export const PAGE_COSTS = {
   /** For each floating box left unplaced. Otherwise the boxes accumulate on the last pages. */
   pendingBox: 2,
   /** For a wide front page whose only story is the lead. */
-  singleStoryFrontPage: 15,
+  singleStoryFrontPage: 28,
   /** The last stories may cost this much more if that lets the puzzles share their page. */
   sharedPuzzlePage: 30,
   /** The call for stories. The fixed part reserves it for large blanks; the rate keeps it small. */

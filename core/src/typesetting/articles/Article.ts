@@ -90,8 +90,11 @@ export interface Article {
    */
   variant:
     'story' | 'short' | 'picture' | 'series' | 'briefs' | 'notice' | 'quote' | 'note' | 'box';
-  /** A page that starts with a `sensitive` article holds no `light` one. */
-  tone: 'sensitive' | 'neutral' | 'light';
+  /**
+   * - `serious`: news of a death or an illness. A page that starts with it holds no `light` article.
+   * - `sensitive`: may be sad, so no playful filler follows it.
+   */
+  tone: 'serious' | 'sensitive' | 'neutral' | 'light';
   /** The position in a picture story, whose parts span the page and follow each other directly. */
   sequence: 'first' | 'next' | null;
   posts: PostReference[];

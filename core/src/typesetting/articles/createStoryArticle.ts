@@ -7,7 +7,7 @@ import { parseLine } from '../../text/parseLine';
 import { parseText } from '../../text/parseText';
 import { repeatsOpening } from '../../text/repeatsOpening';
 import { capitalizeRichText } from '../../text/RichText';
-import { appendSignature } from '../text/Passage';
+import { appendSignature, type Passage } from '../text/Passage';
 import { needsNativeLayout } from '../text/scripts';
 import { BODY_LENGTHS } from '../tuning';
 import {
@@ -38,6 +38,7 @@ const MAX_PANEL_CAPTION_LENGTH = 120;
 const LIGHT_TEXT = /\p{Extended_Pictographic}|!|\b(?:lol|(?:ha|hi){2,}|party)\b/iu;
 
 function getTone(story: Story): Article['tone'] {
+  if (story.kind === 'serious' || detectSeriousNews(story)) return 'serious';
   if (isSensitivePost(story)) return 'sensitive';
   const isLight =
     POST_KINDS[story.kind].isServerWritten ||
@@ -78,6 +79,12 @@ function signBlocks(blocks: Block[], variant: Article['variant'], name: string):
   // The renderer sets a shaped script in one style, so the name would read as a part of the text.
   if (needsNativeLayout(last.passage.text)) return null;
   return [...blocks.slice(0, -1), { ...last, passage: appendSignature(last.passage, name) }];
+}
+
+/** Without a headline, the greeting is the text's first line, so that no byline separates the two. */
+function createGreetingBlock(greeting: Passage): Block {
+  const spans = [{ start: 0, end: greeting.text.length, isItalic: true }];
+  return { kind: 'text', role: 'verse', passage: { ...greeting, spans }, keepsWithNext: true };
 }
 
 /** A comic whose body has one short line a panel prints each line under its panel. */
@@ -136,14 +143,19 @@ export function createStoryArticle(
   const selectedForm = selectStoryForm(
     story,
     issue.language,
-    prefersHeadline || tone === 'sensitive',
+    prefersHeadline || tone === 'serious',
   );
   const form = applyQuotation(story, selectedForm, text);
   const { variant, language } = form;
   const bodyBlocks = createProseBlocks(`${id}/body`, form.blocks, language);
   const figure = createFigure(story, form, bodyBlocks);
   const isBodyInFigure = figure?.kind === 'comic' && figure.captions.length > 0;
-  const blocks = [...listFieldBlocks(story, text), ...(isBodyInFigure ? [] : bodyBlocks)];
+  const greeting = createRichPassage(`${id}/greeting`, form.greeting, language);
+  const blocks = [
+    ...listFieldBlocks(story, text),
+    ...(greeting && !form.headline ? [createGreetingBlock(greeting)] : []),
+    ...(isBodyInFigure ? [] : bodyBlocks),
+  ];
   const hasPlainByline = POST_KINDS[kind].bylineFormat === 'formatByline';
   const signedBlocks = hasPlainByline
     ? signBlocks(blocks, variant, getAuthorName(story, text))
@@ -162,7 +174,7 @@ export function createStoryArticle(
       target: { kind: 'post', postId: id },
     }),
     posts: [{ id, authorId, title }],
-    greeting: createRichPassage(`${id}/greeting`, form.greeting, language),
+    greeting: form.headline && greeting,
     headline: createRichPassage(`${id}/headline`, form.headline, language),
   };
 }

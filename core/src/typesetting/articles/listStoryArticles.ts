@@ -3,7 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { groupItems } from '../../composition/groupItems';
 import type { Story } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
-import type { Article } from './Article';
+import { isMeaningfulTitle } from '../../text/isMeaningfulTitle';
+import type { Article, Block } from './Article';
 import { createArticle, createBlocks } from './createArticle';
 import { createStoryArticle, type StoryIssue, type StoryOptions } from './createStoryArticle';
 
@@ -11,10 +12,19 @@ import { createStoryArticle, type StoryIssue, type StoryOptions } from './create
 const MAX_BRIEF_COUNT = 5;
 /** A brief moves up by at most this many stories to join others. */
 const BRIEF_LOOKAHEAD_COUNT = 12;
+/** An article of briefs has the first of these tones that any of them has. */
+const BRIEF_TONES = ['light', 'sensitive', 'neutral'] as const;
 
 /** Returns each story alone, except for the parts of a picture story, which stay together. */
 export function groupSeries(stories: readonly Story[]): Story[][] {
   return [...groupItems(stories, (story) => story.seriesId || story).values()];
+}
+
+/** Words such as "more" only link two parts, and are no subheading. */
+function asSmallNote(block: Block): Block {
+  if (block.kind !== 'text') return block;
+  const spans = block.passage.spans?.filter(({ url }) => url);
+  return { ...block, role: 'signature', passage: { ...block.passage, spans } };
 }
 
 /** Returns an article for each part, so that each remains its own post to tap or to remove. */
@@ -41,7 +51,10 @@ function createSeriesArticles(parts: Story[], issue: StoryIssue, options: StoryO
       medium: 'screen',
       speech: '',
     });
-    const blocks = article.blocks.length > 0 ? article.blocks : labelBlocks;
+    const textBlocks = isMeaningfulTitle(story.body)
+      ? article.blocks
+      : article.blocks.map(asSmallNote);
+    const blocks = textBlocks.length > 0 ? textBlocks : labelBlocks;
     const posts = article.posts.map((post) => ({ ...post, title: '' }));
     return { ...article, variant, sequence: 'next', blocks, posts };
   });
@@ -49,10 +62,16 @@ function createSeriesArticles(parts: Story[], issue: StoryIssue, options: StoryO
 
 function mergeBriefs(briefs: Article[], text: PaperText): Article {
   const posts = briefs.flatMap((brief) => brief.posts);
-  const blocks = briefs.flatMap(({ blocks: briefBlocks, target }) =>
-    briefBlocks.map((block) => ({ ...block, target: target ?? undefined })),
-  );
-  const tone = briefs.some((brief) => brief.tone === 'light') ? 'light' : 'neutral';
+  const blocks = briefs.flatMap(({ blocks: textBlocks, byline, target }) => {
+    const bylineBlocks: Block[] = byline
+      ? [{ kind: 'text', role: 'signature', passage: byline }]
+      : [];
+    return [...textBlocks, ...bylineBlocks].map((block) => ({
+      ...block,
+      target: target ?? undefined,
+    }));
+  });
+  const tone = BRIEF_TONES.find((candidate) => briefs.some((brief) => brief.tone === candidate));
   const article = createArticle(`briefs/${posts[0]?.id}`, 'briefs', { tone, blocks });
   const headline = { id: `${article.id}/headline`, text: text.inBrief };
   return { ...article, headline, posts };

@@ -21,12 +21,12 @@ function getKindVariant({ kind, body, photos }: Story): Article['variant'] {
   return variant === 'quote' && body.length > MAX_QUOTE_LENGTH ? 'story' : variant;
 }
 
-/** Returns the form of a post that is at most one short paragraph, without headline or greeting. */
+/** Returns the form of a post that is at most one short paragraph, without a headline. */
 function findBriefForm(story: Story, language: Language): StoryForm | null {
   if (story.body.length > BODY_LENGTHS.maxBrief) return null;
   const parts = splitPost(story, language, NO_PROMOTION);
-  const { headline, greeting, blocks } = parts;
-  if (headline || greeting || blocks.length > 1) return null;
+  const { headline, blocks } = parts;
+  if (headline || blocks.length > 1) return null;
   if (blocks.some(({ kind }) => kind !== 'paragraph')) return null;
   const isBrief = story.photos.length === 0 && story.kind === 'story' && blocks.length > 0;
   const textVariant = isBrief ? 'briefs' : 'short';

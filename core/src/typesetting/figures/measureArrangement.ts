@@ -6,6 +6,7 @@ import type { LayoutContext } from '../LayoutContext';
 import type { Rect } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { createTextRows } from '../text/createTextRows';
+import type { Passage } from '../text/Passage';
 import { drawRows, measureRows, type Row } from '../text/Row';
 import { createTextStyle } from '../textStyles';
 import { PHOTOS } from '../tuning';
@@ -38,6 +39,18 @@ function canCrop({ photos, isDrawing }: PhotoSet): boolean {
   );
 }
 
+function createCaptionRows(
+  context: LayoutContext,
+  caption: Passage | null | undefined,
+  width: number,
+): Row[] {
+  if (!caption) return [];
+  const { bodySize, isLargePrint, style } = context;
+  const size = bodySize * (isLargePrint ? 1 : 0.92);
+  const captionStyle = createTextStyle(context, 'italic', size, { align: style.headlineAlign });
+  return createTextRows(caption, captionStyle, Math.max(size, width - CAPTION_GAP_EM * bodySize));
+}
+
 /** Returns null if a photo of `arrangement` has no room for its caption. */
 export function measureArrangement(
   context: LayoutContext,
@@ -45,7 +58,7 @@ export function measureArrangement(
   arrangement: Arrangement,
   width: number,
 ): MeasuredArrangement | null {
-  const { bodySize, isLargePrint, style } = context;
+  const { bodySize } = context;
   const { captions = [] } = photoSet;
   const { cells, height } = arrangement;
   const hasRoom = cells.every(
@@ -56,11 +69,8 @@ export function measureArrangement(
   );
   if (!hasRoom) return null;
 
-  const captionStyle = createTextStyle(context, 'italic', bodySize * (isLargePrint ? 1 : 0.92), {
-    align: style.headlineAlign,
-  });
   const captionRows = cells.map((cell, index) =>
-    createTextRows(captions[index] ?? null, captionStyle, cell.width - CAPTION_GAP_EM * bodySize),
+    createCaptionRows(context, captions[index], cell.width),
   );
   const rowCaptionHeights = range((cells.at(-1)?.rowIndex ?? 0) + 1).map((rowIndex) => {
     const rowCaptions = captionRows.filter((_rows, index) => cells[index]?.rowIndex === rowIndex);
@@ -91,7 +101,7 @@ export function getWidthScale(arrangement: MeasuredArrangement, height: number):
 export function drawArrangement(
   context: LayoutContext,
   builder: PageBuilder,
-  { postId, isDrawing }: PhotoSet,
+  { postId, isDrawing, captions = [] }: PhotoSet,
   arrangement: MeasuredArrangement,
   { x, y, height }: Omit<Rect, 'width'>,
 ): void {
@@ -111,6 +121,11 @@ export function drawArrangement(
     drawPhoto(context, builder, cell.photo, rect, postId);
     if (isDrawing) builder.addFrame(rect, Math.min(1.2, rect.width, rect.height), 'text');
     const captionTop = cellRect.y + cellRect.height + CAPTION_GAP_EM * context.bodySize;
-    drawRows(builder, captionRows[index] ?? [], x + cell.x, captionTop);
+    // The caption of a photo that is scaled down lines up with it, unless that takes more lines.
+    const fullRows = captionRows[index] ?? [];
+    const alignedRows = createCaptionRows(context, captions[index], cellRect.width);
+    if (alignedRows.length <= fullRows.length)
+      drawRows(builder, alignedRows, cellRect.x, captionTop);
+    else drawRows(builder, fullRows, x + cell.x, captionTop);
   });
 }

@@ -14,6 +14,8 @@ import { createHeartRows } from './createHeartRows';
 import type { Template } from './Template';
 
 const PUZZLE_TEXT_SCALE = 0.9;
+/** A shorter first paragraph would hardly reach below its drop cap. */
+const MIN_DROP_CAP_LENGTH = 100;
 /** The height that a figure leaves for the page header, box padding and the "Continued" label. */
 const FIGURE_RESERVED_HEIGHT_EM = 6;
 
@@ -79,9 +81,10 @@ export class ArticleParts {
     // Without a headline, the text starts with a bold run-in or a greeting.
     const hasDropCap =
       isRunningText &&
+      getTextLength({ blocks: article.blocks.slice(0, 1) }) >= MIN_DROP_CAP_LENGTH &&
       headline !== null &&
       !greeting &&
-      tone !== 'sensitive' &&
+      tone !== 'serious' &&
       !context.isLargePrint;
     const scale = this.getTextScale(width, isEnlarged);
     const createRows = (textWidth: number) =>

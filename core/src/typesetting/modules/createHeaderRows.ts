@@ -66,7 +66,7 @@ function createArticleHeadlineStyle(
   isLead: boolean,
   size: number,
 ): TextStyle {
-  if (tone !== 'sensitive' || context.isLargePrint) {
+  if (tone !== 'serious' || context.isLargePrint) {
     return createHeadlineStyle(context, isLead ? 'leadHeadline' : 'headline', size);
   }
   const role = variant === 'notice' || isLead ? 'body' : 'bold';
@@ -88,7 +88,7 @@ function createHeadlineRows(
   const inset = icon ? 1.35 * size : 0;
   const baseStyle = createStyle(size);
   const canGrow =
-    (variant === 'story' || isLead) && article.tone !== 'sensitive' && !context.isLargePrint;
+    (variant === 'story' || isLead) && article.tone !== 'serious' && !context.isLargePrint;
   const fittedSize = size * getFitScale(headline.text, baseStyle, width - inset, canGrow);
   const style = {
     ...createStyle(Math.max(context.bodySize, fittedSize)),
@@ -138,7 +138,7 @@ function createTitleRows(context: LayoutContext, article: Article, width: number
   const { bodySize, isLargePrint, isWide } = context;
   const align = getAlignment(context, article);
   const isNotice = variant === 'notice';
-  const kickerColor = tone === 'sensitive' ? 'text' : 'accent';
+  const kickerColor = tone === 'serious' ? 'text' : 'accent';
   const greetingSize = bodySize * (isWide && (isLead || isNotice) ? 1.25 : 1);
   const greetingStyle = createTextStyle(context, 'italic', greetingSize, {
     align,

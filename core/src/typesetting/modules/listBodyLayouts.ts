@@ -47,7 +47,7 @@ export function listBodyLayouts(parts: ArticleParts, span: number, width: number
   }
   const sparsePenalty = getSparseTextPenalty(parts, span);
   if (variant === 'briefs') {
-    return [createLayout(Math.min(span, blocks.length), false, sparsePenalty)];
+    return [createLayout(Math.min(span, article.posts.length), false, sparsePenalty)];
   }
   if (variant === 'series') return [createLayout(1, true)];
 

@@ -76,7 +76,7 @@ export function createContinuedFromRow(
   const titleSize = context.bodySize * context.style.headlineScale;
   const { lineHeight } = style;
   const headlineStyle =
-    article?.tone === 'sensitive'
+    article?.tone === 'serious'
       ? createTextStyle(context, 'bold', context.bodySize)
       : createHeadlineStyle(context, 'headline', titleSize);
   const titleStyle = { ...headlineStyle, lineHeight };

@@ -1,4 +1,4 @@
-import { listStories, type IssueContent } from '../../issue/IssueContent';
+import type { IssueContent } from '../../issue/IssueContent';
 import type { Article, ArticleSection } from '../articles/Article';
 import { wrapArticles } from '../articles/createArticle';
 import { FRONT_SECTION_ID } from '../articles/listSections';
@@ -8,11 +8,11 @@ import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { PuzzleLayouter } from '../puzzles/PuzzleLayouter';
 import { drawRows } from '../text/Row';
-import { getMainPlacement, type Band } from './Band';
+import { getMainPlacement, type Band, type Placement } from './Band';
 import { drawBands } from './drawBands';
 import { drawIndex, getIndexHeight, type IndexEntry } from './drawIndex';
 import { drawMasthead, hasMastheadBoxes, type MastheadOptions } from './drawMasthead';
-import { drawNoteLines, fillWeeklyGap } from './fillers';
+import { drawNoteLines, fillGaps, getGapRect } from './fillers';
 import {
   drawPageFooter,
   drawPageHeader,
@@ -27,27 +27,18 @@ import {
   type LayoutItem,
 } from './LayoutItem';
 import { getQueueLimits } from './listCandidates';
+import { listSectionEntries, listStoryEntries } from './listIndexEntries';
 import { selectMastheadBoxes } from './mastheadBoxes';
-import { planPage } from './planPage';
+import { planPage, type PageRequest } from './planPage';
 import { planSharedPage } from './planSharedPage';
 
 /** The upcoming items whose headlines the index may list. */
 const INDEX_STORY_COUNT = 10;
-/** So few stories and one section make two or three wide pages, which need no index. */
-const MAX_UNINDEXED_STORY_COUNT = 10;
 /** A shorter page needs all its height for the photos of a picture story. */
 const MIN_SEQUENCE_TITLE_FRAME_EM = 24;
 
-function isSensitive(article: Article | null | undefined): boolean {
-  return article?.tone === 'sensitive';
-}
-
-/** The stories that simply follow the lead, and boxes that may be anywhere, need no index entry. */
-function listIndexSections([, ...sections]: ArticleSection[]): ArticleSection[] {
-  const innerSections = sections.filter(({ placement }) => placement !== 'labelled');
-  return innerSections.filter(
-    ({ placement }, index) => placement !== 'floating' && !(index === 0 && placement === 'news'),
-  );
+function isSerious(article: Article | null | undefined): boolean {
+  return article?.tone === 'serious';
 }
 
 /** Lays out an issue's sections one page at a time. */
@@ -68,7 +59,7 @@ export class PageLayouter {
     sections: ArticleSection[],
   ) {
     const [firstArticle] = sections[0]?.listArticles() ?? [];
-    const isSober = isSensitive(firstArticle);
+    const isSober = isSerious(firstArticle);
     const floatingArticles = sections.flatMap((section) =>
       section.placement === 'floating' ? [...section.listArticles()] : [],
     );
@@ -104,25 +95,17 @@ export class PageLayouter {
     const { context, content } = this;
     const builder = createPageBuilder(context, 1);
     const top = this.drawBanner(builder, drawMasthead(context, builder, content, this.masthead));
-    const indexSections = content.edition === 'special' ? [] : listIndexSections(this.sections);
-    const isShortIssue =
-      context.isWide &&
-      indexSections.length < 2 &&
-      listStories(content).length <= MAX_UNINDEXED_STORY_COUNT;
-    const entryCount = isShortIssue ? 0 : indexSections.length;
+    const sectionEntries = listSectionEntries(context, content, this.sections);
+    const entryCount = sectionEntries.length;
     const indexHeight = getIndexHeight(context, entryCount);
     const bottom = context.frame.y + context.frame.height - indexHeight;
     this.fillPage(builder, top, bottom);
     if (indexHeight > 0) {
-      const sections = indexSections
-        .filter(({ id }) => !this.anchoredIds.has(id))
-        .map(({ id, title }) => ({ anchorId: id, title }));
-      drawIndex(context, builder, {
-        sections,
-        stories: this.listUpcomingStories(),
-        top: bottom,
-        entryCount,
-      });
+      const isAhead = ({ anchorId }: IndexEntry) => !this.anchoredIds.has(anchorId);
+      const upcomingItems = this.queue.peekItems(INDEX_STORY_COUNT);
+      const stories = listStoryEntries(upcomingItems, this.masthead.isSober).filter(isAhead);
+      const sections = sectionEntries.filter(isAhead);
+      drawIndex(context, builder, { sections, stories, top: bottom, entryCount });
     }
     drawPageFooter(context, builder, content);
     return builder.page;
@@ -175,35 +158,53 @@ export class PageLayouter {
     return bottom + 0.7 * context.bodySize;
   }
 
-  private fillPage(builder: PageBuilder, top: number, bottom: number): Band[] {
-    const { context, queue } = this;
+  private createPageRequest(height: number): PageRequest {
+    const { context, content, queue } = this;
     const { lookaheadCount } = getQueueLimits(context);
     const items = queue.peekItems(lookaheadCount);
-    const height = bottom - top;
-    const hasFiller = this.content.edition === 'weekly' && !context.isScreen && context.isWide;
-    const hasMoreItems = items.length === lookaheadCount;
-    const { floatingItems } = queue;
-    const isSober = isSensitive(items.find(({ article }) => article)?.article);
-    const request = { items, floatingItems, hasMoreItems, hasFiller, isSober, height };
-    const plan = { bands: planPage(context, request), height };
+    return {
+      items,
+      floatingItems: queue.floatingItems,
+      hasMoreItems: items.length === lookaheadCount,
+      hasFiller: content.edition === 'weekly' && !context.isScreen && context.isWide,
+      isSober: isSerious(items.find(({ article }) => article)?.article),
+      height,
+    };
+  }
+
+  private fillPage(builder: PageBuilder, top: number, bottom: number): Band[] {
+    const { context, content, puzzles } = this;
+    const request = this.createPageRequest(bottom - top);
+    const { isSober, hasFiller } = request;
+    const plan = { bands: planPage(context, request), height: request.height };
     const allowsPuzzles = bottom === context.frame.y + context.frame.height && !isSober;
-    const sharedPlan = allowsPuzzles ? planSharedPage(context, request, plan.bands, this.puzzles) : null;
-    const { bands, height: bandsHeight } = sharedPlan ?? plan;
-    const bounds = { top, height: bandsHeight };
-    const bandsBottom = drawBands(context, builder, bands, bounds, ({ item, module }, y) => {
-      this.addAnchors(builder, item, y);
-      queue.removeItem(item);
-      this.hasSensitiveArticle ||= isSensitive(item.article);
-      if (item.article?.sequence === 'first') this.sequenceStart = item.article;
-      if (module.remainder) {
-        queue.prependItem(createContinuationItem(context, item, module.remainder));
-      }
-    });
-    if (allowsPuzzles && !this.hasItems() && this.puzzles.drawBelow(builder, bandsBottom)) return bands;
-    const gap = { top: bandsBottom, bottom, isSober, isLastPage: !this.hasPages() };
-    if (hasFiller && !this.hasSensitiveArticle) fillWeeklyGap(context, builder, this.content, gap);
-    else if (hasFiller || gap.isLastPage) drawNoteLines(context, builder, this.content, bandsBottom, gap);
+    const sharedPlan = allowsPuzzles ? planSharedPage(context, request, plan.bands, puzzles) : null;
+    const { bands, height } = sharedPlan ?? plan;
+    const drawn = drawBands(context, builder, bands, { top, height }, (placement, y) =>
+      this.recordPlacement(builder, placement, y),
+    );
+    if (allowsPuzzles && !this.hasItems() && puzzles.drawBelow(builder, drawn.bottom)) return bands;
+
+    const gap = getGapRect(context, drawn.bottom, bottom);
+    const isLastPage = !this.hasPages();
+    if (hasFiller) {
+      const notesTitle = isSober ? 'sober' : 'weekly';
+      const options = { notesTitle, allowsCall: !this.hasSensitiveArticle, isLastPage } as const;
+      fillGaps(context, builder, { bottom: gap, holes: drawn.holes }, options);
+    } else if (isLastPage && (content.edition === 'weekly' || content.edition === 'special')) {
+      drawNoteLines(context, builder, gap, isSober ? 'sober' : content.edition);
+    }
     return bands;
+  }
+
+  private recordPlacement(builder: PageBuilder, { item, module }: Placement, y: number): void {
+    const { context, queue } = this;
+    this.addAnchors(builder, item, y);
+    this.hasSensitiveArticle ||= isSerious(item.article) || item.article?.tone === 'sensitive';
+    if (item.article?.sequence === 'first') this.sequenceStart = item.article;
+    queue.removeItem(item);
+    if (module.remainder)
+      queue.prependItem(createContinuationItem(context, item, module.remainder));
   }
 
   private addAnchors(builder: PageBuilder, { section, article }: LayoutItem, y: number): void {
@@ -213,18 +214,5 @@ export class PageLayouter {
     };
     addAnchor('section', section.id, section.title);
     for (const { id, title } of article?.posts ?? []) addAnchor('story', id, title);
-  }
-
-  /** Returns the next headlines, except for those that would look wrong under this page's serious news. */
-  private listUpcomingStories(): IndexEntry[] {
-    return this.queue.peekItems(INDEX_STORY_COUNT).flatMap(({ article }) => {
-      const isListed =
-        article?.target?.kind === 'post' &&
-        !this.anchoredIds.has(article.id) &&
-        (article.tone === 'neutral' || (article.tone === 'light' && !this.masthead.isSober));
-      return isListed && article.headline
-        ? { anchorId: article.id, title: article.headline.text }
-        : [];
-    });
   }
 }

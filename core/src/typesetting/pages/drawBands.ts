@@ -19,6 +19,8 @@ export type PlacementListener = (placement: Placement, y: number) => void;
 
 /** The most slack that one gap between bands absorbs, in `moduleGap`s. The remainder stays below. */
 const MAX_EXTRA_BAND_GAP_RATIO = 0.7;
+/** A taller blank under a stack is reported, so that a filler can take it. */
+const MIN_HOLE_HEIGHT_EM = 10;
 
 function isBox(placement: Placement | undefined): boolean {
   return placement?.item.article?.variant === 'box';
@@ -29,14 +31,14 @@ function hasTopEdge(placement: Placement | undefined): boolean {
   return ['box', 'briefs', 'notice'].includes(placement?.item.article?.variant ?? '');
 }
 
-/** Slack that remains after the figures have stretched is added to the boxes, or else to the gaps. */
+/** Slack that remains after the figures have stretched is added to the boxes, or else to the gaps. Returns the blank area that is still left. */
 function drawStack(
   context: LayoutContext,
   builder: PageBuilder,
   { placements }: Stack,
   rect: Rect,
   onPlacement: PlacementListener,
-): void {
+): Rect {
   const { moduleGap } = context;
   const modules = placements.map((placement) => placement.module);
   const gapCount = placements.length - 1;
@@ -62,6 +64,7 @@ function drawStack(
     }
     y += height + gap;
   });
+  return { ...rect, y, height: rect.y + rect.height - y };
 }
 
 function drawBand(
@@ -70,16 +73,17 @@ function drawBand(
   stacks: Stack[],
   { y, height }: { y: number; height: number },
   onPlacement: PlacementListener,
-): void {
+): Rect[] {
   let x = context.frame.x;
-  stacks.forEach((stack, index) => {
+  return stacks.flatMap((stack, index) => {
     const width = getSpanWidth(context, stack.span);
     const adjacentPlacements = [...stack.placements, ...(stacks[index - 1]?.placements ?? [])];
     if (index > 0 && stack.placements.length > 0 && !adjacentPlacements.some(isBox)) {
       builder.addRect(x - (context.gutter + HAIRLINE) / 2, y, HAIRLINE, height, 'rule');
     }
-    drawStack(context, builder, stack, { x, y, width, height }, onPlacement);
+    const hole = drawStack(context, builder, stack, { x, y, width, height }, onPlacement);
     x += width + context.gutter;
+    return hole.height >= MIN_HOLE_HEIGHT_EM * context.bodySize ? [hole] : [];
   });
 }
 
@@ -109,14 +113,14 @@ function drawBandRule(context: LayoutContext, builder: PageBuilder, y: number, n
   builder.addRect(frame.x, y - thickness / 2, frame.width, thickness, color);
 }
 
-/** Draws `bands` from `top`, stretched towards `height`, and returns their bottom edge. */
+/** Draws `bands` from `top`, stretched towards `height`, and returns their bottom edge and the blanks in them. */
 export function drawBands(
   context: LayoutContext,
   builder: PageBuilder,
   bands: Band[],
   { top, height }: { top: number; height: number },
   onPlacement: PlacementListener,
-): number {
+): { bottom: number; holes: Rect[] } {
   const { moduleGap } = context;
   const fixedGaps = bands.map((band, index) => {
     const previous = bands[index - 1];
@@ -129,6 +133,7 @@ export function drawBands(
   const gap =
     moduleGap +
     Math.min(MAX_EXTRA_BAND_GAP_RATIO * moduleGap, slack / Math.max(1, flexibleGapCount));
+  const holes: Rect[] = [];
   let y = top;
   bands.forEach((band, index) => {
     const fixedGap = fixedGaps[index] ?? null;
@@ -139,8 +144,8 @@ export function drawBands(
     y += fixedGap ?? gap;
     const bandHeight = getStretchedHeight(band, ratio);
     const stacks = orderStacks(context, band, builder.page.number + index + 1);
-    drawBand(context, builder, stacks, { y, height: bandHeight }, onPlacement);
+    holes.push(...drawBand(context, builder, stacks, { y, height: bandHeight }, onPlacement));
     y += bandHeight;
   });
-  return y;
+  return { bottom: y, holes };
 }

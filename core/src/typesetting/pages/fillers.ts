@@ -1,94 +1,117 @@
-import type { IssueContent } from '../../issue/IssueContent';
 import { createQuietWeekFigure } from '../figures/createQuietWeekFigure';
 import type { LayoutContext } from '../LayoutContext';
+import type { Rect } from '../Page';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
+import { createTextRows } from '../text/createTextRows';
+import { addSpaceBefore, drawRows, measureRows } from '../text/Row';
 import { createCaptionStyle, createHeadlineStyle, createKickerStyle } from '../textStyles';
 
 const LINE_SPACING_EM = 2.4;
 const MIN_LINE_COUNT = 2;
-/** A gap of up to this height holds one filler. A taller one holds the call for stories and lines. */
-const MAX_FILLER_HEIGHT_EM = 26;
-const SHARED_CALL_HEIGHT_EM = 17;
+/** A taller gap holds both the call for stories and lines for notes. */
+const MAX_FILLER_HEIGHT_EM = 24;
+const SHARED_CALL_HEIGHT_EM = 15;
+const MIN_ILLUSTRATION_HEIGHT_EM = 5;
 
-/** Draws lines for handwritten notes below `top` on a printed page. `isSober` gives them a quiet title. */
+/** Returns the frame's area from one `moduleGap` below `top`, down to `bottom`. */
+export function getGapRect(context: LayoutContext, top: number, bottom?: number): Rect {
+  const { frame, moduleGap } = context;
+  const y = top + moduleGap;
+  return { ...frame, y, height: (bottom ?? frame.y + frame.height) - y };
+}
+
+/** Draws lines for handwritten notes in print. Returns whether `rect` had room for them. */
 export function drawNoteLines(
   context: LayoutContext,
   builder: PageBuilder,
-  { edition }: IssueContent,
-  top: number,
-  { bottom = context.frame.y + context.frame.height, isSober = false } = {},
-): void {
-  if (context.isScreen || (edition !== 'weekly' && edition !== 'special')) return;
-  const { x, width } = context.frame;
-  const style = createKickerStyle(context, {
-    align: context.style.headlineAlign,
-    color: isSober ? 'muted' : 'accent',
-  });
-  const labelY = top + 1.2 * context.moduleGap;
-  const linesTop = labelY + style.lineHeight;
+  { x, y, width, height }: Rect,
+  title: keyof LayoutContext['text']['notes'],
+): boolean {
+  const color = title === 'sober' ? 'muted' : 'accent';
+  const style = createKickerStyle(context, { align: context.style.headlineAlign, color });
   const lineSpacing = LINE_SPACING_EM * context.bodySize;
-  const lineCount = Math.floor((bottom - linesTop) / lineSpacing - 0.5);
-  if (lineCount < MIN_LINE_COUNT) return;
-  builder.addLabel(context.text.notes[isSober ? 'sober' : edition], style, {
-    x,
-    y: labelY,
-    width,
-  });
+  const lineCount = Math.floor((height - style.lineHeight) / lineSpacing - 0.2);
+  if (context.isScreen || lineCount < MIN_LINE_COUNT) return false;
+  builder.addLabel(context.text.notes[title], style, { x, y, width });
   for (let index = 1; index <= lineCount; index++) {
-    builder.addRect(x, linesTop + index * lineSpacing, width, HAIRLINE, 'rule');
+    builder.addRect(x, y + style.lineHeight + index * lineSpacing, width, HAIRLINE, 'rule');
   }
+  return true;
 }
 
-/** Fills a gap at the bottom of a printed page with a call for stories. */
-function drawCallForStories(
-  context: LayoutContext,
-  builder: PageBuilder,
-  top: number,
-  bottom: number,
-): void {
-  const { frame, bodySize, moduleGap, text } = context;
-  const rect = { ...frame, y: top + moduleGap, height: bottom - top - moduleGap };
-  if (rect.height < 4.5 * bodySize) return;
-  const format = { align: 'center', color: 'accent', leading: 1.4 } as const;
-  const headlineStyle = createHeadlineStyle(context, 'headline', 1.8 * bodySize, format);
+/** Returns whether `rect` had room for the call. */
+function drawCallForStories(context: LayoutContext, builder: PageBuilder, rect: Rect): boolean {
+  const { bodySize, frame, text } = context;
+  const width = rect.width - 2 * bodySize;
+  const size = (rect.width > frame.width / 2 ? 1.8 : 1.3) * bodySize;
+  const headlineStyle = createHeadlineStyle(context, 'headline', size, {
+    align: 'center',
+    color: 'accent',
+    isHeading: false,
+  });
+  const { headline, body } = text.callForStories;
   const bodyStyle = createCaptionStyle(context, { align: 'center' });
+  const rows = [
+    ...createTextRows({ id: 'filler/headline', text: headline }, headlineStyle, width),
+    ...addSpaceBefore(
+      createTextRows({ id: 'filler/body', text: body }, bodyStyle, width),
+      0.3 * bodySize,
+    ),
+  ];
+  const slack = rect.height - measureRows(rows);
+  if (slack < bodySize) return false;
 
   builder.addRect(rect.x, rect.y, rect.width, rect.height, 'tint');
-  const illustrationHeight = rect.height - 7 * bodySize;
-  const hasIllustration = illustrationHeight > 6 * bodySize;
-  if (hasIllustration) {
-    const figure = createQuietWeekFigure({
-      width: rect.width,
-      maxHeight: illustrationHeight,
-      photoArea: 0,
-    });
-    figure.draw(builder, rect.x, rect.y + bodySize, illustrationHeight);
+  const availableHeight = Math.min(slack - 2.5 * bodySize, 0.6 * rect.width);
+  const figureHeight =
+    availableHeight < MIN_ILLUSTRATION_HEIGHT_EM * bodySize ? 0 : availableHeight;
+  const top = rect.y + (slack - figureHeight) / 2;
+  if (figureHeight > 0) {
+    const space = { width: rect.width, maxHeight: figureHeight, photoArea: 0 };
+    createQuietWeekFigure(space).draw(builder, rect.x, top, figureHeight);
   }
-  const textTop = rect.y + (hasIllustration ? illustrationHeight : 0);
-  const y = (textTop + bottom - headlineStyle.lineHeight - bodyStyle.lineHeight) / 2;
-  const box = { x: frame.x, y, width: frame.width };
-  builder.addLabel(text.callForStories.headline, headlineStyle, box);
-  builder.addLabel(text.callForStories.body, bodyStyle, {
-    ...box,
-    y: y + headlineStyle.lineHeight,
-  });
+  drawRows(builder, rows, rect.x + bodySize, top + figureHeight);
+  return true;
 }
 
-/** Fills the gap under the articles of a printed weekly page. */
-export function fillWeeklyGap(
+export interface PageGaps {
+  /** The area under the last band. */
+  bottom: Rect;
+  /** The blank areas at the end of short stacks. */
+  holes: Rect[];
+}
+
+export interface FillerOptions {
+  /** The title of the lines for notes. */
+  notesTitle: keyof LayoutContext['text']['notes'];
+  allowsCall: boolean;
+  isLastPage: boolean;
+}
+
+/** Fills the gaps of a wide printed page. A page has at most one call for stories. */
+export function fillGaps(
   context: LayoutContext,
   builder: PageBuilder,
-  content: IssueContent,
-  { top, bottom, isLastPage }: { top: number; bottom: number; isLastPage: boolean },
+  { bottom, holes }: PageGaps,
+  { notesTitle, allowsCall, isLastPage }: FillerOptions,
 ): void {
   const { bodySize } = context;
-  if (bottom - top > MAX_FILLER_HEIGHT_EM * bodySize) {
-    const callBottom = top + SHARED_CALL_HEIGHT_EM * bodySize;
-    drawCallForStories(context, builder, top, callBottom);
-    drawNoteLines(context, builder, content, callBottom, { bottom });
-  } else if (isLastPage) {
-    drawNoteLines(context, builder, content, top, { bottom });
-  } else {
-    drawCallForStories(context, builder, top, bottom);
+  let isCallPending = allowsCall;
+  function fillRect(rect: Rect, prefersLines: boolean): boolean {
+    if (isCallPending && !prefersLines && drawCallForStories(context, builder, rect)) {
+      isCallPending = false;
+      return true;
+    }
+    return drawNoteLines(context, builder, rect, notesTitle);
+  }
+
+  for (const hole of holes) fillRect(hole, false);
+  if (isCallPending && bottom.height > MAX_FILLER_HEIGHT_EM * bodySize) {
+    const height = SHARED_CALL_HEIGHT_EM * bodySize;
+    fillRect({ ...bottom, height }, false);
+    fillRect(getGapRect(context, bottom.y + height, bottom.y + bottom.height), true);
+  } else if (!fillRect(bottom, isLastPage) && bottom.height > bodySize) {
+    // A gap that is too short for a filler is closed like a band.
+    builder.addRect(bottom.x, bottom.y - context.moduleGap / 2, bottom.width, HAIRLINE, 'rule');
   }
 }

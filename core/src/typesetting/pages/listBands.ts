@@ -128,7 +128,8 @@ function getMainCost(
   if (item.kind !== 'lead' || isFullWidth) return splitCost;
   // A week's only story takes the span that suits its photo.
   if (isWide && !hasOtherStory && template.span > 1) return splitCost;
-  const leadSpan = isWide && style.sidebar !== 'none' ? 2 : columnCount;
+  const leadSpan =
+    isWide && style.sidebar !== 'none' && item.article?.tone !== 'serious' ? 2 : columnCount;
   const spanCostFactor = template.span < leadSpan ? BAND_COSTS.narrowLeadFactor : 1;
   return splitCost + BAND_COSTS.leadSpan * Math.abs(template.span - leadSpan) * spanCostFactor;
 }

@@ -26,7 +26,8 @@ function needsGroups(
   if (article.sequence) return true;
   // Two photos in one figure are of equal size, which is too small for the lead on a phone.
   const isLeadPair = isLead && photoSet.photos.length === 2;
-  if (photoSet.photos.length <= MAX_GROUP_SIZE) return (hasCaptions || isLeadPair) && !context.isWide;
+  if (photoSet.photos.length <= MAX_GROUP_SIZE)
+    return (hasCaptions || isLeadPair) && !context.isWide;
   return hasCaptions || !context.isWide || (isLead && article.variant !== 'story');
 }
 

@@ -20,7 +20,9 @@ function placesAllItems(bands: Band[], { items, hasMoreItems }: PageRequest): bo
     .flatMap(({ stacks }) => stacks.flatMap(({ placements }) => placements))
     .filter(({ module }) => !module.remainder)
     .map(({ item }) => item);
-  return !hasMoreItems && items.every((item) => item.kind === 'heading' || placedItems.includes(item));
+  return (
+    !hasMoreItems && items.every((item) => item.kind === 'heading' || placedItems.includes(item))
+  );
 }
 
 /**
@@ -40,5 +42,7 @@ export function planSharedPage(
   const sharedBands = planPage(context, { ...request, height });
   const getCost = (pageBands: Band[]) => sumBy(pageBands, (band) => band.cost);
   const isAcceptable = getCost(sharedBands) <= getCost(bands) + PAGE_COSTS.sharedPuzzlePage;
-  return isAcceptable && placesAllItems(sharedBands, request) ? { bands: sharedBands, height } : null;
+  return isAcceptable && placesAllItems(sharedBands, request)
+    ? { bands: sharedBands, height }
+    : null;
 }

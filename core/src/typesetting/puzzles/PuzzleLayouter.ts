@@ -4,7 +4,7 @@ import type { LayoutContext } from '../LayoutContext';
 import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { createSectionHeadingRow } from '../pages/createSectionHeadingRow';
-import { drawNoteLines } from '../pages/fillers';
+import { drawNoteLines, getGapRect } from '../pages/fillers';
 import {
   createPageBuilder,
   drawPageFooter,
@@ -119,6 +119,7 @@ export class PuzzleLayouter {
     this.isAnchored = true;
     const height = Math.min(panel.maxHeight, this.getHeightBelow(top));
     panel.draw(builder, context.frame.x, top, height);
-    if (!this.isPending) drawNoteLines(context, builder, content, top + height);
+    if (!this.isPending)
+      drawNoteLines(context, builder, getGapRect(context, top + height), 'weekly');
   }
 }

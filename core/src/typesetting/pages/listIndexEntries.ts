@@ -1,0 +1,36 @@
+import { listStories, type IssueContent } from '../../issue/IssueContent';
+import type { ArticleSection } from '../articles/Article';
+import type { LayoutContext } from '../LayoutContext';
+import type { IndexEntry } from './drawIndex';
+import type { LayoutItem } from './LayoutItem';
+
+/** So few stories and one more section make two or three wide pages, which need no index. */
+const MAX_UNINDEXED_STORY_COUNT = 10;
+
+/** The stories that simply follow the lead, and boxes that may be anywhere, need no entry. */
+export function listSectionEntries(
+  context: LayoutContext,
+  content: IssueContent,
+  [, ...sections]: ArticleSection[],
+): IndexEntry[] {
+  const entries = sections
+    .filter(({ placement }) => placement !== 'labelled')
+    .filter(
+      ({ placement }, index) => placement !== 'floating' && (index > 0 || placement !== 'news'),
+    )
+    .map(({ id, title }) => ({ anchorId: id, title }));
+  const isShortIssue =
+    context.isWide &&
+    entries.length < 2 &&
+    listStories(content).length <= MAX_UNINDEXED_STORY_COUNT;
+  return isShortIssue || content.edition === 'special' ? [] : entries;
+}
+
+/** Returns the headlines of `items`. Serious news is no teaser, and has no light one under it. */
+export function listStoryEntries(items: LayoutItem[], isSober: boolean): IndexEntry[] {
+  return items.flatMap(({ article }) => {
+    if (article?.target?.kind !== 'post' || !article.headline) return [];
+    const isListed = article.tone === 'neutral' || (article.tone === 'light' && !isSober);
+    return isListed ? { anchorId: article.id, title: article.headline.text } : [];
+  });
+}
