@@ -92,8 +92,9 @@ service cloud.firestore {
           && user.language in ['en', 'de']
           && user.timeZone.matches('[A-Za-z0-9_+:/-]{1,64}')
           && user.mutedNotifications is list
-          && user.mutedNotifications.size() <= 4
-          && user.mutedNotifications.hasOnly(['issuePublished', 'reminder', 'report', 'joinRefused']);
+          && user.mutedNotifications.size() <= 5
+          && user.mutedNotifications.hasOnly(
+              ['issuePublished', 'reminder', 'report', 'joinRefused', 'plan']);
       }
 
       allow get: if isUser(userId);

@@ -92,6 +92,7 @@ describe('taps', () => {
     ['issuePublished', 'Reader', { circleId: 'home', issueId: 'twelve' }],
     ['report', 'Reports', { circleId: 'home' }],
     ['joinRefused', 'Plans', { circleId: 'home' }],
+    ['plan', 'Plans', { circleId: 'home' }],
   ])('opens %s in %s from a cold start', async (kind, routeName, expectedParams) => {
     const services = createServices();
     services.notifications.launchTap = { kind, ...expectedParams };

@@ -12,6 +12,8 @@ export interface StoreProduct {
 }
 
 export interface StoreTransaction {
+  /** The same whenever the store lists a paid transaction, unlike Apple's signed `receipt`. */
+  id: string;
   receipt: Receipt;
   /** Until this resolves, `listUnfinishedTransactions` returns the transaction. */
   finish(): Promise<void>;

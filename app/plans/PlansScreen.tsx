@@ -6,13 +6,11 @@ import { PlanOverview } from '@/components/plans/PlanOverview';
 import { AppBar } from '@/components/ui/AppBar';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useSession } from '@/context/SessionContext';
-import { useLiveData } from '@/hooks/data/useLiveData';
-import { getOwnPurchasesSource } from '@/services/queries/purchaseSources';
+import { useOwnPurchases } from '@/hooks/plans/useOwnPurchases';
 
 export function PlansScreen({ route }: StaticScreenProps<{ circleId: string }>) {
   const { t } = useTranslation();
-  const purchases = useLiveData(getOwnPurchasesSource(useSession().userId));
+  const purchases = useOwnPurchases();
   const title = t('plans.title');
   return (
     <CircleGate circleId={route.params.circleId} title={title}>

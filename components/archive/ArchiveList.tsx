@@ -12,6 +12,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
 import { useArchive } from '@/hooks/issues/useArchive';
+import { usePlanNotice } from '@/hooks/plans/usePlanNotice';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useNow } from '@/hooks/ui/useNow';
@@ -57,14 +58,17 @@ function PhotoLimitNote({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { photoRetentionDays } = getEntitlements(circle);
-  if (photoRetentionDays === null) return null;
-  const message = t('archive.photoLimit', { dayCount: photoRetentionDays });
+  const notice = usePlanNotice(circle);
+  if (photoRetentionDays === null && notice?.stage !== 'upcoming') return null;
+  const message = notice
+    ? `${notice.title}. ${notice.message}`
+    : t('archive.photoLimit', { dayCount: photoRetentionDays });
   return (
     <Touchable
       label={message}
       onPress={() => navigation.navigate('Plans', { circleId: circle.id })}
     >
-      <Banner icon="clock-outline" message={message} />
+      <Banner tone={notice ? 'warning' : 'neutral'} icon="clock-outline" message={message} />
     </Touchable>
   );
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useLiveData } from '@/hooks/data/useLiveData';
+import { useExitNotes } from '@/hooks/plans/useExitNotes';
 import { getMembersSource } from '@/services/queries/circleSources';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
@@ -18,10 +19,12 @@ import { SheetRow } from '../ui/SheetRow';
 import { MemberPicker } from './MemberPicker';
 
 /** Leaving the circle, and for its editor, deleting it. */
-export function LeaveAndDeleteRows({ circle: { id: circleId, name }, membership }: OwnCircle) {
+export function LeaveAndDeleteRows({ circle, membership }: OwnCircle) {
+  const { id: circleId, name } = circle;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { backend } = useServices();
+  const notes = useExitNotes(circle);
   const isEditor = membership.role === 'editor';
   // `circle.memberCount` counts only the guests of a special edition.
   const { data: firstMembers } = useLiveData(isEditor ? getMembersSource(circleId, 2) : null);
@@ -33,18 +36,18 @@ export function LeaveAndDeleteRows({ circle: { id: circleId, name }, membership 
     showToast(message);
   }
 
-  function getLeaveMessage(successor?: Membership): string {
-    if (successor)
-      return t('circleSettings.leave.successorMessage', { name: successor.displayName });
-    return t(
-      isLastMember ? 'circleSettings.leave.lastMemberMessage' : 'circleSettings.leave.message',
-    );
+  function listLeaveParagraphs(successor?: Membership): string[] {
+    if (isLastMember) return [t('circleSettings.leave.lastMemberMessage'), ...notes.deletion];
+    const message = successor
+      ? t('circleSettings.leave.successorMessage', { name: successor.displayName })
+      : t('circleSettings.leave.message');
+    return [message, ...notes.leaving];
   }
 
   async function leaveCircle(successor?: Membership) {
     const isConfirmed = await requestConfirmation({
       title: t('circleSettings.leave.title', { name }),
-      message: getLeaveMessage(successor),
+      message: listLeaveParagraphs(successor).join('\n\n'),
       confirmLabel: t('circleSettings.leave.confirm'),
       isDestructive: true,
     });
@@ -56,7 +59,7 @@ export function LeaveAndDeleteRows({ circle: { id: circleId, name }, membership 
   async function deleteCircle() {
     const isConfirmed = await requestConfirmation({
       title: t('circleSettings.deletion.title', { name }),
-      message: t('circleSettings.deletion.message'),
+      message: [t('circleSettings.deletion.message'), ...notes.deletion].join('\n\n'),
       confirmLabel: t('circleSettings.deletion.confirm'),
       isDestructive: true,
     });

@@ -2,17 +2,14 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { canHaveTeams, useTeams } from '@/hooks/circles/useTeams';
 import { useReportedItems } from '@/hooks/participation/useReportedItems';
 
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { Pill } from '../ui/Pill';
 import { RowGroup, Section } from '../ui/Section';
-import { Row } from '../ui/Stack';
+import { ReportBadge } from './ReportBadge';
 
 function TeamsRow({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
@@ -40,12 +37,7 @@ function ReportsRow({ circleId }: { circleId: string }) {
       title={t('circleSettings.reports.title')}
       subtitle={count === undefined ? undefined : subtitle}
       icon="shield-alert-outline"
-      trailing={
-        <Row gap="xs">
-          <View>{count ? <Pill label={String(count)} tone="warning" /> : null}</View>
-          <Icon name="chevron-right" color="muted" />
-        </Row>
-      }
+      trailing={<ReportBadge count={count} />}
       onPress={() => navigation.navigate('Reports', { circleId })}
     />
   );

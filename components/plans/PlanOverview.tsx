@@ -2,6 +2,7 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import type { Purchase } from '@inkfold/core/documents/purchase';
 import { ENTITLEMENTS, getEntitlements } from '@inkfold/core/plans/entitlements';
 import { PRODUCTS } from '@inkfold/core/plans/products';
+import { getLastingTier, listSubscriptions } from '@inkfold/core/plans/subscriptions';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/constants/IconName';
@@ -17,6 +18,7 @@ import { Hint } from '../ui/Hint';
 import { Screen } from '../ui/Screen';
 import { BenefitTable } from './BenefitTable';
 import { PlanHero } from './PlanHero';
+import { OverlapNotice, PlanNotices } from './PlanNotices';
 import { PlanTerms } from './PlanTerms';
 import { PurchaseButton } from './PurchaseButton';
 import { PurchaseSuccess } from './PurchaseSuccess';
@@ -35,15 +37,25 @@ const APPEARANCES: Record<NoticeStatus, { tone: Tone; icon: IconName }> = {
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
 };
 
-function PurchaseStatusBanner({ status }: { status: NoticeStatus }) {
+function PurchaseStatusBanner({ status, onDiscard }: { status: NoticeStatus; onDiscard?(): void }) {
   const { t } = useTranslation();
-  return <Banner {...APPEARANCES[status]} message={t(`plans.results.${status}`)} />;
+  const action = onDiscard && { label: t('plans.retryDeclined'), onPress: onDiscard };
+  return <Banner {...APPEARANCES[status]} message={t(`plans.results.${status}`)} action={action} />;
 }
 
 export function PlanOverview({ circle, purchases }: { circle: Circle; purchases: Purchase[] }) {
   const { t } = useTranslation();
-  const { products, product, selectProduct, offer, purchase, status, subscription } =
-    usePlanPurchase(circle, purchases);
+  const {
+    products,
+    product,
+    selectProduct,
+    offer,
+    purchase,
+    status,
+    canBuy,
+    discardRequest,
+    subscription,
+  } = usePlanPurchase(circle, purchases);
   const move = useMovePurchase();
   const { tier } = PRODUCTS[product];
   if (status === 'purchased') return <PurchaseSuccess circle={circle} tier={tier} />;
@@ -51,16 +63,15 @@ export function PlanOverview({ circle, purchases }: { circle: Circle; purchases:
   const { isSpecialEdition, memberCount } = circle;
   const freeLimits = getEntitlements({ isSpecialEdition, planTier: 'free' });
   const currentProduct = subscription?.circleId === circle.id ? subscription.product : undefined;
-  const canBuy = (offer.kind === 'buy' || offer.kind === 'change') && status !== 'pending';
   const canChoose = subscription
     ? currentProduct !== undefined
-    : !isSpecialEdition && circle.planTier !== 'club';
+    : !isSpecialEdition && getLastingTier(listSubscriptions(circle)) !== 'club';
   const hasFooter = canBuy || offer.kind === 'assign' || status !== null;
 
   const footer = (
     <>
-      {status && <PurchaseStatusBanner status={status} />}
-      <ErrorBanner error={purchase.error ?? move.error} />
+      {status && <PurchaseStatusBanner status={status} onDiscard={discardRequest?.run} />}
+      <ErrorBanner error={purchase.error ?? move.error ?? discardRequest?.error} />
       {canBuy && (
         <PurchaseButton
           product={product}
@@ -84,15 +95,7 @@ export function PlanOverview({ circle, purchases }: { circle: Circle; purchases:
   return (
     <Screen header={<AppBar title={t('plans.title')} />} footer={hasFooter && footer}>
       <PlanHero circle={circle} />
-      {offer.kind === 'covered' && (
-        <Banner tone="success" icon="check-decagram" message={t('plans.notices.covered')} />
-      )}
-      {offer.kind === 'buy' && circle.planTier === 'plus' && (
-        <Banner tone="warning" message={t('plans.notices.secondPlan')} />
-      )}
-      {offer.kind === 'assign' && isSpecialEdition && (
-        <Banner icon="ticket-confirmation-outline" message={t('plans.notices.unusedPurchase')} />
-      )}
+      <PlanNotices circle={circle} offer={offer} subscription={subscription} />
       {subscription && <SubscriptionSection purchase={subscription} />}
       {canChoose && (
         <SubscriptionPicker
@@ -101,6 +104,9 @@ export function PlanOverview({ circle, purchases }: { circle: Circle; purchases:
           products={products}
           onChange={selectProduct}
         />
+      )}
+      {canBuy && (
+        <OverlapNotice circle={circle} offer={offer} subscription={subscription} tier={tier} />
       )}
       {canBuy && tier === 'plus' && memberCount >= ENTITLEMENTS.plus.memberLimit && (
         <Banner tone="warning" message={t('plans.notices.tooSmall', { memberCount })} />

@@ -1,5 +1,6 @@
 import type { Purchase } from '@inkfold/core/documents/purchase';
 import { PRODUCTS } from '@inkfold/core/plans/products';
+import { getRenewalTier } from '@inkfold/core/plans/subscriptions';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
@@ -36,8 +37,10 @@ export function SubscriptionSection({ purchase }: { purchase: Purchase }) {
   function getTermText(): string {
     if (purchase.expiresAt === null) return '';
     const date = formatInstantDate(purchase.expiresAt);
-    const isRenewing = purchase.willRenew && purchase.status === 'active';
-    return t(isRenewing ? 'plans.subscription.renews' : 'plans.subscription.ends', { date });
+    const renewalTier = getRenewalTier(purchase);
+    if (renewalTier === 'free') return t('plans.subscription.ends', { date });
+    if (renewalTier === tier) return t('plans.subscription.renews', { date });
+    return t('plans.subscription.changes', { date, tier: t(`plans.tiers.${renewalTier}`) });
   }
 
   function moveToCircle(circleId: string) {

@@ -19,6 +19,7 @@ const KIND_ICONS: Record<NotificationKind, IconName> = {
   reminder: 'bell-outline',
   report: 'shield-alert-outline',
   joinRefused: 'account-alert-outline',
+  plan: 'star-outline',
 };
 
 export function NotificationSection({ user }: { user: User }) {

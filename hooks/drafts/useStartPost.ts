@@ -1,13 +1,43 @@
+import { isEditionClosed } from '@inkfold/core/documents/circle';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-import { useSelectedCircle } from '../circles/useCircles';
+import { useSession } from '@/context/SessionContext';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { showToast } from '@/state/ui/toastStore';
 
-/** Returns the action of the tab bar's Write button. The Newsroom explains why there is nowhere to write. */
+import { useCircles, useSelectedCircle } from '../circles/useCircles';
+
+/** Returns the action of the tab bar's Write button. It says why, if there is nowhere to write. */
 export function useStartPost(): () => void {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const circle = useSelectedCircle().data?.circle;
+  const { selection } = useSession();
+  const { data: ownCircles = [] } = useCircles();
+  const { data: selected } = useSelectedCircle();
+
+  async function offerOtherCircle(closedName: string) {
+    const message = t('specialEdition.write.closed', { name: closedName });
+    const other = ownCircles.find(({ circle }) => !isEditionClosed(circle, Date.now()))?.circle;
+    if (!other) return showToast(message);
+    const isConfirmed = await requestConfirmation({
+      title: t('specialEdition.write.otherTitle', { name: other.name }),
+      message,
+      confirmLabel: t('specialEdition.write.otherConfirm'),
+    });
+    if (!isConfirmed) return;
+    selection.setState({ circleId: other.id });
+    navigation.navigate('WritePost', { circleId: other.id });
+  }
+
   return () => {
-    if (circle?.openIssue) navigation.navigate('WritePost', { circleId: circle.id });
-    else navigation.navigate('Tabs', { screen: 'Newsroom' });
+    if (!selected) {
+      navigation.navigate('Tabs', { screen: 'Newsroom' });
+      if (selected === null) showToast(t('specialEdition.write.noPaper'));
+    } else if (selected.circle.openIssue) {
+      navigation.navigate('WritePost', { circleId: selected.circle.id });
+    } else {
+      void offerOtherCircle(selected.circle.name);
+    }
   };
 }

@@ -13,6 +13,7 @@ const ROUTE_NAMES = {
   issuePublished: 'Reader',
   report: 'Reports',
   joinRefused: 'Plans',
+  plan: 'Plans',
 } satisfies Record<string, keyof ReactNavigation.RootParamList>;
 
 /** Opens the screen for a tapped notification or widget, also when that tap started the app. */

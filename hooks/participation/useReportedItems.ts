@@ -7,15 +7,15 @@ import { useUser } from '../account/useUser';
 import type { Loadable } from '../data/Loadable';
 import { useAsyncData } from '../data/useAsyncData';
 
-/** For editors. Returns the items whose reports have `status`, and follows each report and decision. */
+/** For editors. Follows the items whose reports have `status`. A null `circleId` loads nothing. */
 export function useReportedItems(
-  circleId: string,
+  circleId: string | null,
   status: Report['status'],
 ): Loadable<ReportedItem[]> {
   const { backend } = useServices();
   const reportRevision = useUser().data?.reportRevision;
-  return useAsyncData([listReportsContract.name, circleId, status, reportRevision], async () => {
-    const { items } = await backend.call(listReportsContract, { circleId, status });
-    return items;
-  });
+  const queryKey = [listReportsContract.name, circleId, status, reportRevision];
+  return useAsyncData(circleId === null ? null : queryKey, async () =>
+    circleId === null ? [] : (await backend.call(listReportsContract, { circleId, status })).items,
+  );
 }

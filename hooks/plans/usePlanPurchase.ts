@@ -26,6 +26,10 @@ export function usePlanPurchase(circle: Circle, purchases: Purchase[]) {
   const context = { circle, purchases, store: billing.store };
   const product = chosenProduct ?? getInitialProduct(context);
   const offer = getPlanOffer(context, product);
+  const isForSale = offer.kind === 'buy' || offer.kind === 'change';
+  const approval = useAsyncData(['isAwaitingApproval', circle.id, offer.kind, attemptStatus], () =>
+    session.purchases.isAwaitingApproval(circle.id),
+  );
 
   const purchase = useAction(async () => {
     setChosenProduct(product);
@@ -34,6 +38,13 @@ export function usePlanPurchase(circle: Circle, purchases: Purchase[]) {
     setAttemptStatus(
       await session.purchases.buyProduct({ product, circleId: circle.id, replacedPurchase }),
     );
+  });
+
+  /** The store reports no declined request, so the buyer says so. */
+  const discardRequest = useAction(async () => {
+    await session.purchases.discardOrders(circle.id);
+    setAttemptStatus(null);
+    approval.retry();
   });
 
   function selectProduct(selectedProduct: Product) {
@@ -45,19 +56,22 @@ export function usePlanPurchase(circle: Circle, purchases: Purchase[]) {
 
   /** A pending or unconfirmed purchase completes in the background. */
   function getStatus(): PurchaseStatus | null {
-    if (offer.kind === 'pending') return 'pending';
+    if (offer.kind === 'pending' || (isForSale && approval.data)) return 'pending';
     const isAwaited = attemptStatus === 'pending' || attemptStatus === 'unconfirmed';
     const isGranted = offer.kind === 'current' || circle.planTier === 'special';
     return isAwaited && isGranted ? 'purchased' : attemptStatus;
   }
 
+  const status = getStatus();
   return {
     products,
     product,
     selectProduct,
     offer,
     purchase,
-    status: getStatus(),
+    status,
+    canBuy: isForSale && status !== 'pending',
+    discardRequest: isForSale && approval.data ? discardRequest : null,
     subscription: circle.isSpecialEdition ? undefined : findSubscription(context),
   };
 }

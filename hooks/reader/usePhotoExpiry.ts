@@ -1,5 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { arePhotosExpired, getPhotoExpiryTime } from '@inkfold/core/plans/entitlements';
+import { arePhotosExpired, getExpectedPhotoExpiryTime } from '@inkfold/core/plans/entitlements';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { useTranslation } from 'react-i18next';
 
@@ -14,14 +14,18 @@ export function usePhotoExpiry(circle: Circle, publishAt: number) {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatter();
   const now = useNow();
-  const expiryTime = getPhotoExpiryTime(circle, publishAt);
+  const expiryTime = getExpectedPhotoExpiryTime(circle, publishAt);
   if (expiryTime === null) return null;
   const isExpired = arePhotosExpired(circle, publishAt, now);
+  const { endedPlan } = circle;
+  const expiredTitle = endedPlan
+    ? t('plans.end.photosReturn', { tier: t(`plans.tiers.${endedPlan.tier}`) })
+    : t('reader.photoExpiry.expired');
   return {
     isExpired,
     isImminent: expiryTime - now < WARNING_PERIOD_MS,
     title: isExpired
-      ? t('reader.photoExpiry.expired')
+      ? expiredTitle
       : t('reader.photoExpiry.upcoming', { date: formatInstantDate(expiryTime) }),
     subtitle: t(isExpired ? 'reader.photoExpiry.restore' : 'reader.photoExpiry.keep'),
   };

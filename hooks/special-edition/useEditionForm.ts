@@ -9,6 +9,7 @@ import type { Circle, Occasion } from '@inkfold/core/documents/circle';
 import type { Language, PaperStyleId } from '@inkfold/core/primitives';
 import { getEditionDateRange } from '@inkfold/core/time/getEditionDateRange';
 import { randomUUID } from 'expo-crypto';
+import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +39,25 @@ export type EditionValues = NonNullable<ReturnType<EditionFormState['validateFor
 
 const optionalNameSchema = circleNameSchema.catch('');
 
+/** Returns the automatic title, or '' if the honoree's name makes it too long. */
+function proposeName(
+  t: TFunction,
+  occasion: Occasion,
+  honoree: string,
+  language: Language,
+): string {
+  return optionalNameSchema.parse(
+    t(`specialEdition.occasions.${occasion}.title`, { honoree, lng: language }),
+  );
+}
+
+/** Returns '' for an automatic title, so that it keeps following the honoree, occasion and language. */
+function getCustomName(t: TFunction, circle: Circle | null): string {
+  if (circle === null) return '';
+  const { name, occasion, honoree, language } = circle;
+  return occasion && honoree && name === proposeName(t, occasion, honoree, language) ? '' : name;
+}
+
 /** Holds the special-edition form, filled from `circle` or empty with null. */
 export function useEditionForm(circle: Circle | null) {
   const { getDeviceLocale } = useServices();
@@ -45,7 +65,7 @@ export function useEditionForm(circle: Circle | null) {
   const now = useNow();
   const appLanguage = useLanguage();
   const honoreeField = useTextField(honoreeSchema, circle?.honoree ?? '');
-  const nameField = useTextField(circleNameSchema, circle?.name);
+  const nameField = useTextField(circleNameSchema, getCustomName(t, circle));
   const dedicationField = useTextField(dedicationSchema, circle?.dedication ?? '');
   const [isDateRequired, setIsDateRequired] = useState(false);
   const [options, setOptions] = useState<EditionOptions>(() => ({
@@ -69,10 +89,7 @@ export function useEditionForm(circle: Circle | null) {
   const isDatePassed = editionDate !== null && editionDate < dateRange.minimumDate;
   const honoreeText =
     honoreeField.text.trim() || t(`specialEdition.occasions.${occasion}.honoreeExample`);
-  /** Empty if the honoree's name makes it too long. */
-  const proposedName = optionalNameSchema.parse(
-    t(`specialEdition.occasions.${occasion}.title`, { honoree: honoreeText, lng: language }),
-  );
+  const proposedName = proposeName(t, occasion, honoreeText, language);
   const isNameProposed = nameField.text.trim() === '' && proposedName !== '';
 
   function getDateValidationError(): string | undefined {

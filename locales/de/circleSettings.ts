@@ -128,6 +128,8 @@ export const circleSettings: typeof english = {
     title: 'Meldungen',
     openCount_one: '1 wartet auf eine Entscheidung',
     openCount_other: '{{count}} warten auf eine Entscheidung',
+    notice_one: 'Eine Meldung wartet auf dich',
+    notice_other: '{{count}} Meldungen warten auf dich',
     noneOpen: 'Nichts zu entscheiden',
     statuses: { open: 'Offen', kept: 'Behalten', removed: 'Entfernt' },
     targetTypes: { post: 'Beitrag', letter: 'Leserbrief', answer: 'Antwort', question: 'Frage' },
@@ -185,7 +187,7 @@ export const circleSettings: typeof english = {
     action: 'Zeitung löschen',
     title: '„{{name}}“ löschen?',
     message:
-      'Alle Ausgaben, Beiträge und Fotos werden für alle Mitglieder gelöscht. Das lässt sich nicht rückgängig machen. Ein Abo läuft weiter, bis es im Store gekündigt wird.',
+      'Alle Ausgaben, Beiträge und Fotos werden für alle Mitglieder gelöscht. Das lässt sich nicht rückgängig machen.',
     confirm: 'Für alle löschen',
     done: '„{{name}}“ wurde gelöscht',
   },

@@ -14,6 +14,7 @@ export const device: typeof english = {
       reminder: 'Erinnerungen ans Schreiben',
       report: 'Gemeldete Beiträge',
       joinRefused: 'Zeitung ist voll',
+      plan: 'Tarife',
     },
   },
   drafting: {

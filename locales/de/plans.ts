@@ -48,7 +48,38 @@ export const plans: typeof english = {
   buyOnce: 'Für einmalig {{price}} kaufen',
   renewalHint: 'Läuft weiter, bis du kündigst.',
   assign: 'Für „{{name}}“ verwenden',
+  end: {
+    upcomingTitle: '{{tier}} endet am {{date}}',
+    upcomingMessage: {
+      free: 'Fotos, die älter als {{dayCount}} Tage sind, sind dann nicht mehr zu sehen. Meine Zeitung, Jahrbuch, Cartoons und bezahlte Stile entfallen. Alle bleiben dabei, und jedes Mitglied kann den Tarif übernehmen.',
+      plus: 'Danach gilt Plus. Alle Mitglieder und Fotos bleiben, aber ab {{limit}} Personen kann niemand mehr beitreten.',
+    },
+    endedTitle: '{{tier}} endete am {{date}}',
+    endedMessage: {
+      free: 'Fotos, die älter als {{dayCount}} Tage sind, sind nicht mehr zu sehen. Nichts ist gelöscht: Ein neuer Tarif holt alle zurück.',
+      plus: 'Jetzt gilt Plus. Alle Mitglieder und Fotos bleiben, aber ab {{limit}} Personen kann niemand mehr beitreten.',
+    },
+    photosReturn: '{{tier}} ist beendet. Ein neuer Tarif holt die Fotos zurück',
+  },
+  paidTwice: {
+    title: 'Ihr zahlt doppelt',
+    message:
+      'Für diese Zeitung läuft auch das Abo eines anderen Mitglieds. Eines davon könnt ihr kündigen oder auf eine andere Zeitung übertragen.',
+  },
+  exit: {
+    ownSubscription:
+      'Dein Abo endet damit nicht. In den Einstellungen kannst du es übertragen oder kündigen.',
+    otherSubscription: 'Ein Abo läuft weiter, bis es im Store gekündigt wird.',
+    keepsake:
+      'Diese Ausgabe ist ein bezahltes Andenken. Der Kauf wird nicht erstattet und gilt für keine andere Ausgabe.',
+    openedGift:
+      'Sie wurde als Geschenk geöffnet und geht auch für {{honoree}} verloren. Teil vorher das PDF, um eine Kopie zu behalten.',
+    giftLink: 'Der Geschenklink gilt dann nicht mehr, auch nicht auf gedruckten Karten.',
+  },
   notices: {
+    takeover: 'Dein Abo beginnt heute und wird ab heute berechnet. So geht es ohne Lücke weiter.',
+    switchOverlap:
+      'Jemand anderes zahlt hier schon für {{tier}}. Wenn du wechselst, zahlt ihr beide für dasselbe. Du kannst stattdessen kündigen.',
     covered: 'Für diese Zeitung ist schon bezahlt. Du musst nichts kaufen.',
     secondPlan:
       'Jemand anderes zahlt hier für Plus. Das Abo läuft bis zur Kündigung weiter, sag also Bescheid.',
@@ -75,19 +106,26 @@ export const plans: typeof english = {
       'Dein Kauf bleibt dir erhalten, aber diese Zeitung braucht ihn nicht. Du kannst ihn für eine andere verwenden.',
     scheduled: 'Dein Tarif wechselt zum Ende der aktuellen Laufzeit.',
   },
+  retryDeclined: 'Abgelehnt? Neu anfangen',
   thanks: 'Vielen Dank!',
   subscription: {
     title: 'Dein Abo',
     renews: 'Verlängert sich am {{date}}',
     ends: 'Endet am {{date}}',
+    changes: 'Wechselt am {{date}} zu {{tier}}',
     covers: 'Gilt für „{{name}}“',
     coversFormer: 'Gilt für eine Zeitung, die du verlassen hast',
     coversNone: 'Gilt noch für keine Zeitung',
     manage: 'Verwalten oder kündigen',
     move: 'Auf andere Zeitung übertragen',
     moveTitle: 'Tarif auf „{{name}}“ übertragen?',
-    moveMessage:
-      'Ein Tarif gilt für eine Zeitung. Die bisherige verliert ihn sofort, ihre Mitglieder bleiben.',
+    moveMessage: {
+      last: '„{{name}}“ verliert {{tier}} sofort. Fotos, die älter als {{dayCount}} Tage sind, sieht dort niemand mehr, bis es wieder einen Tarif gibt. Die Mitglieder bleiben.',
+      shared:
+        '„{{name}}“ verliert deinen Tarif sofort. Die Fotos bleiben sichtbar, solange das {{tier}}-Abo eines anderen Mitglieds läuft.',
+      former:
+        'Die Zeitung, die du verlassen hast, verliert {{tier}} sofort. Zahlt dort niemand sonst, sind Fotos, die älter als {{dayCount}} Tage sind, nicht mehr zu sehen.',
+    },
     moveConfirm: 'Tarif übertragen',
     moved: 'Dein Kauf gilt jetzt für „{{name}}“',
   },

@@ -29,6 +29,7 @@ export const settings: typeof english = {
       title: 'Zeitung ist voll',
       hint: 'Für die Leitung: wenn jemand nicht beitreten kann',
     },
+    plan: { title: 'Tarifänderungen', hint: 'Wenn ein Tarif endet oder doppelt bezahlt wird' },
   },
   appearance: { system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },
   language: { title: 'Sprache der App', system: 'Wie auf dem Handy' },

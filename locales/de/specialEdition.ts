@@ -56,6 +56,23 @@ export const specialEdition: typeof english = {
     message: 'Die Ausgabe lässt sich nicht mehr ändern.',
     read: 'Ausgabe lesen',
   },
+  movedEarlier: {
+    title: 'Erscheint früher: {{date}}',
+    message:
+      'Geplant war der {{previousDate}}. Schick deine Wünsche und Erinnerungen vor dem neuen Termin.',
+  },
+  invite: {
+    earlyTitle: 'Dein Geschenk ist noch verpackt',
+    earlyMessage: 'Dein Code stimmt. Am {{date}} ab {{time}} kannst du dein Geschenk damit öffnen.',
+    closedTitle: 'Schon im Druck',
+    checkAgain: 'Noch einmal nachsehen',
+  },
+  write: {
+    closed: '„{{name}}“ ist erschienen. Es lässt sich nichts mehr hinzufügen.',
+    otherTitle: 'Stattdessen für „{{name}}“ schreiben?',
+    otherConfirm: 'Beitrag schreiben',
+    noPaper: 'Gründe zuerst eine Zeitung oder tritt einer bei. Dann kannst du dafür schreiben.',
+  },
   panel: {
     title: 'Organisation',
     guests: '{{guestCount}} von {{guestLimit}} Gästen',

@@ -125,6 +125,8 @@ export const circleSettings = {
     title: 'Reports',
     openCount_one: '1 waiting for a decision',
     openCount_other: '{{count}} waiting for a decision',
+    notice_one: 'A report needs your decision',
+    notice_other: '{{count}} reports need your decision',
     noneOpen: 'Nothing to decide',
     statuses: { open: 'Open', kept: 'Kept', removed: 'Removed' },
     targetTypes: { post: 'Post', letter: 'Letter', answer: 'Answer', question: 'Question' },
@@ -176,8 +178,7 @@ export const circleSettings = {
   deletion: {
     action: 'Delete this paper',
     title: 'Delete {{name}}?',
-    message:
-      'All its issues, posts and photos are deleted for every member. This can’t be undone. A subscription keeps running until its buyer cancels it in the store.',
+    message: 'All its issues, posts and photos are deleted for every member. This can’t be undone.',
     confirm: 'Delete for everyone',
     done: '{{name}} has been deleted',
   },

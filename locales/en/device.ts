@@ -12,6 +12,7 @@ export const device = {
       reminder: 'Reminders to write',
       report: 'Reported posts',
       joinRefused: 'Paper is full',
+      plan: 'Plans',
     },
   },
   drafting: {

@@ -46,7 +46,39 @@ export const plans = {
   buyOnce: 'Buy once for {{price}}',
   renewalHint: 'Renews automatically. Cancel any time.',
   assign: 'Use it for {{name}}',
+  end: {
+    upcomingTitle: '{{tier}} ends on {{date}}',
+    upcomingMessage: {
+      free: 'Photos older than {{dayCount}} days will no longer be shown, and My Paper, the yearbook, cartoons and paid styles end. Everyone stays. Any member can take the plan over.',
+      plus: 'The paper then has Plus. Everyone and every photo stays, but nobody new can join while there are {{limit}} people or more.',
+    },
+    endedTitle: '{{tier}} ended on {{date}}',
+    endedMessage: {
+      free: 'Photos older than {{dayCount}} days are no longer shown. Nothing is deleted: a new plan brings them all back.',
+      plus: 'The paper now has Plus. Everyone and every photo stays, but nobody new can join while there are {{limit}} people or more.',
+    },
+    photosReturn: '{{tier}} has ended. A new plan brings the photos back',
+  },
+  paidTwice: {
+    title: 'Two of you pay for this paper',
+    message:
+      'Another member’s subscription covers it too. One of you can cancel, or move theirs to another paper.',
+  },
+  exit: {
+    ownSubscription:
+      'Your subscription doesn’t end with this. You can move or cancel it in Settings.',
+    otherSubscription: 'A subscription keeps running until its buyer cancels it in the store.',
+    keepsake:
+      'This edition is a paid Keepsake. The purchase isn’t refunded, and can’t be used for another edition.',
+    openedGift:
+      'It has been opened as a gift, so {{honoree}} loses it too. Share the PDF first to keep a copy.',
+    giftLink: 'Its gift link stops working, also on printed cards.',
+  },
   notices: {
+    takeover:
+      'Your subscription starts and is charged today, so the paper carries on without a gap.',
+    switchOverlap:
+      'Someone else already pays for {{tier}} here. If you switch, you both pay for the same thing. You can cancel yours instead.',
     covered: 'This paper is already paid for. There is nothing for you to buy.',
     secondPlan:
       'Someone else pays for Plus here. That carries on until they cancel it, so let them know.',
@@ -70,19 +102,26 @@ export const plans = {
       'Your purchase is safe, but this paper didn’t need it. You can use it for another one.',
     scheduled: 'Your plan changes when the current period ends.',
   },
+  retryDeclined: 'Declined? Start again',
   thanks: 'Thank you!',
   subscription: {
     title: 'Your subscription',
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}}',
+    changes: 'Changes to {{tier}} on {{date}}',
     covers: 'Covers {{name}}',
     coversFormer: 'Covers a paper you have left',
     coversNone: 'Not used for any paper yet',
     manage: 'Manage or cancel',
     move: 'Move to another paper',
     moveTitle: 'Move your plan to {{name}}?',
-    moveMessage:
-      'A plan covers one paper. The one it covers now loses it at once; its members stay.',
+    moveMessage: {
+      last: '{{name}} loses {{tier}} at once. Its photos older than {{dayCount}} days are no longer shown to anyone until it has a plan again. Its members stay.',
+      shared:
+        '{{name}} loses your plan at once. Another member’s {{tier}} subscription keeps its photos visible for as long as it lasts.',
+      former:
+        'The paper you have left loses {{tier}} at once. Unless someone else pays for it, its photos older than {{dayCount}} days are no longer shown.',
+    },
     moveConfirm: 'Move plan',
     moved: 'Your purchase now covers {{name}}',
   },

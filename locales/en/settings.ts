@@ -24,6 +24,7 @@ export const settings = {
     reminder: { title: 'Reminders', hint: 'Before an issue closes without a post of yours' },
     report: { title: 'Reports', hint: 'For editors: when something is reported' },
     joinRefused: { title: 'Full paper', hint: 'For editors: when someone can’t join' },
+    plan: { title: 'Plan changes', hint: 'When a plan ends, or two people pay for one paper' },
   },
   appearance: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   language: { title: 'App language', system: 'Same as the phone' },

@@ -53,6 +53,23 @@ export const specialEdition = {
     message: 'The edition can no longer be changed.',
     read: 'Read the edition',
   },
+  movedEarlier: {
+    title: 'Now out earlier: {{date}}',
+    message:
+      'It was planned for {{previousDate}}. Send your wishes and memories before the new time.',
+  },
+  invite: {
+    earlyTitle: 'Your gift is still wrapped',
+    earlyMessage: 'Your code is right. Use it again on {{date}}, from {{time}}, to open your gift.',
+    closedTitle: 'Gone to press',
+    checkAgain: 'Check again',
+  },
+  write: {
+    closed: '{{name}} is out, so nothing more can be added.',
+    otherTitle: 'Write for {{name}} instead?',
+    otherConfirm: 'Write a post',
+    noPaper: 'Create or join a paper first, then you can write for it.',
+  },
   panel: {
     title: 'Organise',
     guests: '{{guestCount}} of {{guestLimit}} guests',

@@ -64,6 +64,7 @@ function toTransactions(store: Store, purchases: Iap.Purchase[]): StoreTransacti
     if (!product || !purchase.purchaseToken) return [];
     const isConsumable = !isSubscription(product);
     return {
+      id: purchase.id,
       receipt: { store, product, token: purchase.purchaseToken },
       finish: () => callStore(() => Iap.finishTransaction({ purchase, isConsumable })),
     };

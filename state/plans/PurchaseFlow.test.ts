@@ -1,4 +1,5 @@
 import { AppError } from '@inkfold/core/errors';
+import { DAY_MS } from '@inkfold/core/time/durations';
 
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { acceptReceipts, putPurchase } from '@/test/support/purchaseHandlers';
@@ -170,6 +171,70 @@ describe('start', () => {
     await restartApp();
 
     expect(await countUnfinishedTransactions()).toBe(expectedCount);
+  });
+});
+
+describe('with an order that awaits approval', () => {
+  async function buyWithStatus(circleId, status) {
+    services.billing.purchaseStatus = status;
+    return flow.buyProduct({ ...ORDER, circleId });
+  }
+
+  async function approvePurchase() {
+    services.billing.addTransaction(STORE_REQUEST);
+    await restartApp();
+  }
+
+  beforeEach(() => buyWithStatus('edition', 'pending'));
+
+  it.each(['failed', 'canceled', 'alreadyOwned'])(
+    'records it for its circle after the status %s for another',
+    async (status) => {
+      await buyWithStatus('other', status);
+
+      await approvePurchase();
+
+      expect(listVerifiedCircleIds()).toEqual(['edition']);
+    },
+  );
+
+  it('records it for its circle after a purchase for another', async () => {
+    await buyWithStatus('other', 'purchased');
+
+    await approvePurchase();
+
+    expect(listVerifiedCircleIds()).toEqual(['other', 'edition']);
+  });
+
+  it('records an unconfirmed purchase for another circle there', async () => {
+    rejectNextReceipt('timeout');
+    await buyWithStatus('other', 'purchased');
+
+    await restartApp();
+
+    expect(listVerifiedCircleIds()).toEqual(['other', 'other']);
+  });
+
+  it('records an approval without a circle if two orders await one', async () => {
+    await buyWithStatus('other', 'pending');
+
+    await approvePurchase();
+
+    expect(listVerifiedCircleIds()).toEqual([null]);
+  });
+
+  it('records an approval for the newer order once the first has expired', async () => {
+    jest.advanceTimersByTime(DAY_MS);
+    await buyWithStatus('other', 'pending');
+
+    await approvePurchase();
+
+    expect(listVerifiedCircleIds()).toEqual(['other']);
+  });
+
+  it('does not open the store again for the same circle', async () => {
+    expect(await buyWithStatus('edition', 'purchased')).toBe('pending');
+    expect(services.billing.requests).toHaveLength(1);
   });
 });
 

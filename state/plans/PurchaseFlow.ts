@@ -67,8 +67,21 @@ export class PurchaseFlow {
         ({ purchase }) =>
           purchase.product === order.product && purchase.circleId === order.circleId,
       );
-      return recovered ? getStatus(recovered, order.product) : this.requestPurchase(order);
+      if (recovered) return getStatus(recovered, order.product);
+      return (await this.isAwaitingApproval(order.circleId))
+        ? 'pending'
+        : this.requestPurchase(order);
     });
+  }
+
+  /** Apple issues no transaction before an approval, so only this phone knows of the order. */
+  isAwaitingApproval(circleId: string): Promise<boolean> {
+    return this.targets.isPending(circleId);
+  }
+
+  /** For an order that was declined, or that the buyer has settled by assigning a purchase. */
+  discardOrders(circleId: string): Promise<void> {
+    return this.runExclusively(() => this.targets.deleteTargets(circleId));
   }
 
   /** Returns the number of purchases that were restored. */
@@ -87,19 +100,23 @@ export class PurchaseFlow {
     return operation;
   }
 
-  private async requestPurchase({
-    product,
-    circleId,
-    replacedPurchase,
-  }: Order): Promise<PurchaseStatus> {
+  private async requestPurchase(order: Order): Promise<PurchaseStatus> {
+    const { product, circleId, replacedPurchase } = order;
     const { userId, services, targets } = this;
-    const previousCircleId = await targets.getCircleId(product);
-    await targets.setCircleId(product, circleId);
-    const outcome = await services.billing.buyProduct({ product, userId, replacedPurchase });
-    if (outcome.status === 'canceled' || outcome.status === 'alreadyOwned') {
-      await targets.setCircleId(product, previousCircleId);
+    await targets.saveTarget(order);
+    const outcome = await services.billing
+      .buyProduct({ product, userId, replacedPurchase })
+      .catch(async (error: unknown) => {
+        await targets.deleteTargets(circleId);
+        throw error;
+      });
+    if (outcome.status !== 'purchased') {
+      const { status } = outcome;
+      if (status === 'pending' || status === 'failed') await targets.saveTarget(order, { status });
+      else await targets.deleteTargets(circleId);
+      return status;
     }
-    if (outcome.status !== 'purchased') return outcome.status;
+    await targets.saveTarget(order, { transactionId: outcome.transaction.id });
     try {
       return getStatus(await this.recordTransaction(outcome.transaction), product);
     } catch (error) {
@@ -132,14 +149,17 @@ export class PurchaseFlow {
 
   private async recordTransaction(transaction: StoreTransaction): Promise<Verification> {
     const { receipt } = transaction;
-    const circleId = await this.targets.getCircleId(receipt.product);
+    const circleId = await this.targets.getCircleId(receipt.product, transaction.id);
     const verification = await this.services.backend
       .call(verifyPurchaseContract, { receipt, circleId })
       .catch(async (error: unknown) => {
         if (getErrorCode(error) === 'receiptExpired') await transaction.finish();
         throw error;
       });
-    await this.targets.setCircleId(receipt.product, null);
+    // With `purchaseAlreadyUsed`, the transaction belongs to an earlier order that the server knows.
+    if (circleId !== null && verification.assignmentError !== 'purchaseAlreadyUsed') {
+      await this.targets.deleteTargets(circleId);
+    }
     if (verification.purchase.status !== 'pending') {
       // The plan already applies, and the next recovery finishes the transaction.
       await transaction.finish().catch((error: unknown) => console.warn(error));

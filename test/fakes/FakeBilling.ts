@@ -35,14 +35,17 @@ export class FakeBilling implements Billing {
   readonly requests: PurchaseRequest[] = [];
   private readonly unfinishedTransactions = new Set<StoreTransaction>();
   private readonly listeners = new Set<() => void>();
+  private transactionCount = 0;
   private subscription: StoreTransaction | null = null;
 
   /** Issues a transaction, as the store does after a payment or a later approval. */
   addTransaction({ product, userId, replacedPurchase }: PurchaseRequest): StoreTransaction {
     const { period } = PRODUCTS[product];
+    const id = `${Date.now()}-${++this.transactionCount}`;
     const transaction: StoreTransaction = {
+      id,
       receipt: createFakeReceipt({
-        transactionId: `${Date.now()}-${this.requests.length}`,
+        transactionId: id,
         product,
         accountId: userId,
         expiresAt: period && Date.now() + PERIOD_MS[period],

@@ -1,9 +1,12 @@
 import { getGiftCardPdfContract } from '@inkfold/core/contracts/pdf';
-import { regenerateGiftInviteContract } from '@inkfold/core/contracts/specialEditions';
+import {
+  regenerateGiftInviteContract,
+  updateSpecialEditionContract,
+} from '@inkfold/core/contracts/specialEditions';
 
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember } from '../support/documents';
-import { downloadMedia, readCompactText } from '../support/pdf';
+import { downloadMedia, listPdfKeys, readCompactText, runBeforeUpload } from '../support/pdf';
 
 let backend, circleId, editorId;
 
@@ -36,6 +39,22 @@ describe('getGiftCardPdf', () => {
     const { code } = await backend.call(regenerateGiftInviteContract, editorId, { circleId });
 
     expect(await readCardText()).toContain(code.toLowerCase());
+  });
+
+  it('has the stored card deleted by a new dedication', async () => {
+    await getGiftCardPdf();
+
+    await backend.call(updateSpecialEditionContract, editorId, { circleId, dedication: 'New' });
+
+    expect(await listPdfKeys(backend)).toEqual([]);
+  });
+
+  it('prints a dedication that is replaced during the build', async () => {
+    const request = { circleId, dedication: 'Zanzibar' };
+    runBeforeUpload(backend, () => backend.call(updateSpecialEditionContract, editorId, request));
+
+    expect(await readCardText()).toContain('zanzibar');
+    expect(await listPdfKeys(backend)).toHaveLength(1);
   });
 
   it('refuses a guest', async () => {

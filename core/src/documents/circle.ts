@@ -16,6 +16,16 @@ export type CircleKind = z.infer<typeof circleKindSchema>;
 export const planTierSchema = z.enum(['free', 'plus', 'club', 'special']);
 export type PlanTier = z.infer<typeof planTierSchema>;
 
+/** An active subscription as the circle's members see it. It does not name its buyer. */
+const circleSubscriptionSchema = z.object({
+  tier: planTierSchema,
+  /** The tier from `expiresAt` on: `free` if the subscription does not renew. */
+  renewalTier: planTierSchema,
+  /** Stored in epoch milliseconds. */
+  expiresAt: z.number(),
+});
+export type CircleSubscription = z.infer<typeof circleSubscriptionSchema>;
+
 export const occasionSchema = z.enum(['birthday', 'wedding', 'farewell']);
 export type Occasion = z.infer<typeof occasionSchema>;
 
@@ -56,12 +66,20 @@ export const circleSchema = z.object({
   planTier: planTierSchema,
   /** The paid style that the end of a plan replaced with the default style. */
   lapsedStyle: paperStyleIdSchema.nullable().optional(),
+  /** Absent until a purchase of the circle is next checked. Read it with `listSubscriptions`. */
+  subscriptions: z.array(circleSubscriptionSchema).optional(),
+  /** The higher tier that the circle had before `planTier`. */
+  endedPlan: z.object({ tier: planTierSchema, endedAt: instantSchema }).nullable().optional(),
+  /** The ids of the plan pushes that have been sent and still apply. */
+  sentPlanNoticeIds: z.array(z.string()).optional(),
   isSpecialEdition: z.boolean(),
   occasion: occasionSchema.nullable(),
   honoree: z.string().nullable(),
   dedication: z.string().nullable(),
   coverPhoto: photoSchema.nullable(),
   editionDate: dateSchema.nullable(),
+  /** The latest publication time from which an editor has moved the special edition. */
+  previousPublishAt: instantSchema.optional(),
   /** Null once a special edition is published. */
   openIssue: openIssueSchema.nullable(),
   latestIssue: z

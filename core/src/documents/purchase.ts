@@ -37,6 +37,8 @@ export const purchaseSchema = z.object({
   /** The end of the paid period or the grace period. Null for a consumable. */
   expiresAt: instantSchema.nullable(),
   willRenew: z.boolean(),
+  /** The product of the next period, which a scheduled plan change sets. Null means `product`. */
+  renewalProduct: productSchema.nullable().default(null),
   /** When the server last requested the state from the store. */
   checkedAt: instantSchema,
   /** Null once the state is final. */

@@ -10,6 +10,7 @@ export const notificationKindSchema = z.enum([
   'reminder',
   'report',
   'joinRefused',
+  'plan',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 

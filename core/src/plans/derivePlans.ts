@@ -1,20 +1,18 @@
-import type { Circle, PlanTier } from '../documents/circle';
+import { maxBy } from 'es-toolkit';
+
+import type { Circle, CircleSubscription, PlanTier } from '../documents/circle';
 import { isPurchaseActive, type Purchase } from '../documents/purchase';
 import type { User } from '../documents/user';
 import { getDefaultStyle, getEntitlements, isStyleAllowed } from './entitlements';
 import { isSubscription, PRODUCTS, type Product } from './products';
+import { getHighestTier, getPlanEnd, getRenewalTier, includesTier } from './subscriptions';
 
-const TIERS_DESCENDING = ['special', 'club', 'plus'] as const;
-
-type PlanPurchase = Pick<Purchase, 'product' | 'status' | 'circleId' | 'willRenew'>;
-
-function getHighestTier(products: Product[]): PlanTier {
-  const tiers = products.map((product) => PRODUCTS[product].tier);
-  return TIERS_DESCENDING.find((tier) => tiers.includes(tier)) ?? 'free';
+function getTier({ product }: Pick<Purchase, 'product'>): PlanTier {
+  return PRODUCTS[product].tier;
 }
 
-function getActiveProducts(purchases: PlanPurchase[]): Product[] {
-  return purchases.filter(isPurchaseActive).map(({ product }) => product);
+function getActiveTier(purchases: Purchase[]): PlanTier {
+  return getHighestTier(purchases.filter(isPurchaseActive).map(getTier));
 }
 
 type CircleStyles = Pick<Circle, 'style' | 'lapsedStyle'>;
@@ -31,22 +29,51 @@ function deriveStyles(
     : { style: defaultStyle, lapsedStyle: chosenStyle };
 }
 
+function deriveSubscriptions(purchases: Purchase[]): CircleSubscription[] {
+  return purchases.filter(isPurchaseActive).flatMap((purchase) => {
+    const { expiresAt } = purchase;
+    if (expiresAt === null) return [];
+    return { tier: getTier(purchase), renewalTier: getRenewalTier(purchase), expiresAt };
+  });
+}
+
+/** For a circle whose plan ended before `endedPlan` was stored. */
+function findExpiredPlan(purchases: Purchase[]): Circle['endedPlan'] {
+  const expiredPurchases = purchases.filter(({ status }) => status === 'expired');
+  const latest = maxBy(expiredPurchases, ({ expiresAt }) => expiresAt ?? 0);
+  return latest?.expiresAt ? { tier: getTier(latest), endedAt: latest.expiresAt } : null;
+}
+
+function deriveEndedPlan(circle: Circle, purchases: Purchase[], now: number): Circle['endedPlan'] {
+  const planTier = getActiveTier(purchases);
+  if (circle.isSpecialEdition) return null;
+  if (!includesTier(planTier, circle.planTier)) {
+    return { tier: circle.planTier, endedAt: Math.min(now, getPlanEnd(circle)?.endsAt ?? now) };
+  }
+  if (planTier !== circle.planTier) return null;
+  if (circle.endedPlan !== undefined) return circle.endedPlan;
+  return planTier === 'free' ? findExpiredPlan(purchases) : null;
+}
+
 /** Returns the circle's plan fields, given the purchases that are assigned to it. */
 export function deriveCirclePlan(
-  circle: Pick<Circle, 'kind' | 'isSpecialEdition'> & CircleStyles,
-  purchases: PlanPurchase[],
-): Pick<Circle, 'planTier' | 'memberLimit'> & CircleStyles {
-  const updated = { ...circle, planTier: getHighestTier(getActiveProducts(purchases)) };
+  circle: Circle,
+  purchases: Purchase[],
+  now: number,
+): Pick<Circle, 'planTier' | 'memberLimit' | 'subscriptions' | 'endedPlan'> & CircleStyles {
+  const updated = { ...circle, planTier: getActiveTier(purchases) };
   return {
     planTier: updated.planTier,
     memberLimit: getEntitlements(updated).memberLimit,
+    subscriptions: deriveSubscriptions(purchases),
+    endedPlan: deriveEndedPlan(circle, purchases, now),
     ...deriveStyles(updated),
   };
 }
 
 /** Returns the user's plan fields, given the purchases that they bought. */
-export function deriveUserPlan(purchases: PlanPurchase[]): Pick<User, 'plan' | 'planOwnerOf'> {
-  const tier = getHighestTier(getActiveProducts(purchases).filter(isSubscription));
+export function deriveUserPlan(purchases: Purchase[]): Pick<User, 'plan' | 'planOwnerOf'> {
+  const tier = getActiveTier(purchases.filter(({ product }) => isSubscription(product)));
   const circleIds = purchases.filter(isPurchaseActive).flatMap(({ circleId }) => circleId ?? []);
   return {
     plan: tier === 'plus' || tier === 'club' ? tier : 'none',
@@ -58,9 +85,11 @@ export function deriveUserPlan(purchases: PlanPurchase[]): Pick<User, 'plan' | '
  * Returns whether `product` would add nothing to the circle's `purchases`. A cancelled subscription
  * does not count, so that another member can take over before it ends.
  */
-export function isProductRedundant(product: Product, purchases: PlanPurchase[]): boolean {
-  const lastingProducts = getActiveProducts(
-    purchases.filter((purchase) => purchase.willRenew || !isSubscription(purchase.product)),
-  );
-  return getHighestTier([...lastingProducts, product]) === getHighestTier(lastingProducts);
+export function isProductRedundant(product: Product, purchases: Purchase[]): boolean {
+  const lastingTiers = purchases
+    .filter(isPurchaseActive)
+    .map((purchase) =>
+      isSubscription(purchase.product) ? getRenewalTier(purchase) : getTier(purchase),
+    );
+  return includesTier(getHighestTier(lastingTiers), getTier({ product }));
 }

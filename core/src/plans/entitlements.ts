@@ -1,6 +1,7 @@
 import type { Circle, PlanTier } from '../documents/circle';
 import type { PaperStyleId } from '../primitives';
 import { DAY_MS } from '../time/durations';
+import { getPlanEnd, type SubscribedCircle } from './subscriptions';
 
 export interface Entitlements {
   /** In a special edition, the number of guests. */
@@ -51,4 +52,17 @@ export function getPhotoExpiryTime(circle: CirclePlan, publishAt: number): numbe
 export function arePhotosExpired(circle: CirclePlan, publishAt: number, now: number): boolean {
   const expiryTime = getPhotoExpiryTime(circle, publishAt);
   return expiryTime !== null && now > expiryTime;
+}
+
+/** Like `getPhotoExpiryTime`, but also foresees the end of a cancelled plan. */
+export function getExpectedPhotoExpiryTime(
+  circle: CirclePlan & SubscribedCircle,
+  publishAt: number,
+): number | null {
+  const end = getPlanEnd(circle);
+  const expiryTime = getPhotoExpiryTime(
+    { ...circle, planTier: end?.nextTier ?? circle.planTier },
+    publishAt,
+  );
+  return expiryTime === null ? null : Math.max(expiryTime, end?.endsAt ?? expiryTime);
 }

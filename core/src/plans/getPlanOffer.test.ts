@@ -42,6 +42,19 @@ describe('getPlanOffer', () => {
   });
 });
 
+describe("getPlanOffer beside another member's subscription", () => {
+  it.each([
+    ['buy', 'plusMonthly', 'plus', 'free'],
+    ['buy', 'plusMonthly', 'club', 'free'],
+    ['buy', 'clubMonthly', 'club', 'plus'],
+    ['covered', 'plusMonthly', 'club', 'plus'],
+  ])('is %s for %s if %s renews as %s', (kind, product, tier, renewalTier) => {
+    const subscriptions = [{ tier, renewalTier, expiresAt: 1000 }];
+
+    expect(getPlanOffer(createContext({ planTier: tier, subscriptions }), product).kind).toBe(kind);
+  });
+});
+
 describe('getInitialProduct', () => {
   it.each([
     ['plusMonthly', {}, null],

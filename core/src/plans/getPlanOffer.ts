@@ -1,11 +1,12 @@
 import type { Circle } from '../documents/circle';
 import { isPurchaseActive, type Purchase, type Store } from '../documents/purchase';
-import { ENTITLEMENTS, getEntitlements } from './entitlements';
+import { ENTITLEMENTS } from './entitlements';
 import { isSubscription, PRODUCTS, type Product } from './products';
+import { getLastingTier, includesTier, listSubscriptions } from './subscriptions';
 
 /**
  * What the user can do about a product. `assign`: use a purchase that they own for this circle.
- * `covered`: the circle has as much without the user's subscription. `otherStore`: only the store
+ * `covered`: the circle keeps as much without the user's subscription. `otherStore`: only the store
  * that sold the subscription can change it.
  */
 export type PlanOffer =
@@ -13,8 +14,8 @@ export type PlanOffer =
   | { kind: 'change' | 'assign'; purchase: Purchase };
 
 export interface PlanContext {
-  circle: Pick<Circle, 'id' | 'planTier' | 'isSpecialEdition' | 'memberCount'>;
-  /** The user's own purchases. Those of other members show only in `circle.planTier`. */
+  circle: Pick<Circle, 'id' | 'planTier' | 'subscriptions' | 'isSpecialEdition' | 'memberCount'>;
+  /** The user's own purchases. Those of other members show only in `circle`. */
   purchases: Purchase[];
   store: Store;
 }
@@ -48,9 +49,10 @@ export function getPlanOffer(context: PlanContext, product: Product): PlanOffer 
   }
   // A store account has one subscription at a time, so a second purchase would only replace it.
   const { tier } = PRODUCTS[owned?.product ?? product];
-  if (getEntitlements(circle).memberLimit >= ENTITLEMENTS[tier].memberLimit) {
-    return { kind: 'covered' };
-  }
+  const lastingTier = circle.isSpecialEdition
+    ? circle.planTier
+    : getLastingTier(listSubscriptions(circle));
+  if (includesTier(lastingTier, tier)) return { kind: 'covered' };
   return owned ? { kind: 'assign', purchase: owned } : { kind: 'buy' };
 }
 

@@ -12,7 +12,7 @@ import {
 import type { Receipt } from '@inkfold/core/contracts/billing';
 import type { PurchaseStatus } from '@inkfold/core/documents/purchase';
 import { AppError } from '@inkfold/core/errors';
-import { isSubscription } from '@inkfold/core/plans/products';
+import { findProduct, isSubscription } from '@inkfold/core/plans/products';
 
 import type {
   StorePurchase,
@@ -91,7 +91,7 @@ function getPurchaseKey(transaction: JWSTransactionDecodedPayload): StorePurchas
 
 function toStorePurchase(
   transaction: JWSTransactionDecodedPayload,
-  state: Pick<StorePurchase, 'status' | 'expiresAt' | 'willRenew'>,
+  state: Pick<StorePurchase, 'status' | 'expiresAt' | 'willRenew' | 'renewalProduct'>,
 ): StorePurchase {
   return {
     ...getPurchaseKey(transaction),
@@ -124,6 +124,7 @@ async function getSubscription(
     status,
     expiresAt: expiresAt ?? null,
     willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
+    renewalProduct: findProduct(renewal.autoRenewProductId ?? ''),
   });
 }
 

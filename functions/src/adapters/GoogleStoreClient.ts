@@ -2,7 +2,7 @@ import { androidpublisher, auth, type androidpublisher_v3 } from '@googleapis/an
 import type { Receipt } from '@inkfold/core/contracts/billing';
 import type { PurchaseStatus } from '@inkfold/core/documents/purchase';
 import { AppError, type ErrorCode } from '@inkfold/core/errors';
-import { isSubscription, PRODUCTS } from '@inkfold/core/plans/products';
+import { findProduct, isSubscription, PRODUCTS } from '@inkfold/core/plans/products';
 import { SECOND_MS } from '@inkfold/core/time/durations';
 import { z } from 'zod';
 
@@ -112,6 +112,7 @@ export class GoogleStoreClient {
       status: SUBSCRIPTION_STATUSES[data.subscriptionState ?? ''] ?? 'expired',
       expiresAt: item?.expiryTime ? Date.parse(item.expiryTime) : null,
       willRenew: Boolean(item?.autoRenewingPlan?.autoRenewEnabled || item?.deferredItemReplacement),
+      renewalProduct: findProduct(item?.deferredItemReplacement?.productId ?? ''),
       accountId: account?.obfuscatedExternalAccountId ?? null,
       replacedTransactionId:
         data.linkedPurchaseToken ?? data.outOfAppPurchaseContext?.expiredPurchaseToken ?? null,

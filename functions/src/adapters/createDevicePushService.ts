@@ -22,6 +22,7 @@ const TIME_TO_LIVE_MS: Record<NotificationKind, number> = {
   reminder: 12 * HOUR_MS,
   report: WEEK_MS,
   joinRefused: WEEK_MS,
+  plan: WEEK_MS,
 };
 
 export function createDevicePushService(

@@ -3,9 +3,15 @@ import {
   type Purchase,
   type PurchaseStatus,
 } from '@inkfold/core/documents/purchase';
+import { PLAN_END_WARNING_MS } from '@inkfold/core/plans/subscriptions';
 import { DAY_MS, HOUR_MS } from '@inkfold/core/time/durations';
 
-export type StoreState = Pick<Purchase, 'product' | 'status' | 'expiresAt' | 'willRenew'>;
+import type { StorePurchase } from '../services/ReceiptVerifier';
+
+export type StoreState = Pick<
+  StorePurchase,
+  'product' | 'status' | 'expiresAt' | 'willRenew' | 'renewalProduct'
+>;
 
 /** A store may report a renewal some time after the period has ended. */
 const RENEWAL_TOLERANCE_MS = DAY_MS;
@@ -25,7 +31,9 @@ function getNextCheckTime(purchase: Purchase, now: number): number | null {
   if (status === 'replaced') return null;
   if (status === 'pending') return now + HOUR_MS;
   if (isPurchaseActive(purchase) && expiresAt !== null) {
-    return Math.min(now + DAY_MS, expiresAt > now ? expiresAt : now + HOUR_MS);
+    // The pushes about a plan's end are sent by the checks at these two times.
+    const dueTime = [expiresAt - PLAN_END_WARNING_MS, expiresAt].find((time) => time > now);
+    return Math.min(now + DAY_MS, dueTime ?? now + HOUR_MS);
   }
   const pollingEndTime =
     expiresAt === null ? createdAt + REFUND_POLLING_PERIOD_MS : expiresAt + BILLING_RETRY_PERIOD_MS;
@@ -39,8 +47,8 @@ export function applyStoreState(
   checkedAt: number,
 ): Purchase {
   if (purchase.status === 'replaced' || purchase.checkedAt > checkedAt) return purchase;
-  const { product, expiresAt, willRenew } = state;
+  const { product, expiresAt, willRenew, renewalProduct = null } = state;
   const status = getStatus(state, checkedAt);
-  const updated = { ...purchase, product, status, expiresAt, willRenew, checkedAt };
+  const updated = { ...purchase, product, status, expiresAt, willRenew, renewalProduct, checkedAt };
   return { ...updated, nextCheckAt: getNextCheckTime(updated, checkedAt) };
 }

@@ -8,12 +8,15 @@ import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
 import { findAssignmentError } from './findAssignmentError';
-import { savePurchases } from './savePurchases';
+import { savePurchases, type PurchaseChange } from './savePurchases';
+import { sendPlanNotices } from './sendPlanNotices';
 
-export function movePurchase(
-  { db }: FunctionServices,
+/** Returns the purchase before and after the move. */
+function assignPurchase(
+  services: FunctionServices,
   { userId, request: { purchaseId, circleId } }: Call<typeof movePurchaseContract>,
-): Promise<ResponseOf<typeof movePurchaseContract>> {
+): Promise<PurchaseChange> {
+  const { db } = services;
   return db.runTransaction(async (transaction) => {
     const purchase = await findDocument(db.purchases.doc(purchaseId), transaction);
     if (purchase?.userId !== userId) {
@@ -25,7 +28,7 @@ export function movePurchase(
         `purchaseId ${purchaseId} has status ${purchase.status}`,
       );
     }
-    if (purchase.circleId === circleId) return { purchase };
+    if (purchase.circleId === circleId) return { before: purchase, after: purchase };
     const errorCode =
       purchase.circleId === null || isSubscription(purchase.product)
         ? await findAssignmentError(db, transaction, { purchase, userId, circleId })
@@ -33,8 +36,18 @@ export function movePurchase(
     if (errorCode) {
       throw new AppError(errorCode, `purchaseId ${purchaseId} cannot cover circleId ${circleId}`);
     }
-    const moved = { ...purchase, circleId };
-    await savePurchases(db, transaction, [{ before: purchase, after: moved }]);
-    return { purchase: moved };
+    const change = { before: purchase, after: { ...purchase, circleId } };
+    await savePurchases(services, transaction, [change]);
+    return change;
   });
+}
+
+export async function movePurchase(
+  services: FunctionServices,
+  call: Call<typeof movePurchaseContract>,
+): Promise<ResponseOf<typeof movePurchaseContract>> {
+  const { before, after } = await assignPurchase(services, call);
+  await sendPlanNotices(services, before?.circleId ?? null);
+  await sendPlanNotices(services, after.circleId);
+  return { purchase: after };
 }

@@ -9,6 +9,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier';
 import type { TaskContract } from '../services/TaskQueue';
 import { applyStoreState } from './applyStoreState';
+import { sendPlanNotices } from './sendPlanNotices';
 import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';
 
 export const recheckPurchaseTask = {
@@ -39,9 +40,10 @@ async function getCurrentState(
 
 /** Applies the store's current state. An unknown `purchaseId` is ignored: the app has yet to send its receipt. */
 export async function recheckPurchase(
-  { db, receiptVerifier, getNow }: FunctionServices,
+  services: FunctionServices,
   purchaseId: string,
 ): Promise<void> {
+  const { db, receiptVerifier, getNow } = services;
   const purchase = await findDocument(db.purchases.doc(purchaseId));
   if (!purchase) return;
   const checkedAt = getNow();
@@ -51,9 +53,10 @@ export async function recheckPurchase(
     if (!before) return;
     const replaced = await findReplacedPurchase(db, transaction, storePurchase);
     const after = applyStoreState(before, storePurchase, checkedAt);
-    await saveWithReplaced(db, transaction, { before, after }, replaced);
+    await saveWithReplaced(services, transaction, { before, after }, replaced);
   });
   await acknowledgePaidPurchase(receiptVerifier, storePurchase);
+  await sendPlanNotices(services, purchase.circleId);
 }
 
 const PAGE_SIZE = 200;

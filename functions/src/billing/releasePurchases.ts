@@ -5,16 +5,21 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { savePurchases } from './savePurchases';
 
 /** For account deletion: unlinks the buyer. What was paid for keeps covering its circle. */
-export function releaseUserPurchases({ db }: FunctionServices, userId: string): Promise<void> {
+export function releaseUserPurchases(services: FunctionServices, userId: string): Promise<void> {
+  const { db } = services;
   return db.runTransaction(async (transaction) => {
     const purchases = await listDocuments(db.purchases.where('userId', '==', userId), transaction);
     const changes = purchases.map((before) => ({ before, after: { ...before, userId: null } }));
-    await savePurchases(db, transaction, changes);
+    await savePurchases(services, transaction, changes);
   });
 }
 
 /** For circle deletion: frees subscriptions for another circle. A consumable stays used. */
-export function releaseCirclePurchases({ db }: FunctionServices, circleId: string): Promise<void> {
+export function releaseCirclePurchases(
+  services: FunctionServices,
+  circleId: string,
+): Promise<void> {
+  const { db } = services;
   return db.runTransaction(async (transaction) => {
     const purchases = await listDocuments(
       db.purchases.where('circleId', '==', circleId),
@@ -23,6 +28,6 @@ export function releaseCirclePurchases({ db }: FunctionServices, circleId: strin
     const changes = purchases
       .filter(({ product }) => isSubscription(product))
       .map((before) => ({ before, after: { ...before, circleId: null } }));
-    await savePurchases(db, transaction, changes);
+    await savePurchases(services, transaction, changes);
   });
 }

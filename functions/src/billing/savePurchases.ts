@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import { getDocumentsById, listDocuments } from '../database/documents';
+import type { FunctionServices } from '../services/FunctionServices';
 
 export interface PurchaseChange {
   before: Purchase | null;
@@ -40,7 +41,7 @@ async function readAffected(
  * Nothing else changes a plan. It reads first, so call it before any other write of `transaction`.
  */
 export async function savePurchases(
-  db: Database,
+  { db, getNow }: FunctionServices,
   transaction: Transaction,
   changes: PurchaseChange[],
 ): Promise<void> {
@@ -62,7 +63,12 @@ export async function savePurchases(
   for (const { after } of changes) transaction.set(db.purchases.doc(after.id), after);
   for (const { id, purchases } of circles) {
     const circle = circlesById.get(id);
-    if (circle) transaction.update(db.circles.doc(id), deriveCirclePlan(circle, purchases));
+    if (!circle) continue;
+    const { endedPlan, ...plan } = deriveCirclePlan(circle, purchases, getNow());
+    transaction.update(db.circles.doc(id), {
+      ...plan,
+      endedPlan: endedPlan ? { ...endedPlan, endedAt: new Date(endedPlan.endedAt) } : null,
+    });
   }
   for (const { id, purchases } of users) {
     if (usersById.has(id)) transaction.update(db.users.doc(id), deriveUserPlan(purchases));

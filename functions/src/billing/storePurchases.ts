@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import { findDocument } from '../database/documents';
+import type { FunctionServices } from '../services/FunctionServices';
 import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier';
 import { getPurchaseId } from './getPurchaseId';
 import { savePurchases, type PurchaseChange } from './savePurchases';
@@ -22,7 +23,7 @@ export async function findReplacedPurchase(
 
 /** Saves `change`, and ends `replaced` as soon as its successor is paid. */
 export async function saveWithReplaced(
-  db: Database,
+  services: FunctionServices,
   transaction: Transaction,
   change: PurchaseChange,
   replaced: Purchase | null,
@@ -34,7 +35,7 @@ export async function saveWithReplaced(
       after: { ...replaced, status: 'replaced', willRenew: false, nextCheckAt: null },
     });
   }
-  await savePurchases(db, transaction, changes);
+  await savePurchases(services, transaction, changes);
 }
 
 /** Call it after the commit: a purchase that was never recorded should be refunded. */

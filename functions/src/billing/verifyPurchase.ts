@@ -13,6 +13,7 @@ import type { Call } from '../shared/createCallable';
 import { applyStoreState } from './applyStoreState';
 import { findAssignmentError, type Assignment } from './findAssignmentError';
 import { getPurchaseId } from './getPurchaseId';
+import { sendPlanNotices } from './sendPlanNotices';
 import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';
 
 type Result = ResponseOf<typeof verifyPurchaseContract>;
@@ -36,6 +37,7 @@ function createPurchase(storePurchase: StorePurchase, now: number): Purchase {
     status: 'pending',
     expiresAt: null,
     willRenew: false,
+    renewalProduct: null,
     checkedAt: now,
     nextCheckAt: now,
     createdAt: now,
@@ -51,7 +53,7 @@ async function assignCircle(
 ): Promise<Result> {
   const { purchase, circleId } = assignment;
   if (purchase.circleId === circleId) return { purchase, assignmentError: null };
-  const hadLapsed = isSubscription(purchase.product) && previous && !isPurchaseActive(previous);
+  const hadLapsed = isSubscription(purchase.product) && previous && hasEnded(previous);
   const assignmentError: AssignmentError | null =
     purchase.circleId === null || hadLapsed
       ? await findAssignmentError(db, transaction, assignment)
@@ -64,9 +66,10 @@ function hasEnded(purchase: Purchase): boolean {
 }
 
 export async function verifyPurchase(
-  { db, receiptVerifier, getNow }: FunctionServices,
+  services: FunctionServices,
   { userId, request: { receipt, circleId } }: Call<typeof verifyPurchaseContract>,
 ): Promise<Result> {
+  const { db, receiptVerifier, getNow } = services;
   const checkedAt = getNow();
   const storePurchase = await receiptVerifier.verifyReceipt(receipt);
   const result = await db.runTransaction(async (transaction): Promise<Result> => {
@@ -91,9 +94,10 @@ export async function verifyPurchase(
         ? { purchase, assignmentError: null }
         : await assignCircle(db, transaction, { purchase, userId, circleId }, previous);
     const change = { before: stored, after: assigned.purchase };
-    await saveWithReplaced(db, transaction, change, replaced);
+    await saveWithReplaced(services, transaction, change, replaced);
     return assigned;
   });
+  await sendPlanNotices(services, result.purchase.circleId);
   // An ended purchase is saved before it is rejected, so that a refund or a lapse applies at once.
   if (hasEnded(result.purchase)) {
     const { id, status } = result.purchase;

@@ -8,7 +8,10 @@ export type StorePurchaseReference = StorePurchaseKey & Pick<Purchase, 'product'
 
 /** The current state of a purchase, as its store reports it. */
 export interface StorePurchase
-  extends StorePurchaseReference, Pick<Purchase, 'status' | 'expiresAt' | 'willRenew'> {
+  extends
+    StorePurchaseReference,
+    Pick<Purchase, 'status' | 'expiresAt' | 'willRenew'>,
+    Partial<Pick<Purchase, 'renewalProduct'>> {
   /** The user id that the app passed to the store. Null for a code redeemed in the store. */
   accountId: string | null;
   /** Google: the `storeTransactionId` of the subscription that this one replaces. */

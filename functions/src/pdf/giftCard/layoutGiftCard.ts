@@ -5,11 +5,18 @@ import { getPaperText } from '@inkfold/core/paperText/getPaperText';
 import type { PaperSize } from '@inkfold/core/primitives';
 import type { FontId } from '@inkfold/core/typesetting/fonts';
 import { PAPER_SIZES } from '@inkfold/core/typesetting/LayoutContext';
-import type { Page, PageElement, PathElement } from '@inkfold/core/typesetting/Page';
+import type {
+  NativeTextElement,
+  Page,
+  PageElement,
+  PathElement,
+} from '@inkfold/core/typesetting/Page';
 import { PAPER_STYLES, type ColorRole } from '@inkfold/core/typesetting/paperStyles';
 import { getDirection } from '@inkfold/core/typesetting/text/scripts';
+import { sum } from 'es-toolkit';
 import { toQR } from 'toqr';
 
+import { wrapNativeText } from '../text/wrapNativeText';
 import { GIFT_CARD_TEXT } from './giftCardText';
 
 export type GiftCardCircle = Pick<
@@ -22,7 +29,10 @@ const WIDTH = 420;
 const HEIGHT = 595;
 const CENTER = WIDTH / 2;
 const TEXT_WIDTH = 310;
-const QR_CODE = { y: 312, size: 112, margin: 14 };
+/** A dedication takes some of the code's height. */
+const QR_CODE = { bottom: 424, size: 112, compactSize: 88, margin: 14 };
+const DEDICATION = { y: 216, height: 100, maxFontSize: 13, fontSizeStep: 0.5, maxLineCount: 12 };
+const LINE_HEIGHT_FACTOR = 1.3;
 const { fonts } = PAPER_STYLES.celebration;
 
 /** Returns the code as one path, `size` points wide. The caller leaves a blank margin around it. */
@@ -51,8 +61,8 @@ function createText(
   [y, lineCount]: [y: number, lineCount: number],
   [fontId, fontSize]: [FontId, number],
   color: ColorRole,
-): PageElement {
-  const lineHeight = fontSize * 1.3;
+): NativeTextElement {
+  const lineHeight = fontSize * LINE_HEIGHT_FACTOR;
   return {
     kind: 'nativeText',
     text: text.replace(/\s+/g, ' '),
@@ -69,6 +79,34 @@ function createText(
     direction: getDirection(text),
     align: 'center',
   };
+}
+
+/** Keeps one blank line between stanzas. More lines than fit legibly are joined by slashes. */
+function splitDedication(dedication: string): string[] {
+  const lines = dedication
+    .split(/\r\n|[\n\r\u2028\u2029]/)
+    .map((line) => line.trim())
+    .filter((line, index, all) => line !== '' || all[index - 1] !== '');
+  return lines.length > DEDICATION.maxLineCount ? [lines.filter(Boolean).join(' / ')] : lines;
+}
+
+/** Sets each line of `dedication` on its own, at the largest size at which they all fit. */
+function createDedication(dedication: string): PageElement[] {
+  const lines = splitDedication(dedication);
+  for (let fontSize = DEDICATION.maxFontSize; ; fontSize -= DEDICATION.fontSizeStep) {
+    const createLine = (line: string, y: number, rowCount: number) =>
+      createText(line, [y, rowCount], [fonts.italic, fontSize], 'text');
+    const rowCounts = lines.map((line) =>
+      Math.max(1, wrapNativeText(createLine(line, 0, Infinity)).lines.length),
+    );
+    const lineHeight = fontSize * LINE_HEIGHT_FACTOR;
+    const spareHeight = DEDICATION.height - sum(rowCounts) * lineHeight;
+    if (spareHeight < 0) continue;
+    return rowCounts.map((rowCount, index) => {
+      const y = DEDICATION.y + spareHeight / 2 + sum(rowCounts.slice(0, index)) * lineHeight;
+      return createLine(lines[index] ?? '', y, rowCount);
+    });
+  }
 }
 
 function createPath(data: string, paint: Partial<PathElement>): PathElement {
@@ -132,8 +170,9 @@ function createFrame(): PathElement[] {
   ];
 }
 
-function createQrCode(link: string): PageElement[] {
-  const { y, size, margin } = QR_CODE;
+function createQrCode(link: string, size: number): PageElement[] {
+  const { bottom, margin } = QR_CODE;
+  const y = bottom - size;
   const [x, panelSize] = [CENTER - size / 2, size + 2 * margin];
   const panel = `M${x - margin} ${y - margin}h${panelSize}v${panelSize}h${-panelSize}z`;
   return [
@@ -161,8 +200,10 @@ export function layoutGiftCard(
     createText(honoree ?? name, [80, 1], [fonts.masthead, 50], 'text'),
     ...createLaurel(162),
     createText(name, [182, 1], [fonts.headline, 24], 'text'),
-    createText(dedication || text.instruction, [224, 4], [fonts.italic, 12.5], 'text'),
-    ...createQrCode(link),
+    ...(dedication
+      ? createDedication(dedication)
+      : [createText(text.instruction, [224, 4], [fonts.italic, 12.5], 'text')]),
+    ...createQrCode(link, dedication ? QR_CODE.compactSize : QR_CODE.size),
     createText(dedication ? text.instruction : '', [454, 2], [fonts.body, 10], 'text'),
     createText(text.codeLabel, [dedication ? 490 : 472, 1], [fonts.body, 10], 'muted'),
     createText(formatInviteCode(code), [dedication ? 504 : 486, 1], [fonts.label, 18], 'text'),
