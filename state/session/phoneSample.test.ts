@@ -5,7 +5,6 @@ import { reactionSchema } from '@inkfold/core/documents/reaction';
 
 import * as circleSources from '@/services/queries/circleSources';
 import { getArchiveSource } from '@/services/queries/issueSources';
-import { getReportsSource } from '@/services/queries/moderationSources';
 import * as participationSources from '@/services/queries/participationSources';
 import { getOwnPurchasesSource } from '@/services/queries/purchaseSources';
 import phone from '@/test/samples/v1/phone.json';
@@ -133,11 +132,12 @@ describe('the stores of version 1', () => {
       participationSources.getPrintedQuestionsSource('harbour', 'boss'),
       participationSources.getEventsSource('harbour'),
       getArchiveSource('harbour'),
-      getReportsSource('harbour', 'open'),
       getOwnPurchasesSource(USER_ID),
     ];
     const expectedEntries = Object.entries(phone.storage)
       .filter(([key]) => key.includes('/snapshots/'))
+      // The editors' queue of reports comes from `listReports`, so its stored copy is never read.
+      .filter(([key]) => !key.includes('["reports",{"circleId":"harbour","status":"open"}'))
       .map(([key, json]) => [key, JSON.parse(json)]);
 
     const entries = sources.map((source) => [snapshots.getKey(source), snapshots.getValue(source)]);
