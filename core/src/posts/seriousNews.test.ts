@@ -52,6 +52,13 @@ it.each([
   expect(countSerious(matchedPosts) / countSerious(posts)).toBeGreaterThanOrEqual(minRecall);
 });
 
+it.each(['Ollie Ward scored twice.', 'Welcome, Mrs Parkinson!'])(
+  'reads a surname in %j',
+  (body) => {
+    expect(isSensitive(body)).toBe(false);
+  },
+);
+
 it.each(['Dad *passed* away', 'Dad passed\r\n> away', 'Dad 𝗱𝗶𝗲𝗱'])(
   'reads through the formatting of %j',
   (body) => {

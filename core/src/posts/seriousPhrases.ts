@@ -66,7 +66,7 @@ export const DEATH_PHRASES = [
 
 export const ILLNESS_PHRASES = [
   'cancer|tumou?rs?|leuka?emia|lymphoma|melanoma|malignant|biopsy|metasta\\w+|oncolog\\w+|chemo\\w*|radiotherapy|spread to (?:the|his|her)',
-  'dementia|alzheimer\\w*|parkinson\\w*|motor neurone|multiple sclerosis|meningitis|pneumonia|sepsis|aneurysm|dialysis|transplant',
+  'dementia|alzheimer\\w*|parkinson.?s|(?:hat|an|mit) parkinson|motor neurone|multiple sclerosis|meningitis|pneumonia|sepsis|aneurysm|dialysis|transplant',
   '(?:had|has|suffered|after) (?:a|another|his|her) (?:\\w+ )?(?:stroke|seizure)|heart attack|(?:heart|kidney|liver|organ) failure|cardiac arrest',
   'hospice|palliative|end.of.life|intensive care|[np]?icu|(?:double|triple|heart) bypass|kept comfortable|coma|life support|ventilator|terminal(?:ly)? ill\\w*|is (?:dying|terminal)',
   '(?:seriously|gravely|critically|very|badly) (?:ill|injured|hurt|unwell|poorly)|(?:critical|serious) condition|diagnosed with|diagnosis',
@@ -89,7 +89,7 @@ export const SOMBER_PHRASES = [
   'heart ?broken|heartbreaking|devastat\\w+|sad(?:dest)? (?:news|day|week|time)|bad news|sadden\\w*|sadness|tragic\\w*|sorry to (?:say|tell|share)',
   'miss (?:him|her)|be (?:\\w+ )?missed|sleep (?:tight|well),|fly high|never (?:be )?forg[eo]t(?:ten)? (?:him|her|you)|would have (?:been \\d+|loved)',
   `(?:our|your) (?:thoughts|prayers)|pray for|heaven|cemetery|graveside|coffin|undertakers?|see ${RELATIVE} off|19\\d\\d ?[-–] ?20\\d\\d(?=[.,]|$)`,
-  'hospital|ward|surgery|surgeon|operation|consultant|doctors|paramedics?|ambulance|scans?|treatment|prognosis|relapse\\w*|collapsed|the vet',
+  'hospital|(?:on|the) ward|surgery|surgeon|operation|consultant|doctors|paramedics?|ambulance|scans?|treatment|prognosis|relapse\\w*|collapsed|the vet',
   'traurige\\w*|schweren herzens|schlechte nachricht\\w*|tragisch\\w*|fassungslos|bestuerzt|unfassbar traurig|viel kraft|in gedanken bei',
   "(?:er|sie|du) (?:fehlt|fehlst)|(?:wird|wirst) (?:uns|mir) (?:\\w+ )?fehlen|vermissen (?:ihn|sie)|mach'?s gut|waere \\w+ \\d+ geworden|friedhof\\w*|sarg|urne",
   '\\w*krankenhaus|\\w*klinik|aerzte|operiert|op|befund|diagnose|reha|pflegeheim|zusammengebrochen|geht es (?:sehr |immer )?schlecht(?:er)?',
