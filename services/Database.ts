@@ -36,5 +36,7 @@ export interface Database {
   watchQuery<Value>(spec: QuerySpec<Value>, observer: Observer<Value[]>): Unsubscribe;
   /** Creates the document, or merges `fields` into it. */
   setDocument(path: string, fields: Record<string, unknown>): Promise<void>;
+  /** Like `setDocument`, for either all of the documents or none. */
+  setDocuments(fieldsByPath: Record<string, Record<string, unknown>>): Promise<void>;
   deleteDocument(path: string): Promise<void>;
 }

@@ -1,7 +1,8 @@
 import { EMPTY_POST_CONTENT } from '@inkfold/core/documents/post';
 import { AppError } from '@inkfold/core/errors';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { answerConfirmation } from '@/state/ui/confirmationStore';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putUser } from '@/test/support/appData';
 import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
@@ -177,7 +178,8 @@ it('repeats the same request after a timeout and a restart', async () => {
   await submitWithTitle('Rush Hour');
   app.unmount();
 
-  await openSuggestion(services);
+  await openNewsroom(services);
+  await pressControl(/^Rush Hour, Draft/);
   await pressControl('Continue');
   await pressControl('Submit');
   expect(submitCartoon.mock.calls[1]).toEqual(submitCartoon.mock.calls[0]);
@@ -234,4 +236,96 @@ it('hides the suggestion once a cartoon is submitted', async () => {
   await screen.findByRole('button', { name: 'Make a cartoon' });
   await act(async () => putPost(services, 'cartoon', { kind: 'cartoon' }));
   expect(screen.queryByRole('button', { name: 'Make a cartoon' })).toBeNull();
+});
+
+it.each([
+  ['the kind serious', { kind: 'serious' }],
+  ['a match of the word check', { headline: 'Grandpa died on Tuesday' }],
+])('does not suggest the photo of a post with %s', async (_description, fields) => {
+  const services = createServices('free');
+  putPost(services, 'story', {
+    photoKeys: ['grandpa'],
+    status: 'published',
+    issueId: 'first',
+    ...fields,
+  });
+  await openNewsroom(services);
+  await screen.findByText('On the way to No. 1');
+  expect(screen.queryByRole('button', { name: 'Take a look' })).toBeNull();
+});
+
+it('lists an unfinished cartoon in the Newsroom', async () => {
+  await openSuggestion(createServices());
+  await pressControl('Close');
+  expect(
+    await screen.findByRole('button', { name: 'Cartoon, Draft · saved on this phone' }),
+  ).toBeTruthy();
+});
+
+describe('a submitted cartoon', () => {
+  async function openOptions(services) {
+    services.backend.handlers.submitCartoon.mockImplementation(
+      ({ postId, kind, headline, photoKeys }) => {
+        putPost(services, postId, { kind, headline, photoKeys });
+        return { postId };
+      },
+    );
+    await openSuggestion(services);
+    await typeText('Speech bubble', 'Baa!');
+    await submitWithTitle('Rush Hour');
+    await pressControl('Options for Rush Hour');
+  }
+
+  it('opens with its speech bubble for a correction', async () => {
+    await openOptions(createServices());
+    await pressControl('Edit');
+    expect(await screen.findByDisplayValue('Baa!')).toBeTruthy();
+  });
+
+  it('is replaced by its correction', async () => {
+    const services = createServices();
+    await openOptions(services);
+    await pressControl('Edit');
+    await submitWithTitle('Slow Hour');
+    const [[firstRequest], [secondRequest]] = services.backend.handlers.submitCartoon.mock.calls;
+    expect(secondRequest.replacedPostIds).toEqual([firstRequest.postId]);
+  });
+
+  it('becomes a draft when it is withdrawn', async () => {
+    const services = createServices();
+    await openOptions(services);
+    await pressControl(/^Withdraw/);
+    const [[{ postId }]] = services.backend.handlers.submitCartoon.mock.calls;
+    await waitFor(() =>
+      expect(services.database.documents.get(`posts/${postId}`).status).toBe('deleted'),
+    );
+    expect(screen.getByRole('button', { name: /^Rush Hour, Draft/ })).toBeTruthy();
+  });
+
+  it('is erased from the editor when it is deleted', async () => {
+    const services = createServices();
+    await openOptions(services);
+    await pressControl('Delete');
+    await act(async () => answerConfirmation(true));
+    await waitFor(() =>
+      expect([...services.files.contents.keys()].join()).not.toContain('/cartoon/'),
+    );
+  });
+
+  it('keeps its drawing when another phone corrects the title', async () => {
+    const services = createServices();
+    putPost(services, 'cartoon', {
+      kind: 'cartoon',
+      headline: 'Rush Hour',
+      photoKeys: ['drawing'],
+    });
+    await openNewsroom(services);
+    await pressControl('Options for Rush Hour');
+    await pressControl('Edit');
+    await submitWithTitle('Slow Hour');
+    expect(services.cartoonRenderer.drawCartoon).not.toHaveBeenCalled();
+    expect(services.backend.handlers.submitCartoon).toHaveBeenCalledWith(
+      expect.objectContaining({ headline: 'Slow Hour', replacedPostIds: ['cartoon'] }),
+    );
+  });
 });

@@ -7,16 +7,16 @@ import { CartoonPlanOffer } from '@/components/cartoon/CartoonPlanOffer';
 import { AppBar } from '@/components/ui/AppBar';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useCartoonDraft } from '@/hooks/cartoon/useCartoonDraft';
+import { useEditedCartoon } from '@/hooks/cartoon/useCartoonDraft';
 import { useCircle } from '@/hooks/circles/useCircles';
 
 export function CartoonScreen({
   route,
-}: StaticScreenProps<{ circleId: string; photoKey?: string }>) {
-  const { circleId, photoKey } = route.params;
+}: StaticScreenProps<{ circleId: string; photoKey?: string; isCorrection?: boolean }>) {
+  const { circleId, photoKey, isCorrection = false } = route.params;
   const { t } = useTranslation();
   const ownCircle = useCircle(circleId);
-  const draft = useCartoonDraft(circleId);
+  const draft = useEditedCartoon(circleId, isCorrection);
 
   if (!ownCircle.data || !draft.data) {
     return (

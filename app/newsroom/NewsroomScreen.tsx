@@ -17,15 +17,17 @@ import { OfflineBanner } from '@/components/ui/Banner';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useUnfinishedCartoon } from '@/hooks/cartoon/useCartoonDraft';
 import { useSelectedCircle, type OwnCircle } from '@/hooks/circles/useCircles';
-import { useDraftList, type DraftListItem } from '@/hooks/drafts/useDrafts';
+import { useCirclePosts } from '@/hooks/drafts/useDrafts';
 import { useOutboxEntries } from '@/hooks/participation/useOutbox';
 import { isDraftSubmitted } from '@/state/drafts/Draft';
 
-function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: DraftListItem[] }) {
+function CircleNewsroom(ownCircle: OwnCircle) {
   const { circle } = ownCircle;
   const entries = useOutboxEntries(circle.id);
-  const items = allItems.filter(({ draft }) => draft.circleId === circle.id);
+  const items = useCirclePosts(circle);
+  const cartoon = useUnfinishedCartoon(circle.id);
   const isOpen = circle.openIssue !== null;
   const isFirstWeek = !circle.isSpecialEdition && circle.latestIssue === null;
   const hasPost = items.some(({ draft }) => isDraftSubmitted(draft));
@@ -40,14 +42,14 @@ function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: Draf
       ))}
       {isOpen ? <NewIssueRow circle={circle} /> : <PublishedEditionState circle={circle} />}
       {isGuideVisible && <FirstWeekGuide {...ownCircle} hasPost={hasPost} />}
-      {(items.length > 0 || (isOpen && !isGuideVisible)) && (
-        <PostList items={items} circle={circle} />
+      {(items.length > 0 || cartoon || (isOpen && !isGuideVisible)) && (
+        <PostList items={items} cartoon={cartoon} circle={circle} />
       )}
       {circle.isSpecialEdition && <EditionPanel {...ownCircle} />}
       <NotificationPrompt {...ownCircle} />
       <ParticipationCards {...ownCircle} />
       <CartoonSuggestion {...ownCircle} />
-      <FormerCircleWork items={allItems} />
+      <FormerCircleWork />
     </Screen>
   );
 }
@@ -55,13 +57,12 @@ function CircleNewsroom({ allItems, ...ownCircle }: OwnCircle & { allItems: Draf
 export function NewsroomScreen() {
   const { t } = useTranslation();
   const selected = useSelectedCircle();
-  const allItems = useDraftList();
   if (selected.data) {
-    return <CircleNewsroom key={selected.data.circle.id} {...selected.data} allItems={allItems} />;
+    return <CircleNewsroom key={selected.data.circle.id} {...selected.data} />;
   }
   return (
     <Screen header={<TabHeader title={t('common.tabs.Newsroom')} />}>
-      <FormerCircleWork items={allItems} />
+      <FormerCircleWork />
       {selected.data === null ? <NoCirclesState /> : <LoadingState state={selected} />}
     </Screen>
   );

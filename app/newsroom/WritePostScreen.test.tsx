@@ -1,48 +1,13 @@
 import { AppError } from '@inkfold/core/errors';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 
-import { createTestServices } from '@/test/fakes/createTestServices';
-import { putCircle, putUser } from '@/test/support/appData';
+import { createPickResult, listPosts, openComposer, selectKind } from '@/test/support/composer';
 import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
-
-const PICKED_PHOTO = {
-  status: 'picked',
-  photos: [{ uri: 'file:///cache/a.jpg', width: 4, height: 3 }],
-  unreadableCount: 0,
-};
-
-async function openComposer(circleFields = {}) {
-  const services = createTestServices();
-  services.backend.handlers.uploadPhoto = ({ key }) => ({ key, width: 4, height: 3 });
-  putUser(services);
-  putCircle(services, circleFields);
-  await renderApp(services);
-  await screen.findAllByText('Home Times');
-  await pressControl('Write');
-  await screen.findByLabelText('Headline');
-  return services;
-}
-
-function listPosts({ database }) {
-  return [...database.documents]
-    .filter(([path]) => path.startsWith('posts/'))
-    .map(([, fields]) => fields);
-}
-
-function dismissSheet() {
-  const { props } = screen.UNSAFE_root.find((element) => element.props.isOpen === true);
-  return act(async () => props.onClose());
-}
-
-function mockRecording(services, transcribe) {
-  const recording = { transcribe, discard: jest.fn() };
-  services.dictation.startRecording.mockResolvedValue({ status: 'recording', recording });
-  return recording;
-}
 
 it('submits a photo with one line in three taps', async () => {
   const services = await openComposer();
-  services.photoPicker.pickPhotos.mockResolvedValue(PICKED_PHOTO);
+  services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(1));
 
   await typeText('Text', 'Sheep on the lane');
   await pressControl('Add photo');
@@ -70,14 +35,6 @@ it('re-renders only the field and its counter while typing', async () => {
   ]);
 });
 
-it('proposes the first sentence as the headline', async () => {
-  await openComposer();
-
-  await typeText('Text', 'The cat is back. She was in the cupboard.');
-
-  expect(screen.getByLabelText('Headline')).toHaveProp('placeholder', 'The cat is back');
-});
-
 it('names the problem instead of submitting a headline over the limit', async () => {
   await openComposer();
 
@@ -90,7 +47,7 @@ it('names the problem instead of submitting a headline over the limit', async ()
 
 it('restores the text and the photo after the user goes back', async () => {
   const services = await openComposer();
-  services.photoPicker.pickPhotos.mockResolvedValue(PICKED_PHOTO);
+  services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(1));
   await typeText('Text', 'Sheep on the lane');
   await pressControl('Add photo');
 
@@ -117,7 +74,7 @@ it('submits after a failed upload is retried', async () => {
   const { handlers } = services.backend;
   const { uploadPhoto } = handlers;
   handlers.uploadPhoto = () => Promise.reject(new AppError('photoUnreadable', 'Refused'));
-  services.photoPicker.pickPhotos.mockResolvedValue(PICKED_PHOTO);
+  services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(1));
   await pressControl('Add photo');
   await pressControl('Submit');
   await screen.findByText('Not sent');
@@ -131,7 +88,7 @@ it('submits after a failed upload is retried', async () => {
 it('reopens a blank draft with the photo if the app was killed while the camera was open', async () => {
   const services = await openComposer();
   services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
-  services.photoPicker.recoverPhotos.mockResolvedValue(PICKED_PHOTO);
+  services.photoPicker.recoverPhotos.mockResolvedValue(createPickResult(1));
   await pressControl('Take photo');
   screen.unmount();
 
@@ -147,83 +104,6 @@ it('explains a denied camera permission', async () => {
   await pressControl('Take photo');
 
   expect(screen.getByText(/isn’t allowed to use the camera/)).toBeOnTheScreen();
-});
-
-it('appends dictated text after a failed transcription is retried', async () => {
-  const services = await openComposer();
-  mockRecording(
-    services,
-    jest.fn().mockRejectedValueOnce(new Error('busy')).mockResolvedValue('Then it rained.'),
-  );
-  await typeText('Text', 'We left.');
-
-  await pressControl('Dictate');
-  await pressControl('Finish');
-  await pressControl('Try again');
-
-  expect(screen.getByLabelText('Text')).toHaveDisplayValue('We left. Then it rained.');
-});
-
-it('retries a transcription that failed after the sheet was dismissed', async () => {
-  const services = await openComposer();
-  mockRecording(
-    services,
-    jest.fn().mockRejectedValueOnce(new Error('busy')).mockResolvedValue('It rained.'),
-  );
-  await pressControl('Dictate');
-  await dismissSheet();
-
-  await pressControl('Retry dictation');
-  await pressControl('Try again');
-
-  expect(screen.getByLabelText('Text')).toHaveDisplayValue('It rained.');
-  expect(services.dictation.startRecording).toHaveBeenCalledTimes(1);
-});
-
-it('announces a transcription that failed after the sheet was dismissed', async () => {
-  const services = await openComposer();
-  mockRecording(services, jest.fn().mockRejectedValue(new Error('busy')));
-  await pressControl('Dictate');
-
-  await dismissSheet();
-
-  expect(screen.getByText(/Your recording is still here/)).toBeOnTheScreen();
-});
-
-it('keeps a transcription that finishes after the blank composer was closed', async () => {
-  const services = await openComposer();
-  let resolveText;
-  mockRecording(services, () => new Promise((resolve) => (resolveText = resolve)));
-  await pressControl('Dictate');
-  await dismissSheet();
-  await pressControl('Close');
-
-  await act(async () => resolveText('It rained.'));
-
-  await pressControl('Newsroom', 'tab');
-  expect(await screen.findByRole('button', { name: /^It rained/ })).toBeOnTheScreen();
-});
-
-it('discards the recording when dictation is canceled', async () => {
-  const services = await openComposer();
-  const recording = mockRecording(services, jest.fn());
-
-  await pressControl('Dictate');
-  await pressControl('Cancel');
-
-  expect(recording.discard).toHaveBeenCalledTimes(1);
-});
-
-it.each([
-  ['permissionDenied', /isn’t allowed to use the microphone/],
-  ['unavailable', /never sends your voice anywhere/],
-])('explains dictation that is %s', async (status, expectedNote) => {
-  const services = await openComposer();
-  services.dictation.startRecording.mockResolvedValue({ status });
-
-  await pressControl('Dictate');
-
-  expect(screen.getByText(expectedNote)).toBeOnTheScreen();
 });
 
 it('refuses a wish after the cutoff and keeps its text', async () => {
@@ -256,4 +136,155 @@ it('keeps the draft of a circle from which the user is removed', async () => {
 
   await waitFor(() => expect(screen.getByText('Post not printed')).toBeOnTheScreen());
   expect(screen.getByText('Sheep')).toBeOnTheScreen();
+});
+
+it('ignores the second tap of a double tap on Submit', async () => {
+  await openComposer();
+  await typeText('Text', 'Sheep');
+
+  await pressControl('Submit');
+  fireEvent.press(screen.getByText('Write another', { includeHiddenElements: true }));
+
+  expect(await screen.findByText('Hold the front page!')).toBeOnTheScreen();
+});
+
+it('lists every kind of a company paper and the cartoon in one sheet', async () => {
+  await openComposer({ kind: 'company' });
+
+  await pressControl('Kind of post: Story');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(7);
+  expect(screen.getByRole('button', { name: /^Cartoon/ })).toBeOnTheScreen();
+});
+
+it('shows the kind of a reopened post', async () => {
+  await openComposer();
+  await selectKind('Event');
+  await typeText('Headline', 'Picnic');
+  await pressControl('Close');
+  await pressControl('Newsroom', 'tab');
+
+  await pressControl(/^Picnic/);
+
+  expect(await screen.findByRole('button', { name: 'Kind of post: Event' })).toBeOnTheScreen();
+});
+
+it('offers to move the ingredients into the text when a recipe becomes a story', async () => {
+  await openComposer();
+  await selectKind('Recipe');
+  await typeText('Ingredients', '4 eggs\n1 coffee');
+  await typeText('Steps', 'Bake.');
+  await selectKind('Story');
+
+  await pressControl('Move into the text');
+
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('4 eggs\n1 coffee\n\nBake.');
+});
+
+it('restores the notes of an accepted AI draft after a restart', async () => {
+  const services = await openComposer();
+  const aiDraft = { headline: 'Sheep Ahead', body: 'We met sheep on the lane.' };
+  services.drafting.isAvailable.mockReturnValue(true);
+  services.drafting.generateDraft.mockResolvedValue(JSON.stringify(aiDraft));
+  await typeText('Text', 'sheep on the lane');
+  await pressControl('Draft with AI');
+  await pressControl('Use this draft');
+  screen.unmount();
+  await renderApp(services);
+  await pressControl('Newsroom', 'tab');
+  await pressControl(/^Sheep Ahead/);
+
+  await pressControl('Undo AI draft');
+
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('sheep on the lane');
+});
+
+describe('serious news', () => {
+  const NEWS = 'Grandpa died on Tuesday. The funeral is on Friday.';
+
+  it('keeps the kind of a post whose author ignores the suggestion', async () => {
+    const services = await openComposer();
+    await typeText('Text', NEWS);
+
+    await pressControl('Submit');
+
+    await screen.findByText('Thank you for telling everyone');
+    expect(listPosts(services)).toMatchObject([{ kind: 'story' }]);
+  });
+
+  it('sets the kind when the author accepts the suggestion', async () => {
+    await openComposer();
+    await typeText('Text', NEWS);
+
+    await pressControl('Use the quiet frame');
+
+    expect(
+      screen.getByRole('button', { name: 'Kind of post: In memory or serious news' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('suggests nothing for an everyday post', async () => {
+    await openComposer();
+
+    await typeText('Text', 'My phone died on the train.');
+
+    expect(screen.queryByRole('button', { name: 'Use the quiet frame' })).toBeNull();
+  });
+
+  it('confirms the kind serious without a success haptic', async () => {
+    const notify = jest.spyOn(Haptics, 'notificationAsync').mockClear();
+    await openComposer();
+    await selectKind('In memory');
+    await typeText('Text', 'We will miss him.');
+
+    await pressControl('Submit');
+
+    await screen.findByText('Thank you for telling everyone');
+    expect(notify).not.toHaveBeenCalled();
+  });
+});
+
+describe('photos', () => {
+  it('opens the picker for 30 photos', async () => {
+    const services = await openComposer();
+
+    await pressControl('Add photo');
+
+    expect(services.photoPicker.pickPhotos).toHaveBeenCalledWith('library', 30);
+  });
+
+  it('says that more than six photos continue in further posts', async () => {
+    const services = await openComposer();
+    services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(8));
+
+    await pressControl('Add photo');
+
+    expect(await screen.findByText(/These 8 print in order .* count as 2 posts/)).toBeOnTheScreen();
+  });
+
+  it('submits the caption of each photo', async () => {
+    const services = await openComposer();
+    services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(2));
+    await pressControl('Add photo');
+    await pressControl(/^Photo 1/);
+    await typeText('Caption', 'The lane');
+    await pressControl('Next photo');
+    await typeText('Caption', 'The lake');
+
+    await pressControl('Submit');
+
+    await screen.findByText('Hold the front page!');
+    expect(listPosts(services)).toMatchObject([{ photoCaptions: ['The lane', 'The lake'] }]);
+  });
+
+  it('marks the photo whose caption is too long', async () => {
+    const services = await openComposer();
+    services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(1));
+    await pressControl('Add photo');
+    await pressControl(/^Photo 1/);
+
+    await typeText('Caption', 'a'.repeat(201));
+
+    expect(screen.getByRole('button', { name: /^Photo 1, .*Caption too long/ })).toBeOnTheScreen();
+  });
 });

@@ -1,25 +1,33 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { postContentSchema } from '@inkfold/core/documents/post';
+import { isSensitivePost } from '@inkfold/core/posts/seriousNews';
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
-import { ErrorBanner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DelayedActions } from '@/components/ui/DelayedActions';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useCorrectionNote } from '@/hooks/cartoon/useCartoonDraft';
 import { useAction } from '@/hooks/data/useAction';
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useTextField, type TextFieldState } from '@/hooks/ui/useTextField';
-import { getCartoonKind, type CartoonDraft } from '@/state/cartoon/CartoonDraft';
+import {
+  getCartoonKind,
+  isCartoonUnfinished,
+  type CartoonDraft,
+} from '@/state/cartoon/CartoonDraft';
 import { showToast } from '@/state/ui/toastStore';
 
 import { PanelImage } from './PanelImage';
@@ -38,8 +46,9 @@ export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  // Not subscribed, so that the panels stay visible while the screen closes after the submit.
   const [{ panels, ...initialText }] = useState(draft.store.getState);
+  const correctionNote = useCorrectionNote(draft);
+  const isUnfinished = useStore(draft.store, isCartoonUnfinished);
   const headline = useTextField(
     postContentSchema.shape.headline.trim().min(1),
     initialText.headline,
@@ -52,7 +61,8 @@ export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
 
   const submit = useAction(async () => {
     await draft.submit();
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    const isSensitive = isSensitivePost({ kind, headline: headline.text, body: caption.text });
+    if (!isSensitive) void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     showToast(t(`cartoon.review.submitted.${kind}`));
     if (navigation.isFocused()) navigation.goBack();
     else onEdit();
@@ -79,7 +89,7 @@ export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
     <Screen
       header={<AppBar title={t('cartoon.review.title')} leading="close" />}
       footer={
-        <>
+        <DelayedActions>
           <ErrorBanner error={submit.error} />
           <Row gap="sm" isWrapping>
             <Button
@@ -96,9 +106,10 @@ export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
               onPress={submitIfValid}
             />
           </Row>
-        </>
+        </DelayedActions>
       }
     >
+      {isUnfinished && correctionNote && <Banner tone="warning" message={correctionNote} />}
       <TextField {...getInputProps('headline', headline)} />
       <Column gap="sm" style={styles.paper}>
         <AppText variant="overline" color="onSheetMuted">

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SuggestionCard } from '@/components/ui/SuggestionCard';
+import { useUnfinishedCartoon } from '@/hooks/cartoon/useCartoonDraft';
 import { useRecentPhotos } from '@/hooks/cartoon/useRecentPhotos';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useDismissal } from '@/hooks/circles/useDismissal';
@@ -15,12 +16,16 @@ export function CartoonSuggestion({ circle }: OwnCircle) {
   const navigation = useNavigation();
   const { id: circleId, openIssue, isSpecialEdition } = circle;
   const { hasExtras } = getEntitlements(circle);
-  const { isLoaded, hasSubmittedCartoon, photoKeys } = useRecentPhotos(circleId);
+  const { isLoaded, hasSubmittedCartoon, hasSubmittedSeriousNews, photoKeys } =
+    useRecentPhotos(circleId);
+  const hasUnfinishedCartoon = useUnfinishedCartoon(circleId) !== undefined;
   const version = hasExtras && openIssue ? openIssue.id : 'once';
   const { isDismissed, dismiss } = useDismissal(circleId, 'cartoon', version);
   const [photoKey] = photoKeys;
   const isOffered = isLoaded && !isSpecialEdition && (hasExtras || photoKey !== undefined);
-  if (!isOffered || isDismissed || hasSubmittedCartoon) return null;
+  const hasSeriousNews = hasSubmittedSeriousNews || circle.latestIssue?.cover.tone === 'serious';
+  const hasCartoon = hasSubmittedCartoon || hasUnfinishedCartoon;
+  if (!isOffered || isDismissed || hasCartoon || hasSeriousNews) return null;
 
   const variant = !hasExtras ? 'free' : photoKey ? 'withPhoto' : 'withoutPhoto';
   return (

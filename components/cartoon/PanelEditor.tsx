@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
+import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
@@ -29,58 +30,12 @@ interface PanelEditorProps {
   index: number;
 }
 
-export function PanelEditor({ draft, panel, index }: PanelEditorProps) {
+function PanelSettingsFields({ draft, panel }: Omit<PanelEditorProps, 'index'>) {
   const { t } = useTranslation();
-  const [isCropOpen, setIsCropOpen] = useState(false);
-  const image = usePanelImage(draft, panel);
-  const photoUri = useAsyncData(['panelPhoto', panel.id], () => draft.getPhotoUri(panel.id));
   const updatePanel = (settings: Partial<PanelSettings>) => draft.updatePanel(panel.id, settings);
   const isSpeechTooLong = panel.speech.length > MAX_SPEECH_LENGTH;
-
-  async function confirmRemoval() {
-    const isConfirmed = await requestConfirmation({
-      title: t('cartoon.remove.title'),
-      message: t('cartoon.remove.message'),
-      confirmLabel: t('cartoon.remove.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await draft.removePanel(panel.id);
-  }
-
   return (
     <>
-      <DrawingFrame
-        base64={image.base64}
-        isBusy={image.isBusy}
-        label={t('cartoon.panelDrawing', { number: index + 1 })}
-        style={styles.drawing}
-      />
-      {Boolean(image.error) && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={t('cartoon.drawingFailed')}
-          action={{ label: t('common.retry'), onPress: image.retry }}
-        />
-      )}
-      <Row gap="sm" style={styles.tools}>
-        <Row gap="sm" isWrapping style={styles.chips}>
-          <Chip icon="crop" label={t('cartoon.crop.title')} onPress={() => setIsCropOpen(true)} />
-          {index > 0 && (
-            <Chip
-              icon="arrow-left"
-              label={t('cartoon.moveEarlier')}
-              onPress={() => draft.movePanel(panel, index - 1)}
-            />
-          )}
-        </Row>
-        <IconButton
-          icon="trash-can-outline"
-          color="danger"
-          label={t('cartoon.remove.action')}
-          onPress={confirmRemoval}
-        />
-      </Row>
       <Section title={t('cartoon.lines.title')}>
         <Row gap="sm" isWrapping role="radiogroup">
           {lineStrengthSchema.options.map((lineStrength) => (
@@ -117,6 +72,67 @@ export function PanelEditor({ draft, panel, index }: PanelEditorProps) {
           </Row>
         )}
       </Section>
+    </>
+  );
+}
+
+export function PanelEditor({ draft, panel, index }: PanelEditorProps) {
+  const { t } = useTranslation();
+  const [isCropOpen, setIsCropOpen] = useState(false);
+  const image = usePanelImage(draft, panel);
+  const photoUri = useAsyncData(['panelPhoto', panel.id], () => draft.getPhotoUri(panel.id));
+
+  async function confirmRemoval() {
+    const isConfirmed = await requestConfirmation({
+      title: t('cartoon.remove.title'),
+      message: t('cartoon.remove.message'),
+      confirmLabel: t('cartoon.remove.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await draft.removePanel(panel.id);
+  }
+
+  return (
+    <>
+      <DrawingFrame
+        base64={image.base64}
+        isBusy={image.isBusy}
+        label={t('cartoon.panelDrawing', { number: index + 1 })}
+        style={styles.drawing}
+      />
+      {Boolean(image.error) && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={t('cartoon.drawingFailed')}
+          action={{ label: t('common.retry'), onPress: image.retry }}
+        />
+      )}
+      <Row gap="sm" style={styles.tools}>
+        <Row gap="sm" isWrapping style={styles.chips}>
+          {!panel.isDrawn && (
+            <Chip icon="crop" label={t('cartoon.crop.title')} onPress={() => setIsCropOpen(true)} />
+          )}
+          {index > 0 && (
+            <Chip
+              icon="arrow-left"
+              label={t('cartoon.moveEarlier')}
+              onPress={() => draft.movePanel(panel, index - 1)}
+            />
+          )}
+        </Row>
+        <IconButton
+          icon="trash-can-outline"
+          color="danger"
+          label={t('cartoon.remove.action')}
+          onPress={confirmRemoval}
+        />
+      </Row>
+      {panel.isDrawn ? (
+        <Hint icon="information-outline" text={t('cartoon.correction.drawn')} />
+      ) : (
+        <PanelSettingsFields draft={draft} panel={panel} />
+      )}
       <Sheet
         isOpen={isCropOpen}
         onClose={() => setIsCropOpen(false)}
@@ -127,7 +143,7 @@ export function PanelEditor({ draft, panel, index }: PanelEditorProps) {
           photoUri={photoUri.data}
           initialCrop={panel.crop}
           onDone={(crop) => {
-            updatePanel({ crop });
+            draft.updatePanel(panel.id, { crop });
             setIsCropOpen(false);
           }}
         />

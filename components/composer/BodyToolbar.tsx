@@ -11,6 +11,7 @@ import { DraftWithAiButton } from '../drafting/DraftWithAiButton';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Stack';
 import { appendDictation } from './appendDictation';
+import type { TypedFieldName } from './composerFields';
 import { DictationButton } from './DictationButton';
 
 interface BodyToolbarProps {
@@ -33,7 +34,10 @@ function DraftingButton({ draftId, language }: BodyToolbarProps) {
   const { drafts } = useSession();
   const headline = useDraftValue(draftId, ({ fields }) => fields.headline);
   const body = useDraftValue(draftId, ({ fields }) => fields.body);
-  const photoIds = useDraftValue(draftId, ({ photos }) => photos).map(({ id }) => id);
+  const undo = useDraftValue(draftId, ({ aiUndo }) => aiUndo);
+  const photoIds = useDraftValue(draftId, ({ photos }) => photos)
+    .slice(0, LIMITS.photosPerPost)
+    .map(({ id }) => id);
   const photoUris = useAsyncData(['draftPhotoUris', photoIds], () =>
     Promise.all(photoIds.map((photoId) => drafts.loadPhoto(draftId, photoId))),
   );
@@ -43,12 +47,19 @@ function DraftingButton({ draftId, language }: BodyToolbarProps) {
       headline={headline}
       body={body}
       photoUris={photoUris.data ?? []}
+      undo={undo}
+      onUndoChange={(aiUndo) => void drafts.setAiUndo(draftId, aiUndo)}
       onApply={(text) => void drafts.editFields(draftId, text)}
     />
   );
 }
 
-export function BodyToolbar({ draftId, language }: BodyToolbarProps) {
+export function BodyToolbar({
+  draftId,
+  language,
+  dictatedField,
+}: BodyToolbarProps & { dictatedField: TypedFieldName }) {
+  const { t } = useTranslation();
   const { drafts } = useSession();
   const circleId = useDraftValue(draftId, (draft) => draft.circleId);
   const kind = useDraftValue(draftId, ({ fields }) => fields.kind);
@@ -56,13 +67,20 @@ export function BodyToolbar({ draftId, language }: BodyToolbarProps) {
   function appendText(text: string) {
     // Closing the composer during the transcription discards a draft that is still blank.
     drafts.ensureDraft(draftId, circleId, { kind });
-    const body = drafts.store.findDraft(draftId)?.fields.body ?? '';
-    void drafts.editFields(draftId, { body: appendDictation(body, text) });
+    const value = drafts.store.findDraft(draftId)?.fields[dictatedField] ?? '';
+    // Each ingredient has its own line.
+    const separator = dictatedField === 'ingredients' ? '\n' : ' ';
+    void drafts.editFields(draftId, { [dictatedField]: appendDictation(value, text, separator) });
   }
 
   return (
     <Row gap="sm" isWrapping>
-      <DictationButton fieldKey={draftId} language={language} onText={appendText} />
+      <DictationButton
+        fieldKey={draftId}
+        language={language}
+        title={t(`composer.dictation.titles.${dictatedField}`)}
+        onText={appendText}
+      />
       <DraftingButton draftId={draftId} language={language} />
       <BodyCounter draftId={draftId} />
     </Row>

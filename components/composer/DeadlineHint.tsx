@@ -3,6 +3,7 @@ import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useNow } from '@/hooks/ui/useNow';
 
@@ -10,11 +11,13 @@ import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';
 
 /** Shows the publication time of the target issue, and a notice while offline. */
-export function DeadlineHint({ circle }: { circle: Circle }) {
+export function DeadlineHint({ draftId, circle }: { draftId: string; circle: Circle }) {
   const { t } = useTranslation();
   const { formatInstantDate, formatPublishTime } = useFormatter();
   const isOnline = useIsOnline();
-  const issue = getTargetIssue(circle, useNow());
+  const now = useNow();
+  const submittedAt = useDraftValue(draftId, ({ base }) => base.submittedAt);
+  const issue = getTargetIssue(circle, submittedAt ?? now);
   if (!issue) return <Hint icon="lock-clock" color="danger" text={t('errors.issueClosed')} />;
   const time = circle.isSpecialEdition
     ? formatInstantDate(issue.publishAt)

@@ -17,6 +17,8 @@ interface DictationButtonProps {
   fieldKey: string;
   language: Language;
   variant?: 'chip' | 'icon';
+  /** Names the field in the sheet, where a form has several. */
+  title?: string;
   /** Receives the recognised text, to put into a field where the user can check it. */
   onText(text: string): void;
 }
@@ -25,6 +27,7 @@ export function DictationButton({
   fieldKey,
   language,
   variant = 'chip',
+  title,
   onText,
 }: DictationButtonProps) {
   const { t } = useTranslation();
@@ -57,7 +60,7 @@ export function DictationButton({
       ) : (
         <IconButton icon={icon} color="primary" label={label} onPress={startRecording} />
       )}
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('composer.dictation.start')}>
+      <Sheet isOpen={isOpen} onClose={closeSheet} title={title ?? t('composer.dictation.start')}>
         {recordingCount > 0 && (
           <DictationPanel
             key={`${recordingCount}:${language}`}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useDictation } from '@/hooks/drafts/useDictation';
+import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -41,6 +42,16 @@ export function DictationPanel({
     onCancel();
   }
 
+  async function confirmDiscard() {
+    const isConfirmed = await requestConfirmation({
+      title: t('composer.dictation.discardTitle'),
+      message: t('composer.dictation.discardMessage'),
+      confirmLabel: t('composer.dictation.discardConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) cancelDictation();
+  }
+
   if (status === 'starting' || status === 'recording' || status === 'transcribing') {
     return (
       <>
@@ -71,11 +82,15 @@ export function DictationPanel({
       {status === 'permissionDenied' && (
         <Button label={t('composer.openSettings')} onPress={() => void Linking.openSettings()} />
       )}
-      <Button
-        label={t('composer.dictation.typeInstead')}
-        variant="outline"
-        onPress={cancelDictation}
-      />
+      <Button label={t('composer.dictation.typeInstead')} variant="outline" onPress={onCancel} />
+      {status === 'transcriptionFailed' && (
+        <Button
+          label={t('composer.dictation.discard')}
+          variant="plainDanger"
+          isCompact
+          onPress={confirmDiscard}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import type { IconName } from '@/constants/IconName';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
+import type { PostStatus } from '@/state/drafts/getPostStatus';
 
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';
 import { MiniaturePaper } from '../circles/MiniaturePaper';
@@ -50,8 +52,33 @@ export function DraftCover({ draftId, circle, badgeIcon }: DraftCoverProps) {
   );
 }
 
+interface QuietMarkProps {
+  draftId: string;
+  icon: IconName;
+  status: PostStatus;
+}
+
+/** Replaces the cover of a sensitive post. Only the author's own choice of kind shows the candle. */
+export function QuietMark({ draftId, icon, status }: QuietMarkProps) {
+  const styles = useStyles();
+  const isSerious = useDraftValue(draftId, ({ fields }) => fields.kind === 'serious');
+  const name = isSerious && status.delivery === 'synced' ? POST_KINDS.serious.icon : icon;
+  return (
+    <View style={styles.quietMark}>
+      <Icon name={name} size={32} color="muted" />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   cover: { alignSelf: 'center', marginVertical: SPACING.lg, transform: [{ rotate: '-4deg' }] },
+  quietMark: {
+    alignSelf: 'center',
+    padding: SPACING.xl,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   badge: {
     position: 'absolute',
     right: -SPACING.xl,

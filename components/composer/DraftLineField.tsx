@@ -9,9 +9,10 @@ interface DraftLineFieldProps {
   draftId: string;
   name: 'bylineName' | Exclude<KindField, 'eventTime'>;
   limit: number;
+  onFocus(): void;
 }
 
-export function DraftLineField({ draftId, name, limit }: DraftLineFieldProps) {
+export function DraftLineField({ draftId, name, limit, onFocus }: DraftLineFieldProps) {
   const { t } = useTranslation();
   const [text, setText] = useDraftField(draftId, name);
   return (
@@ -19,6 +20,7 @@ export function DraftLineField({ draftId, name, limit }: DraftLineFieldProps) {
       label={t(`composer.fields.${name}.label`)}
       placeholder={t(`composer.fields.${name}.placeholder`)}
       autoCapitalize="words"
+      onFocus={onFocus}
       value={text}
       onChangeText={setText}
       error={text.length > limit ? t('common.tooLong', { limit }) : undefined}

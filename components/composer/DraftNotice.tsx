@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { useIsOnline } from '@/hooks/data/useIsOnline';
-import { useDraftStatus, useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import { useCopyText } from '@/hooks/ui/useCopyText';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { getDraftText } from '@/state/drafts/Draft';
+import type { PostStatus } from '@/state/drafts/getPostStatus';
 import { deserializeWriteError } from '@/state/sync/WriteError';
 
 import { Banner } from '../ui/Banner';
 
-/** The draft's error or fork reason, with its recovery action. Renders nothing if there is none. */
-export function DraftNotice({ draftId }: { draftId: string }) {
+/** The draft's error, with its recovery action. Renders nothing if there is none. */
+export function DraftNotice({ draftId, status }: { draftId: string; status: PostStatus }) {
   const { t } = useTranslation();
   const { drafts } = useSession();
   const getErrorMessage = useErrorMessage();
   const copyText = useCopyText();
-  const isOnline = useIsOnline();
-  const status = useDraftStatus(draftId);
   const refusal = useDraftValue(draftId, (draft) => draft.refusal);
-  const forkReason = useDraftValue(draftId, (draft) => draft.forkReason);
   const hasUploadFailed = useDraftValue(
     draftId,
     ({ photos }, { syncError }) =>
@@ -33,7 +30,7 @@ export function DraftNotice({ draftId }: { draftId: string }) {
     if (draft) void copyText(getDraftText(draft));
   }
 
-  if (status === 'unsaved') {
+  if (status.isUnsaved) {
     return <Banner {...dangerProps} message={t('composer.notices.unsaved')} action={retryAction} />;
   }
   if (refusal) {
@@ -46,7 +43,9 @@ export function DraftNotice({ draftId }: { draftId: string }) {
       />
     );
   }
-  if (isOnline && (hasUploadFailed || status === 'retrying')) {
+  // A draft that has not arrived is saved on the phone, which its status already says.
+  const isOverdue = status.name === 'notSent' || status.name === 'changesNotSent';
+  if (status.delivery === 'retrying' && (hasUploadFailed || isOverdue)) {
     return (
       <Banner
         tone="warning"
@@ -56,16 +55,5 @@ export function DraftNotice({ draftId }: { draftId: string }) {
       />
     );
   }
-  if (!forkReason) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="content-duplicate"
-      message={t(`composer.notices.${forkReason}`)}
-      action={{
-        label: t('newsroom.dismiss'),
-        onPress: () => void drafts.dismissForkReason(draftId),
-      }}
-    />
-  );
+  return null;
 }

@@ -1,4 +1,4 @@
-import { composeStory } from '@inkfold/core/composition/composeStory';
+import { composePreviewStories } from '@inkfold/core/posts/composePreviewStories';
 import { createPreviewContent } from '@inkfold/core/posts/createPreviewContent';
 import type { Photo } from '@inkfold/core/primitives';
 import { Image } from 'expo-image';
@@ -10,41 +10,42 @@ import { useTeams } from '@/hooks/circles/useTeams';
 import { useAsyncData } from '@/hooks/data/useAsyncData';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import { useStoredPhotoLoader } from '@/hooks/photos/usePhoto';
+import { getDraftContent } from '@/state/drafts/Draft';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
 import { StoryPreview } from '../newspaper/StoryPreview';
 import { LoadingState } from '../ui/LoadingState';
 
-/** The draft as the paper's style typesets it. */
+/** The draft as a publication would compose and typeset it. */
 export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draftId: string }) {
   const { drafts } = useSession();
   const loadStoredPhoto = useStoredPhotoLoader(circle.id);
-  const fields = useDraftValue(draftId, (draft) => draft.fields);
-  const photoIds = useDraftValue(draftId, (draft) => draft.photos).map(({ id }) => id);
-  const teamName = useTeams(circle).data?.find(({ id }) => id === fields.teamId)?.name ?? '';
-  const [content] = useState(() => createPreviewContent(circle, Date.now()));
+  const draft = useDraftValue(draftId, (value) => value);
+  const photoIds = draft.photos.map(({ id }) => id);
+  const teams = useTeams(circle).data;
+  const [content] = useState(() =>
+    createPreviewContent(circle, draft.base.submittedAt ?? Date.now()),
+  );
 
-  async function measurePhoto(key: string): Promise<Photo> {
-    const image = await Image.loadAsync(await drafts.loadPhoto(draftId, key));
-    const photo = { key, width: image.width * image.scale, height: image.height * image.scale };
-    image.release();
-    return photo;
+  /** Decodes one photo at a time, because a picture story can have 30. */
+  async function measurePhotos(): Promise<Photo[]> {
+    const sizes: Photo[] = [];
+    for (const key of photoIds) {
+      const image = await Image.loadAsync(await drafts.loadPhoto(draftId, key));
+      sizes.push({ key, width: image.width * image.scale, height: image.height * image.scale });
+      image.release();
+    }
+    return sizes;
   }
 
-  const photos = useAsyncData(['draftPhotoSizes', photoIds], () =>
-    Promise.all(photoIds.map(measurePhoto)),
-  );
-  const story = useMemo(
+  const photos = useAsyncData(['draftPhotoSizes', photoIds], measurePhotos);
+  const stories = useMemo(
     () =>
-      composeStory(fields, {
-        id: draftId,
-        authorId: membership.userId,
-        authorName: membership.displayName,
-        teamName,
-        photos: photos.data ?? [],
-        captions: [],
-      }),
-    [draftId, fields, membership, photos.data, teamName],
+      composePreviewStories(
+        { ...getDraftContent(draft), photoKeys: draft.photos.map(({ id }) => id) },
+        { circle, membership, teams: teams ?? [], photos: photos.data ?? [] },
+      ),
+    [draft, circle, membership, teams, photos.data],
   );
 
   // The masthead's logo is not one of the draft's photos.
@@ -54,5 +55,6 @@ export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draf
       : loadStoredPhoto(photo, size);
 
   if (!photos.data) return <LoadingState state={photos} />;
-  return <StoryPreview content={content} story={story} loadPhoto={loadPhoto} />;
+  if (!stories[0]) return null;
+  return <StoryPreview content={content} story={stories[0]} loadPhoto={loadPhoto} />;
 }

@@ -1,17 +1,37 @@
+import { findLateEventIssue } from '@inkfold/core/calendar/findLateEventIssue';
+import type { Circle } from '@inkfold/core/documents/circle';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftField } from '@/hooks/drafts/useDrafts';
+import { useDraftField, useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useNow } from '@/hooks/ui/useNow';
 
+import { Banner } from '../ui/Banner';
 import { DateRow, TimeRow, type ClockTime } from '../ui/DateTimeRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
+import { Column } from '../ui/Stack';
 
 function parseClockTime(text: string): ClockTime {
   return { hour: Number(text.slice(0, 2)), minute: Number(text.slice(3)) };
 }
 
-export function EventTimeFields({ draftId }: { draftId: string }) {
+/** Warns if the issue comes out after the event. The post is printed all the same. */
+function LateEventNotice({ draftId, circle }: { draftId: string; circle: Circle }) {
+  const { t } = useTranslation();
+  const { formatInstantDate } = useFormatter();
+  const now = useNow();
+  const eventTime = useDraftValue(draftId, ({ fields }) => fields.eventTime);
+  const submittedAt = useDraftValue(draftId, ({ base }) => base.submittedAt);
+  const issue = findLateEventIssue(circle, eventTime, submittedAt ?? now);
+  if (!issue) return null;
+  const date = formatInstantDate(issue.publishAt);
+  const message = t('composer.lateEvent', { number: issue.number, date });
+  return <Banner tone="warning" icon="clock-alert-outline" message={message} />;
+}
+
+export function EventTimeFields({ draftId, circle }: { draftId: string; circle: Circle }) {
   const { t } = useTranslation();
   const [eventTime, setEventTime] = useDraftField(draftId, 'eventTime');
   const [date, time] = eventTime.split('T');
@@ -21,29 +41,32 @@ export function EventTimeFields({ draftId }: { draftId: string }) {
   }
 
   return (
-    <RowGroup>
-      <DateRow
-        title={t('composer.eventDate')}
-        icon="calendar-outline"
-        date={date || null}
-        onChange={(nextDate) => setEventTime(time ? `${nextDate}T${time}` : nextDate)}
-      />
-      {date ? (
-        <TimeRow
-          title={t('composer.eventTime')}
-          icon="clock-outline"
-          time={time ? parseClockTime(time) : null}
-          onChange={setTime}
+    <Column gap="sm">
+      <RowGroup>
+        <DateRow
+          title={t('composer.eventDate')}
+          icon="calendar-outline"
+          date={date || null}
+          onChange={(nextDate) => setEventTime(time ? `${nextDate}T${time}` : nextDate)}
         />
-      ) : null}
-      {date && time ? (
-        <ListRow
-          title={t('composer.removeEventTime')}
-          icon="clock-remove-outline"
-          trailing={null}
-          onPress={() => setEventTime(date)}
-        />
-      ) : null}
-    </RowGroup>
+        {date ? (
+          <TimeRow
+            title={t('composer.eventTime')}
+            icon="clock-outline"
+            time={time ? parseClockTime(time) : null}
+            onChange={setTime}
+          />
+        ) : null}
+        {date && time ? (
+          <ListRow
+            title={t('composer.removeEventTime')}
+            icon="clock-remove-outline"
+            trailing={null}
+            onPress={() => setEventTime(date)}
+          />
+        ) : null}
+      </RowGroup>
+      <LateEventNotice draftId={draftId} circle={circle} />
+    </Column>
   );
 }

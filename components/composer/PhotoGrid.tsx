@@ -1,19 +1,19 @@
 import { LIMITS } from '@inkfold/core/limits';
-import { useState } from 'react';
+import { countSeriesPosts } from '@inkfold/core/posts/postSeries';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useSession } from '@/context/SessionContext';
-import { useAction } from '@/hooks/data/useAction';
+import type { AddPhotosAction } from '@/hooks/drafts/useAddPhotos';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
-import { useRecoverablePicker } from '@/hooks/photos/usePhotoRecovery';
 import { useSheetItem } from '@/hooks/ui/useSheetItem';
-import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
+import type { PhotoPickResult } from '@/services/PhotoPicker';
 
 import { Banner, ErrorBanner } from '../ui/Banner';
+import { Hint } from '../ui/Hint';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
+import type { ComposerTargets } from './composerFields';
 import { PhotoActions } from './PhotoActions';
 import { AddPhotoTile, PhotoTile } from './PhotoTile';
 
@@ -44,52 +44,71 @@ function PickerNotice({ result }: { result: PhotoPickResult | null }) {
   );
 }
 
-export function PhotoGrid({ draftId }: { draftId: string }) {
-  const { t } = useTranslation();
-  const { drafts } = useSession();
-  const pickPhotos = useRecoverablePicker();
-  const photos = useDraftValue(draftId, (draft) => draft.photos);
-  const [pickSource, setPickSource] = useState<PhotoSource>('library');
-  const [pickResult, setPickResult] = useState<PhotoPickResult | null>(null);
-  const selection = useSheetItem<{ photoId: string; number: number }>();
-  const limit = LIMITS.photosPerPost;
+interface PhotoGridProps {
+  draftId: string;
+  addPhotos: AddPhotosAction;
+  targets: ComposerTargets;
+}
 
-  const pick = useAction(async (source: PhotoSource) => {
-    const draft = drafts.store.findDraft(draftId);
-    if (!draft) return;
-    const { circleId, fields } = draft;
-    const target = { circleId, maxCount: limit - photos.length, draft: { id: draftId, fields } };
-    setPickSource(source);
-    setPickResult(await drafts.pickPhotos(draftId, () => pickPhotos(source, target)));
-  });
+export function PhotoGrid({ draftId, addPhotos, targets }: PhotoGridProps) {
+  const { t } = useTranslation();
+  const photos = useDraftValue(draftId, (draft) => draft.photos);
+  const selection = useSheetItem<{ photoId: string; number: number }>();
+  const photoCount = photos.length;
+  const postCount = countSeriesPosts(photoCount);
+  const limit = LIMITS.photosPerSeries;
+  const invalidPhoto = photos.find(({ caption = '' }) => caption.length > LIMITS.captionLength);
+
+  function selectPhoto(photoId: string) {
+    selection.open({ photoId, number: photos.findIndex(({ id }) => id === photoId) + 1 });
+  }
 
   return (
-    <Section title={t('composer.photos.title', { photoCount: photos.length, limit })}>
-      <View style={styles.grid}>
-        {photos.map((photo, index) => (
-          <View key={photo.id} style={styles.cell}>
-            <PhotoTile
-              draftId={draftId}
-              photo={photo}
-              index={index}
-              onPress={() => selection.open({ photoId: photo.id, number: index + 1 })}
-            />
-          </View>
-        ))}
-        {photos.length < limit &&
-          SOURCES.map(({ source, icon }) => (
-            <View key={source} style={styles.cell}>
-              <AddPhotoTile
-                icon={icon}
-                label={t(`composer.photos.${source}`)}
-                isLoading={pick.isPending && pickSource === source}
-                onPress={() => pick.run(source)}
+    <View>
+      <View ref={targets.registerTarget('photos')} />
+      <Section
+        title={t(`composer.photos.${photoCount > 0 ? 'title' : 'emptyTitle'}`, {
+          photoCount,
+          limit,
+        })}
+      >
+        <PickerNotice result={addPhotos.result} />
+        <ErrorBanner error={addPhotos.error} />
+        {postCount > 1 && (
+          <Banner
+            icon="image-multiple-outline"
+            message={t('composer.photos.series', { photoCount, postCount })}
+          />
+        )}
+        {photoCount > 0 && <Hint icon="gesture-tap" text={t('composer.photos.captionHint')} />}
+        <View style={styles.grid}>
+          {photos.map((photo, index) => (
+            <View
+              key={photo.id}
+              ref={photo === invalidPhoto ? targets.registerTarget('photoCaptions') : undefined}
+              style={styles.cell}
+            >
+              <PhotoTile
+                draftId={draftId}
+                photo={photo}
+                index={index}
+                onPress={() => selectPhoto(photo.id)}
               />
             </View>
           ))}
-      </View>
-      <PickerNotice result={pickResult} />
-      <ErrorBanner error={pick.error} />
+          {photoCount < limit &&
+            SOURCES.map(({ source, icon }) => (
+              <View key={source} style={styles.cell}>
+                <AddPhotoTile
+                  icon={icon}
+                  label={t(`composer.photos.${source}`)}
+                  isLoading={addPhotos.isPending && addPhotos.source === source}
+                  onPress={() => addPhotos.run(source)}
+                />
+              </View>
+            ))}
+        </View>
+      </Section>
       <Sheet
         isOpen={selection.isOpen}
         onClose={selection.close}
@@ -99,11 +118,12 @@ export function PhotoGrid({ draftId }: { draftId: string }) {
           <PhotoActions
             draftId={draftId}
             photoId={selection.item.photoId}
+            onSelect={selectPhoto}
             onDone={selection.close}
           />
         )}
       </Sheet>
-    </Section>
+    </View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { LIMITS } from '@inkfold/core/limits';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -27,7 +28,7 @@ interface PhotoTileProps {
   onPress(): void;
 }
 
-/** A photo with the state of its upload. */
+/** A photo with its caption and the state of its upload. */
 export function PhotoTile({ draftId, photo, index, onPress }: PhotoTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,20 +39,35 @@ export function PhotoTile({ draftId, photo, index, onPress }: PhotoTileProps) {
     if (uploadingPhotoId === photo.id) return 'uploading';
     return photo.status === 'refused' || (isOnline && syncError) ? 'failed' : 'waiting';
   });
+  const isCaptionTooLong = (photo.caption ?? '').length > LIMITS.captionLength;
+  const caption = isCaptionTooLong ? t('composer.photos.captionTooLong') : photo.caption?.trim();
+  const label = [
+    t('composer.photos.number', { number: index + 1 }),
+    t(`composer.photos.${status}`),
+    caption,
+  ];
   return (
-    <Touchable
-      label={`${t('composer.photos.number', { number: index + 1 })}, ${t(`composer.photos.${status}`)}`}
-      onPress={onPress}
-      style={styles.tile}
-    >
-      <DraftThumbnail draftId={draftId} photoId={photo.id} />
-      <View style={styles.badge}>
-        {status === 'uploading' ? (
-          <ActivityIndicator size="small" color={colors.primary} />
-        ) : (
-          <Icon name={BADGES[status].icon} size={18} color={BADGES[status].color} />
-        )}
+    <Touchable label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.photo}>
+      <View style={styles.tile}>
+        <DraftThumbnail draftId={draftId} photoId={photo.id} />
+        <View style={styles.badge}>
+          {status === 'uploading' ? (
+            <ActivityIndicator size="small" color={colors.primary} />
+          ) : (
+            <Icon name={BADGES[status].icon} size={18} color={BADGES[status].color} />
+          )}
+        </View>
       </View>
+      {caption ? (
+        <AppText
+          variant="caption"
+          color={isCaptionTooLong ? 'danger' : 'muted'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
+          {caption}
+        </AppText>
+      ) : null}
     </Touchable>
   );
 }
@@ -86,6 +102,7 @@ export function AddPhotoTile({ icon, label, isLoading, onPress }: AddPhotoTilePr
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  photo: { gap: SPACING.xs },
   tile: { aspectRatio: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
   dashed: {
     alignItems: 'center',

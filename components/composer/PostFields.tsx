@@ -1,9 +1,8 @@
-import type { Circle } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
 import { KIND_FIELDS, type KindField } from '@inkfold/core/posts/kindFields';
 import { listKindFields, POST_KINDS } from '@inkfold/core/posts/postKinds';
-import { splitPost } from '@inkfold/core/text/splitPost';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
 
@@ -11,59 +10,65 @@ import { Hint } from '../ui/Hint';
 import { Section } from '../ui/Section';
 import { Column } from '../ui/Stack';
 import { BodyToolbar } from './BodyToolbar';
+import type { FieldProps, TypedFieldName } from './composerFields';
 import { DraftLineField } from './DraftLineField';
 import { DraftTextInput } from './DraftTextInput';
 import { EventTimeFields } from './EventTimeFields';
 import { OccasionPrompts } from './OccasionPrompts';
+import { SeriousNewsSuggestion } from './SeriousNewsSuggestion';
 
 /** The input for one of a post kind's own fields. */
-function KindFieldInput({ draftId, name }: { draftId: string; name: KindField }) {
+function KindFieldInput({ draftId, circle, name, onFocusField }: FieldProps & { name: KindField }) {
   const { t } = useTranslation();
-  if (name === 'eventTime') return <EventTimeFields draftId={draftId} />;
+  if (name === 'eventTime') return <EventTimeFields draftId={draftId} circle={circle} />;
   const { format, maxLength } = KIND_FIELDS[name];
-  if (format === 'line') return <DraftLineField draftId={draftId} name={name} limit={maxLength} />;
+  const inputProps = { draftId, name, limit: maxLength, onFocus: () => onFocusField(name) };
+  if (format === 'line') return <DraftLineField {...inputProps} />;
   const label = t(`composer.fields.${name}.label`);
   return (
     <Section title={label}>
       <DraftTextInput
-        draftId={draftId}
-        name={name}
+        {...inputProps}
         label={label}
         placeholder={t(`composer.fields.${name}.placeholder`)}
-        limit={maxLength}
         size="short"
       />
     </Section>
   );
 }
 
-/** While it is empty, it shows the headline that would be printed. */
-function HeadlineField({ draftId, circle }: { draftId: string; circle: Circle }) {
+function HeadlineField({ draftId, onFocusField }: FieldProps) {
   const { t } = useTranslation();
-  const proposal = useDraftValue(draftId, ({ fields }) =>
-    fields.headline === '' ? (splitPost(fields, circle.language).headline?.text ?? '') : null,
-  );
+  const isEmpty = useDraftValue(draftId, ({ fields }) => fields.headline === '');
   return (
     <Column gap="xs">
       <DraftTextInput
         draftId={draftId}
         name="headline"
         label={t('composer.headline')}
-        placeholder={proposal || t('composer.headline')}
+        placeholder={t('composer.headline')}
         limit={LIMITS.headlineLength}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         maxFontSizeMultiplier={1.5}
+        onFocus={() => onFocusField('headline')}
+        onSubmitEditing={() => onFocusField('body')}
       />
-      {proposal !== null && <Hint icon="lightbulb-outline" text={t('composer.proposalHint')} />}
+      {isEmpty && <Hint icon="lightbulb-outline" text={t('composer.headlineHint')} />}
     </Column>
   );
 }
 
-/** The text fields that the draft's kind has. */
-export function PostFields({ draftId, circle }: { draftId: string; circle: Circle }) {
+/** The text fields that the draft's kind has. `focusedField` is the one that last had the focus. */
+export function PostFields({
+  focusedField,
+  ...props
+}: FieldProps & { focusedField: TypedFieldName }) {
+  const { draftId, circle, targets, onFocusField } = props;
   const { t } = useTranslation();
   const kind = useDraftValue(draftId, ({ fields }) => fields.kind);
+  const kindFields = listKindFields(kind);
+  const isFocusedFieldShown = ['headline', 'bylineName', ...kindFields].includes(focusedField);
   const bodyInput = (
     <DraftTextInput
       draftId={draftId}
@@ -72,16 +77,28 @@ export function PostFields({ draftId, circle }: { draftId: string; circle: Circl
       placeholder={t(`composer.placeholders.${kind}`, { name: circle.honoree ?? circle.name })}
       limit={LIMITS.bodyLength}
       size={POST_KINDS[kind].isPhotoRequired ? 'short' : 'tall'}
+      onFocus={() => onFocusField('body')}
     />
   );
   return (
     <Column>
-      <HeadlineField draftId={draftId} circle={circle} />
-      {listKindFields(kind).map((name) => (
-        <KindFieldInput key={name} draftId={draftId} name={name} />
+      <View ref={targets.registerTarget('headline')}>
+        <HeadlineField {...props} />
+      </View>
+      {kindFields.map((name) => (
+        <View key={name} ref={targets.registerTarget(name)}>
+          <KindFieldInput {...props} name={name} />
+        </View>
       ))}
-      {kind === 'recipe' ? <Section title={t('composer.steps')}>{bodyInput}</Section> : bodyInput}
-      <BodyToolbar draftId={draftId} language={circle.language} />
+      <View ref={targets.registerTarget('body')}>
+        {kind === 'recipe' ? <Section title={t('composer.steps')}>{bodyInput}</Section> : bodyInput}
+      </View>
+      <BodyToolbar
+        draftId={draftId}
+        language={circle.language}
+        dictatedField={isFocusedFieldShown ? focusedField : 'body'}
+      />
+      <SeriousNewsSuggestion draftId={draftId} circle={circle} />
       <OccasionPrompts draftId={draftId} circle={circle} />
     </Column>
   );

@@ -13,16 +13,22 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
+import type { FieldProps } from './composerFields';
 import { DraftLineField } from './DraftLineField';
 
-function BylineRow({ draftId }: { draftId: string }) {
+function BylineRow({ draftId, targets, onFocusField }: FieldProps) {
   const { t } = useTranslation();
   const hasByline = useDraftValue(draftId, ({ fields }) => fields.bylineName !== '');
   const [isExpanded, setIsExpanded] = useState(hasByline);
   if (isExpanded) {
     return (
-      <View style={styles.field}>
-        <DraftLineField draftId={draftId} name="bylineName" limit={LIMITS.displayNameLength} />
+      <View ref={targets.registerTarget('bylineName')} style={styles.field}>
+        <DraftLineField
+          draftId={draftId}
+          name="bylineName"
+          limit={LIMITS.displayNameLength}
+          onFocus={() => onFocusField('bylineName')}
+        />
       </View>
     );
   }
@@ -37,7 +43,8 @@ function BylineRow({ draftId }: { draftId: string }) {
 }
 
 /** The team, the byline, and an editor's pin. */
-export function PostOptions({ draftId, circle, membership }: OwnCircle & { draftId: string }) {
+export function PostOptions({ membership, ...fieldProps }: OwnCircle & FieldProps) {
+  const { draftId, circle } = fieldProps;
   const { t } = useTranslation();
   const teams = useTeams(circle).data ?? [];
   const [teamId, setTeamId] = useDraftField(draftId, 'teamId');
@@ -56,7 +63,7 @@ export function PostOptions({ draftId, circle, membership }: OwnCircle & { draft
           onChange={setTeamId}
         />
       )}
-      <BylineRow draftId={draftId} />
+      <BylineRow {...fieldProps} />
       {isEditorRole(membership.role) && !circle.isSpecialEdition && (
         <SwitchRow
           icon="pin-outline"

@@ -1,3 +1,3 @@
-export function appendDictation(text: string, dictatedText: string): string {
-  return /\S$/.test(text) ? `${text} ${dictatedText}` : text + dictatedText;
+export function appendDictation(text: string, dictatedText: string, separator = ' '): string {
+  return /\S$/.test(text) ? text + separator + dictatedText : text + dictatedText;
 }

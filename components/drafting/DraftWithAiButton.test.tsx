@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { ServicesProvider } from '@/context/ServicesContext';
 import { answerConfirmation } from '@/state/ui/confirmationStore';
@@ -11,13 +12,18 @@ import { DraftWithAiButton } from './DraftWithAiButton';
 const NOTES = { headline: '', body: 'sheep on the lane' };
 const DRAFT = { headline: 'Sheep Ahead', body: 'We met sheep on the lane.' };
 
+function StatefulButton(props) {
+  const [undo, setUndo] = useState(null);
+  return <DraftWithAiButton {...props} undo={undo} onUndoChange={setUndo} />;
+}
+
 function renderButton({ notes = NOTES, isAvailable = true } = {}) {
   const services = createTestServices();
   services.drafting.isAvailable.mockReturnValue(isAvailable);
   services.drafting.generateDraft.mockResolvedValue(JSON.stringify(DRAFT));
   const createElement = (text) => (
     <ServicesProvider services={services}>
-      <DraftWithAiButton language="en" photoUris={[]} {...text} onApply={onApply} />
+      <StatefulButton language="en" photoUris={[]} {...text} onApply={onApply} />
     </ServicesProvider>
   );
   const setText = (text) => screen.rerender(createElement(text));
@@ -75,6 +81,29 @@ it('keeps an edited draft when the sheet is closed and reopened', async () => {
   await acceptDraft();
   expect(generateDraft).toHaveBeenCalledTimes(1);
   expect(onApply.mock.calls).toEqual([[{ ...DRAFT, headline: 'Rush Hour' }]]);
+});
+
+it('drafts again from all notes if they changed after an edited draft was closed', async () => {
+  const { generateDraft, onApply, setText } = renderButton();
+  const secondDraft = { headline: 'Sheep and Goats', body: 'We met sheep and goats on the lane.' };
+  await pressControl('Draft with AI');
+  await pressControl('Edit');
+  await typeText('Suggested headline', 'Rush Hour');
+  await pressControl('Close');
+  setText({ ...NOTES, body: 'sheep on the lane, and goats' });
+  generateDraft.mockResolvedValue(JSON.stringify(secondDraft));
+  await acceptDraft();
+  expect(generateDraft.mock.lastCall[0].input).toContain('and goats');
+  expect(onApply.mock.calls).toEqual([[secondDraft]]);
+});
+
+it('applies no draft whose notes changed while it was under review', async () => {
+  const { onApply, setText } = renderButton();
+  await pressControl('Draft with AI');
+  await screen.findByText(DRAFT.body);
+  setText({ ...NOTES, body: 'sheep on the lane, and goats' });
+  await pressControl('Use this draft');
+  expect(onApply).not.toHaveBeenCalled();
 });
 
 it('restores the notes on undo', async () => {

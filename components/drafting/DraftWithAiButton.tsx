@@ -1,6 +1,7 @@
 import { getNotesValidationError } from '@inkfold/core/drafting/getNotesValidationError';
 import type { ArticleText } from '@inkfold/core/drafting/parseAiDraft';
 import { LIMITS } from '@inkfold/core/limits';
+import { isEqual } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/context/ServicesContext';
 import { useAsyncData } from '@/hooks/data/useAsyncData';
+import type { Draft } from '@/state/drafts/Draft';
 import { draftArticle, type DraftRequest } from '@/state/drafts/draftArticle';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
@@ -19,30 +21,51 @@ import { DraftReview } from './DraftReview';
 interface DraftWithAiButtonProps extends DraftRequest {
   /** Replaces the post's text: with the accepted draft, or on undo with the notes. */
   onApply(text: ArticleText): void;
+  /** The caller stores it, so that the notes can be restored after a restart. */
+  undo: Draft['aiUndo'];
+  onUndoChange(undo: Draft['aiUndo']): void;
+}
+
+/** Outlasts the sheet, so that closing it by accident loses nothing that was typed. */
+interface Review {
+  id: string;
+  notes: ArticleText;
+  editedAiDraft: ArticleText | null;
 }
 
 /** The chip, its review sheet and the undo. Renders nothing where the phone has no model. */
-export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProps) {
+export function DraftWithAiButton({
+  onApply,
+  undo,
+  onUndoChange,
+  ...request
+}: DraftWithAiButtonProps) {
   const { t } = useTranslation();
   const { drafting } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const [requestId, setRequestId] = useState<string | null>(null);
-  const [undo, setUndo] = useState<{ notes: ArticleText; accepted: ArticleText } | null>(null);
-  // Outlasts the sheet, so that closing it by accident loses nothing that was typed.
-  const [editedAiDraft, setEditedAiDraft] = useState<ArticleText | null>(null);
-  const aiDraft = useAsyncData(requestId ? ['aiDraft', requestId] : null, () =>
+  const notes = { headline: request.headline, body: request.body };
+  const [review, setReview] = useState<Review | null>(null);
+  const aiDraft = useAsyncData(review ? ['aiDraft', review.id] : null, () =>
     draftArticle(drafting, request),
   );
   if (!drafting.isAvailable()) return null;
 
-  const notes = { headline: request.headline, body: request.body };
+  // Accepting a draft of earlier notes would erase what has been added since.
+  const isReviewStale = review !== null && !isEqual(review.notes, notes);
 
   function startDraft() {
     const validationError = getNotesValidationError(notes);
     if (validationError)
       return showToast(t(`device.drafting.${validationError}`, { limit: LIMITS.bodyLength }));
-    if (!editedAiDraft) setRequestId(randomUUID());
+    if (review?.editedAiDraft && isReviewStale) showToast(t('device.drafting.notesChanged'));
+    if (!review?.editedAiDraft || isReviewStale) {
+      setReview({ id: randomUUID(), notes, editedAiDraft: null });
+    }
     setIsOpen(true);
+  }
+
+  function setEditedAiDraft(editedAiDraft: ArticleText | null) {
+    if (review) setReview({ ...review, editedAiDraft });
   }
 
   function endReview() {
@@ -51,8 +74,10 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
   }
 
   function acceptDraft(accepted: ArticleText) {
-    setUndo({ notes, accepted });
+    // A dictation can finish while the sheet is open.
+    if (isReviewStale) return startDraft();
     onApply(accepted);
+    onUndoChange({ notes, accepted });
     endReview();
   }
 
@@ -69,7 +94,7 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
       }));
     if (!canRestore) return;
     onApply(undo.notes);
-    setUndo(null);
+    onUndoChange(null);
   }
 
   return (
@@ -82,8 +107,9 @@ export function DraftWithAiButton({ onApply, ...request }: DraftWithAiButtonProp
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('device.drafting.start')}>
         {aiDraft.data ? (
           <DraftReview
-            notes={undo?.notes ?? notes}
-            aiDraft={editedAiDraft ?? aiDraft.data}
+            key={review?.id}
+            notes={review?.notes ?? notes}
+            aiDraft={review?.editedAiDraft ?? aiDraft.data}
             onEdit={setEditedAiDraft}
             onAccept={acceptDraft}
             onDiscard={endReview}

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '@/context/SessionContext';
 import { useOwnMemberships } from '@/hooks/circles/useCircles';
 import { useDeleteDraft } from '@/hooks/drafts/useDeleteDraft';
-import type { DraftListItem } from '@/hooks/drafts/useDrafts';
+import { useDraftList } from '@/hooks/drafts/useDrafts';
 import { getDraftText } from '@/state/drafts/Draft';
 import { listFormerCircleKeys } from '@/state/participation/unsentTextStore';
 
@@ -16,8 +16,9 @@ import { RefusedEntryCard } from './RefusedEntryCard';
 import { UnsentTextCard } from './UnsentTextCard';
 
 /** Unprinted text from circles that the user is no longer in. It stays until the user deletes it. */
-export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
+export function FormerCircleWork() {
   const { t } = useTranslation();
+  const { list } = useDraftList();
   const deleteDraft = useDeleteDraft();
   const memberships = useOwnMemberships().data;
   const allEntries = useStore(useSession().outbox.store, (state) => state.entries);
@@ -29,7 +30,7 @@ export function FormerCircleWork({ items }: { items: DraftListItem[] }) {
   if (!memberships) return null;
 
   const isFormer = ({ circleId }: { circleId: string }) => !circleIds.includes(circleId);
-  const drafts = items.map(({ draft }) => draft).filter(isFormer);
+  const drafts = list.filter((draft) => isFormer(draft) && draft.intent !== 'delete');
   const entries = allEntries.filter((entry) => entry.refusal && isFormer(entry));
   if (drafts.length + entries.length + textKeys.length === 0) return null;
 

@@ -1,96 +1,77 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { isServerWrittenKind, POST_KINDS } from '@inkfold/core/posts/postKinds';
+import { POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { getPostTitle } from '@inkfold/core/text/getPostTitle';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/context/ThemeContext';
 import type { DraftListItem } from '@/hooks/drafts/useDrafts';
-import { usePostStatusPill } from '@/hooks/drafts/usePostStatusPill';
+import { useOpenPost } from '@/hooks/drafts/useOpenPost';
+import { usePostStatusText } from '@/hooks/drafts/usePostStatusText';
+import { useSheetItem } from '@/hooks/ui/useSheetItem';
 
 import { DraftNotice } from '../composer/DraftNotice';
 import { DraftThumbnail } from '../composer/DraftThumbnail';
+import { ForkChoices } from '../composer/ForkChoices';
+import { LateRemovalChoices } from '../composer/LateRemovalChoices';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
-import { Pill } from '../ui/Pill';
 import { Sheet } from '../ui/Sheet';
-import { Column } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
 import { PostActions } from './PostActions';
+import { PostSummary } from './PostSummary';
 
 interface PostCardProps {
   item: DraftListItem;
   circle: Circle;
-  /** False while the composer covers the Newsroom, where the notice is shown instead. */
+  /** False while the composer covers the Newsroom, where the notices are shown instead. */
   hasNotice: boolean;
 }
 
-export function PostCard({ item, circle, hasNotice }: PostCardProps) {
+export function PostCard({ item: { draft, status }, circle, hasNotice }: PostCardProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const pill = usePostStatusPill(item, circle);
-  const { id, fields, photos } = item.draft;
+  const openPost = useOpenPost();
+  const { pill, consequence } = usePostStatusText(status, circle);
+  const choice = useSheetItem<{ name: 'forked' | 'removalTooLate'; consequence: string }>();
+  const { id, fields, photos, continuationIds } = draft;
+  const { name } = status;
   const title = getPostTitle(fields, circle.language) || t(`composer.kinds.${fields.kind}`);
-  const openSheet = () => setIsSheetOpen(true);
-  const closeSheet = () => setIsSheetOpen(false);
-  const editPost = () => navigation.navigate('WritePost', { circleId: circle.id, draftId: id });
+  const isSeries = continuationIds.length > 0;
+  const chooseAction =
+    consequence && (name === 'forked' || name === 'removalTooLate')
+      ? { label: t('newsroom.decide'), onPress: () => choice.open({ name, consequence }) }
+      : undefined;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <Touchable
-          label={`${title}, ${pill.label}`}
-          onPress={isServerWrittenKind(fields.kind) ? openSheet : editPost}
-          style={styles.summary}
-        >
-          <View style={styles.thumbnail}>
-            {photos[0] ? (
-              <DraftThumbnail draftId={id} photoId={photos[0].id} />
-            ) : (
-              <Icon name={POST_KINDS[fields.kind].icon} size={28} color="primary" />
-            )}
-          </View>
-          <Column gap="xs" style={styles.texts}>
-            <AppText variant="subheading" numberOfLines={2}>
-              {title}
-            </AppText>
-            <Pill {...pill} />
-          </Column>
-        </Touchable>
-        <IconButton
-          icon="dots-vertical"
-          color="muted"
-          label={t('newsroom.options', { title })}
-          onPress={openSheet}
-        />
-      </View>
-      {hasNotice && <DraftNotice draftId={id} />}
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={title}>
-        <PostActions draft={item.draft} onEdit={editPost} onDone={closeSheet} />
+    <PostSummary
+      title={title}
+      detail={isSeries ? t('newsroom.series', { photoCount: photos.length }) : undefined}
+      pill={pill}
+      thumbnail={
+        photos[0] ? (
+          <DraftThumbnail draftId={id} photoId={photos[0].id} />
+        ) : (
+          <Icon name={POST_KINDS[fields.kind].icon} size={28} color="primary" />
+        )
+      }
+      onPress={() => openPost(draft)}
+      renderActions={(closeSheet) => <PostActions draft={draft} onDone={closeSheet} />}
+    >
+      {hasNotice && consequence && (
+        <Banner tone="warning" message={consequence} action={chooseAction} />
+      )}
+      {hasNotice && <DraftNotice draftId={id} status={status} />}
+      <Sheet isOpen={choice.isOpen} onClose={choice.close} title={title}>
+        <AppText color="muted">{choice.item?.consequence}</AppText>
+        {choice.item?.name === 'forked' ? (
+          <ForkChoices
+            draftId={id}
+            circle={circle}
+            onSubmitted={choice.close}
+            onSettled={choice.close}
+          />
+        ) : (
+          <LateRemovalChoices draftId={id} onChosen={choice.close} />
+        )}
       </Sheet>
-    </Card>
+    </PostSummary>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  card: { padding: SPACING.sm + 2, gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  thumbnail: {
-    width: 64,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    overflow: 'hidden',
-    backgroundColor: colors.tint,
-  },
-  texts: { flex: 1 },
-}));

@@ -3,7 +3,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftListItem } from '@/hooks/drafts/useDrafts';
+import type { CartoonDraft } from '@/state/cartoon/CartoonDraft';
 
+import { UnfinishedCartoonCard } from '../cartoon/UnfinishedCartoonCard';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -32,13 +34,22 @@ function NoPostsCard({ circle }: { circle: Circle }) {
   );
 }
 
+interface PostListProps {
+  items: DraftListItem[];
+  cartoon: CartoonDraft | undefined;
+  circle: Circle;
+}
+
 /** The user's own unpublished posts in `circle`. */
-export function PostList({ items, circle }: { items: DraftListItem[]; circle: Circle }) {
+export function PostList({ items, cartoon, circle }: PostListProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   return (
     <Section title={t(circle.openIssue ? 'newsroom.posts' : 'newsroom.unprinted')}>
-      {items.length === 0 && <NoPostsCard circle={circle} />}
+      {items.length === 0 && !cartoon && <NoPostsCard circle={circle} />}
+      {cartoon && (
+        <UnfinishedCartoonCard circleId={circle.id} draft={cartoon} isVisible={isFocused} />
+      )}
       {items.map((item) => (
         <PostCard key={item.draft.id} item={item} circle={circle} hasNotice={isFocused} />
       ))}

@@ -68,6 +68,17 @@ test('cartoon and comic', async ({ openApp, backend }) => {
   await setOffline(page, false);
   await getButton(page, 'Submit').click();
   await getText(page, 'Your comic is in the next issue.').waitFor();
+  await getButton(page, /^The Usual Suspect, In /).click();
+  await page.getByTestId('paper-photo').first().waitFor();
+  await captureScreen(page, 'cartoon-submitted');
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('The Unusual Suspect');
+  await captureDrawings(page, 'cartoon-correction');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^The Unusual Suspect, Draft/).scrollIntoViewIfNeeded();
+  await captureDrawings(page, 'newsroom-cartoon-correction');
 });
 
 test('cartoon without photos', async ({ openApp, backend }) => {

@@ -7,7 +7,13 @@ import {
   publishIssue,
   setOffline,
 } from '../../test/e2e/support/actions';
-import { addScenes, getField, openComposer } from '../../test/e2e/support/composer';
+import {
+  addScenes,
+  confirmAction,
+  getField,
+  openComposer,
+  selectKind,
+} from '../../test/e2e/support/composer';
 import { test } from '../../test/e2e/support/fixtures';
 import { createTestCircle, createTestMember, createTestPost } from '../../test/support/documents';
 import { captureScreen } from './captureScreen';
@@ -15,7 +21,6 @@ import { captureScreen } from './captureScreen';
 const STORY =
   'We left at eight to beat the traffic and met all of it on the lane behind the farm. About two hundred of them, in no hurry at all. Theo counted until he fell asleep, which proves that it works.';
 
-const selectKind = (page, name) => page.getByRole('radio', { name }).click();
 const setPreviewOption = (page, name, value) =>
   page.evaluate((entry) => localStorage.setItem(...entry), [name, value]);
 
@@ -35,7 +40,7 @@ test('first week and a story', async ({ openApp, backend }) => {
   await getButton(page, 'Submit').click();
   await captureScreen(page, 'write-empty');
   await getField(page, 'Text').fill(STORY);
-  await captureScreen(page, 'write-proposal');
+  await captureScreen(page, 'write-no-headline');
   await getField(page, 'Headline').fill('Traffic Jam, Mostly Sheep');
   await addScenes(page, ['sheep', 'lake']);
   await getButton(page, 'Photo 2, uploaded').click();
@@ -74,6 +79,7 @@ test('first week and a story', async ({ openApp, backend }) => {
   await getButton(page, /^Traffic Jam/).click();
   await getField(page, 'Text').fill(`${STORY} We arrived at noon.`);
   await getButton(page, 'Close').click();
+  await getButton(page, 'Update post').click();
   await publishIssue(backend, circleId);
   await setOffline(page, false);
   await getText(page, /went to press before/).waitFor();
@@ -91,6 +97,9 @@ test('kinds, dictation and failures', async ({ openApp, backend }) => {
   await createTestPost(backend, circleId, editorId, { status: 'draft', submittedAt: null });
   const page = await openApp(editorId);
   await openComposer(page, 'Northwind Weekly');
+  await getButton(page, /^Kind of post/).click();
+  await captureScreen(page, 'write-kinds');
+  await closeSheet(page);
   await selectKind(page, 'Event');
   await getField(page, 'Headline').fill(
     'Summer party on the loading dock, with a band, a barbecue and a forklift slalom for all',
@@ -107,7 +116,8 @@ test('kinds, dictation and failures', async ({ openApp, backend }) => {
   await captureScreen(page, 'dictation');
   await getButton(page, 'Finish').click();
   await captureScreen(page, 'dictation-failed');
-  await getButton(page, 'Type instead').click();
+  await getButton(page, 'Discard recording').click();
+  await confirmAction(page, 'Discard this recording?', 'Discard');
   await setPreviewOption(page, 'dictation', 'permissionDenied');
   await getButton(page, 'Dictate').click();
   await captureScreen(page, 'dictation-denied');

@@ -1,4 +1,8 @@
 import { postSchema } from '@inkfold/core/documents/post';
+import { isServerWrittenKind } from '@inkfold/core/posts/postKinds';
+import { joinSeries } from '@inkfold/core/posts/postSeries';
+import { isSensitivePost } from '@inkfold/core/posts/seriousNews';
+import { partition } from 'es-toolkit';
 
 import { useSession } from '@/context/SessionContext';
 import { createQuerySource } from '@/services/queries/LiveSource';
@@ -8,7 +12,7 @@ import { useLiveData } from '../data/useLiveData';
 const RECENT_POST_COUNT = 12;
 const MAX_PHOTO_COUNT = 8;
 
-/** Returns the photos of the user's latest posts, and whether a cartoon awaits the next issue. */
+/** Returns the photos of the user's latest posts, except serious news, and what awaits the next issue. */
 export function useRecentPhotos(circleId: string) {
   const { userId } = useSession();
   const { data } = useLiveData(
@@ -20,15 +24,20 @@ export function useRecentPhotos(circleId: string) {
       limit: RECENT_POST_COUNT,
     }),
   );
-  const posts = (data ?? []).filter(
-    ({ status }) => status === 'submitted' || status === 'published',
+  const posts = joinSeries(
+    (data ?? []).filter(({ status }) => status === 'submitted' || status === 'published'),
   );
-  const cartoons = posts.filter(({ kind }) => kind === 'cartoon' || kind === 'comic');
+  const [cartoons, otherPosts] = partition(posts, ({ kind }) => isServerWrittenKind(kind));
+  const [sensitivePosts, lightPosts] = partition(otherPosts, (post) =>
+    isSensitivePost({ ...post, body: [post.body, ...post.photoCaptions].join('\n') }),
+  );
   return {
     isLoaded: data !== undefined,
     hasSubmittedCartoon: cartoons.some(({ status }) => status === 'submitted'),
-    photoKeys: posts
-      .filter((post) => !cartoons.includes(post))
+    hasSubmittedSeriousNews: sensitivePosts.some(({ status }) => status === 'submitted'),
+    photoKeys: lightPosts
+      // The query's limit can cut off the first post of a picture story, which has its text.
+      .filter(({ id, seriesId }) => seriesId === null || seriesId === id)
       .flatMap((post) => post.photoKeys)
       .slice(0, MAX_PHOTO_COUNT),
   };

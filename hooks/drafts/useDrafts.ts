@@ -1,3 +1,4 @@
+import type { Circle } from '@inkfold/core/documents/circle';
 import { listPostKinds } from '@inkfold/core/posts/postKinds';
 import { useFocusEffect } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -7,7 +8,7 @@ import { useStore } from 'zustand';
 import { useSession } from '@/context/SessionContext';
 import { BLANK_DRAFT, type Draft } from '@/state/drafts/Draft';
 import type { DraftActivity } from '@/state/drafts/DraftStore';
-import { getDraftStatus, type DraftStatus } from '@/state/drafts/getDraftStatus';
+import { getPostStatus, type PostStatus } from '@/state/drafts/getPostStatus';
 
 import type { OwnCircle } from '../circles/useCircles';
 import type { Loadable } from '../data/Loadable';
@@ -16,7 +17,7 @@ import { useIsOnline } from '../data/useIsOnline';
 
 export interface DraftListItem {
   draft: Draft;
-  status: DraftStatus;
+  status: PostStatus;
 }
 
 /** Re-renders only when the selected value changes, so that typing re-renders only the field. */
@@ -38,11 +39,6 @@ export function useDraftField<Name extends keyof Draft['fields']>(
   return [value, (nextValue) => void drafts.editFields(id, { [name]: nextValue })];
 }
 
-export function useDraftStatus(id: string): DraftStatus {
-  const isOnline = useIsOnline();
-  return useDraftValue(id, (draft, activity) => getDraftStatus(draft, activity, isOnline));
-}
-
 /** Keeps a draft open while the caller is mounted, and returns its id. Without `existingId` it starts one. */
 export function useOpenDraft({ circle, membership }: OwnCircle, existingId?: string): string {
   const { drafts } = useSession();
@@ -59,14 +55,13 @@ export function useOpenDraft({ circle, membership }: OwnCircle, existingId?: str
 }
 
 /** Returns the drafts of all circles. It pauses while the screen is covered, for example by the composer. */
-export function useDraftList(): DraftListItem[] {
+export function useDraftList(): { list: Draft[]; activities: Record<string, DraftActivity> } {
   const { drafts } = useSession();
-  const isOnline = useIsOnline();
   const readList = useCallback(
     () => ({ list: drafts.listDrafts(), activities: drafts.store.state.getState().activities }),
     [drafts],
   );
-  const [{ list, activities }, setSnapshot] = useState(readList);
+  const [snapshot, setSnapshot] = useState(readList);
   useFocusEffect(
     useCallback(() => {
       const refreshList = () => setSnapshot(readList());
@@ -74,10 +69,19 @@ export function useDraftList(): DraftListItem[] {
       return drafts.store.state.subscribe(refreshList);
     }, [drafts, readList]),
   );
-  return list.map((draft) => ({
-    draft,
-    status: getDraftStatus(draft, activities[draft.id] ?? {}, isOnline),
-  }));
+  return snapshot;
+}
+
+/** Returns the user's posts in `circle`, each with where it stands. */
+export function useCirclePosts(circle: Circle): DraftListItem[] {
+  const { list, activities } = useDraftList();
+  const isOnline = useIsOnline();
+  return list
+    .filter(({ circleId }) => circleId === circle.id)
+    .map((draft) => ({
+      draft,
+      status: getPostStatus(draft, activities[draft.id] ?? {}, circle, isOnline),
+    }));
 }
 
 /** Resolves a draft's photo to a file. A photo from another phone loads once there is a connection. */

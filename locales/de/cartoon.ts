@@ -62,6 +62,20 @@ export const cartoon: typeof english = {
       comic: 'Dein Comic steht in der nächsten Ausgabe.',
     },
   },
+  correction: {
+    replaces:
+      'Die frühere Fassung wird gedruckt, solange du diese nicht an ihrer Stelle einreichst.',
+    isNew: 'Die frühere Fassung wurde gedruckt oder gelöscht. Diese wäre ein neuer Cartoon.',
+    drawn:
+      'Dieses Bild ist schon gezeichnet. Um Motiv oder Sprechblase zu ändern, füg ein neues hinzu.',
+  },
+  unfinished: {
+    deleteTitle: 'Diesen Entwurf löschen?',
+    deleteMessage: 'Bilder und Text werden von diesem Handy entfernt. Deine Originalfotos bleiben.',
+    replaceTitle: 'Unfertigen Cartoon verwerfen?',
+    replaceMessage: 'Du kannst immer nur an einem Cartoon arbeiten.',
+    replaceConfirm: 'Verwerfen',
+  },
   suggestion: {
     withPhoto: 'Dein neuestes Foto, in Tusche. Fehlt nur noch die Pointe.',
     withoutPhoto: 'Mach aus einem deiner Fotos eine Zeichnung für die nächste Ausgabe.',

@@ -15,6 +15,19 @@ export const composer: typeof english = {
     cartoon: 'Cartoon',
     comic: 'Comic',
   },
+  kindHints: {
+    story: 'Alles, was passiert ist',
+    recipe: 'Zutaten und Zubereitung',
+    photo: 'Ein Bild, das für sich spricht',
+    project: 'Wie die Dinge stehen',
+    applause: 'Jemandem im Team danken',
+    event: 'Etwas ankündigen',
+    serious: 'Schlicht gerahmt auf der Titelseite',
+    wish: 'Für die Zukunft',
+    memory: 'Ein gemeinsames Erlebnis',
+    cartoon: 'Aus einem Foto wird eine Zeichnung',
+    comic: 'Aus Fotos werden Zeichnungen',
+  },
   placeholders: {
     story: 'Was ist passiert? Ein paar Zeilen genügen.',
     recipe: 'Wie wird es gemacht?',
@@ -29,7 +42,7 @@ export const composer: typeof english = {
     comic: 'Bildunterschrift',
   },
   headline: 'Überschrift',
-  proposalHint: 'Optional. Sonst nehmen wir deine ersten Worte.',
+  headlineHint: 'Optional. Es geht auch ohne.',
   body: 'Text',
   steps: 'Zubereitung',
   fields: {
@@ -40,6 +53,8 @@ export const composer: typeof english = {
   eventDate: 'Datum',
   eventTime: 'Uhrzeit (optional)',
   removeEventTime: 'Uhrzeit weglassen',
+  lateEvent:
+    'Nr. {{number}} erscheint erst am {{date}}, also nach diesem Termin. Für eine Ankündigung ist das zu spät.',
   overLimit_one: '1 Zeichen zu viel. Erlaubt sind {{limit}}.',
   overLimit_other: '{{count}} Zeichen zu viel. Erlaubt sind {{limit}}.',
   team: 'Team',
@@ -49,8 +64,9 @@ export const composer: typeof english = {
   pin: 'Zum Aufmacher machen',
   pinHint: 'Ganz oben auf der Titelseite.',
   privateUntil: 'Bis {{time}} siehst nur du diesen Beitrag.',
-  offline: 'Du bist offline. Alles wird auf diesem Handy gespeichert.',
+  offline: 'Keine Verbindung zu Inkfold. Alles wird auf diesem Handy gespeichert.',
   saved: 'Gespeichert',
+  unsent: 'Nicht gesendet',
   unsaved: 'Nicht gespeichert',
   preview: 'Vorschau',
   previewHint: 'Platz und Größe in der Ausgabe hängen von den anderen Beiträgen ab.',
@@ -64,7 +80,60 @@ export const composer: typeof english = {
     recipientMissing: 'Schreib dazu, für wen der Applaus ist.',
     eventDateMissing: 'Wähl das Datum des Termins.',
   },
+  unprinted: {
+    ingredients: 'Deine Zutaten werden nur in einem Rezept gedruckt.',
+    recipientName: 'Der eingetragene Name wird nur bei einem Applaus gedruckt.',
+    eventTime: 'Dein Datum wird nur bei einem Termin gedruckt.',
+    move: 'In den Text übernehmen',
+  },
+  serious: {
+    suggestion:
+      'Wenn das eine traurige oder ernste Nachricht ist, kann sie einen eigenen schlichten Rahmen auf der Titelseite bekommen.',
+    accept: 'Schlicht rahmen',
+    decline: 'Nein, danke',
+  },
+  closing: {
+    title: 'Änderungen übernehmen?',
+    notSent: 'Dein Beitrag wird erst gesendet, wenn du die Änderungen übernimmst oder verwirfst.',
+    update: 'Änderungen übernehmen',
+    keepEditing: 'Weiter bearbeiten',
+    discard: 'Änderungen verwerfen',
+    later: 'Später entscheiden',
+  },
+  fork: {
+    replace: 'Diese Fassung verwenden',
+    replaceHint: 'Sie ersetzt die von deinem anderen Handy.',
+    submit: 'Als neuen Beitrag einreichen',
+    submitHint: 'Beide Fassungen werden gedruckt.',
+    submitAloneHint: 'Diese Fassung wird gedruckt.',
+    keep: 'Als Entwurf behalten',
+    keepHint: 'Er erscheint nur, wenn du ihn einreichst.',
+    discard: 'Diese Fassung verwerfen',
+    discardTitle: 'Diese Fassung verwerfen?',
+    discardMessage: 'Was du darin geändert hast, geht verloren.',
+    discardConfirm: 'Verwerfen',
+  },
+  lateRemoval: {
+    remove: 'Aus der Ausgabe entfernen',
+    removeHint: 'Andere haben ihn vielleicht schon gelesen oder ausgedruckt.',
+    keep: 'In der Ausgabe lassen',
+  },
   photos: {
+    emptyTitle: 'Fotos · bis zu {{limit}}',
+    short: 'Foto',
+    series:
+      'Nach sechs Fotos beginnt jeweils ein neuer Beitrag. Diese {{photoCount}} erscheinen der Reihe nach als eine Bildergeschichte und zählen als {{postCount}} Beiträge.',
+    seriesLimit:
+      'Diese Bildergeschichte zählt als {{postCount}} Beiträge, pro Ausgabe sind {{limit}} möglich. Entferne Fotos oder heb sie für die nächste auf. Nichts geht verloren.',
+    captionHint: 'Für eine Bildunterschrift aufs Foto tippen.',
+    caption: 'Bildunterschrift',
+    captionPlaceholder: 'Wer, was oder wo?',
+    captionTooLong: 'Text zu lang',
+    previous: 'Vorheriges Foto',
+    next: 'Nächstes Foto',
+    removeTitle: 'Dieses Foto entfernen?',
+    removeMessage: 'Die Bildunterschrift wird mit entfernt.',
+    removeConfirm: 'Entfernen',
     title: 'Fotos · {{photoCount}} von {{limit}}',
     library: 'Foto wählen',
     camera: 'Kamera',
@@ -89,10 +158,6 @@ export const composer: typeof english = {
     uploadFailed:
       'Ein Foto ließ sich nicht hochladen. Dein Beitrag ist gespeichert, wir versuchen es weiter.',
     sendFailed: 'Noch nicht angekommen. Dein Beitrag ist gespeichert, wir versuchen es weiter.',
-    conflict:
-      'Dieser Beitrag wurde auch auf einem anderen Handy geändert. Die Fassung von diesem Handy bleibt als Entwurf erhalten.',
-    published:
-      'Der Beitrag ging in den Druck, bevor deine Änderung ankam. Deine Fassung bleibt als neuer Entwurf erhalten.',
   },
   result: {
     submitted: {
@@ -111,9 +176,27 @@ export const composer: typeof english = {
     waiting: {
       title: 'Wartet auf Verbindung',
       message:
-        'Dein Beitrag ist gespeichert. Er wird gesendet, sobald Inkfold geöffnet und wieder online ist.',
+        'Dein Beitrag ist gespeichert. Er wird gesendet, sobald Inkfold geöffnet und verbunden ist.',
     },
-    failed: { title: 'Nicht gesendet', message: 'Dein Beitrag ist nicht in der Zeitung.' },
+    quiet: {
+      title: 'Danke für deine Worte',
+      message:
+        'Dein Beitrag erscheint in Nr. {{number}} am {{time}}. Bis dahin kannst du ihn ändern.',
+    },
+    printed: {
+      title: 'Gedruckt in {{issueName}}',
+      message: 'Dein Beitrag ist in den Druck gegangen und lässt sich nicht mehr ändern.',
+    },
+    failed: {
+      title: 'Nicht gesendet',
+      message: 'Diese Fassung ist nicht in der Zeitung angekommen.',
+    },
+    forked: {
+      title: 'Diese Fassung ist nicht in der Zeitung',
+      message: 'Was soll mit ihr geschehen?',
+    },
+    removalTooLate: { title: 'Schon gedruckt', message: 'Was möchtest du tun?' },
+    read: 'Ausgabe lesen',
     another: 'Noch einen schreiben',
     edit: 'Zurück zum Beitrag',
   },
@@ -123,6 +206,17 @@ export const composer: typeof english = {
     restart: 'Neu aufnehmen',
     retry: 'Diktat erneut versuchen',
     typeInstead: 'Lieber tippen',
+    discard: 'Aufnahme verwerfen',
+    discardTitle: 'Diese Aufnahme verwerfen?',
+    discardMessage: 'Was du gesagt hast, geht verloren.',
+    discardConfirm: 'Verwerfen',
+    titles: {
+      body: 'Diktieren',
+      headline: 'Überschrift diktieren',
+      ingredients: 'Zutat diktieren',
+      recipientName: 'Namen diktieren',
+      bylineName: 'Namen diktieren',
+    },
     level: 'Mikrofonpegel',
     privacy: 'Deine Stimme bleibt auf diesem Handy.',
     check: 'Eingefügt. Lies den Text bitte noch einmal durch.',

@@ -24,6 +24,7 @@ export const device: typeof english = {
     writing: 'Dein Entwurf entsteht …',
     onDevice: 'Der Entwurf entsteht auf diesem Handy. Nichts geht an einen KI-Dienst.',
     failed: 'Diesmal kam kein brauchbarer Entwurf heraus. Deine Notizen sind unverändert.',
+    notesChanged: 'Deine Notizen haben sich geändert, daher ist das ein neuer Entwurf.',
     keepNotes: 'Notizen behalten',
     yourNotes: 'Deine Notizen',
     suggestion: 'Vorschlag',

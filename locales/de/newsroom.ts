@@ -20,21 +20,50 @@ export const newsroom: typeof english = {
   newIssue: { title: 'Nr. {{number}} ist da', hint: 'Zum Lesen tippen' },
   posts: 'Deine Beiträge',
   unprinted: 'Nicht gedruckt',
+  issueNames: {
+    numbered: 'Nr. {{number}}',
+    edition: 'der Sonderausgabe',
+    earlier: 'einer früheren Ausgabe',
+  },
   status: {
     unsaved: 'Nicht auf dem Handy gespeichert',
     refused: 'Nicht gesendet',
-    held: 'Änderungen nicht gesendet',
+    held: 'Nicht gesendet',
     waiting: 'Wartet auf Verbindung',
     retrying: 'Noch nicht gesendet',
     sending: 'Wird gesendet',
-    submitted: 'Eingereicht',
-    withdrawing: 'Rücknahme noch nicht gesendet',
+    inIssue: 'In {{issueName}}',
+    inOpenIssue: '{{weekday}} in Nr. {{number}}',
+    inNextIssue: 'In der nächsten Ausgabe, Nr. {{number}}',
+    printed: 'Gedruckt in {{issueName}}',
+    changesNotSent: 'Änderungen nicht gesendet',
+    withdrawalNotSent: 'Rücknahme noch nicht gesendet',
+    deletionNotSent: 'Löschung noch nicht gesendet',
+    removalTooLate: 'Gedruckt in {{issueName}}',
+    checking: 'Wird geprüft …',
     localDraft: 'Entwurf · auf diesem Handy',
     syncedDraft: 'Entwurf',
-    inIssue: '{{weekday}} in Nr. {{number}}',
-    inNextIssue: 'In der nächsten Ausgabe, Nr. {{number}}',
-    inEdition: 'In der Sonderausgabe',
   },
+  consequences: {
+    changesNotSent:
+      'Solange deine Änderungen nicht gesendet sind, erscheint in {{issueName}} die frühere Fassung.',
+    withdrawalNotSent:
+      'Er erscheint trotzdem in {{issueName}}, wenn Inkfold nicht vorher geöffnet und verbunden ist.',
+    deletionNotSent:
+      'Er erscheint trotzdem in {{issueName}}, wenn Inkfold nicht vorher geöffnet und verbunden ist.',
+    unconfirmed: 'Das wird wirksam, sobald Inkfold geöffnet und verbunden ist.',
+    removalTooLate:
+      'Du hast den Beitrag zurückgenommen, aber das kam zu spät an. Er steht in {{issueName}}.',
+    published:
+      'Die frühere Fassung steht in {{issueName}}. Sie ging in den Druck, bevor deine Änderung ankam.',
+    conflict: 'Die Fassung von deinem anderen Handy ist in {{issueName}}, diese hier nicht.',
+    secondVersion:
+      'Das ist eine zweite Fassung eines deiner Beiträge. Sie bleibt als Entwurf erhalten.',
+    withdrawn:
+      'Dieser Beitrag wurde auf einem anderen Handy zurückgezogen oder gelöscht und wird nicht gedruckt.',
+  },
+  decide: 'Jetzt entscheiden',
+  series: 'Bildergeschichte · {{photoCount}} Fotos',
   attention_one: 'Bei einem deiner Beiträge hakt es.',
   attention_other: 'Bei {{count}} deiner Beiträge hakt es.',
   draftsDue_one: 'Bald ist Redaktionsschluss. Dein Entwurf erscheint nur, wenn du ihn einreichst.',
@@ -50,8 +79,11 @@ export const newsroom: typeof english = {
   delete: 'Löschen',
   deleteTitle: 'Diesen Beitrag löschen?',
   deleteMessage: 'Text und Fotos werden aus Inkfold entfernt.',
-  deleteOfflineMessage:
-    'Du bist offline. Öffne Inkfold vor Redaktionsschluss noch einmal mit Internet, sonst wird der Beitrag trotzdem gedruckt.',
+  deleteSubmittedMessage:
+    'Er bleibt in deiner Liste, bis die Löschung angekommen ist. Erscheint die Ausgabe vorher, wird er trotzdem gedruckt.',
+  view: 'Ansehen',
+  discardTitle: 'Änderungen verwerfen?',
+  discardMessage: 'Der Beitrag ist dann wieder so, wie du ihn eingereicht hast.',
   empty: {
     weekly: {
       title: 'Was gibt es Neues bei dir?',

@@ -59,6 +59,18 @@ export const cartoon = {
       comic: 'Your comic is in the next issue.',
     },
   },
+  correction: {
+    replaces: 'The earlier version will print until you submit this one in its place.',
+    isNew: 'The earlier version has been printed or deleted. This one would be a new cartoon.',
+    drawn: 'This panel is already drawn. To change its picture or speech bubble, add a new one.',
+  },
+  unfinished: {
+    deleteTitle: 'Delete this draft?',
+    deleteMessage: 'Its panels and text are removed from this phone. Your original photos stay.',
+    replaceTitle: 'Discard your unfinished cartoon?',
+    replaceMessage: 'You can work on one cartoon at a time.',
+    replaceConfirm: 'Discard',
+  },
   suggestion: {
     withPhoto: 'Your latest photo, in ink. All it needs is a punchline.',
     withoutPhoto: 'Turn one of your photos into a drawing for the next issue.',

@@ -22,6 +22,7 @@ export const device = {
     writing: 'Writing your draft…',
     onDevice: 'Written on this phone. Nothing is sent to an AI service.',
     failed: 'No usable draft came out this time. Your notes are unchanged.',
+    notesChanged: 'Your notes have changed, so this is a new draft.',
     keepNotes: 'Keep my notes',
     yourNotes: 'Your notes',
     suggestion: 'Suggestion',

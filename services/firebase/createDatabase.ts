@@ -14,6 +14,7 @@ import {
   setDoc,
   startAfter,
   where,
+  writeBatch,
   type DocumentSnapshot,
   type Firestore,
   type Query,
@@ -133,6 +134,14 @@ export function createDatabase(firestore: Firestore, connectivity: ServerConnect
       runRequest(connectivity, () =>
         setDoc(doc(firestore, path), toFirestoreFields(fields), { merge: true }),
       ),
+    setDocuments: (fieldsByPath) =>
+      runRequest(connectivity, () => {
+        const batch = writeBatch(firestore);
+        for (const [path, fields] of Object.entries(fieldsByPath)) {
+          batch.set(doc(firestore, path), toFirestoreFields(fields), { merge: true });
+        }
+        return batch.commit();
+      }),
     deleteDocument: (path) => runRequest(connectivity, () => deleteDoc(doc(firestore, path))),
   };
 }

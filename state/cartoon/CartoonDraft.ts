@@ -10,6 +10,8 @@ import {
   uploadPhotoContract,
 } from '@inkfold/core/contracts/media';
 import { AppError } from '@inkfold/core/errors';
+import type { PostText } from '@inkfold/core/text/splitPost';
+import { compact } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
@@ -21,7 +23,11 @@ import { getCirclePath } from '../storage/storagePaths';
 import { addDefaults } from '../storage/StoredFormat';
 import { PanelImageCache } from './PanelImageCache';
 
-const panelSchema = panelSettingsSchema.extend({ id: z.string() });
+const panelSchema = panelSettingsSchema.extend({
+  id: z.string(),
+  /** The file is a finished drawing from a submitted post, so the settings do not apply. */
+  isDrawn: z.boolean().default(false),
+});
 export type Panel = z.infer<typeof panelSchema>;
 
 const stateSchema = z.object({
@@ -29,6 +35,8 @@ const stateSchema = z.object({
   postId: z.string(),
   /** Each `postId` that was sent without a response, and so may exist on the server. */
   unconfirmedPostIds: z.array(z.string()),
+  /** The post that this draft was last submitted as. The next submission replaces it. */
+  submittedPostId: z.string().nullable(),
   headline: z.string(),
   caption: z.string(),
   panels: z.array(addDefaults(panelSchema, DEFAULT_PANEL_SETTINGS)),
@@ -40,18 +48,25 @@ const FORMAT = { schema: stateSchema };
 export type CartoonServices = Pick<Services, 'backend' | 'cartoonRenderer' | 'files' | 'storage'>;
 
 function createEmptyState(): CartoonState {
-  return { postId: randomUUID(), unconfirmedPostIds: [], headline: '', caption: '', panels: [] };
+  return {
+    postId: randomUUID(),
+    unconfirmedPostIds: [],
+    submittedPostId: null,
+    headline: '',
+    caption: '',
+    panels: [],
+  };
 }
 
-export function isCartoonUnfinished({ panels }: CartoonState): boolean {
-  return panels.length > 0;
+export function isCartoonUnfinished({ panels, postId, submittedPostId }: CartoonState): boolean {
+  return panels.length > 0 && postId !== submittedPostId;
 }
 
 export function getCartoonKind(panels: Panel[]): 'cartoon' | 'comic' {
   return panels.length > 1 ? 'comic' : 'cartoon';
 }
 
-/** A member's unsubmitted cartoon or comic in one circle. Each change is saved on the phone. */
+/** A member's latest cartoon or comic in one circle. It stays on the phone after its submission, for corrections. */
 export class CartoonDraft {
   private readonly images: PanelImageCache;
 
@@ -75,12 +90,33 @@ export class CartoonDraft {
   }
 
   /** Copies the photo, because its source may be temporary, and resolves to the panel's id. */
-  async addPanel(photoUri: string): Promise<string> {
+  async addPanel(photoUri: string, isDrawn = false): Promise<string> {
     const id = randomUUID();
     await this.services.files.copyFrom(photoUri, this.getPhotoPath(id));
-    const panel = { ...DEFAULT_PANEL_SETTINGS, id };
+    const panel = { ...DEFAULT_PANEL_SETTINGS, id, isDrawn };
     this.setPanels((panels) => [...panels, panel]);
     return id;
+  }
+
+  /** Replaces the draft with a submitted post whose photos and settings this phone lacks. */
+  async importPost(
+    postId: string,
+    { headline, body }: PostText,
+    drawingUris: string[],
+  ): Promise<void> {
+    await this.clear();
+    for (const uri of drawingUris) await this.addPanel(uri, true);
+    this.store.setState({ headline, caption: body, postId, submittedPostId: postId });
+  }
+
+  /** Makes the draft an unsubmitted cartoon again. */
+  detachFromPost(): void {
+    this.store.setState({ postId: randomUUID(), submittedPostId: null });
+  }
+
+  async clear(): Promise<void> {
+    this.store.setState(createEmptyState());
+    await this.services.files.deleteDirectory(this.path);
   }
 
   updatePanel(id: string, settings: Partial<PanelSettings>): void {
@@ -113,23 +149,27 @@ export class CartoonDraft {
 
   /** Resolves to the panel as it will print, a JPEG in base64. */
   async renderPanel(panel: Panel): Promise<string> {
+    if (panel.isDrawn) return this.services.files.readBase64(this.getPhotoPath(panel.id));
     return this.images.getImage(await this.getPhotoUri(panel.id), panel);
   }
 
   /** Safe to repeat after a failure: both callables are idempotent, and the draft is kept. */
   async submit(): Promise<void> {
     const { backend } = this.services;
-    const { postId, unconfirmedPostIds, headline, caption, panels } = this.store.getState();
+    const { postId, unconfirmedPostIds, submittedPostId, headline, caption, panels } =
+      this.store.getState();
+    if (postId === submittedPostId) return;
     const target = { circleId: this.circleId, postId };
     const getPhotoKey = (panel: Panel) => `${postId}-${panel.id}`;
     for (const panel of panels) {
       const base64 = await this.renderPanel(panel);
       await backend.call(uploadPhotoContract, { ...target, key: getPhotoKey(panel), base64 });
     }
-    const replacedPostIds = unconfirmedPostIds
-      .filter((id) => id !== postId)
-      .slice(-MAX_REPLACED_POST_COUNT);
-    this.store.setState({ unconfirmedPostIds: [...replacedPostIds, postId] });
+    const earlierPostIds = unconfirmedPostIds.filter((id) => id !== postId);
+    const replacedPostIds = compact([...earlierPostIds, submittedPostId]).slice(
+      -MAX_REPLACED_POST_COUNT,
+    );
+    this.store.setState({ unconfirmedPostIds: [...earlierPostIds, postId] });
     await backend.call(submitCartoonContract, {
       ...target,
       kind: getCartoonKind(panels),
@@ -138,8 +178,7 @@ export class CartoonDraft {
       photoKeys: panels.map(getPhotoKey),
       replacedPostIds,
     });
-    this.store.setState(createEmptyState());
-    await this.services.files.deleteDirectory(this.path);
+    this.store.setState({ unconfirmedPostIds: [], submittedPostId: postId });
   }
 
   private getPhotoPath(id: string): string {

@@ -102,6 +102,11 @@ export class DraftStore {
     }
   }
 
+  /** Updates `state` for all of `drafts` before any other change can intervene. */
+  async saveDrafts(drafts: Draft[]): Promise<void> {
+    await Promise.all(drafts.map((draft) => this.saveDraft(draft)));
+  }
+
   /** Does nothing if the draft has been removed. */
   async updateDraft(id: string, getChanges: (draft: Draft) => Partial<Draft>): Promise<void> {
     const draft = this.findDraft(id);

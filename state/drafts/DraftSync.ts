@@ -1,12 +1,13 @@
 import { postSchema, type Post } from '@inkfold/core/documents/post';
+import { joinSeries } from '@inkfold/core/posts/postSeries';
 
 import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { SyncLoop } from '../sync/SyncLoop';
-import type { Draft } from './Draft';
+import { isDraftSynced, isPostFinal, isRemovalLate, type Draft } from './Draft';
 import type { DraftContext } from './DraftContext';
 import { mergePosts } from './mergePosts';
-import { needsSync, syncDraft } from './syncDraft';
+import { needsRefresh, needsSync, syncDraft } from './syncDraft';
 
 /** The debounce delay between an edit and its sync. */
 export const SYNC_DELAY_MS = 2000;
@@ -16,22 +17,21 @@ const LIVE_STATUSES: Post['status'][] = ['draft', 'submitted'];
 
 /** Sends the phone's changes to the server, and applies the server's to the phone. */
 export class DraftSync {
-  readonly loop: SyncLoop;
   /** The drafts that a composer shows. A change on the server does not remove them. */
   readonly openDraftIds = new Set<string>();
-  /** Null if a write may have made the list stale. */
-  private latestPosts: Post[] | null = null;
+  /** One for each draft that has something to sync, so that a slow draft delays no other. */
+  private readonly loops = new Map<string, { loop: SyncLoop; stop: Unsubscribe }>();
+  private isStarted = false;
   private isMember: (circleId: string) => boolean = () => false;
 
-  constructor(private readonly context: DraftContext) {
-    this.loop = new SyncLoop(context.services.connectivity, () => this.sendDrafts());
-  }
+  constructor(private readonly context: DraftContext) {}
 
   /** The drafts of a circle for which `isMember` is false stay, even if the server deletes their posts. */
   start(isMember: (circleId: string) => boolean): Unsubscribe {
-    const { services, userId } = this.context;
+    const { services, store, userId } = this.context;
     this.isMember = isMember;
-    const stopLoop = this.loop.start();
+    this.isStarted = true;
+    store.listDrafts().forEach(({ id }) => this.requestSync(id));
     const stopWatching = services.database.watchQuery(
       {
         collection: 'posts',
@@ -39,42 +39,74 @@ export class DraftSync {
         where: { authorId: userId, issueId: null, status: LIVE_STATUSES },
       },
       {
-        onValue: (posts) => {
-          this.latestPosts = posts;
-          this.mergeLatestPosts();
-        },
+        onValue: (posts) => this.applyPosts(posts),
         onError: (error) => console.warn('Watching posts failed', error),
       },
     );
     return () => {
-      stopLoop();
+      this.isStarted = false;
+      [...this.loops.keys()].forEach((id) => this.stopLoop(id));
       stopWatching();
     };
   }
 
-  mergeLatestPosts(): void {
-    const { store } = this.context;
-    const isRetained = ({ id, circleId }: Draft) =>
-      this.openDraftIds.has(id) || store.isAddingPhotos(id) || !this.isMember(circleId);
-    if (this.latestPosts) void mergePosts(store, this.latestPosts, isRetained);
+  /** Repeated calls with `delayMs` debounce. */
+  requestSync(id: string, delayMs = 0): void {
+    const draft = this.context.store.findDraft(id);
+    if (this.isStarted && draft && needsSync(draft)) this.getLoop(id).requestRun(delayMs);
   }
 
-  /** A draft that fails delays no other. */
-  private async sendDrafts(): Promise<void> {
+  /** Removes a draft whose post is printed or deleted, once nothing on the phone needs it. */
+  async removeFinishedDraft(id: string): Promise<void> {
     const { store } = this.context;
-    const errors: unknown[] = [];
-    for (const { id } of store.listDrafts().filter(needsSync)) {
-      this.latestPosts = null;
-      try {
-        await syncDraft(this.context, id);
-        store.setActivity(id, 'syncError', undefined);
-      } catch (error) {
-        store.setActivity(id, 'syncError', error);
-        errors.push(error);
-      }
-      this.latestPosts = null;
+    const draft = store.findDraft(id);
+    if (draft && isPostFinal(draft.base) && isDraftSynced(draft) && !this.isRetained(draft)) {
+      await store.removeDraft(id);
     }
-    if (errors.length > 0) throw errors[0];
-    if (store.listDrafts().some(needsSync)) this.loop.requestRun(SYNC_DELAY_MS);
+  }
+
+  private isRetained(draft: Draft): boolean {
+    const { id, circleId, base } = draft;
+    return (
+      this.openDraftIds.has(id) ||
+      this.context.store.isAddingPhotos(id) ||
+      isRemovalLate(draft) ||
+      (!this.isMember(circleId) && base.issueId === null)
+    );
+  }
+
+  private applyPosts(posts: Post[]): void {
+    const { store } = this.context;
+    void mergePosts(store, joinSeries(posts), (draft) => this.isRetained(draft));
+    for (const { id } of store.listDrafts().filter(needsRefresh)) this.requestSync(id);
+  }
+
+  private getLoop(id: string): SyncLoop {
+    const runningLoop = this.loops.get(id)?.loop;
+    if (runningLoop) return runningLoop;
+    const loop = new SyncLoop(this.context.services.connectivity, () => this.runSync(id));
+    this.loops.set(id, { loop, stop: loop.start() });
+    return loop;
+  }
+
+  private stopLoop(id: string): void {
+    this.loops.get(id)?.stop();
+    this.loops.delete(id);
+  }
+
+  /** Rejects if the attempt should be repeated. */
+  private async runSync(id: string): Promise<void> {
+    const { store } = this.context;
+    try {
+      await syncDraft(this.context, id);
+      store.setActivity(id, 'syncError', undefined);
+    } catch (error) {
+      store.setActivity(id, 'syncError', error);
+      throw error;
+    }
+    await this.removeFinishedDraft(id);
+    const draft = store.findDraft(id);
+    if (draft && needsSync(draft)) this.requestSync(id, SYNC_DELAY_MS);
+    else this.stopLoop(id);
   }
 }

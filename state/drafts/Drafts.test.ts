@@ -190,14 +190,68 @@ describe('sending', () => {
     expect(server.listStatusesAndBodies()).toEqual([['submitted', 'Sheep']]);
   });
 
-  it('sends the edit of a submitted post when the composer closes', async () => {
+  it('keeps holding the edit of a submitted post when the composer closes', async () => {
     await phone.submitPost('Sheep');
 
-    await phone.writeDraft('Sheep and goats');
+    await phone.writeDraft('x');
     await phone.drafts.closeDraft('draft');
     await phone.settle();
 
+    expect(server.listStatusesAndBodies()).toEqual([['submitted', 'Sheep']]);
+  });
+
+  it('sends the edit of a submitted post on submitDraft', async () => {
+    await phone.submitPost('Sheep');
+
+    await phone.submitPost('Sheep and goats');
+
     expect(server.listStatusesAndBodies()).toEqual([['submitted', 'Sheep and goats']]);
+  });
+
+  it('restores the submitted text and photos on discardChanges after a restart', async () => {
+    await phone.writeDraft('Sheep');
+    await phone.addPhoto('draft', 'a');
+    await phone.submitPost('Sheep');
+    const { fields, photos } = getDraft();
+    await phone.writeDraft('x');
+    await phone.drafts.removePhoto('draft', photos[0].id);
+    await phone.restart();
+
+    await phone.drafts.discardChanges('draft');
+
+    expect(getDraft()).toMatchObject({ fields, photos, intent: 'submit', isDirty: false });
+  });
+
+  it('sends a post that was submitted offline after a later edit is discarded', async () => {
+    phone.setOnline(false);
+    await phone.submitPost('Sheep');
+    await phone.writeDraft('x');
+
+    await phone.drafts.discardChanges('draft');
+    phone.setOnline(true);
+    await phone.settle();
+
+    expect(server.listStatusesAndBodies()).toEqual([['submitted', 'Sheep']]);
+  });
+
+  it('submits a post while the photo upload of another hangs', async () => {
+    await phone.writeDraft('Goats', 'second');
+    await phone.addPhoto('second', 'a');
+    await jest.advanceTimersByTimeAsync(0);
+    const [hangingUpload] = phone.requests.splice(0);
+
+    await phone.submitPost('Sheep');
+
+    expect(hangingUpload).toBeDefined();
+    expect(server.listStatusesAndBodies()).toEqual([['submitted', 'Sheep']]);
+  });
+
+  it('sets writtenAt to the time at which the draft was begun', async () => {
+    const startTime = Date.now();
+
+    await phone.submitPost('Sheep');
+
+    expect(server.listPosts()[0].writtenAt).toBe(startTime);
   });
 
   it.each([

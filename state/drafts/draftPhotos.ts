@@ -1,5 +1,6 @@
 import { getMediaUrlsContract, uploadPhotoContract } from '@inkfold/core/contracts/media';
 import { AppError } from '@inkfold/core/errors';
+import { getSeriesIndex } from '@inkfold/core/posts/postSeries';
 
 import type { Draft, DraftPhoto } from './Draft';
 import type { DraftContext } from './DraftContext';
@@ -34,10 +35,12 @@ export function setPhotoStatus(
 
 export async function uploadDraftPhoto(
   context: DraftContext,
-  { id, circleId, postId }: Draft,
+  draft: Draft,
   photo: DraftPhoto,
 ): Promise<void> {
   const { services, store } = context;
+  const { id, circleId, photos, continuationIds } = draft;
+  const postId = continuationIds[getSeriesIndex(photos.indexOf(photo)) - 1] ?? draft.postId;
   store.setActivity(id, 'uploadingPhotoId', photo.id);
   try {
     await loadDraftPhoto(context, id, photo.id);

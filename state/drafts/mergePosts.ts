@@ -1,36 +1,60 @@
-import type { Post } from '@inkfold/core/documents/post';
+import type { JoinedPost } from '@inkfold/core/posts/postSeries';
+import { isEqual } from 'es-toolkit';
 
-import { createDraftFromPost, getBase, isDraftSynced, type Draft } from './Draft';
+import {
+  createDraftFromPost,
+  getBase,
+  isDraftSynced,
+  isPostFinal,
+  type Draft,
+  type PostBase,
+} from './Draft';
 import type { DraftStore } from './DraftStore';
+import { hasSameRevisions } from './postWrites';
 
-function mergePost(store: DraftStore, draft: Draft, post: Post): Promise<void> | undefined {
-  if (post.revision > draft.base.revision) return store.saveDraft(createDraftFromPost(post, draft));
-  if (post.revision === draft.base.revision && post.submittedAt !== draft.base.submittedAt) {
-    return store.updateDraft(draft.id, () => ({ base: getBase(post) }));
-  }
-  return undefined;
+/** The listener does not say whether a post that it omits was printed or deleted. */
+function markOmitted(base: PostBase): PostBase {
+  return base.revision === 0 || isPostFinal(base) ? base : { ...base, isStale: true };
+}
+
+function mergePost(draft: Draft, post: JoinedPost | undefined): Draft {
+  const { base } = draft;
+  // The outcome of a pending write tells what has happened to the post.
+  if (draft.pendingWrite) return draft;
+  if (!post) return { ...draft, base: markOmitted(base) };
+  if (post.revision < base.revision || base.issueId !== null) return draft;
+  if (hasSameRevisions(base, post)) return { ...draft, base: getBase(post) };
+  if (isDraftSynced(draft)) return createDraftFromPost(post, draft);
+  return { ...draft, base: { ...base, isStale: true } };
+}
+
+function mergeOrigin(draft: Draft, postsById: Map<string, JoinedPost>): Draft {
+  const { origin } = draft;
+  if (!origin || origin.base.issueId !== null) return draft;
+  const post = postsById.get(origin.postId);
+  return { ...draft, origin: { ...origin, base: post ? getBase(post) : markOmitted(origin.base) } };
 }
 
 /**
- * Applies the server's list of the user's unpublished posts. A draft with unsent changes is
- * skipped: its next write detects a conflict. A synced draft that is no longer among `posts`
- * has been published or deleted, and is removed unless `isRetained`.
+ * Applies the server's list of the user's unpublished posts. A synced draft that is no longer among
+ * `posts` has been published or deleted, and is removed unless `isRetained`. A draft that cannot
+ * follow its post at once gets a stale base, which `syncDraft` refreshes.
  */
 export async function mergePosts(
   store: DraftStore,
-  posts: Post[],
+  posts: JoinedPost[],
   isRetained: (draft: Draft) => boolean,
 ): Promise<void> {
   const postsById = new Map(posts.map((post) => [post.id, post]));
-  const changes = store.listDrafts().map((draft) => {
+  const drafts = store.listDrafts();
+  const changes = drafts.map((draft) => {
     const post = postsById.get(draft.postId);
-    postsById.delete(draft.postId);
-    if (!isDraftSynced(draft)) return undefined;
-    if (post) return mergePost(store, draft, post);
-    return isRetained(draft) ? undefined : store.removeDraft(draft.id);
+    if (!post && isDraftSynced(draft) && !isRetained(draft)) return store.removeDraft(draft.id);
+    const mergedDraft = mergeOrigin(mergePost(draft, post), postsById);
+    return isEqual(mergedDraft, draft) ? undefined : store.saveDraft(mergedDraft);
   });
-  const additions = [...postsById.values()].map((post) =>
-    store.saveDraft(createDraftFromPost(post)),
-  );
+  const additions = posts
+    .filter((post) => !drafts.some(({ postId }) => postId === post.id))
+    .map((post) => store.saveDraft(createDraftFromPost(post)));
   await Promise.all([...changes, ...additions]);
 }

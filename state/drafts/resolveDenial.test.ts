@@ -44,7 +44,7 @@ it('keeps as a draft the edit of a post that another phone has deleted', async (
   await tablet.drafts.deleteDraft(id);
   await tablet.settle();
 
-  await phone.drafts.closeDraft('draft');
+  await phone.drafts.submitDraft('draft');
   await phone.settle();
 
   expect(server.listStatusesAndBodies()).toEqual([['draft', 'Sheep and goats']]);
@@ -55,7 +55,7 @@ it('keeps an edit that lost the race with publication as a new draft', async () 
   await phone.writeDraft('Sheep and goats');
   server.publishIssue();
 
-  await phone.drafts.closeDraft('draft');
+  await phone.drafts.submitDraft('draft');
   await phone.settle();
 
   expect(server.listStatusesAndBodies()).toEqual([

@@ -148,6 +148,7 @@ test('keeps a post submitted after an edit', async ({ openApp, backend }) => {
   await getButton(page, /^Sheep, /).click();
   await getField(page, 'Headline').fill('Goats');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Update post').click();
 
   await expectOnlyPost(backend, circleId, { status: 'submitted', headline: 'Goats' });
 });
@@ -187,6 +188,7 @@ test('keeps an edit that was offline during publication as a new draft with its 
   await getButton(page, /^Sheep, /).click();
   await getField(page, 'Headline').fill('Sheep and Goats');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Update post').click();
 
   await publishIssue(backend, circleId);
   await setOffline(page, false);

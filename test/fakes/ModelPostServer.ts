@@ -14,6 +14,7 @@ export class ModelPostServer {
   uploadedKeys = [];
   listeners = new Set();
   teamIds = [];
+  issueCount = 0;
   isMember = true;
   /** Makes `home` a special edition whose cutoff has passed. */
   isClosed = false;
@@ -36,9 +37,10 @@ export class ModelPostServer {
   }
 
   publishIssue() {
+    this.issueCount += 1;
     for (const [id, post] of this.posts) {
       if (post.status === 'submitted') {
-        this.posts.set(id, { ...post, status: 'published', issueId: 'issue' });
+        this.posts.set(id, { ...post, status: 'published', issueId: `issue${this.issueCount}` });
       }
     }
     this.listeners.forEach((listener) => listener());
@@ -61,25 +63,49 @@ export class ModelPostServer {
     );
   }
 
-  setDocument(path, fields) {
+  setDocuments(fieldsByPath) {
     this.now += 1;
-    const id = path.slice('posts/'.length);
-    const stored = this.posts.get(id);
-    const entries = Object.entries(fields).map(([name, value]) => [
-      name,
-      value === SERVER_TIME ? this.now : value,
-    ]);
-    const post = { ...stored, ...Object.fromEntries(entries) };
-    if (!this.isWriteAllowed(stored, post))
+    const posts = Object.entries(fieldsByPath).map(([path, fields]) => {
+      const id = path.slice('posts/'.length);
+      const entries = Object.entries(fields).map(([name, value]) => [
+        name,
+        value === SERVER_TIME ? this.now : value,
+      ]);
+      return [id, { ...this.posts.get(id), ...Object.fromEntries(entries) }];
+    });
+    if (!posts.every(([id, post]) => this.isWriteAllowed(this.posts.get(id), post)))
       throw new AppError('permissionDenied', 'The write violates the post rules');
-    this.posts.set(id, post);
+    posts.forEach(([id, post]) => this.posts.set(id, post));
     this.listeners.forEach((listener) => listener());
+  }
+
+  listDocuments(spec) {
+    return spec.collection === 'posts' ? this.queryPosts(spec) : this.teamIds.map((id) => ({ id }));
+  }
+
+  /** The circle document, with a cutoff that no post misses. */
+  getCircle() {
+    const number = this.issueCount;
+    return {
+      ...CIRCLE_FIELDS,
+      isSpecialEdition: this.isClosed,
+      openIssue: { id: `issue${number + 1}`, publishAt: Number.MAX_SAFE_INTEGER },
+      latestIssue: number > 0 ? { id: `issue${number}`, number } : null,
+    };
+  }
+
+  /** As in a publication, a photo counts only if it was uploaded for the post that names it. */
+  listPhotoContents({ id, photoKeys }) {
+    return photoKeys
+      .map((key) => this.photos.get(key))
+      .filter((photo) => photo?.postId === id)
+      .map((photo) => photo.content);
   }
 
   getDocument({ path }) {
     const [collection, id] = path.split('/');
     if (collection === 'memberships') return this.isMember ? { id } : null;
-    if (collection === 'circles') return { ...CIRCLE_FIELDS, isSpecialEdition: this.isClosed };
+    if (collection === 'circles') return this.getCircle();
     return this.listPosts().find((post) => post.id === id) ?? null;
   }
 

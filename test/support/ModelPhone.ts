@@ -2,11 +2,12 @@ import { AppError } from '@inkfold/core/errors';
 import { createStore } from 'zustand/vanilla';
 
 import { Drafts } from '@/state/drafts/Drafts';
+import { getPostStatus } from '@/state/drafts/getPostStatus';
 
 import { MemoryFileStore } from '../fakes/MemoryFileStore';
 import { MemoryStorage } from '../fakes/MemoryStorage';
 
-const MAX_SETTLE_ROUND_COUNT = 200;
+const MAX_SETTLE_ROUND_COUNT = 1000;
 
 /** Runs `Drafts` against a `ModelPostServer`. Each request waits in `requests` until the test decides its outcome. Needs fake timers. */
 export class ModelPhone {
@@ -92,8 +93,14 @@ export class ModelPhone {
     await this.settle();
   }
 
-  addPhoto(id, uri) {
-    const result = { status: 'picked', photos: [{ uri }], unreadableCount: 0 };
+  getStatus(id = 'draft') {
+    const { drafts, activities } = this.drafts.store.state.getState();
+    const isOnline = this.connection.getState();
+    return getPostStatus(drafts[id], activities[id] ?? {}, this.server.getCircle(), isOnline);
+  }
+
+  addPhoto(id, ...uris) {
+    const result = { status: 'picked', photos: uris.map((uri) => ({ uri })), unreadableCount: 0 };
     return this.drafts.pickPhotos(id, async () => result);
   }
 
@@ -105,9 +112,9 @@ export class ModelPhone {
       connectivity: { isOnline: connection.getState, subscribe: connection.subscribe },
       backend: { call: ({ name }, request) => this.sendRequest(() => server[name](request)) },
       database: {
-        setDocument: (path, fields) => this.sendRequest(() => server.setDocument(path, fields)),
+        setDocuments: (fieldsByPath) => this.sendRequest(() => server.setDocuments(fieldsByPath)),
         getDocument: (spec) => this.sendRequest(() => server.getDocument(spec)),
-        listDocuments: () => this.sendRequest(() => server.teamIds.map((id) => ({ id }))),
+        listDocuments: (spec) => this.sendRequest(() => server.listDocuments(spec)),
         watchQuery: (spec, observer) => {
           this.querySpec = spec;
           this.observer = observer;

@@ -1,7 +1,11 @@
 import { normalizeLine } from '../composition/normalizeText';
 import { postContentSchema, type PostContent } from '../documents/post';
-import { KIND_FIELDS, listKindTexts } from './kindFields';
+import { LIMITS } from '../limits';
+import { KIND_FIELD_NAMES, KIND_FIELDS, listKindTexts, type KindField } from './kindFields';
 import { clearUnusedFields, listKindFields, POST_KINDS } from './postKinds';
+
+const TEXT_FIELD_NAMES = ['headline', ...KIND_FIELD_NAMES, 'body', 'bylineName'] as const;
+export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
 
 /** Returns whether the post has neither a photo nor printable text. */
 export function isPostBlank(content: PostContent): boolean {
@@ -9,15 +13,29 @@ export function isPostBlank(content: PostContent): boolean {
   return content.photoKeys.length === 0 && normalizeLine(texts.join('')) === '';
 }
 
-/** Returns why the post cannot be submitted, or null if it can. */
+/** Returns the first text that exceeds its limit, in the order of the composer. */
+export function findTooLongField(input: PostContent): TextFieldName | 'photoCaptions' | undefined {
+  const content = clearUnusedFields(input);
+  const { shape } = postContentSchema;
+  const fieldName = TEXT_FIELD_NAMES.find((name) => !shape[name].safeParse(content[name]).success);
+  const hasLongCaption = content.photoCaptions.some(({ length }) => length > LIMITS.captionLength);
+  return fieldName ?? (hasLongCaption ? 'photoCaptions' : undefined);
+}
+
+/** Returns the first field of the post's kind that is required and empty. */
+export function findMissingField(content: PostContent): KindField | undefined {
+  return listKindFields(content.kind).find(
+    (name) => KIND_FIELDS[name].missingError && normalizeLine(content[name]) === '',
+  );
+}
+
+/** Returns why the post or picture story cannot be submitted, or null if it can. */
 export function getPostValidationError(input: PostContent) {
   const content = clearUnusedFields(input);
   const { kind, photoKeys } = content;
-  if (!postContentSchema.safeParse(content).success) return 'tooLong';
+  if (findTooLongField(content)) return 'tooLong';
   if (POST_KINDS[kind].isPhotoRequired && photoKeys.length === 0) return 'photoMissing';
   if (isPostBlank(content)) return 'empty';
-  const missingField = listKindFields(kind).find(
-    (name) => KIND_FIELDS[name].missingError && normalizeLine(content[name]) === '',
-  );
+  const missingField = findMissingField(content);
   return missingField ? KIND_FIELDS[missingField].missingError : null;
 }

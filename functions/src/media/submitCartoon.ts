@@ -114,6 +114,7 @@ export async function submitCartoon(
       headline,
       body,
       photoKeys,
+      writtenAt: now,
       status: 'submitted',
       revision: 1,
       submittedAt: now,

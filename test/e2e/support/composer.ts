@@ -27,3 +27,17 @@ export async function addScenes(page, sceneNames) {
   await chooseFiles(page, await Promise.all(files));
   await getButton(page, new RegExp(`^Photo ${sceneNames.length},`)).waitFor();
 }
+
+export async function selectKind(page, name) {
+  await getButton(page, /^Kind of post/).click();
+  await page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** Answers the confirmation sheet `title` with its button `name`. */
+export function confirmAction(page, title, name) {
+  return page
+    .getByRole('dialog', { name: title })
+    .getByRole('button', { name, exact: true })
+    .click();
+}

@@ -1,0 +1,16 @@
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { TextFieldName } from '@inkfold/core/posts/getPostValidationError';
+
+import type { ScrollTargets } from '@/hooks/ui/useScrollTargets';
+
+export type ComposerTargets = ScrollTargets<TextFieldName | 'photos' | 'photoCaptions'>;
+
+/** The fields that take typed or dictated text. */
+export type TypedFieldName = Exclude<TextFieldName, 'eventTime'>;
+
+export interface FieldProps {
+  draftId: string;
+  circle: Circle;
+  targets: ComposerTargets;
+  onFocusField(name: TypedFieldName): void;
+}
