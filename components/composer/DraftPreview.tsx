@@ -55,6 +55,5 @@ export function DraftPreview({ draftId, circle, membership }: OwnCircle & { draf
       : loadStoredPhoto(photo, size);
 
   if (!photos.data) return <LoadingState state={photos} />;
-  if (!stories[0]) return null;
-  return <StoryPreview content={content} story={stories[0]} loadPhoto={loadPhoto} />;
+  return <StoryPreview content={content} stories={stories} loadPhoto={loadPhoto} />;
 }

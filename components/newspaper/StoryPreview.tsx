@@ -13,18 +13,18 @@ import { PageView } from './PageView';
 interface StoryPreviewProps {
   /** Supplies the masthead, the style and the language. See `createIssueContent`. */
   content: IssueContent;
-  story: Story;
+  stories: Story[];
   loadPhoto: PhotoLoader;
 }
 
-/** One story under its paper's masthead, as wide as its parent and as tall as it needs. */
-export function StoryPreview({ content, story, loadPhoto }: StoryPreviewProps) {
+/** One story or picture story under its paper's masthead, as wide as its parent and as tall as it needs. */
+export function StoryPreview({ content, stories, loadPhoto }: StoryPreviewProps) {
   const palette = getPalette(content.style, useColorScheme());
   const [width, setWidth] = useState(0);
   const page = useMemo(
     () =>
-      width > 0 ? layoutClipping(content, [story], { width, pixelRatio: PixelRatio.get() }) : null,
-    [content, story, width],
+      width > 0 ? layoutClipping(content, stories, { width, pixelRatio: PixelRatio.get() }) : null,
+    [content, stories, width],
   );
   return (
     <View
