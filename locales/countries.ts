@@ -3,9 +3,9 @@ import type { Language } from '@inkfold/core/primitives';
 import countryNames from './generated/countryNames.json';
 import { matchesSearch } from './matchesSearch';
 
-/** Returns `defaultName` for a country without holiday data, which the list omits. */
-export function getCountryName(code: string, language: Language, defaultName = code): string {
-  return countryNames.find((country) => country.code === code)?.[language] ?? defaultName;
+/** Returns `code` for a country without holiday data, which the list omits. */
+export function getCountryName(code: string, language: Language): string {
+  return countryNames.find((country) => country.code === code)?.[language] ?? code;
 }
 
 /** Returns the codes of the countries whose code, English name or German name matches, by name. */

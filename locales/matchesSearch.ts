@@ -1,9 +1,4 @@
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+import { foldText } from './foldText';
 
 /** Returns whether `text` contains each word of `search`, ignoring case and accents. */
 export function matchesSearch(text: string, search: string): boolean {

@@ -50,6 +50,14 @@ function reflowText(text: string): string {
     .join('\n\n');
 }
 
+/** Names the licence of a package whose manifest has none. */
+function identifyLicense(name: string, text: string): string {
+  if (!text.includes('Redistribution and use in source and binary forms')) {
+    throw new Error(`Package ${name} declares no license, and its license file is not a BSD one`);
+  }
+  return /endorse or promote/.test(reflowText(text)) ? 'BSD-3-Clause' : 'BSD-2-Clause';
+}
+
 function readPackage([name, directory]: [string, string]) {
   const isFont = name.startsWith(FONT_SCOPE);
   const text = readLicenseFile(directory, isFont ? /^LICENSE_FONT$/ : /^licen[cs]e/i);
@@ -57,7 +65,7 @@ function readPackage([name, directory]: [string, string]) {
   return {
     name: isFont ? fontName.replace(/\b(ibm|jp|kr|sc|\w)/g, (start) => start.toUpperCase()) : name,
     isFont,
-    license: isFont ? 'OFL-1.1' : (readManifest(directory).license ?? ''),
+    license: isFont ? 'OFL-1.1' : (readManifest(directory).license ?? identifyLicense(name, text)),
     copyright: (text.match(COPYRIGHT_LINE) ?? []).map((line) => line.trim()).join('\n'),
     text: reflowText(text.replace(COPYRIGHT_LINE, '')),
   };

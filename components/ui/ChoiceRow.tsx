@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IconName } from '@/constants/IconName';
-import { matchesSearch } from '@/locales/matchesSearch';
 
 import { AppText } from './AppText';
 import { ListRow } from './ListRow';
@@ -16,8 +15,6 @@ export interface ChoiceOption<Value> {
   value: Value;
   label: string;
   description?: string;
-  /** Further text that the search matches. */
-  keywords?: string;
 }
 
 interface ChoiceRowProps<Value> {
@@ -26,24 +23,19 @@ interface ChoiceRowProps<Value> {
   value: Value;
   options: ChoiceOption<Value>[];
   onChange(value: Value): void;
-  /** Adds a search field with this placeholder. A searchable list shows only its first matches. */
-  searchPlaceholder?: string;
+  /** Adds a search field. A searchable list shows only its first options. */
+  search?: { placeholder: string; findOptions(text: string): ChoiceOption<Value>[] };
 }
 
-function OptionList<Value>({ value, options, onChange, searchPlaceholder }: ChoiceRowProps<Value>) {
+function OptionList<Value>({ value, options, onChange, search }: ChoiceRowProps<Value>) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const visibleOptions = searchPlaceholder
-    ? options
-        .filter(({ label, description, keywords }) =>
-          matchesSearch([label, description, keywords].join(' '), search),
-        )
-        .slice(0, MAX_VISIBLE_OPTION_COUNT)
-    : options;
+  const [text, setText] = useState('');
+  const matches = search && text.trim() !== '' ? search.findOptions(text) : options;
+  const visibleOptions = search ? matches.slice(0, MAX_VISIBLE_OPTION_COUNT) : matches;
   return (
     <>
-      {searchPlaceholder && (
-        <SearchField placeholder={searchPlaceholder} value={search} onChangeText={setSearch} />
+      {search && (
+        <SearchField placeholder={search.placeholder} value={text} onChangeText={setText} />
       )}
       <View role="radiogroup">
         {visibleOptions.map((option) => (
