@@ -1,3 +1,4 @@
+import { useDeletedUserCleanup } from '@/hooks/account/useDeletedUserCleanup';
 import { useUserLocaleSync } from '@/hooks/account/useUser';
 import { useFormerCircleCleanup } from '@/hooks/circles/useCircles';
 import { usePendingInvite } from '@/hooks/circles/useInviteLinks';
@@ -12,6 +13,7 @@ import { useWidgetSync } from '@/hooks/widget/useWidgetSync';
 /** Background work that lasts as long as the sign-in. It can navigate. */
 export function SessionEffects() {
   useBackgroundSync();
+  useDeletedUserCleanup();
   useExternalNavigation();
   useFormerCircleCleanup();
   useIssueCacheSync();

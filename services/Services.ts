@@ -38,6 +38,8 @@ export interface FileSharing {
   downloadFile(url: string, fileName: string): Promise<string>;
   /** Resolves to the local URI. */
   writeFile(bytes: Uint8Array, fileName: string): Promise<string>;
+  /** Deletes the file that is kept. */
+  deleteFiles(): Promise<void>;
   /** Opens the system share sheet. Resolves also when the user dismisses it. */
   shareFile(uri: string, type: SharedFileType): Promise<void>;
   /** Opens the system print dialog for a PDF. Resolves also when the user dismisses it. */
@@ -59,8 +61,8 @@ export interface Speech {
 }
 
 export interface ViewCapture {
-  /** Resolves to a JPEG of `view`: its bytes in base64, or the URI of a temporary file. */
-  captureView(view: View, result: 'base64' | 'tmpfile'): Promise<string>;
+  /** Resolves to a JPEG of `view` in base64. */
+  captureView(view: View): Promise<string>;
 }
 
 export interface TextSharing {

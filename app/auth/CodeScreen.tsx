@@ -1,4 +1,8 @@
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_RESEND_SECONDS } from '@inkfold/core/contracts/auth';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_VALIDITY_MINUTES,
+  SIGN_IN_RESEND_SECONDS,
+} from '@inkfold/core/contracts/auth';
 import { getErrorCode } from '@inkfold/core/errors';
 import { SECOND_MS } from '@inkfold/core/time/durations';
 import * as Haptics from 'expo-haptics';
@@ -17,20 +21,33 @@ import { useSignIn } from '@/hooks/account/useSignIn';
 import { useAction } from '@/hooks/data/useAction';
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
 import { useNow } from '@/hooks/ui/useNow';
+import type { PendingSignIn } from '@/state/session/deviceStore';
 import { showToast } from '@/state/ui/toastStore';
 
-interface CodeScreenProps {
-  email: string;
-  requestedAt: number;
+const STEP_ICONS = {
+  sent: 'email-fast-outline',
+  earlier: 'email-outline',
+  expired: 'clock-alert-outline',
+} as const;
+
+interface CodeScreenProps extends PendingSignIn {
   onChangeAddress(): void;
 }
 
-export function CodeScreen({ email, requestedAt, onChangeAddress }: CodeScreenProps) {
+export function CodeScreen({
+  email,
+  requestedAt,
+  isEarlierCode,
+  onChangeAddress,
+}: CodeScreenProps) {
   const { t } = useTranslation();
   const { requestCode, verifyCode } = useSignIn();
   const [code, setCode] = useState('');
   const elapsedSeconds = Math.max(0, Math.floor((useNow(SECOND_MS) - requestedAt) / SECOND_MS));
   const waitSeconds = SIGN_IN_RESEND_SECONDS - elapsedSeconds;
+  const isExpired = elapsedSeconds >= SIGN_IN_CODE_VALIDITY_MINUTES * 60;
+  const validStep = isEarlierCode ? 'earlier' : 'sent';
+  const step = isExpired ? 'expired' : validStep;
   useBackHandler(true, onChangeAddress);
 
   const verification = useAction(
@@ -42,9 +59,9 @@ export function CodeScreen({ email, requestedAt, onChangeAddress }: CodeScreenPr
   );
   const resend = useAction(async () => {
     verification.clearError();
-    await requestCode(email);
+    const isSent = await requestCode(email);
     setCode('');
-    showToast(t('auth.code.resent'));
+    if (isSent) showToast(t('auth.code.resent'));
   });
 
   function changeCode(enteredCode: string) {
@@ -61,26 +78,30 @@ export function CodeScreen({ email, requestedAt, onChangeAddress }: CodeScreenPr
   return (
     <AuthScreen>
       <FocusedStatusBar style="light" />
-      <Icon name="email-fast-outline" size={56} color="accent" />
+      <Icon name={STEP_ICONS[step]} size={56} color="accent" />
       <AppText variant="display" color="onHeader" role="heading">
-        {t('auth.code.title')}
+        {t(`auth.code.${step}.title`)}
       </AppText>
       <AppText variant="large" color="onHeaderMuted">
-        {t('auth.code.sentTo', { email })}
+        {t(`auth.code.${step}.message`, { email })}
       </AppText>
-      <CodeInput
-        label={t('auth.code.label')}
-        code={code}
-        error={verification.error}
-        onChange={changeCode}
-      />
+      {!isExpired && (
+        <CodeInput
+          label={t('auth.code.label')}
+          code={code}
+          error={verification.error}
+          onChange={changeCode}
+        />
+      )}
       <ErrorBanner error={verification.error ?? resend.error} />
-      <Button
-        label={t('auth.code.submit')}
-        variant="accent"
-        isLoading={verification.isPending}
-        onPress={submitCode}
-      />
+      {!isExpired && (
+        <Button
+          label={t('auth.code.submit')}
+          variant="accent"
+          isLoading={verification.isPending}
+          onPress={submitCode}
+        />
+      )}
       <View>
         <Button
           label={
@@ -88,7 +109,7 @@ export function CodeScreen({ email, requestedAt, onChangeAddress }: CodeScreenPr
               ? t('auth.code.resendIn', { seconds: waitSeconds })
               : t('auth.code.resend')
           }
-          variant="onHeader"
+          variant={isExpired ? 'accent' : 'onHeader'}
           isDisabled={waitSeconds > 0}
           isLoading={resend.isPending}
           onPress={resend.run}

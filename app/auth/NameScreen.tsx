@@ -11,18 +11,24 @@ import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { COLORS } from '@/constants/colors';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
+import { useDeviceState } from '@/context/DeviceStoreContext';
 import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useTextField } from '@/hooks/ui/useTextField';
+import { endSession } from '@/state/session/Session';
 
 export function NameScreen() {
   const { t } = useTranslation();
-  const { backend } = useServices();
+  const services = useServices();
+  const session = useSession();
+  const email = useDeviceState('signedInEmail');
   const nameField = useTextField(displayNameSchema);
   const saving = useAction(async () => {
     const displayName = nameField.validate();
-    if (displayName) await backend.call(updateDisplayNameContract, { displayName });
+    if (displayName) await services.backend.call(updateDisplayNameContract, { displayName });
   });
+  const signingOut = useAction(() => endSession(services, session));
 
   return (
     <AuthScreen>
@@ -54,13 +60,26 @@ export function NameScreen() {
         returnKeyType="done"
         onSubmitEditing={() => saving.run()}
       />
-      <ErrorBanner error={saving.error} />
+      <ErrorBanner error={saving.error ?? signingOut.error} />
       <Button
         label={t('common.continue')}
         variant="accent"
         isLoading={saving.isPending}
         onPress={saving.run}
       />
+      <Column gap="xs">
+        {email !== null && (
+          <AppText variant="small" color="onHeaderMuted" isCentered>
+            {t('auth.name.newAccount', { email })}
+          </AppText>
+        )}
+        <Button
+          label={t('auth.name.otherAddress')}
+          variant="onHeader"
+          isLoading={signingOut.isPending}
+          onPress={signingOut.run}
+        />
+      </Column>
     </AuthScreen>
   );
 }

@@ -1,6 +1,8 @@
 import { AppError } from '@inkfold/core/errors';
+import { MINUTE_MS } from '@inkfold/core/time/durations';
 import { act, screen } from '@testing-library/react-native';
 
+import { loadDeviceStore } from '@/state/session/deviceStore';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putUser } from '@/test/support/appData';
 import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
@@ -78,6 +80,75 @@ it('restores the code screen after a restart', async () => {
   await renderApp(services);
 
   expect(await screen.findByLabelText('Sign-in code')).toBeOnTheScreen();
+});
+
+it('says that no code was sent, and the seconds left, when the request is too soon', async () => {
+  const services = createSignedOutServices();
+  services.backend.handlers.requestSignInCode.mockRejectedValue(
+    new AppError('signInResendTooSoon', '', { retryAfterSeconds: 42 }),
+  );
+  await renderApp(services);
+
+  await requestCode();
+
+  expect(screen.getByText('No new code yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'New code in 42 s' })).toBeDisabled();
+});
+
+it('offers only a new code once the last one has expired', async () => {
+  const services = createSignedOutServices();
+  const pendingSignIn = { email: 'anna@example.com', requestedAt: Date.now() - 10 * MINUTE_MS };
+  (await loadDeviceStore(services.storage)).setState({ pendingSignIn });
+
+  await renderApp(services);
+
+  expect(await screen.findByText('Your code has expired')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Sign-in code')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+});
+
+it('clears the error of a request when the address is corrected', async () => {
+  const services = createSignedOutServices();
+  services.backend.handlers.requestSignInCode.mockRejectedValue(
+    new AppError('mailDeliveryFailed', ''),
+  );
+  await renderApp(services);
+  await requestCode('anna@example.con');
+
+  await typeText('Email', 'anna@example.com');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('keeps no address on the phone after a sign-in to a named account', async () => {
+  const services = createSignedOutServices();
+  await renderApp(services);
+  await requestCode();
+
+  await typeText('Sign-in code', '123456');
+  await screen.findByText('Your circles');
+
+  expect([...services.storage.entries.values()].join()).not.toContain('anna@example.com');
+});
+
+describe('an address without an account', () => {
+  beforeEach(async () => {
+    const services = createSignedOutServices();
+    putUser(services, { displayName: '' });
+    await renderApp(services);
+    await requestCode('ana@example.com');
+    await typeText('Sign-in code', '123456');
+  });
+
+  it('is named on the name screen', async () => {
+    expect(await screen.findByText('This is a new account for ana@example.com.')).toBeOnTheScreen();
+  });
+
+  it('can be exchanged for another', async () => {
+    await pressControl('Use another address');
+
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
 });
 
 it('asks a new user for a name', async () => {

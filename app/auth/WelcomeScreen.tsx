@@ -33,6 +33,11 @@ export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
     if (email) await requestCode(email);
   });
 
+  function changeEmail(text: string) {
+    request.clearError();
+    emailField.setText(text);
+  }
+
   return (
     <AuthScreen>
       <FocusedStatusBar style="light" />
@@ -51,6 +56,7 @@ export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
       {isInvited && <Banner icon="email-open-heart-outline" message={t('auth.invited')} />}
       <TextField
         {...emailField.inputProps}
+        onChangeText={changeEmail}
         error={request.error ? getErrorMessage(request.error) : emailField.inputProps.error}
         label={t('auth.email')}
         placeholder={t('auth.emailPlaceholder')}

@@ -1,8 +1,8 @@
 import { AppError } from '@inkfold/core/errors';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/test/fakes/createTestServices';
-import { putCircle, putUser } from '@/test/support/appData';
+import { putCircle, putMembership, putUser } from '@/test/support/appData';
 import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
 
 const COVER = {
@@ -65,6 +65,18 @@ describe('Circles', () => {
     expect([...services.storage.entries.values()].join()).not.toContain('Home Times');
   });
 
+  it('tells a member who has become the editor, until that is dismissed', async () => {
+    const services = createSignedInServices();
+    putCircle(services);
+    putMembership(services, { role: 'editor', becameEditorAt: 1 });
+    await renderApp(services);
+    await screen.findByText('You are now the editor of Home Times');
+
+    await pressControl('Not now');
+
+    expect(screen.queryByText(/^You are now the editor/)).toBeNull();
+  });
+
   it('shows a second user none of the circles of the first', async () => {
     const services = createSignedInServices();
     putCircle(services);
@@ -107,6 +119,32 @@ describe('Create circle', () => {
     expect(secondRequest.circleId).toBe(firstRequest.circleId);
   });
 
+  it('sends the values on screen with a higher attemptNumber when retrying', async () => {
+    const createCircle = await openForm();
+    await typeText('Name of the paper', 'Home Times');
+    await pressControl('Create paper');
+
+    await typeText('Name of the paper', 'Club News');
+    await pressControl('Create paper');
+
+    expect(createCircle.mock.calls.flat()).toMatchObject([
+      { name: 'Home Times', attemptNumber: 0 },
+      { name: 'Club News', attemptNumber: 1 },
+    ]);
+  });
+
+  it('names the first issue in the time of the paper and in that of the user', async () => {
+    await openForm();
+    await pressControl(/^Time zone/);
+    fireEvent.changeText(screen.getByPlaceholderText('City, country or abbreviation'), 'Auckland');
+
+    await pressControl(/^Auckland/, 'radio');
+
+    expect(
+      screen.getByText(/January 2027, Auckland time\. For you that is Saturday at 21:00\.$/),
+    ).toBeOnTheScreen();
+  });
+
   it('selects the Sport style for a club', async () => {
     await openForm();
 
@@ -130,5 +168,19 @@ describe('Join', () => {
     await pressControl('Find the paper');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('clears the error when the code is corrected', async () => {
+    const services = createSignedInServices();
+    services.backend.handlers.previewInvite = () =>
+      Promise.reject(new AppError('inviteUnknown', ''));
+    await renderApp(services);
+    await pressControl('Join with code');
+    await typeText('Invitation code', 'k7qm-4xtd');
+    await pressControl('Find the paper');
+
+    await typeText('Invitation code', 'k7qm-4xtc');
+
+    expect(screen.queryByText(/We don’t know this code/)).toBeNull();
   });
 });

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { AddPaperSheet } from '@/components/circles/AddPaperSheet';
 import { CircleCard } from '@/components/circles/CircleCard';
+import { NewEditorCard } from '@/components/circles/NewEditorCard';
 import { NewIssueCard } from '@/components/circles/NewIssueCard';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
 import { GiftShortcut } from '@/components/special-edition/GiftShortcut';
@@ -82,6 +83,7 @@ export function CirclesScreen() {
     const issue = getNewIssue(circle);
     return (
       <Column gap="xs">
+        <NewEditorCard circleId={circle.id} />
         {issue ? (
           <NewIssueCard key={issue.id} circle={circle} issue={issue} />
         ) : (

@@ -3,9 +3,10 @@ import { circleKindSchema, type CircleKind } from '@inkfold/core/documents/circl
 import { ENTITLEMENTS, getDefaultStyle, isStyleAllowed } from '@inkfold/core/plans/entitlements';
 import type { PaperStyleId } from '@inkfold/core/primitives';
 import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
+import { getLocalTime } from '@inkfold/core/time/zonedTime';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScheduleFields } from '@/components/circles/ScheduleFields';
@@ -28,6 +29,7 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useNow } from '@/hooks/ui/useNow';
 import { useTextField } from '@/hooks/ui/useTextField';
+import { getZoneCity } from '@/locales/createFormatter';
 import { waitForMembership } from '@/state/circles/waitForMembership';
 import { showToast } from '@/state/ui/toastStore';
 
@@ -38,16 +40,43 @@ const KIND_ICONS: Record<CircleKind, IconName> = {
   company: 'briefcase-outline',
 };
 
+/** Names the date in the paper's time zone, and the user's own time where that differs. */
+function FirstIssueHint({ schedule }: { schedule: Schedule }) {
+  const { t } = useTranslation();
+  const { getDeviceLocale } = useServices();
+  const { formatDate, formatWeekday, formatClockTime } = useFormatter();
+  const now = useNow();
+  const publishAt = useMemo(() => getNextPublishTime(schedule, now), [schedule, now]);
+
+  function formatLocalTime(timeZone: string) {
+    const { date, weekday, hour, minute } = getLocalTime(publishAt, timeZone);
+    const time = formatClockTime(hour, minute);
+    return { date: formatDate(date), weekday: formatWeekday(weekday), time };
+  }
+
+  const paper = formatLocalTime(schedule.timeZone);
+  const own = formatLocalTime(getDeviceLocale().timeZone);
+  const text =
+    paper.date === own.date && paper.time === own.time
+      ? t('circles.form.firstIssue', { date: paper.date })
+      : t('circles.form.firstIssueInZone', {
+          date: paper.date,
+          city: getZoneCity(schedule.timeZone),
+          ownWeekday: own.weekday,
+          ownTime: own.time,
+        });
+  return <Hint icon="newspaper-variant-outline" text={text} />;
+}
+
 export function CreateCircleScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { backend, getDeviceLocale } = useServices();
   const session = useSession();
-  const { formatInstantDate } = useFormatter();
   const language = useLanguage();
-  const now = useNow();
   // Chosen once, so that a retry after a timeout creates no second circle.
   const [circleId] = useState(randomUUID);
+  const attemptCount = useRef(0);
   const nameField = useTextField(circleNameSchema);
   const [kind, setKind] = useState<CircleKind>('family');
   const [schedule, setSchedule] = useState<Schedule>(() => ({
@@ -56,7 +85,6 @@ export function CreateCircleScreen() {
     timeZone: getDeviceLocale().timeZone,
   }));
   const [chosenStyle, setChosenStyle] = useState<PaperStyleId | null>(null);
-  const firstPublishTime = useMemo(() => getNextPublishTime(schedule, now), [schedule, now]);
   useDiscardGuard(nameField.text.trim() !== '');
 
   const plan = { kind, planTier: 'free', isSpecialEdition: false } as const;
@@ -70,6 +98,7 @@ export function CreateCircleScreen() {
     const countries = regionCode?.length === 2 ? [regionCode] : [];
     await backend.call(createCircleContract, {
       circleId,
+      attemptNumber: attemptCount.current++,
       name,
       kind,
       style,
@@ -118,10 +147,7 @@ export function CreateCircleScreen() {
       </Section>
       <Section title={t('circles.form.schedule')}>
         <ScheduleFields value={schedule} onChange={setSchedule} />
-        <Hint
-          icon="newspaper-variant-outline"
-          text={t('circles.form.firstIssue', { date: formatInstantDate(firstPublishTime) })}
-        />
+        <FirstIssueHint schedule={schedule} />
       </Section>
       <Section title={t('circles.form.style')}>
         <StylePicker

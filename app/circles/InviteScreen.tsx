@@ -1,4 +1,5 @@
 import { getInviteContract, regenerateInviteContract } from '@inkfold/core/contracts/invites';
+import { isCircleFull } from '@inkfold/core/documents/circle';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
@@ -11,7 +12,7 @@ import { InvitationCard, InviteCode } from '@/components/circles/InvitationCard'
 import { InvitationSkeleton } from '@/components/circles/InvitationSkeleton';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
-import { ErrorBanner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -19,37 +20,43 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
 import { useCircle, type OwnCircle } from '@/hooks/circles/useCircles';
+import { useInvite } from '@/hooks/circles/useInvite';
 import { useAction } from '@/hooks/data/useAction';
-import { useCallable } from '@/hooks/data/useAsyncData';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
-
-const SKELETON = <InvitationSkeleton />;
 
 function Invitation({ circle, membership, header }: OwnCircle & { header: ReactNode }) {
   const { t } = useTranslation();
   const { backend, textSharing } = useServices();
   const { formatInstantDate } = useFormatter();
-  const invite = useCallable(getInviteContract, { circleId: circle.id });
+  const navigation = useNavigation();
+  const circleId = circle.id;
+  const invite = useInvite(circle, {
+    kind: 'member',
+    getInvite: () => backend.call(getInviteContract, { circleId }),
+    regenerateInvite: () => backend.call(regenerateInviteContract, { circleId }),
+  });
   const sharing = useAction((message: string) =>
     textSharing.shareText(t('circles.invite.subject', { name: circle.name }), message),
   );
-  const regeneration = useAction(async () => {
+
+  async function confirmRegeneration() {
     const isConfirmed = await requestConfirmation({
       title: t('circles.invite.regenerateTitle'),
       message: t('circles.invite.regenerateMessage'),
       confirmLabel: t('circles.invite.regenerate'),
     });
-    if (!isConfirmed) return;
-    await backend.call(regenerateInviteContract, { circleId: circle.id });
-    invite.retry();
-  });
+    if (isConfirmed) await invite.regenerate();
+  }
 
   if (!invite.data) {
     return (
       <Screen header={header}>
-        <LoadingState state={invite} skeleton={SKELETON} />
+        <LoadingState
+          state={invite}
+          skeleton={<InvitationSkeleton isRegenerating={invite.isRegenerating} />}
+        />
       </Screen>
     );
   }
@@ -67,7 +74,7 @@ function Invitation({ circle, membership, header }: OwnCircle & { header: ReactN
 
   const footer = (
     <>
-      <ErrorBanner error={regeneration.error ?? sharing.error} />
+      <ErrorBanner error={invite.regenerationError ?? sharing.error} />
       <Button
         label={t('circles.invite.share')}
         icon="share-variant"
@@ -77,6 +84,17 @@ function Invitation({ circle, membership, header }: OwnCircle & { header: ReactN
   );
   return (
     <Screen header={header} footer={footer}>
+      {isCircleFull(circle) && (
+        <Banner
+          tone="warning"
+          icon="account-alert-outline"
+          message={t('circles.invite.full', { limit: circle.memberLimit })}
+          action={{
+            label: t('circles.invite.seePlans'),
+            onPress: () => navigation.navigate('Plans', { circleId }),
+          }}
+        />
+      )}
       <InvitationCard
         title={circle.name}
         styleId={circle.style}
@@ -103,7 +121,7 @@ function Invitation({ circle, membership, header }: OwnCircle & { header: ReactN
           <Button
             label={t('circles.invite.regenerate')}
             variant="plain"
-            onPress={regeneration.run}
+            onPress={confirmRegeneration}
           />
         )}
       </Column>
@@ -127,7 +145,7 @@ export function InviteScreen({ route }: StaticScreenProps<{ circleId: string }>)
   if (ownCircle.data) return <Invitation {...ownCircle.data} header={header} />;
   return (
     <Screen header={header}>
-      <LoadingState state={ownCircle} skeleton={SKELETON} />
+      <LoadingState state={ownCircle} skeleton={<InvitationSkeleton />} />
     </Screen>
   );
 }

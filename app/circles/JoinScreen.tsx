@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { InvitationCard } from '@/components/circles/InvitationCard';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
-import { ErrorBanner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PaperIllustration } from '@/components/ui/PaperIllustration';
@@ -39,22 +39,35 @@ export function JoinScreen({ route }: StaticScreenProps<{ code?: string }>) {
     if (route.params.code) lookUpLinkedCode(route.params.code);
   }, [route.params]);
 
-  function lookUpTypedCode() {
+  function changeCode(text: string) {
     lookup.clearError();
+    codeField.setText(text);
+  }
+
+  function lookUpTypedCode() {
     const code = codeField.validate();
     if (code) void lookup.run(code);
   }
 
   if (invitation) {
-    const { name, style, isGift, isSpecialEdition } = invitation.preview;
+    const { name, style, isGift, isFull, isSpecialEdition } = invitation.preview;
+    const joinLabel = t(isGift ? 'circles.joining.openGift' : 'circles.joining.confirm');
     return (
       <Screen
         header={header}
         footer={
           <>
+            {isFull && !join.error && (
+              <Banner
+                tone="warning"
+                icon="account-alert-outline"
+                message={t('errors.circleFull')}
+              />
+            )}
             <ErrorBanner error={join.error} />
             <Button
-              label={t(isGift ? 'circles.joining.openGift' : 'circles.joining.confirm')}
+              label={isFull ? t('common.retry') : joinLabel}
+              variant={isFull ? 'outline' : 'primary'}
               isLoading={join.isPending}
               onPress={() => join.run(invitation.code)}
             />
@@ -109,6 +122,7 @@ export function JoinScreen({ route }: StaticScreenProps<{ code?: string }>) {
       </AppText>
       <TextField
         {...codeField.inputProps}
+        onChangeText={changeCode}
         error={lookup.error ? getErrorMessage(lookup.error) : codeField.inputProps.error}
         label={t('circles.joining.label')}
         placeholder={EXAMPLE_CODE}

@@ -21,8 +21,8 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
+import { useInvite } from '@/hooks/circles/useInvite';
 import { useAction } from '@/hooks/data/useAction';
-import { useCallable } from '@/hooks/data/useAsyncData';
 import { usePdfDelivery, type Delivery } from '@/hooks/issues/usePdfDelivery';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
@@ -33,7 +33,11 @@ function Gift({ circle }: { circle: Circle }) {
   const { formatInstantDate } = useFormatter();
   const { deliverPdf } = usePdfDelivery();
   const { id: circleId, name, honoree, openIssue } = circle;
-  const invite = useCallable(getGiftInviteContract, { circleId });
+  const invite = useInvite(circle, {
+    kind: 'gift',
+    getInvite: () => backend.call(getGiftInviteContract, { circleId }),
+    regenerateInvite: () => backend.call(regenerateGiftInviteContract, { circleId }),
+  });
 
   async function deliverCard(delivery: Delivery) {
     const { paperSize } = getDeviceLocale();
@@ -45,19 +49,21 @@ function Gift({ circle }: { circle: Circle }) {
   const linkSharing = useAction((message: string) =>
     textSharing.shareText(t('specialEdition.gift.subject', { name }), message),
   );
-  const regeneration = useAction(async () => {
+
+  async function confirmRegeneration() {
     const isConfirmed = await requestConfirmation({
       title: t('specialEdition.gift.regenerateTitle'),
       message: t('specialEdition.gift.regenerateMessage'),
       confirmLabel: t('specialEdition.gift.regenerate'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await backend.call(regenerateGiftInviteContract, { circleId });
-    invite.retry();
-  });
+    if (isConfirmed) await invite.regenerate();
+  }
 
-  if (!invite.data) return <LoadingState state={invite} skeleton={<InvitationSkeleton />} />;
+  if (!invite.data) {
+    const skeleton = <InvitationSkeleton isRegenerating={invite.isRegenerating} />;
+    return <LoadingState state={invite} skeleton={skeleton} />;
+  }
   const { link } = invite.data;
   const code = formatInviteCode(invite.data.code);
   const caption = openIssue
@@ -80,7 +86,9 @@ function Gift({ circle }: { circle: Circle }) {
       <Column style={styles.actions}>
         <Hint icon="gift-outline" text={t('specialEdition.gift.explanation', { honoree })} />
         <ErrorBanner
-          error={cardPrinting.error ?? cardSharing.error ?? linkSharing.error ?? regeneration.error}
+          error={
+            cardPrinting.error ?? cardSharing.error ?? linkSharing.error ?? invite.regenerationError
+          }
         />
         <Button
           label={t('specialEdition.gift.print')}
@@ -104,7 +112,7 @@ function Gift({ circle }: { circle: Circle }) {
         <Button
           label={t('specialEdition.gift.regenerate')}
           variant="plain"
-          onPress={regeneration.run}
+          onPress={confirmRegeneration}
         />
       </Column>
     </>

@@ -28,9 +28,7 @@ async function startCapture(loadPhoto) {
       <OffscreenPageRenderer ref={stage} loadPhoto={loadPhoto} />
     </ServicesProvider>,
   );
-  await act(
-    async () => void stage.current.capturePage(PAGE, getPalette('classic', 'print'), 'base64'),
-  );
+  await act(async () => void stage.current.capturePage(PAGE, getPalette('classic', 'print')));
   await advanceFrames();
   return services.viewCapture.captureView;
 }

@@ -60,11 +60,11 @@ export function OffscreenPageRenderer({
   const requestCount = useRef(0);
 
   useImperativeHandle(ref, () => ({
-    async capturePage(page, palette, result) {
+    async capturePage(page, palette) {
       const id = ++requestCount.current;
       const view = await new Promise<View>((onReady) => setRequest({ id, page, palette, onReady }));
       try {
-        return await viewCapture.captureView(view, result);
+        return await viewCapture.captureView(view);
       } finally {
         setRequest((current) => (current?.id === id ? null : current));
       }

@@ -1,6 +1,6 @@
-import type { NotificationKind } from './documents/user';
+import type { PushKind } from './pushData';
 
 /** Android sets the sound on the channel, so each kind has a second channel for pushes at night. */
-export function getAndroidChannelId(kind: NotificationKind, isSilent: boolean): string {
+export function getAndroidChannelId(kind: PushKind, isSilent: boolean): string {
   return isSilent ? `${kind}-silent` : kind;
 }

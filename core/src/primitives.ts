@@ -49,7 +49,10 @@ export type Photo = z.infer<typeof photoSchema>;
 /** Any text, without its lone surrogates: Firestore rejects a string that has one. */
 export const textSchema = z.string().overwrite((text) => text.replace(/\p{Cs}/gu, ''));
 
-/** Non-empty single-line text: NFC, trimmed, with each whitespace or control run as one space. */
+/** Neither a space, a format or filler character, a lone combining mark nor the blank Braille cell. */
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
+
+/** Single-line text with a visible character: NFC, trimmed, with each whitespace or control run as one space. */
 export function createLineSchema(maxLength: number) {
   return textSchema
     .overwrite((text) =>
@@ -58,6 +61,7 @@ export function createLineSchema(maxLength: number) {
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim(),
     )
+    .overwrite((text) => (VISIBLE_CHARACTER.test(text) ? text : ''))
     .min(1)
     .max(maxLength);
 }

@@ -3,9 +3,13 @@ import { z } from 'zod';
 import { notificationKindSchema } from './documents/user';
 import { idSchema } from './primitives';
 
+/** The kinds that a user can mute, and `newEditor`, which is too rare for a setting. */
+export const pushKindSchema = z.enum([...notificationKindSchema.options, 'newEditor']);
+export type PushKind = z.infer<typeof pushKindSchema>;
+
 /** The data of a push. It passes through Apple and Google, so it holds ids only. */
 export const pushDataSchema = z.object({
-  kind: notificationKindSchema,
+  kind: pushKindSchema,
   circleId: idSchema,
   issueId: idSchema.optional(),
 });

@@ -1,5 +1,10 @@
-import { requestSignInCodeContract, verifySignInCodeContract } from '@inkfold/core/contracts/auth';
-import { getErrorCode } from '@inkfold/core/errors';
+import {
+  requestSignInCodeContract,
+  SIGN_IN_RESEND_SECONDS,
+  verifySignInCodeContract,
+} from '@inkfold/core/contracts/auth';
+import { AppError } from '@inkfold/core/errors';
+import { SECOND_MS } from '@inkfold/core/time/durations';
 import { useRef } from 'react';
 
 import { useDeviceStore } from '@/context/DeviceStoreContext';
@@ -14,14 +19,21 @@ export function useSignIn() {
   // A code works once, so a retry after a failed sign-in must reuse its token.
   const verified = useRef<{ code: string; customToken: string }>(null);
 
-  async function requestCode(email: string): Promise<void> {
+  /** Resolves to whether a code was sent. If not, the user can still enter the one from the last minute. */
+  async function requestCode(email: string): Promise<boolean> {
     try {
       await backend.call(requestSignInCodeContract, { email, language });
+      deviceStore.setState({
+        pendingSignIn: { email, requestedAt: Date.now(), isEarlierCode: false },
+      });
+      return true;
     } catch (error) {
-      // The code of the earlier request is still valid, so the user can go on to enter it.
-      if (getErrorCode(error) !== 'signInResendTooSoon') throw error;
+      if (!(error instanceof AppError) || error.code !== 'signInResendTooSoon') throw error;
+      const { retryAfterSeconds = SIGN_IN_RESEND_SECONDS } = error.params;
+      const requestedAt = Date.now() - (SIGN_IN_RESEND_SECONDS - retryAfterSeconds) * SECOND_MS;
+      deviceStore.setState({ pendingSignIn: { email, requestedAt, isEarlierCode: true } });
+      return false;
     }
-    deviceStore.setState({ pendingSignIn: { email, requestedAt: Date.now() } });
   }
 
   async function verifyCode(email: string, code: string): Promise<void> {
@@ -33,7 +45,7 @@ export function useSignIn() {
       };
     }
     await auth.signInWithToken(verified.current.customToken);
-    deviceStore.setState({ pendingSignIn: null });
+    deviceStore.setState({ pendingSignIn: null, signedInEmail: email });
   }
 
   return { requestCode, verifyCode };

@@ -17,4 +17,12 @@ export function useSignedOutReset(isSignedOut: boolean): void {
       console.warn('Resetting the device failed', error),
     );
   }, [isSignedOut, isOnline, services, language]);
+
+  // Not repeated on reconnect: that could delete the sample issue's PDF while it is being shared.
+  useEffect(() => {
+    if (!isSignedOut) return;
+    services.fileSharing
+      .deleteFiles()
+      .catch((error: unknown) => console.warn('Deleting the exported files failed', error));
+  }, [isSignedOut, services]);
 }

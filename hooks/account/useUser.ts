@@ -1,6 +1,7 @@
 import type { User } from '@inkfold/core/documents/user';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useDeviceStore } from '@/context/DeviceStoreContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { getUserSource } from '@/services/queries/circleSources';
@@ -20,22 +21,35 @@ export function useUpdateUser(): (changes: UserChanges) => Promise<void> {
   return (changes) => database.setDocument(`users/${userId}`, changes);
 }
 
-/** Keeps the language and the time zone of the user's pushes equal to those of this phone. */
+/**
+ * After a sign-in, the app takes the account's language. From then on, the language and the time
+ * zone of the user's pushes follow those of this phone.
+ */
 export function useUserLocaleSync(): void {
   const { database, getDeviceLocale } = useServices();
+  const deviceStore = useDeviceStore();
   const { data: user, isConfirmed } = useUser();
-  const language = useLanguage();
+  const appLanguage = useLanguage();
 
   // Not reactive to `user`: two phones with different settings would overwrite each other endlessly.
-  const saveLocale = useEffectEvent(() => {
-    const { timeZone } = getDeviceLocale();
-    if (!user || (user.language === language && user.timeZone === timeZone)) return;
+  const syncLocale = useEffectEvent(() => {
+    // After a sign-out or a change of user, the stored language is no longer this user's.
+    if (user?.id !== deviceStore.getState().lastUserId) return;
+    const { language: phoneLanguage, timeZone } = getDeviceLocale();
+    if (deviceStore.getState().isAccountLanguagePending) {
+      deviceStore.setState({
+        language: user.language === phoneLanguage ? null : user.language,
+        isAccountLanguagePending: false,
+      });
+    }
+    const language = deviceStore.getState().language ?? phoneLanguage;
+    if (user.language === language && user.timeZone === timeZone) return;
     database
       .setDocument(`users/${user.id}`, { language, timeZone })
       .catch((error: unknown) => console.warn('Saving language and timeZone failed', error));
   });
 
   useEffect(() => {
-    if (isConfirmed) saveLocale();
-  }, [isConfirmed, language]);
+    if (isConfirmed) syncLocale();
+  }, [isConfirmed, appLanguage]);
 }

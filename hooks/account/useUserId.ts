@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useDeviceStore } from '@/context/DeviceStoreContext';
 import { useServices } from '@/context/ServicesContext';
+import { recordUserId } from '@/state/session/deviceStore';
 
 /**
  * Returns the signed-in user's id, null if signed out, or undefined while unknown. It starts from
@@ -18,7 +19,7 @@ export function useUserId(): string | null | undefined {
     () =>
       auth.watchUserId((currentUserId) => {
         setUserId(currentUserId);
-        deviceStore.setState({ lastUserId: currentUserId });
+        recordUserId(deviceStore, currentUserId);
       }),
     [auth, deviceStore],
   );

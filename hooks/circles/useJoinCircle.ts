@@ -32,13 +32,6 @@ export function useJoinCircle() {
     if (circle) openCircle(circle);
   }
 
-  const lookup = useAction(async (code: string) => {
-    setInvitation(null);
-    const preview = await backend.call(previewInviteContract, { code });
-    if (preview.isMember) await openJoinedCircle(preview.circleId);
-    else setInvitation({ code, preview });
-  });
-
   const join = useAction(async (code: string) => {
     const { circleId, role } = await backend.call(joinCircleContract, { code });
     await waitForMembership(session, circleId);
@@ -50,6 +43,13 @@ export function useJoinCircle() {
     join.clearError();
     setInvitation(null);
   }
+
+  const lookup = useAction(async (code: string) => {
+    resetInvitation();
+    const preview = await backend.call(previewInviteContract, { code });
+    if (preview.isMember) await openJoinedCircle(preview.circleId);
+    else setInvitation({ code, preview });
+  });
 
   return { invitation, lookup, join, resetInvitation };
 }

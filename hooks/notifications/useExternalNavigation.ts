@@ -14,6 +14,7 @@ const ROUTE_NAMES = {
   report: 'Reports',
   joinRefused: 'Plans',
   plan: 'Plans',
+  newEditor: 'CircleSettings',
 } satisfies Record<string, keyof ReactNavigation.RootParamList>;
 
 /** Opens the screen for a tapped notification or widget, also when that tap started the app. */

@@ -1,5 +1,5 @@
-import { notificationKindSchema } from '@inkfold/core/documents/user';
 import { getAndroidChannelId } from '@inkfold/core/getAndroidChannelId';
+import { pushKindSchema } from '@inkfold/core/pushData';
 import { HOUR_MS } from '@inkfold/core/time/durations';
 import type { TFunction } from 'i18next';
 import { useEffect, useRef } from 'react';
@@ -15,7 +15,7 @@ import { useNow } from '../ui/useNow';
 import { useNotificationPermission } from './useNotificationPermission';
 
 function listChannels(t: TFunction): NotificationChannel[] {
-  return notificationKindSchema.options.flatMap((kind) => {
+  return pushKindSchema.options.flatMap((kind) => {
     const name = t(`device.notifications.channels.${kind}`);
     return [false, true].map((isSilent) => ({
       id: getAndroidChannelId(kind, isSilent),

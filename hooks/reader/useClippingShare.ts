@@ -14,6 +14,7 @@ import { useToastAction } from '../data/useAction';
 
 /** About a large phone's width, so that the picture is legible in a chat. */
 const CLIPPING_WIDTH = 420;
+const CLIPPING_FILE_NAME = 'Inkfold.jpg';
 
 /** Returns a function that shares one story as a picture. */
 export function useClippingShare(
@@ -31,12 +32,11 @@ export function useClippingShare(
     if (!page || missingPhotoCount > 0) {
       throw new AppError('offline', `Loading ${missingPhotoCount} photos of the clipping failed`);
     }
-    const uri = await stage.current?.capturePage(
-      page,
-      getPalette(content.style, 'light'),
-      'tmpfile',
-    );
-    if (uri) await fileSharing.shareFile(uri, 'jpeg');
+    const base64 = await stage.current?.capturePage(page, getPalette(content.style, 'light'));
+    if (!base64) return;
+    // Written as an export, so that a sign-out deletes it.
+    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+    await fileSharing.shareFile(await fileSharing.writeFile(bytes, CLIPPING_FILE_NAME), 'jpeg');
   });
   return (story) => void share.run(story);
 }

@@ -10,8 +10,19 @@ export const auth: typeof english = {
   sample: 'In der Probeausgabe blättern',
   privacy: 'Ohne Werbung, ohne Tracking. Nur dein Kreis liest mit.',
   code: {
-    title: 'Schau in dein Postfach',
-    sentTo: 'Wir haben einen sechsstelligen Code an {{email}} geschickt. Er gilt 10 Minuten.',
+    sent: {
+      title: 'Schau in dein Postfach',
+      message: 'Wir haben einen sechsstelligen Code an {{email}} geschickt. Er gilt 10 Minuten.',
+    },
+    earlier: {
+      title: 'Noch kein neuer Code',
+      message:
+        'An {{email}} ging gerade erst einer. Gib ihn ein, wenn du ihn noch nicht benutzt hast, oder fordere unten einen neuen an.',
+    },
+    expired: {
+      title: 'Dein Code ist abgelaufen',
+      message: 'Der Code für {{email}} war 10 Minuten gültig.',
+    },
     label: 'Anmeldecode',
     incomplete: 'Der Code hat sechs Ziffern.',
     submit: 'Anmelden',
@@ -27,6 +38,8 @@ export const auth: typeof english = {
     placeholder: 'Anna oder Oma Ruth',
     byline: 'Von {{name}}',
     bylinePlaceholder: 'dir',
+    newAccount: 'Das ist ein neues Konto für {{email}}.',
+    otherAddress: 'Andere Adresse verwenden',
     sampleHeadline: 'Verstärkung für die Redaktion',
   },
 };

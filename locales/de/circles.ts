@@ -32,6 +32,11 @@ export const circles: typeof english = {
   sampleHeadline: 'Große Neuigkeiten von nebenan',
   quietHeadline: 'Eine ruhige Woche',
   hiddenLeadHeadline: 'Neues aus der Woche',
+  newEditor: {
+    title: 'Du leitest jetzt {{name}}',
+    message: 'Du kümmerst dich um Einstellungen, Mitglieder und Meldungen.',
+    action: 'Einstellungen öffnen',
+  },
   form: {
     name: 'Name der Zeitung',
     namePlaceholder: 'Familienbote',
@@ -41,8 +46,10 @@ export const circles: typeof english = {
     weekday: 'Tag',
     hour: 'Uhrzeit',
     timeZone: 'Zeitzone',
-    timeZoneSearch: 'Große Stadt in der Nähe suchen',
+    timeZoneSearch: 'Stadt, Land oder Kürzel',
     firstIssue: 'Nr. 1 erscheint am {{date}}.',
+    firstIssueInZone:
+      'Nr. 1 erscheint am {{date}}, Ortszeit {{city}}. Bei dir ist es dann {{ownWeekday}}, {{ownTime}}.',
     style: 'Stil',
     paidStyle: 'Mit Tarif',
     paidStyleNote: 'Diesen Stil gibt es mit einem Tarif. Du kannst jederzeit wechseln.',
@@ -70,6 +77,9 @@ export const circles: typeof english = {
     regenerateTitle: 'Neuen Code erstellen?',
     regenerateMessage:
       'Der bisherige Code und sein Link gelten dann nicht mehr. Wer schon dabei ist, bleibt dabei.',
+    regenerating: 'Ein neuer Code wird erstellt …',
+    full: 'Alle {{limit}} Plätze sind belegt. Neue Leute können erst beitreten, wenn Platz ist.',
+    seePlans: 'Tarife ansehen',
     members: 'Mitglieder',
   },
   joining: {

@@ -15,6 +15,7 @@ export const device: typeof english = {
       report: 'Gemeldete Beiträge',
       joinRefused: 'Zeitung ist voll',
       plan: 'Tarife',
+      newEditor: 'Du übernimmst die Leitung',
     },
   },
   drafting: {

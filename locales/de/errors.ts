@@ -11,10 +11,10 @@ export const errors: typeof english = {
   notFound: 'Das gibt es nicht mehr.',
   rateLimited: 'Zu viele Versuche. Bitte warte eine Weile und versuch es dann noch einmal.',
   signInCodeWrong: 'Der Code stimmt nicht. Sieh in der neuesten E-Mail nach.',
-  signInCodeExpired: 'Der Code ist abgelaufen. Lass dir einen neuen schicken.',
+  signInCodeExpired:
+    'Der Code ist abgelaufen oder wurde schon benutzt. Lass dir einen neuen schicken.',
   signInAttemptsExceeded: 'Zu viele falsche Codes. Lass dir einen neuen schicken.',
-  signInResendTooSoon:
-    'Wir haben dir gerade einen Code geschickt. In einer Minute kannst du einen neuen anfordern.',
+  signInResendTooSoon: 'Einen neuen Code kannst du in {{retryAfterSeconds}} Sek. anfordern.',
   signInDailyLimit: 'An diese Adresse gingen heute schon zu viele Codes. Versuch es morgen wieder.',
   mailDeliveryFailed:
     'Die E-Mail ließ sich nicht senden. Prüf die Adresse und versuch es noch einmal.',

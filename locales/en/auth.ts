@@ -8,8 +8,19 @@ export const auth = {
   sample: 'Leaf through a sample issue',
   privacy: 'No ads. No tracking. Only your circle reads it.',
   code: {
-    title: 'Check your email',
-    sentTo: 'We sent a six-digit code to {{email}}. It is valid for 10 minutes.',
+    sent: {
+      title: 'Check your email',
+      message: 'We sent a six-digit code to {{email}}. It is valid for 10 minutes.',
+    },
+    earlier: {
+      title: 'No new code yet',
+      message:
+        'We had only just sent one to {{email}}. Enter that code if you haven’t used it, or ask for a new one below.',
+    },
+    expired: {
+      title: 'Your code has expired',
+      message: 'The code we sent to {{email}} was valid for 10 minutes.',
+    },
     label: 'Sign-in code',
     incomplete: 'The code has six digits.',
     submit: 'Sign in',
@@ -25,6 +36,8 @@ export const auth = {
     placeholder: 'Anna, or Grandma Ruth',
     byline: 'By {{name}}',
     bylinePlaceholder: 'you',
+    newAccount: 'This is a new account for {{email}}.',
+    otherAddress: 'Use another address',
     sampleHeadline: 'New Writer Joins the Paper',
   },
 };

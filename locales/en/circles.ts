@@ -29,6 +29,11 @@ export const circles = {
   sampleHeadline: 'Big News from Close to Home',
   quietHeadline: 'A Quiet Week',
   hiddenLeadHeadline: 'News from the Week',
+  newEditor: {
+    title: 'You are now the editor of {{name}}',
+    message: 'You look after its settings, its members and any reports.',
+    action: 'Open settings',
+  },
   form: {
     name: 'Name of the paper',
     namePlaceholder: 'Home Times',
@@ -38,8 +43,10 @@ export const circles = {
     weekday: 'Day',
     hour: 'Time',
     timeZone: 'Time zone',
-    timeZoneSearch: 'Search for a large city nearby',
+    timeZoneSearch: 'City, country or abbreviation',
     firstIssue: 'No. 1 comes out on {{date}}.',
+    firstIssueInZone:
+      'No. 1 comes out on {{date}}, {{city}} time. For you that is {{ownWeekday}} at {{ownTime}}.',
     style: 'Style',
     paidStyle: 'With a plan',
     paidStyleNote: 'This style comes with a paid plan. You can switch at any time.',
@@ -65,6 +72,9 @@ export const circles = {
     regenerate: 'Get a new code',
     regenerateTitle: 'Get a new code?',
     regenerateMessage: 'The current code and its link stop working. Everyone who has joined stays.',
+    regenerating: 'Getting a new code…',
+    full: 'All {{limit}} places are taken. Nobody can join until there is room.',
+    seePlans: 'See the plans',
     members: 'Members',
   },
   joining: {

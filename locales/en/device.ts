@@ -13,6 +13,7 @@ export const device = {
       report: 'Reported posts',
       joinRefused: 'Paper is full',
       plan: 'Plans',
+      newEditor: 'You become the editor',
     },
   },
   drafting: {

@@ -10,9 +10,14 @@ const FILE_TYPES = {
   jpeg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
 };
 
-function createExportFile(fileName: string): File {
+function deleteExportDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'exports');
   if (directory.exists) directory.delete();
+  return directory;
+}
+
+function createExportFile(fileName: string): File {
+  const directory = deleteExportDirectory();
   directory.create();
   return new File(directory, fileName);
 }
@@ -34,6 +39,9 @@ export const fileSharing: FileSharing = {
     const file = createExportFile(fileName);
     file.write(bytes);
     return file.uri;
+  },
+  async deleteFiles() {
+    deleteExportDirectory();
   },
   shareFile: (uri, type) => shareAsync(uri, FILE_TYPES[type]),
   async printFile(uri) {

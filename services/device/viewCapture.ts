@@ -3,5 +3,5 @@ import { captureRef } from 'react-native-view-shot';
 import type { ViewCapture } from '../Services';
 
 export const viewCapture: ViewCapture = {
-  captureView: (view, result) => captureRef(view, { format: 'jpg', quality: 0.85, result }),
+  captureView: (view) => captureRef(view, { format: 'jpg', quality: 0.85, result: 'base64' }),
 };

@@ -2,6 +2,7 @@ import { createTestServices } from '@/test/fakes/createTestServices';
 import { openIssue, putIssue } from '@/test/support/issueData';
 
 import { saveReadingPosition } from '../reader/readingPositionStore';
+import { clearDeletedUsers } from './otherUsers';
 import { clearFormerCircles, endSession, loadSession } from './Session';
 
 async function createUsedSession(services) {
@@ -27,12 +28,44 @@ describe('a second user on the phone', () => {
     expect(session.issues.storage.listRecords()).toEqual([]);
   });
 
-  it('deletes the entries and files of the first, who has lost the sign-in', async () => {
-    const services = createTestServices();
+  async function replaceUser(services, deletedUserIds = []) {
     const { drafts } = await createUsedSession(services);
     await drafts.store.copyPhoto('draft', 'photo', 'file:///sheep.jpg');
-
+    services.backend.handlers.findDeletedAccounts = () => ({ userIds: deletedUserIds });
     await loadSession(services, 'ben');
+    await clearDeletedUsers(services, 'ben');
+  }
+
+  it('keeps the drafts of the first, who has lost the sign-in, until that user returns', async () => {
+    const services = createTestServices();
+    await replaceUser(services);
+
+    const { drafts } = await loadSession(services, 'anna');
+
+    expect(drafts.listDrafts()).toMatchObject([{ fields: { body: 'Sheep' } }]);
+  });
+
+  it('keeps the drafts of the first when the second signs out', async () => {
+    const services = createTestServices();
+    await createUsedSession(services);
+
+    await endSession(services, await loadSession(services, 'ben'));
+
+    expect((await loadSession(services, 'anna')).drafts.listDrafts()).toHaveLength(1);
+  });
+
+  it('deletes the stored issues of the first', async () => {
+    const services = createTestServices();
+
+    await replaceUser(services);
+
+    expect([...services.storage.entries.values()].join()).not.toContain('Home Times');
+  });
+
+  it('deletes the entries and files of the first once that account is known to be deleted', async () => {
+    const services = createTestServices();
+
+    await replaceUser(services, ['anna']);
 
     expect([...services.storage.entries.keys(), ...services.files.contents.keys()]).toEqual([]);
   });

@@ -1,4 +1,3 @@
-import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';
 
 import { CartoonDraftCache } from '../cartoon/CartoonDraftCache';
@@ -26,9 +25,10 @@ import {
   pruneReadingPositions,
   type ReadingPositionStore,
 } from '../reader/readingPositionStore';
-import { clearStoredData } from '../storage/clearStoredData';
-import { getCirclePath, getUserPath, USERS_PATH } from '../storage/storagePaths';
+import { clearStoredData, listStoredIds } from '../storage/clearStoredData';
+import { getCirclePath, getUserPath } from '../storage/storagePaths';
 import { SnapshotCache } from '../sync/SnapshotCache';
+import { clearCachesOfOtherUsers } from './otherUsers';
 
 /** The signed-in user's state on this phone. */
 export interface Session {
@@ -48,24 +48,8 @@ export interface Session {
   unsentTexts: UnsentTextStore;
 }
 
-/** Returns the distinct path segments that follow `prefix` in the stored keys. */
-async function listStoredIds({ storage }: Services, prefix: string): Promise<Set<string>> {
-  const keys = await listKeys(storage, prefix);
-  return new Set(keys.flatMap((key) => key.slice(prefix.length).split('/', 1)));
-}
-
-/**
- * Firebase can end a sign-in without `endSession`, for example after the account was deleted on
- * another phone. That user's data stays, with any unsent work, until a different user signs in.
- */
-async function clearOtherUsers(services: Services, userId: string): Promise<void> {
-  for (const storedUserId of await listStoredIds(services, `${USERS_PATH}/`)) {
-    if (storedUserId !== userId) await clearStoredData(services, getUserPath(storedUserId));
-  }
-}
-
 export async function loadSession(services: Services, userId: string): Promise<Session> {
-  await clearOtherUsers(services, userId);
+  await clearCachesOfOtherUsers(services, userId);
   const [outbox, issueStorage, pendingPick, readingPositions, selection, snapshots, unsentTexts] =
     await Promise.all([
       Outbox.load(services, userId),
@@ -105,7 +89,7 @@ export async function clearFormerCircles(
 ): Promise<void> {
   pruneReadingPositions(session.readingPositions, currentCircleIds);
   pruneUnsentTexts(session.unsentTexts, currentCircleIds);
-  for (const circleId of await listStoredIds(services, getCirclePath(session.userId, ''))) {
+  for (const circleId of await listStoredIds(services.storage, getCirclePath(session.userId, ''))) {
     if (currentCircleIds.includes(circleId)) continue;
     session.issues.storage.evictRecords(({ issue }) => issue.circleId === circleId);
     session.cartoons.evictCircle(circleId);
@@ -115,7 +99,7 @@ export async function clearFormerCircles(
   }
 }
 
-/** Signs out and deletes all of the user's local data. `useSignedOutReset` then clears the widget. */
+/** Signs out and deletes all of the user's local data. `useSignedOutReset` then clears the widget and the exports. */
 export async function endSession(services: Services, session: Session): Promise<void> {
   await unregisterDevice(services, session.userId);
   await services.auth.signOut();

@@ -6,16 +6,29 @@ import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { loadPersistedStore } from '../storage/loadPersistedStore';
 
+const pendingSignInSchema = z.object({
+  email: z.string(),
+  /** When the server last sent a code to `email`. */
+  requestedAt: z.number(),
+  /** The last request was refused as too soon, so that code is an earlier one and may be used up. */
+  isEarlierCode: z.boolean().default(false),
+});
+export type PendingSignIn = z.infer<typeof pendingSignInSchema>;
+
 const deviceStateSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
-  /** Null follows the phone. */
+  /** The signed-in user's choice. Null follows the phone. */
   language: languageSchema.nullable(),
+  /** True from a sign-in until `language` is set from the account. */
+  isAccountLanguagePending: z.boolean(),
   /** Who was signed in when the auth service last reported. */
   lastUserId: z.string().nullable(),
   /** From an invitation link; kept until Join opens, which may be after a sign-in and a restart. */
   pendingInviteCode: z.string().nullable(),
   /** The address that was last sent a code, so that leaving for the mail app loses nothing. */
-  pendingSignIn: z.object({ email: z.string(), requestedAt: z.number() }).nullable(),
+  pendingSignIn: pendingSignInSchema.nullable(),
+  /** The signed-in user's address, which the server does not store. Kept until the account has a name. */
+  signedInEmail: z.string().nullable(),
   /** The reader's text size, which multiplies the system font scale. */
   textScale: z.number().positive(),
   /** Shows every paper in the Large Print style. */
@@ -31,9 +44,11 @@ export type DeviceStore = StoreApi<DeviceState>;
 const INITIAL_STATE: DeviceState = {
   appearance: 'system',
   language: null,
+  isAccountLanguagePending: false,
   lastUserId: null,
   pendingInviteCode: null,
   pendingSignIn: null,
+  signedInEmail: null,
   textScale: 1,
   isLargePrint: false,
   speechRate: 1,
@@ -41,4 +56,15 @@ const INITIAL_STATE: DeviceState = {
 
 export function loadDeviceStore(storage: KeyValueStorage): Promise<DeviceStore> {
   return loadPersistedStore(storage, 'device', { schema: deviceStateSchema }, INITIAL_STATE);
+}
+
+/** Records who is signed in. A change drops the previous user's language and address. */
+export function recordUserId(deviceStore: DeviceStore, userId: string | null): void {
+  if (userId === deviceStore.getState().lastUserId) return;
+  deviceStore.setState({
+    lastUserId: userId,
+    language: null,
+    isAccountLanguagePending: userId !== null,
+    ...(userId === null && { signedInEmail: null }),
+  });
 }

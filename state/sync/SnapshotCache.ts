@@ -10,7 +10,7 @@ import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { getCirclePath, getUserPath } from '../storage/storagePaths';
 
-const SNAPSHOT_SEGMENT = '/snapshots/v1/';
+export const SNAPSHOT_SEGMENT = '/snapshots/v1/';
 
 export interface Snapshot {
   /** The latest value, serialized, so that an unchanged one re-renders nothing. */

@@ -31,7 +31,7 @@ function createAuth(userId) {
 
 /** A test sets `handlers.<callable name>`. Requests and responses are parsed with the contract. */
 function createBackend(connectivity) {
-  const handlers = {};
+  const handlers = { findDeletedAccounts: () => ({ userIds: [] }) };
   return {
     handlers,
     async call(contract, request) {
@@ -79,6 +79,7 @@ export function createTestServices(userId = 'anna') {
     fileSharing: {
       downloadFile: jest.fn(async (_url, fileName) => `file:///exports/${fileName}`),
       writeFile: jest.fn(async (_bytes, fileName) => `file:///exports/${fileName}`),
+      deleteFiles: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
       printFile: jest.fn(async () => {}),
     },
@@ -102,7 +103,7 @@ export function createTestServices(userId = 'anna') {
     storage: new MemoryStorage(),
     appStore: { openListing: jest.fn(async () => {}), requestReview: jest.fn(async () => {}) },
     textSharing: { shareText: jest.fn(async () => {}) },
-    viewCapture: { captureView: jest.fn(async () => 'file:///capture.jpg') },
+    viewCapture: { captureView: jest.fn(async () => btoa('JPEG')) },
     views: { pickerPresentation: 'dialog', DateTimePicker: View, SheetTextInput: TextInput },
   };
 }

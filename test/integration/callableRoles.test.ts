@@ -26,6 +26,7 @@ const RULES = {
     requestSignInCode: PUBLIC,
     verifySignInCode: PUBLIC,
     updateDisplayName: SIGNED_IN,
+    findDeletedAccounts: SIGNED_IN,
     registerDevice: SIGNED_IN,
     unregisterDevice: SIGNED_IN,
     deleteAccount: SIGNED_IN,

@@ -188,6 +188,18 @@ describe('a join refused by a full circle', () => {
     expect(new Set(userIds)).toEqual(new Set([editorId, coEditorId]));
   });
 
+  it('is announced by the preview', async () => {
+    const preview = await backend.call(previewInviteContract, userId, { code });
+
+    expect(preview.isFull).toBe(true);
+  });
+
+  it('pushes already for the preview', async () => {
+    await backend.call(previewInviteContract, userId, { code });
+
+    expect(backend.services.pushService.sentPushes).toMatchObject([{ userIds: [editorId] }]);
+  });
+
   it('pushes once a day', async () => {
     await getErrorCodes([joinCircle(), joinCircle()]);
     backend.now += DAY_MS;
@@ -195,6 +207,12 @@ describe('a join refused by a full circle', () => {
 
     expect(backend.services.pushService.sentPushes).toHaveLength(2);
   });
+});
+
+it('raises inviteRevision when the code is replaced', async () => {
+  await backend.call(regenerateInviteContract, editorId, { circleId });
+
+  expect((await readFields(backend, `circles/${circleId}`)).inviteRevision).toBe(1);
 });
 
 describe('guesses', () => {

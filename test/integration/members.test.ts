@@ -199,3 +199,23 @@ it('decrements memberCount once when removeMembership is repeated', async () => 
 
   expect(await readMemberCount(backend, circleId)).toBe(1);
 });
+
+describe.each([
+  ['hands the role over', () => callAs(editorId, transferEditorRoleContract, { memberId })],
+  ['leaves', () => callAs(editorId, leaveCircleContract)],
+  ['deletes the account', () => removeMembership(backend.services, circleId, editorId)],
+])('when the editor %s', (_description, passRole) => {
+  beforeEach(passRole);
+
+  it('pushes to the new editor', () => {
+    expect(backend.services.pushService.sentPushes).toMatchObject([
+      { userIds: [memberId], data: { kind: 'newEditor', circleId } },
+    ]);
+  });
+
+  it('sets becameEditorAt', async () => {
+    const { becameEditorAt } = await readFields(backend, `memberships/${circleId}_${memberId}`);
+
+    expect(becameEditorAt.toMillis()).toBe(backend.now);
+  });
+});

@@ -1,4 +1,5 @@
 import {
+  findDeletedAccountsContract,
   requestSignInCodeContract,
   updateDisplayNameContract,
   verifySignInCodeContract,
@@ -89,6 +90,38 @@ it('accepts a code once, even when it is sent twice concurrently', async () => {
   const code = await requestCode();
 
   expect(await getErrorCodes([verifyCode(code), verifyCode(code)])).toEqual(['signInCodeExpired']);
+});
+
+it('answers a wrong code alike, whether or not the right one has been used', async () => {
+  const code = await requestCode();
+  await verifyCode(code);
+
+  await expect(verifyCode(getWrongCode(code))).rejects.toMatchObject({
+    code: 'signInCodeWrong',
+    params: { remainingAttemptCount: 4 },
+  });
+});
+
+it('refuses a resend alike, whether or not the address has an account', async () => {
+  await verifyCode(await requestCode());
+  await requestCode('ben@example.com');
+
+  const [annaError, benError] = await Promise.all(
+    [EMAIL, 'ben@example.com'].map((email) => requestCode(email).catch((error) => ({ ...error }))),
+  );
+
+  expect(annaError).toMatchObject({ code: 'signInResendTooSoon' });
+  expect(benError).toEqual(annaError);
+});
+
+it('finds the deleted accounts among those that a phone has stored', async () => {
+  const userId = await verifyCode(await requestCode());
+
+  const response = await backend.call(findDeletedAccountsContract, userId, {
+    userIds: [userId, 'deleted'],
+  });
+
+  expect(response).toEqual({ userIds: ['deleted'] });
 });
 
 it('rejects a code after 10 minutes', async () => {

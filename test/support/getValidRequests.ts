@@ -24,6 +24,7 @@ export function getValidRequests(scenario, userId) {
       language: 'en',
       timeZone: 'Europe/Berlin',
     },
+    findDeletedAccounts: { userIds: ['unknown'] },
     updateDisplayName: { displayName: 'Ben' },
     registerDevice: DEVICE,
     unregisterDevice: DEVICE,

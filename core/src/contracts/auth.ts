@@ -1,25 +1,31 @@
 import { z } from 'zod';
 
+import { extractEmailAddress } from '../extractEmailAddress';
 import { LIMITS } from '../limits';
-import { createLineSchema, languageSchema, textSchema } from '../primitives';
+import { createLineSchema, idSchema, languageSchema, textSchema } from '../primitives';
 import type { Contract } from './Contract';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_VALIDITY_MINUTES = 10;
 export const SIGN_IN_RESEND_SECONDS = 60;
+export const MAX_ACCOUNT_LOOKUP_COUNT = 10;
 
+const MAX_CONTACT_LENGTH = 1000;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TIME_ZONE_LENGTH = 64;
 
-/** Trimmed and lower-cased, without the invisible characters that a copied contact can carry. */
+/** The lower-case address alone, without the name and invisible characters of a copied contact. */
 export const emailSchema = z
   .string()
+  .max(MAX_CONTACT_LENGTH, { abort: true })
   .overwrite((text) =>
-    text
-      .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
-      .trim()
-      .toLowerCase(),
+    extractEmailAddress(
+      text
+        .normalize('NFKC')
+        .replace(/\p{Cf}/gu, '')
+        .trim()
+        .toLowerCase(),
+    ),
   )
   .max(MAX_EMAIL_LENGTH, { abort: true })
   .regex(/^[a-z0-9_'+&=.-]+@([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u);
@@ -57,4 +63,11 @@ export const updateDisplayNameContract = {
   name: 'updateDisplayName',
   request: z.object({ displayName: displayNameSchema }),
   response: z.object({}),
+} satisfies Contract;
+
+/** Returns those of `userIds` that have no account, so that a phone can delete what it keeps for them. */
+export const findDeletedAccountsContract = {
+  name: 'findDeletedAccounts',
+  request: z.object({ userIds: z.array(idSchema).min(1).max(MAX_ACCOUNT_LOOKUP_COUNT) }),
+  response: z.object({ userIds: z.array(idSchema) }),
 } satisfies Contract;

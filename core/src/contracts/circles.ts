@@ -39,10 +39,16 @@ export const circleFieldsSchema = z.object({
   countries: countriesSchema,
 });
 
-/** Repeating the call with the same `circleId` creates one circle. Errors: circleLimit, planRequired. */
+/**
+ * Repeating the call with the same `circleId` creates one circle. Until someone joins or an issue
+ * is due, it has the fields of the highest `attemptNumber`. Errors: circleLimit, planRequired.
+ */
 export const createCircleContract = {
   name: 'createCircle',
-  request: circleFieldsSchema.extend({ circleId: newIdSchema }),
+  request: circleFieldsSchema.extend({
+    circleId: newIdSchema,
+    attemptNumber: z.int().min(0).default(0),
+  }),
   response: z.object({ circleId: idSchema, publishAt: z.number() }),
 } satisfies Contract;
 

@@ -38,6 +38,8 @@ export const invitePreviewSchema = z.object({
   publishAt: z.number().nullable(),
   isGift: z.boolean(),
   isMember: z.boolean(),
+  /** `joinCircle` would fail with circleFull. */
+  isFull: z.boolean().default(false),
 });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 

@@ -93,6 +93,10 @@ export const circleSchema = z.object({
     .nullable(),
   /** Incremented by each publication and removal. */
   contentRevision: z.number(),
+  /** Incremented when an invite or gift code is replaced, so that an open screen reloads it. */
+  inviteRevision: z.number().optional(),
+  /** The `attemptNumber` of the `createCircle` call whose fields the circle has. */
+  createAttemptNumber: z.number().optional(),
   /** Written by each join, so that each one changes the update time. */
   lastJoinedAt: instantSchema.optional(),
   /** When the editors were last notified that the circle is full. */
@@ -106,6 +110,13 @@ export type Circle = z.infer<typeof circleSchema>;
 /** Returns the number that the open issue gets at publication. */
 export function getOpenIssueNumber({ latestIssue }: Pick<Circle, 'latestIssue'>): number {
   return (latestIssue?.number ?? 0) + 1;
+}
+
+export function isCircleFull({
+  memberCount,
+  memberLimit,
+}: Pick<Circle, 'memberCount' | 'memberLimit'>): boolean {
+  return memberCount >= memberLimit;
 }
 
 /** A special edition closes at its publication time, even if the publication task is late. */

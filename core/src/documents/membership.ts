@@ -16,6 +16,8 @@ export const membershipSchema = z.object({
   displayName: z.string(),
   teamId: idSchema.nullable(),
   joinedAt: instantSchema,
+  /** When the role `editor` last passed to this member from another. */
+  becameEditorAt: instantSchema.optional(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
 

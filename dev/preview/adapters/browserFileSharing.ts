@@ -20,6 +20,10 @@ export const browserFileSharing: FileSharing = {
     return storeBlob(await response.blob(), fileName);
   },
   writeFile: async (bytes, fileName) => storeBlob(new Blob([new Uint8Array(bytes)]), fileName),
+  async deleteFiles() {
+    for (const uri of fileNames.keys()) URL.revokeObjectURL(uri);
+    fileNames.clear();
+  },
   shareFile: async (uri, type) =>
     recordDeviceCall('shareFile', { uri, type, fileName: fileNames.get(uri) }),
   printFile: async (uri) => recordDeviceCall('printFile', { uri, fileName: fileNames.get(uri) }),

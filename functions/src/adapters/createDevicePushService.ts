@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { NotificationKind } from '@inkfold/core/documents/user';
+import type { PushKind } from '@inkfold/core/pushData';
 import { HOUR_MS, WEEK_MS } from '@inkfold/core/time/durations';
 import { chunk } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -17,12 +17,13 @@ type Platform = DeviceToken['platform'];
 const MAX_DEVICES_PER_USER = 10;
 const MAX_IN_FILTER_SIZE = 30;
 
-const TIME_TO_LIVE_MS: Record<NotificationKind, number> = {
+const TIME_TO_LIVE_MS: Record<PushKind, number> = {
   issuePublished: WEEK_MS,
   reminder: 12 * HOUR_MS,
   report: WEEK_MS,
   joinRefused: WEEK_MS,
   plan: WEEK_MS,
+  newEditor: WEEK_MS,
 };
 
 export function createDevicePushService(

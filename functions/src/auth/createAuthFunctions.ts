@@ -1,4 +1,5 @@
 import {
+  findDeletedAccountsContract,
   requestSignInCodeContract,
   updateDisplayNameContract,
   verifySignInCodeContract,
@@ -7,7 +8,8 @@ import { registerDeviceContract, unregisterDeviceContract } from '@inkfold/core/
 
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireUser } from '../shared/access';
-import { createCommand, createPublicCallable } from '../shared/createCallable';
+import { createCallable, createCommand, createPublicCallable } from '../shared/createCallable';
+import { findDeletedAccounts } from './findDeletedAccounts';
 import { requestSignInCode } from './requestSignInCode';
 import { updateDisplayName } from './updateDisplayName';
 import { verifySignInCode } from './verifySignInCode';
@@ -22,6 +24,9 @@ export function createAuthFunctions(services: FunctionServices) {
     ),
     updateDisplayName: createCommand(updateDisplayNameContract, (call) =>
       updateDisplayName(services, call),
+    ),
+    findDeletedAccounts: createCallable(findDeletedAccountsContract, (call) =>
+      findDeletedAccounts(services, call),
     ),
     registerDevice: createCommand(registerDeviceContract, async ({ userId, request }) => {
       await requireUser(services.db, userId);

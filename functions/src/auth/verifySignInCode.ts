@@ -20,7 +20,10 @@ function createAttemptsExceededError(): AppError {
   });
 }
 
-/** Each result follows a write under a precondition, so concurrent attempts are all counted. */
+/**
+ * Each result follows a write under a precondition, so concurrent attempts are all counted. Only the
+ * right code reveals that it was used, since a used code implies that the address has an account.
+ */
 async function consumeCode(
   services: FunctionServices,
   { email, code }: VerifyRequest,
@@ -28,14 +31,15 @@ async function consumeCode(
   const snapshot = await getSignInStateReference(services, email).get();
   const storedCode = snapshot.data()?.code;
   if (!storedCode || services.getNow() >= storedCode.expiresAt) {
-    throw new AppError('signInCodeExpired', 'The code is missing, used or past expiresAt');
+    throw new AppError('signInCodeExpired', 'The code is missing or past expiresAt');
   }
   if (storedCode.failedAttemptCount >= MAX_ATTEMPT_COUNT) throw createAttemptsExceededError();
 
   const precondition = { lastUpdateTime: snapshot.updateTime };
   const codeHash = getCodeHash(services, email, code);
   if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.hash))) {
-    await snapshot.ref.update({ code: null }, precondition);
+    if (storedCode.isUsed) throw new AppError('signInCodeExpired', 'The code has been used');
+    await snapshot.ref.update({ 'code.isUsed': true }, precondition);
     return;
   }
 

@@ -1,5 +1,5 @@
 import type { InvitePreview, previewInviteContract } from '@inkfold/core/contracts/invites';
-import { isEditionClosed, type Circle } from '@inkfold/core/documents/circle';
+import { isCircleFull, isEditionClosed, type Circle } from '@inkfold/core/documents/circle';
 import type { Membership } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
 import { HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
@@ -13,6 +13,7 @@ import type { Call } from '../shared/createCallable';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { isInviteExpired } from './inviteRecords';
 import { getBlockReference } from './memberships';
+import { notifyJoinRefused } from './notifyJoinRefused';
 
 const USER_GUESS_LIMIT: RateLimit = {
   name: 'inviteGuessUser',
@@ -89,6 +90,9 @@ export async function previewInvite(
 ): Promise<InvitePreview> {
   const invite = await lookUpInvite(services, code, { userId, network });
   const { circle, membership } = await requireAdmission(services, invite, userId);
+  const isFull = membership === null && invite.kind === 'member' && isCircleFull(circle);
+  // The app says at once that the circle is full, so the invitee may never call joinCircle.
+  if (isFull) await notifyJoinRefused(services, circle);
   return {
     circleId: circle.id,
     name: circle.name,
@@ -102,5 +106,6 @@ export async function previewInvite(
     publishAt: circle.openIssue?.publishAt ?? null,
     isGift: invite.kind === 'gift',
     isMember: membership !== null,
+    isFull,
   };
 }

@@ -1,3 +1,4 @@
+import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
 import type { createCircleContract } from '@inkfold/core/contracts/circles';
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { Circle } from '@inkfold/core/documents/circle';
@@ -6,9 +7,9 @@ import { getEntitlements } from '@inkfold/core/plans/entitlements';
 import { getNextPublishTime } from '@inkfold/core/time/schedule';
 
 import { getSnapshots } from '../database/documents';
-import { addOpenIssue } from '../issues/openIssue';
+import { addOpenIssue, findEditableIssue, moveOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
-import { getMembershipReference, requireUser } from '../shared/access';
+import { getMembershipReference, requireEditor, requireUser } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { assertStyleAllowed } from './circleChecks';
@@ -27,7 +28,9 @@ type CircleFields = Pick<
   | 'canMembersInvite'
   | 'isSpecialEdition'
 > &
-  Partial<Pick<Circle, 'occasion' | 'honoree' | 'dedication' | 'editionDate'>>;
+  Partial<
+    Pick<Circle, 'occasion' | 'honoree' | 'dedication' | 'editionDate' | 'createAttemptNumber'>
+  >;
 
 interface NewCircle {
   circleId: string;
@@ -104,11 +107,38 @@ export function addCircle(
   });
 }
 
-export function createCircle(
+/**
+ * Gives a circle that an earlier attempt has created the fields of this one, and returns whether it
+ * did. An earlier attempt that arrives late changes nothing, nor does any once the circle is in use.
+ */
+function applyLaterAttempt(
+  { db, getNow }: FunctionServices,
+  { circleId, userId, fields, publishAt }: NewCircle,
+): Promise<boolean> {
+  return db.runTransaction(async (transaction) => {
+    const { circle } = await requireEditor(db, circleId, userId, transaction);
+    const issue = await findEditableIssue(db, circle, getNow(), transaction);
+    const isUnused = !circle.lastJoinedAt && !circle.latestIssue && circle.planTier === 'free';
+    const isLater = (fields.createAttemptNumber ?? 0) > (circle.createAttemptNumber ?? 0);
+    if (!issue || !isUnused || !isLater || circle.isSpecialEdition) return false;
+
+    const updatedCircle = { ...circle, ...fields };
+    assertStyleAllowed(updatedCircle, fields.style);
+    transaction.update(db.circles.doc(circleId), fields);
+    moveOpenIssue(db, issue, publishAt, transaction);
+    if (issue.questionId) {
+      const text = getBankQuestion(updatedCircle, 1);
+      transaction.update(db.questions.doc(issue.questionId), { text });
+    }
+    return true;
+  });
+}
+
+export async function createCircle(
   services: FunctionServices,
-  { userId, request: { circleId, ...fields } }: Call<typeof createCircleContract>,
+  { userId, request: { circleId, attemptNumber, ...fields } }: Call<typeof createCircleContract>,
 ): Promise<ResponseOf<typeof createCircleContract>> {
-  return addCircle(services, {
+  const newCircle = {
     circleId,
     userId,
     publishAt: getNextPublishTime(fields, services.getNow()),
@@ -116,6 +146,10 @@ export function createCircle(
       ...fields,
       isSpecialEdition: false,
       canMembersInvite: fields.kind === 'family' || fields.kind === 'friends',
+      createAttemptNumber: attemptNumber,
     },
-  });
+  };
+  const response = await addCircle(services, newCircle);
+  const isChanged = attemptNumber > 0 && (await applyLaterAttempt(services, newCircle));
+  return isChanged ? { circleId, publishAt: newCircle.publishAt } : response;
 }

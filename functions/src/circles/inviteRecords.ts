@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@inkfold/core/invites/inviteCode';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import type { InviteRecord } from '../database/serverDocuments';
@@ -51,6 +51,9 @@ export async function getOrCreateInvite(
   if (current) {
     const reference = db.invites.doc(current.id);
     transaction.update(reference, { isCurrent: false, ...getExpiryFields(now) });
+    transaction.update(db.circles.doc(fields.circleId), {
+      inviteRevision: FieldValue.increment(1),
+    });
   }
   const deleteAt = fields.expiresAt === null ? null : fields.expiresAt + EXPIRED_RETENTION_MS;
   const invite = { ...fields, id: createCode(), isCurrent: true, deleteAt };

@@ -1,6 +1,6 @@
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { joinCircleContract } from '@inkfold/core/contracts/invites';
-import type { Circle } from '@inkfold/core/documents/circle';
+import { isCircleFull, type Circle } from '@inkfold/core/documents/circle';
 import type { Role } from '@inkfold/core/documents/membership';
 import type { User } from '@inkfold/core/documents/user';
 import { AppError } from '@inkfold/core/errors';
@@ -42,7 +42,7 @@ async function assertCapacity(
   if (role === 'honoree') {
     const honoreeCount = await countHonorees(services.db, circle.id);
     if (honoreeCount >= MAX_HONOREE_COUNT) throw createCircleFullError(circle, MAX_HONOREE_COUNT);
-  } else if (circle.memberCount >= circle.memberLimit) {
+  } else if (isCircleFull(circle)) {
     await notifyJoinRefused(services, circle);
     throw createCircleFullError(circle, circle.memberLimit);
   }

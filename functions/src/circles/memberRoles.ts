@@ -10,6 +10,7 @@ import type { Database } from '../database/Database';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { assignEditorRole, notifyNewEditor } from './editorRole';
 import { getDefaultRole, requireMembership } from './memberships';
 
 async function authorizeRoleChange(
@@ -25,7 +26,7 @@ async function authorizeRoleChange(
       `role ${membership.role} cannot change role ${member.role}`,
     );
   }
-  return { circle, memberReference: getMembershipReference(db, circleId, memberId) };
+  return { circle, member };
 }
 
 export async function setMemberRole(
@@ -33,20 +34,21 @@ export async function setMemberRole(
   call: Call<typeof setMemberRoleContract>,
 ): Promise<void> {
   await db.runTransaction(async (transaction) => {
-    const { circle, memberReference } = await authorizeRoleChange(db, call, transaction);
+    const { circle, member } = await authorizeRoleChange(db, call, transaction);
     const role = call.request.role === 'coEditor' ? 'coEditor' : getDefaultRole(circle);
-    transaction.update(memberReference, { role });
+    transaction.update(db.memberships.doc(member.id), { role });
   });
 }
 
 export async function transferEditorRole(
-  { db }: FunctionServices,
+  services: FunctionServices,
   call: Call<typeof transferEditorRoleContract>,
 ): Promise<void> {
-  await db.runTransaction(async (transaction) => {
-    const { circle, memberReference } = await authorizeRoleChange(db, call, transaction);
-    const callerReference = getMembershipReference(db, circle.id, call.userId);
-    transaction.update(memberReference, { role: 'editor' });
-    transaction.update(callerReference, { role: 'coEditor' });
+  const { db } = services;
+  const editorChange = await db.runTransaction(async (transaction) => {
+    const { circle, member } = await authorizeRoleChange(db, call, transaction);
+    transaction.update(getMembershipReference(db, circle.id, call.userId), { role: 'coEditor' });
+    return assignEditorRole(services, circle, member, transaction);
   });
+  await notifyNewEditor(services, editorChange);
 }

@@ -9,6 +9,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { startCircleDeletion } from './deleteCircle';
+import { assignEditorRole, notifyNewEditor, type EditorChange } from './editorRole';
 import { getMembershipsQuery, getSeatCount, requireMembership } from './memberships';
 
 /** `honoree` is included, so that a special edition is not deleted when all its guests leave. */
@@ -28,24 +29,29 @@ async function findSuccessor(
   return null;
 }
 
-/** Deletes `membership` with `transaction`, which must not have written yet. */
+/** Deletes `membership` with `transaction`, which must not have written yet. Returns who succeeds an editor. */
 export async function deleteMembership(
   services: FunctionServices,
   circle: Circle,
   membership: Membership,
   chosenSuccessor: Membership | null,
   transaction: Transaction,
-): Promise<void> {
+): Promise<EditorChange | null> {
   const { db } = services;
+  let editorChange: EditorChange | null = null;
   let memberCount = circle.memberCount - getSeatCount(circle, membership.role);
   if (membership.role === 'editor') {
     const successor = chosenSuccessor ?? (await findSuccessor(db, circle.id, transaction));
-    if (!successor) return startCircleDeletion(services, circle, transaction);
-    transaction.update(db.memberships.doc(successor.id), { role: 'editor' });
+    if (!successor) {
+      await startCircleDeletion(services, circle, transaction);
+      return null;
+    }
+    editorChange = assignEditorRole(services, circle, successor, transaction);
     memberCount += getSeatCount(circle, 'editor') - getSeatCount(circle, successor.role);
   }
   transaction.delete(db.memberships.doc(membership.id));
   transaction.update(db.circles.doc(circle.id), { memberCount });
+  return editorChange;
 }
 
 /**
@@ -58,15 +64,16 @@ export async function removeMembership(
   userId: string,
 ): Promise<void> {
   const { db } = services;
-  await db.runTransaction(async (transaction) => {
+  const editorChange = await db.runTransaction(async (transaction) => {
     const circle = await findDocument(db.circles.doc(circleId), transaction);
     const membership = await findDocument(
       getMembershipReference(db, circleId, userId),
       transaction,
     );
-    if (circle && membership)
-      await deleteMembership(services, circle, membership, null, transaction);
+    if (!circle || !membership) return null;
+    return deleteMembership(services, circle, membership, null, transaction);
   });
+  await notifyNewEditor(services, editorChange);
 }
 
 export async function leaveCircle(
@@ -74,12 +81,13 @@ export async function leaveCircle(
   { userId, request: { circleId, successorId = null } }: Call<typeof leaveCircleContract>,
 ): Promise<void> {
   const { db } = services;
-  await db.runTransaction(async (transaction) => {
+  const editorChange = await db.runTransaction(async (transaction) => {
     const { circle, membership } = await requireMember(db, circleId, userId, transaction);
     const successor =
       successorId === null || successorId === userId
         ? null
         : await requireMembership(db, circleId, successorId, transaction);
-    await deleteMembership(services, circle, membership, successor, transaction);
+    return deleteMembership(services, circle, membership, successor, transaction);
   });
+  await notifyNewEditor(services, editorChange);
 }

@@ -11,9 +11,14 @@ import { z } from 'zod';
 export const signInStateSchema = z.object({
   /** When codes were requested in the last 24 hours, stored in epoch milliseconds, oldest first. */
   requestTimes: z.array(z.number()).default([]),
-  /** Null before the first mail is sent, and after the code is used. */
+  /** Null before the first mail is sent. */
   code: z
-    .object({ hash: z.string(), expiresAt: instantSchema, failedAttemptCount: z.number() })
+    .object({
+      hash: z.string(),
+      expiresAt: instantSchema,
+      failedAttemptCount: z.number(),
+      isUsed: z.boolean().optional(),
+    })
     .nullable()
     .default(null),
   deleteAt: instantSchema,

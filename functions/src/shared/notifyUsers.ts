@@ -22,8 +22,8 @@ async function sendNotification(
 ): Promise<void> {
   const { db, pushService } = services;
   const users = await getDocumentsById(db.users, userIds);
-  const recipients = [...users.values()].filter(
-    ({ mutedNotifications }) => !mutedNotifications.includes(data.kind),
+  const recipients = [...users.values()].filter(({ mutedNotifications }) =>
+    mutedNotifications.every((kind) => kind !== data.kind),
   );
   const pushes = languageSchema.options.flatMap((language) => {
     const groups = groupItems(
