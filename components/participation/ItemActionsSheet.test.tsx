@@ -1,6 +1,7 @@
 import { AppError } from '@inkfold/core/errors';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,8 @@ import { createWeeklyServices, listStoredDocuments } from '@/test/support/partic
 import { pressControl, typeText } from '@/test/support/renderApp';
 
 import { ItemActionsSheet } from './ItemActionsSheet';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const CONTENT = createTypicalIssue({
   lead: { ...LEAD_STORY, id: 'post', authorId: 'ben', photos: [] },
@@ -78,20 +81,29 @@ function listActionTitles() {
 
 describe('the offered actions', () => {
   const REACTIONS = ['Send a heart', 'Write a letter to the editor'];
+  const COPY = 'Copy text';
   const REMOVE = 'Remove from the paper';
 
   it.each([
-    [{ role: 'member' }, POST, [...REACTIONS, 'Share as a clipping', 'Report']],
-    [{ role: 'coEditor' }, POST, [...REACTIONS, 'Share as a clipping', 'Report', REMOVE]],
-    [{ role: 'guest', isSpecialEdition: true }, POST, ['Share as a clipping', 'Report']],
-    [{ role: 'member' }, OWN_ANSWER, [REMOVE]],
-    [{ role: 'member' }, QUESTION, ['Report']],
-    [{ role: 'editor' }, QUESTION, ['Answer this question', 'Report', REMOVE]],
+    [{ role: 'member' }, POST, [...REACTIONS, 'Share as a clipping', COPY, 'Report']],
+    [{ role: 'coEditor' }, POST, [...REACTIONS, 'Share as a clipping', COPY, 'Report', REMOVE]],
+    [{ role: 'guest', isSpecialEdition: true }, POST, ['Share as a clipping', COPY, 'Report']],
+    [{ role: 'member' }, OWN_ANSWER, [COPY, REMOVE]],
+    [{ role: 'member' }, QUESTION, [COPY, 'Report']],
+    [{ role: 'editor' }, QUESTION, [COPY, 'Answer this question', 'Report', REMOVE]],
   ])('for %j on %j are %j', async (circleFields, target, expectedTitles) => {
     await renderSheet(createWeeklyServices(circleFields), target);
 
     expect(listActionTitles()).toEqual(expectedTitles);
   });
+});
+
+it('copies the text of an item', async () => {
+  await renderSheet(createWeeklyServices(), OWN_ANSWER);
+
+  await pressControl('Copy text');
+
+  expect(setStringAsync).toHaveBeenCalledWith('Toast.');
 });
 
 describe('a heart', () => {
