@@ -47,6 +47,9 @@ export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperS
     /** `January 2027` */
     formatMonth: (date: string) =>
       formatInstant(Date.parse(date), 'UTC', { month: 'long', year: 'numeric' }),
+    /** `month` 1 is January. */
+    formatMonthName: (month: number) =>
+      formatInstant(Date.UTC(2023, month - 1), 'UTC', { month: 'long' }),
     /** `10 January` */
     formatDayMonth: (date: string) =>
       formatInstant(Date.parse(date), 'UTC', { day: 'numeric', month: 'long' }),

@@ -1,28 +1,27 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
+import type { Schedule } from '@inkfold/core/time/schedule';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
+import { ScheduleEffects } from '@/components/circle-settings/ScheduleEffects';
 import { ScheduleFields } from '@/components/circles/ScheduleFields';
 import { AppBar } from '@/components/ui/AppBar';
-import { Banner, ErrorBanner, OfflineBanner } from '@/components/ui/Banner';
+import { ErrorBanner, OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useUpdateCircle } from '@/hooks/circles/useCircles';
 import { useAction } from '@/hooks/data/useAction';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFormatter } from '@/hooks/ui/useFormatter';
-import { useNow } from '@/hooks/ui/useNow';
 import { showToast } from '@/state/ui/toastStore';
 
 function ScheduleForm({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInstantDate, formatPublishTime } = useFormatter();
+  const { formatInstantDate } = useFormatter();
   const updateCircle = useUpdateCircle(circle.id);
-  const now = useNow();
   const { publishWeekday, publishHour, timeZone, openIssue } = circle;
   const [schedule, setSchedule] = useState<Schedule>({ publishWeekday, publishHour, timeZone });
   const isChanged =
@@ -38,15 +37,6 @@ function ScheduleForm({ circle }: { circle: Circle }) {
     if (publishAt === null) return;
     showToast(t('circleSettings.schedule.moved', { date: formatInstantDate(publishAt) }));
   });
-
-  function describeNextIssue(): string {
-    if (!openIssue || openIssue.publishAt <= now) return t('circleSettings.schedule.afterDueIssue');
-    const publishAt = isChanged ? getNextPublishTime(schedule, now) : openIssue.publishAt;
-    return t(isChanged ? 'circleSettings.schedule.willMove' : 'circleSettings.schedule.current', {
-      date: formatInstantDate(publishAt),
-      time: formatPublishTime(publishAt, schedule.timeZone),
-    });
-  }
 
   return (
     <Screen
@@ -65,11 +55,13 @@ function ScheduleForm({ circle }: { circle: Circle }) {
     >
       <OfflineBanner blocksChanges />
       <ScheduleFields value={schedule} onChange={setSchedule} />
-      <Banner
-        icon="newspaper-variant-outline"
-        tone={isChanged ? 'warning' : 'neutral'}
-        message={describeNextIssue()}
-      />
+      {openIssue && (
+        <ScheduleEffects
+          circle={circle}
+          openIssue={openIssue}
+          changedSchedule={isChanged ? schedule : null}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,63 +1,44 @@
-import { eventSchema, type CircleEvent } from '@inkfold/core/documents/event';
+import type { CircleDate } from '@inkfold/core/calendar/CircleDate';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import type { StaticScreenProps } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { EventForm } from '@/components/participation/EventForm';
 import { EventList } from '@/components/participation/EventList';
 import { AppBar } from '@/components/ui/AppBar';
-import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCircle } from '@/hooks/circles/useCircles';
-import { useLiveData } from '@/hooks/data/useLiveData';
-import { useDeleteEvent } from '@/hooks/participation/useDeleteEvent';
-import { usePendingWrites } from '@/hooks/participation/useOutbox';
+import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useCalendar } from '@/hooks/participation/useCalendar';
+import { useCounter } from '@/hooks/ui/useCounter';
 import { useNow } from '@/hooks/ui/useNow';
-import { getEventsSource } from '@/services/queries/participationSources';
 
-export function EventsScreen({ route }: StaticScreenProps<{ circleId: string }>) {
-  const { circleId } = route.params;
+function Events({ circle, membership }: OwnCircle) {
   const { t } = useTranslation();
   const today = dayjs(useNow()).format('YYYY-MM-DD');
-  const ownCircle = useCircle(circleId);
-  const stored = useLiveData(getEventsSource(circleId));
-  const events = usePendingWrites(circleId, 'events', eventSchema, stored.data);
+  const { calendar, ...calendarState } = useCalendar(circle);
+  const { events, details, pendingEventIds } = calendarState;
   // `event` is kept after closing, so that the sheet has its content while it closes.
-  const [sheet, setSheet] = useState<{ isOpen: boolean; event?: CircleEvent }>({ isOpen: false });
+  const [sheet, setSheet] = useState<{ isOpen: boolean; event?: CircleDate }>({ isOpen: false });
+  const [discardCount, countDiscard] = useCounter();
   const closeSheet = () => setSheet((current) => ({ ...current, isOpen: false }));
-  const deletion = useDeleteEvent(closeSheet);
-  const header = <AppBar title={t('participation.events.title')} />;
+  const hasList = events.data !== undefined || pendingEventIds.length > 0;
 
-  if (!ownCircle.data) {
-    return (
-      <Screen header={header}>
-        <LoadingState state={ownCircle} />
-      </Screen>
-    );
-  }
-
-  const { circle, membership } = ownCircle.data;
-  const editedEvent = sheet.event;
-  const hasList = stored.data !== undefined || events.length > 0;
-
-  function renderAction(event: CircleEvent) {
-    const isOwn = event.createdBy === membership.userId;
-    if (!isOwn && !isEditorRole(membership.role)) return null;
+  function renderAction(circleDate: CircleDate) {
+    const canEdit = circleDate.authorId === membership.userId || isEditorRole(membership.role);
+    if (circleDate.source !== 'event' || !canEdit) return null;
     return (
       <IconButton
-        icon={isOwn ? 'pencil-outline' : 'trash-can-outline'}
+        icon="pencil-outline"
         color="muted"
-        label={t(`participation.events.${isOwn ? 'editNamed' : 'deleteNamed'}`, {
-          title: event.title,
-        })}
-        isDisabled={deletion.isPending}
-        onPress={() => (isOwn ? setSheet({ isOpen: true, event }) : deletion.run(event))}
+        label={t('participation.events.editNamed', { title: circleDate.title })}
+        onPress={() => setSheet({ isOpen: true, event: circleDate })}
       />
     );
   }
@@ -72,39 +53,49 @@ export function EventsScreen({ route }: StaticScreenProps<{ circleId: string }>)
 
   return (
     <>
-      <Screen header={header} footer={addButton} isScrollDisabled={hasList}>
-        {hasList ? (
+      <Screen
+        header={<AppBar title={t('participation.events.title')} />}
+        footer={addButton}
+        isScrollDisabled={hasList}
+      >
+        {calendar && hasList ? (
           <EventList
-            events={events}
+            {...calendarState}
+            calendar={calendar}
             today={today}
-            header={<OfflineBanner />}
             renderAction={renderAction}
           />
         ) : (
-          <LoadingState state={stored} />
+          <LoadingState state={events} />
         )}
       </Screen>
       <Sheet
         isOpen={sheet.isOpen}
         onClose={closeSheet}
-        title={t(editedEvent ? 'participation.events.edit' : 'participation.events.add')}
+        title={t(sheet.event ? 'participation.events.edit' : 'participation.events.add')}
       >
-        <EventForm
-          key={editedEvent?.id}
-          circle={circle}
-          event={editedEvent}
-          today={today}
-          onSaved={closeSheet}
-        />
-        {editedEvent && (
-          <Button
-            label={t('participation.events.delete')}
-            variant="plainDanger"
-            isCompact
-            onPress={() => deletion.run(editedEvent)}
+        {calendar && (
+          <EventForm
+            key={`${sheet.event?.id}/${discardCount}`}
+            circle={circle}
+            calendar={calendar}
+            hasPrintedDates={details.data !== undefined}
+            event={sheet.event}
+            today={today}
+            onDone={closeSheet}
+            onDiscard={countDiscard}
           />
         )}
       </Sheet>
     </>
+  );
+}
+
+export function EventsScreen({ route }: StaticScreenProps<{ circleId: string }>) {
+  const { t } = useTranslation();
+  return (
+    <CircleGate circleId={route.params.circleId} title={t('participation.events.title')}>
+      {(ownCircle) => <Events {...ownCircle} />}
+    </CircleGate>
   );
 }

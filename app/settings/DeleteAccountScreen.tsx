@@ -1,4 +1,5 @@
 import { deleteAccountContract } from '@inkfold/core/contracts/removal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar } from '@/components/ui/AppBar';
@@ -8,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useUser } from '@/hooks/account/useUser';
@@ -40,15 +42,18 @@ export function DeleteAccountScreen() {
   const session = useSession();
   const { data: user } = useUser();
   const isSubscriber = user?.plan === 'plus' || user?.plan === 'club';
+  const [keepsEvents, setKeepsEvents] = useState(true);
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('settings.deletion.confirmTitle'),
-      message: t('settings.deletion.confirmMessage'),
+      message: t(
+        `settings.deletion.${keepsEvents ? 'confirmMessageKeepingEvents' : 'confirmMessage'}`,
+      ),
       confirmLabel: t('settings.deletion.confirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await services.backend.call(deleteAccountContract, {});
+    await services.backend.call(deleteAccountContract, { keepsEvents });
     await endSession(services, session);
     showToast(t('settings.deletion.done'));
   });
@@ -76,6 +81,14 @@ export function DeleteAccountScreen() {
           message={t('settings.deletion.subscription')}
         />
       )}
+      <RowGroup>
+        <SwitchRow
+          title={t('settings.deletion.events.title')}
+          subtitle={t(`settings.deletion.events.${keepsEvents ? 'keptHint' : 'deletedHint'}`)}
+          value={keepsEvents}
+          onChange={setKeepsEvents}
+        />
+      </RowGroup>
       {CONSEQUENCES.map(({ outcome, rows }) => (
         <Section key={outcome} title={t(`settings.deletion.${outcome}`)}>
           <RowGroup>

@@ -43,6 +43,7 @@ it('saves the name without surrounding spaces', async () => {
 
 async function openBirthdayPicker() {
   await pressControl('Birthday, Choose');
+  await pressControl('Date of birth, Choose');
   return screen.UNSAFE_getAllByProps({ mode: 'date' }).at(-1).props;
 }
 
@@ -59,12 +60,34 @@ it('stores the calendar date of the selected birthday', async () => {
   const picker = await openBirthdayPicker();
 
   await act(async () => picker.onChange(new Date(1938, 6, 4, 12)));
+  await pressControl('Save');
 
   expect(getStoredUser(services).birthday).toBe('1938-07-04');
 });
 
+it('stores no birthday from an untouched picker', async () => {
+  const services = await openSettings();
+  const picker = await openBirthdayPicker();
+
+  await act(async () => picker.onChange(picker.value));
+  await pressControl('Save');
+
+  expect(getStoredUser(services).birthday).toBeNull();
+});
+
+it('drops the year of a birthday', async () => {
+  await openSettings({ birthday: '1938-07-04' });
+  await pressControl(/^Birthday/);
+
+  await setSwitch('Leave out the year', true);
+  await pressControl('Save');
+
+  expect(await screen.findByRole('button', { name: 'Birthday, 4 July' })).toBeOnTheScreen();
+});
+
 it('removes the birthday', async () => {
   const services = await openSettings({ birthday: '1938-07-04' });
+  await pressControl(/^Birthday/);
 
   await pressControl('Remove birthday');
 
@@ -143,6 +166,17 @@ it('does not delete the account when the confirmation is cancelled', async () =>
   await pressControl('Cancel');
 
   expect(backend.handlers.deleteAccount).not.toHaveBeenCalled();
+});
+
+it.each([true, false])('deletes the account with keepsEvents %s', async (keepsEvents) => {
+  const { backend } = await openAccountDeletion();
+  backend.handlers.deleteAccount = jest.fn(() => ({}));
+  await setSwitch('Leave my dates to the paper', keepsEvents);
+
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+
+  expect(backend.handlers.deleteAccount).toHaveBeenCalledWith({ keepsEvents });
 });
 
 it('names the configured operator on the privacy page', async () => {

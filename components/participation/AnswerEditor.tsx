@@ -19,7 +19,10 @@ interface AnswerEditorProps {
 
 export function AnswerEditor({ circle, questionId, form, isCompact }: AnswerEditorProps) {
   const session = useSession();
-  const [answer] = useOwnAnswers(circle.id, [questionId]);
+  const [ownAnswer] = useOwnAnswers(circle.id, [questionId]);
+  const hint = usePrintHint(circle);
+  if (!ownAnswer) return null;
+  const { answerId: id, answer } = ownAnswer;
   return (
     <MessageEditor
       circle={circle}
@@ -27,9 +30,9 @@ export function AnswerEditor({ circle, questionId, form, isCompact }: AnswerEdit
       message={answer}
       textKey={getUnsentTextKey(circle.id, form, questionId)}
       characterLimit={LIMITS.answerLength}
-      hint={usePrintHint(circle)}
+      hint={hint}
       isCompact={isCompact}
-      onSend={(text) => sendAnswer(session, { circleId: circle.id, questionId, text })}
+      onSend={(text) => sendAnswer(session, { id, circleId: circle.id, questionId, text })}
     />
   );
 }

@@ -1,47 +1,113 @@
+import type { CircleDate } from '@inkfold/core/calendar/CircleDate';
+import {
+  getOccurrenceKey,
+  scheduleDates,
+  type Calendar,
+  type Occurrence,
+} from '@inkfold/core/calendar/scheduleDates';
+import { getDateInYear, getYear } from '@inkfold/core/calendar/yearlyDates';
 import { groupItems } from '@inkfold/core/composition/groupItems';
-import type { CircleEvent } from '@inkfold/core/documents/event';
-import { listEventOccurrences } from '@inkfold/core/participation/listEventOccurrences';
-import type { ReactNode } from 'react';
+import {
+  listEventOccurrences,
+  type EventOccurrence,
+} from '@inkfold/core/participation/listEventOccurrences';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Banner, OfflineBanner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
 import { useContentStyle } from '@/components/ui/Screen';
+import { CardListSkeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
+import type { CalendarState } from '@/hooks/participation/useCalendar';
 import { useFormatter } from '@/hooks/ui/useFormatter';
-import type { WithPending } from '@/state/outbox/applyPendingWrites';
 
 import { EventRow } from './EventRow';
 
-interface EventListProps {
-  events: WithPending<CircleEvent>[];
+interface EventListProps extends Pick<CalendarState, 'pendingEventIds' | 'details'> {
+  calendar: Calendar;
   today: string;
-  header: ReactNode;
-  renderAction(event: CircleEvent): ReactNode;
+  renderAction(circleDate: CircleDate): ReactNode;
+}
+
+/** Returns the occurrences up to a year from `today`, by `getOccurrenceKey`. */
+function indexOccurrences(calendar: Calendar, today: string): Map<string, Occurrence> {
+  const { startDate } = calendar.plan;
+  const endDate = getDateInYear(today, getYear(today) + 1);
+  return new Map(
+    scheduleDates(calendar, { startDate, endDate }).flatMap((occurrence) =>
+      occurrence.circleDates.map((circleDate) => [
+        getOccurrenceKey(circleDate, occurrence.date),
+        occurrence,
+      ]),
+    ),
+  );
 }
 
 /** The circle's dates by month of their next occurrence. */
-export function EventList({ events, today, header, renderAction }: EventListProps) {
+export function EventList({
+  calendar,
+  details,
+  pendingEventIds,
+  today,
+  renderAction,
+}: EventListProps) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
-  const groups = groupItems(listEventOccurrences(events, today), ({ date, dayCount }) =>
+  const rows = useMemo(() => listEventOccurrences(calendar.dates, today), [calendar, today]);
+  const occurrences = useMemo(() => indexOccurrences(calendar, today), [calendar, today]);
+  const groups = groupItems(rows, ({ date, dayCount }) =>
     dayCount < 0 ? t('participation.events.past') : formatMonth(date),
   );
+
+  function renderRow(row: EventOccurrence) {
+    const isPending = pendingEventIds.includes(row.id);
+    const isConfirmed = details.data !== undefined && !isPending;
+    const occurrence = occurrences.get(getOccurrenceKey(row.circleDate, row.date));
+    return (
+      <EventRow
+        {...row}
+        occurrence={isConfirmed ? occurrence : undefined}
+        openIssueNumber={calendar.plan.openIssue.number}
+        isPending={isPending}
+        action={renderAction(row.circleDate)}
+      />
+    );
+  }
+
+  const header = (
+    <Column>
+      <OfflineBanner />
+      {details.error !== undefined && (
+        <Banner
+          message={t('participation.events.detailsMissing')}
+          action={{ label: t('common.retry'), onPress: details.retry }}
+        />
+      )}
+    </Column>
+  );
+  const isLoading = details.data === undefined && details.error === undefined;
   return (
     <SectionList
       sections={[...groups].map(([title, data]) => ({ key: title, title, data }))}
+      keyExtractor={({ circleDate, date }) => `${date}/${circleDate.source}/${circleDate.id}`}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={useContentStyle()}
-      ListHeaderComponent={<Column>{header}</Column>}
+      ListHeaderComponent={header}
       ListEmptyComponent={
-        <EmptyState
-          icon="cake-variant-outline"
-          title={t('participation.events.emptyTitle')}
-          message={t('participation.events.emptyMessage')}
-        />
+        isLoading ? (
+          <CardListSkeleton cardCount={1} />
+        ) : (
+          <EmptyState
+            icon="cake-variant-outline"
+            title={t('participation.events.emptyTitle')}
+            message={t('participation.events.emptyMessage')}
+          />
+        )
       }
       ListFooterComponent={
         <View style={styles.footer}>
@@ -53,11 +119,7 @@ export function EventList({ events, today, header, renderAction }: EventListProp
           {section.title}
         </AppText>
       )}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <EventRow occurrence={item} action={renderAction(item.event)} />
-        </View>
-      )}
+      renderItem={({ item }) => <View style={styles.item}>{renderRow(item)}</View>}
     />
   );
 }

@@ -1,4 +1,6 @@
-import type { CircleEvent, EventKind } from '@inkfold/core/documents/event';
+import { isSameCircleDate, type Occurrence } from '@inkfold/core/calendar/scheduleDates';
+import { getYearCount } from '@inkfold/core/calendar/yearlyDates';
+import type { EventKind } from '@inkfold/core/documents/event';
 import type { EventOccurrence } from '@inkfold/core/participation/listEventOccurrences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +9,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Hint } from '@/components/ui/Hint';
 import { Pill } from '@/components/ui/Pill';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import type { IconName } from '@/constants/IconName';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
 import { useFormatter } from '@/hooks/ui/useFormatter';
-import type { WithPending } from '@/state/outbox/applyPendingWrites';
 
 const COUNTDOWN_DAY_COUNT = 14;
 
@@ -25,14 +26,42 @@ export const EVENT_ICONS: Record<EventKind, IconName> = {
   workAnniversary: 'briefcase-outline',
 };
 
-interface EventRowProps {
-  occurrence: EventOccurrence<WithPending<CircleEvent>>;
-  /** The button that edits or deletes the event. */
+interface EventRowProps extends EventOccurrence {
+  /** How the paper prints this day, if that is known. */
+  occurrence: Occurrence | undefined;
+  openIssueNumber: number;
+  isPending: boolean;
+  /** The button that edits the event. */
   action: ReactNode;
 }
 
+/** Renders nothing for a day that is beyond the open issue. */
+function IssuePill({
+  occurrence,
+  openIssueNumber,
+}: {
+  occurrence: Occurrence;
+  openIssueNumber: number;
+}) {
+  const { t } = useTranslation();
+  const { status, issueNumber: number } = occurrence;
+  if (number > openIssueNumber) return null;
+  return (
+    <Pill
+      tone={status === 'late' ? 'warning' : 'neutral'}
+      icon={status === 'printed' ? 'check' : 'newspaper'}
+      label={t(`participation.events.statuses.${status}`, { number })}
+    />
+  );
+}
+
 export function EventRow({
-  occurrence: { event, date, dayCount, yearCount },
+  circleDate,
+  date,
+  dayCount,
+  occurrence,
+  openIssueNumber,
+  isPending,
   action,
 }: EventRowProps) {
   const { t } = useTranslation();
@@ -40,11 +69,13 @@ export function EventRow({
   const isOnline = useIsOnline();
   const { formatDate, formatDayMonth, formatWeekday } = useFormatter();
   const day = new Date(date);
+  const { source, kind, title } = circleDate;
+  const yearCount = getYearCount(circleDate, date);
+  const printedDate = occurrence?.circleDates[0] ?? circleDate;
   const details = [
-    t(`participation.events.kinds.${event.kind}`),
-    event.kind !== 'birthday' &&
-      yearCount > 0 &&
-      t('participation.events.years', { count: yearCount }),
+    t(`participation.events.kinds.${kind}`),
+    source !== 'event' && t(`participation.events.sources.${source}`),
+    yearCount && t('participation.events.years', { count: yearCount }),
     dayCount < 0 && formatDate(date),
   ].filter(Boolean);
 
@@ -64,14 +95,23 @@ export function EventRow({
         </AppText>
       </Column>
       <Column gap="xs" style={styles.texts}>
-        <AppText variant="subheading">{event.title}</AppText>
-        <Hint icon={EVENT_ICONS[event.kind]} text={details.join(' · ')} />
-        {dayCount >= 0 && dayCount <= COUNTDOWN_DAY_COUNT && (
-          <Pill tone={dayCount === 0 ? 'success' : 'neutral'} label={formatCountdown()} />
+        <AppText variant="subheading">{title}</AppText>
+        <Hint icon={EVENT_ICONS[kind]} text={details.join(' · ')} />
+        {!isSameCircleDate(printedDate, circleDate) && (
+          <Hint
+            icon="content-duplicate"
+            text={t('participation.events.printedAs', { title: printedDate.title })}
+          />
         )}
-        {event.isPending && !isOnline && (
-          <Pill tone="warning" icon="cloud-off-outline" label={t('participation.waiting')} />
-        )}
+        <Row gap="xs" isWrapping>
+          {dayCount >= 0 && dayCount <= COUNTDOWN_DAY_COUNT && (
+            <Pill tone={dayCount === 0 ? 'success' : 'neutral'} label={formatCountdown()} />
+          )}
+          {occurrence && <IssuePill occurrence={occurrence} openIssueNumber={openIssueNumber} />}
+          {isPending && !isOnline && (
+            <Pill tone="warning" icon="cloud-off-outline" label={t('participation.waiting')} />
+          )}
+        </Row>
       </Column>
       {action}
     </Card>

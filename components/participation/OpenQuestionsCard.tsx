@@ -1,8 +1,11 @@
+import { listAnsweredQuestionsContract } from '@inkfold/core/contracts/weekly';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Stack';
+import { useServices } from '@/context/ServicesContext';
+import { useAsyncData } from '@/hooks/data/useAsyncData';
 import { useLiveData } from '@/hooks/data/useLiveData';
 import { useOwnAnswers } from '@/hooks/participation/useContributions';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
@@ -13,12 +16,13 @@ import { AnswerEditor } from './AnswerEditor';
 import type { LeadershipCardProps } from './AskLeadershipCard';
 import { TopicCard } from './TopicCard';
 
-/** An editor cannot read a co-editor's answer, so age ends the listing. The reader still offers older questions. */
+/** The reader still offers older questions. */
 const MAX_QUESTION_AGE_MS = 5 * WEEK_MS;
 
-/** For editors: the recently printed questions to which no answer of theirs has been printed. */
+/** For editors: the recently printed questions without a printed answer, and those with an unprinted one of their own. */
 export function OpenQuestionsCard({ circle, audience }: LeadershipCardProps) {
   const { t } = useTranslation();
+  const { backend } = useServices();
   const now = useNow();
   const hiddenIds = useHiddenItems(circle.id).map(({ id }) => id);
   const { data = [] } = useLiveData(getPrintedQuestionsSource(circle.id, audience));
@@ -26,11 +30,21 @@ export function OpenQuestionsCard({ circle, audience }: LeadershipCardProps) {
     ({ id, text, createdAt }) =>
       text !== '' && !hiddenIds.includes(id) && now - createdAt < MAX_QUESTION_AGE_MS,
   );
-  const answers = useOwnAnswers(
-    circle.id,
-    recentQuestions.map(({ id }) => id),
+  const request = { circleId: circle.id, questionIds: recentQuestions.map(({ id }) => id) };
+  const ownAnswers = useOwnAnswers(circle.id, request.questionIds);
+  // Each publication and each removal changes `contentRevision`.
+  const answered = useAsyncData(
+    recentQuestions.length > 0
+      ? [listAnsweredQuestionsContract.name, request, circle.contentRevision]
+      : null,
+    () => backend.call(listAnsweredQuestionsContract, request),
   );
-  const openQuestions = recentQuestions.filter((_question, index) => !answers[index]?.issueId);
+  if (!answered.data && !answered.error) return null;
+
+  const openQuestions = recentQuestions.filter(({ id }, index) => {
+    const answer = ownAnswers[index]?.answer;
+    return answer ? answer.issueId === null : !answered.data?.questionIds.includes(id);
+  });
   if (openQuestions.length === 0) return null;
   return (
     <TopicCard kicker={t('participation.leadership.open')}>

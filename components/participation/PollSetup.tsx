@@ -56,6 +56,11 @@ export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null 
     });
   }
 
+  function discardChanges(savedPoll: Poll) {
+    question.setText(savedPoll.question);
+    form.clearText();
+  }
+
   const save = useAction(async () => {
     setHasSubmitted(true);
     question.validate();
@@ -74,7 +79,12 @@ export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null 
 
   return (
     <TopicCard kicker={t('participation.poll.title')}>
-      {poll && <Pill tone="success" icon="check" label={t('participation.setup.pollSaved')} />}
+      {isUnchanged && (
+        <Pill tone="success" icon="check" label={t('participation.setup.pollSaved')} />
+      )}
+      {poll && !isUnchanged && (
+        <Pill tone="warning" icon="pencil-outline" label={t('participation.unsaved')} />
+      )}
       <TextField
         {...question.inputProps}
         label={t('participation.setup.pollQuestionLabel')}
@@ -95,6 +105,14 @@ export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null 
           label={t(poll ? 'participation.setup.changePoll' : 'participation.setup.startPoll')}
           isLoading={save.isPending}
           onPress={save.run}
+        />
+      )}
+      {poll && !isUnchanged && (
+        <Button
+          label={t('participation.discardChanges')}
+          variant="plain"
+          isCompact
+          onPress={() => discardChanges(poll)}
         />
       )}
       {poll && (

@@ -56,6 +56,7 @@ function OptionList<Value>({ value, options, onChange, search }: ChoiceRowProps<
 /** A row that shows the chosen option and opens a sheet of all options. */
 export function ChoiceRow<Value>(props: ChoiceRowProps<Value>) {
   const { title, icon, value, options, onChange } = props;
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(selectedValue: Value) {
@@ -68,7 +69,7 @@ export function ChoiceRow<Value>(props: ChoiceRowProps<Value>) {
       <ListRow
         title={title}
         icon={icon}
-        subtitle={options.find((option) => option.value === value)?.label}
+        subtitle={options.find((option) => option.value === value)?.label ?? t('common.choose')}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>

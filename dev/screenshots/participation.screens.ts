@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import {
   getButton,
   getText,
@@ -13,7 +11,7 @@ import {
   getRegion,
   setWeeklyTopics,
 } from '../../test/e2e/support/participation';
-import { writeEvent, writeLetter, writeMessage } from '../../test/support/publication';
+import { writeLetter, writeMessage } from '../../test/support/publication';
 import { ORDINARY_WEEKS } from '../../test/support/puzzleStories';
 import { captureScreen } from './captureScreen';
 
@@ -82,29 +80,6 @@ test('item actions', async ({ openApp, backend }) => {
   await getButton(page, /^Send a heart/).click();
   await getButton(page, 'Remove from the paper').click();
   await captureScreen(page, 'item-remove');
-});
-
-test('dates', async ({ openApp, backend }) => {
-  const { circleId, editorId, memberId } = await createCircleWithStories(backend, []);
-  const page = await openApp(editorId);
-  await openTab(page, 'Newsroom');
-  await getButton(page, /^Birthdays and dates/).click();
-  await getText(page, 'Never miss a birthday').waitFor();
-  await captureScreen(page, 'events-empty');
-  for (const [kind, title, dayCount, yearCount, createdBy] of [
-    ['birthday', 'Theo', 0, 7, editorId],
-    ['event', 'Ilse’s school concert', 5, 0, memberId],
-    ['anniversary', 'Ruth and Walter’s wedding day', 33, 50, editorId],
-    ['holiday', 'Half-term', 40, 0, editorId],
-    ['event', 'Sea swim', -9, 0, memberId],
-  ]) {
-    const date = dayjs().add(dayCount, 'day').subtract(yearCount, 'year').format('YYYY-MM-DD');
-    await writeEvent(backend, { circleId, createdBy, kind, title, date });
-  }
-  await getText(page, 'Sea swim').waitFor();
-  await captureScreen(page, 'events');
-  await getButton(page, 'Edit Theo').click();
-  await captureScreen(page, 'events-edit');
 });
 
 test('weekly setup', async ({ openApp, backend }) => {

@@ -1,11 +1,17 @@
 import { sortByTime } from '@inkfold/core/composition/sortByTime';
 import { voteSchema } from '@inkfold/core/documents/poll';
-import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
+import {
+  answerSchema,
+  getAnswerId,
+  questionSchema,
+  type Answer,
+} from '@inkfold/core/documents/question';
 import { reactionSchema } from '@inkfold/core/documents/reaction';
 
 import { useSession } from '@/context/SessionContext';
 import {
   getAnswerSource,
+  getOwnAnswersSource,
   getOwnDocumentId,
   getUnprintedLettersSource,
   getUnprintedQuestionsSource,
@@ -17,14 +23,33 @@ import { usePendingWrites } from './useOutbox';
 
 // Each hook returns the signed-in user's own documents, with the writes in the outbox applied.
 
-/** Returns one entry a question, which is undefined if the user has not answered it. */
+function isRemoved(answer: Answer): boolean {
+  return answer.text === '';
+}
+
+/** Returns for each question the id of the user's current answer, and that answer if there is one. */
 export function useOwnAnswers(circleId: string, questionIds: string[]) {
   const { userId } = useSession();
-  const answerIds = questionIds.map((questionId) => getOwnDocumentId(questionId, userId));
-  const { data } = useLiveDataList(answerIds.map((id) => getAnswerSource(circleId, id)));
-  const storedAnswers = data.flatMap((answer) => answer ?? []);
-  const answers = usePendingWrites(circleId, 'answers', answerSchema, storedAnswers);
-  return answerIds.map((answerId) => answers.find(({ id }) => id === answerId));
+  const firstAnswers = useLiveDataList(
+    questionIds.map((questionId) => getAnswerSource(circleId, getAnswerId(questionId, userId))),
+  ).data.flatMap((answer) => answer ?? []);
+  // Only a removed answer can have successors.
+  const laterAnswers = useLiveDataList(
+    firstAnswers
+      .filter(isRemoved)
+      .map(({ questionId }) => getOwnAnswersSource(circleId, userId, questionId)),
+  ).data.flatMap((answers) => answers ?? []);
+  const answers = usePendingWrites(circleId, 'answers', answerSchema, [
+    ...firstAnswers,
+    ...laterAnswers,
+  ]);
+  return questionIds.map((questionId) => {
+    const removedAnswers = answers.filter(
+      (answer) => answer.questionId === questionId && isRemoved(answer),
+    );
+    const answerId = getAnswerId(questionId, userId, removedAnswers.length);
+    return { answerId, answer: answers.find(({ id }) => id === answerId) };
+  });
 }
 
 export function useOwnVote(circleId: string, pollId: string) {

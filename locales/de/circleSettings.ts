@@ -18,7 +18,12 @@ export const circleSettings: typeof english = {
     current: 'Die nächste Ausgabe erscheint am {{date}}\n{{time}}',
     willMove: 'Die nächste Ausgabe rückt auf den {{date}}\n{{time}}',
     afterDueIssue:
-      'Gerade geht eine Ausgabe in den Druck. Die neue Zeit gilt ab der Ausgabe danach.',
+      'Gerade geht eine Ausgabe in den Druck. Die Ausgabe danach erscheint am {{date}}\n{{time}}',
+    tooSoon:
+      'Der {{date}} wäre zu früh: Zwischen zwei Ausgaben liegen ein paar Tage, und die Mitglieder brauchen einen Tag Vorlauf.',
+    postsMove: 'Alles, was bisher eingereicht wurde, erscheint in dieser Ausgabe.',
+    delayedDates_one: 'Dieser Termin wird dann erst nachträglich gedruckt:',
+    delayedDates_other: 'Diese {{count}} Termine werden dann erst nachträglich gedruckt:',
     moved: 'Die nächste Ausgabe erscheint am {{date}}',
   },
   style: {

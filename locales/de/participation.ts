@@ -6,6 +6,8 @@ export const participation: typeof english = {
   sending: 'Wird gesendet',
   waiting: 'Wartet auf Verbindung',
   secretUntil: 'Bleibt geheim, bis Nr. {{number}} erscheint.',
+  unsaved: 'Änderungen noch nicht gespeichert',
+  discardChanges: 'Änderungen verwerfen',
   withdraw: 'Zurückziehen',
   withdrawMessage: 'Dein Text wird gelöscht und nicht gedruckt.',
   heart: {
@@ -113,6 +115,13 @@ export const participation: typeof english = {
     confirm: 'Entfernen',
     done: 'Entfernt',
   },
+  yearlyDate: {
+    omitYear: 'Ohne Jahr',
+    month: 'Monat',
+    day: 'Tag',
+    unchanged: 'Die Auswahl stand noch auf heute, deshalb ist noch kein Datum gewählt.',
+    useToday: 'Es ist wirklich heute',
+  },
   events: {
     title: 'Geburtstage und Termine',
     add: 'Termin eintragen',
@@ -120,8 +129,25 @@ export const participation: typeof english = {
     emptyTitle: 'Keinen Geburtstag verpassen',
     emptyMessage:
       'Trag Geburtstage, Jahrestage und Ausflüge ein, auch für Menschen ohne App. Die Zeitung kündigt alles rechtzeitig an.',
-    profileHint:
-      'Die Geburtstage der Mitglieder kommen aus ihren Profilen und werden auch gedruckt.',
+    profileHint: 'Den eigenen Geburtstag trägt jedes Mitglied in den Optionen ein.',
+    detailsMissing:
+      'Die Geburtstage der Mitglieder und Termin-Beiträge ließen sich nicht laden. Gedruckt werden sie trotzdem.',
+    sources: { profile: 'Aus dem Profil', post: 'Aus einem Beitrag' },
+    statuses: {
+      printed: 'Stand in Nr. {{number}}',
+      inTime: 'Kommt in Nr. {{number}}',
+      late: 'Nachträglich in Nr. {{number}}',
+    },
+    notices: {
+      printed: 'Stand schon in Nr. {{number}}.',
+      inTime: 'Erscheint am {{date}} in Nr. {{number}}.',
+      inTimeIfSent:
+        'Erscheint am {{date}} in Nr. {{number}}, wenn du bis dahin eine Verbindung hast.',
+      late: 'Zu spät für eine Ankündigung. Die nächste Ausgabe, Nr. {{number}}, erscheint am {{date}} und kann es nur nachträglich erwähnen.',
+    },
+    duplicate: '„{{title}}“ steht an diesem Tag schon in der Liste. Gedruckt wird es nur einmal.',
+    printedAs: 'Erscheint einmal, als „{{title}}“',
+    sameDay: 'An diesem Tag schon in der Liste: {{names}}',
     past: 'Vorbei',
     today: 'Heute',
     tomorrow: 'Morgen',
@@ -152,19 +178,20 @@ export const participation: typeof english = {
     },
     hints: {
       birthday: 'Erscheint jedes Jahr, ohne das Alter.',
-      event: 'Erscheint in der Ausgabe davor.',
-      anniversary: 'Erscheint jedes Jahr, mit der Zahl der Jahre.',
+      anniversary: 'Erscheint jedes Jahr. Mit Jahreszahl zählt die Zeitung die Jahre.',
       holiday: 'Die Zeitung zählt die Tage bis dahin. Gesetzliche Feiertage kennt sie schon.',
-      workAnniversary: 'Erscheint jedes Jahr, mit der Zahl der Jahre.',
+      workAnniversary: 'Erscheint jedes Jahr. Mit Jahreszahl zählt die Zeitung die Jahre.',
     },
     dateRequired: 'Bitte wähl ein Datum.',
     datePassed: 'Dieser Tag ist schon vorbei. Wähl heute oder später.',
+    dateInFuture:
+      'Dieser Tag liegt in der Zukunft. Wähl den ursprünglichen Tag oder lass das Jahr weg.',
+    saveLate: 'Trotzdem speichern',
     saved: 'Termin gespeichert',
     delete: 'Termin löschen',
     editNamed: '{{title}} bearbeiten',
-    deleteNamed: '{{title}} löschen',
     deleteTitle: '„{{title}}“ löschen?',
-    deleteOwnMessage: 'Der Termin wird nicht mehr gedruckt.',
+    deleteOwnMessage: 'Der Termin verschwindet auch aus den bisherigen Ausgaben.',
     deleteOtherMessage:
       'Ein anderes Mitglied hat den Termin eingetragen. Er verschwindet auch aus den bisherigen Ausgaben.',
     deleteConfirm: 'Löschen',

@@ -57,8 +57,15 @@ export const settings: typeof english = {
     kept: 'Das bleibt',
     profile: { title: 'Dein Profil', hint: 'Name, Geburtstag, Anmeldung und Mitteilungen' },
     content: {
-      title: 'Alles, was du beigesteuert hast',
-      hint: 'Beiträge, Fotos, Leserbriefe, Antworten, Stimmen und Termine. In den Ausgaben steht dann „entfernt“.',
+      title: 'Deine Beiträge',
+      hint: 'Texte, Fotos, Leserbriefe, Antworten und Stimmen. In den Ausgaben steht dann „entfernt“.',
+    },
+    events: {
+      title: 'Meine Termine der Zeitung überlassen',
+      keptHint:
+        'Geburtstage und Termine, die du eingetragen hast, erscheinen weiter, ohne Bezug zu dir.',
+      deletedHint:
+        'Geburtstage und Termine, die du eingetragen hast, werden gelöscht, auch aus bisherigen Ausgaben.',
     },
     soloPapers: { title: 'Zeitungen, in denen nur du bist', hint: 'Mit allen Ausgaben' },
     papers: {
@@ -72,6 +79,8 @@ export const settings: typeof english = {
     submit: 'Mein Konto löschen',
     confirmTitle: 'Konto endgültig löschen?',
     confirmMessage: 'Dein Profil und alle deine Beiträge verschwinden aus jeder Zeitung.',
+    confirmMessageKeepingEvents:
+      'Dein Profil und alle deine Beiträge verschwinden aus jeder Zeitung. Deine eingetragenen Termine bleiben.',
     confirm: 'Endgültig löschen',
     done: 'Dein Konto wurde gelöscht',
   },
@@ -121,11 +130,11 @@ export const settings: typeof english = {
     },
     retention: {
       title: 'Wie lange wir es aufbewahren',
-      text: 'Was du beisteuerst, bleibt, bis du oder die Redaktionsleitung es entfernt oder dein Konto oder die Zeitung gelöscht wird. Eine kostenlose Zeitung zeigt Fotos nach 90 Tagen nicht mehr an, bewahrt sie aber auf, damit ein Tarif sie zurückholen kann.\n\nVerlässt du einen Kreis, bleiben deine gedruckten Beiträge dort. Wirst du entfernt, bleibt dein Name gespeichert, damit man dich wieder zulassen kann.',
+      text: 'Was du beisteuerst, bleibt, bis du oder die Redaktionsleitung es entfernt oder dein Konto oder die Zeitung gelöscht wird. Eine kostenlose Zeitung zeigt Fotos nach 90 Tagen nicht mehr an, bewahrt sie aber auf, damit ein Tarif sie zurückholen kann.\n\nVerlässt du einen Kreis, bleiben deine gedruckten Beiträge und deine eingetragenen Termine dort. Wirst du entfernt, bleibt dein Name gespeichert, damit man dich wieder zulassen kann.',
     },
     deletion: {
       title: 'Deine Daten löschen',
-      text: 'Deine gedruckten Beiträge, Leserbriefe und Antworten kannst du jederzeit entfernen. Löschst du in den Optionen dein Konto, verschwinden dein Profil und alles, was du beigesteuert hast, aus allen Ausgaben.\n\nEs bleiben: exportierte oder gedruckte Ausgaben, was andere über dich geschrieben haben, Summen von Herzen und Stimmen, Name, Umfrage, Logo, Widmung und Titelfoto einer Zeitung sowie Kaufbelege ohne deine Nutzernummer. Von anderen Handys verschwinden deine Inhalte, sobald sie wieder online sind.',
+      text: 'Deine gedruckten Beiträge, Leserbriefe, Antworten und Termine kannst du jederzeit entfernen. Löschst du in den Optionen dein Konto, verschwinden dein Profil und alles, was du beigesteuert hast, aus allen Ausgaben.\n\nEs bleiben: deine eingetragenen Termine, wenn du sie der Zeitung überlässt, exportierte oder gedruckte Ausgaben, was andere über dich geschrieben haben, Summen von Herzen und Stimmen, Name, Umfrage, Logo, Widmung und Titelfoto einer Zeitung sowie Kaufbelege ohne deine Nutzernummer. Von anderen Handys verschwinden deine Inhalte, sobald sie wieder online sind.',
     },
     legalBasis: {
       title: 'Warum wir das dürfen',

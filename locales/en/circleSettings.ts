@@ -16,7 +16,11 @@ export const circleSettings = {
     current: 'The next issue comes out on {{date}}\n{{time}}',
     willMove: 'The next issue moves to {{date}}\n{{time}}',
     afterDueIssue:
-      'An issue is going to press right now. The new time applies to the one after it.',
+      'An issue is going to press right now. The one after it comes out on {{date}}\n{{time}}',
+    tooSoon: '{{date}} is too soon: issues stay a few days apart, and members get a day’s notice.',
+    postsMove: 'Everything sent so far appears in that issue.',
+    delayedDates_one: 'This date is then printed only after its day:',
+    delayedDates_other: 'These {{count}} dates are then printed only after their day:',
     moved: 'The next issue comes out on {{date}}',
   },
   style: {

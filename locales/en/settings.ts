@@ -50,8 +50,13 @@ export const settings = {
     kept: 'What stays',
     profile: { title: 'Your profile', hint: 'Name, birthday, sign-in and notifications' },
     content: {
-      title: 'Everything you contributed',
-      hint: 'Posts, photos, letters, answers, votes and dates. Printed issues show “removed” instead.',
+      title: 'Your contributions',
+      hint: 'Posts, photos, letters, answers and votes. Printed issues show “removed” instead.',
+    },
+    events: {
+      title: 'Leave my dates to the paper',
+      keptHint: 'Birthdays and dates that you entered keep being printed, with no link to you.',
+      deletedHint: 'Birthdays and dates that you entered are deleted, also from printed issues.',
     },
     soloPapers: { title: 'Papers with only you in them', hint: 'With all their issues' },
     papers: {
@@ -65,6 +70,8 @@ export const settings = {
     submit: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmMessage: 'Your profile and everything you contributed will be gone from every paper.',
+    confirmMessageKeepingEvents:
+      'Your profile and your contributions will be gone from every paper. The dates that you entered stay.',
     confirm: 'Delete for good',
     done: 'Your account has been deleted',
   },
@@ -113,11 +120,11 @@ export const settings = {
     },
     retention: {
       title: 'How long we keep it',
-      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts stay in it. If an editor removes you, the paper keeps your name so that you can be allowed back.',
+      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts and the dates you entered stay in it. If an editor removes you, the paper keeps your name so that you can be allowed back.',
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'You can remove your own printed posts, letters and answers at any time. Deleting your account in Settings removes your profile and everything you contributed, from every issue.\n\nWhat stays: copies that someone has exported or printed, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
+      text: 'You can remove your own printed posts, letters, answers and dates at any time. Deleting your account in Settings removes your profile and everything you contributed, from every issue.\n\nWhat stays: the dates you entered, if you choose to leave them to the paper, copies that someone has exported or printed, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
     },
     legalBasis: {
       title: 'Why we may use it',

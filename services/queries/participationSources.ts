@@ -1,3 +1,4 @@
+import { MAX_OPEN_QUESTION_COUNT } from '@inkfold/core/contracts/weekly';
 import { eventSchema } from '@inkfold/core/documents/event';
 import { pollSchema, voteSchema } from '@inkfold/core/documents/poll';
 import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
@@ -7,12 +8,10 @@ import { reportSchema } from '@inkfold/core/documents/report';
 import { getIssueSpec } from './issueSources';
 import { createDocumentSource, createQuerySource } from './LiveSource';
 
-const MAX_PRINTED_QUESTION_COUNT = 50;
-
 /** Only the fields that a heart button reads, because a member's hearts accumulate for years. */
 export const heartSchema = reactionSchema.pick({ id: true, issueId: true, createdAt: true });
 
-/** Returns the id of a user's one heart, answer or vote for the post, question or poll `parentId`. */
+/** Returns the id of a user's one heart or vote for the post or poll `parentId`. */
 export function getOwnDocumentId(parentId: string, userId: string): string {
   return `${parentId}_${userId}`;
 }
@@ -34,6 +33,14 @@ export function getPollSource(circleId: string, pollId: string) {
 
 export function getAnswerSource(circleId: string, answerId: string) {
   return createDocumentSource(circleId, { path: `answers/${answerId}`, schema: answerSchema });
+}
+
+export function getOwnAnswersSource(circleId: string, userId: string, questionId: string) {
+  return createQuerySource(circleId, {
+    collection: 'answers',
+    schema: answerSchema,
+    where: { circleId, userId, questionId },
+  });
 }
 
 export function getVoteSource(circleId: string, voteId: string) {
@@ -70,7 +77,7 @@ export function getPrintedQuestionsSource(circleId: string, audience: string) {
     schema: questionSchema,
     where: { circleId, audience, isPrinted: true },
     orderBy: { field: 'createdAt', direction: 'desc' },
-    limit: MAX_PRINTED_QUESTION_COUNT,
+    limit: MAX_OPEN_QUESTION_COUNT,
   });
 }
 

@@ -92,7 +92,7 @@ export class Outbox {
     return this.addEntry({ ...write, text, operation: { type: 'delete' } });
   }
 
-  callFunction<Name extends keyof typeof OUTBOX_CONTRACTS>(
+  callFunction<Name extends 'reportItem' | 'removeItem'>(
     name: Name,
     request: RequestInput<(typeof OUTBOX_CONTRACTS)[Name]> & Record<string, FieldValue>,
   ): Promise<void> {
@@ -102,6 +102,17 @@ export class Outbox {
       kind: name === 'reportItem' ? 'report' : 'removal',
       text: typeof request.reason === 'string' ? request.reason : '',
       operation: { type: 'call', name, request },
+    });
+  }
+
+  /** The entry has the event's own path, so it replaces an unsent write and counts as its deletion. */
+  removeEvent(circleId: string, eventId: string): Promise<void> {
+    return this.addEntry({
+      path: `events/${eventId}`,
+      circleId,
+      kind: 'removal',
+      text: '',
+      operation: { type: 'call', name: 'removeEvent', request: { circleId, eventId } },
     });
   }
 

@@ -1,4 +1,8 @@
-import { removeItemContract, reportItemContract } from '@inkfold/core/contracts/removal';
+import {
+  removeEventContract,
+  removeItemContract,
+  reportItemContract,
+} from '@inkfold/core/contracts/removal';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -9,6 +13,7 @@ import { writeErrorSchema } from '../sync/WriteError';
 export const OUTBOX_CONTRACTS = {
   reportItem: reportItemContract,
   removeItem: removeItemContract,
+  removeEvent: removeEventContract,
 };
 
 const fieldValueSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
@@ -23,7 +28,7 @@ const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('delete') }),
   z.object({
     type: z.literal('call'),
-    name: z.enum(['reportItem', 'removeItem']),
+    name: z.enum(['reportItem', 'removeItem', 'removeEvent']),
     request: z.record(z.string(), fieldValueSchema),
   }),
 ]);

@@ -20,8 +20,10 @@ export function applyPendingWrites<Value extends { id: string }>(
   for (const { path, operation, status, createdAt } of entries) {
     if (status === 'refused' || !path.startsWith(`${collection}/`)) continue;
     const id = path.slice(collection.length + 1);
-    if (operation.type === 'delete') documentsById.delete(id);
-    if (operation.type !== 'set') continue;
+    if (operation.type !== 'set') {
+      documentsById.delete(id);
+      continue;
+    }
     const serverTimes = operation.serverTimeFields.map((name) => [name, createdAt]);
     const document = schema.parse({
       ...documentsById.get(id),

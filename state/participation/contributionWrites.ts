@@ -1,6 +1,6 @@
 import type { CircleEvent } from '@inkfold/core/documents/event';
 import type { Poll } from '@inkfold/core/documents/poll';
-import type { Question } from '@inkfold/core/documents/question';
+import type { Answer, Question } from '@inkfold/core/documents/question';
 import type { Reaction } from '@inkfold/core/documents/reaction';
 
 import { SERVER_TIME } from '@/services/Database';
@@ -46,10 +46,10 @@ export function sendLetter(
 
 export function sendAnswer(
   { outbox, userId }: Sender,
-  { circleId, questionId, text }: { circleId: string; questionId: string; text: string },
+  { id, circleId, questionId, text }: Pick<Answer, 'id' | 'circleId' | 'questionId' | 'text'>,
 ) {
   return outbox.setDocument({
-    ...getTarget('answer', circleId, getOwnDocumentId(questionId, userId)),
+    ...getTarget('answer', circleId, id),
     text,
     fields: { ...MESSAGE_FIELDS, circleId, questionId, userId, text },
   });

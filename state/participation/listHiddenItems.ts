@@ -7,7 +7,9 @@ import type { OutboxEntry } from '../outbox/OutboxEntry';
 /** Returns the targets of `reports` and of the reports and removals in the outbox, each once, sorted. */
 export function listHiddenItems(reports: Report[], entries: OutboxEntry[]): RedactionTarget[] {
   const requests = entries.flatMap(({ operation, status }) =>
-    operation.type === 'call' && status !== 'refused' ? [operation.request] : [],
+    operation.type === 'call' && operation.name !== 'removeEvent' && status !== 'refused'
+      ? [operation.request]
+      : [],
   );
   const items = requests.map(({ targetType, targetId }) =>
     redactionTargetSchema.parse({ type: targetType, id: targetId }),

@@ -106,6 +106,48 @@ describe('deleteAccount', () => {
     expect(content.weeklyQuestion).toMatchObject({ text: '', answers: [{ text: 'Gladly' }] });
   });
 
+  describe('after the user’s question of the week was answered', () => {
+    async function answerOpenQuestion(userId, text) {
+      const { questionId } = await readData(backend, `issues/${issueId}`);
+      await writeMessage(backend, 'answers', {
+        id: `${questionId}_${userId}`,
+        circleId,
+        questionId,
+        userId,
+        text,
+      });
+    }
+
+    beforeEach(() =>
+      backend.call(setWeeklyQuestionContract, editorId, { circleId, text: 'Zanzibar?' }),
+    );
+
+    it.each([
+      ['the user', () => editorId],
+      ['another member', () => memberId],
+    ])('by %s, gives the week a question from the bank', async (_title, getUserId) => {
+      await answerOpenQuestion(getUserId(), 'Gladly');
+      await deleteAccount(editorId);
+      const { questionId } = await readData(backend, `issues/${issueId}`);
+      expect(await readData(backend, `questions/${questionId}`)).toMatchObject({
+        authorId: null,
+        text: expect.stringMatching(/\w/),
+      });
+    });
+
+    it('prints the answers to both questions', async () => {
+      await answerOpenQuestion(memberId, 'Gladly');
+      backend.now += 1;
+      await deleteAccount(editorId);
+      await answerOpenQuestion(memberId, 'Plums');
+      const { content } = await readIssue(backend, await publishWithoutPdf(backend, circleId));
+      expect(content).toMatchObject({
+        weeklyQuestion: { answers: [{ text: 'Plums' }] },
+        extraQuestions: [{ text: '', answers: [{ text: 'Gladly' }] }],
+      });
+    });
+  });
+
   it('succeeds when the call is repeated', async () => {
     await deleteAccount(memberId);
     await expect(backend.call(deleteAccountContract, memberId, {})).resolves.toEqual({});

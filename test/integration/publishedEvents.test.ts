@@ -12,14 +12,17 @@ it('publishes with 2,000 of 2,001 yearly events whose ids have the maximum lengt
     circleId,
     createdBy: editorId,
     kind: 'birthday',
-    title: 'Mia',
     date: '2020-01-12',
   };
   const eventIds = Array.from({ length: 2001 }, (_, index) => String(index).padStart(200, 'a'));
   for (const ids of chunk(eventIds, 500)) {
     const batch = firestore.batch();
     for (const id of ids)
-      batch.set(firestore.doc(`events/${id}`), { ...event, updatedAt: new Date(backend.now) });
+      batch.set(firestore.doc(`events/${id}`), {
+        ...event,
+        title: `Mia ${id.slice(-4)}`,
+        updatedAt: new Date(backend.now),
+      });
     await batch.commit();
   }
 

@@ -36,6 +36,26 @@ it('creates one team when createTeam is repeated', async () => {
   expect(docs.map((team) => team.data())).toEqual([{ circleId: club.circleId, name: 'U12' }]);
 });
 
+it.each(['U12', 'u 12'])('rejects a second team named "%s"', async (name) => {
+  await expect(
+    callAsEditor(club, createTeamContract, { teamId: 'team-2', name }),
+  ).rejects.toMatchObject({ code: 'teamNameTaken' });
+});
+
+it("rejects renaming a team to another team's name", async () => {
+  await callAsEditor(club, createTeamContract, { teamId: 'team-2', name: 'U14' });
+
+  await expect(callAsEditor(club, renameTeamContract, { teamId: 'team-2' })).rejects.toMatchObject({
+    code: 'teamNameTaken',
+  });
+});
+
+it("changes the case of a team's own name", async () => {
+  await callAsEditor(club, renameTeamContract, { name: 'u12' });
+
+  expect((await readFields(backend, 'teams/team-1')).name).toBe('u12');
+});
+
 it('rejects a team in a family circle', async () => {
   const family = await createTestCircle(backend);
 
@@ -46,7 +66,11 @@ it('rejects a team in a family circle', async () => {
 
 it('rejects a 31st team', async () => {
   const teams = backend.services.firestore.collection('teams');
-  await Promise.all(Array.from({ length: 29 }, () => teams.add({ circleId: club.circleId })));
+  await Promise.all(
+    Array.from({ length: 29 }, (_, index) =>
+      teams.add({ circleId: club.circleId, name: `Team ${index}` }),
+    ),
+  );
 
   await expect(callAsEditor(club, createTeamContract, { teamId: 'team-2' })).rejects.toMatchObject({
     code: 'teamLimit',

@@ -1,3 +1,4 @@
+import { leaveCircleContract } from '@inkfold/core/contracts/members';
 import { setPollContract, setWeeklyQuestionContract } from '@inkfold/core/contracts/weekly';
 
 import { createTestBackend } from '../support/createTestBackend';
@@ -93,6 +94,17 @@ describe('setWeeklyQuestion', () => {
     await publishOpenIssue(backend, circleId);
 
     expect([nextQuestion.text, (await readOpenQuestion()).authorId]).toEqual(['Second?', null]);
+  });
+
+  it('asks the queued question after its author has left', async () => {
+    await createTestMember(backend, circleId);
+    await setAnsweredQuestion('First?');
+    await setQuestion('Second?');
+    await backend.call(leaveCircleContract, editorId, { circleId });
+
+    await publishOpenIssue(backend, circleId);
+
+    expect((await readOpenQuestion()).text).toBe('Second?');
   });
 
   it('discards the queued question with null', async () => {

@@ -88,6 +88,7 @@ describe('fields', () => {
     ['vote', 'optionIndex', -1, 0],
     ['vote', 'optionIndex', 0.5, 1],
     ['event', 'date', '2027-02-29', '2028-02-29'],
+    ['event', 'date', '1604-02-30', '1604-02-29'],
     ['event', 'kind', 'workAnniversary', 'birthday'],
   ])('denies %s.%s %j and allows a valid value', async (name, field, invalid, valid) => {
     await seedDocuments({
@@ -106,7 +107,9 @@ describe('fields', () => {
     ['question', 'questions/question_member'],
     ['answer', 'answers/second_owner'],
     ['vote', 'votes/second_owner'],
+    ['answer', 'answers/weeklyQuestion_1_owner'],
     ['event', 'events/event.1'],
+    ['event', 'events/owner'],
   ])('denies a %s at %s', async (name, path) => {
     await seedDocuments();
 
@@ -223,3 +226,23 @@ it.each([
     expect(outcome).toBe(expected);
   },
 );
+
+it.each([
+  ['editor', 'question_1_owner', ALLOWED],
+  ['member', 'question_1_owner', DENIED],
+  ['editor', 'question_1_member', DENIED],
+  ['editor', 'question_0_owner', DENIED],
+  ['editor', 'other_1_owner', DENIED],
+])('resolves a further board answer by the role %s at %s as %s', async (role, id, expected) => {
+  await seedDocument('question', { isPrinted: true }, createMembership('owner', role));
+
+  expect(await writeDocument('answer', { questionId: 'question' }, `answers/${id}`)).toBe(expected);
+});
+
+it("denies an editor's direct change to another member's event", async () => {
+  await seedDocument('event', {}, createMembership('member', 'editor'));
+
+  expect(await setAs('member', 'events/event', { ...EVENT, title: 'Fair' })).toBe(DENIED);
+  expect(await deleteAs('member', 'events/event')).toBe(DENIED);
+  expect(await writeDocument('event', { title: 'Fair' })).toBe(ALLOWED);
+});

@@ -11,6 +11,7 @@ it.each([
   ['displayName', 'x'.repeat(LIMITS.displayNameLength + 1), 'x'.repeat(LIMITS.displayNameLength)],
   ['displayName', '', 'A'],
   ['birthday', '1939-02-29', '1940-02-29'],
+  ['birthday', '--02-29', '1604-02-29'],
   ['birthday', '1938-04-31', '1938-04-30'],
   ['birthday', '1938-08-00', '1938-08-09'],
   ['birthday', '04.07.1938', '1938-07-04'],

@@ -1,41 +1,29 @@
-import { getDateInYear, getYear, YEARLY_EVENT_KINDS } from '../calendar/yearlyDates';
+import type { CircleDate } from '../calendar/CircleDate';
+import { getDateInYear, getYear, isYearlyKind } from '../calendar/yearlyDates';
 import { sortByTime } from '../composition/sortByTime';
-import type { CircleEvent } from '../documents/event';
-import { DAY_MS } from '../time/durations';
+import { countDays } from '../time/zonedTime';
 
-export interface EventOccurrence<Event> {
+export interface EventOccurrence {
   id: string;
-  event: Event;
+  circleDate: CircleDate;
   /** `YYYY-MM-DD` */
   date: string;
   /** Days from today; negative for a one-time event that has passed. */
   dayCount: number;
-  /** Years since the event's own date. */
-  yearCount: number;
 }
 
-function getNextDate({ kind, date }: CircleEvent, today: string): string {
-  if (!YEARLY_EVENT_KINDS.includes(kind) || date >= today) return date;
+function getNextDate({ kind, date }: CircleDate, today: string): string {
+  if (!isYearlyKind(kind) || date >= today) return date;
   const dateThisYear = getDateInYear(date, getYear(today));
   return dateThisYear >= today ? dateThisYear : getDateInYear(date, getYear(today) + 1);
 }
 
-/** Returns the next occurrence of each event, soonest first, and then the past events, latest first. */
-export function listEventOccurrences<Event extends CircleEvent>(
-  events: Event[],
-  today: string,
-): EventOccurrence<Event>[] {
+/** Returns the next occurrence of each date, soonest first, and then the past events, latest first. */
+export function listEventOccurrences(dates: CircleDate[], today: string): EventOccurrence[] {
   const occurrences = sortByTime(
-    events.map((event) => {
-      const date = getNextDate(event, today);
-      const dayCount = (Date.parse(date) - Date.parse(today)) / DAY_MS;
-      return {
-        id: event.id,
-        event,
-        date,
-        dayCount,
-        yearCount: getYear(date) - getYear(event.date),
-      };
+    dates.map((circleDate) => {
+      const date = getNextDate(circleDate, today);
+      return { id: circleDate.id, circleDate, date, dayCount: countDays(today, date) };
     }),
     ({ dayCount }) => dayCount,
   );

@@ -61,6 +61,11 @@ export async function turnToElement(page, locator) {
   }).toPass({ timeout: 60_000, intervals: [0] });
 }
 
+export async function openDates(page) {
+  await openTab(page, 'Newsroom');
+  await getButton(page, /^Birthdays and dates/).click();
+}
+
 export async function openPuzzles(page) {
   await openTab(page, 'Newsroom');
   await getButton(page, /^This week’s puzzles/).click();

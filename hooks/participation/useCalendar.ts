@@ -1,0 +1,56 @@
+import { listEventDates } from '@inkfold/core/calendar/CircleDate';
+import { planIssues } from '@inkfold/core/calendar/IssuePlan';
+import type { Calendar } from '@inkfold/core/calendar/scheduleDates';
+import { getCalendarContract } from '@inkfold/core/contracts/calendar';
+import type { Circle } from '@inkfold/core/documents/circle';
+import { eventSchema } from '@inkfold/core/documents/event';
+import { useMemo } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { getEventsSource } from '@/services/queries/participationSources';
+
+import type { Loadable } from '../data/Loadable';
+import { useAsyncData } from '../data/useAsyncData';
+import { useLiveData } from '../data/useLiveData';
+import { useNow } from '../ui/useNow';
+import { useHiddenItems } from './useHiddenItems';
+import { usePendingWrites } from './useOutbox';
+
+export interface CalendarState {
+  /** Null in a circle without an open issue. */
+  calendar: Calendar | null;
+  /** The ids of the events whose latest write is still in the outbox. */
+  pendingEventIds: string[];
+  /** The events, of which the phone has a stored copy. */
+  events: Loadable<unknown>;
+  /** The profile birthdays, the Event posts and `printedDates`, which need a connection. */
+  details: Loadable<unknown>;
+}
+
+/** Returns the circle's calendar as publication will see it, with the writes in the outbox applied. */
+export function useCalendar(circle: Circle): CalendarState {
+  const { backend } = useServices();
+  const now = useNow();
+  const circleId = circle.id;
+  const hiddenItems = useHiddenItems(circleId);
+  const storedEvents = useLiveData(getEventsSource(circleId));
+  const events = usePendingWrites(circleId, 'events', eventSchema, storedEvents.data);
+  const details = useAsyncData([getCalendarContract.name, circleId, circle.latestIssue?.id], () =>
+    backend.call(getCalendarContract, { circleId }),
+  );
+
+  const calendar = useMemo(() => {
+    const { dates = [], printedDates = {} } = details.data ?? {};
+    const visibleDates = dates.filter(({ id }) => !hiddenItems.some((item) => item.id === id));
+    return (
+      circle.openIssue && {
+        dates: [...visibleDates, ...listEventDates(events)],
+        plan: planIssues(circle, circle.openIssue, now),
+        printedDates,
+      }
+    );
+  }, [circle, details.data, events, hiddenItems, now]);
+
+  const pendingEventIds = events.filter(({ isPending }) => isPending).map(({ id }) => id);
+  return { calendar, pendingEventIds, events: storedEvents, details };
+}
