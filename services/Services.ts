@@ -55,8 +55,11 @@ export interface AppStore {
 }
 
 export interface Speech {
-  /** Resolves when `text` has been spoken or was stopped. A `rate` of 1 is the normal speed. */
-  speakText(text: string, language: Language, rate: number): Promise<'done' | 'stopped'>;
+  /**
+   * Resolves when `text` has been spoken or was stopped. `language` is an ISO 639-1 code; without a
+   * voice for it, the system uses its default voice. A `rate` of 1 is the normal speed.
+   */
+  speakText(text: string, language: string, rate: number): Promise<'done' | 'stopped'>;
   stopSpeaking(): Promise<void>;
 }
 

@@ -80,7 +80,7 @@ export function Reader({
     useScreenLayout(paper, size),
     positionStore,
   );
-  const { player, status, passageId } = useReadAloud(content, showText);
+  const { player, status, passageId } = useReadAloud(content, visible?.layout.pages, showText);
   const styleId = visible?.layout.options.style ?? content.style;
   const palette = useMemo(() => getPalette(styleId, colorScheme), [styleId, colorScheme]);
 
@@ -114,14 +114,13 @@ export function Reader({
     [renderHeart, palette],
   );
 
-  const listParagraphs = (pageIndex: number) => visible?.layout.pages[pageIndex]?.paragraphs ?? [];
   const closeSheet = () => setSheet(null);
   const closeOverlay = () => setOverlay(null);
 
   function turnPage(pageIndex: number) {
     closeOverlay();
     showPage(pageIndex);
-    player.seekTo(listParagraphs(pageIndex));
+    player.seekTo(pageIndex);
   }
 
   function openExport(nextDelivery: Delivery) {
@@ -185,7 +184,7 @@ export function Reader({
               <ToolbarButton
                 icon="headphones"
                 label={t('reader.toolbar.listen')}
-                onPress={() => player.playFrom(listParagraphs(visible?.pageIndex ?? 0))}
+                onPress={() => player.playFrom(visible?.pageIndex ?? 0)}
               />
               <ToolbarButton
                 icon="format-size"

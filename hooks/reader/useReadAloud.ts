@@ -1,7 +1,8 @@
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { listUtterances, type Utterance } from '@inkfold/core/readAloud/listUtterances';
+import type { Page } from '@inkfold/core/typesetting/Page';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useDeviceStore } from '@/context/DeviceStoreContext';
@@ -11,14 +12,17 @@ import { ReadAloudPlayer } from '@/state/reader/ReadAloudPlayer';
 import { showToast } from '@/state/ui/toastStore';
 
 /** Playback ends when `content` or `onUtterance` changes, or when the screen loses focus. */
-export function useReadAloud(content: IssueContent, onUtterance: (utterance: Utterance) => void) {
+export function useReadAloud(
+  content: IssueContent,
+  pages: readonly Page[] | undefined,
+  onUtterance: (utterance: Utterance) => void,
+) {
   const { speech } = useServices();
   const deviceStore = useDeviceStore();
   const player = useMemo(
     () =>
       new ReadAloudPlayer({
         speech,
-        language: content.language,
         listUtterances: () => listUtterances(content),
         getRate: () => deviceStore.getState().speechRate,
         onUtterance,
@@ -26,6 +30,7 @@ export function useReadAloud(content: IssueContent, onUtterance: (utterance: Utt
       }),
     [speech, content, deviceStore, onUtterance],
   );
+  useEffect(() => player.setPages(pages ?? []), [player, pages]);
   useFocusEffect(useCallback(() => () => player.stop(), [player]));
 
   const { status, index } = useStore(player.store);

@@ -1,6 +1,6 @@
-import type { Language } from '@inkfold/core/primitives';
 import type { Utterance } from '@inkfold/core/readAloud/listUtterances';
-import type { TextPosition } from '@inkfold/core/typesetting/Page';
+import { sortByPage, type PagedUtterance } from '@inkfold/core/readAloud/sortByPage';
+import type { Page } from '@inkfold/core/typesetting/Page';
 import { createStore } from 'zustand/vanilla';
 
 import type { Speech } from '@/services/Services';
@@ -13,7 +13,6 @@ export interface ReadAloudState {
 
 interface PlayerOptions {
   speech: Speech;
-  language: Language;
   /** Called once, at the first playback. */
   listUtterances(): Utterance[];
   getRate(): number;
@@ -24,27 +23,42 @@ interface PlayerOptions {
 /** Speaks one sentence at a time, because Android limits the length of an utterance and cannot pause one. */
 export class ReadAloudPlayer {
   readonly store = createStore<ReadAloudState>(() => ({ status: 'idle', index: 0 }));
-  private cachedUtterances: Utterance[] | undefined;
+  private pages: readonly Page[] = [];
+  private sourceUtterances: Utterance[] | undefined;
+  private pagedUtterances: PagedUtterance[] | undefined;
   /** Incremented by each command, which ends the playback loop of the previous one. */
   private runId = 0;
 
   constructor(private readonly options: PlayerOptions) {}
 
-  get utterances(): Utterance[] {
-    this.cachedUtterances ??= this.options.listUtterances();
-    return this.cachedUtterances;
+  /** In page order. */
+  get utterances(): PagedUtterance[] {
+    this.sourceUtterances ??= this.options.listUtterances();
+    this.pagedUtterances ??= sortByPage(this.sourceUtterances, this.pages);
+    return this.pagedUtterances;
   }
 
-  /** Plays from the first sentence that starts at or after one of `positions`, or else from the start. */
-  playFrom(positions: readonly TextPosition[]): void {
-    this.applyState('playing', this.findIndex(positions) ?? 0);
+  /** Follows a new or a growing layout, without interrupting the current sentence. */
+  setPages(pages: readonly Page[]): void {
+    const { status, index } = this.store.getState();
+    const current = status === 'idle' ? undefined : this.utterances[index];
+    this.pages = pages;
+    this.pagedUtterances = undefined;
+    if (!current) return;
+    this.store.setState({
+      index: this.utterances.findIndex(({ sourceIndex }) => sourceIndex === current.sourceIndex),
+    });
   }
 
-  /** Moves to `positions` without changing the status. Does nothing if none of them is spoken. */
-  seekTo(positions: readonly TextPosition[]): void {
+  /** Plays from the first sentence that starts on or after the page. */
+  playFrom(pageIndex: number): void {
+    this.applyState('playing', this.findPageStart(pageIndex));
+  }
+
+  /** Moves to the page without changing the status. */
+  seekTo(pageIndex: number): void {
     const { status } = this.store.getState();
-    const index = status === 'idle' ? undefined : this.findIndex(positions);
-    if (index !== undefined) this.applyState(status, index);
+    if (status !== 'idle') this.applyState(status, this.findPageStart(pageIndex));
   }
 
   /** Restarts the current sentence, at the current rate. */
@@ -61,13 +75,13 @@ export class ReadAloudPlayer {
   }
 
   skipForward(): void {
-    const { index } = this.store.getState();
+    const { status, index } = this.store.getState();
     const articleId = this.utterances[index]?.articleId;
     const nextIndex = this.utterances.findIndex(
       (utterance, candidate) => candidate > index && utterance.articleId !== articleId,
     );
-    if (nextIndex === -1) this.stop();
-    else this.applyState('playing', nextIndex);
+    if (nextIndex !== -1) this.skipTo(nextIndex);
+    else if (status === 'playing') this.stop();
   }
 
   /** Returns to the start of the current story, or from its first sentence to the previous story. */
@@ -77,17 +91,20 @@ export class ReadAloudPlayer {
     const endIndex = this.utterances.findLastIndex(
       (utterance, candidate) => candidate < previousIndex && utterance.articleId !== articleId,
     );
-    this.applyState('playing', endIndex + 1);
+    this.skipTo(endIndex + 1);
   }
 
-  private findIndex(positions: readonly TextPosition[]): number | undefined {
-    for (const { passageId, offset } of positions) {
-      const index = this.utterances.findIndex(
-        (utterance) => utterance.passageId === passageId && utterance.offset >= offset,
-      );
-      if (index !== -1) return index;
-    }
-    return undefined;
+  private findPageStart(pageIndex: number): number {
+    const index = this.utterances.findIndex((utterance) => utterance.pageIndex >= pageIndex);
+    return index === -1 ? this.utterances.length - 1 : index;
+  }
+
+  /** Keeps the status. While paused, no playback loop reports the new sentence. */
+  private skipTo(index: number): void {
+    const { status } = this.store.getState();
+    const utterance = this.utterances[index];
+    this.applyState(status, index);
+    if (status === 'paused' && utterance) this.options.onUtterance(utterance);
   }
 
   private applyState(status: ReadAloudState['status'], index: number): void {
@@ -101,19 +118,20 @@ export class ReadAloudPlayer {
   }
 
   private async runPlayback(runId: number): Promise<void> {
-    const { speech, language, getRate, onUtterance } = this.options;
+    const { speech, getRate, onUtterance } = this.options;
     await speech.stopSpeaking();
-    const { status, index: startIndex } = this.store.getState();
-    if (status !== 'playing') return;
-    for (let index = startIndex; runId === this.runId; index++) {
-      const utterance = this.utterances[index];
-      if (!utterance) return this.store.setState({ status: 'idle', index: 0 });
-      this.store.setState({ index });
+    while (runId === this.runId && this.store.getState().status === 'playing') {
+      const utterance = this.utterances[this.store.getState().index];
+      if (!utterance) return;
       onUtterance(utterance);
-      const result = await speech.speakText(utterance.text, language, getRate());
+      const result = await speech.speakText(utterance.text, utterance.language, getRate());
+      if (runId !== this.runId) return;
       // The system stops speech too, for example for a phone call.
-      if (result === 'stopped' && runId === this.runId)
-        return this.store.setState({ status: 'paused' });
+      if (result === 'stopped') return this.store.setState({ status: 'paused' });
+      const index = this.store.getState().index + 1;
+      this.store.setState(
+        index < this.utterances.length ? { index } : { status: 'idle', index: 0 },
+      );
     }
   }
 }

@@ -27,8 +27,14 @@ describe('listUtterances', () => {
 
   it('gives each sentence its position', () => {
     expect(listBodyUtterances('We won! Nobody knows how.')).toEqual([
-      { text: 'We won!', articleId: 'cat', passageId: 'cat/body/0', offset: 0 },
-      { text: 'Nobody knows how.', articleId: 'cat', passageId: 'cat/body/0', offset: 8 },
+      { text: 'We won!', language: 'en', articleId: 'cat', passageId: 'cat/body/0', offset: 0 },
+      {
+        text: 'Nobody knows how.',
+        language: 'en',
+        articleId: 'cat',
+        passageId: 'cat/body/0',
+        offset: 8,
+      },
     ]);
   });
 
@@ -70,7 +76,33 @@ describe('listUtterances', () => {
     expect(listTexts(createFullIssue()).join(' ')).not.toContain('Answers:');
   });
 
-  it('speaks the gap in a clue as a word', () => {
-    expect(listTexts(createFullIssue()).join(' ')).not.toContain('__');
+  it.each([
+    ['The photos are at https://example.com/a?b=1.', 'The photos are at link.'],
+    ['Write to anna@example.org today.', 'Write to email address today.'],
+    [
+      'Die Fotos sind auf www.example.de/urlaub und bei mir.',
+      'Die Fotos sind auf Link und bei mir.',
+    ],
+  ])('does not spell out the address in "%s"', (body, expectedText) => {
+    const lead = { ...LEAD_STORY, headline: 'Foto', body };
+    expect(listTexts(createTypicalIssue({ lead }))).toContain(expectedText);
+  });
+
+  it.each([
+    ['Nous sommes arrivés et il fait très beau.', 'fr'],
+    ['Wir sind gut angekommen und es ist sehr schön.', 'de'],
+    ['Мы хорошо доехали.', 'ru'],
+    ['คิดถึงทุกคนมาก', 'th'],
+    ['家族で京都へ行きました。', 'ja'],
+  ])('speaks "%s" in the voice %s', (body, expectedLanguage) => {
+    const lead = { ...LEAD_STORY, headline: 'Foto', body };
+    expect(listUtterances(createTypicalIssue({ lead }))).toContainEqual(
+      expect.objectContaining({ text: body, language: expectedLanguage }),
+    );
+  });
+
+  it('speaks a caption', () => {
+    const lead = { ...LEAD_STORY, captions: ['Biscuit on the good towels.'] };
+    expect(listTexts(createTypicalIssue({ lead }))).toContain('Biscuit on the good towels.');
   });
 });
