@@ -1,4 +1,5 @@
 import {
+  formatClue,
   isClueFilled,
   listClueCells,
   listClues,
@@ -36,7 +37,7 @@ function ClueRow({ crossword, letters, clue, onSelect }: ClueListProps & { clue:
       </AppText>
       <Column gap="xs" style={styles.texts}>
         <AppText color={isClueFilled(crossword, letters, clue) ? 'muted' : 'text'}>
-          {clue.text}
+          {formatClue(clue)}
         </AppText>
         <AppText variant="label" color="primary">
           {entries.map((letter) => letter || '_').join(' ')}

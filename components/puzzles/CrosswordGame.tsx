@@ -16,9 +16,14 @@ import type { PuzzleProgressStore } from '@/state/puzzles/PuzzleProgressCache';
 import { ClueBar } from './ClueBar';
 import { ClueList } from './ClueList';
 import { CrosswordBoard, type CellHighlight } from './CrosswordBoard';
+import { CrosswordViewport } from './CrosswordViewport';
 import { LetterKeyboard } from './LetterKeyboard';
+import { PuzzleKey } from './PuzzleKey';
 import { PuzzleLayout } from './PuzzleLayout';
 import { SolvedPanel } from './SolvedPanel';
+
+/** A grid that fits the screen only with smaller cells scrolls to the current answer instead. */
+const ZOOMED_CELL_SIZE = 36;
 
 interface CrosswordGameProps {
   crossword: Crossword;
@@ -31,6 +36,7 @@ export function CrosswordGame({ crossword, language, progress }: CrosswordGamePr
   const { t } = useTranslation();
   const game = useCrosswordGame(crossword, progress);
   const [sheet, setSheet] = useState<'clues' | 'help' | null>(null);
+  const [isZoomed, setIsZoomed] = useState(true);
   const closeSheet = () => setSheet(null);
   const answerCells = game.clue ? listClueCells(crossword, game.clue) : [];
 
@@ -64,39 +70,62 @@ export function CrosswordGame({ crossword, language, progress }: CrosswordGamePr
     </>
   );
 
+  const zoomKey = (
+    <PuzzleKey
+      label={t(isZoomed ? 'puzzles.crossword.zoomOut' : 'puzzles.crossword.zoomIn')}
+      icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+      isDimmed
+      onPress={() => setIsZoomed(!isZoomed)}
+    />
+  );
+
   return (
     <>
       <PuzzleLayout
         header={<AppBar title={t('puzzles.crossword.title')} color="onPage" trailing={tools} />}
         rowCount={crossword.grid.length}
         columnCount={getColumnCount(crossword)}
-        renderGrid={(cellSize) => (
-          <CrosswordBoard
-            crossword={crossword}
-            letters={game.letters}
-            cellSize={cellSize}
-            wrongCells={game.markedCells}
-            getHighlight={getHighlight}
-            onSelect={game.openCell}
-          />
-        )}
+        renderGrid={(fittedCellSize, area) => {
+          const minCellSize = isZoomed && !game.isSolved ? ZOOMED_CELL_SIZE : 0;
+          const cellSize = Math.max(fittedCellSize, minCellSize);
+          return (
+            <CrosswordViewport
+              crossword={crossword}
+              cursor={game.cursor}
+              cellSize={cellSize}
+              size={area}
+            >
+              <CrosswordBoard
+                crossword={crossword}
+                letters={game.letters}
+                cellSize={cellSize}
+                wrongCells={game.markedCells}
+                getHighlight={getHighlight}
+                onSelect={game.openCell}
+              />
+            </CrosswordViewport>
+          );
+        }}
       >
-        {game.isSolved ? (
-          <SolvedPanel
-            title={t('puzzles.solved')}
-            message={t('puzzles.crossword.solvedMessage')}
-            onRestart={game.restartGame}
-          />
-        ) : (
-          <>
-            {game.clue && <ClueBar clue={game.clue} onStep={game.stepClue} />}
-            <LetterKeyboard
-              language={language}
-              onLetter={game.enterLetter}
-              onDelete={game.eraseLetter}
+        {(fittedCellSize) =>
+          game.isSolved ? (
+            <SolvedPanel
+              title={t('puzzles.solved')}
+              message={t('puzzles.crossword.solvedMessage')}
+              onRestart={game.restartGame}
             />
-          </>
-        )}
+          ) : (
+            <>
+              {game.clue && <ClueBar clue={game.clue} onStep={game.stepClue} />}
+              <LetterKeyboard
+                language={language}
+                onLetter={game.enterLetter}
+                onDelete={game.eraseLetter}
+                extraKey={fittedCellSize < ZOOMED_CELL_SIZE && zoomKey}
+              />
+            </>
+          )
+        }
       </PuzzleLayout>
       <Sheet
         isOpen={sheet === 'clues'}
@@ -125,6 +154,7 @@ export function CrosswordGame({ crossword, language, progress }: CrosswordGamePr
           />
         </Column>
         <Hint icon="newspaper" text={t('puzzles.crossword.description')} />
+        <Hint icon="keyboard-outline" text={t('puzzles.crossword.typingHint')} />
         <Hint icon="gesture-tap" text={t('puzzles.crossword.directionHint')} />
         {language === 'de' && <Hint icon="alphabetical" text={t('puzzles.crossword.umlautHint')} />}
       </Sheet>

@@ -1,4 +1,5 @@
 import type { Language } from '@inkfold/core/primitives';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,10 +16,12 @@ interface LetterKeyboardProps {
   language: Language;
   onLetter(letter: string): void;
   onDelete(): void;
+  /** A key at the start of the bottom row. */
+  extraKey?: ReactNode;
 }
 
 /** The app's own keys: the system keyboard would cover the grid and autocorrect the answers. */
-export function LetterKeyboard({ language, onLetter, onDelete }: LetterKeyboardProps) {
+export function LetterKeyboard({ language, onLetter, onDelete, extraKey }: LetterKeyboardProps) {
   const { t } = useTranslation();
   const [topRow, middleRow, bottomRow] = KEY_ROWS[language];
   const renderKeys = (letters: string) =>
@@ -31,14 +34,15 @@ export function LetterKeyboard({ language, onLetter, onDelete }: LetterKeyboardP
       <Row gap="xs" style={styles.middleRow}>
         {renderKeys(middleRow)}
       </Row>
-      <Row gap="xs" style={styles.bottomRow}>
+      <Row gap="xs">
+        <Row style={styles.wideKey}>{extraKey}</Row>
         {renderKeys(bottomRow)}
         <PuzzleKey
           label={t('puzzles.crossword.deleteLetter')}
           icon="backspace-outline"
           isDimmed
           onPress={onDelete}
-          style={styles.deleteKey}
+          style={styles.wideKey}
         />
       </Row>
     </Column>
@@ -47,6 +51,5 @@ export function LetterKeyboard({ language, onLetter, onDelete }: LetterKeyboardP
 
 const styles = StyleSheet.create({
   middleRow: { paddingHorizontal: '5%' },
-  bottomRow: { paddingLeft: '12%' },
-  deleteKey: { flex: 1.9 },
+  wideKey: { flex: 1.5 },
 });

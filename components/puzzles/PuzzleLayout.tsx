@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import type { ViewSize } from '@/hooks/ui/useViewSize';
 
 const MAX_CELL_SIZE = 64;
 
@@ -12,9 +13,10 @@ interface PuzzleLayoutProps {
   header: ReactNode;
   rowCount: number;
   columnCount: number;
-  renderGrid(cellSize: number): ReactNode;
+  /** `cellSize` is the largest at which the whole grid fits `area`. */
+  renderGrid(cellSize: number, area: ViewSize): ReactNode;
   /** The controls below the grid. */
-  children: ReactNode;
+  children: ReactNode | ((cellSize: number) => ReactNode);
 }
 
 /** Gives a grid all the space that the controls leave, so that nothing scrolls during play. */
@@ -46,9 +48,9 @@ export function PuzzleLayout(props: PuzzleLayoutProps) {
           style={styles.gridArea}
           onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
         >
-          <View style={styles.grid}>{cellSize > 0 && props.renderGrid(cellSize)}</View>
+          <View style={styles.grid}>{cellSize > 0 && props.renderGrid(cellSize, area)}</View>
         </View>
-        {props.children}
+        {typeof props.children === 'function' ? props.children(cellSize) : props.children}
       </Column>
     </Screen>
   );

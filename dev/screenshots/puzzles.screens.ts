@@ -34,7 +34,6 @@ test('crossword', async ({ openApp, backend }) => {
   await getButton(page, 'Back').click();
   await captureScreen(page, 'puzzles');
   await getButton(page, /^Crossword/).click();
-  await getButton(page, 'Delete letter').click();
   await pressKeys(page, third + others.join(''));
   await captureScreen(page, 'crossword-solved');
 });

@@ -2,8 +2,8 @@ import {
   deleteLetter,
   findClue,
   getCrosswordStatus,
-  getSolutionLetter,
   listClues,
+  revealLetter,
   selectCell,
   selectClue,
   selectUnfilledClue,
@@ -32,27 +32,32 @@ function getInitialCursor(crossword: Crossword, letters: CrosswordLetters): Cros
 export function useCrosswordGame(crossword: Crossword, progress: PuzzleProgressStore) {
   const { t } = useTranslation();
   const letters = useStore(progress, (state) => state.crossword);
-  const [cursor, setCursor] = useState(() => getInitialCursor(crossword, letters));
+  const [input, setInput] = useState<Omit<CrosswordMove, 'letters'>>(() => ({
+    cursor: getInitialCursor(crossword, letters),
+  }));
+  const { cursor } = input;
+  const currentMove = { ...input, letters };
   const [checkedLetters, setCheckedLetters] = useState<CrosswordLetters>({});
   const status = getCrosswordStatus(crossword, letters);
   const clue = findClue(crossword, cursor);
   // A removal has dropped the clue under the cursor.
-  if (!clue && crossword.clues.length > 0) setCursor(getInitialCursor(crossword, letters));
+  if (!clue && crossword.clues.length > 0)
+    setInput({ cursor: getInitialCursor(crossword, letters) });
 
   function applyMove(move: CrosswordMove) {
     progress.setState({ crossword: move.letters });
-    setCursor(move.cursor);
+    setInput({ cursor: move.cursor, undoStack: move.undoStack });
     const { isFilled, isSolved } = getCrosswordStatus(crossword, move.letters);
     if (isSolved) playResultHaptic(true);
     else if (isFilled && !status.isFilled) showToast(t('puzzles.crossword.almost'));
   }
 
   function enterLetter(letter: string) {
-    applyMove(typeLetter(crossword, { letters, cursor }, letter));
+    applyMove(typeLetter(crossword, currentMove, letter));
   }
 
   function openClue(nextClue: CrosswordClue) {
-    setCursor(selectClue(crossword, letters, nextClue));
+    setInput({ cursor: selectClue(crossword, nextClue) });
   }
 
   return {
@@ -64,10 +69,11 @@ export function useCrosswordGame(crossword: Crossword, progress: PuzzleProgressS
     markedCells: status.wrongCells.filter((index) => checkedLetters[index] === letters[index]),
     enterLetter,
     openClue,
-    eraseLetter: () => applyMove(deleteLetter(crossword, { letters, cursor })),
-    revealLetter: () => enterLetter(getSolutionLetter(crossword, cursor.cellIndex)),
+    eraseLetter: () => applyMove(deleteLetter(crossword, currentMove)),
+    revealLetter: () => applyMove(revealLetter(crossword, currentMove)),
     openCell: useCallback(
-      (cellIndex: number) => setCursor((current) => selectCell(crossword, current, cellIndex)),
+      (cellIndex: number) =>
+        setInput((current) => ({ cursor: selectCell(crossword, current.cursor, cellIndex) })),
       [crossword],
     ),
     stepClue(step: 1 | -1) {

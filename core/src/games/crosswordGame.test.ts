@@ -3,6 +3,7 @@ import {
   deleteLetter,
   getCrosswordStatus,
   listClues,
+  revealLetter,
   selectCell,
   selectClue,
   typeLetter,
@@ -31,8 +32,10 @@ describe('selectCell', () => {
   it.each([
     ['toggles the direction on the selected cell', getAcross(0), 0, getDown(0)],
     ['keeps the only direction of the selected cell', getAcross(1), 1, getAcross(1)],
-    ['keeps the direction on another crossing', getDown(0), 6, getDown(6)],
-    ['changes to the only direction of another cell', getAcross(0), 3, getDown(3)],
+    ['moves within the current answer', getDown(0), 6, getDown(6)],
+    ['selects another answer from its start', getAcross(0), 3, getDown(0)],
+    ['prefers the answer that starts at the cell', getAcross(7), 0, getAcross(0)],
+    ['selects the crossing answer from its start', getAcross(6), 6, getDown(0)],
     ['ignores a blocked cell', getAcross(0), 4, getAcross(0)],
   ])('%s', (_title, cursor, cellIndex, expectedCursor) => {
     expect(selectCell(CROSSWORD, cursor, cellIndex)).toEqual(expectedCursor);
@@ -40,12 +43,8 @@ describe('selectCell', () => {
 });
 
 describe('selectClue', () => {
-  it('selects the first empty cell', () => {
-    expect(selectClue(CROSSWORD, { 0: 'C' }, COW)).toEqual(getDown(3));
-  });
-
-  it('selects the first cell of a filled answer', () => {
-    expect(selectClue(CROSSWORD, SOLUTION, WAX)).toEqual(getAcross(6));
+  it('selects the first cell', () => {
+    expect(selectClue(CROSSWORD, WAX)).toEqual(getAcross(6));
   });
 });
 
@@ -60,8 +59,8 @@ describe('typeLetter', () => {
     ['advances onto a filled cell', { 1: 'A' }, getAcross(0), getAcross(1)],
     ['returns to a gap from the last cell', { 0: 'C' }, getAcross(2), getAcross(1)],
     ['advances to the next unfilled clue', { 0: 'C', 1: 'A' }, getAcross(2), getAcross(6)],
-    ['wraps around to the first clue', { 0: 'C', 3: 'O' }, getDown(6), getAcross(1)],
-    ['stays when the grid is filled', SOLUTION, getAcross(8), getAcross(8)],
+    ['wraps around to the first clue', { 0: 'C', 3: 'O' }, getDown(6), getAcross(0)],
+    ['returns to the start when the grid is filled', SOLUTION, getAcross(8), getAcross(6)],
   ])('%s', (_title, letters, cursor, expectedCursor) => {
     expect(typeLetter(CROSSWORD, { letters, cursor }, 'Z').cursor).toEqual(expectedCursor);
   });
@@ -85,6 +84,21 @@ describe('deleteLetter', () => {
   it('stays on the first cell of an answer', () => {
     expect(deleteLetter(CROSSWORD, { letters: {}, cursor: getAcross(6) }).cursor).toEqual(
       getAcross(6),
+    );
+  });
+});
+
+describe('revealLetter', () => {
+  it('fills the first open cell and leaves the cursor at the start', () => {
+    expect(revealLetter(CROSSWORD, { letters: { 0: 'C' }, cursor: getAcross(0) })).toEqual({
+      letters: { 0: 'C', 1: 'A' },
+      cursor: getAcross(0),
+    });
+  });
+
+  it('advances like a typed letter in the middle of an answer', () => {
+    expect(revealLetter(CROSSWORD, { letters: { 0: 'C' }, cursor: getAcross(1) }).cursor).toEqual(
+      getAcross(2),
     );
   });
 });

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { BLOCKED_CELL } from '../puzzles/CrosswordGrid';
 import type { Crossword, CrosswordClue } from '../puzzles/puzzleSchemas';
 
@@ -12,6 +14,8 @@ export interface CrosswordCursor {
 export interface CrosswordMove {
   letters: CrosswordLetters;
   cursor: CrosswordCursor;
+  /** The keystrokes since the player last placed the cursor. Only a filled crossing answer gets its letter back. */
+  undoStack?: { cursor: CrosswordCursor; restoredLetter: string }[];
 }
 
 export function getColumnCount({ grid }: Crossword): number {
@@ -51,14 +55,9 @@ export function isClueFilled(
   return listClueCells(crossword, clue).every((cellIndex) => letters[cellIndex]);
 }
 
-/** Returns the cursor on the clue's first empty cell, or on its first cell if it is filled. */
-export function selectClue(
-  crossword: Crossword,
-  letters: CrosswordLetters,
-  clue: CrosswordClue,
-): CrosswordCursor {
-  const emptyCell = listClueCells(crossword, clue).find((cellIndex) => !letters[cellIndex]);
-  return { cellIndex: emptyCell ?? getFirstCell(crossword, clue), dir: clue.dir };
+/** Returns the cursor on the clue's first cell, even if that is filled: answers are typed whole. */
+export function selectClue(crossword: Crossword, clue: CrosswordClue): CrosswordCursor {
+  return { cellIndex: getFirstCell(crossword, clue), dir: clue.dir };
 }
 
 /** Returns the cursor on the first unfilled clue after `currentClue`, wrapping around. */
@@ -72,49 +71,83 @@ export function selectUnfilledClue(
   const clue = [...clues.slice(start), ...clues.slice(0, start)].find(
     (candidate) => !isClueFilled(crossword, letters, candidate),
   );
-  return clue && selectClue(crossword, letters, clue);
+  return clue && selectClue(crossword, clue);
 }
 
-/** Keeps the direction where the cell allows it. Selecting the cursor's own cell toggles it. */
+function findCrossingClue(crossword: Crossword, { cellIndex, dir }: CrosswordCursor) {
+  return findClue(crossword, { cellIndex, dir: dir === 'across' ? 'down' : 'across' });
+}
+
+/**
+ * Within the current answer, selects the cell. Elsewhere, selects an answer through the cell from
+ * its start, and so does the cursor's own cell for the answer that crosses there.
+ */
 export function selectCell(
   crossword: Crossword,
   cursor: CrosswordCursor,
   cellIndex: number,
 ): CrosswordCursor {
-  const sameDirection: CrosswordCursor = { cellIndex, dir: cursor.dir };
-  const otherDirection: CrosswordCursor = {
-    cellIndex,
-    dir: cursor.dir === 'across' ? 'down' : 'across',
-  };
-  const candidates =
-    cellIndex === cursor.cellIndex
-      ? [otherDirection, sameDirection]
-      : [sameDirection, otherDirection];
-  return candidates.find((candidate) => findClue(crossword, candidate)) ?? cursor;
+  const target = { cellIndex, dir: cursor.dir };
+  const parallelClue = findClue(crossword, target);
+  const crossingClue = findCrossingClue(crossword, target);
+  if (cellIndex === cursor.cellIndex) {
+    return crossingClue ? selectClue(crossword, crossingClue) : cursor;
+  }
+  if (parallelClue && parallelClue === findClue(crossword, cursor)) return target;
+  const clues = compact([parallelClue, crossingClue]);
+  const clue = clues.find((entry) => getFirstCell(crossword, entry) === cellIndex) ?? clues[0];
+  return clue ? selectClue(crossword, clue) : cursor;
+}
+
+function getNextCursor(
+  crossword: Crossword,
+  letters: CrosswordLetters,
+  cursor: CrosswordCursor,
+  clue: CrosswordClue,
+): CrosswordCursor {
+  const cells = listClueCells(crossword, clue);
+  const cellIndex =
+    cells.find((cell) => cell > cursor.cellIndex) ?? cells.find((cell) => !letters[cell]);
+  if (cellIndex !== undefined) return { ...cursor, cellIndex };
+  return selectUnfilledClue(crossword, letters, clue) ?? selectClue(crossword, clue);
 }
 
 /** Advances without skipping filled cells, so that the player can type each answer whole. */
 export function typeLetter(
   crossword: Crossword,
-  { letters: previousLetters, cursor }: CrosswordMove,
+  move: CrosswordMove,
   letter: string,
 ): CrosswordMove {
-  const letters = { ...previousLetters, [cursor.cellIndex]: letter };
+  const { cursor, undoStack = [] } = move;
   const clue = findClue(crossword, cursor);
-  if (!clue) return { letters: previousLetters, cursor };
-  const nextCell = listClueCells(crossword, clue).find((cell) => cell > cursor.cellIndex);
-  if (nextCell !== undefined) return { letters, cursor: { ...cursor, cellIndex: nextCell } };
-  if (!isClueFilled(crossword, letters, clue)) {
-    return { letters, cursor: selectClue(crossword, letters, clue) };
-  }
-  return { letters, cursor: selectUnfilledClue(crossword, letters, clue) ?? cursor };
+  if (!clue) return move;
+  const crossingClue = findCrossingClue(crossword, cursor);
+  const isShared = crossingClue && isClueFilled(crossword, move.letters, crossingClue);
+  const restoredLetter = isShared ? (move.letters[cursor.cellIndex] ?? '') : '';
+  const letters = { ...move.letters, [cursor.cellIndex]: letter };
+  return {
+    letters,
+    cursor: getNextCursor(crossword, letters, cursor, clue),
+    undoStack: [...undoStack, { cursor, restoredLetter }],
+  };
 }
 
-/** Clears the cursor's cell, or if that is empty, moves back within the answer and clears that cell. */
+/**
+ * Takes back the last typed letter. If there is none, clears the cursor's cell, or if that is
+ * empty, moves back within the answer and clears that cell.
+ */
 export function deleteLetter(
   crossword: Crossword,
-  { letters, cursor }: CrosswordMove,
+  { letters, cursor, undoStack = [] }: CrosswordMove,
 ): CrosswordMove {
+  const keystroke = undoStack.at(-1);
+  if (keystroke) {
+    return {
+      letters: { ...letters, [keystroke.cursor.cellIndex]: keystroke.restoredLetter },
+      cursor: keystroke.cursor,
+      undoStack: undoStack.slice(0, -1),
+    };
+  }
   const clue = findClue(crossword, cursor);
   const cells = clue ? listClueCells(crossword, clue) : [];
   const previousCell = cells[cells.indexOf(cursor.cellIndex) - 1] ?? cursor.cellIndex;
@@ -122,7 +155,30 @@ export function deleteLetter(
   return { letters: { ...letters, [cellIndex]: '' }, cursor: { ...cursor, cellIndex } };
 }
 
-export function getSolutionLetter({ grid }: Crossword, cellIndex: number): string {
+/**
+ * Fills the next empty or wrong cell of the current answer. A cursor on the answer's first cell
+ * stays there, so that the answer can still be typed whole.
+ */
+export function revealLetter(crossword: Crossword, move: CrosswordMove): CrosswordMove {
+  const { letters, cursor } = move;
+  const clue = findClue(crossword, cursor);
+  if (!clue) return move;
+  const openCells = listClueCells(crossword, clue).filter(
+    (cell) => letters[cell] !== getSolutionLetter(crossword, cell),
+  );
+  const cellIndex = openCells.find((cell) => cell >= cursor.cellIndex) ?? openCells[0];
+  if (cellIndex === undefined) return move;
+  const letter = getSolutionLetter(crossword, cellIndex);
+  const typed = typeLetter(crossword, { letters, cursor: { ...cursor, cellIndex } }, letter);
+  const isAtStart = cursor.cellIndex === getFirstCell(crossword, clue);
+  return { letters: typed.letters, cursor: isAtStart ? cursor : typed.cursor };
+}
+
+export function getSolutionLetters({ grid }: Crossword): CrosswordLetters {
+  return Object.fromEntries([...grid.join('')].entries());
+}
+
+function getSolutionLetter({ grid }: Crossword, cellIndex: number): string {
   return grid.join('').charAt(cellIndex);
 }
 
@@ -141,4 +197,9 @@ export function getCrosswordStatus({ grid }: Crossword, letters: CrosswordLetter
     isFilled,
     isSolved: isFilled && wrongCells.length === 0,
   };
+}
+
+/** The clue with its answer's length, which is not stored in the text. */
+export function formatClue({ text, answer }: CrosswordClue): string {
+  return `${text} (${answer.length})`;
 }

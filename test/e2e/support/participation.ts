@@ -76,17 +76,16 @@ export async function pressKeys(page, keys) {
 }
 
 /**
- * Returns the keys that solve each clue in turn. The cursor starts an answer at its first empty
- * cell, and the keyboard closes as soon as the grid's last empty cell is filled.
+ * Returns the keys that solve each clue in turn: its whole answer, except that the keyboard closes
+ * as soon as the grid's last empty cell is filled.
  */
 export function listCrosswordKeys(crossword) {
   const emptyCells = new Set(crossword.clues.flatMap((clue) => listClueCells(crossword, clue)));
   return listClues(crossword).map((clue) => {
     const cells = listClueCells(crossword, clue);
-    const startIndex = cells.findIndex((cell) => emptyCells.has(cell));
     const lastIndex = cells.findLastIndex((cell) => emptyCells.has(cell));
     cells.forEach((cell) => emptyCells.delete(cell));
-    if (startIndex < 0) return '';
-    return clue.answer.slice(startIndex, emptyCells.size === 0 ? lastIndex + 1 : undefined);
+    if (lastIndex < 0) return '';
+    return clue.answer.slice(0, emptyCells.size === 0 ? lastIndex + 1 : undefined);
   });
 }

@@ -1,4 +1,5 @@
-import type { Crossword, CrosswordClue } from '../../puzzles/puzzleSchemas';
+import { formatClue } from '../../games/crosswordGame';
+import type { Crossword } from '../../puzzles/puzzleSchemas';
 import { createCrosswordGrid } from '../figures/puzzleFigures';
 import type { LayoutContext } from '../LayoutContext';
 import { balanceColumns, fillColumns } from '../modules/flowColumns';
@@ -12,10 +13,6 @@ import { createMarkedRow, createPuzzleTextStyle, createTitleRows } from './puzzl
 const MIN_COLUMN_ROW_COUNT = 3;
 /** A narrower space beside a Large Print grid stays empty. */
 const MIN_SIDE_COLUMN_EM = 10;
-
-export function formatClue({ text, answer }: CrosswordClue): string {
-  return `${text}\u00a0(${answer.length})`;
-}
 
 /** Returns one row for each direction's label and one for each clue, whatever the `width`. */
 function createClueRows(context: LayoutContext, { clues }: Crossword, width: number): Row[] {
