@@ -74,6 +74,17 @@ it('adds a country that was searched by its German name', async () => {
   expect(updateCircle).toHaveBeenCalledWith({ circleId: 'home', countries: ['DE', 'AT'] });
 });
 
+it('switches one puzzle off', async () => {
+  const { updateCircle } = await openScreen(CircleSettingsScreen);
+  await pressControl(/^Puzzles/);
+
+  await act(async () =>
+    fireEvent(screen.getByRole('switch', { name: 'Quiz' }), 'valueChange', false),
+  );
+
+  expect(updateCircle).toHaveBeenCalledWith({ circleId: 'home', isQuizDisabled: true });
+});
+
 it('rounds the location before it leaves the phone', async () => {
   const services = createServices();
   const location = { lat: 53.5611, lon: 9.9937 };

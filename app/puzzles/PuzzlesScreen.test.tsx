@@ -48,6 +48,14 @@ describe('the crossword', () => {
     expect(screen.getByLabelText('1 across, letter 2, U, wrong')).toBeOnTheScreen();
   });
 
+  it('takes a whole answer whose first letter is already filled', async () => {
+    await openPuzzle('Crossword');
+
+    pressKeys('CATCOW');
+
+    expect(screen.getByText('Solved!')).toBeOnTheScreen();
+  });
+
   it('shows the other clue after a press on the selected cell', async () => {
     await openPuzzle('Crossword');
 
@@ -65,6 +73,26 @@ describe('the crossword', () => {
 
     expect(await screen.findByText('It moos')).toBeOnTheScreen();
     expect(screen.getByLabelText('1 down, letter 1, C')).toBeOnTheScreen();
+  });
+});
+
+describe('the overview', () => {
+  it('gives the stored reason for a missing crossword', async () => {
+    const content = { ...CONTENT, crossword: null, crosswordOmission: 'fewWords' };
+    await renderApp(createWeeklyServices({}, content));
+    await pressControl('Newsroom', 'tab');
+
+    await pressControl(/^This week’s puzzles/);
+
+    expect(await screen.findByText(/fewer than six suitable words/)).toBeOnTheScreen();
+  });
+
+  it('opens the solution of the previous crossword', async () => {
+    const content = { ...CONTENT, previousCrossword: CONTENT.crossword };
+
+    await openPuzzle('Last issue’s solution', createWeeklyServices({}, content));
+
+    expect(screen.getByText('1 COW')).toBeOnTheScreen();
   });
 });
 

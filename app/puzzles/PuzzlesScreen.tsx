@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CrosswordGame } from '@/components/puzzles/CrosswordGame';
+import { CrosswordSolution } from '@/components/puzzles/CrosswordSolution';
 import { PuzzleOverview } from '@/components/puzzles/PuzzleOverview';
 import { QuizGame } from '@/components/puzzles/QuizGame';
 import { SudokuGame } from '@/components/puzzles/SudokuGame';
@@ -44,12 +45,15 @@ export function PuzzlesScreen({
     );
   }
 
-  const { crossword, sudoku, quiz, language } = content;
+  const { crossword, sudoku, quiz, previousCrossword, language } = content;
   if (puzzle === 'crossword' && crossword) {
     return <CrosswordGame crossword={crossword} language={language} progress={progress} />;
   }
   if (puzzle === 'sudoku' && sudoku) return <SudokuGame sudoku={sudoku} progress={progress} />;
   if (puzzle === 'quiz' && quiz) return <QuizGame quiz={quiz} progress={progress} />;
+  if (puzzle === 'solution' && previousCrossword) {
+    return <CrosswordSolution crossword={previousCrossword} />;
+  }
   return (
     <Screen header={header} background="page">
       <PuzzleOverview

@@ -8,6 +8,7 @@ import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
 import { CountriesRow } from './CountriesRow';
 import { LocationRow } from './LocationRow';
+import { PuzzlesRow } from './PuzzlesRow';
 
 /** The recurring parts of a weekly paper. */
 export function ContentSection({ circle, membership }: OwnCircle) {
@@ -32,6 +33,7 @@ export function ContentSection({ circle, membership }: OwnCircle) {
           icon="calendar-heart"
           onPress={() => navigation.navigate('Events', { circleId })}
         />
+        {isEditor && <PuzzlesRow circle={circle} />}
         {isEditor && <CountriesRow circle={circle} />}
         {isEditor && <LocationRow circle={circle} />}
       </RowGroup>

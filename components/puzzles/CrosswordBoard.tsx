@@ -52,11 +52,11 @@ interface CrosswordCellProps {
   letter: string;
   highlight: CellHighlight;
   isWrong: boolean;
-  onSelect(cellIndex: number): void;
+  onSelect?(cellIndex: number): void;
 }
 
 const CrosswordCell = memo(function CrosswordCell(props: CrosswordCellProps) {
-  const { cell, size, letter, highlight, isWrong } = props;
+  const { cell, size, letter, highlight, isWrong, onSelect } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -80,7 +80,7 @@ const CrosswordCell = memo(function CrosswordCell(props: CrosswordCellProps) {
     <Touchable
       label={label}
       aria-selected={highlight === 'cursor'}
-      onPress={() => props.onSelect(cell.index)}
+      onPress={() => onSelect?.(cell.index)}
       style={[styles.cell, frame, { backgroundColor: colors[fill] }]}
     >
       {isWrong && <View style={[styles.strike, { width: size, backgroundColor: color }]} />}
@@ -107,7 +107,7 @@ interface CrosswordBoardProps {
   wrongCells: number[];
   getHighlight(cellIndex: number): CellHighlight;
   /** Keep it stable, so that a keystroke renders only the cells that it changes. */
-  onSelect(cellIndex: number): void;
+  onSelect?(cellIndex: number): void;
 }
 
 export function CrosswordBoard({ crossword, letters, cellSize, ...props }: CrosswordBoardProps) {

@@ -14,7 +14,8 @@ export const THUMBNAIL_SIZE = 80;
 
 interface PuzzleCardProps {
   kind: PuzzleKind;
-  status: { progress: number; isSolved: boolean };
+  /** Absent for a card that is no game. */
+  status?: { progress: number; isSolved: boolean };
   solvedLabel?: string;
   onOpen(kind: PuzzleKind): void;
   /** The thumbnail. */
@@ -27,6 +28,7 @@ export function PuzzleCard({ kind, status, solvedLabel, onOpen, children }: Puzz
   const title = t(`puzzles.${kind}.title`);
 
   function getPillProps() {
+    if (!status) return { icon: 'eye-outline', label: t('puzzles.solution.open') } as const;
     if (status.isSolved) {
       return { tone: 'success', icon: 'check', label: solvedLabel ?? t('puzzles.solved') } as const;
     }

@@ -3,7 +3,7 @@ import { getQuizStatus } from '@inkfold/core/games/quizGame';
 import { getSudokuStatus, isGivenCell, listDigits } from '@inkfold/core/games/sudokuGame';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { BLOCKED_CELL } from '@inkfold/core/puzzles/CrosswordGrid';
-import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
+import { listPuzzleKinds, type PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,13 +36,14 @@ export function PuzzleOverview({ content, progress, onOpen }: PuzzleOverviewProp
   const styles = useStyles();
   const { formatDate } = useFormatter();
   const entries = useStore(progress);
-  const { crossword, sudoku, quiz } = content;
-  if (!crossword && !sudoku && !quiz) {
+  const { crossword, crosswordOmission, sudoku, quiz, previousCrossword } = content;
+  const omissionText = t(`puzzles.crossword.omissions.${crosswordOmission ?? 'unknown'}`);
+  if (listPuzzleKinds(content).length === 0) {
     return (
       <EmptyState
         icon="puzzle-outline"
         title={t('puzzles.noneTitle')}
-        message={t('puzzles.noneMessage')}
+        message={crosswordOmission ? omissionText : t('puzzles.noneMessage')}
       />
     );
   }
@@ -65,6 +66,7 @@ export function PuzzleOverview({ content, progress, onOpen }: PuzzleOverviewProp
           </AppText>
         </View>
       </Column>
+      {!crossword && <Hint icon="information-outline" text={omissionText} />}
       {crossword && (
         <PuzzleCard
           kind="crossword"
@@ -104,7 +106,17 @@ export function PuzzleOverview({ content, progress, onOpen }: PuzzleOverviewProp
           <Icon name="head-question-outline" size={64} color="pageRule" />
         </PuzzleCard>
       )}
-      {!crossword && <Hint icon="information-outline" text={t('puzzles.crossword.omitted')} />}
+      {previousCrossword && (
+        <PuzzleCard kind="solution" onOpen={onOpen}>
+          <GridThumbnail
+            size={THUMBNAIL_SIZE}
+            columnCount={getColumnCount(previousCrossword)}
+            fills={[...previousCrossword.grid.join('')].map((cell) =>
+              cell === BLOCKED_CELL ? null : 'successTint',
+            )}
+          />
+        </PuzzleCard>
+      )}
       <Hint icon="cellphone-check" text={t('puzzles.savedHint')} />
     </>
   );

@@ -3,6 +3,7 @@ import {
   getChoice,
   getQuestionKey,
   getQuizStatus,
+  listOptions,
 } from '@inkfold/core/games/quizGame';
 import type { Quiz, QuizQuestion } from '@inkfold/core/puzzles/puzzleSchemas';
 import { useState } from 'react';
@@ -105,10 +106,10 @@ export function QuizGame({ quiz, progress }: { quiz: Quiz; progress: PuzzleProgr
         {question.text}
       </AppText>
       <Column gap="sm" role="radiogroup">
-        {question.options.map((option, index) => (
+        {listOptions(question).map(({ text, index }) => (
           <OptionButton
-            key={option}
-            label={option}
+            key={index}
+            label={text}
             isSelected={choice === index}
             mark={getMark(question, choice, index)}
             onPress={() => selectOption(index)}

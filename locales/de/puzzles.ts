@@ -14,8 +14,20 @@ export const puzzles: typeof english = {
   noneMessage: 'In dieser Ausgabe gibt es keine. Viel Freude beim Lesen!',
   crossword: {
     title: 'Kreuzwort\u00ADrätsel',
-    description: 'Alle Wörter stehen in den Überschriften dieser Ausgabe.',
-    omitted: 'Diesmal gibt es kein Kreuzworträtsel. Dafür braucht es mindestens vier Beiträge.',
+    description: 'Alle Wörter stehen in Überschriften oder ersten Sätzen.',
+    omissions: {
+      disabled: 'Diesmal gibt es kein Kreuzworträtsel. Die Redaktion hatte es ausgeschaltet.',
+      fewPosts:
+        'Diesmal gibt es kein Kreuzworträtsel. Dafür braucht es vier Beiträge mit deutschem oder englischem Text.',
+      seriousNews:
+        'Diesmal gibt es kein Kreuzworträtsel. Beiträge, die ernste Nachrichten enthalten könnten, bleiben außen vor, und der Rest reichte nicht.',
+      fewWords:
+        'Diesmal gibt es kein Kreuzworträtsel. Die Überschriften hatten weniger als sechs geeignete Wörter.',
+      fewCrossings:
+        'Diesmal gibt es kein Kreuzworträtsel. Zu wenige Wörter der Überschriften passten zusammen.',
+      removed: 'Das Kreuzworträtsel fehlt, weil seine Beiträge entfernt oder ausgeblendet wurden.',
+      unknown: 'Diese Ausgabe hat kein Kreuzworträtsel.',
+    },
     across: 'Waagerecht',
     down: 'Senkrecht',
     clueNames: { across: '{{number}} waagerecht', down: '{{number}} senkrecht' },
@@ -28,14 +40,22 @@ export const puzzles: typeof english = {
     deleteLetter: 'Buchstaben löschen',
     help: 'Prüfen und Tipps',
     check: 'Meine Buchstaben prüfen',
-    reveal: 'Gewähltes Feld aufdecken',
-    directionHint: 'Tippe noch einmal auf ein Feld, um die Richtung zu wechseln.',
+    reveal: 'Einen Buchstaben aufdecken',
+    typingHint: 'Schreib das ganze Wort, auch die Buchstaben, die schon dastehen.',
+    directionHint:
+      'Tippe auf ein Wort, um es zu wählen, und dann auf ein Feld darin. Noch ein Tipp auf dieses Feld wählt das kreuzende Wort.',
+    zoomIn: 'Wort vergrößern',
+    zoomOut: 'Ganzes Gitter zeigen',
     umlautHint: 'Ä, Ö, Ü und ß schreibst du als AE, OE, UE und SS.',
     noMistakes: 'Bis jetzt stimmt alles',
     mistakes_one: 'Ein Buchstabe ist falsch',
     mistakes_other: '{{count}} Buchstaben sind falsch',
     almost: 'Fast! Irgendwo steckt noch ein Fehler.',
     solvedMessage: 'Du bist bestens informiert.',
+  },
+  settings: {
+    hint: 'Eine Änderung gilt ab der nächsten Ausgabe. Erschienene Ausgaben behalten ihre Rätsel.',
+    none: 'Keine',
   },
   solution: {
     title: 'Letzte Auflösung',

@@ -28,6 +28,9 @@ export type CompositionCircle = Pick<
   | 'honoree'
   | 'dedication'
   | 'coverPhoto'
+  | 'isCrosswordDisabled'
+  | 'isSudokuDisabled'
+  | 'isQuizDisabled'
 >;
 
 export interface Member extends Pick<Membership, 'displayName' | 'role'> {

@@ -1,14 +1,11 @@
 import { createIssueContent } from '../issue/createIssueContent';
 import type { IssueContent } from '../issue/IssueContent';
 import { getDefaultStyle, isStyleAllowed } from '../plans/entitlements';
-import { isSensitivePost } from '../posts/seriousNews';
-import { generateCrossword } from '../puzzles/generateCrossword';
-import { generateQuiz } from '../puzzles/generateQuiz';
-import { generateSudoku } from '../puzzles/generateSudoku';
 import { composeCalendar, createCalendar } from './composeCalendar';
 import { composeHoliday } from './composeHoliday';
 import { composeLetterGroups } from './composeLetterGroups';
 import { composePoll } from './composePoll';
+import { composePuzzles } from './composePuzzles';
 import { composeQuestions } from './composeQuestions';
 import { composeSections } from './composeSections';
 import { composeStories } from './composeStories';
@@ -31,14 +28,13 @@ function composeKeepsakeParts(input: CompositionInput): Partial<IssueContent> {
 }
 
 function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
-  const { id, language } = input.circle;
+  const { language } = input.circle;
   const stories = markFeaturedStories(composeStories(input), input.history);
   const lead = selectLead(stories, input);
-  const puzzleStories = stories.filter((story) => !isSensitivePost(story));
-  const seed = `${id}:${input.number}`;
+  const questions = composeQuestions(input);
   return {
     ...input.supplements,
-    ...composeQuestions(input),
+    ...questions,
     lead,
     sections: composeSections(
       stories.filter((story) => story !== lead),
@@ -48,9 +44,7 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
     poll: composePoll(input),
     calendar: composeCalendar(createCalendar(input, stories)),
     holiday: composeHoliday(input),
-    crossword: generateCrossword(puzzleStories, language, seed),
-    sudoku: generateSudoku(seed),
-    quiz: generateQuiz(puzzleStories, language, seed),
+    ...composePuzzles(input, stories, questions.weeklyQuestion),
   };
 }
 

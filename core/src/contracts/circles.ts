@@ -64,6 +64,9 @@ export const updateCircleContract = {
       location: locationSchema.nullable(),
       /** The key of a photo uploaded for this circle without a post. Companies only. */
       logoKey: idSchema.nullable(),
+      isCrosswordDisabled: z.boolean(),
+      isSudokuDisabled: z.boolean(),
+      isQuizDisabled: z.boolean(),
       canMembersInvite: z.boolean(),
       inviteValidityDays: circleSchema.shape.inviteValidityDays,
     })

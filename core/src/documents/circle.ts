@@ -56,6 +56,10 @@ export const circleSchema = z.object({
   publishWeekday: z.number(),
   publishHour: z.number(),
   timeZone: z.string(),
+  /** A puzzle is on until an editor switches it off. */
+  isCrosswordDisabled: z.boolean().optional(),
+  isSudokuDisabled: z.boolean().optional(),
+  isQuizDisabled: z.boolean().optional(),
   location: locationSchema.nullable(),
   logo: photoSchema.nullable(),
   canMembersInvite: z.boolean(),

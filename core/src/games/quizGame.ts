@@ -5,8 +5,9 @@ import { createRandom } from '../random';
 export type QuizChoices = Record<string, number>;
 
 /** A hash, so that a choice follows its question when a removal drops others, and stores none of its text. */
-export function getQuestionKey({ text, options }: QuizQuestion): string {
-  return createRandom(JSON.stringify([text, options]))().toString(36);
+export function getQuestionKey({ text, options, optionSources }: QuizQuestion): string {
+  // With `optionSources`, a removal can change `options`, and no two questions have the same `text`.
+  return createRandom(JSON.stringify(optionSources ? [text] : [text, options]))().toString(36);
 }
 
 /** Returns the options that no removal has emptied. `index` refers to `question.options`. */

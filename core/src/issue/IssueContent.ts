@@ -6,7 +6,12 @@ import { eventKindSchema } from '../documents/event';
 import { kindFieldsSchema } from '../posts/kindFields';
 import { sectionKindSchema, storedPostKindSchema } from '../posts/postKinds';
 import { dateSchema, languageSchema, paperStyleIdSchema, photoSchema } from '../primitives';
-import { crosswordSchema, quizSchema, sudokuSchema } from '../puzzles/puzzleSchemas';
+import {
+  crosswordOmissionSchema,
+  crosswordSchema,
+  quizSchema,
+  sudokuSchema,
+} from '../puzzles/puzzleSchemas';
 
 /** Raise it only for content that an earlier release would misread. See docs/extending.md. */
 export const ISSUE_SCHEMA_VERSION = 1;
@@ -191,6 +196,8 @@ export const issueContentSchema = z.object({
   almanac: almanacSchema.nullable().default(null),
   recall: recallSchema.nullable().default(null),
   crossword: crosswordSchema.nullable().default(null),
+  /** Null if there is a crossword, and in content from before the reason was stored. */
+  crosswordOmission: crosswordOmissionSchema.nullable().catch(null),
   /** The previous issue's crossword, printed solved. */
   previousCrossword: crosswordSchema.nullable().default(null),
   sudoku: sudokuSchema.nullable().default(null),

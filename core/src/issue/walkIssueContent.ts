@@ -3,6 +3,8 @@ import { pick } from 'es-toolkit';
 import type { ReportTargetType } from '../documents/report';
 import type { Photo } from '../primitives';
 import { filterCrosswordClues } from '../puzzles/filterCrosswordClues';
+import { filterQuizQuestions } from '../puzzles/filterQuizQuestions';
+import type { CrosswordClue } from '../puzzles/puzzleSchemas';
 import { createStory } from './createIssueContent';
 import {
   listStories,
@@ -131,13 +133,15 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
     };
   }
 
-  function walkQuiz(): IssueContent['quiz'] {
-    const questions = content.quiz?.questions.filter(({ postIds }) =>
-      postIds.every((postId) =>
-        isQuoteKept({ postId, authorId: authorIdsByPostId.get(postId) ?? '' }),
-      ),
-    );
-    return questions?.length ? { questions } : null;
+  const isPostKept = (postId: string) =>
+    isQuoteKept({ postId, authorId: authorIdsByPostId.get(postId) ?? '' });
+  const isClueKept = (clue: CrosswordClue) =>
+    isQuoteKept(clue) && (!clue.source || isKept(clue.source));
+
+  function walkCrossword(): Pick<IssueContent, 'crossword' | 'crosswordOmission'> {
+    const crossword = filterCrosswordClues(content.crossword, isClueKept);
+    const isRemoved = content.crossword && !crossword;
+    return { crossword, crosswordOmission: isRemoved ? 'removed' : content.crosswordOmission };
   }
 
   return {
@@ -170,9 +174,9 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
     calendar: content.calendar.filter(isCalendarEntryKept),
     holiday: !holiday?.event || isEventKept(holiday.event) ? holiday : null,
     recall: recall && isQuoteKept(recall) ? recall : null,
-    crossword: filterCrosswordClues(content.crossword, isQuoteKept),
-    previousCrossword: filterCrosswordClues(content.previousCrossword, isQuoteKept),
-    quiz: walkQuiz(),
+    ...walkCrossword(),
+    previousCrossword: filterCrosswordClues(content.previousCrossword, isClueKept),
+    quiz: filterQuizQuestions(content.quiz, isPostKept, isKept),
   };
 }
 

@@ -22,19 +22,14 @@ function simplifyText(text) {
 
 /** Checks an option as a reader would: by looking it up in the stories. */
 function isRightOption(stories, questionText, option) {
-  const [firstQuote, secondQuote] = [...questionText.matchAll(/“(.*?)”/g)].map((match) => match[1]);
-  const findStories = (headline) =>
-    stories.filter((story) => simplifyText(story.headline) === simplifyText(headline));
-  const hasText = (headline, text) =>
-    findStories(headline).some((story) => simplifyText(story.body).includes(simplifyText(text)));
-  if (questionText.startsWith('Who wrote')) {
-    return findStories(firstQuote).some(
-      (story) => simplifyText(story.authorName) === simplifyText(option),
+  const [, quote] = /“(.*)”/.exec(questionText);
+  const findStories = (text) =>
+    stories.filter(({ headline, body }) =>
+      simplifyText(`${headline} ${body}`).includes(simplifyText(text)),
     );
-  }
-  return questionText.startsWith('Which story')
-    ? hasText(option, firstQuote)
-    : hasText(firstQuote, secondQuote.replaceAll('____', option));
+  if (quote.includes('____')) return findStories(quote.replaceAll('____', option)).length > 0;
+  const field = questionText.startsWith('Who wrote') ? 'authorName' : 'headline';
+  return findStories(quote).some((story) => simplifyText(story[field]) === simplifyText(option));
 }
 
 describe('generateQuiz on seeded random issues', () => {
@@ -60,15 +55,14 @@ describe('generateQuiz on seeded random issues', () => {
     }
   });
 
-  it('lists in postIds the source of every option that is not a number', () => {
+  it('names the source of every option that is not a number', () => {
     for (const { stories, question } of samples) {
-      const sourceText = stories
-        .filter((story) => question.postIds.includes(story.id))
-        .map((story) => simplifyText(`${story.authorName} ${story.headline} ${story.body}`))
-        .join(' ');
-      for (const option of question.options.filter((text) => !/^\d+$/.test(text))) {
-        expect(sourceText).toContain(simplifyText(option));
-      }
+      question.options.forEach((option, index) => {
+        if (/^\d+$/.test(option)) return;
+        const story = stories.find(({ id }) => id === question.optionSources[index].id);
+        const sourceText = `${story.authorName} ${story.headline} ${story.body}`;
+        expect(simplifyText(sourceText)).toContain(simplifyText(option));
+      });
     }
   });
 });

@@ -1,6 +1,14 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
+/** A post, or an answer to the question of the week, whose text or author's name a puzzle prints. */
+export const quoteSourceSchema = z.object({
+  type: z.enum(['post', 'answer']),
+  id: z.string(),
+  authorId: z.string(),
+});
+export type QuoteSource = z.infer<typeof quoteSourceSchema>;
+
 export const crosswordClueSchema = z.object({
   number: z.number(),
   dir: z.enum(['across', 'down']),
@@ -8,9 +16,11 @@ export const crosswordClueSchema = z.object({
   column: z.number(),
   text: z.string(),
   answer: z.string(),
-  /** The post that supplied the answer and the clue. */
+  /** The post that supplied the answer. */
   postId: z.string(),
   authorId: z.string(),
+  /** Present if `text` quotes something other than that post. */
+  source: quoteSourceSchema.optional(),
 });
 export type CrosswordClue = z.infer<typeof crosswordClueSchema>;
 
@@ -21,16 +31,30 @@ export const crosswordSchema = z.object({
 });
 export type Crossword = z.infer<typeof crosswordSchema>;
 
+/** Why an issue has no crossword. */
+export const crosswordOmissionSchema = z.enum([
+  'disabled',
+  'fewPosts',
+  'seriousNews',
+  'fewWords',
+  'fewCrossings',
+  'removed',
+]);
+export type CrosswordOmission = z.infer<typeof crosswordOmissionSchema>;
+
 /** 81 digits each, row by row. `0` in `givens` is an empty cell. */
 export const sudokuSchema = z.object({ givens: z.string(), solution: z.string() });
 export type Sudoku = z.infer<typeof sudokuSchema>;
 
 export const quizQuestionSchema = z.object({
   text: z.string(),
+  /** A removal empties a wrong option, so that the others keep their indexes. */
   options: z.array(z.string()),
   answerIndex: z.number(),
-  /** Every post whose text or author's name appears in `text` or `options`. */
+  /** The posts whose removal drops the question. Without `optionSources`, all that it quotes. */
   postIds: z.array(z.string()),
+  /** In the order of `options`. That of the right option is what the question is about. */
+  optionSources: z.array(quoteSourceSchema.nullable()).optional(),
 });
 export type QuizQuestion = z.infer<typeof quizQuestionSchema>;
 

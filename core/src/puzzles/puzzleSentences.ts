@@ -1,43 +1,15 @@
-import { clamp } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
-import { splitSentences } from '../text/splitSentences';
-import { collapseWhitespace, containsAddress, listWords } from './puzzleWords';
+import type { Language } from '../primitives';
+import { listUsableWords, listWords } from './puzzleWords';
 
 export const GAP = '____';
 
-const MIN_WORD_COUNT = 4;
-const MAX_TOKEN_LENGTH = 30;
-const MAX_EXCERPT_LENGTH = 80;
-
-function isQuotable(sentence: string): boolean {
-  return (
-    listWords(sentence).length >= MIN_WORD_COUNT &&
-    !containsAddress(sentence) &&
-    !sentence.includes('_') &&
-    sentence.split(' ').every((token) => token.length <= MAX_TOKEN_LENGTH)
-  );
-}
-
-/** Returns the sentences of `body` that a clue or a question can quote, without quotation marks. */
-export function listSentences(body: string): string[] {
-  return body
-    .split(/[\r\n]+/)
-    .flatMap((line) => splitSentences(collapseWhitespace(line)))
-    .map(({ text }) => collapseWhitespace(text.replace(/["„“”«»]/g, '')))
-    .filter(isQuotable);
-}
-
-/** Sorts `texts` by their count of words from `headline`, ascending: such words reveal the answer. */
-export function sortByHeadlineOverlap(texts: string[], headline: string): string[] {
-  const headlineLetters = new Set(listWords(headline).map((word) => word.letters));
-  return texts
-    .map((text) => ({
-      text,
-      overlapCount: listWords(text).filter((word) => headlineLetters.has(word.letters)).length,
-    }))
-    .sort((first, second) => first.overlapCount - second.overlapCount)
-    .map(({ text }) => text);
-}
+const MAX_EXCERPT_LENGTH = 72;
+/** A shortened sentence keeps at least this many words, the gap included. */
+const MIN_EXCERPT_WORD_COUNT = 5;
+const CLAUSE_END = /[,;:–—]$/;
+const CONJUNCTION = /^(?:and|but|because|until|und|aber)$/;
 
 /** Replaces each word whose normalized form is `letters` with `GAP`. */
 export function insertGaps(text: string, letters: string): string {
@@ -50,14 +22,52 @@ export function insertGaps(text: string, letters: string): string {
     );
 }
 
-/** Shortens `sentence` to the words around its first gap, or to its start if it has no gap. */
-export function getExcerpt(sentence: string): string {
-  if (sentence.length <= MAX_EXCERPT_LENGTH) return sentence;
-  const centeredStart = sentence.indexOf(GAP) - MAX_EXCERPT_LENGTH / 2;
-  const start = clamp(centeredStart, 0, sentence.length - MAX_EXCERPT_LENGTH);
-  const end = start + MAX_EXCERPT_LENGTH;
-  let excerpt = sentence.slice(start, end);
-  if (start > 0) excerpt = excerpt.replace(/^\S* /, '… ');
-  if (end < sentence.length) excerpt = excerpt.replace(/[,;:]? \S*$/, ' …');
-  return excerpt;
+function formatExcerpt(tokens: string[], start: number, end: number): string {
+  const text = tokens.slice(start, end).join(' ');
+  const ending = end < tokens.length ? `${text.replace(CLAUSE_END, '').trimEnd()} …` : text;
+  return start > 0 ? `… ${ending}` : ending;
+}
+
+/** Returns the indexes at which an excerpt can start or end without splitting a clause. */
+function listClauseBoundaries(tokens: string[]): number[] {
+  const innerBoundaries = tokens.flatMap((token, index) => {
+    if (index === 0) return [];
+    return CONJUNCTION.test(token) || CLAUSE_END.test(tokens[index - 1] ?? '') ? [index] : [];
+  });
+  return [0, ...innerBoundaries, tokens.length];
+}
+
+/**
+ * Returns the longest run of whole clauses that is short enough, holds the first gap of `sentence`
+ * if it has one, and fails `isRejected`. Returns null if no such run has a content word.
+ */
+export function findExcerpt(
+  sentence: string,
+  language: Language,
+  isRejected: (text: string) => boolean,
+): string | null {
+  const tokens = sentence.split(' ');
+  const gapIndex = Math.max(
+    0,
+    tokens.findIndex((token) => token.includes(GAP)),
+  );
+  const boundaries = listClauseBoundaries(tokens);
+  const minWordCount = Math.min(tokens.length, MIN_EXCERPT_WORD_COUNT);
+  const excerpts = boundaries
+    .filter((start) => start <= gapIndex)
+    .flatMap((start) =>
+      boundaries
+        .filter((end) => end > gapIndex && end - start >= minWordCount)
+        .filter((end) => end - start <= MAX_EXCERPT_LENGTH / 2)
+        .map((end) => formatExcerpt(tokens, start, end)),
+    )
+    .filter((excerpt) => excerpt.length <= MAX_EXCERPT_LENGTH);
+  // A conjunction can also join two nouns, so an excerpt starts with one only as a last resort.
+  const startsWithConjunction = (excerpt: string) =>
+    Number(excerpt.startsWith('… ') && CONJUNCTION.test(excerpt.split(' ')[1] ?? ''));
+  return (
+    sortBy(excerpts, [startsWithConjunction, (excerpt) => -excerpt.length]).find(
+      (excerpt) => !isRejected(excerpt) && listUsableWords(excerpt, language).length > 0,
+    ) ?? null
+  );
 }

@@ -1,0 +1,114 @@
+import type { Message, Story } from '../issue/IssueContent';
+import { isSensitivePost } from '../posts/seriousNews';
+import type { Language } from '../primitives';
+import { findLinks } from '../text/findLinks';
+import { parseText } from '../text/parseText';
+import type { ProseBlock } from '../text/ProseBlock';
+import { splitPost } from '../text/splitPost';
+import { splitSentences } from '../text/splitSentences';
+import type { QuoteSource } from './puzzleSchemas';
+import { collapseWhitespace, listWords } from './puzzleWords';
+
+/** A post, or an answer to the question of the week, as the puzzles can quote it. */
+export interface PuzzleSource {
+  reference: QuoteSource;
+  /** The name in the byline. */
+  name: string;
+  /** The post was sent in for someone else, so two names print. */
+  hasProxy: boolean;
+  language: Language;
+  /** A post's headline, or else its first sentence. Empty for an answer. */
+  title: string;
+  hasHeadline: boolean;
+  /** The quotable sentences, without their quotation marks. */
+  sentences: string[];
+}
+
+export interface WeeklyAnswers {
+  text: string;
+  answers: Message[];
+}
+
+/** Bounds the work for a large issue. */
+const MAX_SOURCE_COUNT = 40;
+const MAX_SENTENCE_COUNT = 12;
+const MIN_SENTENCE_WORD_COUNT = 4;
+const MAX_TOKEN_LENGTH = 30;
+
+function removeQuotationMarks(text: string): string {
+  return collapseWhitespace(text.replace(/["„“”«»]/g, ''));
+}
+
+function isPlainText(text: string): boolean {
+  const hasLongToken = text.split(' ').some((token) => token.length > MAX_TOKEN_LENGTH);
+  return !hasLongToken && !text.includes('_') && findLinks(text).length === 0;
+}
+
+function listSentences(blocks: ProseBlock[]): string[] {
+  return blocks
+    .flatMap((block) => (block.kind === 'table' ? [] : splitSentences(block.text)))
+    .slice(0, MAX_SENTENCE_COUNT)
+    .map(({ text }) => removeQuotationMarks(text));
+}
+
+function isQuotable(sentence: string): boolean {
+  return listWords(sentence).length >= MIN_SENTENCE_WORD_COUNT && isPlainText(sentence);
+}
+
+function isSensitiveStory(story: Story): boolean {
+  return isSensitivePost({ ...story, body: [story.body, ...story.captions].join('\n') });
+}
+
+/** Returns null for a story without text, or in a language whose stop words are unknown. */
+export function createStorySource(story: Story, paperLanguage: Language): PuzzleSource | null {
+  const { language, headline, blocks } = splitPost(story, paperLanguage, { maxPromotedLength: 0 });
+  const sentences = listSentences(blocks);
+  const title = headline ? removeQuotationMarks(headline.text) : sentences[0];
+  if (!title || (language !== 'en' && language !== 'de')) return null;
+  return {
+    reference: { type: 'post', id: story.id, authorId: story.authorId },
+    name: story.bylineName || story.authorName,
+    hasProxy: story.bylineName !== '',
+    language,
+    title: isPlainText(title) ? title : '',
+    hasHeadline: headline !== null,
+    sentences: sentences.filter(isQuotable),
+  };
+}
+
+/** Returns the first stories that puzzles can use: never serious news, or a picture story with any. */
+export function listStorySources(stories: Story[], language: Language): PuzzleSource[] {
+  const sensitiveSeriesIds = new Set(
+    stories
+      .filter((story) => story.seriesId && isSensitiveStory(story))
+      .map((story) => story.seriesId),
+  );
+  const sources: PuzzleSource[] = [];
+  for (const story of stories) {
+    if (sources.length === MAX_SOURCE_COUNT) break;
+    if (sensitiveSeriesIds.has(story.seriesId) || isSensitiveStory(story)) continue;
+    const source = createStorySource(story, language);
+    if (source) sources.push(source);
+  }
+  return sources;
+}
+
+/** An answer is left out if it, or the question, is about serious news. */
+export function listAnswerSources(
+  weekly: WeeklyAnswers | null,
+  language: Language,
+): PuzzleSource[] {
+  if (!weekly) return [];
+  return weekly.answers
+    .slice(0, MAX_SOURCE_COUNT)
+    .filter(({ text }) => !isSensitivePost({ kind: 'story', headline: weekly.text, body: text }))
+    .map(({ id, authorId, authorName, text }) => ({
+      reference: { type: 'answer', id, authorId },
+      name: authorName,
+      hasProxy: false,
+      language,
+      title: '',
+      hasHeadline: false,
+      sentences: listSentences(parseText(text, language)).filter(isQuotable),
+    }));
+}
