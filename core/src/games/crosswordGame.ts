@@ -201,5 +201,5 @@ export function getCrosswordStatus({ grid }: Crossword, letters: CrosswordLetter
 
 /** The clue with its answer's length, which is not stored in the text. */
 export function formatClue({ text, answer }: CrosswordClue): string {
-  return `${text} (${answer.length})`;
+  return `${text}\u00a0(${answer.length})`;
 }

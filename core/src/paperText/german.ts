@@ -131,8 +131,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     solution: 'Wie viele hast du gewusst?',
   },
   play: 'Losrätseln',
-  crosswordHelp:
-    'Alle Wörter stehen in Überschriften oder ersten Sätzen. Ä = AE, Ö = OE, Ü = UE, ß = SS.',
+  crosswordHelp: 'Aus Überschriften und ersten Sätzen. Ä = AE, ß = SS usw.',
   across: 'Waagerecht',
   down: 'Senkrecht',
   sudokuHelp: '1 bis 9 in jede Zeile, Spalte und Box.',

@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit';
-
 import type { Language } from '../primitives';
 import { listUsableWords, listWords } from './puzzleWords';
 
@@ -65,8 +63,12 @@ export function findExcerpt(
   // A conjunction can also join two nouns, so an excerpt starts with one only as a last resort.
   const startsWithConjunction = (excerpt: string) =>
     Number(excerpt.startsWith('… ') && CONJUNCTION.test(excerpt.split(' ')[1] ?? ''));
+  excerpts.sort(
+    (first, second) =>
+      startsWithConjunction(first) - startsWithConjunction(second) || second.length - first.length,
+  );
   return (
-    sortBy(excerpts, [startsWithConjunction, (excerpt) => -excerpt.length]).find(
+    excerpts.find(
       (excerpt) => !isRejected(excerpt) && listUsableWords(excerpt, language).length > 0,
     ) ?? null
   );

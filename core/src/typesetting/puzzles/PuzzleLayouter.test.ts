@@ -66,7 +66,7 @@ describe.each(['en', 'de'])('the printed puzzles of seeded issues in %s', (langu
     for (const { content, pages } of layouts.filter(({ content }) => content.crossword)) {
       expect(pages.flatMap((page) => page.paragraphs.map(({ text }) => text))).toEqual(
         expect.arrayContaining(
-          content.crossword.clues.map(({ text, answer }) => `${text} (${answer.length})`),
+          content.crossword.clues.map(({ text, answer }) => `${text}\u00a0(${answer.length})`),
         ),
       );
     }

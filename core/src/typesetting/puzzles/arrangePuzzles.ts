@@ -13,6 +13,8 @@ const SCALE_STEP = 0.05;
 /** The width of the left column in each arrangement, as a share of the frame. */
 const SUDOKU_BESIDE_SOLUTION_RATIO = 0.6;
 const GRIDS_BESIDE_QUIZ_RATIO = 0.35;
+/** The least height of a Sudoku that has the frame's width to itself, as a share of that width. */
+const LONE_SUDOKU_RATIO = 0.75;
 
 /** Makes a panel for a width. Null stands for a puzzle that the issue lacks. */
 type PanelFactory = ((width: number) => Panel) | null;
@@ -44,15 +46,18 @@ function listArrangements(context: LayoutContext, content: IssueContent): Panel[
     (createSudoku ?? createSolution) &&
     ((width) => stackPanels(compact([createSudoku?.(width), createSolution?.(width)]), bodySize));
 
+  const gridsBand = createBand(context, createSudoku, createSolution, SUDOKU_BESIDE_SOLUTION_RATIO);
   const stackedBands = [
-    createBand(context, createSudoku, createSolution, SUDOKU_BESIDE_SOLUTION_RATIO),
+    gridsBand && !previousCrossword && !crossword
+      ? { ...gridsBand, minHeight: Math.min(gridsBand.maxHeight, LONE_SUDOKU_RATIO * frame.width) }
+      : gridsBand,
     createQuiz?.(frame.width),
   ];
   const pairedBands = quiz && [
     createBand(context, createGrids, createQuiz, GRIDS_BESIDE_QUIZ_RATIO),
   ];
-  // A lone grid would have an empty space on both sides, so it stands beside the quiz.
-  const isStackable = !quiz || (sudoku && previousCrossword);
+  // A small grid across the page would have an empty space on both sides, so it stands beside the quiz.
+  const isStackable = !quiz || (sudoku && (previousCrossword || !crossword));
   return compact([isStackable && stackedBands, pairedBands]).map((bands) =>
     stackPanels(compact([crosswordPanel, ...bands]), moduleGap),
   );

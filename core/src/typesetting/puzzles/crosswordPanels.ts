@@ -1,5 +1,6 @@
 import { formatClue } from '../../games/crosswordGame';
 import type { Crossword } from '../../puzzles/puzzleSchemas';
+import { cleanText } from '../articles/createArticle';
 import { createCrosswordGrid } from '../figures/puzzleFigures';
 import type { LayoutContext } from '../LayoutContext';
 import { balanceColumns, fillColumns } from '../modules/flowColumns';
@@ -9,6 +10,7 @@ import { createKickerStyle } from '../textStyles';
 import { createGridPanel, createRowsPanel, pairPanels, stackPanels, type Panel } from './Panel';
 import { createMarkedRow, createPuzzleTextStyle, createTitleRows } from './puzzleRows';
 
+const CELL_EM = 2.1;
 /** A label and two clues. Fewer rows than this do not start below the grid. */
 const MIN_COLUMN_ROW_COUNT = 3;
 /** A narrower space beside a Large Print grid stays empty. */
@@ -22,7 +24,8 @@ function createClueRows(context: LayoutContext, { clues }: Crossword, width: num
       .filter((clue) => clue.dir === dir)
       .map((clue) => {
         const marker = String(clue.number);
-        const entry = { id: `crossword/${dir}/${marker}`, marker, text: formatClue(clue) };
+        const text = formatClue({ ...clue, text: cleanText(clue.text) });
+        const entry = { id: `crossword/${dir}/${marker}`, marker, text };
         const row = createMarkedRow(context, entry, style, width);
         return { ...row, spaceBefore: 0.18 * style.fontSize };
       });
@@ -38,10 +41,13 @@ export function createCrosswordPanel(context: LayoutContext, crossword: Crosswor
   const { frame, gutter, bodySize, text } = context;
   const width = (frame.width - gutter) / 2;
   const grid = createCrosswordGrid(context, crossword, { isSolved: false });
-  const cellSize = 2.5 * bodySize;
+  const cellSize = CELL_EM * bodySize;
   const titleRows = createTitleRows(context, 'crossword', text.crosswordHelp, width);
   const gridPanel = stackPanels(
-    [createRowsPanel(titleRows), createGridPanel(grid, width, cellSize, cellSize)],
+    [
+      createRowsPanel(titleRows),
+      createGridPanel(grid, Math.min(width, grid.columnCount * cellSize), cellSize, cellSize),
+    ],
     0.5 * bodySize,
   );
   const rows = createClueRows(context, crossword, width);

@@ -9,7 +9,7 @@ import { createTitleRows } from './puzzleRows';
 
 /** The range of cell sizes, in em. In Large Print, the smallest letters and digits have 18 points. */
 const CELL_EMS = {
-  regular: { sudoku: [1.9, 3.6], solution: [0.9, 1.7] },
+  regular: { sudoku: [1.75, 3.9], solution: [0.85, 1.7] },
   largePrint: { sudoku: [1.85, 3.2], solution: [1.45, 2] },
 } as const;
 
@@ -20,9 +20,10 @@ function getCellSizes(context: LayoutContext, kind: 'sudoku' | 'solution'): [num
 
 export function createSudokuPanel(context: LayoutContext, sudoku: Sudoku, width: number): Panel {
   const grid = createSudokuGrid(context, sudoku.givens);
+  const align = width === context.frame.width ? 'center' : 'left';
   return stackPanels(
     [
-      createRowsPanel(createTitleRows(context, 'sudoku', context.text.sudokuHelp, width)),
+      createRowsPanel(createTitleRows(context, 'sudoku', context.text.sudokuHelp, width, align)),
       createGridPanel(grid, width, ...getCellSizes(context, 'sudoku')),
     ],
     0.4 * context.bodySize,
@@ -36,7 +37,7 @@ export function createSolutionPanel(
 ): Panel {
   const title = getPuzzleTitle('solution', context.text);
   const titleRows = context.isLargePrint
-    ? createTitleRows(context, 'solution', '', width)
+    ? createTitleRows(context, 'solution', '', width, 'center')
     : createTextRows(title, createKickerStyle(context, { align: 'center' }), width);
   const grid = createCrosswordGrid(context, crossword, { isSolved: true });
   return stackPanels(

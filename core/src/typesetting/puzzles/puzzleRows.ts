@@ -1,5 +1,4 @@
 import type { PuzzleKind } from '../../puzzles/puzzleSchemas';
-import { cleanText } from '../articles/createArticle';
 import { getPuzzleTitle } from '../articles/createPuzzleSection';
 import type { LayoutContext } from '../LayoutContext';
 import { createTextRows } from '../text/createTextRows';
@@ -17,13 +16,14 @@ export function createTitleRows(
   kind: PuzzleKind,
   help: string,
   width: number,
+  align: 'left' | 'center' = 'left',
 ): Row[] {
   const size = context.bodySize * context.style.headlineScale * (context.isLargePrint ? 1.2 : 1.65);
-  const titleStyle = createHeadlineStyle(context, 'headline', size, { leading: 1.25 });
+  const titleStyle = createHeadlineStyle(context, 'headline', size, { leading: 1.25, align });
   const helpPassage = help === '' ? null : { id: `${kind}/help`, text: help };
   return [
     ...createTextRows(getPuzzleTitle(kind, context.text), titleStyle, width),
-    ...createTextRows(helpPassage, createCaptionStyle(context, { leading: 1.3 }), width),
+    ...createTextRows(helpPassage, createCaptionStyle(context, { leading: 1.3, align }), width),
   ];
 }
 
@@ -37,7 +37,7 @@ export function createMarkedRow(
   const inset = 1.65 * style.fontSize;
   const fontId = context.style.fonts.bold;
   const markerStyle = { ...style, fontId, color: 'accent', align: 'right' } as const;
-  const rows = createTextRows({ id, text: cleanText(text) }, style, width, { inset });
+  const rows = createTextRows({ id, text }, style, width, { inset });
   return joinRows(
     decorateFirstRow(rows, (builder, x, y) =>
       builder.addLabel(marker, markerStyle, { x, y, width: inset - 0.35 * style.fontSize }),

@@ -1,5 +1,6 @@
 import { listOptions } from '../../games/quizGame';
 import type { Quiz, QuizQuestion } from '../../puzzles/puzzleSchemas';
+import { cleanText } from '../articles/createArticle';
 import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE } from '../PageBuilder';
 import { createLine } from '../text/createLine';
@@ -24,7 +25,12 @@ function createOptionsRow(
   const createRows = (rowWidth: number) =>
     options.map(({ text }, index) => {
       const marker = OPTION_LETTERS.charAt(index);
-      return createMarkedRow(context, { id: `${id}/${marker}`, marker, text }, style, rowWidth);
+      return createMarkedRow(
+        context,
+        { id: `${id}/${marker}`, marker, text: cleanText(text) },
+        style,
+        rowWidth,
+      );
     });
   const cellWidth = width / options.length;
   const cells = createRows(cellWidth);
@@ -46,7 +52,7 @@ function createQuestionRow(
 ): Row {
   const id = `quiz/${index}`;
   const style = createPuzzleTextStyle(context, 'bold');
-  const entry = { id: `${id}/text`, marker: String(index + 1), text: question.text };
+  const entry = { id: `${id}/text`, marker: String(index + 1), text: cleanText(question.text) };
   const inset = 1.05 * style.fontSize;
   const optionsRow = createOptionsRow(context, question, id, width - inset);
   return joinRows([
