@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createDatabase } from '../functions/src/database/Database';
 import type { FunctionServices } from '../functions/src/services/FunctionServices';
-import { getAddress } from './environment';
+import { getDevServerOrigin } from './environment';
 import { FakeMailer } from './fakes/FakeMailer';
 import { FakeMediaStore } from './fakes/FakeMediaStore';
 import { FakePushService } from './fakes/FakePushService';
@@ -23,7 +23,6 @@ export function getLocalApp(projectId: string): App {
 /** Returns server services on the emulators, with a fake for everything else. */
 export function createLocalServices(projectId: string, mediaDirectory: string) {
   const app = getLocalApp(projectId);
-  const mediaAddress = process.env.MEDIA_ADDRESS ?? getAddress('devServer');
   const firestore = getFirestore(app);
   const services = {
     db: createDatabase(firestore),
@@ -31,13 +30,13 @@ export function createLocalServices(projectId: string, mediaDirectory: string) {
     getNow: Date.now,
     getHashSecret: () => 'local-hash-secret',
     mailer: new FakeMailer(),
-    mediaStore: new FakeMediaStore(mediaDirectory, `http://${mediaAddress}/media`),
+    mediaStore: new FakeMediaStore(mediaDirectory, `${getDevServerOrigin()}/media`),
     pushService: new FakePushService(),
     receiptVerifier: new FakeReceiptVerifier(),
     taskQueue: new FakeTaskQueue(),
     weatherSource: new FakeWeatherSource(),
     getLinkSettings: () => ({
-      origin: 'https://inkfold.example',
+      origin: getDevServerOrigin(),
       appleTeamId: 'TEAMID0000',
       appStoreId: '0000000000',
       androidCertificateFingerprints: [],

@@ -12,10 +12,19 @@ export function getAddress(service: ServiceName): string {
   return `${LOOPBACK_HOST}:${getPort(service)}`;
 }
 
+/** The origin of the pages and the media. `npm run dev -- --lan` sets `DEV_SERVER_ADDRESS`. */
+export function getDevServerOrigin(): string {
+  return `http://${process.env.DEV_SERVER_ADDRESS ?? getAddress('devServer')}`;
+}
+
 /** npm sets `npm_config_local_prefix` to the repository root; the Functions emulator inherits it. */
 export function getMediaDirectory(): string {
   const rootDirectory = process.env.npm_config_local_prefix ?? process.cwd();
   return path.join(rootDirectory, '.dev-data', `media-${getPort('devServer')}`);
+}
+
+export function getMailDirectory(): string {
+  return path.join(getMediaDirectory(), '..', `mails-${getPort('smtp')}`);
 }
 
 /** Points the Admin SDK at the emulators, and keeps it from contacting a cloud metadata address. */

@@ -1,10 +1,17 @@
 // `npm run dev [-- --lan]`: the whole product on this machine, with demo data.
 import { networkInterfaces } from 'node:os';
+import { pathToFileURL } from 'node:url';
 
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
 import { callDevFunction } from '../callDevFunction';
-import { getAddress, getPort, LOOPBACK_HOST } from '../environment';
+import {
+  getAddress,
+  getDevServerOrigin,
+  getMailDirectory,
+  getPort,
+  LOOPBACK_HOST,
+} from '../environment';
 import { seedDemoData } from '../seed/seedDemoData';
 import { runWithProcesses, waitForInterrupt } from '../stack/ProcessGroup';
 import { startDevServer } from '../stack/startDevServer';
@@ -24,12 +31,16 @@ runWithProcesses(async (processes) => {
   const isOnLan = process.argv.includes('--lan');
   const listenHost = isOnLan ? '0.0.0.0' : LOOPBACK_HOST;
   const publicHost = isOnLan ? getLanAddress() : LOOPBACK_HOST;
-  process.env.MEDIA_ADDRESS = `${publicHost}:${getPort('devServer')}`;
+  process.env.DEV_SERVER_ADDRESS = `${publicHost}:${getPort('devServer')}`;
   process.env.REACT_NATIVE_PACKAGER_HOSTNAME = publicHost;
 
   console.log('Starting the emulators…');
-  await startDevServer(listenHost, (address, code) =>
-    console.log(`Sign-in code for ${address}: ${code}`),
+  await startDevServer(listenHost, ({ address, subject, code, directory }) =>
+    console.log(
+      code
+        ? `Sign-in code for ${address}: ${code}`
+        : `Mail to ${address}: ${subject}\n  ${pathToFileURL(directory).href}/mail.html`,
+    ),
   );
   await startEmulators(processes, listenHost);
   startMetro(processes, 'phone');
@@ -43,6 +54,8 @@ Inkfold is running. Logs are in .dev-data/logs; Ctrl-C stops it and discards its
 
   Browser preview    http://${getAddress('preview')}
   Development build  http://${publicHost}:${getPort('metro')}
+  Pages of links     ${getDevServerOrigin()}
+  Saved mails        ${getMailDirectory()}
 
 Sign in with any address; its code is printed here. These have papers already:
 ${logins.map(({ email, description }) => `  ${email.padEnd(24)} ${description}`).join('\n')}

@@ -1,51 +1,54 @@
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
-import { createServer } from 'node:http';
+import { createServer, request as sendRequest, type RequestListener } from 'node:http';
 
-import { simpleParser } from 'mailparser';
 import sirv from 'sirv';
-import { SMTPServer } from 'smtp-server';
 
-import { getMediaDirectory, getPort, LOOPBACK_HOST } from '../environment';
+import { getFunctionUrl } from '../callDevFunction';
+import { getMediaDirectory, getPort } from '../environment';
+import { startSmtpServer, type ReceivedMail } from './startSmtpServer';
+
+/** Does what the rewrite in firebase.json does in production. */
+const forwardToServeLinks: RequestListener = (request, response) => {
+  const { method, headers } = request;
+  const url = `${getFunctionUrl('serveLinks')}${request.url}`;
+  const forwardedRequest = sendRequest(url, { method, headers }, (result) => {
+    result.pipe(response.writeHead(result.statusCode ?? 502, result.headers));
+  });
+  forwardedRequest.on('error', (error) => response.destroy(error));
+  request.pipe(forwardedRequest);
+};
 
 /**
- * Starts the local SMTP server, and an HTTP server for the fake media store (`/media/<key>`) and
- * for the latest sign-in code of each address (`/codes`).
+ * Starts the local SMTP server, and an HTTP server for the fake media store (`/media/<key>`), the
+ * latest sign-in code of each address (`/codes`), the saved mails (`/mails`) and, at every other
+ * path, the pages of `serveLinks`.
  */
 export async function startDevServer(
   host: string,
-  onCode?: (address: string, code: string) => void,
+  onMail?: (mail: ReceivedMail) => void,
 ): Promise<void> {
-  const codesByAddress = new Map<string, string>();
-
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onData(stream, { envelope }, callback) {
-      simpleParser(stream).then((mail) => {
-        const code = /\b\d{3} ?\d{3}\b/.exec(mail.text ?? '')?.[0].replace(' ', '') ?? '';
-        for (const { address } of envelope.rcptTo) {
-          codesByAddress.set(address, code);
-          onCode?.(address, code);
-        }
-        callback();
-      }, callback);
-    },
+  const mails: ReceivedMail[] = [];
+  await startSmtpServer((mail) => {
+    mails.push(mail);
+    onMail?.(mail);
   });
 
   mkdirSync(getMediaDirectory(), { recursive: true });
   const serveMedia = sirv(getMediaDirectory(), { dev: true, extensions: [] });
   const httpServer = createServer((request, response) => {
-    response.setHeader('Access-Control-Allow-Origin', '*');
     if (request.url === '/codes') {
-      response.end(JSON.stringify(Object.fromEntries(codesByAddress)));
-      return;
+      const entries = mails.flatMap(({ address, code }) => (code ? [[address, code]] : []));
+      response.end(JSON.stringify(Object.fromEntries(entries)));
+    } else if (request.url === '/mails') {
+      response.setHeader('Content-Type', 'application/json').end(JSON.stringify(mails));
+    } else if (request.url?.startsWith('/media/')) {
+      response.setHeader('Access-Control-Allow-Origin', '*');
+      request.url = request.url.replace(/^\/media/, '');
+      serveMedia(request, response);
+    } else {
+      forwardToServeLinks(request, response);
     }
-    request.url = request.url?.replace(/^\/media/, '');
-    serveMedia(request, response);
   });
-
-  await once(smtpServer.listen(getPort('smtp'), LOOPBACK_HOST), 'listening');
   await once(httpServer.listen(getPort('devServer'), host), 'listening');
 }

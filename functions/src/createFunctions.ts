@@ -16,7 +16,7 @@ export function createFunctions(services: FunctionServices) {
     ...createAuthFunctions(services),
     ...createBillingFunctions(services),
     ...createCircleFunctions(services),
-    ...createLinkFunctions(services),
+    ...createLinkFunctions(services, []),
     ...createMediaFunctions(services),
     ...createParticipationFunctions(services),
     ...createPdfFunctions(services),

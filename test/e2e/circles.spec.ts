@@ -5,6 +5,7 @@ import {
 } from '@inkfold/core/contracts/invites';
 import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
 
+import { getDevServerOrigin } from '../../dev/environment';
 import { createTestMember, createTestUser } from '../support/documents';
 import { getButton, getDeviceCalls, getText, openTab, setOffline, signUp } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -113,7 +114,7 @@ test('shares an invitation that holds the link', async ({ openApp, backend }) =>
   await getButton(page, 'Share invitation').click();
 
   const [{ message }] = await getDeviceCalls(page, 'shareText');
-  expect(message).toContain(`https://inkfold.example/join/${code}`);
+  expect(message).toContain(`${getDevServerOrigin()}/join/${code}`);
 });
 
 test('shows the stored circles after an offline restart', async ({ openApp, backend }) => {

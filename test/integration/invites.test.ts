@@ -14,6 +14,7 @@ import {
   joinAsNewUser,
   readFields,
   readMemberCount,
+import { getDevServerOrigin } from '../../dev/environment';
 } from '../support/circles';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestUser } from '../support/documents';
@@ -42,7 +43,7 @@ describe('getInvite', () => {
   it('returns the same code with its link, valid for 30 days', async () => {
     expect(await backend.call(getInviteContract, editorId, { circleId })).toEqual({
       code,
-      link: `https://inkfold.example/join/${code}`,
+      link: `${getDevServerOrigin()}/join/${code}`,
       expiresAt: Date.parse('2027-02-03T12:00:00Z'),
     });
   });

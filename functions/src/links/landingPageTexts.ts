@@ -14,7 +14,6 @@ const ENGLISH_TEXTS = {
   invalidKicker: 'Correction',
   invalidHeadline: 'This link is missing something',
   invalidLead: 'Ask for the invitation again, or type its eight-character code into the app.',
-  footer: 'No ads. No tracking. Only members see the paper.',
 };
 
 export type LandingPageTexts = typeof ENGLISH_TEXTS;
@@ -36,6 +35,5 @@ export const LANDING_PAGE_TEXTS: Record<Language, LandingPageTexts> = {
     invalidHeadline: 'Diesem Link fehlt etwas',
     invalidLead:
       'Lass dir die Einladung noch einmal schicken oder gib den achtstelligen Code in der App ein.',
-    footer: 'Keine Werbung, kein Tracking. Die Zeitung sehen nur ihre Mitglieder.',
   },
 };

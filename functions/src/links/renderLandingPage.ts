@@ -3,18 +3,37 @@ import { formatInviteCode, getInviteAppLink } from '@inkfold/core/invites/invite
 import type { Language } from '@inkfold/core/primitives';
 
 import type { LinkSettings } from '../services/FunctionServices';
-import { escapeHtml } from '../shared/escapeHtml';
-import { COPY_SCRIPT, STYLESHEET } from './landingPageAssets';
+import { html, type Html } from './html';
 import { LANDING_PAGE_TEXTS, type LandingPageTexts } from './landingPageTexts';
+import type { Page } from './PageRoute';
+import { renderSheet } from './renderPage';
 
-function renderCode(code: string, texts: LandingPageTexts): string {
-  return `<div class="coupon">
-<p class="label">${escapeHtml(texts.codeLabel)}</p>
-<p id="code" translate="no">${escapeHtml(formatInviteCode(code))}</p>
-<button id="copy" type="button" aria-live="polite" data-copied="${escapeHtml(texts.copied)}">${escapeHtml(texts.copy)}</button>
-</div>
-<a class="open" href="${escapeHtml(getInviteAppLink(code))}">${escapeHtml(texts.open)}</a>
-<script>${COPY_SCRIPT}</script>`;
+const STYLESHEET = `
+.coupon{margin:1.25rem 0;padding:1rem .25rem .25rem;border:1.5px dashed;border-radius:8px}
+#code{font:700 min(2.375rem,11vw)/1.4 ui-monospace,Menlo,monospace;letter-spacing:.04em;-webkit-user-select:all;user-select:all}
+#copy{min-height:44px;padding:0 1rem;border:0;background:none;color:var(--primary);font:inherit;font-weight:600;text-decoration:underline;cursor:pointer}
+#copy:active{opacity:.75}
+nav{display:flex;flex-wrap:wrap;gap:0 .75rem;margin-bottom:.875rem}
+nav .button{flex:1 8rem}
+`;
+
+const COPY_SCRIPT = `
+const button = document.getElementById('copy');
+button.addEventListener('click', async () => {
+  await navigator.clipboard.writeText(document.getElementById('code').textContent);
+  button.textContent = button.dataset.copied;
+});
+`;
+
+function renderCode(code: string, texts: LandingPageTexts): Html {
+  return html`<div class="coupon">
+      <p class="label">${texts.codeLabel}</p>
+      <p id="code" translate="no">${formatInviteCode(code)}</p>
+      <button id="copy" type="button" aria-live="polite" data-copied="${texts.copied}">
+        ${texts.copy}
+      </button>
+    </div>
+    <a class="button" href="${getInviteAppLink(code)}">${texts.open}</a>`;
 }
 
 /**
@@ -25,43 +44,26 @@ export function renderLandingPage(
   code: string | null,
   language: Language,
   { appStoreId }: LinkSettings,
-): string {
+): Page {
   const texts = LANDING_PAGE_TEXTS[language];
-  const kicker = escapeHtml(code ? texts.kicker : texts.invalidKicker);
-  const headline = escapeHtml(code ? texts.headline : texts.invalidHeadline);
-  const lead = escapeHtml(code ? texts.lead : texts.invalidLead);
-  return `<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width,initial-scale=1">
-<meta name="robots" content="noindex">
-<meta name="theme-color" content="#032557">
-<meta property="og:site_name" content="Inkfold">
-<meta property="og:title" content="${headline}">
-<meta property="og:description" content="${lead}">
-<link rel="icon" href="data:,">
-<title>${headline} · Inkfold</title>
-<style>${STYLESHEET}</style>
-</head>
-<body>
-<main>
-<div class="sheet"><article>
-<p class="masthead">Inkfold</p>
-<p class="kicker">${kicker}</p>
-<h1>${headline}</h1>
-<p class="lead">${lead}</p>
-${code ? renderCode(code, texts) : ''}
-</article></div>
-<h2>${escapeHtml(texts.installHeading)}</h2>
-<p>${escapeHtml(texts.installStep)}</p>
-<nav>
-<a href="https://apps.apple.com/app/id${escapeHtml(appStoreId)}">App Store</a>
-<a href="https://play.google.com/store/apps/details?id=${APP_ID}">Google Play</a>
-</nav>
-${code ? `<p>${escapeHtml(texts.returnStep)}</p>` : ''}
-<footer>${escapeHtml(texts.footer)}</footer>
-</main>
-</body>
-</html>`;
+  const kicker = code ? texts.kicker : texts.invalidKicker;
+  const headline = code ? texts.headline : texts.invalidHeadline;
+  const lead = code ? texts.lead : texts.invalidLead;
+  return {
+    language,
+    title: headline,
+    description: lead,
+    stylesheet: STYLESHEET,
+    script: code ? COPY_SCRIPT : undefined,
+    body: html`${renderSheet({ kicker, headline, lead }, code ? renderCode(code, texts) : undefined)}
+      <h2>${texts.installHeading}</h2>
+      <p>${texts.installStep}</p>
+      <nav>
+        <a class="button secondary" href="https://apps.apple.com/app/id${appStoreId}">App Store</a>
+        <a class="button secondary" href="https://play.google.com/store/apps/details?id=${APP_ID}"
+          >Google Play</a
+        >
+      </nav>
+      ${code && html`<p>${texts.returnStep}</p>`}`,
+  };
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 
 import express from 'express';
+import { logger } from 'firebase-functions/logger';
 
 import { serveLinks } from './serveLinks';
 
@@ -12,9 +13,20 @@ const SETTINGS = {
   androidCertificateFingerprints: ['AA:BB'],
 };
 
+const ROUTES = [
+  { method: 'GET', path: /^\/items\/(?<id>\w+)$/, handle: async () => null },
+  {
+    method: 'GET',
+    path: /^\/items\/(?<id>\w+)$/,
+    handle: async ({ params }) => ({ kind: 'json', body: { id: params.id } }),
+  },
+  { method: 'POST', path: /^\/form$/, handle: async () => ({ kind: 'redirect', url: '/items/a' }) },
+  { method: 'GET', path: /^\/failing$/, handle: () => Promise.reject(new Error('marker')) },
+];
+
 let server;
 beforeAll(async () => {
-  const app = express().use((request, response) => serveLinks(SETTINGS, request, response));
+  const app = express().use((request, response) => serveLinks(SETTINGS, ROUTES, request, response));
   server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
 });
@@ -90,3 +102,39 @@ it.each(['/', '/join/K7QM', '/join/%3Cb%3Emarker', '/join/%E0%A4marker'])(
     ]);
   },
 );
+
+it('passes the request on when a route resolves with null', async () => {
+  expect(await (await fetchPath('/items/a1')).json()).toEqual({ id: 'a1' });
+});
+
+it('does not run a POST route for a GET request', async () => {
+  expect((await fetchPath('/form')).status).toBe(404);
+});
+
+it('redirects a POST request to a GET request', async () => {
+  const response = await fetch(`http://127.0.0.1:${server.address().port}/form`, {
+    method: 'POST',
+  });
+
+  expect(await response.json()).toEqual({ id: 'a' });
+});
+
+it('answers a route that throws with status 500 and without the error', async () => {
+  jest.spyOn(logger, 'error').mockImplementation();
+
+  const response = await fetchPath('/failing');
+
+  expect([response.status, await response.text()]).toEqual([
+    500,
+    expect.not.stringContaining('marker'),
+  ]);
+});
+
+it('keeps responses out of caches and URLs out of referrers', async () => {
+  const { headers } = await fetchPath('/items/a1');
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'private, no-store',
+    'referrer-policy': 'no-referrer',
+  });
+});
