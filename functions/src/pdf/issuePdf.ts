@@ -50,7 +50,7 @@ async function findReaderCopy(
 }
 
 /** Returns the media key of a published issue's PDF, or null if a removal made the build stale. */
-async function storeIssuePdf(
+export async function storeIssuePdf(
   services: FunctionServices,
   { circle, issue, copy }: { circle: Circle; issue: Issue; copy: ReaderCopy | null },
   { paperSize, isLargePrint }: PrintOptions,
