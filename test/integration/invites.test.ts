@@ -8,13 +8,13 @@ import {
 import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
 import { DAY_MS, MINUTE_MS } from '@inkfold/core/time/durations';
 
+import { getDevServerOrigin } from '../../dev/environment';
 import {
   getErrorCodes,
   getInviteCode,
   joinAsNewUser,
   readFields,
   readMemberCount,
-import { getDevServerOrigin } from '../../dev/environment';
 } from '../support/circles';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestUser } from '../support/documents';
