@@ -8,7 +8,6 @@ import { parseText } from '../../text/parseText';
 import { repeatsOpening } from '../../text/repeatsOpening';
 import { capitalizeRichText } from '../../text/RichText';
 import { appendSignature, type Passage } from '../text/Passage';
-import { needsNativeLayout } from '../text/scripts';
 import { BODY_LENGTHS } from '../tuning';
 import {
   getTextLength,
@@ -76,8 +75,6 @@ function signBlocks(blocks: Block[], variant: Article['variant'], name: string):
     ['short', 'picture', 'briefs'].includes(variant) &&
     getTextLength({ blocks }) < BODY_LENGTHS.minRunningText;
   if (!isShort || last?.kind !== 'text' || last.role !== 'body' || last.marker) return null;
-  // The renderer sets a shaped script in one style, so the name would read as a part of the text.
-  if (needsNativeLayout(last.passage.text)) return null;
   return [...blocks.slice(0, -1), { ...last, passage: appendSignature(last.passage, name) }];
 }
 

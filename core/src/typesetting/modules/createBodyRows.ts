@@ -22,7 +22,7 @@ export interface BodyFormat {
 }
 
 /** What the blocks of one article share. */
-interface Body extends BodyFormat {
+interface Body extends Omit<BodyFormat, 'scale'> {
   context: LayoutContext;
   blocks: Block[];
   bodyStyle: TextStyle;
@@ -107,30 +107,34 @@ function createTextBlockRows(body: Body, block: TextBlock, index: number): Row[]
   return addSpaceBefore(rows, lineCount * bodyStyle.lineHeight);
 }
 
+function createBlockRows(body: Body, block: Block, index: number): Row[] {
+  const { context, bodyStyle, width } = body;
+  const medium = context.isScreen ? 'screen' : 'print';
+  switch (block.kind) {
+    case 'bar':
+      return createBarRows(context, block, bodyStyle, width);
+    case 'link':
+      return createLinkRows(context, block, width);
+    case 'table':
+      return addSpaceBefore(
+        createTableRows(context, block, width),
+        BLOCK_SPACES.ragged * bodyStyle.lineHeight,
+      );
+    case 'text':
+      return (block.medium ?? medium) === medium ? createTextBlockRows(body, block, index) : [];
+  }
+}
+
 /** Returns the rows of all the article's blocks for one column width. */
 export function createBodyRows(
   context: LayoutContext,
   article: Article,
-  format: BodyFormat,
+  { width, scale, hasDropCap }: BodyFormat,
 ): Row[] {
   const { blocks } = article;
-  const { width, scale } = format;
   const bodyStyle = createBodyStyle(context, article, scale);
-  const body = { ...format, context, blocks, bodyStyle };
-  const medium = context.isScreen ? 'screen' : 'print';
-  return blocks.flatMap((block, index) => {
-    switch (block.kind) {
-      case 'bar':
-        return createBarRows(context, block, bodyStyle, width);
-      case 'link':
-        return createLinkRows(context, block, width);
-      case 'table':
-        return addSpaceBefore(
-          createTableRows(context, block, width),
-          BLOCK_SPACES.ragged * bodyStyle.lineHeight,
-        );
-      case 'text':
-        return (block.medium ?? medium) === medium ? createTextBlockRows(body, block, index) : [];
-    }
-  });
+  const body = { context, blocks, bodyStyle, width, hasDropCap };
+  const rows: Row[] = [];
+  blocks.forEach((block, index) => rows.push(...createBlockRows(body, block, index)));
+  return rows;
 }

@@ -1,11 +1,12 @@
 import { clamp } from 'es-toolkit';
 
-import { isProseArticle, type Article } from '../articles/Article';
+import { isProseArticle, listBlockPassages, type Article } from '../articles/Article';
 import { drawIcon } from '../figures/icons';
 import type { LayoutContext } from '../LayoutContext';
 import { measureLine } from '../text/createLine';
 import { createTextRows } from '../text/createTextRows';
 import { addSpaceBefore, decorateFirstRow, type Row } from '../text/Row';
+import { getDirection } from '../text/scripts';
 import type { TextStyle } from '../text/TextStyle';
 import {
   createCaptionStyle,
@@ -130,7 +131,10 @@ function createRuleRow(height: number, draw: Row['draw']): Row {
 function getAlignment({ style, isLargePrint }: LayoutContext, article: Article) {
   const isCentered = article.variant === 'quote' || article.variant === 'notice';
   if (isCentered && !isLargePrint) return 'center';
-  return isProseArticle(article) ? style.headlineAlign : 'left';
+  const align = isProseArticle(article) ? style.headlineAlign : 'left';
+  const openingText =
+    (article.headline ?? article.blocks.flatMap(listBlockPassages)[0])?.text ?? '';
+  return align === 'left' && getDirection(openingText) === 'rtl' ? 'right' : align;
 }
 
 function createTitleRows(context: LayoutContext, article: Article, width: number, isLead: boolean) {

@@ -82,7 +82,7 @@ export function breakLines(
   const isBalanced = style.isHeading || style.align === 'center';
   const lineCost = isBalanced ? LINE_COSTS.balancedLine : LINE_COSTS.line;
   const shortLineCost = LINE_COSTS.shortLine;
-  const signatureStart = spans.find((span) => span.isSignature)?.start;
+  const signatureStart = spans.find((span) => span.isSignature)?.start ?? -1;
   const fragments = splitFragments(text, style, Math.min(indentedWidth, fullWidth), spans);
 
   let current: Breakpoint = {

@@ -25,8 +25,11 @@ type Spacing = Pick<LineElement, 'tracking' | 'wordSpacing'>;
 const ALIGNMENT_RATIOS = { justify: 0, left: 0, center: 0.5, right: 1 };
 const NATURAL_SPACING: Spacing = { tracking: 0, wordSpacing: 0 };
 
-function countSpaces(run: MeasuredRun): number {
-  return run.kind === 'text' ? run.text.split(' ').length - 1 : 0;
+function countSpaces({ kind, text }: MeasuredRun): number {
+  if (kind !== 'text') return 0;
+  let count = 0;
+  for (let index = text.indexOf(' '); index >= 0; index = text.indexOf(' ', index + 1)) count++;
+  return count;
 }
 
 function countTrackedCharacters(run: MeasuredRun): number {

@@ -33,7 +33,8 @@ export function mayBeName(word: string, language: string): boolean {
 }
 
 /** Whether a title or a first name before `word` makes it a surname, which in German looks like a noun. */
-export function isSurname(word: string, previousWord: string): boolean {
+export function isSurname(word: string, previousWord: string, language: string): boolean {
+  if (language !== 'de') return false;
   const followsName = GERMAN_TITLE.test(previousWord) || LONG_FIRST_NAMES.has(previousWord);
   return followsName && CAPITALIZED_WORD.test(word);
 }

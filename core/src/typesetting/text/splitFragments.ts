@@ -126,12 +126,8 @@ function splitWord(
   return { fragments, minLineWidth };
 }
 
-function getGranularity(word: string, { isHyphenated, language }: TextStyle): Granularity {
-  return isHyphenated && !mayBeName(word, language) ? 'syllables' : 'none';
-}
-
-function getWordCache(style: TextStyle): Map<string, Word> {
-  const { fontId, language, tracking, isUppercase, isHyphenated } = style;
+function getWordCache(style: TextStyle, isHyphenated: boolean): Map<string, Word> {
+  const { fontId, language, tracking, isUppercase } = style;
   const key = `${fontId} ${language} ${tracking} ${isUppercase} ${isHyphenated}`;
   const existingCache = wordCaches.get(key);
   if (existingCache && existingCache.size < MAX_CACHED_WORD_COUNT) return existingCache;
@@ -140,13 +136,9 @@ function getWordCache(style: TextStyle): Map<string, Word> {
   return cache;
 }
 
-function getCachedWord(cache: Map<string, Word>, text: string, style: TextStyle): Word {
-  let word = cache.get(text);
-  if (!word) {
-    word = splitWord(text, getGranularity(text, style), style);
-    cache.set(text, word);
-  }
-  return word;
+function createWord(text: string, isHyphenated: boolean, style: TextStyle, spans = NO_SPANS): Word {
+  const granularity = isHyphenated && !mayBeName(text, style.language) ? 'syllables' : 'none';
+  return splitWord(text, granularity, style, spans);
 }
 
 /**
@@ -160,7 +152,8 @@ export function splitFragments(
   maxWidth: number,
   spans: readonly PassageSpan[],
 ): Fragment[] {
-  const cache = getWordCache(style);
+  const wholeWords = getWordCache(style, false);
+  const hyphenatedWords = style.isHyphenated ? getWordCache(style, true) : wholeWords;
   const fragments: Fragment[] = [];
   const signature = spans.find((span) => span.isSignature);
   const proseEnd = signature ? signature.start - 1 : text.length;
@@ -170,12 +163,13 @@ export function splitFragments(
     const start = end + 1;
     end = start + wordText.length;
     const wordSpans = sliceSpans(spans, start, end);
-    let word =
-      wordSpans.length === 0
-        ? getCachedWord(cache, wordText, style)
-        : splitWord(wordText, getGranularity(wordText, style), style, wordSpans);
-    if (word.fragments.length > 1 && (end >= proseEnd || isSurname(wordText, previousText))) {
-      word = splitWord(wordText, 'none', style, wordSpans);
+    const isHyphenated =
+      style.isHyphenated && end < proseEnd && !isSurname(wordText, previousText, style.language);
+    const cache = wordSpans.length > 0 ? null : isHyphenated ? hyphenatedWords : wholeWords;
+    let word = cache?.get(wordText);
+    if (!word) {
+      word = createWord(wordText, isHyphenated, style, wordSpans);
+      cache?.set(wordText, word);
     }
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'syllables', style, wordSpans);
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'graphemes', style, wordSpans);
