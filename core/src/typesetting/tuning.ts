@@ -24,6 +24,10 @@ export const SEARCH = {
   maxStackModuleCount: 5,
   /** Below this available height, a headline with text under it does not fit. */
   minBandHeightEm: 3,
+  /** Less than this fraction of a page may hold other articles in the middle of a picture story. */
+  maxInterruptionRatio: 0.3,
+  /** Items that are tried under the lead, beside a longer sidebar. */
+  underLeadCount: 3,
   /** A page filled to this ratio is not extended: stretched photos and gaps absorb the remainder. */
   fullPageRatio: 0.92,
 };
@@ -70,7 +74,7 @@ export const BLANK_COSTS = {
   /** A narrow page may end early, which looks better than a photo that is scaled down to fill it. */
   narrowPageBottom: { linear: 0.3, quadratic: 0.022 },
   /** The linear rate under the last article, where a blank appears intentional. */
-  lastPage: { print: 0.8, screen: 0.25 },
+  lastPage: { print: 1.2, screen: 0.25 },
   /** Balanced columns differ by up to one line, so this much at a column's end is free. */
   columnToleranceEm: 1.5,
 };
@@ -100,7 +104,9 @@ export const BAND_COSTS = {
   /** Multiplies `leadSpan` for a lead that is too narrow, and so no longer dominates the page. */
   narrowLeadFactor: 2,
   /** For a Sudoku that moves ahead of the stories. */
-  earlyPuzzle: 15,
+  earlyPuzzle: 40,
+  /** For a band between two parts of a picture story. */
+  interruption: 15,
   /** For columns beside the main item that hold nothing, in addition to their blank cost. */
   emptyStack: { print: 80, screen: 1000 },
   /** For an article other than a box in a sidebar that the style reserves for boxes. */

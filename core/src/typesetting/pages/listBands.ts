@@ -134,6 +134,27 @@ function getMainCost(
   return splitCost + BAND_COSTS.leadSpan * Math.abs(template.span - leadSpan) * spanCostFactor;
 }
 
+/** Returns bands of one stack, with another story under `lead`, so that the sidebar can be longer. */
+function listLeadStacks(context: LayoutContext, lead: Placement, others: Candidate[], height: number): Band[] {
+  const { span } = lead.module.template;
+  const isReady = ({ item, predecessors }: Candidate) =>
+    item.article?.figure && item.article.posts.length > 0 && predecessors.every((other) => other === lead.item);
+  return others
+    .filter(isReady)
+    .slice(0, SEARCH.underLeadCount)
+    .flatMap(({ item, cost }) => {
+      const top = lead.module.minHeight + context.moduleGap;
+      const module = item.getModules(span).find(({ minHeight }) => top + minHeight <= height);
+      if (!module) return [];
+      const size = {
+        minHeight: top + module.minHeight,
+        maxHeight: lead.module.maxHeight + context.moduleGap + module.maxHeight,
+        cost: lead.module.cost + cost + module.cost,
+      };
+      return { ...size, stacks: [{ ...size, span, placements: [lead, { item, module }] }] };
+    });
+}
+
 /** Returns the bands, within `height` and `maxCost`, that place `main` beside a subset of `others`. */
 export function listBands(
   context: LayoutContext,
@@ -155,11 +176,17 @@ export function listBands(
     for (const module of listMainModules(context, main.item, span, height)) {
       const mainCost = main.cost + getMainCost(context, main.item, module, hasOtherStory);
       if (mainCost + module.cost >= maxCost) continue;
-      const mainBand = createSingleBand(main.item, module);
-      for (const sideSpans of sideSpanOptions) {
-        const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);
-        band.cost += mainCost;
-        bands.push(band);
+      const singleBand = createSingleBand(main.item, module);
+      const isBesideSidebar = main.item.kind === 'lead' && context.isWide && freeSpan === 1;
+      const mainBands = isBesideSidebar && !module.remainder
+        ? [singleBand, ...listLeadStacks(context, { item: main.item, module }, others, height)]
+        : [singleBand];
+      for (const mainBand of mainBands) {
+        for (const sideSpans of sideSpanOptions) {
+          const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);
+          band.cost += mainCost;
+          bands.push(band);
+        }
       }
     }
   }

@@ -12,6 +12,9 @@ interface PageState {
   floatingItems: LayoutItem[];
 }
 
+/** A Sudoku belongs among the last few items. */
+const MAX_ITEM_COUNT_WITH_PUZZLE = 3;
+
 export function getQueueLimits({ isWide }: LayoutContext) {
   return QUEUE_LIMITS[isWide ? 'wide' : 'narrow'];
 }
@@ -24,52 +27,72 @@ function listPredecessors(item: LayoutItem, items: LayoutItem[]): LayoutItem[] {
     .filter((other) => (isBox ? other.section === item.section : other.sharesAuthorWith(item)));
 }
 
+/** Serious news is neither passed nor moved up. */
+function isPinned({ article }: LayoutItem): boolean {
+  return article?.variant === 'notice';
+}
+
+function isPuzzle({ article }: LayoutItem): boolean {
+  return article?.target?.kind === 'puzzle';
+}
+
+/** Returns the ordered and the floating items that may come next, other than a picture story's later parts. */
+function listFreeCandidates(context: LayoutContext, page: PageState, isSober: boolean) {
+  const { orderedCount, floatingCount, skipCost, floatingCost } = getQueueLimits(context);
+  const { bands, items, floatingItems } = page;
+  const [nextItem] = items;
+  const isAllowed = ({ article }: LayoutItem) => !isSober || article?.tone !== 'light';
+  const canMoveUp = (item: LayoutItem) => !item.article?.sequence && !isPinned(item);
+  const sectionItems = takeWhile(items, (item) => item.kind !== 'heading');
+  const orderedItems = (nextItem && isPinned(nextItem) ? [nextItem] : sectionItems)
+    .filter((item) => (item === nextItem ? !item.isAttached : canMoveUp(item)) && isAllowed(item))
+    .slice(0, orderedCount);
+  const isInTeamSection = (getMainPlacement(bands.at(-1))?.item ?? nextItem)?.section.placement === 'named';
+  const boxItems = (isInTeamSection ? [] : floatingItems)
+    .filter((item) => !orderedItems.includes(item) && isAllowed(item))
+    .slice(0, floatingCount);
+  const createCandidate = (item: LayoutItem, cost: number, queue: LayoutItem[]): Candidate => ({
+    item,
+    cost: cost + (isPuzzle(item) && items.length > MAX_ITEM_COUNT_WITH_PUZZLE ? BAND_COSTS.earlyPuzzle : 0),
+    predecessors: listPredecessors(item, queue),
+  });
+  return {
+    ordered: orderedItems.map((item, index) => createCandidate(item, index * skipCost, sectionItems)),
+    floating: boxItems.map((item) => createCandidate(item, floatingCost, floatingItems)),
+  };
+}
+
 /**
  * Returns the items that the next band may hold, and those of them that may be its main item.
- * `isSober` excludes light articles.
+ * `isSober` excludes light articles. `height` is what remains of the page.
  */
 export function listCandidates(
   context: LayoutContext,
-  { bands, items, floatingItems }: PageState,
-  isSober: boolean,
+  page: PageState,
+  { isSober, height }: { isSober: boolean; height: number },
 ): { all: Candidate[]; main: Candidate[] } {
-  const { orderedCount, floatingCount, mainCount, skipCost, floatingCost } =
-    getQueueLimits(context);
-  const [nextItem] = items;
-  if (nextItem?.isAttached) {
-    const candidates = [{ item: nextItem, cost: 0, predecessors: [] }];
-    return { all: candidates, main: candidates };
-  }
-  const isAllowed = ({ article }: LayoutItem) => !isSober || article?.tone !== 'light';
-  const sectionItems = takeWhile(items, (item) => item.kind !== 'heading');
-  // Serious news is neither passed nor moved up, and a picture story is not moved up.
-  const isPinned = ({ article }: LayoutItem) => article?.variant === 'notice';
-  const orderedItems = (nextItem && isPinned(nextItem) ? [nextItem] : sectionItems)
-    .filter((item) => item === nextItem || !(item.article?.sequence || isPinned(item)))
-    .filter(isAllowed)
-    .slice(0, orderedCount);
-  const ordered = orderedItems.map((item, index) => ({
-    item,
-    cost: index * skipCost,
-    predecessors: listPredecessors(item, sectionItems),
-  }));
-
-  const lastItem = getMainPlacement(bands.at(-1))?.item;
-  const isInTeamSection = (lastItem ?? nextItem)?.section.placement === 'named';
-  const floating = (isInTeamSection ? [] : floatingItems)
-    .filter((item) => !orderedItems.includes(item) && isAllowed(item))
-    .slice(0, floatingCount)
-    .map((item) => ({
-      item,
-      cost: floatingCost + (item.article?.target?.kind === 'puzzle' ? BAND_COSTS.earlyPuzzle : 0),
-      predecessors: listPredecessors(item, floatingItems),
-    }));
-
+  const [nextItem] = page.items;
+  const lastItem = getMainPlacement(page.bands.at(-1))?.item;
+  const { ordered, floating } = listFreeCandidates(context, page, isSober);
   const isReady = ({ predecessors }: Candidate) => predecessors.length === 0;
   const mustPlaceFirstItem = !lastItem || lastItem.kind === 'heading';
+  const all = [...ordered, ...floating];
   const main = [
-    ...ordered.filter(isReady).slice(0, mustPlaceFirstItem ? 1 : mainCount),
+    ...ordered.filter(isReady).slice(0, mustPlaceFirstItem ? 1 : getQueueLimits(context).mainCount),
     ...floating.filter(isReady).slice(0, mustPlaceFirstItem ? 0 : SEARCH.floatingMainCount),
   ];
-  return { all: [...ordered, ...floating], main };
+  if (!nextItem?.isAttached) return { all, main };
+
+  // Other articles may fill the foot of a wide page. The picture story then resumes on the next.
+  const isInterrupted = lastItem !== undefined && !lastItem.article?.sequence;
+  const canInterrupt =
+    lastItem !== undefined && context.isWide && height < SEARCH.maxInterruptionRatio * context.frame.height;
+  const interruptions = main.map((candidate) => ({ ...candidate, cost: candidate.cost + BAND_COSTS.interruption }));
+  return {
+    all,
+    main: [
+      ...(isInterrupted ? [] : [{ item: nextItem, cost: 0, predecessors: [] }]),
+      ...(canInterrupt ? interruptions : []),
+    ],
+  };
 }

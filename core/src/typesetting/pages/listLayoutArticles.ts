@@ -57,6 +57,7 @@ function splitPhotos(context: LayoutContext, article: Article, isLead: boolean):
     return {
       ...createArticle(`${article.id}/photos/${groupIndex}`, 'series', fields),
       sequence: 'next',
+      posts: article.posts,
     };
   });
 }

@@ -91,12 +91,13 @@ function extendPage(
   bestCost: number,
 ) {
   const page = appendHeading(context, start);
-  const height = request.height - page.minHeight - getGapRange(context, page, page.items[0]).min;
-  if (height < SEARCH.minBandHeightEm * context.bodySize) return [];
-  const { all: candidates, main: mainCandidates } = listCandidates(context, page, request.isSober);
+  const freeHeight = request.height - page.minHeight;
+  if (freeHeight < SEARCH.minBandHeightEm * context.bodySize) return [];
+  const candidates = listCandidates(context, page, { isSober: request.isSober, height: freeHeight });
   const maxCost = bestCost - page.cost;
-  return mainCandidates.flatMap((main) => {
-    const others = candidates.filter((candidate) => candidate !== main);
+  return candidates.main.flatMap((main) => {
+    const others = candidates.all.filter(({ item }) => item !== main.item);
+    const height = freeHeight - getGapRange(context, page, main.item).min;
     const allBands = listBands(context, main, others, { height, maxCost });
     const bands = selectLowestCost(allBands, SEARCH.bandsPerMainItem);
     return bands
