@@ -1,10 +1,10 @@
-import { composeSections } from '@inkfold/core/composition/composeSections';
-import { createIssueContent, createStory } from '@inkfold/core/issue/createIssueContent';
+import { createStory } from '@inkfold/core/issue/createIssueContent';
 import type { IssueContent, Story } from '@inkfold/core/issue/IssueContent';
 import { createRandom, type Random } from '@inkfold/core/random';
 
 import { createPhoto } from './createFullIssue';
 import { pickItem } from './generateIssue';
+import { createWeek } from './layoutWeek';
 
 const SENTENCE = 'The men came on Monday and drank forty cups of tea before they left. ';
 
@@ -75,17 +75,5 @@ export function generateUntidyIssue(seed: string, postCount: number): IssueConte
   const stories = Array.from({ length: postCount }, (_, index) =>
     generatePosts(`post${index}`, getRandom),
   ).flat();
-  const lead = stories.find(({ kind }) => kind !== 'serious') ?? null;
-  return createIssueContent({
-    title: 'Home Times',
-    number: 1,
-    date: '2027-01-10',
-    language: 'en',
-    style: 'classic',
-    lead,
-    sections: composeSections(
-      stories.filter((story) => story !== lead),
-      'en',
-    ),
-  });
+  return createWeek(stories);
 }

@@ -14,6 +14,7 @@ import {
   listElements,
   listLineTexts,
 } from '../../../test/support/inspectPages';
+import { listTargets } from '../../../test/support/layoutWeek';
 import { createStory } from '../issue/createIssueContent';
 import { paperStyleIdSchema } from '../primitives';
 import { findPageByAnchor, findPageByPosition } from './findPage';
@@ -27,10 +28,6 @@ function countLeadColumns(pages) {
   const paragraphs = pages.flatMap((page) => page.paragraphs);
   const bodyParagraphs = paragraphs.filter(({ passageId }) => passageId.startsWith('cat/body'));
   return new Set(bodyParagraphs.map(({ x }) => x)).size;
-}
-
-function listTargets(pages) {
-  return pages.flatMap((page) => page.regions.map((region) => region.target));
 }
 
 describe.each(paperStyleIdSchema.options)('the %s style', (style) => {

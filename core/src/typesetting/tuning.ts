@@ -86,8 +86,6 @@ export const PAGE_COSTS = {
   pendingBox: 2,
   /** For a wide front page whose only story is the lead. */
   singleStoryFrontPage: 28,
-  /** The last stories may cost this much more if that lets the puzzles share their page. */
-  sharedPuzzlePage: 30,
   /** The call for stories. The fixed part reserves it for large blanks; the rate keeps it small. */
   filler: 45,
   fillerPerPercent: 1.5,
@@ -95,7 +93,7 @@ export const PAGE_COSTS = {
    * When at most `maxItemCount` items remain and would fill less than `minPercent` of the last page,
    * each missing percent costs `perPercent`. This favours fitting them in or moving more to that page.
    */
-  underfullLastPage: { maxItemCount: 3, minPercent: 55, perPercent: 0.7 },
+  underfullLastPage: { maxItemCount: 3, minPercent: 60, perPercent: 0.9 },
 };
 
 export const BAND_COSTS = {
@@ -103,8 +101,10 @@ export const BAND_COSTS = {
   leadSpan: 28,
   /** Multiplies `leadSpan` for a lead that is too narrow, and so no longer dominates the page. */
   narrowLeadFactor: 2,
-  /** For a Sudoku that moves ahead of the stories. */
-  earlyPuzzle: 40,
+  /** For the columns beside a Sudoku, when the call for stories fills them. */
+  fillerBesidePuzzle: 10,
+  /** For another story's photo across a page of serious news, to which it would seem to belong. */
+  widePhotoOnSoberPage: 70,
   /** For a band between two parts of a picture story. */
   interruption: 15,
   /** For columns beside the main item that hold nothing, in addition to their blank cost. */
@@ -133,8 +133,8 @@ export const SPLIT = {
 export const MODULE_COSTS = {
   /** The cost of one percent of the page at penalty 1. */
   perPenaltyPercent: 0.16,
-  /** The lead's penalty counts for at least this percent of the page, so that shrinking does not pay. */
-  minLeadPercent: 40,
+  /** A penalty counts for at least this percent of the page, so that shrinking photos does not pay. */
+  minPenaltyPercent: { lead: 40, perPhoto: 5 },
   /** Fewer than `minRowsUnderInset` rows under an inset photo can be mistaken for its caption. */
   orphanRows: 8,
   minRowsUnderInset: 3,
@@ -151,6 +151,8 @@ export const PENALTIES = {
   sideBySideLead: 1.5,
   /** An inset photo follows the headline, which contradicts a style with `isPhotoFirst`. */
   insetLead: 3,
+  /** For each column that a poem or a list of short lines leaves empty. */
+  shortLines: 4,
   /** A table whose cells wrap. */
   narrowTable: 6,
   /** Multiplies the penalty of a photo above its preferred size, where it competes with the lead. */
@@ -171,6 +173,8 @@ export const PENALTIES = {
 export const BODY_LENGTHS = {
   /** Text of this length for each column has no `sparseText` penalty. */
   fullColumn: 90,
+  /** A line of up to this length fits one column. */
+  maxShortLine: 45,
   /** Shorter text cannot flow around an inset photo. */
   minInset: 130,
   /** From this length, a story is justified, and has a byline and a drop cap. */

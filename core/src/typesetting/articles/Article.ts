@@ -141,3 +141,8 @@ export function isProseArticle({ variant }: Article): boolean {
 export function getTextLength({ blocks }: Pick<Article, 'blocks'>): number {
   return sumBy(blocks.flatMap(listBlockPassages), ({ text }) => text.length);
 }
+
+export function slicePhotoSet(photoSet: PhotoSet, start: number, end: number): PhotoSet {
+  const { photos, captions } = photoSet;
+  return { ...photoSet, photos: photos.slice(start, end), captions: captions?.slice(start, end) };
+}

@@ -16,6 +16,12 @@ import { listNoticeSections } from './listNoticeSections';
 import { listStoryArticles } from './listStoryArticles';
 
 export const FRONT_SECTION_ID = 'front';
+const DEMOTED_LEAD_SECTION_ID = 'demotedLead';
+
+/** Such a section has no heading and no index entry. */
+export function isFrontSection({ id }: ArticleSection): boolean {
+  return id === FRONT_SECTION_ID || id === DEMOTED_LEAD_SECTION_ID;
+}
 
 function createStorySection(
   { kind, name, stories }: Section,
@@ -71,7 +77,7 @@ function createQuietWeekArticle({ edition }: IssueContent, text: PaperText): Art
   });
 }
 
-/** Serious news opens the front page. The lead then follows under a label, as an ordinary story. */
+/** Serious news opens the front page. The lead then follows as an ordinary story. */
 function listFrontSections(
   content: IssueContent,
   { notices, leadStories, removedStories, sections }: ArrangedStories,
@@ -91,7 +97,7 @@ function listFrontSections(
       ...(isEmpty ? [createQuietWeekArticle(content, text)] : openingArticles),
       ...listStoryArticles(removedStories, content),
     ]),
-    wrapArticles({ id: 'afterNotices', title: text.alsoThisWeek, placement: 'labelled' }, [
+    wrapArticles({ id: DEMOTED_LEAD_SECTION_ID, title: text.sections.stories, placement: 'news' }, [
       ...listStoryArticles(hasNotices ? leadStories : [], content),
     ]),
   ];

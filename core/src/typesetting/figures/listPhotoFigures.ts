@@ -87,11 +87,17 @@ export function listPhotoFigures(
   const getHeightLimit = (arrangement: MeasuredArrangement, fraction: number) =>
     Math.min(arrangement.maxHeight, fraction * (maxHeight - arrangement.captionHeight));
 
-  const fullWidthFigures = arrangements.flatMap((arrangement) => {
-    const high = getHeightLimit(arrangement, 1);
-    const low = arrangement.croppedHeight;
-    return low <= high ? createFigure(arrangement, low, high) : [];
-  });
+  const fittingArrangements = arrangements.filter(
+    (arrangement) => arrangement.croppedHeight <= getHeightLimit(arrangement, 1),
+  );
+  const dominatedArrangements = hasMainPhoto
+    ? fittingArrangements.filter(isFirstPhotoDominant)
+    : [];
+  const fullWidthFigures = (
+    dominatedArrangements.length > 0 ? dominatedArrangements : fittingArrangements
+  ).map((arrangement) =>
+    createFigure(arrangement, arrangement.croppedHeight, getHeightLimit(arrangement, 1)),
+  );
   const figures = selectLowestCost(fullWidthFigures, PHOTOS.arrangementCount);
   if (figures.length > 0 && context.isWide) return figures;
 

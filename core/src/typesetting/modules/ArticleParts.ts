@@ -1,8 +1,15 @@
 import { memoize } from 'es-toolkit';
 
-import { getTextLength, type Article, type TableBlock } from '../articles/Article';
+import {
+  getTextLength,
+  slicePhotoSet,
+  type Article,
+  type PhotoSet,
+  type TableBlock,
+} from '../articles/Article';
 import type { Figure } from '../figures/Figure';
 import { listFigures } from '../figures/listFigures';
+import { listPhotoFigures } from '../figures/listPhotoFigures';
 import type { LayoutContext } from '../LayoutContext';
 import type { Row } from '../text/Row';
 import { BODY_LENGTHS, PHOTOS } from '../tuning';
@@ -42,6 +49,8 @@ export class ArticleParts {
   readonly tables: TableBlock[];
   /** The byline follows the text, as under a quotation. */
   readonly isSignedBelow: boolean;
+  /** The lead's second photo, which ends its text at a column's width and so leaves the first dominant. */
+  readonly columnPhotos: PhotoSet | null;
   readonly padding: Template['padding'];
   readonly getHeaderRows = memoizeByWidth((width) =>
     createHeaderRows(this.context, this.article, width, this.isLead),
@@ -60,6 +69,15 @@ export class ArticleParts {
       article.variant === 'story' && this.textLength >= BODY_LENGTHS.minRunningText;
     this.isSignedBelow = article.variant === 'quote' || article.variant === 'notice';
     this.tables = article.blocks.filter((block) => block.kind === 'table');
+    const { figure } = article;
+    const hasColumnPhoto =
+      isLead &&
+      context.isWide &&
+      this.isRunningText &&
+      this.tables.length === 0 &&
+      article.byline !== null;
+    const isPair = figure?.kind === 'photos' && figure.photos.length === 2;
+    this.columnPhotos = hasColumnPhoto && isPair ? slicePhotoSet(figure, 1, 2) : null;
     this.padding = getPadding(context, article);
   }
 
@@ -94,9 +112,23 @@ export class ArticleParts {
       const lastRows = rows.slice(-1).map((row) => ({ ...row, keepsWithNext: byline !== null }));
       return [...rows.slice(0, -1), ...lastRows, ...this.getHeaderRows(width).byline];
     }
-    if (byline) return createRows(width);
+    if (byline) return [...createRows(width), ...this.createColumnPhotoRows(width)];
     const isCentered = context.style.headlineAlign === 'center';
     return createHeartRows(context, target, { width, isCentered }, createRows);
+  }
+
+  private createColumnPhotoRows(width: number): Row[] {
+    const { context, columnPhotos } = this;
+    if (!columnPhotos) return [];
+    const space = { width, maxHeight: context.frame.height / 2, photoArea: width * width };
+    return listPhotoFigures(context, columnPhotos, space)
+      .slice(0, 1)
+      .map(({ minHeight: height, draw }) => ({
+        height,
+        spaceBefore: 0.6 * context.bodySize,
+        keepsWithNext: false,
+        draw: (builder, x, y) => draw(builder, x, y, height),
+      }));
   }
 
   /** Returns one photo's preferred share of the page. */
@@ -119,7 +151,12 @@ export class ArticleParts {
         FIGURE_RESERVED_HEIGHT_EM * bodySize -
         (article.variant === 'notice' ? padding.y : 0),
     );
-    return listFigures(context, article.figure, { width, maxHeight, photoArea });
+    const { figure } = article;
+    const source =
+      this.columnPhotos && figure.kind === 'photos'
+        ? { ...figure, ...slicePhotoSet(figure, 0, 1) }
+        : figure;
+    return listFigures(context, source, { width, maxHeight, photoArea });
   }
 
   /** The scale of enlarged text increases with `width`, which limits the characters per line. */

@@ -20,6 +20,12 @@ export function createColumns(context: LayoutContext, count: number, width: numb
 function getSparseTextPenalty({ article, textLength }: ArticleParts, span: number): number {
   const { withFigure, story, other } = PENALTIES.sparseText;
   if (article.figure) return withFigure;
+  const hasOnlyShortLines =
+    article.blocks.length > 2 &&
+    article.blocks.every(
+      (block) => block.kind === 'text' && block.passage.text.length <= BODY_LENGTHS.maxShortLine,
+    );
+  if (hasOnlyShortLines) return (span - 1) * PENALTIES.shortLines;
   const emptyRatio = Math.max(0, 1 - textLength / (span * BODY_LENGTHS.fullColumn));
   return span * emptyRatio * (article.variant === 'story' ? story : other);
 }
@@ -49,9 +55,10 @@ export function listBodyLayouts(parts: ArticleParts, span: number, width: number
   if (variant === 'briefs') {
     return [createLayout(Math.min(span, article.posts.length), false, sparsePenalty)];
   }
-  if (variant === 'series') return [createLayout(1, true)];
+  if (variant === 'series' || variant === 'short') return [createLayout(1, true, sparsePenalty)];
 
   const multiColumnLayout = createLayout(span, false, sparsePenalty / 2);
+  if (parts.columnPhotos) return [multiColumnLayout];
   const hasEnoughRows = multiColumnLayout.body.length >= MIN_ROWS_PER_COLUMN * span;
   const isLeadWithoutPhoto = isLead && !figure && !context.isScreen;
   const canEnlarge = textLength <= BODY_LENGTHS.maxShort && (!isRunningText || isLeadWithoutPhoto);

@@ -15,6 +15,12 @@ function getMaxSlack({ context, article }: ArticleParts): number {
   return isPhone ? context.frame.height : MODULE_COSTS.noticeStretchEm * context.bodySize;
 }
 
+function getMinPenaltyPercent({ article: { figure }, isLead }: ArticleParts): number {
+  if (isLead) return MODULE_COSTS.minPenaltyPercent.lead;
+  const photoCount = figure?.kind === 'photos' ? figure.photos.length : 0;
+  return MODULE_COSTS.minPenaltyPercent.perPhoto * photoCount;
+}
+
 function createTemplate(
   parts: ArticleParts,
   span: number,
@@ -26,7 +32,7 @@ function createTemplate(
   const penalty = bodyLayout.penalty + figurePenalty;
   const width = getSpanWidth(context, span);
   const maxSlack = getMaxSlack(parts);
-  const minPenaltyPercent = isLead ? MODULE_COSTS.minLeadPercent : 0;
+  const minPenaltyPercent = getMinPenaltyPercent(parts);
   return {
     ...EMPTY_TEMPLATE,
     ...bodyLayout,

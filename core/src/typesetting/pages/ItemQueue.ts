@@ -2,7 +2,7 @@ import { without } from 'es-toolkit';
 
 import type { ArticleSection } from '../articles/Article';
 import { MIN_HEADED_ARTICLE_COUNT, wrapArticles } from '../articles/createArticle';
-import { FRONT_SECTION_ID } from '../articles/listSections';
+import { FRONT_SECTION_ID, isFrontSection } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
 import { createArticleItem, createHeadingItem, type LayoutItem } from './LayoutItem';
 import { listLayoutArticles } from './listLayoutArticles';
@@ -11,7 +11,7 @@ function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: bo
   const { placement, articleCount } = section;
   if (placement !== 'news') return placement !== 'floating';
   const minCount = MIN_HEADED_ARTICLE_COUNT[context.isScreen ? 'screen' : 'print'];
-  return !isFirst && section.id !== FRONT_SECTION_ID && articleCount >= minCount;
+  return !isFirst && !isFrontSection(section) && articleCount >= minCount;
 }
 
 /** Returns `items` without the headings that no article follows, because it has moved forward. */
@@ -35,20 +35,20 @@ function* generateItems(
   context: LayoutContext,
   sections: ArticleSection[],
   boxItems: LayoutItem[],
+  isSober: boolean,
 ) {
-  const firstSection = sections.find(
-    ({ id, placement }) => id !== FRONT_SECTION_ID && placement !== 'labelled',
-  );
-  // What follows a team's section is for the whole circle, and must not appear to be the team's.
-  const circleSection = wrapArticles(
-    { id: 'circle', title: context.text.forEveryone, placement: 'news' },
-    [],
-  );
+  const { text } = context;
+  const createHeading = (id: string, title: string, placement: ArticleSection['placement']) =>
+    createHeadingItem(context, wrapArticles({ id, title, placement }, []));
+  const firstSection = sections.find((section) => !isFrontSection(section));
   for (const [index, section] of sections.entries()) {
     if (hasHeading(context, section, section === firstSection)) {
       yield createHeadingItem(context, section);
     } else if (sections[index - 1]?.placement === 'named') {
-      yield createHeadingItem(context, circleSection);
+      // What follows a team's section is for the whole circle, and must not appear to be the team's.
+      yield createHeading('circle', text.forEveryone, 'news');
+    } else if (index === 1 && isSober && section.placement !== 'floating') {
+      yield createHeading('afterSeriousNews', text.alsoThisWeek, 'labelled');
     }
     yield* section.placement === 'floating'
       ? boxItems.filter((item) => item.section === section)
@@ -64,13 +64,14 @@ export class ItemQueue {
   private readonly placedItems = new WeakSet<LayoutItem>();
   private readonly source: Iterator<LayoutItem>;
 
-  constructor(context: LayoutContext, sections: ArticleSection[]) {
+  /** `isSober`: the issue opens with serious news, from which a label separates the other stories. */
+  constructor(context: LayoutContext, sections: ArticleSection[], isSober: boolean) {
     const floatingSections = sections.filter((section) => section.placement === 'floating');
     const boxItems = floatingSections.flatMap((section) => [
       ...generateArticleItems(context, section),
     ]);
     this.floatingItems = boxItems.filter(({ article }) => !article?.sequence);
-    this.source = generateItems(context, sections, boxItems);
+    this.source = generateItems(context, sections, boxItems, isSober);
   }
 
   /** Returns the next `count` items, or all of them if there are fewer. */

@@ -1,7 +1,7 @@
 import type { IssueContent } from '../../issue/IssueContent';
 import type { Article, ArticleSection } from '../articles/Article';
 import { wrapArticles } from '../articles/createArticle';
-import { FRONT_SECTION_ID } from '../articles/listSections';
+import { isFrontSection } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
 import { createHeaderRows } from '../modules/createHeaderRows';
 import type { Page } from '../Page';
@@ -30,10 +30,11 @@ import { getQueueLimits } from './listCandidates';
 import { listSectionEntries, listStoryEntries } from './listIndexEntries';
 import { selectMastheadBoxes } from './mastheadBoxes';
 import { planPage, type PageRequest } from './planPage';
-import { planSharedPage } from './planSharedPage';
 
 /** The upcoming items whose headlines the index may list. */
 const INDEX_STORY_COUNT = 10;
+/** Puzzles that need more of a page get their own. */
+const MAX_SHARED_PUZZLE_RATIO = 0.65;
 /** A shorter page needs all its height for the photos of a picture story. */
 const MIN_SEQUENCE_TITLE_FRAME_EM = 24;
 
@@ -79,7 +80,7 @@ export class PageLayouter {
       )
       .filter((section) => section.articleCount > 0);
     const queuedSections = this.sections.filter((section) => section.placement !== 'separate');
-    this.queue = new ItemQueue(context, queuedSections);
+    this.queue = new ItemQueue(context, queuedSections, isSober);
     this.puzzles = new PuzzleLayouter(context, content);
   }
 
@@ -121,10 +122,7 @@ export class PageLayouter {
     const item = getMainPlacement(bands[0])?.item;
     if (!item)
       throw new RangeError(`No row fits on page ${pageNumber} with frame height ${height}`);
-    const isTitled =
-      item.kind !== 'heading' &&
-      item.section.id !== FRONT_SECTION_ID &&
-      item.section.placement !== 'labelled';
+    const isTitled = item.kind !== 'heading' && !isFrontSection(item.section);
     drawPageHeader(context, builder, content, isTitled ? item.section.title : '');
     drawPageFooter(context, builder, content);
     return builder.page;
@@ -158,28 +156,32 @@ export class PageLayouter {
     return bottom + 0.7 * context.bodySize;
   }
 
-  private createPageRequest(height: number): PageRequest {
+  private createPageRequest(top: number, bottom: number): PageRequest {
     const { context, content, queue } = this;
     const { lookaheadCount } = getQueueLimits(context);
     const items = queue.peekItems(lookaheadCount);
+    const { y, height } = context.frame;
+    const hasMoreItems = items.length === lookaheadCount;
+    const isSober = isSerious(items.find(({ article }) => article)?.article);
     return {
       items,
       floatingItems: queue.floatingItems,
-      hasMoreItems: items.length === lookaheadCount,
+      hasMoreItems,
       hasFiller: content.edition === 'weekly' && !context.isScreen && context.isWide,
-      isSober: isSerious(items.find(({ article }) => article)?.article),
-      height,
+      isSober,
+      puzzleHeight: hasMoreItems
+        ? null
+        : this.puzzles.getSharedHeight(MAX_SHARED_PUZZLE_RATIO * height),
+      allowsPuzzles: bottom === y + height && !isSober,
+      height: bottom - top,
     };
   }
 
   private fillPage(builder: PageBuilder, top: number, bottom: number): Band[] {
     const { context, content, puzzles } = this;
-    const request = this.createPageRequest(bottom - top);
-    const { isSober, hasFiller } = request;
-    const plan = { bands: planPage(context, request), height: request.height };
-    const allowsPuzzles = bottom === context.frame.y + context.frame.height && !isSober;
-    const sharedPlan = allowsPuzzles ? planSharedPage(context, request, plan.bands, puzzles) : null;
-    const { bands, height } = sharedPlan ?? plan;
+    const request = this.createPageRequest(top, bottom);
+    const { isSober, hasFiller, allowsPuzzles } = request;
+    const { bands, height } = planPage(context, request);
     const drawn = drawBands(context, builder, bands, { top, height }, (placement, y) =>
       this.recordPlacement(builder, placement, y),
     );
@@ -212,7 +214,7 @@ export class PageLayouter {
       if (!this.anchoredIds.has(id)) builder.page.anchors.push({ kind, id, title, y });
       this.anchoredIds.add(id);
     };
-    addAnchor('section', section.id, section.title);
+    if (section.placement !== 'labelled') addAnchor('section', section.id, section.title);
     for (const { id, title } of article?.posts ?? []) addAnchor('story', id, title);
   }
 }

@@ -1,98 +1,11 @@
-import { sumBy } from 'es-toolkit';
-
-import { EPSILON, type HeightRange } from '../arithmetic';
-import { getSpanWidth, type LayoutContext } from '../LayoutContext';
-import { getBlankCost, type Module } from '../modules/Module';
+import { EPSILON } from '../arithmetic';
+import type { LayoutContext } from '../LayoutContext';
+import type { Module } from '../modules/Module';
 import { splitTemplate } from '../modules/splitTemplate';
-import { BAND_COSTS, MAX_GAP_SCALE, SEARCH, SPLIT } from '../tuning';
-import { createSingleBand, type Band, type Candidate, type Placement, type Stack } from './Band';
+import { BAND_COSTS, SEARCH, SPLIT } from '../tuning';
+import { createSingleBand, type Band, type Candidate, type Placement } from './Band';
+import { completeBand } from './completeBand';
 import type { LayoutItem } from './LayoutItem';
-
-/**
- * Returns the lowest-cost stack of `candidates`, in their order, beside modules of height `target`.
- * A depth-first branch-and-bound search: a branch ends once its cost reaches the best found so far.
- */
-function findSideStack(
-  context: LayoutContext,
-  candidates: Candidate[],
-  span: number,
-  target: HeightRange,
-  { heightLimit, bandItems }: { heightLimit: number; bandItems: LayoutItem[] },
-): Stack {
-  const width = getSpanWidth(context, span);
-  const otherWidth = context.frame.width - width;
-  const emptyStack = BAND_COSTS.emptyStack[context.isScreen ? 'screen' : 'print'];
-  const placements: Placement[] = [];
-  let best: Stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost: emptyStack };
-  let bestCost = best.cost + getBlankCost(context, width, target.minHeight);
-
-  const isPlaced = (item: LayoutItem) =>
-    bandItems.includes(item) || placements.some((placement) => placement.item === item);
-
-  function extendStack(startIndex: number, stack: HeightRange, stackCost: number): void {
-    const gap = placements.length > 0 ? context.moduleGap : 0;
-    for (let index = startIndex; index < candidates.length; index++) {
-      const candidate = candidates[index];
-      if (!candidate) return;
-      if (!candidate.predecessors.every(isPlaced)) continue;
-      let evaluatedCount = 0;
-      for (const module of candidate.item.getModules(span)) {
-        const minHeight = stack.minHeight + gap + module.minHeight;
-        if (minHeight > heightLimit + EPSILON) continue;
-        if (++evaluatedCount > SEARCH.sideModuleCount) break;
-        const maxHeight = stack.maxHeight + MAX_GAP_SCALE.inStack * gap + module.maxHeight;
-        const cost = stackCost + candidate.cost + module.cost;
-        const excessCost = getBlankCost(context, otherWidth, minHeight - target.maxHeight);
-        if (cost + excessCost >= bestCost) continue;
-        placements.push({ item: candidate.item, module });
-        const totalCost =
-          cost + excessCost + getBlankCost(context, width, target.minHeight - maxHeight);
-        if (totalCost < bestCost) {
-          bestCost = totalCost;
-          best = { span, placements: [...placements], minHeight, maxHeight, cost };
-        }
-        if (placements.length < SEARCH.maxStackModuleCount && minHeight < target.maxHeight) {
-          extendStack(index + 1, { minHeight, maxHeight }, cost);
-        }
-        placements.pop();
-      }
-    }
-  }
-
-  extendStack(0, best, 0);
-  return best;
-}
-
-/** Adds a stack of each of `sideSpans` beside the main module. */
-function completeBand(
-  context: LayoutContext,
-  main: Band,
-  sideSpans: number[],
-  candidates: Candidate[],
-  heightLimit: number,
-): Band {
-  const stacks = [...main.stacks];
-  let { minHeight, maxHeight } = main;
-  for (const span of sideSpans) {
-    const target = { minHeight, maxHeight };
-    const bandItems = stacks.flatMap(({ placements }) => placements.map(({ item }) => item));
-    const unusedCandidates = candidates.filter(({ item }) => !bandItems.includes(item));
-    const stack = findSideStack(context, unusedCandidates, span, target, {
-      heightLimit,
-      bandItems,
-    });
-    stacks.push(stack);
-    minHeight = Math.max(minHeight, stack.minHeight);
-    maxHeight = Math.max(minHeight, Math.min(maxHeight, stack.maxHeight));
-  }
-  const cost = sumBy(
-    stacks,
-    (stack) =>
-      stack.cost +
-      getBlankCost(context, getSpanWidth(context, stack.span), minHeight - stack.maxHeight),
-  );
-  return { stacks, minHeight, maxHeight, cost };
-}
 
 function listMainModules(context: LayoutContext, item: LayoutItem, span: number, height: number) {
   const modules = item.getModules(span);
@@ -135,10 +48,17 @@ function getMainCost(
 }
 
 /** Returns bands of one stack, with another story under `lead`, so that the sidebar can be longer. */
-function listLeadStacks(context: LayoutContext, lead: Placement, others: Candidate[], height: number): Band[] {
+function listLeadStacks(
+  context: LayoutContext,
+  lead: Placement,
+  others: Candidate[],
+  height: number,
+): Band[] {
   const { span } = lead.module.template;
   const isReady = ({ item, predecessors }: Candidate) =>
-    item.article?.figure && item.article.posts.length > 0 && predecessors.every((other) => other === lead.item);
+    item.article?.figure &&
+    item.article.posts.length > 0 &&
+    predecessors.every((other) => other === lead.item);
   return others
     .filter(isReady)
     .slice(0, SEARCH.underLeadCount)
@@ -155,39 +75,72 @@ function listLeadStacks(context: LayoutContext, lead: Placement, others: Candida
     });
 }
 
+interface BandConstraints {
+  height: number;
+  maxCost: number;
+  isSober: boolean;
+  hasFiller: boolean;
+}
+
+function isRivalPhoto(
+  { isWide, columnCount }: LayoutContext,
+  { item, module }: Placement,
+): boolean {
+  const { figure, span, figureWidth, width } = module.template;
+  const isWidePhoto = figure !== null && span === columnCount && figureWidth > 0.8 * width;
+  return isWide && isWidePhoto && item.article?.tone !== 'serious';
+}
+
+/** Returns `main` beside empty columns, which a filler takes when the page is drawn. */
+function addFillerStack(main: Band, span: number): Band {
+  const cost = BAND_COSTS.fillerBesidePuzzle;
+  const stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost };
+  return { ...main, stacks: [...main.stacks, stack], cost: main.cost + cost };
+}
+
 /** Returns the bands, within `height` and `maxCost`, that place `main` beside a subset of `others`. */
 export function listBands(
   context: LayoutContext,
   main: Candidate,
   others: Candidate[],
-  { height, maxCost }: { height: number; maxCost: number },
+  { height, maxCost, isSober, hasFiller }: BandConstraints,
 ): Band[] {
-  const prefersBoxes = main.item.kind === 'lead' && context.style.sidebar === 'boxes';
-  const sideCandidates = others.map(({ item, cost, predecessors }) => ({
-    item,
-    predecessors,
-    cost: cost + (prefersBoxes && item.article?.variant !== 'box' ? BAND_COSTS.sidebarStory : 0),
+  const { item } = main;
+  const prefersBoxes = item.kind === 'lead' && context.style.sidebar === 'boxes';
+  const sideCandidates = others.map((other) => ({
+    ...other,
+    cost:
+      other.cost +
+      (prefersBoxes && other.item.article?.variant !== 'box' ? BAND_COSTS.sidebarStory : 0),
   }));
-  const hasOtherStory = others.some(({ item }) => item.article?.posts.length);
+  const hasOtherStory = others.some((other) => other.item.article?.posts.length);
+  // A Sudoku is square, so a filler beside it looks better than a panel across the page.
+  const takesFiller = hasFiller && item.article?.figure?.kind === 'sudoku';
   const bands: Band[] = [];
-  for (let span = context.columnCount; span >= 1; span--) {
+  for (let span = context.columnCount - (takesFiller ? 1 : 0); span >= 1; span--) {
     const freeSpan = context.columnCount - span;
     const sideSpanOptions = freeSpan === 2 ? [[2], [1, 1]] : [freeSpan === 1 ? [1] : []];
-    for (const module of listMainModules(context, main.item, span, height)) {
-      const mainCost = main.cost + getMainCost(context, main.item, module, hasOtherStory);
+    for (const module of listMainModules(context, item, span, height)) {
+      const placement = { item, module };
+      const mainCost =
+        main.cost +
+        getMainCost(context, item, module, hasOtherStory) +
+        (isSober && isRivalPhoto(context, placement) ? BAND_COSTS.widePhotoOnSoberPage : 0);
       if (mainCost + module.cost >= maxCost) continue;
-      const singleBand = createSingleBand(main.item, module);
-      const isBesideSidebar = main.item.kind === 'lead' && context.isWide && freeSpan === 1;
-      const mainBands = isBesideSidebar && !module.remainder
-        ? [singleBand, ...listLeadStacks(context, { item: main.item, module }, others, height)]
-        : [singleBand];
-      for (const mainBand of mainBands) {
-        for (const sideSpans of sideSpanOptions) {
-          const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);
-          band.cost += mainCost;
-          bands.push(band);
-        }
-      }
+      const singleBand = createSingleBand(item, module);
+      const hasSidebar =
+        item.kind === 'lead' && context.isWide && freeSpan === 1 && !module.remainder;
+      const mainBands = [
+        singleBand,
+        ...(hasSidebar ? listLeadStacks(context, placement, others, height) : []),
+      ];
+      const completeBands = mainBands.flatMap((mainBand) =>
+        sideSpanOptions.map((sideSpans) =>
+          completeBand(context, mainBand, sideSpans, sideCandidates, height),
+        ),
+      );
+      if (takesFiller) completeBands.push(addFillerStack(singleBand, freeSpan));
+      for (const band of completeBands) bands.push({ ...band, cost: band.cost + mainCost });
     }
   }
   return bands;

@@ -12,9 +12,6 @@ interface PageState {
   floatingItems: LayoutItem[];
 }
 
-/** A Sudoku belongs among the last few items. */
-const MAX_ITEM_COUNT_WITH_PUZZLE = 3;
-
 export function getQueueLimits({ isWide }: LayoutContext) {
   return QUEUE_LIMITS[isWide ? 'wide' : 'narrow'];
 }
@@ -47,17 +44,23 @@ function listFreeCandidates(context: LayoutContext, page: PageState, isSober: bo
   const orderedItems = (nextItem && isPinned(nextItem) ? [nextItem] : sectionItems)
     .filter((item) => (item === nextItem ? !item.isAttached : canMoveUp(item)) && isAllowed(item))
     .slice(0, orderedCount);
-  const isInTeamSection = (getMainPlacement(bands.at(-1))?.item ?? nextItem)?.section.placement === 'named';
+  const isInTeamSection =
+    (getMainPlacement(bands.at(-1))?.item ?? nextItem)?.section.placement === 'named';
   const boxItems = (isInTeamSection ? [] : floatingItems)
     .filter((item) => !orderedItems.includes(item) && isAllowed(item))
     .slice(0, floatingCount);
   const createCandidate = (item: LayoutItem, cost: number, queue: LayoutItem[]): Candidate => ({
     item,
-    cost: cost + (isPuzzle(item) && items.length > MAX_ITEM_COUNT_WITH_PUZZLE ? BAND_COSTS.earlyPuzzle : 0),
-    predecessors: listPredecessors(item, queue),
+    cost,
+    // A Sudoku never precedes a member's post.
+    predecessors: isPuzzle(item)
+      ? items.filter(({ article }) => article?.posts.length)
+      : listPredecessors(item, queue),
   });
   return {
-    ordered: orderedItems.map((item, index) => createCandidate(item, index * skipCost, sectionItems)),
+    ordered: orderedItems.map((item, index) =>
+      createCandidate(item, index * skipCost, sectionItems),
+    ),
     floating: boxItems.map((item) => createCandidate(item, floatingCost, floatingItems)),
   };
 }
@@ -86,8 +89,13 @@ export function listCandidates(
   // Other articles may fill the foot of a wide page. The picture story then resumes on the next.
   const isInterrupted = lastItem !== undefined && !lastItem.article?.sequence;
   const canInterrupt =
-    lastItem !== undefined && context.isWide && height < SEARCH.maxInterruptionRatio * context.frame.height;
-  const interruptions = main.map((candidate) => ({ ...candidate, cost: candidate.cost + BAND_COSTS.interruption }));
+    lastItem !== undefined &&
+    context.isWide &&
+    height < SEARCH.maxInterruptionRatio * context.frame.height;
+  const interruptions = main.map((candidate) => ({
+    ...candidate,
+    cost: candidate.cost + BAND_COSTS.interruption,
+  }));
   return {
     all,
     main: [

@@ -1,5 +1,6 @@
 import { listStories, type IssueContent } from '../../issue/IssueContent';
 import type { ArticleSection } from '../articles/Article';
+import { isFrontSection } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
 import type { IndexEntry } from './drawIndex';
 import type { LayoutItem } from './LayoutItem';
@@ -11,10 +12,10 @@ const MAX_UNINDEXED_STORY_COUNT = 10;
 export function listSectionEntries(
   context: LayoutContext,
   content: IssueContent,
-  [, ...sections]: ArticleSection[],
+  sections: ArticleSection[],
 ): IndexEntry[] {
   const entries = sections
-    .filter(({ placement }) => placement !== 'labelled')
+    .filter((section) => !isFrontSection(section))
     .filter(
       ({ placement }, index) => placement !== 'floating' && (index > 0 || placement !== 'news'),
     )

@@ -21,6 +21,16 @@ export interface PageRequest {
   hasFiller: boolean;
   /** Whether the page starts with serious news, and so holds no light article. */
   isSober: boolean;
+  /** The height of the puzzles, if they are too short for a page of their own; otherwise null. */
+  puzzleHeight: number | null;
+  /** Whether those puzzles may follow the last article on this page. */
+  allowsPuzzles: boolean;
+  height: number;
+}
+
+interface PagePlan {
+  bands: Band[];
+  /** The height that the bands are stretched towards. */
   height: number;
 }
 
@@ -93,12 +103,20 @@ function extendPage(
   const page = appendHeading(context, start);
   const freeHeight = request.height - page.minHeight;
   if (freeHeight < SEARCH.minBandHeightEm * context.bodySize) return [];
-  const candidates = listCandidates(context, page, { isSober: request.isSober, height: freeHeight });
+  const candidates = listCandidates(context, page, {
+    isSober: request.isSober,
+    height: freeHeight,
+  });
   const maxCost = bestCost - page.cost;
   return candidates.main.flatMap((main) => {
     const others = candidates.all.filter(({ item }) => item !== main.item);
     const height = freeHeight - getGapRange(context, page, main.item).min;
-    const allBands = listBands(context, main, others, { height, maxCost });
+    const allBands = listBands(context, main, others, {
+      height,
+      maxCost,
+      isSober: request.isSober,
+      hasFiller: request.hasFiller,
+    });
     const bands = selectLowestCost(allBands, SEARCH.bandsPerMainItem);
     return bands
       .filter(({ cost }) => cost < maxCost)
@@ -136,20 +154,39 @@ function getBottomBlankCost(context: LayoutContext, height: number): number {
   return percent * (linear + quadratic * percent);
 }
 
+/** Whether `page` holds the last articles, and the puzzles fit under them. */
+function hasRoomForPuzzles(page: PartialPage, request: PageRequest): boolean {
+  const { puzzleHeight, allowsPuzzles, hasMoreItems, height } = request;
+  const isLast = !hasMoreItems && page.items.length === 0 && !isSplit(page);
+  return (
+    isLast && allowsPuzzles && puzzleHeight !== null && page.minHeight + puzzleHeight <= height
+  );
+}
+
 /** Returns the cost of `page` if it ends after its current bands. */
 function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRequest): number {
   const { filler, fillerPerPercent, pendingBox, underfullLastPage } = PAGE_COSTS;
   const { maxItemCount, minPercent, perPercent } = underfullLastPage;
-  const blankHeight = Math.max(0, request.height - page.maxHeight);
+  const puzzleHeight = request.puzzleHeight ?? 0;
+  const hasPuzzles = hasRoomForPuzzles(page, request);
+  const blankHeight = Math.max(
+    0,
+    request.height - page.maxHeight - (hasPuzzles ? puzzleHeight : 0),
+  );
   const blankPercent = getAreaPercent(context, context.frame.width, blankHeight);
   const isQueueShort = !request.hasMoreItems && page.items.length <= maxItemCount;
-  const isLast = (isQueueShort && page.items.length === 0) || isAtChapterStart(page);
+  const isLast =
+    (isQueueShort && page.items.length === 0 && (hasPuzzles || puzzleHeight === 0)) ||
+    isAtChapterStart(page);
   if (isLast && !isSplit(page))
     return page.cost + BLANK_COSTS.lastPage[context.isScreen ? 'screen' : 'print'] * blankPercent;
 
   const fillerCost = request.hasFiller ? filler + fillerPerPercent * blankPercent : Infinity;
   const blankCost = Math.min(getBottomBlankCost(context, blankHeight), fillerCost);
-  const remainingPercent = isQueueShort ? estimateAreaPercent(context, page.items) : 100;
+  const remainingPercent = isQueueShort
+    ? estimateAreaPercent(context, page.items) +
+      getAreaPercent(context, context.frame.width, puzzleHeight)
+    : 100;
   const underfullCost = perPercent * Math.max(0, minPercent - remainingPercent);
   const pendingCost = context.isWide ? pendingBox * page.floatingItems.length : 0;
   return page.cost + blankCost + underfullCost + pendingCost;
@@ -190,7 +227,7 @@ function forceFirstItem(context: LayoutContext, start: PartialPage, height: numb
  * The result is not always the optimum, and earlier pages are never revised. In return the work for
  * one page is bounded, so layout is linear in the number of posts. `tuning.ts` has the numbers.
  */
-export function planPage(context: LayoutContext, request: PageRequest): Band[] {
+export function planPage(context: LayoutContext, request: PageRequest): PagePlan {
   const { items, floatingItems, height } = request;
   const start = { bands: [], items, floatingItems, minHeight: 0, maxHeight: 0, cost: 0 };
   let beam: PartialPage[] = [start];
@@ -215,5 +252,7 @@ export function planPage(context: LayoutContext, request: PageRequest): Band[] {
       .map((page) => ({ page, cost: (page.cost + 1) / page.maxHeight }));
     beam = selectLowestCost(rankedPages, SEARCH.beamWidth).map(({ page }) => page);
   }
-  return bestPage?.bands ?? forceFirstItem(context, start, height);
+  if (!bestPage) return { bands: forceFirstItem(context, start, height), height };
+  const reservedHeight = hasRoomForPuzzles(bestPage, request) ? (request.puzzleHeight ?? 0) : 0;
+  return { bands: bestPage.bands, height: height - reservedHeight };
 }
