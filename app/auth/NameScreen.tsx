@@ -47,6 +47,7 @@ export function NameScreen() {
         {t('auth.name.title')}
       </AppText>
       <AppText variant="large" color="onHeaderMuted">
+        {email !== null && `${t('auth.name.newAccount', { email })} `}
         {t('auth.name.message')}
       </AppText>
       <TextField
@@ -67,19 +68,12 @@ export function NameScreen() {
         isLoading={saving.isPending}
         onPress={saving.run}
       />
-      <Column gap="xs">
-        {email !== null && (
-          <AppText variant="small" color="onHeaderMuted" isCentered>
-            {t('auth.name.newAccount', { email })}
-          </AppText>
-        )}
-        <Button
-          label={t('auth.name.otherAddress')}
-          variant="onHeader"
-          isLoading={signingOut.isPending}
-          onPress={signingOut.run}
-        />
-      </Column>
+      <Button
+        label={t('auth.name.otherAddress')}
+        variant="onHeader"
+        isLoading={signingOut.isPending}
+        onPress={signingOut.run}
+      />
     </AuthScreen>
   );
 }

@@ -56,7 +56,7 @@ export function CircleSwitcher({
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        {name}
+        <View style={styles.name}>{name}</View>
         <Icon name="chevron-down" size={22} color={color} />
       </Touchable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('circles.switch')}>
@@ -85,4 +85,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
+  name: { flexShrink: 1 },
 });

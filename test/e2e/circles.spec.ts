@@ -8,6 +8,7 @@ import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
 import { getDevServerOrigin } from '../../dev/environment';
 import { createTestMember, createTestUser } from '../support/documents';
 import { getButton, getDeviceCalls, getText, openTab, setOffline, signUp } from './support/actions';
+import { getField, openComposer } from './support/composer';
 import { expect, test } from './support/fixtures';
 import { loseNextResponse } from './support/network';
 import { createWeeklyCircle, getEarlyMorningZone } from './support/schedule';
@@ -175,4 +176,28 @@ test('a long paper name stays clear of the Invite button', async ({ openApp, bac
   const invite = await getButton(page, 'Invite').boundingBox();
 
   expect(arrow.x + arrow.width).toBeLessThanOrEqual(invite.x);
+});
+
+test('keeps an unsent draft from a second user, and for its author', async ({
+  openApp,
+  backend,
+}) => {
+  const { circleId, editorId } = await createWeeklyCircle(backend);
+  const memberId = await createTestMember(backend, circleId);
+  const page = await openApp(editorId);
+  const signInAs = (userId) => page.evaluate((uid) => window.signInAs(uid), userId);
+  await openComposer(page);
+  // Text over the length limit stays on the phone.
+  await getField(page, 'Headline').fill(`Secret ${'x'.repeat(80)}`);
+  await getText(page, /saved/i).waitFor();
+
+  await signInAs(memberId);
+  await openTab(page, 'Newsroom');
+  await getText(page, 'goes to press').waitFor();
+  const textOfSecondUser = await page.locator('body').innerText();
+  await signInAs(editorId);
+  await getButton(page, /^Home Times, Family/).click();
+
+  expect(textOfSecondUser).not.toContain('Secret x');
+  await expect(getText(page, /^Secret x/)).toBeVisible();
 });
