@@ -1,74 +1,21 @@
-import { EMPTY_POST_CONTENT } from '@inkfold/core/documents/post';
 import { AppError } from '@inkfold/core/errors';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { answerConfirmation } from '@/state/ui/confirmationStore';
-import { createTestServices } from '@/test/fakes/createTestServices';
-import { putCircle, putUser } from '@/test/support/appData';
+import { putCircle } from '@/test/support/appData';
+import {
+  createServices,
+  openNewsroom,
+  openSuggestion,
+  putPost,
+  submitWithTitle,
+} from '@/test/support/cartoon';
+import { createPickResult } from '@/test/support/composer';
 import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
-
-function putPost(services, id, fields) {
-  services.database.putDocument(`posts/${id}`, {
-    ...EMPTY_POST_CONTENT,
-    kind: 'story',
-    headline: 'Sheep',
-    circleId: 'home',
-    authorId: 'anna',
-    issueId: null,
-    status: 'submitted',
-    revision: 1,
-    lastWriteId: 'write',
-    submittedAt: 0,
-    createdAt: 0,
-    updatedAt: 0,
-    ...fields,
-  });
-}
-
-function createServices(planTier = 'plus') {
-  const services = createTestServices();
-  putUser(services);
-  putCircle(services, { planTier });
-  putPost(services, 'story', { photoKeys: ['sheep'] });
-  Object.assign(services.backend.handlers, {
-    getMediaUrls: ({ keys }) => ({
-      photos: keys.map((key) => ({ key, status: 'available', url: key })),
-    }),
-    uploadPhoto: jest.fn(({ key }) => ({ key, width: 1040, height: 1040 })),
-    submitCartoon: jest.fn(({ postId }) => ({ postId })),
-  });
-  return services;
-}
-
-async function openNewsroom(services) {
-  services.notifications.permission = 'blocked';
-  const app = await renderApp(services);
-  await pressControl('Newsroom', 'tab');
-  return app;
-}
-
-async function openSuggestion(services) {
-  const app = await openNewsroom(services);
-  await pressControl('Make a cartoon');
-  await screen.findByRole('radio', { name: 'Panel 1' });
-  return app;
-}
 
 async function addPickedPhotos(services, result) {
   services.photoPicker.pickPhotos.mockResolvedValueOnce(result);
   await pressControl('Add a panel');
   await pressControl('Choose photos');
-}
-
-function createPickResult(photoCount) {
-  const photos = Array(photoCount).fill({ uri: 'file:///picked.jpg', width: 800, height: 600 });
-  return { status: 'picked', photos, unreadableCount: 0 };
-}
-
-async function submitWithTitle(title) {
-  await pressControl('Continue');
-  await typeText('Title', title);
-  await pressControl('Submit');
 }
 
 function listUploads(services, fieldName) {
@@ -260,72 +207,4 @@ it('lists an unfinished cartoon in the Newsroom', async () => {
   expect(
     await screen.findByRole('button', { name: 'Cartoon, Draft · saved on this phone' }),
   ).toBeTruthy();
-});
-
-describe('a submitted cartoon', () => {
-  async function openOptions(services) {
-    services.backend.handlers.submitCartoon.mockImplementation(
-      ({ postId, kind, headline, photoKeys }) => {
-        putPost(services, postId, { kind, headline, photoKeys });
-        return { postId };
-      },
-    );
-    await openSuggestion(services);
-    await typeText('Speech bubble', 'Baa!');
-    await submitWithTitle('Rush Hour');
-    await pressControl('Options for Rush Hour');
-  }
-
-  it('opens with its speech bubble for a correction', async () => {
-    await openOptions(createServices());
-    await pressControl('Edit');
-    expect(await screen.findByDisplayValue('Baa!')).toBeTruthy();
-  });
-
-  it('is replaced by its correction', async () => {
-    const services = createServices();
-    await openOptions(services);
-    await pressControl('Edit');
-    await submitWithTitle('Slow Hour');
-    const [[firstRequest], [secondRequest]] = services.backend.handlers.submitCartoon.mock.calls;
-    expect(secondRequest.replacedPostIds).toEqual([firstRequest.postId]);
-  });
-
-  it('becomes a draft when it is withdrawn', async () => {
-    const services = createServices();
-    await openOptions(services);
-    await pressControl(/^Withdraw/);
-    const [[{ postId }]] = services.backend.handlers.submitCartoon.mock.calls;
-    await waitFor(() =>
-      expect(services.database.documents.get(`posts/${postId}`).status).toBe('deleted'),
-    );
-    expect(screen.getByRole('button', { name: /^Rush Hour, Draft/ })).toBeTruthy();
-  });
-
-  it('is erased from the editor when it is deleted', async () => {
-    const services = createServices();
-    await openOptions(services);
-    await pressControl('Delete');
-    await act(async () => answerConfirmation(true));
-    await waitFor(() =>
-      expect([...services.files.contents.keys()].join()).not.toContain('/cartoon/'),
-    );
-  });
-
-  it('keeps its drawing when another phone corrects the title', async () => {
-    const services = createServices();
-    putPost(services, 'cartoon', {
-      kind: 'cartoon',
-      headline: 'Rush Hour',
-      photoKeys: ['drawing'],
-    });
-    await openNewsroom(services);
-    await pressControl('Options for Rush Hour');
-    await pressControl('Edit');
-    await submitWithTitle('Slow Hour');
-    expect(services.cartoonRenderer.drawCartoon).not.toHaveBeenCalled();
-    expect(services.backend.handlers.submitCartoon).toHaveBeenCalledWith(
-      expect.objectContaining({ headline: 'Slow Hour', replacedPostIds: ['cartoon'] }),
-    );
-  });
 });

@@ -216,7 +216,7 @@ describe('serious news', () => {
     await openComposer();
     await typeText('Text', NEWS);
 
-    await pressControl('Use the quiet frame');
+    await pressControl(/Give it a quiet frame$/);
 
     expect(
       screen.getByRole('button', { name: 'Kind of post: In memory or serious news' }),
@@ -228,7 +228,7 @@ describe('serious news', () => {
 
     await typeText('Text', 'My phone died on the train.');
 
-    expect(screen.queryByRole('button', { name: 'Use the quiet frame' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Give it a quiet frame$/ })).toBeNull();
   });
 
   it('confirms the kind serious without a success haptic', async () => {

@@ -80,6 +80,9 @@ export function PhotoGrid({ draftId, addPhotos, targets }: PhotoGridProps) {
             message={t('composer.photos.series', { photoCount, postCount })}
           />
         )}
+        {photoCount >= limit && (
+          <Hint icon="information-outline" text={t('composer.photos.full')} />
+        )}
         {photoCount > 0 && <Hint icon="gesture-tap" text={t('composer.photos.captionHint')} />}
         <View style={styles.grid}>
           {photos.map((photo, index) => (

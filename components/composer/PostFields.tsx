@@ -15,7 +15,6 @@ import { DraftLineField } from './DraftLineField';
 import { DraftTextInput } from './DraftTextInput';
 import { EventTimeFields } from './EventTimeFields';
 import { OccasionPrompts } from './OccasionPrompts';
-import { SeriousNewsSuggestion } from './SeriousNewsSuggestion';
 
 /** The input for one of a post kind's own fields. */
 function KindFieldInput({ draftId, circle, name, onFocusField }: FieldProps & { name: KindField }) {
@@ -98,7 +97,6 @@ export function PostFields({
         language={circle.language}
         dictatedField={isFocusedFieldShown ? focusedField : 'body'}
       />
-      <SeriousNewsSuggestion draftId={draftId} circle={circle} />
       <OccasionPrompts draftId={draftId} circle={circle} />
     </Column>
   );

@@ -24,6 +24,7 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 import { CloseGuard } from './CloseGuard';
 import type { ComposerTargets } from './composerFields';
+import { SeriousNewsSuggestion } from './SeriousNewsSuggestion';
 import { StatusLine } from './StatusLine';
 
 interface SubmitBarProps {
@@ -89,6 +90,7 @@ export function SubmitBar({ draftId, circle, status, targets, onShowResult }: Su
   const isShowingError = Boolean(submit.error) || (validationError !== null && isErrorVisible);
   return (
     <>
+      <SeriousNewsSuggestion draftId={draftId} circle={circle} />
       {validationError && isErrorVisible && (
         <Banner
           tone="danger"

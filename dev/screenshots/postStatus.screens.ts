@@ -79,8 +79,8 @@ test('serious news', async ({ openApp, backend }) => {
   await getField(page, 'Text').fill(
     'Dear all,\nGrandpa Walter died peacefully on Tuesday. The funeral is on Friday at 11.',
   );
-  await captureScrolledTo(page, getField(page, 'Text'), 'write-serious-suggestion');
-  await getButton(page, 'Use the quiet frame').click();
+  await captureScreen(page, 'write-serious-suggestion');
+  await getButton(page, /Give it a quiet frame$/).click();
   await captureScrolledTo(page, getButton(page, /^Kind of post/), 'write-serious');
   await getButton(page, 'Preview').click();
   await captureScreen(page, 'write-serious-preview');

@@ -9,7 +9,7 @@ export const composer: typeof english = {
     project: 'Projektstand',
     applause: 'Applaus',
     event: 'Termin',
-    serious: 'Gedenken oder ernste Nachricht',
+    serious: 'Gedenken oder Ernstes',
     wish: 'Glückwunsch',
     memory: 'Erinnerung',
     cartoon: 'Cartoon',
@@ -87,9 +87,9 @@ export const composer: typeof english = {
     move: 'In den Text übernehmen',
   },
   serious: {
-    suggestion:
-      'Wenn das eine traurige oder ernste Nachricht ist, kann sie einen eigenen schlichten Rahmen auf der Titelseite bekommen.',
-    accept: 'Schlicht rahmen',
+    question: 'Eine ernste Nachricht?',
+    accept: 'In einen schlichten Rahmen setzen',
+    accepted: 'Nach dem Einreichen erscheint sie schlicht gerahmt auf der Titelseite.',
     decline: 'Nein, danke',
   },
   closing: {
@@ -125,6 +125,7 @@ export const composer: typeof english = {
       'Nach sechs Fotos beginnt jeweils ein neuer Beitrag. Diese {{photoCount}} erscheinen der Reihe nach als eine Bildergeschichte und zählen als {{postCount}} Beiträge.',
     seriesLimit:
       'Diese Bildergeschichte zählt als {{postCount}} Beiträge, pro Ausgabe sind {{limit}} möglich. Entferne Fotos oder heb sie für die nächste auf. Nichts geht verloren.',
+    full: 'Mehr passt nicht in eine Bildergeschichte. Weitere Fotos gehören in einen neuen Beitrag.',
     captionHint: 'Für eine Bildunterschrift aufs Foto tippen.',
     caption: 'Bildunterschrift',
     captionPlaceholder: 'Wer, was oder wo?',

@@ -21,7 +21,7 @@ export const newsroom: typeof english = {
   posts: 'Deine Beiträge',
   unprinted: 'Nicht gedruckt',
   issueNames: {
-    numbered: 'Nr. {{number}}',
+    numbered: 'Nr.\u00a0{{number}}',
     edition: 'der Sonderausgabe',
     earlier: 'einer früheren Ausgabe',
   },
@@ -45,8 +45,7 @@ export const newsroom: typeof english = {
     syncedDraft: 'Entwurf',
   },
   consequences: {
-    changesNotSent:
-      'Solange deine Änderungen nicht gesendet sind, erscheint in {{issueName}} die frühere Fassung.',
+    changesNotSent: 'Noch nicht gesendet: In {{issueName}} erscheint die frühere Fassung.',
     withdrawalNotSent:
       'Er erscheint trotzdem in {{issueName}}, wenn Inkfold nicht vorher geöffnet und verbunden ist.',
     deletionNotSent:
@@ -54,8 +53,7 @@ export const newsroom: typeof english = {
     unconfirmed: 'Das wird wirksam, sobald Inkfold geöffnet und verbunden ist.',
     removalTooLate:
       'Du hast den Beitrag zurückgenommen, aber das kam zu spät an. Er steht in {{issueName}}.',
-    published:
-      'Die frühere Fassung steht in {{issueName}}. Sie ging in den Druck, bevor deine Änderung ankam.',
+    published: 'Die frühere Fassung steht in {{issueName}}. Deine Änderung kam zu spät.',
     conflict: 'Die Fassung von deinem anderen Handy ist in {{issueName}}, diese hier nicht.',
     secondVersion:
       'Das ist eine zweite Fassung eines deiner Beiträge. Sie bleibt als Entwurf erhalten.',
@@ -63,7 +61,7 @@ export const newsroom: typeof english = {
       'Dieser Beitrag wurde auf einem anderen Handy zurückgezogen oder gelöscht und wird nicht gedruckt.',
   },
   decide: 'Jetzt entscheiden',
-  series: 'Bildergeschichte · {{photoCount}} Fotos',
+  series: 'Bildergeschichte · {{photoCount}}\u00a0Fotos',
   attention_one: 'Bei einem deiner Beiträge hakt es.',
   attention_other: 'Bei {{count}} deiner Beiträge hakt es.',
   draftsDue_one: 'Bald ist Redaktionsschluss. Dein Entwurf erscheint nur, wenn du ihn einreichst.',

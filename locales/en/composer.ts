@@ -85,9 +85,9 @@ export const composer = {
     move: 'Move into the text',
   },
   serious: {
-    suggestion:
-      'If this is sad or serious news, it can have a quiet frame of its own on the front page.',
-    accept: 'Use the quiet frame',
+    question: 'Sad or serious news?',
+    accept: 'Give it a quiet frame',
+    accepted: 'Once submitted, it prints in a quiet frame on the front page.',
     decline: 'No, thanks',
   },
   closing: {
@@ -123,6 +123,7 @@ export const composer = {
       'More than six photos continue in further posts. These {{photoCount}} print in order as one picture story, and count as {{postCount}} posts.',
     seriesLimit:
       'This picture story counts as {{postCount}} posts, and you can send {{limit}} for each issue. Remove some photos or keep it for the next issue. Nothing is lost.',
+    full: 'That is all one picture story can hold. Put further photos into another post.',
     captionHint: 'Tap a photo to give it a caption.',
     caption: 'Caption',
     captionPlaceholder: 'Who, what or where?',
