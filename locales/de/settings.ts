@@ -42,9 +42,9 @@ export const settings: typeof english = {
     message:
       'Deine Zeitungen werden von diesem Handy entfernt. Nach der nächsten Anmeldung sind sie wieder da.',
     unsentMessage_one:
-      'Ein Eintrag von dir liegt nur auf diesem Handy. Wenn du dich jetzt abmeldest, geht er verloren. Geh lieber erst online und schau in die Redaktion.',
+      'Ein Eintrag von dir liegt nur auf diesem Handy. Wenn du dich jetzt abmeldest, geht er verloren. Schau lieber erst mit Verbindung zu Inkfold in die Redaktion.',
     unsentMessage_other:
-      '{{count}} Einträge von dir liegen nur auf diesem Handy. Wenn du dich jetzt abmeldest, gehen sie verloren. Geh lieber erst online und schau in die Redaktion.',
+      '{{count}} Einträge von dir liegen nur auf diesem Handy. Wenn du dich jetzt abmeldest, gehen sie verloren. Schau lieber erst mit Verbindung zu Inkfold in die Redaktion.',
     confirmLoss: 'Trotzdem abmelden',
   },
   deletion: {

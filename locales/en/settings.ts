@@ -36,9 +36,9 @@ export const settings = {
     title: 'Sign out?',
     message: 'Your papers are removed from this phone. They are back when you sign in again.',
     unsentMessage_one:
-      'One thing you wrote exists only on this phone. If you sign out now, it is lost. Go online and check the Newsroom first.',
+      'One thing you wrote exists only on this phone. If you sign out now, it is lost. Check the Newsroom first, with a connection to Inkfold.',
     unsentMessage_other:
-      '{{count}} things you wrote exist only on this phone. If you sign out now, they are lost. Go online and check the Newsroom first.',
+      '{{count}} things you wrote exist only on this phone. If you sign out now, they are lost. Check the Newsroom first, with a connection to Inkfold.',
     confirmLoss: 'Sign out and lose it',
   },
   deletion: {

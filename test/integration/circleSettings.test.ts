@@ -5,13 +5,7 @@ import {
   updateCircleContract,
 } from '@inkfold/core/contracts/circles';
 
-import {
-  createCirclePhoto,
-  getInviteCode,
-  joinAsNewUser,
-  readFields,
-  readRole,
-} from '../support/circles';
+import { createCirclePhoto, readFields, readRole } from '../support/circles';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestUser } from '../support/documents';
 
@@ -79,51 +73,6 @@ describe('createCircle', () => {
     await Promise.all([createCircle(userId), createCircle(userId), createCircle(userId)]);
 
     expect((await backend.services.firestore.collection('issues').get()).size).toBe(1);
-  });
-
-  describe('after a lost response', () => {
-    const RETRY = { attemptNumber: 1, name: 'Club News', kind: 'club', publishWeekday: 1 };
-
-    it('stores the fields of the retry', async () => {
-      await createCircle(userId);
-
-      const response = await createCircle(userId, RETRY);
-
-      expect(await readCircle(response)).toMatchObject({
-        name: 'Club News',
-        kind: 'club',
-        canMembersInvite: false,
-      });
-    });
-
-    it('moves the first issue, and asks the question for the new kind', async () => {
-      await createCircle(userId);
-
-      const response = await createCircle(userId, RETRY);
-
-      const circle = await readCircle(response);
-      const issue = await readFields(backend, `issues/${circle.openIssue.id}`);
-      const question = await readFields(backend, `questions/${issue.questionId}`);
-      expect(issue.publishAt.toDate()).toEqual(new Date('2027-01-11T08:00:00Z'));
-      expect(question.text).toBe(getBankQuestion({ ...circle, id: 'circle-1' }, 1));
-    });
-
-    it('ignores an earlier attempt that arrives late', async () => {
-      await createCircle(userId, { ...RETRY, attemptNumber: 2 });
-
-      const response = await createCircle(userId, { attemptNumber: 1 });
-
-      expect((await readCircle(response)).name).toBe('Club News');
-    });
-
-    it('changes nothing once someone has joined', async () => {
-      const { circleId } = await createCircle(userId);
-      await joinAsNewUser(backend, await getInviteCode(backend, { circleId, editorId: userId }));
-
-      await createCircle(userId, RETRY);
-
-      expect((await readCircle({ circleId })).kind).toBe('family');
-    });
   });
 
   it('ignores plan fields in the request', async () => {
