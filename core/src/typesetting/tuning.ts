@@ -246,7 +246,7 @@ export const LINE_COSTS = {
   line: 10,
   balancedLine: 300,
   /** By break kind. A forced break splits a word between any two graphemes, so it is the last choice. */
-  breaks: { space: 0, legal: 5, syllable: 8, address: 35, opaque: 50, hyphen: 240, forced: 500 },
+  breaks: { space: 0, legal: 5, syllable: 8, address: 35, opaque: 50, hyphen: 850, forced: 1250 },
   /** For a hyphen on two consecutive lines, or before the last line. */
   repeatedHyphen: 35,
   /** For a last line that holds only a signature. */
@@ -255,5 +255,5 @@ export const LINE_COSTS = {
   ragged: 250,
   /** For a line between `looseSpace` and `maxSpace`, and for one that cannot be justified at all. */
   looseLine: 400,
-  shortLine: 2000,
+  shortLine: 4000,
 };
