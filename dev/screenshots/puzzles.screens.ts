@@ -1,11 +1,13 @@
-import { getButton, getText, publishIssue } from '../../test/e2e/support/actions';
+import { getButton, getText, openTab, publishIssue } from '../../test/e2e/support/actions';
 import { test } from '../../test/e2e/support/fixtures';
 import {
   createCircleWithStories,
   listCrosswordKeys,
   openPuzzles,
   pressKeys,
+  turnToElement,
 } from '../../test/e2e/support/participation';
+import { arrangeIssues, openIssue, WEEKLY_POSTS } from '../../test/e2e/support/reading';
 import { readContent } from '../../test/support/publication';
 import { ORDINARY_WEEKS } from '../../test/support/puzzleStories';
 import { captureScreen } from './captureScreen';
@@ -36,6 +38,23 @@ test('crossword', async ({ openApp, backend }) => {
   await getButton(page, /^Crossword/).click();
   await pressKeys(page, third + others.join(''));
   await captureScreen(page, 'crossword-solved');
+});
+
+test('puzzle page, solution and switches', async ({ openApp, backend }) => {
+  const { editorId } = await arrangeIssues(backend, WEEKLY_POSTS.slice(1, 3));
+  const page = await openApp(editorId);
+  await openIssue(page, 2);
+  await turnToElement(page, getButton(page, /^Last issue’s solution/));
+  await captureScreen(page, 'reader-puzzles');
+  await getButton(page, /^Last issue’s solution/).click();
+  await captureScreen(page, 'crossword-solution');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Newsroom');
+  await getButton(page, 'Paper settings').click();
+  await getButton(page, /^Puzzles/).click();
+  await page.getByRole('switch', { name: 'Sudoku' }).click();
+  await captureScreen(page, 'circle-settings-puzzles');
 });
 
 test('sudoku', async ({ openApp, backend }) => {

@@ -48,3 +48,18 @@ test('a crossword begun before an offline restart is solved after it', async ({
 
   await expect(page.getByRole('heading', { name: 'Solved!' })).toBeVisible();
 });
+
+test('a small phone keeps the selected square large and in view', async ({ openApp, backend }) => {
+  const { circleId, memberId } = await createCircleWithStories(backend, ORDINARY_WEEKS.en);
+  const { crossword } = await readContent(backend, await publishIssue(backend, circleId));
+  const page = await openApp(memberId, { viewport: { width: 320, height: 568 } });
+  await openPuzzles(page);
+  await getButton(page, 'Crossword, Play').click();
+  const selectedCell = page.getByTestId('paper-crossword').locator('[aria-selected=true]');
+
+  for (const keys of listCrosswordKeys(crossword)) {
+    await expect(selectedCell).toBeInViewport({ ratio: 0.9 });
+    expect((await selectedCell.boundingBox()).width).toBeGreaterThanOrEqual(36);
+    await pressKeys(page, keys);
+  }
+});

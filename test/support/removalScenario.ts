@@ -12,10 +12,11 @@ export const POST_MARKER = 'Zanzibar';
 export const AUTHOR_MARKER = 'Quetzal';
 export const AUTHOR_BIRTHDAY = '1961-01-12';
 
+/** Their bodies are too short to quote, so the quiz has to ask about the marked post. */
 const OTHER_STORIES = [
-  ['Garden Party', 'The garden was ready for 12 guests.'],
-  ['Rain Again', 'We carried the table into the barn.'],
-  ['Banana Bread', 'The bread is in the oven.'],
+  ['Garden Party', 'Twelve guests came.'],
+  ['Rain Again', 'Everything is wet.'],
+  ['Banana Bread', 'Still warm.'],
 ];
 
 export async function readIssue(backend, issueId) {

@@ -131,7 +131,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     solution: 'Wie viele hast du gewusst?',
   },
   play: 'Losrätseln',
-  crosswordHelp: 'Aus Überschriften und ersten Sätzen. Ä = AE, ß = SS usw.',
+  crosswordHelp: 'Aus Überschriften und ersten Sätzen. Ä = AE, ß = SS',
   across: 'Waagerecht',
   down: 'Senkrecht',
   sudokuHelp: '1 bis 9 in jede Zeile, Spalte und Box.',

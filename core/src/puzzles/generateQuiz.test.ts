@@ -90,6 +90,19 @@ describe('generateQuiz', () => {
     expect(generateQuiz(stories, 'en', 'issue-1')).toBeNull();
   });
 
+  it.each([
+    'Tel. 01632 960 114',
+    'Subject: Year 4 trip to the lighthouse',
+    '[08/01/2027, 19:42] Dad: where is my hat',
+    'My phone died after 3 hours at the beach.',
+    'Team\tWon\tLost\tPoints\nAshby Rovers\t9\t2\t28\nMelton Town\t8\t2\t26',
+  ])('does not quote %j', (body) => {
+    const stories = createStories(
+      ['Anna', 'Ben', 'Tom'].map((name, index) => [name, '', index === 0 ? body : 'Hi']),
+    );
+    expect(generateQuiz(stories, 'en', 'issue-1')).toBeNull();
+  });
+
   it('returns the same quiz for the same seed', () => {
     const generate = () => generateQuiz(ORDINARY_WEEKS.en, 'en', 'issue-1');
     expect(generate()).toEqual(generate());

@@ -11,10 +11,12 @@ import type { GridWord } from './searchGrid';
 const MAX_CANDIDATE_COUNT = 36;
 /** What makes a word a good answer, in the unit of a grid's score. */
 const VALUES = { definition: 2, sentence: 2, weeklyAnswer: 3, inflectedForm: -4, jitter: 0.5 };
+/** Several answers from one title block each other's best clues, so each after the second loses this. */
+const FURTHER_WORD_COST = 3;
 
-/** Verb forms and adverbs make dull answers. German nouns are capitalized. */
+/** Verb forms, adverbs and German genitives make dull answers. German nouns are capitalized. */
 function isInflectedForm({ text, letters }: Word, language: Language): boolean {
-  return language === 'de' ? /^\p{Ll}/u.test(text) : /[^E]ED$|..ING$|LY$/.test(letters);
+  return language === 'de' ? /^\p{Ll}|[aio]s$/u.test(text) : /[^E]ED$|..ING$|LY$/.test(letters);
 }
 
 /** A headless post repeats its title among its sentences, which is no second use of a word. */
@@ -57,7 +59,13 @@ export function listAnswerWords(
     uniqBy(listUsableWords(source.title, source.language), ({ letters }) => letters)
       .map((word) => ({ answer: word.letters, value: getValue(word, source.language) }))
       .sort((first, second) => second.value - first.value)
-      .map((word, rank) => ({ ...word, rank, source, postId: source.reference.id })),
+      .map(({ answer, value }, rank) => ({
+        answer,
+        value: value - Math.max(0, rank - 1) * FURTHER_WORD_COST,
+        rank,
+        source,
+        postId: source.reference.id,
+      })),
   );
   const words: (AnswerWord & GridWord)[] = [];
   for (const word of sortBy(rankedWords, ['rank'])) {

@@ -5,7 +5,7 @@ import type { Random } from '../random';
 import { createAnagram } from './createAnagram';
 import { findDefinition } from './definitions/findDefinition';
 import type { QuoteSource } from './puzzleSchemas';
-import { findExcerpt, insertGaps } from './puzzleSentences';
+import { findExcerpt, findFragment, insertGaps } from './puzzleSentences';
 import type { PuzzleSource } from './puzzleSources';
 import { PUZZLE_TEXT } from './puzzleText';
 import { isUsableWord, listUsableWords, listWords, normalizeLetters } from './puzzleWords';
@@ -18,7 +18,7 @@ export type ClueKind =
   | 'headline'
   | 'anagram'
   | 'position'
-  | 'initial';
+  | 'fallback';
 
 export interface ClueOption {
   kind: ClueKind;
@@ -43,8 +43,8 @@ export interface ClueContext {
   getRandom: Random;
 }
 
-/** A shorter anagram is trivial, and a longer one tedious. */
-const ANAGRAM_LENGTHS = { min: 4, max: 9 };
+/** A shorter anagram is trivial, and a longer one tedious, so they are only fallbacks. */
+const ANAGRAM_LENGTHS = { min: 4, max: 10 };
 
 function getLocation({ name, hasHeadline }: PuzzleSource, language: Language): string {
   const text = PUZZLE_TEXT[language];
@@ -56,8 +56,10 @@ function listGappedSentences(answer: string, source: PuzzleSource, context: Clue
   return source.sentences.flatMap((sentence) => {
     if (!normalizeLetters(sentence).includes(answer)) return [];
     const gapped = insertGaps(sentence, answer);
+    if (gapped === sentence) return [];
     const excerpt =
-      gapped !== sentence && findExcerpt(gapped, source.language, context.revealsAnswer);
+      findExcerpt(gapped, source.language, context.revealsAnswer) ??
+      findFragment(gapped, source.language, context.revealsAnswer);
     return excerpt ? [{ sentence, excerpt }] : [];
   });
 }
@@ -89,17 +91,23 @@ function listHeadlineOptions({ answer, source }: AnswerWord, language: Language)
   return [{ kind: 'headline', text, quotedText: source.title }];
 }
 
+/** A hint that needs no position can fall back on other words, if the usual ones hold an answer. */
+function getHintLocation(source: PuzzleSource, { language, revealsAnswer }: ClueContext): string {
+  const location = getLocation(source, language);
+  return revealsAnswer(location) ? PUZZLE_TEXT[language].formatPostLocation(source.name) : location;
+}
+
 function listAnagramOptions({ answer, source }: AnswerWord, context: ClueContext): ClueOption[] {
   const { language, getRandom, revealsAnswer } = context;
   const hasLength = answer.length >= ANAGRAM_LENGTHS.min && answer.length <= ANAGRAM_LENGTHS.max;
-  const anagram = hasLength && createAnagram(answer, getRandom);
+  const anagram = createAnagram(answer, getRandom);
   if (!anagram) return [];
   const { anagramFormats, formatInitialAnagram } = PUZZLE_TEXT[language];
-  const location = getLocation(source, language);
+  const location = getHintLocation(source, context);
   const texts = revealsAnswer(location)
     ? [formatInitialAnagram(anagram, answer.charAt(0))]
     : anagramFormats.map((formatAnagram) => formatAnagram(anagram, location));
-  return texts.map((text) => ({ kind: 'anagram', text }));
+  return texts.map((text) => ({ kind: hasLength ? 'anagram' : 'fallback', text }));
 }
 
 /** Clues that say whose story it was, and where in its title the word stands. */
@@ -124,14 +132,14 @@ export function listClueOptions(word: AnswerWord, context: ClueContext): ClueOpt
   const { answer, source } = word;
   const { language } = context;
   const definition = source.language === language && findDefinition(answer, language);
-  const location = getLocation(source, language);
+  const location = getHintLocation(source, context);
   const options: ClueOption[] = [
     ...listSentenceOptions(word, context),
     ...(definition ? [{ kind: 'definition', text: definition } as const] : []),
     ...listHeadlineOptions(word, language),
     ...listAnagramOptions(word, context),
     ...listPositionOptions(word, language),
-    { kind: 'initial', text: PUZZLE_TEXT[language].formatInitialClue(answer.charAt(0), location) },
+    { kind: 'fallback', text: PUZZLE_TEXT[language].formatInitialClue(answer.charAt(0), location) },
   ];
   return options.filter(({ text }) => !context.revealsAnswer(text));
 }

@@ -1,4 +1,4 @@
-import { findExcerpt } from './puzzleSentences';
+import { findExcerpt, findFragment } from './puzzleSentences';
 
 const acceptAll = () => false;
 
@@ -28,5 +28,19 @@ describe('findExcerpt', () => {
 
   it('returns null if only function words surround the gap', () => {
     expect(findExcerpt('It was in the ____.', 'en', acceptAll)).toBeNull();
+  });
+});
+
+describe('findFragment', () => {
+  it('stops before a rejected word, and drops the function words at its end', () => {
+    const sentence = 'Found my old ____ in the cellar.';
+
+    expect(findFragment(sentence, 'en', (text) => text.includes('cellar'))).toBe(
+      'Found my old ____ …',
+    );
+  });
+
+  it('returns null if fewer than three words remain beside the gap', () => {
+    expect(findFragment('Found my old ____.', 'en', (text) => text.includes('my'))).toBeNull();
   });
 });

@@ -1,3 +1,5 @@
+import { takeWhile } from 'es-toolkit';
+
 import type { Language } from '../primitives';
 import { listUsableWords, listWords } from './puzzleWords';
 
@@ -6,6 +8,9 @@ export const GAP = '____';
 const MAX_EXCERPT_LENGTH = 72;
 /** A shortened sentence keeps at least this many words, the gap included. */
 const MIN_EXCERPT_WORD_COUNT = 5;
+/** The limits of a fragment, which can start and end inside a clause. */
+const MIN_FRAGMENT_WORD_COUNT = 4;
+const MAX_FRAGMENT_RADIUS = 5;
 const CLAUSE_END = /[,;:–—]$/;
 const CONJUNCTION = /^(?:and|but|because|until|und|aber)$/;
 
@@ -72,4 +77,36 @@ export function findExcerpt(
       (excerpt) => !isRejected(excerpt) && listUsableWords(excerpt, language).length > 0,
     ) ?? null
   );
+}
+
+function countPlainWords(tokens: string[]): number {
+  return takeWhile(tokens, (token) => /[\p{L}\p{N}]/u.test(token)).length;
+}
+
+/** Returns the words around the first gap of `sentence`, up to any that `isRejected`, or null if they are too few. */
+export function findFragment(
+  sentence: string,
+  language: Language,
+  isRejected: (text: string) => boolean,
+): string | null {
+  const tokens = sentence.split(' ');
+  const gapIndex = tokens.findIndex((token) => token.includes(GAP));
+  const isIncluded = (index: number) =>
+    Math.abs(index - gapIndex) <= MAX_FRAGMENT_RADIUS &&
+    index >= 0 &&
+    index < tokens.length &&
+    !isRejected(tokens[index] ?? '');
+  let start = gapIndex;
+  let end = gapIndex + 1;
+  while (isIncluded(start - 1)) start--;
+  while (isIncluded(end)) end++;
+  // A fragment that ends in "the" or "1.", or starts before an emoji, reads as a mistake.
+  const hasContent = (token = '') =>
+    token.includes(GAP) || listUsableWords(token, language).length > 0;
+  while (end < tokens.length && !hasContent(tokens[end - 1])) end--;
+  if (start > 0) start = gapIndex - countPlainWords(tokens.slice(start, gapIndex).reverse());
+  const fragment = formatExcerpt(tokens, start, end);
+  const isFair =
+    end - start >= MIN_FRAGMENT_WORD_COUNT && listUsableWords(fragment, language).length > 0;
+  return isFair && !isRejected(fragment) ? fragment : null;
 }

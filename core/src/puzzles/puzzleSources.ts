@@ -2,6 +2,7 @@ import type { Message, Story } from '../issue/IssueContent';
 import { isSensitivePost } from '../posts/seriousNews';
 import type { Language } from '../primitives';
 import { findLinks } from '../text/findLinks';
+import { isMailHeader } from '../text/mailLines';
 import { parseText } from '../text/parseText';
 import type { ProseBlock } from '../text/ProseBlock';
 import { splitPost } from '../text/splitPost';
@@ -34,6 +35,10 @@ const MAX_SOURCE_COUNT = 40;
 const MAX_SENTENCE_COUNT = 12;
 const MIN_SENTENCE_WORD_COUNT = 4;
 const MAX_TOKEN_LENGTH = 30;
+/** A gap's own character, a pasted chat's time stamp, or a letter of another script. */
+const UNQUOTABLE_CHARACTER = /[_[\]]|(?![A-Za-zÀ-ɏḀ-ỿ])\p{L}/u;
+/** "My phone died" is no serious news, but it may print in the same issue as a death. */
+const DEATH_WORD = /\b(?:died|dead|death|dying|gestorben|tot|tode?)\b|💀/i;
 
 function removeQuotationMarks(text: string): string {
   return collapseWhitespace(text.replace(/["„“”«»]/g, ''));
@@ -41,18 +46,30 @@ function removeQuotationMarks(text: string): string {
 
 function isPlainText(text: string): boolean {
   const hasLongToken = text.split(' ').some((token) => token.length > MAX_TOKEN_LENGTH);
-  return !hasLongToken && !text.includes('_') && findLinks(text).length === 0;
+  return (
+    !hasLongToken &&
+    !UNQUOTABLE_CHARACTER.test(text) &&
+    !DEATH_WORD.test(text) &&
+    findLinks(text).length === 0
+  );
 }
 
 function listSentences(blocks: ProseBlock[]): string[] {
   return blocks
-    .flatMap((block) => (block.kind === 'table' ? [] : splitSentences(block.text)))
+    .flatMap((block) =>
+      block.kind === 'table' || block.isQuoted || isMailHeader(block.text)
+        ? []
+        : splitSentences(block.text),
+    )
     .slice(0, MAX_SENTENCE_COUNT)
-    .map(({ text }) => removeQuotationMarks(text));
+    .map(({ text }) => removeQuotationMarks(text).replace(/[,;]$/, ' …'));
 }
 
 function isQuotable(sentence: string): boolean {
-  return listWords(sentence).length >= MIN_SENTENCE_WORD_COUNT && isPlainText(sentence);
+  const words = listWords(sentence).filter(({ letters }) => /^[A-Z'’]+$/.test(letters));
+  return (
+    words.length >= MIN_SENTENCE_WORD_COUNT && !sentence.endsWith(':') && isPlainText(sentence)
+  );
 }
 
 function isSensitiveStory(story: Story): boolean {

@@ -1,9 +1,10 @@
 import type { Language } from '../primitives';
 
-/** A `location` is the result of `formatHeadlineLocation` or `formatOpeningLocation`. */
+/** A `location` is the result of one of the first three formats. */
 const ENGLISH_TEXT = {
   formatHeadlineLocation: (name: string) => `a headline by ${name}`,
   formatOpeningLocation: (name: string) => `an opening sentence by ${name}`,
+  formatPostLocation: (name: string) => `a post by ${name}`,
   formatQuotation: (text: string) => `“${text}”`,
   formatAuthorQuotation: (name: string, text: string) => `${name}: “${text}”`,
   formatAnswerQuotation: (name: string, text: string) => `${name}, asked this week: “${text}”`,
@@ -34,6 +35,7 @@ const ENGLISH_TEXT = {
 const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   formatHeadlineLocation: (name) => `einer Überschrift von ${name}`,
   formatOpeningLocation: (name) => `einem ersten Satz von ${name}`,
+  formatPostLocation: (name) => `einem Beitrag von ${name}`,
   formatQuotation: (text) => `„${text}“`,
   formatAuthorQuotation: (name, text) => `${name}: „${text}“`,
   formatAnswerQuotation: (name, text) => `${name} zur Frage der Woche: „${text}“`,

@@ -12,18 +12,18 @@ import {
 const KIND_SCORES: Record<ClueKind, { first: number; repeatCost: number }> = {
   weeklyAnswer: { first: 9, repeatCost: 2.5 },
   sentence: { first: 7, repeatCost: 1 },
-  definition: { first: 6, repeatCost: 0.8 },
+  definition: { first: 6, repeatCost: 0.55 },
   otherStory: { first: 5, repeatCost: 1.5 },
   anagram: { first: 4, repeatCost: 1.5 },
   headline: { first: 3.5, repeatCost: 1.5 },
   position: { first: 3, repeatCost: 2 },
-  initial: { first: -6, repeatCost: 1 },
+  fallback: { first: -6, repeatCost: 1 },
 };
 
 /** The last resort, which has no word that could be an answer: `T _ O _ H`. */
 function createPatternClue(answer: string): ClueOption {
   const text = [...answer].map((letter, index) => (index % 2 === 0 ? letter : '_')).join(' ');
-  return { kind: 'initial', text };
+  return { kind: 'fallback', text };
 }
 
 /** Returns a clue by answer. The kinds are mixed, and no sentence is quoted twice. */

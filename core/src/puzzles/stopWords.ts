@@ -47,11 +47,11 @@ const GERMAN_FUNCTION_WORDS = `
 
 const GERMAN_FILLERS = `
   allerdings andere anderen bald beste besten bester bestes bisschen bitte bloss danke ding dinge
-  drauf drin echt egal eigentlich einfach endlich erst ganze ganzen geht gehts genau gerade gern
+  drauf drin echt egal eigentlich einfach endlich erst erste ersten erster erstes ganze ganzen geht gehts genau gerade gern
   gerne gestern gibts ging gleich grad gut gute guten guter gutes hallo halt heute irgendwie jemand
   kam kommen kommt leider letzte letzten letzter liebe lieben lieber machen macht naja natuerlich
   neu neue neuem neuen neuer neues nix nochmal quasi raus rein richtig sache sachen sagt schaut
-  schoen schoene schoenen sogar sowieso steht super toll tolle total uebrig uebrigens vielleicht
+  schoen schoene schoenen sogar sowieso statt steht super toll tolle total uebrig uebrigens vielleicht
   voll wars weiter wirklich wohl ziemlich zurueck zwar zwei
 `;
 

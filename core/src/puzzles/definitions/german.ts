@@ -157,7 +157,7 @@ SOFA Sitzplatz vor dem Fernseher
 SOMMER Eine Schwalbe macht noch keinen
 SONNE Unser nächster Stern
 SONNENBLUME Van Goghs liebstes Gewächs
-SONNTAG Zeit für Braten und Tatort
+SONNTAG An ihm gibt es Braten und Tatort
 SPIEL Nach ihm ist vor ihm
 STADT Kommt vor Land und Fluss
 STAU Blechschlange

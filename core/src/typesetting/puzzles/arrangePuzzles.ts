@@ -2,34 +2,59 @@ import { compact } from 'es-toolkit';
 
 import type { IssueContent } from '../../issue/IssueContent';
 import type { LayoutContext } from '../LayoutContext';
+import { HAIRLINE } from '../PageBuilder';
 import { createCrosswordPanel } from './crosswordPanels';
 import { createSolutionPanel, createSudokuPanel } from './gridPanels';
-import { pairPanels, stackPanels, type Panel } from './Panel';
+import { createRowsPanel, pairPanels, stackPanels, type Panel } from './Panel';
 import { createQuizPanel } from './quizPanels';
 
 /** The first size that is tried, as a multiple of the body size. */
 const MAX_SCALE = 1.15;
 const SCALE_STEP = 0.05;
+/** Down to this size, an arrangement with larger grids is preferred to larger type. */
+const MIN_TALL_SCALE = 1.01;
 /** The width of the left column in each arrangement, as a share of the frame. */
-const SUDOKU_BESIDE_SOLUTION_RATIO = 0.6;
+const FIRST_GRID_RATIO = 0.6;
 const GRIDS_BESIDE_QUIZ_RATIO = 0.35;
 /** The least height of a Sudoku that has the frame's width to itself, as a share of that width. */
 const LONE_SUDOKU_RATIO = 0.75;
 
-/** Makes a panel for a width. Null stands for a puzzle that the issue lacks. */
-type PanelFactory = ((width: number) => Panel) | null;
+const LINE_SPACING_EM = 2.2;
+const MIN_LINE_COUNT = 3;
 
-/** A panel without a partner takes the whole width. */
+type PanelFactory = (width: number) => Panel;
+
+/** Returns `panel` with lines for working out in the height that it leaves free. */
+function addRuledSpace({ bodySize }: LayoutContext, panel: Panel, width: number): Panel {
+  const spacing = LINE_SPACING_EM * bodySize;
+  return {
+    ...panel,
+    draw(builder, x, y, height) {
+      panel.draw(builder, x, y, height);
+      const lineCount = Math.floor((height - panel.maxHeight) / spacing);
+      if (lineCount < MIN_LINE_COUNT) return;
+      for (let index = 0; index < lineCount; index++) {
+        builder.addRect(x, y + height - index * spacing - HAIRLINE, width, HAIRLINE, 'rule');
+      }
+    },
+  };
+}
+
+/** Two panels side by side. Ruled space takes the place of a missing `createRight`. */
 function createBand(
-  { frame, gutter }: LayoutContext,
+  context: LayoutContext,
   createLeft: PanelFactory,
-  createRight: PanelFactory,
+  createRight: PanelFactory | null,
   leftRatio: number,
-): Panel | undefined {
-  if (!createLeft || !createRight) return (createLeft ?? createRight)?.(frame.width);
+): Panel {
+  const { frame, gutter } = context;
   const leftWidth = leftRatio * frame.width;
-  const offset = leftWidth + gutter;
-  return pairPanels(createLeft(leftWidth), createRight(frame.width - offset), offset);
+  const rightWidth = frame.width - leftWidth - gutter;
+  return pairPanels(
+    addRuledSpace(context, createLeft(leftWidth), leftWidth),
+    addRuledSpace(context, createRight?.(rightWidth) ?? createRowsPanel([]), rightWidth),
+    leftWidth + gutter,
+  );
 }
 
 /** Returns the arrangements of all puzzles at `context.bodySize`, from the tallest to the shortest. */
@@ -37,30 +62,31 @@ function listArrangements(context: LayoutContext, content: IssueContent): Panel[
   const { crossword, sudoku, quiz, previousCrossword } = content;
   const { moduleGap, bodySize, frame } = context;
   const crosswordPanel = crossword && createCrosswordPanel(context, crossword);
-  const createSudoku: PanelFactory =
-    sudoku && ((width) => createSudokuPanel(context, sudoku, width));
-  const createSolution: PanelFactory =
-    previousCrossword && ((width) => createSolutionPanel(context, previousCrossword, width));
-  const createQuiz: PanelFactory = quiz && ((width) => createQuizPanel(context, quiz, width));
-  const createGrids: PanelFactory =
-    (createSudoku ?? createSolution) &&
-    ((width) => stackPanels(compact([createSudoku?.(width), createSolution?.(width)]), bodySize));
+  const stackBands = (...bands: (Panel | undefined)[]) =>
+    stackPanels(compact([crosswordPanel, ...bands]), moduleGap);
+  const gridFactories = compact<PanelFactory | null>([
+    sudoku && ((width) => createSudokuPanel(context, sudoku, width)),
+    previousCrossword && ((width) => createSolutionPanel(context, previousCrossword, width)),
+  ]);
+  const [createFirstGrid, createSecondGrid = null] = gridFactories;
+  const createQuiz: PanelFactory | null =
+    quiz && ((width) => createQuizPanel(context, quiz, width));
+  if (!createFirstGrid) return [stackBands(createQuiz?.(frame.width))];
 
-  const gridsBand = createBand(context, createSudoku, createSolution, SUDOKU_BESIDE_SOLUTION_RATIO);
-  const stackedBands = [
-    gridsBand && !previousCrossword && !crossword
-      ? { ...gridsBand, minHeight: Math.min(gridsBand.maxHeight, LONE_SUDOKU_RATIO * frame.width) }
-      : gridsBand,
-    createQuiz?.(frame.width),
-  ];
-  const pairedBands = quiz && [
-    createBand(context, createGrids, createQuiz, GRIDS_BESIDE_QUIZ_RATIO),
-  ];
-  // A small grid across the page would have an empty space on both sides, so it stands beside the quiz.
-  const isStackable = !quiz || (sudoku && (previousCrossword || !crossword));
-  return compact([isStackable && stackedBands, pairedBands]).map((bands) =>
-    stackPanels(compact([crosswordPanel, ...bands]), moduleGap),
-  );
+  const gridsBand = createBand(context, createFirstGrid, createSecondGrid, FIRST_GRID_RATIO);
+  if (!createQuiz) return [stackBands(gridsBand)];
+
+  const createGrids: PanelFactory = (width) =>
+    stackPanels(
+      gridFactories.map((createGrid) => createGrid(width)),
+      bodySize,
+    );
+  const paired = stackBands(createBand(context, createGrids, createQuiz, GRIDS_BESIDE_QUIZ_RATIO));
+  if (createSecondGrid) return [stackBands(gridsBand, createQuiz(frame.width)), paired];
+  if (crossword || !sudoku) return [paired];
+  const loneSudoku = createFirstGrid(frame.width);
+  const minHeight = Math.min(loneSudoku.maxHeight, LONE_SUDOKU_RATIO * frame.width);
+  return [stackBands({ ...loneSudoku, minHeight }, createQuiz(frame.width)), paired];
 }
 
 /**
@@ -73,12 +99,13 @@ export function arrangePuzzles(
   height: number,
   minScale: number,
 ): Panel | null {
+  let fallback: Panel | null = null;
   for (let scale = MAX_SCALE; scale >= minScale; scale -= SCALE_STEP) {
     const scaledContext = { ...context, bodySize: scale * context.bodySize };
-    const panel = listArrangements(scaledContext, content).find(
-      ({ minHeight }) => minHeight <= height,
-    );
-    if (panel) return panel;
+    const [tallest, shorter] = listArrangements(scaledContext, content);
+    if (tallest && tallest.minHeight <= height) return tallest;
+    if (shorter && shorter.minHeight <= height) fallback ??= shorter;
+    if (fallback && scale < MIN_TALL_SCALE) break;
   }
-  return null;
+  return fallback;
 }

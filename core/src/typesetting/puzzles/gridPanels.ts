@@ -9,7 +9,7 @@ import { createTitleRows } from './puzzleRows';
 
 /** The range of cell sizes, in em. In Large Print, the smallest letters and digits have 18 points. */
 const CELL_EMS = {
-  regular: { sudoku: [1.75, 3.9], solution: [0.85, 1.7] },
+  regular: { sudoku: [1.75, 3.9], solution: [0.85, 2] },
   largePrint: { sudoku: [1.85, 3.2], solution: [1.45, 2] },
 } as const;
 
