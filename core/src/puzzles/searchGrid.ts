@@ -14,7 +14,7 @@ export const MAX_PLACED_WORD_COUNT = 14;
 const BEAM_WIDTH = 40;
 const EQUAL_SCORE_RANGE = 1e-9;
 /** The terms of a grid's score. `npm run bench -- puzzles` shows the effect of a change. */
-const SCORES = { word: 6, letter: 0.35, furtherCrossing: 6, story: 3.5, blockedCell: -0.42 };
+const SCORES = { word: 7, letter: 0.35, furtherCrossing: 6, story: 3.5, blockedCell: -0.42 };
 
 /** The first word starts at the centre of a square canvas, which no grid can reach the edge of. */
 const ORIGIN = MAX_GRID_SIZE;
