@@ -39,8 +39,12 @@ function getRunStyle(run: TextRun, line: LineElement): TextStyle {
   };
   switch (run.kind) {
     case 'text':
-      // On iOS, a letter spacing of 0 disables kerning.
-      return line.tracking === 0 ? style : { ...style, letterSpacing: line.tracking };
+      return {
+        ...style,
+        // On iOS, a letter spacing of 0 disables kerning.
+        ...(line.tracking !== 0 && { letterSpacing: line.tracking }),
+        ...(line.scaleX !== 1 && { transformOrigin: 'left', transform: [{ scaleX: line.scaleX }] }),
+      };
     case 'emoji':
       return {
         ...style,

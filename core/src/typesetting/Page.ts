@@ -47,6 +47,8 @@ export interface LineElement {
   tracking: number;
   /** Points added after every U+0020, on top of `tracking`. May be negative. */
   wordSpacing: number;
+  /** Scales each `text` run horizontally, with its spacing. Every `x` and `width` already includes it. */
+  scaleX: number;
   runs: TextRun[];
   /** The line is rotated by 180 degrees about the point that `getLineCenter` returns. */
   isUpsideDown?: boolean;

@@ -1,6 +1,7 @@
 import type { LayoutContext } from './LayoutContext';
 import type { PaperStyle } from './paperStyles';
 import type { TextStyle } from './text/TextStyle';
+import { JUSTIFICATION } from './tuning';
 
 type StyleOverrides = Partial<Omit<TextStyle, 'fontSize' | 'lineHeight'>> & {
   /** Line height as a multiple of the size. */
@@ -46,6 +47,7 @@ export function createTextStyle(
     language: context.language,
     isHyphenated: false,
     isHeading: false,
+    maxExpansion: context.isScreen ? 0 : JUSTIFICATION.maxPrintExpansion,
     signatureFormat: getSignatureFormat(context),
     breaksBeforeSignature: context.isLargePrint,
     nativeWidthRatio: NATIVE_WIDTH_RATIOS[context.isScreen ? 'screen' : 'print'],

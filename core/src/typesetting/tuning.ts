@@ -234,8 +234,10 @@ export const JUSTIFICATION = {
   looseSpace: 1.9,
   maxSpace: 2.5,
   /** In em. More tracking makes a line visibly lighter or darker than its neighbours. */
-  minTracking: -0.02,
+  minTracking: -0.018,
   maxTracking: 0.03,
+  /** Letters this much wider or narrower look the same, and save hyphens. A screen would blur them. */
+  maxPrintExpansion: 0.02,
   /** A paragraph with a larger share of short lines is ragged throughout. */
   maxShortLineRatio: 0.15,
 };
@@ -246,7 +248,7 @@ export const LINE_COSTS = {
   line: 10,
   balancedLine: 300,
   /** By break kind. A forced break splits a word between any two graphemes, so it is the last choice. */
-  breaks: { space: 0, legal: 5, syllable: 8, address: 35, opaque: 50, hyphen: 850, forced: 1250 },
+  breaks: { space: 0, legal: 5, syllable: 8, address: 35, opaque: 50, hyphen: 380, forced: 600 },
   /** For a hyphen on two consecutive lines, or before the last line. */
   repeatedHyphen: 35,
   /** For a last line that holds only a signature. */

@@ -16,6 +16,8 @@ export interface TextStyle {
   isHyphenated: boolean;
   /** A heading stays with the row that follows it. Like centred text, it has lines of even length. */
   isHeading: boolean;
+  /** How much wider or narrower the letters of a justified line may be drawn, as a ratio. */
+  maxExpansion: number;
   /** Replaces these fields within a signature. */
   signatureFormat: Pick<TextStyle, 'fontId' | 'fontSize' | 'tracking' | 'isUppercase'>;
   /** A signature at the size of the text would read as its last word, so it gets its own line. */

@@ -17,6 +17,7 @@ const BODY_STYLE = {
   language: 'en',
   isHyphenated: true,
   isHeading: false,
+  maxExpansion: 0.02,
 };
 
 function listLineTexts(text, width, style = BODY_STYLE) {
@@ -85,6 +86,11 @@ describe.each(['en', 'de'])('justified %s text in a print column', (language) =>
   it('tracks by at most 0.03 em', () => {
     const trackings = createJustifiedLines(language).map((line) => line.tracking / line.fontSize);
     expect(Math.max(...trackings)).toBeLessThanOrEqual(0.0301);
+  });
+
+  it('scales letters by at most 2%', () => {
+    const changes = createJustifiedLines(language).map((line) => Math.abs(line.scaleX - 1));
+    expect(Math.max(...changes)).toBeCloseTo(0.02, 5);
   });
 
   it('widens a space to at most 2.5 times its natural width', () => {

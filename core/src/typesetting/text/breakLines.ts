@@ -1,6 +1,6 @@
 import { LINE_COSTS } from '../tuning';
 import { measureLine } from './createLine';
-import { getJustificationCost, getShrinkLimit } from './justification';
+import { getJustificationCost, getLineScale, getShrinkLimit } from './justification';
 import type { PassageSpan } from './Passage';
 import { NO_SPANS } from './spans';
 import { splitFragments, type Fragment } from './splitFragments';
@@ -79,6 +79,7 @@ export function breakLines(
   const spaceWidth = measureRuns(' ', style.fontId) + style.tracking;
   const hyphenWidth = measureRuns('-', style.fontId) + style.tracking;
   const isJustified = style.align === 'justify';
+  const maxExpansion = isJustified ? style.maxExpansion : 0;
   const isBalanced = style.isHeading || style.align === 'center';
   const lineCost = isBalanced ? LINE_COSTS.balancedLine : LINE_COSTS.line;
   const shortLineCost = LINE_COSTS.shortLine;
@@ -111,7 +112,8 @@ export function breakLines(
       const start = breakpoints[index];
       if (!start) break;
       const lineWidth = start.lineCount < indent.lineCount ? indentedWidth : fullWidth;
-      const slack = lineWidth - (endWidth - start.width);
+      const naturalWidth = endWidth - start.width;
+      const slack = lineWidth / getLineScale(naturalWidth, lineWidth, maxExpansion) - naturalWidth;
       const spacesWidth = (current.spaceCount - start.spaceCount) * spaceWidth;
       const characterCount = endOffset - start.offset;
       const minSlack = isJustified ? -getShrinkLimit(spacesWidth, characterCount) : 0;

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { FONTS } from '../fonts';
 import type { LineBox, LineElement, TextRun } from '../Page';
-import { canJustify, getTracking } from './justification';
+import { canJustify, getLineScale, getTracking } from './justification';
 import type { PassageSpan } from './Passage';
 import { splitStyledText, type StyledText } from './spans';
 import { measureRuns, splitRuns, type MeasuredRun } from './splitRuns';
@@ -19,11 +19,11 @@ interface MeasuredText {
   spacesWidth: number;
 }
 
-/** The points that a line adds to the natural spacing. */
-type Spacing = Pick<LineElement, 'tracking' | 'wordSpacing'>;
+/** What a line adds to the natural spacing, in points, and the scale that is applied after that. */
+type Spacing = Pick<LineElement, 'tracking' | 'wordSpacing' | 'scaleX'>;
 
 const ALIGNMENT_RATIOS = { justify: 0, left: 0, center: 0.5, right: 1 };
-const NATURAL_SPACING: Spacing = { tracking: 0, wordSpacing: 0 };
+const NATURAL_SPACING: Spacing = { tracking: 0, wordSpacing: 0, scaleX: 1 };
 
 function countSpaces({ kind, text }: MeasuredRun): number {
   if (kind !== 'text') return 0;
@@ -74,37 +74,37 @@ function measurePart({ text, style }: StyledText): MeasuredText {
 /** A line is stretched only if `isJustified`, and always tightened to fit `width`. */
 function getSpacing(
   parts: readonly MeasuredText[],
-  { fontSize }: TextStyle,
+  { fontSize, align, maxExpansion }: TextStyle,
   width: number,
   isJustified: boolean,
 ): Spacing {
-  const slack = (width - sumBy(parts, (part) => part.width)) / fontSize;
-  if (slack >= 0 && !isJustified) return NATURAL_SPACING;
+  const naturalWidth = sumBy(parts, (part) => part.width);
+  if (naturalWidth <= width && !isJustified) return NATURAL_SPACING;
+  const scaleX = align === 'justify' ? getLineScale(naturalWidth, width, maxExpansion) : 1;
+  const slack = (width / scaleX - naturalWidth) / fontSize;
   const characterCount = sumBy(parts, (part) => part.characterCount);
   const spaceCount = sumBy(parts, (part) => part.spaceCount);
   const spacesWidth = sumBy(parts, (part) => part.spacesWidth) / fontSize;
   if (!canJustify(slack, spacesWidth, characterCount)) return NATURAL_SPACING;
   const tracking = getTracking(slack, spacesWidth, characterCount);
   const wordSpacing = spaceCount > 0 ? (slack - tracking * characterCount) / spaceCount : 0;
-  return { tracking: tracking * fontSize, wordSpacing: wordSpacing * fontSize };
+  return { tracking: tracking * fontSize, wordSpacing: wordSpacing * fontSize, scaleX };
 }
 
 /** Returns `part` as an element at `x` 0. */
 function createElement(part: MeasuredText, spacing: Spacing, baseline: number): LineElement {
   const { fontSize, color, language } = part.style;
-  const { wordSpacing } = spacing;
+  const { wordSpacing, scaleX } = spacing;
   const tracking = part.style.tracking * fontSize + spacing.tracking;
   let width = 0;
   const runs = part.runs.map((run): TextRun => {
     const x = width;
-    const runWidth =
-      run.width * fontSize +
-      countTrackedCharacters(run) * tracking +
-      countSpaces(run) * wordSpacing;
+    const addedWidth = countTrackedCharacters(run) * tracking + countSpaces(run) * wordSpacing;
+    const runWidth = (run.width * fontSize + addedWidth) * scaleX;
     width += runWidth;
     return { kind: run.kind, text: run.text, x, width: runWidth, fontId: run.fontId };
   });
-  const format = { fontSize, color, language, tracking, wordSpacing };
+  const format = { fontSize, color, language, tracking, wordSpacing, scaleX };
   return { kind: 'line', x: 0, baseline, width, ...format, runs };
 }
 

@@ -44,3 +44,8 @@ export function getTracking(slack: number, spacesWidth: number, characterCount: 
   const sharedSlack = getStretchLimit(spacesWidth, characterCount, looseSpace) - untrackedSlack;
   return maxTracking * clamp((slack - untrackedSlack) / sharedSlack, 0, 1);
 }
+
+/** Returns the horizontal scale that brings a line closest to `width`. Spacing does the remainder. */
+export function getLineScale(naturalWidth: number, width: number, maxExpansion: number): number {
+  return Math.min(1 + maxExpansion, Math.max(1 - maxExpansion, width / naturalWidth));
+}

@@ -21,7 +21,7 @@ export interface Fragment {
    * - `syllable`: a syllable of a script without spaces.
    * - `address`: another segment of a web or mail address.
    * - `opaque`: a character of a segment so long that nobody reads it.
-   * - `forced`: any grapheme.
+   * - `forced`: a grapheme where no other break is possible.
    */
   breakKind: 'space' | 'hyphen' | 'legal' | 'syllable' | 'address' | 'opaque' | 'forced';
 }

@@ -73,11 +73,11 @@ export class PagePainter {
   }
 
   private drawRun(line: LineElement, run: TextRun): void {
-    const { baseline, fontSize, tracking, wordSpacing } = line;
+    const { baseline, fontSize, tracking, wordSpacing, scaleX } = line;
     const color = this.palette[line.color];
     const x = line.x + run.x;
     if (run.kind === 'text') {
-      const style = { fontSize, color, tracking, wordSpacing };
+      const style = { fontSize, color, tracking, wordSpacing, scaleX };
       return this.textWriter.writeRun(run, x, baseline, style);
     }
     const emojiPath = run.kind === 'emoji' ? findEmojiPath(run.text) : null;

@@ -29,7 +29,7 @@ function createPage(elements, fields = {}) {
 
 function createLine(text, fields = {}, kind = 'text') {
   const runs = [{ kind, text, x: 0, width: 100, fontId: FONT_ID }];
-  const style = { fontSize: 10, color: 'text', tracking: 0, wordSpacing: 0 };
+  const style = { fontSize: 10, color: 'text', tracking: 0, wordSpacing: 0, scaleX: 1 };
   return { kind: 'line', x: 20, baseline: 50, ...style, runs, ...fields };
 }
 
@@ -92,6 +92,14 @@ describe('renderPages', () => {
       );
     },
   );
+
+  it('scales a line horizontally by scaleX', async () => {
+    const text = 'Unfortunately';
+    const bytes = await renderPdf([createPage([createLine(text, { scaleX: 1.5 })])]);
+
+    const [, right] = /xMax="(.+?)"/.exec(runPdfTool('pdftotext', bytes, ['-bbox', '-', '-']));
+    expect(Number(right)).toBeCloseTo(20 + measureText(text, FONT_ID) * 15, 0);
+  });
 
   it('embeds only a subset of each font in use', async () => {
     const bytes = await renderPdf([createPage([createLine('Hello')])]);

@@ -13,10 +13,11 @@ export interface TextStyle {
   color: string;
 }
 
-/** In points, as in `LineElement`. */
+/** As in `LineElement`. */
 export interface TextSpacing {
   tracking: number;
   wordSpacing: number;
+  scaleX: number;
 }
 
 /** How far an emoji reaches above the baseline, in em. */
@@ -36,8 +37,8 @@ function formatColor(color: string): string {
 }
 
 /** PDFKit's y axis points down, so the text matrix flips the glyphs upright. */
-function formatTextMatrix(x: number, baseline: number): string {
-  return `1 0 0 -1 ${formatNumber(x)} ${formatNumber(baseline)} Tm`;
+function formatTextMatrix(x: number, baseline: number, scaleX = 1): string {
+  return `${Math.round(scaleX * 1e4) / 1e4} 0 0 -1 ${formatNumber(x)} ${formatNumber(baseline)} Tm`;
 }
 
 /** Writes text operators (ISO 32000-1, 9.4) to the current page of a document. */
@@ -52,13 +53,13 @@ export class TextWriter {
 
   /** Writes a run of kind `text`. Tracking turns ligatures off. */
   writeRun({ text, fontId }: TextRun, x: number, baseline: number, style: TextStyle & TextSpacing) {
-    const { fontSize, tracking, wordSpacing } = style;
+    const { fontSize, tracking, wordSpacing, scaleX } = style;
     const encoder =
       this.runEncoders.get(fontId) ??
       new RunEncoder(this.getEmbeddedFont(openPaperFont(fontId)), fontId);
     this.runEncoders.set(fontId, encoder);
     const operand = encoder.encodeText(text, wordSpacing / fontSize, tracking === 0);
-    const body = `${formatTextMatrix(x, baseline)} ${operand} TJ`;
+    const body = `${formatTextMatrix(x, baseline, scaleX)} ${operand} TJ`;
     this.addOperators(encoder.embeddedFont, style, tracking, body);
   }
 
