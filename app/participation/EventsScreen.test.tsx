@@ -57,10 +57,14 @@ async function startEvent(date) {
   await pickDate(date);
 }
 
-async function pickMonthAndDay(month, day) {
-  await act(async () =>
-    fireEvent(screen.getByLabelText('Leave out the year'), 'valueChange', true),
+function setYearOmitted(value) {
+  return act(async () =>
+    fireEvent(screen.getByLabelText('Leave out the year'), 'valueChange', value),
   );
+}
+
+async function pickMonthAndDay(month, day) {
+  await setYearOmitted(true);
   await pressControl(/^Month/);
   await pressControl(month, 'radio');
   await pressControl(/^Day/);
@@ -210,6 +214,16 @@ describe('an edit', () => {
       title: 'Theodor',
       date: '2020-07-04',
     });
+  });
+
+  it('keeps a date without a year when the year is switched on and off again', async () => {
+    await openEvents({ event: { ...THEO, date: '1604-07-04' } });
+    await pressControl('Edit Theo');
+
+    await setYearOmitted(false);
+    await setYearOmitted(true);
+
+    expect(screen.getByRole('button', { name: 'Month, July' })).toBeOnTheScreen();
   });
 
   it('returns as unsaved after it was abandoned', async () => {

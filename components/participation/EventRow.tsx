@@ -49,7 +49,7 @@ function IssuePill({
   return (
     <Pill
       tone={status === 'late' ? 'warning' : 'neutral'}
-      icon={status === 'printed' ? 'check' : 'newspaper'}
+      icon={status === 'printed' ? 'check' : undefined}
       label={t(`participation.events.statuses.${status}`, { number })}
     />
   );

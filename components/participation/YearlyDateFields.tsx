@@ -66,7 +66,8 @@ export function YearlyDateFields({ title, today, initialDate, onChange }: Yearly
   const [isYearless, setIsYearless] = useState(initialDate !== null && !hasYear(initialDate));
   const [fullDate, setFullDate] = useState(isYearless ? null : initialDate);
   const [isPickerUnchanged, setIsPickerUnchanged] = useState(false);
-  const latestDate = fullDate ?? initialDate;
+  const [dateOnOpen] = useState(initialDate);
+  const latestDate = fullDate ?? dateOnOpen;
 
   function selectFullDate(date: string) {
     setIsPickerUnchanged(false);

@@ -21,7 +21,7 @@ export const circleSettings: typeof english = {
       'Gerade geht eine Ausgabe in den Druck. Die Ausgabe danach erscheint am {{date}}\n{{time}}',
     tooSoon:
       'Der {{date}} wäre zu früh: Zwischen zwei Ausgaben liegen ein paar Tage, und die Mitglieder brauchen einen Tag Vorlauf.',
-    postsMove: 'Alles, was bisher eingereicht wurde, erscheint in dieser Ausgabe.',
+    postsMove: 'Alles, was bisher eingereicht wurde, bleibt in der nächsten Ausgabe.',
     delayedDates_one: 'Dieser Termin wird dann erst nachträglich gedruckt:',
     delayedDates_other: 'Diese {{count}} Termine werden dann erst nachträglich gedruckt:',
     moved: 'Die nächste Ausgabe erscheint am {{date}}',

@@ -18,7 +18,7 @@ export const circleSettings = {
     afterDueIssue:
       'An issue is going to press right now. The one after it comes out on {{date}}\n{{time}}',
     tooSoon: '{{date}} is too soon: issues stay a few days apart, and members get a day’s notice.',
-    postsMove: 'Everything sent so far appears in that issue.',
+    postsMove: 'Everything sent so far stays in the next issue.',
     delayedDates_one: 'This date is then printed only after its day:',
     delayedDates_other: 'These {{count}} dates are then printed only after their day:',
     moved: 'The next issue comes out on {{date}}',
