@@ -1,5 +1,6 @@
 import { listStories } from '@inkfold/core/issue/IssueContent';
 import { HOUR_MS, WEEK_MS } from '@inkfold/core/time/durations';
+import { countDays } from '@inkfold/core/time/zonedTime';
 import { windowed } from 'es-toolkit';
 
 import { CircleSimulation } from '../support/CircleSimulation';
@@ -77,6 +78,15 @@ it('prints a date after its day only if the app said so', () => {
   const announcedEntries = formatEntries(simulation.model.entries.filter(({ isLate }) => isLate));
 
   expect(lateEntries.filter((entry) => !announcedEntries.includes(entry))).toEqual([]);
+});
+
+// After a schedule change, the next issue is at most 60 hours and a week away.
+it('prints no date more than 10 days ahead', () => {
+  const dayCounts = contents.flatMap((content) =>
+    content.calendar.map(({ date }) => countDays(content.date, date)),
+  );
+
+  expect(Math.max(...dayCounts)).toBeLessThanOrEqual(10);
 });
 
 it('publishes each issue at the time and with the date that the app named', () => {

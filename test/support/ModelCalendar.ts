@@ -13,7 +13,9 @@ export class ModelCalendar {
     const { title, kind } = circleDate;
     this.removeUnprintedEntries(title, calendar.plan);
     const { date, status, issueNumber } = findNextOccurrence(calendar, circleDate, today);
-    if (status !== 'printed') {
+    // A false claim that the day has printed adds an entry that no issue matches.
+    const isRecorded = this.entries.some((entry) => entry.title === title && entry.date === date);
+    if (status !== 'printed' || !isRecorded) {
       this.entries.push({ title, date, issueNumber, isLate: status === 'late' });
     }
     for (const yearCount of isYearlyKind(kind) ? [1, 2] : []) {
