@@ -45,7 +45,7 @@ function drawCellText(
 }
 
 export function createSudokuGrid(context: LayoutContext, givens: string): Grid {
-  function draw(builder: PageBuilder, position: GridPosition): void {
+  function drawGrid(builder: PageBuilder, position: GridPosition): void {
     const { x, y, cellSize } = position;
     const size = SUDOKU_SIZE * cellSize;
     const lineScale = Math.min(1, cellSize / MIN_NUMBERED_CELL_SIZE);
@@ -64,7 +64,7 @@ export function createSudokuGrid(context: LayoutContext, givens: string): Grid {
     }
     builder.addFrame({ x, y, width: size, height: size }, 1.4 * lineScale, 'text');
   }
-  return { columnCount: SUDOKU_SIZE, rowCount: SUDOKU_SIZE, draw };
+  return { columnCount: SUDOKU_SIZE, rowCount: SUDOKU_SIZE, draw: drawGrid };
 }
 
 export function createCrosswordGrid(
@@ -91,7 +91,7 @@ export function createCrosswordGrid(
     }
   }
 
-  function draw(builder: PageBuilder, position: GridPosition): void {
+  function drawGrid(builder: PageBuilder, position: GridPosition): void {
     const { x, y, cellSize } = position;
     const rect = { x, y, width: cellSize * columnCount, height: cellSize * rowCount };
     const lineWidth = Math.min(0.7, cellSize / 20);
@@ -109,7 +109,7 @@ export function createCrosswordGrid(
       drawCellText(context, builder, letter, getCell(position, row, column), 0.7);
     }
   }
-  return { columnCount, rowCount, draw };
+  return { columnCount, rowCount, draw: drawGrid };
 }
 
 /** A Sudoku among the stories, centred on a tinted background that covers the whole figure. */
