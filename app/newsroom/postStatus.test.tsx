@@ -119,6 +119,19 @@ describe('a publication', () => {
     expect(screen.getByLabelText('Headline')).toHaveDisplayValue('Goats');
   });
 
+  it('tells a guest that the earlier version of a wish is in the edition', async () => {
+    const services = await openComposer({ isSpecialEdition: true });
+    await typeText('Headline', 'Sheep');
+    await pressControl('Submit');
+    await pressControl('Done');
+    await pressControl(/^Sheep, In the edition/);
+    await typeText('Headline', 'Goats');
+
+    await claimPosts(services);
+
+    expect(await screen.findByText(/^The earlier version is in the edition/)).toBeOnTheScreen();
+  });
+
   it('makes the changed version a second post only by choice', async () => {
     const services = await editPost();
     await claimPosts(services);

@@ -3,9 +3,11 @@ import { listPostKinds, POST_KINDS, type PostKind } from '@inkfold/core/posts/po
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import { useDraftField } from '@/hooks/drafts/useDrafts';
+import { useIsTallWindow } from '@/hooks/ui/useIsTallWindow';
 
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
@@ -17,11 +19,8 @@ export function KindSelector({ draftId, circle }: { draftId: string; circle: Cir
   const navigation = useNavigation();
   const [selectedKind, setKind] = useDraftField(draftId, 'kind');
   const [isOpen, setIsOpen] = useState(false);
-  const getRowProps = (kind: PostKind) => ({
-    title: t(`composer.kinds.${kind}`),
-    subtitle: t(`composer.kindHints.${kind}`),
-    icon: POST_KINDS[kind].icon,
-  });
+  const isTallWindow = useIsTallWindow();
+  const title = t(`composer.kinds.${selectedKind}`);
 
   function selectKind(kind: PostKind) {
     setIsOpen(false);
@@ -33,33 +32,38 @@ export function KindSelector({ draftId, circle }: { draftId: string; circle: Cir
     navigation.navigate('Cartoon', { circleId: circle.id });
   }
 
-  const { title, icon } = getRowProps(selectedKind);
+  /** A short window cannot show a row for each kind without scrolling. */
+  function renderOption(kind: PostKind, onPress: () => void, isSelected?: boolean) {
+    const label = t(`composer.kinds.${kind}`);
+    const props = { icon: POST_KINDS[kind].icon, isSelected, onPress };
+    return isTallWindow ? (
+      <ListRow key={kind} {...props} title={label} subtitle={t(`composer.kindHints.${kind}`)} />
+    ) : (
+      <Chip key={kind} {...props} label={label} />
+    );
+  }
+
   return (
     <>
       <Chip
         label={title}
         spokenLabel={`${t('composer.kind')}: ${title}`}
-        icon={icon}
+        icon={POST_KINDS[selectedKind].icon}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('composer.kind')}>
-        <View>
-          <View role="radiogroup">
-            {listPostKinds(circle).map((kind) => (
-              <ListRow
-                key={kind}
-                {...getRowProps(kind)}
-                isSelected={kind === selectedKind}
-                onPress={() => selectKind(kind)}
-              />
-            ))}
-          </View>
-          {!circle.isSpecialEdition && (
-            <ListRow {...getRowProps('cartoon')} onPress={openCartoon} />
+        <View role="radiogroup" style={!isTallWindow && styles.chips}>
+          {listPostKinds(circle).map((kind) =>
+            renderOption(kind, () => selectKind(kind), kind === selectedKind),
           )}
+          {!circle.isSpecialEdition && renderOption('cartoon', openCartoon)}
         </View>
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -87,7 +87,6 @@ export function SubmitBar({ draftId, circle, status, targets, onShowResult }: Su
     else navigation.navigate('PostPreview', { circleId: circle.id, draftId });
   }
 
-  const isShowingError = Boolean(submit.error) || (validationError !== null && isErrorVisible);
   return (
     <>
       <SeriousNewsSuggestion draftId={draftId} circle={circle} />
@@ -98,8 +97,8 @@ export function SubmitBar({ draftId, circle, status, targets, onShowResult }: Su
           message={t(`composer.validationErrors.${validationError}`)}
         />
       )}
-      <SubmitError draftId={draftId} error={submit.error} />
-      {!isShowingError && <StatusLine status={status} circle={circle} />}
+      {!isFork && <SubmitError draftId={draftId} error={submit.error} />}
+      <StatusLine status={status} circle={circle} />
       <Row gap="sm" isWrapping>
         <Button
           label={t('composer.preview')}

@@ -37,7 +37,8 @@ const draftVersionSchema = z.object({
 });
 export type DraftVersion = z.infer<typeof draftVersionSchema>;
 
-const storedContentSchema = addDefaults(postContentSchema, EMPTY_POST_CONTENT);
+/** Null leaves the post's content as it is. */
+const storedContentSchema = addDefaults(postContentSchema, EMPTY_POST_CONTENT).nullable();
 
 const postWriteSchema = z.object({
   id: z.string(),
@@ -197,6 +198,11 @@ export function hasStoredPost({ base }: Draft): boolean {
 /** Returns whether the post is known to be printed or deleted, so that the listener omits it. */
 export function isPostFinal({ issueId, isDeleted }: PostBase): boolean {
   return issueId !== null || isDeleted;
+}
+
+/** Returns whether the next write takes the post out of the issue, which needs neither its text nor its photos. */
+export function isRemovalDue({ intent, base }: Draft): boolean {
+  return intent === 'delete' || (intent === 'draft' && base.isSubmitted);
 }
 
 /** Returns whether the post was printed although its author had deleted or withdrawn it. */

@@ -15,6 +15,7 @@ import {
   createDraftFromPost,
   getDraftContent,
   isDraftSubmitted,
+  isRemovalDue,
   UNWRITTEN_BASE,
   type Draft,
   type PostBase,
@@ -55,11 +56,15 @@ function createTombstone({ kind }: Pick<PostContent, 'kind'>): PostContent {
   return { ...EMPTY_POST_CONTENT, kind };
 }
 
-/** Returns the write that stores the draft as it is now, or null while a text exceeds its limit. */
+/** Returns the draft's next write, or null while a text exceeds its limit. A withdrawal precedes its content. */
 export function createPostWrite(draft: Draft): PostWrite | null {
   const id = `${draft.id}.${randomUUID()}`;
   if (draft.intent === 'delete') {
     return { id, status: 'deleted', content: createTombstone(draft.fields), continuations: [] };
+  }
+  if (isRemovalDue(draft)) {
+    const continuations = draft.base.continuations.map((post) => ({ id: post.id, content: null }));
+    return { id, status: 'draft', content: null, continuations };
   }
   const isSubmitted = isDraftSubmitted(draft);
   const contents = splitSeries(getSentContent(draft, isSubmitted), draft.postId);
@@ -85,11 +90,15 @@ function getContinuationRevision({ continuations }: PostBase, id: string): numbe
  * continuation that is no longer needed. An edit leaves `submittedAt` and `createdAt` as stored.
  */
 export function getFieldsByPath(
-  { postId, circleId, base }: Draft,
+  { postId, circleId, base, fields }: Draft,
   write: PostWrite,
   authorId: string,
 ): Record<string, Record<string, unknown>> {
-  const getFields = (revision: number, status: PostWrite['status'], content: PostContent) => {
+  const getFields = (
+    revision: number,
+    status: PostWrite['status'],
+    content: PostContent | null,
+  ) => {
     const wasSubmitted = revision > 0 && base.isSubmitted;
     return {
       ...content,
@@ -109,7 +118,7 @@ export function getFieldsByPath(
     [`posts/${postId}`]: getFields(base.revision, write.status, write.content),
   };
   for (const { id, revision } of base.continuations) {
-    fieldsByPath[`posts/${id}`] = getFields(revision, 'deleted', createTombstone(write.content));
+    fieldsByPath[`posts/${id}`] = getFields(revision, 'deleted', createTombstone(fields));
   }
   for (const { id, content } of write.continuations) {
     fieldsByPath[`posts/${id}`] = getFields(

@@ -65,6 +65,39 @@ it('keeps an edit that lost the race with publication as a new draft', async () 
   expect(getDraft().forkReason).toBe('published');
 });
 
+it('withdraws a post whose held edit is too long to send', async () => {
+  await phone.submitPost('Sheep');
+  await phone.writeDraft('a'.repeat(3001));
+
+  await phone.drafts.withdrawDraft('draft');
+  await phone.settle();
+
+  expect(server.listStatusesAndBodies()).toEqual([['draft', 'Sheep']]);
+  expect(getDraft().fields.body).toHaveLength(3001);
+});
+
+it('withdraws a post whose new photo is refused', async () => {
+  await phone.submitPost('Sheep');
+  server.uploadErrorCode = 'photoUnreadable';
+  await phone.addPhoto('draft', 'a');
+
+  await phone.drafts.withdrawDraft('draft');
+  await phone.settle();
+
+  expect(server.listStatusesAndBodies()).toEqual([['draft', 'Sheep']]);
+});
+
+it('keeps the change of a wish pending between the cutoff and the publication', async () => {
+  await phone.submitPost('Happy birthday');
+  server.isClosed = true;
+  await phone.writeDraft('Happy 80th birthday');
+  await phone.drafts.submitDraft('draft');
+
+  await phone.finishRequests(6);
+
+  expect(phone.getStatus()).toMatchObject({ name: 'changesNotSent', issue: { isPrinted: false } });
+});
+
 it('removes a published post and its files from the phone', async () => {
   await phone.writeDraft('Sheep');
   await phone.addPhoto('draft', 'a');

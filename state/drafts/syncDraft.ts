@@ -5,6 +5,7 @@ import { serializeWriteError } from '../sync/WriteError';
 import {
   getBase,
   hasStoredPost,
+  isRemovalDue,
   type Draft,
   type DraftPhoto,
   type PostBase,
@@ -91,8 +92,8 @@ async function sendPhoto(context: DraftContext, draft: Draft, photo: DraftPhoto)
       return false;
     }
     await setPhotoStatus(context, draft.id, photo.key, 'refused');
-    await context.store.updateDraft(draft.id, ({ intent }) => ({
-      refusal: intent === 'delete' ? null : serializeWriteError(error),
+    await context.store.updateDraft(draft.id, (latestDraft) => ({
+      refusal: isRemovalDue(latestDraft) ? null : serializeWriteError(error),
     }));
     return false;
   }
@@ -106,13 +107,13 @@ async function sendChange(context: DraftContext, id: string): Promise<void> {
   if (draft.intent === 'delete' && !hasStoredPost(draft)) return store.removeDraft(id);
 
   const photo = draft.photos.find(({ status }) => status !== 'uploaded');
-  if (photo && draft.intent !== 'delete') {
+  if (photo && !isRemovalDue(draft)) {
     if (await sendPhoto(context, draft, photo)) await sendChange(context, id);
     return;
   }
   const write = createPostWrite(draft);
   if (!write) return;
-  await store.updateDraft(id, () => ({ isDirty: false, pendingWrite: write }));
+  await store.updateDraft(id, () => ({ isDirty: write.content === null, pendingWrite: write }));
   await sendWrite(context, draft, write);
 }
 

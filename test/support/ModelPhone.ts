@@ -51,6 +51,15 @@ export class ModelPhone {
     else this.runRequest(request);
   }
 
+  /** For a sync that retries indefinitely, and so never settles. */
+  async finishRequests(requestCount) {
+    for (let index = 0; index < requestCount; index++) {
+      await jest.advanceTimersByTimeAsync(60_000);
+      this.finishRequest();
+    }
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
   deliverLateRequest() {
     const request = this.lateRequests.shift();
     if (request) this.runRequest({ run: request.run, resolve() {}, reject() {} });
