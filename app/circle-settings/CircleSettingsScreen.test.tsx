@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putMembership, putUser } from '@/test/support/appData';
 import { mockListLayout } from '@/test/support/mockListLayout';
-import { pressControl, typeText } from '@/test/support/renderApp';
+import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 
 import { CircleSettingsScreen } from './CircleSettingsScreen';
@@ -192,6 +192,14 @@ describe('with two open reports on one answer', () => {
     });
     return services;
   }
+
+  it.each(['Circles', 'Newsroom'])('shows a badge in %s', async (tabName) => {
+    await renderApp(createReportedServices());
+
+    await pressControl(new RegExp(tabName), 'tab');
+
+    expect(await screen.findByText('A report needs your decision')).toBeOnTheScreen();
+  });
 
   it('counts one pending decision', async () => {
     await openScreen(CircleSettingsScreen, createReportedServices());
