@@ -59,6 +59,7 @@ export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperS
     formatInstantDate: (instant: number) =>
       formatInstant(instant, device.timeZone, { dateStyle: 'long' }),
     /** `Sunday` */
+    formatInstantTime: (instant: number) => formatInstant(instant, device.timeZone, timeOptions),
     formatInstantWeekday: (instant: number) =>
       formatInstant(instant, device.timeZone, { weekday: 'long' }),
     /** `weekday` 0 is Sunday. */

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { AddPaperSheet } from '@/components/circles/AddPaperSheet';
 import { CircleCard } from '@/components/circles/CircleCard';
+import { CircleNotices } from '@/components/circles/CircleNotices';
 import { NewEditorCard } from '@/components/circles/NewEditorCard';
 import { NewIssueCard } from '@/components/circles/NewIssueCard';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
@@ -89,6 +90,7 @@ export function CirclesScreen() {
         ) : (
           <CircleCard circle={circle} />
         )}
+        <CircleNotices circle={circle} isCompact />
         {circle.isSpecialEdition && circle.latestIssue && <GiftShortcut circle={circle} />}
       </Column>
     );

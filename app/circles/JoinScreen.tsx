@@ -6,6 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { InvitationCard } from '@/components/circles/InvitationCard';
+import {
+  EditionInviteState,
+  isEditionTimingError,
+} from '@/components/special-edition/EditionInviteState';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
@@ -47,6 +51,18 @@ export function JoinScreen({ route }: StaticScreenProps<{ code?: string }>) {
   function lookUpTypedCode() {
     const code = codeField.validate();
     if (code) void lookup.run(code);
+  }
+
+  if (isEditionTimingError(lookup.error)) {
+    return (
+      <Screen header={header}>
+        <EditionInviteState
+          error={lookup.error}
+          onRetry={lookUpTypedCode}
+          onReset={lookup.clearError}
+        />
+      </Screen>
+    );
   }
 
   if (invitation) {

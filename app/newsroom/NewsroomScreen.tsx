@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CartoonSuggestion } from '@/components/cartoon/CartoonSuggestion';
+import { CircleNotices } from '@/components/circles/CircleNotices';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
 import { AttentionBanner } from '@/components/newsroom/AttentionBanner';
 import { FirstWeekGuide } from '@/components/newsroom/FirstWeekGuide';
@@ -40,6 +41,7 @@ function CircleNewsroom(ownCircle: OwnCircle) {
       {entries.map((entry) => (
         <RefusedEntryCard key={entry.path} entry={entry} />
       ))}
+      <CircleNotices circle={circle} />
       {isOpen ? <NewIssueRow circle={circle} /> : <PublishedEditionState circle={circle} />}
       {isGuideVisible && <FirstWeekGuide {...ownCircle} hasPost={hasPost} />}
       {(items.length > 0 || cartoon || (isOpen && !isGuideVisible)) && (

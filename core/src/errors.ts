@@ -35,6 +35,8 @@ export const errorCodeSchema = z.enum([
   'publicationInProgress',
   'editionDatePassed',
   'editionNotPublished',
+  'editionClosed',
+  'giftLimit',
   'planRequired',
   'receiptInvalid',
   'receiptExpired',
@@ -53,6 +55,8 @@ export const errorParamsSchema = z.object({
   retryAfterSeconds: z.number().optional(),
   remainingAttemptCount: z.number().optional(),
   format: z.string().optional(),
+  /** Epoch milliseconds. */
+  publishAt: z.number().optional(),
 });
 export type ErrorParams = z.infer<typeof errorParamsSchema>;
 

@@ -49,7 +49,7 @@ test('plans', async ({ openApp, backend }) => {
     await captureScreen(page, `plans-${purchaseStatus}`);
   }
   await configureStore(page, { purchaseStatus: 'purchased' });
-  await page.getByRole('radio', { name: /^Plus/ }).click();
+  await getButton(page, /^Declined/).click();
   await getButton(page, /^Subscribe/).click();
   await getText(page, 'Thank you!').waitFor();
   await captureScreen(page, 'plans-success');

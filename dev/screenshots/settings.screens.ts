@@ -3,7 +3,7 @@ import { reportItemContract } from '@inkfold/core/contracts/removal';
 
 import { getButton, getText, openTab, setOffline } from '../../test/e2e/support/actions';
 import { test } from '../../test/e2e/support/fixtures';
-import { arrangeIssues } from '../../test/e2e/support/reading';
+import { arrangeIssues, openIssue } from '../../test/e2e/support/reading';
 import { createTestCircle, createTestMember } from '../../test/support/documents';
 import { renderScene } from '../seed/scenes/renderScene';
 import { captureScreen } from './captureScreen';
@@ -184,15 +184,21 @@ test('reports', async ({ openApp, backend }) => {
     await backend.call(reportItemContract, reporterId, { ...item, reason: hasPhoto ? reason : '' });
   }
 
-  const page = await openCircleSettings(openApp, editorId);
-  await getButton(page, /^Reports/).click();
+  const page = await openApp(editorId);
+  await getButton(page, /reports need your decision/).waitFor();
+  await captureScreen(page, 'reports-badge');
+  await getButton(page, /reports need your decision/).click();
   await getText(page, reason).waitFor();
   await captureScreen(page, 'reports');
-  await getButton(page, /^Post, It says/).click();
+  await getButton(page, /^Post, .*It says/).click();
   await page.getByRole('dialog').locator('img').waitFor();
   await captureScreen(page, 'report');
   await getButton(page, 'Remove').click();
   await captureScreen(page, 'report-confirmation');
+
+  const reporterPage = await openApp(reporterId);
+  await openIssue(reporterPage);
+  await captureScreen(reporterPage, 'reader-hidden');
 });
 
 test('settings tab', async ({ openApp, backend }) => {

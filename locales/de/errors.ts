@@ -44,6 +44,10 @@ export const errors: typeof english = {
     'Die Ausgabe erscheint um 8 Uhr, dafür ist es an diesem Tag zu spät. Wähl einen späteren Tag.',
   editionNotPublished:
     'Dein Geschenk ist noch nicht fertig. Öffne den Link am großen Tag noch einmal.',
+  editionClosed:
+    'Diese Ausgabe ist schon im Druck. Gäste können nicht mehr beitreten oder schreiben. Bitte die Person, die sie organisiert, um das PDF.',
+  giftLimit:
+    'Dieses Geschenk haben schon {{limit}} Personen geöffnet, mehr lässt der Link nicht zu. Bitte die Person, die es organisiert, um das PDF.',
   planRequired: 'Das gibt es nur mit einem kostenpflichtigen Tarif.',
   receiptInvalid: 'Der Store konnte diesen Kauf nicht bestätigen.',
   receiptExpired: 'Dieser Kauf ist abgelaufen oder wurde erstattet.',

@@ -64,7 +64,6 @@ export const specialEdition: typeof english = {
   invite: {
     earlyTitle: 'Dein Geschenk ist noch verpackt',
     earlyMessage: 'Dein Code stimmt. Am {{date}} ab {{time}} kannst du dein Geschenk damit öffnen.',
-    closedTitle: 'Schon im Druck',
     checkAgain: 'Noch einmal nachsehen',
   },
   write: {

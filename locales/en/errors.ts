@@ -35,6 +35,10 @@ export const errors: Record<ErrorCode, string> = {
   editionDatePassed:
     'The edition comes out at 08:00, so it is too late for that day. Choose a later one.',
   editionNotPublished: 'Your gift isn’t ready yet. Open the link again on the big day.',
+  editionClosed:
+    'This edition has gone to press, so guests can no longer join or write. Ask the organiser for the PDF.',
+  giftLimit:
+    'This gift has already been opened by {{limit}} people, which is as many as its link allows. Ask the organiser for the PDF.',
   planRequired: 'This is part of a paid plan.',
   receiptInvalid: 'The store couldn’t confirm this purchase.',
   receiptExpired: 'This purchase has expired or was refunded.',

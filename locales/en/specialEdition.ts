@@ -61,7 +61,6 @@ export const specialEdition = {
   invite: {
     earlyTitle: 'Your gift is still wrapped',
     earlyMessage: 'Your code is right. Use it again on {{date}}, from {{time}}, to open your gift.',
-    closedTitle: 'Gone to press',
     checkAgain: 'Check again',
   },
   write: {

@@ -91,6 +91,16 @@ describe('a valid receipt', () => {
     expect(await getPlanTier(fixture)).toBe('plus');
   });
 
+  it('records the product of a scheduled plan change', async () => {
+    const fixture = await createFixture();
+    const transaction = createTransaction(fixture, { productId: 'inkfold_club_monthly' });
+    mockSubscription(transaction, STATUS.active, { autoRenewProductId: 'inkfold_plus_monthly' });
+
+    const { purchase } = await verifyReceipt(fixture, createReceipt(transaction));
+
+    expect(purchase).toMatchObject({ product: 'clubMonthly', renewalProduct: 'plusMonthly' });
+  });
+
   it('matches an upper-case appAccountToken', async () => {
     const fixture = await createFixture();
 

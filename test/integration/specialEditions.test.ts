@@ -152,7 +152,7 @@ describe('guests', () => {
     const code = await getInviteCode(backend, { circleId, editorId });
     backend.now = PUBLISH_AT;
 
-    await expect(joinAsNewUser(backend, code)).rejects.toMatchObject({ code: 'inviteExpired' });
+    await expect(joinAsNewUser(backend, code)).rejects.toMatchObject({ code: 'editionClosed' });
   });
 
   it('still counts a guest who becomes a co-editor', async () => {
@@ -197,6 +197,7 @@ describe('the gift code', () => {
   it('is rejected before publication', async () => {
     await expect(joinAsNewUser(backend, code)).rejects.toMatchObject({
       code: 'editionNotPublished',
+      params: { publishAt: PUBLISH_AT },
     });
   });
 
@@ -212,7 +213,7 @@ describe('the gift code', () => {
 
     const calls = Array.from({ length: 7 }, () => joinAsNewUser(backend, code));
 
-    expect(await getErrorCodes(calls)).toEqual(['circleFull', 'circleFull']);
+    expect(await getErrorCodes(calls)).toEqual(['giftLimit', 'giftLimit']);
   });
 
   it('keeps the edition for the honoree when the organiser leaves', async () => {

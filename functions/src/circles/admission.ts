@@ -74,11 +74,16 @@ export async function requireAdmission(
   if (blockSnapshot.exists) {
     throw new AppError('memberBlocked', `userId ${userId} is blocked in circleId ${circleId}`);
   }
-  if (isInviteExpired(invite, now) || (invite.kind === 'member' && isEditionClosed(circle, now))) {
+  if (invite.kind === 'member' && isEditionClosed(circle, now)) {
+    throw new AppError('editionClosed', `Special edition ${circleId} is due or published`);
+  }
+  if (isInviteExpired(invite, now)) {
     throw new AppError('inviteExpired', `The invite to circleId ${circleId} has expired`);
   }
   if (invite.kind === 'gift' && circle.latestIssue === null) {
-    throw new AppError('editionNotPublished', `Special edition ${circleId} has no latestIssue`);
+    throw new AppError('editionNotPublished', `Special edition ${circleId} has no latestIssue`, {
+      publishAt: circle.openIssue?.publishAt,
+    });
   }
   return { circle, lastUpdateTime, membership: null };
 }

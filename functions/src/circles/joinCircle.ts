@@ -25,10 +25,6 @@ import { notifyJoinRefused } from './notifyJoinRefused';
 /** Honorees are outside `memberLimit`, so the gift link needs a limit of its own. */
 const MAX_HONOREE_COUNT = 5;
 
-function createCircleFullError(circle: Circle, limit: number): AppError {
-  return new AppError('circleFull', `circleId ${circle.id} is at its limit of ${limit}`, { limit });
-}
-
 async function countHonorees(db: Database, circleId: string): Promise<number> {
   const query = getMembershipsQuery(db, circleId).where('role', '==', 'honoree');
   return (await query.count().get()).data().count;
@@ -41,10 +37,17 @@ async function assertCapacity(
 ): Promise<void> {
   if (role === 'honoree') {
     const honoreeCount = await countHonorees(services.db, circle.id);
-    if (honoreeCount >= MAX_HONOREE_COUNT) throw createCircleFullError(circle, MAX_HONOREE_COUNT);
+    if (honoreeCount >= MAX_HONOREE_COUNT) {
+      throw new AppError('giftLimit', `circleId ${circle.id} has ${honoreeCount} honorees`, {
+        limit: MAX_HONOREE_COUNT,
+      });
+    }
   } else if (isCircleFull(circle)) {
     await notifyJoinRefused(services, circle);
-    throw createCircleFullError(circle, circle.memberLimit);
+    const limit = circle.memberLimit;
+    throw new AppError('circleFull', `circleId ${circle.id} is at its limit of ${limit}`, {
+      limit,
+    });
   }
 }
 
