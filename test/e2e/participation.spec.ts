@@ -110,7 +110,7 @@ test('the PDF that a reporter shares omits the answer', async ({ openApp, backen
   await getButton(page, /^Share the paper/).click();
 
   const text = readCompactText((await readSharedFile(page)).bytes);
-  expect(text).toContain('hiddenforyou');
+  expect(text).toContain('sudoku');
   expect(text).not.toContain('mybrother');
 });
 

@@ -101,13 +101,13 @@ describe.each(Object.keys(PDF_REQUESTS))('the %s PDF', (kind) => {
   });
 });
 
-it('says that a kept post is hidden', async () => {
+it('omits a reported post that the editor has kept', async () => {
   const { circleId, editorId, readerId } = scenario;
   const { reportId } = await reportPost();
 
   await backend.call(resolveReportContract, editorId, { circleId, reportId, status: 'kept' });
 
-  expect(await readPdf('issue', readerId)).toContain('hidden');
+  expect(await readPdf('issue', readerId)).not.toContain(MARKER);
 });
 
 it('omits the quotations of a reported post from the next issue', async () => {

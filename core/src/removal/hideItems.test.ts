@@ -1,6 +1,7 @@
 import { createIssueContent, createStory } from '../issue/createIssueContent';
 import { listStories } from '../issue/IssueContent';
 import { listSections } from '../typesetting/articles/listSections';
+import { layoutAllPages } from '../typesetting/layoutPages';
 import { hideItems } from './hideItems';
 
 const POST = { type: 'post', id: 'lead' };
@@ -71,5 +72,29 @@ describe('hideItems', () => {
     const content = createContent();
 
     expect(hideItems(content, [{ type: 'post', id: 'elsewhere' }])).toBe(content);
+  });
+});
+
+describe('a printed copy', () => {
+  const sections = [
+    { kind: 'stories', name: '', stories: [createStory({ id: 'other', headline: 'Garden' })] },
+  ];
+
+  function serializePrintPages(item) {
+    const copy = hideItems(createContent({ sections }), [item]);
+    return JSON.stringify(layoutAllPages(copy, { geometry: { medium: 'print', paperSize: 'a4' } }));
+  }
+
+  it.each([
+    POST,
+    { type: 'post', id: 'other' },
+    { type: 'letter', id: 'letter' },
+    { type: 'question', id: 'question' },
+  ])('has no note in place of %j', (item) => {
+    expect(serializePrintPages(item)).not.toMatch(/hidden|removed\./);
+  });
+
+  it('keeps the other stories when the lead is hidden', () => {
+    expect(serializePrintPages(POST)).toContain('Garden');
   });
 });

@@ -1,4 +1,5 @@
 import type { IssueContent } from '../issue/IssueContent';
+import { omitHiddenNotes } from '../removal/omitHiddenNotes';
 import { listSections } from './articles/listSections';
 import { findPageByAnchor } from './findPage';
 import { createLayoutContext } from './LayoutContext';
@@ -9,7 +10,8 @@ import { PageLayouter } from './pages/PageLayouter';
 import { createLine } from './text/createLine';
 
 /** Lays out one page for each iteration. Index entries have no page numbers yet. */
-export function* layoutPages(content: IssueContent, options: LayoutOptions): Generator<Page> {
+export function* layoutPages(issue: IssueContent, options: LayoutOptions): Generator<Page> {
+  const content = options.geometry.medium === 'print' ? omitHiddenNotes(issue) : issue;
   const context = createLayoutContext(content, options);
   const layouter = new PageLayouter(context, content, listSections(content));
   yield content.edition === 'yearbook' ? layoutCover(context, content) : layouter.layoutFrontPage();
