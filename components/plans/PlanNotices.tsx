@@ -3,6 +3,7 @@ import type { Purchase } from '@inkfold/core/documents/purchase';
 import type { PlanOffer } from '@inkfold/core/plans/getPlanOffer';
 import {
   getLastingTier,
+  getPlanEnd,
   includesTier,
   isPaidTwice,
   listOtherSubscriptions,
@@ -22,13 +23,15 @@ interface PlanNoticesProps {
 
 /** Says when the circle's plan ends or ended. Renders nothing if neither applies. */
 function PlanEndBanner({ circle }: { circle: Circle }) {
+  const { t } = useTranslation();
   const notice = usePlanNotice(circle);
   if (!notice) return null;
+  const details = getPlanEnd(circle)?.nextTier === 'free' ? t('plans.end.upcomingDetails') : '';
   return (
     <Banner
       tone="warning"
       icon="calendar-clock-outline"
-      message={`${notice.title}. ${notice.message}`}
+      message={`${notice.title}. ${notice.message} ${details}`.trimEnd()}
     />
   );
 }

@@ -73,6 +73,9 @@ export function PlanOverview({ circle, purchases }: { circle: Circle; purchases:
       {status && <PurchaseStatusBanner status={status} onDiscard={discardRequest?.run} />}
       <ErrorBanner error={purchase.error ?? move.error ?? discardRequest?.error} />
       {canBuy && (
+        <OverlapNotice circle={circle} offer={offer} subscription={subscription} tier={tier} />
+      )}
+      {canBuy && (
         <PurchaseButton
           product={product}
           products={products}
@@ -104,9 +107,6 @@ export function PlanOverview({ circle, purchases }: { circle: Circle; purchases:
           products={products}
           onChange={selectProduct}
         />
-      )}
-      {canBuy && (
-        <OverlapNotice circle={circle} offer={offer} subscription={subscription} tier={tier} />
       )}
       {canBuy && tier === 'plus' && memberCount >= ENTITLEMENTS.plus.memberLimit && (
         <Banner tone="warning" message={t('plans.notices.tooSmall', { memberCount })} />

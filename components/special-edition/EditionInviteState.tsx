@@ -32,7 +32,7 @@ export function EditionInviteState({ error, onRetry, onReset }: EditionInviteSta
   return (
     <EmptyState
       icon={isEarly ? 'gift-outline' : 'newspaper-variant-outline'}
-      title={t(isEarly ? 'specialEdition.invite.earlyTitle' : 'specialEdition.closed.title')}
+      title={t(`specialEdition.invite.${isEarly ? 'earlyTitle' : 'lateTitle'}`)}
       message={message}
     >
       {isEarly && (

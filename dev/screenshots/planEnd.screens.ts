@@ -32,8 +32,6 @@ test('plan end', async ({ openApp, backend }) => {
   await getButton(page, /^Plus ends on .*Photos older/).click();
   await getButton(page, /^Subscribe/).waitFor();
   await captureScreen(page, 'plan-ending-plans');
-  await getText(page, 'without a gap').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'plan-takeover');
   await getButton(page, 'Back').click();
 
   const endedPlan = { tier: 'plus', endedAt: new Date() };
@@ -57,7 +55,7 @@ test('two subscribers', async ({ openApp, backend }) => {
   await getText(page, 'One of you can cancel').waitFor();
   await captureScreen(page, 'plan-paid-twice');
   await page.getByRole('radio', { name: /^Plus/ }).click();
-  await getText(page, 'you both pay').scrollIntoViewIfNeeded();
+  await getText(page, 'you both pay').waitFor();
   await captureScreen(page, 'plan-switch-overlap');
   await getButton(page, 'Back').click();
   await openTab(page, 'Settings');
@@ -101,7 +99,7 @@ test('edition before and after publication', async ({ openApp, backend }) => {
   await publishIssue(backend, circleId);
   await codeField.fill(guestInvite.code);
   await getButton(page, 'Find the paper').click();
-  await getText(page, 'Gone to press').waitFor();
+  await getText(page, 'Too late to join').waitFor();
   await captureScreen(page, 'join-edition-closed');
 
   await getButton(guestPage, 'Write').click();

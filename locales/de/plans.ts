@@ -51,9 +51,11 @@ export const plans: typeof english = {
   end: {
     upcomingTitle: '{{tier}} endet am {{date}}',
     upcomingMessage: {
-      free: 'Fotos, die älter als {{dayCount}} Tage sind, sind dann nicht mehr zu sehen. Meine Zeitung, Jahrbuch, Cartoons und bezahlte Stile entfallen. Alle bleiben dabei, und jedes Mitglied kann den Tarif übernehmen.',
+      free: 'Fotos sind dann nur {{dayCount}} Tage sichtbar, ältere nicht mehr. Jedes Mitglied kann den Tarif übernehmen.',
       plus: 'Danach gilt Plus. Alle Mitglieder und Fotos bleiben, aber ab {{limit}} Personen kann niemand mehr beitreten.',
     },
+    upcomingDetails:
+      'Alle bleiben dabei, aber auch Jahrbuch, Cartoons und bezahlte Stile entfallen.',
     endedTitle: '{{tier}} endete am {{date}}',
     endedMessage: {
       free: 'Fotos, die älter als {{dayCount}} Tage sind, sind nicht mehr zu sehen. Nichts ist gelöscht: Ein neuer Tarif holt alle zurück.',

@@ -64,6 +64,7 @@ export const specialEdition: typeof english = {
   invite: {
     earlyTitle: 'Dein Geschenk ist noch verpackt',
     earlyMessage: 'Dein Code stimmt. Am {{date}} ab {{time}} kannst du dein Geschenk damit öffnen.',
+    lateTitle: 'Leider zu spät',
     checkAgain: 'Noch einmal nachsehen',
   },
   write: {

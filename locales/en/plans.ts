@@ -49,9 +49,11 @@ export const plans = {
   end: {
     upcomingTitle: '{{tier}} ends on {{date}}',
     upcomingMessage: {
-      free: 'Photos older than {{dayCount}} days will no longer be shown, and My Paper, the yearbook, cartoons and paid styles end. Everyone stays. Any member can take the plan over.',
+      free: 'Photos older than {{dayCount}} days will no longer be shown. Any member can take the plan over.',
       plus: 'The paper then has Plus. Everyone and every photo stays, but nobody new can join while there are {{limit}} people or more.',
     },
+    upcomingDetails:
+      'Everyone stays, but the paper also loses its yearbook, cartoons and paid styles.',
     endedTitle: '{{tier}} ended on {{date}}',
     endedMessage: {
       free: 'Photos older than {{dayCount}} days are no longer shown. Nothing is deleted: a new plan brings them all back.',

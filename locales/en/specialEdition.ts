@@ -61,6 +61,7 @@ export const specialEdition = {
   invite: {
     earlyTitle: 'Your gift is still wrapped',
     earlyMessage: 'Your code is right. Use it again on {{date}}, from {{time}}, to open your gift.',
+    lateTitle: 'Too late to join',
     checkAgain: 'Check again',
   },
   write: {
