@@ -16,6 +16,8 @@ import { CirclesScreen } from '../circles/CirclesScreen';
 import { CreateCircleScreen } from '../circles/CreateCircleScreen';
 import { InviteScreen } from '../circles/InviteScreen';
 import { JoinScreen } from '../circles/JoinScreen';
+import { AddEmailReaderScreen } from '../email-readers/AddEmailReaderScreen';
+import { EmailReadersScreen } from '../email-readers/EmailReadersScreen';
 import { NewsroomScreen } from '../newsroom/NewsroomScreen';
 import { PostPreviewScreen } from '../newsroom/PostPreviewScreen';
 import { WritePostScreen } from '../newsroom/WritePostScreen';
@@ -54,6 +56,8 @@ const rootStack = createNativeStackNavigator({
     Cartoon: { screen: CartoonScreen, options: { animation: 'slide_from_bottom' } },
     CircleSettings: CircleSettingsScreen,
     Members: MembersScreen,
+    EmailReaders: EmailReadersScreen,
+    AddEmailReader: AddEmailReaderScreen,
     PaperStyle: PaperStyleScreen,
     RemovedMembers: RemovedMembersScreen,
     Reports: ReportsScreen,

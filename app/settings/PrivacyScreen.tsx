@@ -14,6 +14,7 @@ import { useToastAction } from '@/hooks/data/useAction';
 const TOPICS = [
   { key: 'visibility', icon: 'eye-outline' },
   { key: 'storage', icon: 'database-lock-outline' },
+  { key: 'emailReaders', icon: 'email-outline' },
   { key: 'services', icon: 'earth' },
   { key: 'phone', icon: 'cellphone' },
   { key: 'retention', icon: 'timer-sand' },

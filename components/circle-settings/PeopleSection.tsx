@@ -57,6 +57,14 @@ export function PeopleSection({ circle, membership }: OwnCircle) {
           icon="account-multiple-outline"
           onPress={() => navigation.navigate('Members', { circleId })}
         />
+        {!circle.isSpecialEdition && (
+          <ListRow
+            title={t('emailReaders.title')}
+            subtitle={t('emailReaders.hint')}
+            icon="email-outline"
+            onPress={() => navigation.navigate('EmailReaders', { circleId })}
+          />
+        )}
         {isEditor && canHaveTeams(circle) && <TeamsRow circle={circle} />}
         {isEditor && <ReportsRow circleId={circleId} />}
         {membership.role !== 'honoree' && (

@@ -1,5 +1,9 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { getEntitlements, isStyleAllowed } from '@inkfold/core/plans/entitlements';
+import {
+  getEmailReaderLimit,
+  getEntitlements,
+  isStyleAllowed,
+} from '@inkfold/core/plans/entitlements';
 import type { ProductDefinition } from '@inkfold/core/plans/products';
 import { paperStyleIdSchema } from '@inkfold/core/primitives';
 import type { TFunction } from 'i18next';
@@ -16,20 +20,22 @@ import { Row } from '../ui/Stack';
 const EXTRAS = ['myPaper', 'yearbook', 'cartoon'] as const;
 const MAX_CELL_FONT_SCALE = 1.3;
 
-type BenefitName = 'members' | 'guests' | 'photos' | 'styles' | (typeof EXTRAS)[number];
+type BenefitName =
+  'members' | 'guests' | 'emailReaders' | 'photos' | 'styles' | (typeof EXTRAS)[number];
 
 /** A figure, or whether a feature is included. */
 type BenefitValue = string | boolean;
 
 /** A published edition takes no more guests and keeps its style. */
 function listBenefitNames({ isSpecialEdition, openIssue }: Circle): BenefitName[] {
-  if (!isSpecialEdition) return ['members', 'photos', 'styles', ...EXTRAS];
+  if (!isSpecialEdition) return ['members', 'emailReaders', 'photos', 'styles', ...EXTRAS];
   return openIssue ? ['guests', 'photos', 'styles'] : ['photos'];
 }
 
 function getValue(t: TFunction, circle: Circle, name: BenefitName): BenefitValue {
   const { memberLimit, photoRetentionDays, hasAllStyles, hasExtras } = getEntitlements(circle);
   if (name === 'members' || name === 'guests') return String(memberLimit);
+  if (name === 'emailReaders') return String(getEmailReaderLimit(circle));
   if (name === 'photos') {
     return photoRetentionDays === null
       ? t('plans.benefits.permanent')

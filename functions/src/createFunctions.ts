@@ -6,6 +6,8 @@ import { createMediaFunctions } from './media/createMediaFunctions';
 import { createParticipationFunctions } from './participation/createParticipationFunctions';
 import { createPdfFunctions } from './pdf/createPdfFunctions';
 import { createPublicationFunctions } from './publication/createPublicationFunctions';
+import { createReaderFunctions } from './readers/createReaderFunctions';
+import { createReaderRoutes } from './readers/createReaderRoutes';
 import { createReminderFunctions } from './reminders/createReminderFunctions';
 import { createRemovalFunctions } from './removal/createRemovalFunctions';
 import type { FunctionServices } from './services/FunctionServices';
@@ -16,11 +18,12 @@ export function createFunctions(services: FunctionServices) {
     ...createAuthFunctions(services),
     ...createBillingFunctions(services),
     ...createCircleFunctions(services),
-    ...createLinkFunctions(services, []),
+    ...createLinkFunctions(services, [...createReaderRoutes(services)]),
     ...createMediaFunctions(services),
     ...createParticipationFunctions(services),
     ...createPdfFunctions(services),
     ...createPublicationFunctions(services),
+    ...createReaderFunctions(services),
     ...createReminderFunctions(services),
     ...createRemovalFunctions(services),
   };

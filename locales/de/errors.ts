@@ -31,6 +31,12 @@ export const errors: typeof english = {
     'Du wurdest aus dieser Zeitung entfernt. Die Redaktionsleitung muss dich erst wieder zulassen.',
   teamNameTaken: 'So heißt schon ein anderes Team.',
   teamLimit: 'Eine Zeitung kann höchstens {{limit}} Teams haben.',
+  readerLimit: 'Mit ihrem Tarif kann diese Zeitung an {{limit}} E-Mail-Adressen gehen.',
+  readerExists: 'Diese Person steht schon auf der Liste.',
+  readerRefused:
+    'Diese Adresse hat die Zeitung abbestellt. Wem sie gehört, kann das über den Abmeldelink in unserer letzten E-Mail ändern.',
+  confirmationLimit:
+    'Es wurden zu viele Bestätigungs-E-Mails verschickt. Versuche es an einem anderen Tag.',
   postLimit: 'Pro Ausgabe kannst du {{limit}} Beiträge einreichen. Heb diesen für die nächste auf.',
   photoLimit: 'Mehr als {{limit}} Fotos sind nicht möglich.',
   photoTooLarge: 'Dieses Foto ist zu groß. Möglich sind 10 MB und 50 Megapixel.',

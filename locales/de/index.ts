@@ -5,6 +5,7 @@ import { circleSettings } from './circleSettings';
 import { circles } from './circles';
 import { common } from './common';
 import { composer } from './composer';
+import { emailReaders } from './emailReaders';
 import { errors } from './errors';
 import { newsroom } from './newsroom';
 import { participation } from './participation';
@@ -23,6 +24,7 @@ export const de = {
   circles,
   common,
   composer,
+  emailReaders,
   errors,
   newsroom,
   participation,

@@ -28,6 +28,7 @@ export const plans: typeof english = {
     title: 'Das bekommen alle',
     members: 'Personen',
     guests: 'Gäste',
+    emailReaders: 'Abos per E‑Mail',
     photos: 'Fotos sichtbar',
     days: '{{dayCount}} Tage',
     permanent: 'Immer',

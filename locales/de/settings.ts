@@ -114,11 +114,15 @@ export const settings: typeof english = {
       'Inkfold kommt ohne Werbung, Tracking, Nutzungsanalyse und Absturzberichte aus. Wir verkaufen keine Daten.',
     visibility: {
       title: 'Wer was sieht',
-      text: 'Bis eine Ausgabe erscheint, sieht niemand deine Beiträge, Leserbriefe und Antworten, auch nicht die Redaktionsleitung. Danach lesen sie die Mitglieder, auch wer später dazukommt. Jedes Mitglied kann eine Ausgabe als PDF weitergeben.\n\nDie Mitglieder sehen deinen Namen, deine Rolle, dein Team und den Tag deines Geburtstags, wenn du ihn einträgst. Deine E-Mail-Adresse sehen sie nie. Stimmen und Herzen erscheinen nur als Summe. Auf Meldungen hat nur die Redaktionsleitung Zugriff.',
+      text: 'Bis eine Ausgabe erscheint, sieht niemand deine Beiträge, Leserbriefe und Antworten, auch nicht die Redaktionsleitung. Danach lesen sie die Mitglieder, auch wer später dazukommt, und alle mit einem Abo per E-Mail. Jedes Mitglied kann eine Ausgabe als PDF weitergeben.\n\nDie Mitglieder sehen deinen Namen, deine Rolle, dein Team und den Tag deines Geburtstags, wenn du ihn einträgst. Die E-Mail-Adresse deiner Anmeldung sehen sie nie. Stimmen und Herzen erscheinen nur als Summe. Auf Meldungen hat nur die Redaktionsleitung Zugriff.',
     },
     storage: {
       title: 'Was wir wo speichern',
-      text: 'Dein Profil, deine Zeitungen, Entwürfe, Beiträge und Fotos liegen in Frankfurt am Main, bei Google Cloud. Zum Profil gehören dein Name, auf Wunsch dein Geburtstag, Sprache, Zeitzone und deine Auswahl an Mitteilungen. Außerdem speichern wir die Kennung deines Handys für Mitteilungen und deine Käufe.\n\nVon deiner E-Mail-Adresse speichern wir nur einen Fingerabdruck, aus dem sie sich nicht ablesen lässt. Ebenso von deiner IP-Adresse, für etwa einen Tag, zum Schutz vor Missbrauch. Aus Fotos entfernen wir vor dem Speichern den Ort und andere versteckte Angaben.',
+      text: 'Dein Profil, deine Zeitungen, Entwürfe, Beiträge und Fotos liegen in Frankfurt am Main, bei Google Cloud. Zum Profil gehören dein Name, auf Wunsch dein Geburtstag, Sprache, Zeitzone und deine Auswahl an Mitteilungen. Außerdem speichern wir die Kennung deines Handys für Mitteilungen und deine Käufe.\n\nVon der Adresse deiner Anmeldung speichern wir nur einen Fingerabdruck, aus dem sie sich nicht ablesen lässt. Ebenso von deiner IP-Adresse, für etwa einen Tag, zum Schutz vor Missbrauch. Aus Fotos entfernen wir vor dem Speichern den Ort und andere versteckte Angaben.',
+    },
+    emailReaders: {
+      title: 'Abos per E-Mail',
+      text: 'Die Redaktionsleitung kann jemandem eine Zeitung per E-Mail schicken lassen, und Mitglieder können sie für sich selbst bestellen. Ausgaben verschicken wir erst, wenn die Person bestätigt hat (Art. 6 Abs. 1 lit. a DSGVO). Alle Mitglieder sehen, wer die Zeitung bekommt und wer die Person eingetragen hat. Die Adressen sieht nur die Redaktionsleitung.\n\nName und Adresse speichern wir in Frankfurt. Unser E-Mail-Anbieter sieht beides und jede verschickte Ausgabe. Die E-Mails enthalten kein Tracking. Eine verschickte Ausgabe lässt sich nicht zurückholen.\n\nDie Adresse löschen wir beim Abbestellen, wenn die Redaktionsleitung sie entfernt, mit der Zeitung oder nach 30 Tagen ohne Bestätigung. Dein eigenes Abo endet auch, wenn du den Kreis verlässt. Nach einem Nein behalten wir einen Fingerabdruck der Adresse, damit die Zeitung nicht noch einmal fragen kann.',
     },
     services: {
       title: 'Was andere Dienste sehen',
@@ -134,7 +138,7 @@ export const settings: typeof english = {
     },
     deletion: {
       title: 'Deine Daten löschen',
-      text: 'Deine gedruckten Beiträge, Leserbriefe, Antworten und Termine kannst du jederzeit entfernen. Löschst du in den Optionen dein Konto, verschwinden dein Profil und alles, was du beigesteuert hast, aus allen Ausgaben.\n\nEs bleiben: deine eingetragenen Termine, wenn du sie der Zeitung überlässt, exportierte oder gedruckte Ausgaben, was andere über dich geschrieben haben, Summen von Herzen und Stimmen, Name, Umfrage, Logo, Widmung und Titelfoto einer Zeitung sowie Kaufbelege ohne deine Nutzernummer. Von anderen Handys verschwinden deine Inhalte, sobald sie wieder online sind.',
+      text: 'Deine gedruckten Beiträge, Leserbriefe, Antworten und Termine kannst du jederzeit entfernen. Löschst du in den Optionen dein Konto, verschwinden dein Profil und alles, was du beigesteuert hast, aus allen Ausgaben.\n\nEs bleiben: deine eingetragenen Termine, wenn du sie der Zeitung überlässt, exportierte, gedruckte oder per E-Mail verschickte Ausgaben, was andere über dich geschrieben haben, Summen von Herzen und Stimmen, Name, Umfrage, Logo, Widmung und Titelfoto einer Zeitung sowie Kaufbelege ohne deine Nutzernummer. Von anderen Handys verschwinden deine Inhalte, sobald sie wieder online sind.',
     },
     legalBasis: {
       title: 'Warum wir das dürfen',

@@ -25,6 +25,11 @@ export const errors: Record<ErrorCode, string> = {
   memberBlocked: 'You were removed from this paper. An editor has to let you back in.',
   teamNameTaken: 'Another team already has this name.',
   teamLimit: 'A paper can have {{limit}} teams at most.',
+  readerLimit: 'This paper’s plan allows {{limit}} readers by email.',
+  readerExists: 'This reader is already on the list.',
+  readerRefused:
+    'This address has said no to this paper. Its owner can change that with the unsubscribe link in our last email.',
+  confirmationLimit: 'Too many confirmation emails have been sent. Try again another day.',
   postLimit: 'You can send {{limit}} posts for each issue. Keep this one for the next.',
   photoLimit: 'You have reached the limit of {{limit}} photos.',
   photoTooLarge: 'This photo is too large. The limit is 10 MB and 50 megapixels.',

@@ -26,6 +26,7 @@ export const plans = {
     title: 'What everyone gets',
     members: 'People',
     guests: 'Guests',
+    emailReaders: 'Readers by email',
     photos: 'Photos shown',
     days: '{{dayCount}} days',
     permanent: 'For good',

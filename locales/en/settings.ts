@@ -104,11 +104,15 @@ export const settings = {
     intro: 'Inkfold has no ads, no tracking, no analytics and no crash reporting. We sell no data.',
     visibility: {
       title: 'Who sees what',
-      text: 'Until an issue comes out, nobody else sees your posts, letters or answers, not even an editor. After that, the members of the paper read them, including those who join later. Any member can export an issue as a PDF and pass it on.\n\nMembers see your name, role and team, and the day of your birthday if you add it. They never see your email address. Votes and hearts are printed only as totals. Only editors can access reports.',
+      text: 'Until an issue comes out, nobody else sees your posts, letters or answers, not even an editor. After that, the members of the paper read them, including those who join later, and so do its readers by email. Any member can export an issue as a PDF and pass it on.\n\nMembers see your name, role and team, and the day of your birthday if you add it. They never see the email address you sign in with. Votes and hearts are printed only as totals. Only editors can access reports.',
     },
     storage: {
       title: 'What we store, and where',
-      text: 'Your profile, papers, drafts, posts and photos are stored in Frankfurt, Germany, on Google Cloud. Your profile holds your name, your birthday if you add it, your language, time zone and notification choices. We also keep the number by which notifications reach your phone, and your purchases.\n\nYour email address is stored only as a fingerprint that can’t be read back. So is your IP address, for about a day, to limit abuse. Photos lose their location and other hidden details before they are stored.',
+      text: 'Your profile, papers, drafts, posts and photos are stored in Frankfurt, Germany, on Google Cloud. Your profile holds your name, your birthday if you add it, your language, time zone and notification choices. We also keep the number by which notifications reach your phone, and your purchases.\n\nThe address you sign in with is stored only as a fingerprint that can’t be read back. So is your IP address, for about a day, to limit abuse. Photos lose their location and other hidden details before they are stored.',
+    },
+    emailReaders: {
+      title: 'Readers by email',
+      text: 'An editor can have a paper emailed to someone, and a member can order it for themselves. No issue is sent until the recipient confirms (Art. 6(1)(a) GDPR). Every member sees who gets the paper and who added them. Only editors see the addresses.\n\nWe store the name and address in Frankfurt, and our email provider sees them and each issue we send. The emails have no tracking. An issue that has been sent can’t be taken back.\n\nThe address is deleted on unsubscribing, when an editor removes it, with the paper, or after 30 days without confirmation. Your own copy also ends when you leave. After someone says no, we keep a fingerprint of the address, so that the paper can’t ask again.',
     },
     services: {
       title: 'What other services see',
@@ -124,7 +128,7 @@ export const settings = {
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'You can remove your own printed posts, letters, answers and dates at any time. Deleting your account in Settings removes your profile and everything you contributed, from every issue.\n\nWhat stays: the dates you entered, if you choose to leave them to the paper, copies that someone has exported or printed, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
+      text: 'You can remove your own printed posts, letters, answers and dates at any time. Deleting your account in Settings removes your profile and everything you contributed, from every issue.\n\nWhat stays: the dates you entered, if you choose to leave them to the paper, copies that someone has exported, printed or received by email, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
     },
     legalBasis: {
       title: 'Why we may use it',

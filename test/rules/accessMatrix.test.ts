@@ -41,6 +41,8 @@ const SERVER_COLLECTIONS = [
   'devices',
   'photos',
   'rateLimits',
+  'emailReaders',
+  'readerRefusals',
   'yearbooks',
 ];
 

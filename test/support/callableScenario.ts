@@ -9,6 +9,7 @@ import { createTestReceipt } from './billing';
 import { getInviteCode } from './circles';
 import { createTestBackend } from './createTestBackend';
 import { createTestCircle, createTestMember, createTestPost, createTestUser } from './documents';
+import { writeReader } from './emailReaders';
 import { createTestImage, uploadTestPhoto } from './photos';
 import { writeEvent } from './publication';
 import { publishWithoutPdf } from './removalScenario';
@@ -102,6 +103,7 @@ export async function createCallableScenario(variant) {
   await backend.services.firestore.doc('teams/team').set({ circleId, name: 'U10' });
   const event = { circleId, createdBy: authorId, kind: 'event', title: 'Fair', date: '2027-03-01' };
   await writeEvent(backend, { id: 'event', ...event });
+  await writeReader(backend, circle, { id: 'reader', confirmedAt: null });
 
   let reportId = 'none';
   if (hasPublishedIssue) {

@@ -61,6 +61,13 @@ export function getValidRequests(scenario, userId) {
     unblockMember: { circleId, memberId: scenario.callerIds.removed },
     leaveCircle: { circleId, successorId: scenario.authorId },
 
+    listEmailReaders: { circleId },
+    addEmailReader: { ...PRINT, circleId, name: 'Ida', email: 'ida@example.com' },
+    orderEmailCopy: { ...PRINT, circleId, email: 'ida@example.com' },
+    setEmailReaderFormat: { ...PRINT, circleId, readerId: 'reader' },
+    resendReaderMail: { circleId, readerId: 'reader' },
+    removeEmailReader: { circleId, readerId: 'reader' },
+
     createSpecialEdition: { ...EDITION, circleId: 'new-edition' },
     updateSpecialEdition: { ...EDITION, circleId, canMembersInvite: true },
     listContributors: { circleId },

@@ -27,6 +27,13 @@ export function getEntitlements({ planTier, isSpecialEdition }: CirclePlan): Ent
   return ENTITLEMENTS[isSpecialEdition && planTier === 'free' ? 'freeSpecial' : planTier];
 }
 
+const EMAIL_READER_LIMITS: Record<PlanTier, number> = { free: 3, plus: 10, club: 50, special: 0 };
+
+/** A special edition has no readers by email: the confirmation mail would reveal the surprise. */
+export function getEmailReaderLimit({ planTier, isSpecialEdition }: CirclePlan): number {
+  return isSpecialEdition ? 0 : EMAIL_READER_LIMITS[planTier];
+}
+
 /** Returns the style that suits the circle's kind. It is always free. */
 export function getDefaultStyle(circle: Pick<Circle, 'kind' | 'isSpecialEdition'>): PaperStyleId {
   if (circle.isSpecialEdition) return 'celebration';

@@ -15,16 +15,25 @@ const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 /** `getSettings` is deferred because secrets are readable only at run time. */
 export function createSmtpMailer(getSettings: () => SmtpSettings): Mailer {
   return {
-    async send(mail) {
+    async send({ unsubscribeUrl, timeoutMs: mailTimeoutMs, ...message }) {
       const { createTransport } = await import('nodemailer');
-      const { url, from, timeoutMs = DEFAULT_TIMEOUT_MS } = getSettings();
+      const { url, from, ...settings } = getSettings();
+      const timeoutMs = mailTimeoutMs ?? settings.timeoutMs ?? DEFAULT_TIMEOUT_MS;
       const transport = createTransport({
         url,
         connectionTimeout: timeoutMs,
         greetingTimeout: timeoutMs,
         socketTimeout: timeoutMs,
       });
-      await transport.sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
+      await transport.sendMail({
+        ...message,
+        from,
+        list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl } : undefined,
+        headers: {
+          'Auto-Submitted': 'auto-generated',
+          ...(unsubscribeUrl && { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' }),
+        },
+      });
     },
   };
 }

@@ -11,11 +11,11 @@ import { AppError } from '@inkfold/core/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@inkfold/core/time/durations';
 import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
-import { z } from 'zod';
 
 import type { FunctionServices } from '../services/FunctionServices';
 import type { PublicCall } from '../shared/createCallable';
 import { getClientNetwork } from '../shared/getClientNetwork';
+import { getMailErrorFields } from '../shared/getMailErrorFields';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { renderSignInMail } from './renderSignInMail';
@@ -29,11 +29,6 @@ export const SIGN_IN_NETWORK_LIMIT: RateLimit = {
   limit: 600,
   windowMs: HOUR_MS,
 };
-
-/** The loggable fields of a mail error. Its message can quote the recipient's address. */
-const mailErrorSchema = z
-  .object({ code: z.string().optional(), responseCode: z.number().optional() })
-  .catch({});
 
 function assertRequestAllowed(requestTimes: number[], now: number): void {
   const [firstTime = 0] = requestTimes;
@@ -84,7 +79,7 @@ export async function requestSignInCode(
   try {
     await services.mailer.send(renderSignInMail(email, code, language));
   } catch (error) {
-    logger.error('Sign-in mail delivery failed', mailErrorSchema.parse(error));
+    logger.error('Sign-in mail delivery failed', getMailErrorFields(error));
     await reference.update({ requestTimes: FieldValue.arrayRemove(now) });
     throw new AppError('mailDeliveryFailed', 'Mailer.send failed');
   }

@@ -29,7 +29,7 @@ async function findSuccessor(
   return null;
 }
 
-/** Deletes `membership` with `transaction`, which must not have written yet. Returns who succeeds an editor. */
+/** Deletes `membership` and the member's own copy by email with `transaction`, which must not have written yet. Returns who succeeds an editor. */
 export async function deleteMembership(
   services: FunctionServices,
   circle: Circle,
@@ -39,6 +39,12 @@ export async function deleteMembership(
 ): Promise<EditorChange | null> {
   const { db } = services;
   let editorChange: EditorChange | null = null;
+  const ownCopies = await transaction.get(
+    db.emailReaders
+      .where('circleId', '==', circle.id)
+      .where('addedBy', '==', membership.userId)
+      .where('isOwnCopy', '==', true),
+  );
   let memberCount = circle.memberCount - getSeatCount(circle, membership.role);
   if (membership.role === 'editor') {
     const successor = chosenSuccessor ?? (await findSuccessor(db, circle.id, transaction));
@@ -49,6 +55,7 @@ export async function deleteMembership(
     editorChange = assignEditorRole(services, circle, successor, transaction);
     memberCount += getSeatCount(circle, 'editor') - getSeatCount(circle, successor.role);
   }
+  for (const { ref } of ownCopies.docs) transaction.delete(ref);
   transaction.delete(db.memberships.doc(membership.id));
   transaction.update(db.circles.doc(circle.id), { memberCount });
   return editorChange;

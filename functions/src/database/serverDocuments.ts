@@ -2,6 +2,7 @@
 
 import { publicationHistorySchema } from '@inkfold/core/composition/PublicationHistory';
 import { deviceTokenSchema } from '@inkfold/core/contracts/devices';
+import { mailFormatSchema } from '@inkfold/core/contracts/emailReaders';
 import { removedMemberSchema } from '@inkfold/core/contracts/members';
 import { idSchema, instantSchema } from '@inkfold/core/primitives';
 import { crosswordSchema } from '@inkfold/core/puzzles/puzzleSchemas';
@@ -96,3 +97,37 @@ export type YearbookBuild = z.infer<typeof yearbookBuildSchema>;
 
 /** `personalPdfs/{userId}`: the sources of the user's stored My Paper PDFs. */
 export const personalPdfSchema = z.object({ digest: z.string(), circleIds: z.array(idSchema) });
+
+/** `emailReaders/{id}`. The server chooses the id, so that a link to a deleted reader never works again. */
+export const readerRecordSchema = mailFormatSchema.extend({
+  id: idSchema,
+  circleId: idSchema,
+  name: z.string(),
+  email: z.string(),
+  addedBy: idSchema,
+  /** `addedBy` has ordered it for themselves, so it ends with their membership. */
+  isOwnCopy: z.boolean(),
+  createdAt: instantSchema,
+  confirmedAt: instantSchema.nullable(),
+  /** The latest issue that was queued for this reader. */
+  delivery: z
+    .object({
+      issueId: idSchema,
+      issueNumber: z.number(),
+      status: z.enum(['sending', 'sent', 'failed']),
+      attemptCount: z.number(),
+    })
+    .nullable(),
+  /** From when the next attempt may start. An attempt moves it ahead, as its lease. */
+  deliveryDueAt: instantSchema.nullable(),
+  /** Null once confirmed. The TTL policy on it removes an unconfirmed reader. */
+  deleteAt: instantSchema.nullable(),
+});
+export type ReaderRecord = z.infer<typeof readerRecordSchema>;
+
+/** `readerRefusals/{keyed hash of circle and address}`: the circle may not ask the address again. */
+export const readerRefusalSchema = z.object({
+  circleId: idSchema,
+  /** The deleted reader, whose link can lift the refusal. */
+  readerId: idSchema,
+});

@@ -1,3 +1,4 @@
+import type { RenditionSize } from '@inkfold/core/contracts/media';
 import type { getIssuePdfContract, PdfFile, PrintOptions } from '@inkfold/core/contracts/pdf';
 import { createFileName } from '@inkfold/core/createFileName';
 import type { Circle } from '@inkfold/core/documents/circle';
@@ -8,6 +9,7 @@ import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { applyAppearance, getIssueAppearance } from '@inkfold/core/plans/issueAppearance';
 import { idSchema } from '@inkfold/core/primitives';
 import { hideItems } from '@inkfold/core/removal/hideItems';
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { z } from 'zod';
 
 import type { Database } from '../database/Database';
@@ -36,12 +38,13 @@ interface ReaderCopy {
 }
 
 /** Returns null if the reader gets the same PDF as everyone else. */
-async function findReaderCopy(
+export async function findReaderCopy(
   db: Database,
   issue: Issue,
-  { userId, request }: Call<typeof getIssuePdfContract>,
+  userId: string,
+  unsentItems?: readonly RedactionTarget[],
 ): Promise<ReaderCopy | null> {
-  const hiddenItems = await readHiddenItems(db, userId, [issue.circleId], request.hiddenItems);
+  const hiddenItems = await readHiddenItems(db, userId, [issue.circleId], unsentItems);
   if (hiddenItems.length === 0) return null;
   const publishedContent = await readLatestContent(db, issue);
   const content = hideItems(publishedContent, hiddenItems);
@@ -53,7 +56,7 @@ async function findReaderCopy(
 export async function storeIssuePdf(
   services: FunctionServices,
   { circle, issue, copy }: { circle: Circle; issue: Issue; copy: ReaderCopy | null },
-  { paperSize, isLargePrint }: PrintOptions,
+  { paperSize, isLargePrint, maxPhotoSize }: PrintOptions & { maxPhotoSize?: RenditionSize },
 ): Promise<string | null> {
   const { db, mediaStore, getNow } = services;
   const appearance = getIssueAppearance(
@@ -67,7 +70,8 @@ export async function storeIssuePdf(
   const versionPrefix = copy
     ? `${prefix}${getReaderDirectory(copy.readerId)}${issue.revision}-${copy.digest}`
     : `${prefix}${issue.revision}`;
-  const key = `${versionPrefix}-${style}-${paperSize}-${photoScope}.pdf`;
+  const photoVariant = maxPhotoSize ? `${photoScope}-${maxPhotoSize}` : photoScope;
+  const key = `${versionPrefix}-${style}-${paperSize}-${photoVariant}.pdf`;
   const isStored = await storePdf(services, {
     key,
     prefix,
@@ -84,7 +88,13 @@ export async function storeIssuePdf(
           paperSize,
           hasExpiredPhotos: photoScope === 'none',
           loadPhoto: (photoKey, size) =>
-            mediaStore.getBytes(getRenditionKey(circle.id, photoKey, size)),
+            mediaStore.getBytes(
+              getRenditionKey(
+                circle.id,
+                photoKey,
+                maxPhotoSize && maxPhotoSize < size ? maxPhotoSize : size,
+              ),
+            ),
         },
         openOutput,
       );
@@ -116,9 +126,8 @@ export async function buildIssuePdf(services: FunctionServices, issueId: string)
 
 export function getIssuePdf(
   services: FunctionServices,
-  call: Call<typeof getIssuePdfContract>,
+  { userId, request }: Call<typeof getIssuePdfContract>,
 ): Promise<PdfFile> {
-  const { userId, request } = call;
   const { issueId } = request;
   const { db, mediaStore } = services;
   return retryWhileStale(async () => {
@@ -127,7 +136,7 @@ export function getIssuePdf(
     if (issue.status !== 'published' || issue.cover === null) {
       throw new AppError('notFound', `issueId ${issueId} is not published`);
     }
-    const copy = await findReaderCopy(db, issue, call);
+    const copy = await findReaderCopy(db, issue, userId, request.hiddenItems);
     const key = await storeIssuePdf(services, { circle, issue, copy }, request);
     if (key === null) return null;
     const fileName = createFileName(issue.cover.title, issue.cover.date);

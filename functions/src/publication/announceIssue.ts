@@ -8,6 +8,7 @@ import { logger } from 'firebase-functions/logger';
 import { getMembershipsQuery } from '../circles/memberships';
 import { findDocument, listDocuments } from '../database/documents';
 import { buildIssuePdfTask } from '../pdf/issuePdf';
+import { queueIssueMails } from '../readers/queueIssueMails';
 import type { FunctionServices } from '../services/FunctionServices';
 import { notifyUsers } from '../shared/notifyUsers';
 
@@ -32,7 +33,10 @@ function getPushBody(circle: Circle, { number, cover }: Issue): Record<Language,
   return mapValues(getStatement(number), (text, language) => `${text} ${greeting[language]}`);
 }
 
-/** Sends the push and enqueues the PDF of a published issue, at least once. Failures of both are only logged. */
+/**
+ * Sends the push, and queues the PDF and the mails of a published issue, at least once. A failure
+ * of the push or of the task queue is only logged.
+ */
 export async function announceIssue(services: FunctionServices, issueId: string): Promise<void> {
   const { db, taskQueue } = services;
   const issue = await findDocument(db.issues.doc(issueId));
@@ -59,5 +63,6 @@ export async function announceIssue(services: FunctionServices, issueId: string)
   } catch (error) {
     logger.error(`Enqueueing ${buildIssuePdfTask.name} failed`, { issueId }, error);
   }
+  await queueIssueMails(services, circle, issue);
   await db.issues.doc(issueId).update({ isAnnouncementPending: FieldValue.delete() });
 }

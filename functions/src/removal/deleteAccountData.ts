@@ -59,6 +59,12 @@ async function clearEventCreator(db: Database, userId: string): Promise<void> {
   for (const { ref } of docs) await ref.update({ createdBy: DELETED_USER_ID });
 }
 
+/** The readers whom an editor added belong to the circle. Their own copies ended with their memberships. */
+async function clearReaderCreator(db: Database, userId: string): Promise<void> {
+  const { docs } = await db.emailReaders.where('addedBy', '==', userId).get();
+  for (const { ref } of docs) await ref.update({ addedBy: DELETED_USER_ID });
+}
+
 async function redactAuthor(
   services: FunctionServices,
   circleId: string,
@@ -97,5 +103,6 @@ export async function deleteAccountData(services: FunctionServices, userId: stri
   await mediaStore.deleteByPrefix(getUserPrefix(userId));
   await releaseUserPurchases(services, userId);
   await clearCircleCreator(db, userId);
+  await clearReaderCreator(db, userId);
   if (startedAt >= requestedAt + TOKEN_LIFETIME_MS) await recordReference.delete();
 }

@@ -13,6 +13,8 @@ function listCircleQueries(db: Database, circleId: string): Query[] {
     db.memberships.where('circleId', '==', circleId),
     db.blockedMembers.where('circleId', '==', circleId),
     db.invites.where('circleId', '==', circleId),
+    db.emailReaders.where('circleId', '==', circleId),
+    db.readerRefusals.where('circleId', '==', circleId),
     db.issues.where('circleId', '==', circleId),
     db.crosswords.where('circleId', '==', circleId),
     db.publicationHistories.where('circleId', '==', circleId),

@@ -13,11 +13,26 @@ export interface WeatherSource {
   getForecast(location: GeoLocation, date: string): Promise<Weather>;
 }
 
+export interface MailAttachment {
+  filename: string;
+  contentType: string;
+  content: Buffer;
+  /** Makes it an inline image, which `html` references as `cid:<cid>`. */
+  cid?: string;
+}
+
 export interface Mail {
   to: string;
   subject: string;
   text: string;
   html: string;
+  attachments?: MailAttachment[];
+  /** The same for each attempt, so that a mailbox can drop a duplicate. */
+  messageId?: string;
+  /** A POST request to this URL unsubscribes the recipient, as RFC 8058 defines. */
+  unsubscribeUrl?: string;
+  /** Replaces the mailer's timeout, for a mail on which no user waits. */
+  timeoutMs?: number;
 }
 
 export interface Mailer {
