@@ -45,6 +45,21 @@ it('delivers the plain-text and HTML parts', async () => {
   });
 });
 
+it('keeps a line break in the subject from adding a header', async () => {
+  let receivedMail;
+  server = createSmtpServer({
+    async onData(stream, _session, callback) {
+      receivedMail = await simpleParser(stream);
+      callback();
+    },
+  });
+  const mailer = await createMailer();
+
+  await mailer.send({ ...MAIL, subject: 'Home\r\nX-Injected: 1' });
+
+  expect(receivedMail.headers.has('x-injected')).toBe(false);
+});
+
 it('rejects when the server refuses the recipient', async () => {
   server = createSmtpServer({
     onRcptTo: (_address, _session, callback) => callback(new Error('Unknown mailbox')),
