@@ -136,6 +136,7 @@ describe('Reader', () => {
       issueId: 'first',
       paperSize: 'a4',
       isLargePrint: true,
+      hiddenItems: [],
     });
     expect(services.fileSharing.printFile).toHaveBeenCalledWith('file:///exports/Home-Times.pdf');
   });

@@ -32,14 +32,17 @@ let issueIds;
 let initialState;
 let now;
 
+/** `readerId` has reported the marked post, and so gets copies of their own. */
 async function buildPdfs() {
-  const { circleId, readerId } = scenario;
+  const { circleId, editorId, readerId } = scenario;
   const paperSize = 'a4';
-  for (const issueId of issueIds) {
-    await backend.call(getIssuePdfContract, readerId, { issueId, paperSize });
+  for (const userId of [editorId, readerId]) {
+    for (const issueId of issueIds) {
+      await backend.call(getIssuePdfContract, userId, { issueId, paperSize });
+    }
+    await backend.call(getYearbookPdfContract, userId, { circleId, year: 2027, paperSize });
   }
   await backend.call(getMyPaperPdfContract, readerId, { paperSize });
-  await backend.call(getYearbookPdfContract, readerId, { circleId, year: 2027, paperSize });
   await backend.runTasks();
 }
 
