@@ -147,6 +147,14 @@ describe("a team's section", () => {
   });
 });
 
+describe('a page of very large text', () => {
+  it('has no drop cap', () => {
+    const geometry = { ...PHONE, width: 744, height: 300, textScale: 4 };
+    const pages = layoutAllPages(createTypicalIssue(), { geometry });
+    expect(listLineTexts(pages).filter((text) => text === 'A')).toEqual([]);
+  });
+});
+
 describe('a short paragraph', () => {
   it('stays in one column', () => {
     const body = 'The men came on Monday and left on Thursday. '.repeat(3);

@@ -133,8 +133,11 @@ export const SPLIT = {
 export const MODULE_COSTS = {
   /** The cost of one percent of the page at penalty 1. */
   perPenaltyPercent: 0.16,
-  /** A penalty counts for at least this percent of the page, so that shrinking photos does not pay. */
-  minPenaltyPercent: { lead: 40, perPhoto: 5 },
+  /**
+   * A penalty counts for at least this percent of the page, so that shrinking photos does not pay.
+   * `large` applies to the lead, and to any photo on a narrow page.
+   */
+  minPenaltyPercent: { large: 40, perPhoto: 5 },
   /** Fewer than `minRowsUnderInset` rows under an inset photo can be mistaken for its caption. */
   orphanRows: 8,
   minRowsUnderInset: 3,

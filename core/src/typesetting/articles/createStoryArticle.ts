@@ -37,8 +37,9 @@ const MAX_PANEL_CAPTION_LENGTH = 120;
 const LIGHT_TEXT = /\p{Extended_Pictographic}|!|\b(?:lol|(?:ha|hi){2,}|party)\b/iu;
 
 function getTone(story: Story): Article['tone'] {
-  if (story.kind === 'serious' || detectSeriousNews(story)) return 'serious';
-  if (isSensitivePost(story)) return 'sensitive';
+  if (isSensitivePost(story)) {
+    return story.kind === 'serious' || detectSeriousNews(story) ? 'serious' : 'sensitive';
+  }
   const isLight =
     POST_KINDS[story.kind].isServerWritten ||
     story.kind === 'applause' ||

@@ -66,22 +66,26 @@ export function listPhotoFigures(
   );
 
   /** `low` and `high` bound the height of the photos, without their captions. */
-  function createFigure(arrangement: MeasuredArrangement, low: number, high: number) {
+  function createFigure(
+    arrangement: MeasuredArrangement,
+    low: number,
+    high: number,
+  ): Figure & { cost: number } {
     const scale = getWidthScale(arrangement, (low + high) / 2);
     const coveredRatio = getCoveredRatio(context, arrangement, scale);
     const penalty =
       getSizePenalty(arrangement, scale, photoArea, hasMainPhoto) +
       PENALTIES.scaledArrangement * (1 - coveredRatio) +
       (hasMainPhoto && !isFirstPhotoDominant(arrangement) ? PENALTIES.noMainPhoto : 0);
-    const figure: Figure = {
+    return {
       minHeight: low + arrangement.captionHeight,
       maxHeight: high + arrangement.captionHeight,
       blankWidth: width * (1 - coveredRatio),
       penalty,
+      cost: penalty,
       draw: (builder, x, y, height) =>
         drawArrangement(context, builder, photoSet, arrangement, { x, y, height }),
     };
-    return { ...figure, cost: penalty };
   }
 
   const getHeightLimit = (arrangement: MeasuredArrangement, fraction: number) =>

@@ -1,4 +1,4 @@
-import { range, sum } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 
 import { getCenteredRect } from '../arithmetic';
 import type { PhotoSet } from '../articles/Article';
@@ -72,16 +72,18 @@ export function measureArrangement(
   const captionRows = cells.map((cell, index) =>
     createCaptionRows(context, captions[index], cell.width),
   );
-  const rowCaptionHeights = range((cells.at(-1)?.rowIndex ?? 0) + 1).map((rowIndex) => {
-    const rowCaptions = captionRows.filter((_rows, index) => cells[index]?.rowIndex === rowIndex);
-    const textHeight = Math.max(...rowCaptions.map(measureRows));
-    return textHeight > 0 ? textHeight + 2 * CAPTION_GAP_EM * bodySize : 0;
+  const rowCaptionHeights: number[] = [];
+  cells.forEach(({ rowIndex }, index) => {
+    const rows = captionRows[index] ?? [];
+    const captionHeight = rows.length > 0 ? measureRows(rows) + 2 * CAPTION_GAP_EM * bodySize : 0;
+    rowCaptionHeights[rowIndex] = Math.max(rowCaptionHeights[rowIndex] ?? 0, captionHeight);
   });
   const visibleRatio = canCrop(photoSet) ? PHOTOS.minVisibleRatio : 1;
   // The sharpest photo sets the limit. A coarser one is drawn smaller than its cell.
   const maxScale = Math.max(...cells.map((cell) => getMaxPhotoScale(context, cell.photo, cell)));
   return {
-    ...arrangement,
+    cells,
+    height,
     width,
     croppedHeight: height * visibleRatio,
     maxHeight:

@@ -23,6 +23,8 @@ import type { Template } from './Template';
 const PUZZLE_TEXT_SCALE = 0.9;
 /** A shorter first paragraph would hardly reach below its drop cap. */
 const MIN_DROP_CAP_LENGTH = 100;
+/** On a shorter page, a forced split can separate a drop cap from the lines beside it. */
+const MIN_DROP_CAP_FRAME_EM = 20;
 /** The height that a figure leaves for the page header, box padding and the "Continued" label. */
 const FIGURE_RESERVED_HEIGHT_EM = 6;
 
@@ -103,6 +105,7 @@ export class ArticleParts {
       headline !== null &&
       !greeting &&
       tone !== 'serious' &&
+      context.frame.height >= MIN_DROP_CAP_FRAME_EM * context.bodySize &&
       !context.isLargePrint;
     const scale = this.getTextScale(width, isEnlarged);
     const createRows = (textWidth: number) =>
@@ -169,8 +172,8 @@ export class ArticleParts {
     if (variant === 'notice')
       return isCenteredNotice(article) ? Math.max(1, 0.95 + 0.008 * widthEm) : 1;
     if (!isEnlarged || variant === 'box' || variant === 'note') return 1;
+    if (context.columnCount === 1) return isLead && !figure ? 1.1 : 1;
     if (isLead && !figure) return 1.2 * Math.max(1.1, 0.96 + 0.008 * widthEm);
-    if (context.columnCount === 1) return 1;
     return variant === 'story' ? Math.max(1.1, 0.96 + 0.008 * widthEm) : 0.88 + 0.0065 * widthEm;
   }
 }

@@ -38,10 +38,15 @@ function drawNoticeFrame(builder: PageBuilder, rect: Rect): void {
   builder.addFrame({ x: x + 3, y: y + 3, width: width - 6, height: height - 6 }, 1.6, 'text');
 }
 
-function drawContinuedLabel(context: LayoutContext, builder: PageBuilder, rect: Rect): void {
+function drawContinuedLabel(
+  context: LayoutContext,
+  builder: PageBuilder,
+  rect: Rect,
+  color: 'accent' | 'muted',
+): void {
   const { height, ...box } = rect;
   const size = Math.min(createKickerStyle(context).fontSize, 1.2 * context.headerFooterFontSize);
-  const style = createLabelStyle(context, size, { align: 'right', color: 'accent' });
+  const style = createLabelStyle(context, size, { align: 'right', color });
   const label = context.text.formatContinuedOn(builder.page.number + 1);
   builder.addLabel(label, { ...style, lineHeight: height }, box);
 }
@@ -90,6 +95,7 @@ export function drawModule(
   if (labelHeight > 0) {
     const width = rect.width - 2 * padding.x;
     const labelY = y + arrangement.height - padding.y;
-    drawContinuedLabel(context, builder, { x, y: labelY, width, height: labelHeight });
+    const color = article?.tone === 'serious' ? 'muted' : 'accent';
+    drawContinuedLabel(context, builder, { x, y: labelY, width, height: labelHeight }, color);
   }
 }

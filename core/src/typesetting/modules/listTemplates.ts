@@ -15,10 +15,10 @@ function getMaxSlack({ context, article }: ArticleParts): number {
   return isPhone ? context.frame.height : MODULE_COSTS.noticeStretchEm * context.bodySize;
 }
 
-function getMinPenaltyPercent({ article: { figure }, isLead }: ArticleParts): number {
-  if (isLead) return MODULE_COSTS.minPenaltyPercent.lead;
+function getMinPenaltyPercent({ context, article: { figure }, isLead }: ArticleParts): number {
+  const { large, perPhoto } = MODULE_COSTS.minPenaltyPercent;
   const photoCount = figure?.kind === 'photos' ? figure.photos.length : 0;
-  return MODULE_COSTS.minPenaltyPercent.perPhoto * photoCount;
+  return isLead || (photoCount > 0 && !context.isWide) ? large : perPhoto * photoCount;
 }
 
 function createTemplate(

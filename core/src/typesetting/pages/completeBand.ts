@@ -33,7 +33,7 @@ function findSideStack(
     for (let index = startIndex; index < candidates.length; index++) {
       const candidate = candidates[index];
       if (!candidate) return;
-      if (!candidate.predecessors.every(isPlaced)) continue;
+      if (bandItems.includes(candidate.item) || !candidate.predecessors.every(isPlaced)) continue;
       let evaluatedCount = 0;
       for (const module of candidate.item.getModules(span)) {
         const minHeight = stack.minHeight + gap + module.minHeight;
@@ -72,11 +72,11 @@ export function completeBand(
 ): Band {
   const stacks = [...main.stacks];
   let { minHeight, maxHeight } = main;
+  const bandItems: LayoutItem[] = [];
   for (const span of sideSpans) {
+    for (const { item } of stacks.at(-1)?.placements ?? []) bandItems.push(item);
     const target = { minHeight, maxHeight };
-    const bandItems = stacks.flatMap(({ placements }) => placements.map(({ item }) => item));
-    const unusedCandidates = candidates.filter(({ item }) => !bandItems.includes(item));
-    const stack = findSideStack(context, unusedCandidates, span, target, {
+    const stack = findSideStack(context, candidates, span, target, {
       heightLimit,
       bandItems,
     });

@@ -91,11 +91,16 @@ function isRivalPhoto(
   return isWide && isWidePhoto && item.article?.tone !== 'serious';
 }
 
+function addSidebarCost(candidate: Candidate): Candidate {
+  const isBox = candidate.item.article?.variant === 'box';
+  return isBox ? candidate : { ...candidate, cost: candidate.cost + BAND_COSTS.sidebarStory };
+}
+
 /** Returns `main` beside empty columns, which a filler takes when the page is drawn. */
-function addFillerStack(main: Band, span: number): Band {
+function addFillerStack(main: Band, span: number, mainCost: number): Band {
   const cost = BAND_COSTS.fillerBesidePuzzle;
   const stack = { span, placements: [], minHeight: 0, maxHeight: 0, cost };
-  return { ...main, stacks: [...main.stacks, stack], cost: main.cost + cost };
+  return { ...main, stacks: [...main.stacks, stack], cost: main.cost + mainCost + cost };
 }
 
 /** Returns the bands, within `height` and `maxCost`, that place `main` beside a subset of `others`. */
@@ -107,12 +112,7 @@ export function listBands(
 ): Band[] {
   const { item } = main;
   const prefersBoxes = item.kind === 'lead' && context.style.sidebar === 'boxes';
-  const sideCandidates = others.map((other) => ({
-    ...other,
-    cost:
-      other.cost +
-      (prefersBoxes && other.item.article?.variant !== 'box' ? BAND_COSTS.sidebarStory : 0),
-  }));
+  const sideCandidates = prefersBoxes ? others.map(addSidebarCost) : others;
   const hasOtherStory = others.some((other) => other.item.article?.posts.length);
   // A Sudoku is square, so a filler beside it looks better than a panel across the page.
   const takesFiller = hasFiller && item.article?.figure?.kind === 'sudoku';
@@ -128,19 +128,17 @@ export function listBands(
         (isSober && isRivalPhoto(context, placement) ? BAND_COSTS.widePhotoOnSoberPage : 0);
       if (mainCost + module.cost >= maxCost) continue;
       const singleBand = createSingleBand(item, module);
-      const hasSidebar =
-        item.kind === 'lead' && context.isWide && freeSpan === 1 && !module.remainder;
-      const mainBands = [
-        singleBand,
-        ...(hasSidebar ? listLeadStacks(context, placement, others, height) : []),
-      ];
-      const completeBands = mainBands.flatMap((mainBand) =>
-        sideSpanOptions.map((sideSpans) =>
-          completeBand(context, mainBand, sideSpans, sideCandidates, height),
-        ),
-      );
-      if (takesFiller) completeBands.push(addFillerStack(singleBand, freeSpan));
-      for (const band of completeBands) bands.push({ ...band, cost: band.cost + mainCost });
+      const hasSidebar = item.kind === 'lead' && context.isWide && freeSpan === 1;
+      const mainBands =
+        hasSidebar && !module.remainder ? listLeadStacks(context, placement, others, height) : [];
+      for (const mainBand of [singleBand, ...mainBands]) {
+        for (const sideSpans of sideSpanOptions) {
+          const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);
+          band.cost += mainCost;
+          bands.push(band);
+        }
+      }
+      if (takesFiller) bands.push(addFillerStack(singleBand, freeSpan, mainCost));
     }
   }
   return bands;
