@@ -22,6 +22,7 @@ export interface QuerySpec<Value> {
 
 export interface Observer<Value> {
   onValue(value: Value): void;
+  /** After `timeout`, the listener continues and may still deliver a value. */
   onError(error: AppError): void;
 }
 

@@ -1,9 +1,8 @@
+import { AppError, getErrorCode } from '@inkfold/core/errors';
 import {
   collection,
   deleteDoc,
-  disableNetwork,
   doc,
-  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -28,6 +27,7 @@ import { SERVER_TIME, type Database, type Observer, type QuerySpec } from '../Da
 import type { Unsubscribe } from '../Unsubscribe';
 import { runRequest } from './runRequest';
 import type { ServerConnectivity } from './ServerConnectivity';
+import { StreamSupervisor } from './StreamSupervisor';
 import { toAppError } from './toAppError';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -56,25 +56,38 @@ function parseQuery<Value>(schema: z.ZodType<Value>, { docs }: QuerySnapshot): V
 
 /**
  * Drops snapshots from the SDK's memory cache, which is empty after an offline start. The listener
- * waits for the server until its first confirmed snapshot, and again after each cached one.
+ * waits for the server until its first confirmed snapshot, and again after each cached one. It
+ * reports `timeout` if a wait lasts too long, and keeps listening.
  */
 function watchSnapshots<Snapshot extends { metadata: SnapshotMetadata }, Value>(
   connectivity: ServerConnectivity,
+  streams: StreamSupervisor,
   listen: (onNext: (snapshot: Snapshot) => void, onError: (error: unknown) => void) => Unsubscribe,
   parseSnapshot: (snapshot: Snapshot) => Value,
   observer: Observer<Value>,
 ): Unsubscribe {
-  let stopTracking = connectivity.trackResponse();
+  function startWaiting(): () => void {
+    const stopTracking = connectivity.trackResponse();
+    const cancelTimeout = streams.startTimeout(() =>
+      observer.onError(new AppError('timeout', 'The listener has no confirmed snapshot')),
+    );
+    return () => {
+      stopTracking();
+      cancelTimeout();
+    };
+  }
+
+  let stopWaiting = startWaiting();
 
   function handleError(error: unknown): void {
-    stopTracking();
+    stopWaiting();
     observer.onError(toAppError(error));
   }
 
   function handleSnapshot(snapshot: Snapshot): void {
     const { fromCache, hasPendingWrites } = snapshot.metadata;
-    stopTracking();
-    if (fromCache) stopTracking = connectivity.trackResponse();
+    stopWaiting();
+    if (fromCache) stopWaiting = startWaiting();
     if (fromCache || hasPendingWrites) return;
     try {
       observer.onValue(parseSnapshot(snapshot));
@@ -85,7 +98,7 @@ function watchSnapshots<Snapshot extends { metadata: SnapshotMetadata }, Value>(
 
   const unsubscribe = listen(handleSnapshot, handleError);
   return () => {
-    stopTracking();
+    stopWaiting();
     unsubscribe();
   };
 }
@@ -100,24 +113,30 @@ function toFirestoreFields(fields: Record<string, unknown>): Record<string, unkn
 }
 
 export function createDatabase(firestore: Firestore, connectivity: ServerConnectivity): Database {
-  // On its own, the SDK reconnects after a backoff of up to 60 s, and waits minutes for a stream that hangs.
-  connectivity.subscribe(() => {
-    void (connectivity.isOnline() ? enableNetwork(firestore) : disableNetwork(firestore));
-  });
-  if (!connectivity.isOnline()) void disableNetwork(firestore);
+  const streams = new StreamSupervisor(firestore, connectivity);
+
+  async function runStreamRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    try {
+      return await runRequest(connectivity, sendRequest);
+    } catch (error) {
+      if (getErrorCode(error) === 'timeout') streams.restartStreams();
+      throw error;
+    }
+  }
 
   return {
     getDocument: ({ path, schema }) =>
-      runRequest(connectivity, async () =>
+      runStreamRequest(async () =>
         parseDocument(schema, await getDocFromServer(doc(firestore, path))),
       ),
     listDocuments: (spec) =>
-      runRequest(connectivity, async () =>
+      runStreamRequest(async () =>
         parseQuery(spec.schema, await getDocsFromServer(createQuery(firestore, spec))),
       ),
     watchDocument: ({ path, schema }, observer) =>
       watchSnapshots(
         connectivity,
+        streams,
         (onNext, onError) => onSnapshot(doc(firestore, path), LISTEN_OPTIONS, onNext, onError),
         (snapshot: DocumentSnapshot) => parseDocument(schema, snapshot),
         observer,
@@ -125,23 +144,24 @@ export function createDatabase(firestore: Firestore, connectivity: ServerConnect
     watchQuery: (spec, observer) =>
       watchSnapshots(
         connectivity,
+        streams,
         (onNext, onError) =>
           onSnapshot(createQuery(firestore, spec), LISTEN_OPTIONS, onNext, onError),
         (snapshot: QuerySnapshot) => parseQuery(spec.schema, snapshot),
         observer,
       ),
     setDocument: (path, fields) =>
-      runRequest(connectivity, () =>
+      runStreamRequest(() =>
         setDoc(doc(firestore, path), toFirestoreFields(fields), { merge: true }),
       ),
     setDocuments: (fieldsByPath) =>
-      runRequest(connectivity, () => {
+      runStreamRequest(() => {
         const batch = writeBatch(firestore);
         for (const [path, fields] of Object.entries(fieldsByPath)) {
           batch.set(doc(firestore, path), toFirestoreFields(fields), { merge: true });
         }
         return batch.commit();
       }),
-    deleteDocument: (path) => runRequest(connectivity, () => deleteDoc(doc(firestore, path))),
+    deleteDocument: (path) => runStreamRequest(() => deleteDoc(doc(firestore, path))),
   };
 }
