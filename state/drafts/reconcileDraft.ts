@@ -9,6 +9,7 @@ import {
   isDraftSynced,
   UNWRITTEN_BASE,
   type Draft,
+  type PostWrite,
 } from './Draft';
 import type { DraftContext } from './DraftContext';
 import { renewContinuations, renewPhotoKey } from './draftEdits';
@@ -56,11 +57,30 @@ function resolvePublication(draft: Draft, post: JoinedPost): Draft {
   return isWithdrawal ? { ...printedDraft, intent: 'delete' } : printedDraft;
 }
 
+/** Returns the pending write's status if that write can have arrived before another phone wrote `post`. */
+function getSupersededStatus(draft: Draft, post: JoinedPost): PostWrite['status'] | undefined {
+  const canBeSuperseded = post.revision > draft.base.revision + 1 && !isLastWrittenBy(post, draft);
+  return canBeSuperseded ? draft.pendingWrite?.status : undefined;
+}
+
+/** Returns whether another phone has withdrawn or deleted the post that this one submitted. */
+function isWithdrawnElsewhere(draft: Draft, post: JoinedPost | null): boolean {
+  const wasSubmitted =
+    draft.base.isSubmitted || (post !== null && getSupersededStatus(draft, post) === 'submitted');
+  return isDraftSubmitted(draft) && wasSubmitted && !getBase(post).isSubmitted;
+}
+
+/** Returns whether another phone has submitted a post that is a draft here, and whose withdrawal is not due. */
+function isSubmittedElsewhere(draft: Draft, post: JoinedPost): boolean {
+  const wasSubmitted = draft.base.isSubmitted || draft.pendingWrite?.status === 'submitted';
+  const isWithdrawalDue = wasSubmitted && getSupersededStatus(draft, post) !== 'draft';
+  return draft.intent === 'draft' && post.status === 'submitted' && !isWithdrawalDue;
+}
+
 /** Continues from `post`, which holds nothing that the draft's next write would destroy. */
 function rebaseDraft(draft: Draft, post: JoinedPost | null): Draft {
   const base = getBase(post);
-  // An edit does not resubmit a post that another phone has withdrawn or deleted.
-  const isWithdrawn = isDraftSubmitted(draft) && draft.base.isSubmitted && !base.isSubmitted;
+  const isWithdrawn = isWithdrawnElsewhere(draft, post);
   return {
     ...draft,
     ...renewContinuations(draft, base),
@@ -80,7 +100,11 @@ export function reconcileDraft(draft: Draft, post: JoinedPost | null): Draft[] {
   if (post.issueId !== null) return [resolvePublication(draft, post)];
   if (isDraftSynced(draft)) return [createDraftFromPost(post, draft)];
   const isOwnWrite = isLastWrittenBy(post, draft) && post.revision !== draft.base.revision;
-  if (isOwnWrite || hasSameContent(draft, post)) return [rebaseDraft(draft, post)];
+  if (isOwnWrite) return [rebaseDraft(draft, post)];
+  if (hasSameContent(draft, post)) {
+    const isSubmitted = isSubmittedElsewhere(draft, post);
+    return [isSubmitted ? createDraftFromPost(post, draft) : rebaseDraft(draft, post)];
+  }
   if (draft.intent === 'delete') return [createDraftFromPost(post, draft)];
   return [forkDraft(draft, post, 'conflict'), createDraftFromPost(post)];
 }
