@@ -157,3 +157,25 @@ it.each([
 ])('backs off after failure %i with jitter %i for %i ms', (failureCount, jitter, expectedMs) => {
   expect(getBackoffMs(failureCount, () => jitter)).toBe(expectedMs);
 });
+
+it('keeps an entry waiting if it is denied after the sign-in has ended', async () => {
+  jest.spyOn(services.database, 'setDocument').mockImplementationOnce(async () => {
+    stopOutbox();
+    throw new AppError('permissionDenied', 'request.auth is null');
+  });
+
+  await sendLetter('Hello');
+  await runTimers();
+
+  expect(listEntries()).toMatchObject([{ text: 'Hello', status: 'waiting' }]);
+});
+
+it('sends no further entry after it has stopped', async () => {
+  jest.spyOn(services.database, 'setDocument').mockImplementationOnce(async () => stopOutbox());
+  await sendLetter('First', 'a');
+  await sendLetter('Second', 'b');
+
+  await runTimers();
+
+  expect(listStoredTexts()).toEqual([]);
+});

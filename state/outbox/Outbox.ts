@@ -39,6 +39,7 @@ export class Outbox {
   private readonly retentionTimers = new Set<ReturnType<typeof setTimeout>>();
   private internalErrorCount = 0;
   private lastSave: Promise<unknown> = Promise.resolve();
+  private isStarted = false;
   private isClosed = false;
 
   private constructor(
@@ -59,7 +60,9 @@ export class Outbox {
 
   start(): Unsubscribe {
     const stopLoop = this.loop.start();
+    this.isStarted = true;
     return () => {
+      this.isStarted = false;
       stopLoop();
       this.retentionTimers.forEach(clearTimeout);
     };
@@ -153,13 +156,15 @@ export class Outbox {
   }
 
   private findWaitingEntry(): OutboxEntry | undefined {
-    if (this.isClosed) return undefined;
+    if (this.isClosed || !this.isStarted) return undefined;
     return this.store.getState().entries.find(({ status }) => status === 'waiting');
   }
 
   private async sendWaitingEntries(): Promise<void> {
     for (let entry = this.findWaitingEntry(); entry; entry = this.findWaitingEntry()) {
       const result = await this.sendEntry(entry);
+      // The server denies every write once the sign-in has ended, so the entry waits for the next.
+      if (result.status === 'refused' && !this.isStarted) return;
       this.internalErrorCount = 0;
       // Matched by identity: a newer write to the same path may have replaced the entry.
       await this.changeEntries((entries) =>
