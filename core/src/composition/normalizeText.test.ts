@@ -8,6 +8,7 @@ it.each([
   ['lone surrogates', 'Cut\ud83d off\udc4d', 'Cut off'],
   ['decomposed umlauts', 'Gru\u0308ße', 'Grüße'],
   ['the gaps of a table', '\tP\tW \nAnn\u00a0  2   1\n', '\tP\tW\nAnn   2   1'],
+  ['a gap in only one line', '  A  vet\nOr a pilot', 'A vet\nOr a pilot'],
   ['an indented line', '\t One two ', 'One two'],
   ['whitespace only', ' \n\t\u200b\n', ''],
 ])('normalizes %s', (_title, text, expected) => {

@@ -4,6 +4,7 @@ const UNPRINTABLE = /(?![\s\u0085])[\p{Cc}\p{Cs}]|[\u200b\u202a-\u202e\u2066-\u2
 /** Any run of white space other than one plain space. */
 const IRREGULAR_SPACE = /[\s\u0085]{2,}|[^\S ]|\u0085/g;
 const COLUMN_GAP = /\t| {2}/;
+const MIN_TABLE_ROW_COUNT = 2;
 
 /** Returns `text` as one trimmed NFC line with single spaces. */
 export function normalizeLine(text: string): string {
@@ -24,9 +25,9 @@ function normalizeRow(line: string): string {
  * the tabs and spaces that align a table.
  */
 export function normalizeText(text: string): string {
-  return text
-    .split(LINE_BREAK)
-    .map(normalizeRow)
+  const rows = text.split(LINE_BREAK).map(normalizeRow);
+  const canHoldTable = rows.filter((row) => COLUMN_GAP.test(row)).length >= MIN_TABLE_ROW_COUNT;
+  return (canHoldTable ? rows : rows.map(normalizeLine))
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .replace(/^\n+|\n+$/g, '');
