@@ -177,3 +177,28 @@ describe('a deletion', () => {
     await waitFor(() => expect(removeItem).toHaveBeenCalledTimes(1));
   });
 });
+
+describe('a post that is neither saved nor sent', () => {
+  async function typeUnsavedText() {
+    const services = await openComposer();
+    await act(async () => services.connectivity.setOnline(false));
+    services.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
+    await typeText('Text', 'Sheep');
+    await screen.findByText(/couldn’t be saved on this phone/);
+  }
+
+  it('is not called saved in the form', async () => {
+    await typeUnsavedText();
+
+    expect(screen.queryByText(/Everything is saved/)).toBeNull();
+  });
+
+  it('is not called saved on the result screen', async () => {
+    await typeUnsavedText();
+
+    await pressControl('Submit');
+
+    expect(await screen.findByText('This version hasn’t reached the paper.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Your post is saved/)).toBeNull();
+  });
+});

@@ -90,7 +90,7 @@ export function ComposerForm({ membership, status, onShowResult, ...props }: Com
         {isPhotoEntry && photoGrid}
         <PostFields {...fieldProps} focusedField={focusedField} />
         {!isPhotoEntry && photoGrid}
-        <DeadlineHint {...props} />
+        <DeadlineHint {...props} isUnsaved={status.isUnsaved} />
         <PostOptions {...fieldProps} membership={membership} />
       </View>
     </Screen>

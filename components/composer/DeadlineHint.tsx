@@ -10,8 +10,14 @@ import { useNow } from '@/hooks/ui/useNow';
 import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';
 
-/** Shows the publication time of the target issue, and a notice while offline. */
-export function DeadlineHint({ draftId, circle }: { draftId: string; circle: Circle }) {
+interface DeadlineHintProps {
+  draftId: string;
+  circle: Circle;
+  isUnsaved: boolean;
+}
+
+/** Shows the publication time of the target issue and, while offline, that the draft is saved. */
+export function DeadlineHint({ draftId, circle, isUnsaved }: DeadlineHintProps) {
   const { t } = useTranslation();
   const { formatInstantDate, formatPublishTime } = useFormatter();
   const isOnline = useIsOnline();
@@ -25,7 +31,9 @@ export function DeadlineHint({ draftId, circle }: { draftId: string; circle: Cir
   return (
     <Column gap="xs">
       <Hint icon="lock-outline" text={t('composer.privateUntil', { time })} />
-      {!isOnline && <Hint icon="cloud-off-outline" color="warning" text={t('composer.offline')} />}
+      {!isOnline && !isUnsaved && (
+        <Hint icon="cloud-off-outline" color="warning" text={t('composer.offline')} />
+      )}
     </Column>
   );
 }

@@ -38,7 +38,7 @@ const ICONS = {
 } satisfies Record<string, IconName | null>;
 
 function getOutcome(
-  { name, delivery }: PostStatus,
+  { name, delivery, isUnsaved }: PostStatus,
   circle: Circle,
   isSensitive: boolean,
 ): keyof typeof ICONS {
@@ -48,7 +48,8 @@ function getOutcome(
     return isSensitive ? 'quiet' : 'submitted';
   }
   if (delivery === 'refused' || delivery === 'held') return 'failed';
-  return delivery === 'waiting' ? 'waiting' : 'sending';
+  if (delivery !== 'waiting') return 'sending';
+  return isUnsaved ? 'failed' : 'waiting';
 }
 
 interface SubmissionResultProps {
