@@ -55,6 +55,13 @@ service cloud.firestore {
         && timestamp.date(int(parts[0]), int(parts[1]), int(parts[2])).day() == int(parts[2]);
     }
 
+    // Compares with today in UTC+14, because no user's local date is later.
+    function isTodayOrEarlier(date) {
+      let parts = date.split('-');
+      return timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]))
+        <= request.time + duration.value(14, 'h');
+    }
+
     function hasFields(fields) {
       return request.resource.data.keys().toSet() == fields.toSet();
     }
@@ -88,7 +95,8 @@ service cloud.firestore {
         return user.diff(resource.data).affectedKeys()
             .hasOnly(['displayName', 'birthday', 'language', 'timeZone', 'mutedNotifications'])
           && (isText(user.displayName, 1, 40) || keepsFields(['displayName']))
-          && (user.birthday == null || isDate(user.birthday))
+          && (user.birthday == null || keepsFields(['birthday'])
+            || (isDate(user.birthday) && isTodayOrEarlier(user.birthday)))
           && user.language in ['en', 'de']
           && user.timeZone.matches('[A-Za-z0-9_+:/-]{1,64}')
           && user.mutedNotifications is list
@@ -374,6 +382,7 @@ service cloud.firestore {
             || (kind == 'workAnniversary' && circle.kind == 'company'));
       }
 
+      // A yearly `date` may be in the future: release 1.0 of the app sends such dates, and they print.
       function isValidEvent(event) {
         return isUser(event.createdBy) && isId(event.circleId) && isContributor(event.circleId)
           && hasFields(['circleId', 'createdBy', 'kind', 'title', 'date', 'updatedAt'])
