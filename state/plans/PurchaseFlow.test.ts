@@ -223,14 +223,17 @@ describe('with an order that awaits approval', () => {
     expect(listVerifiedCircleIds()).toEqual([null]);
   });
 
-  it('records an approval for the newer order once the first has expired', async () => {
-    jest.advanceTimersByTime(DAY_MS);
-    await buyWithStatus('other', 'pending');
+  it.each(['pending', 'failed'])(
+    'records a transaction for a newer %s order once the first has expired',
+    async (status) => {
+      jest.advanceTimersByTime(DAY_MS);
+      await buyWithStatus('other', status);
 
-    await approvePurchase();
+      await approvePurchase();
 
-    expect(listVerifiedCircleIds()).toEqual(['other']);
-  });
+      expect(listVerifiedCircleIds()).toEqual(['other']);
+    },
+  );
 
   it('does not open the store again for the same circle', async () => {
     expect(await buyWithStatus('edition', 'purchased')).toBe('pending');

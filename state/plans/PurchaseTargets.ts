@@ -82,9 +82,8 @@ export class PurchaseTargets {
   ): Promise<void> {
     const target = targetSchema.parse({ product, circleId, ...fields, updatedAt: Date.now() });
     const others = (await this.readTargets()).filter((other) => getKey(other) !== getKey(target));
-    // An expired request would make the approval of this one ambiguous.
-    const keptTargets = target.status === 'pending' ? others.filter(isRecent) : others;
-    await writeStoredState(this.storage, this.key, FORMAT, [...keptTargets, target]);
+    // An expired order could otherwise receive the transaction of this one.
+    await writeStoredState(this.storage, this.key, FORMAT, [...others.filter(isRecent), target]);
   }
 
   async deleteTargets(circleId: string): Promise<void> {
