@@ -1,6 +1,5 @@
 import type { ReportedItem } from '@inkfold/core/contracts/removal';
-import { findPrintedItem, type PrintedItem } from '@inkfold/core/participation/findPrintedItem';
-import { KIND_FIELD_NAMES } from '@inkfold/core/posts/kindFields';
+import { getItemPreview } from '@inkfold/core/removal/getItemPreview';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -14,21 +13,15 @@ import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { StoredPhoto } from '../ui/StoredPhoto';
 
-function getPreview(item: PrintedItem) {
-  if (item.type !== 'post') return { heading: item.heading, photos: [], text: item.text };
-  const texts = [...KIND_FIELD_NAMES.map((name) => item[name]), item.body];
-  return { heading: item.headline, photos: item.photos, text: texts.filter(Boolean).join('\n\n') };
-}
-
 /** The reported item as a clipping from its issue. */
 export function ReportedItemPreview({ report }: { report: ReportedItem }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const content = useIssueContent(report.circleId, report.issueId);
   if (!content.data) return <LoadingState state={content} skeleton={<Skeleton height={140} />} />;
-  const item = findPrintedItem(content.data, { type: report.targetType, id: report.targetId });
-  if (!item) return <Banner message={t('circleSettings.reports.itemRemoved')} />;
-  const { heading, photos, text } = getPreview(item);
+  const preview = getItemPreview(content.data, { type: report.targetType, id: report.targetId });
+  if (!preview) return <Banner message={t('circleSettings.reports.itemRemoved')} />;
+  const { heading, photos, text, authorName } = preview;
 
   return (
     <Column gap="sm" style={styles.clipping}>
@@ -50,7 +43,7 @@ export function ReportedItemPreview({ report }: { report: ReportedItem }) {
         {text}
       </AppText>
       <AppText variant="quote" color="muted">
-        {t('circleSettings.reports.byline', { name: item.authorName })}
+        {t('circleSettings.reports.byline', { name: authorName })}
       </AppText>
     </Column>
   );

@@ -2,6 +2,7 @@ import { isEditorRole } from '@inkfold/core/documents/membership';
 import type { Story } from '@inkfold/core/issue/IssueContent';
 import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
 import { getItemText } from '@inkfold/core/participation/getItemText';
+import { getRemovalTarget } from '@inkfold/core/removal/getRemovalTarget';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -48,15 +49,15 @@ export function ItemActions({
   const isAuthor = item.authorId === userId;
 
   const remove = useToastAction(async () => {
+    const isSeries = item.type === 'post' && item.seriesId !== '';
     const isConfirmed = await requestConfirmation({
-      title: t(`participation.removal.titles.${item.type}`),
+      title: t(`participation.removal.titles.${isSeries ? 'series' : item.type}`),
       message: t('participation.removal.message'),
       confirmLabel: t('participation.removal.confirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const target = { circleId: circle.id, targetType: item.type, targetId: item.id };
-    await outbox.callFunction('removeItem', target);
+    await outbox.callFunction('removeItem', { circleId: circle.id, ...getRemovalTarget(item) });
     onClose();
     showToast(t('participation.removal.done'));
   });

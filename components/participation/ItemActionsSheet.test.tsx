@@ -1,4 +1,5 @@
 import { AppError } from '@inkfold/core/errors';
+import { createStory } from '@inkfold/core/issue/createIssueContent';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
@@ -20,6 +21,15 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const CONTENT = createTypicalIssue({
   lead: { ...LEAD_STORY, id: 'post', authorId: 'ben', photos: [] },
+  sections: [
+    {
+      kind: 'stories',
+      name: '',
+      stories: ['first', 'second'].map((id) =>
+        createStory({ id, authorId: 'ben', seriesId: 'first' }),
+      ),
+    },
+  ],
   weeklyQuestion: {
     authorId: '',
     text: 'Which smell?',
@@ -30,6 +40,7 @@ const CONTENT = createTypicalIssue({
   ],
 });
 const POST = { type: 'post', id: 'post' };
+const SECOND_PART = { type: 'post', id: 'second' };
 const QUESTION = { type: 'question', id: 'lights' };
 const OWN_ANSWER = { type: 'answer', id: 'own' };
 
@@ -220,9 +231,30 @@ describe('a report', () => {
 
     expect(screen.getByRole('button', { name: 'Hidden' })).toBeOnTheScreen();
   });
+
+  it('on any part of a picture story names its first post', async () => {
+    const services = createWeeklyServices();
+    services.backend.handlers.reportItem = jest.fn(() => ({ reportId: 'report' }));
+    await renderSheet(services, SECOND_PART);
+
+    await pressControl('Report');
+    await pressControl('Report and hide');
+
+    expect(services.backend.handlers.reportItem.mock.calls).toMatchObject([
+      [{ targetId: 'first' }],
+    ]);
+  });
 });
 
 describe('a removal', () => {
+  it('of any part of a picture story says that the whole story goes', async () => {
+    await renderSheet(createWeeklyServices(), SECOND_PART);
+
+    await pressControl('Remove from the paper');
+
+    expect(screen.getByText('Remove the whole picture story?')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Remove', [[{ circleId: 'home', targetType: 'post', targetId: 'post' }]]],
     ['Cancel', []],

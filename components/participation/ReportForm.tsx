@@ -1,6 +1,7 @@
 import { normalizeText } from '@inkfold/core/composition/normalizeText';
 import { LIMITS } from '@inkfold/core/limits';
-import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
+import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
+import { getRemovalTarget } from '@inkfold/core/removal/getRemovalTarget';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -22,7 +23,7 @@ const reasonSchema = z.string().overwrite(normalizeText).max(LIMITS.reportReason
 
 interface ReportFormProps {
   circleId: string;
-  item: ItemReference;
+  item: PrintedItem;
   onSent(): void;
 }
 
@@ -36,8 +37,7 @@ export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
   const send = useAction(async () => {
     const reason = field.validate();
     if (reason === null) return;
-    const target = { circleId, targetType: item.type, targetId: item.id };
-    await outbox.callFunction('reportItem', { ...target, reason });
+    await outbox.callFunction('reportItem', { circleId, ...getRemovalTarget(item), reason });
     clearText();
     onSent();
     showToast(t('participation.report.sent'));

@@ -106,6 +106,7 @@ export const participation: typeof english = {
     action: 'Aus der Zeitung entfernen',
     titles: {
       post: 'Beitrag entfernen?',
+      series: 'Die ganze Bildergeschichte entfernen?',
       letter: 'Leserbrief entfernen?',
       answer: 'Antwort entfernen?',
       question: 'Frage entfernen?',

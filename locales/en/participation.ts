@@ -103,6 +103,7 @@ export const participation = {
     action: 'Remove from the paper',
     titles: {
       post: 'Remove this post?',
+      series: 'Remove the whole picture story?',
       letter: 'Remove this letter?',
       answer: 'Remove this answer?',
       question: 'Remove this question?',
