@@ -28,9 +28,7 @@ export function useRecentPhotos(circleId: string) {
     (data ?? []).filter(({ status }) => status === 'submitted' || status === 'published'),
   );
   const [cartoons, otherPosts] = partition(posts, ({ kind }) => isServerWrittenKind(kind));
-  const [sensitivePosts, lightPosts] = partition(otherPosts, (post) =>
-    isSensitivePost({ ...post, body: [post.body, ...post.photoCaptions].join('\n') }),
-  );
+  const [sensitivePosts, lightPosts] = partition(otherPosts, isSensitivePost);
   return {
     isLoaded: data !== undefined,
     hasSubmittedCartoon: cartoons.some(({ status }) => status === 'submitted'),

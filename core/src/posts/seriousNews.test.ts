@@ -34,6 +34,13 @@ it.each(ORDINARY_POSTS)('detects %s in %j', (_label, body) => {
 it.each([
   ['death', 'Dad passed away in hospital.'],
   ['death', 'Die Beerdigung ist am Freitag.'],
+  ['death', 'Mum is dead 😭'],
+  ['death', 'Dad is dead and I feel numb'],
+  ['death', 'Mum died out in Spain'],
+  ['death', 'He died for a cause'],
+  ['death', 'RIP the best dad ever'],
+  ['death', 'RIP my Gramps'],
+  ['illness', 'Grandma’s dying'],
   ['illness', 'Dad had a stroke.'],
   ['illness', 'Mama hat Brustkrebs.'],
 ])('detects %s in %j', (expectedLabel, body) => {
@@ -59,7 +66,7 @@ it.each(['Ollie Ward scored twice.', 'Welcome, Mrs Parkinson!'])(
   },
 );
 
-it.each(['Dad *passed* away', 'Dad passed\r\n> away', 'Dad 𝗱𝗶𝗲𝗱'])(
+it.each(['Dad *passed* away', 'Dad passed\r\n> away', 'Dad 𝗱𝗶𝗲𝗱', 'Dad pas\u00adsed away'])(
   'reads through the formatting of %j',
   (body) => {
     expect(getLabel(body)).toBe('death');

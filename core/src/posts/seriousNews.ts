@@ -12,12 +12,14 @@ function createPattern(expressions: string[], flags = ''): RegExp {
   return new RegExp(`\\b(?:${expressions.join('|')})\\b`, flags);
 }
 
-/** Makes the text ASCII, so that `\b` works and "Begräbnis" equals "Begraebnis". */
+/** Makes Latin letters ASCII, so that `\b` works and "Begräbnis" equals "Begraebnis". */
 function foldText(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[äöüß]/g, (letter) => ({ ä: 'ae', ö: 'oe', ü: 'ue' })[letter] ?? 'ss')
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\u00ad]/g, '')
     .replace(/[’`´]/g, "'")
     .replace(/[\s*_>]+/g, ' ');
 }
