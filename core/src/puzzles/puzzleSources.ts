@@ -34,6 +34,8 @@ export interface WeeklyAnswers {
 const MAX_SOURCE_COUNT = 40;
 const MAX_SENTENCE_COUNT = 12;
 const MIN_SENTENCE_WORD_COUNT = 4;
+/** The search for excerpts takes superlinear time in the clause count of a sentence. */
+const MAX_SENTENCE_LENGTH = 300;
 const MAX_TOKEN_LENGTH = 30;
 /** A gap's own character, a pasted chat's time stamp, or a letter of another script. */
 const UNQUOTABLE_CHARACTER = /[_[\]]|(?![A-Za-zÀ-ɏḀ-ỿ])\p{L}/u;
@@ -66,14 +68,11 @@ function listSentences(blocks: ProseBlock[]): string[] {
 }
 
 function isQuotable(sentence: string): boolean {
+  if (sentence.length > MAX_SENTENCE_LENGTH) return false;
   const words = listWords(sentence).filter(({ letters }) => /^[A-Z'’]+$/.test(letters));
   return (
     words.length >= MIN_SENTENCE_WORD_COUNT && !sentence.endsWith(':') && isPlainText(sentence)
   );
-}
-
-function isSensitiveStory(story: Story): boolean {
-  return isSensitivePost({ ...story, body: [story.body, ...story.captions].join('\n') });
 }
 
 /** Returns null for a story without text, or in a language whose stop words are unknown. */
@@ -97,13 +96,13 @@ export function createStorySource(story: Story, paperLanguage: Language): Puzzle
 export function listStorySources(stories: Story[], language: Language): PuzzleSource[] {
   const sensitiveSeriesIds = new Set(
     stories
-      .filter((story) => story.seriesId && isSensitiveStory(story))
+      .filter((story) => story.seriesId && isSensitivePost(story))
       .map((story) => story.seriesId),
   );
   const sources: PuzzleSource[] = [];
   for (const story of stories) {
     if (sources.length === MAX_SOURCE_COUNT) break;
-    if (sensitiveSeriesIds.has(story.seriesId) || isSensitiveStory(story)) continue;
+    if (sensitiveSeriesIds.has(story.seriesId) || isSensitivePost(story)) continue;
     const source = createStorySource(story, language);
     if (source) sources.push(source);
   }
