@@ -83,9 +83,24 @@ describe('wrapped lines', () => {
     ]);
   });
 
-  it.each(['>50 guests came', '>:( not again'])('reads no quotation in %j', (text) => {
-    expect(listTexts(parseText(text, 'en'))).toEqual([text]);
-  });
+  it.each(['>50 guests came', '> 50 guests came', '>:( not again'])(
+    'reads no quotation in %j',
+    (text) => {
+      expect(listTexts(parseText(text, 'en'))).toEqual([text]);
+    },
+  );
+});
+
+it('reads a number after ">" as quoted when the line above is quoted', () => {
+  expect(listTexts(parseText('> Tickets\n> 50 left', 'en'))).toEqual(['Tickets', '50 left']);
+});
+
+it.each(['***', '*****', ':-|', '-_-'])('prints the rating or emoticon %j', (line) => {
+  expect(listTexts(parseLines(['Our hotel', line]))).toEqual(['Our hotel', line]);
+});
+
+it.each(['---', '* * *', '**********', '-=-=-=', '|:--|--:|'])('reads %j as a gap', (line) => {
+  expect(listTexts(parseLines(['Monday', line, 'Friday']))).toEqual(['Monday', 'Friday']);
 });
 
 it('sets the subject of an email in bold', () => {
@@ -94,6 +109,11 @@ it('sets the subject of an email in bold', () => {
 });
 
 describe('lists', () => {
+  it('keeps the minus signs of amounts when another amount has a plus sign', () => {
+    const lines = ['- 20 € Miete', '+ 50 € Spende', '- 5 € Porto'];
+    expect(listTexts(parseLines(lines, 'de'))).toEqual(lines);
+  });
+
   it('keeps the line that introduces a list', () => {
     expect(parseText('Bring:\n- a tent', 'en').map(({ kind }) => kind)).toEqual(['line', 'item']);
   });

@@ -18,24 +18,38 @@ export interface SourceLine {
 
 /** `>50 guests` and `>:(` are not quotations. */
 const QUOTE_PREFIX = /^ ?(?:> ?)*>(?: |$|(?=\p{L}))/u;
+const COMPARISON = /^> [€£$]?\d/;
 /** A row of dashes or the like, or the fence that messengers put around aligned text. */
 const RULE = /^[-_=*~+|:─—`\s]+$/;
-const MIN_RULE_LENGTH = 3;
+/** A rule has one character three times, which the emoticon `-_-` has not. */
+const REPEATED_CHARACTER = /(\S)(?:.*?\1){2}/;
+const STAR_RATING = /^\*{3,5}$/;
 const SIGNATURE_DELIMITER = '--';
 const RULED_TITLE = /^[-_=]{3,} ?(\p{L}[\p{L} ]{0,40}?) ?[-_=]{3,}$/u;
 const FENCE = /^```|```$/g;
 const BULLET = /^\s*(?:[•◦▪‣●·]\s*|[-*–]\s+|-(?=\p{L}))(?=\S)/u;
+const NEGATIVE_AMOUNT = /^\s*[-–] [€£$]?\d/;
+/** `+49 170` is a phone number. */
+const POSITIVE_AMOUNT = /^\s*\+ [€£$]?\d/;
 const NUMBER = /^\s*(\d{1,2}[.)]|\(\d{1,2}\)|[a-h]\))\s+(?=\S)/;
 
 function isRule(text: string): boolean {
-  return text === SIGNATURE_DELIMITER || (text.length >= MIN_RULE_LENGTH && RULE.test(text));
+  if (text === SIGNATURE_DELIMITER) return true;
+  return RULE.test(text) && REPEATED_CHARACTER.test(text) && !STAR_RATING.test(text);
+}
+
+/** `> 50 guests` means "more than 50", unless an adjacent line is quoted too. */
+function removeQuotePrefix(line: string, adjacentLines: (string | undefined)[]): string {
+  const hasQuotedNeighbor = adjacentLines.some((text = '') => QUOTE_PREFIX.test(text));
+  return COMPARISON.test(line) && !hasQuotedNeighbor ? line : line.replace(QUOTE_PREFIX, '');
 }
 
 function splitLines(text: string): SourceLine[] {
   const lines: SourceLine[] = [];
   let [isAfterBlank, isAfterRule] = [false, false];
-  for (const line of normalizeText(replaceStyledLetters(text)).split('\n')) {
-    const content = line.replace(QUOTE_PREFIX, '');
+  const typedLines = normalizeText(replaceStyledLetters(text)).split('\n');
+  for (const [index, line] of typedLines.entries()) {
+    const content = removeQuotePrefix(line, [typedLines[index - 1], typedLines[index + 1]]);
     if (content.trim() === '') {
       isAfterBlank = true;
     } else if (isRule(content)) {
@@ -61,11 +75,15 @@ function getItemNumber(text: string): number | null {
 
 /** One dash signs a text (`- Opa`) and one number is an ordinal (`1. FC`), so a list needs two. */
 function extractMarkers(lines: SourceLine[]): SourceLine[] {
-  const bulletCount = lines.filter(({ text }) => BULLET.test(text)).length;
+  // Beside `+ 50`, the dash of `- 20` is a minus sign.
+  const hasPlusSign = lines.some(({ text }) => POSITIVE_AMOUNT.test(text));
+  const hasBullet = (text: string) =>
+    BULLET.test(text) && !(hasPlusSign && NEGATIVE_AMOUNT.test(text));
+  const bulletCount = lines.filter(({ text }) => hasBullet(text)).length;
   const itemNumbers = new Set(lines.map(({ text }) => getItemNumber(text)));
   return lines.map((line, index) => {
     const isIntroduced = lines[index - 1]?.text.endsWith(':');
-    if (BULLET.test(line.text) && (bulletCount > 1 || isIntroduced || line.text.startsWith('•'))) {
+    if (hasBullet(line.text) && (bulletCount > 1 || isIntroduced || line.text.startsWith('•'))) {
       return { ...line, text: line.text.replace(BULLET, ''), marker: '•' };
     }
     const number = getItemNumber(line.text);
