@@ -27,6 +27,12 @@ export interface PostParts {
   blocks: ProseBlock[];
 }
 
+interface SplitOptions {
+  maxPromotedLength?: number;
+  /** Neither a greeting nor a headline is taken from the body. */
+  keepsBodyWhole?: boolean;
+}
+
 /** Without punctuation or text after them, fewer words are a label: `last day`. */
 const MIN_BARE_WORD_COUNT = 3;
 const TERMINATED = /[.!?。！？।؟][^\p{L}\p{N}]{0,24}$/u;
@@ -116,7 +122,7 @@ function addCapitals(parts: PostParts): PostParts {
 export function splitPost(
   { headline, body }: PostText,
   paperLanguage: Language,
-  { maxPromotedLength = LIMITS.headlineLength }: { maxPromotedLength?: number } = {},
+  { maxPromotedLength = LIMITS.headlineLength, keepsBodyWhole = false }: SplitOptions = {},
 ): PostParts {
   const ownHeadline = repeatsOpening(headline, body) ? '' : headline;
   const language = detectLanguage(`${ownHeadline} ${body}`, paperLanguage);
@@ -126,6 +132,7 @@ export function splitPost(
   if (getGreetingLength(title.text) < title.text.length) {
     return addCapitals({ ...parts, headline: title });
   }
+  if (keepsBodyWhole) return addCapitals({ ...parts, greeting: title.text === '' ? null : title });
   // A greeting can take two steps: `Dear all,` and, on the next line, `I hope you are well.`
   const firstParts = title.text === '' ? extractGreeting(parts) : { ...parts, greeting: title };
   const greetedParts = extractGreeting(firstParts);

@@ -5,7 +5,6 @@ import { detectSeriousNews, isSensitivePost } from '../../posts/seriousNews';
 import { getPostTitle } from '../../text/getPostTitle';
 import { parseLine } from '../../text/parseLine';
 import { parseText } from '../../text/parseText';
-import { repeatsOpening } from '../../text/repeatsOpening';
 import { capitalizeRichText } from '../../text/RichText';
 import { appendSignature, type Passage } from '../text/Passage';
 import { BODY_LENGTHS } from '../tuning';
@@ -109,12 +108,7 @@ function createFigure(story: Story, form: StoryForm, bodyBlocks: Block[]): Figur
 function applyQuotation(story: Story, form: StoryForm, text: PaperText): StoryForm {
   const body = story.body.trim();
   if (form.variant !== 'quote' || !/^[\p{L}\p{N}]/u.test(body)) return form;
-  const hasOwnHeadline = story.headline !== '' && !repeatsOpening(story.headline, body);
-  return {
-    ...form,
-    greeting: hasOwnHeadline ? form.greeting : null,
-    blocks: parseText(text.formatQuotation(body), form.language),
-  };
+  return { ...form, blocks: parseText(text.formatQuotation(body), form.language) };
 }
 
 function createRemovedArticle({ id, isHidden }: Story, text: PaperText): Article {

@@ -45,7 +45,7 @@ export function selectStoryForm(
 ): StoryForm {
   const variant = getKindVariant(story);
   if (variant === 'quote' || POST_KINDS[story.kind].isServerWritten) {
-    return { ...splitPost(story, language, NO_PROMOTION), variant };
+    return { ...splitPost(story, language, { keepsBodyWhole: true }), variant };
   }
   const isProse = variant === 'story' || variant === 'picture';
   const briefForm = isProse && !prefersHeadline && findBriefForm(story, language);

@@ -1,0 +1,26 @@
+import { createPhoto } from '../../../../test/support/createFullIssue';
+import { createPost } from '../../../../test/support/layoutWeek';
+import { createStoryArticle } from './createStoryArticle';
+
+const ISSUE = { language: 'en', date: '2027-01-10' };
+
+it('prints the greeting of a wish once when the headline is a greeting too', () => {
+  const wish = createPost('wish', {
+    kind: 'wish',
+    headline: 'Dear Gran',
+    body: 'Hi there, enjoy!',
+  });
+
+  const { blocks } = createStoryArticle(wish, ISSUE);
+
+  expect(blocks.map(({ passage }) => passage.text)).toEqual(['Dear Gran', '“Hi there, enjoy!”']);
+});
+
+it('prints a greeting in a comic under its panel', () => {
+  const photos = [createPhoto('first'), createPhoto('second')];
+  const comic = createPost('comic', { kind: 'comic', photos, body: 'Hi Tom!\nWho are you?' });
+
+  const { figure } = createStoryArticle(comic, ISSUE);
+
+  expect(figure.captions.map(({ text }) => text)).toEqual(['Hi Tom!', 'Who are you?']);
+});
