@@ -63,6 +63,16 @@ export function endsWithAbbreviation(text: string): boolean {
   );
 }
 
+/** Tests whether `token` is a title, a leading abbreviation or an ordinal that `nextToken` completes. */
+export function isBoundToNext(token: string, nextToken: string): boolean {
+  const stem = getStem(token);
+  if (stem === '') return false;
+  if (LEADING_ABBREVIATIONS.has(stem)) return true;
+  if (!ORDINAL.test(stem)) return stem === 'st' && !opensSentence(nextToken);
+  const nextWord = getFirstWord(nextToken);
+  return MONTH_NAMES.has(nextWord) || ORDINAL_NOUNS.has(nextWord);
+}
+
 function endsSentence(tokens: string[], index: number): boolean {
   const token = tokens[index] ?? '';
   const nextToken = tokens[index + 1] ?? '';

@@ -42,6 +42,15 @@ describe('breakLines', () => {
     expect(listLineTexts('Geburtstagskuchen', 70, style)).toEqual(['Geburtstags-', 'kuchen']);
   });
 
+  it.each([
+    ['We met at St. Mary today', 'en', ['We met at', 'St. Mary today']],
+    ['We met a Dr. Lee today', 'en', ['We met a', 'Dr. Lee today']],
+    ['Es war am 22. Mai so kalt', 'de', ['Es war am', '22. Mai so kalt']],
+  ])('keeps a title or an ordinal with the next word in %j', (text, language, expectedLines) => {
+    const style = { ...BODY_STYLE, language, align: 'left', isHyphenated: false };
+    expect(listLineTexts(text, 72, style)).toEqual(expectedLines);
+  });
+
   it('keeps words whole when isHyphenated is false', () => {
     const style = { ...BODY_STYLE, align: 'left', isHyphenated: false };
     expect(listLineTexts('A wonderful celebration', 90, style)).toEqual([

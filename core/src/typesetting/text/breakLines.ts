@@ -97,7 +97,7 @@ export function breakLines(
   };
   const breakpoints = [current];
   let earliestIndex = 0;
-  for (const { text: fragmentText, width: fragmentWidth, breakKind } of fragments) {
+  for (const { text: fragmentText, width: fragmentWidth, breakKind, isBound } of fragments) {
     const isLast = breakpoints.length === fragments.length;
     const endOffset = current.offset + fragmentText.length;
     const endWidth = current.width + fragmentWidth + (breakKind === 'hyphen' ? hyphenWidth : 0);
@@ -146,7 +146,7 @@ export function breakLines(
       offset: endOffset + spaceCount,
       width: current.width + fragmentWidth + spaceCount * spaceWidth,
       spaceCount: current.spaceCount + spaceCount,
-      cost: bestCost + LINE_COSTS.breaks[breakKind],
+      cost: bestCost + LINE_COSTS.breaks[breakKind] + (isBound ? LINE_COSTS.boundSpace : 0),
       lineCount: bestStart.lineCount + 1,
       breakKind,
       previous: bestStart,

@@ -1,6 +1,7 @@
 import { LineBreaker } from 'linebreak';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { isBoundToNext } from '../../text/splitSentences';
 import { measureLine } from './createLine';
 import { hyphenateWord } from './hyphenateWord';
 import { isSurname, mayBeName } from './names';
@@ -24,6 +25,8 @@ export interface Fragment {
    * - `forced`: a grapheme where no other break is possible.
    */
   breakKind: 'space' | 'hyphen' | 'legal' | 'syllable' | 'address' | 'opaque' | 'forced';
+  /** The space after the fragment is a poor break, as in `Dr. Lee` or `22. Mai`. */
+  isBound?: boolean;
 }
 
 type Part = Omit<Fragment, 'width'>;
@@ -173,6 +176,11 @@ export function splitFragments(
     }
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'syllables', style, wordSpans);
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'graphemes', style, wordSpans);
+    const previousFragment = fragments.at(-1);
+    if (previousFragment && isBoundToNext(previousText, wordText)) {
+      // The word cache shares its fragments, so this one is copied.
+      fragments[fragments.length - 1] = { ...previousFragment, isBound: true };
+    }
     for (const fragment of word.fragments) fragments.push(fragment);
     previousText = wordText;
   }
