@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { normalizeLine } from '../composition/normalizeText';
 import { eventKindSchema, type CircleEvent } from '../documents/event';
 import type { Post } from '../documents/post';
+import { getPaperText } from '../paperText/getPaperText';
 import type { Language } from '../primitives';
 import { getPostTitle } from '../text/getPostTitle';
 import { isValidDate, omitYear } from './yearlyDates';
@@ -73,7 +74,7 @@ export function listPostDates(posts: EventPost[], language: Language): CircleDat
       id,
       authorId,
       kind: 'event',
-      title: getPostTitle({ headline, body }, language),
+      title: getPostTitle({ headline, body }, language) || getPaperText(language).kickers.event,
       date: getEventDate(eventTime),
     })),
   );
