@@ -48,6 +48,12 @@ describe("another member's cancelled plan", () => {
     await expectText(/^Photos older than 90 days will no longer be shown/);
   });
 
+  it('has the lower limit of readers by email in Plans', async () => {
+    await openScreen(PlansScreen);
+
+    await expectText(/At most 3 readers by email will still get it\.$/);
+  });
+
   it('can be taken over', async () => {
     await openScreen(PlansScreen);
 

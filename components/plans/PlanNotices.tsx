@@ -1,5 +1,6 @@
 import type { Circle, PlanTier } from '@inkfold/core/documents/circle';
 import type { Purchase } from '@inkfold/core/documents/purchase';
+import { getEmailReaderLimit } from '@inkfold/core/plans/entitlements';
 import type { PlanOffer } from '@inkfold/core/plans/getPlanOffer';
 import {
   getLastingTier,
@@ -26,14 +27,14 @@ function PlanEndBanner({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
   const notice = usePlanNotice(circle);
   if (!notice) return null;
-  const details = getPlanEnd(circle)?.nextTier === 'free' ? t('plans.end.upcomingDetails') : '';
-  return (
-    <Banner
-      tone="warning"
-      icon="calendar-clock-outline"
-      message={`${notice.title}. ${notice.message} ${details}`.trimEnd()}
-    />
-  );
+  const nextTier = getPlanEnd(circle)?.nextTier;
+  const sentences = [`${notice.title}.`, notice.message];
+  if (nextTier === 'free') sentences.push(t('plans.end.upcomingDetails'));
+  if (nextTier) {
+    const limit = getEmailReaderLimit({ ...circle, planTier: nextTier });
+    sentences.push(t('plans.end.upcomingReaderLimit', { limit }));
+  }
+  return <Banner tone="warning" icon="calendar-clock-outline" message={sentences.join(' ')} />;
 }
 
 /** The state of the circle's plan, above the plans that are for sale. */

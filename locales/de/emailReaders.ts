@@ -5,7 +5,7 @@ export const emailReaders: typeof english = {
   hint: 'Die Zeitung für alle ohne App',
   emptyTitle: 'Es geht auch ohne App',
   emptyMessage:
-    'Die Oma, ihre Nachbarin oder ihr Pflegeheim können jede Ausgabe per E‑Mail bekommen, als PDF zum Lesen oder Ausdrucken.',
+    'Die Oma, ein Nachbar oder eine frühere Kollegin können jede Ausgabe per E‑Mail bekommen, als PDF zum Lesen oder Ausdrucken.',
   count: '{{readerCount}} von {{limit}} Abos',
   visibility: 'Alle Mitglieder sehen diese Liste. Fremde Adressen sieht nur die Redaktionsleitung.',
   full: 'Die Liste ist voll: Der Tarif dieser Zeitung erlaubt {{limit}} Abos per E‑Mail.',
@@ -33,9 +33,9 @@ export const emailReaders: typeof english = {
     confirmed: 'Die nächste Ausgabe geht an diese Adresse.',
     sending: 'Die E‑Mail wird vorbereitet.',
     sent: 'Der Mailserver hat sie angenommen. Ist sie nicht angekommen, liegt sie vielleicht im Spam-Ordner.',
-    failed: 'Wir konnten sie nicht senden und versuchen es nicht weiter. Prüfe die Adresse.',
-    willRetry:
-      'Wir konnten sie nicht senden und versuchen es von selbst wieder. Prüfe die Adresse.',
+    failed:
+      'Wir konnten sie nicht senden und versuchen es nicht weiter. Vielleicht ist das Postfach voll oder geschlossen.',
+    willRetry: 'Wir konnten sie nicht senden und versuchen es von selbst wieder.',
   },
   resendConfirmation: 'Bestätigung noch einmal senden',
   retry: 'Jetzt noch einmal versuchen',

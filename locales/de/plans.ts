@@ -57,6 +57,7 @@ export const plans: typeof english = {
     },
     upcomingDetails:
       'Alle bleiben dabei, aber auch Jahrbuch, Cartoons und bezahlte Stile entfallen.',
+    upcomingReaderLimit: 'Per E‑Mail geht die Zeitung dann noch an höchstens {{limit}} Adressen.',
     endedTitle: '{{tier}} endete am {{date}}',
     endedMessage: {
       free: 'Fotos, die älter als {{dayCount}} Tage sind, sind nicht mehr zu sehen. Nichts ist gelöscht: Ein neuer Tarif holt alle zurück.',

@@ -55,6 +55,7 @@ export const plans = {
     },
     upcomingDetails:
       'Everyone stays, but the paper also loses its yearbook, cartoons and paid styles.',
+    upcomingReaderLimit: 'At most {{limit}} readers by email will still get it.',
     endedTitle: '{{tier}} ended on {{date}}',
     endedMessage: {
       free: 'Photos older than {{dayCount}} days are no longer shown. Nothing is deleted: a new plan brings them all back.',

@@ -5,6 +5,8 @@ import {
   listEmailReadersContract,
 } from '@inkfold/core/contracts/emailReaders';
 
+import { publishOpenIssue } from './publication';
+
 export const MAIL_FORMAT = { paperSize: 'a4', isLargePrint: false };
 
 /** Writes a confirmed reader whom the editor has added, and returns its id. */
@@ -39,6 +41,11 @@ export async function listReaders(backend, { circleId, editorId }, userId = edit
 
 export async function listStatuses(backend, circle) {
   return (await listReaders(backend, circle)).map(({ status }) => status);
+}
+
+export async function publishAndMail(backend, { circleId }) {
+  await publishOpenIssue(backend, circleId);
+  await backend.runTasks();
 }
 
 /** Returns the first link in the plain-text part of `mail`. */

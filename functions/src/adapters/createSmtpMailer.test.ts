@@ -24,7 +24,8 @@ function createSmtpServer(handlers) {
   return new SMTPServer({ ...options, disableReverseLookup: true, ...handlers });
 }
 
-it('delivers the plain-text and HTML parts', async () => {
+/** Sends `mail` to a new server, and returns what the server has parsed. */
+async function deliverMail(mail) {
   let receivedMail;
   server = createSmtpServer({
     async onData(stream, _session, callback) {
@@ -33,8 +34,12 @@ it('delivers the plain-text and HTML parts', async () => {
     },
   });
   const mailer = await createMailer();
+  await mailer.send(mail);
+  return receivedMail;
+}
 
-  await mailer.send(MAIL);
+it('delivers the plain-text and HTML parts', async () => {
+  const receivedMail = await deliverMail(MAIL);
 
   expect(receivedMail).toMatchObject({
     from: { value: [{ name: 'Inkfold', address: 'post@inkfold.example' }] },
@@ -46,16 +51,7 @@ it('delivers the plain-text and HTML parts', async () => {
 });
 
 it('keeps a line break in the subject from adding a header', async () => {
-  let receivedMail;
-  server = createSmtpServer({
-    async onData(stream, _session, callback) {
-      receivedMail = await simpleParser(stream);
-      callback();
-    },
-  });
-  const mailer = await createMailer();
-
-  await mailer.send({ ...MAIL, subject: 'Home\r\nX-Injected: 1' });
+  const receivedMail = await deliverMail({ ...MAIL, subject: 'Home\r\nX-Injected: 1' });
 
   expect(receivedMail.headers.has('x-injected')).toBe(false);
 });
