@@ -78,6 +78,15 @@ it('is printed for an open draft after the publication', async () => {
   expect(phone.getStatus()).toMatchObject({ name: 'printed', issue: PRINTED_ISSUE });
 });
 
+it('is draft for an open post that a publication has claimed and then returned', async () => {
+  await publishIssue();
+
+  server.returnPostsToDraft();
+  await phone.settle();
+
+  expect(phone.getStatus()).toMatchObject({ name: 'draft', issue: null });
+});
+
 it('names no issue between a publication and the reading of the post', () => {
   server.publishIssue();
 

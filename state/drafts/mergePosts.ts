@@ -22,7 +22,9 @@ function mergePost(draft: Draft, post: JoinedPost | undefined): Draft {
   // The outcome of a pending write tells what has happened to the post.
   if (draft.pendingWrite) return draft;
   if (!post) return { ...draft, base: markOmitted(base) };
-  if (post.revision < base.revision || base.issueId !== null) return draft;
+  // A snapshot from before the claim has the claimed post's revision, and one after its return a later one.
+  const minRevision = base.issueId === null ? base.revision : base.revision + 1;
+  if (post.revision < minRevision) return draft;
   if (hasSameRevisions(base, post)) return { ...draft, base: getBase(post) };
   if (isDraftSynced(draft)) return createDraftFromPost(post, draft);
   return { ...draft, base: { ...base, isStale: true } };

@@ -46,6 +46,15 @@ export class ModelPostServer {
     this.listeners.forEach((listener) => listener());
   }
 
+  /** As a publication does with a claimed post that it cannot print. */
+  returnPostsToDraft() {
+    for (const [id, post] of this.posts) {
+      const fields = { status: 'draft', issueId: null, submittedAt: null };
+      this.posts.set(id, { ...post, ...fields, revision: post.revision + 1 });
+    }
+    this.listeners.forEach((listener) => listener());
+  }
+
   isWriteAllowed(stored, post) {
     const wasSubmitted = stored?.status === 'submitted';
     const submitTime = wasSubmitted ? stored.submittedAt : this.now;

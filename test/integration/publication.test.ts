@@ -178,6 +178,7 @@ describe('posts', () => {
     expect(await readData(backend, `posts/${postId}`)).toMatchObject({
       status: 'draft',
       issueId: null,
+      revision: 2,
       body: 'Goodbye.',
     });
   });

@@ -5,6 +5,7 @@ import { getNextHistory } from '@inkfold/core/composition/getNextHistory';
 import { getQueuedQuestionId } from '@inkfold/core/contracts/weekly';
 import type { circleSchema } from '@inkfold/core/documents/circle';
 import type { issueSchema } from '@inkfold/core/documents/issue';
+import type { Post } from '@inkfold/core/documents/post';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
@@ -24,7 +25,11 @@ import { readContributions, type Contributions } from './readContributions';
 const FIRST_REVISION = 1;
 
 const PUBLISHED_POST_FIELDS = { status: 'published' } as const;
-const DRAFT_POST_FIELDS = { status: 'draft', issueId: null, submittedAt: null } as const;
+
+/** The new `revision` tells the author's phones that the post is no longer the one they submitted. */
+function getDraftPostFields({ revision }: Post) {
+  return { status: 'draft', issueId: null, submittedAt: null, revision: revision + 1 } as const;
+}
 
 /** Marks what `content` prints. A claimed post that is blank, or by a former member, becomes a draft. */
 function listPrintUpdates(
@@ -36,7 +41,9 @@ function listPrintUpdates(
   const postUpdates = postSnapshots
     .map((snapshot) => ({
       snapshot,
-      fields: printedPostIds.has(snapshot.id) ? PUBLISHED_POST_FIELDS : DRAFT_POST_FIELDS,
+      fields: printedPostIds.has(snapshot.id)
+        ? PUBLISHED_POST_FIELDS
+        : getDraftPostFields(snapshot.data()),
     }))
     .filter(({ snapshot, fields }) => snapshot.get('status') !== fields.status);
   const questionUpdates = questionSnapshots

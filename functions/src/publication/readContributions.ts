@@ -1,5 +1,6 @@
 import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import type { Issue } from '@inkfold/core/documents/issue';
+import type { Post } from '@inkfold/core/documents/post';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
@@ -18,7 +19,7 @@ export interface Contributions {
     | 'votes'
   >;
   /** The claimed posts and questions, which the commit updates under a precondition. */
-  postSnapshots: QueryDocumentSnapshot[];
+  postSnapshots: QueryDocumentSnapshot<Post>[];
   questionSnapshots: QueryDocumentSnapshot[];
 }
 
