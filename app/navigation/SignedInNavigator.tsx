@@ -31,6 +31,7 @@ import { ReaderScreen } from '../reader/ReaderScreen';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { BrowserPostsScreen } from '../special-edition/BrowserPostsScreen';
 import { ContributorsScreen } from '../special-edition/ContributorsScreen';
 import { EditionSetupScreen } from '../special-edition/EditionSetupScreen';
 import { GiftScreen } from '../special-edition/GiftScreen';
@@ -80,6 +81,7 @@ const rootStack = createNativeStackNavigator({
     Licenses: LicensesScreen,
     EditionSetup: EditionSetupScreen,
     Contributors: ContributorsScreen,
+    BrowserPosts: BrowserPostsScreen,
     Gift: GiftScreen,
     ...publicScreens,
   },

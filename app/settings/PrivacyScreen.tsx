@@ -15,6 +15,7 @@ const TOPICS = [
   { key: 'visibility', icon: 'eye-outline' },
   { key: 'storage', icon: 'database-lock-outline' },
   { key: 'emailReaders', icon: 'email-outline' },
+  { key: 'browserGuests', icon: 'gift-outline' },
   { key: 'services', icon: 'earth' },
   { key: 'phone', icon: 'cellphone' },
   { key: 'retention', icon: 'timer-sand' },

@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { listSentenceStarters } from '@inkfold/core/posts/sentenceStarters';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
@@ -7,8 +8,6 @@ import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';
 import { Row } from '../ui/Stack';
-
-const PROMPT_NAMES = ['first', 'second', 'third'] as const;
 
 /** Sentence openings for a guest, in the edition's language, until the body has text. */
 export function OccasionPrompts({ draftId, circle }: { draftId: string; circle: Circle }) {
@@ -21,16 +20,13 @@ export function OccasionPrompts({ draftId, circle }: { draftId: string; circle: 
   return (
     <Section title={t('composer.promptsTitle')}>
       <Row gap="sm" isWrapping>
-        {PROMPT_NAMES.map((name) => {
-          const prompt = t(`composer.prompts.${occasion}.${kind}.${name}`, { lng: language });
-          return (
-            <Chip
-              key={name}
-              label={`${prompt} …`}
-              onPress={() => void drafts.editFields(draftId, { body: `${prompt} ` })}
-            />
-          );
-        })}
+        {listSentenceStarters(language, occasion, kind).map((starter) => (
+          <Chip
+            key={starter}
+            label={`${starter} …`}
+            onPress={() => void drafts.editFields(draftId, { body: `${starter} ` })}
+          />
+        ))}
       </Row>
     </Section>
   );

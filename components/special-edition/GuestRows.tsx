@@ -42,6 +42,12 @@ export function GuestRows({ circle }: { circle: Circle }) {
           subtitle={summary ?? t('specialEdition.contributors.hint')}
           onPress={() => navigation.navigate('Contributors', { circleId })}
         />
+        <ListRow
+          icon="earth"
+          title={t('specialEdition.browserPosts.title')}
+          subtitle={t('specialEdition.browserPosts.hint')}
+          onPress={() => navigation.navigate('BrowserPosts', { circleId })}
+        />
       </RowGroup>
     </>
   );

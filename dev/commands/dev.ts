@@ -9,10 +9,14 @@ import {
   getAddress,
   getDevServerOrigin,
   getMailDirectory,
+  getMediaDirectory,
   getPort,
   LOOPBACK_HOST,
 } from '../environment';
+import { LocalBackend } from '../LocalBackend';
+import { DEV_PROJECT_ID } from '../ports';
 import { seedDemoData } from '../seed/seedDemoData';
+import { seedDemoLinks } from '../seed/seedDemoLinks';
 import { runWithProcesses, waitForInterrupt } from '../stack/ProcessGroup';
 import { startDevServer } from '../stack/startDevServer';
 import { startEmulators } from '../stack/startEmulators';
@@ -47,6 +51,7 @@ runWithProcesses(async (processes) => {
   startMetro(processes, 'preview');
   console.log('Printing the demo issues…');
   const logins = await seedDemoData();
+  const links = await seedDemoLinks(new LocalBackend(DEV_PROJECT_ID, getMediaDirectory()));
   setInterval(() => callDevFunction('runScheduler').catch(console.error), MINUTE_MS);
 
   console.log(`
@@ -59,6 +64,9 @@ Inkfold is running. Logs are in .dev-data/logs; Ctrl-C stops it and discards its
 
 Sign in with any address; its code is printed here. These have papers already:
 ${logins.map(({ email, description }) => `  ${email.padEnd(24)} ${description}`).join('\n')}
+
+These open in a browser, without the app:
+${links.map(({ link, description }) => `  ${link}  ${description}`).join('\n')}
 
 \`npm run dev:publish\` publishes the open issues now.
 `);

@@ -1,6 +1,9 @@
 import { createAuthFunctions } from './auth/createAuthFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createCircleFunctions } from './circles/createCircleFunctions';
+import { createGuestFunctions } from './guests/createGuestFunctions';
+import { createGuestRoutes } from './guests/createGuestRoutes';
+import { createInvitationRoutes } from './invitations/createInvitationRoutes';
 import { createLinkFunctions } from './links/serveLinks';
 import { createMediaFunctions } from './media/createMediaFunctions';
 import { createParticipationFunctions } from './participation/createParticipationFunctions';
@@ -18,7 +21,12 @@ export function createFunctions(services: FunctionServices) {
     ...createAuthFunctions(services),
     ...createBillingFunctions(services),
     ...createCircleFunctions(services),
-    ...createLinkFunctions(services, [...createReaderRoutes(services)]),
+    ...createGuestFunctions(services),
+    ...createLinkFunctions(services, [
+      ...createGuestRoutes(services),
+      ...createInvitationRoutes(services),
+      ...createReaderRoutes(services),
+    ]),
     ...createMediaFunctions(services),
     ...createParticipationFunctions(services),
     ...createPdfFunctions(services),

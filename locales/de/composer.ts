@@ -233,42 +233,4 @@ export const composer: typeof english = {
       'Dieses Handy kann die Sprache der Zeitung nicht selbst in Text umwandeln, und Inkfold verschickt deine Stimme nie. Du kannst stattdessen tippen.',
   },
   promptsTitle: 'Wie wäre es mit diesem Anfang?',
-  prompts: {
-    birthday: {
-      wish: {
-        first: 'Fürs neue Lebensjahr wünsche ich dir',
-        second: 'An dir bewundere ich',
-        third: 'Danke für',
-      },
-      memory: {
-        first: 'Als wir uns kennenlernten,',
-        second: 'Ich lache heute noch über',
-        third: 'Von dir habe ich gelernt,',
-      },
-    },
-    wedding: {
-      wish: {
-        first: 'Für euren Weg wünsche ich euch',
-        second: 'Mein bester Rat:',
-        third: 'Ihr gehört zusammen, weil',
-      },
-      memory: {
-        first: 'Dass es ernst ist, wusste ich, als',
-        second: 'Als ich euch zum ersten Mal sah,',
-        third: 'Ich lache heute noch über',
-      },
-    },
-    farewell: {
-      wish: {
-        first: 'Für die Zukunft wünsche ich dir',
-        second: 'Am meisten vermissen werde ich',
-        third: 'Danke für',
-      },
-      memory: {
-        first: 'An unserem ersten Tag',
-        second: 'Nie vergessen werde ich,',
-        third: 'Von dir habe ich gelernt,',
-      },
-    },
-  },
 };

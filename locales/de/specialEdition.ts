@@ -89,11 +89,25 @@ export const specialEdition: typeof english = {
     hint: 'Nur die Namen, nie der Inhalt',
     summary: 'Bisher {{writerCount}} von {{totalCount}}',
     secret:
-      'Du siehst, wer geschrieben hat. Der Inhalt bleibt bis zum Erscheinen geheim, auch für dich.',
+      'Du siehst, wer geschrieben hat. Beiträge aus der App bleiben bis zum Erscheinen geheim, auch für dich.',
     written: 'Schon dabei',
     waiting: 'Noch offen',
     postCount_one: '1 Beitrag',
     postCount_other: '{{count}} Beiträge',
+  },
+  browserPosts: {
+    title: 'Im Browser geschrieben',
+    hint: 'Lesen oder weglassen',
+    explanation:
+      'Mit dem Gästelink können alle schreiben. Deshalb kannst du diese Beiträge lesen und weglassen. Gäste können sie bis zum Erscheinen ändern. Beiträge aus der App bleiben geheim.',
+    emptyTitle: 'Noch nichts da',
+    emptyMessage:
+      'Gäste brauchen keine App: Dein Gästelink öffnet ein Formular im Browser. Was sie senden, erscheint hier.',
+    excluded: 'Weggelassen',
+    excludedHint:
+      'Der Beitrag wird nicht gedruckt und belegt keinen Platz auf der Gästeliste. {{name}} kann sehen, dass er weggelassen ist.',
+    exclude: 'Weglassen',
+    include: 'Wieder aufnehmen',
   },
   gift: {
     title: 'Geschenklink und Karte',

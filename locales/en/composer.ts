@@ -225,42 +225,4 @@ export const composer = {
       'This phone can’t turn speech in the paper’s language into text by itself, and Inkfold never sends your voice anywhere. You can type instead.',
   },
   promptsTitle: 'Need a start?',
-  prompts: {
-    birthday: {
-      wish: {
-        first: 'For the year ahead I wish you',
-        second: 'What I admire about you is',
-        third: 'Thank you for',
-      },
-      memory: {
-        first: 'The first time we met,',
-        second: 'I still laugh about',
-        third: 'You taught me',
-      },
-    },
-    wedding: {
-      wish: {
-        first: 'For your life together I wish you',
-        second: 'My best advice is',
-        third: 'You belong together because',
-      },
-      memory: {
-        first: 'I knew it was serious when',
-        second: 'The first time I saw you together,',
-        third: 'I still laugh about',
-      },
-    },
-    farewell: {
-      wish: {
-        first: 'For what comes next I wish you',
-        second: 'What I will miss most is',
-        third: 'Thank you for',
-      },
-      memory: {
-        first: 'On our first day together,',
-        second: 'I will never forget',
-        third: 'You taught me',
-      },
-    },
-  },
 };

@@ -114,6 +114,10 @@ export const settings = {
       title: 'Readers by email',
       text: 'An editor can have a paper emailed to someone, and a member can order it for themselves. No issue is sent until the recipient confirms (Art. 6(1)(a) GDPR). Every member sees who gets the paper and who added them. Only editors see the addresses.\n\nWe store the name and address in Frankfurt, and our email provider sees them and each issue we send. The emails have no tracking. An issue that has been sent can’t be taken back.\n\nThe address is deleted on unsubscribing, when an editor removes it, with the paper, or after 30 days without confirmation. Your own copy also ends when you leave. After someone says no, we keep a fingerprint of the address, so that the paper can’t ask again.',
     },
+    browserGuests: {
+      title: 'Guests and gifts in the browser',
+      text: 'Anyone with a special edition’s guest link sees its title, who it is for, the organiser’s name and the deadline, and can write without an account. We store their name, text and photos in Frankfurt until they withdraw them through their private link, or the edition is deleted. Editors can read these contributions before the edition comes out, and leave one out.\n\nOnce it is out, the guests who are printed in it and anyone with the gift link can read the whole edition in a browser. An invitation to a weekly paper shows its name. These pages set no cookies and load nothing from elsewhere.',
+    },
     services: {
       title: 'What other services see',
       text: 'Google’s sign-in service runs in the United States. It sees a random user number, your sign-in times and your IP address, but no name or email address.\n\nOur email provider sees your address and your sign-in code.\n\nNotifications pass through Apple or Google. They carry the paper’s name and a fixed sentence, never the text of a post.\n\nThe App Store or Google Play handles a purchase and receives your random user number with it. We never see your payment details.',

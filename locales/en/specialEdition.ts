@@ -85,11 +85,26 @@ export const specialEdition = {
     title: 'Who has written',
     hint: 'Names only, never the words',
     summary: '{{writerCount}} of {{totalCount}} so far',
-    secret: 'You see who has written. What they wrote stays secret until the day, even from you.',
+    secret:
+      'You see who has written. What they wrote in the app stays secret until the day, even from you.',
     written: 'Have written',
     waiting: 'Not yet',
     postCount_one: '1 post',
     postCount_other: '{{count}} posts',
+  },
+  browserPosts: {
+    title: 'Written in the browser',
+    hint: 'Read them, or leave one out',
+    explanation:
+      'Anyone with the guest link can write these, so you can read them and leave one out. Guests can change theirs until the edition comes out. Posts from the app stay secret.',
+    emptyTitle: 'Nothing here yet',
+    emptyMessage:
+      'Guests need no app: your guest link opens a form in their browser. What they send appears here.',
+    excluded: 'Left out',
+    excludedHint:
+      'It won’t be printed and takes no place on the guest list. {{name}} can see that it is left out.',
+    exclude: 'Leave out',
+    include: 'Put back in',
   },
   gift: {
     title: 'Gift link and card',

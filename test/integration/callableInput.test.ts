@@ -14,6 +14,8 @@ const UNUSUAL_TEXT = 'a\ud83d\u0000\u202e../<b>{{x}}';
 const EDITION_CALLABLES = [
   'updateSpecialEdition',
   'listContributors',
+  'listBrowserPosts',
+  'setBrowserPostExcluded',
   'getGiftInvite',
   'regenerateGiftInvite',
   'getGiftCardPdf',

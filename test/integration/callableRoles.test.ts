@@ -78,6 +78,8 @@ const RULES = {
     updateSpecialEdition: EDITORS,
     updateCircle: createRule('notMember', 'editorRequired', 'permissionDenied'),
     listContributors: EDITORS,
+    listBrowserPosts: EDITORS,
+    setBrowserPostExcluded: EDITORS,
     getInvite: INVITING_EDITORS,
     regenerateInvite: EDITORS,
     joinCircle: INVITEES,

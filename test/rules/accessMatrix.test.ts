@@ -41,6 +41,7 @@ const SERVER_COLLECTIONS = [
   'devices',
   'photos',
   'rateLimits',
+  'browserGuests',
   'emailReaders',
   'readerRefusals',
   'yearbooks',

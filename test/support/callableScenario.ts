@@ -104,6 +104,11 @@ export async function createCallableScenario(variant) {
   const event = { circleId, createdBy: authorId, kind: 'event', title: 'Fair', date: '2027-03-01' };
   await writeEvent(backend, { id: 'event', ...event });
   await writeReader(backend, circle, { id: 'reader', confirmedAt: null });
+  if (variant === 'openEdition') {
+    const guest = { circleId, displayName: 'Henrik' };
+    await backend.services.firestore.doc('browserGuests/browser-post').set(guest);
+    await createTestPost(backend, circleId, 'browser-post', { id: 'browser-post', kind });
+  }
 
   let reportId = 'none';
   if (hasPublishedIssue) {

@@ -71,6 +71,8 @@ export function getValidRequests(scenario, userId) {
     createSpecialEdition: { ...EDITION, circleId: 'new-edition' },
     updateSpecialEdition: { ...EDITION, circleId, canMembersInvite: true },
     listContributors: { circleId },
+    listBrowserPosts: { circleId },
+    setBrowserPostExcluded: { circleId, postId: 'browser-post', isExcluded: true },
     getGiftInvite: { circleId },
     regenerateGiftInvite: { circleId },
 

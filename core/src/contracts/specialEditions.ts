@@ -68,7 +68,7 @@ export const contributorSchema = z.object({
 });
 export type Contributor = z.infer<typeof contributorSchema>;
 
-/** For editors: everyone in the edition with their number of submitted posts, in order of joining. */
+/** For editors: the members in order of joining, then the browser guests, with their submitted posts. */
 export const listContributorsContract = {
   name: 'listContributors',
   request: z.object({ circleId: idSchema }),

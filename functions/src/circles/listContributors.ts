@@ -16,8 +16,9 @@ export async function listContributors(
 ): Promise<ResponseOf<typeof listContributorsContract>> {
   const { circle } = await requireEditor(db, circleId, userId);
   assertSpecialEdition(circle);
-  const [memberships, posts] = await Promise.all([
+  const [memberships, browserGuests, posts] = await Promise.all([
     listDocuments(getMembershipsQuery(db, circleId)),
+    listDocuments(db.browserGuests.where('circleId', '==', circleId)),
     db.posts
       .where('circleId', '==', circleId)
       .where('status', 'in', ['submitted', 'published'])
@@ -34,5 +35,8 @@ export async function listContributors(
       displayName: membership.displayName,
       postCount: postCounts[membership.userId] ?? 0,
     }));
-  return { contributors };
+  const browserContributors = browserGuests
+    .filter(({ id }) => id in postCounts)
+    .map(({ id, displayName }) => ({ userId: id, displayName, postCount: 1 }));
+  return { contributors: [...contributors, ...browserContributors] };
 }

@@ -18,6 +18,7 @@ import { createConverter, type Collection, type StoredFields } from './Collectio
 import {
   accountDeletionSchema,
   blockedMemberSchema,
+  browserGuestSchema,
   crosswordRecordSchema,
   deletedCircleSchema,
   deviceSchema,
@@ -45,6 +46,7 @@ export function createDatabase(firestore: Firestore) {
     accountDeletions: getCollection('accountDeletions', accountDeletionSchema),
     answers: getCollection('answers', answerSchema),
     blockedMembers: getCollection('blockedMembers', blockedMemberSchema),
+    browserGuests: getCollection('browserGuests', browserGuestSchema),
     circles: getCollection('circles', circleSchema),
     crosswords: getCollection('crosswords', crosswordRecordSchema),
     deletedCircles: getCollection('deletedCircles', deletedCircleSchema),

@@ -58,6 +58,14 @@ export const blockedMemberSchema = removedMemberSchema.extend({
   removedAt: instantSchema,
 });
 
+/** `browserGuests/{id}`: a special edition's guest who has no account. `posts/{id}` is their post. */
+export const browserGuestSchema = z.object({
+  id: idSchema,
+  circleId: idSchema,
+  displayName: z.string(),
+});
+export type BrowserGuest = z.infer<typeof browserGuestSchema>;
+
 /** `deletedCircles/{circleId}`: the tombstone of a circle. */
 export const deletedCircleSchema = z.object({ deletedAt: instantSchema });
 

@@ -25,12 +25,15 @@ export interface Page {
   script?: string;
 }
 
-/** `status` defaults to 200. A redirect has status 303, so that a reload does not repeat a POST. */
+/**
+ * `status` defaults to 200. A redirect has status 303, so that a reload does not repeat a POST.
+ * Only a file with `isPublic` may be cached.
+ */
 export type PageResponse =
   | { kind: 'page'; status?: number; page: Page }
   | { kind: 'redirect'; url: string }
   | { kind: 'json'; status?: number; body: object }
-  | { kind: 'file'; contentType: string; bytes: Buffer };
+  | { kind: 'file'; contentType: string; bytes: Buffer; isPublic?: boolean };
 
 export interface PageRoute {
   /** A GET route also answers HEAD. It must change nothing, because mail scanners open links. */

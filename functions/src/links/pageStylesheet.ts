@@ -20,5 +20,7 @@ a{color:var(--primary)}
 .button{display:grid;place-items:center;width:100%;min-height:52px;margin-top:1.25rem;padding:8px;border:0;border-radius:12px;background:#FA7C05;color:#031A3D;font:inherit;font-weight:700;text-decoration:none;cursor:pointer}
 .button.secondary{margin-top:.75rem;background:var(--tint);color:var(--primary)}
 .button:active{opacity:.75}
+nav{display:flex;flex-wrap:wrap;gap:0 .75rem;margin-bottom:.875rem}
+nav .button{flex:1 8rem}
 footer{max-width:28rem;margin:auto;padding:0 16px 32px;color:var(--muted);font-size:.875rem;text-wrap:balance}
 `;

@@ -1,4 +1,5 @@
 import { APP_ID } from '@inkfold/core/appIdentity';
+import type { Circle } from '@inkfold/core/documents/circle';
 import { formatInviteCode, getInviteAppLink } from '@inkfold/core/invites/inviteCode';
 import type { Language } from '@inkfold/core/primitives';
 
@@ -6,6 +7,7 @@ import type { LinkSettings } from '../services/FunctionServices';
 import { html, type Html } from './html';
 import { LANDING_PAGE_TEXTS, type LandingPageTexts } from './landingPageTexts';
 import type { Page } from './PageRoute';
+import { getPaperStylesheet } from './paperLook';
 import { renderSheet } from './renderPage';
 
 const STYLESHEET = `
@@ -13,8 +15,6 @@ const STYLESHEET = `
 #code{font:700 min(2.375rem,11vw)/1.4 ui-monospace,Menlo,monospace;letter-spacing:.04em;-webkit-user-select:all;user-select:all}
 #copy{min-height:44px;padding:0 1rem;border:0;background:none;color:var(--primary);font:inherit;font-weight:600;text-decoration:underline;cursor:pointer}
 #copy:active{opacity:.75}
-nav{display:flex;flex-wrap:wrap;gap:0 .75rem;margin-bottom:.875rem}
-nav .button{flex:1 8rem}
 `;
 
 const COPY_SCRIPT = `
@@ -36,34 +36,53 @@ function renderCode(code: string, texts: LandingPageTexts): Html {
     <a class="button" href="${getInviteAppLink(code)}">${texts.open}</a>`;
 }
 
-/**
- * With `code` null, the page says that the link is incomplete. It never reads the invite, so it
- * reveals no paper's name and cannot be used to test codes.
- */
+function renderStoreLinks({ appStoreId }: LinkSettings): Html {
+  return html`<nav>
+    <a class="button secondary" href="https://apps.apple.com/app/id${appStoreId}">App Store</a>
+    <a class="button secondary" href="https://play.google.com/store/apps/details?id=${APP_ID}"
+      >Google Play</a
+    >
+  </nav>`;
+}
+
+/** For a page that works without the app. */
+export function renderAppOffer(code: string, language: Language, settings: LinkSettings): Html {
+  const texts = LANDING_PAGE_TEXTS[language];
+  return html`<h2>${texts.appHeading}</h2>
+    <p>${texts.codeLabel}: <b translate="no">${formatInviteCode(code)}</b></p>
+    <a class="button secondary" href="${getInviteAppLink(code)}">${texts.open}</a>
+    ${renderStoreLinks(settings)}`;
+}
+
+/** With `code` null, the page says that the link is incomplete. Without `paper`, it names none. */
 export function renderLandingPage(
   code: string | null,
   language: Language,
-  { appStoreId }: LinkSettings,
+  settings: LinkSettings,
+  paper?: Pick<Circle, 'name' | 'style'>,
 ): Page {
   const texts = LANDING_PAGE_TEXTS[language];
   const kicker = code ? texts.kicker : texts.invalidKicker;
   const headline = code ? texts.headline : texts.invalidHeadline;
-  const lead = code ? texts.lead : texts.invalidLead;
+  const anonymousLead = code ? texts.lead : texts.invalidLead;
+  const lead = paper ? texts.paperLead : anonymousLead;
+  const sheet = { masthead: paper?.name, kicker, headline, lead };
   return {
     language,
-    title: headline,
+    title: paper ? texts.formatPaperTitle(paper.name) : headline,
     description: lead,
-    stylesheet: STYLESHEET,
+    stylesheet: STYLESHEET + (paper ? getPaperStylesheet(paper.style) : ''),
     script: code ? COPY_SCRIPT : undefined,
-    body: html`${renderSheet({ kicker, headline, lead }, code ? renderCode(code, texts) : undefined)}
+    body: html`${renderSheet(sheet, code ? renderCode(code, texts) : undefined)}
       <h2>${texts.installHeading}</h2>
       <p>${texts.installStep}</p>
-      <nav>
-        <a class="button secondary" href="https://apps.apple.com/app/id${appStoreId}">App Store</a>
-        <a class="button secondary" href="https://play.google.com/store/apps/details?id=${APP_ID}"
-          >Google Play</a
-        >
-      </nav>
-      ${code && html`<p>${texts.returnStep}</p>`}`,
+      ${renderStoreLinks(settings)} ${code && html`<p>${texts.returnStep}</p>`}`,
   };
+}
+
+/** For a replaced or expired code, and a withdrawn private link. It names no paper. */
+export function renderExpiredPage(language: Language): Page {
+  const texts = LANDING_PAGE_TEXTS[language];
+  const { invalidKicker: kicker, expiredHeadline: headline, expiredLead: lead } = texts;
+  return { language, title: headline, body: renderSheet({ kicker, headline, lead }) };
 }

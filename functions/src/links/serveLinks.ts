@@ -89,6 +89,7 @@ function sendResponse(response: Parameters<HttpsFunction>[1], result: PageRespon
       response.status(result.status ?? 200).json(result.body);
       return;
     case 'file':
+      if (result.isPublic) response.set('Cache-Control', 'public, max-age=2592000');
       response.type(result.contentType).send(result.bytes);
   }
 }

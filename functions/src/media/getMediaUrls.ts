@@ -1,12 +1,13 @@
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { getMediaUrlsContract, MediaUrl } from '@inkfold/core/contracts/media';
-import { getMembershipId } from '@inkfold/core/documents/membership';
+import { getMembershipId, isEditorRole } from '@inkfold/core/documents/membership';
 import type { PhotoRecord } from '@inkfold/core/documents/photoRecord';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 
 import type { Database } from '../database/Database';
 import { getDocumentsById } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
+import { isBrowserGuestId } from '../shared/browserGuestId';
 import type { Call } from '../shared/createCallable';
 import { getRenditionKey } from './mediaKeys';
 
@@ -34,7 +35,8 @@ function getPhotoStatus(
   now: number,
 ): MediaUrl['status'] {
   const circle = circles.get(record.circleId);
-  if (!circle || !memberships.has(getMembershipId(circle.id, userId))) return 'unavailable';
+  const membership = memberships.get(getMembershipId(record.circleId, userId));
+  if (!circle || !membership) return 'unavailable';
   if (record.postId === null) return 'available';
 
   const post = posts.get(record.postId);
@@ -44,7 +46,10 @@ function getPhotoStatus(
     post.circleId === record.circleId &&
     post.photoKeys.includes(record.id);
   const issue = isAttached && post.status === 'published' ? issues.get(post.issueId ?? '') : null;
-  if (issue?.status !== 'published') return record.ownerId === userId ? 'available' : 'unavailable';
+  if (issue?.status !== 'published') {
+    const isReviewer = isBrowserGuestId(record.ownerId) && isEditorRole(membership.role);
+    return record.ownerId === userId || isReviewer ? 'available' : 'unavailable';
+  }
   return arePhotosExpired(circle, issue.publishAt, now) ? 'expired' : 'available';
 }
 

@@ -12,6 +12,7 @@ function listCircleQueries(db: Database, circleId: string): Query[] {
   return [
     db.memberships.where('circleId', '==', circleId),
     db.blockedMembers.where('circleId', '==', circleId),
+    db.browserGuests.where('circleId', '==', circleId),
     db.invites.where('circleId', '==', circleId),
     db.emailReaders.where('circleId', '==', circleId),
     db.readerRefusals.where('circleId', '==', circleId),
