@@ -4,12 +4,13 @@ import {
 } from '@inkfold/core/contracts/specialEditions';
 import { paperStyleIdSchema } from '@inkfold/core/primitives';
 
+import { createRenditions } from '../../functions/src/media/createRenditions';
+import { storeRenditions } from '../../functions/src/media/storeRenditions';
 import { getButton, openTab, publishIssue } from '../../test/e2e/support/actions';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import { createWeeklyCircle } from '../../test/e2e/support/schedule';
 import { getPageUrl, sendGuestForm } from '../../test/support/browserGuests';
-import { getInviteCode } from '../../test/support/circles';
-import { uploadTestPhoto } from '../../test/support/photos';
+import { createCirclePhoto, getInviteCode } from '../../test/support/circles';
 import { createTestEdition } from '../../test/support/specialEditions';
 import { renderScene } from '../seed/scenes/renderScene';
 import { captureScreen } from './captureScreen';
@@ -48,8 +49,9 @@ test('guest and gift pages', async ({ openApp, backend }) => {
   const dedication = 'For the one who remembers all our birthdays.\nThis time we remembered yours.';
   const edition = await createTestEdition(backend, { dedication });
   const { circleId, editorId } = edition;
-  const base64 = (await renderScene('birthday')).toString('base64');
-  const { key } = await uploadTestPhoto(backend, editorId, circleId, null, { base64 });
+  const key = await createCirclePhoto(backend, edition);
+  const renditions = await createRenditions(await renderScene('birthday'));
+  await storeRenditions(backend.services.mediaStore, circleId, key, renditions);
   await backend.call(updateSpecialEditionContract, editorId, { circleId, coverPhotoKey: key });
   const code = await getInviteCode(backend, edition);
   const { link } = await backend.call(getGiftInviteContract, editorId, { circleId });

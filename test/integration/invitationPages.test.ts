@@ -70,7 +70,7 @@ describe('a guest link', () => {
   it('names the honoree, the organiser and the deadline', async () => {
     const page = await readPage((await createGift()).guestCode);
 
-    expect(page).toMatch(/for Ruth.*Anna is collecting.*14 January 2027, 0?8:00 CET/s);
+    expect(page).toMatch(/for Ruth.*Anna is collecting.*14\sJanuary 2027, 0?8:00 CET/s);
   });
 
   it('keeps the honoree out of the link preview', async () => {
@@ -94,7 +94,7 @@ describe('a gift link', () => {
   it('shows only the date before publication', async () => {
     const page = await readPage((await createGift()).code);
 
-    expect(page).toContain('14 January 2027');
+    expect(page).toMatch(/14\sJanuary 2027/);
     expect(page).not.toMatch(/Ruth|love/);
   });
 

@@ -28,5 +28,5 @@ export const listBrowserPostsContract = {
 export const setBrowserPostExcludedContract = {
   name: 'setBrowserPostExcluded',
   request: z.object({ circleId: idSchema, postId: idSchema, isExcluded: z.boolean() }),
-  response: z.record(z.string(), z.never()),
+  response: z.object({}),
 } satisfies Contract;

@@ -83,7 +83,7 @@ export type GuestError = keyof GuestPageTexts['errors'];
 const GERMAN_TEXTS: GuestPageTexts = {
   title: 'Ein paar Worte von dir',
   description: 'Öffne den Link und mach mit. Ohne App und ohne Konto.',
-  kicker: 'Psst, Überraschung',
+  kicker: 'Psst, Über\u00adraschung',
   formatHeadline: (honoree) => `Schreib etwas für ${honoree}`,
   formatLead: (organiser) => `${organiser} sammelt Wünsche und Erinnerungen für eine Zeitung.`,
   formatDeadline: (date, time) => `Du kannst bis ${date}, ${time} schreiben.`,
@@ -103,7 +103,7 @@ const GERMAN_TEXTS: GuestPageTexts = {
   send: 'Senden',
   save: 'Änderungen speichern',
   sending: 'Wird gesendet …',
-  privacyHeading: 'Datenschutz',
+  privacyHeading: 'Daten\u00adschutz',
   privacy:
     'Wir speichern Namen, Text und Fotos in Frankfurt, bis du sie zurückziehst oder die Ausgabe gelöscht wird. Fotos verlieren ihren Aufnahmeort und andere versteckte Angaben. Gegen Missbrauch behalten wir etwa einen Tag lang einen Fingerabdruck deiner IP-Adresse. Dieser Browser merkt sich deinen ungesendeten Text und deinen privaten Link. Es gibt keine Cookies und kein Tracking.',
 
@@ -130,7 +130,7 @@ const GERMAN_TEXTS: GuestPageTexts = {
   copyLink: 'Link kopieren',
   copied: 'Kopiert',
   change: 'Ändern',
-  withdraw: 'Zurückziehen',
+  withdraw: 'Zurück\u00adziehen',
   withdrawHint: 'Das löscht Namen, Text und Fotos, und dein privater Link gilt nicht mehr.',
   withdrawPrintedHint: 'Schon gespeicherte oder gedruckte Exemplare bleiben, wie sie sind.',
   confirmWithdrawal: 'Endgültig zurückziehen',

@@ -1,5 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import type { Language } from '@inkfold/core/primitives';
+import type { Language, Photo } from '@inkfold/core/primitives';
 
 import { renderPdfLinks } from '../guests/editionPdf';
 import { formatInstant } from '../links/formatInstant';
@@ -32,7 +32,7 @@ const TEXTS = {
     wrappedImage: 'Ein eingepacktes Geschenk',
     opensOn: 'Es öffnet sich am',
     formatReturn: (time: string) => `Öffne diesen Link ab ${time} noch einmal.`,
-    kicker: 'Sonderausgabe',
+    kicker: 'Sonder\u00adausgabe',
     formatHeadline: (honoree: string) => `Für ${honoree}`,
     lead: 'Eine Zeitung, von uns allen.',
     coverPhoto: 'Titelfoto',
@@ -41,7 +41,7 @@ const TEXTS = {
 
 const STYLESHEET = `
 .parcel{display:block;width:min(220px,70%);margin:1.25rem auto}
-.date{margin-top:.25rem;font:min(1.75rem,9vw)/1.15 Headline,var(--serif);font-variant-numeric:lining-nums;text-wrap:balance}
+.date{margin-top:.25rem;font:min(1.75rem,12vw)/1.15 Headline,var(--serif);font-variant-numeric:lining-nums;text-wrap:balance}
 .cover{display:block;width:100%;height:auto;margin-top:1.25rem;padding:6px;border:1px solid var(--kicker)}
 .dedication{margin:1.25rem 0 1.5rem;font:italic 1.25rem/1.45 var(--serif);white-space:pre-line;text-wrap:balance}
 `;
@@ -85,19 +85,18 @@ function renderWrappedGift(publishAt: number, timeZone: string, language: Langua
   );
 }
 
+/** Not an `img`, because messengers take a page's first `img` for their link preview. */
+function renderCoverPhoto({ width, height }: Photo, code: string, label: string): Html {
+  return html`<svg class="cover" viewBox="0 0 ${width} ${height}" role="img" aria-label="${label}">
+    <image href="/gift/${code}/cover" width="${width}" height="${height}" />
+  </svg>`;
+}
+
 function renderCover(circle: Circle, code: string, language: Language): Html {
   const texts = TEXTS[language];
   const { name, honoree, coverPhoto, dedication } = circle;
   const headline = texts.formatHeadline(honoree ?? '');
-  const photo =
-    coverPhoto &&
-    html`<img
-      class="cover"
-      src="/gift/${code}/cover"
-      width="${coverPhoto.width}"
-      height="${coverPhoto.height}"
-      alt="${texts.coverPhoto}"
-    />`;
+  const photo = coverPhoto && renderCoverPhoto(coverPhoto, code, texts.coverPhoto);
   return renderSheet(
     { masthead: name, kicker: texts.kicker, headline, lead: texts.lead },
     html`${photo}

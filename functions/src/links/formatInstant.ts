@@ -7,7 +7,8 @@ export function formatInstant(instant: number, timeZone: string, language: Langu
   const formatWith = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone }).format(instant);
   return {
-    date: formatWith({ dateStyle: 'full' }),
+    // The day stays on the line of its month.
+    date: formatWith({ dateStyle: 'full' }).replace(/(\d\.?) /, '$1\u00a0'),
     time: formatWith({ hour: 'numeric', minute: '2-digit', timeZoneName: 'short' }),
   };
 }

@@ -30,7 +30,7 @@ ${getFontFace('Headline', fonts.headline)}
 @media (prefers-color-scheme:dark){:root{--kicker:${colors.darkAccent}}}
 .masthead,h1{font-weight:400;text-transform:${isUppercase ? 'uppercase' : 'none'}}
 .masthead{font-family:Masthead,var(--serif)}
-h1{font-family:Headline,var(--serif);font-size:calc(min(1.75rem,10vw)*${headlineScale});line-height:1.1}
+h1{font-family:Headline,var(--serif);font-size:calc(min(1.75rem,12vw)*${headlineScale});line-height:1.1}
 ${MASTHEAD_RULES[mastheadStyle]}
 `;
 }
