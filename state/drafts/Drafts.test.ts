@@ -83,6 +83,18 @@ describe('on the phone', () => {
     expect(phone.storage.entries.size).toBe(0);
   });
 
+  it('keeps text that arrives after a synced blank draft was closed', async () => {
+    await phone.writeDraft('Sheep');
+    await phone.settle();
+    await phone.writeDraft('');
+    await phone.drafts.closeDraft('draft');
+
+    await phone.drafts.editFields('draft', { body: 'Dictated' });
+    await phone.settle();
+
+    expect(server.listStatusesAndBodies()).toEqual([['draft', 'Dictated']]);
+  });
+
   it('keeps photos that are still being encoded when the composer closes', async () => {
     await phone.settle();
     phone.drafts.openDraft('draft', 'home');

@@ -1,3 +1,4 @@
+import { isPostBlank } from '@inkfold/core/posts/getPostValidationError';
 import { countSeriesPosts, getSeriesIndex } from '@inkfold/core/posts/postSeries';
 import { isEqual, range } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -71,8 +72,11 @@ function holdDraft(draft: Draft): Draft {
 
 /** The edit of a submitted post is held for as long as it differs from what was submitted. */
 export function applyEdit(draft: Draft, changes: Partial<DraftVersion>): Draft {
+  // Closing the composer discards a blank draft, and a transcription can finish afterwards.
+  const isDiscarded = draft.intent === 'delete' && isPostBlank(getDraftContent(draft));
   const editedDraft: Draft = {
     ...(draft.intent === 'submit' ? holdDraft(draft) : draft),
+    ...(isDiscarded && { intent: 'draft' }),
     ...changes,
     isDirty: true,
     refusal: null,
