@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { createPickResult, listPosts, openComposer, selectKind } from '@/test/support/composer';
+import { pickDate } from '@/test/support/datePicker';
 import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
 
 it('submits a photo with one line in three taps', async () => {
@@ -199,6 +200,32 @@ it('restores the notes of an accepted AI draft after a restart', async () => {
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('sheep on the lane');
 });
 
+describe('an Event post dated before its issue', () => {
+  const WARNING = /after this event\. It is too late to announce it/;
+
+  async function writeEvent(date) {
+    await openComposer();
+    await selectKind('Event');
+    await typeText('Headline', 'Picnic');
+    await pickDate(date);
+  }
+
+  it('has a warning in the composer', async () => {
+    await writeEvent('2027-01-08');
+
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  });
+
+  it('keeps the warning after its submission', async () => {
+    await writeEvent('2027-01-08');
+
+    await pressControl('Submit');
+
+    await screen.findByText(/^Your post will be in No\. 1/);
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  });
+});
+
 describe('serious news', () => {
   const NEWS = 'Grandpa died on Tuesday. The funeral is on Friday.';
 
@@ -208,8 +235,19 @@ describe('serious news', () => {
 
     await pressControl('Submit');
 
-    await screen.findByText('Thank you for telling everyone');
+    await screen.findByText('Thank you for your words');
     expect(listPosts(services)).toMatchObject([{ kind: 'story' }]);
+  });
+
+  it('says that nobody sees the news before the publication', async () => {
+    await openComposer();
+    await typeText('Text', NEWS);
+
+    await pressControl('Submit');
+
+    expect(
+      await screen.findByText(/^Nobody sees them until No\. 1 comes out on Sunday/),
+    ).toBeOnTheScreen();
   });
 
   it('sets the kind when the author accepts the suggestion', async () => {
@@ -239,7 +277,7 @@ describe('serious news', () => {
 
     await pressControl('Submit');
 
-    await screen.findByText('Thank you for telling everyone');
+    await screen.findByText('Thank you for your words');
     expect(notify).not.toHaveBeenCalled();
   });
 });
@@ -253,13 +291,15 @@ describe('photos', () => {
     expect(services.photoPicker.pickPhotos).toHaveBeenCalledWith('library', 30);
   });
 
-  it('says that more than six photos continue in further posts', async () => {
+  it('says how many posts a picture story counts as', async () => {
     const services = await openComposer();
     services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(8));
 
     await pressControl('Add photo');
 
-    expect(await screen.findByText(/These 8 print in order .* count as 2 posts/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/These 8 photos print in order.* counts as 2 of your posts/),
+    ).toBeOnTheScreen();
   });
 
   it('submits the caption of each photo', async () => {

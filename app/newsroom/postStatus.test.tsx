@@ -146,6 +146,42 @@ describe('a publication', () => {
   });
 });
 
+describe('the removal of a printed earlier version', () => {
+  async function removeEarlierVersion(isConfirmed) {
+    const services = await editPost();
+    const postId = [...services.database.documents.keys()]
+      .find((path) => path.startsWith('posts/'))
+      .split('/')[1];
+    const removeItem = jest.fn(() => ({}));
+    services.backend.handlers.removeItem = removeItem;
+    await claimPosts(services);
+    await pressControl('Continue');
+    await pressControl(/^Remove the printed version/);
+    await act(async () => answerConfirmation(isConfirmed));
+    return { postId, removeItem };
+  }
+
+  it('calls removeItem for the printed post', async () => {
+    const { postId, removeItem } = await removeEarlierVersion(true);
+
+    await waitFor(() => expect(removeItem).toHaveBeenCalledTimes(1));
+    expect(removeItem.mock.calls[0][0]).toMatchObject({ targetType: 'post', targetId: postId });
+  });
+
+  it('keeps the changed version as a draft', async () => {
+    await removeEarlierVersion(true);
+
+    expect(await screen.findByRole('button', { name: /^Goats, Draft/ })).toBeOnTheScreen();
+    expect(screen.queryByText(/^The earlier version is in/)).toBeNull();
+  });
+
+  it('needs a confirmation', async () => {
+    const { removeItem } = await removeEarlierVersion(false);
+
+    expect(removeItem).not.toHaveBeenCalled();
+  });
+});
+
 describe('a deletion', () => {
   it('stays in the list with its consequence until it is sent', async () => {
     await deletePostOffline();

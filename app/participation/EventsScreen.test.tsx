@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { openPicker, pickDate } from '@/test/support/datePicker';
 import { createWeeklyServices, listStoredDocuments } from '@/test/support/participationData';
 import { pressControl, typeText } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
@@ -33,16 +34,6 @@ async function openEvents({ role = 'editor', event, dates = [], printedDates = {
   const { outbox } = await renderScreen(services, EventsScreen, { circleId: 'home' });
   stopOutbox = outbox.start();
   return services;
-}
-
-async function openPicker() {
-  await pressControl(/^Date/);
-  return screen.UNSAFE_getAllByProps({ mode: 'date' }).at(-1).props;
-}
-
-async function pickDate(date) {
-  const picker = await openPicker();
-  await act(async () => picker.onChange(new Date(`${date}T12:00`)));
 }
 
 async function startBirthday(name) {

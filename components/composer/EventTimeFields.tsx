@@ -1,34 +1,17 @@
-import { findLateEventIssue } from '@inkfold/core/calendar/findLateEventIssue';
 import type { Circle } from '@inkfold/core/documents/circle';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftField, useDraftValue } from '@/hooks/drafts/useDrafts';
-import { useFormatter } from '@/hooks/ui/useFormatter';
-import { useNow } from '@/hooks/ui/useNow';
+import { useDraftField } from '@/hooks/drafts/useDrafts';
 
-import { Banner } from '../ui/Banner';
 import { DateRow, TimeRow, type ClockTime } from '../ui/DateTimeRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
 import { Column } from '../ui/Stack';
+import { LateEventNotice } from './LateEventNotice';
 
 function parseClockTime(text: string): ClockTime {
   return { hour: Number(text.slice(0, 2)), minute: Number(text.slice(3)) };
-}
-
-/** Warns if the issue comes out after the event. The post is printed all the same. */
-function LateEventNotice({ draftId, circle }: { draftId: string; circle: Circle }) {
-  const { t } = useTranslation();
-  const { formatInstantDate } = useFormatter();
-  const now = useNow();
-  const eventTime = useDraftValue(draftId, ({ fields }) => fields.eventTime);
-  const submittedAt = useDraftValue(draftId, ({ base }) => base.submittedAt);
-  const issue = findLateEventIssue(circle, eventTime, submittedAt ?? now);
-  if (!issue) return null;
-  const date = formatInstantDate(issue.publishAt);
-  const message = t('composer.lateEvent', { number: issue.number, date });
-  return <Banner tone="warning" icon="clock-alert-outline" message={message} />;
 }
 
 export function EventTimeFields({ draftId, circle }: { draftId: string; circle: Circle }) {

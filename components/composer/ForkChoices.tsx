@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useRemovePrintedPost } from '@/hooks/drafts/useRemovePrintedPost';
 import { useSubmitPost } from '@/hooks/drafts/useSubmitPost';
 import { useNow } from '@/hooks/ui/useNow';
 import { getDraftContent } from '@/state/drafts/Draft';
@@ -30,7 +31,9 @@ export function ForkChoices({ draftId, circle, onSubmitted, onSettled }: ForkCho
   const { t } = useTranslation();
   const { drafts } = useSession();
   const targetIssue = getTargetIssue(circle, useNow());
-  const hasOtherVersion = useDraftValue(draftId, ({ origin }) => origin?.base.isSubmitted === true);
+  const origin = useDraftValue(draftId, (draft) => draft.origin);
+  const hasOtherVersion = origin?.base.isSubmitted === true;
+  const isOriginPrinted = hasOtherVersion && origin.base.issueId !== null;
   const isValid = useDraftValue(
     draftId,
     (draft) => !getPostValidationError(getDraftContent(draft)),
@@ -41,6 +44,14 @@ export function ForkChoices({ draftId, circle, onSubmitted, onSettled }: ForkCho
   const settle = useAction(async (changeDraft: () => Promise<void>) => {
     await changeDraft();
     onSettled();
+  });
+
+  const removePrintedPost = useRemovePrintedPost();
+  const removeOrigin = useAction(async () => {
+    if (!origin) return;
+    const postIds = [origin.postId, ...origin.base.continuations.map(({ id }) => id)];
+    if (await removePrintedPost(circle.id, postIds))
+      await settle.run(() => drafts.keepFork(draftId));
   });
 
   async function submitVersion() {
@@ -59,7 +70,7 @@ export function ForkChoices({ draftId, circle, onSubmitted, onSettled }: ForkCho
 
   return (
     <>
-      <ErrorBanner error={submit.error ?? settle.error} />
+      <ErrorBanner error={submit.error ?? removeOrigin.error ?? settle.error} />
       <RowGroup>
         {canSubmit && hasOriginDraft && (
           <ListRow
@@ -86,6 +97,15 @@ export function ForkChoices({ draftId, circle, onSubmitted, onSettled }: ForkCho
           trailing={null}
           onPress={() => void settle.run(() => drafts.keepFork(draftId))}
         />
+        {isOriginPrinted && (
+          <ListRow
+            icon="eye-off-outline"
+            title={t('composer.fork.removePrinted')}
+            subtitle={t('composer.fork.removePrintedHint')}
+            trailing={null}
+            onPress={() => void removeOrigin.run()}
+          />
+        )}
         <ListRow
           icon="trash-can-outline"
           title={t('composer.fork.discard')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
 import { useToastAction } from '@/hooks/data/useAction';
-import { requestConfirmation } from '@/state/ui/confirmationStore';
+import { useRemovePrintedPost } from '@/hooks/drafts/useRemovePrintedPost';
 
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
@@ -15,7 +15,8 @@ interface LateRemovalChoicesProps {
 /** What an author can do about a post that was printed before its deletion arrived. */
 export function LateRemovalChoices({ draftId, onChosen }: LateRemovalChoicesProps) {
   const { t } = useTranslation();
-  const { drafts, outbox } = useSession();
+  const { drafts } = useSession();
+  const removePrintedPost = useRemovePrintedPost();
 
   function closeNotice() {
     onChosen();
@@ -23,19 +24,10 @@ export function LateRemovalChoices({ draftId, onChosen }: LateRemovalChoicesProp
   }
 
   const remove = useToastAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('participation.removal.titles.post'),
-      message: t('participation.removal.message'),
-      confirmLabel: t('participation.removal.confirm'),
-      isDestructive: true,
-    });
     const draft = drafts.store.findDraft(draftId);
-    if (!isConfirmed || !draft) return;
-    const { circleId, postId, continuationIds } = draft;
-    for (const targetId of [postId, ...continuationIds]) {
-      await outbox.callFunction('removeItem', { circleId, targetType: 'post', targetId });
-    }
-    closeNotice();
+    if (!draft) return;
+    const postIds = [draft.postId, ...draft.continuationIds];
+    if (await removePrintedPost(draft.circleId, postIds)) closeNotice();
   });
 
   return (

@@ -23,6 +23,7 @@ import { Screen } from '../ui/Screen';
 import { DraftCover, QuietMark } from './DraftCover';
 import { DraftNotice } from './DraftNotice';
 import { ForkChoices } from './ForkChoices';
+import { LateEventNotice } from './LateEventNotice';
 import { LateRemovalChoices } from './LateRemovalChoices';
 
 const ICONS = {
@@ -130,6 +131,7 @@ export function SubmissionResult({ draftId, circle, status, ...handlers }: Submi
         <AppText color="muted" isCentered>
           {message}
         </AppText>
+        {status.name === 'inIssue' && <LateEventNotice draftId={draftId} circle={circle} />}
         {icon && !isSensitive && <DraftCover draftId={draftId} circle={circle} badgeIcon={icon} />}
         {outcome === 'forked' && (
           <DelayedActions>

@@ -86,7 +86,7 @@ test('serious news', async ({ openApp, backend }) => {
   await captureScreen(page, 'write-serious-preview');
   await getButton(page, 'Back to the post').click();
   await getButton(page, 'Submit').click();
-  await getText(page, 'Thank you for telling everyone').waitFor();
+  await getText(page, 'Thank you for your words').waitFor();
   await getButton(page, 'Done').waitFor();
   await captureScreen(page, 'write-serious-submitted');
 });

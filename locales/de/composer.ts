@@ -108,6 +108,9 @@ export const composer: typeof english = {
     submitAloneHint: 'Diese Fassung wird gedruckt.',
     keep: 'Als Entwurf behalten',
     keepHint: 'Er erscheint nur, wenn du ihn einreichst.',
+    removePrinted: 'Gedruckte Fassung entfernen',
+    removePrintedHint:
+      'Andere haben sie vielleicht schon gelesen. Diese Fassung bleibt als Entwurf.',
     discard: 'Diese Fassung verwerfen',
     discardTitle: 'Diese Fassung verwerfen?',
     discardMessage: 'Was du darin geändert hast, geht verloren.',
@@ -122,7 +125,7 @@ export const composer: typeof english = {
     emptyTitle: 'Fotos · bis zu {{limit}}',
     short: 'Foto',
     series:
-      'Nach sechs Fotos beginnt jeweils ein neuer Beitrag. Diese {{photoCount}} erscheinen der Reihe nach als eine Bildergeschichte und zählen als {{postCount}} Beiträge.',
+      'Diese {{photoCount}} Fotos erscheinen der Reihe nach als eine Bildergeschichte. Sie zählt als {{postCount}} deiner Beiträge für diese Ausgabe.',
     seriesLimit:
       'Diese Bildergeschichte zählt als {{postCount}} Beiträge, pro Ausgabe sind {{limit}} möglich. Entferne Fotos oder heb sie für die nächste auf. Nichts geht verloren.',
     full: 'Mehr passt nicht in eine Bildergeschichte. Weitere Fotos gehören in einen neuen Beitrag.',
@@ -182,7 +185,7 @@ export const composer: typeof english = {
     quiet: {
       title: 'Danke für deine Worte',
       message:
-        'Dein Beitrag erscheint in Nr. {{number}} am {{time}}. Bis dahin kannst du ihn ändern.',
+        'Niemand sieht sie, bevor Nr. {{number}} am {{time}} erscheint. Bis dahin kannst du sie ändern. Wenn die Nachricht nicht warten kann, sag bitte auch selbst Bescheid.',
     },
     printed: {
       title: 'Gedruckt in {{issueName}}',

@@ -78,7 +78,7 @@ export const newsroom: typeof english = {
   deleteTitle: 'Diesen Beitrag löschen?',
   deleteMessage: 'Text und Fotos werden aus Inkfold entfernt.',
   deleteSubmittedMessage:
-    'Er bleibt in deiner Liste, bis die Löschung angekommen ist. Erscheint die Ausgabe vorher, wird er trotzdem gedruckt.',
+    'Text und Fotos werden gelöscht, sobald Inkfold verbunden ist. Erscheint die Ausgabe vorher, wird der Beitrag trotzdem gedruckt.',
   view: 'Ansehen',
   discardTitle: 'Änderungen verwerfen?',
   discardMessage: 'Der Beitrag ist dann wieder so, wie du ihn eingereicht hast.',

@@ -106,6 +106,8 @@ export const composer = {
     submitAloneHint: 'This version is printed.',
     keep: 'Keep as a draft',
     keepHint: 'It isn’t printed unless you submit it.',
+    removePrinted: 'Remove the printed version',
+    removePrintedHint: 'Others may have read it already. This version stays as a draft.',
     discard: 'Discard this version',
     discardTitle: 'Discard this version?',
     discardMessage: 'What you changed in it will be lost.',
@@ -120,7 +122,7 @@ export const composer = {
     emptyTitle: 'Photos · up to {{limit}}',
     short: 'Photo',
     series:
-      'More than six photos continue in further posts. These {{photoCount}} print in order as one picture story, and count as {{postCount}} posts.',
+      'These {{photoCount}} photos print in order, as one picture story. It counts as {{postCount}} of your posts for this issue.',
     seriesLimit:
       'This picture story counts as {{postCount}} posts, and you can send {{limit}} for each issue. Remove some photos or keep it for the next issue. Nothing is lost.',
     full: 'That is all one picture story can hold. Put further photos into another post.',
@@ -176,8 +178,9 @@ export const composer = {
       message: 'Your post is saved. It will be sent when Inkfold is open and connected.',
     },
     quiet: {
-      title: 'Thank you for telling everyone',
-      message: 'Your post will be in No. {{number}}, out {{time}}. Until then you can change it.',
+      title: 'Thank you for your words',
+      message:
+        'Nobody sees them until No. {{number}} comes out on {{time}}, and you can still change them. If the news can’t wait, please tell people yourself as well.',
     },
     printed: {
       title: 'Printed in {{issueName}}',

@@ -70,7 +70,7 @@ export const newsroom = {
   deleteTitle: 'Delete this post?',
   deleteMessage: 'Its text and photos are removed from Inkfold.',
   deleteSubmittedMessage:
-    'It stays in your list until the deletion has arrived. If the issue comes out before that, it is still printed.',
+    'Its text and photos are deleted as soon as Inkfold is connected. If the issue comes out before that, it is still printed.',
   view: 'View',
   discardTitle: 'Discard your changes?',
   discardMessage: 'The post goes back to the version you submitted.',
