@@ -29,6 +29,17 @@ it.each([
 });
 
 it.each([
+  ['Europe/Vienna', /^Sunday,? 17 January, 09:00$/],
+  ['America/New_York', /^Sunday,? 17 January, 03:00 \(Berlin: Sunday, 09:00\)$/],
+])('adds the date to a publication time more than a week away in %s', (timeZone, expectedText) => {
+  const publishAt = Date.parse('2027-01-17T08:00:00Z');
+
+  expect(createFormatterIn(timeZone).formatPublishTime(publishAt, 'Europe/Berlin')).toMatch(
+    expectedText,
+  );
+});
+
+it.each([
   [1, '1 min'],
   [3_599_000, '1 h 0 min'],
   [90_000_000, '1 day 1 h'],

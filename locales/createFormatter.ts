@@ -1,16 +1,23 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_MS } from '@inkfold/core/time/durations';
 import { getSupportedTimeZone } from '@inkfold/core/time/zonedTime';
 import type { TFunction } from 'i18next';
 
 import type { DeviceLocale } from '@/services/Services';
 
 const SUNDAY_UTC = Date.UTC(2023, 0, 1);
+const WEEKDAY_OPTIONS: Intl.DateTimeFormatOptions = { weekday: 'long' };
+const DATE_OPTIONS: Intl.DateTimeFormatOptions = { weekday: 'long', day: 'numeric', month: 'long' };
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
 /** Returns, for example, `New York` for `America/New_York`. */
 export function getZoneCity(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
+/** Returns whether the next occurrence of the weekday and time of `instant` is `instant` itself. */
+export function isWithinOneWeek(instant: number): boolean {
+  return instant - Date.now() <= WEEK_MS;
 }
 
 /** Formats instants in the phone's time zone, and `YYYY-MM-DD` dates in none. */
@@ -38,8 +45,20 @@ export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperS
     return format.format(instant);
   }
 
-  function formatWeekdayTime(instant: number, timeZone: string): string {
-    return `${formatInstant(instant, timeZone, { weekday: 'long' })}, ${formatInstant(instant, timeZone, timeOptions)}`;
+  function formatDayTime(instant: number, timeZone: string, dayOptions = WEEKDAY_OPTIONS): string {
+    return `${formatInstant(instant, timeZone, dayOptions)}, ${formatInstant(instant, timeZone, timeOptions)}`;
+  }
+
+  /** Appends the circle's own time where that differs from the phone's. */
+  function formatInBothZones(
+    instant: number,
+    circleTimeZone: string,
+    dayOptions: Intl.DateTimeFormatOptions,
+  ): string {
+    const time = formatDayTime(instant, device.timeZone, dayOptions);
+    const circleTime = formatDayTime(instant, circleTimeZone);
+    if (formatDayTime(instant, device.timeZone) === circleTime) return time;
+    return t('common.timeInZone', { time, circleTime, city: getZoneCity(circleTimeZone) });
   }
 
   return {
@@ -58,23 +77,27 @@ export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperS
     /** `10 January 2027` */
     formatInstantDate: (instant: number) =>
       formatInstant(instant, device.timeZone, { dateStyle: 'long' }),
-    /** `Sunday` */
+    /** `09:00` */
     formatInstantTime: (instant: number) => formatInstant(instant, device.timeZone, timeOptions),
+    /** `Sunday` */
     formatInstantWeekday: (instant: number) =>
-      formatInstant(instant, device.timeZone, { weekday: 'long' }),
+      formatInstant(instant, device.timeZone, WEEKDAY_OPTIONS),
     /** `weekday` 0 is Sunday. */
     formatWeekday: (weekday: number, width: 'long' | 'short' = 'long') =>
       formatInstant(SUNDAY_UTC + weekday * DAY_MS, 'UTC', { weekday: width }),
     formatClockTime: (hour: number, minute = 0) =>
       formatInstant(hour * HOUR_MS + minute * MINUTE_MS, 'UTC', timeOptions),
 
-    /** `Sunday, 09:00`, followed by the circle's own time where that differs. */
-    formatPublishTime(instant: number, circleTimeZone: string): string {
-      const time = formatWeekdayTime(instant, device.timeZone);
-      const circleTime = formatWeekdayTime(instant, circleTimeZone);
-      if (time === circleTime) return time;
-      return t('common.timeInZone', { time, circleTime, city: getZoneCity(circleTimeZone) });
-    },
+    /** `Sunday, 09:00`, with the date if the weekday alone would name an earlier day. */
+    formatPublishTime: (instant: number, circleTimeZone: string) =>
+      formatInBothZones(
+        instant,
+        circleTimeZone,
+        isWithinOneWeek(instant) ? WEEKDAY_OPTIONS : DATE_OPTIONS,
+      ),
+    /** `Sunday 17 January, 09:00` */
+    formatPublishDateTime: (instant: number, circleTimeZone: string) =>
+      formatInBothZones(instant, circleTimeZone, DATE_OPTIONS),
 
     /** `2 days 14 h`, `3 h 5 min` or `12 min` */
     formatDuration(durationMs: number): string {

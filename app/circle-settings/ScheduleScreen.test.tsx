@@ -22,7 +22,7 @@ async function selectWeekday(weekday) {
 it('says why the first time on the new schedule is skipped', async () => {
   await selectWeekday('Monday');
 
-  expect(screen.getByText(/^The next issue moves to 18 January 2027/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The next issue moves to Monday,? 18 January, /)).toBeOnTheScreen();
   expect(screen.getByText(/^11 January 2027 is too soon/)).toBeOnTheScreen();
 });
 

@@ -51,12 +51,12 @@ function DelayedDates({ circle, schedule, publishAt }: DelayedDatesProps) {
 /** Says when the next issue comes out, and what `changedSchedule` does to it and to its dates. */
 export function ScheduleEffects({ circle, openIssue, changedSchedule }: ScheduleEffectsProps) {
   const { t } = useTranslation();
-  const { formatInstantDate, formatPublishTime } = useFormatter();
+  const { formatInstantDate, formatPublishDateTime } = useFormatter();
   const now = useNow();
   const schedule = changedSchedule ?? circle;
   const formatTime = (publishAt: number) => ({
     date: formatInstantDate(publishAt),
-    time: formatPublishTime(publishAt, schedule.timeZone),
+    time: formatPublishDateTime(publishAt, schedule.timeZone),
   });
   const icon = 'newspaper-variant-outline';
 

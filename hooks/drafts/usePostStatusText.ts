@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/constants/IconName';
 import type { Tone } from '@/constants/tones';
+import { isWithinOneWeek } from '@/locales/createFormatter';
 import type { PostStatus } from '@/state/drafts/getPostStatus';
 
 import { useFormatter } from '../ui/useFormatter';
@@ -61,7 +62,8 @@ export function usePostStatusText(status: PostStatus, circle: Circle): PostStatu
       return t(`newsroom.status.${pillName}`, { issueName });
     }
     const isLate = issue.publishAt !== circle.openIssue?.publishAt;
-    return t(isLate ? 'newsroom.status.inNextIssue' : 'newsroom.status.inOpenIssue', {
+    const isNamedByWeekday = !isLate && isWithinOneWeek(issue.publishAt);
+    return t(isNamedByWeekday ? 'newsroom.status.inOpenIssue' : 'newsroom.status.inNextIssue', {
       number: issue.number,
       weekday: formatInstantWeekday(issue.publishAt),
     });

@@ -15,10 +15,10 @@ export const circleSettings: typeof english = {
   edition: { title: 'Sonderausgabe', hint: 'Anlass, Datum, Titelseite und Gäste' },
   schedule: {
     title: 'Erscheinungszeit',
-    current: 'Die nächste Ausgabe erscheint am {{date}}\n{{time}}',
-    willMove: 'Die nächste Ausgabe rückt auf den {{date}}\n{{time}}',
+    current: 'Die nächste Ausgabe erscheint am {{time}}.',
+    willMove: 'Die nächste Ausgabe rückt auf {{time}}.',
     afterDueIssue:
-      'Gerade geht eine Ausgabe in den Druck. Die Ausgabe danach erscheint am {{date}}\n{{time}}',
+      'Gerade geht eine Ausgabe in den Druck. Die Ausgabe danach erscheint am {{time}}.',
     tooSoon:
       'Der {{date}} wäre zu früh: Zwischen zwei Ausgaben liegen ein paar Tage, und die Mitglieder brauchen einen Tag Vorlauf.',
     postsMove: 'Alles, was bisher eingereicht wurde, bleibt in der nächsten Ausgabe.',

@@ -13,10 +13,9 @@ export const circleSettings = {
   edition: { title: 'Special edition', hint: 'Occasion, date, cover and guests' },
   schedule: {
     title: 'Publication time',
-    current: 'The next issue comes out on {{date}}\n{{time}}',
-    willMove: 'The next issue moves to {{date}}\n{{time}}',
-    afterDueIssue:
-      'An issue is going to press right now. The one after it comes out on {{date}}\n{{time}}',
+    current: 'The next issue comes out on {{time}}.',
+    willMove: 'The next issue moves to {{time}}.',
+    afterDueIssue: 'An issue is going to press right now. The one after it comes out on {{time}}.',
     tooSoon: '{{date}} is too soon: issues stay a few days apart, and members get a day’s notice.',
     postsMove: 'Everything sent so far stays in the next issue.',
     delayedDates_one: 'This date is then printed only after its day:',
