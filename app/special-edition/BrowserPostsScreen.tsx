@@ -1,5 +1,6 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
@@ -9,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, useContentStyle } from '@/components/ui/Screen';
 import { useBrowserPosts } from '@/hooks/special-edition/useBrowserPosts';
 
 function BrowserPosts({ circle }: { circle: Circle }) {
@@ -17,29 +18,35 @@ function BrowserPosts({ circle }: { circle: Circle }) {
   const navigation = useNavigation();
   const state = useBrowserPosts(circle.id);
   const posts = state.data?.posts;
-  if (!posts) return <LoadingState state={state} />;
-  if (posts.length === 0) {
-    return (
-      <EmptyState
-        icon="earth"
-        title={t('specialEdition.browserPosts.emptyTitle')}
-        message={t('specialEdition.browserPosts.emptyMessage')}
-      >
-        <Button
-          label={t('specialEdition.panel.invite')}
-          icon="account-plus-outline"
-          onPress={() => navigation.navigate('Invite', { circleId: circle.id })}
-        />
-      </EmptyState>
-    );
-  }
+  const contentStyle = useContentStyle();
+  const emptyState = (
+    <EmptyState
+      icon="earth"
+      title={t('specialEdition.browserPosts.emptyTitle')}
+      message={t('specialEdition.browserPosts.emptyMessage')}
+    >
+      <Button
+        label={t('specialEdition.panel.invite')}
+        icon="account-plus-outline"
+        onPress={() => navigation.navigate('Invite', { circleId: circle.id })}
+      />
+    </EmptyState>
+  );
   return (
-    <>
-      <Hint icon="eye-outline" text={t('specialEdition.browserPosts.explanation')} />
-      {posts.map((post) => (
-        <BrowserPostCard key={post.id} circle={circle} post={post} />
-      ))}
-    </>
+    <FlashList
+      data={posts ?? []}
+      keyExtractor={(post) => post.id}
+      contentContainerStyle={contentStyle}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        posts?.length ? (
+          <Hint icon="eye-outline" text={t('specialEdition.browserPosts.explanation')} />
+        ) : null
+      }
+      // The key keeps a recycled cell from showing another post's pending request.
+      renderItem={({ item }) => <BrowserPostCard key={item.id} circle={circle} post={item} />}
+      ListEmptyComponent={posts ? emptyState : <LoadingState state={state} />}
+    />
   );
 }
 
@@ -49,7 +56,7 @@ export function BrowserPostsScreen({ route }: StaticScreenProps<{ circleId: stri
   return (
     <CircleGate circleId={route.params.circleId} title={title} isForEditors>
       {({ circle }) => (
-        <Screen header={<AppBar title={title} />}>
+        <Screen header={<AppBar title={title} />} isScrollDisabled>
           <BrowserPosts circle={circle} />
         </Screen>
       )}

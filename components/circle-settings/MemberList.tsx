@@ -75,6 +75,11 @@ export function MemberList({ circle, membership: viewer }: OwnCircle) {
               {summary}
             </AppText>
             <ProgressBar label={summary} progress={circle.memberCount / circle.memberLimit} />
+            {circle.isSpecialEdition && (
+              <AppText variant="small" color="muted">
+                {t('specialEdition.browserPosts.unlisted')}
+              </AppText>
+            )}
           </Column>
         }
         renderItem={({ item, index }) => (

@@ -3,7 +3,7 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { useBrowserPostExclusion } from '@/hooks/special-edition/useBrowserPosts';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 
@@ -21,7 +21,7 @@ export function BrowserPostCard({ circle, post }: { circle: Circle; post: Browse
   const exclusion = useBrowserPostExclusion(circle.id, post.id);
   const { authorName: name, body, photoKeys, isExcluded } = post;
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <Avatar userId={post.id} name={name} />
         <View style={styles.author}>
@@ -42,13 +42,19 @@ export function BrowserPostCard({ circle, post }: { circle: Circle; post: Browse
       {photoKeys.length > 0 && (
         <Row gap="sm" isWrapping>
           {photoKeys.map((key) => (
-            <StoredPhoto key={key} circleId={circle.id} photoKey={key} style={styles.photo} />
+            <StoredPhoto
+              key={key}
+              circleId={circle.id}
+              photoKey={key}
+              contentFit="contain"
+              style={styles.photo}
+            />
           ))}
         </Row>
       )}
       {isExcluded && (
         <AppText variant="small" color="muted">
-          {t('specialEdition.browserPosts.excludedHint', { name })}
+          {t('specialEdition.browserPosts.excludedHint')}
         </AppText>
       )}
       {circle.openIssue && (
@@ -65,6 +71,7 @@ export function BrowserPostCard({ circle, post }: { circle: Circle; post: Browse
 }
 
 const styles = StyleSheet.create({
+  card: { marginTop: SPACING.lg },
   author: { flex: 1 },
   photo: { width: '48%', aspectRatio: 1, borderRadius: RADIUS.sm },
 });

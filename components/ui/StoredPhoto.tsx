@@ -11,11 +11,18 @@ interface StoredPhotoProps {
   circleId: string;
   photoKey: string;
   size?: RenditionSize;
+  contentFit?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
 }
 
-/** A thumbnail of an uploaded photo. It fills its frame. */
-export function StoredPhoto({ circleId, photoKey, size = 520, style }: StoredPhotoProps) {
+/** A thumbnail of an uploaded photo. By default it is cropped to fill its frame. */
+export function StoredPhoto({
+  circleId,
+  photoKey,
+  size = 520,
+  contentFit = 'cover',
+  style,
+}: StoredPhotoProps) {
   const styles = useStyles();
   const { data, error } = usePhoto(circleId, photoKey, size);
   return (
@@ -23,6 +30,7 @@ export function StoredPhoto({ circleId, photoKey, size = 520, style }: StoredPho
       {data?.status === 'available' ? (
         <Image
           source={data.uri}
+          contentFit={contentFit}
           cachePolicy="memory"
           recyclingKey={photoKey}
           style={StyleSheet.absoluteFill}

@@ -83,7 +83,7 @@ test('posts from the browser', async ({ openApp, backend }) => {
   await captureScreen(page, 'edition-browser-posts-empty');
   await getButton(page, 'Back').click();
   await sendMemory(backend, code);
-  await sendGuestForm(backend, `/join/${code}`, { displayName: 'Nobody', body: 'Cheap watches!' });
+  await sendGuestForm(backend, `/join/${code}`, { displayName: 'Shop 24', body: 'Cheap watches!' });
   await getButton(page, /^Written in the browser/).click();
   await getButton(page, 'Leave out').first().click();
   await getButton(page, 'Put back in').waitFor();

@@ -105,7 +105,9 @@ export const specialEdition: typeof english = {
       'Gäste brauchen keine App: Dein Gästelink öffnet ein Formular im Browser. Was sie senden, erscheint hier.',
     excluded: 'Weggelassen',
     excludedHint:
-      'Der Beitrag wird nicht gedruckt und belegt keinen Platz auf der Gästeliste. {{name}} kann sehen, dass er weggelassen ist.',
+      'Der Beitrag wird nicht gedruckt und belegt keinen Platz auf der Gästeliste. Der Gast kann sehen, dass er weggelassen ist.',
+    unlisted:
+      'Gäste, die im Browser geschrieben haben, zählen mit, stehen aber nicht in dieser Liste.',
     exclude: 'Weglassen',
     include: 'Wieder aufnehmen',
   },

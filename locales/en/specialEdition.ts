@@ -102,7 +102,8 @@ export const specialEdition = {
       'Guests need no app: your guest link opens a form in their browser. What they send appears here.',
     excluded: 'Left out',
     excludedHint:
-      'It won’t be printed and takes no place on the guest list. {{name}} can see that it is left out.',
+      'It won’t be printed and takes no place on the guest list. The guest can see that it is left out.',
+    unlisted: 'Guests who wrote in a browser count too, but aren’t listed here.',
     exclude: 'Leave out',
     include: 'Put back in',
   },
