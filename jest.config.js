@@ -6,7 +6,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 // Jest runs CommonJS, so it must transform the packages that ship only ES modules.
 const ES_MODULE_PACKAGES =
-  'fontkit|linebreak|restructure|unicode-trie|unicode-properties|dfa|brotli|p-map|p-retry|is-network-error';
+  'fontkit|linebreak|restructure|unicode-trie|unicode-properties|dfa|brotli|p-map|p-retry|is-network-error|cspell-trie-lib';
 
 // Thursday, 18:30 in Berlin: 62.5 hours before a publication on Sunday at 09:00.
 const fakeTimers = { now: Date.parse('2027-01-07T17:30:00Z') };
@@ -14,7 +14,11 @@ const CLOCK_SETUP_FILE = '<rootDir>/test/support/setUpClock.ts';
 
 const nodeProject = {
   testEnvironment: 'node',
-  moduleNameMapper,
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    // The package exports only an `import` condition, which Jest does not resolve in CommonJS.
+    '^cspell-trie-lib$': '<rootDir>/node_modules/cspell-trie-lib/dist/index.js',
+  },
   setupFiles: ['<rootDir>/test/support/setUpNode.ts'],
   transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],

@@ -10,6 +10,7 @@ import type { Answer, Question } from '../documents/question';
 import type { Reaction } from '../documents/reaction';
 import type { Team } from '../documents/team';
 import type { IssueContent } from '../issue/IssueContent';
+import type { SpellChecker } from '../puzzles/listAnswerWords';
 import { ISSUE_INTERVAL_DAY_COUNT } from '../time/schedule';
 import { addDays } from '../time/zonedTime';
 import { createEmptyHistory, type PublicationHistory } from './PublicationHistory';
@@ -70,6 +71,8 @@ export interface CompositionInput {
   eventPosts: EventPost[];
   history: PublicationHistory;
   supplements: Partial<Supplements>;
+  /** Checks the crossword's answers. The server hands it in, so that the phone bundles no dictionary. */
+  isSpelledCorrectly?: SpellChecker;
 }
 
 /** Returns an input in which everything that `fields` omits is empty. */

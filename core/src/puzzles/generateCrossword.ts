@@ -4,7 +4,7 @@ import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
 import { createRandom, shuffleItems } from '../random';
 import { renderGrid, type Placement } from './CrosswordGrid';
-import { countUsableWords, listAnswerWords } from './listAnswerWords';
+import { countUsableWords, listAnswerWords, type SpellChecker } from './listAnswerWords';
 import type { AnswerWord, ClueOption } from './listClueOptions';
 import type { Crossword, CrosswordClue, CrosswordOmission } from './puzzleSchemas';
 import {
@@ -22,6 +22,13 @@ const MIN_STORY_COUNT = 4;
 const MIN_USABLE_WORD_COUNT = 6;
 /** Usable words do not always cross; a grid with fewer words than this is not printed. */
 const MIN_PLACED_WORD_COUNT = 4;
+
+interface CrosswordOptions {
+  weeklyAnswers?: WeeklyAnswers | null;
+  isSpelledCorrectly?: SpellChecker;
+}
+
+const acceptAnyWord: SpellChecker = () => true;
 
 /** Numbers the start cells in reading order; an across and a down word can share a number. */
 function createClues(
@@ -49,17 +56,24 @@ function renderPlacements(placements: Placement[]): string[] {
   return renderGrid(placements, getEnd('down', 'row'), getEnd('across', 'column'));
 }
 
-function findShortage(sources: PuzzleSource[]): 'fewPosts' | 'fewWords' | null {
+function findShortage(
+  sources: PuzzleSource[],
+  isSpelledCorrectly: SpellChecker,
+): 'fewPosts' | 'fewWords' | null {
   if (sources.length < MIN_STORY_COUNT) return 'fewPosts';
-  return countUsableWords(sources) < MIN_USABLE_WORD_COUNT ? 'fewWords' : null;
+  return countUsableWords(sources, isSpelledCorrectly) < MIN_USABLE_WORD_COUNT ? 'fewWords' : null;
 }
 
 /** Returns why `generateCrossword` has returned null for `stories`. */
-export function getCrosswordOmission(stories: Story[], language: Language): CrosswordOmission {
-  const shortage = findShortage(listStorySources(stories, language));
+export function getCrosswordOmission(
+  stories: Story[],
+  language: Language,
+  isSpelledCorrectly = acceptAnyWord,
+): CrosswordOmission {
+  const shortage = findShortage(listStorySources(stories, language), isSpelledCorrectly);
   if (!shortage) return 'fewCrossings';
   const unfilteredSources = stories.flatMap((story) => createStorySource(story, language) ?? []);
-  return findShortage(unfilteredSources) ?? 'seriousNews';
+  return findShortage(unfilteredSources, isSpelledCorrectly) ?? 'seriousNews';
 }
 
 /** Returns null with fewer than four stories or six usable words, or if too few words cross. */
@@ -67,13 +81,13 @@ export function generateCrossword(
   stories: Story[],
   language: Language,
   seed: string,
-  weeklyAnswers: WeeklyAnswers | null = null,
+  { weeklyAnswers = null, isSpelledCorrectly = acceptAnyWord }: CrosswordOptions = {},
 ): Crossword | null {
   const getRandom = createRandom(`crossword:${seed}`);
   const storySources = listStorySources(shuffleItems(stories, getRandom), language);
-  if (findShortage(storySources)) return null;
+  if (findShortage(storySources, isSpelledCorrectly)) return null;
   const answerSources = listAnswerSources(weeklyAnswers, language);
-  const candidates = listAnswerWords(storySources, answerSources, getRandom);
+  const candidates = listAnswerWords(storySources, answerSources, isSpelledCorrectly, getRandom);
   const placements = searchGrid(candidates, MIN_PLACED_WORD_COUNT);
   if (placements.length === 0) return null;
 

@@ -8,6 +8,9 @@ import type { PuzzleSource } from './puzzleSources';
 import { createRevealTest, listUsableWords, listWords, type Word } from './puzzleWords';
 import type { GridWord } from './searchGrid';
 
+/** Tests whether `word` is spelled correctly. */
+export type SpellChecker = (word: string, language: Language) => boolean;
+
 const MAX_CANDIDATE_COUNT = 36;
 /** What makes a word a good answer, in the unit of a grid's score. */
 const VALUES = { definition: 2, sentence: 2, weeklyAnswer: 3, inflectedForm: -4, jitter: 0.5 };
@@ -27,8 +30,18 @@ function createBodyWordSet(sources: PuzzleSource[]): Set<string> {
   return new Set(sentences.flatMap(listWords).map(({ letters }) => letters));
 }
 
-export function countUsableWords(storySources: PuzzleSource[]): number {
-  const words = storySources.flatMap(({ title, language }) => listUsableWords(title, language));
+function listTitleWords(
+  { title, language }: PuzzleSource,
+  isSpelledCorrectly: SpellChecker,
+): Word[] {
+  return listUsableWords(title, language).filter(({ text }) => isSpelledCorrectly(text, language));
+}
+
+export function countUsableWords(
+  storySources: PuzzleSource[],
+  isSpelledCorrectly: SpellChecker,
+): number {
+  const words = storySources.flatMap((source) => listTitleWords(source, isSpelledCorrectly));
   return new Set(words.map(({ letters }) => letters)).size;
 }
 
@@ -39,6 +52,7 @@ export function countUsableWords(storySources: PuzzleSource[]): number {
 export function listAnswerWords(
   storySources: PuzzleSource[],
   answerSources: PuzzleSource[],
+  isSpelledCorrectly: SpellChecker,
   getRandom: Random,
 ): (AnswerWord & GridWord)[] {
   const bodyWords = createBodyWordSet(storySources);
@@ -56,7 +70,7 @@ export function listAnswerWords(
   }
 
   const rankedWords = storySources.flatMap((source) =>
-    uniqBy(listUsableWords(source.title, source.language), ({ letters }) => letters)
+    uniqBy(listTitleWords(source, isSpelledCorrectly), ({ letters }) => letters)
       .map((word) => ({ answer: word.letters, value: getValue(word, source.language) }))
       .sort((first, second) => second.value - first.value)
       .map(({ answer, value }, rank) => ({

@@ -19,6 +19,7 @@ import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { claimContributions } from './claimContributions';
 import { IssueWriter, type DocumentUpdate } from './IssueWriter';
+import { loadSpellChecker } from './loadSpellChecker';
 import { readCircleContext } from './readCircleContext';
 import { readContributions, type Contributions } from './readContributions';
 
@@ -99,11 +100,12 @@ export async function attemptPublication(
 
   const writer = new IssueWriter(issueSnapshot.ref, issueSnapshot.updateTime);
   await claimContributions(services, issue, writer);
-  const [contributions, context] = await Promise.all([
+  const [contributions, context, isSpelledCorrectly] = await Promise.all([
     readContributions(db, issue),
     readCircleContext(services, circle, issuePlan),
+    loadSpellChecker(),
   ]);
-  const input = { ...contributions.documents, ...context };
+  const input = { ...contributions.documents, ...context, isSpelledCorrectly };
   const content = composeIssue(input);
   const partIds = await writeIssueParts(db, { ...issue, revision: FIRST_REVISION }, content);
 
