@@ -136,7 +136,6 @@ describe('Reader', () => {
       issueId: 'first',
       paperSize: 'a4',
       hiddenItems: [],
-      isLargePrint: true,
       hiddenItems: [],
     });
     expect(services.fileSharing.printFile).toHaveBeenCalledWith('file:///exports/Home-Times.pdf');
