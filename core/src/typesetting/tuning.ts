@@ -258,6 +258,8 @@ export const LINE_COSTS = {
   repeatedHyphen: 35,
   /** For a last line that holds only a signature. */
   orphanSignature: 30,
+  /** For a break between the words of a signature. */
+  splitSignature: 300,
   /** Multiplies the squared unused share of a ragged line, which evens out the line lengths. */
   ragged: 250,
   /** For a line between `looseSpace` and `maxSpace`, and for one that cannot be justified at all. */

@@ -83,7 +83,7 @@ export function breakLines(
   const isBalanced = style.isHeading || style.align === 'center';
   const lineCost = isBalanced ? LINE_COSTS.balancedLine : LINE_COSTS.line;
   const shortLineCost = LINE_COSTS.shortLine;
-  const signatureStart = spans.find((span) => span.isSignature)?.start ?? -1;
+  const signatureStart = spans.find((span) => span.isSignature)?.start ?? Infinity;
   const fragments = splitFragments(text, style, Math.min(indentedWidth, fullWidth), spans);
 
   let current: Breakpoint = {
@@ -136,6 +136,7 @@ export function breakLines(
         cost += LINE_COSTS.repeatedHyphen;
       }
       if (start.offset === signatureStart) cost += LINE_COSTS.orphanSignature;
+      if (start.offset > signatureStart) cost += LINE_COSTS.splitSignature;
       if (cost < bestCost) {
         bestCost = cost;
         bestStart = start;

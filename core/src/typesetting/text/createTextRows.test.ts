@@ -59,6 +59,17 @@ describe('spans', () => {
     });
   });
 
+  it('keeps the words of a signature on one line in ragged text', () => {
+    const words = PROSE.split(' ');
+    const pages = words.map((_word, index) => {
+      const text = words.slice(0, index + 1).join(' ');
+      const passage = appendSignature({ id: 'brief', text }, 'Grandma Ruth');
+      return drawBlocks([createParagraph(passage, { role: 'verse' })]);
+    });
+
+    expect(listLineTexts(pages).filter((text) => text === 'RUTH')).toEqual([]);
+  });
+
   it('sets a signature at the body size on its own line in Large Print', () => {
     const passage = appendSignature({ id: 'brief', text: 'Rain.' }, 'Tom');
 
