@@ -197,7 +197,7 @@ export const composer: typeof english = {
     },
     forked: {
       title: 'Diese Fassung ist nicht in der Zeitung',
-      message: 'Was soll mit ihr geschehen?',
+      message: 'Was möchtest du tun?',
     },
     removalTooLate: { title: 'Schon gedruckt', message: 'Was möchtest du tun?' },
     read: 'Ausgabe lesen',

@@ -58,7 +58,7 @@ export const newsroom: typeof english = {
     secondVersion:
       'Das ist eine zweite Fassung eines deiner Beiträge. Sie bleibt als Entwurf erhalten.',
     withdrawn:
-      'Dieser Beitrag wurde auf einem anderen Handy zurückgezogen oder gelöscht und wird nicht gedruckt.',
+      'Dieser Beitrag ist nicht mehr eingereicht und wird nicht gedruckt. Vielleicht wurde er auf einem anderen Handy zurückgezogen oder gelöscht.',
   },
   decide: 'Jetzt entscheiden',
   series: 'Bildergeschichte · {{photoCount}}\u00a0Fotos',

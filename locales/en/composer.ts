@@ -189,7 +189,7 @@ export const composer = {
     failed: { title: 'Not sent', message: 'This version hasn’t reached the paper.' },
     forked: {
       title: 'This version isn’t in the paper',
-      message: 'What would you like to do with it?',
+      message: 'What would you like to do?',
     },
     removalTooLate: { title: 'Already printed', message: 'What would you like to do?' },
     read: 'Read the issue',

@@ -50,7 +50,8 @@ export const newsroom = {
       'The earlier version is in {{issueName}}. It went to press before your change arrived.',
     conflict: 'The version from your other phone is in {{issueName}}. This one isn’t.',
     secondVersion: 'This is a second version of one of your posts. It is kept as a draft.',
-    withdrawn: 'This post was withdrawn or deleted on another phone, and won’t be printed.',
+    withdrawn:
+      'This post is no longer submitted, and won’t be printed. It may have been withdrawn or deleted on another phone.',
   },
   decide: 'Choose what to do',
   series: 'Picture story · {{photoCount}} photos',
