@@ -89,7 +89,7 @@ test('announces the new publication time before a schedule change is saved', asy
 
   await selectWednesdayEvening(page);
 
-  await expect(getText(page, /moves to .*\sWednesday, 18:00/)).toBeVisible();
+  await expect(getText(page, /moves to Wednesday,? \d+ \w+, 18:00/)).toBeVisible();
 });
 
 test('saving a schedule change moves the open issue', async ({ openApp, backend }) => {
@@ -99,7 +99,8 @@ test('saving a schedule change moves the open issue', async ({ openApp, backend 
 
   await getButton(page, 'Save').click();
 
-  await expect(getText(page, 'Next: Wednesday, 18:00')).toBeVisible();
+  // The date appears only if the issue is more than a week away.
+  await expect(getText(page, /^Next: Wednesday(,? \d+ \w+)?, 18:00$/)).toBeVisible();
   const { publishAt } = await readFields(backend, `issues/${issueId}`);
   const format = { timeZone: 'Europe/Berlin', weekday: 'long', hour: 'numeric' };
   expect(publishAt.toDate().toLocaleString('en-GB', format)).toMatch(/^Wednesday,? 18$/);
