@@ -135,7 +135,7 @@ describe('Reader', () => {
     expect(services.backend.handlers.getIssuePdf).toHaveBeenCalledWith({
       issueId: 'first',
       paperSize: 'a4',
-      hiddenItems: [],
+      isLargePrint: true,
       hiddenItems: [],
     });
     expect(services.fileSharing.printFile).toHaveBeenCalledWith('file:///exports/Home-Times.pdf');
