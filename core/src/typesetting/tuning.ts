@@ -12,6 +12,11 @@
 export const SEARCH = {
   /** Partial pages that are kept after each round. */
   beamWidth: 4,
+  /**
+   * With at most `maxItemCount` items left, a wide page needs large photos to fill it, which the
+   * narrow beam would drop. So few items make a wider one affordable.
+   */
+  shortQueue: { maxItemCount: 4, beamWidth: 24 },
   /** Bands that are kept for each main item, lowest cost first. */
   bandsPerMainItem: 10,
   /** Floating boxes that may be a band's main item. */
@@ -26,8 +31,8 @@ export const SEARCH = {
   minBandHeightEm: 3,
   /** Less than this fraction of a page may hold other articles in the middle of a picture story. */
   maxInterruptionRatio: 0.3,
-  /** Items that are tried under the lead, beside a longer sidebar. */
-  underLeadCount: 3,
+  /** Items that are tried under a band's main item, beside a taller stack. */
+  underMainCount: 3,
   /** A page filled to this ratio is not extended: stretched photos and gaps absorb the remainder. */
   fullPageRatio: 0.92,
 };
@@ -73,8 +78,12 @@ export const BLANK_COSTS = {
   printExcess: 8,
   /** A narrow page may end early, which looks better than a photo that is scaled down to fill it. */
   narrowPageBottom: { linear: 0.3, quadratic: 0.022 },
-  /** The linear rate under the last article, where a blank appears intentional. */
-  lastPage: { print: 1.2, screen: 0.25 },
+  /** Under the last article, a blank appears intentional. In print, larger photos still look better. */
+  lastPage: { print: { linear: 1.2, quadratic: 0.04 }, screen: { linear: 0.25, quadratic: 0 } },
+  /** A large filler is mostly ruled lines, which read as blank space. */
+  filler: { linear: 1.5, quadratic: 0.04 },
+  /** Without a filler, a blank under the bands costs at most this multiple: less than an empty column. */
+  unfilledFactor: 3,
   /** Balanced columns differ by up to one line, so this much at a column's end is free. */
   columnToleranceEm: 1.5,
 };
@@ -86,9 +95,10 @@ export const PAGE_COSTS = {
   pendingBox: 2,
   /** For a wide front page whose only story is the lead. */
   singleStoryFrontPage: 28,
-  /** The call for stories. The fixed part reserves it for large blanks; the rate keeps it small. */
+  /** Reserves the call for stories for large blanks. `BLANK_COSTS.filler` keeps it small. */
   filler: 45,
-  fillerPerPercent: 1.5,
+  /** For serious news and a light article on one wide page, though other articles separate them. */
+  mixedTones: 30,
   /**
    * When at most `maxItemCount` items remain and would fill less than `minPercent` of the last page,
    * each missing percent costs `perPercent`. This favours fitting them in or moving more to that page.
@@ -122,6 +132,8 @@ export const SPLIT = {
   minLongRowCount: 16,
   /** With less of the page available, the article starts on the next page. */
   minHeightRatio: 0.18,
+  /** Briefs that need less of a page are not split. */
+  minBriefsHeightRatio: 0.5,
   /** The figure shrinks to leave this many rows in each column. */
   targetRowsPerColumn: 3,
   /** No part has fewer rows, so that no single line is left on either page. */
@@ -160,8 +172,8 @@ export const PENALTIES = {
   narrowTable: 6,
   /** Multiplies the penalty of a photo above its preferred size, where it competes with the lead. */
   oversizedPhotoFactor: 2,
-  /** Three or more photos of similar size look like a contact sheet. */
-  noMainPhoto: 2.5,
+  /** Photos of similar size look like a contact sheet. */
+  noMainPhoto: 5,
   /** Short text across several columns. Stories tolerate it better than notes; a figure fills the width. */
   sparseText: { story: 0.6, other: 1.6, withFigure: 0.1 },
   /** A photo whose shorter side is below `PHOTOS.minSide`. */
@@ -223,6 +235,10 @@ export const PHOTOS = {
   minPixelsPerPoint: { print: 132 / 72, screen: 1 },
   /** The main photo has at least this multiple of any other's area. */
   minMainAreaRatio: 1.7,
+  /** The share of a module's width that the second of two photos takes, beside or under the first. */
+  secondWidthRatio: { beside: 0.36, below: 0.42 },
+  /** The narrowest text beside or under the second of two photos. */
+  minPairTextWidthEm: 10,
   /** A narrower caption has one or two words a line. */
   minCaptionWidthEm: 9,
   /** Full-width arrangements that are kept for each figure. Each multiplies the template count. */

@@ -75,6 +75,8 @@ function signBlocks(blocks: Block[], variant: Article['variant'], name: string):
     ['short', 'picture', 'briefs'].includes(variant) &&
     getTextLength({ blocks }) < BODY_LENGTHS.minRunningText;
   if (!isShort || last?.kind !== 'text' || last.role !== 'body' || last.marker) return null;
+  // The author has signed already.
+  if (blocks.length > 1 && last.passage.text.toLowerCase() === name.toLowerCase()) return blocks;
   return [...blocks.slice(0, -1), { ...last, passage: appendSignature(last.passage, name) }];
 }
 

@@ -60,7 +60,7 @@ export function listPhotoFigures(
   { width, maxHeight, photoArea }: FigureSpace,
 ): Figure[] {
   const { photos, isSecondary, isDrawing, isMirrored } = photoSet;
-  const hasMainPhoto = photos.length > 2 && !isSecondary && !isDrawing;
+  const hasMainPhoto = photos.length > 1 && !isSecondary && !isDrawing;
   const arrangements = listArrangements(photos, width, isMirrored).flatMap(
     (arrangement) => measureArrangement(context, photoSet, arrangement, width) ?? [],
   );

@@ -120,7 +120,7 @@ export function createSudokuFigure(
 ): Figure {
   const preferredCellSize = WRITABLE_CELL_EM * context.bodySize;
   const paddedSize = SUDOKU_SIZE + 2 * GRID_PADDING;
-  const maxCellSize = Math.min(Math.min(width, maxHeight) / paddedSize, 1.5 * preferredCellSize);
+  const maxCellSize = Math.min(Math.min(width, maxHeight) / paddedSize, 2.5 * preferredCellSize);
   const minCellSize = Math.min(maxCellSize, 0.85 * preferredCellSize);
   return {
     minHeight: minCellSize * paddedSize,

@@ -4,9 +4,11 @@ import {
   getTextLength,
   slicePhotoSet,
   type Article,
+  type FigureSource,
   type PhotoSet,
   type TableBlock,
 } from '../articles/Article';
+import { createFigureRow } from '../figures/createFigureRow';
 import type { Figure } from '../figures/Figure';
 import { listFigures } from '../figures/listFigures';
 import { listPhotoFigures } from '../figures/listPhotoFigures';
@@ -51,7 +53,7 @@ export class ArticleParts {
   readonly tables: TableBlock[];
   /** The byline follows the text, as under a quotation. */
   readonly isSignedBelow: boolean;
-  /** The lead's second photo, which ends its text at a column's width and so leaves the first dominant. */
+  /** The second of two photos, which ends a long text at a column's width and so leaves the first dominant. */
   readonly columnPhotos: PhotoSet | null;
   readonly padding: Template['padding'];
   readonly getHeaderRows = memoizeByWidth((width) =>
@@ -73,7 +75,7 @@ export class ArticleParts {
     this.tables = article.blocks.filter((block) => block.kind === 'table');
     const { figure } = article;
     const hasColumnPhoto =
-      isLead &&
+      (isLead || this.textLength > BODY_LENGTHS.maxShort) &&
       context.isWide &&
       this.isRunningText &&
       this.tables.length === 0 &&
@@ -126,12 +128,7 @@ export class ArticleParts {
     const space = { width, maxHeight: context.frame.height / 2, photoArea: width * width };
     return listPhotoFigures(context, columnPhotos, space)
       .slice(0, 1)
-      .map(({ minHeight: height, draw }) => ({
-        height,
-        spaceBefore: 0.6 * context.bodySize,
-        keepsWithNext: false,
-        draw: (builder, x, y) => draw(builder, x, y, height),
-      }));
+      .map((figure) => createFigureRow(figure, figure.minHeight, 0.6 * context.bodySize));
   }
 
   /** Returns one photo's preferred share of the page. */
@@ -144,9 +141,19 @@ export class ArticleParts {
   }
 
   private createFigures(width: number): Figure[] {
+    const { figure } = this.article;
+    if (!figure) return [];
+    const source =
+      this.columnPhotos && figure.kind === 'photos'
+        ? { ...figure, ...slicePhotoSet(figure, 0, 1) }
+        : figure;
+    return this.listSourceFigures(source, width);
+  }
+
+  /** Returns the layouts of `source`, which is all or a part of the article's figure. */
+  listSourceFigures(source: FigureSource, width: number): Figure[] {
     const { context, article, padding } = this;
     const { frame, bodySize } = context;
-    if (!article.figure) return [];
     const photoArea = frame.width * frame.height * this.getPhotoAreaRatio();
     const maxHeight = Math.min(
       PHOTOS.maxHeightRatio * frame.height,
@@ -154,11 +161,6 @@ export class ArticleParts {
         FIGURE_RESERVED_HEIGHT_EM * bodySize -
         (article.variant === 'notice' ? padding.y : 0),
     );
-    const { figure } = article;
-    const source =
-      this.columnPhotos && figure.kind === 'photos'
-        ? { ...figure, ...slicePhotoSet(figure, 0, 1) }
-        : figure;
     return listFigures(context, source, { width, maxHeight, photoArea });
   }
 

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import type { Block } from '../articles/Article';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { BODY_LENGTHS, MIN_ROWS_PER_COLUMN, PENALTIES } from '../tuning';
 import type { ArticleParts } from './ArticleParts';
@@ -30,6 +31,13 @@ function getSparseTextPenalty({ article, textLength }: ArticleParts, span: numbe
   return span * emptyRatio * (article.variant === 'story' ? story : other);
 }
 
+function countAnswers(blocks: Block[]): number {
+  const answerIds = blocks.flatMap((block) =>
+    block.kind === 'text' && block.target?.kind === 'answer' ? block.target.answerId : [],
+  );
+  return new Set(answerIds).size;
+}
+
 /** Returns the body in page columns, in one wide column, or both ways. */
 export function listBodyLayouts(parts: ArticleParts, span: number, width: number): BodyLayout[] {
   const { context, article, textLength, tables, isLead, isRunningText } = parts;
@@ -52,8 +60,9 @@ export function listBodyLayouts(parts: ArticleParts, span: number, width: number
     return [createLayout(1, false)];
   }
   const sparsePenalty = getSparseTextPenalty(parts, span);
-  if (variant === 'briefs') {
-    return [createLayout(Math.min(span, article.posts.length), false, sparsePenalty)];
+  const entryCount = variant === 'briefs' ? article.posts.length : countAnswers(blocks);
+  if (variant === 'briefs' || entryCount >= span) {
+    return [createLayout(Math.min(span, entryCount), false, sparsePenalty)];
   }
   if (variant === 'series' || variant === 'short') return [createLayout(1, true, sparsePenalty)];
 

@@ -1,12 +1,16 @@
+import { isProseArticle } from '../articles/Article';
 import { getSpanWidth } from '../LayoutContext';
 import { addSpaceBefore, measureRows } from '../text/Row';
 import { BODY_LENGTHS, MODULE_COSTS, PENALTIES } from '../tuning';
 import type { ArticleParts } from './ArticleParts';
 import { createColumns, listBodyLayouts, type BodyLayout } from './listBodyLayouts';
+import { listPairLayouts } from './listPairLayouts';
 import { EMPTY_TEMPLATE, type Template } from './Template';
 
 /** The share of a frame's width that the photo of serious news takes. */
 const NOTICE_FIGURE_RATIO = 0.42;
+/** A photo that leaves less of its module's width blank appears to span it. */
+const MIN_ALIGNED_BLANK_EM = 3;
 
 /** On a phone, serious news may have a page to itself. */
 function getMaxSlack({ context, article }: ArticleParts): number {
@@ -29,7 +33,8 @@ function createTemplate(
 ): Template {
   const { context, padding, isLead } = parts;
   const figurePenalty = (fields.figure?.penalty ?? 0) * (isLead ? PENALTIES.leadFigureFactor : 1);
-  const penalty = bodyLayout.penalty + figurePenalty;
+  const hasEqualPhotos = parts.columnPhotos !== null && span === 1;
+  const penalty = bodyLayout.penalty + figurePenalty + (hasEqualPhotos ? PENALTIES.noMainPhoto : 0);
   const width = getSpanWidth(context, span);
   const maxSlack = getMaxSlack(parts);
   const minPenaltyPercent = getMinPenaltyPercent(parts);
@@ -90,6 +95,29 @@ function listStackedTemplates(parts: ArticleParts, span: number, width: number):
   );
 }
 
+/** On a wide page, the text of a photo that is narrower than its module lines up with the photo. */
+function alignWithFigure(parts: ArticleParts, template: Template): Template[] {
+  const { context, article, padding } = parts;
+  const { figure, figureWidth, span } = template;
+  const isPlain = isProseArticle(article) && !article.sequence && !parts.isRunningText;
+  const isReduced = figure !== null && figure.blankWidth >= MIN_ALIGNED_BLANK_EM * context.bodySize;
+  if (!context.isWide || !isPlain || !isReduced || parts.tables.length > 0) return [template];
+  const { blankWidth, penalty } = figure;
+  const width = figureWidth - blankWidth;
+  if (width < getSpanWidth(context, 1)) return [template];
+  const alignedTemplates = listStackedTemplates(parts, span, width).flatMap((aligned) =>
+    aligned.figure && aligned.figure.blankWidth < 1
+      ? {
+          ...aligned,
+          figure: { ...aligned.figure, blankWidth, penalty },
+          padding: { ...padding, x: padding.x + blankWidth / 2 },
+          penalty: template.penalty,
+        }
+      : [],
+  );
+  return alignedTemplates.length > 0 ? alignedTemplates : [template];
+}
+
 /** All text is in one column beside the figure. */
 function listSideBySideTemplates(
   parts: ArticleParts,
@@ -116,6 +144,13 @@ function listSideBySideTemplates(
     .map((figure) =>
       createTemplate(parts, span, layout, { figureWidth, isSideBySide: true, figure }),
     );
+}
+
+function listPairTemplates(parts: ArticleParts, span: number, width: number): Template[] {
+  const penalty = parts.isLead ? PENALTIES.sideBySideLead : 0;
+  return listPairLayouts(parts, width).map((layout) =>
+    createTemplate(parts, span, { ...layout, penalty }, { ...layout, isSideBySide: true }),
+  );
 }
 
 /** The figure occupies the module's last columns, and the body continues under it. */
@@ -151,7 +186,9 @@ export function listTemplates(parts: ArticleParts, span: number): Template[] {
   if (isFullWidth && span < context.columnCount) return [];
 
   const width = getSpanWidth(context, span) - 2 * padding.x;
-  const templates = listStackedTemplates(parts, span, width);
+  const templates = listStackedTemplates(parts, span, width).flatMap((template) =>
+    alignWithFigure(parts, template),
+  );
   if (figure?.kind !== 'photos' || article.sequence) return templates;
   if (variant === 'notice' && span > 1) {
     return [
@@ -162,7 +199,9 @@ export function listTemplates(parts: ArticleParts, span: number): Template[] {
       ),
     ];
   }
-  for (let figureSpan = 1; figureSpan < span; figureSpan++) {
+  if (isProseArticle(article)) templates.push(...listPairTemplates(parts, span, width));
+  // The main photo is wider than the one that ends the text.
+  for (let figureSpan = parts.columnPhotos ? 2 : 1; figureSpan < span; figureSpan++) {
     const figureWidth = getSpanWidth(context, figureSpan, width, span);
     templates.push(
       ...listSideBySideTemplates(parts, span, width, figureWidth),

@@ -1,4 +1,5 @@
 import type { HeightRange } from '../arithmetic';
+import type { Article } from '../articles/Article';
 import { getPhotoGap } from '../figures/listArrangements';
 import type { LayoutContext } from '../LayoutContext';
 import type { Module } from '../modules/Module';
@@ -32,6 +33,18 @@ export interface Candidate {
 
 export function getMainPlacement(band: Band | undefined): Placement | undefined {
   return band?.stacks[0]?.placements[0];
+}
+
+/** Whether any article in `bands` has `tone`. */
+export function hasTone(bands: Band[], tone: Article['tone']): boolean {
+  return bands.some(({ stacks }) =>
+    stacks.some(({ placements }) => placements.some(({ item }) => item.article?.tone === tone)),
+  );
+}
+
+/** Returns those of `bands` that a reader sees together with the band after them. */
+export function listNearbyBands({ isWide }: LayoutContext, bands: Band[]): Band[] {
+  return isWide ? bands.slice(-1) : bands;
 }
 
 export function isHeadingBand(band: Band): boolean {

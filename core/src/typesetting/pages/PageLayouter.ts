@@ -8,7 +8,7 @@ import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { PuzzleLayouter } from '../puzzles/PuzzleLayouter';
 import { drawRows } from '../text/Row';
-import { getMainPlacement, type Band, type Placement } from './Band';
+import { getMainPlacement, hasTone, type Band, type Placement } from './Band';
 import { drawBands } from './drawBands';
 import { drawIndex, getIndexHeight, type IndexEntry } from './drawIndex';
 import { drawMasthead, hasMastheadBoxes, type MastheadOptions } from './drawMasthead';
@@ -162,7 +162,9 @@ export class PageLayouter {
     const items = queue.peekItems(lookaheadCount);
     const { y, height } = context.frame;
     const hasMoreItems = items.length === lookaheadCount;
-    const isSober = isSerious(items.find(({ article }) => article)?.article);
+    const firstItem = items.find(({ article }) => article);
+    const isSober =
+      firstItem !== undefined && isSerious(firstItem.article) && isFrontSection(firstItem.section);
     return {
       items,
       floatingItems: queue.floatingItems,
@@ -172,7 +174,7 @@ export class PageLayouter {
       puzzleHeight: hasMoreItems
         ? null
         : this.puzzles.getSharedHeight(MAX_SHARED_PUZZLE_RATIO * height),
-      allowsPuzzles: bottom === y + height && !isSober,
+      allowsPuzzles: bottom === y + height,
       height: bottom - top,
     };
   }
@@ -180,8 +182,9 @@ export class PageLayouter {
   private fillPage(builder: PageBuilder, top: number, bottom: number): Band[] {
     const { context, content, puzzles } = this;
     const request = this.createPageRequest(top, bottom);
-    const { isSober, hasFiller, allowsPuzzles } = request;
     const { bands, height } = planPage(context, request);
+    const isSober = request.isSober || hasTone(bands, 'serious');
+    const allowsPuzzles = request.allowsPuzzles && !isSober;
     const drawn = drawBands(context, builder, bands, { top, height }, (placement, y) =>
       this.recordPlacement(builder, placement, y),
     );
@@ -189,7 +192,7 @@ export class PageLayouter {
 
     const gap = getGapRect(context, drawn.bottom, bottom);
     const isLastPage = !this.hasPages();
-    if (hasFiller) {
+    if (request.hasFiller) {
       const notesTitle = isSober ? 'sober' : 'weekly';
       const options = { notesTitle, allowsCall: !this.hasSensitiveArticle, isLastPage } as const;
       fillGaps(context, builder, { bottom: gap, holes: drawn.holes }, options);

@@ -92,8 +92,10 @@ function orderStacks(context: LayoutContext, { stacks }: Band, parity: number): 
   const [main, side] = stacks;
   if (!main || !side?.placements.length || stacks.length > 2 || context.isScreen) return stacks;
   if (main.placements[0]?.item.kind !== 'article') return stacks;
-  const mainItem = main.placements[0].item;
-  if (side.placements.some(({ item }) => item.sharesAuthorWith(mainItem))) return stacks;
+  const sharesAuthor = main.placements.some(({ item }) =>
+    side.placements.some((other) => other.item.sharesAuthorWith(item)),
+  );
+  if (sharesAuthor) return stacks;
   const isWideFirst = main.span > side.span;
   return isWideFirst === (parity % 2 === 0) ? stacks : [side, main];
 }

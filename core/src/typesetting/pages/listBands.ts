@@ -11,8 +11,12 @@ function listMainModules(context: LayoutContext, item: LayoutItem, span: number,
   const modules = item.getModules(span);
   const isFitting = (module: Module) => module.minHeight <= height + EPSILON;
   const unsplitModules = modules.filter(isFitting).slice(0, SEARCH.mainModuleCount);
+  const areShortBriefs =
+    item.article?.variant === 'briefs' &&
+    modules.some(({ minHeight }) => minHeight < SPLIT.minBriefsHeightRatio * context.frame.height);
   // On a wide page, an article that fits unsplit is never split.
   const canSplit =
+    !areShortBriefs &&
     (context.isWide ? unsplitModules.length === 0 : span === context.columnCount) &&
     height >= SPLIT.minHeightRatio * context.frame.height;
   const splitModules: Module[] = [];
@@ -47,31 +51,40 @@ function getMainCost(
   return splitCost + BAND_COSTS.leadSpan * Math.abs(template.span - leadSpan) * spanCostFactor;
 }
 
-/** Returns bands of one stack, with another story under `lead`, so that the sidebar can be longer. */
-function listLeadStacks(
+/** A lead's sidebar, or a photo beside a few words, is often taller than the main module alone. */
+function canHaveStoryBelow({ isWide }: LayoutContext, { item, module }: Placement): boolean {
+  const { span, figure } = module.template;
+  if (!isWide || module.remainder) return false;
+  if (item.kind === 'lead') return span === 2;
+  const variant = item.article?.variant;
+  return span === 1 && !figure && (variant === 'short' || variant === 'briefs');
+}
+
+/** Returns bands of one stack, with a story that has a figure under `main`. */
+function listMainStacks(
   context: LayoutContext,
-  lead: Placement,
+  main: Placement,
   others: Candidate[],
   height: number,
 ): Band[] {
-  const { span } = lead.module.template;
+  const { span } = main.module.template;
   const isReady = ({ item, predecessors }: Candidate) =>
     item.article?.figure &&
     item.article.posts.length > 0 &&
-    predecessors.every((other) => other === lead.item);
+    predecessors.every((other) => other === main.item);
   return others
     .filter(isReady)
-    .slice(0, SEARCH.underLeadCount)
+    .slice(0, SEARCH.underMainCount)
     .flatMap(({ item, cost }) => {
-      const top = lead.module.minHeight + context.moduleGap;
+      const top = main.module.minHeight + context.moduleGap;
       const module = item.getModules(span).find(({ minHeight }) => top + minHeight <= height);
       if (!module) return [];
       const size = {
         minHeight: top + module.minHeight,
-        maxHeight: lead.module.maxHeight + context.moduleGap + module.maxHeight,
-        cost: lead.module.cost + cost + module.cost,
+        maxHeight: main.module.maxHeight + context.moduleGap + module.maxHeight,
+        cost: main.module.cost + cost + module.cost,
       };
-      return { ...size, stacks: [{ ...size, span, placements: [lead, { item, module }] }] };
+      return { ...size, stacks: [{ ...size, span, placements: [main, { item, module }] }] };
     });
 }
 
@@ -128,9 +141,9 @@ export function listBands(
         (isSober && isRivalPhoto(context, placement) ? BAND_COSTS.widePhotoOnSoberPage : 0);
       if (mainCost + module.cost >= maxCost) continue;
       const singleBand = createSingleBand(item, module);
-      const hasSidebar = item.kind === 'lead' && context.isWide && freeSpan === 1;
-      const mainBands =
-        hasSidebar && !module.remainder ? listLeadStacks(context, placement, others, height) : [];
+      const mainBands = canHaveStoryBelow(context, placement)
+        ? listMainStacks(context, placement, others, height)
+        : [];
       for (const mainBand of [singleBand, ...mainBands]) {
         for (const sideSpans of sideSpanOptions) {
           const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);

@@ -2,7 +2,7 @@ import { takeWhile } from 'es-toolkit';
 
 import type { LayoutContext } from '../LayoutContext';
 import { BAND_COSTS, QUEUE_LIMITS, SEARCH } from '../tuning';
-import { getMainPlacement, type Band, type Candidate } from './Band';
+import { getMainPlacement, hasTone, listNearbyBands, type Band, type Candidate } from './Band';
 import type { LayoutItem } from './LayoutItem';
 
 interface PageState {
@@ -38,7 +38,9 @@ function listFreeCandidates(context: LayoutContext, page: PageState, isSober: bo
   const { orderedCount, floatingCount, skipCost, floatingCost } = getQueueLimits(context);
   const { bands, items, floatingItems } = page;
   const [nextItem] = items;
-  const isAllowed = ({ article }: LayoutItem) => !isSober || article?.tone !== 'light';
+  const hasLightArticle = hasTone(listNearbyBands(context, bands), 'light');
+  const isAllowed = ({ article }: LayoutItem) =>
+    article?.tone === 'serious' ? !hasLightArticle : !isSober || article?.tone !== 'light';
   const canMoveUp = (item: LayoutItem) => !item.article?.sequence && !isPinned(item);
   const sectionItems = takeWhile(items, (item) => item.kind !== 'heading');
   const orderedItems = (nextItem && isPinned(nextItem) ? [nextItem] : sectionItems)
@@ -65,9 +67,20 @@ function listFreeCandidates(context: LayoutContext, page: PageState, isSober: bo
   };
 }
 
+/** Returns the candidates that may share a band with `main`. Serious news never joins a light article. */
+export function listSideCandidates(
+  candidates: Candidate[],
+  main: Candidate,
+  isSober: boolean,
+): Candidate[] {
+  const excludedTone = isSober || main.item.article?.tone === 'serious' ? 'light' : 'serious';
+  return candidates.filter(({ item }) => item !== main.item && item.article?.tone !== excludedTone);
+}
+
 /**
  * Returns the items that the next band may hold, and those of them that may be its main item.
- * `isSober` excludes light articles. `height` is what remains of the page.
+ * `isSober` excludes light articles, and a nearby light article excludes serious ones.
+ * `height` is what remains of the page.
  */
 export function listCandidates(
   context: LayoutContext,
@@ -79,9 +92,13 @@ export function listCandidates(
   const { ordered, floating } = listFreeCandidates(context, page, isSober);
   const isReady = ({ predecessors }: Candidate) => predecessors.length === 0;
   const mustPlaceFirstItem = !lastItem || lastItem.kind === 'heading';
+  const { mainCount } = getQueueLimits(context);
+  // The last few articles share a wide page, so any of them may start it.
+  const isLastPage =
+    context.isWide && !lastItem && nextItem?.kind === 'article' && page.items.length <= mainCount;
   const all = [...ordered, ...floating];
   const main = [
-    ...ordered.filter(isReady).slice(0, mustPlaceFirstItem ? 1 : getQueueLimits(context).mainCount),
+    ...ordered.filter(isReady).slice(0, mustPlaceFirstItem && !isLastPage ? 1 : mainCount),
     ...floating.filter(isReady).slice(0, mustPlaceFirstItem ? 0 : SEARCH.floatingMainCount),
   ];
   if (!nextItem?.isAttached) return { all, main };

@@ -5,21 +5,28 @@ import { getAreaPercent, type LayoutContext } from '../LayoutContext';
 import { getBlankCost } from '../modules/Module';
 import { forceSplit } from '../modules/splitTemplate';
 import { BLANK_COSTS, MAX_GAP_SCALE, PAGE_COSTS, SEARCH } from '../tuning';
-import { createSingleBand, getFixedGap, getMainPlacement, type Band } from './Band';
+import {
+  createSingleBand,
+  getFixedGap,
+  getMainPlacement,
+  hasTone,
+  listNearbyBands,
+  type Band,
+} from './Band';
 import { omitEmptyHeadings } from './ItemQueue';
 import type { LayoutItem } from './LayoutItem';
 import { listBands } from './listBands';
-import { listCandidates } from './listCandidates';
+import { listCandidates, listSideCandidates } from './listCandidates';
 
 export interface PageRequest {
-  /** The next items in order. The first of them must start this page. */
+  /** The next items in order. The first of them starts this page, unless they are the last few. */
   items: LayoutItem[];
   floatingItems: LayoutItem[];
   /** Whether more items follow `items`. */
   hasMoreItems: boolean;
   /** Whether the call for stories will fill a gap at the bottom of the page. */
   hasFiller: boolean;
-  /** Whether the page starts with serious news, and so holds no light article. */
+  /** Whether the page starts with the issue's opening serious news, and so holds no light article. */
   isSober: boolean;
   /** The height of the puzzles, if they are too short for a page of their own; otherwise null. */
   puzzleHeight: number | null;
@@ -62,19 +69,29 @@ function getGapRange(context: LayoutContext, page: PartialPage, item: LayoutItem
   return { min: fixedGap ?? moduleGap, max: fixedGap ?? MAX_GAP_SCALE.betweenBands * moduleGap };
 }
 
+function hasMixedTones(bands: Band[]): boolean {
+  return hasTone(bands, 'serious') && hasTone(bands, 'light');
+}
+
 function appendBand(context: LayoutContext, page: PartialPage, band: Band): PartialPage {
   const placedItems: LayoutItem[] = [];
   for (const stack of band.stacks) for (const { item } of stack.placements) placedItems.push(item);
   const isUnplaced = (item: LayoutItem) => !placedItems.includes(item);
   const isRepeated = context.isWide && isSameShape(band, page.bands.at(-1));
   const gap = getGapRange(context, page, placedItems[0]);
+  const bands = [...page.bands, band];
+  const mixesTones = hasMixedTones(bands) && !hasMixedTones(page.bands);
   return {
-    bands: [...page.bands, band],
+    bands,
     items: omitEmptyHeadings(page.items.filter(isUnplaced)),
     floatingItems: page.floatingItems.filter(isUnplaced),
     minHeight: page.minHeight + gap.min + band.minHeight,
     maxHeight: page.maxHeight + gap.max + band.maxHeight,
-    cost: page.cost + band.cost + (isRepeated ? PAGE_COSTS.repeatedBand : 0),
+    cost:
+      page.cost +
+      band.cost +
+      (isRepeated ? PAGE_COSTS.repeatedBand : 0) +
+      (mixesTones ? PAGE_COSTS.mixedTones : 0),
   };
 }
 
@@ -103,18 +120,16 @@ function extendPage(
   const page = appendHeading(context, start);
   const freeHeight = request.height - page.minHeight;
   if (freeHeight < SEARCH.minBandHeightEm * context.bodySize) return [];
-  const candidates = listCandidates(context, page, {
-    isSober: request.isSober,
-    height: freeHeight,
-  });
+  const isSober = request.isSober || hasTone(listNearbyBands(context, page.bands), 'serious');
+  const candidates = listCandidates(context, page, { isSober, height: freeHeight });
   const maxCost = bestCost - page.cost;
   return candidates.main.flatMap((main) => {
-    const others = candidates.all.filter(({ item }) => item !== main.item);
+    const others = listSideCandidates(candidates.all, main, isSober);
     const height = freeHeight - getGapRange(context, page, main.item).min;
     const allBands = listBands(context, main, others, {
       height,
       maxCost,
-      isSober: request.isSober,
+      isSober,
       hasFiller: request.hasFiller,
     });
     const bands = selectLowestCost(allBands, SEARCH.bandsPerMainItem);
@@ -146,26 +161,27 @@ function getSingleStoryCost(
   return hasSecondStory ? 0 : PAGE_COSTS.singleStoryFrontPage;
 }
 
+function getPercentCost(rates: { linear: number; quadratic: number }, percent: number): number {
+  return percent * (rates.linear + rates.quadratic * percent);
+}
+
 function getBottomBlankCost(context: LayoutContext, height: number): number {
   const { width } = context.frame;
   if (context.isWide) return getBlankCost(context, width, height);
-  const percent = getAreaPercent(context, width, height);
-  const { linear, quadratic } = BLANK_COSTS.narrowPageBottom;
-  return percent * (linear + quadratic * percent);
+  return getPercentCost(BLANK_COSTS.narrowPageBottom, getAreaPercent(context, width, height));
 }
 
 /** Whether `page` holds the last articles, and the puzzles fit under them. */
 function hasRoomForPuzzles(page: PartialPage, request: PageRequest): boolean {
   const { puzzleHeight, allowsPuzzles, hasMoreItems, height } = request;
   const isLast = !hasMoreItems && page.items.length === 0 && !isSplit(page);
-  return (
-    isLast && allowsPuzzles && puzzleHeight !== null && page.minHeight + puzzleHeight <= height
-  );
+  if (!isLast || !allowsPuzzles || hasTone(page.bands, 'serious')) return false;
+  return puzzleHeight !== null && page.minHeight + puzzleHeight <= height;
 }
 
 /** Returns the cost of `page` if it ends after its current bands. */
 function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRequest): number {
-  const { filler, fillerPerPercent, pendingBox, underfullLastPage } = PAGE_COSTS;
+  const { filler, pendingBox, underfullLastPage } = PAGE_COSTS;
   const { maxItemCount, minPercent, perPercent } = underfullLastPage;
   const puzzleHeight = request.puzzleHeight ?? 0;
   const hasPuzzles = hasRoomForPuzzles(page, request);
@@ -178,10 +194,13 @@ function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRe
   const isLast =
     (isQueueShort && page.items.length === 0 && (hasPuzzles || puzzleHeight === 0)) ||
     isAtChapterStart(page);
-  if (isLast && !isSplit(page))
-    return page.cost + BLANK_COSTS.lastPage[context.isScreen ? 'screen' : 'print'] * blankPercent;
+  if (isLast && !isSplit(page)) {
+    const rates = BLANK_COSTS.lastPage[context.isScreen ? 'screen' : 'print'];
+    return page.cost + getPercentCost(rates, blankPercent);
+  }
 
-  const fillerCost = request.hasFiller ? filler + fillerPerPercent * blankPercent : Infinity;
+  const fillerFactor = request.hasFiller ? 1 : BLANK_COSTS.unfilledFactor;
+  const fillerCost = fillerFactor * (filler + getPercentCost(BLANK_COSTS.filler, blankPercent));
   const blankCost = Math.min(getBottomBlankCost(context, blankHeight), fillerCost);
   const remainingPercent = isQueueShort
     ? estimateAreaPercent(context, page.items) +
@@ -230,6 +249,8 @@ function forceFirstItem(context: LayoutContext, start: PartialPage, height: numb
 export function planPage(context: LayoutContext, request: PageRequest): PagePlan {
   const { items, floatingItems, height } = request;
   const start = { bands: [], items, floatingItems, minHeight: 0, maxHeight: 0, cost: 0 };
+  const isQueueShort = context.isWide && items.length <= SEARCH.shortQueue.maxItemCount;
+  const { beamWidth } = isQueueShort ? SEARCH.shortQueue : SEARCH;
   let beam: PartialPage[] = [start];
   let bestPage: PartialPage | null = null;
   let bestCost = Infinity;
@@ -250,7 +271,7 @@ export function planPage(context: LayoutContext, request: PageRequest): PagePlan
       .filter((page) => page.cost < bestCost && !isSplit(page) && !isAtChapterStart(page))
       .filter((page) => page.minHeight < SEARCH.fullPageRatio * height)
       .map((page) => ({ page, cost: (page.cost + 1) / page.maxHeight }));
-    beam = selectLowestCost(rankedPages, SEARCH.beamWidth).map(({ page }) => page);
+    beam = selectLowestCost(rankedPages, beamWidth).map(({ page }) => page);
   }
   if (!bestPage) return { bands: forceFirstItem(context, start, height), height };
   const reservedHeight = hasRoomForPuzzles(bestPage, request) ? (request.puzzleHeight ?? 0) : 0;

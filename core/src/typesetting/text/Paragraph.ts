@@ -36,7 +36,8 @@ export function breakParagraph(
   const spans = sliceSpans(passage.spans ?? NO_SPANS, start, passage.text.length);
   const lines = breakLines(text, style, width, { indent, spans });
   const shortLineCount = lines.filter((line) => line.isShort).length;
-  if (shortLineCount > Math.max(1, JUSTIFICATION.maxShortLineRatio * lines.length)) {
+  const maxShortLineCount = Math.max(1, JUSTIFICATION.maxShortLineRatio * lines.length);
+  if (style.align === 'justify' && shortLineCount > maxShortLineCount) {
     return breakParagraph(passage, { ...style, align: 'left' }, width, indent, start);
   }
   if (start === 0) return { passage, style, lines };
