@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Writable } from 'node:stream';
 
@@ -34,6 +34,10 @@ export class FakeMediaStore implements MediaStore {
 
   async getBytes(key: string): Promise<Buffer | null> {
     return (await this.hasKey(key)) ? readFile(this.getPath(key)) : null;
+  }
+
+  async getSize(key: string): Promise<number | null> {
+    return (await this.hasKey(key)) ? (await stat(this.getPath(key))).size : null;
   }
 
   async hasKey(key: string): Promise<boolean> {

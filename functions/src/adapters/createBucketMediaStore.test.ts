@@ -57,6 +57,18 @@ describe('createBucketMediaStore', () => {
     await expect(mediaStore.getBytes('a')).rejects.toThrow('HTTP 503');
   });
 
+  it('parses the size, which the API returns as a string', async () => {
+    const { mediaStore } = createStore({ getMetadata: async () => [{ size: '2048' }] });
+
+    expect(await mediaStore.getSize('a')).toBe(2048);
+  });
+
+  it('returns no size for a missing key', async () => {
+    const { mediaStore } = createStore({ getMetadata: () => Promise.reject(createApiError(404)) });
+
+    expect(await mediaStore.getSize('a')).toBeNull();
+  });
+
   it.each([true, false])('reports %s for hasKey as the bucket does', async (exists) => {
     const { mediaStore } = createStore({ exists: async () => [exists] });
 

@@ -12,6 +12,11 @@ function isNotFoundError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === NOT_FOUND_STATUS;
 }
 
+function mapNotFoundToNull(error: unknown): null {
+  if (isNotFoundError(error)) return null;
+  throw error;
+}
+
 /** Uploads are not resumable: a failed one leaves no object, and the caller retries it whole. */
 function getUploadOptions(contentType: string) {
   return { resumable: false, metadata: { contentType, cacheControl: 'private, max-age=900' } };
@@ -27,13 +32,13 @@ export function createBucketMediaStore(getBucket: () => Bucket): MediaStore {
       getBucket().file(key).createWriteStream(getUploadOptions(contentType)),
 
     async getBytes(key) {
-      try {
-        const [bytes] = await getBucket().file(key).download();
-        return bytes;
-      } catch (error) {
-        if (isNotFoundError(error)) return null;
-        throw error;
-      }
+      const response = await getBucket().file(key).download().catch(mapNotFoundToNull);
+      return response && response[0];
+    },
+
+    async getSize(key) {
+      const response = await getBucket().file(key).getMetadata().catch(mapNotFoundToNull);
+      return response && Number(response[0].size);
     },
 
     async hasKey(key) {

@@ -41,8 +41,10 @@ async function buildAttachment(
 ): Promise<Buffer | 'tooLarge' | null> {
   for (const maxPhotoSize of MAX_PHOTO_SIZES) {
     const key = await storeIssuePdf(services, source, { paperSize, isLargePrint, maxPhotoSize });
-    const bytes = key === null ? null : await services.mediaStore.getBytes(key);
-    if (bytes === null || bytes.length <= MAX_ATTACHMENT_BYTES) return bytes;
+    if (key === null) return null;
+    const byteCount = await services.mediaStore.getSize(key);
+    if (byteCount === null) return null;
+    if (byteCount <= MAX_ATTACHMENT_BYTES) return services.mediaStore.getBytes(key);
   }
   return 'tooLarge';
 }

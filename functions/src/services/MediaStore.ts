@@ -6,6 +6,8 @@ export interface MediaStore {
   createWriteStream(key: string, contentType: string): Writable;
   /** Returns null if `key` does not exist. */
   getBytes(key: string): Promise<Buffer | null>;
+  /** Returns the size in bytes, or null if `key` does not exist. */
+  getSize(key: string): Promise<number | null>;
   hasKey(key: string): Promise<boolean>;
   listKeys(prefix: string): Promise<string[]>;
   /** Returns a URL that is valid for 15 minutes. */
