@@ -74,6 +74,35 @@ describe('a repeated task', () => {
   });
 });
 
+describe('a delivery whose sixth attempt has terminated without a result', () => {
+  let readerId;
+
+  beforeEach(async () => {
+    await publishWithoutPdf(backend, circle.circleId);
+    readerId = await writeReader(backend, circle, {
+      delivery: { issueId: circle.issueId, issueNumber: 1, status: 'sending', attemptCount: 6 },
+      deliveryDueAt: new Date(backend.now),
+    });
+    await retryAfter(15 * MINUTE_MS);
+  });
+
+  it('fails without another attempt', async () => {
+    expect([sentMails.length, await listReaders(backend, circle)]).toMatchObject([
+      0,
+      [{ status: 'failed', willRetry: false }],
+    ]);
+  });
+
+  it('is sent when an editor asks for it', async () => {
+    const request = { circleId: circle.circleId, readerId };
+
+    await backend.call(resendReaderMailContract, circle.editorId, request);
+    await backend.runTasks();
+
+    expect(sentMails).toHaveLength(1);
+  });
+});
+
 describe('a mail server that refuses one address', () => {
   let smtpServer;
   let isRefusing;

@@ -15,6 +15,7 @@ const LEASE_MS = 10 * MINUTE_MS;
 
 /** The delay after each failed attempt. After the last one, only a member can retry. */
 const RETRY_DELAYS_MS = [5 * MINUTE_MS, 30 * MINUTE_MS, 2 * HOUR_MS, 6 * HOUR_MS, 24 * HOUR_MS];
+const MAX_ATTEMPT_COUNT = RETRY_DELAYS_MS.length + 1;
 
 type Delivery = NonNullable<ReaderRecord['delivery']>;
 
@@ -22,19 +23,23 @@ function isDue({ delivery, deliveryDueAt }: ReaderRecord, issueId: string, now: 
   return delivery?.issueId === issueId && deliveryDueAt !== null && deliveryDueAt <= now;
 }
 
-/** Takes the lease of a due delivery. Returns null if it is done, or another task holds it. */
+/** Takes the lease of a due delivery. Returns null if it is done, out of attempts, or leased. */
 function claimDelivery(services: FunctionServices, readerId: string, issueId: string) {
   const { db } = services;
   return db.runTransaction(async (transaction) => {
     const now = services.getNow();
     const reader = await findReader(services, readerId, transaction);
     if (!reader?.delivery || !isDue(reader, issueId, now)) return null;
+    const reference = db.emailReaders.doc(readerId);
+    // The last attempt has terminated without a result, possibly after it sent the mail.
+    if (reader.delivery.attemptCount >= MAX_ATTEMPT_COUNT) {
+      const delivery: Delivery = { ...reader.delivery, status: 'failed' };
+      transaction.update(reference, { delivery, deliveryDueAt: null });
+      return null;
+    }
     const attemptCount = reader.delivery.attemptCount + 1;
     const delivery: Delivery = { ...reader.delivery, status: 'sending', attemptCount };
-    transaction.update(db.emailReaders.doc(readerId), {
-      delivery,
-      deliveryDueAt: new Date(now + LEASE_MS),
-    });
+    transaction.update(reference, { delivery, deliveryDueAt: new Date(now + LEASE_MS) });
     return { reader, delivery };
   });
 }

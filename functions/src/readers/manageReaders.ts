@@ -106,7 +106,7 @@ export async function resendReaderMail(
     const { delivery } = result.reader;
     if (delivery?.status === 'failed') {
       transaction.update(result.reference, {
-        delivery: { ...delivery, status: 'sending' },
+        delivery: { ...delivery, status: 'sending', attemptCount: 0 },
         deliveryDueAt: new Date(services.getNow()),
       });
     }
