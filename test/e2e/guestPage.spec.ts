@@ -1,3 +1,4 @@
+import { regenerateInviteContract } from '@inkfold/core/contracts/invites';
 import { getGiftInviteContract } from '@inkfold/core/contracts/specialEditions';
 
 import { getPageUrl, listBrowserPosts, sendGuestForm } from '../support/browserGuests';
@@ -80,6 +81,24 @@ test('a lost response keeps the text, and the retry makes one contribution', asy
   expect(await listBrowserPosts(backend, edition)).toMatchObject([
     { body: 'Thank you for the plum cake.' },
   ]);
+});
+
+test('an unsent text is shown after the deadline', async ({ openApp, backend }) => {
+  const { edition, page } = await openFilledForm({ openApp, backend });
+  await publishIssue(backend, edition.circleId);
+
+  await page.reload();
+
+  await expect(page.getByRole('blockquote')).toHaveText('Thank you for the plum cake.');
+});
+
+test('a new guest link restores an unsent text', async ({ openApp, backend }) => {
+  const { edition, page } = await openFilledForm({ openApp, backend });
+  await backend.call(regenerateInviteContract, edition.editorId, { circleId: edition.circleId });
+
+  await page.goto(getPageUrl(backend, `/join/${await getInviteCode(backend, edition)}`));
+
+  await expect(page.getByLabel('Your words')).toHaveValue('Thank you for the plum cake.');
 });
 
 test('a sentence starter begins the text', async ({ openApp, backend }) => {

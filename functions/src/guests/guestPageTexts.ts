@@ -11,6 +11,7 @@ const ENGLISH_TEXTS = {
     `${organiser} is collecting wishes and memories for a newspaper.`,
   formatDeadline: (date: string, time: string) => `You can write until ${date}, ${time}.`,
   previousLink: 'Open what you sent from this device',
+  unsentTextHint: 'This browser has kept what you last typed, so that you can copy it.',
 
   nameLabel: 'Your name',
   kindLabel: 'What would you like to share?',
@@ -88,6 +89,7 @@ const GERMAN_TEXTS: GuestPageTexts = {
   formatLead: (organiser) => `${organiser} sammelt Wünsche und Erinnerungen für eine Zeitung.`,
   formatDeadline: (date, time) => `Du kannst bis ${date}, ${time} schreiben.`,
   previousLink: 'Deinen Beitrag von diesem Gerät öffnen',
+  unsentTextHint: 'Dieser Browser hat deinen letzten Text aufgehoben. Du kannst ihn kopieren.',
 
   nameLabel: 'Dein Name',
   kindLabel: 'Was möchtest du beitragen?',

@@ -6,7 +6,10 @@ import { MINUTE_MS } from '@inkfold/core/time/durations';
 
 const SEND_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** A browser can block its storage. The page then works without a draft and a stored link. */
+/**
+ * A browser can block its storage. The page then works without a draft and a stored link. A guest
+ * link's entries are keyed by edition, so that they outlast its code.
+ */
 const STORAGE_SCRIPT = `
 function withStorage(operation) {
   try {
@@ -16,8 +19,11 @@ function withStorage(operation) {
     return null;
   }
 }
-const linkKey = 'link:' + location.pathname;
 const previousLink = document.getElementById('previous-link');
+const storageScope = previousLink ? previousLink.dataset.circleId : location.pathname;
+const linkKey = 'link:' + storageScope;
+const draftKey = 'draft:' + storageScope;
+const storedDraft = withStorage((storage) => JSON.parse(storage.getItem(draftKey)));
 const previousPath = withStorage((storage) => storage.getItem(linkKey));
 if (previousLink && previousPath) {
   previousLink.href = previousPath;
@@ -29,7 +35,6 @@ if (previousLink && previousPath) {
 const DRAFT_SCRIPT = `
 const form = document.getElementById('contribution');
 const fields = form.elements;
-const draftKey = 'draft:' + location.pathname;
 const DRAFT_FIELDS = ['token', 'displayName', 'kind', 'body'];
 function updateStarters() {
   for (const group of form.querySelectorAll('.starters')) {
@@ -41,7 +46,6 @@ function saveDraft() {
   withStorage((storage) => storage.setItem(draftKey, JSON.stringify(draft)));
   updateStarters();
 }
-const storedDraft = withStorage((storage) => JSON.parse(storage.getItem(draftKey)));
 if (storedDraft) {
   for (const name of DRAFT_FIELDS) fields[name].value = storedDraft[name];
   form.closest('details')?.setAttribute('open', '');
@@ -54,6 +58,14 @@ for (const button of form.querySelectorAll('.starters button')) {
     fields.body.focus();
     saveDraft();
   });
+}
+`;
+
+const UNSENT_TEXT_SCRIPT = `
+if (storedDraft?.body) {
+  const unsentText = document.getElementById('unsent-text');
+  unsentText.querySelector('blockquote p').textContent = storedDraft.body;
+  unsentText.hidden = false;
 }
 `;
 
@@ -169,8 +181,10 @@ document.getElementById('withdrawal')?.addEventListener('submit', () => {
 });
 `;
 
-/** Returns the script for the parts that a page has. */
+/** Returns the script for the parts that a page has. A page without a form needs `renderUnsentText`. */
 export function getGuestScript(parts: { hasForm: boolean; hasPrivateLink: boolean }): string {
-  const formScript = parts.hasForm ? DRAFT_SCRIPT + PHOTO_SCRIPT + SUBMIT_SCRIPT : '';
+  const formScript = parts.hasForm
+    ? DRAFT_SCRIPT + PHOTO_SCRIPT + SUBMIT_SCRIPT
+    : UNSENT_TEXT_SCRIPT;
   return STORAGE_SCRIPT + formScript + (parts.hasPrivateLink ? PRIVATE_LINK_SCRIPT : '');
 }

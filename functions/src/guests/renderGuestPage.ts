@@ -29,6 +29,14 @@ export function renderDeadline({ openIssue, timeZone }: Circle, language: Langua
   return html`<p class="deadline">${GUEST_PAGE_TEXTS[language].formatDeadline(date, time)}</p>`;
 }
 
+/** For a page without a form. Its script fills in the text of a stored draft. */
+export function renderUnsentText(language: Language): Html {
+  return html`<div id="unsent-text" hidden>
+    <p class="note">${GUEST_PAGE_TEXTS[language].unsentTextHint}</p>
+    <blockquote><p dir="auto"></p></blockquote>
+  </div>`;
+}
+
 export function renderPrivacyNotice(language: Language): Html {
   const texts = GUEST_PAGE_TEXTS[language];
   return html`<details>
@@ -45,7 +53,11 @@ export async function renderGuestPage(
 ): Promise<Page> {
   const texts = GUEST_PAGE_TEXTS[language];
   const organiserName = await readOrganiserName(services.db, circle.id);
-  const previousLink = html`<a id="previous-link" class="button secondary" hidden
+  const previousLink = html`<a
+    id="previous-link"
+    class="button secondary"
+    data-circle-id="${circle.id}"
+    hidden
     >${texts.previousLink}</a
   >`;
   const createPage = (body: Html, { hasForm }: { hasForm: boolean }): Page => ({
@@ -56,10 +68,11 @@ export async function renderGuestPage(
     script: getGuestScript({ hasForm, hasPrivateLink: false }),
     body,
   });
-  const createNotice = (kicker: string, headline: string, lead: string) =>
-    createPage(renderSheet({ masthead: circle.name, kicker, headline, lead }, previousLink), {
-      hasForm: false,
-    });
+  const createNotice = (kicker: string, headline: string, lead: string) => {
+    const content = html`${previousLink}${renderUnsentText(language)}`;
+    const sheet = renderSheet({ masthead: circle.name, kicker, headline, lead }, content);
+    return createPage(sheet, { hasForm: false });
+  };
 
   if (isEditionClosed(circle, services.getNow())) {
     return createNotice(texts.closedKicker, texts.closedHeadline, texts.closedLead);

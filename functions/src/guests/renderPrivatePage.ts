@@ -1,18 +1,23 @@
 import { isEditionClosed } from '@inkfold/core/documents/circle';
 import type { Language } from '@inkfold/core/primitives';
 
-import { renderPdfLinks } from './editionPdf';
 import { html, type Html } from '../links/html';
 import type { Page } from '../links/PageRoute';
 import { getPaperStylesheet } from '../links/paperLook';
 import { renderSheet } from '../links/renderPage';
 import type { FunctionServices } from '../services/FunctionServices';
 import { isExcluded, type Contribution } from './contributionRecords';
+import { renderPdfLinks } from './editionPdf';
 import { GUEST_PAGE_TEXTS, type GuestPageTexts } from './guestPageTexts';
 import { getGuestScript } from './guestScripts';
 import { GUEST_STYLESHEET } from './guestStylesheet';
 import { getPhotoPath, getPrivatePath, renderForm } from './renderForm';
-import { readOrganiserName, renderDeadline, renderPrivacyNotice } from './renderGuestPage';
+import {
+  readOrganiserName,
+  renderDeadline,
+  renderPrivacyNotice,
+  renderUnsentText,
+} from './renderGuestPage';
 
 type ContributionState = keyof GuestPageTexts['states'];
 
@@ -94,7 +99,7 @@ export async function renderPrivatePage(
     },
     html`${state === 'published' && renderPdfLinks(`${path}/pdf`, language)}
     ${state !== 'removed' && renderClipping(contribution, token, texts)}
-    ${hasForm && renderDeadline(circle, language)}`,
+    ${hasForm ? renderDeadline(circle, language) : renderUnsentText(language)}`,
   );
   return {
     language,
