@@ -23,6 +23,17 @@ const PAGE_HEADERS = {
   'X-Robots-Tag': 'noindex',
 };
 
+/**
+ * A route may render a PDF or decode photos, so each request gets the 256 MiB of the callables that
+ * do. Hosting stops waiting after 60 seconds; a longer build still stores its PDF for the next request.
+ */
+const FUNCTION_OPTIONS = {
+  region: REGION,
+  memory: '2GiB',
+  concurrency: 8,
+  timeoutSeconds: 300,
+} as const;
+
 /** Makes iOS open `/join/*` links in the app. */
 function createAppleAppSiteAssociation({ appleTeamId }: LinkSettings): object {
   return {
@@ -110,10 +121,9 @@ export async function serveLinks(
 
 export function createLinkFunctions(services: FunctionServices, routes: readonly PageRoute[]) {
   return {
-    // Firebase Hosting rewrites every path to this function; see firebase.json. A route may render a PDF.
-    serveLinks: onRequest(
-      { region: REGION, memory: '1GiB', concurrency: 20 },
-      (request, response) => serveLinks(services.getLinkSettings(), routes, request, response),
+    // Firebase Hosting rewrites every path to this function; see firebase.json.
+    serveLinks: onRequest(FUNCTION_OPTIONS, (request, response) =>
+      serveLinks(services.getLinkSettings(), routes, request, response),
     ),
   };
 }
