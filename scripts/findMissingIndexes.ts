@@ -31,7 +31,7 @@ type IndexConfig = z.infer<typeof indexConfigSchema>;
  * composite index. These fields (ids, names, flags and enums) are only ever compared for equality.
  */
 const EQUALITY_FIELD_PATTERN =
-  /^(\w+Id|(is|has)[A-Z]\w*|createdBy|displayName|status|kind|role|audience|targetType)$/;
+  /^(\w+Id|(is|has)[A-Z]\w*|addedBy|createdBy|displayName|status|kind|role|audience|targetType)$/;
 
 function isEqualityField({ fieldPath, order, arrayConfig }: IndexField): boolean {
   return (
