@@ -78,7 +78,9 @@ describe('Plans', () => {
 
     await act(async () => services.connectivity.setOnline(false));
 
-    expect(screen.getByText('Prices and purchases need a connection to Inkfold.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Prices and purchases need a connection to Inkfold.'),
+    ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: SUBSCRIBE_LABEL })).toBeNull();
   });
 

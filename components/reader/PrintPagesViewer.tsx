@@ -22,7 +22,7 @@ export function PrintPagesViewer({ paper, onClose }: { paper: Paper; onClose(): 
         geometry: { medium: 'print', paperSize: getDeviceLocale().paperSize },
         hasExpiredPhotos,
       }) as const,
-    [hasExpiredPhotos],
+    [getDeviceLocale, hasExpiredPhotos],
   );
   const layout = useLazyLayout(content, options);
   return (
