@@ -159,7 +159,9 @@ export const ENGLISH_TEXT = {
   },
   formatPictureCount: createCountFormat('picture', 'pictures'),
   formatPictureRange: (first: number, last: number): string =>
-    first === last ? `Picture ${first}` : `Pictures ${first} to ${last}`,
+    first === last
+      ? `Picture ${first}`
+      : `Pictures ${first} ${last === first + 1 ? 'and' : 'to'} ${last}`,
   formatPhotoCredit: (name: string, count: number): string =>
     `${count === 1 ? 'Photo' : 'Photos'}: ${name}`,
   formatByline: (name: string) => `By ${name}`,

@@ -151,7 +151,9 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   },
   formatPictureCount: createCountFormat('Bild', 'Bilder'),
   formatPictureRange: (first, last) =>
-    first === last ? `Bild ${first}` : `Bilder ${first} bis ${last}`,
+    first === last
+      ? `Bild ${first}`
+      : `Bilder ${first} ${last === first + 1 ? 'und' : 'bis'} ${last}`,
   formatPhotoCredit: (name, count) => `${count === 1 ? 'Foto' : 'Fotos'}: ${name}`,
   formatByline: (name) => `Von ${name}`,
   formatProxyAuthor: (name, authorName) => `${name}, eingesandt von ${authorName}`,

@@ -1,6 +1,13 @@
-import { createPhoto } from '../../../test/support/createFullIssue';
-import { getPageText, listElements } from '../../../test/support/inspectPages';
-import { A4, createPost, findParagraph, layoutWeek, PHONE } from '../../../test/support/layoutWeek';
+import { createFullIssue, createPhoto } from '../../../test/support/createFullIssue';
+import { getPageText, listElements, listLineTexts } from '../../../test/support/inspectPages';
+import {
+  A4,
+  createPost,
+  findParagraph,
+  layoutWeek,
+  listTargets,
+  PHONE,
+} from '../../../test/support/layoutWeek';
 
 function createPicture(id, body, photoCount = 1) {
   const photos = Array.from({ length: photoCount }, (_, index) =>
@@ -71,5 +78,22 @@ describe('three short answers in a box across the page', () => {
       weeklyQuestion: { text: 'Which smell takes you home?', answers },
     });
     expect(findParagraph(pages, 'Al/name/0').y).toBeCloseTo(findParagraph(pages, 'Ben/name/0').y);
+  });
+});
+
+describe('serious news that its author has signed', () => {
+  it('keeps its heart button on a phone', () => {
+    const body = 'Peter died on Tuesday. It was peaceful.\n\nAnn xx';
+    const pages = layoutWeek([createPost('peter', { kind: 'serious', body })], PHONE);
+    expect(listTargets(pages)).toContainEqual({ kind: 'heart', postId: 'peter' });
+  });
+});
+
+describe('a phone page of dates and the poll', () => {
+  it('is not titled "Dates"', () => {
+    const { holiday, poll } = createFullIssue();
+    const [, page] = layoutWeek([LEAD], { ...PHONE, height: 520 }, { holiday, poll });
+    expect(page.anchors.map(({ id }) => id)).toEqual(['notices/calendar', 'notices/poll']);
+    expect(listLineTexts([page])).not.toContain('DATES');
   });
 });

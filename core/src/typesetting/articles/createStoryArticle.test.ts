@@ -24,3 +24,14 @@ it('prints a greeting in a comic under its panel', () => {
 
   expect(figure.captions.map(({ text }) => text)).toEqual(['Hi Tom!', 'Who are you?']);
 });
+
+it.each([
+  ['Peter died on Tuesday. It was peaceful.\n\nAnn xx', undefined],
+  ['Peter died on Tuesday. It was peaceful. Love from Ann', undefined],
+  ['Peter died on Tuesday. It was peaceful.\n\nAnnabel', 'Ann'],
+  ['Peter died on Tuesday. Please call Ann about the flowers.', 'Ann'],
+])('signs the serious news %j with %s', (body, expectedByline) => {
+  const { byline } = createStoryArticle(createPost('peter', { kind: 'serious', body }), ISSUE);
+
+  expect(byline?.text).toBe(expectedByline);
+});

@@ -17,6 +17,7 @@ import {
 } from './Article';
 import { cleanText, createArticle, createBlocks } from './createArticle';
 import { createProseBlocks, createRichPassage } from './createProseBlocks';
+import { endsWithName } from './endsWithName';
 import { listFieldBlocks } from './listFieldBlocks';
 import { selectStoryForm, type StoryForm } from './selectStoryForm';
 
@@ -75,8 +76,7 @@ function signBlocks(blocks: Block[], variant: Article['variant'], name: string):
     ['short', 'picture', 'briefs'].includes(variant) &&
     getTextLength({ blocks }) < BODY_LENGTHS.minRunningText;
   if (!isShort || last?.kind !== 'text' || last.role !== 'body' || last.marker) return null;
-  // The author has signed already.
-  if (blocks.length > 1 && last.passage.text.toLowerCase() === name.toLowerCase()) return blocks;
+  if (endsWithName(blocks, name)) return blocks;
   return [...blocks.slice(0, -1), { ...last, passage: appendSignature(last.passage, name) }];
 }
 
@@ -154,6 +154,7 @@ export function createStoryArticle(
   const signedBlocks = hasPlainByline
     ? signBlocks(blocks, variant, getAuthorName(story, text))
     : null;
+  const isSignedNotice = variant === 'notice' && endsWithName(blocks, getAuthorName(story, text));
   const title = form.headline?.text ?? (getPostTitle(story, issue.language) || story.authorName);
   return {
     ...createArticle(id, variant, {
@@ -161,7 +162,7 @@ export function createStoryArticle(
       kicker: [kicker ?? getKindLabel(story, issue.date, text), teamName]
         .filter(Boolean)
         .join(' · '),
-      byline: signedBlocks ? '' : getByline(story, form, text),
+      byline: signedBlocks || isSignedNotice ? '' : getByline(story, form, text),
       icon: POST_KINDS[kind].printedIcon,
       figure,
       blocks: signedBlocks ?? blocks,

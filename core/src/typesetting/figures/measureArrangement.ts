@@ -8,6 +8,7 @@ import type { PageBuilder } from '../PageBuilder';
 import { createTextRows } from '../text/createTextRows';
 import type { Passage } from '../text/Passage';
 import { drawRows, measureRows, type Row } from '../text/Row';
+import type { TextStyle } from '../text/TextStyle';
 import { createTextStyle } from '../textStyles';
 import { PHOTOS } from '../tuning';
 import { drawPhoto, getMaxPhotoScale } from './drawPhoto';
@@ -43,11 +44,12 @@ function createCaptionRows(
   context: LayoutContext,
   caption: Passage | null | undefined,
   width: number,
+  align: TextStyle['align'] = context.style.headlineAlign,
 ): Row[] {
   if (!caption) return [];
-  const { bodySize, isLargePrint, style } = context;
+  const { bodySize, isLargePrint } = context;
   const size = bodySize * (isLargePrint ? 1 : 0.92);
-  const captionStyle = createTextStyle(context, 'italic', size, { align: style.headlineAlign });
+  const captionStyle = createTextStyle(context, 'italic', size, { align });
   return createTextRows(caption, captionStyle, Math.max(size, width - CAPTION_GAP_EM * bodySize));
 }
 
@@ -123,11 +125,14 @@ export function drawArrangement(
     drawPhoto(context, builder, cell.photo, rect, postId);
     if (isDrawing) builder.addFrame(rect, Math.min(1.2, rect.width, rect.height), 'text');
     const captionTop = cellRect.y + cellRect.height + CAPTION_GAP_EM * context.bodySize;
-    // The caption of a photo that is scaled down lines up with it, unless that takes more lines.
+    // The caption of a photo that is scaled down lines up with it, or is centred if that takes more lines.
     const fullRows = captionRows[index] ?? [];
     const alignedRows = createCaptionRows(context, captions[index], cellRect.width);
     if (alignedRows.length <= fullRows.length)
       drawRows(builder, alignedRows, cellRect.x, captionTop);
-    else drawRows(builder, fullRows, x + cell.x, captionTop);
+    else {
+      const centeredRows = createCaptionRows(context, captions[index], cell.width, 'center');
+      drawRows(builder, centeredRows, x + cell.x, captionTop);
+    }
   });
 }

@@ -112,9 +112,9 @@ export class ArticleParts {
     const scale = this.getTextScale(width, isEnlarged);
     const createRows = (textWidth: number) =>
       createBodyRows(context, article, { width: textWidth, scale, hasDropCap });
-    if (this.isSignedBelow) {
+    if (this.isSignedBelow && byline) {
       const rows = createRows(width);
-      const lastRows = rows.slice(-1).map((row) => ({ ...row, keepsWithNext: byline !== null }));
+      const lastRows = rows.slice(-1).map((row) => ({ ...row, keepsWithNext: true }));
       return [...rows.slice(0, -1), ...lastRows, ...this.getHeaderRows(width).byline];
     }
     if (byline) return [...createRows(width), ...this.createColumnPhotoRows(width)];

@@ -11,6 +11,8 @@ import { EMPTY_TEMPLATE, type Template } from './Template';
 const NOTICE_FIGURE_RATIO = 0.42;
 /** A photo that leaves less of its module's width blank appears to span it. */
 const MIN_ALIGNED_BLANK_EM = 3;
+/** A narrower photo would leave too few words on each line of its text. */
+const MIN_ALIGNED_WIDTH_EM = 15;
 
 /** On a phone, serious news may have a page to itself. */
 function getMaxSlack({ context, article }: ArticleParts): number {
@@ -95,16 +97,17 @@ function listStackedTemplates(parts: ArticleParts, span: number, width: number):
   );
 }
 
-/** On a wide page, the text of a photo that is narrower than its module lines up with the photo. */
+/** The text of a photo that is narrower than its module lines up with it, except on a phone. */
 function alignWithFigure(parts: ArticleParts, template: Template): Template[] {
   const { context, article, padding } = parts;
   const { figure, figureWidth, span } = template;
   const isPlain = isProseArticle(article) && !article.sequence && !parts.isRunningText;
   const isReduced = figure !== null && figure.blankWidth >= MIN_ALIGNED_BLANK_EM * context.bodySize;
-  if (!context.isWide || !isPlain || !isReduced || parts.tables.length > 0) return [template];
+  const isPhone = context.isScreen && !context.isWide;
+  if (isPhone || !isPlain || !isReduced || parts.tables.length > 0) return [template];
   const { blankWidth, penalty } = figure;
   const width = figureWidth - blankWidth;
-  if (width < getSpanWidth(context, 1)) return [template];
+  if (width < MIN_ALIGNED_WIDTH_EM * context.bodySize) return [template];
   const alignedTemplates = listStackedTemplates(parts, span, width).flatMap((aligned) =>
     aligned.figure && aligned.figure.blankWidth < 1
       ? {

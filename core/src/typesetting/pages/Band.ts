@@ -35,6 +35,10 @@ export function getMainPlacement(band: Band | undefined): Placement | undefined 
   return band?.stacks[0]?.placements[0];
 }
 
+export function listPlacements(bands: Band[]): Placement[] {
+  return bands.flatMap(({ stacks }) => stacks.flatMap(({ placements }) => placements));
+}
+
 /** Whether any article in `bands` has `tone`. */
 export function hasTone(bands: Band[], tone: Article['tone']): boolean {
   return bands.some(({ stacks }) =>

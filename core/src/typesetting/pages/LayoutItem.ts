@@ -2,6 +2,7 @@ import { EPSILON, selectLowestCost } from '../arithmetic';
 import type { Article, ArticleSection } from '../articles/Article';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { ArticleParts } from '../modules/ArticleParts';
+import { isCenteredNotice } from '../modules/blockStyles';
 import { createColumns } from '../modules/listBodyLayouts';
 import { listTemplates } from '../modules/listTemplates';
 import { createModule, type Module } from '../modules/Module';
@@ -71,7 +72,8 @@ export function createContinuedFromRow(
   article: Article | null,
   width: number,
 ): Row {
-  const style = createCaptionStyle(context);
+  const align = article && isCenteredNotice(article) ? 'center' : 'left';
+  const style = createCaptionStyle(context, { align });
   const title = (article?.headline ?? article?.kicker)?.text ?? '';
   const titleSize = context.bodySize * context.style.headlineScale;
   const { lineHeight } = style;
@@ -79,7 +81,7 @@ export function createContinuedFromRow(
     article?.tone === 'serious'
       ? createTextStyle(context, 'bold', context.bodySize)
       : createHeadlineStyle(context, 'headline', titleSize);
-  const titleStyle = { ...headlineStyle, lineHeight };
+  const titleStyle = { ...headlineStyle, lineHeight, align } as const;
   const hasTitle = title !== '' && measureLine(title, titleStyle) <= width;
   return {
     height: lineHeight * (hasTitle ? 2 : 1),

@@ -8,7 +8,7 @@ import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { PuzzleLayouter } from '../puzzles/PuzzleLayouter';
 import { drawRows } from '../text/Row';
-import { getMainPlacement, hasTone, type Band, type Placement } from './Band';
+import { getMainPlacement, hasTone, listPlacements, type Band, type Placement } from './Band';
 import { drawBands } from './drawBands';
 import { drawIndex, getIndexHeight, type IndexEntry } from './drawIndex';
 import { drawMasthead, hasMastheadBoxes, type MastheadOptions } from './drawMasthead';
@@ -122,7 +122,11 @@ export class PageLayouter {
     const item = getMainPlacement(bands[0])?.item;
     if (!item)
       throw new RangeError(`No row fits on page ${pageNumber} with frame height ${height}`);
-    const isTitled = item.kind !== 'heading' && !isFrontSection(item.section);
+    // Floating boxes of several sections share a page, and no one title is true of them all.
+    const isMixed =
+      item.section.placement === 'floating' &&
+      listPlacements(bands).some((placement) => placement.item.section !== item.section);
+    const isTitled = item.kind !== 'heading' && !isFrontSection(item.section) && !isMixed;
     drawPageHeader(context, builder, content, isTitled ? item.section.title : '');
     drawPageFooter(context, builder, content);
     return builder.page;
