@@ -23,7 +23,7 @@ const ENGLISH_TEXTS = {
   photo: 'Photo',
   removePhoto: 'Remove photo',
   formatVisibility: (organiser: string) =>
-    `Anyone with this link can write, so ${organiser} and any co-organisers can read your contribution beforehand and leave it out. Once the edition is out, everyone who receives it can read it.`,
+    `Anyone with the guest link can write, so ${organiser} and any co-organisers can read your contribution beforehand and leave it out. Once the edition is out, everyone who receives it can read it.`,
   send: 'Send',
   save: 'Save changes',
   sending: 'Sending…',
@@ -36,7 +36,7 @@ const ENGLISH_TEXTS = {
   closedLead: 'Nothing more can be added. If you have written, your private link still works.',
   fullKicker: 'Full house',
   fullHeadline: 'The guest list is full',
-  formatFullLead: (organiser: string) => `Ask ${organiser} whether there can be room for one more.`,
+  formatFullLead: (organiser: string) => `Ask ${organiser} to make room for one more.`,
 
   privateTitle: 'Your private link',
   privateKicker: 'Your contribution',
@@ -48,8 +48,11 @@ const ENGLISH_TEXTS = {
     excluded: 'The organiser has left your contribution out of the edition.',
     removed: 'Your contribution has been removed from the edition.',
   },
+  excludedHint: 'Only they can put it back in. Changing it doesn’t do that.',
+  formatChangeDeadline: (date: string, time: string) => `You can change it until ${date}, ${time}.`,
   linkHeading: 'Keep your private link',
-  linkHint: 'It is the only way back to this page. Anyone who has it can act in your name.',
+  linkHint:
+    'It leads back to this page, and we can’t send it to you again. Anyone who has it can act in your name.',
   copyLink: 'Copy link',
   copied: 'Copied',
   change: 'Change it',
@@ -68,13 +71,14 @@ const ENGLISH_TEXTS = {
     photoTooLarge: 'A photo is too large. Please choose a smaller one.',
     photoUnreadable: 'A photo couldn’t be read. Please choose it again as a JPEG or PNG.',
     photoFormatUnsupported: 'A photo’s format isn’t supported. Please use JPEG or PNG.',
-    circleFull: 'Not sent: the guest list is full. Please tell the organiser.',
+    circleFull:
+      'Not sent: the guest list is full. Your text is still here. Please tell the organiser.',
     issueClosed: 'Not sent: the deadline has passed. Your text is still here to copy.',
     inviteExpired: 'Not sent: this link no longer works. Copy your text and ask for a new link.',
     notFound: 'Not sent: this link no longer works. Your text is still here to copy.',
     rateLimited: 'Not sent: there have been too many attempts. Please try again in an hour.',
     unconfirmed:
-      'We couldn’t confirm that it arrived. Your text is still here: please send it again.',
+      'We couldn’t confirm that it arrived. Your text is still here: check your connection and send it again.',
   },
 };
 
@@ -101,7 +105,7 @@ const GERMAN_TEXTS: GuestPageTexts = {
   photo: 'Foto',
   removePhoto: 'Foto entfernen',
   formatVisibility: (organiser) =>
-    `Mit diesem Link können alle schreiben. Deshalb können ${organiser} und alle, die mitorganisieren, deinen Beitrag vorab lesen und weglassen. Nach dem Erscheinen lesen ihn alle, die die Ausgabe bekommen.`,
+    `Mit dem Gästelink können alle schreiben. Deshalb können ${organiser} und alle, die mitorganisieren, deinen Beitrag vorab lesen und weglassen. Nach dem Erscheinen lesen ihn alle, die die Ausgabe bekommen.`,
   send: 'Senden',
   save: 'Änderungen speichern',
   sending: 'Wird gesendet …',
@@ -127,8 +131,11 @@ const GERMAN_TEXTS: GuestPageTexts = {
     excluded: 'Die Organisation hat deinen Beitrag aus der Ausgabe genommen.',
     removed: 'Dein Beitrag wurde aus der Ausgabe entfernt.',
   },
+  excludedHint: 'Nur sie kann ihn wieder aufnehmen. Eine Änderung bewirkt das nicht.',
+  formatChangeDeadline: (date, time) => `Du kannst ihn bis ${date}, ${time} ändern.`,
   linkHeading: 'Heb deinen privaten Link auf',
-  linkHint: 'Nur er führt zu dieser Seite zurück. Wer ihn hat, kann in deinem Namen handeln.',
+  linkHint:
+    'Er führt zu dieser Seite zurück, und wir können ihn dir nicht noch einmal schicken. Wer ihn hat, kann in deinem Namen handeln.',
   copyLink: 'Link kopieren',
   copied: 'Kopiert',
   change: 'Ändern',
@@ -147,7 +154,8 @@ const GERMAN_TEXTS: GuestPageTexts = {
     photoTooLarge: 'Ein Foto ist zu groß. Bitte wähle ein kleineres.',
     photoUnreadable: 'Ein Foto ließ sich nicht lesen. Bitte wähle es als JPEG oder PNG.',
     photoFormatUnsupported: 'Das Format eines Fotos passt nicht. Bitte nimm JPEG oder PNG.',
-    circleFull: 'Nicht gesendet: Die Gästeliste ist voll. Bitte sag der Organisation Bescheid.',
+    circleFull:
+      'Nicht gesendet: Die Gästeliste ist voll. Dein Text ist noch da. Bitte sag der Organisation Bescheid.',
     issueClosed: 'Nicht gesendet: Die Frist ist vorbei. Du kannst deinen Text noch kopieren.',
     inviteExpired:
       'Nicht gesendet: Dieser Link gilt nicht mehr. Kopiere deinen Text und bitte um einen neuen Link.',
@@ -155,7 +163,7 @@ const GERMAN_TEXTS: GuestPageTexts = {
     rateLimited:
       'Nicht gesendet: Es gab zu viele Versuche. Bitte versuche es in einer Stunde wieder.',
     unconfirmed:
-      'Wir wissen nicht, ob dein Beitrag angekommen ist. Dein Text ist noch da: Bitte sende ihn noch einmal.',
+      'Wir wissen nicht, ob dein Beitrag angekommen ist. Dein Text ist noch da: Prüfe deine Verbindung und sende ihn noch einmal.',
   },
 };
 

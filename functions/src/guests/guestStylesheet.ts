@@ -8,7 +8,7 @@ fieldset{min-width:0;padding:0;border:0}
 fieldset,.caption{margin-top:1.25rem}
 legend,.caption{display:block;margin-bottom:.375rem;padding:0;font-weight:600}
 input[type=text],textarea{display:block;width:100%;min-height:48px;padding:10px 12px;border:1px solid var(--border);border-radius:10px;background:var(--field);color:var(--text);font:inherit}
-textarea{font:1.125rem/1.45 var(--serif);resize:vertical}
+textarea{min-height:9.5rem;field-sizing:content;font:1.125rem/1.45 var(--serif);resize:vertical}
 [aria-invalid=true]{outline:2px solid var(--danger)}
 .choices{display:flex;flex-wrap:wrap;gap:8px}
 .choices label{display:flex;flex:1 1 auto;align-items:center;gap:8px;min-height:48px;padding:4px 10px;border:1px solid var(--border);border-radius:10px;background:var(--field);cursor:pointer}

@@ -23,10 +23,14 @@ export async function readOrganiserName(db: Database, circleId: string): Promise
   return editor?.displayName ?? '';
 }
 
-export function renderDeadline({ openIssue, timeZone }: Circle, language: Language): Html | null {
+export function renderDeadline(
+  { openIssue, timeZone }: Circle,
+  language: Language,
+  formatText: (date: string, time: string) => string,
+): Html | null {
   if (!openIssue) return null;
   const { date, time } = formatInstant(openIssue.publishAt, timeZone, language);
-  return html`<p class="deadline">${GUEST_PAGE_TEXTS[language].formatDeadline(date, time)}</p>`;
+  return html`<p class="deadline">${formatText(date, time)}</p>`;
 }
 
 /** For a page without a form. Its script fills in the text of a stored draft. */
@@ -100,8 +104,9 @@ export async function renderGuestPage(
     },
     texts,
   );
+  const deadline = renderDeadline(circle, language, texts.formatDeadline);
   return createPage(
-    html`${renderSheet(heading, html`${renderDeadline(circle, language)}${previousLink}${form}`)}
+    html`${renderSheet(heading, html`${deadline}${previousLink}${form}`)}
     ${renderPrivacyNotice(language)} ${renderAppOffer(code, language, services.getLinkSettings())}`,
     { hasForm: true },
   );

@@ -1,3 +1,4 @@
+import { normalizeText } from '@inkfold/core/composition/normalizeText';
 import { isEditionClosed } from '@inkfold/core/documents/circle';
 import type { Language } from '@inkfold/core/primitives';
 
@@ -34,7 +35,7 @@ export function getContributionState(
 
 function renderClipping({ post }: Contribution, token: string, texts: GuestPageTexts): Html {
   return html`<blockquote>
-    <p dir="auto">${post.body}</p>
+    <p dir="auto">${normalizeText(post.body)}</p>
     <ul class="photos">
       ${post.photoKeys.map(
         (key) => html`<li><img src="${getPhotoPath(token, key)}" alt="${texts.photo}" /></li>`,
@@ -90,6 +91,7 @@ export async function renderPrivatePage(
   const path = getPrivatePath(token);
   const state = getContributionState(contribution, services.getNow());
   const hasForm = !isEditionClosed(circle, services.getNow());
+  const deadline = renderDeadline(circle, language, texts.formatChangeDeadline);
   const sheet = renderSheet(
     {
       masthead: circle.name,
@@ -98,8 +100,9 @@ export async function renderPrivatePage(
       lead: texts.states[state],
     },
     html`${state === 'published' && renderPdfLinks(`${path}/pdf`, language)}
+    ${state === 'excluded' && hasForm && html`<p class="note">${texts.excludedHint}</p>`}
     ${state !== 'removed' && renderClipping(contribution, token, texts)}
-    ${hasForm ? renderDeadline(circle, language) : renderUnsentText(language)}`,
+    ${hasForm ? deadline : renderUnsentText(language)}`,
   );
   return {
     language,

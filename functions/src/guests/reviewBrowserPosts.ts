@@ -1,3 +1,4 @@
+import { normalizeText } from '@inkfold/core/composition/normalizeText';
 import type {
   listBrowserPostsContract,
   setBrowserPostExcludedContract,
@@ -33,7 +34,8 @@ export async function listBrowserPosts(
   const posts = guests.flatMap(({ id, displayName: authorName }) => {
     const post = postsById.get(id);
     if (!post || post.status === 'hidden') return [];
-    const { body, photoKeys, updatedAt } = post;
+    const { photoKeys, updatedAt } = post;
+    const body = normalizeText(post.body);
     return { id, authorName, body, photoKeys, updatedAt, isExcluded: isExcluded(post) };
   });
   return { posts: posts.sort((first, second) => second.updatedAt - first.updatedAt) };

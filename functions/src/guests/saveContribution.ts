@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { EMPTY_POST_CONTENT, type Post } from '@inkfold/core/documents/post';
 import { AppError } from '@inkfold/core/errors';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import { difference, uniq } from 'es-toolkit';
+import { difference, isEqual, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
@@ -12,6 +12,7 @@ import { findDocument, requireDocument } from '../database/documents';
 import { deletePhotos } from '../media/deletePhotos';
 import { storeRenditions } from '../media/storeRenditions';
 import type { FunctionServices } from '../services/FunctionServices';
+import { getBrowserGuestId } from '../shared/browserGuestId';
 import { assertPhotoLimits, guestNameSchema, type ContributionForm } from './contributionForm';
 import {
   addToMemberCount,
@@ -49,7 +50,12 @@ async function requireWritable(
   return null;
 }
 
-/** Stores no photo unless all pass the checks. A key follows from the bytes, so a retry adds none. */
+/** The key follows from the bytes, so a retry adds no photo. */
+function getPhotoKey(guestId: string, bytes: Buffer): string {
+  return createHash('sha256').update(guestId).update(bytes).digest('hex');
+}
+
+/** Stores no photo unless all pass the checks. */
 async function storePhotos(
   { db, mediaStore, getNow }: FunctionServices,
   { circleId, guestId }: ContributionTarget,
@@ -60,7 +66,7 @@ async function storePhotos(
   const uploads = await pMap(
     photos,
     async (bytes) => ({
-      key: createHash('sha256').update(guestId).update(bytes).digest('hex'),
+      key: getPhotoKey(guestId, bytes),
       renditions: await createRenditions(bytes),
     }),
     { concurrency: 1 },
@@ -96,6 +102,24 @@ function createEmptyPost({ circleId, guestId }: ContributionTarget, now: number)
     createdAt: now,
     updatedAt: now,
   };
+}
+
+/** Returns whether the contribution of `form.token` already has the content of `form`. */
+export async function isFormSaved(
+  services: FunctionServices,
+  form: ContributionForm,
+): Promise<boolean> {
+  const guestId = getBrowserGuestId(services, form.token);
+  const contribution = await findContribution(services.db, guestId);
+  if (!contribution) return false;
+  const { guest, post } = contribution;
+  const newPhotoKeys = form.newPhotos.map((bytes) => getPhotoKey(guestId, bytes));
+  return (
+    guest.displayName === guestNameSchema.parse(form.displayName) &&
+    post.kind === form.kind &&
+    post.body === form.body &&
+    isEqual(post.photoKeys, uniq([...form.keptPhotoKeys, ...newPhotoKeys]))
+  );
 }
 
 /** Creates or replaces a browser guest's contribution. An excluded one stays excluded. */

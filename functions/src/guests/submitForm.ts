@@ -12,7 +12,7 @@ import { getFormError, parseContributionForm, type ContributionForm } from './co
 import { GUEST_PAGE_TEXTS, type GuestError } from './guestPageTexts';
 import { ERROR_FIELD_NAMES, getPrivatePath } from './renderForm';
 import { renderRefusedForm } from './renderGuestPage';
-import { saveContribution, type ContributionTarget } from './saveContribution';
+import { isFormSaved, saveContribution, type ContributionTarget } from './saveContribution';
 
 /** Lets each of 100 guests send twice in the hour after the link is shared. */
 export const CODE_RATE_LIMIT: RateLimit = { name: 'guestFormCode', limit: 200, windowMs: HOUR_MS };
@@ -26,6 +26,8 @@ export const NETWORK_RATE_LIMIT: RateLimit = {
 
 const ERROR_STATUSES: Partial<Record<GuestError, number>> = { rateLimited: 429, unconfirmed: 500 };
 const DEFAULT_ERROR_STATUS = 422;
+/** These can refuse the retry of a request that was saved, but whose response was lost. */
+const LATE_RETRY_ERRORS: GuestError[] = ['issueClosed', 'inviteExpired'];
 
 /** Throws an `AppError` if the request's link admits no contribution. */
 type ResolveTarget = (form: ContributionForm) => Promise<ContributionTarget>;
@@ -65,7 +67,10 @@ async function attemptSave(
     await saveWithinLimits(services, request, await resolveTarget(form), form);
     return null;
   } catch (error) {
-    if (error instanceof AppError && isGuestError(error.code)) return error.code;
+    if (error instanceof AppError && isGuestError(error.code)) {
+      const isSaved = LATE_RETRY_ERRORS.includes(error.code) && (await isFormSaved(services, form));
+      return isSaved ? null : error.code;
+    }
     logger.error('Saving a browser guest’s contribution failed', error);
     return 'unconfirmed';
   }
