@@ -36,7 +36,7 @@ async function getReaderPage(
   }
   const { reader, circle } = subscription;
   const renderState = (name: ReaderPageName) =>
-    renderReaderPage(name, language, { path, masthead: circle.name });
+    renderReaderPage(name, language, { path, paper: circle });
   if (isUnsubscribing) return renderState('unsubscribing');
   if (reader.confirmedAt === null) return renderState('unconfirmed');
   const activeReaders = selectActiveReaders(circle, await listReaders(services, circle.id));

@@ -1,9 +1,13 @@
+import type { Circle } from '@inkfold/core/documents/circle';
 import type { Language } from '@inkfold/core/primitives';
 
 import { html, type Html } from '../links/html';
 import type { Page } from '../links/PageRoute';
+import { getPaperStylesheet } from '../links/paperLook';
 import { renderSheet } from '../links/renderPage';
 import { READER_PAGE_TEXTS, type ReaderPageName } from './readerPageTexts';
+
+const STYLESHEET = '.note a{display:inline-block;padding:12px}';
 
 function renderForm(action: string, label: string, className: string): Html {
   return html`<form method="post" action="${action}">
@@ -31,17 +35,20 @@ function renderActions(name: ReaderPageName, language: Language, path: string): 
   }
 }
 
-/** `path` is that of the reader's own page, and `masthead` the paper's name. */
+/** `path` is that of the reader's own page. Without `paper`, the page names none. */
 export function renderReaderPage(
   name: ReaderPageName,
   language: Language,
-  { path = '', masthead }: { path?: string; masthead?: string } = {},
+  { path = '', paper }: { path?: string; paper?: Pick<Circle, 'name' | 'style'> } = {},
 ): Page {
   const { kicker, pages } = READER_PAGE_TEXTS[language];
   return {
     language,
     title: pages[name].headline,
-    stylesheet: '.note a{display:inline-block;padding:12px}',
-    body: renderSheet({ masthead, kicker, ...pages[name] }, renderActions(name, language, path)),
+    stylesheet: STYLESHEET + (paper ? getPaperStylesheet(paper.style) : ''),
+    body: renderSheet(
+      { masthead: paper?.name, kicker, ...pages[name] },
+      renderActions(name, language, path),
+    ),
   };
 }
