@@ -36,7 +36,8 @@ export async function seedDemoLinks(backend: LocalBackend): Promise<DemoLink[]> 
     const { id: circleId, name, createdBy } = circle;
     if (circle.openIssue) {
       const { link } = await backend.call(getInviteContract, createdBy, { circleId });
-      links.push({ description: `invitation to ${name}`, link });
+      const linkKind = circle.isSpecialEdition ? 'guest form of' : 'invitation to';
+      links.push({ description: `${linkKind} ${name}`, link });
     }
     if (circle.isSpecialEdition) {
       const { link } = await backend.call(getGiftInviteContract, createdBy, { circleId });
