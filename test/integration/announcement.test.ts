@@ -1,6 +1,5 @@
 import { logger } from 'firebase-functions/logger';
 
-import { publishIssue } from '../../functions/src/publication/publishIssue';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from '../support/documents';
 import { publishOpenIssue } from '../support/publication';
