@@ -182,7 +182,7 @@ describe('the private link', () => {
   it('names the deadline for changes', async () => {
     const { privatePath } = await createWish();
 
-    expect(await (await fetchPath(privatePath)).text()).toContain('You can change it until');
+    expect(await (await fetchPath(privatePath)).text()).toContain('You can make changes until');
   });
 
   it('tells an excluded guest that a change does not include the post again', async () => {

@@ -49,7 +49,8 @@ const ENGLISH_TEXTS = {
     removed: 'Your contribution has been removed from the edition.',
   },
   excludedHint: 'Only they can put it back in. Changing it doesn’t do that.',
-  formatChangeDeadline: (date: string, time: string) => `You can change it until ${date}, ${time}.`,
+  formatChangeDeadline: (date: string, time: string) =>
+    `You can make changes until ${date}, ${time}.`,
   linkHeading: 'Keep your private link',
   linkHint:
     'It leads back to this page, and we can’t send it to you again. Anyone who has it can act in your name.',
