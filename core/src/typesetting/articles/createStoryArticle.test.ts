@@ -16,6 +16,15 @@ it('prints the greeting of a wish once when the headline is a greeting too', () 
   expect(blocks.map(({ passage }) => passage.text)).toEqual(['Dear Gran', '“Hi there, enjoy!”']);
 });
 
+it.each([
+  ['We will miss you, Henrik.\nAll the best!', true],
+  ['We will miss:\n- your coffee\n- your bad jokes', false],
+])('selects the centred quote for the wish %j: %s', (body, expectedIsQuote) => {
+  const { variant } = createStoryArticle(createPost('wish', { kind: 'wish', body }), ISSUE);
+
+  expect(variant === 'quote').toBe(expectedIsQuote);
+});
+
 it('prints a greeting in a comic under its panel', () => {
   const photos = [createPhoto('first'), createPhoto('second')];
   const comic = createPost('comic', { kind: 'comic', photos, body: 'Hi Tom!\nWho are you?' });

@@ -2,6 +2,7 @@ import type { Story } from '../../issue/IssueContent';
 import { POST_KINDS } from '../../posts/postKinds';
 import type { Language } from '../../primitives';
 import { addRunIn } from '../../text/addRunIn';
+import { parseText } from '../../text/parseText';
 import { splitPost, type PostParts } from '../../text/splitPost';
 import { BODY_LENGTHS } from '../tuning';
 import type { Article } from './Article';
@@ -15,10 +16,16 @@ export interface StoryForm extends PostParts {
 const MAX_QUOTE_LENGTH = 320;
 const NO_PROMOTION = { maxPromotedLength: 0 };
 
-function getKindVariant({ kind, body, photos }: Story): Article['variant'] {
+/** A quote is centred, so it cannot hold a list or a table, which are aligned left. */
+function fitsQuote(body: string, language: Language): boolean {
+  if (body.length > MAX_QUOTE_LENGTH) return false;
+  return parseText(body, language).every(({ kind }) => kind !== 'item' && kind !== 'table');
+}
+
+function getKindVariant({ kind, body, photos }: Story, language: Language): Article['variant'] {
   const { variant } = POST_KINDS[kind];
   if (variant === 'picture' && photos.length === 0) return 'story';
-  return variant === 'quote' && body.length > MAX_QUOTE_LENGTH ? 'story' : variant;
+  return variant === 'quote' && !fitsQuote(body, language) ? 'story' : variant;
 }
 
 /** Returns the form of a post that is at most one short paragraph, without a headline. */
@@ -43,7 +50,7 @@ export function selectStoryForm(
   language: Language,
   prefersHeadline: boolean,
 ): StoryForm {
-  const variant = getKindVariant(story);
+  const variant = getKindVariant(story, language);
   if (variant === 'quote' || POST_KINDS[story.kind].isServerWritten) {
     return { ...splitPost(story, language, { keepsBodyWhole: true }), variant };
   }
