@@ -1,5 +1,5 @@
 import type { TextPosition } from '@inkfold/core/typesetting/Page';
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';
 import { createPageTarget, findPageIndex, type PageTarget } from '@/state/reader/findPageIndex';
@@ -40,7 +40,8 @@ export function usePageNavigation(layout: PageLayout | undefined, positionStore?
     const { text } = createPageTarget(visible.layout, visible.pageIndex);
     positionStore?.savePosition({ text, pageIndex: visible.pageIndex });
   });
-  useEffect(() => savePosition(), [visiblePage]);
+  // A passive effect can be deferred past the end of the process while layout is still running.
+  useLayoutEffect(() => savePosition(), [visiblePage]);
 
   return {
     visible,
