@@ -1,7 +1,8 @@
 import { isProseArticle } from '../articles/Article';
-import { getSpanWidth } from '../LayoutContext';
+import { getAreaPercent, getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { addSpaceBefore, measureRows } from '../text/Row';
-import { BODY_LENGTHS, MODULE_COSTS, PENALTIES } from '../tuning';
+import { BLANK_COSTS, BODY_LENGTHS, MODULE_COSTS, PENALTIES } from '../tuning';
+import { arrangeTemplate } from './arrangeTemplate';
 import type { ArticleParts } from './ArticleParts';
 import { createColumns, listBodyLayouts, type BodyLayout } from './listBodyLayouts';
 import { listPairLayouts } from './listPairLayouts';
@@ -97,6 +98,12 @@ function listStackedTemplates(parts: ArticleParts, span: number, width: number):
   );
 }
 
+/** Wider margins read as empty panels, which text across the whole module keeps shorter. */
+function hasNarrowMargins(context: LayoutContext, template: Template): boolean {
+  const { height } = arrangeTemplate(context, template, template.figure?.maxHeight ?? 0);
+  return getAreaPercent(context, template.padding.x, height) <= BLANK_COSTS.maxPrintPercent;
+}
+
 /** The text of a photo that is narrower than its module lines up with it, except on a phone. */
 function alignWithFigure(parts: ArticleParts, template: Template): Template[] {
   const { context, article, padding } = parts;
@@ -118,7 +125,8 @@ function alignWithFigure(parts: ArticleParts, template: Template): Template[] {
         }
       : [],
   );
-  return alignedTemplates.length > 0 ? alignedTemplates : [template];
+  const fittingTemplates = alignedTemplates.filter((aligned) => hasNarrowMargins(context, aligned));
+  return fittingTemplates.length > 0 ? fittingTemplates : [template];
 }
 
 /** All text is in one column beside the figure. */

@@ -192,9 +192,10 @@ export class PageLayouter {
     const drawn = drawBands(context, builder, bands, { top, height }, (placement, y) =>
       this.recordPlacement(builder, placement, y),
     );
-    if (allowsPuzzles && !this.hasItems() && puzzles.drawBelow(builder, drawn.bottom)) return bands;
+    const hasPuzzles =
+      allowsPuzzles && !this.hasItems() && puzzles.drawBelow(builder, drawn.bottom);
 
-    const gap = getGapRect(context, drawn.bottom, bottom);
+    const gap = getGapRect(context, hasPuzzles ? bottom : drawn.bottom, bottom);
     const isLastPage = !this.hasPages();
     if (request.hasFiller) {
       const notesTitle = isSober ? 'sober' : 'weekly';
