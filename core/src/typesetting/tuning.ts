@@ -256,7 +256,7 @@ export const JUSTIFICATION = {
   minTracking: -0.018,
   maxTracking: 0.03,
   /** Letters this much wider or narrower look the same, and save hyphens. A screen would blur them. */
-  maxPrintExpansion: 0.02,
+  maxPrintExpansion: 0.03,
   /** A paragraph with a larger share of short lines is ragged throughout. */
   maxShortLineRatio: 0.15,
 };
@@ -267,7 +267,7 @@ export const LINE_COSTS = {
   line: 10,
   balancedLine: 300,
   /** By break kind. A forced break splits a word between any two graphemes, so it is the last choice. */
-  breaks: { space: 0, legal: 5, syllable: 8, address: 35, opaque: 50, hyphen: 380, forced: 600 },
+  breaks: { space: 0, legal: 5, syllable: 8, address: 35, opaque: 50, hyphen: 600, forced: 950 },
   /** For a break after a title or an ordinal. It is less than a hyphen's, so it adds few hyphens. */
   boundSpace: 300,
   /** For a hyphen on two consecutive lines, or before the last line. */
