@@ -13,7 +13,7 @@ export const newsroom: typeof english = {
     edition: {
       countdown: 'Bis zum Druck noch',
       printing: 'Die Sonderausgabe wird gerade gedruckt',
-      secret: 'Bis {{time}} bleibt alles geheim.',
+      secret: 'Was du hier schreibst, bleibt bis {{time}} geheim.',
       closed: 'In wenigen Minuten ist sie fertig.',
     },
   },

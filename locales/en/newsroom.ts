@@ -11,7 +11,7 @@ export const newsroom = {
     edition: {
       countdown: 'The edition comes out in',
       printing: 'The edition is being printed',
-      secret: 'Everything stays secret until {{time}}.',
+      secret: 'What you write here stays secret until {{time}}.',
       closed: 'It will be ready in a few minutes.',
     },
   },

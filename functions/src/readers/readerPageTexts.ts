@@ -17,7 +17,7 @@ const ENGLISH_TEXTS = {
     },
     unsubscribing: {
       headline: 'No more emails?',
-      lead: 'We will delete your address and stop sending you this paper.',
+      lead: 'We will delete your address and stop sending you this paper. It can’t ask you again unless you allow it.',
     },
     refused: {
       headline: 'You’re off the list',
@@ -63,7 +63,7 @@ export const READER_PAGE_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
       },
       unsubscribing: {
         headline: 'Keine E‑Mails mehr?',
-        lead: 'Wir löschen deine Adresse und schicken dir diese Zeitung nicht mehr.',
+        lead: 'Wir löschen deine Adresse und schicken dir diese Zeitung nicht mehr. Sie kann dich nur wieder fragen, wenn du es erlaubst.',
       },
       refused: {
         headline: 'Du bist abgemeldet',
