@@ -211,3 +211,25 @@ describe('a picture story', () => {
     expect(listElements([page], 'photo')).toHaveLength(30);
   });
 });
+
+it.each([PHONE, SMALL_PHONE])(
+  'draws landscape photos at full width at $width points',
+  (geometry) => {
+    const stories = createPhotos('walk', 4).flatMap((photo, index) => [
+      createPost(photo.key, {
+        authorId: photo.key,
+        body: 'It rained the whole time, but the kids did not care at all.',
+        photos: [photo],
+      }),
+      createPost(`note${index}`, {
+        authorId: `note${index}`,
+        headline: 'New Chair Arrives',
+        body: 'It reclines.',
+      }),
+    ]);
+
+    const photos = listElements(layoutWeek([LEAD, ...stories], geometry), 'photo');
+
+    expect(new Set(photos.map(({ width }) => Math.round(width))).size).toBe(1);
+  },
+);

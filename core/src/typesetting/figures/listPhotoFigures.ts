@@ -103,7 +103,7 @@ export function listPhotoFigures(
     createFigure(arrangement, arrangement.croppedHeight, getHeightLimit(arrangement, 1)),
   );
   const figures = selectLowestCost(fullWidthFigures, PHOTOS.arrangementCount);
-  if (figures.length > 0 && context.isWide) return figures;
+  if (figures.length > 0) return figures;
 
   // Captions are broken for their photo's full width, so only a single photo can shrink above one.
   const reducibleArrangements = arrangements.filter(
