@@ -103,6 +103,7 @@ export const ENGLISH_TEXT = {
     upcoming: 'Coming up',
     past: 'Recently',
   },
+  venueMarks: { home: '(H)', away: '(A)' },
   countdown: 'Countdown',
   today: 'Today',
   almanac: 'Sun and moon',

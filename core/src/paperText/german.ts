@@ -97,6 +97,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     upcoming: 'Demnächst',
     past: 'Kürzlich',
   },
+  venueMarks: { home: '(H)', away: '(A)' },
   countdown: 'Countdown',
   today: 'Heute',
   almanac: 'Sonne und Mond',

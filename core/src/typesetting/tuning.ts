@@ -218,6 +218,7 @@ export const PHOTOS = {
     note: 0.1,
     box: 0.09,
     briefs: 0,
+    table: 0,
   },
   /** A narrow page holds about one article, so each photo gets a larger share. */
   narrowPageAreaRatio: 0.42,

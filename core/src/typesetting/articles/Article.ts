@@ -38,6 +38,8 @@ export interface TableBlock {
   /** A column of numbers is aligned right. */
   alignments: readonly ('left' | 'right')[];
   hasHeader: boolean;
+  /** In the order of `rows`. */
+  rowTargets?: readonly TapTarget[];
   isSpaced?: boolean;
 }
 
@@ -87,9 +89,19 @@ export interface Article {
    * - `quote`: centred display text.
    * - `note`: a small headline over ragged text.
    * - `box`: a note in the style's box.
+   * - `table`: a table under a title bar, such as results or fixtures.
    */
   variant:
-    'story' | 'short' | 'picture' | 'series' | 'briefs' | 'notice' | 'quote' | 'note' | 'box';
+    | 'story'
+    | 'short'
+    | 'picture'
+    | 'series'
+    | 'briefs'
+    | 'notice'
+    | 'quote'
+    | 'note'
+    | 'box'
+    | 'table';
   /**
    * - `serious`: news of a death or an illness. A page that starts with it holds no `light` article.
    * - `sensitive`: may be sad, so no playful filler follows it.

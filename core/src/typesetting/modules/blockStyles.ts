@@ -51,6 +51,7 @@ export function createBodyStyle(
     case 'briefs':
     case 'note':
     case 'box':
+    case 'table':
       return createTextStyle(context, 'body', size);
   }
 }

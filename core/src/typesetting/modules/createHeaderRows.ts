@@ -15,6 +15,7 @@ import {
   createTextStyle,
 } from '../textStyles';
 import { createHeartRows, hasHeartButton, HEART_SIZE } from './createHeartRows';
+import { createTitleBarRows } from './createTitleBarRows';
 
 interface HeaderRows {
   /** The kicker, the greeting and the headline. */
@@ -140,6 +141,7 @@ function getAlignment({ style, isLargePrint }: LayoutContext, article: Article) 
 function createTitleRows(context: LayoutContext, article: Article, width: number, isLead: boolean) {
   const { variant, tone, kicker, greeting } = article;
   const { bodySize, isLargePrint, isWide } = context;
+  if (variant === 'table') return createTitleBarRows(context, article.headline, width);
   const align = getAlignment(context, article);
   const isNotice = variant === 'notice';
   const kickerColor = tone === 'serious' ? 'text' : 'accent';

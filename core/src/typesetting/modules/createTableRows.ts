@@ -2,12 +2,20 @@ import { sumBy } from 'es-toolkit';
 
 import { EPSILON } from '../arithmetic';
 import { listBlockPassages, type TableBlock } from '../articles/Article';
-import type { LayoutContext } from '../LayoutContext';
+import { SCREEN_BODY_SIZES, type LayoutContext } from '../LayoutContext';
+import type { TapTarget } from '../Page';
 import { HAIRLINE } from '../PageBuilder';
 import type { ColorRole } from '../paperStyles';
 import { createTextRows, measurePassage } from '../text/createTextRows';
 import type { Passage } from '../text/Passage';
-import { addSpaceBefore, drawRows, joinRows, measureRows, type Row } from '../text/Row';
+import {
+  addSpaceBefore,
+  decorateRow,
+  drawRows,
+  joinRows,
+  measureRows,
+  type Row,
+} from '../text/Row';
 import { getDirection } from '../text/scripts';
 import type { TextStyle } from '../text/TextStyle';
 import { createKickerStyle, createTextStyle } from '../textStyles';
@@ -32,6 +40,8 @@ interface TableFormat {
 const TEXT_SCALES = [1, 0.9, 0.8];
 const GAP_EM = 0.6;
 const PADDING_EM = 0.22;
+/** Makes a row of one line a tap target of 44 points at the default text size. */
+const TAP_TARGET_PADDING_EM = 0.8;
 /** A longer word, such as a URL, is split rather than widening its column. */
 const MAX_WORD_EM = 9;
 /** A table within both limits stays on one page. A larger one keeps two rows together at each end. */
@@ -113,6 +123,18 @@ function createRepeatedRow(row: Row): Row {
   return { ...row, draw };
 }
 
+/** Makes `rows` a tap region that includes the padding above them. */
+function addRowTarget(rows: Row[], target: TapTarget, cells: Cells, width: number): Row[] {
+  const label = cells.flatMap((cell) => cell?.text ?? []).join(', ');
+  return rows.map((row) =>
+    decorateRow(row, (builder, x, y) => {
+      const { spaceBefore, height } = row;
+      const rect = { x, y: y - spaceBefore, width, height: spaceBefore + height };
+      builder.addRegion(target, label, rect);
+    }),
+  );
+}
+
 /** Returns the columns of each tier. A right-to-left table starts at the right. */
 function listTiers(
   table: TableBlock,
@@ -134,7 +156,10 @@ function listTiers(
 function listRowGroups(context: LayoutContext, table: TableBlock, width: number): Row[][] {
   const format = selectFormat(context, table, width);
   const tiers = listTiers(table, format, width);
-  const padding = PADDING_EM * format.bodyStyle.fontSize;
+  const hasTapTargets = context.isScreen && table.rowTargets !== undefined;
+  const padding = hasTapTargets
+    ? TAP_TARGET_PADDING_EM * Math.min(format.bodyStyle.fontSize, SCREEN_BODY_SIZES.regular)
+    : PADDING_EM * format.bodyStyle.fontSize;
   const maxHeight = MAX_ROW_HEIGHT_RATIO * context.frame.height;
   return table.rows.map((cells, index) => {
     const isHeader = table.hasHeader && index === 0;
@@ -144,7 +169,9 @@ function listRowGroups(context: LayoutContext, table: TableBlock, width: number)
     );
     const ruleRow = createRuleRow(width, padding, isHeader ? 'text' : 'rule');
     const rows = [...cellRows.slice(0, -1), joinRows([...cellRows.slice(-1), ruleRow])];
-    return addSpaceBefore(measureRows(rows) <= maxHeight ? [joinRows(rows)] : rows, padding);
+    const group = addSpaceBefore(measureRows(rows) <= maxHeight ? [joinRows(rows)] : rows, padding);
+    const target = table.rowTargets?.[index];
+    return target ? addRowTarget(group, target, cells, width) : group;
   });
 }
 

@@ -28,7 +28,7 @@ function isBox(placement: Placement | undefined): boolean {
 
 /** Whether the article's own box, frame or rule separates it from the one above. */
 function hasTopEdge(placement: Placement | undefined): boolean {
-  return ['box', 'briefs', 'notice'].includes(placement?.item.article?.variant ?? '');
+  return ['box', 'briefs', 'notice', 'table'].includes(placement?.item.article?.variant ?? '');
 }
 
 /** Slack that remains after the figures have stretched is added to the boxes, or else to the gaps. Returns the blank area that is still left. */
