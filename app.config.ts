@@ -110,6 +110,7 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
     intentFilters: [
@@ -137,6 +138,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    // The app only adds photos. By default, the plugin declares READ_MEDIA_* permissions.
+    ['expo-media-library', { granularPermissions: [] }],
     [
       'expo-notifications',
       {

@@ -10,6 +10,9 @@ export interface FileStore {
   copyFrom(sourceUri: string, path: string): Promise<void>;
   /** `path` exists only after the whole download has succeeded. */
   download(url: string, path: string): Promise<void>;
+  /** `path` exists only after the whole text has been written. */
+  writeText(path: string, text: string): Promise<void>;
+  readText(path: string): Promise<string>;
   readBase64(path: string): Promise<string>;
   /** Lists the files at any depth under `directoryPath`. */
   listFiles(directoryPath: string): Promise<StoredFile[]>;

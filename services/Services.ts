@@ -32,18 +32,26 @@ export interface DeviceLocale {
   paperSize: PaperSize;
 }
 
-/** Hands files to other apps. Only the latest downloaded or written file is kept. */
+/** Hands files to other apps. Only the latest file is kept. */
 export interface FileSharing {
   /** Resolves to the local URI. */
   downloadFile(url: string, fileName: string): Promise<string>;
   /** Resolves to the local URI. */
   writeFile(bytes: Uint8Array, fileName: string): Promise<string>;
+  /** Resolves to the URI of the copy. */
+  copyFile(sourceUri: string, fileName: string): Promise<string>;
   /** Deletes the file that is kept. */
   deleteFiles(): Promise<void>;
   /** Opens the system share sheet. Resolves also when the user dismisses it. */
   shareFile(uri: string, type: SharedFileType): Promise<void>;
   /** Opens the system print dialog for a PDF. Resolves also when the user dismisses it. */
   printFile(uri: string): Promise<void>;
+}
+
+/** The phone's own photos. The app only adds to them. */
+export interface PhotoLibrary {
+  /** Asks for the permission to add if the system needs one. `uri` is a local JPEG file. */
+  savePhoto(uri: string): Promise<'saved' | 'permissionDenied'>;
 }
 
 /** The App Store or Google Play. */
@@ -121,6 +129,7 @@ export interface DeviceServices {
   links: LinkSource;
   notifications: Notifications;
   location: LocationSource;
+  photoLibrary: PhotoLibrary;
   photoPicker: PhotoPicker;
   speech: Speech;
   storage: KeyValueStorage;

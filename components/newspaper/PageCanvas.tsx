@@ -1,3 +1,4 @@
+import type { RenditionSize } from '@inkfold/core/contracts/media';
 import type { Page, PageElement, PathElement } from '@inkfold/core/typesetting/Page';
 import type { Palette } from '@inkfold/core/typesetting/paperStyles';
 import { memo } from 'react';
@@ -38,6 +39,7 @@ export interface PageCanvasProps {
   page: Page;
   palette: Palette;
   loadPhoto: PhotoLoader;
+  photoSize?: RenditionSize;
   /** Receives the index in `page.elements` of a photo that is displayed or has failed. */
   onPhotoSettled?(elementIndex: number): void;
 }
@@ -47,6 +49,7 @@ export const PageCanvas = memo(function PageCanvas({
   page,
   palette,
   loadPhoto,
+  photoSize = PAGE_RENDITION_SIZE,
   onPhotoSettled,
 }: PageCanvasProps) {
   function renderElement(element: PageElement, index: number) {
@@ -69,7 +72,7 @@ export const PageCanvas = memo(function PageCanvas({
           <PaperPhoto
             key={index}
             element={element}
-            size={PAGE_RENDITION_SIZE}
+            size={photoSize}
             placeholderColor={palette.tint}
             loadPhoto={loadPhoto}
             onSettled={() => onPhotoSettled?.(index)}

@@ -39,7 +39,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { backend } = useServices();
-  const { issues, selection } = useSession();
+  const { issues, photos, selection } = useSession();
   const loadPhoto = useStoredPhotoLoader(circleId);
   const positionStore = usePositionStore(circle.id, issueId);
   const hiddenItems = useHiddenItems(circleId);
@@ -91,6 +91,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
       paper={{
         content,
         loadPhoto,
+        loadLargestPhoto: ({ key }) => photos.getLargestUri(circleId, key),
         hasExpiredPhotos: photoScope === 'none',
         requestPdf: (options) =>
           backend.call(getIssuePdfContract, {

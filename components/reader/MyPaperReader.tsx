@@ -1,7 +1,9 @@
 import { getMyPaperPdfContract } from '@inkfold/core/contracts/pdf';
+import { AppError } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
 import { findPrintedItem, type ItemReference } from '@inkfold/core/participation/findPrintedItem';
+import type { Photo } from '@inkfold/core/primitives';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 
@@ -27,6 +29,11 @@ function findCircleId(sources: LoadedIssue[], item: ItemReference): string | und
   return sources.find(({ content }) => findPrintedItem(content, item))?.issue.circleId;
 }
 
+function findPhotoCircleId(sources: LoadedIssue[], key: string): string | undefined {
+  return sources.find(({ content }) => listIssuePhotos(content).some((photo) => photo.key === key))
+    ?.issue.circleId;
+}
+
 export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) {
   const navigation = useNavigation();
   const { backend } = useServices();
@@ -39,13 +46,16 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
 
   const loadPhoto = useCallback<PhotoLoader>(
     async ({ key }, size) => {
-      const source = sources.find((candidate) =>
-        listIssuePhotos(candidate.content).some((photo) => photo.key === key),
-      );
-      return source ? photos.getUri(source.issue.circleId, key, size) : null;
+      const circleId = findPhotoCircleId(sources, key);
+      return circleId ? photos.getUri(circleId, key, size) : null;
     },
     [sources, photos],
   );
+  async function loadLargestPhoto({ key }: Photo): Promise<string> {
+    const circleId = findPhotoCircleId(sources, key);
+    if (!circleId) throw new AppError('notFound', `No issue of My Paper prints photo ${key}`);
+    return photos.getLargestUri(circleId, key);
+  }
   const selectItem = useCallback(
     (item: ItemReference) => setSelection({ circleId: findCircleId(sources, item), item }),
     [sources],
@@ -72,6 +82,7 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
       paper={{
         content,
         loadPhoto,
+        loadLargestPhoto,
         requestPdf: (options) =>
           backend.call(getMyPaperPdfContract, { ...options, hiddenItems: listUnsentItems() }),
       }}

@@ -1,3 +1,4 @@
+import type { RenditionSize } from '@inkfold/core/contracts/media';
 import type { Page } from '@inkfold/core/typesetting/Page';
 import type { Palette } from '@inkfold/core/typesetting/paperStyles';
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
@@ -13,11 +14,12 @@ interface CaptureRequest {
   id: number;
   page: Page;
   palette: Palette;
+  photoSize: RenditionSize | undefined;
   onReady(view: View): void;
 }
 
 function CapturedPage({ request, loadPhoto }: { request: CaptureRequest; loadPhoto: PhotoLoader }) {
-  const { page, palette, onReady } = request;
+  const { page, palette, photoSize, onReady } = request;
   const view = useRef<View>(null);
   const [settledIndexes, setSettledIndexes] = useState<number[]>([]);
   const isReady = page.elements.every(
@@ -41,6 +43,7 @@ function CapturedPage({ request, loadPhoto }: { request: CaptureRequest; loadPho
         page={page}
         palette={palette}
         loadPhoto={loadPhoto}
+        photoSize={photoSize}
         onPhotoSettled={(index) => setSettledIndexes((indexes) => [...indexes, index])}
       />
     </View>
@@ -60,9 +63,11 @@ export function OffscreenPageRenderer({
   const requestCount = useRef(0);
 
   useImperativeHandle(ref, () => ({
-    async capturePage(page, palette) {
+    async capturePage(page, palette, photoSize) {
       const id = ++requestCount.current;
-      const view = await new Promise<View>((onReady) => setRequest({ id, page, palette, onReady }));
+      const view = await new Promise<View>((onReady) =>
+        setRequest({ id, page, palette, photoSize, onReady }),
+      );
       try {
         return await viewCapture.captureView(view);
       } finally {

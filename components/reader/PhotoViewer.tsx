@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
-import { PAGE_RENDITION_SIZE } from '@/state/photos/PhotoCache';
-import type { PhotoLoader } from '@/state/photos/PhotoLoader';
+import { LARGEST_RENDITION_SIZE, PAGE_RENDITION_SIZE } from '@/state/photos/PhotoCache';
+import type { Paper } from '@/state/reader/Paper';
 
 import { PaperPhoto } from '../newspaper/PaperPhoto';
+import { PhotoActions } from './PhotoActions';
 import { ZoomViewer } from './ZoomViewer';
 
 const UNCROPPED = { x: 0, y: 0, width: 1, height: 1 };
@@ -14,12 +15,13 @@ const UNCROPPED = { x: 0, y: 0, width: 1, height: 1 };
 interface PhotoViewerProps {
   photos: Photo[];
   initialIndex: number;
-  loadPhoto: PhotoLoader;
+  paper: Paper;
   onClose(): void;
 }
 
 /** The photos of one story, whole and full-screen. */
-export function PhotoViewer({ photos, initialIndex, loadPhoto, onClose }: PhotoViewerProps) {
+export function PhotoViewer({ photos, initialIndex, paper, onClose }: PhotoViewerProps) {
+  const { content, loadPhoto, loadLargestPhoto } = paper;
   const { t } = useTranslation();
   const colors = useColors();
   const getTitle = (index: number) =>
@@ -38,7 +40,7 @@ export function PhotoViewer({ photos, initialIndex, loadPhoto, onClose }: PhotoV
           size={PAGE_RENDITION_SIZE}
           placeholderColor={colors.headerControl}
         />
-        <PaperPhoto {...photoProps} size={1600} isFullResolution />
+        <PaperPhoto {...photoProps} size={LARGEST_RENDITION_SIZE} isFullResolution />
       </View>
     );
   }
@@ -49,6 +51,16 @@ export function PhotoViewer({ photos, initialIndex, loadPhoto, onClose }: PhotoV
       initialIndex={initialIndex}
       getTitle={getTitle}
       renderItem={renderPhoto}
+      renderActions={(photo) =>
+        loadLargestPhoto && (
+          <PhotoActions
+            key={photo.key}
+            photo={photo}
+            content={content}
+            loadLargestPhoto={loadLargestPhoto}
+          />
+        )
+      }
       onClose={onClose}
     />
   );

@@ -220,7 +220,7 @@ export function Reader({
       {overlay?.kind === 'photo' && (
         <PhotoViewer
           {...getTappedPhotos(content, overlay.photo)}
-          loadPhoto={loadPhoto}
+          paper={paper}
           onClose={closeOverlay}
         />
       )}

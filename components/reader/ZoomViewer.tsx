@@ -18,6 +18,8 @@ interface ZoomViewerProps<Item extends ViewSize> {
   getTitle(index: number): string;
   /** `scale` fits the item's own size into the screen. */
   renderItem(item: Item, scale: number): ReactNode;
+  /** Renders the buttons below the visible item. */
+  renderActions?(item: Item): ReactNode;
   onClose(): void;
 }
 
@@ -27,6 +29,7 @@ export function ZoomViewer<Item extends ViewSize>({
   initialIndex = 0,
   getTitle,
   renderItem,
+  renderActions,
   onClose,
 }: ZoomViewerProps<Item>) {
   const { t } = useTranslation();
@@ -34,6 +37,7 @@ export function ZoomViewer<Item extends ViewSize>({
   const [frame, handleLayout] = useViewSize();
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const visibleItem = items[index];
 
   function showItem(nextIndex: number) {
     setIsZoomed(false);
@@ -82,26 +86,27 @@ export function ZoomViewer<Item extends ViewSize>({
           />
         )}
       </View>
-      <Row gap="xxxl" style={[styles.footer, { marginBottom: insets.bottom }]}>
+      <Row gap="xs" style={[styles.footer, { marginBottom: insets.bottom }]}>
         {items.length > 1 && (
-          <>
-            <IconButton
-              icon="chevron-left"
-              color="onHeader"
-              fill="headerControl"
-              label={t('reader.previous')}
-              isDisabled={index === 0}
-              onPress={() => showItem(index - 1)}
-            />
-            <IconButton
-              icon="chevron-right"
-              color="onHeader"
-              fill="headerControl"
-              label={t('reader.next')}
-              isDisabled={index === items.length - 1}
-              onPress={() => showItem(index + 1)}
-            />
-          </>
+          <IconButton
+            icon="chevron-left"
+            color="onHeader"
+            fill="headerControl"
+            label={t('reader.previous')}
+            isDisabled={index === 0}
+            onPress={() => showItem(index - 1)}
+          />
+        )}
+        <View style={styles.actions}>{visibleItem && renderActions?.(visibleItem)}</View>
+        {items.length > 1 && (
+          <IconButton
+            icon="chevron-right"
+            color="onHeader"
+            fill="headerControl"
+            label={t('reader.next')}
+            isDisabled={index === items.length - 1}
+            onPress={() => showItem(index + 1)}
+          />
         )}
       </Row>
     </ReaderOverlay>
@@ -110,5 +115,10 @@ export function ZoomViewer<Item extends ViewSize>({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  footer: { height: MIN_TARGET_SIZE + 2 * SPACING.md, justifyContent: 'center' },
+  footer: {
+    minHeight: MIN_TARGET_SIZE + 2 * SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    justifyContent: 'center',
+  },
+  actions: { flexShrink: 1, minWidth: SPACING.xxl },
 });

@@ -33,6 +33,12 @@ export function createPreviewServices(): DeviceServices {
     links: browserLinkSource,
     notifications: browserNotifications,
     location: browserLocationSource,
+    photoLibrary: {
+      async savePhoto(uri) {
+        recordDeviceCall('savePhoto', { uri });
+        return 'saved';
+      },
+    },
     photoPicker: browserPhotoPicker,
     speech: silentSpeech,
     storage: AsyncStorage,

@@ -1,19 +1,18 @@
 import { AppError } from '@inkfold/core/errors';
 import type { Story } from '@inkfold/core/issue/IssueContent';
-import { layoutClipping } from '@inkfold/core/typesetting/layoutClipping';
+import { layoutClippingImage } from '@inkfold/core/typesetting/layoutClippingImage';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import type { RefObject } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { LARGEST_RENDITION_SIZE } from '@/state/photos/PhotoCache';
 import { omitMissingPhotos } from '@/state/reader/omitMissingPhotos';
 import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
 
 import { useToastAction } from '../data/useAction';
 
-/** About a large phone's width, so that the picture is legible in a chat. */
-const CLIPPING_WIDTH = 420;
 const CLIPPING_FILE_NAME = 'Inkfold.jpg';
 
 /** Returns a function that shares one story as a picture. */
@@ -23,16 +22,21 @@ export function useClippingShare(
 ): (story: Story) => void {
   const { fileSharing } = useServices();
   const share = useToastAction(async (story: Story) => {
-    const options = { width: CLIPPING_WIDTH, pixelRatio: PixelRatio.get(), hasExpiredPhotos };
+    const options = { pixelRatio: PixelRatio.get(), hasExpiredPhotos };
     const { pages, missingPhotoCount } = await omitMissingPhotos(
-      [layoutClipping(content, [story], options)],
+      [layoutClippingImage(content, story, options)],
       loadPhoto,
+      LARGEST_RENDITION_SIZE,
     );
     const [page] = pages;
     if (!page || missingPhotoCount > 0) {
       throw new AppError('offline', `Loading ${missingPhotoCount} photos of the clipping failed`);
     }
-    const base64 = await stage.current?.capturePage(page, getPalette(content.style, 'light'));
+    const base64 = await stage.current?.capturePage(
+      page,
+      getPalette(content.style, 'light'),
+      LARGEST_RENDITION_SIZE,
+    );
     if (!base64) return;
     // Written as an export, so that a sign-out deletes it.
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

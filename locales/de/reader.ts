@@ -10,6 +10,15 @@ export const reader: typeof english = {
   next: 'Weiter',
   photo: 'Foto',
   photoOf: 'Foto {{number}} von {{total}}',
+  photoActions: {
+    save: 'Sichern',
+    share: 'Teilen',
+    saved: 'In deinen Fotos gesichert',
+    offline: 'Für das Foto in voller Größe brauchst du eine Verbindung. Versuch es dann noch mal.',
+    deniedTitle: 'Das Foto wurde nicht gesichert',
+    deniedMessage:
+      'Erlaube Inkfold in den Einstellungen deines Handys, Fotos hinzuzufügen. Tippe dann noch mal auf „Sichern“.',
+  },
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
   menu: 'Mehr',

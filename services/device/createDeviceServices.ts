@@ -13,6 +13,7 @@ import { linkSource } from './linkSource';
 import { locationSource } from './locationSource';
 import { nativeViews } from './nativeViews';
 import { notifications } from './notifications';
+import { photoLibrary } from './photoLibrary';
 import { photoPicker } from './photoPicker';
 import { speech } from './speech';
 import { appStore } from './appStore';
@@ -31,6 +32,7 @@ export function createDeviceServices(): DeviceServices {
     links: linkSource,
     notifications,
     location: locationSource,
+    photoLibrary,
     photoPicker,
     speech,
     storage: AsyncStorage,

@@ -40,6 +40,11 @@ export const fileSharing: FileSharing = {
     file.write(bytes);
     return file.uri;
   },
+  async copyFile(sourceUri, fileName) {
+    const file = createExportFile(fileName);
+    await new File(sourceUri).copy(file);
+    return file.uri;
+  },
   async deleteFiles() {
     deleteExportDirectory();
   },

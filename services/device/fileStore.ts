@@ -45,6 +45,17 @@ export const fileStore: FileStore = {
     }
     await temporaryFile.move(createDestination(path), { overwrite: true });
   },
+  async writeText(path, text) {
+    const temporaryFile = new File(Paths.cache, randomUUID());
+    try {
+      temporaryFile.write(text);
+    } catch (error) {
+      deleteEntry(temporaryFile);
+      throw error;
+    }
+    await temporaryFile.move(createDestination(path), { overwrite: true });
+  },
+  readText: (path) => getFile(path).text(),
   readBase64: (path) => getFile(path).base64(),
   listFiles: async (directoryPath) => listFiles(directoryPath),
   deleteFile: async (path) => deleteEntry(getFile(path)),

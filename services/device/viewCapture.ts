@@ -3,5 +3,7 @@ import { captureRef } from 'react-native-view-shot';
 import type { ViewCapture } from '../Services';
 
 export const viewCapture: ViewCapture = {
-  captureView: (view) => captureRef(view, { format: 'jpg', quality: 0.85, result: 'base64' }),
+  captureView: (view) =>
+    // Without `useRenderInContext`, iOS returns a blank image for a view as tall as a long clipping.
+    captureRef(view, { format: 'jpg', quality: 0.85, result: 'base64', useRenderInContext: true }),
 };

@@ -5,6 +5,7 @@ import {
   type MediaUrl,
   type RenditionSize,
 } from '@inkfold/core/contracts/media';
+import { AppError } from '@inkfold/core/errors';
 import { delay, sumBy } from 'es-toolkit';
 
 import type { Services } from '@/services/Services';
@@ -13,6 +14,7 @@ import { getCirclePath, getUserPath } from '../storage/storagePaths';
 
 /** The rendition that pages show, and that an opened issue keeps for offline use. */
 export const PAGE_RENDITION_SIZE = 1040;
+export const LARGEST_RENDITION_SIZE = 1600;
 
 const PHOTO_PATH_PATTERN = /\/circles\/([^/]+)\/photos\/([^/.]+)\.\d+\.jpg$/;
 
@@ -32,7 +34,7 @@ interface UrlBatch {
 
 /** Returns the smallest rendition whose long edge has at least `pixelCount` pixels. */
 export function getRenditionSize(pixelCount: number): RenditionSize {
-  return RENDITION_SIZES.find((size) => size >= pixelCount) ?? 1600;
+  return RENDITION_SIZES.find((size) => size >= pixelCount) ?? LARGEST_RENDITION_SIZE;
 }
 
 /** Downloads each rendition once and keeps it as a file, because URLs expire and need a connection. */
@@ -47,21 +49,20 @@ export class PhotoCache {
 
   /** If the download fails, it resolves to a stored rendition of another size, or rejects. */
   async getPhoto(circleId: string, key: string, size: RenditionSize): Promise<PhotoResult> {
-    const path = this.getPath(circleId, key, size);
-    const uri = await this.services.files.getUri(path);
-    if (uri) return { status: 'available', uri };
-
-    const download = this.downloads.get(path) ?? this.downloadPhoto(path, key, size);
-    this.downloads.set(path, download);
     try {
-      return await download;
+      return await this.getRendition(circleId, key, size);
     } catch (error) {
       const storedUri = await this.findLargestStoredUri(circleId, key);
       if (!storedUri) throw error;
       return { status: 'available', uri: storedUri };
-    } finally {
-      this.downloads.delete(path);
     }
+  }
+
+  /** Never resolves to a smaller rendition. Rejects with `notFound` if the photo has expired or is unavailable. */
+  async getLargestUri(circleId: string, key: string): Promise<string> {
+    const photo = await this.getRendition(circleId, key, LARGEST_RENDITION_SIZE);
+    if (photo.status === 'available') return photo.uri;
+    throw new AppError('notFound', `Photo ${key} is ${photo.status}`);
   }
 
   /** Resolves to null if the photo has expired or is unavailable. */
@@ -93,6 +94,22 @@ export class PhotoCache {
 
   getPath(circleId: string, key: string, size: RenditionSize): string {
     return `${getCirclePath(this.userId, circleId)}/photos/${key}.${size}.jpg`;
+  }
+
+  private async getRendition(
+    circleId: string,
+    key: string,
+    size: RenditionSize,
+  ): Promise<PhotoResult> {
+    const path = this.getPath(circleId, key, size);
+    const uri = await this.services.files.getUri(path);
+    if (uri) return { status: 'available', uri };
+
+    const download =
+      this.downloads.get(path) ??
+      this.downloadPhoto(path, key, size).finally(() => this.downloads.delete(path));
+    this.downloads.set(path, download);
+    return download;
   }
 
   private async findLargestStoredUri(circleId: string, key: string): Promise<string | undefined> {

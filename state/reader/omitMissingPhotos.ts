@@ -1,3 +1,4 @@
+import type { RenditionSize } from '@inkfold/core/contracts/media';
 import type { Page, PageElement } from '@inkfold/core/typesetting/Page';
 
 import { PAGE_RENDITION_SIZE } from '../photos/PhotoCache';
@@ -13,6 +14,7 @@ interface CapturablePages {
 export async function omitMissingPhotos(
   pages: Page[],
   loadPhoto: PhotoLoader,
+  photoSize: RenditionSize = PAGE_RENDITION_SIZE,
 ): Promise<CapturablePages> {
   const photos = pages
     .flatMap(({ elements }) => elements)
@@ -21,7 +23,7 @@ export async function omitMissingPhotos(
   const failedKeys = new Set<string>();
   await Promise.all(
     photos.map((photo) =>
-      loadPhoto(photo, PAGE_RENDITION_SIZE).then(
+      loadPhoto(photo, photoSize).then(
         (source) => source !== null && loadedKeys.add(photo.key),
         () => failedKeys.add(photo.key),
       ),

@@ -138,7 +138,7 @@ test('shares a post as a picture', async ({ backend, openApp }) => {
   await getButton(page, /^Share as a clipping/).click();
 
   const { format, width } = await sharp((await readSharedFile(page)).bytes).metadata();
-  expect({ format, width }).toEqual({ format: 'jpeg', width: 420 });
+  expect({ format, width }).toEqual({ format: 'jpeg', width: 1800 });
 });
 
 test('reads the sample issue aloud without a sign-in', async ({ openApp }) => {

@@ -1,4 +1,4 @@
-/** The content of a file is the URI or URL that it came from. */
+/** The content of a copied or downloaded file is the URI or URL that it came from. */
 export class MemoryFileStore {
   contents = new Map();
 
@@ -14,9 +14,17 @@ export class MemoryFileStore {
     this.contents.set(path, url);
   }
 
-  async readBase64(path) {
+  async writeText(path, text) {
+    this.contents.set(path, text);
+  }
+
+  async readText(path) {
     if (!this.contents.has(path)) throw new Error(`${path} does not exist`);
-    return btoa(this.contents.get(path));
+    return this.contents.get(path);
+  }
+
+  async readBase64(path) {
+    return btoa(await this.readText(path));
   }
 
   async listFiles(directoryPath) {

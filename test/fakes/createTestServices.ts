@@ -79,6 +79,7 @@ export function createTestServices(userId = 'anna') {
     fileSharing: {
       downloadFile: jest.fn(async (_url, fileName) => `file:///exports/${fileName}`),
       writeFile: jest.fn(async (_bytes, fileName) => `file:///exports/${fileName}`),
+      copyFile: jest.fn(async (_uri, fileName) => `file:///exports/${fileName}`),
       deleteFiles: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
       printFile: jest.fn(async () => {}),
@@ -95,6 +96,7 @@ export function createTestServices(userId = 'anna') {
     notifications: new FakeNotifications(),
     location: { getCoarseLocation: jest.fn(async () => ({ status: 'permissionDenied' })) },
     operator: DEV_OPERATOR,
+    photoLibrary: { savePhoto: jest.fn(async () => 'saved') },
     photoPicker: {
       pickPhotos: jest.fn(async () => ({ status: 'canceled' })),
       recoverPhotos: jest.fn(async () => ({ status: 'canceled' })),

@@ -20,6 +20,7 @@ export const browserFileSharing: FileSharing = {
     return storeBlob(await response.blob(), fileName);
   },
   writeFile: async (bytes, fileName) => storeBlob(new Blob([new Uint8Array(bytes)]), fileName),
+  copyFile: async (uri, fileName) => storeBlob(await (await fetch(uri)).blob(), fileName),
   async deleteFiles() {
     for (const uri of fileNames.keys()) URL.revokeObjectURL(uri);
     fileNames.clear();

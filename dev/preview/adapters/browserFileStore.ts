@@ -12,6 +12,12 @@ async function readBlob(path: string): Promise<Blob | undefined> {
   return (await (await openCache()).match(`/${path}`))?.blob();
 }
 
+async function requireBlob(path: string): Promise<Blob> {
+  const blob = await readBlob(path);
+  if (!blob) throw new Error(`${path} does not exist`);
+  return blob;
+}
+
 async function saveFromUrl(url: string, path: string): Promise<void> {
   const response = await fetch(url).catch(() => undefined);
   if (!response?.ok) throw new AppError('offline', `Download to ${path} failed`);
@@ -42,10 +48,10 @@ export const browserFileStore: FileStore = {
   },
   copyFrom: saveFromUrl,
   download: saveFromUrl,
+  writeText: async (path, text) => (await openCache()).put(`/${path}`, new Response(text)),
+  readText: async (path) => (await requireBlob(path)).text(),
   async readBase64(path) {
-    const blob = await readBlob(path);
-    if (!blob) throw new Error(`${path} does not exist`);
-    const bytes = new Uint8Array(await blob.arrayBuffer());
+    const bytes = new Uint8Array(await (await requireBlob(path)).arrayBuffer());
     return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
   },
   async listFiles(directoryPath) {
