@@ -164,14 +164,22 @@ service cloud.firestore {
         return {
           'recipientName': post.get('recipientName', ''),
           'eventTime': post.get('eventTime', ''),
-          'ingredients': post.get('ingredients', '')
+          'ingredients': post.get('ingredients', ''),
+          'opponent': post.get('opponent', ''),
+          'venue': post.get('venue', ''),
+          'ownScore': post.get('ownScore', ''),
+          'opponentScore': post.get('opponentScore', '')
         };
       }
 
       function hasValidKindFields(fields) {
         return isText(fields.recipientName, 0, 40)
           && fields.eventTime.matches('([0-9]{4}-[0-9]{2}-[0-9]{2}(T[0-9]{2}:[0-9]{2})?)?')
-          && isText(fields.ingredients, 0, 1000);
+          && isText(fields.ingredients, 0, 1000)
+          && isText(fields.opponent, 0, 60)
+          && fields.venue in ['', 'home', 'away']
+          && isText(fields.ownScore, 0, 30)
+          && isText(fields.opponentScore, 0, 30);
       }
 
       function hasValidKeys(post) {
@@ -198,6 +206,7 @@ service cloud.firestore {
         return circle.isSpecialEdition
           ? post.kind in ['wish', 'memory'] && isBeforeCutoff(getData('issues', circle.openIssue.id))
           : post.kind in ['story', 'recipe', 'photo', 'event', 'serious']
+            || (circle.kind == 'club' && post.kind == 'match')
             || (circle.kind == 'company' && post.kind in ['project', 'applause']);
       }
 
@@ -209,7 +218,7 @@ service cloud.firestore {
           && post.teamId == null && post.isPinned is bool
           && (keepsFields(['kind']) || post.kind in
               ['story', 'recipe', 'photo', 'event', 'serious', 'project', 'applause', 'wish',
-                'memory']);
+                'memory', 'match']);
       }
 
       function wasSubmitted() {

@@ -86,7 +86,7 @@ export function ComposerForm({ membership, status, onShowResult, ...props }: Com
             />
           )}
         </Row>
-        <UnprintedFieldsNotice draftId={draftId} />
+        <UnprintedFieldsNotice {...props} />
         {isPhotoEntry && photoGrid}
         <PostFields {...fieldProps} focusedField={focusedField} />
         {!isPhotoEntry && photoGrid}

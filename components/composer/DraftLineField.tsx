@@ -1,4 +1,5 @@
 import type { KindField } from '@inkfold/core/posts/kindFields';
+import type { MatchFieldName } from '@inkfold/core/posts/matchResult';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftField } from '@/hooks/drafts/useDrafts';
@@ -7,7 +8,7 @@ import { TextField } from '../ui/TextField';
 
 interface DraftLineFieldProps {
   draftId: string;
-  name: 'bylineName' | Exclude<KindField, 'eventTime'>;
+  name: 'bylineName' | Exclude<KindField, 'eventTime' | MatchFieldName>;
   limit: number;
   onFocus(): void;
 }

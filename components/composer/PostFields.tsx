@@ -1,5 +1,6 @@
 import { LIMITS } from '@inkfold/core/limits';
 import { KIND_FIELDS, type KindField } from '@inkfold/core/posts/kindFields';
+import { isMatchField, type MatchFieldName } from '@inkfold/core/posts/matchResult';
 import { listKindFields, POST_KINDS } from '@inkfold/core/posts/postKinds';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,10 +15,16 @@ import type { FieldProps, TypedFieldName } from './composerFields';
 import { DraftLineField } from './DraftLineField';
 import { DraftTextInput } from './DraftTextInput';
 import { EventTimeFields } from './EventTimeFields';
+import { MatchFields } from './MatchFields';
 import { OccasionPrompts } from './OccasionPrompts';
 
 /** The input for one of a post kind's own fields. */
-function KindFieldInput({ draftId, circle, name, onFocusField }: FieldProps & { name: KindField }) {
+function KindFieldInput({
+  draftId,
+  circle,
+  name,
+  onFocusField,
+}: FieldProps & { name: Exclude<KindField, MatchFieldName> }) {
   const { t } = useTranslation();
   if (name === 'eventTime') return <EventTimeFields draftId={draftId} circle={circle} />;
   const { format, maxLength } = KIND_FIELDS[name];
@@ -36,7 +43,7 @@ function KindFieldInput({ draftId, circle, name, onFocusField }: FieldProps & { 
   );
 }
 
-function HeadlineField({ draftId, onFocusField }: FieldProps) {
+function HeadlineField({ draftId, onFocusField, hasHint }: FieldProps & { hasHint: boolean }) {
   const { t } = useTranslation();
   const isEmpty = useDraftValue(draftId, ({ fields }) => fields.headline === '');
   return (
@@ -53,7 +60,7 @@ function HeadlineField({ draftId, onFocusField }: FieldProps) {
         onFocus={() => onFocusField('headline')}
         onSubmitEditing={() => onFocusField('body')}
       />
-      {isEmpty && <Hint icon="lightbulb-outline" text={t('composer.headlineHint')} />}
+      {hasHint && isEmpty && <Hint icon="lightbulb-outline" text={t('composer.headlineHint')} />}
     </Column>
   );
 }
@@ -66,8 +73,12 @@ export function PostFields({
   const { draftId, circle, targets, onFocusField } = props;
   const { t } = useTranslation();
   const kind = useDraftValue(draftId, ({ fields }) => fields.kind);
-  const kindFields = listKindFields(kind);
+  const kindFields = listKindFields(kind).filter(
+    (name): name is Exclude<KindField, MatchFieldName> => !isMatchField(name),
+  );
+  const { isPhotoRequired, isTextOptional } = POST_KINDS[kind];
   const isFocusedFieldShown = ['headline', 'bylineName', ...kindFields].includes(focusedField);
+  const headlineField = <HeadlineField {...props} hasHint={!isTextOptional} />;
   const bodyInput = (
     <DraftTextInput
       draftId={draftId}
@@ -75,14 +86,19 @@ export function PostFields({
       label={t(kind === 'recipe' ? 'composer.steps' : 'composer.body')}
       placeholder={t(`composer.placeholders.${kind}`, { name: circle.honoree ?? circle.name })}
       limit={LIMITS.bodyLength}
-      size={POST_KINDS[kind].isPhotoRequired ? 'short' : 'tall'}
+      size={isPhotoRequired || isTextOptional ? 'short' : 'tall'}
       onFocus={() => onFocusField('body')}
     />
   );
   return (
     <Column>
+      {kind === 'match' && <MatchFields {...props} />}
       <View ref={targets.registerTarget('headline')}>
-        <HeadlineField {...props} />
+        {kind === 'match' ? (
+          <Section title={t('composer.match.report')}>{headlineField}</Section>
+        ) : (
+          headlineField
+        )}
       </View>
       {kindFields.map((name) => (
         <View key={name} ref={targets.registerTarget(name)}>

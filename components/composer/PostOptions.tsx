@@ -9,12 +9,12 @@ import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useTeams } from '@/hooks/circles/useTeams';
 import { useDraftField, useDraftValue } from '@/hooks/drafts/useDrafts';
 
-import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 import type { FieldProps } from './composerFields';
 import { DraftLineField } from './DraftLineField';
+import { TeamRow } from './TeamRow';
 
 function BylineRow({ draftId, targets, onFocusField }: FieldProps) {
   const { t } = useTranslation();
@@ -47,22 +47,13 @@ export function PostOptions({ membership, ...fieldProps }: OwnCircle & FieldProp
   const { draftId, circle } = fieldProps;
   const { t } = useTranslation();
   const teams = useTeams(circle).data ?? [];
-  const [teamId, setTeamId] = useDraftField(draftId, 'teamId');
+  // A match has its team among its own fields.
+  const isMatch = useDraftValue(draftId, ({ fields }) => fields.kind === 'match');
+  const hasTeamRow = teams.length > 0 && !isMatch;
   const [isPinned, setIsPinned] = useDraftField(draftId, 'isPinned');
   return (
     <RowGroup>
-      {teams.length > 0 && (
-        <ChoiceRow<string | null>
-          icon="account-group-outline"
-          title={t('composer.team')}
-          value={teamId}
-          options={[
-            { value: null, label: t('composer.noTeam') },
-            ...teams.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          onChange={setTeamId}
-        />
-      )}
+      {hasTeamRow && <TeamRow draftId={draftId} teams={teams} />}
       <BylineRow {...fieldProps} />
       {isEditorRole(membership.role) && !circle.isSpecialEdition && (
         <SwitchRow

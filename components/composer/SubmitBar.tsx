@@ -6,6 +6,7 @@ import {
   findMissingField,
   findTooLongField,
   getPostValidationError,
+  isPostBlank,
 } from '@inkfold/core/posts/getPostValidationError';
 import { countSeriesPosts } from '@inkfold/core/posts/postSeries';
 import { useNavigation } from '@react-navigation/native';
@@ -63,6 +64,7 @@ export function SubmitBar({ draftId, circle, status, targets, onShowResult }: Su
     getPostValidationError(getDraftContent(draft)),
   );
   const invalidField = useDraftValue(draftId, (draft) => findInvalidField(getDraftContent(draft)));
+  const isBlank = useDraftValue(draftId, (draft) => isPostBlank(getDraftContent(draft)));
   const isEdit = useDraftValue(draftId, isDraftSubmitted);
   const isAddingPhotos = useDraftValue(draftId, (_draft, activity) => activity.isAddingPhotos);
   // The result screen asks what to do with a second version.
@@ -83,7 +85,7 @@ export function SubmitBar({ draftId, circle, status, targets, onShowResult }: Su
   }
 
   function showPreview() {
-    if (validationError === 'empty') showError();
+    if (isBlank) showError();
     else navigation.navigate('PostPreview', { circleId: circle.id, draftId });
   }
 

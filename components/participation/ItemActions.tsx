@@ -62,7 +62,7 @@ export function ItemActions({
     showToast(t('participation.removal.done'));
   });
 
-  const text = getItemText(item);
+  const text = getItemText(item, circle.language);
   const copyText = useCopyText();
   const copy = useToastAction(async () => {
     onClose();

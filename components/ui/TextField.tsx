@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -15,6 +15,7 @@ import { IsInSheetContext } from './Sheet';
 import { Column, Row } from './Stack';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   error?: string;

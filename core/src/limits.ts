@@ -7,6 +7,8 @@ export const LIMITS = {
   bodyLength: 3000,
   captionLength: 200,
   ingredientsLength: 1000,
+  opponentLength: 60,
+  scoreLength: 30,
   letterLength: 500,
   answerLength: 300,
   questionLength: 200,

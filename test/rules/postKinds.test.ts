@@ -37,7 +37,8 @@ it('allows a new tombstone for exactly the kinds that a member writes', async ()
 
 describe.each(KIND_FIELD_NAMES)('the kind field %s', (name) => {
   const { format, maxLength } = KIND_FIELDS[name];
-  const longestValue = format === 'dateTime' ? '2027-07-04T15:30' : 'x'.repeat(maxLength);
+  const longestValue =
+    { dateTime: '2027-07-04T15:30', venue: 'home' }[format] ?? 'x'.repeat(maxLength);
 
   it('is limited to maxLength', async () => {
     await seedDocuments();

@@ -1,4 +1,5 @@
 import { listStories, type IssueContent, type Recall, type Story } from '../issue/IssueContent';
+import { findMatchResult } from '../posts/matchResult';
 import { isSensitivePost } from '../posts/seriousNews';
 import type { Language } from '../primitives';
 import { getPlainText } from '../text/getPlainText';
@@ -24,7 +25,8 @@ export function composeRecall(content: IssueContent, hasExpiredPhotos: boolean):
     authorId: story.authorId,
     authorName: story.authorName,
     isRemoved: false,
-    headline: headline?.text ?? '',
+    headline:
+      headline?.text ?? (findMatchResult(story) ? getPostTitle(story, content.language) : ''),
     excerpt: truncateText(normalizeLine(getPlainText(textBlocks)), MAX_EXCERPT_LENGTH),
     photo: hasExpiredPhotos ? null : (story.photos[0] ?? null),
     issueNumber: content.number,

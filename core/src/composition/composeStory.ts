@@ -4,6 +4,7 @@ import type { PostFields } from '../documents/post';
 import { createStory } from '../issue/createIssueContent';
 import type { Story } from '../issue/IssueContent';
 import { KIND_FIELDS, mapKindFields } from '../posts/kindFields';
+import { venueSchema } from '../posts/matchResult';
 import { dateSchema } from '../primitives';
 import { normalizeLine, normalizeText } from './normalizeText';
 
@@ -16,6 +17,7 @@ const NORMALIZERS = {
   line: normalizeLine,
   text: normalizeText,
   dateTime: (value: string) => dateTimeSchema.safeParse(value).data ?? '',
+  venue: (value: string) => venueSchema.safeParse(value).data ?? '',
 };
 
 /** Converts a post to its printed form, for both the publication and the composer's preview. */

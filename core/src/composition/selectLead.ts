@@ -1,7 +1,8 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { partition, sortBy, uniqBy } from 'es-toolkit';
 
 import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';
+import { isBareResult } from '../posts/matchResult';
 import { POST_KINDS } from '../posts/postKinds';
 import { detectSeriousNews } from '../posts/seriousNews';
 import { splitPost } from '../text/splitPost';
@@ -36,9 +37,16 @@ function getSize(story: Story): number {
   return story.headline.length + story.body.length + story.photos.length * PHOTO_CHARACTER_COUNT;
 }
 
-/** An author's posts print in the order written, so only the first of a section can lead. */
+/**
+ * An author's posts print in the order written, so only the first of a section can lead. A bare
+ * result leads only if nothing else can.
+ */
 function listLeadCandidates(stories: Story[]): Story[] {
-  return uniqBy(stories, ({ authorId, kind }) => `${authorId}/${kind}`);
+  const [bareResults, otherStories] = partition(stories, isBareResult);
+  return uniqBy(
+    otherStories.length > 0 ? otherStories : bareResults,
+    ({ authorId, kind }) => `${authorId}/${kind}`,
+  );
 }
 
 /**

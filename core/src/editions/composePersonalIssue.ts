@@ -15,10 +15,15 @@ function compareNewestFirst(first: IssueContent, second: IssueContent): number {
   return second.date.localeCompare(first.date) || first.title.localeCompare(second.title, 'en');
 }
 
+/** A scoreboard keeps its team, because a club can have several. */
+function getLeadTeamName({ kind, teamName }: Story, title: string): string {
+  return kind === 'match' && teamName ? `${title} · ${teamName}` : title;
+}
+
 /** Prefers a lead with a photo. The lead names its circle where a team's name would print. */
 function selectLead(issues: readonly IssueContent[]): Story | null {
   const leads = issues.flatMap(({ lead, title }) =>
-    lead && !lead.isRemoved ? { ...lead, teamName: title } : [],
+    lead && !lead.isRemoved ? { ...lead, teamName: getLeadTeamName(lead, title) } : [],
   );
   return leads.find((lead) => lead.photos.length > 0) ?? leads[0] ?? null;
 }

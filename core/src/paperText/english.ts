@@ -1,3 +1,4 @@
+import type { Venue } from '../posts/matchResult';
 import type { PostKind } from '../posts/postKinds';
 import { createCountFormat, createDateFormats, formatList } from './formats';
 
@@ -10,6 +11,7 @@ const kickers: Record<PostKind, string> = {
   applause: 'Applause',
   event: 'Save the date',
   serious: 'Serious news',
+  match: 'Match',
   wish: '',
   memory: '',
   cartoon: 'Cartoon of the week',
@@ -31,6 +33,7 @@ export const ENGLISH_TEXT = {
   sections: {
     front: 'Front page',
     serious: 'Serious news',
+    matches: 'Matches',
     stories: 'Stories',
     projects: 'Projects',
     applause: 'Applause',
@@ -102,6 +105,27 @@ export const ENGLISH_TEXT = {
     workAnniversaries: 'Work anniversaries',
     upcoming: 'Coming up',
     past: 'Recently',
+  },
+  match: {
+    results: 'Results',
+    kickers: { home: 'Home match', away: 'Away match' },
+    ownTeam: 'Our team',
+    opponent: 'Opponents',
+    separator: '–',
+    spokenSeparator: 'to',
+    spokenWicketSeparator: 'for',
+    walkover: 'walkover',
+    formatAgainst: (score: string, opponent: string): string =>
+      `${score || 'Match'} against ${opponent}`,
+    formatSentence(
+      team: string,
+      opponent: string,
+      venue: Venue | 'neutral',
+      score: string,
+    ): string {
+      const location = { home: ' at home', away: ' away', neutral: '' }[venue];
+      return `${team} played ${opponent}${location}, and the score was ${score}.`;
+    },
   },
   venueMarks: { home: '(H)', away: '(A)' },
   countdown: 'Countdown',

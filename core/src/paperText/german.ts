@@ -12,6 +12,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     project: 'Aus den Projekten',
     applause: 'Applaus',
     event: 'Zum Vormerken',
+    match: 'Spiel',
     wish: '',
     memory: '',
     cartoon: 'Cartoon der Woche',
@@ -25,6 +26,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   sections: {
     front: 'Titelseite',
     serious: 'Ernste Nachricht',
+    matches: 'Spiele',
     stories: 'Geschichten',
     projects: 'Projekte',
     applause: 'Applaus',
@@ -96,6 +98,21 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
     workAnniversaries: 'Dienstjubiläen',
     upcoming: 'Demnächst',
     past: 'Kürzlich',
+  },
+  match: {
+    results: 'Ergebnisse',
+    kickers: { home: 'Heimspiel', away: 'Auswärtsspiel' },
+    ownTeam: 'Unser Team',
+    opponent: 'Gegner',
+    separator: ':',
+    spokenSeparator: 'zu',
+    spokenWicketSeparator: 'für',
+    walkover: 'kampflos',
+    formatAgainst: (score, opponent) => `${score || 'Spiel'} gegen ${opponent}`,
+    formatSentence(team, opponent, venue, score) {
+      const match = { home: 'Heimspiel', away: 'Auswärtsspiel', neutral: 'Spiel' }[venue];
+      return `Das ${match} ${team} gegen ${opponent} endete ${score}.`;
+    },
   },
   venueMarks: { home: '(H)', away: '(A)' },
   countdown: 'Countdown',

@@ -13,16 +13,18 @@ describe('getItemText', () => {
       captions: ['', 'The Forum'],
     });
 
-    expect(getItemText(post)).toBe('Rome\n\nIt *was* hot.\n\nThe Forum');
+    expect(getItemText(post, 'en')).toBe('Rome\n\nIt *was* hot.\n\nThe Forum');
   });
 
   it('leaves out a headline that only repeats the opening', () => {
     const post = createPost({ headline: 'We are home', body: 'We are home. It rains.' });
 
-    expect(getItemText(post)).toBe('We are home. It rains.');
+    expect(getItemText(post, 'en')).toBe('We are home. It rains.');
   });
 
   it('returns the text of a letter without the headline that it answers', () => {
-    expect(getItemText({ type: 'letter', heading: 'Rome', text: 'Well done!' })).toBe('Well done!');
+    expect(getItemText({ type: 'letter', heading: 'Rome', text: 'Well done!' }, 'en')).toBe(
+      'Well done!',
+    );
   });
 });

@@ -2,6 +2,7 @@ import { normalizeLine } from '../composition/normalizeText';
 import { postContentSchema, type PostContent } from '../documents/post';
 import { LIMITS } from '../limits';
 import { KIND_FIELD_NAMES, KIND_FIELDS, listKindTexts, type KindField } from './kindFields';
+import { hasTextScore } from './matchResult';
 import { clearUnusedFields, listKindFields, POST_KINDS } from './postKinds';
 
 const TEXT_FIELD_NAMES = ['headline', ...KIND_FIELD_NAMES, 'body', 'bylineName'] as const;
@@ -22,10 +23,15 @@ export function findTooLongField(input: PostContent): TextFieldName | 'photoCapt
   return fieldName ?? (hasLongCaption ? 'photoCaptions' : undefined);
 }
 
+function isFieldRequired(name: KindField, content: PostContent): boolean {
+  const { missingError } = KIND_FIELDS[name];
+  return missingError === 'scoreMissing' ? !hasTextScore(content) : missingError !== null;
+}
+
 /** Returns the first field of the post's kind that is required and empty. */
 export function findMissingField(content: PostContent): KindField | undefined {
   return listKindFields(content.kind).find(
-    (name) => KIND_FIELDS[name].missingError && normalizeLine(content[name]) === '',
+    (name) => isFieldRequired(name, content) && normalizeLine(content[name]) === '',
   );
 }
 
@@ -35,7 +41,7 @@ export function getPostValidationError(input: PostContent) {
   const { kind, photoKeys } = content;
   if (findTooLongField(content)) return 'tooLong';
   if (POST_KINDS[kind].isPhotoRequired && photoKeys.length === 0) return 'photoMissing';
-  if (isPostBlank(content)) return 'empty';
+  if (!POST_KINDS[kind].isTextOptional && isPostBlank(content)) return 'empty';
   const missingField = findMissingField(content);
   return missingField ? KIND_FIELDS[missingField].missingError : null;
 }

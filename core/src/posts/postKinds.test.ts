@@ -3,6 +3,7 @@ import { circleKindSchema } from '../documents/circle';
 import { postSchema } from '../documents/post';
 import { createStory } from '../issue/createIssueContent';
 import { createStoryArticle } from '../typesetting/articles/createStoryArticle';
+import { listArticlePassages } from '../typesetting/articles/listArticlePassages';
 import { KIND_FIELD_NAMES, KIND_FIELDS } from './kindFields';
 import { isServerWrittenKind, listKindFields, listPostKinds, postKindSchema } from './postKinds';
 
@@ -20,15 +21,22 @@ it.each(KINDS)('lets either a member or the server write the kind %s', (kind) =>
 
 it.each(KIND_FIELD_NAMES)('prints the field %s for a kind that uses it', (name) => {
   const kind = KINDS.find((candidate) => listKindFields(candidate).includes(name));
-  const [value, expectedText] =
-    KIND_FIELDS[name].format === 'dateTime' ? ['2027-05-01', '1 May'] : ['Plums', 'Plums'];
+  const samples = { dateTime: ['2027-05-01', '1 May'], venue: ['away', 'Away match'] };
+  const [value, expectedText] = samples[KIND_FIELDS[name].format] ?? ['Plums', 'Plums'];
 
-  const article = createStoryArticle(createStory({ id: 'a', kind, [name]: value }), {
-    language: 'en',
-    date: '2027-01-10',
-  });
+  const article = createStoryArticle(
+    createStory({ id: 'a', kind, opponent: 'Oadby', [name]: value }),
+    {
+      language: 'en',
+      date: '2027-01-10',
+    },
+  );
 
-  expect(article.blocks.map(({ passage }) => passage.text).join(' ')).toContain(expectedText);
+  expect(
+    listArticlePassages(article)
+      .map(({ text }) => text)
+      .join(' '),
+  ).toContain(expectedText);
 });
 
 describe('postSchema', () => {

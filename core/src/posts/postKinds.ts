@@ -11,6 +11,7 @@ export const postKindSchema = z.enum([
   'applause',
   'event',
   'serious',
+  'match',
   'wish',
   'memory',
   'cartoon',
@@ -24,6 +25,7 @@ export const storedPostKindSchema = postKindSchema.catch('story');
 /** In print order. `named` is a team, a circle in My Paper or a month in a yearbook. */
 export const sectionKindSchema = z.enum([
   'serious',
+  'matches',
   'stories',
   'named',
   'projects',
@@ -51,6 +53,8 @@ interface PostKindDefinition {
   /** Ranks above the other kinds when the lead is selected. */
   isLeadPreferred: boolean;
   isPhotoRequired: boolean;
+  /** The kind's own fields are a whole post, without a headline, a body or a photo. */
+  isTextOptional: boolean;
   /** A paid kind, which a callable writes and the composer cannot edit. */
   isServerWritten: boolean;
 }
@@ -62,6 +66,7 @@ const DEFAULTS = {
   printedIcon: null,
   isLeadPreferred: false,
   isPhotoRequired: false,
+  isTextOptional: false,
   isServerWritten: false,
 } as const;
 
@@ -109,6 +114,14 @@ export const POST_KINDS = {
     printedIcon: 'event',
   },
   serious: { ...DEFAULTS, icon: 'candle', section: 'serious', variant: 'notice' },
+  match: {
+    ...DEFAULTS,
+    icon: 'scoreboard-outline',
+    section: 'matches',
+    fields: ['opponent', 'venue', 'ownScore', 'opponentScore'],
+    isLeadPreferred: true,
+    isTextOptional: true,
+  },
   wish: {
     ...DEFAULTS,
     icon: 'heart-outline',
@@ -132,7 +145,7 @@ type PostKindList = readonly [PostKind, ...PostKind[]];
 const WRITABLE_KINDS: Record<CircleKind | 'specialEdition', PostKindList> = {
   family: ['story', 'recipe', 'photo', 'event', 'serious'],
   friends: ['story', 'recipe', 'photo', 'event', 'serious'],
-  club: ['story', 'recipe', 'photo', 'event', 'serious'],
+  club: ['story', 'match', 'recipe', 'photo', 'event', 'serious'],
   company: ['story', 'project', 'applause', 'photo', 'event', 'recipe', 'serious'],
   specialEdition: ['wish', 'memory'],
 };

@@ -46,7 +46,7 @@ describe('getTargetIssue', () => {
 
 describe('listPostKinds', () => {
   it.each([
-    ['club', false, ['story', 'recipe', 'photo', 'event', 'serious']],
+    ['club', false, ['story', 'match', 'recipe', 'photo', 'event', 'serious']],
     ['company', false, ['story', 'project', 'applause', 'photo', 'event', 'recipe', 'serious']],
     ['company', true, ['wish', 'memory']],
   ])('lists the kinds of a %s with isSpecialEdition %s', (kind, isSpecialEdition, expected) => {

@@ -1,6 +1,9 @@
 import { listStories, type IssueContent } from '../issue/IssueContent';
 import { findPrintedItem, type ItemReference } from '../participation/findPrintedItem';
+import { getPaperText } from '../paperText/getPaperText';
+import { formatMatchTitle } from '../paperText/matchFormats';
 import { KIND_FIELD_NAMES } from '../posts/kindFields';
+import { findMatchResult } from '../posts/matchResult';
 import type { Photo } from '../primitives';
 import { listSeriesPostIds } from './hideItems';
 
@@ -24,8 +27,11 @@ export function getItemPreview(
 
   const postIds = listSeriesPostIds(content, item.id);
   const stories = listStories(content).filter(({ id }) => postIds.includes(id));
+  const result = findMatchResult(item);
   const texts = [
-    ...KIND_FIELD_NAMES.map((name) => item[name]),
+    ...(result
+      ? [formatMatchTitle(result, getPaperText(content.language))]
+      : KIND_FIELD_NAMES.map((name) => item[name])),
     ...stories.flatMap(({ body, captions }) => [body, ...captions]),
   ];
   return {

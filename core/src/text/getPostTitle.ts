@@ -1,4 +1,7 @@
 import { LIMITS } from '../limits';
+import { getPaperText } from '../paperText/getPaperText';
+import { formatMatchTitle } from '../paperText/matchFormats';
+import { findMatchResult, type MatchFields } from '../posts/matchResult';
 import type { Language } from '../primitives';
 import { getGreetingLength } from './getGreetingLength';
 import { isMeaningfulTitle } from './isMeaningfulTitle';
@@ -36,10 +39,13 @@ function shortenSentence(sentence: string): string {
 }
 
 /**
- * Returns the short title that names a post outside its own module: its headline, or else the first
- * sentence that says something. Returns '' if there is none, as for a photo with the text `more`.
+ * Returns the short title that names a post outside its own module: its headline, or else its result
+ * or the first sentence that says something. Returns '' if there is none, as for a photo with the
+ * text `more`.
  */
-export function getPostTitle(post: PostText, paperLanguage: Language): string {
+export function getPostTitle(post: PostText & MatchFields, paperLanguage: Language): string {
+  const result = post.headline.trim() === '' && findMatchResult(post);
+  if (result) return formatMatchTitle(result, getPaperText(paperLanguage));
   const { headline, blocks } = splitPost(post, paperLanguage);
   // Back issues quote a post by a stored title alone, which may be `more` or `Capt`.
   if (headline && (blocks.length > 0 || isMeaningfulTitle(headline.text))) return headline.text;

@@ -16,7 +16,9 @@ export interface Palette {
   /** Solid colour bands, and the text on them. */
   band: string;
   onBand: string;
-  /** The Sport issue badge, and the text on it. */
+  /** Behind the names on a Sport scoreboard, which are in `onBand`. */
+  scoreboard: string;
+  /** The Sport issue badge and score, and the text on them. */
   badge: string;
   onBadge: string;
 }
@@ -195,6 +197,7 @@ export function getPalette(styleId: PaperStyleId, scheme: ColorScheme): Palette 
     tint: isDark ? colors.darkTint : colors.tint,
     band: colors.accent,
     onBand: '#FFFFFF',
+    scoreboard: isDark ? colors.accent : '#0D2A1C',
     badge: '#FFD83D',
     onBadge: '#1C1A17',
   };

@@ -70,6 +70,14 @@ export interface PostReference {
   title: string;
 }
 
+export interface ScoreboardSide {
+  name: Passage;
+  score: Passage | null;
+}
+
+/** The home side first. */
+export type Scoreboard = readonly [ScoreboardSide, ScoreboardSide];
+
 export type FigureSource =
   | ({ kind: 'photos' } & PhotoSet)
   | { kind: 'comic'; photos: Photo[]; postId: string; captions: Passage[] }
@@ -111,6 +119,7 @@ export interface Article {
   sequence: 'first' | 'next' | null;
   posts: PostReference[];
   kicker: Passage | null;
+  scoreboard?: Scoreboard;
   /** A line such as "Dear all," above the headline. */
   greeting: Passage | null;
   headline: Passage | null;

@@ -1,5 +1,6 @@
 import type { IssueContent, Story } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import { findMatchResult } from '../../posts/matchResult';
 import { POST_KINDS } from '../../posts/postKinds';
 import { detectSeriousNews, isSensitivePost } from '../../posts/seriousNews';
 import { getPostTitle } from '../../text/getPostTitle';
@@ -17,6 +18,7 @@ import {
 } from './Article';
 import { cleanText, createArticle, createBlocks } from './createArticle';
 import { createProseBlocks, createRichPassage } from './createProseBlocks';
+import { createScoreboard } from './createScoreboard';
 import { endsWithName } from './endsWithName';
 import { listFieldBlocks } from './listFieldBlocks';
 import { selectStoryForm, type StoryForm } from './selectStoryForm';
@@ -52,6 +54,8 @@ function getKindLabel(story: Story, issueDate: string, text: PaperText): string 
   if (kind === 'serious' && detectSeriousNews(story) === 'death') return text.inMemory;
   const isPastEvent = kind === 'event' && eventTime !== '' && eventTime.slice(0, 10) < issueDate;
   if (isPastEvent) return '';
+  const venue = findMatchResult(story)?.venue;
+  if (venue) return text.match.kickers[venue];
   return (isFeatured && text.featuredKickers[kind]) || text.kickers[kind];
 }
 
@@ -133,7 +137,8 @@ export function createStoryArticle(
   if (story.isRemoved) return createRemovedArticle(story, text);
   const { id, authorId, kind } = story;
   const tone = getTone(story);
-  const teamName = story.teamName === sectionName ? '' : story.teamName;
+  const result = findMatchResult(story);
+  const teamName = result || story.teamName === sectionName ? '' : story.teamName;
   const selectedForm = selectStoryForm(
     story,
     issue.language,
@@ -169,6 +174,7 @@ export function createStoryArticle(
       target: { kind: 'post', postId: id },
     }),
     posts: [{ id, authorId, title }],
+    ...(result && { scoreboard: createScoreboard(id, result, text) }),
     greeting: form.headline && greeting,
     headline: createRichPassage(`${id}/headline`, form.headline, language),
   };

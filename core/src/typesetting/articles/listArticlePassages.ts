@@ -5,8 +5,15 @@ import { listBlockPassages, type Article } from './Article';
 export function listArticlePassages(article: Article): Passage[] {
   const { kicker, greeting, headline, byline, figure, blocks } = article;
   const captions = figure?.kind === 'comic' || figure?.kind === 'photos' ? figure.captions : [];
+  const scoreboard = article.scoreboard?.flatMap(({ name, score }) => [name, score]) ?? [];
   const bodyPassages = blocks.flatMap(listBlockPassages);
-  return [kicker, greeting, headline, byline, ...(captions ?? []), ...bodyPassages].filter(
-    (passage) => passage !== null,
-  );
+  return [
+    kicker,
+    ...scoreboard,
+    greeting,
+    headline,
+    byline,
+    ...(captions ?? []),
+    ...bodyPassages,
+  ].filter((passage) => passage !== null);
 }

@@ -15,11 +15,14 @@ import {
   createTextStyle,
 } from '../textStyles';
 import { createHeartRows, hasHeartButton, HEART_SIZE } from './createHeartRows';
+import { createScoreboardRows } from './createScoreboardRows';
 import { createTitleBarRows } from './createTitleBarRows';
 
 interface HeaderRows {
-  /** The kicker, the greeting and the headline. */
+  /** The kicker, the scoreboard, the greeting and the headline. */
   title: Row[];
+  /** How many rows of `title` end with the scoreboard; 0 without one. */
+  scoreboardEnd: number;
   byline: Row[];
 }
 
@@ -138,22 +141,38 @@ function getAlignment({ style, isLargePrint }: LayoutContext, article: Article) 
   return align === 'left' && getDirection(openingText) === 'rtl' ? 'right' : align;
 }
 
-function createTitleRows(context: LayoutContext, article: Article, width: number, isLead: boolean) {
-  const { variant, tone, kicker, greeting } = article;
+/** Returns the kicker, and the scoreboard under it. */
+function createKickerRows(context: LayoutContext, article: Article, width: number): Row[] {
+  const { tone, kicker, scoreboard } = article;
+  const color = tone === 'serious' ? 'text' : 'accent';
+  const style = createKickerStyle(context, { align: getAlignment(context, article), color });
+  const scoreboardRows = scoreboard ? createScoreboardRows(context, scoreboard, width) : [];
+  return [
+    ...createTextRows(kicker, style, width),
+    ...addSpaceBefore(scoreboardRows, 0.2 * context.bodySize),
+  ];
+}
+
+function createTitleRows(
+  context: LayoutContext,
+  article: Article,
+  width: number,
+  { isLead, kickerRows }: { isLead: boolean; kickerRows: Row[] },
+): Row[] {
+  const { variant, greeting } = article;
   const { bodySize, isLargePrint, isWide } = context;
   if (variant === 'table') return createTitleBarRows(context, article.headline, width);
   const align = getAlignment(context, article);
   const isNotice = variant === 'notice';
-  const kickerColor = tone === 'serious' ? 'text' : 'accent';
   const greetingSize = bodySize * (isWide && (isLead || isNotice) ? 1.25 : 1);
   const greetingStyle = createTextStyle(context, 'italic', greetingSize, {
     align,
     color: 'muted',
     isHeading: true,
   });
-  const spacing = (isNotice ? 0.6 : 0.1) * bodySize;
+  const spacing = (isNotice || article.scoreboard ? 0.6 : 0.1) * bodySize;
   const rows = [
-    ...createTextRows(kicker, createKickerStyle(context, { align, color: kickerColor }), width),
+    ...kickerRows,
     ...addSpaceBefore(createTextRows(greeting, greetingStyle, width), spacing),
     ...addSpaceBefore(createHeadlineRows(context, article, width, isLead, align), spacing),
   ];
@@ -176,8 +195,12 @@ export function createHeaderRows(
 ): HeaderRows {
   const bylineRows = createBylineRows(context, article, width, getAlignment(context, article));
   const bylineSpacing = (article.variant === 'notice' ? 0.7 : 0.25) * context.bodySize;
+  const byline = addSpaceBefore(bylineRows, bylineSpacing);
+  if (article.isTitleDrawn) return { title: [], scoreboardEnd: 0, byline };
+  const kickerRows = createKickerRows(context, article, width);
   return {
-    title: article.isTitleDrawn ? [] : createTitleRows(context, article, width, isLead),
-    byline: addSpaceBefore(bylineRows, bylineSpacing),
+    title: createTitleRows(context, article, width, { isLead, kickerRows }),
+    scoreboardEnd: article.scoreboard ? kickerRows.length : 0,
+    byline,
   };
 }

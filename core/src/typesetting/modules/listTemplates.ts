@@ -73,7 +73,8 @@ function isPhotoFirst({ context, article, isLead }: ArticleParts): boolean {
 function countUpperRows(parts: ArticleParts, width: number): number {
   const { figure, variant } = parts.article;
   if (!figure || variant === 'series') return Infinity;
-  return isPhotoFirst(parts) ? 0 : parts.getHeaderRows(width).title.length;
+  const { title, scoreboardEnd } = parts.getHeaderRows(width);
+  return isPhotoFirst(parts) || scoreboardEnd > 0 ? scoreboardEnd : title.length;
 }
 
 /** The figure, if there is one, spans the module. */
