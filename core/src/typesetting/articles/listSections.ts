@@ -1,4 +1,4 @@
-import type { IssueContent, Section } from '../../issue/IssueContent';
+import { listStories, type IssueContent, type Section } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
 import { arrangeStories, type ArrangedStories } from './arrangeStories';
 import type { Article, ArticleSection, Block } from './Article';
@@ -40,7 +40,12 @@ function createStorySection(
     // Notes on removed stories get no heading of their own.
     placement: remainingCount === 0 && stories.length > 0 ? 'news' : placement,
     articleCount: remainingCount || Math.min(1, stories.length),
-    listArticles: () => listStoryArticles(stories, content, { sectionName: name }),
+    listArticles: () =>
+      listStoryArticles(stories, content, {
+        sectionName: name,
+        // The results box also lists a match that leads the issue.
+        resultStories: kind === 'matches' ? listStories(content) : stories,
+      }),
   };
 }
 

@@ -1,11 +1,13 @@
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 
 import { groupItems } from '../../composition/groupItems';
 import type { Story } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import { isBareResult } from '../../posts/matchResult';
 import { isMeaningfulTitle } from '../../text/isMeaningfulTitle';
 import type { Article, Block } from './Article';
 import { createArticle, createBlocks } from './createArticle';
+import { createResultsArticle } from './createResultsArticle';
 import { createStoryArticle, type StoryIssue, type StoryOptions } from './createStoryArticle';
 
 /** More briefs than this start another article, so that each fits beside a story. */
@@ -93,10 +95,10 @@ function extractBriefs(articles: Article[]): { briefs: Article[]; others: Articl
 }
 
 /** Converts `stories` lazily and in order. Briefs that are close together become one article. */
-export function* listStoryArticles(
+function* generateArticles(
   stories: readonly Story[],
   issue: StoryIssue,
-  options: StoryOptions = {},
+  options: StoryOptions,
 ): Generator<Article> {
   const groups = groupSeries(stories).values();
   let pendingArticles: Article[] = [];
@@ -122,4 +124,19 @@ export function* listStoryArticles(
       yield article;
     }
   }
+}
+
+/**
+ * Returns the articles of `stories`, after a box with the results of `resultStories` if those hold
+ * several matches. A bare result then prints in that box alone.
+ */
+export function* listStoryArticles(
+  stories: readonly Story[],
+  issue: StoryIssue,
+  { resultStories = stories, ...options }: StoryOptions & { resultStories?: readonly Story[] } = {},
+): Generator<Article> {
+  const [bareResults, otherStories] = partition(stories, isBareResult);
+  const resultsArticle = createResultsArticle(resultStories, bareResults, issue.language);
+  if (resultsArticle) yield resultsArticle;
+  yield* generateArticles(resultsArticle ? otherStories : stories, issue, options);
 }

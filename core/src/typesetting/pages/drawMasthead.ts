@@ -1,4 +1,5 @@
 import { listStories, type IssueContent } from '../../issue/IssueContent';
+import { isBareResult } from '../../posts/matchResult';
 import { cleanText } from '../articles/createArticle';
 import { getEditionLabel } from '../articles/getTitlePassage';
 import { groupSeries } from '../articles/listStoryArticles';
@@ -42,7 +43,8 @@ function getDate({ context, content }: Masthead): string {
 function getSummary({ context, content }: Masthead): string {
   const { weather } = content;
   if (!context.isWide) return weather ? `${Math.round(weather.high)}°` : '';
-  const storyCount = groupSeries(listStories(content).filter((story) => !story.isRemoved)).length;
+  const stories = listStories(content).filter((story) => !story.isRemoved && !isBareResult(story));
+  const storyCount = groupSeries(stories).length;
   return storyCount > 0 ? context.text.formatStoryCount(storyCount) : '';
 }
 
