@@ -1,10 +1,12 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import type { Schedule } from '@inkfold/core/time/schedule';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { isSameSchedule, SCHEDULE_FIELDS, type Schedule } from '@inkfold/core/time/schedule';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CircleGate } from '@/components/circle-settings/CircleGate';
+import { RhythmFields } from '@/components/circle-settings/RhythmFields';
 import { ScheduleEffects } from '@/components/circle-settings/ScheduleEffects';
 import { ScheduleFields } from '@/components/circles/ScheduleFields';
 import { AppBar } from '@/components/ui/AppBar';
@@ -22,18 +24,19 @@ function ScheduleForm({ circle }: { circle: Circle }) {
   const navigation = useNavigation();
   const { formatInstantDate } = useFormatter();
   const updateCircle = useUpdateCircle(circle.id);
-  const { publishWeekday, publishHour, timeZone, openIssue } = circle;
-  const [schedule, setSchedule] = useState<Schedule>({ publishWeekday, publishHour, timeZone });
-  const isChanged =
-    schedule.publishWeekday !== publishWeekday ||
-    schedule.publishHour !== publishHour ||
-    schedule.timeZone !== timeZone;
-  useDiscardGuard(isChanged);
+  const { openIssue } = circle;
+  const [schedule, setSchedule] = useState<Schedule>(pick(circle, SCHEDULE_FIELDS));
+  const [isSaved, setIsSaved] = useState(false);
+  const isChanged = !isSameSchedule(schedule, circle);
+  useDiscardGuard(isChanged && !isSaved);
+  // An effect, so that the discard guard is released first.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   const saving = useAction(async () => {
     const { publishAt } = await updateCircle(schedule);
-    // Unlike `goBack`, this action passes the discard guard.
-    navigation.dispatch(StackActions.popTo('CircleSettings', { circleId: circle.id }));
+    setIsSaved(true);
     if (publishAt === null) return;
     showToast(t('circleSettings.schedule.moved', { date: formatInstantDate(publishAt) }));
   });
@@ -54,7 +57,15 @@ function ScheduleForm({ circle }: { circle: Circle }) {
       }
     >
       <OfflineBanner blocksChanges />
-      <ScheduleFields value={schedule} onChange={setSchedule} />
+      {openIssue && (
+        <RhythmFields
+          circle={circle}
+          publishAt={openIssue.publishAt}
+          value={schedule}
+          onChange={setSchedule}
+        />
+      )}
+      <ScheduleFields value={schedule} onChange={(time) => setSchedule({ ...schedule, ...time })} />
       {openIssue && (
         <ScheduleEffects
           circle={circle}

@@ -2,7 +2,7 @@ import { circleNameSchema, createCircleContract } from '@inkfold/core/contracts/
 import { circleKindSchema, type CircleKind } from '@inkfold/core/documents/circle';
 import { ENTITLEMENTS, getDefaultStyle, isStyleAllowed } from '@inkfold/core/plans/entitlements';
 import type { PaperStyleId } from '@inkfold/core/primitives';
-import { getNextPublishTime, type Schedule } from '@inkfold/core/time/schedule';
+import { getNextPublishTime, type WeeklyTime } from '@inkfold/core/time/schedule';
 import { getLocalTime } from '@inkfold/core/time/zonedTime';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -41,7 +41,7 @@ const KIND_ICONS: Record<CircleKind, IconName> = {
 };
 
 /** Names the date in the paper's time zone, and the user's own time where that differs. */
-function FirstIssueHint({ schedule }: { schedule: Schedule }) {
+function FirstIssueHint({ schedule }: { schedule: WeeklyTime }) {
   const { t } = useTranslation();
   const { getDeviceLocale } = useServices();
   const { formatDate, formatWeekday, formatClockTime } = useFormatter();
@@ -79,7 +79,7 @@ export function CreateCircleScreen() {
   const attemptCount = useRef(0);
   const nameField = useTextField(circleNameSchema);
   const [kind, setKind] = useState<CircleKind>('family');
-  const [schedule, setSchedule] = useState<Schedule>(() => ({
+  const [schedule, setSchedule] = useState<WeeklyTime>(() => ({
     publishWeekday: 0,
     publishHour: 9,
     timeZone: getDeviceLocale().timeZone,

@@ -1,11 +1,13 @@
 import { circleNameSchema } from '@inkfold/core/contracts/circles';
 import type { Circle } from '@inkfold/core/documents/circle';
+import { isPaused } from '@inkfold/core/time/rhythm';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateCircle } from '@/hooks/circles/useCircles';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { useFormatter } from '@/hooks/ui/useFormatter';
+import { useNow } from '@/hooks/ui/useNow';
 import { getZoneCity } from '@/locales/createFormatter';
 import { LANGUAGE_OPTIONS } from '@/locales/languageOptions';
 
@@ -19,8 +21,13 @@ import { LogoRow } from './LogoRow';
 export function PaperSection({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatWeekday, formatClockTime } = useFormatter();
-  const { id: circleId, publishWeekday, publishHour, timeZone } = circle;
+  const { formatDayMonth, formatWeekday, formatClockTime } = useFormatter();
+  const { id: circleId, publishWeekday, publishHour, timeZone, pausedUntil } = circle;
+  const now = useNow();
+  const rhythmText =
+    pausedUntil && isPaused(circle, now)
+      ? t('rhythm.pause.summary', { date: formatDayMonth(pausedUntil) })
+      : t(`rhythm.intervals.weeks${circle.intervalWeekCount}`);
   const updateCircle = useUpdateCircle(circleId);
   const [selectedLanguage, selectLanguage] = useOptimisticValue(circle.language, (language) =>
     updateCircle({ language }),
@@ -37,7 +44,10 @@ export function PaperSection({ circle }: { circle: Circle }) {
         />
         <ListRow
           title={t('circleSettings.schedule.title')}
-          subtitle={`${formatWeekday(publishWeekday)}, ${formatClockTime(publishHour)} · ${getZoneCity(timeZone)}`}
+          subtitle={[
+            `${formatWeekday(publishWeekday)}, ${formatClockTime(publishHour)} · ${getZoneCity(timeZone)}`,
+            rhythmText,
+          ].join('\n')}
           icon="clock-outline"
           onPress={() => navigation.navigate('Schedule', { circleId })}
         />

@@ -1,6 +1,7 @@
 import { planIssues } from '@inkfold/core/calendar/IssuePlan';
 import { listDelayedOccurrences } from '@inkfold/core/calendar/scheduleDates';
 import type { Circle, OpenIssue } from '@inkfold/core/documents/circle';
+import { isPaused } from '@inkfold/core/time/rhythm';
 import {
   getFollowingPublishTime,
   getMovedPublishTime,
@@ -75,6 +76,7 @@ export function ScheduleEffects({ circle, openIssue, changedSchedule }: Schedule
   }
 
   const earliestTime = getNextPublishTime(schedule, now);
+  const isEveryWeek = schedule.intervalWeekCount === 1 && !isPaused(schedule, now);
   return (
     <>
       <Banner
@@ -83,7 +85,7 @@ export function ScheduleEffects({ circle, openIssue, changedSchedule }: Schedule
         message={t('circleSettings.schedule.willMove', formatTime(publishAt))}
       />
       <DelayedDates circle={circle} schedule={schedule} publishAt={publishAt} />
-      {earliestTime < publishAt && (
+      {isEveryWeek && earliestTime < publishAt && (
         <Hint
           icon="information-outline"
           text={t('circleSettings.schedule.tooSoon', formatTime(earliestTime))}

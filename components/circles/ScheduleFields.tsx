@@ -1,4 +1,4 @@
-import type { Schedule } from '@inkfold/core/time/schedule';
+import type { WeeklyTime } from '@inkfold/core/time/schedule';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/ui/useFormatter';
@@ -14,8 +14,8 @@ export function ScheduleFields({
   value,
   onChange,
 }: {
-  value: Schedule;
-  onChange(schedule: Schedule): void;
+  value: WeeklyTime;
+  onChange(schedule: WeeklyTime): void;
 }) {
   const { t } = useTranslation();
   const { formatWeekday, formatClockTime } = useFormatter();

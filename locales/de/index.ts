@@ -12,6 +12,7 @@ import { participation } from './participation';
 import { plans } from './plans';
 import { puzzles } from './puzzles';
 import { reader } from './reader';
+import { rhythm } from './rhythm';
 import { settings } from './settings';
 import { specialEdition } from './specialEdition';
 import { device } from './device';
@@ -31,6 +32,7 @@ export const de = {
   plans,
   puzzles,
   reader,
+  rhythm,
   settings,
   specialEdition,
   device,

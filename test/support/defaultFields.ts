@@ -30,6 +30,8 @@ export const CIRCLE_FIELDS = {
   publishWeekday: 0,
   publishHour: 9,
   timeZone: 'Europe/Berlin',
+  intervalWeekCount: 1,
+  pausedUntil: null,
   latestIssue: null,
   contentRevision: 0,
 };

@@ -1,10 +1,6 @@
 import { getOpenIssueNumber, type Circle, type OpenIssue } from '../documents/circle';
-import {
-  getFollowingPublishTime,
-  getIssueDate,
-  ISSUE_INTERVAL_DAY_COUNT,
-  type Schedule,
-} from '../time/schedule';
+import { WEEK_DAY_COUNT } from '../time/durations';
+import { getFollowingPublishTime, getIssueDate, type Schedule } from '../time/schedule';
 import { addDays, countDays, getLocalTime } from '../time/zonedTime';
 
 export interface PlannedIssue {
@@ -20,6 +16,7 @@ export interface IssuePlan {
   openIssue: PlannedIssue;
   /** The date of the issue after the open one. From then on, issues follow at the interval. */
   followingDate: string;
+  intervalDayCount: number;
 }
 
 export function planIssues(
@@ -33,6 +30,16 @@ export function planIssues(
     startDate: latestIssue?.cover.date ?? getLocalTime(createdAt, timeZone).date,
     openIssue: { number: getOpenIssueNumber(circle), date: getIssueDate(openIssue, timeZone) },
     followingDate: getLocalTime(followingTime, timeZone).date,
+    intervalDayCount: circle.intervalWeekCount * WEEK_DAY_COUNT,
+  };
+}
+
+/** Returns the issue that comes `offset` issues after the open one. */
+export function getPlannedIssue(plan: IssuePlan, offset: number): PlannedIssue {
+  if (offset === 0) return plan.openIssue;
+  return {
+    number: plan.openIssue.number + offset,
+    date: addDays(plan.followingDate, (offset - 1) * plan.intervalDayCount),
   };
 }
 
@@ -40,11 +47,8 @@ export function planIssues(
  * Returns the issue that prints something that happens on `date`: the last one on or before that
  * day. If every such issue is already out, it is the open issue, which prints it afterwards.
  */
-export function getPrintIssue({ openIssue, followingDate }: IssuePlan, date: string): PlannedIssue {
-  if (date < followingDate) return openIssue;
-  const intervalCount = Math.floor(countDays(followingDate, date) / ISSUE_INTERVAL_DAY_COUNT);
-  return {
-    number: openIssue.number + 1 + intervalCount,
-    date: addDays(followingDate, intervalCount * ISSUE_INTERVAL_DAY_COUNT),
-  };
+export function getPrintIssue(plan: IssuePlan, date: string): PlannedIssue {
+  if (date < plan.followingDate) return plan.openIssue;
+  const intervalCount = Math.floor(countDays(plan.followingDate, date) / plan.intervalDayCount);
+  return getPlannedIssue(plan, 1 + intervalCount);
 }

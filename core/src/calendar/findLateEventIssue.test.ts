@@ -4,6 +4,8 @@ const PUBLISH_AT = Date.parse('2027-03-07T08:00:00Z');
 const CIRCLE = {
   publishWeekday: 0,
   publishHour: 9,
+  intervalWeekCount: 1,
+  pausedUntil: null,
   timeZone: 'Europe/Berlin',
   latestIssue: { number: 9 },
   openIssue: { id: 'open', publishAt: PUBLISH_AT },

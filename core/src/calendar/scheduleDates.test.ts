@@ -9,7 +9,7 @@ import {
 const TODAY = '2027-03-03';
 
 function createPlan(startDate, date, followingDate, number = 10) {
-  return { startDate, openIssue: { number, date }, followingDate };
+  return { startDate, openIssue: { number, date }, followingDate, intervalDayCount: 7 };
 }
 
 const PLAN = createPlan('2027-02-28', '2027-03-07', '2027-03-14');
@@ -44,6 +44,8 @@ describe('planIssues', () => {
   const circle = {
     publishWeekday: 0,
     publishHour: 9,
+    intervalWeekCount: 1,
+    pausedUntil: null,
     timeZone: 'Europe/Berlin',
     latestIssue: null,
     createdAt: Date.parse('2027-03-01T23:30:00Z'),
@@ -64,6 +66,20 @@ describe('planIssues', () => {
     expect(plan.openIssue.date).toBe('2027-03-07');
   });
 });
+
+it.each([
+  ['2027-04-03', 10, '2027-03-07'],
+  ['2027-04-04', 11, '2027-04-04'],
+  ['2027-05-01', 11, '2027-04-04'],
+  ['2027-05-02', 12, '2027-05-02'],
+])(
+  'with intervalDayCount 28, getPrintIssue assigns %s to No. %d of %s',
+  (date, number, issueDate) => {
+    const plan = { ...createPlan('2027-02-07', '2027-03-07', '2027-04-04'), intervalDayCount: 28 };
+
+    expect(getPrintIssue(plan, date)).toEqual({ number, date: issueDate });
+  },
+);
 
 it.each([
   ['2027-03-06', 10, '2027-03-07'],

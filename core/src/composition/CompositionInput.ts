@@ -11,7 +11,7 @@ import type { Reaction } from '../documents/reaction';
 import type { Team } from '../documents/team';
 import type { IssueContent } from '../issue/IssueContent';
 import type { SpellChecker } from '../puzzles/listAnswerWords';
-import { ISSUE_INTERVAL_DAY_COUNT } from '../time/schedule';
+import { WEEK_DAY_COUNT } from '../time/durations';
 import { addDays } from '../time/zonedTime';
 import { createEmptyHistory, type PublicationHistory } from './PublicationHistory';
 
@@ -83,7 +83,8 @@ export function createCompositionInput(
     issuePlan: {
       startDate: fields.date,
       openIssue: { number: fields.number, date: fields.date },
-      followingDate: addDays(fields.date, ISSUE_INTERVAL_DAY_COUNT),
+      followingDate: addDays(fields.date, WEEK_DAY_COUNT),
+      intervalDayCount: WEEK_DAY_COUNT,
     },
     members: new Map(),
     teams: [],

@@ -16,7 +16,12 @@ function listPrintedDates(birthday, issueDates) {
   return issueDates.slice(0, -1).flatMap((date, index) => {
     const startDate = issueDates[index - 1] ?? date;
     const number = index + 1;
-    const issuePlan = { startDate, openIssue: { number, date }, followingDate: issueDates[number] };
+    const issuePlan = {
+      startDate,
+      openIssue: { number, date },
+      followingDate: issueDates[number],
+      intervalDayCount: 7,
+    };
     const input = createInput({ members, history, number, date, issuePlan });
     const content = composeIssue(input);
     history = getNextHistory(input, content);

@@ -1,6 +1,7 @@
 import { createIssueContent } from '../issue/createIssueContent';
 import type { IssueContent } from '../issue/IssueContent';
 import { getDefaultStyle, isStyleAllowed } from '../plans/entitlements';
+import { WEEK_DAY_COUNT } from '../time/durations';
 import { composeCalendar, createCalendar } from './composeCalendar';
 import { composeHoliday } from './composeHoliday';
 import { composeLetterGroups } from './composeLetterGroups';
@@ -35,6 +36,7 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
   return {
     ...input.supplements,
     ...questions,
+    intervalWeekCount: input.issuePlan.intervalDayCount / WEEK_DAY_COUNT,
     lead,
     sections: composeSections(
       stories.filter((story) => story !== lead),

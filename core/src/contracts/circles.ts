@@ -1,8 +1,19 @@
 import { z } from 'zod';
 
-import { circleKindSchema, circleSchema, locationSchema } from '../documents/circle';
+import {
+  circleKindSchema,
+  circleSchema,
+  intervalWeekCountSchema,
+  locationSchema,
+} from '../documents/circle';
 import { LIMITS } from '../limits';
-import { createLineSchema, idSchema, languageSchema, paperStyleIdSchema } from '../primitives';
+import {
+  createLineSchema,
+  dateSchema,
+  idSchema,
+  languageSchema,
+  paperStyleIdSchema,
+} from '../primitives';
 import { isValidTimeZone } from '../time/zonedTime';
 import type { Contract } from './Contract';
 
@@ -54,13 +65,18 @@ export const createCircleContract = {
 
 /**
  * Changes the given fields; omit the others. `publishAt` is the open issue's time after the change.
- * Errors: editorRequired, planRequired, notFound (logo).
+ * Errors: editorRequired, planRequired, notFound (logo), invalidInput (pausedUntil).
  */
 export const updateCircleContract = {
   name: 'updateCircle',
   request: circleFieldsSchema
     .omit({ kind: true })
     .extend({
+      intervalWeekCount: intervalWeekCountSchema,
+      /** At most `getMaxPauseDate`. Null ends a pause. */
+      pausedUntil: dateSchema.nullable(),
+      /** Dismisses the suggestion of a slower rhythm. */
+      rhythmSuggestion: z.literal('closed'),
       location: locationSchema.nullable(),
       /** The key of a photo uploaded for this circle without a post. Companies only. */
       logoKey: idSchema.nullable(),

@@ -35,11 +35,17 @@ export const locationSchema = z.object({
 });
 export type GeoLocation = z.infer<typeof locationSchema>;
 
+/** The number of weeks from one issue to the next. */
+export const intervalWeekCountSchema = z.literal([1, 2, 4]);
+export type IntervalWeekCount = z.infer<typeof intervalWeekCountSchema>;
+
 const openIssueSchema = z.object({
   id: idSchema,
   publishAt: instantSchema,
   /** Set if the schedule changes while the issue is due, so that a new time zone does not change its date. */
   date: dateSchema.optional(),
+  /** When an editor's nudge for this issue was sent. */
+  nudgedAt: instantSchema.optional(),
 });
 export type OpenIssue = z.infer<typeof openIssueSchema>;
 
@@ -56,6 +62,13 @@ export const circleSchema = z.object({
   publishWeekday: z.number(),
   publishHour: z.number(),
   timeZone: z.string(),
+  intervalWeekCount: intervalWeekCountSchema.default(1),
+  /** The earliest date of the next issue, in `timeZone`. A past date has no effect. */
+  pausedUntil: dateSchema.nullable().default(null),
+  /** The number of consecutive issues without a story, since the last change of rhythm. */
+  quietIssueCount: z.number().optional(),
+  /** Absent until a slower rhythm is suggested to the editors. `closed` is final. */
+  rhythmSuggestion: z.enum(['open', 'closed']).optional(),
   /** A puzzle is on until an editor switches it off. */
   isCrosswordDisabled: z.boolean().optional(),
   isSudokuDisabled: z.boolean().optional(),

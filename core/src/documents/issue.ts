@@ -13,6 +13,8 @@ import {
 export const coverSchema = z.object({
   title: z.string(),
   date: dateSchema,
+  /** Absent in an issue that was published weekly. */
+  intervalWeekCount: z.number().optional(),
   language: languageSchema.catch('en'),
   style: paperStyleIdSchema.catch('classic'),
   /** The post that `headline` and `photo` come from, if any. */

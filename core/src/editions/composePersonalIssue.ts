@@ -77,6 +77,7 @@ export function composePersonalIssue(
     edition: 'personal',
     title: TITLES[language],
     date: newestIssue.date,
+    intervalWeekCount: Math.max(...issues.map((issue) => issue.intervalWeekCount)),
     language,
     style: 'classic',
     lead,

@@ -153,6 +153,8 @@ export const issueContentSchema = z.object({
   number: z.number().nullable().default(null),
   /** The publication date in the circle's time zone. */
   date: dateSchema,
+  /** The circle's interval at publication. It decides whether the fixed texts speak of a week. */
+  intervalWeekCount: z.number().default(1),
   language: languageSchema.catch('en'),
   circleKind: circleKindSchema.catch('family'),
   style: paperStyleIdSchema.catch('classic'),

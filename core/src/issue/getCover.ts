@@ -10,7 +10,7 @@ function getTone(stories: Story[]): Cover['tone'] {
 
 /** A special edition shows its honoree and cover photo; a weekly issue, its first remaining story. */
 export function getCover(content: IssueContent): Cover {
-  const { title, date, language, style, keepsake } = content;
+  const { title, date, language, style, keepsake, intervalWeekCount } = content;
   if (keepsake) {
     return {
       title,
@@ -35,5 +35,6 @@ export function getCover(content: IssueContent): Cover {
     headline,
     photo: story?.photos[0] ?? null,
     tone: getTone(stories),
+    ...(intervalWeekCount > 1 && { intervalWeekCount }),
   };
 }

@@ -51,6 +51,7 @@ const UNATTRIBUTED_FIELDS = [
   'title',
   'number',
   'date',
+  'intervalWeekCount',
   'language',
   'circleKind',
   'style',

@@ -7,7 +7,7 @@ const ENGLISH_TEXT = {
   formatPostLocation: (name: string) => `a post by ${name}`,
   formatQuotation: (text: string) => `“${text}”`,
   formatAuthorQuotation: (name: string, text: string) => `${name}: “${text}”`,
-  formatAnswerQuotation: (name: string, text: string) => `${name}, asked this week: “${text}”`,
+  formatAnswerQuotation: (name: string, text: string) => `${name} answers: “${text}”`,
   formatHeadlineClue: (name: string, text: string) => `${name} reports: “${text}”`,
   anagramFormats: [
     (letters: string, location: string) => `Anagram of ${letters}, in ${location}`,
@@ -23,8 +23,7 @@ const ENGLISH_TEXT = {
     `Begins with ${initial}, in ${location}`,
   formatAuthorQuestion: (sentence: string) => `Who wrote this? “${sentence}”`,
   formatHeadlineAuthorQuestion: (headline: string) => `Who wrote “${headline}”?`,
-  formatAnswerQuestion: (sentence: string) =>
-    `Who said this on the question of the week? “${sentence}”`,
+  formatAnswerQuestion: (sentence: string) => `Who gave this answer? “${sentence}”`,
   formatSourceQuestion: (sentence: string) => `Which story says this? “${sentence}”`,
   formatWordQuestion: (name: string, sentence: string) =>
     `Which word did ${name} use? “${sentence}”`,
@@ -38,7 +37,7 @@ const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   formatPostLocation: (name) => `einem Beitrag von ${name}`,
   formatQuotation: (text) => `„${text}“`,
   formatAuthorQuotation: (name, text) => `${name}: „${text}“`,
-  formatAnswerQuotation: (name, text) => `${name} zur Frage der Woche: „${text}“`,
+  formatAnswerQuotation: (name, text) => `${name} antwortet: „${text}“`,
   formatHeadlineClue: (name, text) => `${name} meldet: „${text}“`,
   anagramFormats: [
     (letters, location) => `Anagramm von ${letters}, aus ${location}`,
@@ -52,7 +51,7 @@ const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   formatInitialClue: (initial, location) => `Beginnt mit ${initial}, in ${location}`,
   formatAuthorQuestion: (sentence) => `Wer schrieb das? „${sentence}“`,
   formatHeadlineAuthorQuestion: (headline) => `Wer schrieb „${headline}“?`,
-  formatAnswerQuestion: (sentence) => `Wer sagte das zur Frage der Woche? „${sentence}“`,
+  formatAnswerQuestion: (sentence) => `Wer gab diese Antwort? „${sentence}“`,
   formatSourceQuestion: (sentence) => `In welchem Beitrag steht das? „${sentence}“`,
   formatWordQuestion: (name, sentence) => `Welches Wort steht bei ${name}? „${sentence}“`,
   formatNumberQuestion: (name, sentence) => `Welche Zahl nennt ${name}? „${sentence}“`,

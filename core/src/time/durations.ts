@@ -2,4 +2,5 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
-export const WEEK_MS = 7 * DAY_MS;
+export const WEEK_DAY_COUNT = 7;
+export const WEEK_MS = WEEK_DAY_COUNT * DAY_MS;

@@ -1,20 +1,43 @@
 import type { Circle, OpenIssue } from '../documents/circle';
-import { DAY_MS, HOUR_MS } from './durations';
+import { DAY_MS, HOUR_MS, WEEK_MS } from './durations';
 import { addDays, getInstant, getLocalTime } from './zonedTime';
 
-export type Schedule = Pick<Circle, 'publishWeekday' | 'publishHour' | 'timeZone'>;
+/** The time of the week at which issues come out. */
+export type WeeklyTime = Pick<Circle, 'publishWeekday' | 'publishHour' | 'timeZone'>;
+/** Selects the weeks that have an issue. */
+export type Rhythm = Pick<Circle, 'intervalWeekCount' | 'pausedUntil'>;
+export type Schedule = WeeklyTime & Rhythm;
+
+const RHYTHM_FIELDS = ['intervalWeekCount', 'pausedUntil'] as const;
+export const SCHEDULE_FIELDS = [
+  'publishWeekday',
+  'publishHour',
+  'timeZone',
+  ...RHYTHM_FIELDS,
+] as const;
 
 export const SPECIAL_EDITION_HOUR = 8;
-export const ISSUE_INTERVAL_DAY_COUNT = 7;
 
-/** Issues are further apart than this, also across a schedule change. */
+/** Weekly issues are further apart than this, also across a schedule change. */
 const MIN_ISSUE_GAP_MS = 60 * HOUR_MS;
 /** Members can see a publication time for longer than this before it arrives. */
 const MIN_NOTICE_MS = DAY_MS;
 
-/** Returns the first publication time that is later than `after`. */
+export function isSameSchedule(first: Schedule, second: Schedule): boolean {
+  return SCHEDULE_FIELDS.every((field) => first[field] === second[field]);
+}
+
+export function isSameRhythm(first: Rhythm, second: Rhythm): boolean {
+  return RHYTHM_FIELDS.every((field) => first[field] === second[field]);
+}
+
+function getMinIssueGapMs({ intervalWeekCount }: Rhythm): number {
+  return MIN_ISSUE_GAP_MS + (intervalWeekCount - 1) * WEEK_MS;
+}
+
+/** Returns the first occurrence of the weekly time that is later than `after`. */
 export function getNextPublishTime(
-  { publishWeekday, publishHour, timeZone }: Schedule,
+  { publishWeekday, publishHour, timeZone }: WeeklyTime,
   after: number,
 ): number {
   const { date, weekday } = getLocalTime(after, timeZone);
@@ -25,16 +48,23 @@ export function getNextPublishTime(
     : getInstant(addDays(date, dayCount + 7), publishHour, timeZone);
 }
 
+function getNextUnpausedTime(schedule: Schedule, after: number): number {
+  const { pausedUntil, timeZone } = schedule;
+  const lastPausedTime = pausedUntil ? getInstant(pausedUntil, 0, timeZone) - 1 : 0;
+  return getNextPublishTime(schedule, Math.max(after, lastPausedTime));
+}
+
 /**
  * Returns the publication time of the issue after the one with the cutoff `publishAt`. It depends
- * on `now` only after an outage, which yields one issue and not one for each missed week.
+ * on `now` only after an outage, which yields one issue and not one for each missed interval.
  */
 export function getFollowingPublishTime(
   schedule: Schedule,
   publishAt: number,
   now: number,
 ): number {
-  return getNextPublishTime(schedule, Math.max(publishAt + MIN_ISSUE_GAP_MS, now + MIN_NOTICE_MS));
+  const afterGap = publishAt + getMinIssueGapMs(schedule);
+  return getNextUnpausedTime(schedule, Math.max(afterGap, now + MIN_NOTICE_MS));
 }
 
 /** Returns the time to which `schedule` moves an open issue whose cutoff `publishAt` is after `now`. */
@@ -46,8 +76,8 @@ export function getMovedPublishTime(
 ): number {
   // The current time, and any later one, needs no notice.
   const afterNotice = Math.min(now + MIN_NOTICE_MS, publishAt - 1);
-  const afterGap = latestIssue ? latestIssue.publishAt + MIN_ISSUE_GAP_MS : 0;
-  return getNextPublishTime(schedule, Math.max(afterNotice, afterGap));
+  const afterGap = latestIssue ? latestIssue.publishAt + getMinIssueGapMs(schedule) : 0;
+  return getNextUnpausedTime(schedule, Math.max(afterNotice, afterGap));
 }
 
 /** Returns the date in the masthead of an issue that is not yet published. */

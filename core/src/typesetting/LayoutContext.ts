@@ -119,7 +119,7 @@ export function createLayoutContext(content: IssueContent, options: LayoutOption
   return {
     ...metrics,
     style,
-    text: getPaperText(content.language),
+    text: getPaperText(content.language, content.intervalWeekCount),
     language: content.language,
     isScreen: geometry.medium === 'screen',
     isWide: metrics.columnCount === 3,

@@ -42,6 +42,8 @@ interface NewCircle {
 const DEFAULT_FIELDS = {
   location: null,
   logo: null,
+  intervalWeekCount: 1,
+  pausedUntil: null,
   inviteValidityDays: 30,
   planTier: 'free',
   occasion: null,

@@ -78,3 +78,13 @@ export async function setMemberName(
   await requireMember(db, circleId, userId);
   await getMembershipReference(db, circleId, userId).update({ displayName });
 }
+
+/** Returns the ids of the circle's members, without `excludedUserId`. */
+export async function listOtherMemberIds(
+  db: Database,
+  circleId: string,
+  excludedUserId: string,
+): Promise<string[]> {
+  const memberships = await listDocuments(getMembershipsQuery(db, circleId));
+  return memberships.map(({ userId }) => userId).filter((userId) => userId !== excludedUserId);
+}

@@ -12,7 +12,7 @@ import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
 import { isUndefined, omitBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { listDocuments, requireDocument } from '../database/documents';
+import { requireDocument } from '../database/documents';
 import { findEditableIssue, moveOpenIssue } from '../issues/openIssue';
 import { deletePdfsDurably } from '../media/deletePdfs';
 import { getGiftCardPrefix } from '../media/mediaKeys';
@@ -22,7 +22,7 @@ import type { Call } from '../shared/createCallable';
 import { notifyUsers } from '../shared/notifyUsers';
 import { assertSpecialEdition, assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
 import { addCircle } from './createCircle';
-import { getMembershipsQuery } from './memberships';
+import { listOtherMemberIds } from './memberships';
 
 function getValidPublishTime(editionDate: string, timeZone: string, now: number): number {
   const today = getLocalTime(now, timeZone).date;
@@ -108,8 +108,7 @@ async function announcePublishTime(
   const { db } = services;
   const { name, editionDate } = await requireDocument(db.circles.doc(circleId));
   if (editionDate === null) return;
-  const memberships = await listDocuments(getMembershipsQuery(db, circleId));
-  const userIds = memberships.map(({ userId }) => userId).filter((userId) => userId !== editorId);
+  const userIds = await listOtherMemberIds(db, circleId, editorId);
   await notifyUsers(services, userIds, {
     title: name,
     body: {

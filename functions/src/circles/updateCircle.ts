@@ -6,15 +6,15 @@ import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import { roundLocation } from '@inkfold/core/roundLocation';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import { getIssueDate, getMovedPublishTime, type Schedule } from '@inkfold/core/time/schedule';
 import { isUndefined, omitBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
-import { findEditableIssue, moveOpenIssue, requireOpenWeeklyIssue } from '../issues/openIssue';
+import { findEditableIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { announceScheduleChange, applySchedule, type ScheduleChange } from './changeSchedule';
 import { assertStyleAllowed, resolveCirclePhoto } from './circleChecks';
 import { findCurrentInvite, getExpiryFields, isInviteExpired } from './inviteRecords';
 
@@ -30,19 +30,6 @@ function assertUpdateAllowed(circle: Circle, { style, logoKey }: UpdateRequest):
   if (style && style !== circle.style) assertStyleAllowed(circle, style);
 }
 
-function getChangedSchedule(circle: Circle, request: UpdateRequest): Schedule | null {
-  const {
-    publishWeekday = circle.publishWeekday,
-    publishHour = circle.publishHour,
-    timeZone = circle.timeZone,
-  } = request;
-  const isChanged =
-    publishWeekday !== circle.publishWeekday ||
-    publishHour !== circle.publishHour ||
-    timeZone !== circle.timeZone;
-  return isChanged ? { publishWeekday, publishHour, timeZone } : null;
-}
-
 /** Returns the issue's question if it comes from the bank and so exists in every language. */
 async function findBankQuestion(db: Database, issue: Issue | null, transaction: Transaction) {
   if (!issue?.questionId) return null;
@@ -54,7 +41,7 @@ async function applyUpdate(
   { db, getNow }: FunctionServices,
   { userId, request }: Call<typeof updateCircleContract>,
   transaction: Transaction,
-): Promise<number> {
+): Promise<ScheduleChange> {
   const now = getNow();
   const { circleId, logoKey, location, ...fields } = request;
   const { circle } = await requireEditor(db, circleId, userId, transaction);
@@ -80,17 +67,7 @@ async function applyUpdate(
     transaction.update(db.invites.doc(invite.id), getExpiryFields(expiresAt));
   }
 
-  const schedule = getChangedSchedule(circle, request);
-  const openIssue = requireOpenWeeklyIssue(circle);
-  if (schedule === null) return openIssue.publishAt;
-  if (issue === null) {
-    const date = getIssueDate(openIssue, circle.timeZone);
-    transaction.update(db.circles.doc(circleId), { 'openIssue.date': date });
-    return openIssue.publishAt;
-  }
-  const publishAt = getMovedPublishTime(schedule, circle, issue.publishAt, now);
-  moveOpenIssue(db, issue, publishAt, transaction);
-  return publishAt;
+  return applySchedule(db, { circle, editableIssue: issue, request, now }, transaction);
 }
 
 /** If the open issue is already due, a new schedule applies from the issue after it. */
@@ -98,8 +75,9 @@ export async function updateCircle(
   services: FunctionServices,
   call: Call<typeof updateCircleContract>,
 ): Promise<ResponseOf<typeof updateCircleContract>> {
-  const publishAt = await services.db.runTransaction((transaction) =>
+  const change = await services.db.runTransaction((transaction) =>
     applyUpdate(services, call, transaction),
   );
-  return { publishAt };
+  await announceScheduleChange(services, change, call.userId);
+  return { publishAt: change.publishAt };
 }

@@ -9,6 +9,7 @@ import type { Post } from '@inkfold/core/documents/post';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
+import { getNextQuietState } from '@inkfold/core/time/rhythm';
 import { getFollowingPublishTime } from '@inkfold/core/time/schedule';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
@@ -117,6 +118,7 @@ export async function attemptPublication(
       : await addNextIssue(services, batch, input, nextPublishAt),
     latestIssue: { id: issueId, publishAt: new Date(issue.publishAt), ...summary },
     contentRevision: circle.contentRevision + 1,
+    ...getNextQuietState(circle, listStories(content).length),
   };
   batch.update(circleSnapshot.ref, circleFields, { lastUpdateTime: circleSnapshot.updateTime });
   batch.set(db.publicationHistories.doc(circleId), {

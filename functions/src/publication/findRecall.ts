@@ -10,9 +10,6 @@ import { listDocuments } from '../database/documents';
 import { readIssueContent } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
 
-/** Half a week, so that consecutive issues never recall the same one. */
-const MAX_DISTANCE_MS = WEEK_MS / 2;
-
 /** Returns "one year ago today" from the issue nearest to one year before `date`. */
 export async function findRecall(
   { db, getNow }: FunctionServices,
@@ -21,12 +18,14 @@ export async function findRecall(
 ): Promise<Recall | null> {
   const targetDate = getDateInYear(date, getYear(date) - 1);
   const targetTime = getInstant(targetDate, circle.publishHour, circle.timeZone);
+  // Half the interval, so that consecutive issues do not recall the same one.
+  const maxDistanceMs = (circle.intervalWeekCount * WEEK_MS) / 2;
   const issues = await listDocuments(
     db.issues
       .where('circleId', '==', circle.id)
       .where('status', '==', 'published')
-      .where('publishAt', '>=', new Date(targetTime - MAX_DISTANCE_MS))
-      .where('publishAt', '<', new Date(targetTime + MAX_DISTANCE_MS)),
+      .where('publishAt', '>=', new Date(targetTime - maxDistanceMs))
+      .where('publishAt', '<', new Date(targetTime + maxDistanceMs)),
   );
   const [issue] = issues.sort(
     (first, second) =>

@@ -1,6 +1,6 @@
 /** Questions for every kind of circle. */
 export const COMMON_QUESTIONS = [
-  { en: 'What made you laugh this week?', de: 'Worüber hast du diese Woche gelacht?' },
+  { en: 'What has made you laugh lately?', de: 'Worüber hast du zuletzt gelacht?' },
   {
     en: 'Which smell takes you straight back to childhood?',
     de: 'Welcher Duft versetzt dich sofort zurück in die Kindheit?',

@@ -5,8 +5,8 @@ export const GROUP_QUESTIONS = [
     de: 'Woran erinnerst du dich von deinem ersten Tag bei uns?',
   },
   {
-    en: 'Who deserves a thank-you this week, and what for?',
-    de: 'Wer hat diese Woche ein Dankeschön verdient, und wofür?',
+    en: 'Who deserves a thank-you right now, and what for?',
+    de: 'Wer hat gerade ein Dankeschön verdient, und wofür?',
   },
   {
     en: 'What would you tell someone who joins us tomorrow?',

@@ -16,7 +16,7 @@ export function createCircleSection(
   index: number,
   content: IssueContent,
 ): ArticleSection {
-  const text = getPaperText(content.language);
+  const text = getPaperText(content.language, content.intervalWeekCount);
   const circleContent = {
     ...content,
     letterGroups: content.letterGroups.filter(({ sectionIndex }) => sectionIndex === index),

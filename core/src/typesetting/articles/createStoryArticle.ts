@@ -23,7 +23,7 @@ import { endsWithName } from './endsWithName';
 import { listFieldBlocks } from './listFieldBlocks';
 import { selectStoryForm, type StoryForm } from './selectStoryForm';
 
-export type StoryIssue = Pick<IssueContent, 'language' | 'date'>;
+export type StoryIssue = Pick<IssueContent, 'language' | 'date' | 'intervalWeekCount'>;
 
 export interface StoryOptions {
   /** The heading above the story, which its kicker does not repeat. */
@@ -133,7 +133,7 @@ export function createStoryArticle(
   issue: StoryIssue,
   { sectionName = '', prefersHeadline = false, kicker }: StoryOptions = {},
 ): Article {
-  const text = getPaperText(issue.language);
+  const text = getPaperText(issue.language, issue.intervalWeekCount);
   if (story.isRemoved) return createRemovedArticle(story, text);
   const { id, authorId, kind } = story;
   const tone = getTone(story);

@@ -28,7 +28,7 @@ function createStorySection(
   index: number,
   content: IssueContent,
 ): ArticleSection {
-  const text = getPaperText(content.language);
+  const text = getPaperText(content.language, content.intervalWeekCount);
   const namedPlacement = content.edition === 'yearbook' ? 'chapter' : 'named';
   const kindPlacement =
     kind === 'applause' || kind === 'events' ? getBoxPlacement(stories.length) : 'news';
@@ -88,7 +88,7 @@ function listFrontSections(
   { notices, leadStories, removedStories, sections }: ArrangedStories,
   chapters: ArticleSection[],
 ): ArticleSection[] {
-  const text = getPaperText(content.language);
+  const text = getPaperText(content.language, content.intervalWeekCount);
   const hasNotices = notices.length > 0;
   const hasStories = sections.some(({ stories }) => stories.some((story) => !story.isRemoved));
   const openingArticles = [
@@ -110,7 +110,7 @@ function listFrontSections(
 
 /** Returns the non-empty sections in reading order: the input of both layout and read-aloud. */
 export function listSections(content: IssueContent): ArticleSection[] {
-  const text = getPaperText(content.language);
+  const text = getPaperText(content.language, content.intervalWeekCount);
   const hasArticles = (section: ArticleSection) => section.articleCount > 0;
   const stories = arrangeStories(content);
   const storySections = stories.sections.map((section, index) =>
