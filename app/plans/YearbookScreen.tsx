@@ -1,6 +1,6 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { getEntitlements } from '@inkfold/core/plans/entitlements';
-import { getLocalTime } from '@inkfold/core/time/zonedTime';
+import { listYearbookYears } from '@inkfold/core/yearbook/listYearbookYears';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,23 +21,13 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/context/ServicesContext';
 import { useNow } from '@/hooks/ui/useNow';
 
-function getYear(instant: number, { timeZone }: Circle): number {
-  return Number(getLocalTime(instant, timeZone).date.slice(0, 4));
-}
-
-/** Returns the years from that of the latest issue back to the circle's first. */
-function listYears(circle: Circle, latestYear: number): number[] {
-  const yearCount = Math.max(1, latestYear - getYear(circle.createdAt, circle) + 1);
-  return Array.from({ length: yearCount }, (_, index) => latestYear - index);
-}
-
 function Yearbook({ circle }: { circle: Circle }) {
   const { getDeviceLocale } = useServices();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const latestYear = getYear(circle.latestIssue?.publishAt ?? now, circle);
-  const [year, setYear] = useState(latestYear);
+  const { years, currentYear, defaultYear } = listYearbookYears(circle, now);
+  const [year, setYear] = useState(defaultYear);
   const [isLargePrint, setIsLargePrint] = useState(false);
   const header = <AppBar title={t('plans.yearbook.title')} />;
 
@@ -70,7 +60,6 @@ function Yearbook({ circle }: { circle: Circle }) {
     );
   }
 
-  const currentYear = getYear(now, circle);
   const request = {
     circleId: circle.id,
     year,
@@ -85,7 +74,7 @@ function Yearbook({ circle }: { circle: Circle }) {
       <YearbookCover circle={circle} year={year} />
       <Section title={t('plans.yearbook.year')}>
         <Row gap="sm" role="radiogroup" isWrapping>
-          {listYears(circle, latestYear).map((option) => (
+          {years.map((option) => (
             <Chip
               key={option}
               label={

@@ -42,6 +42,9 @@ export function YearbookActions({ request }: { request: YearbookRequest }) {
           icon="check-decagram"
           message={t('plans.yearbook.ready', { year })}
         />
+        <AppText variant="small" color="muted">
+          {t('plans.yearbook.bindingHint')}
+        </AppText>
         <ErrorBanner error={sharing.error ?? printing.error} />
         <Row gap="sm" isWrapping>
           <Button

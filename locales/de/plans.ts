@@ -147,7 +147,7 @@ export const plans: typeof english = {
     cover: 'Jahrbuch {{year}}',
     heading: 'Ein Jahr {{name}}',
     message:
-      'Alle Geschichten und Fotos in einem PDF, mit Titelseite, Inhalt und einem Kapitel für jeden Monat.',
+      'Die Beiträge, Fotos, Leserbriefe, Antworten und Rezepte des Jahres als Buch, mit einem Kapitel für jeden Monat und einem Personenregister.',
     year: 'Jahr',
     yearSoFar: '{{year}} bis heute',
     largePrintHint: 'Eine breite Spalte in großer Schrift',
@@ -156,6 +156,7 @@ export const plans: typeof english = {
     percent: '{{percent}} %',
     buildingHint: 'Das kann ein paar Minuten dauern. Du musst hier nicht warten.',
     ready: 'Dein Jahrbuch {{year}} ist fertig.',
+    bindingHint: 'Ein Copyshop kann es binden. Bitte dort um beidseitigen Druck in Originalgröße.',
     failed: 'Das Jahrbuch ist nicht fertig geworden. Bitte versuch es noch einmal.',
     noStories: 'Im Jahr {{year}} sind keine Beiträge erschienen.',
     share: 'PDF teilen',

@@ -142,7 +142,7 @@ export const plans = {
     cover: 'Yearbook {{year}}',
     heading: 'A year of {{name}}',
     message:
-      'Every story and photo in one PDF, with a cover, contents and a chapter for each month.',
+      'The year’s stories, photos, letters, answers and recipes as a book, with a chapter for each month and an index of people.',
     year: 'Year',
     yearSoFar: '{{year}} so far',
     largePrintHint: 'One wide column in large type',
@@ -151,6 +151,7 @@ export const plans = {
     percent: '{{percent}}%',
     buildingHint: 'This can take a few minutes. It carries on if you leave.',
     ready: 'Your {{year}} yearbook is ready.',
+    bindingHint: 'A copy shop can bind it. Ask for double-sided printing at actual size.',
     failed: 'The yearbook couldn’t be finished. Please try again.',
     noStories: 'No stories were printed in {{year}}.',
     share: 'Share PDF',

@@ -67,6 +67,16 @@ describe('getYearbookPdf', () => {
     expect(text).not.toContain('christmasgoose');
   });
 
+  it("prints January's letter in the book of its story's year", async () => {
+    await createLetter();
+    await publishOpenIssue(backend, circleId);
+    pendingTasks.length = 0;
+
+    const { url } = await buildYearbook({ year: 2026 });
+
+    expect(readCompactText(await downloadMedia(backend, url))).toContain('bestgooseever');
+  });
+
   it('replaces the file after a new issue', async () => {
     await buildYearbook();
     await publishStory('Snow at last');

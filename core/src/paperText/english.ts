@@ -70,7 +70,6 @@ export const ENGLISH_TEXT = {
   forEveryone: 'Also in this issue',
   birthday: 'Birthday',
   inside: 'Inside',
-  contents: 'Contents',
   ingredients: 'Ingredients',
   method: 'Method',
   letterKicker: 'Letters to the editor',

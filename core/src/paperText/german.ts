@@ -63,7 +63,6 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   forEveryone: 'Außerdem in dieser Ausgabe',
   birthday: 'Geburtstag',
   inside: 'In dieser Ausgabe',
-  contents: 'Inhalt',
   ingredients: 'Zutaten',
   method: 'Zubereitung',
   letterKicker: 'Post an die Redaktion',

@@ -22,7 +22,7 @@ export type PostKind = z.infer<typeof postKindSchema>;
 /** For stored data: a kind from a later release parses as `story`. */
 export const storedPostKindSchema = postKindSchema.catch('story');
 
-/** In print order. `named` is a team, a circle in My Paper or a month in a yearbook. */
+/** In print order. `named` is a team, or a circle in My Paper. */
 export const sectionKindSchema = z.enum([
   'serious',
   'matches',

@@ -64,7 +64,7 @@ const storyIssueArbitrary = fc.oneof(generatedIssueArbitrary, untidyIssueArbitra
 const fullIssueArbitrary = fc
   .record({
     language: fc.constantFrom('en', 'de'),
-    edition: fc.constantFrom('weekly', 'special', 'personal', 'yearbook'),
+    edition: fc.constantFrom('weekly', 'special', 'personal'),
     title: fc.constantFrom(
       'A',
       'Home Times',

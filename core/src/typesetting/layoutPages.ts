@@ -5,7 +5,6 @@ import { findPageByAnchor } from './findPage';
 import { createLayoutContext } from './LayoutContext';
 import type { LayoutOptions } from './LayoutOptions';
 import type { Page } from './Page';
-import { layoutCover } from './pages/layoutCover';
 import { PageLayouter } from './pages/PageLayouter';
 import { createLine } from './text/createLine';
 
@@ -14,7 +13,7 @@ export function* layoutPages(issue: IssueContent, options: LayoutOptions): Gener
   const content = options.geometry.medium === 'print' ? omitHiddenNotes(issue) : issue;
   const context = createLayoutContext(content, options);
   const layouter = new PageLayouter(context, content, listSections(content));
-  yield content.edition === 'yearbook' ? layoutCover(context, content) : layouter.layoutFrontPage();
+  yield layouter.layoutFrontPage();
   for (let pageNumber = 2; layouter.hasPages(); pageNumber++) {
     yield layouter.layoutInsidePage(pageNumber);
   }

@@ -11,6 +11,8 @@ export type BlockRole =
   /** A line that keeps its break, as in a poem or an address. It is ragged, and its overflow hangs. */
   | 'verse'
   | 'strong'
+  /** A reader's letter under the story that it answers. */
+  | 'letter'
   | 'signature'
   | 'label'
   | 'bullet'
@@ -46,8 +48,7 @@ export interface TableBlock {
 export type Block =
   | TextBlock
   | TableBlock
-  | { kind: 'bar'; passage: Passage; fraction: number; valueText: string }
-  | { kind: 'link'; passage: Passage; anchorId: string };
+  | { kind: 'bar'; passage: Passage; fraction: number; valueText: string };
 
 export interface PhotoSet {
   photos: Photo[];
@@ -140,7 +141,7 @@ export interface ArticleSection {
    * - `news`: headed when it is long enough.
    * - `named`: always headed, and holds no floating box.
    * - `labelled`: headed by a small label.
-   * - `chapter`: headed, and starts a page.
+   * - `chapter`: has no heading, since a yearbook draws an opener, and starts with a lead.
    * - `floating`: may move forward to fill a gap.
    * - `separate`: the puzzles, which `PuzzleLayouter` draws after all other sections.
    */

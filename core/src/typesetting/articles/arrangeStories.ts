@@ -20,15 +20,14 @@ function findLead({ lead, sections }: IssueContent): Story | undefined {
   return candidates.find((story) => !story.isRemoved && story.kind !== 'serious');
 }
 
-/** A yearbook keeps its serious news in the month when it appeared. */
 export function arrangeStories(content: IssueContent): ArrangedStories {
-  const { lead: storedLead, edition } = content;
+  const { lead: storedLead } = content;
   const lead = findLead(content);
   const allStories = [
     ...(storedLead ? [storedLead] : []),
     ...content.sections.flatMap((section) => section.stories),
   ];
-  const isNotice = (story: Story) => story.kind === 'serious' && edition !== 'yearbook';
+  const isNotice = (story: Story) => story.kind === 'serious';
   const isLeadPart = (story: Story) =>
     story === lead || (story.seriesId !== '' && story.seriesId === lead?.seriesId);
   const isOnFront = (story: Story) => story === storedLead || isNotice(story) || isLeadPart(story);

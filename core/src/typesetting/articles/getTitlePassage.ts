@@ -14,6 +14,6 @@ export function getEditionLabel({ edition, number, language }: IssueContent): st
 export function getTitlePassage(content: IssueContent): Passage {
   const title = cleanText(content.title) || '…';
   const date = getPaperText(content.language).formatLongDate(content.date);
-  const parts = [title, getEditionLabel(content), content.edition === 'yearbook' ? '' : date];
+  const parts = [title, getEditionLabel(content), date];
   return { id: 'masthead/title', text: title, speech: parts.filter(Boolean).join(', ') };
 }

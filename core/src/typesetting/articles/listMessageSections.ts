@@ -26,7 +26,7 @@ const MAX_FLOATING_ANSWER_COUNT = 6;
 /** A post with more hearts names the first senders and counts the others. */
 const MAX_HEART_NAME_COUNT = 8;
 
-function createMessageBlocks(
+export function createMessageBlocks(
   { id, text }: Message,
   paperLanguage: Language,
   options: Pick<TextBlock, 'target' | 'keepsWithNext'>,
@@ -107,7 +107,7 @@ function createHeartsArticle(groups: LetterGroup[], language: Language): Article
   });
 }
 
-function createLettersSection(
+export function createLettersSection(
   { letterGroups, language }: IssueContent,
   text: PaperText,
 ): ArticleSection {
@@ -163,11 +163,13 @@ function createLeadershipArticle(question: LeadershipQuestion, language: Languag
   });
 }
 
-/** Letters, the question of the week, and questions for the board or the boss. */
-export function listMessageSections(content: IssueContent, text: PaperText): ArticleSection[] {
+/** Returns the question of the week, and the questions for the board or the boss. */
+export function listQuestionSections(
+  content: IssueContent,
+  text: PaperText,
+): [ArticleSection, ArticleSection] {
   const audience = content.leadershipQuestions[0]?.audience ?? 'board';
   return [
-    createLettersSection(content, text),
     createAnswersSection(content, text),
     createSection(
       {
@@ -179,4 +181,8 @@ export function listMessageSections(content: IssueContent, text: PaperText): Art
       (question) => createLeadershipArticle(question, content.language),
     ),
   ];
+}
+
+export function listMessageSections(content: IssueContent, text: PaperText): ArticleSection[] {
+  return [createLettersSection(content, text), ...listQuestionSections(content, text)];
 }

@@ -1,7 +1,7 @@
 import { listStories, type IssueContent, type Section } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
 import { arrangeStories, type ArrangedStories } from './arrangeStories';
-import type { Article, ArticleSection, Block } from './Article';
+import type { Article, ArticleSection } from './Article';
 import {
   cleanText,
   createArticle,
@@ -29,10 +29,9 @@ function createStorySection(
   content: IssueContent,
 ): ArticleSection {
   const text = getPaperText(content.language, content.intervalWeekCount);
-  const namedPlacement = content.edition === 'yearbook' ? 'chapter' : 'named';
   const kindPlacement =
     kind === 'applause' || kind === 'events' ? getBoxPlacement(stories.length) : 'news';
-  const placement = kind === 'named' ? namedPlacement : kindPlacement;
+  const placement = kind === 'named' ? 'named' : kindPlacement;
   const remainingCount = stories.filter((story) => !story.isRemoved).length;
   return {
     id: `section/${index}`,
@@ -62,17 +61,6 @@ function createDedicationArticle({ keepsake }: IssueContent): Article | null {
   });
 }
 
-function createContentsArticle(chapters: ArticleSection[], text: PaperText): Article {
-  return createArticle('contents', 'story', {
-    headline: text.contents,
-    blocks: chapters.map(({ id, title }): Block => ({
-      kind: 'link',
-      passage: { id: `contents/${id}`, text: title, speech: '' },
-      anchorId: id,
-    })),
-  });
-}
-
 function createQuietWeekArticle({ edition }: IssueContent, text: PaperText): Article {
   const { headline, body } = edition === 'special' ? text.emptyEdition : text.quietWeek;
   return createArticle('quietWeek', 'story', {
@@ -86,14 +74,12 @@ function createQuietWeekArticle({ edition }: IssueContent, text: PaperText): Art
 function listFrontSections(
   content: IssueContent,
   { notices, leadStories, removedStories, sections }: ArrangedStories,
-  chapters: ArticleSection[],
 ): ArticleSection[] {
   const text = getPaperText(content.language, content.intervalWeekCount);
   const hasNotices = notices.length > 0;
   const hasStories = sections.some(({ stories }) => stories.some((story) => !story.isRemoved));
   const openingArticles = [
     createDedicationArticle(content),
-    content.edition === 'yearbook' && hasStories ? createContentsArticle(chapters, text) : null,
     ...listStoryArticles(hasNotices ? notices : leadStories, content, { prefersHeadline: true }),
   ].filter((article) => article !== null);
   const isEmpty = !hasStories && openingArticles.length === 0;
@@ -111,7 +97,6 @@ function listFrontSections(
 /** Returns the non-empty sections in reading order: the input of both layout and read-aloud. */
 export function listSections(content: IssueContent): ArticleSection[] {
   const text = getPaperText(content.language, content.intervalWeekCount);
-  const hasArticles = (section: ArticleSection) => section.articleCount > 0;
   const stories = arrangeStories(content);
   const storySections = stories.sections.map((section, index) =>
     createStorySection(section, index, content),
@@ -125,8 +110,8 @@ export function listSections(content: IssueContent): ArticleSection[] {
           ...listNoticeSections(content, text),
         ];
   return [
-    ...listFrontSections(content, stories, storySections.filter(hasArticles)),
+    ...listFrontSections(content, stories),
     ...innerSections,
     createPuzzleSection(content, text),
-  ].filter(hasArticles);
+  ].filter((section) => section.articleCount > 0);
 }

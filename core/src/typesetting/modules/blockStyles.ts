@@ -69,6 +69,8 @@ export function getBlockStyle(
       return getRaggedStyle(bodyStyle);
     case 'strong':
       return { ...bodyStyle, fontId: context.style.fonts.bold };
+    case 'letter':
+      return createTextStyle(context, 'italic', context.bodySize);
     case 'signature':
     case 'hearts':
       return createCaptionStyle(context);

@@ -10,8 +10,8 @@ import { addSpaceBefore, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
 import { createHeadlineStyle } from '../textStyles';
 import { createBodyStyle, getBlockStyle } from './blockStyles';
-import { createBarRows, createLinkRows } from './createEntryRows';
-import { createListItemRows, createVerseRows, isListItem } from './createHangingRows';
+import { createBarRows } from './createEntryRows';
+import { createLetterRows, createListItemRows, createVerseRows, isListItem } from './createHangingRows';
 import { createTableRows } from './createTableRows';
 
 export interface BodyFormat {
@@ -81,6 +81,7 @@ function createBlockLines(body: Body, block: TextBlock, index: number, isIndente
   const style = getBlockStyle(context, block.role, bodyStyle);
   if (isListItem(block)) return createListItemRows(context, block, blocks, style, width);
   if (block.role === 'verse') return createVerseRows(block, style, width);
+  if (block.role === 'letter') return createLetterRows(block, style, width);
   const allowsDropCap = hasDropCap && index === 0 && block.role === 'body';
   const dropCapRows = allowsDropCap ? createDropCapBlockRows(context, block, style, width) : null;
   const indent = isIndented ? { width: style.fontSize, lineCount: 1 } : undefined;
@@ -113,8 +114,6 @@ function createBlockRows(body: Body, block: Block, index: number): Row[] {
   switch (block.kind) {
     case 'bar':
       return createBarRows(context, block, bodyStyle, width);
-    case 'link':
-      return createLinkRows(context, block, width);
     case 'table':
       return addSpaceBefore(
         createTableRows(context, block, width),

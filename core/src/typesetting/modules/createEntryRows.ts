@@ -45,18 +45,3 @@ export function createBarRows(
   ).map((row) => ({ ...row, keepsWithNext: true }));
   return [...addSpaceBefore(labelledRows, 0.5 * style.fontSize), barRow];
 }
-
-/** An entry of a table of contents. */
-export function createLinkRows(
-  context: LayoutContext,
-  { passage, anchorId }: Extract<Block, { kind: 'link' }>,
-  width: number,
-): Row[] {
-  const size = context.bodySize * (context.isWide ? 1.8 : 1.1);
-  const style = createTextStyle(context, 'headline', size, { leading: 2.4 });
-  const numberStyle = { ...style, color: 'accent' } as const;
-  return decorateFirstRow(createTextRows(passage, style, width - 2 * size), (builder, x, y) => {
-    builder.addRect(x, y, width, HAIRLINE, 'rule');
-    addPageLink(builder, { anchorId, title: passage.text }, numberStyle, { x, y, width });
-  });
-}

@@ -3,10 +3,11 @@ import { drawIcon } from '../figures/icons';
 import type { LayoutContext } from '../LayoutContext';
 import { measureLine } from '../text/createLine';
 import { createTextRows } from '../text/createTextRows';
-import { decorateFirstRow, type Row } from '../text/Row';
+import { decorateFirstRow, decorateRow, type Row } from '../text/Row';
 import { getDirection, needsNativeLayout } from '../text/scripts';
 import type { TextStyle } from '../text/TextStyle';
 
+const MAX_LETTER_WIDTH_EM = 34;
 const BULLET = '•';
 const BLOCK_ICONS: Partial<Record<BlockRole, 'dot' | 'heart'>> = { bullet: 'dot', hearts: 'heart' };
 const ICON_INSET_EM = 1.15;
@@ -65,4 +66,13 @@ export function createVerseRows({ passage }: TextBlock, style: TextStyle, width:
   }
   const inset = style.fontSize;
   return createTextRows(passage, style, width, { inset, indent: { width: -inset, lineCount: 1 } });
+}
+
+/** A letter under its story is inset behind a rule. Across a page, its lines stay short enough to read. */
+export function createLetterRows({ passage }: TextBlock, style: TextStyle, width: number): Row[] {
+  const inset = 0.8 * style.fontSize;
+  const textWidth = Math.min(width, MAX_LETTER_WIDTH_EM * style.fontSize);
+  return createTextRows(passage, style, textWidth, { inset }).map((row) =>
+    decorateRow(row, (builder, x, y) => builder.addRect(x, y, 1.5, row.height, 'rule')),
+  );
 }

@@ -56,7 +56,7 @@ export function listBodyLayouts(parts: ArticleParts, span: number, width: number
   if (variant === 'notice') {
     return [createLayout(context.isWide && !isCenteredNotice(article) ? 2 : 1, false)];
   }
-  if (span === 1 || variant === 'quote' || blocks[0]?.kind === 'link') {
+  if (span === 1 || variant === 'quote') {
     return [createLayout(1, false)];
   }
   const sparsePenalty = getSparseTextPenalty(parts, span);

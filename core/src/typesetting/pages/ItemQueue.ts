@@ -9,7 +9,7 @@ import { listLayoutArticles } from './listLayoutArticles';
 
 function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: boolean): boolean {
   const { placement, articleCount } = section;
-  if (placement !== 'news') return placement !== 'floating';
+  if (placement !== 'news') return placement !== 'floating' && placement !== 'chapter';
   const minCount = MIN_HEADED_ARTICLE_COUNT[context.isScreen ? 'screen' : 'print'];
   return !isFirst && !isFrontSection(section) && articleCount >= minCount;
 }
@@ -22,7 +22,7 @@ export function omitEmptyHeadings(items: LayoutItem[]): LayoutItem[] {
 }
 
 function* generateArticleItems(context: LayoutContext, section: ArticleSection) {
-  let isFirst = section.id === FRONT_SECTION_ID;
+  let isFirst = section.id === FRONT_SECTION_ID || section.placement === 'chapter';
   for (const article of section.listArticles()) {
     for (const part of listLayoutArticles(context, article, isFirst)) {
       yield createArticleItem(context, section, part, isFirst);

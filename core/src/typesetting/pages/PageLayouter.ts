@@ -8,7 +8,7 @@ import type { Page } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
 import { PuzzleLayouter } from '../puzzles/PuzzleLayouter';
 import { drawRows } from '../text/Row';
-import { getMainPlacement, hasTone, listPlacements, type Band, type Placement } from './Band';
+import { getMainPlacement, hasTone, listPlacements, type Placement } from './Band';
 import { drawBands } from './drawBands';
 import { drawIndex, getIndexHeight, type IndexEntry } from './drawIndex';
 import { drawMasthead, hasMastheadBoxes, type MastheadOptions } from './drawMasthead';
@@ -115,13 +115,9 @@ export class PageLayouter {
   layoutInsidePage(pageNumber: number): Page {
     if (!this.hasItems()) return this.puzzles.layoutPage(pageNumber);
     const { context, content } = this;
-    const { y, height } = context.frame;
+    const { y } = context.frame;
     const builder = createPageBuilder(context, pageNumber);
-    const top = this.drawSequenceTitle(builder, y + getPageHeaderHeight(context));
-    const bands = this.fillPage(builder, top, y + height);
-    const item = getMainPlacement(bands[0])?.item;
-    if (!item)
-      throw new RangeError(`No row fits on page ${pageNumber} with frame height ${height}`);
+    const { bands, item } = this.fillBelow(builder, y + getPageHeaderHeight(context));
     // Floating boxes of several sections share a page, and no one title is true of them all.
     const isMixed =
       item.section.placement === 'floating' &&
@@ -130,6 +126,17 @@ export class PageLayouter {
     drawPageHeader(context, builder, content, isTitled ? item.section.title : '');
     drawPageFooter(context, builder, content);
     return builder.page;
+  }
+
+  /** Places the next articles below `top`. Returns their bands, their bottom edge and the first item. */
+  fillBelow(builder: PageBuilder, top: number) {
+    const { y, height } = this.context.frame;
+    const filled = this.fillPage(builder, this.drawSequenceTitle(builder, top), y + height);
+    const item = getMainPlacement(filled.bands[0])?.item;
+    if (!item) {
+      throw new RangeError(`No row fits on page ${builder.page.number} with frame height ${height}`);
+    }
+    return { ...filled, item };
   }
 
   /** Names the picture story that continues at `top`, if one does. Returns the bottom edge. */
@@ -183,7 +190,7 @@ export class PageLayouter {
     };
   }
 
-  private fillPage(builder: PageBuilder, top: number, bottom: number): Band[] {
+  private fillPage(builder: PageBuilder, top: number, bottom: number) {
     const { context, content, puzzles } = this;
     const request = this.createPageRequest(top, bottom);
     const { bands, height } = planPage(context, request);
@@ -204,7 +211,7 @@ export class PageLayouter {
     } else if (isLastPage && (content.edition === 'weekly' || content.edition === 'special')) {
       drawNoteLines(context, builder, gap, isSober ? 'sober' : content.edition);
     }
-    return bands;
+    return { bands, bottom: drawn.bottom };
   }
 
   private recordPlacement(builder: PageBuilder, { item, module }: Placement, y: number): void {
@@ -222,7 +229,8 @@ export class PageLayouter {
       if (!this.anchoredIds.has(id)) builder.page.anchors.push({ kind, id, title, y });
       this.anchoredIds.add(id);
     };
-    if (section.placement !== 'labelled') addAnchor('section', section.id, section.title);
+    const hasAnchor = section.placement !== 'labelled' && section.placement !== 'chapter';
+    if (hasAnchor) addAnchor('section', section.id, section.title);
     for (const { id, title } of article?.posts ?? []) addAnchor('story', id, title);
   }
 }

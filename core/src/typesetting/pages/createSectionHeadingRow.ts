@@ -27,8 +27,7 @@ export function createSectionHeadingRow(context: LayoutContext, section: Article
   const { width } = frame;
   const { title } = section;
   const headingStyle = style.sectionHeadingStyle;
-  const chapterScale = section.placement === 'chapter' ? 1.8 : 1;
-  const preferredSize = bodySize * style.headlineScale * (isWide ? 1.8 : 1.15) * chapterScale;
+  const preferredSize = bodySize * style.headlineScale * (isWide ? 1.8 : 1.15);
   const role = headingStyle === 'rules' ? 'headline' : 'masthead';
   const emWidth = measureLine(title, createHeadlineStyle(context, role, 10)) / 10;
   const size = Math.min(preferredSize, frame.height / 12, (0.86 * width) / emWidth);

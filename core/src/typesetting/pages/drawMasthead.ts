@@ -32,8 +32,7 @@ function getMastheadStyle(context: LayoutContext, { edition }: IssueContent) {
 }
 
 export function hasMastheadBoxes(context: LayoutContext, content: IssueContent): boolean {
-  const hasBoxes = getMastheadStyle(context, content) === 'boxes' && !context.isScreen;
-  return hasBoxes && content.edition !== 'yearbook';
+  return getMastheadStyle(context, content) === 'boxes' && !context.isScreen;
 }
 
 function getDate({ context, content }: Masthead): string {

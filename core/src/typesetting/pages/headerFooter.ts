@@ -1,3 +1,4 @@
+import { getYear } from '../../calendar/yearlyDates';
 import type { IssueContent } from '../../issue/IssueContent';
 import { getEditionLabel, getTitlePassage } from '../articles/getTitlePassage';
 import type { LayoutContext } from '../LayoutContext';
@@ -72,7 +73,8 @@ export function drawPageFooter(
   const { frame, text, isScreen, style } = context;
   if (isScreen) return;
   const y = frame.y + frame.height + 7;
-  const date = content.edition === 'yearbook' ? '' : text.formatDate(content.date);
+  const isBook = content.edition === 'yearbook';
+  const date = isBook ? String(getYear(content.date)) : text.formatDate(content.date);
   const label = [getTitlePassage(content).text, date].filter(Boolean).join(' · ');
   const labelStyle = createHeaderFooterStyle(context, {
     color: 'muted',
@@ -80,5 +82,9 @@ export function drawPageFooter(
     tracking: 0,
   });
   if (!style.hasFrame) builder.addRect(frame.x, y, frame.width, HAIRLINE, 'text');
-  drawLabelPair(context, builder, [label, String(builder.page.number)], labelStyle, y);
+  const { number } = builder.page;
+  // A book's page number is at the outer edge.
+  const labels: [string, string] =
+    isBook && number % 2 === 0 ? [String(number), label] : [label, String(number)];
+  drawLabelPair(context, builder, labels, labelStyle, y);
 }

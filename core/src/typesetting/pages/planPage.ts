@@ -106,10 +106,6 @@ function isSplit({ bands }: PartialPage): boolean {
   return Boolean(getMainPlacement(bands.at(-1))?.module.remainder);
 }
 
-function isAtChapterStart({ items: [next], bands }: PartialPage): boolean {
-  return bands.length > 0 && next?.kind === 'heading' && next.section.placement === 'chapter';
-}
-
 /** Returns the pages with one more band of articles than `start` that cost less than `bestCost`. */
 function extendPage(
   context: LayoutContext,
@@ -192,8 +188,7 @@ function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRe
   const blankPercent = getAreaPercent(context, context.frame.width, blankHeight);
   const isQueueShort = !request.hasMoreItems && page.items.length <= maxItemCount;
   const isLast =
-    (isQueueShort && page.items.length === 0 && (hasPuzzles || puzzleHeight === 0)) ||
-    isAtChapterStart(page);
+    isQueueShort && page.items.length === 0 && (hasPuzzles || puzzleHeight === 0);
   if (isLast && !isSplit(page)) {
     const rates = BLANK_COSTS.lastPage[context.isScreen ? 'screen' : 'print'];
     return page.cost + getPercentCost(rates, blankPercent);
@@ -236,9 +231,9 @@ function forceFirstItem(context: LayoutContext, start: PartialPage, height: numb
  * 1. Extend each state by one band, in each of the ways that `extendPage` returns.
  * 2. Score each result as a finished page, which adds the cost of the blank space below it, and
  *    record the best so far.
- * 3. Drop the results that cannot be extended: those that are full, end in a split article or reach
- *    a new chapter. Also drop those whose bands alone cost as much as the best finished page, since
- *    no cost is negative. Keep `SEARCH.beamWidth` of the others.
+ * 3. Drop the results that cannot be extended: those that are full or end in a split article.
+ *    Also drop those whose bands alone cost as much as the best finished page, since no cost is
+ *    negative. Keep `SEARCH.beamWidth` of the others.
  *
  * Step 3 ranks by cost per height, because total cost would favour the states that hold least. It
  * adds 1 to each cost, so that the taller of two states without cost ranks first.
@@ -268,7 +263,7 @@ export function planPage(context: LayoutContext, request: PageRequest): PagePlan
       }
     }
     const rankedPages = pages
-      .filter((page) => page.cost < bestCost && !isSplit(page) && !isAtChapterStart(page))
+      .filter((page) => page.cost < bestCost && !isSplit(page))
       .filter((page) => page.minHeight < SEARCH.fullPageRatio * height)
       .map((page) => ({ page, cost: (page.cost + 1) / page.maxHeight }));
     beam = selectLowestCost(rankedPages, beamWidth).map(({ page }) => page);

@@ -1,7 +1,7 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { composeYearbook } from '@inkfold/core/editions/composeYearbook';
-import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { hideItems } from '@inkfold/core/removal/hideItems';
+import { composeYearbook } from '@inkfold/core/yearbook/composeYearbook';
+import type { Yearbook } from '@inkfold/core/yearbook/Yearbook';
 import pMap from 'p-map';
 
 import { findDocument, listDocuments } from '../../database/documents';
@@ -9,7 +9,7 @@ import type { YearbookBuild } from '../../database/serverDocuments';
 import { readIssueContent } from '../../issues/issueParts';
 import { getRenditionKey } from '../../media/mediaKeys';
 import type { FunctionServices } from '../../services/FunctionServices';
-import { renderIssueContent, storePdf } from '../storePdf';
+import { storePdf } from '../storePdf';
 import {
   createYearQuery,
   getBuildReference,
@@ -19,6 +19,8 @@ import {
 } from './yearbookBuilds';
 
 const READ_CONCURRENCY = 8;
+/** The letters to December's stories are in the first issues of the next year. */
+const LATER_ISSUE_COUNT = 4;
 /** The smallest change of progress that is worth a write. */
 const PROGRESS_STEP = 0.05;
 
@@ -42,16 +44,20 @@ async function readYearbook(
   { db }: FunctionServices,
   circle: Circle,
   { year, isLargePrint, hiddenItems = [] }: BuildRequest,
-): Promise<IssueContent | null> {
-  const issues = await listDocuments(createYearQuery(db, circle, year));
-  const contents = await pMap(
-    issues,
-    async (issue) => hideItems(await readIssueContent(db, issue), hiddenItems),
-    {
-      concurrency: READ_CONCURRENCY,
-    },
-  );
-  return composeYearbook(isLargePrint ? { ...circle, style: 'largePrint' } : circle, contents);
+): Promise<Yearbook | null> {
+  async function readIssues(query: ReturnType<typeof createYearQuery>) {
+    return pMap(
+      await listDocuments(query),
+      async (issue) => hideItems(await readIssueContent(db, issue), hiddenItems),
+      { concurrency: READ_CONCURRENCY },
+    );
+  }
+  const [issues, laterIssues] = await Promise.all([
+    readIssues(createYearQuery(db, circle, year)),
+    readIssues(createYearQuery(db, circle, year + 1).limit(LATER_ISSUE_COUNT)),
+  ]);
+  const design = isLargePrint ? { ...circle, style: 'largePrint' as const } : circle;
+  return composeYearbook(design, issues, laterIssues);
 }
 
 async function storeYearbook(
@@ -61,8 +67,8 @@ async function storeYearbook(
   updateBuild: UpdateBuild,
 ): Promise<void> {
   const { db, mediaStore } = services;
-  const content = await readYearbook(services, circle, request);
-  if (content === null) {
+  const yearbook = await readYearbook(services, circle, request);
+  if (yearbook === null) {
     await mediaStore.deleteByPrefix(getVariantPrefix(request));
     return updateBuild({ status: 'empty' });
   }
@@ -79,17 +85,20 @@ async function storeYearbook(
     key,
     prefix: getVariantPrefix(request),
     isStaleKey: (storedKey) => storedKey !== key,
-    render: (openOutput) =>
-      renderIssueContent(
-        content,
+    async render(openOutput) {
+      // Loaded on first use, so that the other functions start quickly.
+      const { renderYearbook } = await import('../render/renderYearbook');
+      await renderYearbook(
+        yearbook,
         {
           paperSize: request.paperSize,
           loadPhoto: (photoKey, size) =>
             mediaStore.getBytes(getRenditionKey(circle.id, photoKey, size)),
           onProgress: reportProgress,
         },
-        openOutput,
-      ),
+        openOutput(),
+      );
+    },
     async isCurrent() {
       const currentCircle = await findDocument(db.circles.doc(circle.id));
       return currentCircle !== null && getYearbookKey(currentCircle, request) === key;

@@ -1,0 +1,18 @@
+import type { Writable } from 'node:stream';
+
+import { layoutYearbook } from '@inkfold/core/typesetting/yearbook/layoutYearbook';
+import type { Yearbook } from '@inkfold/core/yearbook/Yearbook';
+
+import type { ContentRenderOptions } from './renderContent';
+import { renderPages } from './renderPages';
+
+/** Lays out `yearbook` and streams the PDF to `output`. */
+export async function renderYearbook(
+  yearbook: Yearbook,
+  { paperSize, ...options }: Omit<ContentRenderOptions, 'hasExpiredPhotos'>,
+  output: Writable,
+): Promise<void> {
+  const { title, language, style } = yearbook.paper;
+  const pages = layoutYearbook(yearbook, paperSize);
+  await renderPages(pages, { ...options, title, language, style }, output);
+}
