@@ -5,17 +5,18 @@ import { STALLED_BUILD_TIMEOUT_MS } from '../../functions/src/pdf/yearbook/getYe
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestPost, createTestUser } from '../support/documents';
 import { downloadMedia, listPdfKeys, readCompactText, runBeforeUpload } from '../support/pdf';
-import { publishOpenIssue } from '../support/publication';
+import { publishOpenIssue, writeLetter } from '../support/publication';
 
-let backend, circleId, editorId, pendingTasks;
+let backend, circleId, editorId, goosePostId, pendingTasks;
 
 async function publishStory(headline) {
-  await createTestPost(backend, circleId, editorId, {
+  const postId = await createTestPost(backend, circleId, editorId, {
     headline,
     submittedAt: new Date(backend.now + 1),
   });
   await publishOpenIssue(backend, circleId);
   pendingTasks.length = 0;
+  return postId;
 }
 
 beforeEach(async () => {
@@ -23,7 +24,7 @@ beforeEach(async () => {
   backend.now = Date.parse('2026-12-21T12:00:00Z');
   ({ pendingTasks } = backend.services.taskQueue);
   ({ circleId, editorId } = await createTestCircle(backend, { planTier: 'plus' }));
-  await publishStory('Christmas goose');
+  goosePostId = await publishStory('Christmas goose');
   await publishStory('New skates');
 });
 
@@ -68,7 +69,8 @@ describe('getYearbookPdf', () => {
   });
 
   it("prints January's letter in the book of its story's year", async () => {
-    await createLetter();
+    const letter = { circleId, postId: goosePostId, userId: editorId };
+    await writeLetter(backend, { ...letter, text: 'Best goose ever' });
     await publishOpenIssue(backend, circleId);
     pendingTasks.length = 0;
 

@@ -32,7 +32,10 @@ describe('composeYearbook', () => {
   });
 
   it("has the circle's current name and style", () => {
-    expect(createYear([FIRST_ISSUE]).paper).toMatchObject({ title: 'Home Times', style: 'classic' });
+    expect(createYear([FIRST_ISSUE]).paper).toMatchObject({
+      title: 'Home Times',
+      style: 'classic',
+    });
   });
 
   it('returns null if every story is removed', () => {
@@ -102,7 +105,9 @@ describe('countYear', () => {
   it('counts the words of stories and letters, but no emoji', () => {
     const group = createLetterGroup('story', [createMessage('a', 'Ben', 'Well done 🎉')]);
 
-    expect(countYear(createYear([FIRST_ISSUE, createReplyIssue('2026-01-11', group)])).words).toBe(6);
+    expect(countYear(createYear([FIRST_ISSUE, createReplyIssue('2026-01-11', group)])).words).toBe(
+      6,
+    );
   });
 });
 

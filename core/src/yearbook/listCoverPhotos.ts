@@ -36,9 +36,9 @@ export function listCoverPhotos({ issues, responsesByPostId }: Yearbook): Photo[
     };
     return sortBy(stories, [getRank]);
   }
-  const storiesByMonth = [...groupItems(issues, ({ content }) => getMonth(content.date)).values()].map(
-    (monthIssues) => rankStories(monthIssues.flatMap(listIssueStories).filter(isCoverStory)),
-  );
+  const storiesByMonth = [
+    ...groupItems(issues, ({ content }) => getMonth(content.date)).values(),
+  ].map((monthIssues) => rankStories(monthIssues.flatMap(listIssueStories).filter(isCoverStory)));
   const stories = zip(...storiesByMonth).flatMap((round) =>
     rankStories(round.filter((story) => story !== undefined)),
   );

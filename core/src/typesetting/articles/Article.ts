@@ -46,9 +46,7 @@ export interface TableBlock {
 }
 
 export type Block =
-  | TextBlock
-  | TableBlock
-  | { kind: 'bar'; passage: Passage; fraction: number; valueText: string };
+  TextBlock | TableBlock | { kind: 'bar'; passage: Passage; fraction: number; valueText: string };
 
 export interface PhotoSet {
   photos: Photo[];

@@ -11,7 +11,12 @@ import type { TextStyle } from '../text/TextStyle';
 import { createHeadlineStyle } from '../textStyles';
 import { createBodyStyle, getBlockStyle } from './blockStyles';
 import { createBarRows } from './createEntryRows';
-import { createLetterRows, createListItemRows, createVerseRows, isListItem } from './createHangingRows';
+import {
+  createLetterRows,
+  createListItemRows,
+  createVerseRows,
+  isListItem,
+} from './createHangingRows';
 import { createTableRows } from './createTableRows';
 
 export interface BodyFormat {

@@ -134,7 +134,9 @@ export class PageLayouter {
     const filled = this.fillPage(builder, this.drawSequenceTitle(builder, top), y + height);
     const item = getMainPlacement(filled.bands[0])?.item;
     if (!item) {
-      throw new RangeError(`No row fits on page ${builder.page.number} with frame height ${height}`);
+      throw new RangeError(
+        `No row fits on page ${builder.page.number} with frame height ${height}`,
+      );
     }
     return { ...filled, item };
   }

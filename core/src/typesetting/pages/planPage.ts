@@ -187,8 +187,7 @@ function getFinalCost(context: LayoutContext, page: PartialPage, request: PageRe
   );
   const blankPercent = getAreaPercent(context, context.frame.width, blankHeight);
   const isQueueShort = !request.hasMoreItems && page.items.length <= maxItemCount;
-  const isLast =
-    isQueueShort && page.items.length === 0 && (hasPuzzles || puzzleHeight === 0);
+  const isLast = isQueueShort && page.items.length === 0 && (hasPuzzles || puzzleHeight === 0);
   if (isLast && !isSplit(page)) {
     const rates = BLANK_COSTS.lastPage[context.isScreen ? 'screen' : 'print'];
     return page.cost + getPercentCost(rates, blankPercent);

@@ -26,7 +26,10 @@ function createLetterBlocks(letter: Message, language: Language, isFirst: boolea
     : [...blocks, ...createBlocks(`${letter.id}/name`, 'signature', name)];
 }
 
-function listResponseBlocks({ responsesByPostId, paper }: Yearbook, posts: PostReference[]): Block[] {
+function listResponseBlocks(
+  { responsesByPostId, paper }: Yearbook,
+  posts: PostReference[],
+): Block[] {
   const { language } = paper;
   const letters = posts.flatMap(({ id }) => responsesByPostId.get(id)?.letters ?? []);
   if (letters.length === 0) return [];

@@ -50,6 +50,11 @@ export function drawContents(
     if (index > 0) builder.addRect(x, entryTop, width, HAIRLINE, 'rule');
     builder.addLabel(title, titleStyle, { x, y, width: textWidth });
     builder.addLabel(teaser, teaserStyle, { x, y: y + titleStyle.lineHeight, width: textWidth });
-    addPageLink(builder, { anchorId: id, title }, { ...titleStyle, color: 'accent' }, { x, y, width });
+    addPageLink(
+      builder,
+      { anchorId: id, title },
+      { ...titleStyle, color: 'accent' },
+      { x, y, width },
+    );
   });
 }

@@ -84,7 +84,12 @@ export function drawOpener(
   builder.addRect(frame.x, top, frame.width, 4, 'band');
   drawRows(builder, rows, x, top + (OPENER_HEIGHT - measureRows(rows)) / 2);
   if (hasCalendar) {
-    const rect = { x: x + width + PADDING, y: top + 2, width: CALENDAR_WIDTH, height: OPENER_HEIGHT };
+    const rect = {
+      x: x + width + PADDING,
+      y: top + 2,
+      width: CALENDAR_WIDTH,
+      height: OPENER_HEIGHT,
+    };
     drawCalendar(context, builder, issueDates, rect);
   }
   return top + OPENER_HEIGHT + moduleGap;

@@ -1,6 +1,7 @@
 import { minBy, range, sum, sumBy } from 'es-toolkit';
 
 import type { Photo } from '../../primitives';
+import { createQuietWeekFigure } from '../figures/createQuietWeekFigure';
 import { addPhotoElement, getAspectRatio } from '../figures/drawPhoto';
 import type { Rect } from '../Page';
 import type { PageBuilder } from '../PageBuilder';
@@ -41,9 +42,14 @@ function createWall(photos: Photo[], plan: number[], rect: Rect) {
   return { rows, gapsHeight, naturalHeight, stretch: (rect.height - gapsHeight) / naturalHeight };
 }
 
+function drawIllustration(builder: PageBuilder, { x, y, width, height }: Rect): void {
+  createQuietWeekFigure({ width, maxHeight: height, photoArea: 0 }).draw(builder, x, y, height);
+}
+
 /**
  * Fills `rect` with the first of `photos` in rows, or centres them in it if they cannot fill it. Of
- * the walls that fill it, it takes the one with the `fewest` or the `most` photos.
+ * the walls that fill it, it takes the one with the `fewest` or the `most` photos. Without photos, it
+ * draws an illustration.
  */
 export function drawPhotoWall(
   builder: PageBuilder,
@@ -52,13 +58,13 @@ export function drawPhotoWall(
   preference: 'fewest' | 'most',
 ): void {
   const plans = preference === 'fewest' ? ROW_PLANS : [...ROW_PLANS].reverse();
-  const walls = plans.filter((plan) => sum(plan) <= photos.length).map((plan) =>
-    createWall(photos, plan, rect),
-  );
+  const walls = plans
+    .filter((plan) => sum(plan) <= photos.length)
+    .map((plan) => createWall(photos, plan, rect));
   const getMisfit = (stretch: number) => Math.max(MAX_STRETCH, stretch, 1 / stretch);
   const wall = minBy(walls, ({ stretch }) => getMisfit(stretch));
+  if (!wall) return drawIllustration(builder, rect);
   builder.addRect(rect.x, rect.y, rect.width, rect.height, 'tint');
-  if (!wall) return;
   const widthScale = Math.min(1, wall.stretch * MAX_STRETCH);
   const heightScale = Math.min(MAX_STRETCH, wall.stretch);
   let y = rect.y + (rect.height - wall.gapsHeight - wall.naturalHeight * heightScale) / 2;

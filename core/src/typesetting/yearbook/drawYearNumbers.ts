@@ -43,7 +43,12 @@ function drawFigures(context: LayoutContext, { builder, top }: PageCursor, count
   return top + rows.length * FIGURE_ROW_HEIGHT;
 }
 
-function drawMonthChart(context: LayoutContext, builder: PageBuilder, yearbook: Yearbook, rect: Rect) {
+function drawMonthChart(
+  context: LayoutContext,
+  builder: PageBuilder,
+  yearbook: Yearbook,
+  rect: Rect,
+) {
   const text = getYearbookText(context.language);
   const titleStyle = createKickerStyle(context, { align: 'center' });
   const labelStyle = createTextStyle(context, 'body', 1.15 * context.headerFooterFontSize, {
@@ -73,7 +78,8 @@ function drawMonthChart(context: LayoutContext, builder: PageBuilder, yearbook: 
 export function drawYearNumbers(context: LayoutContext, cursor: PageCursor, yearbook: Yearbook) {
   const { frame, moduleGap } = context;
   const figuresTop = cursor.top - moduleGap;
-  const y = drawFigures(context, { ...cursor, top: figuresTop }, countYear(yearbook)) + 2 * moduleGap;
+  const y =
+    drawFigures(context, { ...cursor, top: figuresTop }, countYear(yearbook)) + 2 * moduleGap;
   const height = Math.min(MAX_CHART_HEIGHT, frame.y + frame.height - y - moduleGap);
   drawMonthChart(context, cursor.builder, yearbook, { ...frame, y, height });
 }

@@ -5,7 +5,6 @@ import { getYearbookText } from '../../paperText/yearbookText';
 import type { Photo } from '../../primitives';
 import type { Yearbook } from '../../yearbook/Yearbook';
 import { getEditionLabel } from '../articles/getTitlePassage';
-import { createQuietWeekFigure } from '../figures/createQuietWeekFigure';
 import type { LayoutContext } from '../LayoutContext';
 import type { Page, Rect } from '../Page';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
@@ -22,10 +21,6 @@ const TITLE_PADDING = 24;
 const YEAR_HEIGHT = 104;
 const BACK_TITLE_HEIGHT = 72;
 const PANEL_GAP = 4;
-
-function drawIllustration(builder: PageBuilder, { x, y, width, height }: Rect): void {
-  createQuietWeekFigure({ width, maxHeight: height, photoArea: 0 }).draw(builder, x, y, height);
-}
 
 function drawTitlePanel({ context, paper }: BookPages, builder: PageBuilder, rect: Rect): void {
   const padding = (TITLE_PADDING * rect.height) / TITLE_HEIGHT;
@@ -59,8 +54,7 @@ export function layoutFrontCover(book: BookPages, photos: Photo[]): void {
   const builder = book.addBlankPage();
   drawTitlePanel(book, builder, { ...frame, height: TITLE_HEIGHT });
   const rect = getPictureRect(book.context, TITLE_HEIGHT + PANEL_GAP, YEAR_HEIGHT + PANEL_GAP);
-  if (photos.length > 0) drawPhotoWall(builder, photos, rect, 'fewest');
-  else drawIllustration(builder, rect);
+  drawPhotoWall(builder, photos, rect, 'fewest');
   const y = frame.y + frame.height - YEAR_HEIGHT;
   drawYearPanel(book, builder, { ...frame, y, height: YEAR_HEIGHT });
 }
@@ -91,7 +85,9 @@ export function layoutBookplate(book: BookPages, yearbook: Yearbook): void {
 }
 
 function listPhotoKeys(page: Page | undefined): string[] {
-  return page?.elements.flatMap((element) => (element.kind === 'photo' ? element.photo.key : [])) ?? [];
+  return (
+    page?.elements.flatMap((element) => (element.kind === 'photo' ? element.photo.key : [])) ?? []
+  );
 }
 
 /** Shows those of `photos` that the front cover does not. */

@@ -70,7 +70,12 @@ function takeColumn(rows: Row[], preferredHeight: number, maxHeight: number): Ro
 }
 
 /** Draws the index for the pages that `book` already has, from `start` on. */
-export function layoutPeopleIndex(book: BookPages, title: string, people: Person[], start: PageCursor): void {
+export function layoutPeopleIndex(
+  book: BookPages,
+  title: string,
+  people: Person[],
+  start: PageCursor,
+): void {
   const { context } = book;
   const { frame, columnCount, gutter } = context;
   const itemPages = findItemPages(book.pages);

@@ -22,7 +22,9 @@ import { addDays } from '../../time/zonedTime';
 import { findPageByAnchor } from '../findPage';
 import { BINDING_WIDTH, layoutYearbook } from './layoutYearbook';
 
-const LONG_BODY = 'The men came on Monday and drank forty cups of tea before they left. '.repeat(40);
+const LONG_BODY = 'The men came on Monday and drank forty cups of tea before they left. '.repeat(
+  40,
+);
 const ROOF = createPost('roof', { headline: 'New Roof', body: LONG_BODY });
 
 function layoutYear(issues) {
@@ -119,7 +121,9 @@ describe('layoutYearbook', () => {
     ]);
 
     const expectedPages = [findPageOfPassage(pages, 'letter/'), findPageByAnchor(pages, 'shed')];
-    expect(getPageText(pages)).toContain(`Ben\n${expectedPages.map((page) => page.number).join(', ')}`);
+    expect(getPageText(pages)).toContain(
+      `Ben\n${expectedPages.map((page) => page.number).join(', ')}`,
+    );
   });
 
   it('continues a long index on further pages', () => {
@@ -170,7 +174,11 @@ describe('layoutYearbook, for any untidy year and style', () => {
         .filter((_story, storyIndex) => storyIndex % 2 === 0)
         .map(({ id }) => createLetterGroup(id, [createMessage(`letter-${id}`, 'Ben')]));
       const date = addDays('2026-01-04', 21 * index);
-      const issue = { ...JSON.parse(json.replaceAll('"post', `"i${index}post`)), date, letterGroups };
+      const issue = {
+        ...JSON.parse(json.replaceAll('"post', `"i${index}post`)),
+        date,
+        letterGroups,
+      };
       previousStories = listStories(issue);
       return issue;
     });
@@ -207,7 +215,9 @@ describe('layoutYearbook, for any untidy year and style', () => {
 
   it('places each letter', () => {
     for (const { issues, pages } of years) {
-      const letters = issues.flatMap(({ letterGroups }) => letterGroups.flatMap((group) => group.letters));
+      const letters = issues.flatMap(({ letterGroups }) =>
+        letterGroups.flatMap((group) => group.letters),
+      );
       expect(letters.filter(({ id }) => !findPageOfPassage(pages, `${id}/`))).toEqual([]);
     }
   });
@@ -221,7 +231,9 @@ describe('layoutYearbook, for any untidy year and style', () => {
   });
 
   it('crops at most 10% of a photo', () => {
-    const crops = years.flatMap(({ pages }) => listElements(pages, 'photo').map(({ crop }) => crop));
+    const crops = years.flatMap(({ pages }) =>
+      listElements(pages, 'photo').map(({ crop }) => crop),
+    );
     expect(crops.filter(({ width, height }) => width * height < 0.9)).toEqual([]);
   });
 });
