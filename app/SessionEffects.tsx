@@ -4,19 +4,23 @@ import { useFormerCircleCleanup } from '@/hooks/circles/useCircles';
 import { usePendingInvite } from '@/hooks/circles/useInviteLinks';
 import { useBackgroundSync } from '@/hooks/drafts/useBackgroundSync';
 import { useIssueCacheSync } from '@/hooks/issues/useIssueCacheSync';
+import { useDeadlineWarnings } from '@/hooks/notifications/useDeadlineWarnings';
 import { useExternalNavigation } from '@/hooks/notifications/useExternalNavigation';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { usePhotoRecovery } from '@/hooks/photos/usePhotoRecovery';
 import { usePurchaseRecovery } from '@/hooks/plans/usePlanPurchase';
+import { useNewShare } from '@/hooks/shares/useShares';
 import { useWidgetSync } from '@/hooks/widget/useWidgetSync';
 
 /** Background work that lasts as long as the sign-in. It can navigate. */
 export function SessionEffects() {
   useBackgroundSync();
+  useDeadlineWarnings();
   useDeletedUserCleanup();
   useExternalNavigation();
   useFormerCircleCleanup();
   useIssueCacheSync();
+  useNewShare();
   usePendingInvite();
   usePhotoRecovery();
   usePurchaseRecovery();

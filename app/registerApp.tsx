@@ -3,7 +3,9 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/Services';
+import { sendInBackground } from '@/state/deadlines/sendInBackground';
 import { handlePush } from '@/state/notifications/handlePush';
+import { SessionCache } from '@/state/session/SessionCache';
 import { getMessageContent } from '@/state/widget/widgetContent';
 
 import { App } from './App';
@@ -15,5 +17,7 @@ export function registerApp(services: Services): void {
   void i18n.changeLanguage(language);
   services.homeWidget.initialize(getMessageContent('signedOut', language));
   services.notifications.setPushHandler((data) => handlePush(services, data));
-  registerRootComponent(() => <App services={services} />);
+  const sessions = new SessionCache(services);
+  services.backgroundTask.setHandler(() => sendInBackground(services, sessions));
+  registerRootComponent(() => <App services={services} sessions={sessions} />);
 }

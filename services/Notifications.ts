@@ -15,12 +15,25 @@ export interface NotificationChannel {
   isSilent: boolean;
 }
 
+export interface LocalNotification {
+  showAt: number;
+  title: string;
+  body: string;
+  /** Decides what a tap opens. */
+  data: PushData;
+  /** Android takes the sound from the channel, and iOS from `isSilent`. */
+  channelId: string;
+  isSilent: boolean;
+}
+
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
   /** Creates or renames Android's channels. iOS has none. */
   setChannels(channels: NotificationChannel[]): Promise<void>;
+  /** Replaces all notifications that the phone has scheduled and not yet shown. */
+  setScheduled(localNotifications: LocalNotification[]): Promise<void>;
   /** Calls `listener` with the APNs or FCM token, and again when the platform replaces it. */
   watchToken(listener: (token: DeviceToken) => void): Unsubscribe;
   /** Removes delivered notifications and invalidates the token. On Android, it rejects offline. */

@@ -7,9 +7,13 @@ export interface PickedPhoto {
   height: number;
 }
 
-export type PhotoPickResult =
-  | { status: 'picked'; photos: PickedPhoto[]; unreadableCount: number }
-  | { status: 'canceled' | 'permissionDenied' };
+export interface PickedPhotos {
+  status: 'picked';
+  photos: PickedPhoto[];
+  unreadableCount: number;
+}
+
+export type PhotoPickResult = PickedPhotos | { status: 'canceled' | 'permissionDenied' };
 
 export interface PhotoPicker {
   /** Each photo is upright, opaque, without metadata and at most 1600 px on its long edge. */

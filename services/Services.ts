@@ -3,6 +3,7 @@ import type { GeoLocation } from '@inkfold/core/documents/circle';
 import type { Language, PaperSize } from '@inkfold/core/primitives';
 import type { View } from 'react-native';
 
+import type { BackgroundTask } from './BackgroundTask';
 import type { Billing } from './Billing';
 import type { CartoonRenderer } from './CartoonRenderer';
 import type { Connectivity } from './Connectivity';
@@ -15,6 +16,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { NativeViews } from './NativeViews';
 import type { Notifications } from './Notifications';
 import type { PhotoPicker } from './PhotoPicker';
+import type { ShareSource } from './ShareSource';
 import type { Unsubscribe } from './Unsubscribe';
 
 export type LocationResult =
@@ -119,6 +121,7 @@ export interface FirebaseServices {
 
 /** What a phone provides and a browser or a test lacks. */
 export interface DeviceServices {
+  backgroundTask: BackgroundTask;
   cartoonRenderer: CartoonRenderer;
   drafting: DraftingModel;
   dictation: Dictation;
@@ -131,6 +134,7 @@ export interface DeviceServices {
   location: LocationSource;
   photoLibrary: PhotoLibrary;
   photoPicker: PhotoPicker;
+  shares: ShareSource;
   speech: Speech;
   storage: KeyValueStorage;
   appStore: AppStore;

@@ -1,4 +1,4 @@
-import type { PhotoPickResult, PickedPhoto } from './PhotoPicker';
+import type { PickedPhoto, PickedPhotos } from './PhotoPicker';
 
 const MAX_PHOTO_EDGE = 1600;
 
@@ -19,7 +19,7 @@ export function getEncodedSize({ width, height }: Size): Size {
 export async function encodePhotos<Source>(
   sources: Source[],
   encodePhoto: (source: Source) => Promise<PickedPhoto>,
-): Promise<PhotoPickResult> {
+): Promise<PickedPhotos> {
   const photos: PickedPhoto[] = [];
   for (const source of sources) {
     try {

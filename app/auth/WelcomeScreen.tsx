@@ -2,6 +2,7 @@ import { emailSchema } from '@inkfold/core/contracts/auth';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { WelcomeCovers } from '@/components/auth/WelcomeCovers';
@@ -16,6 +17,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { APP_FONTS } from '@/constants/fonts';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
 import { useDeviceState } from '@/context/DeviceStoreContext';
+import { useShareInbox } from '@/context/ShareInboxContext';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { useAction } from '@/hooks/data/useAction';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
@@ -26,6 +28,7 @@ export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const isInvited = useDeviceState('pendingInviteCode') !== null;
+  const hasShare = useStore(useShareInbox().store, (state) => state.isNew);
   const { requestCode } = useSignIn();
   const emailField = useTextField(emailSchema, initialEmail, t('auth.emailInvalid'));
   const request = useAction(async () => {
@@ -54,6 +57,7 @@ export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
         </AppText>
       </Column>
       {isInvited && <Banner icon="email-open-heart-outline" message={t('auth.invited')} />}
+      {hasShare && <Banner icon="tray-arrow-down" message={t('share.welcome')} />}
       <TextField
         {...emailField.inputProps}
         onChangeText={changeEmail}

@@ -12,6 +12,7 @@ import { CircleNotices } from '@/components/circles/CircleNotices';
 import { NewEditorCard } from '@/components/circles/NewEditorCard';
 import { NewIssueCard } from '@/components/circles/NewIssueCard';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
+import { WaitingShareRow } from '@/components/shares/WaitingShareRow';
 import { GiftShortcut } from '@/components/special-edition/GiftShortcut';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -24,9 +25,11 @@ import { Column, Row } from '@/components/ui/Stack';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
+import { useShareInbox } from '@/context/ShareInboxContext';
 import { useUser } from '@/hooks/account/useUser';
 import { useCircles } from '@/hooks/circles/useCircles';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
+import { splitSharedPhotos } from '@/state/shares/createSharedDrafts';
 
 function ListFooter({ circles }: { circles: Circle[] }) {
   const { t } = useTranslation();
@@ -69,6 +72,7 @@ export function CirclesScreen() {
   const isOnline = useIsOnline();
   const ownCircles = useCircles();
   const openedIssueIds = useStore(useSession().selection, (state) => state.openedIssueIds);
+  const shared = useStore(useShareInbox().store, (state) => state.content);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
   const getNewIssue = ({ latestIssue }: Circle) =>
@@ -96,6 +100,14 @@ export function CirclesScreen() {
     );
   }
 
+  const hasWaitingShare = shared !== null && splitSharedPhotos(shared).length > 0;
+  const isOfflineShown = !isOnline && ownCircles.data !== undefined;
+  const listHeader = (
+    <Column>
+      {isOfflineShown && <OfflineBanner />}
+      {hasWaitingShare && <WaitingShareRow content={shared} />}
+    </Column>
+  );
   const addButton = (
     <IconButton
       icon="plus"
@@ -112,7 +124,7 @@ export function CirclesScreen() {
         renderItem={renderCircle}
         initialNumToRender={5}
         contentContainerStyle={[contentStyle, styles.list]}
-        ListHeaderComponent={isOnline || !ownCircles.data ? null : <OfflineBanner />}
+        ListHeaderComponent={isOfflineShown || hasWaitingShare ? listHeader : null}
         ListEmptyComponent={
           ownCircles.data ? <NoCirclesState /> : <LoadingState state={ownCircles} />
         }

@@ -20,6 +20,7 @@ import { AddEmailReaderScreen } from '../email-readers/AddEmailReaderScreen';
 import { EmailReadersScreen } from '../email-readers/EmailReadersScreen';
 import { NewsroomScreen } from '../newsroom/NewsroomScreen';
 import { PostPreviewScreen } from '../newsroom/PostPreviewScreen';
+import { ShareScreen } from '../newsroom/ShareScreen';
 import { WritePostScreen } from '../newsroom/WritePostScreen';
 import { EventsScreen } from '../participation/EventsScreen';
 import { WeeklySetupScreen } from '../participation/WeeklySetupScreen';
@@ -69,6 +70,7 @@ const rootStack = createNativeStackNavigator({
     Invite: InviteScreen,
     Join: JoinScreen,
     WritePost: { screen: WritePostScreen, options: { animation: 'slide_from_bottom' } },
+    Share: { screen: ShareScreen, options: { animation: 'slide_from_bottom' } },
     PostPreview: PostPreviewScreen,
     Events: EventsScreen,
     WeeklySetup: WeeklySetupScreen,

@@ -20,6 +20,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { DelayedActions } from '../ui/DelayedActions';
 import { Screen } from '../ui/Screen';
+import { DeadlineWarningOffer } from './DeadlineWarningOffer';
 import { DraftCover, QuietMark } from './DraftCover';
 import { DraftNotice } from './DraftNotice';
 import { ForkChoices } from './ForkChoices';
@@ -131,6 +132,7 @@ export function SubmissionResult({ draftId, circle, status, ...handlers }: Submi
         <AppText color="muted" isCentered>
           {message}
         </AppText>
+        {outcome === 'waiting' && <DeadlineWarningOffer />}
         {status.name === 'inIssue' && <LateEventNotice draftId={draftId} circle={circle} />}
         {icon && !isSensitive && <DraftCover draftId={draftId} circle={circle} badgeIcon={icon} />}
         {outcome === 'forked' && (

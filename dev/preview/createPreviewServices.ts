@@ -13,12 +13,14 @@ import { browserLinkSource } from './adapters/browserLinkSource';
 import { browserLocationSource } from './adapters/browserLocationSource';
 import { browserNotifications } from './adapters/browserNotifications';
 import { browserPhotoPicker } from './adapters/browserPhotoPicker';
+import { browserShareSource } from './adapters/browserShareSource';
 import { browserViews } from './adapters/browserViews';
 import { silentSpeech } from './adapters/silentSpeech';
 import { recordDeviceCall } from './recordDeviceCall';
 
 export function createPreviewServices(): DeviceServices {
   return {
+    backgroundTask: { setHandler() {}, setEnabled: async () => {} },
     cartoonRenderer: browserCartoonRenderer,
     drafting: browserDraftingModel,
     dictation: browserDictation,
@@ -40,6 +42,7 @@ export function createPreviewServices(): DeviceServices {
       },
     },
     photoPicker: browserPhotoPicker,
+    shares: browserShareSource,
     speech: silentSpeech,
     storage: AsyncStorage,
     appStore: {

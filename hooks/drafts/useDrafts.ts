@@ -39,14 +39,15 @@ export function useDraftField<Name extends keyof Draft['fields']>(
   return [value, (nextValue) => void drafts.editFields(id, { [name]: nextValue })];
 }
 
+export function getInitialFields({ circle, membership }: OwnCircle): Partial<Draft['fields']> {
+  return { kind: listPostKinds(circle)[0], teamId: membership.teamId };
+}
+
 /** Keeps a draft open while the caller is mounted, and returns its id. Without `existingId` it starts one. */
 export function useOpenDraft({ circle, membership }: OwnCircle, existingId?: string): string {
   const { drafts } = useSession();
   const [id] = useState(() => existingId ?? randomUUID());
-  const [initialFields] = useState<Partial<Draft['fields']>>({
-    kind: listPostKinds(circle)[0],
-    teamId: membership.teamId,
-  });
+  const [initialFields] = useState(() => getInitialFields({ circle, membership }));
   useLayoutEffect(() => {
     drafts.openDraft(id, circle.id, initialFields);
     return () => void drafts.closeDraft(id);

@@ -15,7 +15,7 @@ import { useNow } from '../ui/useNow';
 import { useNotificationPermission } from './useNotificationPermission';
 
 function listChannels(t: TFunction): NotificationChannel[] {
-  return pushKindSchema.options.flatMap((kind) => {
+  return [...pushKindSchema.options, 'unsentWork' as const].flatMap((kind) => {
     const name = t(`device.notifications.channels.${kind}`);
     return [false, true].map((isSilent) => ({
       id: getAndroidChannelId(kind, isSilent),

@@ -197,7 +197,7 @@ export const composer: typeof english = {
     waiting: {
       title: 'Wartet auf Verbindung',
       message:
-        'Dein Beitrag ist gespeichert. Er wird gesendet, sobald Inkfold geöffnet und verbunden ist.',
+        'Dein Beitrag ist gespeichert. Er wird gesendet, sobald Inkfold geöffnet und verbunden ist, oder früher, wenn dein Handy es im Hintergrund erlaubt.',
     },
     quiet: {
       title: 'Danke für deine Worte',

@@ -16,7 +16,14 @@ export const device: typeof english = {
       joinRefused: 'Zeitung ist voll',
       plan: 'Tarife',
       newEditor: 'Du übernimmst die Leitung',
+      unsentWork: 'Nicht gesendete Beiträge',
     },
+  },
+  deadline: {
+    unsent: 'Etwas von dir ist noch nicht gesendet. Öffne Inkfold vor Redaktionsschluss: {{time}}.',
+    draft: 'Du hast einen Entwurf noch nicht eingereicht. Redaktionsschluss ist {{time}}.',
+    offer: 'Inkfold kann dich vor Redaktionsschluss warnen, wenn noch etwas nicht gesendet ist.',
+    allow: 'Mitteilungen erlauben',
   },
   drafting: {
     start: 'KI-Entwurf',

@@ -47,9 +47,9 @@ export const newsroom: typeof english = {
   consequences: {
     changesNotSent: 'Noch nicht gesendet: In {{issueName}} erscheint die frühere Fassung.',
     withdrawalNotSent:
-      'Er erscheint trotzdem in {{issueName}}, wenn Inkfold nicht vorher geöffnet und verbunden ist.',
+      'Er erscheint trotzdem in {{issueName}}, wenn Inkfold das nicht vorher senden kann.',
     deletionNotSent:
-      'Er erscheint trotzdem in {{issueName}}, wenn Inkfold nicht vorher geöffnet und verbunden ist.',
+      'Er erscheint trotzdem in {{issueName}}, wenn Inkfold das nicht vorher senden kann.',
     unconfirmed: 'Das wird wirksam, sobald Inkfold geöffnet und verbunden ist.',
     removalTooLate:
       'Du hast den Beitrag zurückgenommen, aber das kam zu spät an. Er steht in {{issueName}}.',

@@ -192,7 +192,8 @@ export const composer = {
     },
     waiting: {
       title: 'Waiting for a connection',
-      message: 'Your post is saved. It will be sent when Inkfold is open and connected.',
+      message:
+        'Your post is saved. It will be sent when Inkfold is open and connected, or sooner if your phone lets it work in the background.',
     },
     quiet: {
       title: 'Thank you for your words',

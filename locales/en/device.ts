@@ -14,7 +14,14 @@ export const device = {
       joinRefused: 'Paper is full',
       plan: 'Plans',
       newEditor: 'You become the editor',
+      unsentWork: 'Unsent posts',
     },
+  },
+  deadline: {
+    unsent: 'Something of yours hasn’t been sent. Open Inkfold before the deadline: {{time}}.',
+    draft: 'You have a draft that isn’t submitted. The deadline is {{time}}.',
+    offer: 'Inkfold can warn you before the deadline if something is still unsent.',
+    allow: 'Allow notifications',
   },
   drafting: {
     start: 'Draft with AI',

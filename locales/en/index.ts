@@ -14,6 +14,7 @@ import { puzzles } from './puzzles';
 import { reader } from './reader';
 import { rhythm } from './rhythm';
 import { settings } from './settings';
+import { share } from './share';
 import { specialEdition } from './specialEdition';
 import { device } from './device';
 
@@ -34,6 +35,7 @@ export const en = {
   reader,
   rhythm,
   settings,
+  share,
   specialEdition,
   device,
 };

@@ -41,9 +41,9 @@ export const newsroom = {
   consequences: {
     changesNotSent: 'Until your changes are sent, the earlier version will print in {{issueName}}.',
     withdrawalNotSent:
-      'It will still print in {{issueName}} unless Inkfold is open and connected before then.',
+      'It will still print in {{issueName}} unless Inkfold gets a connection and sends this before then.',
     deletionNotSent:
-      'It will still print in {{issueName}} unless Inkfold is open and connected before then.',
+      'It will still print in {{issueName}} unless Inkfold gets a connection and sends this before then.',
     unconfirmed: 'This takes effect once Inkfold is open and connected.',
     removalTooLate: 'You took this post back, but that arrived too late. It is in {{issueName}}.',
     published:

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { homeWidget } from '@/widgets/homeWidget';
 
 import type { DeviceServices } from '../Services';
+import { backgroundTask } from './backgroundTask';
 import { cartoonRenderer } from './cartoon/cartoonRenderer';
 import { dictation } from './dictation';
 import { draftingModel } from './draftingModel';
@@ -15,6 +16,7 @@ import { nativeViews } from './nativeViews';
 import { notifications } from './notifications';
 import { photoLibrary } from './photoLibrary';
 import { photoPicker } from './photoPicker';
+import { shareSource } from './shareSource';
 import { speech } from './speech';
 import { appStore } from './appStore';
 import { textSharing } from './textSharing';
@@ -22,6 +24,7 @@ import { viewCapture } from './viewCapture';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    backgroundTask,
     cartoonRenderer,
     drafting: draftingModel,
     dictation,
@@ -34,6 +37,7 @@ export function createDeviceServices(): DeviceServices {
     location: locationSource,
     photoLibrary,
     photoPicker,
+    shares: shareSource,
     speech,
     storage: AsyncStorage,
     appStore,

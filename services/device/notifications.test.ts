@@ -1,5 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 import { notifications } from './notifications';
 
@@ -9,12 +10,15 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { LOW: 4, DEFAULT: 5 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   addPushTokenListener: jest.fn(() => ({ remove() {} })),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
   requestPermissionsAsync: jest.fn(),
   registerTaskAsync: jest.fn(async () => null),
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
@@ -133,3 +137,54 @@ it.each([
     expect(handlePush.mock.calls).toEqual(expectedCalls);
   },
 );
+
+describe('setScheduled', () => {
+  const WARNING = {
+    showAt: 5000,
+    title: 'Home Times',
+    body: 'Unsent',
+    data: DATA,
+    channelId: 'unsentWork-silent',
+    isSilent: true,
+  };
+
+  it('schedules for the date and the channel', async () => {
+    await notifications.setScheduled([WARNING]);
+    expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      content: { title: 'Home Times', body: 'Unsent', data: DATA, sound: false },
+      trigger: { type: 'date', date: 5000, channelId: 'unsentWork-silent' },
+    });
+  });
+
+  it('lets the later of two concurrent calls cancel what the earlier scheduled', async () => {
+    await Promise.all([notifications.setScheduled([WARNING]), notifications.setScheduled([])]);
+    const getLastCallOrder = ({ mock }) => mock.invocationCallOrder.at(-1);
+    expect(
+      getLastCallOrder(ExpoNotifications.cancelAllScheduledNotificationsAsync),
+    ).toBeGreaterThan(getLastCallOrder(ExpoNotifications.scheduleNotificationAsync));
+  });
+});
+
+describe('a data-only FCM message', () => {
+  function receiveMessage(appState) {
+    AppState.currentState = appState;
+    notifications.setPushHandler(async () => {});
+    const texts = { title: 'Home Times', message: 'No. 1 is out.' };
+    const data = { ...texts, channelId: 'report', tag: 'first', dataString: JSON.stringify(DATA) };
+    return defineTask.mock.lastCall[1]({ data: { notification: null, data } });
+  }
+
+  it('is presented while the app is open', async () => {
+    await receiveMessage('active');
+    expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'first',
+      content: { title: 'Home Times', body: 'No. 1 is out.', data: DATA },
+      trigger: { channelId: 'report' },
+    });
+  });
+
+  it('is left to the library in the background', async () => {
+    await receiveMessage('background');
+    expect(ExpoNotifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+});

@@ -1,13 +1,39 @@
 import { deviceTokenSchema } from '@inkfold/core/contracts/devices';
 import { parseJson } from '@inkfold/core/parseJson';
-import { pushDataSchema } from '@inkfold/core/pushData';
+import { pushDataSchema, type PushData } from '@inkfold/core/pushData';
+import { Mutex } from 'es-toolkit';
 import * as ExpoNotifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
+import { z } from 'zod';
 
 import type { NotificationPermission, Notifications } from '../Notifications';
 
 const PUSH_TASK_NAME = 'handle-push';
+
+/** The keys of a data-only FCM message. An APNs message has none of them. */
+const fcmDataSchema = z.object({
+  title: z.string(),
+  message: z.string(),
+  channelId: z.string(),
+  tag: z.string(),
+});
+
+const scheduleMutex = new Mutex();
+
+/**
+ * Android shows a data-only message only while the app is in the background. `tag` is also the
+ * identifier that it uses then, so a message can never appear twice.
+ */
+async function presentForegroundPush(payload: unknown, data: PushData): Promise<void> {
+  const fcmData = fcmDataSchema.safeParse(payload).data;
+  if (!fcmData || AppState.currentState !== 'active') return;
+  await ExpoNotifications.scheduleNotificationAsync({
+    identifier: fcmData.tag,
+    content: { title: fcmData.title, body: fcmData.message, data },
+    trigger: { channelId: fcmData.channelId },
+  });
+}
 
 function toPermission({
   granted,
@@ -30,6 +56,22 @@ export const notifications: Notifications = {
         name,
         importance: isSilent ? LOW : DEFAULT,
       });
+    }
+  },
+
+  async setScheduled(localNotifications) {
+    await scheduleMutex.acquire();
+    try {
+      await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+      const type = ExpoNotifications.SchedulableTriggerInputTypes.DATE;
+      for (const { showAt, channelId, isSilent, ...content } of localNotifications) {
+        await ExpoNotifications.scheduleNotificationAsync({
+          content: { ...content, sound: !isSilent },
+          trigger: { type, date: showAt, channelId },
+        });
+      }
+    } finally {
+      scheduleMutex.release();
     }
   },
 
@@ -84,7 +126,9 @@ export const notifications: Notifications = {
     defineTask<ExpoNotifications.NotificationTaskPayload>(PUSH_TASK_NAME, async (task) => {
       if ('actionIdentifier' in task.data) return;
       const { data } = pushDataSchema.safeParse(parseJson(task.data.data.dataString));
-      if (data) await handlePush(data);
+      if (!data) return;
+      await presentForegroundPush(task.data.data, data);
+      await handlePush(data);
     });
     ExpoNotifications.registerTaskAsync(PUSH_TASK_NAME).catch((error: unknown) =>
       console.warn(`Registering the task ${PUSH_TASK_NAME} failed`, error),

@@ -1,3 +1,5 @@
+import type { Semaphore } from 'es-toolkit';
+
 import type { Services } from '@/services/Services';
 
 import type { DraftStore } from './DraftStore';
@@ -11,5 +13,7 @@ export type DraftServices = Pick<
 export interface DraftContext {
   services: DraftServices;
   store: DraftStore;
+  /** Limits the photo uploads of all drafts together. */
+  uploadSemaphore: Semaphore;
   userId: string;
 }

@@ -2,7 +2,7 @@ import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import { isPostBlank } from '@inkfold/core/posts/getPostValidationError';
 import { countSeriesPosts } from '@inkfold/core/posts/postSeries';
-import { partition, sumBy } from 'es-toolkit';
+import { partition, Semaphore, sumBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import type { PhotoPickResult } from '@/services/PhotoPicker';
@@ -27,6 +27,9 @@ import { loadDraftPhoto } from './draftPhotos';
 import { DraftStore } from './DraftStore';
 import { DraftSync, SYNC_DELAY_MS } from './DraftSync';
 
+/** More would share a weak uplink until each of them times out. */
+const MAX_CONCURRENT_UPLOAD_COUNT = 2;
+
 function isListed(draft: Draft): boolean {
   if (draft.base.issueId !== null) return isRemovalLate(draft) || draft.isDirty;
   return draft.base.isSubmitted || isDraftSubmitted(draft) || !isPostBlank(getDraftContent(draft));
@@ -48,7 +51,8 @@ export class Drafts {
     evictCacheEntry: EvictCacheEntry,
   ): Promise<Drafts> {
     const store = await DraftStore.load(services, userId, evictCacheEntry);
-    return new Drafts({ services, userId, store });
+    const uploadSemaphore = new Semaphore(MAX_CONCURRENT_UPLOAD_COUNT);
+    return new Drafts({ services, userId, store, uploadSemaphore });
   }
 
   start(isMember: (circleId: string) => boolean): Unsubscribe {
@@ -124,6 +128,12 @@ export class Drafts {
     } finally {
       this.store.setActivity(id, 'isAddingPhotos', false);
     }
+  }
+
+  /** Rejects with `storageFull`. */
+  async addPhoto(id: string, uri: string): Promise<void> {
+    const photo = await this.copyPhoto(id, uri);
+    await this.editPhotos(id, (photos) => [...photos, photo]);
   }
 
   /** The file stays until the draft is removed. */
@@ -235,11 +245,6 @@ export class Drafts {
     const photoId = randomUUID();
     await this.store.copyPhoto(id, photoId, uri);
     return { id: photoId, key: photoId, status: 'waiting' };
-  }
-
-  private async addPhoto(id: string, uri: string): Promise<void> {
-    const photo = await this.copyPhoto(id, uri);
-    await this.editPhotos(id, (photos) => [...photos, photo]);
   }
 
   private async setIntent(

@@ -38,16 +38,20 @@ export async function uploadDraftPhoto(
   draft: Draft,
   photo: DraftPhoto,
 ): Promise<void> {
-  const { services, store } = context;
+  const { services, store, uploadSemaphore } = context;
   const { id, circleId, photos, continuationIds } = draft;
   const postId = continuationIds[getSeriesIndex(photos.indexOf(photo)) - 1] ?? draft.postId;
-  store.setActivity(id, 'uploadingPhotoId', photo.id);
+  await uploadSemaphore.acquire();
   try {
+    // The author may have deleted the draft during the wait.
+    if (!store.findDraft(id)) return;
+    store.setActivity(id, 'uploadingPhotoId', photo.id);
     await loadDraftPhoto(context, id, photo.id);
     const base64 = await services.files.readBase64(store.getPhotoPath(id, photo.id));
     await services.backend.call(uploadPhotoContract, { circleId, postId, key: photo.key, base64 });
     await setPhotoStatus(context, id, photo.key, 'uploaded');
   } finally {
+    uploadSemaphore.release();
     store.setActivity(id, 'uploadingPhotoId', undefined);
   }
 }

@@ -47,7 +47,7 @@ function getPostIssue({ issueId, submittedAt }: PostBase, circle: Circle): PostI
   return issue && { ...issue, isPrinted: false };
 }
 
-function getName(draft: Draft): PostStatus['name'] {
+export function getPostStatusName(draft: Draft): PostStatus['name'] {
   const { intent, base, pendingWrite, forkReason } = draft;
   if (isRemovalLate(draft)) return 'removalTooLate';
   if (intent === 'delete') return 'deletionNotSent';
@@ -79,7 +79,7 @@ export function getPostStatus(
   circle: Circle,
   isOnline: boolean,
 ): PostStatus {
-  const name = getName(draft);
+  const name = getPostStatusName(draft);
   return {
     name,
     issue: name === 'checking' ? null : getPostIssue((draft.origin ?? draft).base, circle),

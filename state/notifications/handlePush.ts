@@ -2,29 +2,19 @@ import { circleSchema } from '@inkfold/core/documents/circle';
 import type { PushData } from '@inkfold/core/pushData';
 
 import { getOwnReportsSpec } from '@/services/queries/participationSources';
-import type { AuthService, Services } from '@/services/Services';
+import type { Services } from '@/services/Services';
 
 import { listHiddenItems } from '../participation/listHiddenItems';
 import { PhotoCache } from '../photos/PhotoCache';
-import { loadDeviceStore } from '../session/deviceStore';
+import { getUserId, loadLanguage } from '../session/headlessState';
 import { resetDevice } from '../session/resetDevice';
 import { loadWidgetContent } from '../widget/widgetContent';
 
-async function getUserId(auth: AuthService): Promise<string | null> {
-  let unsubscribe = () => {};
-  const userId = await new Promise<string | null>((resolve) => {
-    unsubscribe = auth.watchUserId(resolve);
-  });
-  unsubscribe();
-  return userId;
-}
-
 /** Runs for each incoming push, possibly without any UI, and puts a new issue into the widget. */
 export async function handlePush(services: Services, { kind, circleId }: PushData): Promise<void> {
-  const { auth, database, getDeviceLocale, homeWidget, storage } = services;
+  const { auth, database, homeWidget } = services;
   const userId = await getUserId(auth);
-  const language =
-    (await loadDeviceStore(storage)).getState().language ?? getDeviceLocale().language;
+  const language = await loadLanguage(services);
   // An offline sign-out on Android leaves the token valid until the next push revokes it here.
   if (userId === null) return resetDevice(services, language);
   if (kind !== 'issuePublished') return;

@@ -29,6 +29,7 @@ import { clearStoredData, listStoredIds } from '../storage/clearStoredData';
 import { getCirclePath, getUserPath } from '../storage/storagePaths';
 import { SnapshotCache } from '../sync/SnapshotCache';
 import { clearCachesOfOtherUsers } from './otherUsers';
+import { SessionSync } from './SessionSync';
 
 /** The signed-in user's state on this phone. */
 export interface Session {
@@ -45,6 +46,7 @@ export interface Session {
   readingPositions: ReadingPositionStore;
   selection: SelectionStore;
   snapshots: SnapshotCache;
+  sync: SessionSync;
   unsentTexts: UnsentTextStore;
 }
 
@@ -77,6 +79,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
     puzzles: new PuzzleProgressCache(services.storage, userId),
     selection,
     snapshots,
+    sync: new SessionSync({ userId, drafts, outbox, snapshots }),
     unsentTexts,
   };
 }

@@ -4,13 +4,15 @@ import type { Services } from '@/services/Services';
 
 import { getMessageContent } from '../widget/widgetContent';
 
-/** Clears the widget and stops pushes. It needs no sign-in, and is safe to repeat. */
+/** Clears the widget, and stops pushes, warnings and the background task. It needs no sign-in, and is safe to repeat. */
 export async function resetDevice(
-  { homeWidget, notifications }: Pick<Services, 'homeWidget' | 'notifications'>,
+  { backgroundTask, homeWidget, notifications }: Services,
   language: Language,
 ): Promise<void> {
   await Promise.all([
     homeWidget.setContent(getMessageContent('signedOut', language)),
+    notifications.setScheduled([]),
     notifications.revokeToken(),
+    backgroundTask.setEnabled(false),
   ]);
 }

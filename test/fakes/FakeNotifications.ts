@@ -6,6 +6,7 @@ export class FakeNotifications {
   /** The tap that starts the app. */
   launchTap = null;
   channels = [];
+  scheduled = [];
   tapListeners = new Set();
   tokenListeners = new Set();
 
@@ -20,6 +21,10 @@ export class FakeNotifications {
 
   async setChannels(channels) {
     this.channels = channels;
+  }
+
+  async setScheduled(localNotifications) {
+    this.scheduled = localNotifications;
   }
 
   watchToken(listener) {

@@ -6,6 +6,7 @@ import { DEV_OPERATOR } from '@/dev/devOperator';
 
 import { FakeBilling } from './FakeBilling';
 import { FakeNotifications } from './FakeNotifications';
+import { FakeShareSource } from './FakeShareSource';
 import { FakeSpeech } from './FakeSpeech';
 import { MemoryDatabase } from './MemoryDatabase';
 import { MemoryFileStore } from './MemoryFileStore';
@@ -62,6 +63,7 @@ export function createTestServices(userId = 'anna') {
   return {
     auth: createAuth(userId),
     backend: createBackend(connectivity),
+    backgroundTask: { setHandler: jest.fn(), setEnabled: jest.fn(async () => {}) },
     billing: new FakeBilling(),
     cartoonRenderer: {
       drawCartoon: jest.fn(async (_uri, _crop, lineStrength) => `${lineStrength} drawing`),
@@ -101,6 +103,7 @@ export function createTestServices(userId = 'anna') {
       pickPhotos: jest.fn(async () => ({ status: 'canceled' })),
       recoverPhotos: jest.fn(async () => ({ status: 'canceled' })),
     },
+    shares: new FakeShareSource(),
     speech: new FakeSpeech(),
     storage: new MemoryStorage(),
     appStore: { openListing: jest.fn(async () => {}), requestReview: jest.fn(async () => {}) },

@@ -1,13 +1,14 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
+import { SessionCache } from '@/state/session/SessionCache';
 
 // The first render of a screen loads its modules, which is slow on a small machine.
 configure({ asyncUtilTimeout: 20_000 });
 
 /** Renders the whole app on `services`. Unmounting and rendering again is a restart. */
-export async function renderApp(services) {
-  const result = render(<App services={services} />);
+export async function renderApp(services, sessions = new SessionCache(services)) {
+  const result = render(<App services={services} sessions={sessions} />);
   await act(async () => {});
   return result;
 }

@@ -6,8 +6,10 @@ import { PreferencesProvider } from '@/app/PreferencesProvider';
 import { DeviceStoreContext } from '@/context/DeviceStoreContext';
 import { ServicesProvider } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
+import { ShareInboxContext } from '@/context/ShareInboxContext';
 import { loadDeviceStore } from '@/state/session/deviceStore';
 import { loadSession } from '@/state/session/Session';
+import { ShareInbox } from '@/state/shares/ShareInbox';
 
 const Stack = createNativeStackNavigator();
 
@@ -22,12 +24,14 @@ export async function renderScreen(services, Screen, params = {}) {
       <DeviceStoreContext value={await loadDeviceStore(services.storage)}>
         <PreferencesProvider>
           <SessionContext value={session}>
-            <NavigationRoot>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="Screen" component={Screen} initialParams={params} />
-                <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
-              </Stack.Navigator>
-            </NavigationRoot>
+            <ShareInboxContext value={new ShareInbox(services)}>
+              <NavigationRoot>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="Screen" component={Screen} initialParams={params} />
+                  <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
+                </Stack.Navigator>
+              </NavigationRoot>
+            </ShareInboxContext>
           </SessionContext>
         </PreferencesProvider>
       </DeviceStoreContext>

@@ -24,6 +24,7 @@ export const browserNotifications: Notifications = {
   },
   openSettings: async () => recordDeviceCall('openSettings'),
   setChannels: async () => {},
+  setScheduled: async (scheduled) => recordDeviceCall('setScheduled', { scheduled }),
   watchToken(listener) {
     listener({ platform: 'ios', value: 'preview' });
     return () => {};

@@ -16,7 +16,7 @@ function chooseFiles(maxCount: number): Promise<File[]> {
   });
 }
 
-async function encodeFile(file: File): Promise<PickedPhoto> {
+export async function encodeFile(file: Blob): Promise<PickedPhoto> {
   const bitmap = await createImageBitmap(file);
   const { width, height } = getEncodedSize(bitmap);
   const canvas = new OffscreenCanvas(width, height);

@@ -1,0 +1,27 @@
+export const share = {
+  title: 'Share to Inkfold',
+  busyTitle: 'One moment…',
+  busy: 'Bringing in what you shared.',
+  text: 'A text',
+  photos_one: '1 photo',
+  photos_other: '{{count}} photos',
+  photosAndText_one: '1 photo and a text',
+  photosAndText_other: '{{count}} photos and a text',
+  choose: 'For which paper?',
+  draftHint: 'It opens as a draft. Nothing is printed until you submit it.',
+  split:
+    'One picture story holds {{limit}} photos, so these become {{draftCount}} drafts. The first opens next, and you’ll find them all in the Newsroom.',
+  skipped_one: 'One item was left out, because it isn’t a photo or text that Inkfold can open.',
+  skipped_other:
+    '{{count}} items were left out, because they aren’t photos or text that Inkfold can open.',
+  unusableTitle: 'That couldn’t be opened',
+  unusableMessage: 'Inkfold takes photos and text, but no videos or documents.',
+  noPaperTitle: 'You need a paper for this',
+  noPaperMessage: 'Create one or join one. Until then, what you shared waits under Circles.',
+  waiting: 'Shared, but not in a paper yet',
+  welcome: 'Sign in to put what you shared into your paper.',
+  discard: 'Discard',
+  discardTitle: 'Discard what you shared?',
+  discardMessage: 'Only Inkfold’s copy is deleted.',
+  discardConfirm: 'Discard the copy',
+};
