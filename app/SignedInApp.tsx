@@ -1,7 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
-import { useDeviceState, useDeviceStore } from '@/context/DeviceStoreContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useUser } from '@/hooks/account/useUser';
@@ -17,18 +16,12 @@ export function SignedInApp() {
   const services = useServices();
   const session = useSession();
   const user = useUser();
-  const deviceStore = useDeviceStore();
-  const isEmailObsolete =
-    useDeviceState('signedInEmail') !== null && Boolean(user.data?.displayName);
   const isAccountDeleted = user.isConfirmed && user.data === null;
 
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => {
     if (isAccountDeleted) void endSession(services, session);
   }, [isAccountDeleted, services, session]);
-  useEffect(() => {
-    if (isEmailObsolete) deviceStore.setState({ signedInEmail: null });
-  }, [isEmailObsolete, deviceStore]);
 
   if (!user.data) return <LoadingScreen state={user} />;
   if (user.data.displayName === '') return <NameScreen />;

@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createDatabase } from '../functions/src/database/Database';
 import type { FunctionServices } from '../functions/src/services/FunctionServices';
+import { DEV_OPERATOR, DEV_REPORTS_EMAIL } from './devOperator';
 import { getDevServerOrigin } from './environment';
 import { FakeMailer } from './fakes/FakeMailer';
 import { FakeMediaStore } from './fakes/FakeMediaStore';
@@ -35,6 +36,8 @@ export function createLocalServices(projectId: string, mediaDirectory: string) {
     receiptVerifier: new FakeReceiptVerifier(),
     taskQueue: new FakeTaskQueue(),
     weatherSource: new FakeWeatherSource(),
+    getOperator: () => DEV_OPERATOR,
+    getReportsEmail: () => DEV_REPORTS_EMAIL,
     getLinkSettings: () => ({
       origin: getDevServerOrigin(),
       appleTeamId: 'TEAMID0000',

@@ -4,3 +4,5 @@ export const DEV_OPERATOR = {
   postalAddress: 'Musterstraße 1, 60311 Frankfurt am Main',
   email: 'privacy@inkfold.example',
 };
+
+export const DEV_REPORTS_EMAIL = 'reports@inkfold.example';

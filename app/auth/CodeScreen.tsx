@@ -17,11 +17,10 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Icon } from '@/components/ui/Icon';
-import { useSignIn } from '@/hooks/account/useSignIn';
 import { useAction } from '@/hooks/data/useAction';
 import { useBackHandler } from '@/hooks/ui/useBackHandler';
 import { useNow } from '@/hooks/ui/useNow';
-import type { PendingSignIn } from '@/state/session/deviceStore';
+import type { PendingCode } from '@/state/session/deviceStore';
 import { showToast } from '@/state/ui/toastStore';
 
 const STEP_ICONS = {
@@ -30,7 +29,11 @@ const STEP_ICONS = {
   expired: 'clock-alert-outline',
 } as const;
 
-interface CodeScreenProps extends PendingSignIn {
+interface CodeScreenProps extends PendingCode {
+  purpose: 'signIn' | 'emailChange';
+  /** Resolves to whether a code was sent. */
+  requestCode(email: string): Promise<boolean>;
+  verifyCode(email: string, code: string): Promise<void>;
   onChangeAddress(): void;
 }
 
@@ -38,10 +41,12 @@ export function CodeScreen({
   email,
   requestedAt,
   isEarlierCode,
+  purpose,
+  requestCode,
+  verifyCode,
   onChangeAddress,
 }: CodeScreenProps) {
   const { t } = useTranslation();
-  const { requestCode, verifyCode } = useSignIn();
   const [code, setCode] = useState('');
   const elapsedSeconds = Math.max(0, Math.floor((useNow(SECOND_MS) - requestedAt) / SECOND_MS));
   const waitSeconds = SIGN_IN_RESEND_SECONDS - elapsedSeconds;
@@ -87,7 +92,7 @@ export function CodeScreen({
       </AppText>
       {!isExpired && (
         <CodeInput
-          label={t('auth.code.label')}
+          label={t(`auth.code.${purpose}.label`)}
           code={code}
           error={verification.error}
           onChange={changeCode}
@@ -96,7 +101,7 @@ export function CodeScreen({
       <ErrorBanner error={verification.error ?? resend.error} />
       {!isExpired && (
         <Button
-          label={t('auth.code.submit')}
+          label={t(`auth.code.${purpose}.submit`)}
           variant="accent"
           isLoading={verification.isPending}
           onPress={submitCode}
@@ -114,7 +119,11 @@ export function CodeScreen({
           isLoading={resend.isPending}
           onPress={resend.run}
         />
-        <Button label={t('auth.code.changeAddress')} variant="onHeader" onPress={onChangeAddress} />
+        <Button
+          label={t(`auth.code.${purpose}.changeAddress`)}
+          variant="onHeader"
+          onPress={onChangeAddress}
+        />
       </View>
     </AuthScreen>
   );

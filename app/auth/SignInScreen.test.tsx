@@ -1,6 +1,6 @@
 import { AppError } from '@inkfold/core/errors';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { loadDeviceStore } from '@/state/session/deviceStore';
 import { createTestServices } from '@/test/fakes/createTestServices';
@@ -120,7 +120,7 @@ it('clears the error of a request when the address is corrected', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('keeps no address on the phone after a sign-in to a named account', async () => {
+it('keeps the address on the phone after a sign-in', async () => {
   const services = createSignedOutServices();
   await renderApp(services);
   await requestCode();
@@ -128,7 +128,32 @@ it('keeps no address on the phone after a sign-in to a named account', async () 
   await typeText('Sign-in code', '123456');
   await screen.findByText('Your circles');
 
-  expect([...services.storage.entries.values()].join()).not.toContain('anna@example.com');
+  const deviceStore = await loadDeviceStore(services.storage);
+  expect(deviceStore.getState().signedInEmail).toBe('anna@example.com');
+});
+
+it('sends the version of the terms with the code', async () => {
+  const services = createSignedOutServices();
+  await renderApp(services);
+  await requestCode();
+
+  await typeText('Sign-in code', '123456');
+
+  expect(services.backend.handlers.verifySignInCode).toHaveBeenCalledWith(
+    expect.objectContaining({ termsVersion: 1 }),
+  );
+});
+
+it('opens the terms before a sign-in', async () => {
+  await renderApp(createSignedOutServices());
+
+  await act(async () =>
+    fireEvent.press(
+      screen.getByRole('link', { name: 'By continuing, you accept our terms of use.' }),
+    ),
+  );
+
+  expect(await screen.findByText('What is not allowed')).toBeOnTheScreen();
 });
 
 describe('an address without an account', () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useDeviceState, useDeviceStore } from '@/context/DeviceStoreContext';
+import { useSignIn } from '@/hooks/account/useSignIn';
 
 import { CodeScreen } from './CodeScreen';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -9,6 +10,7 @@ import { WelcomeScreen } from './WelcomeScreen';
 export function SignInScreen() {
   const deviceStore = useDeviceStore();
   const pendingSignIn = useDeviceState('pendingSignIn');
+  const signIn = useSignIn();
   const [previousEmail, setPreviousEmail] = useState('');
   if (!pendingSignIn) return <WelcomeScreen initialEmail={previousEmail} />;
 
@@ -16,5 +18,7 @@ export function SignInScreen() {
     setPreviousEmail(pendingSignIn.email);
     deviceStore.setState({ pendingSignIn: null });
   };
-  return <CodeScreen {...pendingSignIn} onChangeAddress={changeAddress} />;
+  return (
+    <CodeScreen {...pendingSignIn} {...signIn} purpose="signIn" onChangeAddress={changeAddress} />
+  );
 }

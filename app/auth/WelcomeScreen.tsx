@@ -80,6 +80,19 @@ export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
         onPress={request.run}
       />
       <View>
+        <Touchable
+          label={`${t('auth.termsNotice')} ${t('auth.terms')}`}
+          role="link"
+          onPress={() => navigation.navigate('Terms')}
+          style={styles.link}
+        >
+          <AppText variant="small" color="onHeaderMuted" isCentered>
+            {t('auth.termsNotice')}{' '}
+            <AppText variant="small" color="onHeader" style={styles.underlined}>
+              {t('auth.terms')}
+            </AppText>
+          </AppText>
+        </Touchable>
         <Button
           label={t('auth.sample')}
           icon="book-open-page-variant-outline"
@@ -91,7 +104,7 @@ export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
           label={t('auth.privacy')}
           role="link"
           onPress={() => navigation.navigate('Privacy')}
-          style={styles.privacy}
+          style={styles.link}
         >
           <Hint icon="lock-outline" color="onHeaderMuted" text={t('auth.privacy')} isCentered />
         </Touchable>
@@ -102,5 +115,6 @@ export function WelcomeScreen({ initialEmail }: { initialEmail: string }) {
 
 const styles = StyleSheet.create({
   wordmark: { fontFamily: APP_FONTS.wordmark, fontSize: 46, lineHeight: 56 },
-  privacy: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+  link: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
 });

@@ -29,6 +29,7 @@ import { YearbookScreen } from '../plans/YearbookScreen';
 import { PuzzlesScreen } from '../puzzles/PuzzlesScreen';
 import { MyPaperScreen } from '../reader/MyPaperScreen';
 import { ReaderScreen } from '../reader/ReaderScreen';
+import { ChangeEmailScreen } from '../settings/ChangeEmailScreen';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -79,6 +80,7 @@ const rootStack = createNativeStackNavigator({
     Puzzles: PuzzlesScreen,
     Reader: { screen: ReaderScreen, options: READER_OPTIONS },
     MyPaper: { screen: MyPaperScreen, options: READER_OPTIONS },
+    ChangeEmail: ChangeEmailScreen,
     DeleteAccount: DeleteAccountScreen,
     Licenses: LicensesScreen,
     EditionSetup: EditionSetupScreen,

@@ -1,4 +1,5 @@
 import { deleteAccountContract } from '@inkfold/core/contracts/removal';
+import { DELETION_CONSEQUENCES } from '@inkfold/core/legal/legalTexts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Hint';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup, Section } from '@/components/ui/Section';
@@ -18,23 +20,13 @@ import { endSession } from '@/state/session/Session';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
-const CONSEQUENCES = [
-  {
-    outcome: 'deleted',
-    rows: [
-      { key: 'profile', icon: 'account-outline' },
-      { key: 'content', icon: 'fountain-pen-tip' },
-      { key: 'soloPapers', icon: 'newspaper-variant-outline' },
-    ],
-  },
-  {
-    outcome: 'kept',
-    rows: [
-      { key: 'papers', icon: 'account-multiple-outline' },
-      { key: 'copies', icon: 'printer-outline' },
-    ],
-  },
-] as const;
+const CONSEQUENCE_ICONS = {
+  profile: 'account-outline',
+  content: 'fountain-pen-tip',
+  soloPapers: 'newspaper-variant-outline',
+  papers: 'account-multiple-outline',
+  copies: 'printer-outline',
+} as const;
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -89,13 +81,13 @@ export function DeleteAccountScreen() {
           onChange={setKeepsEvents}
         />
       </RowGroup>
-      {CONSEQUENCES.map(({ outcome, rows }) => (
+      {DELETION_CONSEQUENCES.map(({ outcome, keys }) => (
         <Section key={outcome} title={t(`settings.deletion.${outcome}`)}>
           <RowGroup>
-            {rows.map(({ key, icon }) => (
+            {keys.map((key) => (
               <ListRow
                 key={key}
-                icon={icon}
+                icon={CONSEQUENCE_ICONS[key]}
                 title={t(`settings.deletion.${key}.title`)}
                 subtitle={t(`settings.deletion.${key}.hint`)}
               />
@@ -103,6 +95,7 @@ export function DeleteAccountScreen() {
           </RowGroup>
         </Section>
       ))}
+      <Hint icon="timer-sand" text={t('settings.deletion.backups')} />
     </Screen>
   );
 }

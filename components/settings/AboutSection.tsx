@@ -1,8 +1,10 @@
+import { LEGAL_TEXTS } from '@inkfold/core/legal/legalTexts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSelectedCircle } from '@/hooks/circles/useCircles';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 
 import { ActionRow } from '../ui/ActionRow';
 import { ListRow } from '../ui/ListRow';
@@ -12,6 +14,7 @@ export function AboutSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { appStore } = useServices();
+  const { privacy, terms } = LEGAL_TEXTS[useLanguage()];
   const circle = useSelectedCircle().data?.circle;
   return (
     <Section title={t('settings.sections.about')}>
@@ -30,9 +33,14 @@ export function AboutSection() {
           performAction={() => appStore.requestReview()}
         />
         <ListRow
-          title={t('settings.privacy.title')}
+          title={privacy.title}
           icon="shield-lock-outline"
           onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          title={terms.title}
+          icon="file-document-outline"
+          onPress={() => navigation.navigate('Terms')}
         />
         <ListRow
           title={t('settings.licenses.title')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
+import { useOwnEmail } from '@/hooks/account/useEmail';
 import { countUnsentWork } from '@/state/session/countUnsentWork';
 import { endSession } from '@/state/session/Session';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
@@ -16,6 +17,7 @@ export function AccountSection() {
   const navigation = useNavigation();
   const services = useServices();
   const session = useSession();
+  const email = useOwnEmail();
 
   async function signOut() {
     const count = await countUnsentWork(services, session);
@@ -34,6 +36,12 @@ export function AccountSection() {
   return (
     <Section title={t('settings.sections.account')}>
       <RowGroup>
+        <ListRow
+          title={t('settings.email.title')}
+          subtitle={email ?? t('settings.email.unknown')}
+          icon="email-outline"
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
         <ActionRow title={t('settings.signOut.action')} icon="logout" performAction={signOut} />
         <ListRow
           title={t('settings.deletion.action')}

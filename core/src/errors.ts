@@ -15,6 +15,8 @@ export const errorCodeSchema = z.enum([
   'signInAttemptsExceeded',
   'signInResendTooSoon',
   'signInDailyLimit',
+  'signInUnavailable',
+  'emailTaken',
   'mailDeliveryFailed',
   'notMember',
   'editorRequired',

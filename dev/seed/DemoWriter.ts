@@ -12,7 +12,7 @@ import { EMPTY_POST_CONTENT, postContentSchema } from '@inkfold/core/documents/p
 import { idSchema } from '@inkfold/core/primitives';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
-import { getEmailHash } from '../../functions/src/auth/signInState';
+import { getEmailHash } from '../../functions/src/auth/emailIndex';
 import { requireDocument } from '../../functions/src/database/documents';
 import { publishIssueTask } from '../../functions/src/publication/publishIssue';
 import type { LocalBackend } from '../LocalBackend';

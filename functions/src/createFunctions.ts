@@ -4,6 +4,7 @@ import { createCircleFunctions } from './circles/createCircleFunctions';
 import { createGuestFunctions } from './guests/createGuestFunctions';
 import { createGuestRoutes } from './guests/createGuestRoutes';
 import { createInvitationRoutes } from './invitations/createInvitationRoutes';
+import { createLegalRoutes } from './legal/createLegalRoutes';
 import { createLinkFunctions } from './links/serveLinks';
 import { createMediaFunctions } from './media/createMediaFunctions';
 import { createParticipationFunctions } from './participation/createParticipationFunctions';
@@ -25,6 +26,7 @@ export function createFunctions(services: FunctionServices) {
     ...createLinkFunctions(services, [
       ...createGuestRoutes(services),
       ...createInvitationRoutes(services),
+      ...createLegalRoutes(services),
       ...createReaderRoutes(services),
     ]),
     ...createMediaFunctions(services),

@@ -61,6 +61,12 @@ module.exports = createFunctions({
   }),
   taskQueue: createCloudTaskQueue(getFunctions(app)),
   weatherSource: null,
+  getOperator: () => ({
+    name: settings.OPERATOR_NAME,
+    postalAddress: settings.OPERATOR_ADDRESS,
+    email: settings.OPERATOR_EMAIL,
+  }),
+  getReportsEmail: () => settings.REPORTS_EMAIL,
   getLinkSettings: () => ({
     origin: settings.LINK_ORIGIN,
     appleTeamId: settings.APPLE_TEAM_ID,

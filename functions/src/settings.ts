@@ -26,6 +26,10 @@ const PARAMETER_SCHEMAS = {
       .toUpperCase()
       .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'expected 32 colon-separated hex bytes'),
   ),
+  OPERATOR_NAME: z.string().min(1),
+  OPERATOR_ADDRESS: z.string().min(1),
+  OPERATOR_EMAIL: z.email('expected an email address'),
+  REPORTS_EMAIL: z.email('expected an email address'),
   APPLE_TEAM_ID: appleIdSchema,
   APNS_KEY_ID: appleIdSchema,
   APNS_ENVIRONMENT: z.enum(['production', 'sandbox']),

@@ -7,6 +7,8 @@ export const auth: typeof english = {
   emailPlaceholder: 'du@beispiel.de',
   emailInvalid: 'Gib deine E-Mail-Adresse ein, etwa name@beispiel.de.',
   sendCode: 'Code schicken',
+  termsNotice: 'Wenn du fortfährst, akzeptierst du unsere',
+  terms: 'Nutzungsbedingungen.',
   sample: 'In der Probeausgabe blättern',
   privacy: 'Ohne Werbung, ohne Tracking. Nur dein Kreis liest mit.',
   code: {
@@ -23,13 +25,20 @@ export const auth: typeof english = {
       title: 'Dein Code ist abgelaufen',
       message: 'Der Code für {{email}} war 10 Minuten gültig.',
     },
-    label: 'Anmeldecode',
+    signIn: {
+      label: 'Anmeldecode',
+      submit: 'Anmelden',
+      changeAddress: 'Adresse ändern',
+    },
+    emailChange: {
+      label: 'Bestätigungscode',
+      submit: 'Adresse bestätigen',
+      changeAddress: 'Andere Adresse verwenden',
+    },
     incomplete: 'Der Code hat sechs Ziffern.',
-    submit: 'Anmelden',
     resend: 'Neuen Code schicken',
     resendIn: 'Neuer Code in {{seconds}} Sek.',
     resent: 'Ein neuer Code ist unterwegs.',
-    changeAddress: 'Adresse ändern',
   },
   name: {
     title: 'Wie dürfen wir dich nennen?',

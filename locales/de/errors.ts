@@ -15,7 +15,12 @@ export const errors: typeof english = {
     'Der Code ist abgelaufen oder wurde schon benutzt. Lass dir einen neuen schicken.',
   signInAttemptsExceeded: 'Zu viele falsche Codes. Lass dir einen neuen schicken.',
   signInResendTooSoon: 'Einen neuen Code kannst du in {{retryAfterSeconds}} Sek. anfordern.',
-  signInDailyLimit: 'An diese Adresse gingen heute schon zu viele Codes. Versuch es morgen wieder.',
+  signInDailyLimit:
+    'Für diese Adresse gab es heute zu viele Versuche. Probiere es in einem anderen Netz oder morgen wieder.',
+  signInUnavailable:
+    'Codes funktionieren gerade nicht. Das liegt an uns. Bitte versuche es später noch einmal.',
+  emailTaken:
+    'Zu dieser Adresse gibt es schon ein Inkfold-Konto. Nimm eine andere, oder melde dich dort an und lösche es zuerst.',
   mailDeliveryFailed:
     'Die E-Mail ließ sich nicht senden. Prüf die Adresse und versuch es noch einmal.',
   notMember: 'Du bist bei dieser Zeitung nicht mehr dabei.',

@@ -5,6 +5,8 @@ export const auth = {
   emailPlaceholder: 'you@example.com',
   emailInvalid: 'Enter your email address, like name@example.com.',
   sendCode: 'Send me a code',
+  termsNotice: 'By continuing, you accept our',
+  terms: 'terms of use.',
   sample: 'Leaf through a sample issue',
   privacy: 'No ads. No tracking. Only your circle reads it.',
   code: {
@@ -21,13 +23,20 @@ export const auth = {
       title: 'Your code has expired',
       message: 'The code we sent to {{email}} was valid for 10 minutes.',
     },
-    label: 'Sign-in code',
+    signIn: {
+      label: 'Sign-in code',
+      submit: 'Sign in',
+      changeAddress: 'Change address',
+    },
+    emailChange: {
+      label: 'Confirmation code',
+      submit: 'Confirm address',
+      changeAddress: 'Use another address',
+    },
     incomplete: 'The code has six digits.',
-    submit: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}} s',
     resent: 'A new code is on its way.',
-    changeAddress: 'Change address',
   },
   name: {
     title: 'What should we call you?',

@@ -13,7 +13,12 @@ export const errors: Record<ErrorCode, string> = {
   signInCodeExpired: 'That code has expired or has been used. Ask for a new one.',
   signInAttemptsExceeded: 'Too many wrong codes. Ask for a new one.',
   signInResendTooSoon: 'You can ask for another code in {{retryAfterSeconds}} s.',
-  signInDailyLimit: 'This address has had too many codes today. Try again tomorrow.',
+  signInDailyLimit:
+    'There have been too many tries for this address today. Try another network, or again tomorrow.',
+  signInUnavailable:
+    'Codes aren’t working right now. The fault is ours, so please try again later.',
+  emailTaken:
+    'This address already has an Inkfold account. Choose another, or sign in to that account and delete it first.',
   mailDeliveryFailed: 'We couldn’t send the email. Check the address and try again.',
   notMember: 'You are no longer a member of this paper.',
   editorRequired: 'Only an editor can do this.',

@@ -6,14 +6,14 @@ import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { loadPersistedStore } from '../storage/loadPersistedStore';
 
-const pendingSignInSchema = z.object({
+const pendingCodeSchema = z.object({
   email: z.string(),
   /** When the server last sent a code to `email`. */
   requestedAt: z.number(),
   /** The last request was refused as too soon, so that code is an earlier one and may be used up. */
   isEarlierCode: z.boolean().default(false),
 });
-export type PendingSignIn = z.infer<typeof pendingSignInSchema>;
+export type PendingCode = z.infer<typeof pendingCodeSchema>;
 
 const deviceStateSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
@@ -26,9 +26,13 @@ const deviceStateSchema = z.object({
   /** From an invitation link; kept until Join opens, which may be after a sign-in and a restart. */
   pendingInviteCode: z.string().nullable(),
   /** The address that was last sent a code, so that leaving for the mail app loses nothing. */
-  pendingSignIn: pendingSignInSchema.nullable(),
-  /** The signed-in user's address, which the server does not store. Kept until the account has a name. */
+  pendingSignIn: pendingCodeSchema.nullable(),
+  /** Likewise, the address to which the signed-in user is changing. */
+  pendingEmailChange: pendingCodeSchema.nullable(),
+  /** The signed-in user's address, which the server does not store. */
   signedInEmail: z.string().nullable(),
+  /** The user's `emailRevision` when the server confirmed `signedInEmail`. */
+  signedInEmailRevision: z.number(),
   /** The reader's text size, which multiplies the system font scale. */
   textScale: z.number().positive(),
   /** Shows every paper in the Large Print style. */
@@ -48,7 +52,9 @@ const INITIAL_STATE: DeviceState = {
   lastUserId: null,
   pendingInviteCode: null,
   pendingSignIn: null,
+  pendingEmailChange: null,
   signedInEmail: null,
+  signedInEmailRevision: 0,
   textScale: 1,
   isLargePrint: false,
   speechRate: 1,
@@ -58,13 +64,14 @@ export function loadDeviceStore(storage: KeyValueStorage): Promise<DeviceStore> 
   return loadPersistedStore(storage, 'device', { schema: deviceStateSchema }, INITIAL_STATE);
 }
 
-/** Records who is signed in. A change drops the previous user's language and address. */
+/** Records who is signed in. A change drops the previous user's language and addresses. */
 export function recordUserId(deviceStore: DeviceStore, userId: string | null): void {
   if (userId === deviceStore.getState().lastUserId) return;
   deviceStore.setState({
     lastUserId: userId,
     language: null,
     isAccountLanguagePending: userId !== null,
+    pendingEmailChange: null,
     ...(userId === null && { signedInEmail: null }),
   });
 }

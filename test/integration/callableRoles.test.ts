@@ -25,6 +25,8 @@ const RULES = {
   club: {
     requestSignInCode: PUBLIC,
     verifySignInCode: PUBLIC,
+    requestEmailChange: SIGNED_IN,
+    confirmEmailChange: createRule('signInCodeExpired', 'signInCodeExpired'),
     updateDisplayName: SIGNED_IN,
     findDeletedAccounts: SIGNED_IN,
     registerDevice: SIGNED_IN,

@@ -1,16 +1,16 @@
+import { createHmac } from 'node:crypto';
+
 import {
   findDeletedAccountsContract,
-  requestSignInCodeContract,
   updateDisplayNameContract,
-  verifySignInCodeContract,
 } from '@inkfold/core/contracts/auth';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@inkfold/core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@inkfold/core/time/durations';
 import { logger } from 'firebase-functions/logger';
 
-import { SIGN_IN_NETWORK_LIMIT } from '../../functions/src/auth/requestSignInCode';
 import { getErrorCodes, readFields } from '../support/circles';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember } from '../support/documents';
+import { getWrongCode, requestSignInCode, signIn, verifySignInCode } from '../support/signIn';
 
 const EMAIL = 'anna@example.com';
 
@@ -21,20 +21,12 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-async function requestCode(email = EMAIL, ip = undefined) {
-  await backend.call(requestSignInCodeContract, null, { email, language: 'en' }, ip);
-  return /\d{6}/.exec(backend.services.mailer.sentMails.at(-1).text)[0];
+function requestCode(email = EMAIL, ip = undefined) {
+  return requestSignInCode(backend, email, ip);
 }
 
-/** Returns the uid in the custom token. */
-async function verifyCode(code, email = EMAIL) {
-  const request = { email, code, language: 'de', timeZone: 'Europe/Vienna' };
-  const { customToken } = await backend.call(verifySignInCodeContract, null, request);
-  return JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url')).uid;
-}
-
-function getWrongCode(code) {
-  return code === '000000' ? '000001' : '000000';
+function verifyCode(code, email = EMAIL, ip = undefined) {
+  return verifySignInCode(backend, { email, code }, ip);
 }
 
 async function failNextRequest() {
@@ -177,51 +169,6 @@ it('sends one mail for concurrent requests', async () => {
   expect(backend.services.mailer.sentMails).toHaveLength(1);
 });
 
-describe('after ten requests in a day', () => {
-  beforeEach(async () => {
-    for (let count = 0; count < 10; count++) {
-      await requestCode();
-      backend.now += MINUTE_MS;
-    }
-  });
-
-  it('rejects the next request', async () => {
-    await expect(requestCode()).rejects.toMatchObject({ code: 'signInDailyLimit' });
-  });
-
-  it('accepts a request a day later', async () => {
-    backend.now += DAY_MS;
-
-    expect(await requestCode()).toMatch(/^\d{6}$/);
-  });
-});
-
-describe('per IP address', () => {
-  async function setRequestCount(count) {
-    await requestCode('first@example.com');
-    const { docs } = await backend.services.firestore.collection('rateLimits').get();
-    await docs[0].ref.update({ count });
-  }
-
-  it('accepts the second request of the 300th person', async () => {
-    await setRequestCount(599);
-
-    expect(await requestCode()).toMatch(/^\d{6}$/);
-  });
-
-  it('rejects a request past the limit', async () => {
-    await setRequestCount(SIGN_IN_NETWORK_LIMIT.limit);
-
-    await expect(requestCode()).rejects.toMatchObject({ code: 'rateLimited' });
-  });
-
-  it('counts another address separately', async () => {
-    await setRequestCount(SIGN_IN_NETWORK_LIMIT.limit);
-
-    expect(await requestCode(EMAIL, '192.0.2.2')).toMatch(/^\d{6}$/);
-  });
-});
-
 describe('after a failed mail', () => {
   it('accepts a resend at once', async () => {
     await failNextRequest();
@@ -243,6 +190,47 @@ describe('after a failed mail', () => {
     expect(logger.error.mock.calls).toEqual([
       ['Sign-in mail delivery failed', { code: 'EENVELOPE' }],
     ]);
+  });
+});
+
+it('records the accepted termsVersion', async () => {
+  const userId = await signIn(backend, EMAIL, { termsVersion: 1 });
+
+  const user = (await backend.services.db.users.doc(userId).get()).data();
+  expect(user.acceptedTerms).toEqual({ version: 1, acceptedAt: backend.now });
+});
+
+it('signs in an account whose index entry release 1.0 wrote', async () => {
+  const { editorId } = await createTestCircle(backend);
+  const emailHash = createHmac('sha256', 'local-hash-secret')
+    .update(`email:${EMAIL}`)
+    .digest('hex');
+  await backend.services.firestore.doc(`emails/${emailHash}`).set({ userId: editorId });
+
+  expect(await signIn(backend, EMAIL)).toBe(editorId);
+});
+
+describe('after HASH_SECRET has been replaced', () => {
+  let userId, getOriginalSecret;
+  beforeEach(async () => {
+    userId = await signIn(backend, EMAIL);
+    getOriginalSecret = backend.services.getHashSecret;
+    backend.services.getHashSecret = () => 'another-secret';
+  });
+
+  it('sends no code', async () => {
+    await expect(requestCode()).rejects.toMatchObject({ code: 'signInUnavailable' });
+  });
+
+  it('verifies no code', async () => {
+    await expect(verifyCode('123456')).rejects.toMatchObject({ code: 'signInUnavailable' });
+  });
+
+  it('signs in to the same account once the secret is restored', async () => {
+    await getErrorCodes([requestCode()]);
+    backend.services.getHashSecret = getOriginalSecret;
+
+    expect(await signIn(backend, EMAIL)).toBe(userId);
   });
 });
 

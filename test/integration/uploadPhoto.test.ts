@@ -145,6 +145,15 @@ describe('uploadPhoto', () => {
     await expect(uploadPhoto()).rejects.toMatchObject({ code: 'rateLimited' });
   });
 
+  it('counts an unreadable file towards the daily limit', async () => {
+    const request = { circleId, postId: 'post-1', key: 'key-1', base64: 'AAAAAAAA' };
+
+    await expect(backend.call(uploadPhotoContract, memberId, request)).rejects.toThrow();
+
+    const { docs } = await backend.services.firestore.collection('rateLimits').get();
+    expect(docs.map((counter) => counter.get('count'))).toEqual([1]);
+  });
+
   it.each(['jpeg', 'png', 'webp', 'gif'])(
     'refuses corrupt %s files and writes nothing',
     async (format) => {

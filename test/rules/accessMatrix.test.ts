@@ -37,6 +37,7 @@ const OWNER_WRITES = { create: OWNER, update: OWNER, delete: OWNER };
 const SERVER_COLLECTIONS = [
   'inviteCodes',
   'signInCodes',
+  'secretFingerprints',
   'emailIndex',
   'devices',
   'photos',

@@ -30,6 +30,8 @@ it.each([
   ['plan', 'club', 'none'],
   ['planOwnerOf', ['circle'], []],
   ['reportRevision', 1, deleteField()],
+  ['emailRevision', 1, deleteField()],
+  ['acceptedTerms', { version: 1 }, deleteField()],
   ['createdAt', SERVER_TIME, USER.createdAt],
   ['isAdmin', true, deleteField()],
 ])('denies an invalid %s and allows a valid one (case %#)', async (field, invalid, valid) => {

@@ -24,6 +24,8 @@ export function getValidRequests(scenario, userId) {
       language: 'en',
       timeZone: 'Europe/Berlin',
     },
+    requestEmailChange: { email: 'dora@example.com', language: 'en' },
+    confirmEmailChange: { email: 'dora@example.com', code: '123456' },
     findDeletedAccounts: { userIds: ['unknown'] },
     updateDisplayName: { displayName: 'Ben' },
     registerDevice: DEVICE,

@@ -4,6 +4,10 @@ const PRIVATE_KEY = '-----BEGIN PRIVATE KEY-----\ndummy\n-----END PRIVATE KEY---
 export const PRODUCTION_SETTINGS = {
   MEDIA_BUCKET: 'inkfold-media',
   MAIL_FROM: 'Inkfold <post@inkfold.example>',
+  OPERATOR_NAME: 'Example Press GmbH',
+  OPERATOR_ADDRESS: 'Musterstraße 1, 60311 Frankfurt am Main',
+  OPERATOR_EMAIL: 'privacy@inkfold.example',
+  REPORTS_EMAIL: 'reports@inkfold.example',
   LINK_ORIGIN: 'https://inkfold.example/',
   ANDROID_CERTIFICATE_FINGERPRINTS: Array(32).fill('ab').join(':'),
   APPLE_TEAM_ID: 'TEAMID0000',

@@ -12,6 +12,7 @@ export const MAX_ACCOUNT_LOOKUP_COUNT = 10;
 
 const MAX_CONTACT_LENGTH = 1000;
 const MAX_EMAIL_LENGTH = 254;
+const MAX_TERMS_VERSION = 1000;
 const MAX_TIME_ZONE_LENGTH = 64;
 
 /** The lower-case address alone, without the name and invisible characters of a copied contact. */
@@ -39,14 +40,14 @@ export const signInCodeSchema = z
 
 export const displayNameSchema = createLineSchema(LIMITS.displayNameLength);
 
-/** Errors: signInResendTooSoon, signInDailyLimit, rateLimited, mailDeliveryFailed. */
+/** Errors: signInResendTooSoon, signInDailyLimit, signInUnavailable, rateLimited, mailDeliveryFailed. */
 export const requestSignInCodeContract = {
   name: 'requestSignInCode',
   request: z.object({ email: emailSchema, language: languageSchema }),
   response: z.object({ resendAfterSeconds: z.number() }),
 } satisfies Contract;
 
-/** Errors: signInCodeWrong, signInCodeExpired, signInAttemptsExceeded. */
+/** Errors: signInCodeWrong, signInCodeExpired, signInAttemptsExceeded, signInDailyLimit, signInUnavailable. */
 export const verifySignInCodeContract = {
   name: 'verifySignInCode',
   request: z.object({
@@ -54,8 +55,27 @@ export const verifySignInCodeContract = {
     code: signInCodeSchema,
     language: languageSchema,
     timeZone: textSchema.max(MAX_TIME_ZONE_LENGTH),
+    /** The `TERMS_VERSION` that the sign-in screen has asked the user to accept. */
+    termsVersion: z.int().min(1).max(MAX_TERMS_VERSION).optional(),
   }),
-  response: z.object({ customToken: z.string() }),
+  response: z.object({ customToken: z.string(), emailRevision: z.number().default(0) }),
+} satisfies Contract;
+
+/**
+ * Sends a code to `email`, whether or not another account has it. If it is the caller's own address,
+ * it sends nothing and `emailRevision` is not null. Errors: those of `requestSignInCode`.
+ */
+export const requestEmailChangeContract = {
+  name: 'requestEmailChange',
+  request: z.object({ email: emailSchema, language: languageSchema }),
+  response: z.object({ emailRevision: z.number().nullable() }),
+} satisfies Contract;
+
+/** Idempotent. Errors: those of `verifySignInCode`, and emailTaken for the right code only. */
+export const confirmEmailChangeContract = {
+  name: 'confirmEmailChange',
+  request: z.object({ email: emailSchema, code: signInCodeSchema }),
+  response: z.object({ emailRevision: z.number() }),
 } satisfies Contract;
 
 /** Sets the user's name, and that of each membership that still uses the previous one. */

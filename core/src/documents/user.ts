@@ -14,7 +14,7 @@ export const notificationKindSchema = z.enum([
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
-/** `users/{uid}`. The server creates it and owns `plan`, `planOwnerOf` and `reportRevision`. */
+/** `users/{uid}`. The server creates it. The user writes only the profile and the preferences. */
 export const userSchema = z.object({
   id: idSchema,
   /** Empty until the user has entered a name. */
@@ -29,6 +29,10 @@ export const userSchema = z.object({
   planOwnerOf: z.array(idSchema),
   /** Incremented when a report that the user may decide changes, so that the app lists them again. */
   reportRevision: z.number().optional(),
+  /** Incremented by each change of address, so that other phones stop showing the previous one. */
+  emailRevision: z.number().optional(),
+  /** The latest terms of use that the user has accepted at a sign-in. */
+  acceptedTerms: z.object({ version: z.number(), acceptedAt: instantSchema }).optional(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

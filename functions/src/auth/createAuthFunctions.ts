@@ -1,5 +1,7 @@
 import {
+  confirmEmailChangeContract,
   findDeletedAccountsContract,
+  requestEmailChangeContract,
   requestSignInCodeContract,
   updateDisplayNameContract,
   verifySignInCodeContract,
@@ -9,10 +11,11 @@ import { registerDeviceContract, unregisterDeviceContract } from '@inkfold/core/
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireUser } from '../shared/access';
 import { createCallable, createCommand, createPublicCallable } from '../shared/createCallable';
+import { getClientNetwork } from '../shared/getClientNetwork';
+import { confirmEmailChange, requestEmailChange } from './changeEmail';
 import { findDeletedAccounts } from './findDeletedAccounts';
-import { requestSignInCode } from './requestSignInCode';
+import { requestSignInCode, verifySignInCode } from './signIn';
 import { updateDisplayName } from './updateDisplayName';
-import { verifySignInCode } from './verifySignInCode';
 
 export function createAuthFunctions(services: FunctionServices) {
   return {
@@ -21,6 +24,12 @@ export function createAuthFunctions(services: FunctionServices) {
     ),
     verifySignInCode: createPublicCallable(verifySignInCodeContract, (call) =>
       verifySignInCode(services, call),
+    ),
+    requestEmailChange: createCallable(requestEmailChangeContract, (call, rawRequest) =>
+      requestEmailChange(services, call, getClientNetwork(rawRequest)),
+    ),
+    confirmEmailChange: createCallable(confirmEmailChangeContract, (call, rawRequest) =>
+      confirmEmailChange(services, call, getClientNetwork(rawRequest)),
     ),
     updateDisplayName: createCommand(updateDisplayNameContract, (call) =>
       updateDisplayName(services, call),

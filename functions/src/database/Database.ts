@@ -29,6 +29,7 @@ import {
   rateLimitCounterSchema,
   readerRecordSchema,
   readerRefusalSchema,
+  secretFingerprintSchema,
   signInStateSchema,
   yearbookBuildSchema,
 } from './serverDocuments';
@@ -68,6 +69,7 @@ export function createDatabase(firestore: Firestore) {
     reactions: getCollection('reactions', reactionSchema),
     readerRefusals: getCollection('readerRefusals', readerRefusalSchema),
     reports: getCollection('reports', reportSchema),
+    secretFingerprints: getCollection('secretFingerprints', secretFingerprintSchema),
     signInCodes: getCollection('signInCodes', signInStateSchema),
     teams: getCollection('teams', teamSchema),
     users: getCollection('users', userSchema),

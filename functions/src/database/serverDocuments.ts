@@ -8,7 +8,7 @@ import { idSchema, instantSchema } from '@inkfold/core/primitives';
 import { crosswordSchema } from '@inkfold/core/puzzles/puzzleSchemas';
 import { z } from 'zod';
 
-/** `signInCodes/{emailHash}`. The TTL policy on `deleteAt` removes it. */
+/** `signInCodes/{emailHash}`, with a suffix for a purpose other than sign-in. The TTL policy on `deleteAt` removes it. */
 export const signInStateSchema = z.object({
   /** When codes were requested in the last 24 hours, stored in epoch milliseconds, oldest first. */
   requestTimes: z.array(z.number()).default([]),
@@ -27,6 +27,9 @@ export const signInStateSchema = z.object({
 
 /** `emails/{emailHash}`. The address itself is stored nowhere. */
 export const emailIndexSchema = z.object({ userId: idSchema });
+
+/** `secretFingerprints/{name of the secret}`: a keyed hash of a constant. */
+export const secretFingerprintSchema = z.object({ fingerprint: z.string() });
 
 /** `rateLimits/{keyed hash of subject and window}`. The TTL policy on `deleteAt` removes it. */
 export const rateLimitCounterSchema = z.object({ count: z.number(), deleteAt: instantSchema });

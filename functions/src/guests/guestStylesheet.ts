@@ -1,15 +1,9 @@
-export const GUEST_STYLESHEET = `
-:root{--field:#fff;--border:#7C8594;--danger:#B3261E}
-@media (prefers-color-scheme:dark){:root{--field:#151718;--border:#868D96;--danger:#F5A79F}}
+import { FORM_STYLESHEET } from '../links/formStylesheet';
+
+export const GUEST_STYLESHEET = `${FORM_STYLESHEET}
 [hidden]{display:none!important}
 .deadline{margin-top:1rem;padding:.625rem 0;border-block:1px solid #8886;font-size:.9375rem;font-weight:600;text-wrap:balance}
-form,details{text-align:left}
-fieldset{min-width:0;padding:0;border:0}
-fieldset,.caption{margin-top:1.25rem}
-legend,.caption{display:block;margin-bottom:.375rem;padding:0;font-weight:600}
-input[type=text],textarea{display:block;width:100%;min-height:48px;padding:10px 12px;border:1px solid var(--border);border-radius:10px;background:var(--field);color:var(--text);font:inherit}
 textarea{min-height:9.5rem;field-sizing:content;font:1.125rem/1.45 var(--serif);resize:vertical}
-[aria-invalid=true]{outline:2px solid var(--danger)}
 .choices{display:flex;flex-wrap:wrap;gap:8px}
 .choices label{display:flex;flex:1 1 auto;align-items:center;gap:8px;min-height:48px;padding:4px 10px;border:1px solid var(--border);border-radius:10px;background:var(--field);cursor:pointer}
 .choices label:has(:checked){border-color:var(--primary);background:var(--tint);box-shadow:inset 0 0 0 1px var(--primary)}
@@ -26,9 +20,6 @@ textarea{min-height:9.5rem;field-sizing:content;font:1.125rem/1.45 var(--serif);
 .button.picker{position:relative;margin-top:0;text-align:center}
 .picker input{position:absolute;inset:0;width:100%;opacity:0;cursor:pointer}
 .picker:has(:focus-visible){outline:3px solid var(--primary);outline-offset:2px}
-.error{color:var(--danger);font-weight:600}
-.error:not(:empty){margin-top:.625rem}
-.button:disabled{opacity:.6}
 blockquote{margin-top:1.25rem;padding-top:1rem;border-top:1px solid #8886;font:1.125rem/1.5 var(--serif);text-align:start}
 blockquote p{margin-bottom:.75rem;white-space:pre-wrap}
 details{margin-top:.75rem;padding:0 16px;border:1px solid #8886;border-radius:12px}
@@ -39,5 +30,4 @@ summary::-webkit-details-marker{display:none}
 summary::after{content:'';flex:none;width:9px;height:9px;border:solid;border-width:0 2px 2px 0;transform:translateY(-2px) rotate(45deg)}
 [open]>summary::after{transform:translateY(2px) rotate(225deg)}
 #private-link{margin-top:.75rem;padding:.75rem;border:1.5px dashed var(--border);border-radius:8px;font:.875rem/1.4 ui-monospace,Menlo,monospace;-webkit-user-select:all;user-select:all}
-.button.danger{color:var(--danger)}
 `;

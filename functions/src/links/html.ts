@@ -1,5 +1,3 @@
-import { escapeHtml } from '../shared/escapeHtml';
-
 /** Markup that `html` inserts unchanged. Never construct it from a user's text. */
 export class Html {
   constructor(readonly source: string) {}
@@ -7,6 +5,10 @@ export class Html {
 
 /** `false`, null and undefined render nothing, for conditional markup. */
 type HtmlValue = Html | string | number | false | null | undefined | readonly HtmlValue[];
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
 
 function serializeValue(value: HtmlValue): string {
   if (value === false || value === null || value === undefined) return '';

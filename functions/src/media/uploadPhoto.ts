@@ -98,10 +98,11 @@ export async function uploadPhoto(
   }
   await assertPostEditable(db, upload);
 
+  // Decoding is the expensive step, so an unreadable file counts too.
+  await consumeRateLimit(services, UPLOAD_RATE_LIMIT, userId);
   const { createRenditions } = await import('./createRenditions');
   const renditions = await createRenditions(bytes);
   const photo = { key, width: renditions.width, height: renditions.height };
-  await consumeRateLimit(services, UPLOAD_RATE_LIMIT, userId);
   await writeRecord(services, upload, photo);
   await storeRenditions(mediaStore, circleId, key, renditions);
   return photo;

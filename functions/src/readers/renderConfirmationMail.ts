@@ -2,9 +2,9 @@ import { READER_CONFIRMATION_DAYS } from '@inkfold/core/contracts/emailReaders';
 import type { Language } from '@inkfold/core/primitives';
 
 import type { ReaderRecord } from '../database/serverDocuments';
+import { renderMail } from '../mail/renderMail';
 import type { Mail } from '../services/FunctionServices';
 import type { CircleAccess } from '../shared/access';
-import { renderMail } from './renderMail';
 
 const TEXTS = {
   en: {

@@ -4,8 +4,8 @@ import type { Language } from '@inkfold/core/primitives';
 import { uniq } from 'es-toolkit';
 
 import type { ReaderRecord } from '../database/serverDocuments';
+import { renderMail } from '../mail/renderMail';
 import type { Mail, MailAttachment } from '../services/FunctionServices';
-import { renderMail } from './renderMail';
 
 export const ISSUE_LINK_VALIDITY_DAYS = 30;
 

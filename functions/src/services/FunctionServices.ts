@@ -1,5 +1,6 @@
 import type { GeoLocation } from '@inkfold/core/documents/circle';
 import type { Weather } from '@inkfold/core/issue/IssueContent';
+import type { Operator } from '@inkfold/core/legal/legalTexts';
 import type { Auth } from 'firebase-admin/auth';
 
 import type { Database } from '../database/Database';
@@ -55,6 +56,9 @@ export interface FunctionServices {
   /** With null, issues omit the weather box. */
   weatherSource: WeatherSource | null;
   getLinkSettings(): LinkSettings;
+  getOperator(): Operator;
+  /** Returns the address of the operator's moderators. */
+  getReportsEmail(): string;
 }
 
 /** What invitation links, their landing page and the app association files need. */

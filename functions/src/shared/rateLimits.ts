@@ -1,4 +1,4 @@
-import { AppError } from '@inkfold/core/errors';
+import { AppError, type ErrorCode } from '@inkfold/core/errors';
 import { SECOND_MS } from '@inkfold/core/time/durations';
 import { FieldValue } from 'firebase-admin/firestore';
 
@@ -11,21 +11,37 @@ export interface RateLimit {
   name: string;
   limit: number;
   windowMs: number;
+  /** Defaults to `rateLimited`. */
+  errorCode?: ErrorCode;
+}
+
+function getWindowEnd(now: number, windowMs: number): number {
+  return (Math.floor(now / windowMs) + 1) * windowMs;
+}
+
+export function getCounterReference(
+  services: FunctionServices,
+  { name, windowMs }: RateLimit,
+  subject: string,
+  now: number,
+) {
+  const counterId = getKeyedHash(services, name, `${getWindowEnd(now, windowMs)}:${subject}`);
+  return services.db.rateLimits.doc(counterId);
 }
 
 /**
  * Counts one use by `subject` and returns a function that undoes it. The increment precedes the
- * check, so concurrent calls cannot exceed the limit. Throws `rateLimited` past the limit.
+ * check, so concurrent calls cannot exceed the limit. Throws `errorCode` past the limit.
  */
 export async function consumeRateLimit(
   services: FunctionServices,
-  { name, limit, windowMs }: RateLimit,
+  rateLimit: RateLimit,
   subject: string,
 ): Promise<() => Promise<void>> {
+  const { name, limit, windowMs, errorCode = 'rateLimited' } = rateLimit;
   const now = services.getNow();
-  const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
-  const counterId = getKeyedHash(services, name, `${windowEnd}:${subject}`);
-  const reference = services.db.rateLimits.doc(counterId);
+  const windowEnd = getWindowEnd(now, windowMs);
+  const reference = getCounterReference(services, rateLimit, subject, now);
   async function addToCount(delta: number): Promise<void> {
     const fields = { count: FieldValue.increment(delta), deleteAt: windowEnd };
     await reference.set(fields, { merge: true });
@@ -36,7 +52,7 @@ export async function consumeRateLimit(
   if (count <= limit) return () => addToCount(-1);
 
   await addToCount(-1);
-  throw new AppError('rateLimited', `${name} exceeded its limit of ${limit} in ${windowMs} ms`, {
+  throw new AppError(errorCode, `${name} exceeded its limit of ${limit} in ${windowMs} ms`, {
     retryAfterSeconds: Math.ceil((windowEnd - now) / SECOND_MS),
   });
 }

@@ -8,11 +8,11 @@ interface MailLink {
   url: string;
 }
 
-/** What a mail to a reader says. Both of its parts are rendered from this. */
+/** What a mail says. Both of its parts are rendered from this. */
 export interface MailContent {
   language: Language;
   subject: string;
-  /** The paper's name. */
+  /** The paper's name, or the app's. */
   masthead: string;
   dateline: string;
   headline: string;
@@ -20,9 +20,11 @@ export interface MailContent {
   photoCid?: string;
   byline?: string;
   paragraphs: string[];
+  /** A one-time code, shown after `paragraphs`. */
+  code?: string;
   button?: MailLink;
   footnote: string;
-  unsubscribeLink: MailLink;
+  unsubscribeLink?: MailLink;
 }
 
 const SERIF = "font-family:Georgia,'Times New Roman',serif";
@@ -40,19 +42,25 @@ function renderButton({ label, url }: MailLink): Html {
   return html`<a href="${url}" style="${style}">${label}</a>`;
 }
 
+function renderFooterLink({ label, url }: MailLink): Html {
+  const style = 'display:inline-block;padding:12px;color:#5B6472';
+  return html`<br /><a class="muted" href="${url}" style="${style}">${label}</a>`;
+}
+
 function renderPhoto(cid: string): Html {
   const style = 'display:block;max-width:100%;max-height:420px;margin:16px auto 0';
   return html`<img src="cid:${cid}" alt="" style="${style}" />`;
 }
 
 function renderSheet(content: MailContent): Html {
-  const { masthead, dateline, headline, photoCid, byline, paragraphs, button } = content;
+  const { masthead, dateline, headline, photoCid, byline, paragraphs, code, button } = content;
   const styles = {
     masthead: `margin:0;padding-bottom:10px;border-bottom:5px double;${SERIF};font-size:36px;line-height:1.15;font-weight:bold;text-align:center`,
     dateline: `margin:0;padding:8px 0;border-bottom:1px solid;${SANS};font-size:13px;font-weight:bold;letter-spacing:1px;text-align:center;text-transform:uppercase`,
     headline: `margin:24px 0 0;${SERIF};font-size:28px;line-height:1.2;text-align:center`,
     byline: `margin:12px 0 0;${SERIF};font-size:17px;line-height:1.4;font-style:italic;text-align:center`,
     paragraph: `margin:18px 0 0;${SERIF};font-size:19px;line-height:1.5`,
+    code: `margin:24px 0 0;padding:16px 0 16px 8px;border:2px dashed;border-radius:8px;${SANS};font-size:40px;font-weight:bold;letter-spacing:8px;text-align:center`,
   };
   return html`<p dir="auto" style="${styles.masthead}">${masthead}</p>
     <p style="${styles.dateline}">${dateline}</p>
@@ -60,7 +68,7 @@ function renderSheet(content: MailContent): Html {
     ${photoCid && renderPhoto(photoCid)}
     ${byline && html`<p style="${styles.byline}">${byline}</p>`}
     ${paragraphs.map((text) => html`<p style="${styles.paragraph}">${text}</p>`)}
-    ${button && renderButton(button)}`;
+    ${code && html`<p style="${styles.code}">${code}</p>`} ${button && renderButton(button)}`;
 }
 
 /** Mail clients need tables and inline styles. The markup references no remote resource. */
@@ -71,7 +79,6 @@ function renderHtml(content: MailContent): string {
     sheet:
       'padding:24px 20px 28px;border-top:8px solid #032557;background:#FBF7EE;color:#1C1A17;overflow-wrap:break-word',
     footer: `padding:20px 12px;color:#5B6472;${SANS};font-size:15px;line-height:1.5;text-align:center;overflow-wrap:break-word`,
-    link: 'display:inline-block;padding:12px;color:#5B6472',
   };
   return html`<!doctype html>
     <html lang="${language}">
@@ -79,6 +86,7 @@ function renderHtml(content: MailContent): string {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width,initial-scale=1" />
         <meta name="color-scheme" content="light dark" />
+        <meta name="format-detection" content="telephone=no" />
         <title>${subject}</title>
         ${DARK_STYLE}
       </head>
@@ -89,10 +97,7 @@ function renderHtml(content: MailContent): string {
           </tr>
           <tr>
             <td class="muted" style="${styles.footer}">
-              ${footnote}<br />
-              <a class="muted" href="${unsubscribeLink.url}" style="${styles.link}"
-                >${unsubscribeLink.label}</a
-              >
+              ${footnote}${unsubscribeLink && renderFooterLink(unsubscribeLink)}
             </td>
           </tr>
         </table>
@@ -107,9 +112,10 @@ function renderText(content: MailContent): string {
     content.headline,
     content.byline,
     ...content.paragraphs,
+    content.code,
     content.button && formatLink(content.button),
     `-- \n${content.footnote}`,
-    formatLink(content.unsubscribeLink),
+    content.unsubscribeLink && formatLink(content.unsubscribeLink),
   ];
   return `${blocks.filter(Boolean).join('\n\n')}\n`;
 }
@@ -120,6 +126,6 @@ export function renderMail(to: string, content: MailContent): Mail {
     subject: content.subject,
     text: renderText(content),
     html: renderHtml(content),
-    unsubscribeUrl: content.unsubscribeLink.url,
+    unsubscribeUrl: content.unsubscribeLink?.url,
   };
 }

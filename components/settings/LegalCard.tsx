@@ -7,14 +7,14 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 
-interface PrivacyCardProps {
+interface LegalCardProps {
   icon: IconName;
   title: string;
   text: string;
   children?: ReactNode;
 }
 
-export function PrivacyCard({ icon, title, text, children }: PrivacyCardProps) {
+export function LegalCard({ icon, title, text, children }: LegalCardProps) {
   return (
     <Card>
       <Row gap="sm">

@@ -4,24 +4,39 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_VALIDITY_MINUTES,
   SIGN_IN_RESEND_SECONDS,
-  type requestSignInCodeContract,
 } from '@inkfold/core/contracts/auth';
-import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import { AppError } from '@inkfold/core/errors';
+import type { Language } from '@inkfold/core/primitives';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@inkfold/core/time/durations';
 import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
-import type { FunctionServices } from '../services/FunctionServices';
-import type { PublicCall } from '../shared/createCallable';
-import { getClientNetwork } from '../shared/getClientNetwork';
+import type { FunctionServices, Mail } from '../services/FunctionServices';
 import { getMailErrorFields } from '../shared/getMailErrorFields';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { retryOnConflict } from '../shared/retryOnConflict';
-import { renderSignInMail } from './renderSignInMail';
-import { getCodeHash, getSignInStateReference } from './signInState';
+import { assertHashSecret } from './assertHashSecret';
+import { getCodeHash, getCodeStateReference, type CodeScope } from './codeState';
+import { renderCodeMail } from './renderCodeMail';
 
-const MAX_REQUESTS_PER_DAY = 10;
+/** For an address and a purpose. It bounds the guesses that all networks together can make. */
+const MAX_REQUESTS_PER_DAY = 50;
+
+/** Counted for each address and network, so that a stranger exhausts only their own share. */
+const REQUESTER_LIMIT: RateLimit = {
+  name: 'codeRequester',
+  limit: 10,
+  windowMs: DAY_MS,
+  errorCode: 'signInDailyLimit',
+};
+
+/** For the whole service. It protects the SMTP account's quota and reputation. */
+export const CODE_MAIL_LIMIT: RateLimit = {
+  name: 'codeMails',
+  limit: 3000,
+  windowMs: HOUR_MS,
+  errorCode: 'signInUnavailable',
+};
 
 /** Allows 300 users behind one address two codes each. */
 export const SIGN_IN_NETWORK_LIMIT: RateLimit = {
@@ -48,10 +63,10 @@ function assertRequestAllowed(requestTimes: number[], now: number): void {
 
 async function recordRequest(
   services: FunctionServices,
-  email: string,
+  scope: CodeScope,
   now: number,
 ): Promise<void> {
-  const snapshot = await getSignInStateReference(services, email).get();
+  const snapshot = await getCodeStateReference(services, scope).get();
   const recentTimes = snapshot.data()?.requestTimes.filter((time) => time > now - DAY_MS) ?? [];
   assertRequestAllowed(recentTimes, now);
 
@@ -65,31 +80,68 @@ async function recordRequest(
     : snapshot.ref.create({ requestTimes, deleteAt, code: null }));
 }
 
+async function sendMail(services: FunctionServices, mail: Mail): Promise<void> {
+  const undoCount = await consumeRateLimit(services, CODE_MAIL_LIMIT, 'all').catch(
+    (error: unknown) => {
+      logger.error('CODE_MAIL_LIMIT refused a mail', error);
+      throw error;
+    },
+  );
+  try {
+    await services.mailer.send(mail);
+  } catch (error) {
+    logger.error('Sign-in mail delivery failed', getMailErrorFields(error));
+    await undoCount();
+    throw new AppError('mailDeliveryFailed', 'Mailer.send failed');
+  }
+}
+
 /** The code is stored once its mail is sent, so a failed mail leaves the previous code valid. */
-export async function requestSignInCode(
+async function issueCode(
   services: FunctionServices,
-  { request: { email, language }, rawRequest }: PublicCall<typeof requestSignInCodeContract>,
-): Promise<ResponseOf<typeof requestSignInCodeContract>> {
+  scope: CodeScope,
+  language: Language,
+): Promise<void> {
   const now = services.getNow();
-  const reference = getSignInStateReference(services, email);
-  await consumeRateLimit(services, SIGN_IN_NETWORK_LIMIT, getClientNetwork(rawRequest));
-  await retryOnConflict(() => recordRequest(services, email, now));
+  const reference = getCodeStateReference(services, scope);
+  await retryOnConflict(() => recordRequest(services, scope, now));
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {
-    await services.mailer.send(renderSignInMail(email, code, language));
+    await sendMail(services, renderCodeMail(scope, code, language));
   } catch (error) {
-    logger.error('Sign-in mail delivery failed', getMailErrorFields(error));
     await reference.update({ requestTimes: FieldValue.arrayRemove(now) });
-    throw new AppError('mailDeliveryFailed', 'Mailer.send failed');
+    throw error;
   }
-
   await reference.update({
     code: {
-      hash: getCodeHash(services, email, code),
+      hash: getCodeHash(services, scope, code),
       expiresAt: new Date(now + SIGN_IN_CODE_VALIDITY_MINUTES * MINUTE_MS),
       failedAttemptCount: 0,
     },
   });
-  return { resendAfterSeconds: SIGN_IN_RESEND_SECONDS };
+}
+
+/** Mails a one-time code. Neither the result nor the mail depends on whether the address has an account. */
+export async function sendCode(
+  services: FunctionServices,
+  scope: CodeScope,
+  language: Language,
+  network: string,
+): Promise<void> {
+  await Promise.all([
+    assertHashSecret(services),
+    consumeRateLimit(services, SIGN_IN_NETWORK_LIMIT, network),
+  ]);
+  const undoRequest = await consumeRateLimit(
+    services,
+    REQUESTER_LIMIT,
+    `${scope.email}:${network}`,
+  );
+  try {
+    await issueCode(services, scope, language);
+  } catch (error) {
+    await undoRequest();
+    throw error;
+  }
 }
