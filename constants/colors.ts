@@ -87,3 +87,19 @@ export const AVATAR_COLORS = [
   '#1F6F7A',
   '#A8325A',
 ];
+
+/** The colours that a club or a company can choose for its paper without typing a code. */
+export const ACCENT_SWATCHES = [
+  { name: 'red', color: '#C8102E' },
+  { name: 'claret', color: '#7A263A' },
+  { name: 'orange', color: '#F58220' },
+  { name: 'yellow', color: '#FFCD00' },
+  { name: 'green', color: '#00843D' },
+  { name: 'teal', color: '#00747A' },
+  { name: 'sky', color: '#6CABDD' },
+  { name: 'blue', color: '#0057B8' },
+  { name: 'navy', color: '#14285A' },
+  { name: 'purple', color: '#5F259F' },
+  { name: 'pink', color: '#D6246E' },
+  { name: 'black', color: '#1C1C1C' },
+] as const;

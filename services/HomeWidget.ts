@@ -5,6 +5,7 @@ import { z } from 'zod';
 export const widgetContentSchema = z.object({
   masthead: z.string(),
   styleId: paperStyleIdSchema,
+  accentColor: z.string().optional(),
   issueNumber: z.string(),
   /** The lead headline, or the message of an empty or signed-out state. */
   headline: z.string(),

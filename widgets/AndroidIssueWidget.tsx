@@ -29,7 +29,7 @@ export function AndroidIssueWidget({
 }: AndroidIssueWidgetProps) {
   const { masthead, styleId, issueNumber, headline, nextPublication, photoBase64, url } = content;
   const { fonts } = PAPER_STYLES[styleId];
-  const colors = getWidgetColors(styleId, colorScheme);
+  const colors = getWidgetColors(content, colorScheme);
   const isSmall = width < MIN_MEDIUM_WIDTH;
   const storyHeight = Math.max(2 * ISSUE_NUMBER_HEIGHT, height - FIXED_HEIGHT);
   const fontSize = isSmall ? 13 : 17;

@@ -1,8 +1,8 @@
-import type { PaperStyleId } from '@inkfold/core/primitives';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { z } from 'zod';
 
 import type { ColorScheme } from '@/constants/colors';
+import type { WidgetContent } from '@/services/HomeWidget';
 
 const hexColorSchema = z.templateLiteral(['#', z.string()]);
 const widgetColorsSchema = z.object({
@@ -14,6 +14,9 @@ const widgetColorsSchema = z.object({
 export type WidgetColors = z.infer<typeof widgetColorsSchema>;
 
 /** Returns the paper's colours, narrowed to the hex type that Android widgets require. */
-export function getWidgetColors(styleId: PaperStyleId, colorScheme: ColorScheme): WidgetColors {
-  return widgetColorsSchema.parse(getPalette(styleId, colorScheme));
+export function getWidgetColors(
+  { styleId, accentColor }: Pick<WidgetContent, 'styleId' | 'accentColor'>,
+  colorScheme: ColorScheme,
+): WidgetColors {
+  return widgetColorsSchema.parse(getPalette(styleId, colorScheme, accentColor));
 }

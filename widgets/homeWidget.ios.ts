@@ -25,8 +25,8 @@ export const homeWidget: HomeWidget = {
 
   async setContent({ photoBase64, ...content }) {
     const colors = {
-      light: getWidgetColors(content.styleId, 'light'),
-      dark: getWidgetColors(content.styleId, 'dark'),
+      light: getWidgetColors(content, 'light'),
+      dark: getWidgetColors(content, 'dark'),
     };
     widget.updateSnapshot({ issue: { ...content, colors, photoUri: replacePhoto(photoBase64) } });
   },

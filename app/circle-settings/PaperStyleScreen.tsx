@@ -24,6 +24,7 @@ function CircleStylePicker({ circle }: { circle: Circle }) {
   return (
     <StylePicker
       title={circle.name}
+      accentColor={circle.accentColor}
       value={selectedStyle}
       isAllowed={(styleId) => isStyleAllowed(circle, styleId)}
       onChange={selectStyle}

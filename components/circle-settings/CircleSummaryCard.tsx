@@ -19,7 +19,12 @@ export function CircleSummaryCard({ circle, membership }: OwnCircle) {
   return (
     <Card>
       <Row gap="lg">
-        <StylePreview title={circle.name} styleId={circle.style} width={84} />
+        <StylePreview
+          title={circle.name}
+          styleId={circle.style}
+          accentColor={circle.accentColor}
+          width={84}
+        />
         <Column gap="xs" style={styles.texts}>
           <AppText variant="heading" role="heading">
             {circle.name}

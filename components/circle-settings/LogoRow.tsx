@@ -1,4 +1,4 @@
-import type { Circle } from '@inkfold/core/documents/circle';
+import type { Circle, CircleKind } from '@inkfold/core/documents/circle';
 import { AppError } from '@inkfold/core/errors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,11 @@ import { StoredPhoto } from '../ui/StoredPhoto';
 const MAX_LOGO_WIDTH = 240;
 const MAX_LOGO_HEIGHT = 120;
 
-function LogoForm({ circle: { id: circleId, logo } }: { circle: Circle }) {
+function getLogoType(kind: CircleKind) {
+  return kind === 'club' ? 'crest' : 'company';
+}
+
+function LogoForm({ circle: { id: circleId, kind, logo } }: { circle: Circle }) {
   const { t } = useTranslation();
   const services = useServices();
   const { userId } = useSession();
@@ -47,7 +51,7 @@ function LogoForm({ circle: { id: circleId, logo } }: { circle: Circle }) {
           style={[styles.logo, { width: logo.width * scale, height: logo.height * scale }]}
         />
       )}
-      <AppText color="muted">{t('circleSettings.logo.message')}</AppText>
+      <AppText color="muted">{t(`circleSettings.logo.${getLogoType(kind)}.message`)}</AppText>
       {isPermissionDenied && (
         <Banner tone="warning" message={t('circleSettings.logo.permissionDenied')} />
       )}
@@ -60,7 +64,7 @@ function LogoForm({ circle: { id: circleId, logo } }: { circle: Circle }) {
       />
       {logo && (
         <Button
-          label={t('circleSettings.logo.remove')}
+          label={t(`circleSettings.logo.${getLogoType(kind)}.remove`)}
           variant="plainDanger"
           isLoading={removal.isPending}
           onPress={removal.run}
@@ -74,9 +78,9 @@ export function LogoRow({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
   return (
     <SheetRow
-      title={t('circleSettings.logo.title')}
+      title={t(`circleSettings.logo.${getLogoType(circle.kind)}.title`)}
       subtitle={t(circle.logo ? 'circleSettings.logo.on' : 'circleSettings.logo.off')}
-      icon="image-outline"
+      icon={circle.kind === 'club' ? 'shield-outline' : 'image-outline'}
     >
       {() => <LogoForm circle={circle} />}
     </SheetRow>

@@ -1,5 +1,5 @@
 import { circleNameSchema } from '@inkfold/core/contracts/circles';
-import type { Circle } from '@inkfold/core/documents/circle';
+import { canHaveBranding, type Circle } from '@inkfold/core/documents/circle';
 import { isPaused } from '@inkfold/core/time/rhythm';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup, Section } from '../ui/Section';
 import { TextRow } from '../ui/TextRow';
+import { AccentColorRow } from './AccentColorRow';
 import { LogoRow } from './LogoRow';
 
 /** For the editors of a weekly paper. */
@@ -57,7 +58,8 @@ export function PaperSection({ circle }: { circle: Circle }) {
           icon="palette-outline"
           onPress={() => navigation.navigate('PaperStyle', { circleId })}
         />
-        {circle.kind === 'company' && <LogoRow circle={circle} />}
+        {canHaveBranding(circle) && <LogoRow circle={circle} />}
+        {canHaveBranding(circle) && <AccentColorRow circle={circle} />}
         <ChoiceRow
           title={t('circleSettings.language.title')}
           icon="translate"

@@ -10,6 +10,7 @@ export function CircleCover({ circle, width }: { circle: Circle; width: number }
       <StylePreview
         title={circle.name}
         styleId={circle.style}
+        accentColor={circle.accentColor}
         width={width}
         isSpecialEdition={circle.isSpecialEdition}
       />

@@ -20,11 +20,15 @@ export function IssueCover({ circleId, cover, width }: IssueCoverProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { headline, photo, tone } = redactCover(cover, useHiddenItems(circleId));
-  const illustration = tone === 'regular' ? <LandscapeIllustration styleId={cover.style} /> : null;
+  const illustration =
+    tone === 'regular' ? (
+      <LandscapeIllustration styleId={cover.style} accentColor={cover.accentColor} />
+    ) : null;
   return (
     <MiniaturePaper
       title={cover.title}
       styleId={cover.style}
+      accentColor={cover.accentColor}
       headline={headline ?? t('circles.quietHeadline', { lng: cover.language })}
       dateline={formatDate(cover.date)}
       isSerious={tone === 'serious'}

@@ -2,9 +2,14 @@ import type { PaperStyleId } from '@inkfold/core/primitives';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+interface LandscapeIllustrationProps {
+  styleId: PaperStyleId;
+  accentColor?: string | null;
+}
+
 /** Hills and a house in a style's accent colour: the picture of a miniature that has no photo. */
-export function LandscapeIllustration({ styleId }: { styleId: PaperStyleId }) {
-  const { accent, tint } = getPalette(styleId, 'light');
+export function LandscapeIllustration({ styleId, accentColor }: LandscapeIllustrationProps) {
+  const { accent, tint } = getPalette(styleId, 'light', accentColor);
   return (
     <Svg width="100%" height="100%" viewBox="0 0 160 100" preserveAspectRatio="xMidYMid slice">
       <G fill={accent}>

@@ -16,13 +16,14 @@ const MAX_SINGLE_LINE_LENGTH = 22;
 interface MastheadProps {
   title: string;
   styleId: PaperStyleId;
+  accentColor?: string | null;
   width: number;
 }
 
 /** A paper's title in its style, sized to `width`, for miniatures and invitations. */
-export function Masthead({ title, styleId, width }: MastheadProps) {
+export function Masthead({ title, styleId, accentColor, width }: MastheadProps) {
   const { fonts, isUppercase } = PAPER_STYLES[styleId];
-  const palette = getPalette(styleId, 'light');
+  const palette = getPalette(styleId, 'light', accentColor);
   const lineLength = title.length > MAX_SINGLE_LINE_LENGTH ? title.length * 0.62 : title.length;
   const fontSize = Math.min(
     width * 0.16,

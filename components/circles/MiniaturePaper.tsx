@@ -15,6 +15,7 @@ const LINE_COUNT = 16;
 interface MiniaturePaperProps {
   title: string;
   styleId: PaperStyleId;
+  accentColor?: string | null;
   headline: string;
   /** The small line under the masthead. */
   dateline?: string;
@@ -40,6 +41,7 @@ function getTextLinesPath(columnCount: number, lineSpacing: number): string {
 export function MiniaturePaper({
   title,
   styleId,
+  accentColor,
   headline,
   dateline,
   picture,
@@ -47,7 +49,7 @@ export function MiniaturePaper({
   width,
 }: MiniaturePaperProps) {
   const paperStyle = PAPER_STYLES[styleId];
-  const palette = getPalette(styleId, 'light');
+  const palette = getPalette(styleId, 'light', accentColor);
   const unit = width / 100;
   const contentWidth = 86 * unit;
   const isLargePrint = styleId === 'largePrint';
@@ -115,7 +117,7 @@ export function MiniaturePaper({
         <View style={[styles.frame, { margin: 3 * unit, borderColor: palette.accent }]} />
       )}
       <View>
-        <Masthead title={title} styleId={styleId} width={contentWidth} />
+        <Masthead title={title} styleId={styleId} accentColor={accentColor} width={contentWidth} />
         <View
           style={{
             minHeight: 2.4 * unit,

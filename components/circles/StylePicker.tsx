@@ -18,6 +18,7 @@ const THREE_COLUMN_WIDTH = 520;
 
 interface StylePickerProps {
   title: string;
+  accentColor?: string | null;
   value: PaperStyleId;
   isAllowed(styleId: PaperStyleId): boolean;
   onChange(styleId: PaperStyleId): void;
@@ -28,6 +29,7 @@ interface StylePickerProps {
 /** Every style as a miniature with the user's own title, the available ones first. */
 export function StylePicker({
   title,
+  accentColor,
   value,
   isAllowed,
   onChange,
@@ -64,6 +66,7 @@ export function StylePicker({
               <StylePreview
                 title={title}
                 styleId={styleId}
+                accentColor={accentColor}
                 width={tileWidth - 2 * (SPACING.md + BORDER_WIDTH)}
               />
               {isLocked && (

@@ -35,13 +35,14 @@ export function DraftCover({ draftId, circle, badgeIcon }: DraftCoverProps) {
       <MiniaturePaper
         title={circle.name}
         styleId={circle.style}
+        accentColor={circle.accentColor}
         headline={getPostTitle(fields, circle.language) || t(`composer.kinds.${fields.kind}`)}
         width={COVER_WIDTH}
         picture={
           photoId ? (
             <DraftThumbnail draftId={draftId} photoId={photoId} />
           ) : (
-            <LandscapeIllustration styleId={circle.style} />
+            <LandscapeIllustration styleId={circle.style} accentColor={circle.accentColor} />
           )
         }
       />

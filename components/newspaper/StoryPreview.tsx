@@ -19,7 +19,7 @@ interface StoryPreviewProps {
 
 /** One story or picture story under its paper's masthead, as wide as its parent and as tall as it needs. */
 export function StoryPreview({ content, stories, loadPhoto }: StoryPreviewProps) {
-  const palette = getPalette(content.style, useColorScheme());
+  const palette = getPalette(content.style, useColorScheme(), content.accentColor);
   const [width, setWidth] = useState(0);
   const page = useMemo(
     () =>

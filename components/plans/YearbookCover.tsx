@@ -28,6 +28,7 @@ export function YearbookCover({ circle, year }: { circle: Circle; year: number }
           <Masthead
             title={circle.name}
             styleId={circle.style}
+            accentColor={circle.accentColor}
             width={PAGE_WIDTH - 2 * SPACING.md}
           />
           <View style={styles.picture}>
@@ -38,7 +39,7 @@ export function YearbookCover({ circle, year }: { circle: Circle; year: number }
                 style={StyleSheet.absoluteFill}
               />
             ) : (
-              <LandscapeIllustration styleId={circle.style} />
+              <LandscapeIllustration styleId={circle.style} accentColor={circle.accentColor} />
             )}
           </View>
           <AppText variant="subheading" color="onSheet" allowFontScaling={false} isCentered>

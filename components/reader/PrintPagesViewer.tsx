@@ -15,7 +15,10 @@ export function PrintPagesViewer({ paper, onClose }: { paper: Paper; onClose(): 
   const { getDeviceLocale } = useServices();
   const { content, hasExpiredPhotos, loadPhoto } = paper;
   const getPageCounter = usePageCounter();
-  const palette = useMemo(() => getPalette(content.style, 'print'), [content.style]);
+  const palette = useMemo(
+    () => getPalette(content.style, 'print', content.accentColor),
+    [content.style, content.accentColor],
+  );
   const options = useMemo(
     () =>
       ({

@@ -82,7 +82,10 @@ export function Reader({
   );
   const { player, status, passageId } = useReadAloud(content, visible?.layout.pages, showText);
   const styleId = visible?.layout.options.style ?? content.style;
-  const palette = useMemo(() => getPalette(styleId, colorScheme), [styleId, colorScheme]);
+  const palette = useMemo(
+    () => getPalette(styleId, colorScheme, content.accentColor),
+    [styleId, colorScheme, content.accentColor],
+  );
 
   const handlePressTarget = useCallback(
     (target: TapTarget) => {

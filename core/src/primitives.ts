@@ -38,6 +38,17 @@ export const paperStyleIdSchema = z.enum([
 ]);
 export type PaperStyleId = z.infer<typeof paperStyleIdSchema>;
 
+/** A colour as people copy it, such as ` 0b6b3a` or `#06c`. Parses to `#RRGGBB` in upper case. */
+export const hexColorSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^#?(?:[0-9A-F]{3}){1,2}$/)
+  .overwrite((text) => {
+    const digits = text.replace('#', '');
+    return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+  });
+
 /** A stored photo. `width` and `height` are the pixel size of its largest rendition. */
 export const photoSchema = z.object({
   key: idSchema,

@@ -34,7 +34,7 @@ export function useClippingShare(
     }
     const base64 = await stage.current?.capturePage(
       page,
-      getPalette(content.style, 'light'),
+      getPalette(content.style, 'light', content.accentColor),
       LARGEST_RENDITION_SIZE,
     );
     if (!base64) return;

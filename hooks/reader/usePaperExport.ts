@@ -74,7 +74,7 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
     const bytes = await createImagePdf(content.title, pages, (page) => {
       if (signal.aborted || !stage.current) throw new Error('The export was canceled');
       setState({ status: 'capturing', pageNumber: page.number, pageCount: pages.length });
-      return stage.current.capturePage(page, getPalette(style, 'print'));
+      return stage.current.capturePage(page, getPalette(style, 'print', content.accentColor));
     });
     return fileSharing.writeFile(bytes, createFileName(content.title, content.date));
   }

@@ -100,6 +100,7 @@ export async function loadWidgetContent(
   return {
     masthead: issue.cover.title,
     styleId: issue.cover.style,
+    ...(issue.cover.accentColor && { accentColor: issue.cover.accentColor }),
     issueNumber: circle.isSpecialEdition
       ? t('circles.specialEdition')
       : t('common.issueNumber', { number: issue.number }),

@@ -222,8 +222,8 @@ describe('updateCircle', () => {
     expect((await readCircle(circle)).style).toBe('magazine');
   });
 
-  it('sets a company’s logo from its own upload', async () => {
-    const circle = await createTestCircle(backend, { kind: 'company' });
+  it.each(['company', 'club'])('sets the logo of a %s from its own upload', async (kind) => {
+    const circle = await createTestCircle(backend, { kind });
     const logoKey = await createCirclePhoto(backend, circle);
 
     await updateCircle(circle, { logoKey });
@@ -240,6 +240,30 @@ describe('updateCircle', () => {
     const logoKey = await createCirclePhoto(backend, circle, photoFields);
 
     await expect(updateCircle(circle, { logoKey })).rejects.toMatchObject({ code });
+  });
+
+  it.each(['company', 'club'])('stores the accentColor of a %s in upper case', async (kind) => {
+    const circle = await createTestCircle(backend, { kind });
+
+    await updateCircle(circle, { accentColor: '#c8102e' });
+
+    expect((await readCircle(circle)).accentColor).toBe('#C8102E');
+  });
+
+  it('clears accentColor with null', async () => {
+    const circle = await createTestCircle(backend, { kind: 'club', accentColor: '#C8102E' });
+
+    await updateCircle(circle, { accentColor: null });
+
+    expect((await readCircle(circle)).accentColor).toBeNull();
+  });
+
+  it('rejects an accentColor for kind family', async () => {
+    const circle = await createTestCircle(backend, { kind: 'family' });
+
+    await expect(updateCircle(circle, { accentColor: '#C8102E' })).rejects.toMatchObject({
+      code: 'permissionDenied',
+    });
   });
 });
 

@@ -24,6 +24,7 @@ export type CompositionCircle = Pick<
   | 'language'
   | 'planTier'
   | 'logo'
+  | 'accentColor'
   | 'isSpecialEdition'
   | 'occasion'
   | 'honoree'

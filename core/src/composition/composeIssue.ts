@@ -61,6 +61,7 @@ export function composeIssue(input: CompositionInput): IssueContent {
     circleKind: circle.kind,
     style: isStyleAllowed(circle, circle.style) ? circle.style : getDefaultStyle(circle),
     logo: circle.logo,
+    accentColor: circle.accentColor ?? null,
     ...(circle.isSpecialEdition ? composeKeepsakeParts(input) : composeWeeklyParts(input)),
   });
 }

@@ -10,6 +10,7 @@ import { LIMITS } from '../limits';
 import {
   createLineSchema,
   dateSchema,
+  hexColorSchema,
   idSchema,
   languageSchema,
   paperStyleIdSchema,
@@ -78,8 +79,10 @@ export const updateCircleContract = {
       /** Dismisses the suggestion of a slower rhythm. */
       rhythmSuggestion: z.literal('closed'),
       location: locationSchema.nullable(),
-      /** The key of a photo uploaded for this circle without a post. Companies only. */
+      /** The key of a photo uploaded for this circle without a post. Clubs and companies only. */
       logoKey: idSchema.nullable(),
+      /** Clubs and companies only. Null restores the style's colour. */
+      accentColor: hexColorSchema.nullable(),
       isCrosswordDisabled: z.boolean(),
       isSudokuDisabled: z.boolean(),
       isQuizDisabled: z.boolean(),

@@ -74,7 +74,10 @@ export const circleSchema = z.object({
   isSudokuDisabled: z.boolean().optional(),
   isQuizDisabled: z.boolean().optional(),
   location: locationSchema.nullable(),
+  /** A company's logo or a club's crest. */
   logo: photoSchema.nullable(),
+  /** `#RRGGBB`: a club's or company's colour, in place of the style's. */
+  accentColor: z.string().nullable().optional(),
   canMembersInvite: z.boolean(),
   inviteValidityDays: z.union([z.literal(30), z.literal(365)]),
   /** Memberships that count against `memberLimit`: in a special edition, the guests. */
@@ -123,6 +126,11 @@ export const circleSchema = z.object({
   createdAt: instantSchema,
 });
 export type Circle = z.infer<typeof circleSchema>;
+
+/** Returns whether a circle of this kind can have a logo and an `accentColor`. */
+export function canHaveBranding({ kind }: Pick<Circle, 'kind'>): boolean {
+  return kind === 'club' || kind === 'company';
+}
 
 /** Returns the number that the open issue gets at publication. */
 export function getOpenIssueNumber({ latestIssue }: Pick<Circle, 'latestIssue'>): number {

@@ -17,6 +17,7 @@ export const coverSchema = z.object({
   intervalWeekCount: z.number().optional(),
   language: languageSchema.catch('en'),
   style: paperStyleIdSchema.catch('classic'),
+  accentColor: z.string().optional(),
   /** The post that `headline` and `photo` come from, if any. */
   postId: z.string().nullable().default(null),
   headline: z.string().nullable(),

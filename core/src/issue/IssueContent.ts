@@ -5,7 +5,13 @@ import { circleKindSchema, occasionSchema } from '../documents/circle';
 import { eventKindSchema } from '../documents/event';
 import { kindFieldsSchema } from '../posts/kindFields';
 import { sectionKindSchema, storedPostKindSchema } from '../posts/postKinds';
-import { dateSchema, languageSchema, paperStyleIdSchema, photoSchema } from '../primitives';
+import {
+  dateSchema,
+  hexColorSchema,
+  languageSchema,
+  paperStyleIdSchema,
+  photoSchema,
+} from '../primitives';
 import {
   crosswordOmissionSchema,
   crosswordSchema,
@@ -159,6 +165,8 @@ export const issueContentSchema = z.object({
   circleKind: circleKindSchema.catch('family'),
   style: paperStyleIdSchema.catch('classic'),
   logo: photoSchema.nullable().default(null),
+  /** As the editor chose it. `getPalette` adjusts it for contrast. */
+  accentColor: hexColorSchema.nullable().catch(null),
   keepsake: z
     .object({
       occasion: occasionSchema,

@@ -31,6 +31,7 @@ export function getCover(content: IssueContent): Cover {
     date,
     language,
     style,
+    ...(content.accentColor && { accentColor: content.accentColor }),
     postId: story?.id ?? null,
     headline,
     photo: story?.photos[0] ?? null,

@@ -55,6 +55,7 @@ const UNATTRIBUTED_FIELDS = [
   'language',
   'circleKind',
   'style',
+  'accentColor',
   'poll',
   'weather',
   'almanac',

@@ -16,6 +16,7 @@ export function createPreviewContent(circle: Circle, now: number): IssueContent 
     circleKind: circle.kind,
     style: circle.style,
     logo: circle.logo,
+    accentColor: circle.accentColor ?? null,
     ...(occasion && {
       edition: 'special',
       keepsake: { occasion, honoree: honoree ?? '', dedication: '', coverPhoto: null },

@@ -1,4 +1,5 @@
 import type { PaperStyleId } from '../primitives';
+import { getAccentColors, getBandColors } from './accentColors';
 import type { FontId } from './fonts';
 
 /** Hex colours by role. */
@@ -21,6 +22,8 @@ export interface Palette {
   /** The Sport issue badge and score, and the text on them. */
   badge: string;
   onBadge: string;
+  /** Behind a logo, whose transparent parts are stored as white. */
+  logoPlate: string;
 }
 export type ColorRole = keyof Palette;
 export type ColorScheme = 'light' | 'dark' | 'print';
@@ -186,19 +189,25 @@ const HIGH_CONTRAST_COLORS = {
   dark: { background: '#000000', text: '#FFFFFF', muted: '#FFFFFF', rule: '#949494' },
 };
 
-export function getPalette(styleId: PaperStyleId, scheme: ColorScheme): Palette {
+/** `accentColor` is a circle's own colour, which replaces the style's except in Large Print. */
+export function getPalette(
+  styleId: PaperStyleId,
+  scheme: ColorScheme,
+  accentColor?: string | null,
+): Palette {
   const { colors } = PAPER_STYLES[styleId];
   const isDark = scheme === 'dark';
+  const isLargePrint = styleId === 'largePrint';
+  const neutralColors = isLargePrint
+    ? HIGH_CONTRAST_COLORS[isDark ? 'dark' : 'light']
+    : NEUTRAL_COLORS[scheme];
+  const ownColor = isLargePrint ? null : accentColor;
   return {
-    ...(styleId === 'largePrint'
-      ? HIGH_CONTRAST_COLORS[isDark ? 'dark' : 'light']
-      : NEUTRAL_COLORS[scheme]),
+    ...neutralColors,
     accent: isDark ? colors.darkAccent : colors.accent,
     tint: isDark ? colors.darkTint : colors.tint,
-    band: colors.accent,
-    onBand: '#FFFFFF',
-    scoreboard: isDark ? colors.accent : '#0D2A1C',
-    badge: '#FFD83D',
-    onBadge: '#1C1A17',
+    ...(ownColor && getAccentColors(ownColor, neutralColors.background)),
+    ...getBandColors(ownColor ?? colors.accent, neutralColors.background),
+    logoPlate: '#FFFFFF',
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '../issue/IssueContent';
 import type { StoryResponse, Yearbook, YearbookIssue } from './Yearbook';
 
-type YearbookCircle = Pick<Circle, 'name' | 'kind' | 'language' | 'style' | 'logo'>;
+type YearbookCircle = Pick<Circle, 'name' | 'kind' | 'language' | 'style' | 'logo' | 'accentColor'>;
 
 function omitRemoved<Item extends { isRemoved: boolean }>(items: readonly Item[]): Item[] {
   return items.filter(({ isRemoved }) => !isRemoved);
@@ -99,6 +99,7 @@ export function composeYearbook(
       circleKind: circle.kind,
       style: circle.style,
       logo: circle.logo,
+      accentColor: circle.accentColor ?? null,
     }),
     issues: sortedIssues.map((content) => composeYearbookIssue(content, postIds)),
     responsesByPostId: collectResponses([...sortedIssues, ...laterIssues], postIds),

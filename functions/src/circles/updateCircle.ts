@@ -1,7 +1,7 @@
 import { getBankQuestion } from '@inkfold/core/composition/questionBank/getBankQuestion';
 import type { updateCircleContract } from '@inkfold/core/contracts/circles';
 import type { RequestOf, ResponseOf } from '@inkfold/core/contracts/Contract';
-import { getOpenIssueNumber, type Circle } from '@inkfold/core/documents/circle';
+import { canHaveBranding, getOpenIssueNumber, type Circle } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError } from '@inkfold/core/errors';
 import { roundLocation } from '@inkfold/core/roundLocation';
@@ -20,12 +20,15 @@ import { findCurrentInvite, getExpiryFields, isInviteExpired } from './inviteRec
 
 type UpdateRequest = RequestOf<typeof updateCircleContract>;
 
-function assertUpdateAllowed(circle: Circle, { style, logoKey }: UpdateRequest): void {
+function assertUpdateAllowed(circle: Circle, { style, logoKey, accentColor }: UpdateRequest): void {
   if (circle.isSpecialEdition) {
     throw new AppError('permissionDenied', `circleId ${circle.id} needs updateSpecialEdition`);
   }
-  if (logoKey && circle.kind !== 'company') {
-    throw new AppError('permissionDenied', `logoKey requires kind company, got ${circle.kind}`);
+  if ((logoKey || accentColor) && !canHaveBranding(circle)) {
+    throw new AppError(
+      'permissionDenied',
+      `logoKey and accentColor require kind club or company, got ${circle.kind}`,
+    );
   }
   if (style && style !== circle.style) assertStyleAllowed(circle, style);
 }

@@ -17,8 +17,8 @@ export async function renderContent(
   { paperSize, hasExpiredPhotos, ...options }: ContentRenderOptions,
   output: Writable,
 ): Promise<void> {
-  const { title, language, style } = content;
+  const { title, language, style, accentColor } = content;
   const geometry = { medium: 'print', paperSize } as const;
   const pages = layoutAllPages(content, { geometry, hasExpiredPhotos });
-  await renderPages(pages, { ...options, title, language, style }, output);
+  await renderPages(pages, { ...options, title, language, style, accentColor }, output);
 }

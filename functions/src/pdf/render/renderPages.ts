@@ -18,6 +18,7 @@ export interface RenderOptions {
   title: string;
   language: Language;
   style: PaperStyleId;
+  accentColor?: string | null;
   loadPhoto: LoadPhoto;
   /** Receives the finished fraction of the pages. A rejection aborts the rendering. */
   onProgress?: (progress: number) => Promise<void>;
@@ -69,7 +70,11 @@ async function* generateChunks(pages: readonly Page[], options: RenderOptions) {
     info: { Title: options.title, Creator: 'Inkfold' },
   });
   const textWriter = new TextWriter(document);
-  const painter = new PagePainter(document, textWriter, getPalette(options.style, 'print'));
+  const painter = new PagePainter(
+    document,
+    textWriter,
+    getPalette(options.style, 'print', options.accentColor),
+  );
   let section = document.outline;
   for (let index = 0; index < pages.length; index += PAGE_BATCH_SIZE) {
     const batch = pages.slice(index, index + PAGE_BATCH_SIZE);

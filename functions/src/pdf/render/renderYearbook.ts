@@ -12,7 +12,7 @@ export async function renderYearbook(
   { paperSize, ...options }: Omit<ContentRenderOptions, 'hasExpiredPhotos'>,
   output: Writable,
 ): Promise<void> {
-  const { title, language, style } = yearbook.paper;
+  const { title, language, style, accentColor } = yearbook.paper;
   const pages = layoutYearbook(yearbook, paperSize);
-  await renderPages(pages, { ...options, title, language, style }, output);
+  await renderPages(pages, { ...options, title, language, style, accentColor }, output);
 }

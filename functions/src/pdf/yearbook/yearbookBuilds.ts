@@ -35,9 +35,17 @@ export function getVariantPrefix(request: BuildRequest): string {
 
 /** `contentRevision` changes with each publication and removal, so polling reads no issues. */
 export function getYearbookKey(circle: Circle, request: BuildRequest): string {
-  const { contentRevision, name, language, style, logo } = circle;
+  const { contentRevision, name, language, style, logo, accentColor } = circle;
   const { hiddenItems = [] } = request;
-  const digest = getDigest([contentRevision, name, language, style, logo?.key, ...hiddenItems]);
+  const digest = getDigest([
+    contentRevision,
+    name,
+    language,
+    style,
+    logo?.key,
+    accentColor,
+    ...hiddenItems,
+  ]);
   return `${getVariantPrefix(request)}${digest}.pdf`;
 }
 
