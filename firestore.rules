@@ -90,6 +90,13 @@ service cloud.firestore {
       return issue.status == 'published' && isMember(issue.circleId);
     }
 
+    // An unchanged `teamId` is not checked, so deleting a team does not lock its posts and events.
+    function hasValidTeam(document) {
+      let teamId = document.get('teamId', null);
+      return teamId == null || keepsFields(['teamId'])
+        || (isId(teamId) && getData('teams', teamId).circleId == document.circleId);
+    }
+
     match /users/{userId} {
       function isValidProfile(user) {
         return user.diff(resource.data).affectedKeys()
@@ -151,12 +158,6 @@ service cloud.firestore {
 
       function hasValidOrder(writtenAt, seriesId) {
         return (writtenAt == null || writtenAt is int) && (seriesId == null || isId(seriesId));
-      }
-
-      // An unchanged `teamId` is not checked, so deleting a team does not lock its posts.
-      function hasValidTeam(post) {
-        return post.teamId == null || keepsFields(['teamId'])
-          || (isId(post.teamId) && getData('teams', post.teamId).circleId == post.circleId);
       }
 
       // The fields of core/src/posts/kindFields.ts are optional: an earlier release omits later ones.
@@ -391,13 +392,30 @@ service cloud.firestore {
             || (kind == 'workAnniversary' && circle.kind == 'company'));
       }
 
+      // The details are optional: release 1.0 of the app omits them. Only the server sets `importUid`.
+      function hasValidKeys(event) {
+        return event.keys()
+            .removeAll(['time', 'location', 'teamId', 'repeatsUntil', 'homeOrAway', 'importUid']).toSet()
+          == ['circleId', 'createdBy', 'kind', 'title', 'date', 'updatedAt'].toSet()
+          && (!('importUid' in event) || keepsFields(['importUid']));
+      }
+
+      function hasValidDetails(event) {
+        return event.get('time', '').matches('(([01][0-9]|2[0-3]):[0-5][0-9])?')
+          && isText(event.get('location', ''), 0, 80)
+          && hasValidTeam(event)
+          && (event.get('repeatsUntil', null) == null || isDate(event.repeatsUntil))
+          && event.get('homeOrAway', null) in [null, 'home', 'away', 'unknown'];
+      }
+
       // A yearly `date` may be in the future: release 1.0 of the app sends such dates, and they print.
       function isValidEvent(event) {
         return isUser(event.createdBy) && isId(event.circleId) && isContributor(event.circleId)
-          && hasFields(['circleId', 'createdBy', 'kind', 'title', 'date', 'updatedAt'])
+          && hasValidKeys(event)
           && event.updatedAt == request.time
           && isText(event.title, 1, 80)
           && isDate(event.date)
+          && hasValidDetails(event)
           && isEventKindOf(getData('circles', event.circleId), event.kind);
       }
 

@@ -85,6 +85,9 @@ export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperS
     /** `weekday` 0 is Sunday. */
     formatWeekday: (weekday: number, width: 'long' | 'short' = 'long') =>
       formatInstant(SUNDAY_UTC + weekday * DAY_MS, 'UTC', { weekday: width }),
+    /** `time` is `HH:mm`. */
+    formatEventTime: (time: string) =>
+      formatInstant(Date.parse(`1970-01-01T${time}Z`), 'UTC', timeOptions),
     formatClockTime: (hour: number, minute = 0) =>
       formatInstant(hour * HOUR_MS + minute * MINUTE_MS, 'UTC', timeOptions),
 

@@ -15,6 +15,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
+import { useTeams } from '@/hooks/circles/useTeams';
 import { useCalendar } from '@/hooks/participation/useCalendar';
 import { useCounter } from '@/hooks/ui/useCounter';
 import { useNow } from '@/hooks/ui/useNow';
@@ -23,6 +24,7 @@ function Events({ circle, membership }: OwnCircle) {
   const { t } = useTranslation();
   const today = dayjs(useNow()).format('YYYY-MM-DD');
   const { calendar, ...calendarState } = useCalendar(circle);
+  const teams = useTeams(circle).data ?? [];
   const { events, details, pendingEventIds } = calendarState;
   // `event` is kept after closing, so that the sheet has its content while it closes.
   const [sheet, setSheet] = useState<{ isOpen: boolean; event?: CircleDate }>({ isOpen: false });
@@ -62,6 +64,7 @@ function Events({ circle, membership }: OwnCircle) {
           <EventList
             {...calendarState}
             calendar={calendar}
+            teams={teams}
             today={today}
             renderAction={renderAction}
           />

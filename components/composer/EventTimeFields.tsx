@@ -1,26 +1,22 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import dayjs from 'dayjs';
+import { formatTime, parseTime, type ClockTime } from '@inkfold/core/time/clockTime';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftField } from '@/hooks/drafts/useDrafts';
 
-import { DateRow, TimeRow, type ClockTime } from '../ui/DateTimeRow';
+import { DateRow, TimeRow } from '../ui/DateTimeRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/Section';
 import { Column } from '../ui/Stack';
 import { LateEventNotice } from './LateEventNotice';
-
-function parseClockTime(text: string): ClockTime {
-  return { hour: Number(text.slice(0, 2)), minute: Number(text.slice(3)) };
-}
 
 export function EventTimeFields({ draftId, circle }: { draftId: string; circle: Circle }) {
   const { t } = useTranslation();
   const [eventTime, setEventTime] = useDraftField(draftId, 'eventTime');
   const [date, time] = eventTime.split('T');
 
-  function setTime({ hour, minute }: ClockTime) {
-    setEventTime(`${date}T${dayjs(new Date(2000, 0, 1, hour, minute)).format('HH:mm')}`);
+  function setTime(clockTime: ClockTime) {
+    setEventTime(`${date}T${formatTime(clockTime)}`);
   }
 
   return (
@@ -36,7 +32,7 @@ export function EventTimeFields({ draftId, circle }: { draftId: string; circle: 
           <TimeRow
             title={t('composer.eventTime')}
             icon="clock-outline"
-            time={time ? parseClockTime(time) : null}
+            time={time ? parseTime(time) : null}
             onChange={setTime}
           />
         ) : null}

@@ -1,26 +1,23 @@
 import type { CircleDate } from '@inkfold/core/calendar/CircleDate';
 import { findNextOccurrence, type Calendar } from '@inkfold/core/calendar/scheduleDates';
-import { hasYear, isValidDate, isYearlyKind } from '@inkfold/core/calendar/yearlyDates';
-import { eventTitleSchema } from '@inkfold/core/contracts/calendar';
+import { isYearlyKind } from '@inkfold/core/calendar/yearlyDates';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { eventKindSchema, listEventKinds, type EventKind } from '@inkfold/core/documents/event';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { DateRow } from '@/components/ui/DateTimeRow';
 import { Hint } from '@/components/ui/Hint';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/data/useAction';
 import { useEventActions } from '@/hooks/participation/useEventActions';
-import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
-import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
+import { useEventForm } from '@/hooks/participation/useEventForm';
 
-import { EVENT_ICONS } from './EventRow';
+import { EventDetailFields } from './EventDetailFields';
+import { EventKindChips, HomeOrAwayChips } from './EventKindChips';
 import { PrintNotice } from './PrintNotice';
 import { YearlyDateFields } from './YearlyDateFields';
 
@@ -37,61 +34,51 @@ interface EventFormProps {
   onDiscard(): void;
 }
 
-/** An unchanged date is valid, so that the title of a past event can be corrected. */
-function getDateError(kind: EventKind, date: string | null, { event, today }: EventFormProps) {
-  if (date === null) return 'dateRequired';
-  if (isYearlyKind(kind)) return date > today ? 'dateInFuture' : null;
-  return date < today && date !== event?.date ? 'datePassed' : null;
-}
-
 export function EventForm(props: EventFormProps) {
   const { circle, calendar, hasPrintedDates, event, today, onDone, onDiscard } = props;
   const { t } = useTranslation();
   const { saveEvent, deleteEvent } = useEventActions(circle.id, event, onDone);
-  const id = event?.id ?? 'new';
-  const form = useUnsentText(getUnsentTextKey(circle.id, 'event', id));
-  const titleKey = getUnsentTextKey(circle.id, 'event', id, 'title');
-  const title = useUnsentTextField(titleKey, eventTitleSchema, event?.title);
-  const unsentKind = useUnsentText(getUnsentTextKey(circle.id, 'event', id, 'kind'));
-  const unsentDate = useUnsentText(getUnsentTextKey(circle.id, 'event', id, 'date'));
+  const form = useEventForm(circle, event, today);
+  const { kind, date, dateError, circleDate, isChanged } = form;
   const [hasSubmitted, setHasSubmitted] = useState(false);
-
-  const kind = eventKindSchema.safeParse(unsentKind.text).data ?? event?.kind ?? 'birthday';
-  const isYearly = isYearlyKind(kind);
-  const dateText = unsentDate.text ?? event?.date ?? '';
-  const date = isValidDate(dateText) && (isYearly || hasYear(dateText)) ? dateText : null;
-  const dateError = getDateError(kind, date, props);
-  const isChanged =
-    event !== undefined &&
-    (kind !== event.kind || title.text !== event.title || date !== event.date);
   const [wasChangedOnOpen] = useState(isChanged);
 
-  const circleDate: CircleDate = {
-    source: 'event',
-    id,
-    authorId: '',
-    kind,
-    title: title.text,
-    date: dateText,
-  };
-  const canNameIssue = !dateError && (hasPrintedDates || date !== event?.date);
+  const isYearly = isYearlyKind(kind);
+  const isMatch = form.details.homeOrAway !== null;
+  const canNameIssue =
+    !dateError && !form.endsBeforeStart && (hasPrintedDates || date !== event?.date);
   const occurrence = canNameIssue ? findNextOccurrence(calendar, circleDate, today) : null;
   const isLate = occurrence?.status === 'late';
+  const isMissed = canNameIssue && !occurrence && circleDate.date >= today;
 
   const save = useAction(async () => {
     setHasSubmitted(true);
-    const validTitle = title.validate();
-    if (validTitle === null || date === null || dateError) return;
-    await saveEvent({ kind, title: validTitle, date });
+    const fields = form.validateFields();
+    if (fields) await saveEvent(fields);
   });
   const deletion = useAction(deleteEvent);
 
   function discardChanges() {
-    form.clearText();
+    form.clearInput();
     onDiscard();
   }
 
-  const dateLabel = t(`participation.events.dateLabels.${kind}`);
+  function renderDateFields() {
+    if (kind === 'event') return <EventDetailFields circle={circle} form={form} today={today} />;
+    const title = t(`participation.events.dateLabels.${kind}`);
+    return isYearly ? (
+      <YearlyDateFields title={title} today={today} initialDate={date} onChange={form.setDate} />
+    ) : (
+      <DateRow
+        icon="calendar-outline"
+        title={title}
+        date={date}
+        minimumDate={today}
+        onChange={form.setDate}
+      />
+    );
+  }
+
   return (
     <Column>
       {wasChangedOnOpen && isChanged && (
@@ -102,34 +89,13 @@ export function EventForm(props: EventFormProps) {
           action={{ label: t('participation.discardChanges'), onPress: discardChanges }}
         />
       )}
-      <Row gap="sm" isWrapping role="radiogroup" aria-label={t('participation.events.kind')}>
-        {listEventKinds(circle.kind).map((option) => (
-          <Chip
-            key={option}
-            icon={EVENT_ICONS[option]}
-            label={t(`participation.events.kinds.${option}`)}
-            isSelected={option === kind}
-            onPress={() => unsentKind.setText(option)}
-          />
-        ))}
-      </Row>
-      <TextField {...title.inputProps} label={t(`participation.events.titleLabels.${kind}`)} />
-      {isYearly ? (
-        <YearlyDateFields
-          title={dateLabel}
-          today={today}
-          initialDate={date}
-          onChange={(nextDate) => unsentDate.setText(nextDate ?? '')}
-        />
-      ) : (
-        <DateRow
-          icon="calendar-outline"
-          title={dateLabel}
-          date={date}
-          minimumDate={today}
-          onChange={unsentDate.setText}
-        />
-      )}
+      <EventKindChips circle={circle} form={form} />
+      <TextField
+        {...form.title.inputProps}
+        label={t(`participation.events.titleLabels.${isMatch ? 'match' : kind}`)}
+      />
+      {isMatch && <HomeOrAwayChips form={form} />}
+      {renderDateFields()}
       {dateError && (hasSubmitted || date !== null) && (
         <AppText variant="small" color="danger" role="alert">
           {t(`participation.events.${dateError}`)}
@@ -142,6 +108,9 @@ export function EventForm(props: EventFormProps) {
           occurrence={occurrence}
           today={today}
         />
+      )}
+      {isMissed && (
+        <Banner icon="clock-alert-outline" tone="warning" message={t('fixtures.form.missed')} />
       )}
       {kind !== 'event' && !isLate && (
         <Hint icon="information-outline" text={t(`participation.events.hints.${kind}`)} />

@@ -7,6 +7,7 @@ import {
 } from '@inkfold/core/calendar/scheduleDates';
 import { getDateInYear, getYear } from '@inkfold/core/calendar/yearlyDates';
 import { groupItems } from '@inkfold/core/composition/groupItems';
+import type { Team } from '@inkfold/core/documents/team';
 import {
   listEventOccurrences,
   type EventOccurrence,
@@ -30,6 +31,7 @@ import { EventRow } from './EventRow';
 
 interface EventListProps extends Pick<CalendarState, 'pendingEventIds' | 'details'> {
   calendar: Calendar;
+  teams: Team[];
   today: string;
   renderAction(circleDate: CircleDate): ReactNode;
 }
@@ -53,6 +55,7 @@ export function EventList({
   calendar,
   details,
   pendingEventIds,
+  teams,
   today,
   renderAction,
 }: EventListProps) {
@@ -73,6 +76,7 @@ export function EventList({
         {...row}
         occurrence={isConfirmed ? occurrence : undefined}
         openIssueNumber={calendar.plan.openIssue.number}
+        teamName={teams.find(({ id }) => id === row.circleDate.details?.teamId)?.name}
         isPending={isPending}
         action={renderAction(row.circleDate)}
       />

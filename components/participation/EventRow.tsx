@@ -1,35 +1,32 @@
+import { getRepetitionEnd } from '@inkfold/core/calendar/listOccurrenceDates';
 import { isSameCircleDate, type Occurrence } from '@inkfold/core/calendar/scheduleDates';
 import { getYearCount } from '@inkfold/core/calendar/yearlyDates';
-import type { EventKind } from '@inkfold/core/documents/event';
+import { EMPTY_EVENT_DETAILS } from '@inkfold/core/documents/event';
 import type { EventOccurrence } from '@inkfold/core/participation/listEventOccurrences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Hint } from '@/components/ui/Hint';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
-import type { IconName } from '@/constants/IconName';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/context/ThemeContext';
+import { SPACING } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 
-const COUNTDOWN_DAY_COUNT = 14;
+import { DayBadge } from './DayBadge';
+import { EVENT_ICONS } from './eventIcons';
 
-export const EVENT_ICONS: Record<EventKind, IconName> = {
-  birthday: 'cake-variant-outline',
-  event: 'calendar-star',
-  anniversary: 'ring',
-  holiday: 'party-popper',
-  workAnniversary: 'briefcase-outline',
-};
+const COUNTDOWN_DAY_COUNT = 14;
 
 interface EventRowProps extends EventOccurrence {
   /** How the paper prints this day, if that is known. */
   occurrence: Occurrence | undefined;
   openIssueNumber: number;
+  /** Undefined without a team. */
+  teamName: string | undefined;
   isPending: boolean;
   /** The button that edits the event. */
   action: ReactNode;
@@ -61,19 +58,22 @@ export function EventRow({
   dayCount,
   occurrence,
   openIssueNumber,
+  teamName,
   isPending,
   action,
 }: EventRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOnline = useIsOnline();
-  const { formatDate, formatDayMonth, formatWeekday } = useFormatter();
-  const day = new Date(date);
+  const { formatDate, formatEventTime } = useFormatter();
   const { source, kind, title } = circleDate;
+  const { time, location, homeOrAway } = circleDate.details ?? EMPTY_EVENT_DETAILS;
+  const untilDate = getRepetitionEnd(circleDate);
   const yearCount = getYearCount(circleDate, date);
   const printedDate = occurrence?.circleDates[0] ?? circleDate;
   const details = [
-    t(`participation.events.kinds.${kind}`),
+    t(homeOrAway ? `fixtures.matchKinds.${homeOrAway}` : `participation.events.kinds.${kind}`),
+    teamName,
+    time && formatEventTime(time),
     source !== 'event' && t(`participation.events.sources.${source}`),
     yearCount && t('participation.events.years', { count: yearCount }),
     dayCount < 0 && formatDate(date),
@@ -86,17 +86,14 @@ export function EventRow({
 
   return (
     <Card style={styles.card}>
-      <Column accessible role="img" aria-label={formatDayMonth(date)} style={styles.day}>
-        <AppText variant="overline" color="primary">
-          {formatWeekday(day.getUTCDay(), 'short')}
-        </AppText>
-        <AppText variant="figure" color="primary">
-          {day.getUTCDate()}
-        </AppText>
-      </Column>
+      <DayBadge date={date} />
       <Column gap="xs" style={styles.texts}>
         <AppText variant="subheading">{title}</AppText>
-        <Hint icon={EVENT_ICONS[kind]} text={details.join(' · ')} />
+        <Hint icon={EVENT_ICONS[homeOrAway ? 'match' : kind]} text={details.join(' · ')} />
+        {location !== '' && <Hint icon="map-marker-outline" text={location} />}
+        {untilDate && (
+          <Hint icon="repeat" text={t('fixtures.weeklyUntil', { date: formatDate(untilDate) })} />
+        )}
         {!isSameCircleDate(printedDate, circleDate) && (
           <Hint
             icon="content-duplicate"
@@ -118,15 +115,7 @@ export function EventRow({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
-  day: {
-    minWidth: CONTROL_HEIGHT,
-    gap: 0,
-    alignItems: 'center',
-    padding: SPACING.sm,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.tint,
-  },
   texts: { flex: 1 },
-}));
+});

@@ -67,6 +67,9 @@ export function PrintNotice(props: PrintNoticeProps) {
         tone={isLate ? 'warning' : 'neutral'}
         message={getMessage()}
       />
+      {occurrence.circleDates[0].isFixture && (
+        <Hint icon="table" text={t('fixtures.form.boxHint')} />
+      )}
       <DuplicateHint {...props} />
     </>
   );

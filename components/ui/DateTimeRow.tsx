@@ -1,3 +1,4 @@
+import type { ClockTime } from '@inkfold/core/time/clockTime';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -109,11 +110,6 @@ export function DateRow({
       onChange={(value) => onChange(dayjs(value).format('YYYY-MM-DD'))}
     />
   );
-}
-
-export interface ClockTime {
-  hour: number;
-  minute: number;
 }
 
 interface TimeRowProps extends Pick<DateTimeRowProps, 'title' | 'icon'> {

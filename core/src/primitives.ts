@@ -63,8 +63,8 @@ export const textSchema = z.string().overwrite((text) => text.replace(/\p{Cs}/gu
 /** Neither a space, a format or filler character, a lone combining mark nor the blank Braille cell. */
 const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
 
-/** Single-line text with a visible character: NFC, trimmed, with each whitespace or control run as one space. */
-export function createLineSchema(maxLength: number) {
+/** Single-line text: NFC, trimmed, with each whitespace or control run as one space. Invisible text is empty. */
+export function createOptionalLineSchema(maxLength: number) {
   return textSchema
     .overwrite((text) =>
       text
@@ -73,6 +73,10 @@ export function createLineSchema(maxLength: number) {
         .trim(),
     )
     .overwrite((text) => (VISIBLE_CHARACTER.test(text) ? text : ''))
-    .min(1)
     .max(maxLength);
+}
+
+/** Like `createOptionalLineSchema`, for text that needs a visible character. */
+export function createLineSchema(maxLength: number) {
+  return createOptionalLineSchema(maxLength).min(1);
 }

@@ -3,18 +3,15 @@ import { planIssues } from '@inkfold/core/calendar/IssuePlan';
 import type { Calendar } from '@inkfold/core/calendar/scheduleDates';
 import { getCalendarContract } from '@inkfold/core/contracts/calendar';
 import type { Circle } from '@inkfold/core/documents/circle';
-import { eventSchema } from '@inkfold/core/documents/event';
 import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { getEventsSource } from '@/services/queries/participationSources';
 
 import type { Loadable } from '../data/Loadable';
 import { useAsyncData } from '../data/useAsyncData';
-import { useLiveData } from '../data/useLiveData';
 import { useNow } from '../ui/useNow';
+import { useEvents } from './useEvents';
 import { useHiddenItems } from './useHiddenItems';
-import { usePendingWrites } from './useOutbox';
 
 export interface CalendarState {
   /** Null in a circle without an open issue. */
@@ -33,8 +30,7 @@ export function useCalendar(circle: Circle): CalendarState {
   const now = useNow();
   const circleId = circle.id;
   const hiddenItems = useHiddenItems(circleId);
-  const storedEvents = useLiveData(getEventsSource(circleId));
-  const events = usePendingWrites(circleId, 'events', eventSchema, storedEvents.data);
+  const { events, storedEvents } = useEvents(circleId);
   const details = useAsyncData([getCalendarContract.name, circleId, circle.latestIssue?.id], () =>
     backend.call(getCalendarContract, { circleId }),
   );
@@ -44,7 +40,7 @@ export function useCalendar(circle: Circle): CalendarState {
     const visibleDates = dates.filter(({ id }) => !hiddenItems.some((item) => item.id === id));
     return (
       circle.openIssue && {
-        dates: [...visibleDates, ...listEventDates(events)],
+        dates: [...visibleDates, ...listEventDates(events, circle.kind)],
         plan: planIssues(circle, circle.openIssue, now),
         printedDates,
       }

@@ -1,4 +1,4 @@
-import type { CircleDate } from '@inkfold/core/calendar/CircleDate';
+import type { CircleDate, EventFields } from '@inkfold/core/calendar/CircleDate';
 import { updateEventContract } from '@inkfold/core/contracts/calendar';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { showToast } from '@/state/ui/toastStore';
 
 interface EventActions {
   /** Another member's event goes through the server, and so needs a connection. */
-  saveEvent(fields: Pick<CircleDate, 'kind' | 'title' | 'date'>): Promise<void>;
+  saveEvent(fields: Omit<EventFields, 'id' | 'createdBy'>): Promise<void>;
   /** Asks first. */
   deleteEvent(event: CircleDate): Promise<void>;
 }

@@ -157,6 +157,7 @@ export const participation: typeof english = {
     years_other: '{{count}} Jahre',
     kind: 'Art des Termins',
     kinds: {
+      match: 'Spiel',
       birthday: 'Geburtstag',
       event: 'Termin',
       anniversary: 'Jahrestag',
@@ -164,6 +165,7 @@ export const participation: typeof english = {
       workAnniversary: 'Dienstjubiläum',
     },
     titleLabels: {
+      match: 'Gegner',
       birthday: 'Wer hat Geburtstag?',
       event: 'Was steht an?',
       anniversary: 'Was wird gefeiert?',

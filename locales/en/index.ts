@@ -7,6 +7,7 @@ import { common } from './common';
 import { composer } from './composer';
 import { emailReaders } from './emailReaders';
 import { errors } from './errors';
+import { fixtures } from './fixtures';
 import { newsroom } from './newsroom';
 import { participation } from './participation';
 import { plans } from './plans';
@@ -28,6 +29,7 @@ export const en = {
   composer,
   emailReaders,
   errors,
+  fixtures,
   newsroom,
   participation,
   plans,

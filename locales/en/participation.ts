@@ -153,6 +153,7 @@ export const participation = {
     years_other: '{{count}} years',
     kind: 'Kind of date',
     kinds: {
+      match: 'Match',
       birthday: 'Birthday',
       event: 'Event',
       anniversary: 'Anniversary',
@@ -160,6 +161,7 @@ export const participation = {
       workAnniversary: 'Work anniversary',
     },
     titleLabels: {
+      match: 'Opponent',
       birthday: 'Whose birthday?',
       event: 'What is happening?',
       anniversary: 'What are you celebrating?',

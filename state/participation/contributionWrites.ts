@@ -75,12 +75,12 @@ export function sendVote({ outbox, userId }: Sender, { id, circleId }: Poll, opt
 
 export function sendEvent(
   { outbox, userId }: Sender,
-  { id, circleId, kind, title, date }: Omit<CircleEvent, 'createdBy' | 'updatedAt'>,
+  { id, circleId, ...fields }: Omit<CircleEvent, 'createdBy' | 'importUid' | 'updatedAt'>,
 ) {
   return outbox.setDocument({
     ...getTarget('event', circleId, id),
-    text: title,
-    fields: { circleId, createdBy: userId, kind, title, date, updatedAt: SERVER_TIME },
+    text: fields.title,
+    fields: { ...fields, circleId, createdBy: userId, updatedAt: SERVER_TIME },
   });
 }
 

@@ -16,7 +16,7 @@ interface FormSegments {
   reply: [questionId: string];
   question: [questionId: string];
   report: [itemType: RedactionTarget['type'], itemId: string];
-  event: [eventId: string, field?: 'title' | 'kind' | 'date'];
+  event: [eventId: string, field?: 'title' | 'kind' | 'date' | 'location' | 'details'];
   setup: [topic: 'question'] | [topic: 'poll', field?: 'question' | 'options'];
 }
 

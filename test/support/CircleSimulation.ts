@@ -115,7 +115,11 @@ export class CircleSimulation {
     const { events } = this.backend.services.db;
     const storedEvents = await listDocuments(events.where('circleId', '==', this.circleId));
     const { dates, printedDates } = await this.call(getCalendarContract, this.editorId);
-    return { dates: [...dates, ...listEventDates(storedEvents)], plan: this.plan, printedDates };
+    return {
+      dates: [...dates, ...listEventDates(storedEvents, 'family')],
+      plan: this.plan,
+      printedDates,
+    };
   }
 
   nameOpenIssue(publishAt, timeZone) {

@@ -115,6 +115,18 @@ export function createTypicalIssue(fields: Partial<IssueContent> = {}): IssueCon
         yearCount: null,
       },
     ],
+    fixtures: [
+      {
+        id: 'coalville',
+        authorId: 'ben',
+        title: 'Coalville',
+        date: '2027-01-16',
+        time: '14:00',
+        location: 'Mill Lane',
+        teamName: 'First XI',
+        homeOrAway: 'home',
+      },
+    ],
     holiday: { name: 'Easter', date: '2027-03-28', dayCount: 77 },
     weather: { high: 7, low: 1, condition: 'partlyCloudy' },
     crossword: generateCrossword(stories, 'en', 'seed'),

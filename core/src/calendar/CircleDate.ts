@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { normalizeLine } from '../composition/normalizeText';
-import { eventKindSchema, type CircleEvent } from '../documents/event';
+import type { CircleKind } from '../documents/circle';
+import {
+  eventDetailsSchema,
+  eventKindSchema,
+  type CircleEvent,
+  type EventDetails,
+} from '../documents/event';
 import type { Post } from '../documents/post';
 import { getPaperText } from '../paperText/getPaperText';
 import type { Language } from '../primitives';
@@ -19,7 +25,15 @@ export const circleDateSchema = z.object({
   /** `YYYY-MM-DD`. For a yearly kind, the first occurrence. */
   date: z.string(),
 });
-export type CircleDate = z.infer<typeof circleDateSchema>;
+
+export interface CircleDate extends z.infer<typeof circleDateSchema> {
+  /** Only for source `event` with kind `event`. */
+  details?: EventDetails;
+  /** Prints in the fixtures box, and not in the dates box. */
+  isFixture?: boolean;
+}
+
+export type EventFields = Omit<CircleEvent, 'circleId' | 'importUid' | 'updatedAt'>;
 
 export type EventPost = Pick<Post, 'id' | 'authorId' | 'headline' | 'body' | 'eventTime'>;
 
@@ -35,20 +49,22 @@ function listPrintableDates(dates: CircleDate[]): CircleDate[] {
     .filter(({ title, date }) => title !== '' && isValidDate(date));
 }
 
+/** In a club, a match and a team's event are fixtures. */
+export function toCircleDate(event: EventFields, circleKind: CircleKind): CircleDate {
+  const { id, createdBy, kind, title, date } = event;
+  const circleDate = { source: 'event', id, authorId: createdBy, kind, title, date } as const;
+  if (kind !== 'event') return circleDate;
+  const details = eventDetailsSchema.parse(event);
+  return {
+    ...circleDate,
+    details: { ...details, location: normalizeLine(details.location) },
+    isFixture: circleKind === 'club' && (details.homeOrAway !== null || details.teamId !== null),
+  };
+}
+
 /** An event belongs to the circle, so it counts whether or not its creator is still a member. */
-export function listEventDates(
-  events: Omit<CircleEvent, 'circleId' | 'updatedAt'>[],
-): CircleDate[] {
-  return listPrintableDates(
-    events.map(({ id, createdBy, kind, title, date }) => ({
-      source: 'event',
-      id,
-      authorId: createdBy,
-      kind,
-      title,
-      date,
-    })),
-  );
+export function listEventDates(events: EventFields[], circleKind: CircleKind): CircleDate[] {
+  return listPrintableDates(events.map((event) => toCircleDate(event, circleKind)));
 }
 
 /** Omits the year of birth, which only the member may read. */

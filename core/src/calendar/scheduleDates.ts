@@ -1,11 +1,13 @@
-import { range, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { groupItems } from '../composition/groupItems';
+import { addDays } from '../time/zonedTime';
 import type { CircleDate } from './CircleDate';
 import { groupDuplicates, type DuplicateGroup } from './groupDuplicates';
-import { getPrintIssue, type IssuePlan } from './IssuePlan';
-import { getDateInYear, getYear, isYearlyKind } from './yearlyDates';
+import { getPlannedIssue, getPrintIssue, type IssuePlan, type PlannedIssue } from './IssuePlan';
+import { getRepetitionEnd, listOccurrenceDates, type DateRange } from './listOccurrenceDates';
+import { getDateInYear, getYear } from './yearlyDates';
 
 /** Longer than a UUID. Clients choose ids of up to 200 characters, which could fill the history document. */
 const MAX_KEY_ID_LENGTH = 40;
@@ -18,12 +20,6 @@ export interface Calendar {
   dates: CircleDate[];
   plan: IssuePlan;
   printedDates: PrintedDates;
-}
-
-/** Both dates are inclusive. */
-interface DateRange {
-  startDate: string;
-  endDate: string;
 }
 
 /** `late` means that the issue comes out after the day. */
@@ -45,11 +41,14 @@ export function getOccurrenceKey({ source, id }: DateId, date: string): string {
   return `${date}_${source}_${id.slice(-MAX_KEY_ID_LENGTH)}`;
 }
 
-function listOccurrenceDates({ kind, date }: CircleDate, { startDate, endDate }: DateRange) {
-  const candidates = isYearlyKind(kind)
-    ? range(getYear(startDate), getYear(endDate) + 1).map((year) => getDateInYear(date, year))
-    : [date];
-  return candidates.filter((day) => day >= date && day >= startDate && day <= endDate);
+/** The fixtures box covers the days of two issues, so a fixture first prints one issue earlier. */
+function getFirstFixtureIssue(plan: IssuePlan, date: string): PlannedIssue {
+  return getPrintIssue(plan, addDays(getPrintIssue(plan, date).date, -1));
+}
+
+/** A fixture or a weekly event is not mentioned after its day. */
+function isMissed({ status, circleDates: [circleDate] }: Occurrence): boolean {
+  return status === 'late' && (circleDate.isFixture || getRepetitionEnd(circleDate) !== null);
 }
 
 function getPrintStatus(calendar: Calendar, group: DuplicateGroup, date: string): PrintStatus {
@@ -57,7 +56,7 @@ function getPrintStatus(calendar: Calendar, group: DuplicateGroup, date: string)
     .map((circleDate) => calendar.printedDates[getOccurrenceKey(circleDate, date)])
     .find((issueNumber) => issueNumber !== undefined);
   if (printedNumber !== undefined) return { status: 'printed', issueNumber: printedNumber };
-  const issue = getPrintIssue(calendar.plan, date);
+  const issue = (group[0].isFixture ? getFirstFixtureIssue : getPrintIssue)(calendar.plan, date);
   const status = issue.date <= date ? 'inTime' : 'late';
   return { status, issueNumber: issue.number, issueDate: issue.date };
 }
@@ -71,20 +70,30 @@ export function scheduleDates(calendar: Calendar, dateRange: DateRange): Occurre
     listOccurrenceDates(circleDate, dateRange).map((date) => ({ date, circleDate })),
   );
   const entriesByDate = groupItems(sortBy(entries, ['date']), ({ date }) => date);
-  return [...entriesByDate].flatMap(([date, dayEntries]) =>
+  const occurrences = [...entriesByDate].flatMap(([date, dayEntries]) =>
     groupDuplicates(dayEntries.map(({ circleDate }) => circleDate)).map((circleDates) => ({
       ...getPrintStatus(calendar, circleDates, date),
       date,
       circleDates,
     })),
   );
+  return occurrences.filter((occurrence) => !isMissed(occurrence));
 }
 
-/** Returns the occurrences that the open issue prints. */
+/** Returns the occurrences that the open issue prints in its dates box. */
 export function listDueOccurrences(calendar: Calendar): Occurrence[] {
   const { startDate, followingDate, openIssue } = calendar.plan;
   return scheduleDates(calendar, { startDate, endDate: followingDate }).filter(
-    ({ issueNumber }) => issueNumber === openIssue.number,
+    ({ issueNumber, circleDates }) => issueNumber === openIssue.number && !circleDates[0].isFixture,
+  );
+}
+
+/** Returns the fixtures from the open issue's day until the day before the second issue after it. */
+export function listDueFixtures(calendar: Calendar): Occurrence[] {
+  const { plan } = calendar;
+  const endDate = addDays(getPlannedIssue(plan, 2).date, -1);
+  return scheduleDates(calendar, { startDate: plan.openIssue.date, endDate }).filter(
+    ({ circleDates }) => circleDates[0].isFixture,
   );
 }
 
@@ -114,11 +123,14 @@ export function findNextOccurrence(
   const dates = [...calendar.dates.filter((other) => !isOwnDate(other)), circleDate];
   const endYear = Math.max(getYear(today) + 1, getYear(circleDate.date));
   const dateRange = { startDate: calendar.plan.startDate, endDate: `${endYear}-12-31` };
-  const occurrence = listOccurrenceDates(circleDate, dateRange)
-    .flatMap((date) => scheduleDates({ ...calendar, dates }, { startDate: date, endDate: date }))
-    .filter(({ circleDates }) => circleDates.some(isOwnDate))
-    .find(({ status, date }) => status !== 'printed' || date >= today);
-  return occurrence ?? null;
+  for (const date of listOccurrenceDates(circleDate, dateRange)) {
+    const occurrence = scheduleDates(
+      { ...calendar, dates },
+      { startDate: date, endDate: date },
+    ).find(({ circleDates }) => circleDates.some(isOwnDate));
+    if (occurrence && (occurrence.status !== 'printed' || date >= today)) return occurrence;
+  }
+  return null;
 }
 
 /** Returns the occurrences that would print in time, but only after their day with `nextPlan`. */

@@ -1,12 +1,16 @@
+import { pickBy, sortBy } from 'es-toolkit';
+
 import {
   getEventDate,
   listEventDates,
   listPostDates,
   listProfileDates,
+  type CircleDate,
 } from '../calendar/CircleDate';
-import { listDueOccurrences, type Calendar } from '../calendar/scheduleDates';
+import { listDueFixtures, listDueOccurrences, type Calendar } from '../calendar/scheduleDates';
 import { getYearCount } from '../calendar/yearlyDates';
-import type { CalendarEntry, Story } from '../issue/IssueContent';
+import type { Team } from '../documents/team';
+import type { CalendarEntry, FixtureEntry, Story } from '../issue/IssueContent';
 import type { CompositionInput } from './CompositionInput';
 
 /** `stories` are the issue's own. One about an event that has passed needs no calendar entry. */
@@ -17,7 +21,7 @@ export function createCalendar(input: CompositionInput, stories: Story[]): Calen
   return {
     dates: [
       ...listProfileDates(input.members),
-      ...listEventDates(input.events),
+      ...listEventDates(input.events, input.circle.kind),
       ...listPostDates([...input.eventPosts, ...eventStories], input.circle.language),
     ],
     plan: input.issuePlan,
@@ -25,18 +29,39 @@ export function createCalendar(input: CompositionInput, stories: Story[]): Calen
   };
 }
 
-export function composeCalendar(calendar: Calendar): CalendarEntry[] {
-  return listDueOccurrences(calendar).map(({ circleDates: [circleDate], date }) => {
-    const { source, id, authorId, kind, title } = circleDate;
-    const yearCount = getYearCount(circleDate, date);
-    return {
-      id,
-      authorId,
-      kind,
-      title,
-      date,
-      yearCount,
-      ...(source === 'post' && { isPost: true }),
-    };
+function getPrintedDetails({ details }: CircleDate, teams: Team[]) {
+  return {
+    time: details?.time ?? '',
+    location: details?.location ?? '',
+    teamName: teams.find(({ id }) => id === details?.teamId)?.name ?? '',
+  };
+}
+
+/** Returns the entries by day, and within a day by time. */
+export function composeCalendar(calendar: Calendar, teams: Team[]): CalendarEntry[] {
+  const entries = listDueOccurrences(calendar).map(
+    ({ circleDates: [circleDate], date }): CalendarEntry => {
+      const { source, id, authorId, kind, title } = circleDate;
+      return {
+        id,
+        authorId,
+        kind,
+        title,
+        date,
+        yearCount: getYearCount(circleDate, date),
+        ...pickBy(getPrintedDetails(circleDate, teams), Boolean),
+        ...(source === 'post' && { isPost: true }),
+      };
+    },
+  );
+  return sortBy(entries, ['date', ({ time }) => time ?? '']);
+}
+
+export function composeFixtures(calendar: Calendar, teams: Team[]): FixtureEntry[] {
+  const entries = listDueFixtures(calendar).map(({ circleDates: [circleDate], date }) => {
+    const { id, authorId, title, details } = circleDate;
+    const homeOrAway = details?.homeOrAway ?? null;
+    return { id, authorId, title, date, homeOrAway, ...getPrintedDetails(circleDate, teams) };
   });
+  return sortBy(entries, ['date', 'time', 'teamName']);
 }

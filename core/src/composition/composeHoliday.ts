@@ -8,7 +8,7 @@ import { sortByTime } from './sortByTime';
 export function composeHoliday(input: CompositionInput): IssueContent['holiday'] {
   const publicHoliday = input.supplements.holiday ?? null;
   const [entry] = sortByTime(
-    listEventDates(input.events).filter(
+    listEventDates(input.events, input.circle.kind).filter(
       ({ kind, date }) => kind === 'holiday' && date >= input.date,
     ),
     ({ date }) => Date.parse(date),

@@ -2,7 +2,7 @@ import { createIssueContent } from '../issue/createIssueContent';
 import type { IssueContent } from '../issue/IssueContent';
 import { getDefaultStyle, isStyleAllowed } from '../plans/entitlements';
 import { WEEK_DAY_COUNT } from '../time/durations';
-import { composeCalendar, createCalendar } from './composeCalendar';
+import { composeCalendar, composeFixtures, createCalendar } from './composeCalendar';
 import { composeHoliday } from './composeHoliday';
 import { composeLetterGroups } from './composeLetterGroups';
 import { composePoll } from './composePoll';
@@ -33,6 +33,7 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
   const stories = markFeaturedStories(composeStories(input), input.history);
   const lead = selectLead(stories, input);
   const questions = composeQuestions(input);
+  const calendar = createCalendar(input, stories);
   return {
     ...input.supplements,
     ...questions,
@@ -44,7 +45,8 @@ function composeWeeklyParts(input: CompositionInput): Partial<IssueContent> {
     ),
     letterGroups: composeLetterGroups(input),
     poll: composePoll(input),
-    calendar: composeCalendar(createCalendar(input, stories)),
+    calendar: composeCalendar(calendar, input.teams),
+    fixtures: composeFixtures(calendar, input.teams),
     holiday: composeHoliday(input),
     ...composePuzzles(input, stories, questions.weeklyQuestion),
   };

@@ -53,8 +53,9 @@ function removeRepeatedDates(issues: readonly IssueContent[]): IssueContent[] {
 
 /** A circle in a quiet week has a section too, which says so. */
 function hasSection(issue: IssueContent, lead: Story | null): boolean {
-  const { letterGroups, calendar } = issue;
-  const itemCount = listOtherStories(issue, lead).length + letterGroups.length + calendar.length;
+  const { letterGroups, calendar, fixtures } = issue;
+  const itemCount =
+    listOtherStories(issue, lead).length + letterGroups.length + calendar.length + fixtures.length;
   return itemCount > 0 || listStories(issue).length === 0;
 }
 
@@ -91,6 +92,9 @@ export function composePersonalIssue(
     ),
     calendar: sectionIssues.flatMap((issue, sectionIndex) =>
       issue.calendar.map((entry) => ({ ...entry, sectionIndex })),
+    ),
+    fixtures: sectionIssues.flatMap((issue, sectionIndex) =>
+      issue.fixtures.map((entry) => ({ ...entry, sectionIndex })),
     ),
     sudoku: newestIssue.sudoku,
   });

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import { z } from 'zod';
 
 import { circleKindSchema, occasionSchema } from '../documents/circle';
-import { eventKindSchema } from '../documents/event';
+import { eventKindSchema, homeOrAwaySchema } from '../documents/event';
 import { kindFieldsSchema } from '../posts/kindFields';
 import { sectionKindSchema, storedPostKindSchema } from '../posts/postKinds';
 import {
@@ -110,8 +110,24 @@ export const calendarEntrySchema = z.object({
   sectionIndex: sectionIndexSchema,
   /** True if `id` is that of an Event post. */
   isPost: z.boolean().optional(),
+  /** `HH:mm`. This and the next two are absent if the event has none. */
+  time: z.string().optional(),
+  location: z.string().optional(),
+  teamName: z.string().optional(),
 });
 export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
+
+/** One row of the fixtures box. `id` is the event's, so the rows of a weekly event share it. */
+const fixtureEntrySchema = calendarEntrySchema
+  .pick({ id: true, authorId: true, title: true, date: true, sectionIndex: true })
+  .extend({
+    time: z.string(),
+    location: z.string(),
+    teamName: z.string(),
+    /** If set, `title` is the opponent. */
+    homeOrAway: homeOrAwaySchema.nullable().catch('unknown'),
+  });
+export type FixtureEntry = z.infer<typeof fixtureEntrySchema>;
 
 /** Temperatures are in degrees Celsius. */
 export const weatherSchema = z.object({
@@ -192,6 +208,7 @@ export const issueContentSchema = z.object({
     .nullable()
     .default(null),
   calendar: z.array(calendarEntrySchema).default([]),
+  fixtures: z.array(fixtureEntrySchema).default([]),
   holiday: z
     .object({
       name: z.string(),

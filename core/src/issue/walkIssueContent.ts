@@ -174,6 +174,7 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
       answers: question.answers.map(createMessageWalker('answer', question.text, visit)),
     })),
     calendar: content.calendar.filter(isCalendarEntryKept),
+    fixtures: content.fixtures.filter(isEventKept),
     holiday: !holiday?.event || isEventKept(holiday.event) ? holiday : null,
     recall: recall && isQuoteKept(recall) ? recall : null,
     ...walkCrossword(),

@@ -16,6 +16,7 @@ export function createDateFormats(
   const formatDay = createFormat(`dddd, ${dayAndMonth}`);
   return {
     formatDay,
+    formatShortDay: createFormat(`ddd ${dayAndMonth.replace('MMMM', 'MMM')}`),
     formatDate: createFormat(`${dayAndMonth} YYYY`),
     formatLongDate: createFormat(`dddd, ${dayAndMonth} YYYY`),
 

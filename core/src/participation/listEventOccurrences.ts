@@ -1,7 +1,8 @@
 import type { CircleDate } from '../calendar/CircleDate';
+import { getRepetitionEnd, listOccurrenceDates } from '../calendar/listOccurrenceDates';
 import { getDateInYear, getYear, isYearlyKind } from '../calendar/yearlyDates';
 import { sortByTime } from '../composition/sortByTime';
-import { countDays } from '../time/zonedTime';
+import { addDays, countDays } from '../time/zonedTime';
 
 export interface EventOccurrence {
   id: string;
@@ -12,7 +13,17 @@ export interface EventOccurrence {
   dayCount: number;
 }
 
-function getNextDate({ kind, date }: CircleDate, today: string): string {
+/** Returns the next occurrence, or the last one of a series that has ended. */
+function getWeeklyDate(circleDate: CircleDate, untilDate: string, today: string): string {
+  const findDateInWeek = (startDate: string) =>
+    listOccurrenceDates(circleDate, { startDate, endDate: addDays(startDate, 6) })[0];
+  return findDateInWeek(today) ?? findDateInWeek(addDays(untilDate, -6)) ?? circleDate.date;
+}
+
+function getNextDate(circleDate: CircleDate, today: string): string {
+  const { kind, date } = circleDate;
+  const untilDate = getRepetitionEnd(circleDate);
+  if (untilDate && date < today) return getWeeklyDate(circleDate, untilDate, today);
   if (!isYearlyKind(kind) || date >= today) return date;
   const dateThisYear = getDateInYear(date, getYear(today));
   return dateThisYear >= today ? dateThisYear : getDateInYear(date, getYear(today) + 1);
@@ -25,7 +36,7 @@ export function listEventOccurrences(dates: CircleDate[], today: string): EventO
       const date = getNextDate(circleDate, today);
       return { id: circleDate.id, circleDate, date, dayCount: countDays(today, date) };
     }),
-    ({ dayCount }) => dayCount,
+    ({ date, circleDate }) => Date.parse(`${date}T${circleDate.details?.time || '00:00'}Z`),
   );
   return [
     ...occurrences.filter(({ dayCount }) => dayCount >= 0),

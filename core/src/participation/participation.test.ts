@@ -78,6 +78,16 @@ describe('findPrintedItem', () => {
 
 describe('listEventOccurrences', () => {
   it.each([
+    ['2027-03-01', '2027-01-12'],
+    ['2027-01-11', '2027-01-05'],
+    ['2026-12-20', '2026-12-15'],
+  ])('lists a weekly event that repeats until %s on %s', (repeatsUntil, expectedDate) => {
+    const event = { id: 'a', kind: 'event', date: '2026-12-01', details: { repeatsUntil } };
+
+    expect(listEventOccurrences([event], '2027-01-10')).toMatchObject([{ date: expectedDate }]);
+  });
+
+  it.each([
     ['birthday', '1938-07-04', { date: '2027-07-04', dayCount: 175 }],
     ['birthday', '2020-01-10', { date: '2027-01-10', dayCount: 0 }],
     ['birthday', '2016-02-29', { date: '2027-02-28', dayCount: 49 }],

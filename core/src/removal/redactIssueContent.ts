@@ -5,7 +5,7 @@ import type { RedactionTarget } from './RedactionTarget';
 
 /** Profile birthdays and Event posts are not events, so they keep their author. */
 function clearEventCreator(content: IssueContent, userId: string): IssueContent {
-  const { calendar, holiday } = content;
+  const { calendar, fixtures, holiday } = content;
   const clearCreator = <Entry extends { id: string; authorId: string }>(entry: Entry): Entry =>
     entry.authorId === userId && entry.id !== userId
       ? { ...entry, authorId: DELETED_USER_ID }
@@ -13,6 +13,7 @@ function clearEventCreator(content: IssueContent, userId: string): IssueContent 
   return {
     ...content,
     calendar: calendar.map((entry) => (entry.isPost ? entry : clearCreator(entry))),
+    fixtures: fixtures.map(clearCreator),
     holiday: holiday?.event ? { ...holiday, event: clearCreator(holiday.event) } : holiday,
   };
 }

@@ -14,21 +14,31 @@ import { readHistory } from '../issues/readHistory';
 /** Rules cannot limit how many dates a member creates, and the history document must stay under 1 MiB. */
 const MAX_DATES_PER_QUERY = 2000;
 
+/** Lower, because a weekly event has up to 8 entries in the history document. */
+const MAX_WEEKLY_EVENT_COUNT = 500;
+
 /** An issue of release 1.0 printed the dates of one week. The extra day covers a change of time zone. */
 const VERSION_1_COVERAGE_MS = 8 * DAY_MS;
 
-/** One-time events before `startDate` are not read, so the cost does not grow with the circle's age. */
+/** Events that ended before `startDate` are not read, so the cost does not grow with the circle's age. */
 export async function listEvents(
   db: Database,
   circleId: string,
   startDate: string,
 ): Promise<CircleEvent[]> {
   const events = db.events.where('circleId', '==', circleId).limit(MAX_DATES_PER_QUERY);
-  const [yearlyEvents, upcomingEvents] = await Promise.all([
+  const [yearlyEvents, upcomingEvents, weeklyEvents] = await Promise.all([
     listDocuments(events.where('kind', 'in', YEARLY_EVENT_KINDS)),
     listDocuments(events.where('date', '>=', startDate)),
+    listDocuments(events.where('repeatsUntil', '>=', startDate).limit(MAX_WEEKLY_EVENT_COUNT)),
   ]);
-  return [...yearlyEvents, ...upcomingEvents.filter(({ kind }) => !isYearlyKind(kind))];
+  const oneTimeEvents = upcomingEvents.filter(
+    ({ repeatsUntil }) => (repeatsUntil ?? '') < startDate,
+  );
+  return [
+    ...yearlyEvents,
+    ...[...oneTimeEvents, ...weeklyEvents].filter(({ kind }) => !isYearlyKind(kind)),
+  ];
 }
 
 /** Returns the Event posts of the published issues whose event is on or after `startDate`. */

@@ -4,6 +4,7 @@ import { listEventKinds } from '@inkfold/core/documents/event';
 import { AppError } from '@inkfold/core/errors';
 import { getLocalTime } from '@inkfold/core/time/zonedTime';
 
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
@@ -13,8 +14,9 @@ const LATEST_TIME_ZONE = 'Pacific/Kiritimati';
 
 export async function updateEvent(
   { db, getNow }: FunctionServices,
-  { userId, request: { circleId, eventId, kind, title, date } }: Call<typeof updateEventContract>,
+  { userId, request: { circleId, eventId, ...fields } }: Call<typeof updateEventContract>,
 ): Promise<void> {
+  const { kind, date, teamId } = fields;
   const now = getNow();
   await db.runTransaction(async (transaction) => {
     const { circle } = await requireEditor(db, circleId, userId, transaction);
@@ -28,6 +30,13 @@ export async function updateEvent(
     if (isYearlyKind(kind) && date > getLocalTime(now, LATEST_TIME_ZONE).date) {
       throw new AppError('invalidInput', `date must not be in the future for kind ${kind}`);
     }
-    transaction.update(event.ref, { kind, title, date, updatedAt: new Date(now) });
+    // An unchanged `teamId` is not checked, so deleting a team does not lock its events.
+    if (teamId && teamId !== event.data()?.teamId) {
+      const team = await findDocument(db.teams.doc(teamId), transaction);
+      if (team?.circleId !== circleId) {
+        throw new AppError('notFound', `teamId ${teamId} is not in circleId ${circleId}`);
+      }
+    }
+    transaction.update(event.ref, { ...fields, updatedAt: new Date(now) });
   });
 }

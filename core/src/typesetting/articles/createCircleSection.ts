@@ -21,6 +21,7 @@ export function createCircleSection(
     ...content,
     letterGroups: content.letterGroups.filter(({ sectionIndex }) => sectionIndex === index),
     calendar: content.calendar.filter(({ sectionIndex }) => sectionIndex === index),
+    fixtures: content.fixtures.filter(({ sectionIndex }) => sectionIndex === index),
   };
   const parts = [
     storySection,

@@ -6,6 +6,7 @@ import { getPollShares } from '../../participation/getPollShares';
 import { splitPost } from '../../text/splitPost';
 import type { Article, ArticleSection, Block } from './Article';
 import { createArticle, createBlocks, createPassage, wrapArticles } from './createArticle';
+import { createFixturesArticle } from './createFixturesArticle';
 import { createProseBlocks, createRichPassage } from './createProseBlocks';
 
 export const WEATHER_ID = 'weather';
@@ -32,9 +33,14 @@ function createCalendarArticle(
   if (entries.length === 0) return null;
   return createArticle(`calendar/${group}`, 'box', {
     kicker: text.calendar[group],
-    blocks: entries.flatMap(({ title, date, yearCount }, index) => {
+    blocks: entries.flatMap(({ title, date, yearCount, time, teamName, location }, index) => {
       const id = `calendar/${group}/${index}`;
-      const details = [yearCount ? text.formatYearCount(yearCount) : '', text.formatDay(date)];
+      const details = [
+        yearCount ? text.formatYearCount(yearCount) : '',
+        text.formatEventTime(time ? `${date}T${time}` : date),
+        teamName,
+        location,
+      ];
       return [
         ...createBlocks(`${id}/title`, 'strong', title, { isSpaced: true }),
         ...createBlocks(`${id}/date`, 'signature', details.filter(Boolean).join(' · ')),
@@ -148,6 +154,7 @@ export function listNoticeSections(content: IssueContent, text: PaperText): Arti
       articles,
     );
   return [
+    createNotices('fixtures', [createFixturesArticle(content, text)]),
     createNotices('calendar', [
       createCalendarArticle('birthdays', content, text),
       createCalendarArticle('anniversaries', content, text),

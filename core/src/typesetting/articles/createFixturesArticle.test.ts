@@ -1,0 +1,35 @@
+import { getPaperText } from '../../paperText/getPaperText';
+import { createFixturesArticle } from './createFixturesArticle';
+
+const FIXTURE = {
+  id: 'match',
+  authorId: 'ben',
+  title: 'Coalville',
+  date: '2027-01-16',
+  time: '14:00',
+  location: '',
+  teamName: 'First XI',
+  homeOrAway: 'home',
+};
+
+function createRow(fields, language = 'en') {
+  const content = { fixtures: [{ ...FIXTURE, ...fields }] };
+  return createFixturesArticle(content, getPaperText(language)).blocks[0].rows[0];
+}
+
+it.each([
+  [{}, ['Sat 16 Jan, 14:00', 'First XI', 'Coalville (H)']],
+  [{ homeOrAway: 'unknown', time: '' }, ['Sat 16 Jan', 'First XI', 'v Coalville']],
+  [{ homeOrAway: null, title: 'Training', teamName: '' }, ['Sat 16 Jan, 14:00', 'Training']],
+])('prints a fixture with %j as %j', (fields, expectedTexts) => {
+  expect(createRow(fields).map(({ text }) => text)).toEqual(expectedTexts);
+});
+
+it.each([
+  ['en', 'Saturday, 16 January, 14:00: First XI, at home to Coalville, Mill Lane.'],
+  ['de', 'Samstag, 16. Januar, 14:00 Uhr: First XI, Heimspiel gegen Coalville, Mill Lane.'],
+])('reads a row aloud in %s as one sentence', (language, expectedSpeech) => {
+  const cells = createRow({ location: 'Mill Lane' }, language);
+
+  expect(cells.map(({ speech }) => speech)).toEqual([expectedSpeech, '', '']);
+});
