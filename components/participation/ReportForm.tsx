@@ -2,6 +2,7 @@ import { normalizeText } from '@inkfold/core/composition/normalizeText';
 import { LIMITS } from '@inkfold/core/limits';
 import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
 import { getRemovalTarget } from '@inkfold/core/removal/getRemovalTarget';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -10,6 +11,7 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/data/useAction';
@@ -34,10 +36,13 @@ export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
   const field = useUnsentTextField(textKey, reasonSchema);
   const { clearText } = useUnsentText(textKey);
 
+  const [isForOperator, setIsForOperator] = useState(false);
+
   const send = useAction(async () => {
     const reason = field.validate();
     if (reason === null) return;
-    await outbox.callFunction('reportItem', { circleId, ...getRemovalTarget(item), reason });
+    const request = { circleId, ...getRemovalTarget(item), reason, isForOperator };
+    await outbox.callFunction('reportItem', request);
     clearText();
     onSent();
     showToast(t('participation.report.sent'));
@@ -63,6 +68,12 @@ export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
         label={t('participation.report.label')}
         multiline
         characterLimit={LIMITS.reportReasonLength}
+      />
+      <SwitchRow
+        title={t('participation.report.operator')}
+        subtitle={t('participation.report.operatorHint')}
+        value={isForOperator}
+        onChange={setIsForOperator}
       />
       <ErrorBanner error={send.error} />
       <Button label={t('participation.report.send')} variant="danger" onPress={send.run} />

@@ -7,6 +7,8 @@ import { createInvitationRoutes } from './invitations/createInvitationRoutes';
 import { createLegalRoutes } from './legal/createLegalRoutes';
 import { createLinkFunctions } from './links/serveLinks';
 import { createMediaFunctions } from './media/createMediaFunctions';
+import { createModerationFunctions } from './moderation/createModerationFunctions';
+import { createModerationRoutes } from './moderation/createModerationRoutes';
 import { createParticipationFunctions } from './participation/createParticipationFunctions';
 import { createPdfFunctions } from './pdf/createPdfFunctions';
 import { createPublicationFunctions } from './publication/createPublicationFunctions';
@@ -27,9 +29,11 @@ export function createFunctions(services: FunctionServices) {
       ...createGuestRoutes(services),
       ...createInvitationRoutes(services),
       ...createLegalRoutes(services),
+      ...createModerationRoutes(services),
       ...createReaderRoutes(services),
     ]),
     ...createMediaFunctions(services),
+    ...createModerationFunctions(services),
     ...createParticipationFunctions(services),
     ...createPdfFunctions(services),
     ...createPublicationFunctions(services),

@@ -99,6 +99,9 @@ export const participation: typeof english = {
       untrue: 'Stimmt nicht',
     },
     label: 'Grund (optional)',
+    operator: 'Auch an Inkfold melden',
+    operatorHint:
+      'Unser Team kann den Inhalt dann lesen und entfernen. Stammt er von der alleinigen Redaktionsleitung, erfahren wir es immer.',
     send: 'Melden und ausblenden',
     sent: 'Gemeldet und für dich ausgeblendet',
   },

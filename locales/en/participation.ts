@@ -96,6 +96,9 @@ export const participation = {
       untrue: 'Not true',
     },
     label: 'Reason (optional)',
+    operator: 'Also tell Inkfold',
+    operatorHint:
+      'Our team can then read and remove it. If it is by the only editor, we are always told.',
     send: 'Report and hide',
     sent: 'Reported and hidden for you',
   },

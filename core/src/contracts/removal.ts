@@ -19,7 +19,11 @@ const printedItemSchema = z.object({
 /** Idempotent: a member has one report per item, and a repeated call returns it unchanged. */
 export const reportItemContract = {
   name: 'reportItem',
-  request: printedItemSchema.extend({ reason: textSchema.trim().max(LIMITS.reportReasonLength) }),
+  request: printedItemSchema.extend({
+    reason: textSchema.trim().max(LIMITS.reportReasonLength),
+    /** Also sends the report to the operator. One about a circle's only editor is sent regardless. */
+    isForOperator: z.boolean().optional(),
+  }),
   response: z.object({ reportId: z.string() }),
 } satisfies Contract;
 

@@ -19,6 +19,8 @@ export const reportSchema = z.object({
   reporterId: idSchema,
   reason: z.string(),
   status: z.enum(['open', 'kept', 'removed']),
+  /** Absent unless the report also goes to the operator. `queued` lasts until its mail is sent. */
+  operatorStatus: z.enum(['queued', 'sent', 'closed']).optional(),
   createdAt: instantSchema,
 });
 export type Report = z.infer<typeof reportSchema>;

@@ -4,15 +4,37 @@ import type {
   removeMemberContract,
   unblockMemberContract,
 } from '@inkfold/core/contracts/members';
+import type { Circle } from '@inkfold/core/documents/circle';
+import type { Membership } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
 import { canRemoveMember } from '@inkfold/core/members/memberPermissions';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import type { EditorChange } from './editorRole';
 import { getBlockReference } from './memberships';
 import { deleteMembership } from './removeMembership';
+
+/** Ends the membership, and keeps the user from rejoining. Returns who succeeds an editor. */
+export async function expelMember(
+  services: FunctionServices,
+  circle: Circle,
+  member: Membership,
+  transaction: Transaction,
+): Promise<EditorChange | null> {
+  const { circleId, userId, displayName } = member;
+  const editorChange = await deleteMembership(services, circle, member, null, transaction);
+  transaction.set(getBlockReference(services.db, circleId, userId), {
+    circleId,
+    userId,
+    displayName,
+    removedAt: services.getNow(),
+  });
+  return editorChange;
+}
 
 /** Succeeds if `memberId` is not a member, so that a retry is harmless. */
 export async function removeMember(
@@ -28,13 +50,7 @@ export async function removeMember(
       throw new AppError('permissionDenied', `userId ${userId} cannot remove memberId ${memberId}`);
     }
 
-    await deleteMembership(services, circle, member, null, transaction);
-    transaction.set(getBlockReference(db, circleId, memberId), {
-      circleId,
-      userId: memberId,
-      displayName: member.displayName,
-      removedAt: services.getNow(),
-    });
+    await expelMember(services, circle, member, transaction);
   });
 }
 

@@ -10,7 +10,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { eraseItemDurably } from './eraseItem';
-import { requirePrintedItem, type ItemKey } from './printedItems';
+import { requirePrintedItem, type ItemKey, type PrintedItem } from './printedItems';
 
 /** Returns the other posts of the item's picture story. */
 async function listCompanionIds(db: Database, issue: Issue, key: ItemKey): Promise<string[]> {
@@ -19,26 +19,35 @@ async function listCompanionIds(db: Database, issue: Issue, key: ItemKey): Promi
   return postIds.filter((postId) => postId !== key.targetId);
 }
 
-export async function removeItem(
+/** Checks no permission. */
+export async function removePrintedItem(
   services: FunctionServices,
-  { userId, request }: Call<typeof removeItemContract>,
+  key: ItemKey,
+  { authorId, issue }: PrintedItem,
 ): Promise<void> {
-  const { membership } = await requireMember(services.db, request.circleId, userId);
-  const { authorId, issue } = await requirePrintedItem(services.db, request);
-  if (authorId !== userId && !isEditorRole(membership.role)) {
-    throw new AppError(
-      'editorRequired',
-      `role must be editor or coEditor to remove another author's item, got ${membership.role}`,
-    );
-  }
   // The named item goes last, so that a retry still finds the rest of its picture story.
-  const targetIds = [...(await listCompanionIds(services.db, issue, request)), request.targetId];
+  const targetIds = [...(await listCompanionIds(services.db, issue, key)), key.targetId];
   for (const targetId of targetIds) {
     await eraseItemDurably(services, {
-      ...request,
+      ...key,
       targetId,
       authorId,
       firstPublishAt: issue.publishAt,
     });
   }
+}
+
+export async function removeItem(
+  services: FunctionServices,
+  { userId, request }: Call<typeof removeItemContract>,
+): Promise<void> {
+  const { membership } = await requireMember(services.db, request.circleId, userId);
+  const item = await requirePrintedItem(services.db, request);
+  if (item.authorId !== userId && !isEditorRole(membership.role)) {
+    throw new AppError(
+      'editorRequired',
+      `role must be editor or coEditor to remove another author's item, got ${membership.role}`,
+    );
+  }
+  await removePrintedItem(services, request, item);
 }

@@ -3,9 +3,12 @@ import { createHash } from 'node:crypto';
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { reportItemContract, resolveReportContract } from '@inkfold/core/contracts/removal';
 import { AppError } from '@inkfold/core/errors';
+import { idSchema } from '@inkfold/core/primitives';
+import { z } from 'zod';
 
 import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
+import type { TaskContract } from '../services/TaskQueue';
 import { requireEditor, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { notifyUsers } from '../shared/notifyUsers';
@@ -14,6 +17,11 @@ import { removeItem } from './removeItem';
 import { incrementReportRevisions, listReviewerIds } from './reviewers';
 
 type ReportCall = Call<typeof reportItemContract>;
+
+export const mailOperatorReportTask = {
+  name: 'mailOperatorReport',
+  payload: z.object({ reportId: idSchema }),
+} satisfies TaskContract;
 
 const PUSH_BODY = {
   en: 'A member has reported something in the paper. Please take a look.',
@@ -26,26 +34,33 @@ function getReportId({ userId, request: { targetType, targetId } }: ReportCall):
   return hash.digest('hex').slice(0, 32);
 }
 
-/** Returns the editors who have a new report to decide. */
-function createReport({ db, getNow }: FunctionServices, call: ReportCall): Promise<string[]> {
+/** Returns the editors who have a new report to decide, and whether the operator's mail is unsent. */
+function createReport({ db, getNow }: FunctionServices, call: ReportCall) {
+  const { isForOperator, ...fields } = call.request;
   const reference = db.reports.doc(getReportId(call));
   return db.runTransaction(async (transaction) => {
-    const item = await requirePrintedItem(db, call.request, transaction);
-    if ((await transaction.get(reference)).exists) return [];
+    const item = await requirePrintedItem(db, fields, transaction);
+    const existingReport = await findDocument(reference, transaction);
+    if (existingReport) {
+      return { reviewerIds: [], isQueued: existingReport.operatorStatus === 'queued' };
+    }
     const reviewerIds = item.isErased
       ? []
-      : await listReviewerIds(db, call.request.circleId, item.authorId, transaction);
+      : await listReviewerIds(db, fields.circleId, item.authorId, transaction);
+    // An author reviews their own item only as the circle's sole editor.
+    const isQueued = isForOperator === true || reviewerIds.includes(item.authorId);
     transaction.create(reference, {
-      ...call.request,
+      ...fields,
       id: reference.id,
       issueId: item.issue.id,
       reporterId: call.userId,
       targetAuthorId: item.authorId,
       status: item.isErased ? 'removed' : 'open',
+      ...(isQueued && { operatorStatus: 'queued' }),
       createdAt: getNow(),
     });
     incrementReportRevisions(db, reviewerIds, transaction);
-    return reviewerIds;
+    return { reviewerIds, isQueued };
   });
 }
 
@@ -54,15 +69,17 @@ export async function reportItem(
   call: ReportCall,
 ): Promise<ResponseOf<typeof reportItemContract>> {
   const { circle } = await requireMember(services.db, call.request.circleId, call.userId);
-  const reviewerIds = await createReport(services, call);
+  const reportId = getReportId(call);
+  const { reviewerIds, isQueued } = await createReport(services, call);
   const recipientIds = reviewerIds.filter((id) => id !== call.userId);
   await notifyUsers(services, recipientIds, {
     title: circle.name,
     body: PUSH_BODY,
     data: { kind: 'report', circleId: circle.id },
-    collapseId: getReportId(call),
+    collapseId: reportId,
   });
-  return { reportId: getReportId(call) };
+  if (isQueued) await services.taskQueue.enqueue(mailOperatorReportTask, { reportId });
+  return { reportId };
 }
 
 export async function resolveReport(

@@ -1,0 +1,93 @@
+// These pages are for the operator, so they exist in English only.
+
+import type { Report } from '@inkfold/core/documents/report';
+
+import { formatInstant } from '../links/formatInstant';
+import { html, type Html } from '../links/html';
+import type { Page } from '../links/PageRoute';
+import { renderSheet } from '../links/renderPage';
+import { DECISIONS, REVIEW_PERIOD_DAYS, type Decision, type Review } from './operatorReports';
+
+const STYLESHEET = `
+main{max-width:36rem}
+dl,blockquote{margin-top:1.25rem;padding-top:1rem;border-top:1px solid #8886;text-align:start}
+dt{margin-top:.5rem;color:var(--muted);font-size:.875rem}
+blockquote{font:1.125rem/1.5 var(--serif)}
+blockquote h2{margin:0 0 .5rem}
+blockquote p,dd{white-space:pre-wrap}
+blockquote img{display:block;max-width:100%;margin-top:.75rem}
+`;
+
+const DECISION_TEXTS: Record<Decision, { label: string; result: string }> = {
+  dismiss: { label: 'Close the report', result: 'The report is closed. The paper is unchanged.' },
+  remove: { label: 'Remove the item', result: 'The item is removed from every issue.' },
+  expel: {
+    label: 'Remove the item and its author',
+    result:
+      'The item is removed from every issue, and its author is no longer a member of the paper.',
+  },
+};
+
+const EDITOR_DECISIONS: Record<Report['status'], string> = {
+  open: 'Not decided',
+  kept: 'Kept',
+  removed: 'Removed',
+};
+
+function createPage(headline: string, lead: string, content?: Html): Page {
+  const body = renderSheet({ kicker: 'Report', headline, lead }, content);
+  return { language: 'en', title: headline, stylesheet: STYLESHEET, body };
+}
+
+function renderFacts({ report, circle, preview }: Review): Html {
+  const { date, time } = formatInstant(report.createdAt, 'UTC', 'en');
+  const facts = [
+    ['Paper', circle.name],
+    ['Author', preview?.authorName],
+    ['Author’s user id', report.targetAuthorId],
+    ['Reported', `${date}, ${time}`],
+    ['Reason', report.reason || 'None given'],
+    ['In the paper', EDITOR_DECISIONS[report.status]],
+  ];
+  return html`<dl>
+    ${facts.map(
+      ([name, value]) =>
+        value &&
+        html`<dt>${name}</dt>
+          <dd dir="auto">${value}</dd>`,
+    )}
+  </dl>`;
+}
+
+function renderItem({ heading, text, photos }: NonNullable<Review['preview']>, path: string): Html {
+  return html`<blockquote dir="auto">
+    ${heading && html`<h2>${heading}</h2>`}
+    <p>${text}</p>
+    ${photos.map((_, index) => html`<img src="${path}/photo/${index}" alt="Photo ${index + 1}" />`)}
+  </blockquote>`;
+}
+
+function renderDecisionForm(decision: Decision, path: string): Html {
+  return html`<form method="post" action="${path}/${decision}">
+    <button class="button secondary">${DECISION_TEXTS[decision].label}</button>
+  </form>`;
+}
+
+export function renderReviewPage(review: Review, path: string): Page {
+  const { report, preview } = review;
+  const lead = preview
+    ? 'A removal is immediate and cannot be undone.'
+    : 'The item has already been removed.';
+  const content = html`${renderFacts(review)} ${preview && renderItem(preview, path)}
+  ${DECISIONS.map((decision) => renderDecisionForm(decision, path))}`;
+  return createPage(`A reported ${report.targetType}`, lead, content);
+}
+
+export function renderDecisionPage(decision: Decision): Page {
+  return createPage('Done', DECISION_TEXTS[decision].result);
+}
+
+export function renderClosedPage(): Page {
+  const lead = `It has been decided or deleted, or is more than ${REVIEW_PERIOD_DAYS} days old.`;
+  return createPage('This report is closed', lead);
+}
