@@ -11,9 +11,14 @@ import english from './locales/native/en.json';
 // Expo evaluates this file without the project's TypeScript, so it cannot import core/ or
 // constants/. scripts/checkPrebuild.ts compares the identifiers with theirs.
 const APP_ID = 'app.inkfold';
+const APP_GROUP = `group.${APP_ID}`;
 const NAVY = '#032557';
 const ORANGE = '#FA7C05';
 
+/** What one member's posts for an issue can hold. iOS does not offer Inkfold for more. */
+const MAX_SHARED_IMAGE_COUNT = 120;
+
+const BUILD_NUMBER_PATTERN = /^[1-9]\d{0,8}$/;
 const HOST_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)+$/i;
 
 /** The masthead, headline and label fonts of the paper styles, for the Android widget. */
@@ -41,6 +46,10 @@ const appStoreId = process.env.APP_STORE_ID?.trim();
 const linkHost = requireSetting('LINK_HOST', process.env.LINK_HOST);
 if (!HOST_PATTERN.test(linkHost)) {
   throw new Error(`LINK_HOST must be a host name without scheme or path, got ${linkHost}`);
+}
+const buildNumber = process.env.BUILD_NUMBER?.trim() || '1';
+if (!BUILD_NUMBER_PATTERN.test(buildNumber)) {
+  throw new Error(`BUILD_NUMBER must be an integer from 1 to 999999999, got ${buildNumber}`);
 }
 
 /** By default, Firebase Messaging requests a token from Google at first launch, before any consent. */
@@ -89,14 +98,30 @@ const config: ExpoConfig = {
   locales: { en: './locales/native/en.json', de: './locales/native/de.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber,
     supportsTablet: true,
     appStoreUrl: appStoreId ? `https://apps.apple.com/app/id${appStoreId}` : undefined,
     associatedDomains: [`applinks:${linkHost}`],
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...english.ios, NSLocationDefaultAccuracyReduced: true },
+    infoPlist: {
+      ...english.ios,
+      NSLocationDefaultAccuracyReduced: true,
+      // For iPhones. Expo allows every orientation on iPads.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
+    // For the app group. `pod install` adds the reasons that the libraries declare.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
     playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
     allowBackup: false,
     googleServicesFile,
@@ -123,8 +148,11 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/withAndroidActivity',
+    './plugins/withIosExtensions',
     '@react-native-community/datetimepicker',
     ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    'expo-background-task',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-iap',
     'expo-image-picker',
@@ -135,7 +163,6 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     // The app only adds photos. By default, the plugin declares READ_MEDIA_* permissions.
@@ -148,6 +175,26 @@ const config: ExpoConfig = {
         enableBackgroundRemoteNotifications: true,
       },
     ],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          extensionBundleIdentifier: `${APP_ID}.share`,
+          appGroupId: APP_GROUP,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 1,
+            supportsImageWithMaxCount: MAX_SHARED_IMAGE_COUNT,
+          },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['text/plain', 'image/*'],
+          multipleShareMimeTypes: ['image/*'],
+        },
+      },
+    ],
     'expo-speech-recognition',
     [
       'expo-splash-screen',
@@ -157,7 +204,7 @@ const config: ExpoConfig = {
       'expo-widgets',
       {
         bundleIdentifier: `${APP_ID}.widgets`,
-        groupIdentifier: `group.${APP_ID}`,
+        groupIdentifier: APP_GROUP,
         widgets: [
           {
             name: 'LatestIssue',

@@ -51,7 +51,6 @@ async function checkAppBundles(outputDirectory: string): Promise<void> {
     'export',
     '--platform=ios',
     '--platform=android',
-    '--no-bytecode',
     '--source-maps',
     `--output-dir=${outputDirectory}`,
   ]);
@@ -61,9 +60,9 @@ async function checkAppBundles(outputDirectory: string): Promise<void> {
       .filter((file) => file.endsWith('.map'))
       .flatMap((file) => sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8'))).sources);
     requireProductionSources(platform, '/index.ts', sourcePaths);
-    console.log(
-      `${platform} JavaScript: ${formatSize(files.filter((file) => file.endsWith('.js')))}`,
-    );
+    const bytecodeFiles = files.filter((file) => file.endsWith('.hbc'));
+    if (bytecodeFiles.length === 0) throw new Error(`The ${platform} export has no .hbc file`);
+    console.log(`${platform} Hermes bytecode: ${formatSize(bytecodeFiles)}`);
   }
   console.log(`Fonts and images: ${formatSize(listFiles(path.join(outputDirectory, 'assets')))}`);
 }

@@ -9,16 +9,25 @@ import { APP_ID, URL_SCHEME } from '@inkfold/core/appIdentity';
 import { PAPER_STYLES } from '@inkfold/core/typesetting/paperStyles';
 
 import packageJson from '../package.json';
+import { listLinkedIosSources } from './prebuild/listLinkedIosSources';
+import { listRequiredUsageKeys } from './prebuild/listRequiredUsageKeys';
 
-const SETTINGS = parseEnv(readFileSync('dev/phone/build.env', 'utf8'));
+const BUILD_NUMBER = '4711';
+const SETTINGS = { ...parseEnv(readFileSync('dev/phone/build.env', 'utf8')), BUILD_NUMBER };
 const LINK_HOST = 'inkfold.example';
 const INPUT_PATHS = [
   'app.config.ts',
   'package.json',
   'assets',
   'locales/native',
+  'plugins',
   'dev/phone/google-services.json',
 ];
+const APP_GROUP = `<string>group.${APP_ID}</string>`;
+/** Apple's code for UserDefaults that an app group shares. */
+const APP_GROUP_REASON = '<string>1C8F.1</string>';
+const XCODE_PROJECT_PATH = 'ios/Inkfold.xcodeproj/project.pbxproj';
+const EXTENSION_NAMES = ['ExpoWidgetsTarget', 'expo-sharing-extension'];
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 /** docs/device-features.md gives the use of each. */
@@ -39,6 +48,7 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'NSSpeechRecognitionUsageDescription',
@@ -88,20 +98,59 @@ function listAndroidPermissions(): string[] {
   return [...names].sort();
 }
 
+function listOrientations(key: string): string[] {
+  const [, rest = ''] = readOutput('ios/Inkfold/Info.plist').split(`<key>${key}</key>`);
+  return rest.slice(0, rest.indexOf('</array>')).match(/(?<=UIInterfaceOrientation)\w+/g) ?? [];
+}
+
+function checkLinkedApis(): void {
+  const usageKeys = listUsageKeys('ios/Inkfold/Info.plist');
+  for (const sourcePath of listLinkedIosSources()) {
+    for (const usageKey of listRequiredUsageKeys(readFileSync(sourcePath, 'utf8'))) {
+      assert(usageKeys.includes(usageKey), `${sourcePath} links an API that requires ${usageKey}`);
+    }
+  }
+}
+
+function checkIosExtensions(): void {
+  for (const name of EXTENSION_NAMES) {
+    assertContains(`ios/${name}/${name}.entitlements`, [APP_GROUP]);
+    assertContains(`ios/${name}/PrivacyInfo.xcprivacy`, [APP_GROUP_REASON]);
+  }
+  assertContains('ios/ExpoWidgetsTarget/LatestIssue.swift', ['[.systemSmall, .systemMedium]']);
+  assertContains('ios/ExpoWidgetsTarget/Info.plist', [`<string>${BUILD_NUMBER}</string>`]);
+  assertContains('ios/expo-sharing-extension/Info.plist', [
+    '<string>Inkfold</string>',
+    '<key>NSExtensionActivationSupportsImageWithMaxCount</key>',
+    '<key>NSExtensionActivationSupportsText</key>',
+  ]);
+  assertContains(XCODE_PROJECT_PATH, [`${APP_ID}.widgets`, `${APP_ID}.share`]);
+
+  const countMatches = (pattern: RegExp) => readOutput(XCODE_PROJECT_PATH).match(pattern)?.length;
+  // Each extension has a debug and a release configuration.
+  const buildNumberPattern = new RegExp(`CURRENT_PROJECT_VERSION = "${BUILD_NUMBER}"`, 'g');
+  assert.equal(countMatches(buildNumberPattern), 2 * EXTENSION_NAMES.length);
+  // The app and each extension have a resources phase with a manifest.
+  const manifestPattern = /isa = PBXResourcesBuildPhase;[^}]*PrivacyInfo\.xcprivacy/g;
+  assert.equal(countMatches(manifestPattern), 1 + EXTENSION_NAMES.length);
+}
+
 function checkIos(): void {
-  const appGroup = `<string>group.${APP_ID}</string>`;
   assertContains('ios/Inkfold/Inkfold.entitlements', [
     `<string>applinks:${LINK_HOST}</string>`,
     '<key>aps-environment</key>',
-    appGroup,
+    APP_GROUP,
   ]);
   assertContains('ios/Inkfold/Info.plist', [
     `<string>${URL_SCHEME}</string>`,
+    `<string>${BUILD_NUMBER}</string>`,
     '<string>remote-notification</string>',
+    '<string>processing</string>',
+    '<key>BGTaskSchedulerPermittedIdentifiers</key>',
   ]);
-  assertContains('ios/Inkfold.xcodeproj/project.pbxproj', [`${APP_ID}.widgets`]);
-  assertContains('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements', [appGroup]);
-  assertContains('ios/ExpoWidgetsTarget/LatestIssue.swift', ['[.systemSmall, .systemMedium]']);
+  assertContains('ios/Inkfold/PrivacyInfo.xcprivacy', [APP_GROUP_REASON]);
+  assert.deepEqual(listOrientations('UISupportedInterfaceOrientations'), ['Portrait']);
+  assert.equal(listOrientations('UISupportedInterfaceOrientations~ipad').length, 4);
   assert(
     !readOutput('ios/Inkfold/Info.plist').includes('<string>audio</string>'),
     'UIBackgroundModes must not contain audio',
@@ -116,7 +165,14 @@ function checkIos(): void {
 }
 
 function checkAndroid(): void {
-  assertContains('android/app/build.gradle', [`applicationId '${APP_ID}'`]);
+  assertContains('android/app/build.gradle', [
+    `applicationId '${APP_ID}'`,
+    `versionCode ${BUILD_NUMBER}`,
+  ]);
+  assertContains(`android/app/src/main/java/${APP_ID.replace('.', '/')}/MainActivity.kt`, [
+    'SCREEN_ORIENTATION_PORTRAIT',
+    'FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY',
+  ]);
   assertContains('android/gradle.properties', ['AsyncStorage_db_size_in_MB=64']);
   assertContains(MANIFEST_PATH, [
     'android:allowBackup="false"',
@@ -124,6 +180,9 @@ function checkAndroid(): void {
     `android:scheme="https" android:host="${LINK_HOST}" android:pathPrefix="/join/"`,
     `android:scheme="${URL_SCHEME}"`,
     'android:name="firebase_messaging_auto_init_enabled" android:value="false"',
+    '|fontScale|density',
+    'android:name="android.intent.action.SEND"',
+    'android:name="android.intent.action.SEND_MULTIPLE"',
     'android:name=".widget.LatestIssueSmall"',
     'android:name=".widget.LatestIssueMedium"',
   ]);
@@ -139,8 +198,10 @@ function checkAndroid(): void {
 try {
   runPrebuild();
   checkIos();
+  checkIosExtensions();
+  checkLinkedApis();
   checkAndroid();
-  console.log('Prebuild has the expected widgets, links and permissions.');
+  console.log('Prebuild has the expected extensions, widgets, links and permissions.');
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }
