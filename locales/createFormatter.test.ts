@@ -60,3 +60,25 @@ it("formats the time of a circle whose zone name the phone's database lacks", ()
 
   expect(text).toContain('Sunday, 10:00');
 });
+
+describe('on an engine that ignores hourCycle beside timeStyle', () => {
+  const { DateTimeFormat } = Intl;
+  beforeEach(() => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(
+      (locale, options) =>
+        new DateTimeFormat(locale, {
+          ...options,
+          ...(options.timeStyle && { hourCycle: undefined }),
+        }),
+    );
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['US', true, /^18:05$/],
+    ['GB', false, /^6:05\spm$/],
+  ])('in %s, follows uses24HourClock %s', (regionCode, uses24HourClock, expectedText) => {
+    const device = { language: 'en', regionCode, timeZone: 'UTC', uses24HourClock };
+    expect(createFormatter(i18n.t, device).formatClockTime(18, 5)).toMatch(expectedText);
+  });
+});

@@ -20,15 +20,20 @@ export function isWithinOneWeek(instant: number): boolean {
   return instant - Date.now() <= WEEK_MS;
 }
 
+/** Hermes on iOS ignores `hourCycle` beside `timeStyle`, so a known clock names its components. */
+function getTimeOptions(uses24HourClock: boolean | null): Intl.DateTimeFormatOptions {
+  if (uses24HourClock === null) return { timeStyle: 'short' };
+  return uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+}
+
 /** Formats instants in the phone's time zone, and `YYYY-MM-DD` dates in none. */
 export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperSize'>) {
   const locale = /^[A-Z]{2}$/.test(device.regionCode ?? '')
     ? `${device.language}-${device.regionCode}`
     : device.language;
-  const timeOptions: Intl.DateTimeFormatOptions = {
-    timeStyle: 'short',
-    ...(device.uses24HourClock !== null && { hourCycle: device.uses24HourClock ? 'h23' : 'h12' }),
-  };
+  const timeOptions = getTimeOptions(device.uses24HourClock);
   // Constructing an `Intl.DateTimeFormat` is slow on Hermes.
   const formats = new Map<string, Intl.DateTimeFormat>();
 

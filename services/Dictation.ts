@@ -8,10 +8,14 @@ export interface Recording {
 }
 
 export type RecordingStart =
-  { status: 'recording'; recording: Recording } | { status: 'permissionDenied' | 'unavailable' };
+  | { status: 'recording'; recording: Recording }
+  /** `modelMissing`: the phone can recognise the language after `downloadModel`. */
+  | { status: 'permissionDenied' | 'modelMissing' | 'unavailable' };
 
 /** Speech to text on the phone. Where that is not possible it is `unavailable`: audio never leaves the phone. */
 export interface Dictation {
   /** Calls `onLevel` about ten times a second with the loudness, from 0 to 1. */
   startRecording(language: Language, onLevel: (level: number) => void): Promise<RecordingStart>;
+  /** Asks Android for the offline model. With `pending`, the system continues without reporting the end. */
+  downloadModel(language: Language): Promise<'installed' | 'pending'>;
 }

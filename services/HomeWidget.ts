@@ -14,6 +14,16 @@ export const widgetContentSchema = z.object({
   photoBase64: z.string(),
   /** The link that a tap opens. */
   url: z.string(),
+  /** What iOS shows from `publishAt` on, because a push does not start an app that the user has quit. */
+  dueIssue: z
+    .object({
+      publishAt: z.number(),
+      issueNumber: z.string(),
+      headline: z.string(),
+      url: z.string(),
+    })
+    .nullable()
+    .default(null),
 });
 export type WidgetContent = z.infer<typeof widgetContentSchema>;
 

@@ -22,7 +22,7 @@ import type { WidgetColors } from './getWidgetColors';
 
 /** Stored in UserDefaults, which rejects null. WidgetKit's placeholder has no `issue`. */
 export interface IosWidgetProps {
-  issue?: Omit<WidgetContent, 'photoBase64'> & {
+  issue?: Omit<WidgetContent, 'photoBase64' | 'dueIssue'> & {
     photoUri: string;
     colors: Record<ColorScheme, WidgetColors>;
   };

@@ -23,11 +23,22 @@ export const homeWidget: HomeWidget = {
   // The extension draws from the stored timeline, without starting the app.
   initialize() {},
 
-  async setContent({ photoBase64, ...content }) {
+  async setContent({ photoBase64, dueIssue, ...content }) {
     const colors = {
       light: getWidgetColors(content, 'light'),
       dark: getWidgetColors(content, 'dark'),
     };
-    widget.updateSnapshot({ issue: { ...content, colors, photoUri: replacePhoto(photoBase64) } });
+    const issue = { ...content, colors, photoUri: replacePhoto(photoBase64) };
+    const now = Date.now();
+    const timeline = [{ date: new Date(now), props: { issue } }];
+    if (dueIssue) {
+      const { publishAt, ...texts } = dueIssue;
+      timeline.push({
+        // The entries must be in order, also while a publication is late.
+        date: new Date(Math.max(publishAt, now + 1)),
+        props: { issue: { ...issue, ...texts, nextPublication: '', photoUri: '' } },
+      });
+    }
+    widget.updateTimeline(timeline);
   },
 };

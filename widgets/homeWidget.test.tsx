@@ -21,7 +21,7 @@ jest.mock('react-native-android-widget', () => {
 });
 jest.mock('expo-widgets', () => ({
   widgetsDirectory: 'file:///group/',
-  createWidget: jest.fn(() => ({ updateSnapshot: jest.fn() })),
+  createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })),
 }));
 jest.mock('expo-file-system', () => ({
   File: function createFile(directory, name) {
@@ -65,7 +65,7 @@ function listValues(tree, propName) {
 
 describe('iOS', () => {
   const [, layoutSource] = createWidget.mock.calls[0];
-  const { updateSnapshot } = createWidget.mock.results[0].value;
+  const { updateTimeline } = createWidget.mock.results[0].value;
 
   /** Evaluates the serialized layout as the extension does, with only @expo/ui in scope. */
   function evaluateLayout(props, widgetFamily) {
@@ -88,10 +88,21 @@ describe('iOS', () => {
 
   it.each(['systemSmall', 'systemMedium'])('shows the issue in %s', async (widgetFamily) => {
     await iosWidget.setContent(ISSUE);
-    const tree = evaluateLayout(updateSnapshot.mock.lastCall[0], widgetFamily);
+    const tree = evaluateLayout(updateTimeline.mock.lastCall[0][0].props, widgetFamily);
     expect(listTexts(tree)).toEqual(['Home Times', 'No. 12', 'Cat Found', 'Next: Sunday, 09:00']);
     expect(listValues(tree, 'uiImage')).toEqual(['file:///group/lead-photo.jpg']);
     expect(tree.props.modifiers).toContainEqual({ $type: 'widgetURL', url: ISSUE.url });
+  });
+
+  it('replaces the issue at the next publication time', async () => {
+    const publishAt = Date.now() + 60_000;
+    const dueIssue = { publishAt, issueNumber: 'No. 13', headline: 'Due', url: 'inkfold://' };
+    await iosWidget.setContent({ ...ISSUE, dueIssue });
+    const [, { date, props }] = updateTimeline.mock.lastCall[0];
+    const tree = evaluateLayout(props, 'systemSmall');
+    expect(date).toEqual(new Date(publishAt));
+    expect(listTexts(tree)).toEqual(['Home Times', 'No. 13', 'Due']);
+    expect(listValues(tree, 'uiImage')).toEqual([]);
   });
 
   it("renders WidgetKit's placeholder, which has no props", () => {

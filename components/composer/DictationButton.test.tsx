@@ -132,3 +132,33 @@ it.each([
 
   expect(screen.getByLabelText(label).props.value).toBe(expectedText);
 });
+
+describe('without the offline model', () => {
+  async function openDictation() {
+    const services = await openComposer();
+    services.dictation.startRecording.mockResolvedValue({ status: 'modelMissing' });
+    await pressControl('Dictate');
+    return services;
+  }
+
+  it('dictates after the download', async () => {
+    const services = await openDictation();
+    services.dictation.downloadModel.mockResolvedValue('installed');
+    mockRecording(services, async () => 'It rained.');
+
+    await pressControl('Download language pack');
+    await pressControl('Start dictating');
+    await pressControl('Finish');
+
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('It rained.');
+  });
+
+  it('shows a failed download', async () => {
+    const services = await openDictation();
+    services.dictation.downloadModel.mockRejectedValue(new Error('error_2'));
+
+    await pressControl('Download language pack');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be downloaded/);
+  });
+});

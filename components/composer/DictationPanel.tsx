@@ -11,6 +11,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Hint';
 import { LevelMeter } from './LevelMeter';
+import { SpeechModelOffer } from './SpeechModelOffer';
 
 interface DictationPanelProps {
   fieldKey: string;
@@ -35,7 +36,6 @@ export function DictationPanel({
     onText,
   );
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const message = t(`composer.dictation.${status}`);
 
   function cancelDictation() {
     discardRecording();
@@ -57,7 +57,7 @@ export function DictationPanel({
       <>
         <LevelMeter levels={levels} />
         <AppText variant="large" isCentered aria-live="polite">
-          {message}
+          {t(`composer.dictation.${status}`)}
         </AppText>
         <Button
           label={t('composer.dictation.finish')}
@@ -72,7 +72,11 @@ export function DictationPanel({
   }
   return (
     <>
-      <Banner tone="warning" icon="microphone-off" message={message} />
+      {status === 'modelMissing' ? (
+        <SpeechModelOffer language={language} onRestart={onRestart} />
+      ) : (
+        <Banner tone="warning" icon="microphone-off" message={t(`composer.dictation.${status}`)} />
+      )}
       {status === 'transcriptionFailed' && (
         <Button label={t('common.retry')} icon="refresh" onPress={transcribeRecording} />
       )}

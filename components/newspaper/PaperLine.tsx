@@ -6,6 +6,8 @@ import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 /** Extra width, so that a run which measures slightly wider on the phone is not clipped. */
 const OVERFLOW_EM = 2;
+/** iOS clips at a view's edge, and an italic f, J or y reaches to the left of its origin. */
+const LEFT_OVERHANG_EM = 0.5;
 /** Android rounds a font size up to whole pixels, so a floating-point error must not exceed one. */
 const FONT_SIZE_EPSILON = 0.001;
 /** A colour emoji glyph is up to 1.25 times as wide as its font size. */
@@ -29,6 +31,7 @@ function renderWords(text: string, { tracking, wordSpacing }: LineElement): Reac
 function getRunStyle(run: TextRun, line: LineElement): TextStyle {
   const { ascent, descent } = FONTS[run.fontId];
   const overflowWidth = OVERFLOW_EM * line.fontSize;
+  const overhangWidth = LEFT_OVERHANG_EM * line.fontSize;
   const style = {
     left: line.x + run.x,
     top: line.baseline - ascent * line.fontSize,
@@ -41,9 +44,15 @@ function getRunStyle(run: TextRun, line: LineElement): TextStyle {
     case 'text':
       return {
         ...style,
+        left: style.left - overhangWidth,
+        width: style.width + overhangWidth,
+        paddingLeft: overhangWidth,
         // On iOS, a letter spacing of 0 disables kerning.
         ...(line.tracking !== 0 && { letterSpacing: line.tracking }),
-        ...(line.scaleX !== 1 && { transformOrigin: 'left', transform: [{ scaleX: line.scaleX }] }),
+        ...(line.scaleX !== 1 && {
+          transformOrigin: [overhangWidth, 0, 0],
+          transform: [{ scaleX: line.scaleX }],
+        }),
       };
     case 'emoji':
       return {

@@ -6,6 +6,7 @@ const VARIANTS = {
   dark: { colorScheme: 'dark' },
   'german-small': { language: 'de', viewport: { width: 320, height: 568 } },
   tablet: { viewport: { width: 820, height: 1180 } },
+  'tablet-landscape': { viewport: { width: 1180, height: 820 } },
   'large-text': { fontScale: 2 },
 };
 

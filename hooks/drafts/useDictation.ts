@@ -25,6 +25,7 @@ export type DictationStatus =
   | 'transcriptionFailed'
   | 'noSpeech'
   | 'permissionDenied'
+  | 'modelMissing'
   | 'unavailable';
 
 /**

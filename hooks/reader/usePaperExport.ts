@@ -5,7 +5,9 @@ import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { LayoutOptions } from '@inkfold/core/typesetting/LayoutOptions';
 import type { Page } from '@inkfold/core/typesetting/Page';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
+import { scalePrintPage } from '@inkfold/core/typesetting/scalePrintPage';
 import { useEffect, useRef, useState, type RefObject } from 'react';
+import { PixelRatio } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { omitMissingPhotos } from '@/state/reader/omitMissingPhotos';
@@ -74,7 +76,8 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
     const bytes = await createImagePdf(content.title, pages, (page) => {
       if (signal.aborted || !stage.current) throw new Error('The export was canceled');
       setState({ status: 'capturing', pageNumber: page.number, pageCount: pages.length });
-      return stage.current.capturePage(page, getPalette(style, 'print', content.accentColor));
+      const palette = getPalette(style, 'print', content.accentColor);
+      return stage.current.capturePage(scalePrintPage(page, PixelRatio.get()), palette);
     });
     return fileSharing.writeFile(bytes, createFileName(content.title, content.date));
   }

@@ -251,6 +251,16 @@ export const composer: typeof english = {
       'Inkfold darf das Mikrofon nicht verwenden. Du kannst es in den Einstellungen deines Handys erlauben oder stattdessen tippen.',
     unavailable:
       'Dieses Handy kann die Sprache der Zeitung nicht selbst in Text umwandeln, und Inkfold verschickt deine Stimme nie. Du kannst stattdessen tippen.',
+    model: {
+      missing:
+        'Um Sprache selbst in Text umzuwandeln, braucht dein Handy das Sprachpaket für die Sprache der Zeitung. Es lädt das einmal herunter. Deine Stimme verlässt dieses Handy nie.',
+      download: 'Sprachpaket laden',
+      pending:
+        'Der Download ist bei deinem Handy angefordert. Das kann ein paar Minuten dauern und wartet vielleicht auf WLAN.',
+      installed: 'Das Sprachpaket ist bereit.',
+      start: 'Jetzt diktieren',
+      failed: 'Das Sprachpaket ließ sich nicht laden. Prüf die Verbindung und den freien Speicher.',
+    },
   },
   promptsTitle: 'Wie wäre es mit diesem Anfang?',
 };

@@ -56,6 +56,7 @@ export const device: typeof english = {
       quiet: 'Neues aus der Woche',
       serious: 'Diese Ausgabe enthält eine ernste Nachricht.',
     },
+    due: 'Zeit für die neue Ausgabe. Tippe, um nachzusehen.',
     next: 'Nächste: {{time}}',
   },
 };

@@ -244,6 +244,16 @@ export const composer = {
       'Inkfold isn’t allowed to use the microphone. You can allow it in your phone’s settings, or type instead.',
     unavailable:
       'This phone can’t turn speech in the paper’s language into text by itself, and Inkfold never sends your voice anywhere. You can type instead.',
+    model: {
+      missing:
+        'To turn speech into text by itself, your phone needs the language pack for the paper’s language. It downloads that once. Your voice never leaves this phone.',
+      download: 'Download language pack',
+      pending:
+        'Your phone has been asked to download it. That can take a few minutes, and may wait for Wi-Fi.',
+      installed: 'The language pack is ready.',
+      start: 'Start dictating',
+      failed: 'The language pack couldn’t be downloaded. Check your connection and free space.',
+    },
   },
   promptsTitle: 'Need a start?',
 };

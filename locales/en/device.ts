@@ -51,6 +51,7 @@ export const device = {
     firstIssue: 'The first issue is in the making.',
     quietWeek: 'A quiet week',
     tones: { quiet: 'News from the week', serious: 'This issue has serious news.' },
+    due: 'A new issue is due. Tap to look.',
     next: 'Next: {{time}}',
   },
 };

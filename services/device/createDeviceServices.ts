@@ -3,10 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { homeWidget } from '@/widgets/homeWidget';
 
 import type { DeviceServices } from '../Services';
+import { appStore } from './appStore';
 import { backgroundTask } from './backgroundTask';
 import { cartoonRenderer } from './cartoon/cartoonRenderer';
 import { dictation } from './dictation';
 import { draftingModel } from './draftingModel';
+import { excludeFilesFromBackup } from './excludeFilesFromBackup';
 import { fileSharing } from './fileSharing';
 import { fileStore } from './fileStore';
 import { getDeviceLocale } from './getDeviceLocale';
@@ -18,11 +20,13 @@ import { photoLibrary } from './photoLibrary';
 import { photoPicker } from './photoPicker';
 import { shareSource } from './shareSource';
 import { speech } from './speech';
-import { appStore } from './appStore';
 import { textSharing } from './textSharing';
 import { viewCapture } from './viewCapture';
 
 export function createDeviceServices(): DeviceServices {
+  excludeFilesFromBackup().catch((error: unknown) =>
+    console.warn('Excluding files from backups failed', error),
+  );
   return {
     backgroundTask,
     cartoonRenderer,

@@ -2,6 +2,8 @@ import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 
+import { SpeechLocalesModule } from '@/modules/speech-locales/SpeechLocalesModule';
+
 import { dictation } from './dictation';
 import { encodeWav, getAudioLevel } from './pcmAudio';
 
@@ -28,11 +30,12 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
-    supportsOnDeviceRecognition: jest.fn(),
-    getSupportedLocales: async () => ({ installedLocales: ['de-DE', 'en-GB', 'en-US'] }),
     addListener: jest.fn(),
     start: jest.fn(),
   },
+}));
+jest.mock('@/modules/speech-locales/SpeechLocalesModule', () => ({
+  SpeechLocalesModule: { listOnDeviceLocales: jest.fn() },
 }));
 
 const createResult = (transcript, isFinal) => ['result', { isFinal, results: [{ transcript }] }];
@@ -53,18 +56,33 @@ const startRecording = (language = 'en') => dictation.startRecording(language, (
 
 beforeEach(() => {
   getLocales()[0].languageTag = 'en-GB';
-  recognizer.supportsOnDeviceRecognition.mockReturnValue(true);
+  recognizer.start.mockClear();
+  SpeechLocalesModule.listOnDeviceLocales.mockResolvedValue(['en-AU', 'en-GB', 'en-US']);
   requestRecordingPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
 it('is unavailable without on-device recognition', async () => {
-  recognizer.supportsOnDeviceRecognition.mockReturnValue(false);
+  SpeechLocalesModule.listOnDeviceLocales.mockResolvedValue([]);
 
   expect(await startRecording()).toEqual({ status: 'unavailable' });
 });
 
-it('is unavailable on iOS in a language other than the phone’s', async () => {
-  expect(await startRecording('de')).toEqual({ status: 'unavailable' });
+it('recognises English on a phone in en-DE', async () => {
+  getLocales()[0].languageTag = 'en-DE';
+  mockRecognition([]);
+
+  await (await startRecording()).recording.transcribe();
+
+  expect(recognizer.start).toHaveBeenLastCalledWith(expect.objectContaining({ lang: 'en-US' }));
+});
+
+it('starts no recognition if the model was removed during the recording', async () => {
+  const { recording } = await startRecording();
+  SpeechLocalesModule.listOnDeviceLocales.mockResolvedValue([]);
+
+  await expect(recording.transcribe()).rejects.toThrow('no speech model');
+
+  expect(recognizer.start).not.toHaveBeenCalled();
 });
 
 it('reports a denied microphone permission', async () => {

@@ -4,21 +4,28 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
-import { Platform } from 'react-native';
 
 import type { Dictation, Recording } from '../Dictation';
+import { listSpeechLocales } from './listSpeechLocales';
 import { encodeWav, getAudioLevel } from './pcmAudio';
 
 const SAMPLE_RATE = 16_000;
+const DEFAULT_LOCALES: Record<Language, string> = { en: 'en-US', de: 'de-DE' };
 
-/** `requiresOnDeviceRecognition` is silently ignored for a locale without a model on the phone. */
-async function findOnDeviceLocale(language: Language): Promise<string | undefined> {
-  if (!recognizer.supportsOnDeviceRecognition()) return undefined;
-  const { installedLocales } = await recognizer.getSupportedLocales({});
-  const locales = installedLocales.filter((locale) => locale.startsWith(`${language}-`));
-  const phoneLocale = locales.find((locale) => locale === getLocales()[0].languageTag);
-  // iOS lists every locale as installed, and reports on-device support only for the phone's own.
-  return Platform.OS === 'ios' ? phoneLocale : (phoneLocale ?? locales[0]);
+/** Prefers one of the phone's locales. A phone in `en-DE` has none that a recogniser knows. */
+function selectLocale(locales: string[], language: Language): string | undefined {
+  const phoneLocales = getLocales().map(({ languageTag }) => languageTag);
+  return (
+    [...phoneLocales, DEFAULT_LOCALES[language]].find((locale) => locales.includes(locale)) ??
+    locales[0]
+  );
+}
+
+/** Call it before each recognition: `requiresOnDeviceRecognition` is silently ignored for a locale without a model. */
+async function requireInstalledLocale(language: Language): Promise<string> {
+  const locale = selectLocale((await listSpeechLocales(language)).installed, language);
+  if (!locale) throw new Error(`The phone has no speech model for language ${language}`);
+  return locale;
 }
 
 function recognizeFile(uri: string, sampleRate: number, locale: string): Promise<string> {
@@ -49,7 +56,10 @@ function recognizeFile(uri: string, sampleRate: number, locale: string): Promise
 }
 
 /** Uses the PCM stream, because Android's recorder cannot write the WAV format that the recogniser reads. */
-async function recordAudio(locale: string, onLevel: (level: number) => void): Promise<Recording> {
+async function recordAudio(
+  language: Language,
+  onLevel: (level: number) => void,
+): Promise<Recording> {
   const chunks: ArrayBuffer[] = [];
   let sampleRate = SAMPLE_RATE;
   let isRecording = true;
@@ -74,6 +84,7 @@ async function recordAudio(locale: string, onLevel: (level: number) => void): Pr
   return {
     async transcribe() {
       stopRecording();
+      const locale = await requireInstalledLocale(language);
       const file = new File(Paths.cache, `${randomUUID()}.wav`);
       file.write(encodeWav(chunks, sampleRate));
       isRecognizing = true;
@@ -93,9 +104,18 @@ async function recordAudio(locale: string, onLevel: (level: number) => void): Pr
 
 export const dictation: Dictation = {
   async startRecording(language, onLevel) {
-    const locale = await findOnDeviceLocale(language);
-    if (!locale) return { status: 'unavailable' };
+    const { installed, downloadable } = await listSpeechLocales(language);
+    if (installed.length === 0) {
+      return { status: downloadable.length > 0 ? 'modelMissing' : 'unavailable' };
+    }
     if (!(await requestRecordingPermissionsAsync()).granted) return { status: 'permissionDenied' };
-    return { status: 'recording', recording: await recordAudio(locale, onLevel) };
+    return { status: 'recording', recording: await recordAudio(language, onLevel) };
+  },
+
+  async downloadModel(language) {
+    const locale = selectLocale((await listSpeechLocales(language)).downloadable, language);
+    if (!locale) throw new Error(`The phone offers no speech model for language ${language}`);
+    const { status } = await recognizer.androidTriggerOfflineModelDownload({ locale });
+    return status === 'download_success' ? 'installed' : 'pending';
   },
 };

@@ -10,6 +10,8 @@ const MAX_LABEL_COUNT = 4;
 const GENERATION_OPTIONS = {
   // A low temperature keeps the model close to the notes.
   temperature: 0.4,
+  // Without `topP` the library samples greedily, so a retry would repeat the rejected draft.
+  topP: 0.9,
   // Instructions, notes and response share a context of 4,096 tokens.
   maxTokens: 1400,
   schema: {

@@ -78,3 +78,8 @@ it('rejects when the model refuses', async () => {
   AppleFoundationModels.generateText.mockRejectedValue(new Error('Guardrail violation'));
   await expect(draftArticle(draftingModel, REQUEST)).rejects.toThrow('Guardrail violation');
 });
+
+it('samples randomly, so that a retry can differ', async () => {
+  await draftArticle(draftingModel, REQUEST);
+  expect(AppleFoundationModels.generateText.mock.lastCall[1]).toMatchObject({ topP: 0.9 });
+});

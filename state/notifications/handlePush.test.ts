@@ -33,6 +33,12 @@ it('puts the published issue into the widget', async () => {
     masthead: 'Home Times',
     styleId: 'classic',
     issueNumber: 'No. 12',
+    dueIssue: {
+      publishAt: Date.parse('2027-01-10T08:00Z'),
+      issueNumber: 'No. 13',
+      headline: 'A new issue is due. Tap to look.',
+      url: 'inkfold://',
+    },
     headline: 'Cat Found',
     nextPublication: 'Next: Sunday, 09:00',
     photoBase64: 'cGhvdG8=',

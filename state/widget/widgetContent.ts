@@ -1,5 +1,5 @@
 import { URL_SCHEME } from '@inkfold/core/appIdentity';
-import type { Circle } from '@inkfold/core/documents/circle';
+import { getOpenIssueNumber, type Circle } from '@inkfold/core/documents/circle';
 import { getIssueLink } from '@inkfold/core/issueLinks';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Language, Photo } from '@inkfold/core/primitives';
@@ -15,6 +15,7 @@ import { redactCover } from '../participation/redactCover';
 import type { PhotoCache } from '../photos/PhotoCache';
 
 const PHOTO_SIZE = 520;
+const APP_LINK = `${URL_SCHEME}://`;
 
 interface WidgetSources extends Pick<Services, 'files' | 'getDeviceLocale'> {
   photos: PhotoCache;
@@ -36,7 +37,26 @@ export function getMessageContent(
     headline: i18n.getFixedT(language)(`device.widget.${state}`),
     nextPublication: '',
     photoBase64: '',
-    url: `${URL_SCHEME}://`,
+    url: APP_LINK,
+    dueIssue: null,
+  };
+}
+
+function formatIssueNumber(circle: Circle, number: number, language: Language): string {
+  const t = i18n.getFixedT(language);
+  return circle.isSpecialEdition
+    ? t('circles.specialEdition')
+    : t('common.issueNumber', { number });
+}
+
+/** It links to Circles and does not say that the issue is out, because an editor can still postpone it. */
+function getDueIssue(circle: Circle, language: Language): WidgetContent['dueIssue'] {
+  if (!circle.openIssue) return null;
+  return {
+    publishAt: circle.openIssue.publishAt,
+    issueNumber: formatIssueNumber(circle, getOpenIssueNumber(circle), language),
+    headline: i18n.getFixedT(language)('device.widget.due'),
+    url: APP_LINK,
   };
 }
 
@@ -79,6 +99,7 @@ export async function loadWidgetContent(
   if (!circle) return emptyContent;
   const t = i18n.getFixedT(language);
   const nextPublication = formatNextPublication(circle, { ...sources.getDeviceLocale(), language });
+  const dueIssue = getDueIssue(circle, language);
   const issue = circle.latestIssue;
   if (!issue) {
     const headline = t('device.widget.firstIssue');
@@ -88,6 +109,7 @@ export async function loadWidgetContent(
       styleId: circle.style,
       headline,
       nextPublication,
+      dueIssue,
     };
   }
   const cover = redactCover(issue.cover, hiddenItems);
@@ -101,12 +123,11 @@ export async function loadWidgetContent(
     masthead: issue.cover.title,
     styleId: issue.cover.style,
     ...(issue.cover.accentColor && { accentColor: issue.cover.accentColor }),
-    issueNumber: circle.isSpecialEdition
-      ? t('circles.specialEdition')
-      : t('common.issueNumber', { number: issue.number }),
+    issueNumber: formatIssueNumber(circle, issue.number, language),
     headline: headline ?? t('device.widget.quietWeek'),
     nextPublication,
     photoBase64: hasPhoto ? await loadLeadPhoto(sources, circle.id, photo) : '',
     url: getIssueLink({ circleId: circle.id, issueId: issue.id }),
+    dueIssue,
   };
 }

@@ -76,7 +76,10 @@ export function createTestServices(userId = 'anna') {
       generateDraft: jest.fn(),
     },
     database: new MemoryDatabase(connectivity),
-    dictation: { startRecording: jest.fn(async () => ({ status: 'unavailable' })) },
+    dictation: {
+      startRecording: jest.fn(async () => ({ status: 'unavailable' })),
+      downloadModel: jest.fn(),
+    },
     files: new MemoryFileStore(),
     fileSharing: {
       downloadFile: jest.fn(async (_url, fileName) => `file:///exports/${fileName}`),

@@ -40,6 +40,8 @@ export const PAPER_SIZES = {
   a4: { width: 595.28, height: 841.89 },
   letter: { width: 612, height: 792 },
 };
+export const PRINT_FONT_SIZE_STEP = 0.25;
+
 const MIN_TABLET_WIDTH = 600;
 const SCREEN_GUTTER_EM = 1.5;
 /** About 32 characters. Narrower columns cannot be justified evenly. */
@@ -63,7 +65,7 @@ function getPrintMetrics(geometry: PrintGeometry, style: PaperStyle, isLargePrin
     gutter: style.hasFrame ? 14 : Math.min(18, 16 * style.spacingScale),
     bodySize: isLargePrint ? 18 : 10.5,
     headerFooterFontSize: isLargePrint ? 14 : 7.5,
-    fontSizeStep: 0.25,
+    fontSizeStep: PRINT_FONT_SIZE_STEP,
   };
 }
 

@@ -8,12 +8,13 @@ const TRANSCRIPTS = {
   de: 'Unter dem Apfelbaum blühen die ersten Schneeglöckchen, drei Wochen früher als letztes Jahr.',
 };
 
-/** Yields a fixed sentence. `localStorage.dictation` can be `permissionDenied`, `unavailable` or `failure`. */
+/** Yields a fixed sentence. `localStorage.dictation` can be `permissionDenied`, `modelMissing`, `unavailable` or `failure`. */
 export const browserDictation: Dictation = {
   async startRecording(language, onLevel) {
     recordDeviceCall('startRecording', { language });
     const status = localStorage.getItem('dictation');
-    if (status === 'permissionDenied' || status === 'unavailable') return { status };
+    if (status === 'permissionDenied' || status === 'modelMissing' || status === 'unavailable')
+      return { status };
     const timer = setInterval(() => onLevel(Math.random()), LEVEL_INTERVAL_MS);
     const stopLevelTimer = () => clearInterval(timer);
     async function transcribeAudio() {
@@ -26,4 +27,5 @@ export const browserDictation: Dictation = {
       recording: { transcribe: transcribeAudio, discard: stopLevelTimer },
     };
   },
+  downloadModel: async () => 'pending',
 };

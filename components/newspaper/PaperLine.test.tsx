@@ -1,0 +1,23 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { PaperLine } from './PaperLine';
+
+const LINE = {
+  kind: 'line',
+  x: 40,
+  baseline: 100,
+  fontSize: 20,
+  tracking: 0,
+  wordSpacing: 0,
+  scaleX: 0.9,
+  runs: [{ kind: 'text', text: 'Jumble', fontId: 'PlayfairDisplay_700Bold', x: 0, width: 70 }],
+};
+
+it('pads a run for left overhangs without moving its origin', () => {
+  render(<PaperLine line={LINE} color="black" />);
+  expect(screen.getByText('Jumble')).toHaveStyle({
+    left: 30,
+    paddingLeft: 10,
+    transformOrigin: [10, 0, 0],
+  });
+});
