@@ -38,6 +38,8 @@ export const errorCodeSchema = z.enum([
   'photoUnreadable',
   'photoFormatUnsupported',
   'issueClosed',
+  'correctionClosed',
+  'postReported',
   'publicationInProgress',
   'editionDatePassed',
   'editionNotPublished',

@@ -24,6 +24,7 @@ export const LIMITS = {
   photosPerPost: 6,
   photosPerSeries: 30,
   postsPerMemberAndIssue: 20,
+  correctionDays: 7,
   circlesPerUser: 50,
   teamsPerCircle: 30,
   uploadBytes: 10 * 1024 * 1024,

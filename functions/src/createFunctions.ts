@@ -1,6 +1,7 @@
 import { createAuthFunctions } from './auth/createAuthFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createCircleFunctions } from './circles/createCircleFunctions';
+import { createCorrectionFunctions } from './corrections/createCorrectionFunctions';
 import { createGuestFunctions } from './guests/createGuestFunctions';
 import { createGuestRoutes } from './guests/createGuestRoutes';
 import { createInvitationRoutes } from './invitations/createInvitationRoutes';
@@ -11,6 +12,7 @@ import { createModerationFunctions } from './moderation/createModerationFunction
 import { createModerationRoutes } from './moderation/createModerationRoutes';
 import { createParticipationFunctions } from './participation/createParticipationFunctions';
 import { createPdfFunctions } from './pdf/createPdfFunctions';
+import { createPortraitFunctions } from './portraits/createPortraitFunctions';
 import { createPublicationFunctions } from './publication/createPublicationFunctions';
 import { createReaderFunctions } from './readers/createReaderFunctions';
 import { createReaderRoutes } from './readers/createReaderRoutes';
@@ -24,6 +26,7 @@ export function createFunctions(services: FunctionServices) {
     ...createAuthFunctions(services),
     ...createBillingFunctions(services),
     ...createCircleFunctions(services),
+    ...createCorrectionFunctions(services),
     ...createGuestFunctions(services),
     ...createLinkFunctions(services, [
       ...createGuestRoutes(services),
@@ -36,6 +39,7 @@ export function createFunctions(services: FunctionServices) {
     ...createModerationFunctions(services),
     ...createParticipationFunctions(services),
     ...createPdfFunctions(services),
+    ...createPortraitFunctions(services),
     ...createPublicationFunctions(services),
     ...createReaderFunctions(services),
     ...createReminderFunctions(services),

@@ -55,6 +55,10 @@ export const errors: typeof english = {
     'Die Ausgabe erscheint um 8 Uhr, dafür ist es an diesem Tag zu spät. Wähl einen späteren Tag.',
   editionNotPublished:
     'Dein Geschenk ist noch nicht fertig. Öffne den Link am großen Tag noch einmal.',
+  correctionClosed:
+    'Ein Beitrag lässt sich {{limit}} Tage nach dem Erscheinen korrigieren. Diese Zeit ist um.',
+  postReported:
+    'Dieser Beitrag wurde gemeldet. Er lässt sich erst ändern, wenn die Redaktion über die Meldung entschieden hat.',
   editionClosed:
     'Diese Ausgabe ist schon im Druck. Gäste können nicht mehr beitreten oder schreiben. Bitte die Person, die sie organisiert, um das PDF.',
   giftLimit:

@@ -45,6 +45,10 @@ export const errors: Record<ErrorCode, string> = {
   editionDatePassed:
     'The edition comes out at 08:00, so it is too late for that day. Choose a later one.',
   editionNotPublished: 'Your gift isn’t ready yet. Open the link again on the big day.',
+  correctionClosed:
+    'A post can be corrected for {{limit}} days after publication, and that time is over.',
+  postReported:
+    'This post has been reported. It can’t be changed until an editor has decided on the report.',
   editionClosed:
     'This edition has gone to press, so guests can no longer join or write. Ask the organiser for the PDF.',
   giftLimit:

@@ -97,6 +97,13 @@ export function getValidRequests(scenario, userId) {
     listReports: { circleId, status: 'open' },
     resolveReport: { circleId, reportId, status: 'kept' },
     removeItem: item,
+    correctPost: {
+      circleId,
+      postId: 'post',
+      changes: [{ postId: 'post', fields: { headline: 'Goats' }, captions: {} }],
+    },
+    setPortrait: { circleIds: [circleId], base64 },
+    removePortrait: member,
     removeEvent: { circleId, eventId: 'event' },
 
     verifyPurchase: { circleId, receipt },

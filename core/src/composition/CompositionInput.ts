@@ -35,7 +35,7 @@ export type CompositionCircle = Pick<
   | 'isQuizDisabled'
 >;
 
-export interface Member extends Pick<Membership, 'displayName' | 'role'> {
+export interface Member extends Pick<Membership, 'displayName' | 'role' | 'portrait'> {
   birthday: string | null;
 }
 

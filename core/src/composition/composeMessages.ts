@@ -16,6 +16,7 @@ export function composeMessages(
     const text = normalizeText(source.text);
     if (!author || !text) return [];
     const authorName = normalizeLine(author.displayName);
-    return [{ id: source.id, authorId: source.userId, authorName, isRemoved: false, text }];
+    const { id, userId: authorId } = source;
+    return [{ id, authorId, authorName, portrait: author.portrait, isRemoved: false, text }];
   });
 }

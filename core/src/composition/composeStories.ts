@@ -1,4 +1,4 @@
-import type { Post } from '../documents/post';
+import { getCaption, type Post } from '../documents/post';
 import type { Story } from '../issue/IssueContent';
 import { listKindTexts } from '../posts/kindFields';
 import { isServerWrittenKind, listPostKinds, type PostKind } from '../posts/postKinds';
@@ -48,9 +48,10 @@ export function composeStories(input: CompositionInput): Story[] {
           id: post.id,
           authorId: post.authorId,
           authorName: author.displayName,
+          portrait: author.portrait,
           teamName: teamNames.get(post.teamId) ?? '',
           photos,
-          captions: photos.map(({ key }) => post.photoCaptions[post.photoKeys.indexOf(key)] ?? ''),
+          captions: photos.map(({ key }) => getCaption(post, key)),
         },
       );
     })

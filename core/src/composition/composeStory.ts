@@ -23,7 +23,10 @@ const NORMALIZERS = {
 /** Converts a post to its printed form, for both the publication and the composer's preview. */
 export function composeStory(
   post: PostFields,
-  context: Pick<Story, 'id' | 'authorId' | 'authorName' | 'teamName' | 'photos' | 'captions'>,
+  context: Pick<
+    Story,
+    'id' | 'authorId' | 'authorName' | 'portrait' | 'teamName' | 'photos' | 'captions'
+  >,
 ): Story {
   return createStory({
     ...context,

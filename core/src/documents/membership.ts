@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from '../primitives';
+import { idSchema, instantSchema, photoSchema } from '../primitives';
 
 /** An `honoree` entered a published special edition by gift link and only reads. */
 export const roleSchema = z.enum(['editor', 'coEditor', 'member', 'guest', 'honoree']);
@@ -14,6 +14,8 @@ export const membershipSchema = z.object({
   role: roleSchema,
   /** The name used in this circle. */
   displayName: z.string(),
+  /** The portrait used in this circle. It is square. */
+  portrait: photoSchema.optional(),
   teamId: idSchema.nullable(),
   joinedAt: instantSchema,
   /** When the role `editor` last passed to this member from another. */

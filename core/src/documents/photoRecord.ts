@@ -7,8 +7,9 @@ export const photoRecordSchema = z.object({
   id: idSchema,
   circleId: idSchema,
   ownerId: idSchema,
-  /** Null for a circle's logo or cover photo. */
+  /** Null for a circle's logo or cover photo, and for a portrait. */
   postId: idSchema.nullable(),
+  isPortrait: z.boolean().optional(),
   width: z.number(),
   height: z.number(),
   /** When `cleanUpPhotos` next checks that the photo is in use. Absent once it is printed. */

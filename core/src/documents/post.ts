@@ -38,6 +38,10 @@ export const postContentSchema = postFieldsSchema.extend({
 });
 export type PostContent = z.infer<typeof postContentSchema>;
 
+export function getCaption({ photoKeys, photoCaptions }: PostContent, photoKey: string): string {
+  return photoCaptions[photoKeys.indexOf(photoKey)] ?? '';
+}
+
 export const EMPTY_POST_CONTENT: Omit<PostContent, 'kind'> = {
   ...postFieldsSchema.omit({ kind: true }).parse({}),
   photoKeys: [],
@@ -57,6 +61,8 @@ export const postSchema = postContentSchema.extend({
   lastWriteId: z.string(),
   /** Server time of the transition to `submitted`; edits keep it. Decides the issue. */
   submittedAt: instantSchema.nullable(),
+  /** Set by `correctPost`. Of a picture story, only the first post has it. */
+  correctedAt: instantSchema.optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

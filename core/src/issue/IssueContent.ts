@@ -28,6 +28,8 @@ const authoredSchema = z.object({
   authorId: z.string().default(''),
   authorName: z.string().default(''),
   isRemoved: z.boolean().default(false),
+  /** The author's portrait at publication. Absent once it is replaced or deleted. */
+  portrait: photoSchema.optional(),
   /** Set beside `isRemoved` by `hideItems`, in one reader's copy. It is never stored. */
   isHidden: z.boolean().optional(),
 });
@@ -50,6 +52,8 @@ export const storySchema = authoredSchema.extend({
   teamName: z.string().default(''),
   /** The recipe, photo or applause of the week. */
   isFeatured: z.boolean().default(false),
+  /** Epoch milliseconds of the latest correction. Of a picture story, only the first part has it. */
+  correctedAt: z.number().optional(),
 });
 export type Story = z.infer<typeof storySchema>;
 

@@ -1,8 +1,11 @@
+import { uniqBy } from 'es-toolkit';
+
 import type { Photo } from '../primitives';
 import type { IssueContent } from './IssueContent';
 import { listIssueItems } from './walkIssueContent';
 
-/** Returns every photo that `content` prints, the front page's first. */
+/** Returns each photo and portrait that `content` prints once, the front page's first. */
 export function listIssuePhotos(content: IssueContent): Photo[] {
-  return listIssueItems(content).flatMap((item) => item.photos ?? []);
+  const photos = listIssueItems(content).flatMap((item) => item.photos ?? []);
+  return uniqBy(photos, ({ key }) => key);
 }

@@ -24,7 +24,7 @@ export type PrintedItem =
 
 /** Text or photos in an issue. `type` and `id` name the document that they come from. */
 export interface IssueItem {
-  type: ReportTargetType | 'event' | 'heart' | 'circlePhoto';
+  type: ReportTargetType | 'event' | 'heart' | 'circlePhoto' | 'portrait';
   id: string;
   /** Empty if the item belongs to no user. */
   authorId: string;
@@ -62,11 +62,19 @@ const UNATTRIBUTED_FIELDS = [
   'sudoku',
 ] as const;
 
+function walkPortrait<Item extends Story | Message>(item: Item, visit: Visitor): Item {
+  const { portrait, authorId } = item;
+  if (!portrait) return item;
+  const action = visit({ type: 'portrait', id: portrait.key, authorId, photos: [portrait] });
+  return action === 'keep' ? item : { ...item, portrait: undefined };
+}
+
 function walkStory(story: Story, visit: Visitor): Story {
   const { id, authorId, kind, photos } = story;
   const printedItem = { ...story, type: 'post' } as const;
   const action = visit({ type: 'post', id, authorId, photos, printedItem });
-  return action === 'keep' ? story : createStory({ id, kind, ...getRemovalFlags(action, story) });
+  if (action === 'keep') return walkPortrait(story, visit);
+  return createStory({ id, kind, ...getRemovalFlags(action, story) });
 }
 
 function walkLetterSubject(group: LetterGroup, visit: Visitor) {
@@ -80,7 +88,7 @@ function createMessageWalker(type: MessageType, heading: string, visit: Visitor)
   return (message: Message, index: number): Message => {
     const { id, authorId } = message;
     const action = visit({ type, id, authorId, printedItem: { ...message, type, heading } });
-    if (action === 'keep') return message;
+    if (action === 'keep') return walkPortrait(message, visit);
     // An answer's id ends in its author's user id, which must not outlive the account.
     const removedId = action === 'anonymize' ? id.replace(authorId, `removed-${index}`) : id;
     return {

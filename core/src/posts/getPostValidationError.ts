@@ -5,7 +5,7 @@ import { KIND_FIELD_NAMES, KIND_FIELDS, listKindTexts, type KindField } from './
 import { hasTextScore } from './matchResult';
 import { clearUnusedFields, listKindFields, POST_KINDS } from './postKinds';
 
-const TEXT_FIELD_NAMES = ['headline', ...KIND_FIELD_NAMES, 'body', 'bylineName'] as const;
+export const TEXT_FIELD_NAMES = ['headline', ...KIND_FIELD_NAMES, 'body', 'bylineName'] as const;
 export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
 
 /** Returns whether the post has neither a photo nor printable text. */

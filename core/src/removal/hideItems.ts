@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { Report } from '../documents/report';
-import { listStories, type IssueContent } from '../issue/IssueContent';
+import { listStories, type IssueContent, type Story } from '../issue/IssueContent';
 import { walkIssueContent } from '../issue/walkIssueContent';
 import type { RedactionTarget } from './RedactionTarget';
 
@@ -21,12 +21,17 @@ export function mergeHiddenItems(
   return sortBy(uniqBy([...reportedItems, ...unsentItems], getItemKey), [getItemKey]);
 }
 
-/** Returns the ids of all posts of the picture story that `postId` belongs to, or else `postId`. */
-export function listSeriesPostIds(content: IssueContent, postId: string): string[] {
+/** Returns the parts of the picture story that `postId` belongs to, or else its one story. */
+export function listSeriesStories(content: IssueContent, postId: string): Story[] {
   const stories = listStories(content);
   const seriesId = stories.find(({ id }) => id === postId)?.seriesId;
-  if (!seriesId) return [postId];
-  return stories.filter((story) => story.seriesId === seriesId).map(({ id }) => id);
+  return stories.filter((story) => (seriesId ? story.seriesId === seriesId : story.id === postId));
+}
+
+/** Returns the ids of all posts of the picture story that `postId` belongs to, or else `postId`. */
+export function listSeriesPostIds(content: IssueContent, postId: string): string[] {
+  const stories = listSeriesStories(content, postId);
+  return stories.length > 0 ? stories.map(({ id }) => id) : [postId];
 }
 
 /**

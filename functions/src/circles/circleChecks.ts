@@ -29,7 +29,7 @@ export async function resolveCirclePhoto(
 ): Promise<Photo | null | undefined> {
   if (key === null || key === undefined) return key;
   const record = await findDocument(db.photos.doc(key));
-  if (record === null || record.circleId !== circleId || record.postId !== null) {
+  if (record?.circleId !== circleId || record.postId !== null || record.isPortrait) {
     throw new AppError('notFound', `key ${key} is not a logo or cover of circleId ${circleId}`);
   }
   return { key, width: record.width, height: record.height };

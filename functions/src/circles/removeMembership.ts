@@ -10,6 +10,7 @@ import { getMembershipReference, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { startCircleDeletion } from './deleteCircle';
 import { assignEditorRole, notifyNewEditor, type EditorChange } from './editorRole';
+import { enqueuePortraitErasure } from './enqueuePortraitErasure';
 import { getMembershipsQuery, getSeatCount, requireMembership } from './memberships';
 
 /** `honoree` is included, so that a special edition is not deleted when all its guests leave. */
@@ -29,7 +30,7 @@ async function findSuccessor(
   return null;
 }
 
-/** Deletes `membership` and the member's own copy by email with `transaction`, which must not have written yet. Returns who succeeds an editor. */
+/** Deletes `membership`, its portrait and the member's own copy by email with `transaction`, which must not have written yet. Returns who succeeds an editor. */
 export async function deleteMembership(
   services: FunctionServices,
   circle: Circle,
@@ -55,6 +56,7 @@ export async function deleteMembership(
     editorChange = assignEditorRole(services, circle, successor, transaction);
     memberCount += getSeatCount(circle, 'editor') - getSeatCount(circle, successor.role);
   }
+  await enqueuePortraitErasure(services, membership);
   for (const { ref } of ownCopies.docs) transaction.delete(ref);
   transaction.delete(db.memberships.doc(membership.id));
   transaction.update(db.circles.doc(circle.id), { memberCount });

@@ -6,6 +6,7 @@ import pMap from 'p-map';
 import type { Database } from '../database/Database';
 import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
+import { getMembershipReference } from '../shared/access';
 import { deletePhotos } from './deletePhotos';
 
 /** Long, because the draft that references an upload may stay on an offline phone for weeks. */
@@ -24,7 +25,16 @@ async function getCirclePhotoUsage(db: Database, record: PhotoRecord): Promise<U
   return [circle.logo?.key, circle.coverPhoto?.key].includes(record.id) ? 'pending' : 'unused';
 }
 
+/** A portrait in use needs no further check: `erasePortrait` deletes it when that ends. */
+async function getPortraitUsage(db: Database, record: PhotoRecord): Promise<Usage> {
+  const membership = await findDocument(
+    getMembershipReference(db, record.circleId, record.ownerId),
+  );
+  return membership?.portrait?.key === record.id ? 'printed' : 'unused';
+}
+
 async function getUsage(db: Database, record: PhotoRecord): Promise<Usage> {
+  if (record.isPortrait) return getPortraitUsage(db, record);
   if (record.postId === null) return getCirclePhotoUsage(db, record);
   const post = await findDocument(db.posts.doc(record.postId));
   if (post?.authorId !== record.ownerId || !post.photoKeys.includes(record.id)) return 'unused';

@@ -11,16 +11,15 @@ import { createCallable } from '../shared/createCallable';
 import { cleanUpPhotos } from './cleanUpPhotos';
 import { getMediaUrls } from './getMediaUrls';
 import { submitCartoon } from './submitCartoon';
-import { uploadPhoto } from './uploadPhoto';
+import { UPLOAD_OPTIONS, uploadPhoto } from './uploadPhoto';
 
 export function createMediaFunctions(services: FunctionServices) {
   return {
-    // An upload at `LIMITS.uploadPixels` can decode to 200 MB.
-    uploadPhoto: createCallable(uploadPhotoContract, (call) => uploadPhoto(services, call), {
-      memory: '1GiB',
-      concurrency: 4,
-      timeoutSeconds: 120,
-    }),
+    uploadPhoto: createCallable(
+      uploadPhotoContract,
+      (call) => uploadPhoto(services, call),
+      UPLOAD_OPTIONS,
+    ),
     getMediaUrls: createCallable(getMediaUrlsContract, (call) => getMediaUrls(services, call), {
       memory: '512MiB',
       concurrency: 40,

@@ -1,7 +1,7 @@
 import { RENDITION_SIZES, type RenditionSize } from '@inkfold/core/contracts/media';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
-import sharp from 'sharp';
+import sharp, { type ResizeOptions } from 'sharp';
 
 const HEADER_LENGTH = 16;
 
@@ -34,6 +34,8 @@ export interface Renditions {
 
 const SUPPORTED_FORMATS = ['JPEG', 'PNG', 'WebP', 'GIF'];
 const MAX_SIZE = Math.max(...RENDITION_SIZES);
+/** In pixels. It fills the app's largest avatar at three pixels a point. */
+const PORTRAIT_SIZE = 400;
 const JPEG_QUALITY = 80;
 const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true } as const;
 
@@ -67,13 +69,13 @@ async function assertBelowPixelLimit(bytes: Buffer): Promise<void> {
 }
 
 /** Returns upright sRGB JPEG files without metadata. Transparency is flattened onto white. */
-export async function createRenditions(bytes: Buffer): Promise<Renditions> {
+async function encodeRenditions(bytes: Buffer, resize: ResizeOptions): Promise<Renditions> {
   assertFormatSupported(bytes);
   await assertBelowPixelLimit(bytes);
   // The default `failOn` level, `warning`, would refuse the harmless defects of many camera files.
   const { data, info } = await sharp(bytes, { failOn: 'error' })
     .autoOrient()
-    .resize(MAX_SIZE, MAX_SIZE, RESIZE_OPTIONS)
+    .resize(resize)
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw()
@@ -90,4 +92,14 @@ export async function createRenditions(bytes: Buffer): Promise<Renditions> {
     })),
   );
   return { width, height, files };
+}
+
+export function createRenditions(bytes: Buffer): Promise<Renditions> {
+  return encodeRenditions(bytes, { width: MAX_SIZE, height: MAX_SIZE, ...RESIZE_OPTIONS });
+}
+
+/** Keeps only a square. Of an image that is not square, it takes the part that most likely has the face. */
+export function createPortraitRenditions(bytes: Buffer): Promise<Renditions> {
+  const size = { width: PORTRAIT_SIZE, height: PORTRAIT_SIZE };
+  return encodeRenditions(bytes, { ...size, fit: 'cover', position: 'attention' });
 }

@@ -20,8 +20,10 @@ type Upload = Pick<PhotoRecord, 'id' | 'circleId' | 'ownerId' | 'postId'>;
 /** Well above `LIMITS.photosPerPost`, because an author may replace photos while drafting. */
 export const MAX_UPLOADS_PER_POST = 40;
 export const UPLOAD_RATE_LIMIT: RateLimit = { name: 'photoUploads', limit: 300, windowMs: DAY_MS };
+/** An upload at `LIMITS.uploadPixels` can decode to 200 MB. */
+export const UPLOAD_OPTIONS = { memory: '1GiB', concurrency: 4, timeoutSeconds: 120 } as const;
 
-function decodeBase64(base64: string): Buffer {
+export function decodeBase64(base64: string): Buffer {
   const byteLength = Buffer.byteLength(base64, 'base64');
   if (byteLength > LIMITS.uploadBytes) {
     throw new AppError('photoTooLarge', `${byteLength} bytes exceed ${LIMITS.uploadBytes}`, {

@@ -1,5 +1,6 @@
 import { DELETED_USER_ID } from '@inkfold/core/documents/user';
 import { idSchema } from '@inkfold/core/primitives';
+import { partition } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 
 import { releaseUserPurchases } from '../billing/releasePurchases';
@@ -12,7 +13,8 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { recordCircleIds, TOKEN_LIFETIME_MS } from './accountDeletions';
 import { endAccountAccess } from './deleteAccount';
 import { deleteDocuments } from './deleteDocuments';
-import { incrementContentRevision, redactIssues } from './redactIssues';
+import { redactIssues } from './redactIssues';
+import { incrementContentRevision } from './reviseIssues';
 import { withdrawOpenQuestions } from './withdrawOpenQuestions';
 
 /** Returns the queries for the documents that are deleted with the user. */
@@ -42,9 +44,12 @@ async function deleteUserPhotos(services: FunctionServices, userId: string): Pro
   const { db } = services;
   const query = db.photos.where('ownerId', '==', userId);
   const records = await listDocuments(query);
-  const postPhotos = records.filter(({ postId }) => postId !== null);
-  await deletePhotos(services, postPhotos);
-  for (const { id } of records.filter(({ postId }) => postId === null)) {
+  const [circlePhotos, ownPhotos] = partition(
+    records,
+    ({ postId, isPortrait }) => postId === null && !isPortrait,
+  );
+  await deletePhotos(services, ownPhotos);
+  for (const { id } of circlePhotos) {
     await db.photos.doc(id).update({ ownerId: DELETED_USER_ID });
   }
 }

@@ -8,7 +8,8 @@ import { deletePhotos } from '../media/deletePhotos';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 import { findItemSource, getReportsQuery, type ItemKey } from './printedItems';
-import { incrementContentRevision, redactIssues } from './redactIssues';
+import { redactIssues } from './redactIssues';
+import { incrementContentRevision } from './reviseIssues';
 import { incrementReportRevisions, listReviewerIds } from './reviewers';
 
 export const eraseItemTask = {

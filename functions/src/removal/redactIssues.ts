@@ -1,87 +1,13 @@
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 
-import type { Database } from '../database/Database';
-import { listDocuments } from '../database/documents';
-import { deleteStaleParts } from '../issues/issueParts';
-import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
-import { redactIssue } from './redactIssue';
+import { reviseIssues, type RevisionScope } from './reviseIssues';
 
-const MAX_PASS_COUNT = 10;
-
-/**
- * Makes a publication in progress recompose, because it commits only if the circle is unchanged.
- * Reads the circle, so `transaction` must not have written yet. Does nothing for a deleted circle.
- */
-export async function incrementContentRevision(
-  db: Database,
-  circleId: string,
-  transaction: Transaction,
-): Promise<void> {
-  const circle = await transaction.get(db.circles.doc(circleId));
-  if (circle.exists) transaction.update(circle.ref, { contentRevision: FieldValue.increment(1) });
-}
-
-/**
- * Deletes the superseded parts and the PDFs of each issue that has `isCleanupPending`. The flag is
- * cleared last, so a retry finds the issue although its content no longer names the author.
- */
-async function deleteStaleCopies(services: FunctionServices, circleId: string): Promise<void> {
-  const { db } = services;
-  const { docs } = await db.issues
-    .where('circleId', '==', circleId)
-    .where('isCleanupPending', '==', true)
-    .select('revision')
-    .get();
-  if (docs.length === 0) return;
-
-  const issueIds = docs.map(({ id }) => id);
-  await deleteDerivedPdfs(services, circleId, issueIds);
-  for (const issue of docs) {
-    await deleteStaleParts(db, issue.id);
-    await db.runTransaction(async (transaction) => {
-      const storedIssue = await transaction.get(issue.ref);
-      // A later revision has stale copies of its own, which its removal deletes.
-      if (storedIssue.get('revision') !== issue.get('revision')) return;
-      transaction.update(issue.ref, { isCleanupPending: FieldValue.delete() });
-    });
-  }
-}
-
-export interface Redaction {
-  circleId: string;
-  target: RedactionTarget;
-  /** The author of `target`. Only issues that list them in `sourceAuthorIds` are read. */
-  authorId: string;
-  /** No issue with an earlier `publishAt` contains `target`. */
-  firstPublishAt: number;
-}
-
-/**
- * Removes `target` from every published issue of the circle, and deletes the older copies.
- *
- * The caller must first erase the source documents and increment `contentRevision`. A publication
- * can still quote an issue that is not yet redacted, so the query repeats until it finds nothing
- * new; each redaction increments `contentRevision`, which makes a later commit recompose.
- */
-export async function redactIssues(
+/** Removes `target` from the issues. The preconditions of `reviseIssues` apply. */
+export function redactIssues(
   services: FunctionServices,
-  { circleId, target, authorId, firstPublishAt }: Redaction,
+  { target, ...scope }: RevisionScope & { target: RedactionTarget },
 ): Promise<void> {
-  const { db } = services;
-  const query = db.issues
-    .where('circleId', '==', circleId)
-    .where('sourceAuthorIds', 'array-contains', authorId)
-    .where('publishAt', '>=', new Date(firstPublishAt));
-  const redactedIssueIds = new Set<string>();
-  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-    const issues = await listDocuments(query);
-    const pendingIssues = issues.filter(({ id }) => !redactedIssueIds.has(id));
-    if (pendingIssues.length === 0) return deleteStaleCopies(services, circleId);
-    for (const issue of pendingIssues) {
-      if (await redactIssue(db, issue, target)) redactedIssueIds.add(issue.id);
-    }
-  }
-  throw new Error(`circleId ${circleId} has unredacted issues after ${MAX_PASS_COUNT} passes`);
+  return reviseIssues(services, scope, (content) => redactIssueContent(content, [target]));
 }

@@ -6,13 +6,17 @@ import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { joinIssuePartsLosslessly } from '@inkfold/core/issue/issueParts';
-import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
-import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import { getSnapshots } from '../database/documents';
 import { deleteStaleParts, readIssueContent, writeIssueParts } from '../issues/issueParts';
+
+/** Returns the next content of `issue`. It runs after `issue` was read, and again after a conflict. */
+export type ContentReviser = (
+  content: IssueContent,
+  issue: Issue,
+) => IssueContent | Promise<IssueContent>;
 
 /** Returns false, and writes nothing, if `issue.revision` is no longer the stored revision. */
 function commitRevision(
@@ -55,7 +59,7 @@ function commitRevision(
   });
 }
 
-/** Returns null if another removal has replaced the parts since `issue` was read. */
+/** Returns null if another revision has replaced the parts since `issue` was read. */
 async function findIssueContent(db: Database, issue: Issue): Promise<IssueContent | null> {
   try {
     return await readIssueContent(db, issue, joinIssuePartsLosslessly);
@@ -66,22 +70,22 @@ async function findIssueContent(db: Database, issue: Issue): Promise<IssueConten
 }
 
 /**
- * Stores the next revision of `issue` without `target`, and sets `isCleanupPending` on it. Returns
- * false after a conflict with another removal; the caller then reads the issue again.
+ * Stores the next revision of `issue`, unless it is unchanged, and sets `isCleanupPending`. Returns
+ * false after a conflict with another revision; the caller then reads the issue again.
  */
-export async function redactIssue(
+export async function reviseIssue(
   db: Database,
   issue: Issue,
-  target: RedactionTarget,
+  reviseContent: ContentReviser,
 ): Promise<boolean> {
   const content = await findIssueContent(db, issue);
   if (content === null) return false;
-  const redacted = redactIssueContent(content, [target]);
-  if (isDeepStrictEqual(redacted, content)) return true;
+  const revised = await reviseContent(content, issue);
+  if (isDeepStrictEqual(revised, content)) return true;
 
   const nextIssue = { ...issue, revision: issue.revision + 1 };
-  const partIds = await writeIssueParts(db, nextIssue, redacted);
-  const isCommitted = await commitRevision(db, issue, redacted, partIds);
+  const partIds = await writeIssueParts(db, nextIssue, revised);
+  const isCommitted = await commitRevision(db, issue, revised, partIds);
   if (!isCommitted) await deleteStaleParts(db, issue.id);
   return isCommitted;
 }

@@ -1,0 +1,107 @@
+import type { correctPostContract } from '@inkfold/core/contracts/corrections';
+import {
+  getCorrectionDeadline,
+  getCorrectionError,
+} from '@inkfold/core/corrections/correctionRules';
+import {
+  applyPostChanges,
+  getPostChange,
+  type PostChange,
+} from '@inkfold/core/corrections/PostChange';
+import type { Issue } from '@inkfold/core/documents/issue';
+import { type Post } from '@inkfold/core/documents/post';
+import { AppError } from '@inkfold/core/errors';
+import { LIMITS } from '@inkfold/core/limits';
+import { TEXT_FIELD_NAMES } from '@inkfold/core/posts/getPostValidationError';
+import { clearUnusedFields } from '@inkfold/core/posts/postKinds';
+import { listSeriesPostIds } from '@inkfold/core/removal/hideItems';
+import { isEqual, pick } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Database } from '../database/Database';
+import { getDocumentsById } from '../database/documents';
+import { readLatestContent } from '../issues/issueParts';
+import { getReportsQuery, requirePrintedItem } from '../removal/printedItems';
+import { incrementContentRevision } from '../removal/reviseIssues';
+import type { FunctionServices } from '../services/FunctionServices';
+import { requireMember } from '../shared/access';
+import type { Call } from '../shared/createCallable';
+import { applyCorrection, applyCorrectionTask } from './applyCorrection';
+
+function getTexts(post: Post) {
+  return pick(post, [...TEXT_FIELD_NAMES, 'photoCaptions']);
+}
+
+/** All posts of a picture story store the `bylineName`, although only the first prints it. */
+function applyChanges(posts: Post[], changes: PostChange[]): Post[] {
+  const { bylineName } = getPostChange(changes, posts[0]?.id ?? '').fields;
+  return posts.map((post) =>
+    clearUnusedFields({
+      ...applyPostChanges(post, changes),
+      ...(bylineName !== undefined && { bylineName }),
+    }),
+  );
+}
+
+async function assertNotReported(db: Database, posts: Post[], transaction: Transaction) {
+  for (const { circleId, id: targetId } of posts) {
+    const query = getReportsQuery(db, { circleId, targetType: 'post', targetId });
+    const reports = await transaction.get(query.where('status', '==', 'open').limit(1));
+    if (!reports.empty) throw new AppError('postReported', `postId ${targetId} has an open report`);
+  }
+}
+
+/** Writes `changes` to the post documents. `postIds` lists the posts of one story, the first in front. */
+function saveChanges(
+  { db, getNow }: FunctionServices,
+  issue: Issue,
+  postIds: string[],
+  changes: PostChange[],
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const storedPosts = await getDocumentsById(db.posts, postIds, transaction);
+    const posts = [...storedPosts.values()].filter(({ status }) => status === 'published');
+    if (changes.some(({ postId }) => !posts.some(({ id }) => id === postId))) {
+      throw new AppError('notFound', `changes name a post that is not among ${postIds.join()}`);
+    }
+    const correctedPosts = applyChanges(posts, changes);
+    if (isEqual(correctedPosts.map(getTexts), applyChanges(posts, []).map(getTexts))) return;
+
+    const now = getNow();
+    if (now >= getCorrectionDeadline(issue)) {
+      throw new AppError('correctionClosed', `issueId ${issue.id} is past its deadline`, {
+        limit: LIMITS.correctionDays,
+      });
+    }
+    const error = getCorrectionError(correctedPosts);
+    if (error) throw new AppError('invalidInput', `The corrected post is invalid: ${error}`);
+    await assertNotReported(db, posts, transaction);
+    await incrementContentRevision(db, issue.circleId, transaction);
+    correctedPosts.forEach((post, index) => {
+      transaction.update(db.posts.doc(post.id), {
+        ...getTexts(post),
+        updatedAt: new Date(now),
+        ...(index === 0 && { correctedAt: new Date(now) }),
+      });
+    });
+  });
+}
+
+export async function correctPost(
+  services: FunctionServices,
+  { userId, request: { circleId, postId, changes } }: Call<typeof correctPostContract>,
+): Promise<void> {
+  const { db } = services;
+  await requireMember(db, circleId, userId);
+  const key = { circleId, targetType: 'post', targetId: postId } as const;
+  const { authorId, issue } = await requirePrintedItem(db, key);
+  if (authorId !== userId) {
+    throw new AppError('permissionDenied', `postId ${postId} has another author`);
+  }
+  const postIds = listSeriesPostIds(await readLatestContent(db, issue), postId);
+  await saveChanges(services, issue, postIds, changes);
+  // These steps run also if nothing changed, because an earlier call may have terminated here.
+  const correction = { issueId: issue.id, postId, authorId };
+  await services.taskQueue.enqueue(applyCorrectionTask, correction);
+  await applyCorrection(services, correction);
+}
