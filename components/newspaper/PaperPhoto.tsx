@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADIUS } from '@/constants/layout';
 import { useAsyncData } from '@/hooks/data/useAsyncData';
 import type { PhotoLoader } from '@/state/photos/PhotoLoader';
 
@@ -29,7 +30,7 @@ export function PaperPhoto({
   loadPhoto,
   onSettled,
 }: PaperPhotoProps) {
-  const { photo, crop } = element;
+  const { photo, crop, isRound } = element;
   const source = useAsyncData(['paperPhoto', photo.key, size], () => loadPhoto(photo, size));
 
   const isMissing = source.data === null || source.error !== undefined;
@@ -41,8 +42,15 @@ export function PaperPhoto({
   const width = element.width / crop.width;
   const height = element.height / crop.height;
   return (
-    <View style={[styles.frame, getRectStyle(element), { backgroundColor: placeholderColor }]}>
-      {isMissing && <Icon name="image-off-outline" size={32} color="onSheetMuted" />}
+    <View
+      style={[
+        styles.frame,
+        isRound && styles.round,
+        getRectStyle(element),
+        { backgroundColor: placeholderColor },
+      ]}
+    >
+      {isMissing && !isRound && <Icon name="image-off-outline" size={32} color="onSheetMuted" />}
       {source.data ? (
         <Image
           testID="paper-photo"
@@ -61,4 +69,5 @@ export function PaperPhoto({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  round: { borderRadius: RADIUS.pill },
 });

@@ -25,7 +25,8 @@ export const puzzles: typeof english = {
         'Diesmal gibt es kein Kreuzworträtsel. Die Überschriften hatten weniger als sechs geeignete Wörter.',
       fewCrossings:
         'Diesmal gibt es kein Kreuzworträtsel. Zu wenige Wörter der Überschriften passten zusammen.',
-      removed: 'Das Kreuzworträtsel fehlt, weil seine Beiträge entfernt oder ausgeblendet wurden.',
+      removed:
+        'Das Kreuzworträtsel fehlt, weil seine Beiträge korrigiert, entfernt oder ausgeblendet wurden.',
       unknown: 'Diese Ausgabe hat kein Kreuzworträtsel.',
     },
     across: 'Waagerecht',

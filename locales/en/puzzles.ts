@@ -20,7 +20,8 @@ export const puzzles = {
         'No crossword this time. Posts that may hold serious news are left out, and too little remained.',
       fewWords: 'No crossword this time. The headlines had fewer than six suitable words.',
       fewCrossings: 'No crossword this time. Too few of the headlines’ words fitted together.',
-      removed: 'The crossword is gone, because the posts behind it were removed or hidden.',
+      removed:
+        'The crossword is gone, because the posts behind it were corrected, removed or hidden.',
       unknown: 'This issue has no crossword.',
     },
     across: 'Across',

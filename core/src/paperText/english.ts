@@ -77,6 +77,7 @@ export const ENGLISH_TEXT = {
   heartsKicker: 'Hearts',
   weeklyQuestion: 'Question of the week',
   leadershipQuestions: { board: 'Questions for the board', boss: 'Questions for the boss' },
+  corrected: 'Corrected',
   removedPost: 'This post was removed.',
   removedMessage: 'This contribution was removed.',
   removedQuestion: 'This question was removed.',

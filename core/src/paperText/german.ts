@@ -70,6 +70,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   heartsKicker: 'Herzen',
   weeklyQuestion: 'Frage der Woche',
   leadershipQuestions: { board: 'Fragen an den Vorstand', boss: 'Fragen an die Chefetage' },
+  corrected: 'Korrigiert',
   removedPost: 'Dieser Beitrag wurde entfernt.',
   removedMessage: 'Diese Zuschrift wurde entfernt.',
   removedQuestion: 'Diese Frage wurde entfernt.',

@@ -88,6 +88,8 @@ export interface PhotoElement extends Rect {
   photo: Photo;
   /** The visible part, in fractions (0-1) of the photo's size. Always centred, never distorted. */
   crop: Rect;
+  /** A portrait: clipped to a circle, and without a placeholder icon if it is missing. */
+  isRound?: boolean;
 }
 
 /** A filled rectangle. Rules are thin rectangles. */

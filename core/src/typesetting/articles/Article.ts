@@ -29,6 +29,8 @@ export interface TextBlock {
   /** A bullet, number or letter that hangs in the left margin. */
   marker?: string;
   target?: TapTarget;
+  /** Printed beside the passage, which is a name. */
+  portrait?: Photo;
   /** Printed only in this medium. */
   medium?: 'print' | 'screen';
 }
@@ -123,6 +125,8 @@ export interface Article {
   greeting: Passage | null;
   headline: Passage | null;
   byline: Passage | null;
+  /** Printed beside the byline. */
+  portrait?: Photo;
   icon: IconName | null;
   figure: FigureSource | null;
   blocks: Block[];

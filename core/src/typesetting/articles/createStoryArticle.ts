@@ -73,14 +73,24 @@ function getByline(story: Story, { variant, headline, blocks }: StoryForm, text:
   return text[POST_KINDS[story.kind].bylineFormat](name);
 }
 
+/** A portrait shows the author, so none prints for a proxy's post. A notice and a brief have no room. */
+function getPortrait({ portrait, bylineName }: Story, variant: Article['variant']) {
+  return bylineName || variant === 'notice' || variant === 'briefs' ? undefined : portrait;
+}
+
 /** Returns `blocks` with `name` after their last word, or null if the name needs a byline. */
-function signBlocks(blocks: Block[], variant: Article['variant'], name: string): Block[] | null {
+function signBlocks(
+  blocks: Block[],
+  variant: Article['variant'],
+  { name, hasPortrait }: { name: string; hasPortrait: boolean },
+): Block[] | null {
   const last = blocks.at(-1);
   const isShort =
     ['short', 'picture', 'briefs'].includes(variant) &&
     getTextLength({ blocks }) < BODY_LENGTHS.minRunningText;
   if (!isShort || last?.kind !== 'text' || last.role !== 'body' || last.marker) return null;
   if (endsWithName(blocks, name)) return blocks;
+  if (hasPortrait) return null;
   return [...blocks.slice(0, -1), { ...last, passage: appendSignature(last.passage, name) }];
 }
 
@@ -115,6 +125,10 @@ function applyQuotation(story: Story, form: StoryForm, text: PaperText): StoryFo
   const body = story.body.trim();
   if (form.variant !== 'quote' || !/^[\p{L}\p{N}]/u.test(body)) return form;
   return { ...form, blocks: parseText(text.formatQuotation(body), form.language) };
+}
+
+function createCorrectionBlocks({ id, correctedAt }: Story, text: PaperText): Block[] {
+  return correctedAt ? createBlocks(`${id}/corrected`, 'footnote', text.corrected) : [];
 }
 
 function createRemovedArticle({ id, isHidden }: Story, text: PaperText): Article {
@@ -155,9 +169,13 @@ export function createStoryArticle(
     ...(greeting && !form.headline ? [createGreetingBlock(greeting)] : []),
     ...(isBodyInFigure ? [] : bodyBlocks),
   ];
+  const portrait = getPortrait(story, variant);
   const hasPlainByline = POST_KINDS[kind].bylineFormat === 'formatByline';
   const signedBlocks = hasPlainByline
-    ? signBlocks(blocks, variant, getAuthorName(story, text))
+    ? signBlocks(blocks, variant, {
+        name: getAuthorName(story, text),
+        hasPortrait: Boolean(portrait),
+      })
     : null;
   const isSignedNotice = variant === 'notice' && endsWithName(blocks, getAuthorName(story, text));
   const title = form.headline?.text ?? (getPostTitle(story, issue.language) || story.authorName);
@@ -170,11 +188,12 @@ export function createStoryArticle(
       byline: signedBlocks || isSignedNotice ? '' : getByline(story, form, text),
       icon: POST_KINDS[kind].printedIcon,
       figure,
-      blocks: signedBlocks ?? blocks,
+      blocks: [...(signedBlocks ?? blocks), ...createCorrectionBlocks(story, text)],
       target: { kind: 'post', postId: id },
     }),
     posts: [{ id, authorId, title }],
     ...(result && { scoreboard: createScoreboard(id, result, text) }),
+    portrait,
     greeting: form.headline && greeting,
     headline: createRichPassage(`${id}/headline`, form.headline, language),
   };

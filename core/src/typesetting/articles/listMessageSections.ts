@@ -36,7 +36,7 @@ export function createMessageBlocks(
 }
 
 function createLetterBlocks(message: Message, target: TapTarget, language: Language): Block[] {
-  const { id, isRemoved, isHidden, authorName } = message;
+  const { id, isRemoved, isHidden, authorName, portrait } = message;
   const text = getPaperText(language);
   if (isRemoved) {
     const note = isHidden ? text.hiddenMessage : text.removedMessage;
@@ -46,7 +46,7 @@ function createLetterBlocks(message: Message, target: TapTarget, language: Langu
     ...createMessageBlocks(message, language, { target, keepsWithNext: true }).map(
       (block, index) => (index === 0 ? { ...block, isSpaced: true } : block),
     ),
-    ...createBlocks(`${id}/name`, 'signature', authorName, { target }),
+    ...createBlocks(`${id}/name`, 'signature', authorName, { target, portrait }),
   ];
 }
 
@@ -54,7 +54,11 @@ function createAnswerBlocks(answer: Message, language: Language): Block[] {
   const target: TapTarget = { kind: 'answer', answerId: answer.id };
   if (answer.isRemoved) return createLetterBlocks(answer, target, language);
   return [
-    ...createBlocks(`${answer.id}/name`, 'strong', answer.authorName, { target, isSpaced: true }),
+    ...createBlocks(`${answer.id}/name`, 'strong', answer.authorName, {
+      target,
+      portrait: answer.portrait,
+      isSpaced: true,
+    }),
     ...createMessageBlocks(answer, language, { target }),
   ];
 }

@@ -17,6 +17,7 @@ import {
   createVerseRows,
   isListItem,
 } from './createHangingRows';
+import { createPortraitRows } from './createPortraitRows';
 import { createTableRows } from './createTableRows';
 
 export interface BodyFormat {
@@ -84,6 +85,8 @@ function keepLinesTogether(rows: Row[], keepsWithNext: boolean): void {
 function createBlockLines(body: Body, block: TextBlock, index: number, isIndented: boolean): Row[] {
   const { context, blocks, bodyStyle, width, hasDropCap } = body;
   const style = getBlockStyle(context, block.role, bodyStyle);
+  const { passage: name, portrait } = block;
+  if (portrait) return createPortraitRows(context, { name, portrait }, style, width);
   if (isListItem(block)) return createListItemRows(context, block, blocks, style, width);
   if (block.role === 'verse') return createVerseRows(block, style, width);
   if (block.role === 'letter') return createLetterRows(block, style, width);

@@ -16,6 +16,7 @@ import {
 } from '../textStyles';
 import { createHeartRows, hasHeartButton, HEART_SIZE } from './createHeartRows';
 import { createScoreboardRows } from './createScoreboardRows';
+import { createPortraitRows } from './createPortraitRows';
 import { createTitleBarRows } from './createTitleBarRows';
 
 interface HeaderRows {
@@ -110,7 +111,7 @@ function createHeadlineRows(
 
 function createBylineRows(
   context: LayoutContext,
-  { byline, target, variant }: Article,
+  { byline, portrait, target, variant }: Article,
   width: number,
   align: TextStyle['align'],
 ): Row[] {
@@ -124,7 +125,7 @@ function createBylineRows(
     hasHeartButton(context, target) ? 0.85 * HEART_SIZE : 0,
   );
   return createHeartRows(context, target, { width, isCentered: align === 'center' }, (textWidth) =>
-    createTextRows(byline, { ...style, lineHeight }, textWidth),
+    createPortraitRows(context, { name: byline, portrait }, { ...style, lineHeight }, textWidth),
   );
 }
 

@@ -46,7 +46,8 @@ export class PagePainter {
           this.drawNativeText(element);
           break;
         case 'photo':
-          this.drawPhoto(element, photos.get(element) ?? null);
+          if (element.isRound) this.drawPortrait(element, photos.get(element) ?? null);
+          else this.drawPhoto(element, photos.get(element) ?? null);
           break;
         case 'rect':
           this.fillRect(element, this.palette[element.color]);
@@ -129,6 +130,19 @@ export class PagePainter {
     const height = element.height / crop.height;
     this.document.save().rect(x, y, element.width, element.height).clip();
     this.document.image(bytes, x - crop.x * width, y - crop.y * height, { width, height });
+    this.document.restore();
+  }
+
+  private drawPortrait({ x, y, width }: PhotoElement, bytes: Buffer | null): void {
+    if (bytes === null) return;
+    // PDFKit embeds a data URI once, but a `Buffer` at each use.
+    const dataUri = `data:image/jpeg;base64,${bytes.toString('base64')}`;
+    const radius = width / 2;
+    this.document
+      .save()
+      .circle(x + radius, y + radius, radius)
+      .clip();
+    this.document.image(dataUri, x, y, { width, height: width });
     this.document.restore();
   }
 
