@@ -27,11 +27,13 @@ import { WeeklySetupScreen } from '../participation/WeeklySetupScreen';
 import { PlansScreen } from '../plans/PlansScreen';
 import { YearbookScreen } from '../plans/YearbookScreen';
 import { PuzzlesScreen } from '../puzzles/PuzzlesScreen';
+import { CorrectionScreen } from '../reader/CorrectionScreen';
 import { MyPaperScreen } from '../reader/MyPaperScreen';
 import { ReaderScreen } from '../reader/ReaderScreen';
 import { ChangeEmailScreen } from '../settings/ChangeEmailScreen';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
+import { PortraitScreen } from '../settings/PortraitScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { BrowserPostsScreen } from '../special-edition/BrowserPostsScreen';
 import { ContributorsScreen } from '../special-edition/ContributorsScreen';
@@ -81,6 +83,8 @@ const rootStack = createNativeStackNavigator({
     Reader: { screen: ReaderScreen, options: READER_OPTIONS },
     MyPaper: { screen: MyPaperScreen, options: READER_OPTIONS },
     ChangeEmail: ChangeEmailScreen,
+    Correction: { screen: CorrectionScreen, options: { animation: 'slide_from_bottom' } },
+    Portrait: PortraitScreen,
     DeleteAccount: DeleteAccountScreen,
     Licenses: LicensesScreen,
     EditionSetup: EditionSetupScreen,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CartoonSuggestion } from '@/components/cartoon/CartoonSuggestion';
 import { CircleNotices } from '@/components/circles/CircleNotices';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
+import { CorrectionCards } from '@/components/corrections/CorrectionCards';
 import { AttentionBanner } from '@/components/newsroom/AttentionBanner';
 import { FirstWeekGuide } from '@/components/newsroom/FirstWeekGuide';
 import { FormerCircleWork } from '@/components/newsroom/FormerCircleWork';
@@ -41,6 +42,7 @@ function CircleNewsroom(ownCircle: OwnCircle) {
       {entries.map((entry) => (
         <RefusedEntryCard key={entry.path} entry={entry} />
       ))}
+      <CorrectionCards circleId={circle.id} />
       <CircleNotices circle={circle} />
       {isOpen ? <NewIssueRow circle={circle} /> : <PublishedEditionState circle={circle} />}
       {isGuideVisible && <FirstWeekGuide {...ownCircle} hasPost={hasPost} />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
 
-import { Avatar } from '../ui/Avatar';
+import { MemberAvatar } from '../circles/MemberAvatar';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 
 interface MemberRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
@@ -20,7 +20,7 @@ export function MemberRow({ member, teamName, ...rowProps }: MemberRowProps) {
       {...rowProps}
       title={isSelf ? t('circleSettings.members.you', { name: displayName }) : displayName}
       subtitle={[t(`common.roles.${role}`), teamName].filter(Boolean).join(' · ')}
-      leading={<Avatar userId={userId} name={displayName} />}
+      leading={<MemberAvatar member={member} />}
     />
   );
 }

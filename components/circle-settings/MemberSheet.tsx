@@ -3,21 +3,22 @@ import {
   setMemberRoleContract,
   transferEditorRoleContract,
 } from '@inkfold/core/contracts/members';
-import type { Membership } from '@inkfold/core/documents/membership';
+import { isEditorRole, type Membership } from '@inkfold/core/documents/membership';
 import type { Team } from '@inkfold/core/documents/team';
 import { canChangeRole, canRemoveMember } from '@inkfold/core/members/memberPermissions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { useRemovePortraits } from '@/hooks/circles/usePortraits';
 import { useOptimisticValue } from '@/hooks/data/useOptimisticValue';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
+import { MemberAvatar } from '../circles/MemberAvatar';
 import { ActionRow } from '../ui/ActionRow';
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
 import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -36,6 +37,7 @@ function MemberActions({ viewer, member, teams, onClose }: MemberSheetProps) {
   const { backend } = useServices();
   const request = { circleId: member.circleId, memberId: member.userId };
   const name = member.displayName;
+  const removePortraits = useRemovePortraits();
   const [isCoEditor, setIsCoEditor] = useOptimisticValue(member.role === 'coEditor', (isOn) =>
     backend.call(setMemberRoleContract, { ...request, role: isOn ? 'coEditor' : 'member' }),
   );
@@ -87,6 +89,13 @@ function MemberActions({ viewer, member, teams, onClose }: MemberSheetProps) {
           />
         </>
       )}
+      {member.portrait && isEditorRole(viewer.role) && (
+        <ActionRow
+          title={t('portraits.remove')}
+          icon="image-off-outline"
+          performAction={() => removePortraits([member], t('portraits.removeMemberTitle', { name }))}
+        />
+      )}
       {canRemoveMember(viewer, member) && (
         <ActionRow
           title={t('circleSettings.members.remove')}
@@ -106,7 +115,7 @@ export function MemberSheet(props: MemberSheetProps) {
   const { member, isOpen, onClose } = props;
   const header = (
     <Row style={styles.fill}>
-      <Avatar userId={member.userId} name={member.displayName} size={52} />
+      <MemberAvatar member={member} size={52} />
       <View style={styles.fill}>
         <AppText variant="heading" role="heading">
           {member.displayName}

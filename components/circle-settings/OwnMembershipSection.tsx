@@ -6,6 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useTeams } from '@/hooks/circles/useTeams';
 
+import { PortraitRow } from '../portraits/PortraitRow';
 import { RowGroup, Section } from '../ui/Section';
 import { TextRow } from '../ui/TextRow';
 import { TeamChoiceRow } from './TeamChoiceRow';
@@ -27,6 +28,7 @@ export function OwnMembershipSection({ circle, membership }: OwnCircle) {
             backend.call(setMemberNameContract, { circleId: circle.id, displayName })
           }
         />
+        <PortraitRow circleId={circle.id} />
         {teams.length > 0 && (
           <TeamChoiceRow
             title={t('circleSettings.teams.ownTeam')}

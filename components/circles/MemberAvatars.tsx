@@ -8,12 +8,12 @@ import { useLiveData } from '@/hooks/data/useLiveData';
 import { getMembersSource } from '@/services/queries/circleSources';
 
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
+import { MemberAvatar } from './MemberAvatar';
 
 const AVATAR_COUNT = 5;
 const AVATAR_SIZE = 24;
 
-/** A few members' initials and the member count. */
+/** A few members' avatars and the member count. */
 export function MemberAvatars({ circle }: { circle: Circle }) {
   const styles = useStyles();
   // A special edition's `memberCount` excludes its organiser and honorees.
@@ -23,9 +23,9 @@ export function MemberAvatars({ circle }: { circle: Circle }) {
   );
   return (
     <View accessible aria-label={useCircleSummary()(circle)} style={styles.row}>
-      {members.slice(0, circle.memberCount).map(({ userId, displayName }) => (
-        <View key={userId} style={styles.ring}>
-          <Avatar userId={userId} name={displayName} size={AVATAR_SIZE} />
+      {members.map((member) => (
+        <View key={member.id} style={styles.ring}>
+          <MemberAvatar member={member} size={AVATAR_SIZE} />
         </View>
       ))}
       <AppText variant="small" color="muted" style={styles.count}>

@@ -30,7 +30,7 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
       }
       text={entry.text}
     >
-      {isTransientError(error) && (
+      {(isTransientError(error) || error.code === 'postReported') && (
         <Button label={t('common.retry')} variant="plain" isCompact onPress={retry.run} />
       )}
       <Button label={t('newsroom.dismiss')} variant="plain" isCompact onPress={dismiss.run} />

@@ -11,6 +11,7 @@ import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 
 interface UnsentTextCardProps {
+  tone?: 'danger' | 'warning';
   title: string;
   reason: string;
   text: string;
@@ -19,12 +20,12 @@ interface UnsentTextCardProps {
 }
 
 /** Text that could not be sent, with the reason and a way to copy it. */
-export function UnsentTextCard({ title, reason, text, children }: UnsentTextCardProps) {
+export function UnsentTextCard({ tone = 'danger', title, reason, text, children }: UnsentTextCardProps) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   return (
     <Card>
-      <Pill tone="danger" icon="alert-circle-outline" label={title} />
+      <Pill tone={tone} icon="alert-circle-outline" label={title} />
       <AppText variant="small" color="muted">
         {reason}
       </AppText>

@@ -1,3 +1,4 @@
+import type { Issue } from '@inkfold/core/documents/issue';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import type { Story } from '@inkfold/core/issue/IssueContent';
 import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
@@ -7,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CorrectionRow } from '@/components/corrections/CorrectionRow';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,6 +20,7 @@ import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useToastAction } from '@/hooks/data/useAction';
 import { useUnprintedLetters } from '@/hooks/participation/useContributions';
 import { useCopyText } from '@/hooks/ui/useCopyText';
+import type { CorrectionTarget } from '@/state/corrections/Correction';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
@@ -28,7 +31,10 @@ import { ReportForm } from './ReportForm';
 
 interface ItemActionsProps extends OwnCircle {
   item: PrintedItem;
+  /** The issue that prints `item`. */
+  issue: Issue;
   onClose(): void;
+  onCorrect(target: CorrectionTarget): void;
   onShareClipping(story: Story): void;
 }
 
@@ -37,7 +43,9 @@ export function ItemActions({
   circle,
   membership,
   item,
+  issue,
   onClose,
+  onCorrect,
   onShareClipping,
 }: ItemActionsProps) {
   const { t } = useTranslation();
@@ -74,6 +82,11 @@ export function ItemActions({
     onShareClipping(story);
   }
 
+  function openCorrection(target: CorrectionTarget) {
+    onClose();
+    onCorrect(target);
+  }
+
   if (form) {
     const forms: Record<typeof form, ReactNode> = {
       letter: <LetterEditor circle={circle} postId={item.id} letter={letter} />,
@@ -98,6 +111,9 @@ export function ItemActions({
   }
   return (
     <View style={styles.content}>
+      {item.type === 'post' && isAuthor && (
+        <CorrectionRow issue={issue} postId={getRemovalTarget(item).targetId} onOpen={openCorrection} />
+      )}
       {item.type === 'post' && !circle.isSpecialEdition && (
         <ReactionRows
           circle={circle}

@@ -113,8 +113,10 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
       renderItemActions={(shareClipping) => (
         <ItemActionsSheet
           circleId={circleId}
+          issue={issue}
           content={content}
           item={item}
+          onCorrect={(target) => navigation.navigate('Correction', target)}
           onClose={() => setItem(null)}
           onShareClipping={shareClipping}
         />

@@ -76,6 +76,7 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
     },
     [sources],
   );
+  const selectedIssue = sources.find(({ issue }) => issue.circleId === selection.circleId)?.issue;
 
   return (
     <Reader
@@ -92,9 +93,11 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
       onPressPuzzle={openSudoku}
       renderHeart={renderHeart}
       renderItemActions={(shareClipping) =>
-        selection.circleId && (
+        selectedIssue && (
           <ItemActionsSheet
-            circleId={selection.circleId}
+            circleId={selectedIssue.circleId}
+ issue={selectedIssue}
+          onCorrect={(target) => navigation.navigate('Correction', target)}
             content={content}
             item={selection.item}
             onClose={() => setSelection({ ...selection, item: null })}

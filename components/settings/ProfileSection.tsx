@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 
+import { PortraitRow } from '../portraits/PortraitRow';
 import { Hint } from '../ui/Hint';
 import { RowGroup, Section } from '../ui/Section';
 import { TextRow } from '../ui/TextRow';
@@ -23,6 +24,7 @@ export function ProfileSection({ user }: { user: User }) {
           schema={displayNameSchema}
           saveText={(displayName) => backend.call(updateDisplayNameContract, { displayName })}
         />
+        <PortraitRow />
         <BirthdayRow birthday={user.birthday} />
       </RowGroup>
       <Hint icon="lock-outline" text={t('settings.birthday.hint')} />

@@ -5,12 +5,14 @@ import { circleSettings } from './circleSettings';
 import { circles } from './circles';
 import { common } from './common';
 import { composer } from './composer';
+import { corrections } from './corrections';
 import { emailReaders } from './emailReaders';
 import { errors } from './errors';
 import { fixtures } from './fixtures';
 import { newsroom } from './newsroom';
 import { participation } from './participation';
 import { plans } from './plans';
+import { portraits } from './portraits';
 import { puzzles } from './puzzles';
 import { reader } from './reader';
 import { rhythm } from './rhythm';
@@ -27,12 +29,14 @@ export const de = {
   circles,
   common,
   composer,
+  corrections,
   emailReaders,
   errors,
   fixtures,
   newsroom,
   participation,
   plans,
+  portraits,
   puzzles,
   reader,
   rhythm,

@@ -6,6 +6,7 @@ import { SERVER_TIME } from '@/services/Database';
 import type { Services } from '@/services/Services';
 import type { Unsubscribe } from '@/services/Unsubscribe';
 
+import { getCorrectionPath, getCorrectionText, type Correction } from '../corrections/Correction';
 import { getUserPath } from '../storage/storagePaths';
 import { readStoredState, writeStoredState } from '../storage/storedState';
 import { isTransientError, SyncLoop } from '../sync/SyncLoop';
@@ -116,6 +117,17 @@ export class Outbox {
       kind: 'removal',
       text: '',
       operation: { type: 'call', name: 'removeEvent', request: { circleId, eventId } },
+    });
+  }
+
+  /** It replaces an unsent correction of the same post, so `correction` must include those changes. */
+  correctPost(correction: Correction): Promise<void> {
+    return this.addEntry({
+      path: getCorrectionPath(correction.postId),
+      circleId: correction.circleId,
+      kind: 'correction',
+      text: getCorrectionText(correction),
+      operation: { type: 'correct', correction },
     });
   }
 

@@ -6,6 +6,7 @@ import {
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { correctionSchema } from '../corrections/Correction';
 import { addDefaults, type StoredFormat } from '../storage/StoredFormat';
 import { writeErrorSchema } from '../sync/WriteError';
 
@@ -26,6 +27,7 @@ const operationSchema = z.discriminatedUnion('type', [
     serverTimeFields: z.array(z.string()),
   }),
   z.object({ type: z.literal('delete') }),
+  z.object({ type: z.literal('correct'), correction: correctionSchema }),
   z.object({
     type: z.literal('call'),
     name: z.enum(['reportItem', 'removeItem', 'removeEvent']),
@@ -37,7 +39,7 @@ const outboxEntrySchema = z.object({
   /** A document path, or `<callable>/<targetType>/<targetId>`. The outbox holds one entry a path. */
   path: z.string(),
   circleId: z.string(),
-  kind: z.enum(['heart', 'letter', 'answer', 'vote', 'question', 'event', 'report', 'removal']),
+  kind: z.enum(['heart', 'letter', 'answer', 'vote', 'question', 'event', 'report', 'removal', 'correction']),
   /** The user's input, which is displayed if the write is rejected. */
   text: z.string(),
   operation: operationSchema,

@@ -1,5 +1,7 @@
 import type { Contract } from '@inkfold/core/contracts/Contract';
+import { correctPostContract } from '@inkfold/core/contracts/corrections';
 import { getErrorCode } from '@inkfold/core/errors';
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
 import { SERVER_TIME, type Database } from '@/services/Database';
@@ -31,6 +33,10 @@ export async function sendOutboxEntry(
   if (operation.type === 'delete') return database.deleteDocument(path);
   if (operation.type === 'call') {
     await backend.call<Contract>(OUTBOX_CONTRACTS[operation.name], operation.request);
+    return;
+  }
+  if (operation.type === 'correct') {
+    await backend.call(correctPostContract, omit(operation.correction, ['issueId']));
     return;
   }
   const serverTimes = operation.serverTimeFields.map((name) => [name, SERVER_TIME]);

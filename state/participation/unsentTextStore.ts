@@ -12,6 +12,7 @@ import type { StoredFormat } from '../storage/StoredFormat';
 /** The key segments that follow `<circleId>/<form>`, by form. A key without `field` names the whole form. */
 interface FormSegments {
   letter: [postId: string];
+  correction: [postId: string];
   weeklyAnswer: [questionId: string];
   reply: [questionId: string];
   question: [questionId: string];

@@ -104,6 +104,7 @@ export function createTestServices(userId = 'anna') {
     photoLibrary: { savePhoto: jest.fn(async () => 'saved') },
     photoPicker: {
       pickPhotos: jest.fn(async () => ({ status: 'canceled' })),
+      pickPortrait: jest.fn(async () => ({ status: 'canceled' })),
       recoverPhotos: jest.fn(async () => ({ status: 'canceled' })),
     },
     shares: new FakeShareSource(),

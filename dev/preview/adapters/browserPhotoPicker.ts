@@ -39,5 +39,6 @@ export const browserPhotoPicker: PhotoPicker = {
     if (files.length === 0) return { status: 'canceled' };
     return encodePhotos(files.slice(0, maxCount), encodeFile);
   },
+  pickPortrait: (source) => browserPhotoPicker.pickPhotos(source, 1),
   recoverPhotos: async () => ({ status: 'canceled' }),
 };

@@ -8,7 +8,7 @@ import {
   listPersonalIssueIds,
 } from '@inkfold/core/editions/personalIssueAccess';
 import { AppError } from '@inkfold/core/errors';
-import { listStories } from '@inkfold/core/issue/IssueContent';
+import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Language } from '@inkfold/core/primitives';
 import { hideItems } from '@inkfold/core/removal/hideItems';
@@ -69,7 +69,7 @@ async function composeContent(
       const issue = hideItems(await readIssueContent(db, source), hiddenItems);
       const photos = source.hasExpiredPhotos
         ? []
-        : listStories(issue).flatMap(({ photos }) => photos);
+        : listIssuePhotos(issue);
       for (const { key } of photos) circleIdsByPhotoKey.set(key, source.circleId);
       return issue;
     }),

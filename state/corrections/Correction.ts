@@ -1,0 +1,30 @@
+import { postChangeSchema } from '@inkfold/core/corrections/PostChange';
+import { parseJson } from '@inkfold/core/parseJson';
+import { z } from 'zod';
+
+/** What an author has changed in a printed story. `postId` is the first post of a picture story. */
+export const correctionSchema = z.object({
+  circleId: z.string(),
+  issueId: z.string(),
+  postId: z.string(),
+  changes: z.array(postChangeSchema),
+});
+export type Correction = z.infer<typeof correctionSchema>;
+export type CorrectionTarget = Omit<Correction, 'changes'>;
+
+/** The unsent text of a correction form is the correction as JSON. */
+export function parseCorrection(text: string | undefined): Correction | undefined {
+  return text === undefined ? undefined : correctionSchema.safeParse(parseJson(text)).data;
+}
+
+/** Returns the changed texts, to show and to copy. */
+export function getCorrectionText({ changes }: Correction): string {
+  return changes
+    .flatMap(({ fields, captions }) => [...Object.values(fields), ...Object.values(captions)])
+    .filter((text) => text.trim() !== '')
+    .join('\n\n');
+}
+
+export function getCorrectionPath(postId: string): string {
+  return `correctPost/post/${postId}`;
+}
