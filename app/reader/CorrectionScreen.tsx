@@ -23,7 +23,11 @@ export function CorrectionScreen({ route }: StaticScreenProps<CorrectionTarget>)
   return (
     <Screen header={<AppBar title={t('corrections.title')} leading="close" />}>
       {content.data ? (
-        <EmptyState icon="trash-can-outline" title={t('corrections.removed.title')} message={t('corrections.removed.message')} />
+        <EmptyState
+          icon="trash-can-outline"
+          title={t('corrections.removed.title')}
+          message={t('corrections.removed.message')}
+        />
       ) : (
         <LoadingState state={content} />
       )}

@@ -22,9 +22,13 @@ function CircleRows({ ownCircles }: { ownCircles: OwnCircle[] }) {
           <ListRow
             key={circle.id}
             title={circle.name}
-            subtitle={t(membership.portrait ? 'portraits.withPortrait' : 'portraits.withoutPortrait')}
+            subtitle={t(
+              membership.portrait ? 'portraits.withPortrait' : 'portraits.withoutPortrait',
+            )}
             leading={<MemberAvatar member={membership} />}
-            onPress={() => navigation.dispatch(StackActions.push('Portrait', { circleId: circle.id }))}
+            onPress={() =>
+              navigation.dispatch(StackActions.push('Portrait', { circleId: circle.id }))
+            }
           />
         ))}
       </RowGroup>
@@ -36,13 +40,23 @@ function Portraits({ ownCircles }: { ownCircles: OwnCircle[] }) {
   const { t } = useTranslation();
   const [first, second] = ownCircles;
   if (!first) {
-    return <EmptyState icon="account-circle-outline" title={t('portraits.noCircles.title')} message={t('portraits.noCircles.message')} />;
+    return (
+      <EmptyState
+        icon="account-circle-outline"
+        title={t('portraits.noCircles.title')}
+        message={t('portraits.noCircles.message')}
+      />
+    );
   }
   return (
     <>
       <PortraitEditor
         memberships={ownCircles.map(({ membership }) => membership)}
-        message={second ? t('portraits.inAllCircles') : t('portraits.inCircle', { name: first.circle.name })}
+        message={
+          second
+            ? t('portraits.inAllCircles')
+            : t('portraits.inCircle', { name: first.circle.name })
+        }
       />
       {second && <CircleRows ownCircles={ownCircles} />}
       <Hint icon="lock-outline" text={t('portraits.hint')} />

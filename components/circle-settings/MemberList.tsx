@@ -34,7 +34,8 @@ export function MemberList({ circle, membership: viewer }: OwnCircle) {
 
   const getTeamName = ({ teamId }: Membership) => teams.find(({ id }) => id === teamId)?.name;
   const hasActions = (member: Membership) =>
-    canRemoveMember(viewer, member) || (isEditorRole(viewer.role) && teams.length > 0);
+    canRemoveMember(viewer, member) ||
+    (isEditorRole(viewer.role) && (teams.length > 0 || member.portrait !== undefined));
   const matches = (members.data ?? []).filter((member) =>
     matchesSearch([member.displayName, getTeamName(member)].join(' '), search),
   );

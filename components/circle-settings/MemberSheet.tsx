@@ -93,7 +93,9 @@ function MemberActions({ viewer, member, teams, onClose }: MemberSheetProps) {
         <ActionRow
           title={t('portraits.remove')}
           icon="image-off-outline"
-          performAction={() => removePortraits([member], t('portraits.removeMemberTitle', { name }))}
+          performAction={() =>
+            removePortraits([member], t('portraits.removeMemberTitle', { name }))
+          }
         />
       )}
       {canRemoveMember(viewer, member) && (

@@ -12,7 +12,15 @@ import { Avatar } from '../ui/Avatar';
 function Portrait({ circleId, photoKey }: { circleId: string; photoKey: string }) {
   const { data } = usePhoto(circleId, photoKey, PAGE_RENDITION_SIZE);
   if (data?.status !== 'available') return null;
-  return <Image testID="portrait" source={data.uri} cachePolicy="memory" recyclingKey={photoKey} style={[StyleSheet.absoluteFill, styles.portrait]} />;
+  return (
+    <Image
+      testID="portrait"
+      source={data.uri}
+      cachePolicy="memory"
+      recyclingKey={photoKey}
+      style={[StyleSheet.absoluteFill, styles.portrait]}
+    />
+  );
 }
 
 /** A member's portrait. Their initial shows if they have none, and while it is not loaded. */

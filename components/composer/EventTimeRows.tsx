@@ -19,29 +19,29 @@ export function EventTimeRows({ eventTime, onChange }: EventTimeRowsProps) {
   }
 
   return (
-      <RowGroup>
-        <DateRow
-          title={t('composer.eventDate')}
-          icon="calendar-outline"
-          date={date || null}
-          onChange={(nextDate) => onChange(time ? `${nextDate}T${time}` : nextDate)}
+    <RowGroup>
+      <DateRow
+        title={t('composer.eventDate')}
+        icon="calendar-outline"
+        date={date || null}
+        onChange={(nextDate) => onChange(time ? `${nextDate}T${time}` : nextDate)}
+      />
+      {date ? (
+        <TimeRow
+          title={t('composer.eventTime')}
+          icon="clock-outline"
+          time={time ? parseTime(time) : null}
+          onChange={setTime}
         />
-        {date ? (
-          <TimeRow
-            title={t('composer.eventTime')}
-            icon="clock-outline"
-            time={time ? parseTime(time) : null}
-            onChange={setTime}
-          />
-        ) : null}
-        {date && time ? (
-          <ListRow
-            title={t('composer.removeEventTime')}
-            icon="clock-remove-outline"
-            trailing={null}
-            onPress={() => onChange(date)}
-          />
-        ) : null}
-      </RowGroup>
+      ) : null}
+      {date && time ? (
+        <ListRow
+          title={t('composer.removeEventTime')}
+          icon="clock-remove-outline"
+          trailing={null}
+          onPress={() => onChange(date)}
+        />
+      ) : null}
+    </RowGroup>
   );
 }

@@ -1,5 +1,5 @@
 import { KIND_FIELDS } from '@inkfold/core/posts/kindFields';
-import { venueSchema, type MatchFieldName } from '@inkfold/core/posts/matchResult';
+import type { MatchFieldName } from '@inkfold/core/posts/matchResult';
 import { useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -9,15 +9,14 @@ import { TEXT_STYLES } from '@/constants/typography';
 import { useTeams } from '@/hooks/circles/useTeams';
 import { useDraftField } from '@/hooks/drafts/useDrafts';
 
-import { Chip } from '../ui/Chip';
 import { Hint } from '../ui/Hint';
 import { RowGroup } from '../ui/Section';
 import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 import type { FieldProps } from './composerFields';
 import { TeamRow } from './TeamRow';
+import { VenueChips } from './VenueChips';
 
-const VENUE_ICONS = { home: 'home-outline', away: 'bus-side' } as const;
 /** A longer score, such as three sets, is shown at the size of ordinary text. */
 const MAX_LARGE_SCORE_LENGTH = 6;
 
@@ -56,29 +55,11 @@ function ScoreField(props: MatchTextFieldProps) {
   );
 }
 
-/** Pressing the selected venue clears it, for a match on neutral ground. */
-function VenueChips({ draftId }: { draftId: string }) {
-  const { t } = useTranslation();
-  const [selectedVenue, setVenue] = useDraftField(draftId, 'venue');
-  return (
-    <Row gap="sm" isWrapping role="radiogroup" aria-label={t('composer.match.venue')}>
-      {venueSchema.options.map((venue) => (
-        <Chip
-          key={venue}
-          icon={VENUE_ICONS[venue]}
-          label={t(`composer.match.venues.${venue}`)}
-          isSelected={venue === selectedVenue}
-          onPress={() => setVenue(venue === selectedVenue ? '' : venue)}
-        />
-      ))}
-    </Row>
-  );
-}
-
 /** The team, the opponent, the venue and both scores. The return key moves through the inputs. */
 export function MatchFields({ draftId, circle, targets }: FieldProps) {
   const { t } = useTranslation();
   const teams = useTeams(circle).data ?? [];
+  const [venue, setVenue] = useDraftField(draftId, 'venue');
   const ownScoreInput = useRef<TextInput>(null);
   const opponentScoreInput = useRef<TextInput>(null);
   return (
@@ -99,7 +80,7 @@ export function MatchFields({ draftId, circle, targets }: FieldProps) {
           onSubmitEditing={() => ownScoreInput.current?.focus()}
         />
       </View>
-      <VenueChips draftId={draftId} />
+      <VenueChips value={venue} onChange={setVenue} />
       <Row style={styles.scores}>
         <View ref={targets.registerTarget('ownScore')} style={styles.scoreColumn}>
           <ScoreField

@@ -21,7 +21,12 @@ function CorrectionCard({ target }: { target: CorrectionTarget }) {
       text={getCorrectionText({ ...target, changes })}
     >
       {status === 'editing' && <DiscardCorrectionButton onDiscard={clearChanges} />}
-      <Button label={t('corrections.open')} variant="plain" isCompact onPress={() => navigation.navigate('Correction', target)} />
+      <Button
+        label={t('corrections.open')}
+        variant="plain"
+        isCompact
+        onPress={() => navigation.navigate('Correction', target)}
+      />
     </UnsentTextCard>
   );
 }

@@ -3,6 +3,7 @@ import type { PostChange } from '@inkfold/core/corrections/PostChange';
 import { LIMITS } from '@inkfold/core/limits';
 import type { TextFieldName } from '@inkfold/core/posts/getPostValidationError';
 import { KIND_FIELDS, type KindField } from '@inkfold/core/posts/kindFields';
+import { isMatchField } from '@inkfold/core/posts/matchResult';
 import { isServerWrittenKind, listKindFields } from '@inkfold/core/posts/postKinds';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 
 import { EventTimeRows } from '../composer/EventTimeRows';
+import { VenueChips } from '../composer/VenueChips';
 import { Row } from '../ui/Stack';
 import { StoredPhoto } from '../ui/StoredPhoto';
 import { TextField } from '../ui/TextField';
@@ -47,9 +49,11 @@ function CorrectionInput({ label, limit, format, value, onChange }: CorrectionIn
 
 function KindFieldInput({ name, ...input }: InputProps & { name: KindField }) {
   const { t } = useTranslation();
-  if (name === 'eventTime') return <EventTimeRows eventTime={input.value} onChange={input.onChange} />;
+  if (name === 'eventTime')
+    return <EventTimeRows eventTime={input.value} onChange={input.onChange} />;
+  if (name === 'venue') return <VenueChips {...input} />;
   const { format, maxLength } = KIND_FIELDS[name];
-  const label = t(`composer.fields.${name}.label`);
+  const label = t(isMatchField(name) ? `composer.match.${name}` : `composer.fields.${name}.label`);
   return <CorrectionInput {...input} label={label} limit={maxLength} format={format} />;
 }
 
@@ -75,17 +79,32 @@ export function TextCorrectionFields({
   return (
     <>
       {(isFirst || printedPost.headline !== '') && (
-        <CorrectionInput {...getInputProps('headline')} label={t('composer.headline')} limit={LIMITS.headlineLength} format="line" />
+        <CorrectionInput
+          {...getInputProps('headline')}
+          label={t('composer.headline')}
+          limit={LIMITS.headlineLength}
+          format="line"
+        />
       )}
       {isFirst &&
         listKindFields(post.kind).map((name) => (
           <KindFieldInput key={name} name={name} {...getInputProps(name)} />
         ))}
       {(isFirst || printedPost.body !== '') && (
-        <CorrectionInput {...getInputProps('body')} label={bodyLabel} limit={LIMITS.bodyLength} format="text" />
+        <CorrectionInput
+          {...getInputProps('body')}
+          label={bodyLabel}
+          limit={LIMITS.bodyLength}
+          format="text"
+        />
       )}
       {isFirst && printedPost.bylineName !== '' && (
-        <CorrectionInput {...getInputProps('bylineName')} label={t('composer.fields.bylineName.label')} limit={LIMITS.displayNameLength} format="line" />
+        <CorrectionInput
+          {...getInputProps('bylineName')}
+          label={t('composer.fields.bylineName.label')}
+          limit={LIMITS.displayNameLength}
+          format="line"
+        />
       )}
     </>
   );
@@ -109,7 +128,9 @@ export function CaptionCorrectionFields({
           limit={LIMITS.captionLength}
           format="line"
           value={post.photoCaptions[index] ?? ''}
-          onChange={(value) => onChange({ postId: post.id, fields: {}, captions: { [key]: value } })}
+          onChange={(value) =>
+            onChange({ postId: post.id, fields: {}, captions: { [key]: value } })
+          }
         />
       </View>
     </Row>

@@ -1,6 +1,13 @@
-import { getCorrectionDeadline, getCorrectionError } from '@inkfold/core/corrections/correctionRules';
+import {
+  getCorrectionDeadline,
+  getCorrectionError,
+} from '@inkfold/core/corrections/correctionRules';
 import { getStoryContent } from '@inkfold/core/corrections/getStoryContent';
-import { addPostChange, applyPostChanges, type PostChange } from '@inkfold/core/corrections/PostChange';
+import {
+  addPostChange,
+  applyPostChanges,
+  type PostChange,
+} from '@inkfold/core/corrections/PostChange';
 import type { Issue } from '@inkfold/core/documents/issue';
 import type { Story } from '@inkfold/core/issue/IssueContent';
 import { LIMITS } from '@inkfold/core/limits';
@@ -85,12 +92,21 @@ export function CorrectionForm({ target, issue, stories }: CorrectionFormProps) 
           icon={isOnline ? 'clock-outline' : 'cloud-off-outline'}
           message={t(isOnline ? 'corrections.sending' : 'corrections.waiting')}
         />
-        <Button label={t('corrections.leave')} variant="outline" onPress={() => navigation.goBack()} />
+        <Button
+          label={t('corrections.leave')}
+          variant="outline"
+          onPress={() => navigation.goBack()}
+        />
       </>
     ) : (
       <>
         {renderNotice()}
-        <Button label={t('corrections.send')} variant="accent" isDisabled={!canSend} onPress={send.run} />
+        <Button
+          label={t('corrections.send')}
+          variant="accent"
+          isDisabled={!canSend}
+          onPress={send.run}
+        />
       </>
     );
 
@@ -102,7 +118,11 @@ export function CorrectionForm({ target, issue, stories }: CorrectionFormProps) 
         return (
           <Fragment key={printedPost.id}>
             <TextCorrectionFields {...postProps} printedPost={printedPost} isFirst={index === 0} />
-            <CaptionCorrectionFields {...postProps} circleId={target.circleId} firstNumber={photoCount + 1} />
+            <CaptionCorrectionFields
+              {...postProps}
+              circleId={target.circleId}
+              firstNumber={photoCount + 1}
+            />
           </Fragment>
         );
       })}

@@ -27,8 +27,17 @@ export function CorrectionRow({ issue, postId, onOpen }: CorrectionRowProps) {
   const subtitle =
     status === 'editing' || status === 'waiting'
       ? t(`corrections.cards.${status}.title`)
-      : t('corrections.deadline', { date: formatInstantDate(deadline), time: formatInstantTime(deadline) });
+      : t('corrections.deadline', {
+          date: formatInstantDate(deadline),
+          time: formatInstantTime(deadline),
+        });
   return (
-    <ListRow icon="pencil-outline" title={t('corrections.action')} subtitle={subtitle} trailing={null} onPress={() => onOpen(target)} />
+    <ListRow
+      icon="pencil-outline"
+      title={t('corrections.action')}
+      subtitle={subtitle}
+      trailing={null}
+      onPress={() => onOpen(target)}
+    />
   );
 }

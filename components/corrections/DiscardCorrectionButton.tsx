@@ -17,5 +17,7 @@ export function DiscardCorrectionButton({ onDiscard }: { onDiscard(): void }) {
     if (isConfirmed) onDiscard();
   }
 
-  return <Button label={t('corrections.discard')} variant="plain" isCompact onPress={discardChanges} />;
+  return (
+    <Button label={t('corrections.discard')} variant="plain" isCompact onPress={discardChanges} />
+  );
 }

@@ -20,7 +20,13 @@ interface UnsentTextCardProps {
 }
 
 /** Text that could not be sent, with the reason and a way to copy it. */
-export function UnsentTextCard({ tone = 'danger', title, reason, text, children }: UnsentTextCardProps) {
+export function UnsentTextCard({
+  tone = 'danger',
+  title,
+  reason,
+  text,
+  children,
+}: UnsentTextCardProps) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   return (

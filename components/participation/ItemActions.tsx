@@ -112,7 +112,11 @@ export function ItemActions({
   return (
     <View style={styles.content}>
       {item.type === 'post' && isAuthor && (
-        <CorrectionRow issue={issue} postId={getRemovalTarget(item).targetId} onOpen={openCorrection} />
+        <CorrectionRow
+          issue={issue}
+          postId={getRemovalTarget(item).targetId}
+          onOpen={openCorrection}
+        />
       )}
       {item.type === 'post' && !circle.isSpecialEdition && (
         <ReactionRows

@@ -48,7 +48,13 @@ interface ItemActionsSheetProps {
 }
 
 /** What a reader can do with a printed post, letter, answer or question. */
-export function ItemActionsSheet({ circleId, issue, content, item, ...handlers }: ItemActionsSheetProps) {
+export function ItemActionsSheet({
+  circleId,
+  issue,
+  content,
+  item,
+  ...handlers
+}: ItemActionsSheetProps) {
   const { t } = useTranslation();
   const ownCircle = useCircle(circleId).data;
   const printedItem = item && findPrintedItem(content, item);

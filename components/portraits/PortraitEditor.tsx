@@ -16,7 +16,13 @@ import { Column } from '../ui/Stack';
 const PREVIEW_SIZE = 132;
 
 /** Sets or removes the portrait of all of `memberships`, which are the user's own. */
-export function PortraitEditor({ memberships, message }: { memberships: Membership[]; message: string }) {
+export function PortraitEditor({
+  memberships,
+  message,
+}: {
+  memberships: Membership[];
+  message: string;
+}) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const portraitMemberships = memberships.filter(({ portrait }) => portrait);
@@ -34,12 +40,31 @@ export function PortraitEditor({ memberships, message }: { memberships: Membersh
           {message}
         </AppText>
       </Column>
-      {upload.isPermissionDenied && <Banner tone="warning" message={t('portraits.permissionDenied')} />}
+      {upload.isPermissionDenied && (
+        <Banner tone="warning" message={t('portraits.permissionDenied')} />
+      )}
       <ErrorBanner error={upload.error ?? removal.error} />
-      <Button label={t('portraits.choose')} icon="image-plus-outline" isLoading={upload.isPending} isDisabled={!isOnline || removal.isPending} onPress={() => upload.run('library')} />
-      <Button label={t('portraits.take')} icon="camera-outline" variant="outline" isDisabled={isDisabled} onPress={() => upload.run('camera')} />
+      <Button
+        label={t('portraits.choose')}
+        icon="image-plus-outline"
+        isLoading={upload.isPending}
+        isDisabled={!isOnline || removal.isPending}
+        onPress={() => upload.run('library')}
+      />
+      <Button
+        label={t('portraits.take')}
+        icon="camera-outline"
+        variant="outline"
+        isDisabled={isDisabled}
+        onPress={() => upload.run('camera')}
+      />
       {portraitMemberships.length > 0 && (
-        <Button label={t('portraits.remove')} variant="plainDanger" isDisabled={isDisabled} onPress={removal.run} />
+        <Button
+          label={t('portraits.remove')}
+          variant="plainDanger"
+          isDisabled={isDisabled}
+          onPress={removal.run}
+        />
       )}
     </Column>
   );

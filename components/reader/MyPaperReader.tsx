@@ -96,8 +96,8 @@ export function MyPaperReader({ content, sources, notice }: MyPaperReaderProps) 
         selectedIssue && (
           <ItemActionsSheet
             circleId={selectedIssue.circleId}
- issue={selectedIssue}
-          onCorrect={(target) => navigation.navigate('Correction', target)}
+            issue={selectedIssue}
+            onCorrect={(target) => navigation.navigate('Correction', target)}
             content={content}
             item={selection.item}
             onClose={() => setSelection({ ...selection, item: null })}

@@ -37,7 +37,8 @@ export function useCorrection(target: CorrectionTarget): CorrectionState {
   const { outbox } = useSession();
   const unsent = useUnsentText(getUnsentTextKey(circleId, 'correction', postId));
   const entry = useOutboxEntries(circleId).find(({ path }) => path === getCorrectionPath(postId));
-  const queuedChanges = entry?.operation.type === 'correct' ? entry.operation.correction.changes : [];
+  const queuedChanges =
+    entry?.operation.type === 'correct' ? entry.operation.correction.changes : [];
   const typedChanges = parseCorrection(unsent.text)?.changes;
   const changes = typedChanges ?? queuedChanges;
   return {
@@ -45,7 +46,8 @@ export function useCorrection(target: CorrectionTarget): CorrectionState {
     changes,
     queuedChanges,
     refusal: !typedChanges && entry?.refusal ? deserializeWriteError(entry.refusal) : undefined,
-    setChanges: (nextChanges) => unsent.setText(JSON.stringify({ ...target, changes: nextChanges })),
+    setChanges: (nextChanges) =>
+      unsent.setText(JSON.stringify({ ...target, changes: nextChanges })),
     clearChanges: unsent.clearText,
     async sendChanges() {
       await outbox.correctPost({ ...target, changes });
@@ -65,6 +67,13 @@ export function useUnsentCorrections(circleId: string): CorrectionTarget[] {
   const waitingCorrections = useOutboxEntries(circleId).flatMap(({ operation, status }) =>
     operation.type === 'correct' && status === 'waiting' ? [operation.correction] : [],
   );
-  const corrections = [...texts.flatMap((text) => parseCorrection(text) ?? []), ...waitingCorrections];
-  return uniqBy(corrections, ({ postId }) => postId).map(({ issueId, postId }) => ({ circleId, issueId, postId }));
+  const corrections = [
+    ...texts.flatMap((text) => parseCorrection(text) ?? []),
+    ...waitingCorrections,
+  ];
+  return uniqBy(corrections, ({ postId }) => postId).map(({ issueId, postId }) => ({
+    circleId,
+    issueId,
+    postId,
+  }));
 }

@@ -8,8 +8,10 @@ export const corrections: typeof english = {
   explanation:
     'Alle sehen den neuen Text, mit dem kleinen Vermerk „Korrigiert“. Was schon gedruckt, gespeichert oder per E-Mail verschickt wurde, bleibt, wie es ist.',
   send: 'Korrektur veröffentlichen',
-  sending: 'Deine Korrektur wird gesendet. Sie ist auf diesem Handy gespeichert, du kannst also weiterlesen.',
-  waiting: 'Auf diesem Handy gespeichert. Deine Korrektur wird gesendet, sobald Inkfold verbunden ist.',
+  sending:
+    'Deine Korrektur wird gesendet. Sie ist auf diesem Handy gespeichert, du kannst also weiterlesen.',
+  waiting:
+    'Auf diesem Handy gespeichert. Deine Korrektur wird gesendet, sobald Inkfold verbunden ist.',
   leave: 'Fertig',
   done: 'Dein Beitrag ist korrigiert',
   discard: 'Änderungen verwerfen',
@@ -18,15 +20,18 @@ export const corrections: typeof english = {
   cards: {
     editing: {
       title: 'Angefangene Korrektur',
-      reason: 'Diese Änderungen sind nur auf diesem Handy. In der Zeitung steht noch der alte Text.',
+      reason:
+        'Diese Änderungen sind nur auf diesem Handy. In der Zeitung steht noch der alte Text.',
     },
     waiting: {
       title: 'Korrektur noch nicht gesendet',
-      reason: 'Sie ist auf diesem Handy gespeichert und wird gesendet, sobald Inkfold verbunden ist.',
+      reason:
+        'Sie ist auf diesem Handy gespeichert und wird gesendet, sobald Inkfold verbunden ist.',
     },
   },
   removed: {
     title: 'Dieser Beitrag wurde entfernt',
-    message: 'Er lässt sich nicht mehr korrigieren. Was du schon geschrieben hattest, kannst du in der Redaktion kopieren.',
+    message:
+      'Er lässt sich nicht mehr korrigieren. Was du schon geschrieben hattest, kannst du in der Redaktion kopieren.',
   },
 };

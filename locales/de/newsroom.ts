@@ -138,7 +138,10 @@ export const newsroom: typeof english = {
       denied: 'In dieser Zeitung kannst du keine Termine mehr ändern.',
     },
     report: { title: 'Meldung nicht gesendet', denied: 'Das lässt sich nicht mehr melden.' },
-    correction: { title: 'Beitrag nicht korrigiert', denied: 'Nur wer einen Beitrag geschrieben hat, kann ihn korrigieren.' },
+    correction: {
+      title: 'Beitrag nicht korrigiert',
+      denied: 'Nur wer einen Beitrag geschrieben hat, kann ihn korrigieren.',
+    },
     removal: {
       title: 'Nicht entfernt',
       denied: 'Entfernen kann das nur die Redaktionsleitung oder wer es geschrieben hat.',

@@ -5,7 +5,8 @@ export const portraits: typeof english = {
   circleTitle: 'Dein Porträt hier',
   on: 'Steht neben deinem Namen',
   off: 'Gib deinem Namen ein Gesicht',
-  inCircle: 'Die Mitglieder von {{name}} sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
+  inCircle:
+    'Die Mitglieder von {{name}} sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
   inAllCircles:
     'Es gilt für die Zeitungen unten. Ihre Mitglieder sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
   papers: 'Oder eines für jede Zeitung',
@@ -24,6 +25,7 @@ export const portraits: typeof english = {
   removed: 'Porträt entfernt',
   noCircles: {
     title: 'Noch keine Zeitung',
-    message: 'Sobald du eine Zeitung gegründet hast oder einer beigetreten bist, kannst du hier dein Porträt hinzufügen.',
+    message:
+      'Sobald du eine Zeitung gegründet hast oder einer beigetreten bist, kannst du hier dein Porträt hinzufügen.',
   },
 };

@@ -3,7 +3,8 @@ export const portraits = {
   circleTitle: 'Your portrait here',
   on: 'Shown beside your name',
   off: 'Add a face to your name',
-  inCircle: 'The members of {{name}} see it in the app, and it prints beside your name from the next issue on.',
+  inCircle:
+    'The members of {{name}} see it in the app, and it prints beside your name from the next issue on.',
   inAllCircles:
     'It is used in the papers below. Their members see it in the app, and it prints beside your name from the next issue on.',
   papers: 'Or choose one for each paper',

@@ -9,6 +9,7 @@ import {
 import { photoPicker } from './photoPicker';
 
 jest.mock('expo-image-picker', () => ({
+  CameraType: { front: 'front' },
   getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -127,3 +128,11 @@ it.each([null, { code: 'ERR_FAILED' }])(
     expect(await photoPicker.recoverPhotos()).toEqual({ status: 'canceled' });
   },
 );
+
+it('lets the user crop a portrait to a square', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await photoPicker.pickPortrait('library');
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith({ allowsEditing: true, aspect: [1, 1] });
+});

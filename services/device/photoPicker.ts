@@ -33,7 +33,11 @@ export const photoPicker: PhotoPicker = {
   pickPhotos: (source, maxCount) =>
     pickAssets(source, maxCount, {
       camera: undefined,
-      library: { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount, orderedSelection: true },
+      library: {
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: maxCount,
+        orderedSelection: true,
+      },
     }),
 
   pickPortrait: (source) =>

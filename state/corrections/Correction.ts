@@ -1,5 +1,6 @@
-import { postChangeSchema } from '@inkfold/core/corrections/PostChange';
+import { postChangeSchema, type PostChange } from '@inkfold/core/corrections/PostChange';
 import { parseJson } from '@inkfold/core/parseJson';
+import { kindFieldsSchema, listKindTexts } from '@inkfold/core/posts/kindFields';
 import { z } from 'zod';
 
 /** What an author has changed in a printed story. `postId` is the first post of a picture story. */
@@ -17,10 +18,16 @@ export function parseCorrection(text: string | undefined): Correction | undefine
   return text === undefined ? undefined : correctionSchema.safeParse(parseJson(text)).data;
 }
 
+function listTypedTexts({ fields, captions }: PostChange): string[] {
+  const { headline = '', body = '', bylineName = '' } = fields;
+  const kindTexts = listKindTexts(kindFieldsSchema.parse(fields));
+  return [headline, ...kindTexts, body, bylineName, ...Object.values(captions)];
+}
+
 /** Returns the changed texts, to show and to copy. */
 export function getCorrectionText({ changes }: Correction): string {
   return changes
-    .flatMap(({ fields, captions }) => [...Object.values(fields), ...Object.values(captions)])
+    .flatMap(listTypedTexts)
     .filter((text) => text.trim() !== '')
     .join('\n\n');
 }

@@ -39,7 +39,17 @@ const outboxEntrySchema = z.object({
   /** A document path, or `<callable>/<targetType>/<targetId>`. The outbox holds one entry a path. */
   path: z.string(),
   circleId: z.string(),
-  kind: z.enum(['heart', 'letter', 'answer', 'vote', 'question', 'event', 'report', 'removal', 'correction']),
+  kind: z.enum([
+    'heart',
+    'letter',
+    'answer',
+    'vote',
+    'question',
+    'event',
+    'report',
+    'removal',
+    'correction',
+  ]),
   /** The user's input, which is displayed if the write is rejected. */
   text: z.string(),
   operation: operationSchema,
