@@ -27,6 +27,7 @@ async function openPostActions(services) {
   await pressControl('Read now');
   const layout = { width: 390, height: 680 };
   fireEvent(await screen.findByTestId('page-area'), 'layout', { nativeEvent: { layout } });
+  await screen.findByText(/^Page \d+ of \d+$/);
   fireEvent.press((await screen.findAllByTestId('region-post'))[0]);
   await screen.findByRole('button', { name: /^Copy text/ });
   return app;

@@ -114,4 +114,17 @@ describe('the note on a correction', () => {
 
     expect(text.match(/Corrected/g)).toHaveLength(1);
   });
+
+  it('names a result that prints only as a row of the results', () => {
+    const match = { kind: 'match', teamName: 'Juniors', ownScore: '5', opponentScore: '4' };
+    const content = createWeek([
+      LEAD_STORY,
+      createPost('first', { ...match, opponent: 'Barrow', correctedAt: 1 }),
+      createPost('second', { ...match, opponent: 'Kendal' }),
+    ]);
+
+    const text = getPageText(layoutAllPages(content, { geometry: A4 }));
+
+    expect(text.match(/Corrected.*/g)).toEqual(['Corrected: Juniors 5–4 Barrow']);
+  });
 });

@@ -6,8 +6,8 @@ import { formatMatchSentence, formatMatchTitle, formatScore } from '../../paperT
 import { findMatchResult, isBareResult, type MatchResult } from '../../posts/matchResult';
 import type { Language } from '../../primitives';
 import type { Passage } from '../text/Passage';
-import type { Article, TableBlock } from './Article';
-import { cleanText, createArticle, createPassage } from './createArticle';
+import type { Article, TableBlock, TextBlock } from './Article';
+import { cleanText, createArticle, createBlocks, createPassage } from './createArticle';
 
 interface ResultEntry {
   story: Story;
@@ -77,6 +77,18 @@ function createResultsTable(entries: ResultEntry[], text: PaperText): TableBlock
   };
 }
 
+/** A story with an article of its own has the note there. */
+function createCorrectionBlocks(rowOnlyStories: readonly Story[], text: PaperText): TextBlock[] {
+  return listEntries(rowOnlyStories.filter(({ correctedAt }) => correctedAt)).flatMap(
+    ({ story, result }) =>
+      createBlocks(
+        `${story.id}/corrected`,
+        'footnote',
+        `${text.corrected}: ${formatMatchTitle(result, text)}`,
+      ),
+  );
+}
+
 /**
  * Returns the results of `stories` by team, or null if there are too few. `rowOnlyStories` are
  * those that have no article of their own.
@@ -94,7 +106,7 @@ export function createResultsArticle(
     ...createArticle(`results/${entries[0]?.story.id}`, 'table', {
       tone: 'neutral',
       headline: text.match.results,
-      blocks: [table],
+      blocks: [table, ...createCorrectionBlocks(rowOnlyStories, text)],
     }),
     posts: listEntries(rowOnlyStories).map(({ story: { id, authorId }, result }) => ({
       id,
