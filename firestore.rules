@@ -432,6 +432,10 @@ service cloud.firestore {
       allow read: if isUser(resource.data.reporterId);
     }
 
+    match /dataExports/{exportId} {
+      allow get: if isOwnId(exportId) && (isMissing() || isUser(resource.data.userId));
+    }
+
     match /purchases/{purchaseId} {
       allow read: if isUser(resource.data.userId);
     }

@@ -13,7 +13,10 @@ export class LocalBackend {
   /** The injected clock, in epoch milliseconds. With null, it follows the system clock. */
   now: number | null = null;
 
-  constructor(projectId: string, mediaDirectory: string) {
+  constructor(
+    readonly projectId: string,
+    mediaDirectory: string,
+  ) {
     this.services = {
       ...createLocalServices(projectId, mediaDirectory),
       getNow: () => this.now ?? Date.now(),

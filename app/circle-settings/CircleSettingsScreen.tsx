@@ -42,6 +42,16 @@ function CircleSettings(ownCircle: OwnCircle) {
       {isWeekly && <ContentSection {...ownCircle} />}
       <InvitationSection {...ownCircle} />
       <OwnMembershipSection {...ownCircle} />
+      {isEditor && (
+        <RowGroup>
+          <ListRow
+            title={t('dataExport.paper.title')}
+            subtitle={t('dataExport.paper.hint')}
+            icon="download-outline"
+            onPress={() => navigation.navigate('DataExport', { circleId: circle.id })}
+          />
+        </RowGroup>
+      )}
       <LeaveAndDeleteRows {...ownCircle} />
     </Screen>
   );

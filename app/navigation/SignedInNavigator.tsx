@@ -18,6 +18,7 @@ import { InviteScreen } from '../circles/InviteScreen';
 import { JoinScreen } from '../circles/JoinScreen';
 import { AddEmailReaderScreen } from '../email-readers/AddEmailReaderScreen';
 import { EmailReadersScreen } from '../email-readers/EmailReadersScreen';
+import { DataExportScreen } from '../exports/DataExportScreen';
 import { NewsroomScreen } from '../newsroom/NewsroomScreen';
 import { PostPreviewScreen } from '../newsroom/PostPreviewScreen';
 import { ShareScreen } from '../newsroom/ShareScreen';
@@ -79,6 +80,7 @@ const rootStack = createNativeStackNavigator({
     WeeklySetup: WeeklySetupScreen,
     Plans: PlansScreen,
     Yearbook: YearbookScreen,
+    DataExport: DataExportScreen,
     Puzzles: PuzzlesScreen,
     Reader: { screen: ReaderScreen, options: READER_OPTIONS },
     MyPaper: { screen: MyPaperScreen, options: READER_OPTIONS },

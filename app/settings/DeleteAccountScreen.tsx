@@ -3,6 +3,7 @@ import { DELETION_CONSEQUENCES } from '@inkfold/core/legal/legalTexts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountDeletionOffer } from '@/components/exports/AccountDeletionOffer';
 import { AppBar } from '@/components/ui/AppBar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
@@ -73,6 +74,7 @@ export function DeleteAccountScreen() {
           message={t('settings.deletion.subscription')}
         />
       )}
+      <AccountDeletionOffer />
       <RowGroup>
         <SwitchRow
           title={t('settings.deletion.events.title')}

@@ -31,13 +31,20 @@ export function LeaveAndDeleteRows({ circle, membership }: OwnCircle) {
   const isLastMember = firstMembers?.length === 1;
   const leaveRow = { title: t('circleSettings.leave.action'), icon: 'exit-to-app' } as const;
 
+  // Before the first issue there is no paper to download, only the editor's own posts.
+  const exportOffer = {
+    label: t(circle.latestIssue ? 'dataExport.downloadFirst' : 'dataExport.account.title'),
+    onPress: () => navigation.navigate('DataExport', circle.latestIssue ? { circleId } : {}),
+  };
+  const deletionNotes = [...notes.deletion, t('dataExport.paper.deletionNote')];
+
   function showCircles(message: string) {
     navigation.navigate('Tabs', { screen: 'Circles' }, { pop: true });
     showToast(message);
   }
 
   function listLeaveParagraphs(successor?: Membership): string[] {
-    if (isLastMember) return [t('circleSettings.leave.lastMemberMessage'), ...notes.deletion];
+    if (isLastMember) return [t('circleSettings.leave.lastMemberMessage'), ...deletionNotes];
     const message = successor
       ? t('circleSettings.leave.successorMessage', { name: successor.displayName })
       : t('circleSettings.leave.message');
@@ -50,6 +57,7 @@ export function LeaveAndDeleteRows({ circle, membership }: OwnCircle) {
       message: listLeaveParagraphs(successor).join('\n\n'),
       confirmLabel: t('circleSettings.leave.confirm'),
       isDestructive: true,
+      alternative: isLastMember ? exportOffer : undefined,
     });
     if (!isConfirmed) return;
     await backend.call(leaveCircleContract, { circleId, successorId: successor?.userId ?? null });
@@ -59,9 +67,10 @@ export function LeaveAndDeleteRows({ circle, membership }: OwnCircle) {
   async function deleteCircle() {
     const isConfirmed = await requestConfirmation({
       title: t('circleSettings.deletion.title', { name }),
-      message: [t('circleSettings.deletion.message'), ...notes.deletion].join('\n\n'),
+      message: [t('circleSettings.deletion.message'), ...deletionNotes].join('\n\n'),
       confirmLabel: t('circleSettings.deletion.confirm'),
       isDestructive: true,
+      alternative: exportOffer,
     });
     if (!isConfirmed) return;
     await backend.call(deleteCircleContract, { circleId });

@@ -1,11 +1,12 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { isEditorRole } from '@inkfold/core/documents/membership';
-import { isPaidTwice } from '@inkfold/core/plans/subscriptions';
+import { getPlanEnd, isPaidTwice } from '@inkfold/core/plans/subscriptions';
 import { DAY_MS } from '@inkfold/core/time/durations';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCircle } from '@/hooks/circles/useCircles';
+import { useExportOffer } from '@/hooks/exports/useExportOffer';
 import { useReportedItems } from '@/hooks/participation/useReportedItems';
 import { useOwnSubscriptions } from '@/hooks/plans/useOwnPurchases';
 import { usePlanNotice } from '@/hooks/plans/usePlanNotice';
@@ -35,6 +36,7 @@ export function CircleNotices({ circle, isCompact }: CircleNoticesProps) {
   const role = useCircle(circleId).data?.membership.role;
   const reports = useReportedItems(role && isEditorRole(role) ? circleId : null, 'open');
   const planNotice = usePlanNotice(circle);
+  const exportOffer = useExportOffer(circle);
   const subscription = useOwnSubscriptions().find((purchase) => purchase.circleId === circleId);
   const openPlans = () => navigation.navigate('Plans', { circleId });
 
@@ -52,6 +54,7 @@ export function CircleNotices({ circle, isCompact }: CircleNoticesProps) {
     const { title, message: subtitle } = planNotice;
     rows.push({ icon: 'calendar-clock-outline', title, subtitle, onPress: openPlans });
   }
+  if (circle.latestIssue && getPlanEnd(circle)?.nextTier === 'free') rows.push(exportOffer);
   if (isPaidTwice(circle, subscription)) {
     rows.push({
       icon: 'credit-card-multiple-outline',

@@ -11,6 +11,7 @@ import { useMovePurchase } from '@/hooks/plans/useMovePurchase';
 import { usePlanPurchase } from '@/hooks/plans/usePlanPurchase';
 import type { PurchaseStatus } from '@/state/plans/PurchaseFlow';
 
+import { PhotoExpiryOffer } from '../exports/PhotoExpiryOffer';
 import { AppBar } from '../ui/AppBar';
 import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -99,6 +100,7 @@ export function PlanOverview({ circle, purchases }: { circle: Circle; purchases:
     <Screen header={<AppBar title={t('plans.title')} />} footer={hasFooter && footer}>
       <PlanHero circle={circle} />
       <PlanNotices circle={circle} offer={offer} subscription={subscription} />
+      <PhotoExpiryOffer circle={circle} />
       {subscription && <SubscriptionSection purchase={subscription} />}
       {canChoose && (
         <SubscriptionPicker

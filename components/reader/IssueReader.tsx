@@ -13,6 +13,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
+import { useExportOffer } from '@/hooks/exports/useExportOffer';
 import { useHiddenItems, useUnsentHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { useStoredPhotoLoader } from '@/hooks/photos/usePhoto';
 import { usePositionStore } from '@/hooks/reader/usePageNavigation';
@@ -45,6 +46,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const hiddenItems = useHiddenItems(circleId);
   const listUnsentItems = useUnsentHiddenItems();
   const expiry = usePhotoExpiry(circle, issue.publishAt);
+  const exportOffer = useExportOffer(circle, { hasExpired: expiry?.isExpired });
   const isSaved = useStore(issues.storage.records, (records) => records[issueId]?.hasAllPhotos);
   const [item, setItem] = useState<ItemReference | null>(null);
   useEffect(() => markIssueOpened(selection, issueId), [selection, issueId]);
@@ -79,7 +81,7 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   }
   if (shownExpiry) {
     const { title, subtitle } = shownExpiry;
-    menuItems.push({ icon: 'clock-outline', title, subtitle, onPress: openPlans });
+    menuItems.push({ icon: 'clock-outline', title, subtitle, onPress: openPlans }, exportOffer);
   }
   if (isSaved) {
     const subtitle = t('reader.savedOfflineHint');

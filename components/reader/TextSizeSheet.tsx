@@ -95,7 +95,7 @@ export function TextSizeSheet({ isOpen, paperStyle, pageSize, onClose }: TextSiz
           />
         </Row>
         <AppText variant="label" color="muted" aria-live="polite" isCentered>
-          {t('reader.textSize.percent', { percent })}
+          {t('common.percent', { percent })}
         </AppText>
       </Column>
       {isPaperLargePrint ? (

@@ -42,6 +42,12 @@ export function AccountSection() {
           icon="email-outline"
           onPress={() => navigation.navigate('ChangeEmail')}
         />
+        <ListRow
+          title={t('dataExport.account.title')}
+          subtitle={t('dataExport.account.hint')}
+          icon="download-outline"
+          onPress={() => navigation.navigate('DataExport', {})}
+        />
         <ActionRow title={t('settings.signOut.action')} icon="logout" performAction={signOut} />
         <ListRow
           title={t('settings.deletion.action')}

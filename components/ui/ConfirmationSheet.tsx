@@ -14,10 +14,21 @@ export function ConfirmationSheet() {
   const { confirmation, resolve } = useStore(confirmationStore);
   if (!confirmation) return null;
   const cancelAction = () => answerConfirmation(false);
+  const { alternative } = confirmation;
   return (
     <Sheet isOpen={resolve !== null} onClose={cancelAction} title={confirmation.title}>
       <AppText color="muted">{confirmation.message}</AppText>
       <Column gap="sm">
+        {alternative && (
+          <Button
+            label={alternative.label}
+            variant="outline"
+            onPress={() => {
+              cancelAction();
+              alternative.onPress();
+            }}
+          />
+        )}
         <Button
           label={confirmation.confirmLabel}
           variant={confirmation.isDestructive ? 'danger' : 'primary'}

@@ -58,8 +58,9 @@ export class FakeMediaStore implements MediaStore {
   }
 
   async listKeys(prefix = ''): Promise<string[]> {
-    await mkdir(this.directory, { recursive: true });
-    const entries = await readdir(this.directory, { recursive: true, withFileTypes: true });
+    const directory = this.getPath(prefix.slice(0, prefix.lastIndexOf('/') + 1));
+    if (!existsSync(directory)) return [];
+    const entries = await readdir(directory, { recursive: true, withFileTypes: true });
     return entries
       .filter((entry) => entry.isFile())
       .map((entry) => path.relative(this.directory, path.join(entry.parentPath, entry.name)))

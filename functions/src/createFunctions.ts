@@ -2,6 +2,7 @@ import { createAuthFunctions } from './auth/createAuthFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createCircleFunctions } from './circles/createCircleFunctions';
 import { createCorrectionFunctions } from './corrections/createCorrectionFunctions';
+import { createExportFunctions } from './exports/createExportFunctions';
 import { createGuestFunctions } from './guests/createGuestFunctions';
 import { createGuestRoutes } from './guests/createGuestRoutes';
 import { createInvitationRoutes } from './invitations/createInvitationRoutes';
@@ -27,6 +28,7 @@ export function createFunctions(services: FunctionServices) {
     ...createBillingFunctions(services),
     ...createCircleFunctions(services),
     ...createCorrectionFunctions(services),
+    ...createExportFunctions(services),
     ...createGuestFunctions(services),
     ...createLinkFunctions(services, [
       ...createGuestRoutes(services),

@@ -48,6 +48,7 @@ export const common: typeof english = {
     club: 'Verein',
     company: 'Firma',
   },
+  percent: '{{percent}} %',
   roles: {
     editor: 'Redaktionsleitung',
     coEditor: 'Stellvertretung',

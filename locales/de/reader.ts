@@ -48,7 +48,6 @@ export const reader: typeof english = {
     sample: 'Guten Tag',
     smaller: 'Schrift verkleinern',
     larger: 'Schrift vergrößern',
-    percent: '{{percent}} %',
     largePrintHint: 'Eine Spalte und große Schrift, nur für dich',
     paperIsLargePrint: 'Diese Zeitung erscheint für alle im Großdruck.',
   },

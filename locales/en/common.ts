@@ -46,6 +46,7 @@ export const common = {
     club: 'Club',
     company: 'Company',
   },
+  percent: '{{percent}}%',
   roles: {
     editor: 'Editor',
     coEditor: 'Co-editor',

@@ -6,6 +6,7 @@ import { circles } from './circles';
 import { common } from './common';
 import { composer } from './composer';
 import { corrections } from './corrections';
+import { dataExport } from './dataExport';
 import { emailReaders } from './emailReaders';
 import { errors } from './errors';
 import { fixtures } from './fixtures';
@@ -30,6 +31,7 @@ export const en = {
   common,
   composer,
   corrections,
+  dataExport,
   emailReaders,
   errors,
   fixtures,

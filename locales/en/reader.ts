@@ -39,7 +39,6 @@ export const reader = {
     sample: 'Good news',
     smaller: 'Smaller text',
     larger: 'Larger text',
-    percent: '{{percent}}%',
     largePrintHint: 'One column and large type, just for you',
     paperIsLargePrint: 'This paper is set in Large Print for everyone.',
   },

@@ -5,6 +5,8 @@ export interface Confirmation {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /** Something to do first. Choosing it declines the confirmation. */
+  alternative?: { label: string; onPress(): void };
 }
 
 interface ConfirmationState {

@@ -9,8 +9,10 @@ import {
 } from '@inkfold/core/contracts/removal';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 
+import { deleteDocuments } from '../../functions/src/removal/deleteDocuments';
 import { buildPdfs } from '../support/buildPdfs';
 import { createTestBackend } from '../support/createTestBackend';
+import { buildExport } from '../support/dataExports';
 import { createTestPost } from '../support/documents';
 import {
   AUTHOR_BIRTHDAY,
@@ -28,6 +30,13 @@ let scenario;
 let issueIds;
 let initialState;
 let now;
+
+/** The editor's own data quotes the marked post above her letter. */
+async function buildExports() {
+  const { circleId, editorId } = scenario;
+  await buildExport(backend, editorId);
+  await buildExport(backend, editorId, { circleId });
+}
 
 /** Publishes the first issue, the one that quotes it a week later, and the one that recalls it. */
 beforeAll(async () => {
@@ -51,6 +60,10 @@ beforeAll(async () => {
   await backend.services.firestore.doc('teams/team').set({ circleId, name: 'Juniors' });
   // `readerId` has reported the marked post, and so gets copies of their own.
   await buildPdfs(backend, scenario, issueIds);
+  await buildExports();
+  await buildExport(backend, authorId);
+  // The exports' counters hold only a keyed hash. Their TTL policy does not run in the emulator.
+  await deleteDocuments(backend.services.db.rateLimits);
   initialState = await readStoredState(backend);
   now = backend.now;
 });
@@ -88,14 +101,18 @@ describe('before any removal', () => {
     for (const part of parts) expect(JSON.stringify(part)).toMatch(new RegExp(POST_MARKER, 'i'));
   });
 
-  it.each([/\/issues\/.*\.pdf$/, /\/yearbooks\/.*\.pdf$/, /\/my-paper\/.*\.pdf$/, /\.jpg$/])(
-    'finds the marker in a stored object that matches %s',
-    async (keyPattern) => {
-      expect(await findStoredText(backend, POST_MARKER)).toContainEqual(
-        expect.stringMatching(keyPattern),
-      );
-    },
-  );
+  it.each([
+    /\/issues\/.*\.pdf$/,
+    /\/yearbooks\/.*\.pdf$/,
+    /\/my-paper\/.*\.pdf$/,
+    /\.jpg$/,
+    /\/account_.*\.zip$/,
+    /\/paper_.*\.zip$/,
+  ])('finds the marker in a stored object that matches %s', async (keyPattern) => {
+    expect(await findStoredText(backend, POST_MARKER)).toContainEqual(
+      expect.stringMatching(keyPattern),
+    );
+  });
 });
 
 describe('removing a post', () => {
@@ -109,6 +126,13 @@ describe('removing a post', () => {
     await buildPdfs(backend, scenario, issueIds);
     expect(await findStoredText(backend, POST_MARKER)).toEqual([]);
   });
+
+  it('leaves its marker out of rebuilt exports', async () => {
+    await removeMarkedPost();
+    await buildExports();
+    await buildExport(backend, scenario.authorId);
+    expect(await findStoredText(backend, POST_MARKER)).toEqual([]);
+  });
 });
 
 describe('deleting an account', () => {
@@ -120,6 +144,12 @@ describe('deleting an account', () => {
   it('leaves no marker in rebuilt PDFs', async () => {
     await deleteAuthorAccount();
     await buildPdfs(backend, scenario, issueIds);
+    expect(await findAuthorMarkers()).toEqual([]);
+  });
+
+  it('leaves no marker in rebuilt exports', async () => {
+    await deleteAuthorAccount();
+    await buildExports();
     expect(await findAuthorMarkers()).toEqual([]);
   });
 

@@ -130,6 +130,8 @@ const CASES = [
     filters: { ...IN_CIRCLE, status: 'open' },
     allowed: { get: ['owner'] },
   },
+  { path: 'dataExports/account_owner', data: BY_USER, filters: BY_USER, allowed: { get: OWNER } },
+  { path: 'dataExports/paper_circle_owner', data: BY_USER, allowed: { get: OWNER } },
   { path: 'purchases/purchase', data: BY_USER, filters: BY_USER, allowed: OWNER_READS },
   ...SERVER_COLLECTIONS.map((name) => ({
     path: `${name}/owner`,

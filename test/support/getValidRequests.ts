@@ -92,6 +92,8 @@ export function getValidRequests(scenario, userId) {
     getMyPaperPdf: PRINT,
     getYearbookPdf: { ...PRINT, circleId, year: 2027 },
     getGiftCardPdf: { circleId, paperSize: 'a4' },
+    requestDataExport: { circleId, language: 'en', paperSize: 'a4' },
+    getDataExportUrl: { circleId },
 
     reportItem: { ...item, reason: 'Too private' },
     listReports: { circleId, status: 'open' },

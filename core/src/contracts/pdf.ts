@@ -20,7 +20,7 @@ const printOptionsSchema = z.object({
 export type PrintOptions = z.output<typeof printOptionsSchema>;
 
 /** A PDF omits the items that the caller has reported. */
-const copyOptionsSchema = printOptionsSchema.extend({
+export const copyOptionsSchema = printOptionsSchema.extend({
   /** Omitted too: the targets of reports and removals that are still in the phone's outbox. */
   hiddenItems: z.array(redactionTargetSchema).max(MAX_UNSENT_ITEM_COUNT).optional(),
 });

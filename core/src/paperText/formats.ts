@@ -17,6 +17,7 @@ export function createDateFormats(
   return {
     formatDay,
     formatShortDay: createFormat(`ddd ${dayAndMonth.replace('MMMM', 'MMM')}`),
+    formatDayMonth: createFormat(dayAndMonth),
     formatDate: createFormat(`${dayAndMonth} YYYY`),
     formatLongDate: createFormat(`dddd, ${dayAndMonth} YYYY`),
 

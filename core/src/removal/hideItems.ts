@@ -9,6 +9,16 @@ export function getItemKey({ type, id }: { type: string; id: string }): string {
   return `${type}/${id}`;
 }
 
+/** Returns whether `hiddenItems` names the item or its author. */
+export function isItemHidden(
+  hiddenItems: readonly RedactionTarget[],
+  item: { type: string; id: string; authorId: string },
+): boolean {
+  return hiddenItems.some(({ type, id }) =>
+    type === 'author' ? id === item.authorId : type === item.type && id === item.id,
+  );
+}
+
 /** Returns the targets of a reader's `reports` and their `unsentItems`, each once, sorted. */
 export function mergeHiddenItems(
   reports: readonly Pick<Report, 'targetType' | 'targetId'>[],

@@ -1,3 +1,4 @@
+import { dataExportSchema } from '@inkfold/core/documents/dataExport';
 import { circleSchema } from '@inkfold/core/documents/circle';
 import { eventSchema } from '@inkfold/core/documents/event';
 import { issuePartSchema, issueSchema } from '@inkfold/core/documents/issue';
@@ -50,6 +51,7 @@ export function createDatabase(firestore: Firestore) {
     browserGuests: getCollection('browserGuests', browserGuestSchema),
     circles: getCollection('circles', circleSchema),
     crosswords: getCollection('crosswords', crosswordRecordSchema),
+    dataExports: getCollection('dataExports', dataExportSchema),
     deletedCircles: getCollection('deletedCircles', deletedCircleSchema),
     devices: getCollection('devices', deviceSchema),
     emailReaders: getCollection('emailReaders', readerRecordSchema),

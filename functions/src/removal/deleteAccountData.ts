@@ -6,6 +6,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { releaseUserPurchases } from '../billing/releasePurchases';
 import type { Database } from '../database/Database';
 import { findDocument, listDocuments, requireDocument } from '../database/documents';
+import { deleteUserExports } from '../exports/deleteExports';
 import { deletePhotos } from '../media/deletePhotos';
 import { getUserPrefix } from '../media/mediaKeys';
 import { deleteLeftoverPdfs, deletePersonalPdfs } from '../pdf/deleteDerivedPdfs';
@@ -89,6 +90,7 @@ export async function deleteAccountData(services: FunctionServices, userId: stri
   const recordReference = db.accountDeletions.doc(userId);
   if ((await findDocument(recordReference)) === null) return;
   await endAccountAccess(services, userId);
+  await deleteUserExports(services, userId);
 
   const ownedQueries = listUserQueries(db, userId);
   const issuesQuery = db.issues.where('sourceAuthorIds', 'array-contains', userId);

@@ -2,6 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 
 import { releaseCirclePurchases } from '../billing/releasePurchases';
 import type { Database } from '../database/Database';
+import { deleteCircleExports } from '../exports/deleteExports';
 import { getCirclePrefix } from '../media/mediaKeys';
 import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -42,6 +43,7 @@ export async function deleteCircleData(
   const tombstone = await db.deletedCircles.doc(circleId).get();
   if (!tombstone.exists) throw new Error(`${tombstone.ref.path} does not exist yet`);
 
+  await deleteCircleExports(services, circleId);
   await releaseCirclePurchases(services, circleId);
   for (const query of listCircleQueries(db, circleId)) await deleteDocuments(query);
   // Stored objects go last: a PDF build that finishes later finds no issue and deletes its output.

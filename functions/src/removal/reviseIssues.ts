@@ -2,6 +2,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
+import { invalidateExports } from '../exports/deleteExports';
 import { deleteStaleParts } from '../issues/issueParts';
 import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -28,6 +29,8 @@ export async function incrementContentRevision(
  */
 async function deleteStaleCopies(services: FunctionServices, circleId: string): Promise<void> {
   const { db } = services;
+  // An export also has unprinted items, so it does not depend on a changed issue.
+  await invalidateExports(services, circleId);
   const { docs } = await db.issues
     .where('circleId', '==', circleId)
     .where('isCleanupPending', '==', true)

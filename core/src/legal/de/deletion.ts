@@ -2,7 +2,7 @@ import type { ENGLISH_DELETION } from '../en/deletion';
 
 export const GERMAN_DELETION: typeof ENGLISH_DELETION = {
   intro:
-    'Das lässt sich nicht rückgängig machen. Speichere vorher als PDF, was du behalten möchtest.',
+    'Das lässt sich nicht rückgängig machen. Lade vorher deine Daten herunter, und speichere Ausgaben, die du behalten möchtest, als PDF.',
   subscription:
     'Dein Abo endet nicht mit dem Konto. Kündige es im App Store oder bei Google Play, sonst wird weiter abgebucht.',
   deleted: 'Das wird gelöscht',

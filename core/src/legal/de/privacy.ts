@@ -8,7 +8,7 @@ export const GERMAN_PRIVACY: typeof ENGLISH_PRIVACY = {
   topics: {
     visibility: {
       title: 'Wer was sieht',
-      text: 'Bis eine Ausgabe erscheint, sieht niemand deine Beiträge, Leserbriefe und Antworten, auch nicht die Redaktionsleitung. Danach lesen sie die Mitglieder, auch wer später dazukommt, und alle mit einem Abo per E-Mail. Jedes Mitglied kann eine Ausgabe als PDF weitergeben.\n\nDie Mitglieder sehen deinen Namen, deine Rolle, dein Team und den Tag deines Geburtstags, wenn du ihn einträgst. Die E-Mail-Adresse deiner Anmeldung sehen sie nie. Stimmen und Herzen erscheinen nur als Summe. Meldungen gehen an die Redaktionsleitung.\n\nEine Meldung erreicht auch uns, wenn die meldende Person das möchte oder wenn sie die einzige Person in der Redaktionsleitung betrifft. Dann können wir 30 Tage lang den gemeldeten Inhalt, den Grund und die Namen der Zeitung und der schreibenden Person lesen. Wen du blockierst, erfährt niemand.',
+      text: 'Bis eine Ausgabe erscheint, sieht niemand deine Beiträge, Leserbriefe und Antworten, auch nicht die Redaktionsleitung. Danach lesen sie die Mitglieder, auch wer später dazukommt, und alle mit einem Abo per E-Mail. Jedes Mitglied kann eine Ausgabe als PDF weitergeben, und die Redaktionsleitung kann die ganze Zeitung mit ihren Fotos herunterladen.\n\nDie Mitglieder sehen deinen Namen, deine Rolle, dein Team und den Tag deines Geburtstags, wenn du ihn einträgst. Die E-Mail-Adresse deiner Anmeldung sehen sie nie. Stimmen und Herzen erscheinen nur als Summe. Meldungen gehen an die Redaktionsleitung.\n\nEine Meldung erreicht auch uns, wenn die meldende Person das möchte oder wenn sie die einzige Person in der Redaktionsleitung betrifft. Dann können wir 30 Tage lang den gemeldeten Inhalt, den Grund und die Namen der Zeitung und der schreibenden Person lesen. Wen du blockierst, erfährt niemand.',
     },
     storage: {
       title: 'Was wir wo speichern',
@@ -32,7 +32,7 @@ export const GERMAN_PRIVACY: typeof ENGLISH_PRIVACY = {
     },
     retention: {
       title: 'Wie lange wir es aufbewahren',
-      text: 'Was du beisteuerst, bleibt, bis du oder die Redaktionsleitung es entfernt oder dein Konto oder die Zeitung gelöscht wird. Eine kostenlose Zeitung zeigt Fotos nach 90 Tagen nicht mehr an, bewahrt sie aber auf, damit ein Tarif sie zurückholen kann.\n\nVerlässt du einen Kreis, bleiben deine gedruckten Beiträge und deine eingetragenen Termine dort. Wirst du entfernt, bleibt dein Name gespeichert, damit man dich wieder zulassen kann.\n\nFür den Fall einer Störung bewahren wir Sicherungskopien 7 Tage lang auf. Gelöschtes verschwindet sofort aus Inkfold und innerhalb dieser 7 Tage auch aus den Sicherungskopien.',
+      text: 'Was du beisteuerst, bleibt, bis du oder die Redaktionsleitung es entfernt oder dein Konto oder die Zeitung gelöscht wird. Eine kostenlose Zeitung zeigt Fotos nach 90 Tagen nicht mehr an, bewahrt sie aber auf, damit ein Tarif sie zurückholen kann.\n\nVerlässt du einen Kreis, bleiben deine gedruckten Beiträge und deine eingetragenen Termine dort. Wirst du entfernt, bleibt dein Name gespeichert, damit man dich wieder zulassen kann.\n\nEinen vorbereiteten Download löschen wir nach einem Tag, oder früher, wenn in seinen Zeitungen etwas entfernt oder korrigiert wird.\n\nFür den Fall einer Störung bewahren wir Sicherungskopien 7 Tage lang auf. Gelöschtes verschwindet sofort aus Inkfold und innerhalb dieser 7 Tage auch aus den Sicherungskopien.',
     },
     deletion: {
       title: 'Deine Daten löschen',
@@ -44,7 +44,7 @@ export const GERMAN_PRIVACY: typeof ENGLISH_PRIVACY = {
     },
     rights: {
       title: 'Deine Rechte',
-      text: 'Du kannst erfahren, was wir über dich speichern, und eine Kopie zum Mitnehmen bekommen. Du kannst deine Daten berichtigen oder löschen lassen, ihre Verarbeitung einschränken lassen oder ihr widersprechen. Schreib dazu an die Adresse unten; es kostet nichts.\n\nAußerdem kannst du dich bei einer Datenschutzbehörde beschweren, etwa an deinem Wohnort.',
+      text: 'Unter „Meine Daten herunterladen“ in den Einstellungen der App bekommst du in jedem Tarif eine Kopie deiner Daten zum Lesen und Mitnehmen. Du kannst außerdem erfahren, was wir über dich speichern, deine Daten berichtigen oder löschen lassen, ihre Verarbeitung einschränken lassen oder ihr widersprechen. Schreib dazu an die Adresse unten; es kostet nichts.\n\nDu kannst dich auch bei einer Datenschutzbehörde beschweren, etwa an deinem Wohnort.',
     },
   },
   operator: {

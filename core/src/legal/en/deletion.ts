@@ -1,5 +1,6 @@
 export const ENGLISH_DELETION = {
-  intro: 'This can’t be undone. First save a PDF of any issue you want to keep.',
+  intro:
+    'This can’t be undone. First download your data, and save a PDF of any issue you want to keep.',
   subscription:
     'Deleting your account doesn’t end your subscription. Cancel it in the App Store or on Google Play, or you will keep being charged.',
   deleted: 'What is deleted',

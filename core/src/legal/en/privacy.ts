@@ -6,7 +6,7 @@ export const ENGLISH_PRIVACY = {
   topics: {
     visibility: {
       title: 'Who sees what',
-      text: 'Until an issue comes out, nobody else sees your posts, letters or answers, not even an editor. After that, the members of the paper read them, including those who join later, and so do its readers by email. Any member can export an issue as a PDF and pass it on.\n\nMembers see your name, role and team, and the day of your birthday if you add it. They never see the email address you sign in with. Votes and hearts are printed only as totals. Reports go to the editors.\n\nA report also reaches us if the reporter asks for that, or if it is about a paper’s only editor. For 30 days we can then read the reported item, the reason, and the names of the paper and the author. Nobody is told whom you have blocked.',
+      text: 'Until an issue comes out, nobody else sees your posts, letters or answers, not even an editor. After that, the members of the paper read them, including those who join later, and so do its readers by email. Any member can export an issue as a PDF and pass it on, and an editor can download the whole paper with its photos.\n\nMembers see your name, role and team, and the day of your birthday if you add it. They never see the email address you sign in with. Votes and hearts are printed only as totals. Reports go to the editors.\n\nA report also reaches us if the reporter asks for that, or if it is about a paper’s only editor. For 30 days we can then read the reported item, the reason, and the names of the paper and the author. Nobody is told whom you have blocked.',
     },
     storage: {
       title: 'What we store, and where',
@@ -30,7 +30,7 @@ export const ENGLISH_PRIVACY = {
     },
     retention: {
       title: 'How long we keep it',
-      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts and the dates you entered stay in it. If an editor removes you, the paper keeps your name so that you can be allowed back.\n\nTo recover from a fault, we keep backups for 7 days. Whatever is deleted disappears from Inkfold at once, and from the backups within those 7 days.',
+      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts and the dates you entered stay in it. If an editor removes you, the paper keeps your name so that you can be allowed back.\n\nA download that you prepare is deleted after a day, or sooner if something in its papers is removed or corrected.\n\nTo recover from a fault, we keep backups for 7 days. Whatever is deleted disappears from Inkfold at once, and from the backups within those 7 days.',
     },
     deletion: {
       title: 'Deleting your data',
@@ -42,7 +42,7 @@ export const ENGLISH_PRIVACY = {
     },
     rights: {
       title: 'Your rights',
-      text: 'You can ask what we store about you and get a copy to take elsewhere. You can have it corrected or deleted, have its use restricted, or object to its use. Write to the address below; it costs nothing.\n\nYou can also complain to a data protection authority, such as the one where you live.',
+      text: '“Download my data” in the app’s Settings gives you a copy of your data to read and to take elsewhere, on every plan. You can also ask what we store about you, have it corrected or deleted, have its use restricted, or object to its use. For that, write to the address below; it costs nothing.\n\nYou can also complain to a data protection authority, such as the one where you live.',
     },
   },
   operator: {

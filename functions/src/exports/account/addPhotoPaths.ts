@@ -1,0 +1,62 @@
+import type { PhotoRecord } from '@inkfold/core/documents/photoRecord';
+import { getPostTitle } from '@inkfold/core/text/getPostTitle';
+import { getLocalTime } from '@inkfold/core/time/zonedTime';
+
+import type { ExportText } from '../exportTexts';
+import type { PathRegistry } from '../PathRegistry';
+import type { CircleData } from './readAccountData';
+
+export interface ExportedPhoto {
+  key: string;
+  path: string;
+  caption: string;
+  width: number;
+  height: number;
+  modifiedAt: number;
+}
+
+/**
+ * Gives each post its title and photos, and each photo its path. A post's `photoKeys` can name any
+ * upload, so only the user's own uploads for that post count.
+ */
+export function addPhotoPaths(
+  { photos: records, ...circle }: CircleData,
+  paths: PathRegistry,
+  text: ExportText,
+) {
+  const directory = paths.addPath(text.files.photos, circle.name);
+  const recordsByKey = new Map(records.map((record) => [record.id, record]));
+
+  function createPhoto(
+    { id: key, width, height }: PhotoRecord,
+    { name, caption, modifiedAt }: { name: string; caption: string; modifiedAt: number },
+  ): ExportedPhoto {
+    const { date } = getLocalTime(modifiedAt, circle.timeZone);
+    const path = paths.addPath(directory, `${date} ${name}`, '.jpg');
+    return { key, path, caption, width, height, modifiedAt };
+  }
+
+  const posts = circle.posts.map(({ photoKeys, photoCaptions, ...post }) => {
+    const title = getPostTitle(post, circle.language);
+    const modifiedAt = post.publishedAt ?? post.updatedAt;
+    const photos = photoKeys.flatMap((key, index) => {
+      const record = recordsByKey.get(key);
+      const caption = photoCaptions[index] ?? '';
+      return record?.postId === post.id
+        ? [createPhoto(record, { name: title, caption, modifiedAt })]
+        : [];
+    });
+    return { ...post, title, photos };
+  });
+  const otherPhotos = records
+    .filter(({ postId }) => postId === null)
+    .map((record) => createPhoto(record, { name: '', caption: '', modifiedAt: record.createdAt }));
+  return { ...circle, posts, otherPhotos };
+}
+
+export type ExportedCircle = ReturnType<typeof addPhotoPaths>;
+export type ExportedPost = ExportedCircle['posts'][number];
+
+export function listPhotos({ posts, otherPhotos }: ExportedCircle): ExportedPhoto[] {
+  return [...posts.flatMap(({ photos }) => photos), ...otherPhotos];
+}

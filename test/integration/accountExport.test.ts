@@ -1,0 +1,272 @@
+import { leaveCircleContract } from '@inkfold/core/contracts/members';
+import { reportItemContract } from '@inkfold/core/contracts/removal';
+import { DAY_MS } from '@inkfold/core/time/durations';
+
+import { getRenditionKey } from '../../functions/src/media/mediaKeys';
+import { createTestBackend } from '../support/createTestBackend';
+import {
+  buildAndDownloadExport,
+  buildExport,
+  getExportUrl,
+  listLinkedPaths,
+  listPhotoPaths,
+} from '../support/dataExports';
+import {
+  createTestCircle,
+  createTestMember,
+  createTestPost,
+  createTestUser,
+} from '../support/documents';
+import { createPostWithPhoto, uploadTestPhoto } from '../support/photos';
+import { readData, writeEvent, writeLetter, writeMessage } from '../support/publication';
+import { publishWithoutPdf } from '../support/removalScenario';
+import { createTestEdition } from '../support/specialEditions';
+
+let backend;
+let circleId;
+let editorId;
+let userId;
+
+beforeEach(async () => {
+  backend = await createTestBackend();
+  ({ circleId, editorId } = await createTestCircle(backend, { name: 'Home Times' }));
+  userId = await createTestMember(backend, circleId, { displayName: 'Ruth' });
+});
+
+async function exportAccount(fields) {
+  const files = await buildAndDownloadExport(backend, userId, fields);
+  return { files, page: String(files['Start here.html']), data: JSON.parse(files['data.json']) };
+}
+
+/** Publishes the editor's post `Boat Fair`, and writes the user's letter about it. */
+async function writeLetterToEditor() {
+  const postId = await createTestPost(backend, circleId, editorId, { headline: 'Boat Fair' });
+  await publishWithoutPdf(backend, circleId);
+  await writeLetter(backend, { circleId, postId, userId, text: 'Well done' });
+  return postId;
+}
+
+describe('the files', () => {
+  it('are a page, JSON and the photos by paper', async () => {
+    await createPostWithPhoto(backend, circleId, userId, { headline: 'First Snow' });
+    await publishWithoutPdf(backend, circleId);
+
+    expect(Object.keys((await exportAccount()).files)).toEqual([
+      'Start here.html',
+      'data.json',
+      'Photos/Home Times/2027-01-10 First Snow.jpg',
+    ]);
+  });
+
+  it('are named in the requested language', async () => {
+    await createPostWithPhoto(backend, circleId, userId, { headline: 'Schnee' });
+
+    expect(Object.keys((await exportAccount({ language: 'de' })).files)).toEqual([
+      'Hier anfangen.html',
+      'data.json',
+      'Fotos/Home Times/2027-01-04 Schnee.jpg',
+    ]);
+  });
+
+  it('are in a ZIP that is named after the day', async () => {
+    await buildExport(backend, userId);
+
+    expect((await getExportUrl(backend, userId)).url).toMatch(/\/Inkfold-my-data-2027-01-04\.zip$/);
+  });
+
+  it('have the profile of a user without a circle', async () => {
+    userId = await createTestUser(backend, { displayName: 'Ida', birthday: '1938-07-04' });
+
+    const { page, data } = await exportAccount();
+
+    expect(page).toContain('4 July 1938');
+    expect(data).toMatchObject({
+      profile: { displayName: 'Ida', createdAt: '2027-01-04T12:00:00.000Z' },
+      circles: [],
+    });
+  });
+});
+
+describe('the photos', () => {
+  it('are the largest rendition', async () => {
+    const postId = await createPostWithPhoto(backend, circleId, userId);
+    const [key] = (await readData(backend, `posts/${postId}`)).photoKeys;
+    await backend.services.mediaStore.put(
+      getRenditionKey(circleId, key, 1600),
+      Buffer.from('large'),
+    );
+
+    const { files } = await exportAccount();
+
+    expect(listPhotoPaths(files).map((path) => String(files[path]))).toEqual(['large']);
+  });
+
+  it('include those that a free circle no longer shows', async () => {
+    await createPostWithPhoto(backend, circleId, userId);
+    await publishWithoutPdf(backend, circleId);
+    backend.now += 400 * DAY_MS;
+
+    expect(listPhotoPaths((await exportAccount()).files)).toHaveLength(1);
+  });
+
+  it("exclude another member's photo that a post names", async () => {
+    const { key } = await uploadTestPhoto(backend, editorId, circleId, 'post');
+    await createTestPost(backend, circleId, userId, { id: 'post', photoKeys: [key] });
+
+    expect(listPhotoPaths((await exportAccount()).files)).toEqual([]);
+  });
+
+  it('include a logo that the user uploaded', async () => {
+    userId = editorId;
+    await uploadTestPhoto(backend, userId, circleId, null);
+
+    expect(listPhotoPaths((await exportAccount()).files)).toEqual([
+      'Photos/Home Times/2027-01-04.jpg',
+    ]);
+  });
+
+  it('have distinct directories for two papers whose names differ only in case', async () => {
+    backend.now += 1;
+    const other = await createTestCircle(backend, { name: 'HOME TIMES' });
+    await createTestMember(backend, other.circleId, { userId });
+    await createPostWithPhoto(backend, circleId, userId, { headline: 'Snow' });
+    await createPostWithPhoto(backend, other.circleId, userId, { headline: 'Snow' });
+
+    expect(listPhotoPaths((await exportAccount()).files)).toEqual([
+      'Photos/Home Times/2027-01-04 Snow.jpg',
+      'Photos/HOME TIMES (2)/2027-01-04 Snow.jpg',
+    ]);
+  });
+
+  it('are each linked from the page', async () => {
+    for (const headline of ["Tom's 50% #1?", "Tom's 50% #1?", '../Győző']) {
+      await createPostWithPhoto(backend, circleId, userId, { headline });
+    }
+
+    const { files } = await exportAccount();
+
+    expect(listLinkedPaths(files)).toEqual(listPhotoPaths(files));
+  });
+});
+
+describe('the contributions', () => {
+  it.each([
+    ['draft', 'Draft'],
+    ['submitted', 'Not printed'],
+  ])('include a post with status %s, labelled %s', async (status, expectedLabel) => {
+    await createTestPost(backend, circleId, userId, { status, body: 'Half a thought' });
+
+    expect((await exportAccount()).page).toMatch(
+      new RegExp(`${expectedLabel}.*Half a thought`, 's'),
+    );
+  });
+
+  it('exclude the tombstone of a deleted post', async () => {
+    await createTestPost(backend, circleId, userId, { status: 'deleted', headline: '', body: '' });
+
+    expect((await exportAccount()).data.circles[0].posts).toEqual([]);
+  });
+
+  it("exclude other members' posts", async () => {
+    await createTestPost(backend, circleId, editorId, { body: 'Secret' });
+
+    expect(JSON.stringify((await exportAccount()).data)).not.toContain('Secret');
+  });
+
+  it('include the posts in a circle that the user has left', async () => {
+    await createPostWithPhoto(backend, circleId, userId, { headline: 'Goodbye' });
+    await publishWithoutPdf(backend, circleId);
+    await backend.call(leaveCircleContract, userId, { circleId });
+
+    expect((await exportAccount()).data.circles).toMatchObject([
+      {
+        membership: null,
+        posts: [{ issueNumber: 1, photos: [{ path: 'Photos/Home Times/2027-01-10 Goodbye.jpg' }] }],
+      },
+    ]);
+  });
+
+  it('include a wish for a special edition', async () => {
+    const edition = await createTestEdition(backend);
+    await createTestMember(backend, edition.circleId, { userId, role: 'guest' });
+    await createTestPost(backend, edition.circleId, userId, { kind: 'wish', body: 'Many returns' });
+
+    expect((await exportAccount()).page).toContain('Many returns');
+  });
+
+  it('do not name a special edition in which the user has no part', async () => {
+    await createTestEdition(backend);
+
+    expect((await exportAccount()).data.circles.map(({ id }) => id)).toEqual([circleId]);
+  });
+
+  it('include an answer under its question', async () => {
+    const question = { circleId, audience: 'all', authorId: null, isPrinted: false };
+    const questionId = await writeMessage(backend, 'questions', {
+      ...question,
+      text: 'Best cake?',
+    });
+    await writeMessage(backend, 'answers', { circleId, userId, questionId, text: 'Lemon' });
+
+    expect((await exportAccount()).page).toMatch(/Best cake\?.*Lemon/s);
+  });
+
+  it('include a vote as the text of its option', async () => {
+    const poll = { circleId, issueId: 'issue', question: 'Drink?', options: ['Tea', 'Cocoa'] };
+    await backend.services.firestore.doc('polls/poll').set(poll);
+    await writeMessage(backend, 'votes', { circleId, userId, pollId: 'poll', optionIndex: 1 });
+
+    expect((await exportAccount()).page).toMatch(/Drink\?.*Cocoa/s);
+  });
+
+  it('include a birthday without inventing its year', async () => {
+    const event = { circleId, createdBy: userId, kind: 'birthday', title: 'Mia' };
+    await writeEvent(backend, { ...event, date: '1604-02-29' });
+
+    expect((await exportAccount()).page).toMatch(/29 February · Birthday.*Mia/s);
+  });
+
+  it('show markup as text', async () => {
+    const markup = '<script>alert("x")</script>';
+    const fields = { headline: markup, body: markup, bylineName: markup, photoCaptions: [markup] };
+    await createPostWithPhoto(backend, circleId, userId, fields);
+    await backend.services.db.circles.doc(circleId).update({ name: markup });
+    await backend.services.db.users.doc(userId).update({ displayName: markup });
+
+    const { page } = await exportAccount();
+
+    expect(page).toContain('&#60;script&#62;alert(&#34;x&#34;)');
+    expect(page).not.toContain('<script');
+  });
+});
+
+describe('a letter', () => {
+  it('stands under the headline of its post', async () => {
+    await writeLetterToEditor();
+
+    expect((await exportAccount()).page).toMatch(/On “Boat Fair”.*Well done/s);
+  });
+
+  it('has no headline if the user has reported the post', async () => {
+    const targetId = await writeLetterToEditor();
+    await backend.call(reportItemContract, userId, {
+      circleId,
+      targetType: 'post',
+      targetId,
+      reason: '',
+    });
+
+    const [letter] = (await exportAccount()).data.circles[0].letters;
+
+    expect(letter).toMatchObject({ text: 'Well done', postTitle: '' });
+  });
+
+  it('has no headline if the user has left the circle', async () => {
+    await writeLetterToEditor();
+    await backend.call(leaveCircleContract, userId, { circleId });
+
+    const [letter] = (await exportAccount()).data.circles[0].letters;
+
+    expect(letter).toMatchObject({ text: 'Well done', postTitle: '' });
+  });
+});
