@@ -177,7 +177,7 @@ service cloud.firestore {
         return isText(fields.recipientName, 0, 40)
           && fields.eventTime.matches('([0-9]{4}-[0-9]{2}-[0-9]{2}(T[0-9]{2}:[0-9]{2})?)?')
           && isText(fields.ingredients, 0, 1000)
-          && isText(fields.opponent, 0, 60)
+          && isText(fields.opponent, 0, 80)
           && fields.venue in ['', 'home', 'away']
           && isText(fields.ownScore, 0, 30)
           && isText(fields.opponentScore, 0, 30);

@@ -7,7 +7,7 @@ export const LIMITS = {
   bodyLength: 3000,
   captionLength: 200,
   ingredientsLength: 1000,
-  opponentLength: 60,
+  opponentLength: 80,
   scoreLength: 30,
   letterLength: 500,
   answerLength: 300,

@@ -57,6 +57,6 @@ export function hasTextScore(fields: MatchFields): boolean {
 
 /** Returns whether `story` is a match without a report or a photo. */
 export function isBareResult(story: Story): boolean {
-  const { headline, body, photos } = story;
-  return !headline && !body && photos.length === 0 && findMatchResult(story) !== null;
+  if (!findMatchResult(story)) return false;
+  return !story.headline && !story.body && story.photos.length === 0;
 }

@@ -177,7 +177,7 @@ describe('the results box', () => {
 describe.each(paperStyleIdSchema.options)('matches with the longest texts in %s', (style) => {
   const LONGEST_FIELDS = {
     teamName: 'W'.repeat(LIMITS.teamNameLength),
-    opponent: 'Sportgemeinschaft Mönchengladbach-Rheindahlen 1910 e.V. III',
+    opponent: 'Turn- und Sportgemeinschaft Mönchengladbach-Rheindahlen 1910 e.V. Alte Herren II',
     ownScore: '6-4 3-6 7-6 (12-10) 4-6 70-68',
     opponentScore: '8'.repeat(LIMITS.scoreLength),
   };

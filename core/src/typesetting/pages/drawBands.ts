@@ -22,6 +22,11 @@ const MAX_EXTRA_BAND_GAP_RATIO = 0.7;
 /** A taller blank under a stack is reported, so that a filler can take it. */
 const MIN_HOLE_HEIGHT_EM = 10;
 
+/** Whether the article ends in a frame or a rule, which separates it from the one below. */
+function hasBottomEdge(placement: Placement | undefined): boolean {
+  return ['notice', 'table'].includes(placement?.item.article?.variant ?? '');
+}
+
 function isBox(placement: Placement | undefined): boolean {
   return placement?.item.article?.variant === 'box';
 }
@@ -59,7 +64,9 @@ function drawStack(
     onPlacement(placement, y);
     drawModule(context, builder, item.article, module, { ...rect, y, height });
     const gap = getGap(index) + extraGap;
-    if (index < gapCount && !isBox(placement) && !hasTopEdge(placements[index + 1])) {
+    const isSeparated =
+      isBox(placement) || hasBottomEdge(placement) || hasTopEdge(placements[index + 1]);
+    if (index < gapCount && !isSeparated) {
       builder.addRect(rect.x, y + height + gap / 2, rect.width, HAIRLINE, 'rule');
     }
     y += height + gap;
@@ -139,8 +146,10 @@ export function drawBands(
   let y = top;
   bands.forEach((band, index) => {
     const fixedGap = fixedGaps[index] ?? null;
-    const isAfterFrame = getMainPlacement(bands[index - 1])?.item.article?.variant === 'notice';
-    if (fixedGap === null && !isAfterFrame) {
+    const isAfterEdge = bands[index - 1]?.stacks.every(({ placements }) =>
+      hasBottomEdge(placements.at(-1)),
+    );
+    if (fixedGap === null && !isAfterEdge) {
       drawBandRule(context, builder, y + gap * (isHeadingBand(band) ? 1 : 0.5), band);
     }
     y += fixedGap ?? gap;

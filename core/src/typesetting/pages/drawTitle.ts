@@ -16,13 +16,16 @@ type TitleFormat = Pick<TextStyle, 'align' | 'color'>;
 const SHRINK_FACTOR = 0.93;
 const LOGO_PADDING_RATIO = 0.08;
 
-/** Returns the title at the largest size at which it fits `height` without splitting a word. */
+/**
+ * Returns the title at the largest size at which it fits `height` without splitting a word, and its
+ * width on one line.
+ */
 function fitTitleRows(
   context: LayoutContext,
   content: IssueContent,
   format: TitleFormat,
   { width, height }: Pick<Rect, 'width' | 'height'>,
-): Row[] {
+): { rows: Row[]; lineWidth: number } {
   const passage = getTitlePassage(content);
   const words = passage.text.split(' ');
   for (let size = height / 1.12; ; size *= SHRINK_FACTOR) {
@@ -30,32 +33,29 @@ function fitTitleRows(
     const fitsEveryWord = words.every((word) => measureLine(word, style) <= width);
     if (!fitsEveryWord && size > height / 3) continue;
     const rows = createTextRows(passage, style, width);
-    if (measureRows(rows) <= height || size < 1) return rows;
+    if (measureRows(rows) <= height || size < 1)
+      return { rows, lineWidth: measureLine(passage.text, style) };
   }
 }
 
-/**
- * Draws `logo` at the left of `rect`, and returns the width that it takes. A stored logo is opaque,
- * so it stands on a white plate, which looks intended on a colour band and on a dark page.
- */
-function drawLogo(builder: PageBuilder, logo: Photo, rect: Rect): number {
-  const padding = LOGO_PADDING_RATIO * rect.height;
+/** Returns the plate of `logo` at the left of `rect`. */
+function getLogoPlate(logo: Photo, rect: Rect): Rect {
+  const margin = 2 * LOGO_PADDING_RATIO * rect.height;
   const aspectRatio = getAspectRatio(logo);
-  const width = Math.min((rect.height - 2 * padding) * aspectRatio, 0.24 * rect.width);
-  const height = width / aspectRatio;
-  const y = rect.y + (rect.height - height) / 2;
-  const plate = {
-    x: rect.x,
-    y: y - padding,
-    width: width + 2 * padding,
-    height: height + 2 * padding,
-  };
+  const logoWidth = Math.min((rect.height - margin) * aspectRatio, 0.24 * rect.width);
+  const height = logoWidth / aspectRatio + margin;
+  return { x: rect.x, y: rect.y + (rect.height - height) / 2, width: logoWidth + margin, height };
+}
+
+/** A stored logo is opaque, so it stands on a white plate, also on a colour band or a dark page. */
+function drawLogo(builder: PageBuilder, logo: Photo, plate: Rect, padding: number): void {
+  const width = plate.width - 2 * padding;
+  const height = plate.height - 2 * padding;
   const getArc = (dx: number, dy: number) =>
     `a${padding} ${padding} 0 0 1 ${dx * padding} ${dy * padding}`;
   const outline = `M${padding} 0h${width}${getArc(1, 1)}v${height}${getArc(-1, 1)}h${-width}${getArc(-1, -1)}v${-height}${getArc(1, -1)}z`;
   builder.addPath(plate, outline, { fill: 'logoPlate' });
-  addPhotoElement(builder, logo, { x: rect.x + padding, y, width, height });
-  return plate.width;
+  addPhotoElement(builder, logo, { x: plate.x + padding, y: plate.y + padding, width, height });
 }
 
 /** Draws the paper's title in `rect`, after the logo if it has one. */
@@ -66,7 +66,15 @@ export function drawTitle(
   rect: Rect,
   format: TitleFormat,
 ): void {
-  const inset = content.logo ? drawLogo(builder, content.logo, rect) + 0.2 * rect.height : 0;
-  const rows = fitTitleRows(context, content, format, { ...rect, width: rect.width - inset });
+  const { logo } = content;
+  const plate = logo && getLogoPlate(logo, rect);
+  const inset = plate ? plate.width + 0.2 * rect.height : 0;
+  const width = rect.width - inset;
+  const { rows, lineWidth } = fitTitleRows(context, content, format, { ...rect, width });
+  if (logo && plate) {
+    // The logo stays beside a centred title.
+    const offset = format.align === 'center' ? Math.max(0, width - lineWidth) / 2 : 0;
+    drawLogo(builder, logo, { ...plate, x: plate.x + offset }, LOGO_PADDING_RATIO * rect.height);
+  }
   drawRows(builder, rows, rect.x + inset, rect.y + (rect.height - measureRows(rows)) / 2);
 }
