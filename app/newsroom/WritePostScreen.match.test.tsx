@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { listPosts, openComposer, selectKind } from '@/test/support/composer';
+import { pressControl, typeText } from '@/test/support/renderApp';
+
+async function openMatch() {
+  const services = await openComposer({ kind: 'club' });
+  await selectKind('Match');
+  await typeText('Opponent', 'Oadby');
+  await typeText('Our score', '3');
+  return services;
+}
+
+it('submits a result without a report', async () => {
+  const services = await openMatch();
+  await typeText('Their score', '1');
+  await pressControl('Away', 'radio');
+
+  await pressControl('Submit');
+
+  await screen.findByText('Hold the front page!');
+  expect(listPosts(services)).toMatchObject([
+    { kind: 'match', opponent: 'Oadby', venue: 'away', ownScore: '3', opponentScore: '1' },
+  ]);
+});
+
+it('asks for the second score of a number', async () => {
+  await openMatch();
+
+  await pressControl('Submit');
+
+  expect(screen.getByText('Enter the score of both sides.')).toBeOnTheScreen();
+});
+
+it('clears the venue when it is pressed again', async () => {
+  await openMatch();
+  await pressControl('Home', 'radio');
+
+  await pressControl('Home', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Home' })).not.toBeChecked();
+});
+
+it('moves the whole result into the text when a match becomes a story', async () => {
+  await openMatch();
+  await typeText('Their score', '1');
+  await selectKind('Story');
+
+  await pressControl('Move into the text');
+
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('3–1 against Oadby');
+  expect(screen.queryByText('Move into the text')).toBeNull();
+});
