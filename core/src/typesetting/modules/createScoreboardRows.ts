@@ -20,21 +20,28 @@ interface Format {
   padding: number;
 }
 
-/** The names' font size as a share of the scoreboard's width, and its limits in body sizes. */
-const NAME_SIZE = { widthRatio: 1 / 24, minEm: 1.1, maxEm: 2.1 };
-/** The scores' font size, in name sizes. */
-const SCORE_SCALES = { inline: 1.7, stacked: 1.1 };
-/** The most of the width that the scores take. */
-const MAX_SCORE_WIDTH_RATIOS = { inline: 0.36, stacked: 0.55 };
+/** The names' font size as a share of the scoreboard's width, and its minimum in body sizes. */
+const NAME_WIDTH_RATIO = 1 / 24;
+const MIN_NAME_EM = 1.1;
+/**
+ * `maxNameEm` is in body sizes, `scoreScale` in name sizes, and `maxScoreRatio` is the most of the
+ * width that the scores take.
+ */
+const DESIGNS = {
+  inline: { maxNameEm: 2.1, scoreScale: 1.7, maxScoreRatio: 0.36 },
+  stacked: { maxNameEm: 1.35, scoreScale: 1.1, maxScoreRatio: 0.55 },
+};
 const MAX_INLINE_NAME_LINE_COUNT = 2;
 /** A filled row cannot be split, so a taller one prints as plain lines. A share of the page's height. */
 const MAX_ROW_HEIGHT_RATIO = 0.3;
 const STACKED_ROW_GAP = 1.5;
 
-function createFormat(context: LayoutContext, width: number, scoreScale: number): Format {
+function createFormat(context: LayoutContext, width: number, design: keyof typeof DESIGNS): Format {
   const { bodySize, style } = context;
-  const { widthRatio, minEm, maxEm } = NAME_SIZE;
-  const size = style.headlineScale * clamp(widthRatio * width, minEm * bodySize, maxEm * bodySize);
+  const { maxNameEm, scoreScale } = DESIGNS[design];
+  const size =
+    style.headlineScale *
+    clamp(NAME_WIDTH_RATIO * width, MIN_NAME_EM * bodySize, maxNameEm * bodySize);
   const padding = 0.45 * size;
   if (style.sectionHeadingStyle === 'band') {
     return {
@@ -73,14 +80,14 @@ function drawCentered(builder: PageBuilder, rows: Row[], x: number, middleY: num
 function createInlineRow(context: LayoutContext, sides: Scoreboard, width: number): Row | null {
   const [first, second] = sides;
   if (!first.score || !second.score) return null;
-  const format = createFormat(context, width, SCORE_SCALES.inline);
+  const format = createFormat(context, width, 'inline');
   const { scoreStyle, padding } = format;
   const { separator } = context.text.match;
   const separatorWidth = measureLine(separator, scoreStyle) + 0.3 * scoreStyle.fontSize;
   const firstWidth = measureScore(first.score, scoreStyle);
   const secondWidth = measureScore(second.score, scoreStyle);
   const scoreWidth = firstWidth + separatorWidth + secondWidth + 3 * padding;
-  if (scoreWidth > MAX_SCORE_WIDTH_RATIOS.inline * width) return null;
+  if (scoreWidth > DESIGNS.inline.maxScoreRatio * width) return null;
 
   const sideWidth = (width - scoreWidth) / 2;
   const nameWidth = sideWidth - 2 * padding;
@@ -116,13 +123,13 @@ function createInlineRow(context: LayoutContext, sides: Scoreboard, width: numbe
 
 /** Returns a row for each side, with its score at the right. */
 function createStackedRows(context: LayoutContext, sides: Scoreboard, width: number): Row[] {
-  const format = createFormat(context, width, SCORE_SCALES.stacked);
+  const format = createFormat(context, width, 'stacked');
   const { nameStyle, padding } = format;
   const scoreStyle = { ...format.scoreStyle, align: 'center' } as const;
   const textWidth = Math.max(...sides.map(({ score }) => measureScore(score, scoreStyle)));
   const scoreWidth = Math.min(
     Math.max(textWidth, scoreStyle.fontSize) + 2 * padding,
-    MAX_SCORE_WIDTH_RATIOS.stacked * width,
+    DESIGNS.stacked.maxScoreRatio * width,
   );
   const nameWidth = width - scoreWidth;
   return sides.map(({ name, score }): Row => {
