@@ -14,6 +14,7 @@ import { RowGroup } from '../ui/Section';
 import { Column, Row } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 import type { FieldProps } from './composerFields';
+import { FixtureCards } from './FixtureCards';
 import { TeamRow } from './TeamRow';
 import { VenueChips } from './VenueChips';
 
@@ -62,8 +63,10 @@ export function MatchFields({ draftId, circle, targets }: FieldProps) {
   const [venue, setVenue] = useDraftField(draftId, 'venue');
   const ownScoreInput = useRef<TextInput>(null);
   const opponentScoreInput = useRef<TextInput>(null);
+  const focusOwnScore = () => ownScoreInput.current?.focus();
   return (
     <Column style={styles.fields}>
+      <FixtureCards draftId={draftId} circle={circle} teams={teams} onSelect={focusOwnScore} />
       {teams.length > 0 && (
         <RowGroup>
           <TeamRow draftId={draftId} teams={teams} />
@@ -77,7 +80,7 @@ export function MatchFields({ draftId, circle, targets }: FieldProps) {
           autoCapitalize="words"
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => ownScoreInput.current?.focus()}
+          onSubmitEditing={focusOwnScore}
         />
       </View>
       <VenueChips value={venue} onChange={setVenue} />
