@@ -1,5 +1,5 @@
 import type { CircleKind } from '@inkfold/core/documents/circle';
-import type { EventKind } from '@inkfold/core/documents/event';
+import type { EventDetails, EventKind } from '@inkfold/core/documents/event';
 import type { PostContent } from '@inkfold/core/documents/post';
 
 import type { SceneName } from './scenes/renderScene';
@@ -22,6 +22,17 @@ export interface DemoWeek {
   leadershipQuestions?: Record<string, string>;
 }
 
+/** Falls `dayCount` days from today and began `yearCount` years earlier. */
+export interface DemoEvent extends Partial<Pick<EventDetails, 'time' | 'location' | 'homeOrAway'>> {
+  kind: EventKind;
+  title: string;
+  dayCount: number;
+  yearCount?: number;
+  team?: string;
+  /** The number of weekly repetitions after the first date. */
+  repeatCount?: number;
+}
+
 export interface DemoPaper {
   name: string;
   kind: CircleKind;
@@ -32,8 +43,9 @@ export interface DemoPaper {
   teams?: Record<string, string[]>;
   /** The editor's subscription. */
   product?: 'plusYearly' | 'clubYearly';
-  /** Each falls `dayCount` days from today and began `yearCount` years earlier. */
-  events: { kind: EventKind; title: string; dayCount: number; yearCount: number }[];
+  /** The paper's own colour, in which its crest is drawn too. */
+  accentColor?: string;
+  events: DemoEvent[];
   /** The last week is the open issue; the others are published. */
   weeks: DemoWeek[];
 }

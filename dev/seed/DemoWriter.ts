@@ -64,7 +64,17 @@ export class DemoWriter {
     postId: string | null,
     scene: SceneName,
   ): Promise<string> {
-    const base64 = (await renderScene(scene)).toString('base64');
+    return this.uploadPhoto(circleId, userId, postId, await renderScene(scene));
+  }
+
+  /** Returns the photo's key. */
+  async uploadPhoto(
+    circleId: string,
+    userId: string,
+    postId: string | null,
+    bytes: Buffer,
+  ): Promise<string> {
+    const base64 = bytes.toString('base64');
     return (
       await this.backend.call(uploadPhotoContract, userId, {
         circleId,

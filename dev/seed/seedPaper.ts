@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { verifyPurchaseContract } from '@inkfold/core/contracts/billing';
-import { createCircleContract, createTeamContract } from '@inkfold/core/contracts/circles';
+import {
+  createCircleContract,
+  createTeamContract,
+  updateCircleContract,
+} from '@inkfold/core/contracts/circles';
 import { setMemberTeamContract } from '@inkfold/core/contracts/members';
 import { setPollContract, setWeeklyQuestionContract } from '@inkfold/core/contracts/weekly';
 import { getDefaultStyle } from '@inkfold/core/plans/entitlements';
@@ -12,6 +16,7 @@ import { requireDocument } from '../../functions/src/database/documents';
 import { createFakeReceipt } from '../fakes/fakeReceipt';
 import type { DemoPaper, DemoWeek } from './DemoPaper';
 import type { DemoWriter } from './DemoWriter';
+import { renderCrest } from './scenes/renderCrest';
 
 interface SeededCircle {
   writer: DemoWriter;
@@ -40,16 +45,30 @@ async function addTeamsAndEvents(circle: SeededCircle): Promise<void> {
       });
     }
   }
-  for (const { kind, title, dayCount, yearCount } of paper.events) {
-    const date = dayjs().add(dayCount, 'day').subtract(yearCount, 'year').format('YYYY-MM-DD');
+  for (const { dayCount, yearCount = 0, team = '', repeatCount, ...fields } of paper.events) {
+    const date = dayjs().add(dayCount, 'day').subtract(yearCount, 'year');
+    const teamIndex = Object.keys(paper.teams ?? {}).indexOf(team);
     await writer.writeDocument(`events/${randomUUID()}`, {
+      ...fields,
       circleId,
       createdBy: editorId,
-      kind,
-      title,
-      date,
+      date: date.format('YYYY-MM-DD'),
+      teamId: teamIndex < 0 ? null : `${circleId}-${teamIndex}`,
+      repeatsUntil: repeatCount ? date.add(repeatCount, 'week').format('YYYY-MM-DD') : null,
     });
   }
+}
+
+async function addBranding({ writer, paper, circleId, editorId }: SeededCircle): Promise<void> {
+  const { accentColor } = paper;
+  if (!accentColor) return;
+  const logoKey = await writer.uploadPhoto(
+    circleId,
+    editorId,
+    null,
+    await renderCrest(accentColor),
+  );
+  await writer.backend.call(updateCircleContract, editorId, { circleId, accentColor, logoKey });
 }
 
 async function addAnswersAndVotes(
@@ -135,6 +154,7 @@ export async function seedPaper(writer: DemoWriter, paper: DemoPaper): Promise<v
   });
   await writer.addMembers(circleId, editorId, paper.members);
   await addTeamsAndEvents(circle);
+  await addBranding(circle);
   if (product) {
     const receipt = createFakeReceipt({
       transactionId: circleId,
