@@ -427,6 +427,21 @@ service cloud.firestore {
       allow delete: if isUser(resource.data.createdBy) && isContributor(resource.data.circleId);
     }
 
+    match /blocks/{blockId} {
+      function isValidBlock(block) {
+        return isUser(block.userId) && isId(block.circleId) && isMember(block.circleId)
+          && hasFields(['userId', 'blockedId', 'displayName', 'circleId', 'updatedAt'])
+          && isId(block.blockedId) && !isUser(block.blockedId)
+          && blockId == block.blockedId + '_' + block.userId
+          && isText(block.displayName, 1, 40)
+          && block.updatedAt == request.time;
+      }
+
+      allow get, delete: if isMissing() && isOwnId(blockId);
+      allow read, delete: if isUser(resource.data.userId);
+      allow create, update: if isValidBlock(request.resource.data);
+    }
+
     match /reports/{reportId} {
       // Editors call `listReports`, which names no reporter and omits reports about the caller.
       allow read: if isUser(resource.data.reporterId);

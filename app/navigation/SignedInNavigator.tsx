@@ -31,6 +31,7 @@ import { PuzzlesScreen } from '../puzzles/PuzzlesScreen';
 import { CorrectionScreen } from '../reader/CorrectionScreen';
 import { MyPaperScreen } from '../reader/MyPaperScreen';
 import { ReaderScreen } from '../reader/ReaderScreen';
+import { BlockedMembersScreen } from '../settings/BlockedMembersScreen';
 import { ChangeEmailScreen } from '../settings/ChangeEmailScreen';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
@@ -84,6 +85,7 @@ const rootStack = createNativeStackNavigator({
     Puzzles: PuzzlesScreen,
     Reader: { screen: ReaderScreen, options: READER_OPTIONS },
     MyPaper: { screen: MyPaperScreen, options: READER_OPTIONS },
+    BlockedMembers: BlockedMembersScreen,
     ChangeEmail: ChangeEmailScreen,
     Correction: { screen: CorrectionScreen, options: { animation: 'slide_from_bottom' } },
     Portrait: PortraitScreen,

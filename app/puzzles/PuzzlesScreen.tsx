@@ -28,7 +28,7 @@ export function PuzzlesScreen({
   const issue = useIssueContent(circleId, issueId);
   const hiddenItems = useHiddenItems(circleId);
   const content = useMemo(
-    () => issue.data && hideItems(issue.data, hiddenItems),
+    () => issue.data && hiddenItems && hideItems(issue.data, hiddenItems),
     [issue.data, hiddenItems],
   );
   const stored = useAsyncData(['puzzleProgress', issueId], () =>

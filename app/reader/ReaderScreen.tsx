@@ -4,19 +4,23 @@ import { IssueReader } from '@/components/reader/IssueReader';
 import { ReaderLoadingScreen } from '@/components/reader/ReaderLoadingScreen';
 import { useCircle } from '@/hooks/circles/useCircles';
 import { useIssueContent } from '@/hooks/issues/useIssueContent';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 
 export function ReaderScreen({ route }: StaticScreenProps<{ circleId: string; issueId: string }>) {
   const { circleId, issueId } = route.params;
   const ownCircle = useCircle(circleId);
   const content = useIssueContent(circleId, issueId);
+  const hiddenItems = useHiddenItems(circleId);
   if (!ownCircle.data) return <ReaderLoadingScreen state={ownCircle} />;
-  if (!content.data || !content.issue) return <ReaderLoadingScreen state={content} />;
+  if (!content.data || !content.issue || !hiddenItems)
+    return <ReaderLoadingScreen state={content} />;
   return (
     <IssueReader
       key={issueId}
       circle={ownCircle.data.circle}
       issue={content.issue}
       publishedContent={content.data}
+      hiddenItems={hiddenItems}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { Issue } from '@inkfold/core/documents/issue';
 import { isEditorRole } from '@inkfold/core/documents/membership';
+import { isBrowserGuestId } from '@inkfold/core/documents/user';
 import type { Story } from '@inkfold/core/issue/IssueContent';
 import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
 import { getItemText } from '@inkfold/core/participation/getItemText';
@@ -25,6 +26,7 @@ import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
 import { AnswerEditor } from './AnswerEditor';
+import { BlockRow } from './BlockRow';
 import { LetterEditor } from './LetterEditor';
 import { ReactionRows } from './ReactionRows';
 import { ReportForm } from './ReportForm';
@@ -156,6 +158,14 @@ export function ItemActions({
           title={t('participation.item.forms.report')}
           trailing={null}
           onPress={() => setForm('report')}
+        />
+      )}
+      {!isAuthor && !isBrowserGuestId(item.authorId) && (
+        <BlockRow
+          circleId={circle.id}
+          authorId={item.authorId}
+          authorName={item.authorName}
+          onBlocked={onClose}
         />
       )}
       {(isAuthor || isEditor) && (

@@ -1,7 +1,7 @@
 import { AppError } from '@inkfold/core/errors';
 import { createStory } from '@inkfold/core/issue/createIssueContent';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 
@@ -46,7 +46,7 @@ const OWN_ANSWER = { type: 'answer', id: 'own' };
 
 function TestReader({ session, target }) {
   const [item, setItem] = useState(target);
-  const content = redactIssueContent(CONTENT, useHiddenItems('home'));
+  const content = redactIssueContent(CONTENT, useHiddenItems('home') ?? []);
   useEffect(() => session.outbox.start(), [session]);
   return (
     <>
@@ -96,12 +96,28 @@ describe('the offered actions', () => {
   const REMOVE = 'Remove from the paper';
 
   it.each([
-    [{ role: 'member' }, POST, [...REACTIONS, 'Share as a clipping', COPY, 'Report']],
-    [{ role: 'coEditor' }, POST, [...REACTIONS, 'Share as a clipping', COPY, 'Report', REMOVE]],
-    [{ role: 'guest', isSpecialEdition: true }, POST, ['Share as a clipping', COPY, 'Report']],
+    [
+      { role: 'member' },
+      POST,
+      [...REACTIONS, 'Share as a clipping', COPY, 'Report', 'Block this member'],
+    ],
+    [
+      { role: 'coEditor' },
+      POST,
+      [...REACTIONS, 'Share as a clipping', COPY, 'Report', 'Block this member', REMOVE],
+    ],
+    [
+      { role: 'guest', isSpecialEdition: true },
+      POST,
+      ['Share as a clipping', COPY, 'Report', 'Block this member'],
+    ],
     [{ role: 'member' }, OWN_ANSWER, [COPY, REMOVE]],
-    [{ role: 'member' }, QUESTION, [COPY, 'Report']],
-    [{ role: 'editor' }, QUESTION, [COPY, 'Answer this question', 'Report', REMOVE]],
+    [{ role: 'member' }, QUESTION, [COPY, 'Report', 'Block this member']],
+    [
+      { role: 'editor' },
+      QUESTION,
+      [COPY, 'Answer this question', 'Report', 'Block this member', REMOVE],
+    ],
   ])('for %j on %j are %j', async (circleFields, target, expectedTitles) => {
     await renderSheet(createWeeklyServices(circleFields), target);
 
@@ -243,6 +259,39 @@ describe('a report', () => {
     expect(services.backend.handlers.reportItem.mock.calls).toMatchObject([
       [{ targetId: 'first' }],
     ]);
+  });
+});
+
+it('sends a report to the operator when its switch is on', async () => {
+  const services = createWeeklyServices();
+  services.backend.handlers.reportItem = jest.fn(() => ({ reportId: 'report' }));
+  await renderSheet(services);
+
+  await pressControl('Report');
+  fireEvent(screen.getByLabelText('Also tell Inkfold'), 'valueChange', true);
+  await pressControl('Report and hide');
+
+  expect(services.backend.handlers.reportItem.mock.calls).toMatchObject([
+    [{ isForOperator: true }],
+  ]);
+});
+
+describe('a block', () => {
+  it('hides the member’s other items at once, without a connection', async () => {
+    const services = createWeeklyServices();
+    await renderSheet(services, QUESTION);
+    await act(async () => services.connectivity.setOnline(false));
+
+    await pressControl('Block this member');
+    await pressControl('Block');
+
+    expect(screen.getByRole('button', { name: 'Hidden' })).toBeOnTheScreen();
+  });
+
+  it('is not offered on the user’s own item', async () => {
+    await renderSheet(createWeeklyServices(), OWN_ANSWER);
+
+    expect(screen.queryByText('Block this member')).toBeNull();
   });
 });
 

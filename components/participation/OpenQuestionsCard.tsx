@@ -1,4 +1,5 @@
 import { listAnsweredQuestionsContract } from '@inkfold/core/contracts/weekly';
+import { isItemHidden } from '@inkfold/core/removal/hideItems';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 import { useTranslation } from 'react-i18next';
 
@@ -24,11 +25,14 @@ export function OpenQuestionsCard({ circle, audience }: LeadershipCardProps) {
   const { t } = useTranslation();
   const { backend } = useServices();
   const now = useNow();
-  const hiddenIds = useHiddenItems(circle.id).map(({ id }) => id);
+  const hiddenItems = useHiddenItems(circle.id);
   const { data = [] } = useLiveData(getPrintedQuestionsSource(circle.id, audience));
   const recentQuestions = data.filter(
-    ({ id, text, createdAt }) =>
-      text !== '' && !hiddenIds.includes(id) && now - createdAt < MAX_QUESTION_AGE_MS,
+    ({ id, authorId, text, createdAt }) =>
+      text !== '' &&
+      now - createdAt < MAX_QUESTION_AGE_MS &&
+      hiddenItems &&
+      !isItemHidden(hiddenItems, { type: 'question', id, authorId }),
   );
   const request = { circleId: circle.id, questionIds: recentQuestions.map(({ id }) => id) };
   const ownAnswers = useOwnAnswers(circle.id, request.questionIds);

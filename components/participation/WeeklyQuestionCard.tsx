@@ -1,8 +1,10 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Question } from '@inkfold/core/documents/question';
+import { isItemHidden } from '@inkfold/core/removal/hideItems';
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@/components/ui/Hint';
+import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 
 import { AnswerEditor } from './AnswerEditor';
 import { TopicCard } from './TopicCard';
@@ -15,6 +17,9 @@ interface WeeklyQuestionCardProps {
 
 export function WeeklyQuestionCard({ circle, question, isClosed }: WeeklyQuestionCardProps) {
   const { t } = useTranslation();
+  const hiddenItems = useHiddenItems(circle.id);
+  if (!hiddenItems || isItemHidden(hiddenItems, { ...question, type: 'question' })) return null;
+
   const isRemoved = question.text === '';
   return (
     <TopicCard kicker={t('participation.weeklyQuestion.title')} title={question.text}>

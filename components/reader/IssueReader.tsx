@@ -6,6 +6,7 @@ import type { ItemReference } from '@inkfold/core/participation/findPrintedItem'
 import { applyAppearance, getIssueAppearance } from '@inkfold/core/plans/issueAppearance';
 import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
 import { hideItems } from '@inkfold/core/removal/hideItems';
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useExportOffer } from '@/hooks/exports/useExportOffer';
-import { useHiddenItems, useUnsentHiddenItems } from '@/hooks/participation/useHiddenItems';
+import { useUnsentHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { useStoredPhotoLoader } from '@/hooks/photos/usePhoto';
 import { usePositionStore } from '@/hooks/reader/usePageNavigation';
 import { usePhotoExpiry } from '@/hooks/reader/usePhotoExpiry';
@@ -31,10 +32,11 @@ interface IssueReaderProps {
   circle: Circle;
   issue: Issue;
   publishedContent: IssueContent;
+  hiddenItems: RedactionTarget[];
 }
 
 /** The reader with what belongs to a circle's issue: reactions, puzzles and the plan's photo limit. */
-export function IssueReader({ circle, issue, publishedContent }: IssueReaderProps) {
+export function IssueReader({ circle, issue, publishedContent, hiddenItems }: IssueReaderProps) {
   const { id: circleId, isSpecialEdition } = circle;
   const { id: issueId } = issue;
   const { t } = useTranslation();
@@ -43,7 +45,6 @@ export function IssueReader({ circle, issue, publishedContent }: IssueReaderProp
   const { issues, photos, selection } = useSession();
   const loadPhoto = useStoredPhotoLoader(circleId);
   const positionStore = usePositionStore(circle.id, issueId);
-  const hiddenItems = useHiddenItems(circleId);
   const listUnsentItems = useUnsentHiddenItems();
   const expiry = usePhotoExpiry(circle, issue.publishAt);
   const exportOffer = useExportOffer(circle, { hasExpired: expiry?.isExpired });

@@ -43,6 +43,11 @@ export function AccountSection() {
           onPress={() => navigation.navigate('ChangeEmail')}
         />
         <ListRow
+          title={t('settings.blocks.title')}
+          icon="account-cancel-outline"
+          onPress={() => navigation.navigate('BlockedMembers')}
+        />
+        <ListRow
           title={t('dataExport.account.title')}
           subtitle={t('dataExport.account.hint')}
           icon="download-outline"

@@ -3,6 +3,7 @@ import { planIssues } from '@inkfold/core/calendar/IssuePlan';
 import type { Calendar } from '@inkfold/core/calendar/scheduleDates';
 import { getCalendarContract } from '@inkfold/core/contracts/calendar';
 import type { Circle } from '@inkfold/core/documents/circle';
+import { isItemHidden } from '@inkfold/core/removal/hideItems';
 import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -37,10 +38,13 @@ export function useCalendar(circle: Circle): CalendarState {
 
   const calendar = useMemo(() => {
     const { dates = [], printedDates = {} } = details.data ?? {};
-    const visibleDates = dates.filter(({ id }) => !hiddenItems.some((item) => item.id === id));
+    const allDates = [...dates, ...listEventDates(events, circle.kind)];
     return (
       circle.openIssue && {
-        dates: [...visibleDates, ...listEventDates(events, circle.kind)],
+        dates: allDates.filter(
+          ({ source, id, authorId }) =>
+            hiddenItems && !isItemHidden(hiddenItems, { type: source, id, authorId }),
+        ),
         plan: planIssues(circle, circle.openIssue, now),
         printedDates,
       }

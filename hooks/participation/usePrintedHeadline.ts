@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { isItemHidden } from '@inkfold/core/removal/hideItems';
 import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { useStore } from 'zustand';
 
@@ -19,8 +20,8 @@ export function usePrintedHeadline({ id: circleId, language }: Circle, postId: s
   const story = useAsyncData(['storedStory', postId, storedRevisions], () =>
     findStoredStory(storage, circleId, postId),
   );
-  const isHidden = useHiddenItems(circleId).some(
-    ({ type, id }) => type === 'post' && id === postId,
-  );
-  return isHidden || !story.data ? '' : getPostTitle(story.data, language);
+  const hiddenItems = useHiddenItems(circleId);
+  if (!story.data || !hiddenItems) return '';
+  const isHidden = isItemHidden(hiddenItems, { ...story.data, type: 'post' });
+  return isHidden ? '' : getPostTitle(story.data, language);
 }

@@ -8,7 +8,7 @@ import { useCircles } from '../circles/useCircles';
 import { useHiddenItems } from '../participation/useHiddenItems';
 import { useLanguage } from '../ui/useLanguage';
 
-/** Updates the widget on a new issue, a revision, a report, and the end of a membership. */
+/** Updates the widget on a new issue, a revision, a report, a block, and the end of a membership. */
 export function useWidgetSync(): void {
   const services = useServices();
   const { photos } = useSession();
@@ -19,7 +19,7 @@ export function useWidgetSync(): void {
 
   useEffect(() => {
     // The stored copy can be older than what a background push has put into the widget.
-    if (!circles || !isConfirmed) return;
+    if (!circles || !isConfirmed || !hiddenItems) return;
     let isCurrent = true;
     loadWidgetContent({ ...services, photos }, circle, hiddenItems, language)
       .then((content) => (isCurrent ? services.homeWidget.setContent(content) : undefined))

@@ -138,6 +138,10 @@ export const newsroom: typeof english = {
       denied: 'In dieser Zeitung kannst du keine Termine mehr ändern.',
     },
     report: { title: 'Meldung nicht gesendet', denied: 'Das lässt sich nicht mehr melden.' },
+    block: {
+      title: 'Blockierung nicht geändert',
+      denied: 'Du bist nicht mehr Mitglied dieser Zeitung.',
+    },
     correction: {
       title: 'Beitrag nicht korrigiert',
       denied: 'Nur wer einen Beitrag geschrieben hat, kann ihn korrigieren.',

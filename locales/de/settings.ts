@@ -50,6 +50,25 @@ export const settings: typeof english = {
     copiesHint: 'Abos per E-Mail gehen weiter an die Adresse, für die du sie bestellt hast.',
     confirmed: 'Du meldest dich mit {{email}} an',
   },
+  blocks: {
+    title: 'Blockierte Mitglieder',
+    action: 'Dieses Mitglied blockieren',
+    confirmTitle: '{{name}} blockieren?',
+    confirmMessage:
+      'Beiträge, Leserbriefe, Antworten und Termine dieser Person werden für dich in jeder Zeitung ausgeblendet, auch in neuen PDFs. {{name}} erfährt das nicht und sieht weiter, was du schreibst. In den Optionen kannst du es zurücknehmen.',
+    confirm: 'Blockieren',
+    blocked: '{{name}} ist für dich ausgeblendet',
+    hint: 'Diese Liste siehst nur du. Tippe auf einen Namen, um die Blockierung aufzuheben.',
+    blockedOn: 'Blockiert am {{date}}',
+    emptyTitle: 'Niemand ist blockiert',
+    emptyMessage:
+      'Möchtest du von jemandem nichts mehr lesen, tippe in der Zeitung auf einen Beitrag der Person und wähle „Dieses Mitglied blockieren“.',
+    unblockTitle: '{{name}} wieder anzeigen?',
+    unblockMessage:
+      'Du siehst wieder, was diese Person schreibt, auch in alten Ausgaben. Was du gemeldet hast, bleibt ausgeblendet.',
+    unblock: 'Blockierung aufheben',
+    unblocked: '{{name}} wird wieder angezeigt',
+  },
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',

@@ -128,6 +128,7 @@ export const newsroom = {
     question: { title: 'Question not sent', denied: 'The issue had already gone to press.' },
     event: { title: 'Date not saved', denied: 'You can no longer change dates in this paper.' },
     report: { title: 'Report not sent', denied: 'This can no longer be reported.' },
+    block: { title: 'Block not changed', denied: 'You are no longer a member of this paper.' },
     correction: { title: 'Post not corrected', denied: 'Only its author can correct a post.' },
     removal: { title: 'Not removed', denied: 'Only its author or an editor can remove this.' },
   },

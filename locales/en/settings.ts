@@ -44,6 +44,25 @@ export const settings = {
     copiesHint: 'Papers you get by email keep going to the address you ordered them for.',
     confirmed: 'You sign in with {{email}}',
   },
+  blocks: {
+    title: 'Blocked members',
+    action: 'Block this member',
+    confirmTitle: 'Block {{name}}?',
+    confirmMessage:
+      'Their posts, letters, answers and dates are hidden for you in every paper, also in new PDFs. {{name}} isn’t told, and still sees what you write. You can undo this in Settings.',
+    confirm: 'Block',
+    blocked: '{{name}} is hidden for you',
+    hint: 'Only you see this list. Tap a name to unblock.',
+    blockedOn: 'Blocked on {{date}}',
+    emptyTitle: 'Nobody is blocked',
+    emptyMessage:
+      'To stop seeing what someone writes, tap one of their posts in the paper and choose “Block this member”.',
+    unblockTitle: 'Unblock {{name}}?',
+    unblockMessage:
+      'You will see what they write again, in past issues too. What you reported stays hidden.',
+    unblock: 'Unblock',
+    unblocked: '{{name}} is shown again',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

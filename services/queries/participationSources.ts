@@ -1,4 +1,5 @@
 import { MAX_OPEN_QUESTION_COUNT } from '@inkfold/core/contracts/weekly';
+import { blockSchema } from '@inkfold/core/documents/block';
 import { eventSchema } from '@inkfold/core/documents/event';
 import { pollSchema, voteSchema } from '@inkfold/core/documents/poll';
 import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
@@ -87,6 +88,14 @@ export function getOwnReportsSpec(circleId: string, reporterId: string) {
 
 export function getOwnReportsSource(circleId: string, reporterId: string) {
   return createQuerySource(circleId, getOwnReportsSpec(circleId, reporterId));
+}
+
+export function getBlocksSpec(userId: string) {
+  return { collection: 'blocks', schema: blockSchema, where: { userId } };
+}
+
+export function getBlocksSource(userId: string) {
+  return createQuerySource(null, getBlocksSpec(userId));
 }
 
 export function getEventsSource(circleId: string) {

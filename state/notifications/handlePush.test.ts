@@ -2,6 +2,7 @@ import { DAY_MS } from '@inkfold/core/time/durations';
 
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle } from '@/test/support/appData';
+import { putBlock } from '@/test/support/blocks';
 import { createLatestIssue } from '@/test/support/latestIssue';
 import { putReport } from '@/test/support/putReport';
 
@@ -68,6 +69,15 @@ it('updates the text when the photo download fails', async () => {
 it('omits the headline and photo of a lead that the user has reported', async () => {
   const services = createServices({ cover: { postId: 'lead', photo: PHOTO } });
   putReport(services, 'lead');
+  expect(await getContentAfterPush(services)).toMatchObject({
+    headline: 'News from the Week',
+    photoBase64: '',
+  });
+});
+
+it('omits the headline and photo of a lead by a blocked member', async () => {
+  const services = createServices({ cover: { postId: 'lead', authorId: 'ben', photo: PHOTO } });
+  putBlock(services, 'ben');
   expect(await getContentAfterPush(services)).toMatchObject({
     headline: 'News from the Week',
     photoBase64: '',

@@ -1,7 +1,7 @@
 import { circleSchema } from '@inkfold/core/documents/circle';
 import type { PushData } from '@inkfold/core/pushData';
 
-import { getOwnReportsSpec } from '@/services/queries/participationSources';
+import { getBlocksSpec, getOwnReportsSpec } from '@/services/queries/participationSources';
 import type { Services } from '@/services/Services';
 
 import { listHiddenItems } from '../participation/listHiddenItems';
@@ -22,8 +22,11 @@ export async function handlePush(services: Services, { kind, circleId }: PushDat
   const circle = await database.getDocument({ path: `circles/${circleId}`, schema: circleSchema });
   if (!circle) return;
   // A push can arrive late or twice, after the user has reported the lead.
-  const reports = await database.listDocuments(getOwnReportsSpec(circleId, userId));
-  const hiddenItems = listHiddenItems(reports, []);
+  const [reports, blocks] = await Promise.all([
+    database.listDocuments(getOwnReportsSpec(circleId, userId)),
+    database.listDocuments(getBlocksSpec(userId)),
+  ]);
+  const hiddenItems = listHiddenItems(reports, blocks, []);
   const photos = new PhotoCache(services, userId);
   const content = await loadWidgetContent({ ...services, photos }, circle, hiddenItems, language);
   if ((await getUserId(auth)) === userId) await homeWidget.setContent(content);

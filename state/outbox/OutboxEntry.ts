@@ -49,6 +49,7 @@ const outboxEntrySchema = z.object({
     'report',
     'removal',
     'correction',
+    'block',
   ]),
   /** The user's input, which is displayed if the write is rejected. */
   text: z.string(),

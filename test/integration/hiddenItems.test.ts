@@ -10,6 +10,7 @@ import {
   resolveReportContract,
 } from '@inkfold/core/contracts/removal';
 
+import { writeBlock } from '../support/blocks';
 import { createTestBackend } from '../support/createTestBackend';
 import { downloadMedia, listPdfKeys, readCompactText } from '../support/pdf';
 import { createRemovalScenario, POST_MARKER, publishWithoutPdf } from '../support/removalScenario';
@@ -49,6 +50,19 @@ function reportPost(targetId) {
   return backend.call(reportItemContract, scenario.readerId, request);
 }
 
+function blockAuthor(circleId = scenario.circleId) {
+  return writeBlock(backend, { userId: scenario.readerId, blockedId: scenario.authorId, circleId });
+}
+
+it.each(['readerId', 'authorId'])('deletes a block with the account of %s', async (role) => {
+  await blockAuthor('deletedCircle');
+
+  await backend.call(deleteAccountContract, scenario[role], {});
+  await backend.runTasks();
+
+  expect((await backend.services.db.blocks.get()).size).toBe(0);
+});
+
 describe.each(Object.keys(PDF_REQUESTS))('the %s PDF', (kind) => {
   it('omits a post for its reporter, who has exported it before', async () => {
     await readPdf(kind, scenario.readerId);
@@ -56,6 +70,23 @@ describe.each(Object.keys(PDF_REQUESTS))('the %s PDF', (kind) => {
     await reportPost();
 
     expect(await readPdf(kind, scenario.readerId)).not.toContain(MARKER);
+  });
+
+  it('omits everything by a blocked member, for a blocker who has exported it before', async () => {
+    await readPdf(kind, scenario.readerId);
+
+    await blockAuthor();
+
+    expect(await readPdf(kind, scenario.readerId)).not.toMatch(/zanzibar|quetzal/);
+  });
+
+  it('prints a member’s post again after the block is deleted', async () => {
+    await blockAuthor();
+    await readPdf(kind, scenario.readerId);
+
+    await backend.services.db.blocks.doc(`${scenario.authorId}_${scenario.readerId}`).delete();
+
+    expect(await readPdf(kind, scenario.readerId)).toContain(MARKER);
   });
 
   it('prints that post for another member', async () => {

@@ -1,5 +1,6 @@
 import {
   ANSWER,
+  BLOCK,
   BOARD_QUESTION,
   CIRCLE,
   DRAFT,
@@ -129,6 +130,12 @@ const CASES = [
     data: { ...IN_CIRCLE, reporterId: 'owner', status: 'open' },
     filters: { ...IN_CIRCLE, status: 'open' },
     allowed: { get: ['owner'] },
+  },
+  {
+    path: 'blocks/member_owner',
+    data: BLOCK,
+    filters: { userId: 'owner' },
+    allowed: { ...OWNER_READS, ...OWNER_WRITES },
   },
   { path: 'dataExports/account_owner', data: BY_USER, filters: BY_USER, allowed: { get: OWNER } },
   { path: 'dataExports/paper_circle_owner', data: BY_USER, allowed: { get: OWNER } },

@@ -85,6 +85,14 @@ export const ANSWER = {
   ...TIMESTAMPS,
 };
 
+export const BLOCK = {
+  userId: 'owner',
+  blockedId: 'member',
+  displayName: 'Ben',
+  circleId: 'circle',
+  updatedAt: SERVER_TIME,
+};
+
 export const VOTE = {
   circleId: 'circle',
   pollId: 'poll',

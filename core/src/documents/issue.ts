@@ -20,6 +20,8 @@ export const coverSchema = z.object({
   accentColor: z.string().optional(),
   /** The post that `headline` and `photo` come from, if any. */
   postId: z.string().nullable().default(null),
+  /** The author of that post. A cover from release 1.0 lacks it. */
+  authorId: z.string().optional(),
   headline: z.string().nullable(),
   photo: photoSchema.nullable(),
   /** `serious` if the post is of that kind; `quiet` if any post of the issue matches the word check. */

@@ -5,6 +5,13 @@ import { dateSchema, idSchema, instantSchema, languageSchema } from '../primitiv
 /** Replaces the user id in what a circle keeps after the account is deleted. */
 export const DELETED_USER_ID = 'deleted';
 
+export const BROWSER_GUEST_ID_PREFIX = 'browserGuest-';
+
+/** Returns whether `authorId` belongs to a guest without an account. */
+export function isBrowserGuestId(authorId: string): boolean {
+  return authorId.startsWith(BROWSER_GUEST_ID_PREFIX);
+}
+
 export const notificationKindSchema = z.enum([
   'issuePublished',
   'reminder',

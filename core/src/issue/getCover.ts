@@ -33,6 +33,7 @@ export function getCover(content: IssueContent): Cover {
     style,
     ...(content.accentColor && { accentColor: content.accentColor }),
     postId: story?.id ?? null,
+    ...(story && { authorId: story.authorId }),
     headline,
     photo: story?.photos[0] ?? null,
     tone: getTone(stories),

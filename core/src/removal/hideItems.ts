@@ -1,5 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
+import type { Block } from '../documents/block';
 import type { Report } from '../documents/report';
 import { listStories, type IssueContent, type Story } from '../issue/IssueContent';
 import { walkIssueContent } from '../issue/walkIssueContent';
@@ -9,26 +10,31 @@ export function getItemKey({ type, id }: { type: string; id: string }): string {
   return `${type}/${id}`;
 }
 
-/** Returns whether `hiddenItems` names the item or its author. */
-export function isItemHidden(
-  hiddenItems: readonly RedactionTarget[],
-  item: { type: string; id: string; authorId: string },
-): boolean {
-  return hiddenItems.some(({ type, id }) =>
-    type === 'author' ? id === item.authorId : type === item.type && id === item.id,
-  );
-}
-
-/** Returns the targets of a reader's `reports` and their `unsentItems`, each once, sorted. */
+/** Returns the targets of a reader's `reports`, `blocks` and `unsentItems`, each once, sorted. */
 export function mergeHiddenItems(
   reports: readonly Pick<Report, 'targetType' | 'targetId'>[],
+  blocks: readonly Pick<Block, 'blockedId'>[],
   unsentItems: readonly RedactionTarget[],
 ): RedactionTarget[] {
   const reportedItems = reports.map(({ targetType, targetId }) => ({
     type: targetType,
     id: targetId,
   }));
-  return sortBy(uniqBy([...reportedItems, ...unsentItems], getItemKey), [getItemKey]);
+  const blockedAuthors = blocks.map(
+    ({ blockedId }) => ({ type: 'author', id: blockedId }) as const,
+  );
+  const items = [...reportedItems, ...blockedAuthors, ...unsentItems];
+  return sortBy(uniqBy(items, getItemKey), [getItemKey]);
+}
+
+/** For an item that is shown outside an issue. Use `hideItems` for the content of one. */
+export function isItemHidden(
+  hiddenItems: readonly RedactionTarget[],
+  item: { type: string; id: string; authorId: string | null },
+): boolean {
+  return hiddenItems.some(({ type, id }) =>
+    type === 'author' ? id === item.authorId : type === item.type && id === item.id,
+  );
 }
 
 /** Returns the parts of the picture story that `postId` belongs to, or else its one story. */

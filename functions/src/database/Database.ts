@@ -1,3 +1,4 @@
+import { blockSchema } from '@inkfold/core/documents/block';
 import { dataExportSchema } from '@inkfold/core/documents/dataExport';
 import { circleSchema } from '@inkfold/core/documents/circle';
 import { eventSchema } from '@inkfold/core/documents/event';
@@ -48,6 +49,7 @@ export function createDatabase(firestore: Firestore) {
     accountDeletions: getCollection('accountDeletions', accountDeletionSchema),
     answers: getCollection('answers', answerSchema),
     blockedMembers: getCollection('blockedMembers', blockedMemberSchema),
+    blocks: getCollection('blocks', blockSchema),
     browserGuests: getCollection('browserGuests', browserGuestSchema),
     circles: getCollection('circles', circleSchema),
     crosswords: getCollection('crosswords', crosswordRecordSchema),

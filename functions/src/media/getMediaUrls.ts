@@ -2,12 +2,12 @@ import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { getMediaUrlsContract, MediaUrl } from '@inkfold/core/contracts/media';
 import { getMembershipId, isEditorRole } from '@inkfold/core/documents/membership';
 import type { PhotoRecord } from '@inkfold/core/documents/photoRecord';
+import { isBrowserGuestId } from '@inkfold/core/documents/user';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 
 import type { Database } from '../database/Database';
 import { getDocumentsById } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
-import { isBrowserGuestId } from '../shared/browserGuestId';
 import type { Call } from '../shared/createCallable';
 import { getRenditionKey } from './mediaKeys';
 

@@ -11,9 +11,13 @@ export async function readHiddenItems(
   circleIds: readonly string[],
   unsentItems: readonly RedactionTarget[] = [],
 ): Promise<RedactionTarget[]> {
-  const reports = await listDocuments(db.reports.where('reporterId', '==', userId));
+  const [reports, blocks] = await Promise.all([
+    listDocuments(db.reports.where('reporterId', '==', userId)),
+    listDocuments(db.blocks.where('userId', '==', userId)),
+  ]);
   return mergeHiddenItems(
     reports.filter(({ circleId }) => circleIds.includes(circleId)),
+    blocks,
     unsentItems,
   );
 }

@@ -30,6 +30,8 @@ function listUserQueries(db: Database, userId: string): Query[] {
     db.reports.where('reporterId', '==', userId),
     db.reports.where('targetAuthorId', '==', userId),
     db.blockedMembers.where('userId', '==', userId),
+    db.blocks.where('userId', '==', userId),
+    db.blocks.where('blockedId', '==', userId),
   ];
 }
 
