@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ArchiveList } from '@/components/archive/ArchiveList';
 import { CircleSwitcher } from '@/components/circles/CircleSwitcher';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
+import { SearchButton } from '@/components/search/SearchButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useSelectedCircle } from '@/hooks/circles/useCircles';
-import { getRemovalCount } from '@/state/issues/syncIssueCache';
+import { getRemovalCount } from '@/state/issues/getRemovalCount';
 
 export function ArchiveScreen() {
   const { t } = useTranslation();
@@ -42,8 +43,13 @@ export function ArchiveScreen() {
       onPress={() => navigation.navigate('Yearbook', { circleId: circle.id })}
     />
   );
+  const header = (
+    <TabHeader title={title} actions={yearbookButton}>
+      {circle.latestIssue && <SearchButton circleId={circle.id} />}
+    </TabHeader>
+  );
   return (
-    <Screen header={<TabHeader title={title} actions={yearbookButton} />} isScrollDisabled>
+    <Screen header={header} isScrollDisabled>
       {/* A removal can change the covers of older pages, which are not live. */}
       <ArchiveList key={`${circle.id}.${getRemovalCount(circle)}`} circle={circle} />
     </Screen>

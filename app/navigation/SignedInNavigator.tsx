@@ -3,6 +3,7 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ArchiveScreen } from '../archive/ArchiveScreen';
+import { SearchScreen } from '../archive/SearchScreen';
 import { CartoonScreen } from '../cartoon/CartoonScreen';
 import { CircleSettingsScreen } from '../circle-settings/CircleSettingsScreen';
 import { MembersScreen } from '../circle-settings/MembersScreen';
@@ -80,6 +81,7 @@ const rootStack = createNativeStackNavigator({
     Events: EventsScreen,
     WeeklySetup: WeeklySetupScreen,
     Plans: PlansScreen,
+    Search: SearchScreen,
     Yearbook: YearbookScreen,
     DataExport: DataExportScreen,
     Puzzles: PuzzlesScreen,

@@ -1,3 +1,4 @@
+import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { IssueReader } from '@/components/reader/IssueReader';
@@ -6,8 +7,10 @@ import { useCircle } from '@/hooks/circles/useCircles';
 import { useIssueContent } from '@/hooks/issues/useIssueContent';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 
-export function ReaderScreen({ route }: StaticScreenProps<{ circleId: string; issueId: string }>) {
-  const { circleId, issueId } = route.params;
+export function ReaderScreen({
+  route,
+}: StaticScreenProps<{ circleId: string; issueId: string; item?: ItemReference }>) {
+  const { circleId, issueId, item } = route.params;
   const ownCircle = useCircle(circleId);
   const content = useIssueContent(circleId, issueId);
   const hiddenItems = useHiddenItems(circleId);
@@ -19,6 +22,7 @@ export function ReaderScreen({ route }: StaticScreenProps<{ circleId: string; is
       key={issueId}
       circle={ownCircle.data.circle}
       issue={content.issue}
+      initialItem={item}
       publishedContent={content.data}
       hiddenItems={hiddenItems}
     />

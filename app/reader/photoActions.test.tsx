@@ -63,7 +63,7 @@ describe('photo viewer', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
 
     await pressControl('Save');
-    await pressControl(/^Open settings$/i);
+    await pressControl('Open phone settings');
 
     expect(openSettings).toHaveBeenCalledTimes(1);
   });

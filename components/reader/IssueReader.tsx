@@ -33,10 +33,18 @@ interface IssueReaderProps {
   issue: Issue;
   publishedContent: IssueContent;
   hiddenItems: RedactionTarget[];
+  /** The item on whose page the issue opens. */
+  initialItem?: ItemReference;
 }
 
 /** The reader with what belongs to a circle's issue: reactions, puzzles and the plan's photo limit. */
-export function IssueReader({ circle, issue, publishedContent, hiddenItems }: IssueReaderProps) {
+export function IssueReader({
+  circle,
+  issue,
+  publishedContent,
+  hiddenItems,
+  initialItem,
+}: IssueReaderProps) {
   const { id: circleId, isSpecialEdition } = circle;
   const { id: issueId } = issue;
   const { t } = useTranslation();
@@ -44,7 +52,7 @@ export function IssueReader({ circle, issue, publishedContent, hiddenItems }: Is
   const { backend } = useServices();
   const { issues, photos, selection } = useSession();
   const loadPhoto = useStoredPhotoLoader(circleId);
-  const positionStore = usePositionStore(circle.id, issueId);
+  const positionStore = usePositionStore(circle.id, issueId, initialItem);
   const listUnsentItems = useUnsentHiddenItems();
   const expiry = usePhotoExpiry(circle, issue.publishAt);
   const exportOffer = useExportOffer(circle, { hasExpired: expiry?.isExpired });

@@ -2,6 +2,7 @@ import type { Story } from '@inkfold/core/issue/IssueContent';
 import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
 import type { Photo } from '@inkfold/core/primitives';
 import type { PuzzleKind } from '@inkfold/core/puzzles/puzzleSchemas';
+import { getTargetItem } from '@inkfold/core/typesetting/findPage';
 import type { TapTarget } from '@inkfold/core/typesetting/Page';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
@@ -99,15 +100,10 @@ export function Reader({
           return setOverlay(target);
         case 'puzzle':
           return onPressPuzzle(target.puzzle);
-        case 'post':
-        case 'heart':
-          return onPressItem({ type: 'post', id: target.postId });
-        case 'letter':
-          return onPressItem({ type: 'letter', id: target.letterId });
-        case 'answer':
-          return onPressItem({ type: 'answer', id: target.answerId });
-        case 'question':
-          return onPressItem({ type: 'question', id: target.questionId });
+        default: {
+          const item = getTargetItem(target);
+          if (item) onPressItem(item);
+        }
       }
     },
     [player, showAnchor, openLink, onPressItem, onPressPuzzle],

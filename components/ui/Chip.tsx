@@ -15,6 +15,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** If given, the chip is one option of a choice; otherwise it is a button. */
   isSelected?: boolean;
+  /** Draws a button like a selected option. */
+  isFilled?: boolean;
   /** Replaces an abbreviated `label` for screen readers. */
   spokenLabel?: string;
 }
@@ -25,10 +27,11 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
+  isFilled = isSelected,
   spokenLabel = label,
 }: ChipProps) {
   const styles = useStyles();
-  const color = isSelected ? 'onPrimary' : 'primary';
+  const color = isFilled ? 'onPrimary' : 'primary';
 
   function handlePress() {
     void Haptics.selectionAsync();
@@ -41,7 +44,7 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isFilled && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="label" color={color}>

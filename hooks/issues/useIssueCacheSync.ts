@@ -2,8 +2,9 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
+import { getRemovalCount } from '@/state/issues/getRemovalCount';
 import { logCacheFailure } from '@/state/issues/IssueCache';
-import { getRemovalCount, syncIssueCache } from '@/state/issues/syncIssueCache';
+import { syncIssueCache } from '@/state/issues/syncIssueCache';
 
 import { useCircles } from '../circles/useCircles';
 import { useIsOnline } from '../data/useIsOnline';

@@ -1,3 +1,4 @@
+import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
 import type { TextPosition } from '@inkfold/core/typesetting/Page';
 import { useCallback, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 
@@ -16,7 +17,7 @@ export interface VisiblePage {
 }
 
 export interface PositionStore {
-  initialPosition: ReadingPosition | undefined;
+  initialPosition: Partial<PageTarget> | undefined;
   savePosition(position: ReadingPosition): void;
 }
 
@@ -53,10 +54,17 @@ export function usePageNavigation(layout: PageLayout | undefined, positionStore?
   };
 }
 
-export function usePositionStore(circleId: string | null, paperId: string): PositionStore {
+/** With `initialItem`, the paper opens at that item instead of the stored position. */
+export function usePositionStore(
+  circleId: string | null,
+  paperId: string,
+  initialItem?: ItemReference,
+): PositionStore {
   const { readingPositions } = useSession();
   return {
-    initialPosition: getReadingPosition(readingPositions, paperId),
+    initialPosition: initialItem
+      ? { item: initialItem }
+      : getReadingPosition(readingPositions, paperId),
     savePosition: (position) =>
       saveReadingPosition(readingPositions, { paperId, circleId, position }),
   };

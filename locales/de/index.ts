@@ -17,6 +17,7 @@ import { portraits } from './portraits';
 import { puzzles } from './puzzles';
 import { reader } from './reader';
 import { rhythm } from './rhythm';
+import { search } from './search';
 import { settings } from './settings';
 import { share } from './share';
 import { specialEdition } from './specialEdition';
@@ -42,6 +43,7 @@ export const de = {
   puzzles,
   reader,
   rhythm,
+  search,
   settings,
   share,
   specialEdition,

@@ -1,16 +1,17 @@
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError, getErrorCode } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
-import { getPartJson, joinIssueParts } from '@inkfold/core/issue/issueParts';
+import { joinIssueParts } from '@inkfold/core/issue/issueParts';
 import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
 import { chunk, sumBy } from 'es-toolkit';
 
 import type { Database } from '@/services/Database';
-import { getIssuePartSpec, getIssueSpec } from '@/services/queries/issueSources';
+import { getIssueSpec } from '@/services/queries/issueSources';
 import type { Unsubscribe } from '@/services/Unsubscribe';
 
 import { PAGE_RENDITION_SIZE, type PhotoCache } from '../photos/PhotoCache';
 import { writeWithEviction } from '../storage/writeWithEviction';
+import { downloadParts } from './downloadParts';
 import type { IssueRecord, IssueStorage } from './IssueStorage';
 
 const CACHE_LIMITS = {
@@ -85,6 +86,14 @@ export class IssueCache {
     });
   }
 
+  /** Stores an issue whose `parts` have been downloaded. */
+  async importIssue(issue: Issue, parts: string[]): Promise<LoadedIssue> {
+    const content = joinIssueParts(parts);
+    // A phone without free space can still read online.
+    await this.storeIssue({ issue, content }, parts).catch(logCacheFailure);
+    return { issue, content };
+  }
+
   /** Downloads the photos of a stored issue that are not on the phone yet. */
   async prefetchPhotos(issueId: string): Promise<void> {
     const record = this.storage.getRecord(issueId);
@@ -143,17 +152,7 @@ export class IssueCache {
   }
 
   private async fetchAndStore(issue: Issue): Promise<LoadedIssue> {
-    const parts = await Promise.all(
-      issue.partIds.map(async (partId) => {
-        const part = await this.database.getDocument(getIssuePartSpec(issue.id, partId));
-        if (!part) throw new AppError('notFound', `Issue ${issue.id} has no part ${partId}`);
-        return getPartJson(part);
-      }),
-    );
-    const content = joinIssueParts(parts);
-    // A phone without free space can still read online.
-    await this.storeIssue({ issue, content }, parts).catch(logCacheFailure);
-    return { issue, content };
+    return this.importIssue(issue, await downloadParts(this.database, issue));
   }
 
   private async storeIssue({ issue, content }: LoadedIssue, parts: string[]): Promise<void> {

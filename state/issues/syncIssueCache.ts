@@ -5,14 +5,10 @@ import type { Services } from '@/services/Services';
 
 import type { Session } from '../session/Session';
 import { getCirclePath } from '../storage/storagePaths';
+import { getRemovalCount } from './getRemovalCount';
 
 type SyncServices = Pick<Services, 'database' | 'storage'>;
-type SyncSession = Pick<Session, 'userId' | 'issues' | 'photos' | 'snapshots'>;
-
-/** `contentRevision` counts publications and removals, so this changes with removals only. */
-export function getRemovalCount({ contentRevision, latestIssue }: Circle): number {
-  return contentRevision - (latestIssue?.number ?? 0);
-}
+type SyncSession = Pick<Session, 'userId' | 'issues' | 'photos' | 'search' | 'snapshots'>;
 
 /** Replaces the stored covers, and deletes each thumbnail that neither they nor a stored issue show. */
 async function refreshCovers({ database }: SyncServices, session: SyncSession, circleId: string) {
@@ -25,27 +21,38 @@ async function refreshCovers({ database }: SyncServices, session: SyncSession, c
   await session.issues.deleteUnusedPhotos(circleId, otherKeys);
 }
 
+function listRecords({ issues }: SyncSession, circleId: string) {
+  return issues.storage.listRecords().filter(({ issue }) => issue.circleId === circleId);
+}
+
 /**
- * Applies a circle's removals to its stored issues, and resumes interrupted photo downloads. It
- * reads no document unless something was removed since its last successful run.
+ * Applies a circle's removals to its stored issues and to the search's files. It reads no document
+ * unless something was removed since its last successful run.
  */
+export async function applyRemovals(
+  services: SyncServices,
+  session: SyncSession,
+  circle: Circle,
+): Promise<void> {
+  const key = `${getCirclePath(session.userId, circle.id)}/appliedRemovalCount`;
+  const appliedCount = await services.storage.getItem(key);
+  const removalCount = String(getRemovalCount(circle));
+  if (appliedCount === removalCount) return;
+  for (const { issue } of listRecords(session, circle.id)) await session.issues.refreshIssue(issue);
+  // The search copies stored issues, so they are refreshed first.
+  await session.search.deleteOutdatedIssues(circle.id);
+  if (appliedCount !== null) await refreshCovers(services, session, circle.id);
+  await services.storage.setItem(key, removalCount);
+}
+
+/** Applies a circle's removals, and resumes interrupted photo downloads. */
 export async function syncIssueCache(
   services: SyncServices,
   session: SyncSession,
   circle: Circle,
 ): Promise<void> {
-  const { issues } = session;
-  const listRecords = () =>
-    issues.storage.listRecords().filter(({ issue }) => issue.circleId === circle.id);
-  const key = `${getCirclePath(session.userId, circle.id)}/appliedRemovalCount`;
-  const appliedCount = await services.storage.getItem(key);
-  const removalCount = String(getRemovalCount(circle));
-  if (appliedCount !== removalCount) {
-    for (const { issue } of listRecords()) await issues.refreshIssue(issue);
-    if (appliedCount !== null) await refreshCovers(services, session, circle.id);
-    await services.storage.setItem(key, removalCount);
-  }
-  for (const { issue, hasAllPhotos } of listRecords()) {
-    if (!hasAllPhotos) await issues.prefetchPhotos(issue.id);
+  await applyRemovals(services, session, circle);
+  for (const { issue, hasAllPhotos } of listRecords(session, circle.id)) {
+    if (!hasAllPhotos) await session.issues.prefetchPhotos(issue.id);
   }
 }

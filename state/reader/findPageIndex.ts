@@ -1,4 +1,9 @@
-import { findPageByAnchor, findPageByPosition } from '@inkfold/core/typesetting/findPage';
+import type { ItemReference } from '@inkfold/core/participation/findPrintedItem';
+import {
+  findPageByAnchor,
+  findPageByItem,
+  findPageByPosition,
+} from '@inkfold/core/typesetting/findPage';
 
 import type { ReadingPosition } from './readingPositionStore';
 import type { PageLayout } from './startLayout';
@@ -7,6 +12,8 @@ import type { PageLayout } from './startLayout';
 export interface PageTarget extends ReadingPosition {
   /** Takes precedence over `text`. */
   anchorId?: string;
+  /** Takes precedence over `text`. */
+  item?: ItemReference;
   /** The layout in which `pageIndex` is exact. */
   source?: Pick<PageLayout, 'content' | 'options'>;
 }
@@ -20,15 +27,19 @@ export function createPageTarget(layout: PageLayout, pageIndex: number): PageTar
   };
 }
 
+function findTargetPage({ pages }: PageLayout, { anchorId, item, text }: PageTarget) {
+  if (anchorId) return findPageByAnchor(pages, anchorId);
+  if (item) return findPageByItem(pages, item);
+  return text && findPageByPosition(pages, text);
+}
+
 /** Returns undefined until `layout` has reached `target`. */
 export function findPageIndex(layout: PageLayout, target: PageTarget): number | undefined {
   const { content, options, pages, isComplete } = layout;
-  const { anchorId, text, pageIndex, source } = target;
+  const { anchorId, item, text, pageIndex, source } = target;
   const isExact = source?.content === content && source.options === options;
-  if (!isExact && (anchorId || text)) {
-    const page = anchorId
-      ? findPageByAnchor(pages, anchorId)
-      : text && findPageByPosition(pages, text);
+  if (!isExact && (anchorId || item || text)) {
+    const page = findTargetPage(layout, target);
     if (page) return page.number - 1;
   } else if (pageIndex < pages.length) {
     return pageIndex;

@@ -25,6 +25,7 @@ import {
   pruneReadingPositions,
   type ReadingPositionStore,
 } from '../reader/readingPositionStore';
+import { ArchiveSearch } from '../search/ArchiveSearch';
 import { clearStoredData, listStoredIds } from '../storage/clearStoredData';
 import { getCirclePath, getUserPath } from '../storage/storagePaths';
 import { SnapshotCache } from '../sync/SnapshotCache';
@@ -44,6 +45,7 @@ export interface Session {
   purchases: PurchaseFlow;
   puzzles: PuzzleProgressCache;
   readingPositions: ReadingPositionStore;
+  search: ArchiveSearch;
   selection: SelectionStore;
   snapshots: SnapshotCache;
   sync: SessionSync;
@@ -77,6 +79,7 @@ export async function loadSession(services: Services, userId: string): Promise<S
     readingPositions,
     purchases: new PurchaseFlow(services, userId),
     puzzles: new PuzzleProgressCache(services.storage, userId),
+    search: new ArchiveSearch(services, userId, issues),
     selection,
     snapshots,
     sync: new SessionSync({ userId, drafts, outbox, snapshots }),
@@ -92,6 +95,7 @@ export async function clearFormerCircles(
 ): Promise<void> {
   pruneReadingPositions(session.readingPositions, currentCircleIds);
   pruneUnsentTexts(session.unsentTexts, currentCircleIds);
+  session.search.evictCircles((circleId) => !currentCircleIds.includes(circleId));
   for (const circleId of await listStoredIds(services.storage, getCirclePath(session.userId, ''))) {
     if (currentCircleIds.includes(circleId)) continue;
     session.issues.storage.evictRecords(({ issue }) => issue.circleId === circleId);
@@ -109,5 +113,6 @@ export async function endSession(services: Services, session: Session): Promise<
   session.drafts.store.close();
   session.outbox.close();
   session.issues.storage.evictRecords(() => true);
+  session.search.evictCircles(() => true);
   await clearStoredData(services, getUserPath(session.userId));
 }

@@ -11,8 +11,9 @@ import type { Services } from '@/services/Services';
 
 import { IssueStorage } from '../issues/IssueStorage';
 import { PhotoCache } from '../photos/PhotoCache';
+import { IssueFiles } from '../search/IssueFiles';
 import { clearStoredData, listStoredIds } from '../storage/clearStoredData';
-import { getUserPath, USERS_PATH } from '../storage/storagePaths';
+import { getCirclePath, getUserPath, USERS_PATH } from '../storage/storagePaths';
 import { SNAPSHOT_SEGMENT } from '../sync/SnapshotCache';
 
 async function listOtherUserIds(services: Services, userId: string): Promise<string[]> {
@@ -28,6 +29,10 @@ async function clearServerCopies(services: Services, userId: string): Promise<vo
   const photos = new PhotoCache(services, userId);
   for (const { circleId, key } of await photos.listPhotos())
     await photos.deletePhoto(circleId, key);
+
+  for (const circleId of await listStoredIds(storage, getCirclePath(userId, ''))) {
+    await new IssueFiles(services.files, userId, circleId).deleteFiles();
+  }
 
   const keys = await listKeys(storage, `${getUserPath(userId)}/`);
   const snapshotKeys = keys.filter((key) => key.includes(SNAPSHOT_SEGMENT));

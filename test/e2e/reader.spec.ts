@@ -141,6 +141,18 @@ test('shares a post as a picture', async ({ backend, openApp }) => {
   expect({ format, width }).toEqual({ format: 'jpeg', width: 1800 });
 });
 
+test('shares a photo from the viewer at its largest size', async ({ openApp, backend }) => {
+  const { editorId } = await arrangeIssues(backend, WEEKLY_POSTS.slice(2, 3));
+  const page = await openApp(editorId);
+  await openIssue(page);
+
+  await page.getByTestId('region-photo').first().click();
+  await getButton(page, 'Share').click();
+
+  const { format, width } = await sharp((await readSharedFile(page)).bytes).metadata();
+  expect({ format, width }).toEqual({ format: 'jpeg', width: 1600 });
+});
+
 test('reads the sample issue aloud without a sign-in', async ({ openApp }) => {
   const page = await openApp();
   await getButton(page, /sample/i).click();

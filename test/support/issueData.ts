@@ -5,6 +5,7 @@ import { splitIssueContent } from '@inkfold/core/issue/issueParts';
 import { IssueCache } from '@/state/issues/IssueCache';
 import { IssueStorage } from '@/state/issues/IssueStorage';
 import { PhotoCache } from '@/state/photos/PhotoCache';
+import { ArchiveSearch } from '@/state/search/ArchiveSearch';
 import { SnapshotCache } from '@/state/sync/SnapshotCache';
 
 /** Puts a published issue and its parts into the `MemoryDatabase`, and returns a circle's `latestIssue` for it. */
@@ -60,10 +61,12 @@ export function servePhotos(services) {
 export async function loadIssueSession(services, limits) {
   const photos = new PhotoCache(services, 'anna');
   const storage = await IssueStorage.load(services.storage, 'anna');
+  const issues = new IssueCache(services.database, storage, photos, limits);
   return {
     userId: 'anna',
     photos,
-    issues: new IssueCache(services.database, storage, photos, limits),
+    issues,
+    search: new ArchiveSearch(services, 'anna', issues),
     snapshots: await SnapshotCache.load(services, 'anna'),
   };
 }

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { SearchDocument } from './SearchDocument';
+import { listSpellings } from './searchTerms';
 
 /** An author, or a person without an account for whom an author wrote. */
 export interface SearchPerson {
@@ -31,4 +32,11 @@ export function listPeople(documents: readonly SearchDocument[]): SearchPerson[]
   for (const { name } of authors) bylines.delete(name.toLowerCase());
   const people = [...authors, ...Array.from(bylines, ([id, name]) => ({ id, name }))];
   return sortBy(people, [({ name }) => name.normalize('NFD').toLowerCase()]);
+}
+
+/** Returns the people whose name contains `text`, ignoring case and accents. */
+export function filterPeople(people: SearchPerson[], text: string): SearchPerson[] {
+  const spellings = listSpellings(text.trim());
+  const containsText = (name: string) => spellings.some((spelling) => name.includes(spelling));
+  return people.filter(({ name }) => listSpellings(name).some(containsText));
 }
