@@ -20,12 +20,12 @@ export function CartoonScreen({
 
   if (!ownCircle.data || !draft.data) {
     return (
-      <Screen header={<AppBar title={t('cartoon.title.cartoon')} leading="close" />}>
+      <Screen header={<AppBar title={t('composer.kinds.cartoon')} leading="close" />}>
         <LoadingState state={ownCircle.data ? draft : ownCircle} />
       </Screen>
     );
   }
   const { circle } = ownCircle.data;
-  if (!getEntitlements(circle).hasExtras) return <CartoonPlanOffer circleId={circleId} />;
+  if (!getEntitlements(circle).hasExtras) return <CartoonPlanOffer circle={circle} />;
   return <CartoonEditor circle={circle} draft={draft.data} suggestedPhotoKey={photoKey} />;
 }

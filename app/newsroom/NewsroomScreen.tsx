@@ -7,11 +7,13 @@ import { CorrectionCards } from '@/components/corrections/CorrectionCards';
 import { AttentionBanner } from '@/components/newsroom/AttentionBanner';
 import { FirstWeekGuide } from '@/components/newsroom/FirstWeekGuide';
 import { FormerCircleWork } from '@/components/newsroom/FormerCircleWork';
+import { IssueProgressCard } from '@/components/newsroom/IssueProgressCard';
 import { NewIssueRow } from '@/components/newsroom/NewIssueRow';
 import { NewsroomHeader } from '@/components/newsroom/NewsroomHeader';
 import { PostList } from '@/components/newsroom/PostList';
 import { PublishedEditionState } from '@/components/newsroom/PublishedEditionState';
 import { RefusedEntryCard } from '@/components/newsroom/RefusedEntryCard';
+import { RhythmNotice } from '@/components/newsroom/RhythmNotice';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ParticipationCards } from '@/components/participation/ParticipationCards';
 import { EditionPanel } from '@/components/special-edition/EditionPanel';
@@ -33,6 +35,7 @@ function CircleNewsroom(ownCircle: OwnCircle) {
   const isOpen = circle.openIssue !== null;
   const isFirstWeek = !circle.isSpecialEdition && circle.latestIssue === null;
   const hasPost = items.some(({ draft }) => isDraftSubmitted(draft));
+  const ownStoryCount = items.filter(({ draft }) => draft.base.isSubmitted).length;
   const isGuideVisible = isFirstWeek && !(hasPost && circle.memberCount > 1);
 
   return (
@@ -45,7 +48,11 @@ function CircleNewsroom(ownCircle: OwnCircle) {
       <CorrectionCards circleId={circle.id} />
       <CircleNotices circle={circle} />
       {isOpen ? <NewIssueRow circle={circle} /> : <PublishedEditionState circle={circle} />}
+      <RhythmNotice {...ownCircle} />
       {isGuideVisible && <FirstWeekGuide {...ownCircle} hasPost={hasPost} />}
+      {!circle.isSpecialEdition && (
+        <IssueProgressCard {...ownCircle} ownStoryCount={ownStoryCount} />
+      )}
       {(items.length > 0 || cartoon || (isOpen && !isGuideVisible)) && (
         <PostList items={items} cartoon={cartoon} circle={circle} />
       )}

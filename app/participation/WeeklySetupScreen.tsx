@@ -19,7 +19,7 @@ function SetupForms({ circle }: { circle: Circle }) {
   return (
     <>
       <OfflineBanner />
-      <QuestionSetup circleId={circle.id} question={question ?? null} />
+      <QuestionSetup circle={circle} question={question ?? null} />
       {poll === undefined ? (
         <LoadingState state={topics} />
       ) : (

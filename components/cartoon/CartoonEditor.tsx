@@ -14,6 +14,7 @@ import { useAddPanels, type PanelSource } from '@/hooks/cartoon/useAddPanels';
 import { useRecentPhotos } from '@/hooks/cartoon/useRecentPhotos';
 import { getCartoonKind, type CartoonDraft } from '@/state/cartoon/CartoonDraft';
 import { showToast } from '@/state/ui/toastStore';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { CartoonReview } from './CartoonReview';
 import { PanelEditor } from './PanelEditor';
@@ -68,7 +69,14 @@ export function CartoonEditor({ circle, draft, suggestedPhotoKey }: CartoonEdito
   );
   return (
     <Screen
-      header={<AppBar title={t(`cartoon.title.${getCartoonKind(panels)}`)} leading="close" />}
+      header={
+        <AppBar
+          title={t(`cartoon.title.${getCartoonKind(panels)}`, {
+            context: getIntervalContext(circle),
+          })}
+          leading="close"
+        />
+      }
       footer={
         panel && (
           <Button

@@ -1,3 +1,4 @@
+import type { Circle } from '@inkfold/core/documents/circle';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,17 +13,24 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { SHADOWS, SPACING } from '@/constants/layout';
 import { useRecentPhotos } from '@/hooks/cartoon/useRecentPhotos';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { SampleDrawing } from './SampleDrawing';
 
 /** What a free circle sees: the member's own photo as a cartoon, and what a plan adds. */
-export function CartoonPlanOffer({ circleId }: { circleId: string }) {
+export function CartoonPlanOffer({ circle }: { circle: Circle }) {
+  const circleId = circle.id;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [photoKey] = useRecentPhotos(circleId).photoKeys;
   return (
     <Screen
-      header={<AppBar title={t('cartoon.title.cartoon')} leading="close" />}
+      header={
+        <AppBar
+          title={t('cartoon.title.cartoon', { context: getIntervalContext(circle) })}
+          leading="close"
+        />
+      }
       footer={
         <Button
           label={t('cartoon.offer.seePlans')}

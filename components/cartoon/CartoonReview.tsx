@@ -29,6 +29,7 @@ import {
   type CartoonDraft,
 } from '@/state/cartoon/CartoonDraft';
 import { showToast } from '@/state/ui/toastStore';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { PanelImage } from './PanelImage';
 
@@ -113,7 +114,7 @@ export function CartoonReview({ circle, draft, onEdit }: CartoonReviewProps) {
       <TextField {...getInputProps('headline', headline)} />
       <Column gap="sm" style={styles.paper}>
         <AppText variant="overline" color="onSheetMuted">
-          {t(`cartoon.title.${kind}`)}
+          {t(`cartoon.title.${kind}`, { context: getIntervalContext(circle) })}
         </AppText>
         {headline.text !== '' && (
           <AppText variant="title" color="onSheet">

@@ -7,6 +7,7 @@ import { useUnfinishedCartoon } from '@/hooks/cartoon/useCartoonDraft';
 import { useRecentPhotos } from '@/hooks/cartoon/useRecentPhotos';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useDismissal } from '@/hooks/circles/useDismissal';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { SampleDrawing } from './SampleDrawing';
 
@@ -31,7 +32,7 @@ export function CartoonSuggestion({ circle }: OwnCircle) {
   return (
     <SuggestionCard
       picture={<SampleDrawing circleId={circleId} photoKey={photoKey} width={96} />}
-      title={t('cartoon.title.cartoon')}
+      title={t('cartoon.title.cartoon', { context: getIntervalContext(circle) })}
       message={t(`cartoon.suggestion.${variant}`)}
       acceptLabel={t(hasExtras ? 'cartoon.suggestion.accept' : 'cartoon.suggestion.learnMore')}
       onAccept={() => navigation.navigate('Cartoon', { circleId, photoKey })}

@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { isPaused } from '@inkfold/core/time/rhythm';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -34,6 +35,7 @@ export function CircleCard({ circle }: { circle: Circle }) {
         date: formatter.formatInstantDate(latestIssue?.publishAt ?? now),
       });
     if (openIssue.publishAt <= now) return t('circles.printing');
+    if (isPaused(circle, now)) return t('rhythm.pause.status');
     return t('circles.outIn', { duration: formatter.formatDuration(openIssue.publishAt - now) });
   }
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { redactCover } from '@/state/participation/redactCover';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { StoredPhoto } from '../ui/StoredPhoto';
 import { LandscapeIllustration } from './LandscapeIllustration';
@@ -29,7 +30,10 @@ export function IssueCover({ circleId, cover, width }: IssueCoverProps) {
       title={cover.title}
       styleId={cover.style}
       accentColor={cover.accentColor}
-      headline={headline ?? t('circles.quietHeadline', { lng: cover.language })}
+      headline={
+        headline ??
+        t('circles.quietHeadline', { lng: cover.language, context: getIntervalContext(cover) })
+      }
       dateline={formatDate(cover.date)}
       isSerious={tone === 'serious'}
       width={width}

@@ -9,6 +9,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useDraftValue } from '@/hooks/drafts/useDrafts';
 import type { PostStatus } from '@/state/drafts/getPostStatus';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { LandscapeIllustration } from '../circles/LandscapeIllustration';
 import { MiniaturePaper } from '../circles/MiniaturePaper';
@@ -36,7 +37,10 @@ export function DraftCover({ draftId, circle, badgeIcon }: DraftCoverProps) {
         title={circle.name}
         styleId={circle.style}
         accentColor={circle.accentColor}
-        headline={getPostTitle(fields, circle.language) || t(`composer.kinds.${fields.kind}`)}
+        headline={
+          getPostTitle(fields, circle.language) ||
+          t(`composer.kinds.${fields.kind}`, { context: getIntervalContext(circle) })
+        }
         width={COVER_WIDTH}
         picture={
           photoId ? (

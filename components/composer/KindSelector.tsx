@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { useDraftField } from '@/hooks/drafts/useDrafts';
 import { useIsTallWindow } from '@/hooks/ui/useIsTallWindow';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
@@ -20,7 +21,8 @@ export function KindSelector({ draftId, circle }: { draftId: string; circle: Cir
   const [selectedKind, setKind] = useDraftField(draftId, 'kind');
   const [isOpen, setIsOpen] = useState(false);
   const isTallWindow = useIsTallWindow();
-  const title = t(`composer.kinds.${selectedKind}`);
+  const context = getIntervalContext(circle);
+  const title = t(`composer.kinds.${selectedKind}`, { context });
 
   function selectKind(kind: PostKind) {
     setIsOpen(false);
@@ -34,7 +36,7 @@ export function KindSelector({ draftId, circle }: { draftId: string; circle: Cir
 
   /** A short window cannot show a row for each kind without scrolling. */
   function renderOption(kind: PostKind, onPress: () => void, isSelected?: boolean) {
-    const label = t(`composer.kinds.${kind}`);
+    const label = t(`composer.kinds.${kind}`, { context });
     const props = { icon: POST_KINDS[kind].icon, isSelected, onPress };
     return isTallWindow ? (
       <ListRow key={kind} {...props} title={label} subtitle={t(`composer.kindHints.${kind}`)} />

@@ -23,7 +23,8 @@ function Countdown({ circle, publishAt }: { circle: Circle; publishAt: number })
   const remainingMs = publishAt - useNow();
   const { isSpecialEdition, latestIssue, createdAt, timeZone } = circle;
   const scope = isSpecialEdition ? 'edition' : 'weekly';
-  const totalMs = isSpecialEdition ? Math.max(1, publishAt - createdAt) : WEEK_MS;
+  const startTime = latestIssue?.publishAt ?? createdAt;
+  const totalMs = Math.max(isSpecialEdition ? 1 : WEEK_MS, publishAt - startTime);
   const isDue = remainingMs <= 0;
   const label = t(`newsroom.header.${scope}.${isDue ? 'printing' : 'countdown'}`, {
     number: (latestIssue?.number ?? 0) + 1,

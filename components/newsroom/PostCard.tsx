@@ -7,6 +7,7 @@ import type { DraftListItem } from '@/hooks/drafts/useDrafts';
 import { useOpenPost } from '@/hooks/drafts/useOpenPost';
 import { usePostStatusText } from '@/hooks/drafts/usePostStatusText';
 import { useSheetItem } from '@/hooks/ui/useSheetItem';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { DraftNotice } from '../composer/DraftNotice';
 import { DraftThumbnail } from '../composer/DraftThumbnail';
@@ -33,7 +34,9 @@ export function PostCard({ item: { draft, status }, circle, hasNotice }: PostCar
   const choice = useSheetItem<{ name: 'forked' | 'removalTooLate'; consequence: string }>();
   const { id, fields, photos, continuationIds } = draft;
   const { name } = status;
-  const title = getPostTitle(fields, circle.language) || t(`composer.kinds.${fields.kind}`);
+  const title =
+    getPostTitle(fields, circle.language) ||
+    t(`composer.kinds.${fields.kind}`, { context: getIntervalContext(circle) });
   const isSeries = continuationIds.length > 0;
   const chooseAction =
     consequence && (name === 'forked' || name === 'removalTooLate')

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DraftListItem } from '@/hooks/drafts/useDrafts';
 import type { CartoonDraft } from '@/state/cartoon/CartoonDraft';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { UnfinishedCartoonCard } from '../cartoon/UnfinishedCartoonCard';
 import { AppText } from '../ui/AppText';
@@ -21,7 +22,10 @@ function NoPostsCard({ circle }: { circle: Circle }) {
     <Card>
       <Column gap="xs">
         <AppText variant="heading">
-          {t(`newsroom.empty.${scope}.title`, { name: circle.honoree })}
+          {t(`newsroom.empty.${scope}.title`, {
+            name: circle.honoree,
+            context: getIntervalContext(circle),
+          })}
         </AppText>
         <AppText color="muted">{t(`newsroom.empty.${scope}.message`)}</AppText>
       </Column>

@@ -8,6 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Stack';
 import { StoredPhoto } from '@/components/ui/StoredPhoto';
 import { RADIUS } from '@/constants/layout';
+import { useCircle } from '@/hooks/circles/useCircles';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 interface ItemHeaderProps {
   circleId: string;
@@ -18,6 +20,7 @@ interface ItemHeaderProps {
 /** Identifies the printed item that a sheet acts on. */
 export function ItemHeader({ circleId, item, language }: ItemHeaderProps) {
   const { t } = useTranslation();
+  const context = getIntervalContext(useCircle(circleId).data?.circle ?? {});
   const isPost = item.type === 'post';
   const photo = isPost ? item.photos[0] : undefined;
   const name = (isPost && item.bylineName) || item.authorName;
@@ -31,7 +34,9 @@ export function ItemHeader({ circleId, item, language }: ItemHeaderProps) {
           numberOfLines={item.type === 'question' ? undefined : 3}
           maxFontSizeMultiplier={1.5}
         >
-          {isPost ? getPostTitle(item, language) || t(`composer.kinds.${item.kind}`) : item.text}
+          {isPost
+            ? getPostTitle(item, language) || t(`composer.kinds.${item.kind}`, { context })
+            : item.text}
         </AppText>
         {name !== '' && (
           <AppText variant="small" color="muted">

@@ -10,27 +10,27 @@ import { useAsyncData } from '@/hooks/data/useAsyncData';
 import { useLiveData } from '@/hooks/data/useLiveData';
 import { useOwnAnswers } from '@/hooks/participation/useContributions';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
-import { useNow } from '@/hooks/ui/useNow';
 import { getPrintedQuestionsSource } from '@/services/queries/participationSources';
 
 import { AnswerEditor } from './AnswerEditor';
 import type { LeadershipCardProps } from './AskLeadershipCard';
 import { TopicCard } from './TopicCard';
 
-/** The reader still offers older questions. */
-const MAX_QUESTION_AGE_MS = 5 * WEEK_MS;
+/** Counted back from the latest issue. The reader still offers older questions. */
+const MAX_QUESTION_AGE_INTERVAL_COUNT = 4;
 
 /** For editors: the recently printed questions without a printed answer, and those with an unprinted one of their own. */
 export function OpenQuestionsCard({ circle, audience }: LeadershipCardProps) {
   const { t } = useTranslation();
   const { backend } = useServices();
-  const now = useNow();
+  const maxAgeMs = MAX_QUESTION_AGE_INTERVAL_COUNT * circle.intervalWeekCount * WEEK_MS;
+  const minCreatedAt = (circle.latestIssue?.publishAt ?? 0) - maxAgeMs;
   const hiddenItems = useHiddenItems(circle.id);
   const { data = [] } = useLiveData(getPrintedQuestionsSource(circle.id, audience));
   const recentQuestions = data.filter(
     ({ id, authorId, text, createdAt }) =>
       text !== '' &&
-      now - createdAt < MAX_QUESTION_AGE_MS &&
+      createdAt > minCreatedAt &&
       hiddenItems &&
       !isItemHidden(hiddenItems, { type: 'question', id, authorId }),
   );

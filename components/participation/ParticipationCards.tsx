@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useWeeklyTopics } from '@/hooks/participation/useWeeklyTopics';
 import { useNow } from '@/hooks/ui/useNow';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { AskLeadershipCard } from './AskLeadershipCard';
 import { LettersCard } from './LettersCard';
@@ -51,7 +52,9 @@ function ParticipationLinks({ circle: { id: circleId, latestIssue }, membership 
       {latestIssue && (
         <ListRow
           icon="puzzle-outline"
-          title={t('participation.links.puzzles')}
+          title={t('participation.links.puzzles', {
+            context: getIntervalContext(latestIssue.cover),
+          })}
           subtitle={t('participation.links.puzzlesFrom', { number: latestIssue.number })}
           onPress={() => navigation.navigate('Puzzles', { circleId, issueId: latestIssue.id })}
         />

@@ -1,3 +1,4 @@
+import type { Circle } from '@inkfold/core/documents/circle';
 import { getQueuedQuestionId, setWeeklyQuestionContract } from '@inkfold/core/contracts/weekly';
 import type { Question } from '@inkfold/core/documents/question';
 import { LIMITS } from '@inkfold/core/limits';
@@ -18,17 +19,19 @@ import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnse
 import { getQuestionSource } from '@/services/queries/participationSources';
 import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 import { showToast } from '@/state/ui/toastStore';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { TopicCard } from './TopicCard';
 
 const textSchema = setWeeklyQuestionContract.request.shape.text.unwrap();
 
 interface QuestionSetupProps {
-  circleId: string;
+  circle: Circle;
   question: Question | null;
 }
 
-export function QuestionSetup({ circleId, question }: QuestionSetupProps) {
+export function QuestionSetup({ circle, question }: QuestionSetupProps) {
+  const circleId = circle.id;
   const { t } = useTranslation();
   const { backend } = useServices();
   const queued = useLiveData(getQuestionSource(circleId, getQueuedQuestionId(circleId))).data;
@@ -51,7 +54,10 @@ export function QuestionSetup({ circleId, question }: QuestionSetupProps) {
   });
 
   return (
-    <TopicCard kicker={t('participation.weeklyQuestion.title')} title={question?.text}>
+    <TopicCard
+      kicker={t('participation.weeklyQuestion.title', { context: getIntervalContext(circle) })}
+      title={question?.text}
+    >
       {question?.text ? (
         <Pill
           icon={question.authorId ? 'fountain-pen-tip' : 'lightbulb-on-outline'}

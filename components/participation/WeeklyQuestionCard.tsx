@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@/components/ui/Hint';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { AnswerEditor } from './AnswerEditor';
 import { TopicCard } from './TopicCard';
@@ -22,7 +23,10 @@ export function WeeklyQuestionCard({ circle, question, isClosed }: WeeklyQuestio
 
   const isRemoved = question.text === '';
   return (
-    <TopicCard kicker={t('participation.weeklyQuestion.title')} title={question.text}>
+    <TopicCard
+      kicker={t('participation.weeklyQuestion.title', { context: getIntervalContext(circle) })}
+      title={question.text}
+    >
       {isRemoved && (
         <Hint icon="information-outline" text={t('participation.weeklyQuestion.removed')} />
       )}

@@ -12,13 +12,15 @@ interface SuggestionCardProps {
   title: string;
   message: string;
   acceptLabel: string;
+  /** Replaces "Not now" if the offer never returns. */
+  dismissLabel?: string;
   onAccept(): void;
   onDismiss(): void;
 }
 
 /** An offer that the user can accept or dismiss. */
 export function SuggestionCard(props: SuggestionCardProps) {
-  const { picture, title, message, acceptLabel, onAccept, onDismiss } = props;
+  const { picture, title, message, acceptLabel, dismissLabel, onAccept, onDismiss } = props;
   const { t } = useTranslation();
   return (
     <Card>
@@ -35,7 +37,7 @@ export function SuggestionCard(props: SuggestionCardProps) {
       </Row>
       <Row gap="sm" isWrapping>
         <Button
-          label={t('device.notNow')}
+          label={dismissLabel ?? t('device.notNow')}
           variant="plain"
           isCompact
           style={styles.action}

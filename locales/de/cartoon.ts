@@ -1,7 +1,12 @@
 import type { cartoon as english } from '../en/cartoon';
 
 export const cartoon: typeof english = {
-  title: { cartoon: 'Cartoon der Woche', comic: 'Comic der Woche' },
+  title: {
+    cartoon: 'Cartoon der Woche',
+    cartoon_multiweek: 'Cartoon',
+    comic: 'Comic der Woche',
+    comic_multiweek: 'Comic',
+  },
   panel: 'Bild {{number}}',
   panelDrawing: 'Zeichnung von Bild {{number}}',
   addPanel: 'Bild hinzufügen',

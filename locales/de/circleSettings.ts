@@ -94,7 +94,7 @@ export const circleSettings: typeof english = {
     permissionDenied:
       'Inkfold darf deine Fotos nicht sehen. Du kannst das in den Einstellungen deines Handys erlauben.',
   },
-  weekly: { title: 'Frage und Umfrage', hint: 'Frag diese Woche etwas in die Runde' },
+  weekly: { title: 'Frage und Umfrage', hint: 'Frag für die nächste Ausgabe etwas in die Runde' },
   events: { title: 'Geburtstage und Termine', hint: 'Was im Kalender der Zeitung steht' },
   plan: 'Tarif',
   invitations: {

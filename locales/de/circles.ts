@@ -31,7 +31,9 @@ export const circles: typeof english = {
   switchLabel: '{{name}}, andere Zeitung wählen',
   sampleHeadline: 'Große Neuigkeiten von nebenan',
   quietHeadline: 'Eine ruhige Woche',
+  quietHeadline_multiweek: 'Alles ruhig',
   hiddenLeadHeadline: 'Neues aus der Woche',
+  hiddenLeadHeadline_multiweek: 'Was es Neues gibt',
   newEditor: {
     title: 'Du leitest jetzt {{name}}',
     message: 'Du kümmerst dich um Einstellungen, Mitglieder und Meldungen.',

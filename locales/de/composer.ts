@@ -6,6 +6,7 @@ export const composer: typeof english = {
     story: 'Geschichte',
     recipe: 'Rezept',
     photo: 'Foto der Woche',
+    photo_multiweek: 'Foto der Ausgabe',
     project: 'Projektstand',
     applause: 'Applaus',
     event: 'Termin',
@@ -90,7 +91,7 @@ export const composer: typeof english = {
   validationErrors: {
     empty: 'Schreib zuerst eine Zeile oder füg ein Foto hinzu.',
     tooLong: 'Dein Text ist zu lang. Kürze das markierte Feld.',
-    photoMissing: 'Zum Foto der Woche fehlt noch das Foto.',
+    photoMissing: 'Zu diesem Beitrag fehlt noch das Foto.',
     recipientMissing: 'Schreib dazu, für wen der Applaus ist.',
     eventDateMissing: 'Wähl das Datum des Termins.',
     opponentMissing: 'Trag ein, gegen wen ihr gespielt habt.',

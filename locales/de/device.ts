@@ -52,8 +52,10 @@ export const device: typeof english = {
     noCircle: 'Gründe eine Zeitung oder tritt einer bei.',
     firstIssue: 'Die erste Ausgabe ist in Arbeit.',
     quietWeek: 'Eine ruhige Woche',
+    quietWeek_multiweek: 'Alles ruhig',
     tones: {
       quiet: 'Neues aus der Woche',
+      quiet_multiweek: 'Was es Neues gibt',
       serious: 'Diese Ausgabe enthält eine ernste Nachricht.',
     },
     due: 'Zeit für die neue Ausgabe. Tippe, um nachzusehen.',

@@ -85,6 +85,7 @@ export const newsroom: typeof english = {
   empty: {
     weekly: {
       title: 'Was gibt es Neues bei dir?',
+      title_multiweek: 'Was gibt es Neues bei dir?',
       message: 'Ein Foto und eine Zeile genügen. Die besten Geschichten schreibt der Alltag.',
       action: 'Beitrag schreiben',
     },
@@ -95,7 +96,7 @@ export const newsroom: typeof english = {
     },
   },
   guide: {
-    kicker: 'Eure erste Woche',
+    kicker: 'Erste Schritte',
     title: 'Auf dem Weg zur Nr. 1',
     invite: {
       title: 'Lade die anderen ein',

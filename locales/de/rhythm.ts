@@ -7,7 +7,7 @@ export const rhythm: typeof english = {
     title: 'Pause machen',
     hint: 'Für die Ferien oder volle Wochen',
     activeHint: 'Alle können weiter schreiben',
-    until: 'Keine Ausgabe vor dem',
+    until: 'Pause bis',
     summary: 'Pause bis {{date}}',
     status: 'Macht Pause',
     notice:
@@ -18,19 +18,21 @@ export const rhythm: typeof english = {
     title: 'Lieber etwas seltener?',
     message:
       'Die letzten Ausgaben hatten keine Beiträge. Mit mehr Zeit dazwischen gibt es mehr zu erzählen.',
-    accept: 'Rhythmus wählen',
+    dismiss: 'Nein, danke',
+    accept: 'Ändern',
   },
   progress: {
-    kicker: 'In der Nr. {{number}}',
+    loading: 'Beiträge werden gezählt …',
     empty: 'Noch keine Beiträge',
     emptyHint: 'Deiner könnte der erste sein.',
     stories_one: 'Bisher 1 Beitrag',
     stories_other: 'Bisher {{count}} Beiträge',
     storiesFromPeople: 'Bisher {{count}} Beiträge von {{authorCount}} Leuten',
     storiesFromMorePeople: 'Bisher {{count}} Beiträge von mindestens {{authorCount}} Leuten',
-    secret: 'Wer was geschrieben hat, bleibt bis zum Druck geheim.',
+    secret: 'Von wem, bleibt eine Überraschung.',
   },
   nudge: {
+    prompt: 'Dürfen es mehr Beiträge sein?',
     action: 'Die anderen anstupsen',
     title: 'Freundlich anstupsen?',
     message:

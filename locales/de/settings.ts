@@ -25,7 +25,10 @@ export const settings: typeof english = {
     allow: 'Mitteilungen erlauben',
     openSettings: 'Handy-Einstellungen öffnen',
     issuePublished: { title: 'Neue Ausgaben', hint: 'Wenn eine Zeitung erscheint' },
-    reminder: { title: 'Erinnerungen', hint: 'Wenn vor Redaktionsschluss dein Beitrag fehlt' },
+    reminder: {
+      title: 'Erinnerungen',
+      hint: 'Wenn vor Redaktionsschluss dein Beitrag fehlt oder sich der Termin ändert',
+    },
     report: { title: 'Meldungen', hint: 'Für die Leitung: wenn etwas gemeldet wird' },
     joinRefused: {
       title: 'Zeitung ist voll',

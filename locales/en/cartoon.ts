@@ -1,5 +1,10 @@
 export const cartoon = {
-  title: { cartoon: 'Cartoon of the week', comic: 'Comic of the week' },
+  title: {
+    cartoon: 'Cartoon of the week',
+    cartoon_multiweek: 'Cartoon',
+    comic: 'Comic of the week',
+    comic_multiweek: 'Comic',
+  },
   panel: 'Panel {{number}}',
   panelDrawing: 'Drawing of panel {{number}}',
   addPanel: 'Add a panel',

@@ -28,7 +28,9 @@ export const circles = {
   switchLabel: '{{name}}, choose another paper',
   sampleHeadline: 'Big News from Close to Home',
   quietHeadline: 'A Quiet Week',
+  quietHeadline_multiweek: 'All Quiet',
   hiddenLeadHeadline: 'News from the Week',
+  hiddenLeadHeadline_multiweek: 'The Latest News',
   newEditor: {
     title: 'You are now the editor of {{name}}',
     message: 'You look after its settings, its members and any reports.',

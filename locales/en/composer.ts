@@ -4,6 +4,7 @@ export const composer = {
     story: 'Story',
     recipe: 'Recipe',
     photo: 'Photo of the week',
+    photo_multiweek: 'Featured photo',
     project: 'Project update',
     applause: 'Applause',
     event: 'Event',
@@ -88,7 +89,7 @@ export const composer = {
   validationErrors: {
     empty: 'Write a line or add a photo first.',
     tooLong: 'Your text is too long. Shorten the marked field.',
-    photoMissing: 'A photo of the week needs a photo.',
+    photoMissing: 'This kind of post needs a photo.',
     recipientMissing: 'Say who the applause is for.',
     eventDateMissing: 'Choose the date of the event.',
     opponentMissing: 'Say who you played.',

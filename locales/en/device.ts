@@ -50,7 +50,12 @@ export const device = {
     noCircle: 'Create or join a paper to see it here.',
     firstIssue: 'The first issue is in the making.',
     quietWeek: 'A quiet week',
-    tones: { quiet: 'News from the week', serious: 'This issue has serious news.' },
+    quietWeek_multiweek: 'All quiet',
+    tones: {
+      quiet: 'News from the week',
+      quiet_multiweek: 'The latest news',
+      serious: 'This issue has serious news.',
+    },
     due: 'A new issue is due. Tap to look.',
     next: 'Next: {{time}}',
   },

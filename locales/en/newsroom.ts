@@ -78,6 +78,7 @@ export const newsroom = {
   empty: {
     weekly: {
       title: 'What’s your news this week?',
+      title_multiweek: 'What’s your news?',
       message: 'A photo and one line are enough. The small things make the best stories.',
       action: 'Write a post',
     },
@@ -88,7 +89,7 @@ export const newsroom = {
     },
   },
   guide: {
-    kicker: 'Your first week',
+    kicker: 'Getting started',
     title: 'On the way to No. 1',
     invite: {
       title: 'Invite your writers',

@@ -47,7 +47,7 @@ export const puzzles = {
     mistakes_one: 'One letter is wrong',
     mistakes_other: '{{count}} letters are wrong',
     almost: 'Almost! Something isn’t right yet.',
-    solvedMessage: 'You really know this week’s news.',
+    solvedMessage: 'You really know the news.',
   },
   settings: {
     hint: 'A change applies from the next issue. Published issues keep their puzzles.',

@@ -16,19 +16,21 @@ export const rhythm = {
     title: 'Would a slower rhythm suit you?',
     message:
       'The last few issues had no stories. With more time between them, there is more to tell.',
+    dismiss: 'No, thanks',
     accept: 'Choose a rhythm',
   },
   progress: {
-    kicker: 'In No. {{number}}',
+    loading: 'Counting the stories…',
     empty: 'No stories yet',
     emptyHint: 'Yours could be the first.',
     stories_one: '1 story so far',
     stories_other: '{{count}} stories so far',
     storiesFromPeople: '{{count}} stories from {{authorCount}} people so far',
     storiesFromMorePeople: '{{count}} stories from {{authorCount}} or more people so far',
-    secret: 'Who wrote what stays secret until it is out.',
+    secret: 'Who wrote what is a surprise.',
   },
   nudge: {
+    prompt: 'Hoping for more stories?',
     action: 'Nudge the others',
     title: 'Send a friendly nudge?',
     message:

@@ -23,7 +23,10 @@ export const settings = {
     allow: 'Allow notifications',
     openSettings: 'Open phone settings',
     issuePublished: { title: 'New issues', hint: 'When a paper comes out' },
-    reminder: { title: 'Reminders', hint: 'Before an issue closes without a post of yours' },
+    reminder: {
+      title: 'Reminders',
+      hint: 'Before an issue closes without a post of yours, and when its date changes',
+    },
     report: { title: 'Reports', hint: 'For editors: when something is reported' },
     joinRefused: { title: 'Full paper', hint: 'For editors: when someone can’t join' },
     plan: { title: 'Plan changes', hint: 'When a plan ends, or two people pay for one paper' },

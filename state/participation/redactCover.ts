@@ -4,6 +4,7 @@ import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { isMeaningfulTitle } from '@inkfold/core/text/isMeaningfulTitle';
 
 import { i18n } from '@/locales/i18n';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 function isLeadHidden({ postId, authorId }: Cover, hiddenItems: RedactionTarget[]): boolean {
   if (postId === null) return false;
@@ -21,7 +22,9 @@ export function redactCover(cover: Cover, hiddenItems: RedactionTarget[] | undef
   if (!hiddenItems)
     return cover.postId ? { ...cover, headline: '', photo: null, tone: 'quiet' } : cover;
   const isHidden = isLeadHidden(cover, hiddenItems);
-  const headline = i18n.getFixedT(cover.language)('circles.hiddenLeadHeadline');
+  const headline = i18n.getFixedT(cover.language)('circles.hiddenLeadHeadline', {
+    context: getIntervalContext(cover),
+  });
   if (!isHidden) {
     const isUntitled = cover.postId && cover.headline && !isMeaningfulTitle(cover.headline);
     return isUntitled ? { ...cover, headline } : cover;

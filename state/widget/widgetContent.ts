@@ -10,6 +10,7 @@ import { createFormatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';
 import type { WidgetContent } from '@/services/HomeWidget';
 import type { DeviceLocale, Services } from '@/services/Services';
+import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { redactCover } from '../participation/redactCover';
 import type { PhotoCache } from '../photos/PhotoCache';
@@ -113,18 +114,19 @@ export async function loadWidgetContent(
     };
   }
   const cover = redactCover(issue.cover, hiddenItems);
+  const context = getIntervalContext(cover);
   // Anyone can see a home screen, and nobody should learn of a death from it.
   const { headline, photo } =
     cover.tone === 'regular'
       ? cover
-      : { headline: t(`device.widget.tones.${cover.tone}`), photo: null };
+      : { headline: t(`device.widget.tones.${cover.tone}`, { context }), photo: null };
   const hasPhoto = photo && !arePhotosExpired(circle, issue.publishAt, Date.now());
   return {
     masthead: issue.cover.title,
     styleId: issue.cover.style,
     ...(issue.cover.accentColor && { accentColor: issue.cover.accentColor }),
     issueNumber: formatIssueNumber(circle, issue.number, language),
-    headline: headline ?? t('device.widget.quietWeek'),
+    headline: headline ?? t('device.widget.quietWeek', { context }),
     nextPublication,
     photoBase64: hasPhoto ? await loadLeadPhoto(sources, circle.id, photo) : '',
     url: getIssueLink({ circleId: circle.id, issueId: issue.id }),

@@ -46,6 +46,8 @@ const RULES = {
     setWeeklyQuestion: EDITORS,
     setPoll: EDITORS,
     listAnsweredQuestions: EDITORS,
+    getIssueProgress: MEMBERS,
+    nudgeMembers: EDITORS,
     getCalendar: MEMBERS,
     updateEvent: EDITORS,
     setMemberRole: EDITOR_ONLY,

@@ -1,13 +1,14 @@
 import { listStories } from '@inkfold/core/issue/IssueContent';
 import { HOUR_MS, WEEK_MS } from '@inkfold/core/time/durations';
-import { countDays } from '@inkfold/core/time/zonedTime';
+import { countDays, getLocalTime } from '@inkfold/core/time/zonedTime';
 import { windowed } from 'es-toolkit';
 
 import { CircleSimulation } from '../support/CircleSimulation';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle } from '../support/documents';
 
-const WEEK_COUNT = 60;
+const WEEK_COUNT = 72;
+const BERLIN_SUNDAY = { publishWeekday: 0, publishHour: 9, timeZone: 'Europe/Berlin' };
 /** Set `CIRCLE_YEAR_SEED` to simulate another year. */
 const SEED = process.env.CIRCLE_YEAR_SEED ?? 'circleYear';
 
@@ -17,7 +18,16 @@ let contents;
 beforeAll(async () => {
   const backend = await createTestBackend();
   simulation = new CircleSimulation(backend, await createTestCircle(backend), SEED);
-  await simulation.runUntil(backend.now + WEEK_COUNT * WEEK_MS);
+  const endTime = backend.now + WEEK_COUNT * WEEK_MS;
+  await simulation.start();
+  // The clocks in Berlin change on 2027-03-28 and 2027-10-31.
+  await simulation.runUntil(Date.parse('2027-02-15'));
+  const fortnightly = { ...BERLIN_SUNDAY, intervalWeekCount: 2, pausedUntil: null };
+  await simulation.runWithSchedule(fortnightly, Date.parse('2027-04-19'));
+  await simulation.runUntil(Date.parse('2027-10-10'));
+  const paused = { ...BERLIN_SUNDAY, intervalWeekCount: 4, pausedUntil: '2027-11-10' };
+  await simulation.runWithSchedule(paused, Date.parse('2027-12-13'));
+  await simulation.runUntil(endTime);
   contents = simulation.issues.map(({ content }) => content);
 }, 240_000);
 
@@ -45,12 +55,15 @@ function formatEntries(entries) {
 it('performs every action', () => {
   expect(Object.keys(simulation.actionCounts).sort()).toEqual([
     'addDate',
+    'changeInterval',
     'correctDate',
+    'endPause',
     'joinCircle',
     'leaveCircle',
     'moveSchedule',
     'moveScheduleWhileDue',
     'removeMember',
+    'startPause',
     'submitEventPost',
     'submitStory',
   ]);
@@ -80,13 +93,55 @@ it('prints a date after its day only if the app said so', () => {
   expect(lateEntries.filter((entry) => !announcedEntries.includes(entry))).toEqual([]);
 });
 
-// After a schedule change, the next issue is at most 60 hours and a week away.
-it('prints no date more than 10 days ahead', () => {
-  const dayCounts = contents.flatMap((content) =>
-    content.calendar.map(({ date }) => countDays(content.date, date)),
+it('prints no date that the following issue can print in time', () => {
+  const earlyDates = simulation.issues.flatMap(({ content, followingDate }) =>
+    content.calendar.filter(({ date }) => date >= followingDate),
   );
 
-  expect(Math.max(...dayCounts)).toBeLessThanOrEqual(10);
+  expect(earlyDates).toEqual([]);
+});
+
+it('publishes at every interval', () => {
+  const weekCounts = new Set(contents.map(({ intervalWeekCount }) => intervalWeekCount));
+
+  expect([...weekCounts].sort()).toEqual([1, 2, 4]);
+});
+
+it('publishes on the weekday and at the hour of the schedule, across clock changes', () => {
+  const { issues } = simulation;
+
+  expect(
+    issues.map(({ publishAt, schedule }) => getLocalTime(publishAt, schedule.timeZone)),
+  ).toMatchObject(
+    issues.map(({ schedule }) => ({
+      weekday: schedule.publishWeekday,
+      hour: schedule.publishHour,
+    })),
+  );
+});
+
+it('publishes nothing during a pause', () => {
+  const pausedIssues = simulation.issues.filter(
+    ({ content, schedule }) => content.date < (schedule.pausedUntil ?? ''),
+  );
+
+  expect(pausedIssues).toEqual([]);
+});
+
+it('keeps a two-week interval across the spring clock change', () => {
+  const dates = contents
+    .map(({ date }) => date)
+    .filter((date) => date >= '2027-03-08' && date <= '2027-04-18');
+
+  expect(windowed(dates, 2).map(([first, second]) => countDays(first, second))).toEqual([14, 14]);
+});
+
+it('resumes at 09:00 after a pause across the autumn clock change', () => {
+  const times = simulation.issues
+    .map(({ publishAt }) => new Date(publishAt).toISOString())
+    .filter((time) => time >= '2027-10-14' && time < '2027-12-13');
+
+  expect(times).toEqual(['2027-11-14T08:00:00.000Z', '2027-12-12T08:00:00.000Z']);
 });
 
 it('publishes each issue at the time and with the date that the app named', () => {

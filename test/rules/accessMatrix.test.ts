@@ -43,6 +43,7 @@ const SERVER_COLLECTIONS = [
   'devices',
   'photos',
   'rateLimits',
+  'publicationHistories',
   'browserGuests',
   'emailReaders',
   'readerRefusals',

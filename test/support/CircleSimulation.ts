@@ -9,9 +9,10 @@ import { leaveCircleContract, removeMemberContract } from '@inkfold/core/contrac
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { createRandom } from '@inkfold/core/random';
 import { HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
-import { getMovedPublishTime } from '@inkfold/core/time/schedule';
+import { isPaused } from '@inkfold/core/time/rhythm';
+import { getMovedPublishTime, isSameSchedule, SCHEDULE_FIELDS } from '@inkfold/core/time/schedule';
 import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
-import { remove } from 'es-toolkit';
+import { pick, remove } from 'es-toolkit';
 
 import { listDocuments } from '../../functions/src/database/documents';
 import { publishIssue } from '../../functions/src/publication/publishIssue';
@@ -23,6 +24,7 @@ const MAX_MEMBER_COUNT = 10;
 const TIME_ZONES = ['Europe/Berlin', 'Pacific/Honolulu', 'Pacific/Auckland', 'Asia/Kolkata'];
 const EVENT_KINDS = ['event', 'event', 'holiday', 'birthday', 'birthday', 'anniversary'];
 
+const SCHEDULE_ACTIONS = ['moveSchedule', 'changeRhythm'];
 /** An action that is listed twice is twice as likely. */
 const ACTIONS = [
   'joinCircle',
@@ -37,7 +39,7 @@ const ACTIONS = [
   'submitStory',
   'submitStory',
   'submitEventPost',
-  'moveSchedule',
+  ...SCHEDULE_ACTIONS,
 ];
 
 /** Members who use one circle at random. It records what the app names, and what the issues print. */
@@ -45,7 +47,7 @@ export class CircleSimulation {
   /** `{ id, authorId, issueNumber, eventDate }` for each post, with the issue that the app named. */
   posts = [];
   model = new ModelCalendar();
-  /** `{ content, publishAt, namedPublishAt, namedDate }` for each published issue. */
+  /** `{ content, publishAt, followingDate, namedPublishAt, namedDate, schedule }` for each published issue. */
   issues = [];
   actionCounts = {};
   memberIds = [];
@@ -56,15 +58,27 @@ export class CircleSimulation {
     Object.assign(this, { backend, circleId, editorId, getRandom: createRandom(seed) });
   }
 
-  async runUntil(endTime) {
+  async start() {
     await this.refreshCircle();
-    this.nameOpenIssue(this.circle.openIssue.publishAt, this.circle.timeZone);
+    this.nameOpenIssue(this.circle.openIssue.publishAt, this.circle);
+  }
+
+  /** Keeps the schedule `fields` until `endTime`. */
+  async runWithSchedule(fields, endTime) {
+    await this.updateSchedule(fields);
+    await this.runUntil(
+      endTime,
+      ACTIONS.filter((action) => !SCHEDULE_ACTIONS.includes(action)),
+    );
+  }
+
+  async runUntil(endTime, actions = ACTIONS) {
     while (this.backend.now < endTime) {
       const { publishAt } = this.circle.openIssue;
       const nextTime = this.backend.now + this.pickInteger(1, 60) * HOUR_MS;
       // The last action before each publication falls between the cutoff and the task.
       this.backend.now = Math.min(nextTime, publishAt + MINUTE_MS);
-      await this[this.pickItem(ACTIONS)]();
+      await this[this.pickItem(actions)]();
       if (this.backend.now > publishAt) await this.publishIssue();
     }
   }
@@ -122,10 +136,11 @@ export class CircleSimulation {
     };
   }
 
-  nameOpenIssue(publishAt, timeZone) {
+  nameOpenIssue(publishAt, schedule) {
     this.namedIssue = {
+      schedule: pick(schedule, SCHEDULE_FIELDS),
       namedPublishAt: publishAt,
-      namedDate: getLocalTime(publishAt, timeZone).date,
+      namedDate: getLocalTime(publishAt, schedule.timeZone).date,
     };
   }
 
@@ -246,25 +261,44 @@ export class CircleSimulation {
     this.countAction('submitEventPost');
   }
 
-  async moveSchedule() {
-    const { now } = this.backend;
-    const schedule = {
+  countScheduleAction(name) {
+    this.countAction(this.circle.openIssue.publishAt > this.backend.now ? name : `${name}WhileDue`);
+  }
+
+  moveSchedule() {
+    this.countScheduleAction('moveSchedule');
+    return this.updateSchedule({
       publishWeekday: this.pickInteger(0, 6),
       publishHour: this.pickInteger(0, 23),
       timeZone: this.pickItem(TIME_ZONES),
-    };
+    });
+  }
+
+  changeRhythm() {
+    if (isPaused(this.circle, this.backend.now)) {
+      this.countAction('endPause');
+      return this.updateSchedule({ pausedUntil: null });
+    }
+    if (this.pickInteger(0, 1) === 0) {
+      this.countAction('startPause');
+      return this.updateSchedule({ pausedUntil: addDays(this.today, this.pickInteger(5, 35)) });
+    }
+    this.countAction('changeInterval');
+    return this.updateSchedule({ intervalWeekCount: this.pickItem([1, 1, 2, 4]) });
+  }
+
+  async updateSchedule(fields) {
+    const { now } = this.backend;
+    const schedule = { ...pick(this.circle, SCHEDULE_FIELDS), ...fields };
+    if (isSameSchedule(schedule, this.circle)) return;
     const calendar = await this.readCalendar();
     const { publishAt } = this.circle.openIssue;
     if (publishAt > now) {
-      this.nameOpenIssue(
-        getMovedPublishTime(schedule, this.circle, publishAt, now),
-        schedule.timeZone,
-      );
+      this.nameOpenIssue(getMovedPublishTime(schedule, this.circle, publishAt, now), schedule);
     }
-    await this.call(updateCircleContract, this.editorId, schedule);
+    await this.call(updateCircleContract, this.editorId, fields);
     await this.refreshCircle();
     this.model.recordScheduleChange(this.plan, listDelayedOccurrences(calendar, this.plan));
-    this.countAction(publishAt > now ? 'moveSchedule' : 'moveScheduleWhileDue');
   }
 
   async publishIssue() {
@@ -281,9 +315,10 @@ export class CircleSimulation {
     this.issues.push({
       content: await readContent(this.backend, id),
       publishAt,
+      followingDate: getLocalTime(followingIssue.publishAt, this.circle.timeZone).date,
       ...this.namedIssue,
     });
     await this.refreshCircle();
-    this.nameOpenIssue(followingIssue.publishAt, this.circle.timeZone);
+    this.nameOpenIssue(followingIssue.publishAt, this.circle);
   }
 }

@@ -47,6 +47,8 @@ export function getValidRequests(scenario, userId) {
     setWeeklyQuestion: { circleId, text: 'What made you laugh?' },
     setPoll: { circleId, poll: { question: 'Tea?', options: ['Yes', 'No'] } },
     listAnsweredQuestions: { circleId, questionIds: ['question'] },
+    getIssueProgress: { circleId },
+    nudgeMembers: { circleId },
     getCalendar: { circleId },
     updateEvent: { circleId, eventId: 'event', kind: 'event', title: 'Fair', date: '2027-03-02' },
 

@@ -96,8 +96,8 @@ export async function announceScheduleChange(
   await notifyUsers(services, await listOtherMemberIds(services.db, circle.id, editorId), {
     title: circle.name,
     body: {
-      en: `New date: the next issue comes out on ${getPaperText('en').formatDate(announcedDate)}.`,
-      de: `Neuer Termin: Die nächste Ausgabe erscheint am ${getPaperText('de').formatDate(announcedDate)}.`,
+      en: `New date: the next issue comes out on ${getPaperText('en').formatDay(announcedDate)}.`,
+      de: `Neuer Termin: Die nächste Ausgabe erscheint am ${getPaperText('de').formatDay(announcedDate)}.`,
     },
     data: { kind: 'reminder', circleId: circle.id },
     collapseId: `date-${circle.id}`,

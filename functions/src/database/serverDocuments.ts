@@ -81,9 +81,21 @@ export const accountDeletionSchema = z.object({
   keepsEvents: z.boolean().default(false),
 });
 
+/** The open issue's submitted posts as last counted. See `getIssueProgress`. */
+const postTallySchema = z.object({
+  /** Identifies the issue and the set of members for which the tally holds. */
+  scope: z.string(),
+  postCount: z.number(),
+  /** In epoch milliseconds. */
+  lastSubmittedAt: z.number(),
+  storyKeys: z.record(z.string(), z.array(z.string())),
+});
+export type PostTally = z.infer<typeof postTallySchema>;
+
 /** `publicationHistories/{circleId}`. */
 export const historyRecordSchema = publicationHistorySchema.extend({
   circleId: idSchema,
+  postTally: postTallySchema.optional(),
   /** Only release 1.0 wrote it, in place of `printedDates`. See `readMigratedHistory`. */
   calendarYears: z.record(z.string(), z.number()).optional(),
 });

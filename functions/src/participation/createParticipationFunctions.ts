@@ -1,4 +1,5 @@
 import { getCalendarContract, updateEventContract } from '@inkfold/core/contracts/calendar';
+import { getIssueProgressContract } from '@inkfold/core/contracts/newsroom';
 import {
   listAnsweredQuestionsContract,
   setPollContract,
@@ -8,6 +9,7 @@ import {
 import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable, createCommand } from '../shared/createCallable';
 import { getCalendar } from './getCalendar';
+import { getIssueProgress } from './getIssueProgress';
 import { listAnsweredQuestions } from './listAnsweredQuestions';
 import { setPoll } from './setPoll';
 import { setWeeklyQuestion } from './setWeeklyQuestion';
@@ -21,6 +23,9 @@ export function createParticipationFunctions(services: FunctionServices) {
     setPoll: createCallable(setPollContract, (call) => setPoll(services, call)),
     listAnsweredQuestions: createCallable(listAnsweredQuestionsContract, (call) =>
       listAnsweredQuestions(services, call),
+    ),
+    getIssueProgress: createCallable(getIssueProgressContract, (call) =>
+      getIssueProgress(services, call),
     ),
     getCalendar: createCallable(getCalendarContract, (call) => getCalendar(services, call)),
     updateEvent: createCommand(updateEventContract, (call) => updateEvent(services, call)),

@@ -5,7 +5,7 @@ const ENGLISH_TEXTS = {
   pages: {
     unconfirmed: {
       headline: 'Would you like this paper?',
-      lead: 'It comes once a week by email, free of charge. You can stop it at any time.',
+      lead: 'Each issue comes by email, free of charge. You can stop it at any time.',
     },
     confirmed: {
       headline: 'You’re on the list',
@@ -51,7 +51,7 @@ export const READER_PAGE_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     pages: {
       unconfirmed: {
         headline: 'Möchtest du diese Zeitung?',
-        lead: 'Sie kommt einmal pro Woche per E‑Mail und kostet nichts. Du kannst sie jederzeit abbestellen.',
+        lead: 'Jede Ausgabe kommt per E‑Mail und kostet nichts. Du kannst die Zeitung jederzeit abbestellen.',
       },
       confirmed: {
         headline: 'Du stehst auf der Liste',

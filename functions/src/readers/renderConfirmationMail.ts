@@ -14,8 +14,9 @@ const TEXTS = {
     getGreeting: (name: string) => `Hello ${name},`,
     getRequest: (sender: string) => `${sender} would like you to get this paper.`,
     ownRequest: 'This paper has been ordered for you in the Inkfold app.',
-    offer:
-      'It comes once a week, as a PDF to read or print. It is free, and you need no app and no account.',
+    intervals: { 1: 'once a week', 2: 'every two weeks', 4: 'every four weeks' },
+    getOffer: (interval: string) =>
+      `It comes ${interval}, as a PDF to read or print. It is free, and you need no app and no account.`,
     button: 'Go to confirmation',
     footnote: `No issue is sent unless you confirm. Without an answer, we delete your address after ${READER_CONFIRMATION_DAYS} days. Sent with Inkfold: no ads, no tracking.`,
     decline: 'No, and don’t ask again',
@@ -27,8 +28,9 @@ const TEXTS = {
     getGreeting: (name: string) => `Hallo ${name},`,
     getRequest: (sender: string) => `${sender} möchte dir diese Zeitung schicken.`,
     ownRequest: 'diese Zeitung wurde in der Inkfold-App für dich bestellt.',
-    offer:
-      'Sie kommt einmal pro Woche als PDF zum Lesen oder Ausdrucken. Sie kostet nichts, und du brauchst weder App noch Konto.',
+    intervals: { 1: 'einmal pro Woche', 2: 'alle zwei Wochen', 4: 'alle vier Wochen' },
+    getOffer: (interval: string) =>
+      `Sie kommt ${interval} als PDF zum Lesen oder Ausdrucken. Sie kostet nichts, und du brauchst weder App noch Konto.`,
     button: 'Zur Bestätigung',
     footnote: `Ohne deine Bestätigung verschicken wir keine Ausgabe. Antwortest du nicht, löschen wir deine Adresse nach ${READER_CONFIRMATION_DAYS} Tagen. Verschickt mit Inkfold: keine Werbung, kein Tracking.`,
     decline: 'Nein, bitte nicht mehr fragen',
@@ -46,13 +48,14 @@ export function renderConfirmationMail(input: ConfirmationMailInput): Mail {
   const { circle, membership, reader } = input;
   const texts = TEXTS[circle.language];
   const request = reader.isOwnCopy ? texts.ownRequest : texts.getRequest(membership.displayName);
+  const offer = texts.getOffer(texts.intervals[circle.intervalWeekCount]);
   return renderMail(reader.email, {
     language: circle.language,
     subject: texts.getSubject(circle.name),
     masthead: circle.name,
     dateline: texts.dateline,
     headline: texts.headline,
-    paragraphs: [texts.getGreeting(reader.name), `${request} ${texts.offer}`],
+    paragraphs: [texts.getGreeting(reader.name), `${request} ${offer}`],
     button: { label: texts.button, url: input.pageUrl },
     footnote: texts.footnote,
     unsubscribeLink: { label: texts.decline, url: input.unsubscribeUrl },

@@ -16,7 +16,7 @@ const TEXTS = {
   en: {
     locale: 'en-GB',
     getNumber: (number: number) => `No. ${number}`,
-    plainHeadline: 'This week’s issue',
+    plainHeadline: 'The new issue',
     getByline: (names: string) => `With stories by ${names}`,
     others: 'others',
     getGreeting: (name: string) => `Hello ${name},`,
@@ -35,7 +35,7 @@ const TEXTS = {
   de: {
     locale: 'de-DE',
     getNumber: (number: number) => `Nr. ${number}`,
-    plainHeadline: 'Die Ausgabe dieser Woche',
+    plainHeadline: 'Die neue Ausgabe',
     getByline: (names: string) => `Mit Beiträgen von ${names}`,
     others: 'anderen',
     getGreeting: (name: string) => `Hallo ${name},`,

@@ -1,3 +1,4 @@
+import { nudgeMembersContract } from '@inkfold/core/contracts/newsroom';
 import { issueSchema } from '@inkfold/core/documents/issue';
 import { HOUR_MS } from '@inkfold/core/time/durations';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
@@ -9,11 +10,20 @@ import {
   ISSUE_SCHEDULER_OPTIONS,
 } from '../issues/enqueueIssueTasks';
 import type { FunctionServices } from '../services/FunctionServices';
+import { createCommand } from '../shared/createCallable';
 import { createTaskFunction } from '../shared/createTaskFunction';
+import { nudgeMembers, sendNudge, sendNudgeTask } from './nudgeMembers';
 import { remindMembers, remindMembersTask } from './remindMembers';
 
 /** From 10:00 to the end of the next day is 38 hours, and one more across a clock change. */
 const MAX_LEAD_TIME_MS = 39 * HOUR_MS;
+
+const TASK_OPTIONS = {
+  ...ISSUE_QUEUE_OPTIONS,
+  memory: '512MiB',
+  concurrency: 20,
+  timeoutSeconds: 120,
+} as const;
 
 function isCheckDue(issue: DocumentSnapshot, now: number): boolean {
   const check = issueSchema.shape.reminderCheck.parse(issue.get('reminderCheck'));
@@ -42,7 +52,13 @@ export function createReminderFunctions(services: FunctionServices) {
     remindMembers: createTaskFunction(
       remindMembersTask,
       ({ issueId }) => remindMembers(services, issueId),
-      { ...ISSUE_QUEUE_OPTIONS, memory: '512MiB', concurrency: 20, timeoutSeconds: 120 },
+      TASK_OPTIONS,
+    ),
+    nudgeMembers: createCommand(nudgeMembersContract, (call) => nudgeMembers(services, call)),
+    sendNudge: createTaskFunction(
+      sendNudgeTask,
+      (payload) => sendNudge(services, payload),
+      TASK_OPTIONS,
     ),
   };
 }

@@ -1,18 +1,19 @@
 import { groupItems } from '@inkfold/core/composition/groupItems';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { idSchema } from '@inkfold/core/primitives';
+import { DAY_MS } from '@inkfold/core/time/durations';
 import { addDays, getInstant, getLocalTime, isValidTimeZone } from '@inkfold/core/time/zonedTime';
 import { z } from 'zod';
 
 import { readMembers } from '../circles/readMembers';
 import type { Database } from '../database/Database';
 import { findDocument } from '../database/documents';
-import { queryUnclaimed } from '../issues/queryUnclaimed';
 import { readHistory } from '../issues/readHistory';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 import { notifyUsers } from '../shared/notifyUsers';
 import { retryOnConflict } from '../shared/retryOnConflict';
+import { listContributorIds } from './listContributorIds';
 
 export const remindMembersTask = {
   name: 'remindMembers',
@@ -30,6 +31,8 @@ const SPECIAL_EDITION_BODY = {
 
 const START_HOUR = 10;
 const END_HOUR = 21;
+/** If an issue is postponed by more than this after its reminders, members get another. */
+const REMINDER_VALIDITY_MS = 6 * DAY_MS;
 
 /** Returns when a reminder may arrive: in daytime on the day before `publishAt`, both in `timeZone`. */
 function getReminderWindow(
@@ -41,20 +44,6 @@ function getReminderWindow(
     startTime: getInstant(date, START_HOUR, timeZone),
     endTime: getInstant(date, END_HOUR, timeZone),
   };
-}
-
-/** Returns the users with an unprinted post, letter, answer or question. Hearts and votes do not count. */
-async function listContributorIds(db: Database, circleId: string): Promise<string[]> {
-  const results = await Promise.all([
-    queryUnclaimed(db.posts, circleId).where('status', '==', 'submitted').select('authorId').get(),
-    queryUnclaimed(db.reactions, circleId).where('kind', '==', 'letter').select('userId').get(),
-    queryUnclaimed(db.answers, circleId).select('userId').get(),
-    queryUnclaimed(db.questions, circleId).select('authorId').get(),
-  ]);
-
-  return results.flatMap(({ docs }) =>
-    docs.map((item) => item.get('authorId') ?? item.get('userId')),
-  );
 }
 
 /** Returns a reminder window for each time zone of the circle's members. */
@@ -82,7 +71,10 @@ async function attemptReminder(services: FunctionServices, issueId: string): Pro
   const dueUserIds = windows
     .filter(({ startTime, endTime }) => startTime <= now && now < endTime)
     .flatMap(({ userIds }) => userIds);
-  const { remindedUserIds } = await readHistory(db, circleId);
+  const history = await readHistory(db, circleId);
+  const isPostponed =
+    publishAt - (issue.reminderCheck?.publishAt ?? publishAt) > REMINDER_VALIDITY_MS;
+  const remindedUserIds = isPostponed ? [] : history.remindedUserIds;
   const contributorIds = dueUserIds.length > 0 ? await listContributorIds(db, circleId) : [];
   const excludedIds = new Set([...remindedUserIds, ...contributorIds]);
   const recipientIds = dueUserIds.filter((userId) => !excludedIds.has(userId));
