@@ -38,6 +38,7 @@ export function createLocalServices(projectId: string, mediaDirectory: string) {
     weatherSource: new FakeWeatherSource(),
     getOperator: () => DEV_OPERATOR,
     getReportsEmail: () => DEV_REPORTS_EMAIL,
+    listSandboxTesterEmails: (): string[] => [],
     getLinkSettings: () => ({
       origin: getDevServerOrigin(),
       appleTeamId: 'TEAMID0000',

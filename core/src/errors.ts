@@ -48,6 +48,7 @@ export const errorCodeSchema = z.enum([
   'planRequired',
   'receiptInvalid',
   'receiptExpired',
+  'testPurchaseRefused',
   'purchaseOwnedByOtherUser',
   'purchaseAlreadyUsed',
   'circleAlreadyCovered',

@@ -3,6 +3,7 @@ import type { PushData } from '@inkfold/core/pushData';
 import type {
   DeviceToken,
   PushOptions,
+  PushRecipient,
   PushService,
 } from '../../functions/src/services/PushService';
 
@@ -38,7 +39,8 @@ export class FakePushService implements PushService {
     body: string,
     data: PushData,
     options: PushOptions,
-  ): Promise<void> {
+  ): Promise<PushRecipient[]> {
     this.sentPushes.push({ userIds, title, body, data, ...options });
+    return [];
   }
 }

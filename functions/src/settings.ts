@@ -1,3 +1,4 @@
+import { emailSchema } from '@inkfold/core/contracts/auth';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { z } from 'zod';
 
@@ -37,6 +38,10 @@ const PARAMETER_SCHEMAS = {
   APP_STORE_ISSUER_ID: z.guid(),
   APP_STORE_KEY_ID: appleIdSchema,
   APPLE_ROOT_CERTIFICATES: createListSchema(z.base64().min(1)),
+  SANDBOX_TESTER_EMAILS: z
+    .literal('')
+    .transform((): string[] => [])
+    .or(createListSchema(emailSchema)),
 };
 
 /** Read from Secret Manager. */
@@ -52,23 +57,34 @@ const SECRET_SCHEMAS = {
   APP_STORE_PRIVATE_KEY: privateKeySchema,
 };
 
-const settingsSchema = z.object({ ...PARAMETER_SCHEMAS, ...SECRET_SCHEMAS });
-export type Settings = z.infer<typeof settingsSchema>;
+const SCHEMAS = { ...PARAMETER_SCHEMAS, ...SECRET_SCHEMAS };
+type Settings = { [Name in keyof typeof SCHEMAS]: z.output<(typeof SCHEMAS)[Name]> };
 
-const PARAMETERS = Object.keys(PARAMETER_SCHEMAS).map((name) => defineString(name));
 export const SECRETS = Object.keys(SECRET_SCHEMAS).map((name) => defineSecret(name));
+const PARAMETERS = [
+  ...Object.keys(PARAMETER_SCHEMAS).map((name) => defineString(name)),
+  ...SECRETS,
+];
 
-/** Callable only at run time. The error names each missing or invalid setting, and never a value. */
-export function readSettings(): Settings {
-  const values = Object.fromEntries(
-    [...PARAMETERS, ...SECRETS].map((parameter) => [parameter.name, parameter.value().trim()]),
-  );
-  const result = settingsSchema.safeParse(values);
-  if (result.success) return result.data;
-
-  const problems = result.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
-    return values[name] ? `${name} is invalid (${message})` : `${name} is missing`;
+/**
+ * Returns the settings `names`, and ignores the others, so that one that is still empty stops only
+ * its own feature. Callable only at run time. The error names each invalid setting, never a value.
+ */
+export function readSettings<Name extends keyof Settings>(...names: Name[]): Pick<Settings, Name> {
+  const problems: string[] = [];
+  const entries = names.map((name) => {
+    const value = PARAMETERS.find((parameter) => parameter.name === name)
+      ?.value()
+      .trim();
+    const { data, error } = SCHEMAS[name].safeParse(value);
+    const message = error?.issues[0]?.message;
+    if (error) problems.push(value ? `${name} is invalid (${message})` : `${name} is missing`);
+    return [name, data];
   });
-  throw new Error(`Invalid settings: ${problems.join('; ')}`);
+  if (problems.length > 0) throw new Error(`Invalid settings: ${problems.join('; ')}`);
+  return Object.fromEntries(entries);
+}
+
+export function readSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return readSettings(name)[name];
 }

@@ -66,6 +66,7 @@ export const errors: typeof english = {
   planRequired: 'Das gibt es nur mit einem kostenpflichtigen Tarif.',
   receiptInvalid: 'Der Store konnte diesen Kauf nicht bestätigen.',
   receiptExpired: 'Dieser Kauf ist abgelaufen oder wurde erstattet.',
+  testPurchaseRefused: 'Das war ein Testkauf. Er hat nichts gekostet und schaltet nichts frei.',
   purchaseOwnedByOtherUser: 'Dieser Kauf gehört zu einem anderen Inkfold-Konto.',
   purchaseAlreadyUsed: 'Dieser Kauf wurde schon für eine andere Zeitung eingelöst.',
   circleAlreadyCovered: 'Diese Zeitung hat schon einen Tarif.',

@@ -56,6 +56,7 @@ export const errors: Record<ErrorCode, string> = {
   planRequired: 'This is part of a paid plan.',
   receiptInvalid: 'The store couldn’t confirm this purchase.',
   receiptExpired: 'This purchase has expired or was refunded.',
+  testPurchaseRefused: 'This was a test purchase. It cost nothing, and it starts no plan.',
   purchaseOwnedByOtherUser: 'This purchase belongs to another Inkfold account.',
   purchaseAlreadyUsed: 'This purchase has already been used for another paper.',
   circleAlreadyCovered: 'This paper already has a plan.',

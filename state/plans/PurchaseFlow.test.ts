@@ -162,6 +162,7 @@ describe('start', () => {
 
   it.each([
     ['receiptExpired', 0],
+    ['testPurchaseRefused', 0],
     ['receiptInvalid', 1],
     ['purchaseOwnedByOtherUser', 1],
   ])('after %s leaves %i transactions unfinished', async (code, expectedCount) => {

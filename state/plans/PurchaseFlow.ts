@@ -153,7 +153,8 @@ export class PurchaseFlow {
     const verification = await this.services.backend
       .call(verifyPurchaseContract, { receipt, circleId })
       .catch(async (error: unknown) => {
-        if (getErrorCode(error) === 'receiptExpired') await transaction.finish();
+        const code = getErrorCode(error);
+        if (code === 'receiptExpired' || code === 'testPurchaseRefused') await transaction.finish();
         throw error;
       });
     // With `purchaseAlreadyUsed`, the transaction belongs to an earlier order that the server knows.

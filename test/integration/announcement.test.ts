@@ -52,6 +52,7 @@ describe('the announcement', () => {
     await publishOpenIssue(backend, circleId);
 
     expect(backend.services.taskQueue.pendingTasks).toEqual([
+      expect.objectContaining({ name: 'resendPush' }),
       { name: 'buildIssuePdf', payload: { issueId } },
     ]);
   });

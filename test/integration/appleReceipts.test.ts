@@ -1,5 +1,6 @@
 import { DAY_MS } from '@inkfold/core/time/durations';
 
+import { getEmailIndexReference } from '../../functions/src/auth/emailIndex';
 import { handleAppleNotification } from '../../functions/src/billing/storeNotifications';
 import {
   createBillingFixture,
@@ -16,6 +17,7 @@ const SIGNED_DATE = Date.parse('2027-01-04T11:00:00Z');
 const EXPIRY_TIME = Date.parse('2027-02-04T11:00:00Z');
 const PAST_TIME = Date.parse('2026-12-01T00:00:00Z');
 const STATUS = { active: 1, expired: 2, billingRetry: 3, gracePeriod: 4, revoked: 5 };
+const TESTER_EMAIL = 'review@example.com';
 
 let store;
 beforeAll(async () => {
@@ -24,8 +26,13 @@ beforeAll(async () => {
 beforeEach(() => store.reset());
 afterAll(() => store.close());
 
-function createFixture(circleFields = {}) {
-  return createBillingFixture(circleFields, store.receiptVerifier);
+/** The fixture's user may buy in the sandbox. */
+async function createFixture(circleFields = {}) {
+  const fixture = await createBillingFixture(circleFields, store.receiptVerifier);
+  const { services } = fixture.backend;
+  await getEmailIndexReference(services, TESTER_EMAIL).set({ userId: fixture.userId });
+  services.listSandboxTesterEmails = () => ['unused@example.com', TESTER_EMAIL];
+  return fixture;
 }
 
 function createTransaction({ userId }, fields = {}) {
@@ -198,6 +205,27 @@ describe('grants nothing for', () => {
 
     expect(result.assignmentError).toBe('purchaseAlreadyUsed');
     expect(await getPlanTier({ ...fixture, circleId })).toBe('free');
+  });
+
+  it('a sandbox purchase by an account that is not listed', async () => {
+    const fixture = await createFixture();
+    fixture.backend.services.listSandboxTesterEmails = () => ['unused@example.com'];
+    const transaction = createTransaction(fixture, { environment: 'Sandbox' });
+    mockSubscription(transaction);
+
+    await expectRejection(fixture, createReceipt(transaction), 'testPurchaseRefused');
+  });
+
+  it.each([
+    [4040002, 'storeUnavailable'],
+    [4040004, 'storeUnavailable'],
+    [4040006, 'storeUnavailable'],
+    [4040005, 'receiptInvalid'],
+  ])('the API error code %d', async (errorCode, code) => {
+    const fixture = await createFixture();
+    store.responses.set('/Production/inApps/v1/subscriptions/1000', [404, { errorCode }]);
+
+    await expectRejection(fixture, createReceipt(createTransaction(fixture)), code);
   });
 
   it.each([

@@ -43,8 +43,10 @@ it.each([
 ])('reminds a member in %s once, at %s', async (timeZone, expectedTime) => {
   await setTimeZone(circle.editorId, timeZone);
   const pushTimes = [];
-  backend.services.pushService.send = async () =>
+  backend.services.pushService.send = async () => {
     pushTimes.push(new Date(backend.now).toISOString());
+    return [];
+  };
 
   for (let hourCount = 42; hourCount > 0; hourCount--) {
     await runReminders(circle.publishAt - hourCount * HOUR_MS);

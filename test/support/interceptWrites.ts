@@ -11,7 +11,7 @@ export async function interceptWrites(backend, onWrite, action) {
     // A write to a single document also commits a batch.
     [WriteBatch.prototype, 'commit'],
     [Firestore.prototype, 'runTransaction'],
-    [auth, 'deleteUsers'],
+    [auth, 'deleteUser'],
     [mediaStore, 'delete'],
     [pushService, 'unregisterAllDevices'],
     [taskQueue, 'enqueue'],

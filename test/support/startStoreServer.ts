@@ -13,7 +13,8 @@ export const APP_APPLE_ID = 1234;
 
 /**
  * Starts a loopback mock of both stores' APIs, and returns the production verifier pointed at it.
- * `responses` maps a request path to a JSON body or to an HTTP status; any other path is a 404.
+ * `responses` maps a request path to a JSON body, an HTTP status or an array of both. Any other
+ * path is a 404.
  */
 export async function startStoreServer() {
   const responses = new Map();
@@ -21,7 +22,9 @@ export async function startStoreServer() {
   const server = createServer((request, response) => {
     requests.push(`${request.method} ${request.url}`);
     const result = responses.get(request.url) ?? 404;
-    const [status, body] = typeof result === 'number' ? [result, {}] : [200, result];
+    const values = [result].flat();
+    const status = values.find((value) => typeof value === 'number') ?? 200;
+    const body = values.find((value) => typeof value === 'object') ?? {};
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');

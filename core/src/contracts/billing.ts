@@ -31,7 +31,8 @@ export type AssignmentError = z.infer<typeof assignmentErrorSchema>;
 
 /**
  * Records a purchase; idempotent. Finish the store transaction after a response whose status is not
- * `pending`, and after the error `receiptExpired`. A valid purchase that cannot cover `circleId` is
+ * `pending`, and after the errors `receiptExpired` and `testPurchaseRefused`.
+ * A valid purchase that cannot cover `circleId` is
  * still recorded, and `assignmentError` says why.
  */
 export const verifyPurchaseContract = {

@@ -1,4 +1,5 @@
 import {
+  APIError,
   APIException,
   AppStoreServerAPIClient,
   AutoRenewStatus,
@@ -51,6 +52,13 @@ const OTHER_ENVIRONMENT_STATUSES = [
   VerificationStatus.INVALID_APP_IDENTIFIER,
 ];
 
+/** Apple answers these with HTTP 404, as it does for a purchase that it does not know. */
+const RETRYABLE_ERRORS = [
+  APIError.ACCOUNT_NOT_FOUND_RETRYABLE,
+  APIError.APP_NOT_FOUND_RETRYABLE,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND_RETRYABLE,
+];
+
 function createClients(settings: AppleSettings, environment: Environment): EnvironmentClients {
   const { bundleId, appAppleId, issuerId, keyId, privateKey } = settings;
   const roots = settings.rootCertificates.map((certificate) => Buffer.from(certificate, 'base64'));
@@ -70,8 +78,9 @@ function throwAppError(error: unknown): never {
   }
   if (error instanceof APIException) {
     const { httpStatusCode, apiError } = error;
+    const isRetryable = RETRYABLE_ERRORS.some((code) => code === apiError);
     throw new AppError(
-      httpStatusCode === 400 || httpStatusCode === 404 ? 'receiptInvalid' : 'storeUnavailable',
+      [400, 404].includes(httpStatusCode) && !isRetryable ? 'receiptInvalid' : 'storeUnavailable',
       `The App Store Server API returned HTTP ${httpStatusCode}, errorCode ${apiError}`,
     );
   }

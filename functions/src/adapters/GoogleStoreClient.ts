@@ -116,6 +116,7 @@ export class GoogleStoreClient {
       accountId: account?.obfuscatedExternalAccountId ?? null,
       replacedTransactionId:
         data.linkedPurchaseToken ?? data.outOfAppPurchaseContext?.expiredPurchaseToken ?? null,
+      isOutOfApp: Boolean(data.outOfAppPurchaseContext),
       needsAcknowledgement: data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
     };
   }

@@ -2,7 +2,7 @@ import type { PushData } from '@inkfold/core/pushData';
 
 import type { PushOptions } from '../services/PushService';
 
-export interface PushMessage extends PushOptions {
+export interface PushMessage extends Omit<PushOptions, 'deviceId'> {
   title: string;
   body: string;
   data: PushData;

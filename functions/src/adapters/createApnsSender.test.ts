@@ -14,13 +14,18 @@ const ERRORS_BY_TOKEN = {
 
 const { privateKey, certificate } = createLoopbackCertificate();
 
-let server, sessions, requests, send;
+let server, sessions, deadSessions, requests, send;
 
 beforeEach(async () => {
   sessions = [];
+  deadSessions = [];
   requests = [];
-  server = createSecureServer({ key: privateKey, cert: certificate }, async (request, response) => {
+  // APNs allows one stream until it has accepted a provider token.
+  const options = { key: privateKey, cert: certificate, settings: { maxConcurrentStreams: 1 } };
+  server = createSecureServer(options, async (request, response) => {
+    if (deadSessions.includes(request.stream.session)) return;
     requests.push({ headers: request.headers, body: await json(request) });
+    request.stream.session.settings({ maxConcurrentStreams: 1000 });
     const error = ERRORS_BY_TOKEN[request.url.split('/').pop()];
     response.writeHead(error?.status ?? 200).end(error && JSON.stringify({ reason: error.reason }));
   });
@@ -30,6 +35,7 @@ beforeEach(async () => {
     address: '127.0.0.1',
     port: server.address().port,
     ca: [certificate],
+    requestTimeout: 2000,
     token: { key: privateKey, keyId: 'KEYID00000', teamId: 'TEAMID0000' },
   }));
 });
@@ -52,6 +58,23 @@ it('sends an alert that wakes the app, with the data under the key body', async 
     body: { kind: 'issuePublished', circleId: 'circle-1', issueId: 'issue-1' },
   });
 });
+
+it('reaches every phone on a new connection', async () => {
+  const tokens = Array.from({ length: 8 }, (_, index) => `token-${index}`);
+
+  const failures = await send(tokens, PUSH_MESSAGE);
+
+  expect([failures, requests.length, sessions.length]).toEqual([[], 8, 1]);
+});
+
+it('sends again on a new connection when the old one no longer answers', async () => {
+  await send(['first'], PUSH_MESSAGE);
+  deadSessions = [...sessions];
+
+  const failures = await send(['second'], PUSH_MESSAGE);
+
+  expect([failures, requests.at(-1).headers[':path']]).toEqual([[], '/3/device/second']);
+}, 20_000);
 
 it('addresses the device and the app with a provider token', async () => {
   await send(['valid'], PUSH_MESSAGE);

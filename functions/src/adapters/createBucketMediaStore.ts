@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 import type { Storage } from 'firebase-admin/storage';
+import pMap from 'p-map';
 
 import type { MediaStore } from '../services/MediaStore';
 
@@ -7,6 +8,7 @@ type Bucket = ReturnType<Storage['bucket']>;
 
 const URL_VALIDITY_MS = 15 * MINUTE_MS;
 const NOT_FOUND_STATUS = 404;
+const DELETE_CONCURRENCY = 20;
 
 function isNotFoundError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === NOT_FOUND_STATUS;
@@ -24,6 +26,15 @@ function getUploadOptions(contentType: string) {
 
 /** `getBucket` is called on first use, so that functions without media load no storage client. */
 export function createBucketMediaStore(getBucket: () => Bucket): MediaStore {
+  async function listKeys(prefix: string): Promise<string[]> {
+    const [files] = await getBucket().getFiles({ prefix });
+    return files.map((file) => file.name);
+  }
+
+  async function deleteKey(key: string): Promise<void> {
+    await getBucket().file(key).delete({ ignoreNotFound: true });
+  }
+
   return {
     put: (key, bytes, contentType) =>
       getBucket().file(key).save(bytes, getUploadOptions(contentType)),
@@ -46,10 +57,7 @@ export function createBucketMediaStore(getBucket: () => Bucket): MediaStore {
       return exists;
     },
 
-    async listKeys(prefix) {
-      const [files] = await getBucket().getFiles({ prefix });
-      return files.map((file) => file.name);
-    },
+    listKeys,
 
     async getUrl(key) {
       const [url] = await getBucket()
@@ -58,10 +66,11 @@ export function createBucketMediaStore(getBucket: () => Bucket): MediaStore {
       return url;
     },
 
-    async delete(key) {
-      await getBucket().file(key).delete({ ignoreNotFound: true });
-    },
+    delete: deleteKey,
 
-    deleteByPrefix: (prefix) => getBucket().deleteFiles({ prefix }),
+    // `Bucket.deleteFiles` rejects if another caller deletes one of the files first.
+    async deleteByPrefix(prefix) {
+      await pMap(await listKeys(prefix), deleteKey, { concurrency: DELETE_CONCURRENCY });
+    },
   };
 }

@@ -2,14 +2,14 @@ import { createHash } from 'node:crypto';
 
 import type { PushKind } from '@inkfold/core/pushData';
 import { HOUR_MS, WEEK_MS } from '@inkfold/core/time/durations';
-import { chunk } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
 import type { Device } from '../database/serverDocuments';
-import type { DeviceToken, PushService } from '../services/PushService';
+import type { DeviceToken, PushRecipient, PushService } from '../services/PushService';
 import type { PushMessage, PushSender } from './PushSender';
 
 type Platform = DeviceToken['platform'];
@@ -49,19 +49,28 @@ export function createDevicePushService(
 
   async function sendToPlatform(
     platform: Platform,
-    devices: Device[],
+    allDevices: Device[],
     message: PushMessage,
-  ): Promise<void> {
-    const tokens = devices.flatMap(({ token }) => (token.platform === platform ? token.value : []));
-    if (tokens.length === 0) return;
-    const failures = await senders[platform](tokens, message);
-    await deleteTokens(
-      failures.filter((failure) => failure.isTokenInvalid).map(({ token }) => token),
+  ): Promise<PushRecipient[]> {
+    const devices = allDevices.filter(({ token }) => token.platform === platform);
+    const tokens = devices.map(({ token }) => token.value);
+    if (tokens.length === 0) return [];
+    const failures = await senders[platform](tokens, message).catch((error: unknown) => {
+      logger.error('Push sender failed', { platform }, error);
+      return tokens.map((token) => ({ token, reason: 'SenderFailed', isTokenInvalid: false }));
+    });
+    if (failures.length === 0) return [];
+    const reasons = [...new Set(failures.map(({ reason }) => reason))];
+    logger.warn('Push rejected', { platform, failureCount: failures.length, reasons });
+    const [permanentFailures, transientFailures] = partition(
+      failures,
+      (failure) => failure.isTokenInvalid,
     );
-    if (failures.length > 0) {
-      const reasons = [...new Set(failures.map(({ reason }) => reason))];
-      logger.warn('Push rejected', { platform, failureCount: failures.length, reasons });
-    }
+    await deleteTokens(permanentFailures.map(({ token }) => token));
+    const failedTokens = new Set(transientFailures.map(({ token }) => token));
+    return devices
+      .filter(({ token }) => failedTokens.has(token.value))
+      .map(({ userId, token }) => ({ userId, deviceId: getReference(token.value).id }));
   }
 
   return {
@@ -85,16 +94,16 @@ export function createDevicePushService(
       await deleteTokens((await listDevices([userId])).map(({ token }) => token.value));
     },
 
-    async send(userIds, title, body, data, options) {
-      const devices = await listDevices(userIds);
+    async send(userIds, title, body, data, { deviceId, ...options }) {
+      const devices = (await listDevices(userIds)).filter(
+        ({ token }) => deviceId === undefined || getReference(token.value).id === deviceId,
+      );
       const message = { ...options, title, body, data, timeToLiveMs: TIME_TO_LIVE_MS[data.kind] };
-      // One platform's outage must not end the function before the other has finished.
-      const results = await Promise.allSettled([
+      const failedRecipients = await Promise.all([
         sendToPlatform('ios', devices, message),
         sendToPlatform('android', devices, message),
       ]);
-      const rejection = results.find((result) => result.status === 'rejected');
-      if (rejection) throw rejection.reason;
+      return failedRecipients.flat();
     },
   };
 }

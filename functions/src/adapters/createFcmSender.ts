@@ -4,7 +4,8 @@ import type { Messaging, MulticastMessage } from 'firebase-admin/messaging';
 
 import type { PushFailure, PushMessage, PushSender } from './PushSender';
 
-const MAX_MULTICAST_TOKEN_COUNT = 500;
+/** Each token is a stream of one HTTP/2 connection, and FCM allows 100 at a time. */
+const MAX_MULTICAST_TOKEN_COUNT = 100;
 const INVALID_TOKEN_CODES = [
   'messaging/registration-token-not-registered',
   'messaging/invalid-registration-token',

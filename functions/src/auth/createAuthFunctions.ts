@@ -11,7 +11,9 @@ import { registerDeviceContract, unregisterDeviceContract } from '@inkfold/core/
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireUser } from '../shared/access';
 import { createCallable, createCommand, createPublicCallable } from '../shared/createCallable';
+import { createTaskFunction } from '../shared/createTaskFunction';
 import { getClientNetwork } from '../shared/getClientNetwork';
+import { resendPush, resendPushTask } from '../shared/notifyUsers';
 import { confirmEmailChange, requestEmailChange } from './changeEmail';
 import { findDeletedAccounts } from './findDeletedAccounts';
 import { requestSignInCode, verifySignInCode } from './signIn';
@@ -44,5 +46,11 @@ export function createAuthFunctions(services: FunctionServices) {
     unregisterDevice: createCommand(unregisterDeviceContract, ({ userId, request }) =>
       services.pushService.unregisterDevice(userId, request.token),
     ),
+    resendPush: createTaskFunction(resendPushTask, (payload) => resendPush(services, payload), {
+      // The attempts span about an hour.
+      retryConfig: { maxAttempts: 8, minBackoffSeconds: 30 },
+      rateLimits: { maxConcurrentDispatches: 80 },
+      timeoutSeconds: 60,
+    }),
   };
 }

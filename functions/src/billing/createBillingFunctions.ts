@@ -37,7 +37,7 @@ export function createBillingFunctions(services: FunctionServices) {
       response.sendStatus(await handleAppleNotification(services, request.body));
     }),
     receiveGoogleNotification: onMessagePublished(
-      { region: REGION, topic: GOOGLE_NOTIFICATION_TOPIC },
+      { region: REGION, topic: GOOGLE_NOTIFICATION_TOPIC, retry: true },
       (event) => handleGoogleNotification(services, event.data.message.json),
     ),
   };

@@ -38,7 +38,7 @@ async function getCurrentState(
   }
 }
 
-/** Applies the store's current state. An unknown `purchaseId` is ignored: the app has yet to send its receipt. */
+/** Applies the store's current state. An unknown `purchaseId` is ignored. */
 export async function recheckPurchase(
   services: FunctionServices,
   purchaseId: string,

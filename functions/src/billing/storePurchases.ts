@@ -8,6 +8,26 @@ import type { ReceiptVerifier, StorePurchase } from '../services/ReceiptVerifier
 import { getPurchaseId } from './getPurchaseId';
 import { savePurchases, type PurchaseChange } from './savePurchases';
 
+export function createPurchase(storePurchase: StorePurchase, now: number): Purchase {
+  const { product, store, storeTransactionId, isSandbox } = storePurchase;
+  return {
+    id: getPurchaseId(storePurchase),
+    userId: null,
+    circleId: null,
+    product,
+    store,
+    storeTransactionId,
+    isSandbox,
+    status: 'pending',
+    expiresAt: null,
+    willRenew: false,
+    renewalProduct: null,
+    checkedAt: now,
+    nextCheckAt: now,
+    createdAt: now,
+  };
+}
+
 /** Returns the subscription that a plan change on Google Play replaces, unless that is recorded already. */
 export async function findReplacedPurchase(
   db: Database,

@@ -11,10 +11,16 @@ import type { FunctionServices } from '../services/FunctionServices';
 import type { StorePurchase } from '../services/ReceiptVerifier';
 import type { Call } from '../shared/createCallable';
 import { applyStoreState } from './applyStoreState';
+import { assertTesterAllowed } from './assertTesterAllowed';
 import { findAssignmentError, type Assignment } from './findAssignmentError';
 import { getPurchaseId } from './getPurchaseId';
 import { sendPlanNotices } from './sendPlanNotices';
-import { acknowledgePaidPurchase, findReplacedPurchase, saveWithReplaced } from './storePurchases';
+import {
+  acknowledgePaidPurchase,
+  createPurchase,
+  findReplacedPurchase,
+  saveWithReplaced,
+} from './storePurchases';
 
 type Result = ResponseOf<typeof verifyPurchaseContract>;
 
@@ -22,26 +28,6 @@ type Result = ResponseOf<typeof verifyPurchaseContract>;
 function canClaim(userId: string, { accountId }: StorePurchase, stored: Purchase | null): boolean {
   const ownerId = stored ? stored.userId : accountId;
   return accountId === userId || ownerId === userId || ownerId === null;
-}
-
-function createPurchase(storePurchase: StorePurchase, now: number): Purchase {
-  const { product, store, storeTransactionId, isSandbox } = storePurchase;
-  return {
-    id: getPurchaseId(storePurchase),
-    userId: null,
-    circleId: null,
-    product,
-    store,
-    storeTransactionId,
-    isSandbox,
-    status: 'pending',
-    expiresAt: null,
-    willRenew: false,
-    renewalProduct: null,
-    checkedAt: now,
-    nextCheckAt: now,
-    createdAt: now,
-  };
 }
 
 /** A receipt never moves a purchase that is in use: only a subscription that had lapsed is free again. */
@@ -72,6 +58,7 @@ export async function verifyPurchase(
   const { db, receiptVerifier, getNow } = services;
   const checkedAt = getNow();
   const storePurchase = await receiptVerifier.verifyReceipt(receipt);
+  if (storePurchase.isSandbox) await assertTesterAllowed(services, userId);
   const result = await db.runTransaction(async (transaction): Promise<Result> => {
     const purchaseId = getPurchaseId(storePurchase);
     const stored = await findDocument(db.purchases.doc(purchaseId), transaction);

@@ -13,7 +13,7 @@ export const ISSUE_SCHEDULER_OPTIONS = { region: REGION, timeoutSeconds: 540 };
 /** Few attempts suffice, because the next scheduler run enqueues unfinished work again. */
 export const ISSUE_QUEUE_OPTIONS = {
   retryConfig: { maxAttempts: 3, minBackoffSeconds: 20 },
-  rateLimits: { maxConcurrentDispatches: 400, maxDispatchesPerSecond: 200 },
+  rateLimits: { maxConcurrentDispatches: 32 },
 };
 
 const PAGE_SIZE = 500;

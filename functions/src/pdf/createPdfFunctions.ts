@@ -45,7 +45,7 @@ export function createPdfFunctions(services: FunctionServices) {
       {
         ...RENDER_OPTIONS,
         retryConfig: { maxAttempts: 5, minBackoffSeconds: 30 },
-        rateLimits: { maxConcurrentDispatches: 200, maxDispatchesPerSecond: 100 },
+        rateLimits: { maxConcurrentDispatches: 16 },
       },
     ),
     deletePdfs: createTaskFunction(
@@ -66,7 +66,7 @@ export function createPdfFunctions(services: FunctionServices) {
         concurrency: 1,
         timeoutSeconds: 1800,
         retryConfig: { maxAttempts: 3, minBackoffSeconds: 30 },
-        rateLimits: { maxConcurrentDispatches: 50, maxDispatchesPerSecond: 10 },
+        rateLimits: { maxConcurrentDispatches: 4 },
       },
     ),
   };

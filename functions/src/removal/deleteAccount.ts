@@ -1,4 +1,5 @@
 import type { deleteAccountContract } from '@inkfold/core/contracts/removal';
+import { FirebaseAuthError } from 'firebase-admin/auth';
 import pMap from 'p-map';
 
 import { removeMembership } from '../circles/removeMembership';
@@ -8,6 +9,16 @@ import type { Call } from '../shared/createCallable';
 import { deleteAccountTask, recordCircleIds } from './accountDeletions';
 
 const CIRCLE_CONCURRENCY = 10;
+
+/** `Auth.deleteUsers` would ignore a missing user too, but allows only one call a second. */
+async function deleteAuthUser(auth: FunctionServices['auth'], userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    const isMissing = error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
+    if (!isMissing) throw error;
+  }
+}
 
 /** Deletes the user's memberships, devices, email index and sign-in record. Idempotent. */
 export async function endAccountAccess(services: FunctionServices, userId: string): Promise<void> {
@@ -27,9 +38,7 @@ export async function endAccountAccess(services: FunctionServices, userId: strin
       transaction.delete(ref).delete(db.signInCodes.doc(id));
     }
   });
-  // Unlike `deleteUser`, this succeeds for a user who does not exist.
-  const { failureCount } = await auth.deleteUsers([userId]);
-  if (failureCount > 0) throw new Error(`deleteUsers failed for userId ${userId}`);
+  await deleteAuthUser(auth, userId);
 }
 
 /**

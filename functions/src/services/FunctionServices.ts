@@ -56,6 +56,8 @@ export interface FunctionServices {
   /** With null, issues omit the weather box. */
   weatherSource: WeatherSource | null;
   getLinkSettings(): LinkSettings;
+  /** Returns the addresses of the accounts whose purchases in Apple's sandbox grant a plan. */
+  listSandboxTesterEmails(): string[];
   getOperator(): Operator;
   /** Returns the address of the operator's moderators. */
   getReportsEmail(): string;

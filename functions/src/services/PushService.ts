@@ -10,6 +10,14 @@ export interface PushOptions {
   collapseId: string;
   /** Deliver without sound. */
   isSilent: boolean;
+  /** Limits the push to one of the users' devices. */
+  deviceId?: string;
+}
+
+/** Without `deviceId`, all devices of the user. */
+export interface PushRecipient {
+  userId: string;
+  deviceId?: string;
 }
 
 export interface PushService {
@@ -17,11 +25,12 @@ export interface PushService {
   registerDevice(userId: string, token: DeviceToken): Promise<void>;
   unregisterDevice(userId: string, token: DeviceToken): Promise<void>;
   unregisterAllDevices(userId: string): Promise<void>;
+  /** Returns the devices that the push did not reach, other than those that no longer exist. */
   send(
     userIds: string[],
     title: string,
     body: string,
     data: PushData,
     options: PushOptions,
-  ): Promise<void>;
+  ): Promise<PushRecipient[]>;
 }

@@ -16,6 +16,8 @@ export interface StorePurchase
   accountId: string | null;
   /** Google: the `storeTransactionId` of the subscription that this one replaces. */
   replacedTransactionId: string | null;
+  /** Google: bought in the Play Store, as a resubscription after a lapse is. */
+  isOutOfApp?: boolean;
   /** Google refunds a purchase that is not acknowledged within three days. */
   needsAcknowledgement: boolean;
 }

@@ -1,25 +1,43 @@
 import { groupItems } from '@inkfold/core/composition/groupItems';
-import { languageSchema, type Language } from '@inkfold/core/primitives';
-import type { PushData } from '@inkfold/core/pushData';
+import { idSchema, languageSchema } from '@inkfold/core/primitives';
+import { pushDataSchema } from '@inkfold/core/pushData';
 import { isDaytime } from '@inkfold/core/time/zonedTime';
 import { logger } from 'firebase-functions/logger';
+import pMap from 'p-map';
+import { z } from 'zod';
 
 import { getDocumentsById } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
+import type { PushRecipient } from '../services/PushService';
+import type { TaskContract } from '../services/TaskQueue';
 
-export interface Notification {
-  title: string;
+const notificationSchema = z.object({
+  title: z.string(),
   /** Must hold no post text, because a push passes through Apple and Google. */
-  body: Record<Language, string>;
-  data: PushData;
-  collapseId: string;
-}
+  body: z.record(languageSchema, z.string()),
+  data: pushDataSchema,
+  collapseId: z.string(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
 
+export const resendPushTask = {
+  name: 'resendPush',
+  payload: z.object({
+    userId: idSchema,
+    deviceId: idSchema.optional(),
+    notification: notificationSchema,
+  }),
+} satisfies TaskContract;
+
+const ENQUEUE_CONCURRENCY = 20;
+
+/** Returns the devices that the push did not reach. With `deviceId`, it goes to no other device. */
 async function sendNotification(
   services: FunctionServices,
   userIds: string[],
   { title, body, data, collapseId }: Notification,
-): Promise<void> {
+  deviceId?: string,
+): Promise<PushRecipient[]> {
   const { db, pushService } = services;
   const users = await getDocumentsById(db.users, userIds);
   const recipients = [...users.values()].filter(({ mutedNotifications }) =>
@@ -36,16 +54,25 @@ async function sendNotification(
         title,
         body[language],
         data,
-        { collapseId, isSilent },
+        { collapseId, isSilent, deviceId },
       ),
     );
   });
-  await Promise.all(pushes);
+  return (await Promise.all(pushes)).flat();
+}
+
+/** Throws while the push fails, so that the queue retries it. */
+export async function resendPush(
+  services: FunctionServices,
+  { userId, deviceId, notification }: z.output<typeof resendPushTask.payload>,
+): Promise<void> {
+  const failedRecipients = await sendNotification(services, [userId], notification, deviceId);
+  if (failedRecipients.length > 0) throw new Error(`The push to userId ${userId} failed again`);
 }
 
 /**
- * Pushes to each user who has not muted `data.kind`, in their language, and silently at night.
- * A failure is logged and not thrown, so that it never blocks the caller's work.
+ * Pushes to each user who has not muted `data.kind`, in their language, and silently at night. A
+ * task repeats each push that failed. Nothing is thrown, so that a push never blocks the caller's work.
  */
 export async function notifyUsers(
   services: FunctionServices,
@@ -53,9 +80,17 @@ export async function notifyUsers(
   notification: Notification,
 ): Promise<void> {
   if (userIds.length === 0) return;
-  try {
-    await sendNotification(services, userIds, notification);
-  } catch (error) {
-    logger.error('Push delivery failed', notification.data, error);
-  }
+  const failedRecipients = await sendNotification(services, userIds, notification).catch(
+    (error: unknown): PushRecipient[] => {
+      logger.error('Push delivery failed', notification.data, error);
+      return userIds.map((userId) => ({ userId }));
+    },
+  );
+  await pMap(
+    failedRecipients,
+    (recipient) => services.taskQueue.enqueue(resendPushTask, { ...recipient, notification }),
+    { concurrency: ENQUEUE_CONCURRENCY },
+  ).catch((error: unknown) =>
+    logger.error(`Enqueueing ${resendPushTask.name} failed`, notification.data, error),
+  );
 }

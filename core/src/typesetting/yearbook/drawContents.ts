@@ -16,7 +16,7 @@ const SEPARATOR = '  ·  ';
 /** Returns as many of the chapter's headlines as fit on one line. Sad news is not advertised. */
 function formatTeaser({ articles }: Chapter, style: TextStyle, width: number): string {
   const headlines = articles.map(({ variant, tone, headline }) => {
-    const hasOwnHeadline = variant !== 'briefs' && variant !== 'note';
+    const hasOwnHeadline = !['briefs', 'note', 'table'].includes(variant);
     const isAdvertised = hasOwnHeadline && (tone === 'light' || tone === 'neutral');
     return isAdvertised && headline?.text;
   });

@@ -102,6 +102,16 @@ describe('layoutYearbook', () => {
     expect(findPageOfPassage(pages, 'letter/').number).toBe(findPageByAnchor(pages, 'post').number);
   });
 
+  it("collects each issue's results under its date", () => {
+    const results = ['Barrow', 'Melton'].map((opponent) =>
+      createPost(opponent, { kind: 'match', opponent, ownScore: '2', opponentScore: '1' }),
+    );
+
+    const text = getPageText(layoutYear([createBackIssue('2026-01-04', [ROOF, ...results])]));
+
+    expect(text).toContain('4 January · Results\nBarrow\n2–1\nMelton');
+  });
+
   it('prints a letter to a hidden post without saying that it is hidden', () => {
     const hiddenPost = { headline: '', isRemoved: true, isHidden: true };
     const letterGroups = [createLetterGroup('gone', [createMessage('letter', 'Ben')], hiddenPost)];

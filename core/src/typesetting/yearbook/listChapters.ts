@@ -1,16 +1,16 @@
-import { compact } from 'es-toolkit';
+import { compact, without } from 'es-toolkit';
 
 import { groupItems } from '../../composition/groupItems';
 import type { IssueContent, Story } from '../../issue/IssueContent';
 import { getPaperText } from '../../paperText/getPaperText';
 import { getYearbookText } from '../../paperText/yearbookText';
+import { isBareResult } from '../../posts/matchResult';
 import { countPhotos, countStories } from '../../yearbook/countYear';
 import { getMonth, listAnswers, type Yearbook, type YearbookIssue } from '../../yearbook/Yearbook';
 import type { Article } from '../articles/Article';
 import { createPassage } from '../articles/createArticle';
-import type { StoryOptions } from '../articles/createStoryArticle';
 import { createLettersSection, listQuestionSections } from '../articles/listMessageSections';
-import { listStoryArticles } from '../articles/listStoryArticles';
+import { groupSeries, listStoryArticles } from '../articles/listStoryArticles';
 import { addLetters } from './addLetters';
 
 /** What a chapter's opener and its entry in the contents show. */
@@ -41,8 +41,10 @@ function addDates(
   const date = getYearbookText(paper.language).formatDayAndMonth(content.date);
   return articles.map((article) => {
     if (article.sequence === 'next') return article;
-    const text = compact([date, keepsKicker && article.kicker?.text]).join(' · ');
-    return { ...article, kicker: createPassage(`${article.id}/kicker`, text) };
+    // A table has a title bar in place of a kicker.
+    const field = article.variant === 'table' ? 'headline' : 'kicker';
+    const text = compact([date, keepsKicker && article[field]?.text]).join(' · ');
+    return { ...article, [field]: createPassage(`${article.id}/${field}`, text) };
   });
 }
 
@@ -50,7 +52,7 @@ function listDatedStories(
   yearbook: Yearbook,
   issue: YearbookIssue,
   stories: Story[],
-  options: StoryOptions = {},
+  options: Parameters<typeof listStoryArticles>[2],
 ): Article[] {
   const articles = [...listStoryArticles(stories, getCurrentContent(yearbook, issue), options)];
   return addDates(yearbook, issue, addLetters(yearbook, articles), true);
@@ -59,16 +61,16 @@ function listDatedStories(
 /** An issue's first story has a headline if it can, as on its front page. */
 function listMonthArticles(yearbook: Yearbook, issue: YearbookIssue): Article[] {
   const content = getCurrentContent(yearbook, issue);
-  const [first] = issue.stories;
-  const isFirst = (story: Story) => (story.seriesId || story.id) === (first?.seriesId || first?.id);
+  const { stories } = issue;
+  const [openingParts = []] = groupSeries(stories.filter((story) => !isBareResult(story)));
+  const otherStories = without(stories, ...openingParts);
   const letters = createLettersSection(content, getPaperText(content.language)).listArticles();
   return [
-    ...listDatedStories(yearbook, issue, issue.stories.filter(isFirst), { prefersHeadline: true }),
-    ...listDatedStories(
-      yearbook,
-      issue,
-      issue.stories.filter((story) => !isFirst(story)),
-    ),
+    ...listDatedStories(yearbook, issue, openingParts, {
+      prefersHeadline: true,
+      resultStories: [],
+    }),
+    ...listDatedStories(yearbook, issue, otherStories, { resultStories: stories }),
     ...addDates(yearbook, issue, [...letters], true),
   ];
 }
