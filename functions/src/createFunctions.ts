@@ -17,6 +17,7 @@ import { createPortraitFunctions } from './portraits/createPortraitFunctions';
 import { createPublicationFunctions } from './publication/createPublicationFunctions';
 import { createReaderFunctions } from './readers/createReaderFunctions';
 import { createReaderRoutes } from './readers/createReaderRoutes';
+import { createRecoveryFunctions } from './recovery/createRecoveryFunctions';
 import { createReminderFunctions } from './reminders/createReminderFunctions';
 import { createRemovalFunctions } from './removal/createRemovalFunctions';
 import type { FunctionServices } from './services/FunctionServices';
@@ -44,6 +45,7 @@ export function createFunctions(services: FunctionServices) {
     ...createPortraitFunctions(services),
     ...createPublicationFunctions(services),
     ...createReaderFunctions(services),
+    ...createRecoveryFunctions(services),
     ...createReminderFunctions(services),
     ...createRemovalFunctions(services),
   };

@@ -8,6 +8,7 @@ import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { logDeletion } from '../shared/logDeletion';
 import { startCircleDeletion } from './deleteCircle';
 import { assignEditorRole, notifyNewEditor, type EditorChange } from './editorRole';
 import { enqueuePortraitErasure } from './enqueuePortraitErasure';
@@ -98,5 +99,6 @@ export async function leaveCircle(
         : await requireMembership(db, circleId, successorId, transaction);
     return deleteMembership(services, circle, membership, successor, transaction);
   });
+  logDeletion('membership', { circleId, userId });
   await notifyNewEditor(services, editorChange);
 }

@@ -14,6 +14,7 @@ import { findDocument, listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { logDeletion } from '../shared/logDeletion';
 import type { EditorChange } from './editorRole';
 import { getBlockReference } from './memberships';
 import { deleteMembership } from './removeMembership';
@@ -52,6 +53,7 @@ export async function removeMember(
 
     await expelMember(services, circle, member, transaction);
   });
+  logDeletion('membership', { circleId, userId: memberId });
 }
 
 export async function listRemovedMembers(

@@ -31,7 +31,7 @@ export function createExportFunctions(services: FunctionServices) {
         concurrency: 1,
         timeoutSeconds: 1800,
         retryConfig: { maxAttempts: MAX_ATTEMPT_COUNT, minBackoffSeconds: 30 },
-        rateLimits: { maxConcurrentDispatches: 50, maxDispatchesPerSecond: 10 },
+        rateLimits: { maxConcurrentDispatches: 4, maxDispatchesPerSecond: 10 },
       },
     ),
     expireDataExports: onSchedule(

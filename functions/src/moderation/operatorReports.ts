@@ -12,6 +12,7 @@ import { requirePrintedItem } from '../removal/printedItems';
 import { removePrintedItem } from '../removal/removeItem';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference } from '../shared/access';
+import { logDeletion } from '../shared/logDeletion';
 
 /** The privacy text states this period. */
 export const REVIEW_PERIOD_DAYS = 30;
@@ -56,6 +57,7 @@ async function expelAuthor(services: FunctionServices, circleId: string, authorI
     const member = await findDocument(getMembershipReference(db, circleId, authorId), transaction);
     return circle && member && expelMember(services, circle, member, transaction);
   });
+  logDeletion('membership', { circleId, userId: authorId });
   await notifyNewEditor(services, editorChange);
 }
 

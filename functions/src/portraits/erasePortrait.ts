@@ -7,6 +7,7 @@ import { redactIssues } from '../removal/redactIssues';
 import { incrementContentRevision } from '../removal/reviseIssues';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference } from '../shared/access';
+import { logDeletion } from '../shared/logDeletion';
 
 /** Takes a former portrait out of the circle's issues and PDFs, and deletes it. Idempotent. */
 export async function erasePortrait(
@@ -22,6 +23,7 @@ export async function erasePortrait(
       throw new Error(`${reference.path} still has key ${key}`);
     await incrementContentRevision(db, circleId, transaction);
   });
+  logDeletion('portrait', { circleId, userId, key });
   const target = { type: 'portrait', id: key } as const;
   await redactIssues(services, { circleId, target, authorId: userId, firstPublishAt: 0 });
   await deletePhotos(services, [{ id: key, circleId }]);

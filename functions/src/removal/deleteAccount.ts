@@ -6,6 +6,7 @@ import { removeMembership } from '../circles/removeMembership';
 import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
+import { logDeletion } from '../shared/logDeletion';
 import { deleteAccountTask, recordCircleIds } from './accountDeletions';
 
 const CIRCLE_CONCURRENCY = 10;
@@ -56,6 +57,7 @@ export async function deleteAccount(
     .set(db.accountDeletions.doc(userId), { requestedAt: getNow(), keepsEvents }, { merge: true })
     .delete(db.users.doc(userId))
     .commit();
+  logDeletion('account', { userId, keepsEvents });
   await taskQueue.enqueue(deleteAccountTask, { userId });
   await endAccountAccess(services, userId);
 }

@@ -6,6 +6,7 @@ import { deleteCircleExports } from '../exports/deleteExports';
 import { getCirclePrefix } from '../media/mediaKeys';
 import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
+import { logDeletion } from '../shared/logDeletion';
 import { deleteDocuments } from './deleteDocuments';
 
 /** Returns the queries for the documents that are deleted with the circle. */
@@ -42,6 +43,7 @@ export async function deleteCircleData(
   // The task is enqueued before the transaction that deletes the circle, which can still fail.
   const tombstone = await db.deletedCircles.doc(circleId).get();
   if (!tombstone.exists) throw new Error(`${tombstone.ref.path} does not exist yet`);
+  logDeletion('circle', { circleId });
 
   await deleteCircleExports(services, circleId);
   await releaseCirclePurchases(services, circleId);

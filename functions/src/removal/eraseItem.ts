@@ -7,6 +7,7 @@ import { listDocuments } from '../database/documents';
 import { deletePhotos } from '../media/deletePhotos';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
+import { logDeletion } from '../shared/logDeletion';
 import { findItemSource, getReportsQuery, type ItemKey } from './printedItems';
 import { redactIssues } from './redactIssues';
 import { incrementContentRevision } from './reviseIssues';
@@ -74,5 +75,7 @@ export async function eraseItemDurably(
   erasure: Erasure,
 ): Promise<void> {
   await services.taskQueue.enqueue(eraseItemTask, erasure);
+  const { circleId, targetType, targetId, authorId, firstPublishAt } = erasure;
+  logDeletion('item', { circleId, targetType, targetId, authorId, firstPublishAt });
   await eraseItem(services, erasure);
 }
