@@ -83,6 +83,14 @@ export interface TextSharing {
   shareText(subject: string, message: string): Promise<void>;
 }
 
+export type TextFileResult =
+  { status: 'picked'; text: string } | { status: 'canceled' | 'tooLarge' };
+
+export interface FilePicker {
+  /** Opens the system file picker, and decodes the file as UTF-8. A file over `maxByteCount` is not read. */
+  pickTextFile(maxByteCount: number): Promise<TextFileResult>;
+}
+
 export interface LocationSource {
   /** Asks for the permission if needed, and reads the phone's approximate position once. */
   getCoarseLocation(): Promise<LocationResult>;
@@ -126,6 +134,7 @@ export interface DeviceServices {
   drafting: DraftingModel;
   dictation: Dictation;
   files: FileStore;
+  filePicker: FilePicker;
   fileSharing: FileSharing;
   getDeviceLocale(): DeviceLocale;
   homeWidget: HomeWidget;

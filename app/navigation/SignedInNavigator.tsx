@@ -25,6 +25,7 @@ import { PostPreviewScreen } from '../newsroom/PostPreviewScreen';
 import { ShareScreen } from '../newsroom/ShareScreen';
 import { WritePostScreen } from '../newsroom/WritePostScreen';
 import { EventsScreen } from '../participation/EventsScreen';
+import { FixtureImportScreen } from '../participation/FixtureImportScreen';
 import { WeeklySetupScreen } from '../participation/WeeklySetupScreen';
 import { PlansScreen } from '../plans/PlansScreen';
 import { YearbookScreen } from '../plans/YearbookScreen';
@@ -79,6 +80,7 @@ const rootStack = createNativeStackNavigator({
     Share: { screen: ShareScreen, options: { animation: 'slide_from_bottom' } },
     PostPreview: PostPreviewScreen,
     Events: EventsScreen,
+    FixtureImport: FixtureImportScreen,
     WeeklySetup: WeeklySetupScreen,
     Plans: PlansScreen,
     Search: SearchScreen,

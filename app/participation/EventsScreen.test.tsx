@@ -1,3 +1,4 @@
+import { EMPTY_EVENT_DETAILS } from '@inkfold/core/documents/event';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openPicker, pickDate } from '@/test/support/datePicker';
@@ -199,6 +200,7 @@ describe('an edit', () => {
     await pressControl('Save');
 
     expect(backend.handlers.updateEvent).toHaveBeenCalledWith({
+      ...EMPTY_EVENT_DETAILS,
       circleId: 'home',
       eventId: 'event',
       kind: 'birthday',

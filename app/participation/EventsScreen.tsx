@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { CircleGate } from '@/components/circle-settings/CircleGate';
 import { EventForm } from '@/components/participation/EventForm';
 import { EventList } from '@/components/participation/EventList';
+import { getDatesLabels } from '@/components/participation/getDatesLabels';
 import { AppBar } from '@/components/ui/AppBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -56,13 +57,14 @@ function Events({ circle, membership }: OwnCircle) {
   return (
     <>
       <Screen
-        header={<AppBar title={t('participation.events.title')} />}
+        header={<AppBar title={t(getDatesLabels(circle).title)} />}
         footer={addButton}
         isScrollDisabled={hasList}
       >
         {calendar && hasList ? (
           <EventList
             {...calendarState}
+            circle={circle}
             calendar={calendar}
             teams={teams}
             today={today}

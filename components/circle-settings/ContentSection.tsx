@@ -2,6 +2,7 @@ import { isEditorRole } from '@inkfold/core/documents/membership';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { getDatesLabels } from '@/components/participation/getDatesLabels';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 
 import { ListRow } from '../ui/ListRow';
@@ -28,7 +29,7 @@ export function ContentSection({ circle, membership }: OwnCircle) {
           />
         )}
         <ListRow
-          title={t('circleSettings.events.title')}
+          title={t(getDatesLabels(circle).title)}
           subtitle={t('circleSettings.events.hint')}
           icon="calendar-heart"
           onPress={() => navigation.navigate('Events', { circleId })}

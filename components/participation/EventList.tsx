@@ -7,6 +7,7 @@ import {
 } from '@inkfold/core/calendar/scheduleDates';
 import { getDateInYear, getYear } from '@inkfold/core/calendar/yearlyDates';
 import { groupItems } from '@inkfold/core/composition/groupItems';
+import type { Circle } from '@inkfold/core/documents/circle';
 import type { Team } from '@inkfold/core/documents/team';
 import {
   listEventOccurrences,
@@ -16,6 +17,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { FixtureImportLink } from '@/components/fixtures/FixtureImportLink';
 import { AppText } from '@/components/ui/AppText';
 import { Banner, OfflineBanner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -28,8 +30,10 @@ import type { CalendarState } from '@/hooks/participation/useCalendar';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { EventRow } from './EventRow';
+import { getDatesLabels } from './getDatesLabels';
 
 interface EventListProps extends Pick<CalendarState, 'pendingEventIds' | 'details'> {
+  circle: Circle;
   calendar: Calendar;
   teams: Team[];
   today: string;
@@ -52,6 +56,7 @@ function indexOccurrences(calendar: Calendar, today: string): Map<string, Occurr
 
 /** The circle's dates by month of their next occurrence. */
 export function EventList({
+  circle,
   calendar,
   details,
   pendingEventIds,
@@ -92,8 +97,10 @@ export function EventList({
           action={{ label: t('common.retry'), onPress: details.retry }}
         />
       )}
+      {circle.kind === 'club' && <FixtureImportLink circleId={circle.id} />}
     </Column>
   );
+  const labels = getDatesLabels(circle);
   const isLoading = details.data === undefined && details.error === undefined;
   return (
     <SectionList
@@ -107,9 +114,9 @@ export function EventList({
           <CardListSkeleton cardCount={1} />
         ) : (
           <EmptyState
-            icon="cake-variant-outline"
-            title={t('participation.events.emptyTitle')}
-            message={t('participation.events.emptyMessage')}
+            icon={labels.icon}
+            title={t(labels.emptyTitle)}
+            message={t(labels.emptyMessage)}
           />
         )
       }
@@ -129,7 +136,7 @@ export function EventList({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingVertical: SPACING.sm },
+  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   item: { paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.sm },
 });

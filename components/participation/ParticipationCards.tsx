@@ -13,6 +13,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import { getIntervalContext } from '@/locales/getIntervalContext';
 
 import { AskLeadershipCard } from './AskLeadershipCard';
+import { getDatesLabels } from './getDatesLabels';
 import { LettersCard } from './LettersCard';
 import { OpenQuestionsCard } from './OpenQuestionsCard';
 import { OrphanedTextCards } from './OrphanedTextCards';
@@ -38,15 +39,17 @@ function WeeklyTopicCards({ circle }: Pick<OwnCircle, 'circle'>) {
   );
 }
 
-function ParticipationLinks({ circle: { id: circleId, latestIssue }, membership }: OwnCircle) {
+function ParticipationLinks({ circle, membership }: OwnCircle) {
+  const { id: circleId, latestIssue } = circle;
+  const datesLabels = getDatesLabels(circle);
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <RowGroup>
       <ListRow
-        icon="cake-variant-outline"
-        title={t('participation.events.title')}
-        subtitle={t('participation.links.events')}
+        icon={datesLabels.icon}
+        title={t(datesLabels.title)}
+        subtitle={t(datesLabels.subtitle)}
         onPress={() => navigation.navigate('Events', { circleId })}
       />
       {latestIssue && (

@@ -18,6 +18,7 @@ export const LIMITS = {
   eventTitleLength: 80,
   eventLocationLength: 80,
   fixturesPerImport: 300,
+  importUidLength: 200,
   importBytes: 1024 * 1024,
   reportReasonLength: 300,
   dedicationLength: 300,

@@ -7,6 +7,7 @@ import type { DeviceServices } from '@/services/Services';
 import { browserCartoonRenderer } from './adapters/browserCartoonRenderer';
 import { browserDictation } from './adapters/browserDictation';
 import { browserDraftingModel } from './adapters/browserDraftingModel';
+import { browserFilePicker } from './adapters/browserFilePicker';
 import { browserFileSharing } from './adapters/browserFileSharing';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserLinkSource } from './adapters/browserLinkSource';
@@ -25,6 +26,7 @@ export function createPreviewServices(): DeviceServices {
     drafting: browserDraftingModel,
     dictation: browserDictation,
     files: browserFileStore,
+    filePicker: browserFilePicker,
     fileSharing: browserFileSharing,
     getDeviceLocale,
     homeWidget: {

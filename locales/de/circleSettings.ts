@@ -95,7 +95,7 @@ export const circleSettings: typeof english = {
       'Inkfold darf deine Fotos nicht sehen. Du kannst das in den Einstellungen deines Handys erlauben.',
   },
   weekly: { title: 'Frage und Umfrage', hint: 'Frag für die nächste Ausgabe etwas in die Runde' },
-  events: { title: 'Geburtstage und Termine', hint: 'Was im Kalender der Zeitung steht' },
+  events: { hint: 'Was im Kalender der Zeitung steht' },
   plan: 'Tarif',
   invitations: {
     invite: 'Leute einladen',

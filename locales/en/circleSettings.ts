@@ -91,7 +91,7 @@ export const circleSettings = {
       'Inkfold isn’t allowed to see your photos. You can allow it in your phone’s settings.',
   },
   weekly: { title: 'Question and poll', hint: 'Ask everyone something for the next issue' },
-  events: { title: 'Birthdays and dates', hint: 'What the paper’s calendar prints' },
+  events: { hint: 'What the paper’s calendar prints' },
   plan: 'Plan',
   invitations: {
     invite: 'Invite people',

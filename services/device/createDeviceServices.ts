@@ -9,6 +9,7 @@ import { cartoonRenderer } from './cartoon/cartoonRenderer';
 import { dictation } from './dictation';
 import { draftingModel } from './draftingModel';
 import { excludeFilesFromBackup } from './excludeFilesFromBackup';
+import { filePicker } from './filePicker';
 import { fileSharing } from './fileSharing';
 import { fileStore } from './fileStore';
 import { getDeviceLocale } from './getDeviceLocale';
@@ -33,6 +34,7 @@ export function createDeviceServices(): DeviceServices {
     drafting: draftingModel,
     dictation,
     files: fileStore,
+    filePicker,
     fileSharing,
     getDeviceLocale,
     homeWidget,

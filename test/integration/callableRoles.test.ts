@@ -50,6 +50,7 @@ const RULES = {
     nudgeMembers: EDITORS,
     getCalendar: MEMBERS,
     updateEvent: EDITORS,
+    importFixtures: MEMBERS,
     setMemberRole: EDITOR_ONLY,
     transferEditorRole: EDITOR_ONLY,
     setMemberName: MEMBERS,

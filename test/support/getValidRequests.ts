@@ -1,3 +1,5 @@
+import { createImportedFixture } from './createImportedFixture';
+
 const PAPER = { name: 'Club News', timeZone: 'Europe/Berlin', style: 'classic', language: 'en' };
 const WEEKLY = { ...PAPER, publishWeekday: 3, publishHour: 18, countries: ['DE'] };
 const EDITION = {
@@ -51,6 +53,7 @@ export function getValidRequests(scenario, userId) {
     nudgeMembers: { circleId },
     getCalendar: { circleId },
     updateEvent: { circleId, eventId: 'event', kind: 'event', title: 'Fair', date: '2027-03-02' },
+    importFixtures: { circleId, fixtures: [createImportedFixture({ teamId: 'team' })] },
 
     getInvite: { circleId },
     regenerateInvite: { circleId },

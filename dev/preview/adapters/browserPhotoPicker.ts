@@ -2,19 +2,7 @@ import { encodePhotos, getEncodedSize, JPEG_QUALITY } from '@/services/photoEnco
 import type { PhotoPicker, PickedPhoto } from '@/services/PhotoPicker';
 
 import { recordDeviceCall } from '../recordDeviceCall';
-
-function chooseFiles(maxCount: number): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), {
-    type: 'file',
-    accept: 'image/*',
-    multiple: maxCount > 1,
-  });
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
-}
+import { chooseFiles } from './chooseFiles';
 
 export async function encodeFile(file: Blob): Promise<PickedPhoto> {
   const bitmap = await createImageBitmap(file);
@@ -35,7 +23,7 @@ export const browserPhotoPicker: PhotoPicker = {
   async pickPhotos(source, maxCount) {
     recordDeviceCall('pickPhotos', { source, maxCount });
     if (localStorage.getItem('denyPhotoPermission')) return { status: 'permissionDenied' };
-    const files = await chooseFiles(maxCount);
+    const files = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
     if (files.length === 0) return { status: 'canceled' };
     return encodePhotos(files.slice(0, maxCount), encodeFile);
   },

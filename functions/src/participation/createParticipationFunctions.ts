@@ -1,5 +1,6 @@
 import { getCalendarContract, updateEventContract } from '@inkfold/core/contracts/calendar';
 import { getIssueProgressContract } from '@inkfold/core/contracts/newsroom';
+import { importFixturesContract } from '@inkfold/core/contracts/fixtures';
 import {
   listAnsweredQuestionsContract,
   setPollContract,
@@ -10,6 +11,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { createCallable, createCommand } from '../shared/createCallable';
 import { getCalendar } from './getCalendar';
 import { getIssueProgress } from './getIssueProgress';
+import { importFixtures } from './importFixtures';
 import { listAnsweredQuestions } from './listAnsweredQuestions';
 import { setPoll } from './setPoll';
 import { setWeeklyQuestion } from './setWeeklyQuestion';
@@ -29,5 +31,6 @@ export function createParticipationFunctions(services: FunctionServices) {
     ),
     getCalendar: createCallable(getCalendarContract, (call) => getCalendar(services, call)),
     updateEvent: createCommand(updateEventContract, (call) => updateEvent(services, call)),
+    importFixtures: createCommand(importFixturesContract, (call) => importFixtures(services, call)),
   };
 }

@@ -63,7 +63,7 @@ export async function turnToElement(page, locator) {
 
 export async function openDates(page) {
   await openTab(page, 'Newsroom');
-  await getButton(page, /^Birthdays and dates/).click();
+  await getButton(page, /^(Birthdays|Fixtures) and dates/).click();
 }
 
 export async function openPuzzles(page) {
