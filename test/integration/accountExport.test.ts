@@ -1,4 +1,5 @@
 import { leaveCircleContract } from '@inkfold/core/contracts/members';
+import { setPortraitContract } from '@inkfold/core/contracts/portraits';
 import { reportItemContract } from '@inkfold/core/contracts/removal';
 import { DAY_MS } from '@inkfold/core/time/durations';
 
@@ -17,7 +18,7 @@ import {
   createTestPost,
   createTestUser,
 } from '../support/documents';
-import { createPostWithPhoto, uploadTestPhoto } from '../support/photos';
+import { createPostWithPhoto, createTestImage, uploadTestPhoto } from '../support/photos';
 import { readData, writeEvent, writeLetter, writeMessage } from '../support/publication';
 import { publishWithoutPdf } from '../support/removalScenario';
 import { createTestEdition } from '../support/specialEditions';
@@ -125,6 +126,17 @@ describe('the photos', () => {
     ]);
   });
 
+  it('include only the current portrait', async () => {
+    const base64 = (await createTestImage().jpeg().toBuffer()).toString('base64');
+    await backend.call(setPortraitContract, userId, { circleIds: [circleId], base64 });
+    await backend.call(setPortraitContract, userId, { circleIds: [circleId], base64 });
+    backend.services.taskQueue.pendingTasks.length = 0;
+
+    expect(listPhotoPaths((await exportAccount()).files)).toEqual([
+      'Photos/Home Times/2027-01-04 Portrait.jpg',
+    ]);
+  });
+
   it('have distinct directories for two papers whose names differ only in case', async () => {
     backend.now += 1;
     const other = await createTestCircle(backend, { name: 'HOME TIMES' });
@@ -224,6 +236,22 @@ describe('the contributions', () => {
     await writeEvent(backend, { ...event, date: '1604-02-29' });
 
     expect((await exportAccount()).page).toMatch(/29 February · Birthday.*Mia/s);
+  });
+
+  it("include a match's result", async () => {
+    await backend.services.firestore.doc('teams/team').set({ circleId, name: 'Juniors' });
+    const result = { teamId: 'team', opponent: 'Barrow', ownScore: '5', opponentScore: '4' };
+    await createTestPost(backend, circleId, userId, { kind: 'match', venue: 'home', ...result });
+
+    expect((await exportAccount()).page).toMatch(/Home match.*Juniors 5–4 Barrow/s);
+  });
+
+  it("include a fixture's time and location", async () => {
+    const event = { circleId, createdBy: userId, kind: 'event', date: '2027-03-06' };
+    const details = { title: 'Barrow', homeOrAway: 'away', time: '14:30', location: 'Mill Lane' };
+    await writeEvent(backend, { ...event, ...details });
+
+    expect((await exportAccount()).page).toMatch(/14:30 · Mill Lane.*Match against Barrow/s);
   });
 
   it('show markup as text', async () => {

@@ -1,4 +1,5 @@
 import { deleteCircleContract } from '@inkfold/core/contracts/circles';
+import { correctPostContract } from '@inkfold/core/contracts/corrections';
 import {
   deleteAccountContract,
   removeEventContract,
@@ -42,6 +43,11 @@ function removePost() {
   return backend.call(removeItemContract, editorId, item);
 }
 
+function correctHeadline() {
+  const changes = [{ postId, fields: { headline: 'Pemba' }, captions: {} }];
+  return backend.call(correctPostContract, userId, { circleId, postId, changes });
+}
+
 async function readStatus() {
   return (await readExportRecord(backend, userId))?.status;
 }
@@ -50,10 +56,9 @@ function runExpiry() {
   return runFunction(backend.functions, 'expireDataExports', {});
 }
 
-/** Drops the task that repeats a removal, so that only the callable's own work shows. */
-function dropErasureTasks() {
-  const { pendingTasks } = backend.services.taskQueue;
-  pendingTasks.splice(0, Infinity, ...pendingTasks.filter(({ name }) => name !== 'eraseItem'));
+/** Drops the task that repeats a removal or a correction, so that only the callable's own work shows. */
+function dropPendingTasks() {
+  backend.services.taskQueue.pendingTasks.length = 0;
 }
 
 describe('a request', () => {
@@ -211,6 +216,12 @@ describe('a finished export', () => {
     expect([await listZipKeys(backend), await readStatus()]).toEqual([[], 'outdated']);
   });
 
+  it('is outdated and deleted by a correction', async () => {
+    await correctHeadline();
+
+    expect([await listZipKeys(backend), await readStatus()]).toEqual([[], 'outdated']);
+  });
+
   it('is deleted by the removal of a date that was never printed', async () => {
     const event = { circleId, createdBy: userId, kind: 'event', title: 'Fair', date: '2027-09-01' };
     await writeEvent(backend, { id: 'event', ...event });
@@ -272,8 +283,11 @@ describe.each([
     });
   }
 
-  it('a removal restarts the build without the removed post', async () => {
-    runBeforeZipUpload(() => removePost().then(dropErasureTasks));
+  it.each([
+    ['a removal', removePost],
+    ['a correction', correctHeadline],
+  ])('%s restarts the build, and leaves the earlier text nowhere', async (_change, changePost) => {
+    runBeforeZipUpload(() => changePost().then(dropPendingTasks));
 
     await buildExport(backend, ...getRequest());
 

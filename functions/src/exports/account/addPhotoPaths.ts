@@ -48,9 +48,15 @@ export function addPhotoPaths(
     });
     return { ...post, title, photos };
   });
+  // A replaced portrait keeps its record until a task has erased it.
   const otherPhotos = records
-    .filter(({ postId }) => postId === null)
-    .map((record) => createPhoto(record, { name: '', caption: '', modifiedAt: record.createdAt }));
+    .filter(({ id, postId, isPortrait }) =>
+      isPortrait ? id === circle.membership?.portrait?.key : postId === null,
+    )
+    .map((record) => {
+      const name = record.isPortrait ? text.portrait : '';
+      return createPhoto(record, { name, caption: name, modifiedAt: record.createdAt });
+    });
   return { ...circle, posts, otherPhotos };
 }
 

@@ -49,10 +49,15 @@ async function readPosts(db: Database, queries: OwnQueries, circleId: string) {
     db.issues,
     posts.flatMap(({ issueId }) => issueId ?? []),
   );
+  const teams = await getDocumentsById(
+    db.teams,
+    posts.flatMap(({ teamId }) => teamId ?? []),
+  );
   const datedPosts = posts.map((post) => {
     const issue = post.status === 'published' ? issues.get(post.issueId ?? '') : undefined;
     return {
       ...omit(post, ['revision', 'lastWriteId']),
+      teamName: teams.get(post.teamId ?? '')?.name ?? '',
       issueNumber: issue?.number ?? null,
       publishedAt: issue?.publishAt ?? null,
     };
@@ -131,7 +136,7 @@ async function readVotes(db: Database, queries: OwnQueries, circleId: string) {
   });
 }
 
-/** Reads what the user has stored in `circle`. Of other members' text, it has only what she replied to. */
+/** Reads what the user has stored in `circle`. Of other members' text, it has only what they replied to. */
 export async function readCircleData(
   db: Database,
   userId: string,

@@ -1,4 +1,5 @@
 import { hasYear } from '@inkfold/core/calendar/yearlyDates';
+import type { CircleEvent } from '@inkfold/core/documents/event';
 import type { User } from '@inkfold/core/documents/user';
 import { getPaperText, type PaperText } from '@inkfold/core/paperText/getPaperText';
 import { getLocalTime } from '@inkfold/core/time/zonedTime';
@@ -20,6 +21,20 @@ function renderMessage(notes: string[], message: string): Html {
 
 function formatCalendarDate(date: string, paperText: PaperText): string {
   return hasYear(date) ? paperText.formatDate(date) : paperText.formatDayMonth(date);
+}
+
+function renderEvent(event: CircleEvent, { text, paperText }: Texts): Html {
+  const { kind, title, date, time, location, repeatsUntil, homeOrAway } = event;
+  return renderMessage(
+    [
+      formatCalendarDate(date, paperText),
+      time,
+      text.dateKinds[kind],
+      location,
+      repeatsUntil === null ? '' : text.formatRepetition(paperText.formatDate(repeatsUntil)),
+    ],
+    homeOrAway === null ? title : paperText.match.formatAgainst('', title),
+  );
 }
 
 /** Returns the circle's sections that are not empty, as pairs of a heading and its items. */
@@ -53,12 +68,7 @@ function listSections(circle: ExportedCircle, { text, paperText }: Texts): [stri
   const votes = circle.votes
     .filter(({ option }) => option !== '')
     .map((vote) => renderMessage([formatDay(vote.updatedAt), vote.question], vote.option));
-  const dates = circle.events.map((event) =>
-    renderMessage(
-      [formatCalendarDate(event.date, paperText), text.dateKinds[event.kind]],
-      event.title,
-    ),
-  );
+  const dates = circle.events.map((event) => renderEvent(event, { text, paperText }));
   const sections: [string, Html[]][] = [
     [text.posts, posts],
     [text.letters, letters],

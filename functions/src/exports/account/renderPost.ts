@@ -1,4 +1,6 @@
 import type { PaperText } from '@inkfold/core/paperText/getPaperText';
+import { formatMatchTitle } from '@inkfold/core/paperText/matchFormats';
+import { findMatchResult } from '@inkfold/core/posts/matchResult';
 
 import { html, type Html } from '../../links/html';
 import { getEntryUrl } from '../renderStartPage';
@@ -36,9 +38,12 @@ export function renderPhotos(photos: ExportedPhoto[]): Html {
 /** Renders the post as its author typed it, under `dateline`. */
 export function renderPost(post: ExportedPost, dateline: string, text: PaperText): Html {
   const { kind, headline, body, bylineName, recipientName, eventTime, ingredients } = post;
+  const result = findMatchResult(post);
+  const kicker = result?.venue ? text.match.kickers[result.venue] : text.kickers[kind];
   return html`<article>
-    ${renderNote([dateline, text.kickers[kind], bylineName && text.formatByline(bylineName)])}
+    ${renderNote([dateline, kicker, post.teamName, bylineName && text.formatByline(bylineName)])}
     ${headline && html`<h4 dir="auto">${headline}</h4>`}
+    ${result && renderText(formatMatchTitle(result, text))}
     ${renderText(recipientName && text.formatRecipient(recipientName))}
     ${renderText(text.formatEventTime(eventTime))}
     ${ingredients && [renderNote([text.ingredients]), renderText(ingredients)]}
