@@ -5,7 +5,7 @@ export const dataExport: typeof english = {
     title: 'Meine Daten herunterladen',
     shortTitle: 'Meine Daten',
     hint: 'Alles, was du geschrieben hast, und alle deine Fotos',
-    heading: 'Deins zum Behalten',
+    heading: 'Das gehört dir',
     message:
       'Eine Datei mit dem, was du an deine Zeitungen geschickt hast, auch an frühere. Kostenlos.',
     texts: {
@@ -28,7 +28,7 @@ export const dataExport: typeof english = {
     shortTitle: 'Die ganze Zeitung',
     hint: 'Jede Ausgabe als PDF, mit den Fotos',
     heading: '{{name}} zum Aufheben',
-    message: 'Eine Datei mit allem, was gedruckt wurde. Kostenlos.',
+    message: 'Alle Ausgaben in einer Datei. Kostenlos.',
     issues: { title: 'Jede Ausgabe als PDF', hint: 'Mit einer Übersicht nach Jahren' },
     photos: {
       title: 'Alle gedruckten Fotos',
@@ -61,7 +61,7 @@ export const dataExport: typeof english = {
   preparedAt: 'Diese ist von {{weekday}}, {{time}}.',
   download: 'Herunterladen',
   shareLink: 'Link an einen Computer senden',
-  shareLinkHint: 'Er gilt 15 Minuten lang, für alle, die ihn haben.',
+  shareLinkHint: 'Wer den Link hat, kann die Datei 15 Minuten lang herunterladen.',
   linkSubject: 'Dein Download von Inkfold',
   failed: 'Die Datei ist nicht fertig geworden. Bitte versuche es noch einmal.',
   outdated:

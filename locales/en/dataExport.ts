@@ -28,7 +28,7 @@ export const dataExport = {
     shortTitle: 'The whole paper',
     hint: 'Every issue as a PDF, with the photos',
     heading: 'Keep all of {{name}}',
-    message: 'One file with everything that has been printed. It’s free.',
+    message: 'All its issues in one file. It’s free.',
     issues: { title: 'Every issue as a PDF', hint: 'With a page that lists them by year' },
     photos: {
       title: 'All printed photos',
@@ -60,7 +60,7 @@ export const dataExport = {
   preparedAt: 'This one is from {{weekday}}, {{time}}.',
   download: 'Download',
   shareLink: 'Send a link to a computer',
-  shareLinkHint: 'It works for 15 minutes, for anyone who has it.',
+  shareLinkHint: 'Anyone who has the link can download the file for 15 minutes.',
   linkSubject: 'Your download from Inkfold',
   failed: 'The file couldn’t be finished. Please try again.',
   outdated: 'Something was removed or corrected, so we deleted the file you had prepared.',

@@ -57,6 +57,18 @@ it('has a page, and each issue with its photos', async () => {
   ]);
 });
 
+it("numbers a picture story's photos under its title", async () => {
+  const series = { seriesId: 'series', kind: 'photo', body: '' };
+  await createPostWithPhoto(backend, circleId, authorId, { ...series, headline: 'Thaw', writtenAt: 1 });
+  await createPostWithPhoto(backend, circleId, authorId, { ...series, headline: '', writtenAt: 2 });
+  await publishWithoutPdf(backend, circleId);
+
+  expect(listPhotoPaths(await exportPaper()).slice(1)).toEqual([
+    'Photos/2027/2027-01-17 Ruth - Thaw (1).jpg',
+    'Photos/2027/2027-01-17 Ruth - Thaw (2).jpg',
+  ]);
+});
+
 it("prints the issue's text in its PDF", async () => {
   expect(readCompactText((await exportPaper())[FIRST_PDF])).toContain('zanzibar');
 });

@@ -18,6 +18,19 @@ it.each([
   expect(new PathRegistry().addPath('Photos', name)).toBe(`Photos/${expectedName}`);
 });
 
+it('shortens a name after a whole word', () => {
+  const name = '2027-01-10 Grandma Ruth - Back at the Lighthouse After Fifty Years';
+
+  expect(new PathRegistry().addPath('Photos', name)).toMatch(/ After Fifty$/);
+});
+
+it('numbers a sequence from its first path', () => {
+  const paths = new PathRegistry();
+  const addPath = () => paths.addPath('Photos', 'Snow', '.jpg', { isNumbered: true });
+
+  expect([addPath(), addPath()]).toEqual(['Photos/Snow (1).jpg', 'Photos/Snow (2).jpg']);
+});
+
 it('shortens a name without splitting a surrogate pair', () => {
   const path = new PathRegistry().addPath('Photos', `a${'𠮷'.repeat(200)}`, '.jpg');
 

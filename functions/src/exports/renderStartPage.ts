@@ -21,7 +21,7 @@ const STYLESHEET = new Html(`
   dd { margin: 0; min-width: 0; }
   article { padding: 1.25rem 0; border-bottom: 1px solid #d9d0bd; }
   figure { margin: 0; break-inside: avoid; }
-  img { display: block; max-width: 100%; max-height: 32rem; width: auto; height: auto; }
+  img { display: block; max-width: 100%; height: auto; max-height: 36rem; object-fit: contain; object-position: left; }
   .note, dt, figcaption { color: #5c5446; font: 1rem/1.45 system-ui, sans-serif; }
   dt { align-self: center; }
   figcaption { margin-top: 0.25rem; }
@@ -32,8 +32,8 @@ const STYLESHEET = new Html(`
     background: #fff; color: inherit; line-height: 1.3; text-decoration: none; break-inside: avoid; }
   .issue img { width: 100%; aspect-ratio: 4 / 3; object-fit: cover; }
   .issue u { margin-top: auto; color: #032557; font: 600 1rem system-ui, sans-serif; }
-  footer { margin-top: 3rem; }
-  @media print { body { background: none; font-size: 12pt; } footer { display: none; } }
+  aside { margin: 1rem 0; padding: 0.5rem 0.75rem; background: #f1e9d6; }
+  @media print { body { background: none; font-size: 12pt; } aside { display: none; } }
 `);
 
 /** Returns the URL of an entry, relative to the start page. */
@@ -67,8 +67,8 @@ export function renderStartPage({ language, title, date, body }: StartPage): str
           <h1 dir="auto">${title}</h1>
           <p class="note">${text.formatSavedOn(getPaperText(language).formatDate(date))}</p>
         </header>
+        <aside class="note">${text.unpackHint}</aside>
         <main>${body}</main>
-        <footer class="note">${text.unpackHint}</footer>
       </body>
     </html>`.source;
 }

@@ -1,3 +1,4 @@
+import { groupItems } from '@inkfold/core/composition/groupItems';
 import type { PhotoRecord } from '@inkfold/core/documents/photoRecord';
 import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { getLocalTime } from '@inkfold/core/time/zonedTime';
@@ -15,8 +16,13 @@ export interface ExportedPhoto {
   modifiedAt: number;
 }
 
+interface PhotoLabel extends Pick<ExportedPhoto, 'caption' | 'modifiedAt'> {
+  name: string;
+  isNumbered?: boolean;
+}
+
 /**
- * Gives each post its title and photos, and each photo its path. A post's `photoKeys` can name any
+ * Gives each post its photos, and each photo its path. A post's `photoKeys` can name any
  * upload, so only the user's own uploads for that post count.
  */
 export function addPhotoPaths(
@@ -29,24 +35,27 @@ export function addPhotoPaths(
 
   function createPhoto(
     { id: key, width, height }: PhotoRecord,
-    { name, caption, modifiedAt }: { name: string; caption: string; modifiedAt: number },
+    { name, caption, modifiedAt, isNumbered }: PhotoLabel,
   ): ExportedPhoto {
     const { date } = getLocalTime(modifiedAt, circle.timeZone);
-    const path = paths.addPath(directory, `${date} ${name}`, '.jpg');
+    const path = paths.addPath(directory, `${date} ${name}`, '.jpg', { isNumbered });
     return { key, path, caption, width, height, modifiedAt };
   }
 
+  const postsBySeriesId = groupItems(circle.posts, ({ id, seriesId }) => seriesId ?? id);
   const posts = circle.posts.map(({ photoKeys, photoCaptions, ...post }) => {
-    const title = getPostTitle(post, circle.language);
+    const series = postsBySeriesId.get(post.seriesId ?? post.id) ?? [];
+    const name = series.map((part) => getPostTitle(part, circle.language)).find(Boolean) ?? '';
+    const isNumbered = series.length > 1 || photoKeys.length > 1;
     const modifiedAt = post.publishedAt ?? post.updatedAt;
     const photos = photoKeys.flatMap((key, index) => {
       const record = recordsByKey.get(key);
       const caption = photoCaptions[index] ?? '';
       return record?.postId === post.id
-        ? [createPhoto(record, { name: title, caption, modifiedAt })]
+        ? [createPhoto(record, { name, caption, modifiedAt, isNumbered })]
         : [];
     });
-    return { ...post, title, photos };
+    return { ...post, photos };
   });
   // A replaced portrait keeps its record until a task has erased it.
   const otherPhotos = records

@@ -36,6 +36,12 @@ interface PaperContext {
   paths: PathRegistry;
 }
 
+interface NamedPhoto {
+  key: string;
+  name: string;
+  isNumbered: boolean;
+}
+
 /** Returns the PDF that `getIssuePdf` gives the same user. */
 function loadIssuePdf({ services, request, circle }: PaperContext, issueId: string) {
   const { db, mediaStore } = services;
@@ -48,14 +54,21 @@ function loadIssuePdf({ services, request, circle }: PaperContext, issueId: stri
   });
 }
 
-/** Lists the photos that `content` prints for the first time, each with a name for its file. */
-function listNamedPhotos(content: IssueContent): { key: string; name: string }[] {
-  const coverPhoto = content.keepsake?.coverPhoto;
-  const storyPhotos = listStories(content).flatMap((story) => {
-    const name = [story.bylineName || story.authorName, getPostTitle(story, content.language)];
-    return story.photos.map(({ key }) => ({ key, name: name.filter(Boolean).join(' - ') }));
+/** Lists the photos that `content` prints for the first time. A picture story's photos share one name. */
+function listNamedPhotos(content: IssueContent): NamedPhoto[] {
+  const stories = listStories(content);
+  const storiesById = new Map(stories.map((story) => [story.id, story]));
+  const storyPhotos = stories.flatMap((story) => {
+    const { seriesId, photos } = story;
+    const firstStory = storiesById.get(seriesId) ?? story;
+    const title = getPostTitle(firstStory, content.language);
+    const name = [firstStory.bylineName || story.authorName, title].filter(Boolean).join(' - ');
+    return photos.map(({ key }) => ({ key, name, isNumbered: photos.length > 1 || seriesId !== '' }));
   });
-  return coverPhoto ? [{ key: coverPhoto.key, name: content.title }, ...storyPhotos] : storyPhotos;
+  const coverKey = content.keepsake?.coverPhoto?.key;
+  return coverKey
+    ? [{ key: coverKey, name: content.title, isNumbered: false }, ...storyPhotos]
+    : storyPhotos;
 }
 
 function planIssue(
@@ -76,10 +89,10 @@ function planIssue(
 
   const printedPhotos = listNamedPhotos(content);
   const isExpired = arePhotosExpired(circle, modifiedAt, services.getNow());
-  const photos = (isExpired ? [] : printedPhotos).map(({ key, name }) => ({
+  const photos = (isExpired ? [] : printedPhotos).map(({ key, name, isNumbered }) => ({
     key,
     modifiedAt,
-    path: paths.addPath(`${files.photos}/${year}`, `${date} ${name}`, '.jpg'),
+    path: paths.addPath(`${files.photos}/${year}`, `${date} ${name}`, '.jpg', { isNumbered }),
   }));
   const cover = getCover(content);
   return {
