@@ -59,7 +59,11 @@ it('has a page, and each issue with its photos', async () => {
 
 it("numbers a picture story's photos under its title", async () => {
   const series = { seriesId: 'series', kind: 'photo', body: '' };
-  await createPostWithPhoto(backend, circleId, authorId, { ...series, headline: 'Thaw', writtenAt: 1 });
+  await createPostWithPhoto(backend, circleId, authorId, {
+    ...series,
+    headline: 'Thaw',
+    writtenAt: 1,
+  });
   await createPostWithPhoto(backend, circleId, authorId, { ...series, headline: '', writtenAt: 2 });
   await publishWithoutPdf(backend, circleId);
 

@@ -6,7 +6,8 @@ import type { Language } from '@inkfold/core/primitives';
 const ENGLISH = {
   accountTitle: 'Inkfold my data',
   files: { start: 'Start here.html', data: 'data.json', photos: 'Photos', issues: 'Issues' },
-  unpackHint: 'Photos or links not working? Unpack the whole ZIP file first, then open this page again.',
+  unpackHint:
+    'Photos or links not working? Unpack the whole ZIP file first, then open this page again.',
   profile: 'Your profile',
   name: 'Name',
   birthday: 'Birthday',
@@ -61,7 +62,8 @@ export type ExportText = typeof ENGLISH;
 const GERMAN: ExportText = {
   accountTitle: 'Inkfold meine Daten',
   files: { start: 'Hier anfangen.html', data: 'data.json', photos: 'Fotos', issues: 'Ausgaben' },
-  unpackHint: 'Fehlen Fotos, oder geht ein Link nicht? Entpacke zuerst die ganze ZIP-Datei und öffne diese Seite dann neu.',
+  unpackHint:
+    'Fehlen Fotos, oder geht ein Link nicht? Entpacke zuerst die ganze ZIP-Datei und öffne diese Seite dann neu.',
   profile: 'Dein Profil',
   name: 'Name',
   birthday: 'Geburtstag',

@@ -62,7 +62,10 @@ async function readPosts(db: Database, queries: OwnQueries, circleId: string) {
       publishedAt: issue?.publishAt ?? null,
     };
   });
-  return sortBy(datedPosts, [(post) => post.publishedAt ?? post.updatedAt, (post) => post.writtenAt ?? post.createdAt]);
+  return sortBy(datedPosts, [
+    (post) => post.publishedAt ?? post.updatedAt,
+    (post) => post.writtenAt ?? post.createdAt,
+  ]);
 }
 
 interface CircleScope {

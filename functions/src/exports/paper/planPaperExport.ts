@@ -63,7 +63,11 @@ function listNamedPhotos(content: IssueContent): NamedPhoto[] {
     const firstStory = storiesById.get(seriesId) ?? story;
     const title = getPostTitle(firstStory, content.language);
     const name = [firstStory.bylineName || story.authorName, title].filter(Boolean).join(' - ');
-    return photos.map(({ key }) => ({ key, name, isNumbered: photos.length > 1 || seriesId !== '' }));
+    return photos.map(({ key }) => ({
+      key,
+      name,
+      isNumbered: photos.length > 1 || seriesId !== '',
+    }));
   });
   const coverKey = content.keepsake?.coverPhoto?.key;
   return coverKey
