@@ -44,6 +44,9 @@ export function PostPreviewScreen({
         <LoadingState state={ownCircle} />
       )}
       <Hint icon="information-outline" text={t('composer.previewHint')} />
+      {draft.fields.kind === 'match' && (
+        <Hint icon="scoreboard-outline" text={t('composer.match.previewHint')} />
+      )}
     </Screen>
   );
 }

@@ -12,14 +12,16 @@ import { CLUB_PAPER } from '../seed/clubPaper';
 import { DemoWriter } from '../seed/DemoWriter';
 import { captureScreen } from './captureScreen';
 
-const PAGE_COUNT = 4;
+const MAX_PAGE_COUNT = 5;
 
 test.use({ deviceScaleFactor: 2 });
 
 async function capturePages(page, name) {
-  for (let pageNumber = 1; pageNumber <= PAGE_COUNT; pageNumber++) {
+  const nextButton = getButton(page, 'Next page');
+  for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber++) {
     await captureScreen(page, `${name}-${pageNumber}`);
-    if (await getButton(page, 'Next page').isEnabled()) await getButton(page, 'Next page').click();
+    if (!(await nextButton.isVisible())) return;
+    await nextButton.click();
   }
 }
 

@@ -64,6 +64,8 @@ export const composer: typeof english = {
     opponentScore: 'Ergebnis Gegner',
     scoreHint: 'Auch Sätze passen: 6:4 7:5, kampflos.',
     report: 'Bericht (optional)',
+    previewHint:
+      'Gibt es mehrere Spiele, steht ein Ergebnis ohne Bericht und Foto in der Ergebnisliste.',
   },
   eventDate: 'Datum',
   eventTime: 'Uhrzeit (optional)',

@@ -62,6 +62,8 @@ export const composer = {
     opponentScore: 'Their score',
     scoreHint: 'Sets and innings fit too: 6-4 7-5, 187/6, w/o.',
     report: 'Report (optional)',
+    previewHint:
+      'If there are several matches, a score without a report or a photo prints in the results box.',
   },
   eventDate: 'Date',
   eventTime: 'Time (optional)',

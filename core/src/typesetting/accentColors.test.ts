@@ -21,6 +21,7 @@ describe.each(['light', 'dark', 'print'])('a circle’s colour in the scheme %s'
     ['onBadge', 'badge', 4.5],
     ['badge', 'band', 3],
     ['band', 'background', 1.25],
+    ['tint', 'background', 1.12],
   ])('gives %s on %s a contrast of at least %d', (foreground, background, minContrast) => {
     const contrasts = palettes.map((palette) =>
       colord(palette[foreground]).contrast(palette[background]),

@@ -9,8 +9,9 @@ const INK = '#1C1A17';
 const BADGE_YELLOW = '#FFD83D';
 /** WCAG AA for small text. */
 const MIN_TEXT_CONTRAST = 4.5;
-/** Below this, a band disappears into the page. */
+/** Below these, a band or a box disappears into the page. */
 const MIN_BAND_CONTRAST = 1.25;
+const MIN_TINT_CONTRAST = 1.12;
 /** A colour this light keeps its band and gets dark text. Any other is darkened for white text. */
 const MIN_INK_CONTRAST = 6;
 const TINT_RATIO = 0.1;
@@ -33,7 +34,8 @@ function adjustContrast(color: string, background: string, minContrast: number):
 
 /** Returns the colours of text and boxes for a circle's own `color` on a page of `background`. */
 export function getAccentColors(color: string, background: string) {
-  const tint = colord(background).mix(color, TINT_RATIO).toHex();
+  const mixedColor = colord(background).mix(color, TINT_RATIO).toHex();
+  const tint = adjustContrast(mixedColor, background, MIN_TINT_CONTRAST);
   const accent = adjustContrast(color, background, MIN_TEXT_CONTRAST);
   return { tint, accent: adjustContrast(accent, tint, MIN_TEXT_CONTRAST) };
 }

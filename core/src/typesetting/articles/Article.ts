@@ -42,7 +42,7 @@ export interface TableBlock {
   /** A column of numbers is aligned right. */
   alignments: readonly ('left' | 'right')[];
   hasHeader: boolean;
-  /** In the order of `rows`. */
+  /** In the order of `rows`. Only a screen has them. */
   rowTargets?: readonly TapTarget[];
   isSpaced?: boolean;
 }

@@ -8,14 +8,7 @@ import { HAIRLINE } from '../PageBuilder';
 import type { ColorRole } from '../paperStyles';
 import { createTextRows, measurePassage } from '../text/createTextRows';
 import type { Passage } from '../text/Passage';
-import {
-  addSpaceBefore,
-  decorateRow,
-  drawRows,
-  joinRows,
-  measureRows,
-  type Row,
-} from '../text/Row';
+import { addSpaceBefore, drawRows, joinRows, measureRows, type Row } from '../text/Row';
 import { getDirection } from '../text/scripts';
 import type { TextStyle } from '../text/TextStyle';
 import { createKickerStyle, createTextStyle } from '../textStyles';
@@ -123,16 +116,23 @@ function createRepeatedRow(row: Row): Row {
   return { ...row, draw };
 }
 
-/** Makes `rows` a tap region that includes the padding above them. */
-function addRowTarget(rows: Row[], target: TapTarget, cells: Cells, width: number): Row[] {
+/** Makes `rows` a tap region. The padding is part of the first row, so no column's top drops it. */
+function createTapRows(
+  rows: Row[],
+  target: TapTarget,
+  cells: Cells,
+  { width, padding }: { width: number; padding: number },
+): Row[] {
   const label = cells.flatMap((cell) => cell?.text ?? []).join(', ');
-  return rows.map((row) =>
-    decorateRow(row, (builder, x, y) => {
-      const { spaceBefore, height } = row;
-      const rect = { x, y: y - spaceBefore, width, height: spaceBefore + height };
-      builder.addRegion(target, label, rect);
-    }),
-  );
+  return rows.map((row, index) => {
+    const top = index === 0 ? padding : 0;
+    const height = top + row.height;
+    const draw: Row['draw'] = (builder, x, y) => {
+      builder.addRegion(target, label, { x, y, width, height });
+      row.draw(builder, x, y + top);
+    };
+    return { ...row, height, draw };
+  });
 }
 
 /** Returns the columns of each tier. A right-to-left table starts at the right. */
@@ -169,9 +169,11 @@ function listRowGroups(context: LayoutContext, table: TableBlock, width: number)
     );
     const ruleRow = createRuleRow(width, padding, isHeader ? 'text' : 'rule');
     const rows = [...cellRows.slice(0, -1), joinRows([...cellRows.slice(-1), ruleRow])];
-    const group = addSpaceBefore(measureRows(rows) <= maxHeight ? [joinRows(rows)] : rows, padding);
+    const group = measureRows(rows) <= maxHeight ? [joinRows(rows)] : rows;
     const target = table.rowTargets?.[index];
-    return target ? addRowTarget(group, target, cells, width) : group;
+    return hasTapTargets && target
+      ? createTapRows(group, target, cells, { width, padding })
+      : addSpaceBefore(group, padding);
   });
 }
 
