@@ -7,35 +7,14 @@ import { paperStyleIdSchema } from '@inkfold/core/primitives';
 import { createRenditions } from '../../functions/src/media/createRenditions';
 import { storeRenditions } from '../../functions/src/media/storeRenditions';
 import { getButton, openTab, publishIssue } from '../../test/e2e/support/actions';
-import { expect, test } from '../../test/e2e/support/fixtures';
+import { test } from '../../test/e2e/support/fixtures';
 import { createWeeklyCircle } from '../../test/e2e/support/schedule';
 import { getPageUrl, sendGuestForm } from '../../test/support/browserGuests';
 import { createCirclePhoto, getInviteCode } from '../../test/support/circles';
 import { createTestEdition } from '../../test/support/specialEditions';
 import { renderScene } from '../seed/scenes/renderScene';
+import { captureLinkPage, PAGE_VARIANTS } from './captureLinkPage';
 import { captureScreen } from './captureScreen';
-
-const SMALL_PHONE = { width: 320, height: 568 };
-const PAGE_VARIANTS = {
-  light: {},
-  dark: { colorScheme: 'dark' },
-  'german-small': { locale: 'de-DE', viewport: SMALL_PHONE },
-  'large-text': { locale: 'de-DE', viewport: SMALL_PHONE, fontSize: '200%' },
-};
-
-/** Writes each variant of a server-rendered page, and checks that none scrolls sideways. */
-async function captureLinkPage(openApp, url, name, variants = PAGE_VARIANTS) {
-  for (const [variantName, { fontSize = '100%', ...options }] of Object.entries(variants)) {
-    const page = await openApp(null, { path: url, ...options });
-    await page.evaluate(async (size) => {
-      document.documentElement.style.fontSize = size;
-      await document.fonts.ready;
-    }, fontSize);
-    await page.screenshot({ path: `screenshots/${name}.${variantName}.png`, fullPage: true });
-    expect.soft(await page.evaluate(() => document.body.scrollWidth - innerWidth), name).toBe(0);
-    await page.close();
-  }
-}
 
 async function sendMemory(backend, code) {
   return sendGuestForm(backend, `/join/${code}`, {

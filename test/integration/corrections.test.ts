@@ -65,9 +65,9 @@ function correctHeadline(headline = 'Goats', userId = authorId) {
   return sendChange({ fields: { headline } }, userId);
 }
 
-function reportPost(targetId = 'post') {
+function reportPost(targetId = 'post', fields = {}) {
   const request = { circleId: circle.circleId, targetType: 'post', targetId, reason: '' };
-  return backend.call(reportItemContract, circle.editorId, request);
+  return backend.call(reportItemContract, circle.editorId, { ...request, ...fields });
 }
 
 function keepPost({ reportId }) {
@@ -194,6 +194,13 @@ describe('a reported post', () => {
   it('cannot be corrected while the report is open', async () => {
     await publishPost();
     await reportPost();
+
+    await expect(correctHeadline()).rejects.toMatchObject({ code: 'postReported' });
+  });
+
+  it('cannot be corrected while the operator has not decided, although it is kept', async () => {
+    await publishPost();
+    await keepPost(await reportPost('post', { isForOperator: true }));
 
     await expect(correctHeadline()).rejects.toMatchObject({ code: 'postReported' });
   });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../primitives';
+import { DAY_MS } from '../time/durations';
 
 /** A `question` is one for the board or the boss. */
 export const reportTargetTypeSchema = z.enum(['post', 'letter', 'answer', 'question']);
@@ -24,3 +25,11 @@ export const reportSchema = z.object({
   createdAt: instantSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** How long the operator can open a report. The privacy text states this period. */
+export const OPERATOR_REVIEW_DAYS = 30;
+
+export function isAwaitingOperator({ operatorStatus, createdAt }: Report, now: number): boolean {
+  const isUndecided = operatorStatus === 'queued' || operatorStatus === 'sent';
+  return isUndecided && now < createdAt + OPERATOR_REVIEW_DAYS * DAY_MS;
+}

@@ -10,6 +10,7 @@ import {
 } from '@inkfold/core/corrections/PostChange';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { type Post } from '@inkfold/core/documents/post';
+import { isAwaitingOperator } from '@inkfold/core/documents/report';
 import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import { TEXT_FIELD_NAMES } from '@inkfold/core/posts/getPostValidationError';
@@ -19,7 +20,7 @@ import { isEqual, pick } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
-import { getDocumentsById } from '../database/documents';
+import { getDocumentsById, listDocuments } from '../database/documents';
 import { readLatestContent } from '../issues/issueParts';
 import { getReportsQuery, requirePrintedItem } from '../removal/printedItems';
 import { incrementContentRevision } from '../removal/reviseIssues';
@@ -43,11 +44,18 @@ function applyChanges(posts: Post[], changes: PostChange[]): Post[] {
   );
 }
 
-async function assertNotReported(db: Database, posts: Post[], transaction: Transaction) {
+async function assertNotReported(
+  db: Database,
+  posts: Post[],
+  now: number,
+  transaction: Transaction,
+) {
   for (const { circleId, id: targetId } of posts) {
     const query = getReportsQuery(db, { circleId, targetType: 'post', targetId });
-    const reports = await transaction.get(query.where('status', '==', 'open').limit(1));
-    if (!reports.empty) throw new AppError('postReported', `postId ${targetId} has an open report`);
+    const reports = await listDocuments(query, transaction);
+    if (reports.some((report) => report.status === 'open' || isAwaitingOperator(report, now))) {
+      throw new AppError('postReported', `postId ${targetId} has an undecided report`);
+    }
   }
 }
 
@@ -75,7 +83,7 @@ function saveChanges(
     }
     const error = getCorrectionError(correctedPosts);
     if (error) throw new AppError('invalidInput', `The corrected post is invalid: ${error}`);
-    await assertNotReported(db, posts, transaction);
+    await assertNotReported(db, posts, now, transaction);
     await incrementContentRevision(db, issue.circleId, transaction);
     correctedPosts.forEach((post, index) => {
       transaction.update(db.posts.doc(post.id), {

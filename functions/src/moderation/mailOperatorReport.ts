@@ -1,8 +1,10 @@
+import { OPERATOR_REVIEW_DAYS } from '@inkfold/core/documents/report';
+
 import { findDocument } from '../database/documents';
 import { renderMail } from '../mail/renderMail';
 import type { FunctionServices, Mail } from '../services/FunctionServices';
 import { getMailErrorFields } from '../shared/getMailErrorFields';
-import { getReviewPath, REVIEW_PERIOD_DAYS } from './operatorReports';
+import { getReviewPath } from './operatorReports';
 
 /** It holds no name and no text of a member, because it passes through the SMTP provider. */
 function renderReportMail(services: FunctionServices, reportId: string): Mail {
@@ -15,7 +17,7 @@ function renderReportMail(services: FunctionServices, reportId: string): Mail {
     headline: 'A member has reported something',
     paragraphs: ['Please review it within 24 hours, as the terms of use say we aim to.'],
     button: { label: 'Review the report', url },
-    footnote: `Don’t forward this email. For ${REVIEW_PERIOD_DAYS} days, anyone with its link can read and remove the item.`,
+    footnote: `Don’t forward this email. For ${OPERATOR_REVIEW_DAYS} days, anyone with its link can read and remove the item.`,
   });
 }
 

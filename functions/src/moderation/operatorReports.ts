@@ -1,7 +1,6 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import type { Report } from '@inkfold/core/documents/report';
+import { isAwaitingOperator, type Report } from '@inkfold/core/documents/report';
 import { getItemPreview } from '@inkfold/core/removal/getItemPreview';
-import { DAY_MS } from '@inkfold/core/time/durations';
 
 import { notifyNewEditor } from '../circles/editorRole';
 import { expelMember } from '../circles/removedMembers';
@@ -13,9 +12,6 @@ import { removePrintedItem } from '../removal/removeItem';
 import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference } from '../shared/access';
 import { logDeletion } from '../shared/logDeletion';
-
-/** The privacy text states this period. */
-export const REVIEW_PERIOD_DAYS = 30;
 
 export const DECISIONS = ['dismiss', 'remove', 'expel'] as const;
 export type Decision = (typeof DECISIONS)[number];
@@ -39,8 +35,7 @@ export async function findReview(
   const { db } = services;
   const [reportId] = parseToken(services, 'reportLink', token);
   const report = reportId ? await findDocument(db.reports.doc(reportId)) : null;
-  if (!report?.operatorStatus || report.operatorStatus === 'closed') return null;
-  if (services.getNow() >= report.createdAt + REVIEW_PERIOD_DAYS * DAY_MS) return null;
+  if (!report || !isAwaitingOperator(report, services.getNow())) return null;
   const circle = await findDocument(db.circles.doc(report.circleId));
   if (!circle) return null;
 

@@ -1,12 +1,12 @@
 // These pages are for the operator, so they exist in English only.
 
-import type { Report } from '@inkfold/core/documents/report';
+import { OPERATOR_REVIEW_DAYS, type Report } from '@inkfold/core/documents/report';
 
 import { formatInstant } from '../links/formatInstant';
 import { html, type Html } from '../links/html';
 import type { Page } from '../links/PageRoute';
 import { renderSheet } from '../links/renderPage';
-import { DECISIONS, REVIEW_PERIOD_DAYS, type Decision, type Review } from './operatorReports';
+import { DECISIONS, type Decision, type Review } from './operatorReports';
 
 const STYLESHEET = `
 main{max-width:36rem}
@@ -88,6 +88,6 @@ export function renderDecisionPage(decision: Decision): Page {
 }
 
 export function renderClosedPage(): Page {
-  const lead = `It has been decided or deleted, or is more than ${REVIEW_PERIOD_DAYS} days old.`;
+  const lead = `It has been decided or deleted, or is more than ${OPERATOR_REVIEW_DAYS} days old.`;
   return createPage('This report is closed', lead);
 }

@@ -183,12 +183,14 @@ export type CircleData = Awaited<ReturnType<typeof readCircleData>>;
 
 /** Reads the user's documents that belong to no circle. */
 export async function readPersonalData(db: Database, userId: string) {
-  const [purchases, devices] = await Promise.all([
+  const [purchases, devices, blocks] = await Promise.all([
     listDocuments(db.purchases.where('userId', '==', userId)),
     listDocuments(db.devices.where('userId', '==', userId)),
+    listDocuments(db.blocks.where('userId', '==', userId)),
   ]);
   return {
     purchases,
+    blocks: blocks.map((block) => pick(block, ['displayName', 'updatedAt'])),
     devices: devices.map(({ token, registeredAt }) => ({ platform: token.platform, registeredAt })),
   };
 }

@@ -1,0 +1,123 @@
+import { reportItemContract } from '@inkfold/core/contracts/removal';
+
+import { getReviewPath } from '../../functions/src/moderation/operatorReports';
+import {
+  createEmailAddress,
+  getButton,
+  getText,
+  openTab,
+  readSignInCode,
+  signUp,
+} from '../../test/e2e/support/actions';
+import { getField } from '../../test/e2e/support/composer';
+import { test } from '../../test/e2e/support/fixtures';
+import { waitForMail } from '../../test/e2e/support/mails';
+import { getRegion } from '../../test/e2e/support/participation';
+import { arrangeIssues, openIssue } from '../../test/e2e/support/reading';
+import { getPageUrl } from '../../test/support/browserGuests';
+import { captureLinkPage } from './captureLinkPage';
+import { captureScreen } from './captureScreen';
+
+const POST = {
+  author: 'Maya',
+  headline: 'Cat Found',
+  body: 'She slept in the shed.',
+  scenes: ['cat'],
+};
+
+function capturePage(page, name) {
+  return page.screenshot({ path: `screenshots/${name}.light.png`, fullPage: true });
+}
+
+test('the terms and a change of address', async ({ openApp }) => {
+  const takenEmail = createEmailAddress();
+  const otherPage = await openApp();
+  await signUp(otherPage, 'Ben', takenEmail);
+  const page = await openApp();
+  const termsLink = page.getByRole('link', { name: /terms of use/ });
+  await termsLink.waitFor();
+  await captureScreen(page, 'welcome-terms');
+  await termsLink.click();
+  await captureScreen(page, 'terms');
+  await getButton(page, 'Back').click();
+  await signUp(page, 'Anna');
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-account');
+  await getButton(page, /^Email address/).click();
+  await captureScreen(page, 'email-change');
+  await getField(page, 'New address').fill(takenEmail);
+  await getButton(page, 'Send me a code').click();
+  await getField(page, 'Confirmation code').waitFor();
+  await captureScreen(page, 'email-change-code');
+  await getField(page, 'Confirmation code').fill(await readSignInCode(takenEmail));
+  await getText(page, 'already has an Inkfold account').waitFor();
+  await captureScreen(page, 'email-change-taken');
+  await otherPage.setContent((await waitForMail(takenEmail, 1)).html);
+  await capturePage(otherPage, 'mail-code');
+});
+
+test('reporting and blocking', async ({ openApp, backend }) => {
+  const { editorId } = await arrangeIssues(backend, [[POST]]);
+  const page = await openApp(editorId);
+  await openIssue(page);
+  await getRegion(page, 'post').click({ position: { x: 20, y: 20 } });
+  await getButton(page, 'Block this member').waitFor();
+  await captureScreen(page, 'item-actions-block');
+  await getButton(page, 'Report').click();
+  await captureScreen(page, 'report-operator');
+  await page.getByRole('button', { name: 'All actions' }).click();
+  await getButton(page, 'Block this member').click();
+  await captureScreen(page, 'block-confirmation');
+  await getButton(page, 'Block').click();
+  await getText(page, 'Maya is hidden for you').waitFor();
+  await captureScreen(page, 'reader-blocked');
+  await page.reload();
+  await openTab(page, 'Settings');
+  await getButton(page, 'Blocked members').click();
+  await getButton(page, /^Maya/).waitFor();
+  await captureScreen(page, 'blocked-members');
+  await getButton(page, /^Maya/).click();
+  await getButton(page, 'Unblock').click();
+  await getText(page, 'Nobody is blocked').waitFor();
+  await captureScreen(page, 'blocked-members-empty');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Email address/).click();
+  await captureScreen(page, 'email-change-unknown');
+});
+
+test('legal pages', async ({ openApp, backend }) => {
+  for (const name of ['privacy', 'terms', 'delete-account']) {
+    await captureLinkPage(openApp, getPageUrl(backend, `/${name}`), `page-${name}`);
+  }
+  const email = createEmailAddress();
+  const page = await openApp(null, { path: getPageUrl(backend, '/delete-account') });
+  await getField(page, 'The email address you sign in with').fill(email);
+  await getButton(page, 'Send me a code').click();
+  await getField(page, 'Your code').fill('12');
+  await getButton(page, 'Delete my account').click();
+  await getText(page, 'The code has six digits.').waitFor();
+  await capturePage(page, 'page-delete-account-code');
+  await getField(page, 'Your code').fill(await readSignInCode(email));
+  await getButton(page, 'Delete my account').click();
+  await getText(page, 'No account has this address').waitFor();
+  await capturePage(page, 'page-delete-account-missing');
+});
+
+test('the operator’s review', async ({ openApp, backend }) => {
+  const { circleId, editorId } = await arrangeIssues(backend, [[POST]]);
+  const { docs } = await backend.services.db.posts.where('circleId', '==', circleId).get();
+  const { reportId } = await backend.call(reportItemContract, editorId, {
+    circleId,
+    targetType: 'post',
+    targetId: docs[0].id,
+    reason: 'Too private. That is my shed.',
+    isForOperator: true,
+  });
+  const url = getPageUrl(backend, getReviewPath(backend.services, reportId));
+  await captureLinkPage(openApp, url, 'page-report');
+  const page = await openApp(null, { path: url });
+  await getButton(page, 'Remove the item').click();
+  await getText(page, 'Done').waitFor();
+  await capturePage(page, 'page-report-done');
+});
