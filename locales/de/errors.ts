@@ -58,7 +58,7 @@ export const errors: typeof english = {
   correctionClosed:
     'Ein Beitrag lässt sich {{limit}} Tage nach dem Erscheinen korrigieren. Diese Zeit ist um.',
   postReported:
-    'Dieser Beitrag wurde gemeldet. Er lässt sich erst ändern, wenn die Redaktion über die Meldung entschieden hat.',
+    'Dieser Beitrag wurde gemeldet. Er lässt sich erst ändern, wenn über die Meldung entschieden ist.',
   editionClosed:
     'Diese Ausgabe ist schon im Druck. Gäste können nicht mehr beitreten oder schreiben. Bitte die Person, die sie organisiert, um das PDF.',
   giftLimit:

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '../time/durations';
 import type { Contract } from './Contract';
 
 /**
- * The author replaces texts of a printed post, for `LIMITS.correctionDays` and while it has no open
+ * The author replaces texts of a printed post, for `LIMITS.correctionDays` and while it has no undecided
  * report. Idempotent: a request that changes nothing succeeds also after that.
  */
 export const correctPostContract = {

@@ -44,13 +44,13 @@ export const issueSchema = z.object({
   pollId: idSchema.nullable(),
   /** Ids in `issues/{id}/parts`, in order. */
   partIds: z.array(z.string()),
-  /** 0 while open, 1 at publication, incremented by each removal. */
+  /** 0 while open, 1 at publication, incremented by each removal or correction. */
   revision: z.number(),
   cover: coverSchema.nullable(),
   sourceAuthorIds: z.array(idSchema),
   /** True from publication until the push is sent and the PDF is enqueued. */
   isAnnouncementPending: z.boolean().default(false),
-  /** True from a removal until the superseded parts and PDFs are deleted. */
+  /** True from a new revision until the superseded parts and PDFs are deleted. */
   isCleanupPending: z.boolean().default(false),
   /** Incremented by each batch of a publication, so that each one changes the update time. */
   batchCount: z.number().default(0),

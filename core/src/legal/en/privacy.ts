@@ -6,7 +6,7 @@ export const ENGLISH_PRIVACY = {
   topics: {
     visibility: {
       title: 'Who sees what',
-      text: 'Until an issue comes out, nobody else sees your posts, letters or answers, not even an editor. After that, the members of the paper read them, including those who join later, and so do its readers by email. Any member can export an issue as a PDF and pass it on, and an editor can download the whole paper with its photos.\n\nMembers see your name, role and team, and the day of your birthday if you add it. They never see the email address you sign in with. Votes and hearts are printed only as totals. Reports go to the editors.\n\nA report also reaches us if the reporter asks for that, or if it is about a paper’s only editor. For 30 days we can then read the reported item, the reason, and the names of the paper and the author. Nobody is told whom you have blocked.',
+      text: 'Until an issue comes out, nobody else sees your posts, letters or answers, not even an editor. After that, the members of the paper read them, including those who join later, and so do its readers by email. Any member can export an issue as a PDF and pass it on, and an editor can download the whole paper with its photos.\n\nMembers see your name, role and team, and your portrait and the day of your birthday if you add them. They never see the email address you sign in with. Votes and hearts are printed only as totals. Reports go to the editors.\n\nA report also reaches us if the reporter asks for that, or if it is about a paper’s only editor. For 30 days we can then read the reported item, the reason, and the names of the paper and the author. Nobody is told whom you have blocked.',
     },
     storage: {
       title: 'What we store, and where',
@@ -30,11 +30,11 @@ export const ENGLISH_PRIVACY = {
     },
     retention: {
       title: 'How long we keep it',
-      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts and the dates you entered stay in it. If an editor removes you, the paper keeps your name so that you can be allowed back.\n\nA download that you prepare is deleted after a day, or sooner if something in its papers is removed or corrected.\n\nTo recover from a fault, we keep backups for 7 days. Whatever is deleted disappears from Inkfold at once, and from the backups within those 7 days.',
+      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts and the dates you entered stay in it, and your portrait goes. If an editor removes you, the paper keeps your name so that you can be allowed back.\n\nA download that you prepare is deleted after a day, or sooner if something in its papers is removed or corrected.\n\nTo recover from a fault, we keep backups for 7 days. Whatever is deleted disappears from Inkfold at once, and from the backups within those 7 days.',
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'You can remove your own printed posts, letters, answers and dates at any time. Deleting your account, in Settings or on our website, removes your profile and everything you contributed, from every issue.\n\nWhat stays: the dates you entered, if you choose to leave them to the paper, copies that someone has exported, printed or received by email, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
+      text: 'You can remove your own printed posts, letters, answers, dates and portrait at any time, and correct a post for 7 days. Deleting your account, in Settings or on our website, removes your profile and everything you contributed, from every issue.\n\nWhat stays: the dates you entered, if you choose to leave them to the paper, copies that someone has exported, printed or received by email, what others wrote about you, totals of hearts and votes, a paper’s name, poll, logo, dedication and cover photo, and the record of a purchase, without your user number. Other phones drop your content the next time they connect.',
     },
     legalBasis: {
       title: 'Why we may use it',
