@@ -20,7 +20,9 @@ function CorrectionCard({ target }: { target: CorrectionTarget }) {
       reason={t(`corrections.cards.${status}.reason`)}
       text={getCorrectionText({ ...target, changes })}
     >
-      {status === 'editing' && <DiscardCorrectionButton onDiscard={clearChanges} />}
+      {status === 'editing' && (
+        <DiscardCorrectionButton label={t('common.discard.confirm')} onDiscard={clearChanges} />
+      )}
       <Button
         label={t('corrections.open')}
         variant="plain"

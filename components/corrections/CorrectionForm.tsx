@@ -127,7 +127,12 @@ export function CorrectionForm({ target, issue, stories }: CorrectionFormProps) 
         );
       })}
       <Hint icon="information-outline" text={t('corrections.explanation')} />
-      {status === 'editing' && <DiscardCorrectionButton onDiscard={correction.clearChanges} />}
+      {status === 'editing' && (
+        <DiscardCorrectionButton
+          label={t('corrections.discard')}
+          onDiscard={correction.clearChanges}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,13 @@ import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 import { Button } from '../ui/Button';
 
-export function DiscardCorrectionButton({ onDiscard }: { onDiscard(): void }) {
+export function DiscardCorrectionButton({
+  label,
+  onDiscard,
+}: {
+  label: string;
+  onDiscard(): void;
+}) {
   const { t } = useTranslation();
 
   async function discardChanges() {
@@ -17,7 +23,5 @@ export function DiscardCorrectionButton({ onDiscard }: { onDiscard(): void }) {
     if (isConfirmed) onDiscard();
   }
 
-  return (
-    <Button label={t('corrections.discard')} variant="plain" isCompact onPress={discardChanges} />
-  );
+  return <Button label={label} variant="plain" isCompact onPress={discardChanges} />;
 }

@@ -8,7 +8,7 @@ export const portraits: typeof english = {
   inCircle:
     'Die Mitglieder von {{name}} sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
   inAllCircles:
-    'Es gilt für die Zeitungen unten. Ihre Mitglieder sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
+    'Ein Porträt für alle deine Zeitungen unten. Ihre Mitglieder sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
   papers: 'Oder eines für jede Zeitung',
   withPortrait: 'Mit Porträt',
   withoutPortrait: 'Kein Porträt',

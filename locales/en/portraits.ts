@@ -6,7 +6,7 @@ export const portraits = {
   inCircle:
     'The members of {{name}} see it in the app, and it prints beside your name from the next issue on.',
   inAllCircles:
-    'It is used in the papers below. Their members see it in the app, and it prints beside your name from the next issue on.',
+    'One portrait for all your papers below. Their members see it in the app, and it prints beside your name from the next issue on.',
   papers: 'Or choose one for each paper',
   withPortrait: 'With portrait',
   withoutPortrait: 'No portrait',
