@@ -8,7 +8,7 @@ import { useYearbookBuild } from '@/hooks/plans/useYearbookBuild';
 import { AppText } from '../ui/AppText';
 import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ProgressBar } from '../ui/ProgressBar';
+import { LabelledProgress } from '../ui/LabelledProgress';
 import { Row } from '../ui/Stack';
 
 /** The yearbook screen's footer: start the build, follow it, then share or print. */
@@ -19,18 +19,11 @@ export function YearbookActions({ request }: { request: YearbookRequest }) {
 
   if (build?.status === 'building') {
     return (
-      <>
-        <Row style={styles.progressRow}>
-          <AppText variant="strong">{t('plans.yearbook.building')}</AppText>
-          <AppText variant="strong" color="muted">
-            {t('plans.yearbook.percent', { percent: Math.round(build.progress * 100) })}
-          </AppText>
-        </Row>
-        <ProgressBar progress={build.progress} label={t('plans.yearbook.building')} />
-        <AppText variant="small" color="muted">
-          {t('plans.yearbook.buildingHint')}
-        </AppText>
-      </>
+      <LabelledProgress
+        progress={build.progress}
+        label={t('plans.yearbook.building')}
+        hint={t('plans.yearbook.buildingHint')}
+      />
     );
   }
 
@@ -87,7 +80,4 @@ export function YearbookActions({ request }: { request: YearbookRequest }) {
   );
 }
 
-const styles = StyleSheet.create({
-  progressRow: { justifyContent: 'space-between' },
-  button: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -153,7 +153,6 @@ export const plans: typeof english = {
     largePrintHint: 'Eine breite Spalte in großer Schrift',
     build: 'Jahrbuch erstellen',
     building: 'Die Seiten werden gesetzt',
-    percent: '{{percent}} %',
     buildingHint: 'Das kann ein paar Minuten dauern. Du musst hier nicht warten.',
     ready: 'Dein Jahrbuch {{year}} ist fertig.',
     bindingHint: 'Ein Copyshop kann es binden. Bitte dort um beidseitigen Druck in Originalgröße.',

@@ -148,7 +148,6 @@ export const plans = {
     largePrintHint: 'One wide column in large type',
     build: 'Make the yearbook',
     building: 'Setting the pages',
-    percent: '{{percent}}%',
     buildingHint: 'This can take a few minutes. It carries on if you leave.',
     ready: 'Your {{year}} yearbook is ready.',
     bindingHint: 'A copy shop can bind it. Ask for double-sided printing at actual size.',
