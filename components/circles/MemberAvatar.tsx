@@ -24,7 +24,13 @@ function Portrait({ circleId, photoKey }: { circleId: string; photoKey: string }
 }
 
 /** A member's portrait. Their initial shows if they have none, and while it is not loaded. */
-export function MemberAvatar({ member, size }: { member: Membership; size?: number }) {
+export function MemberAvatar({
+  member,
+  size,
+}: {
+  member: Pick<Membership, 'circleId' | 'userId' | 'displayName' | 'portrait'>;
+  size?: number;
+}) {
   const { circleId, userId, displayName, portrait } = member;
   return (
     <View aria-hidden>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useViewSize, type ViewSize } from '@/hooks/ui/useViewSize';
 
 import { IconButton } from '../ui/IconButton';
@@ -117,8 +117,10 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   footer: {
     minHeight: MIN_TARGET_SIZE + 2 * SPACING.md,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
     paddingHorizontal: SPACING.sm,
-    justifyContent: 'center',
   },
-  actions: { flexShrink: 1, minWidth: SPACING.xxl },
+  actions: { flex: 1 },
 });

@@ -2,8 +2,8 @@ import { filterPeople, type SearchPerson } from '@inkfold/core/search/searchPeop
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberAvatar } from '../circles/MemberAvatar';
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { RowGroup } from '../ui/Section';
@@ -13,11 +13,12 @@ import { Column } from '../ui/Stack';
 const MAX_VISIBLE_COUNT = 30;
 
 interface PersonListProps {
+  circleId: string;
   people: SearchPerson[];
   onSelect(person: SearchPerson): void;
 }
 
-export function PersonList({ people, onSelect }: PersonListProps) {
+export function PersonList({ circleId, people, onSelect }: PersonListProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const matches = filterPeople(people, text).slice(0, MAX_VISIBLE_COUNT);
@@ -34,7 +35,17 @@ export function PersonList({ people, onSelect }: PersonListProps) {
             <ListRow
               key={person.id}
               title={person.name}
-              leading={<Avatar userId={person.id} name={person.name} size={32} />}
+              leading={
+                <MemberAvatar
+                  member={{
+                    circleId,
+                    userId: person.id,
+                    displayName: person.name,
+                    portrait: person.portrait,
+                  }}
+                  size={32}
+                />
+              }
               onPress={() => onSelect(person)}
             />
           ))}

@@ -41,8 +41,12 @@ export function SearchContent({ circle, query, onChangeQuery }: SearchContentPro
     [state, query, isBlank],
   );
   const options = useMemo(
-    () => ({ kinds: state?.index.listKinds() ?? [], people: state?.index.listPeople() ?? [] }),
-    [state],
+    () => ({
+      circleId: circle.id,
+      kinds: state?.index.listKinds() ?? [],
+      people: state?.index.listPeople() ?? [],
+    }),
+    [circle.id, state],
   );
   const list = useRef<FlashListRef<SearchDocument>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);

@@ -13,6 +13,7 @@ import { getKindIcon } from './getKindIcon';
 import { PersonList } from './PersonList';
 
 export interface FilterOptions {
+  circleId: string;
   kinds: SearchKind[];
   people: SearchPerson[];
   onChangeQuery(fields: Partial<SearchQuery>): void;
@@ -41,6 +42,7 @@ function FilterChip({ title, value, onOpen, onClear }: FilterChipProps) {
 }
 
 export function SearchFilters({
+  circleId,
   kinds,
   people,
   query,
@@ -82,7 +84,11 @@ export function SearchFilters({
         </View>
       </Sheet>
       <Sheet isOpen={sheet === 'person'} onClose={closeSheet} title={t('search.personTitle')}>
-        <PersonList people={people} onSelect={(person) => selectFilter({ person })} />
+        <PersonList
+          circleId={circleId}
+          people={people}
+          onSelect={(person) => selectFilter({ person })}
+        />
       </Sheet>
     </Row>
   );

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { APP_FONTS } from '@/constants/fonts';
-import { RADIUS } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useLanguage } from '@/hooks/ui/useLanguage';
@@ -70,7 +70,7 @@ export function SearchResultCard({
     .filter(Boolean)
     .join(', ');
   return (
-    <TouchableCard label={label} onPress={() => onPress(document)}>
+    <TouchableCard label={label} onPress={() => onPress(document)} style={styles.card}>
       <Row style={styles.row}>
         <Column gap="xs" style={styles.texts}>
           <Row gap="xs">
@@ -89,18 +89,19 @@ export function SearchResultCard({
               <MarkedText parts={excerpt} />
             </AppText>
           )}
-          <AppText variant="small" color="muted">
-            <MarkedText parts={markMatches(author, results)} />
-            {author ? ` · ${date}` : date}
-          </AppText>
         </Column>
         {hasPhoto && <StoredPhoto circleId={circle.id} photoKey={photoKey} style={styles.photo} />}
       </Row>
+      <AppText variant="small" color="muted">
+        <MarkedText parts={markMatches(author, results)} />
+        {author ? ` · ${date}` : date}
+      </AppText>
     </TouchableCard>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.xs },
   row: { alignItems: 'flex-start' },
   texts: { flex: 1 },
   excerpt: { fontFamily: APP_FONTS.prose },

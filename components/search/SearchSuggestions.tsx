@@ -9,7 +9,7 @@ import { PersonList } from './PersonList';
 import type { FilterOptions } from './SearchFilters';
 
 /** Starts a search by a kind or a person, without typing. */
-export function SearchSuggestions({ kinds, people, onChangeQuery }: FilterOptions) {
+export function SearchSuggestions({ circleId, kinds, people, onChangeQuery }: FilterOptions) {
   const { t } = useTranslation();
   if (kinds.length === 0) {
     return (
@@ -35,7 +35,11 @@ export function SearchSuggestions({ kinds, people, onChangeQuery }: FilterOption
         </Row>
       </Section>
       <Section title={t('search.browsePeople')}>
-        <PersonList people={people} onSelect={(person) => onChangeQuery({ person })} />
+        <PersonList
+          circleId={circleId}
+          people={people}
+          onSelect={(person) => onChangeQuery({ person })}
+        />
       </Section>
     </Column>
   );

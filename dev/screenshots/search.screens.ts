@@ -36,8 +36,10 @@ test('search', async ({ openApp, backend }) => {
   await getResults(page).first().waitFor();
   await captureScreen(page, 'search-results');
   await typeQuery(page, 'grandam');
+  await getText(page, /^No exact match/).waitFor();
   await captureScreen(page, 'search-similar');
   await typeQuery(page, 'xylophone');
+  await getText(page, 'Nothing found').waitFor();
   await captureScreen(page, 'search-none');
 
   await getButton(page, 'Clear the search').click();

@@ -172,6 +172,15 @@ describe('a new revision', () => {
     expect(findPhoneText(services, MARKER)).toEqual([]);
   });
 
+  it('reads each issue once for removals that arrive together', async () => {
+    await updateIndex();
+    const listDocuments = jest.spyOn(services.database, 'listDocuments');
+
+    await Promise.all(range(10).map(() => session.search.deleteOutdatedIssues('home')));
+
+    expect(listDocuments.mock.calls).toMatchObject([[{ limit: 24 }], [{ limit: 6 }]]);
+  });
+
   it('deletes the old text that a concurrent download writes', async () => {
     const { update, resumeDownload } = await pauseDownload();
     putStory(1, 'Cake', { revision: 2 });

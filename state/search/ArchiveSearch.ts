@@ -43,6 +43,8 @@ export class ArchiveSearch {
   private update?: { scope: SearchScope; controller: AbortController };
   /** Keeps a download that started before a removal from writing after the removal's cleanup. */
   private readonly mutex = new Mutex();
+  /** By circle id. One removal can revise many issues, whose requests share the next cleanup. */
+  private readonly queuedCleanups = new Map<string, Promise<void>>();
 
   constructor(
     private readonly services: Pick<Services, 'connectivity' | 'database' | 'files'>,
@@ -64,15 +66,10 @@ export class ArchiveSearch {
   }
 
   /** Deletes each issue that has a newer revision. Reads nothing if the circle has no files. */
-  async deleteOutdatedIssues(circleId: string): Promise<void> {
-    const files = this.getFiles(circleId);
-    const deletedCount = await this.runExclusively(() =>
-      files.deleteOutdatedFiles(this.services.database),
-    );
-    if (deletedCount === 0) return;
-    const scope = this.update?.scope;
-    this.evictCircles((id) => id === circleId);
-    if (scope?.circle.id === circleId) await this.updateIndex(scope);
+  deleteOutdatedIssues(circleId: string): Promise<void> {
+    const cleanup = this.queuedCleanups.get(circleId) ?? this.runCleanup(circleId);
+    this.queuedCleanups.set(circleId, cleanup);
+    return cleanup;
   }
 
   /** Hands a found issue to the reader's cache, so that it opens without a connection. */
@@ -129,6 +126,17 @@ export class ArchiveSearch {
     } catch (error) {
       publishState(false, error);
     }
+  }
+
+  private async runCleanup(circleId: string): Promise<void> {
+    const deletedCount = await this.runExclusively(() => {
+      this.queuedCleanups.delete(circleId);
+      return this.getFiles(circleId).deleteOutdatedFiles(this.services.database);
+    });
+    if (deletedCount === 0) return;
+    const scope = this.update?.scope;
+    this.evictCircles((id) => id === circleId);
+    if (scope?.circle.id === circleId) await this.updateIndex(scope);
   }
 
   private async runExclusively<Result>(run: () => Promise<Result>): Promise<Result> {

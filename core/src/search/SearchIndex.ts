@@ -11,7 +11,10 @@ import { Vocabulary, type TermWeights } from './Vocabulary';
 const FIELDS: { weight: number; getText(document: SearchDocument): string }[] = [
   { weight: 4, getText: ({ headline }) => headline },
   { weight: 2, getText: ({ text }) => text },
-  { weight: 1, getText: (item) => `${item.subject} ${item.authorName} ${item.bylineName}` },
+  {
+    weight: 1,
+    getText: (item) => `${item.subject} ${item.authorName} ${item.bylineName} ${item.teamName}`,
+  },
 ];
 const KINDS: SearchKind[] = [...postKindSchema.options, 'letter', 'answer', 'question'];
 /** Bounds the work for a pasted paragraph. Later words are ignored. */

@@ -128,8 +128,24 @@ describe('indexed content', () => {
     { kind: 'applause', recipientName: 'Zanzibar' },
     { authorName: 'Zanzibar' },
     { bylineName: 'Zanzibar' },
+    { teamName: 'Zanzibar' },
+    { kind: 'match', headline: 'What a game', opponent: 'Zanzibar', ownScore: '1' },
   ])('finds a story by %j', (story) => {
     expect(findIds(createIndex(createContent([story])), 'zanzibar')).toEqual(['post']);
+  });
+
+  it('titles a match without a headline with its result', () => {
+    const match = {
+      kind: 'match',
+      teamName: 'Juniors',
+      opponent: 'Barrow',
+      ownScore: '5',
+      opponentScore: '4',
+    };
+
+    const { documents } = createIndex(createContent([match])).findDocuments({ text: 'barrow' });
+
+    expect(documents).toMatchObject([{ headline: 'Juniors 5–4 Barrow', text: '' }]);
   });
 
   it('lists letters, answers and questions as kinds', () => {

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import type { Photo } from '../primitives';
 import type { SearchDocument } from './SearchDocument';
 import { listSpellings } from './searchTerms';
 
@@ -8,6 +9,7 @@ export interface SearchPerson {
   /** The user id, or else the name in lower case. */
   id: string;
   name: string;
+  portrait?: Photo;
 }
 
 export function isByPerson(document: SearchDocument, { id, name }: SearchPerson): boolean {
@@ -28,7 +30,11 @@ export function listPeople(documents: readonly SearchDocument[]): SearchPerson[]
     const latestTime = latestDocuments.get(id)?.issue.publishAt ?? -Infinity;
     if (authorName && issue.publishAt > latestTime) latestDocuments.set(id, document);
   }
-  const authors = Array.from(latestDocuments, ([id, { authorName }]) => ({ id, name: authorName }));
+  const authors = Array.from(latestDocuments, ([id, { authorName, portrait }]) => ({
+    id,
+    name: authorName,
+    portrait,
+  }));
   for (const { name } of authors) bylines.delete(name.toLowerCase());
   const people = [...authors, ...Array.from(bylines, ([id, name]) => ({ id, name }))];
   return sortBy(people, [({ name }) => name.normalize('NFD').toLowerCase()]);
