@@ -17,6 +17,7 @@ const TARGET_ICONS: Record<ReportTargetType, IconName> = {
   post: 'newspaper-variant-outline',
   letter: 'email-outline',
   answer: 'comment-outline',
+  event: 'calendar-month-outline',
   question: 'comment-question-outline',
 };
 const STATUS_TONES = { open: 'warning', kept: 'success', removed: 'danger' } as const;

@@ -67,7 +67,9 @@ export function ItemActions({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await outbox.callFunction('removeItem', { circleId: circle.id, ...getRemovalTarget(item) });
+    if (item.type === 'event') await outbox.removeEvent(circle.id, item.id);
+    else
+      await outbox.callFunction('removeItem', { circleId: circle.id, ...getRemovalTarget(item) });
     onClose();
     showToast(t('participation.removal.done'));
   });
@@ -160,7 +162,7 @@ export function ItemActions({
           onPress={() => setForm('report')}
         />
       )}
-      {!isAuthor && !isBrowserGuestId(item.authorId) && (
+      {!isAuthor && item.type !== 'event' && !isBrowserGuestId(item.authorId) && (
         <BlockRow
           circleId={circle.id}
           authorId={item.authorId}

@@ -38,7 +38,7 @@ export function ItemHeader({ circleId, item, language }: ItemHeaderProps) {
             ? getPostTitle(item, language) || t(`composer.kinds.${item.kind}`, { context })
             : item.text}
         </AppText>
-        {name !== '' && (
+        {name !== '' && item.type !== 'event' && (
           <AppText variant="small" color="muted">
             {t(`participation.item.byline.${item.type}`, { name })}
           </AppText>

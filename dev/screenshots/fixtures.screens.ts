@@ -9,7 +9,7 @@ import {
   previewRows,
 } from '../../test/e2e/support/fixtureImport';
 import { test } from '../../test/e2e/support/fixtures';
-import { openDates } from '../../test/e2e/support/participation';
+import { getRegion, openDates, turnToElement } from '../../test/e2e/support/participation';
 import { createCalendarFile } from '../../test/support/fixtureImport';
 import { writeEvent } from '../../test/support/publication';
 import { captureScreen } from './captureScreen';
@@ -61,6 +61,17 @@ test('fixtures', async ({ openApp, backend }) => {
   await captureScreen(page, 'fixtures-match-form');
   await getButton(page, 'Save').scrollIntoViewIfNeeded();
   await captureScreen(page, 'fixtures-match-form-end');
+});
+
+test('fixtures box', async ({ openApp, backend }) => {
+  const { circleId, editorId } = await createClubWithFixtures(backend);
+  await publishIssue(backend, circleId);
+  const page = await openApp(editorId);
+  await getButton(page, 'Read now').click();
+  await turnToElement(page, getRegion(page, 'event'));
+  await getRegion(page, 'event').click();
+  await getButton(page, 'Remove from the paper').waitFor();
+  await captureScreen(page, 'fixtures-box-actions');
 });
 
 test('fixture import from a sheet', async ({ openApp, backend }) => {

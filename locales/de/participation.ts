@@ -115,6 +115,7 @@ export const participation: typeof english = {
       letter: 'Leserbrief entfernen?',
       answer: 'Antwort entfernen?',
       question: 'Frage entfernen?',
+      event: 'Termin samt Wiederholungen löschen?',
     },
     message:
       'Der Inhalt verschwindet für alle, auch aus dem Archiv und aus neuen PDFs. Das lässt sich nicht rückgängig machen.',

@@ -112,6 +112,7 @@ export const participation = {
       letter: 'Remove this letter?',
       answer: 'Remove this answer?',
       question: 'Remove this question?',
+      event: 'Delete this fixture, with any repeats?',
     },
     message:
       'It disappears for everyone, also from the archive and new PDFs. This can’t be undone.',

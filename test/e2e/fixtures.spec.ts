@@ -1,5 +1,5 @@
 import { createCalendarFile } from '../support/fixtureImport';
-import { readContent } from '../support/publication';
+import { readContent, writeEvent } from '../support/publication';
 import { getButton, getText, publishIssue } from './support/actions';
 import {
   chooseCalendarFile,
@@ -11,7 +11,7 @@ import {
   previewRows,
 } from './support/fixtureImport';
 import { expect, test } from './support/fixtures';
-import { listCircleDocuments, openDates } from './support/participation';
+import { getRegion, listCircleDocuments, openDates, turnToElement } from './support/participation';
 
 test("a member adds a team's weekly training, and the paper prints it as a fixture", async ({
   openApp,
@@ -116,4 +116,20 @@ test('301 fixtures are refused with the limit', async ({ openApp, backend }) => 
   await previewRows(page, ['Date,Opponent', ...Array(301).fill(`${getDateInDays(9)},Oadby`)]);
 
   await expect(getText(page, /That is more than 300 fixtures/)).toBeVisible();
+});
+
+test('an editor deletes a fixture from the printed box', async ({ openApp, backend }) => {
+  const { circleId, editorId, memberId } = await createClubWithTeams(backend);
+  const match = { kind: 'event', title: 'Coalville', date: getDateInDays(1), homeOrAway: 'home' };
+  await writeEvent(backend, { ...match, circleId, createdBy: memberId });
+  const issueId = await publishIssue(backend, circleId);
+  const page = await openApp(editorId);
+  await getButton(page, 'Read now').click();
+  await turnToElement(page, getRegion(page, 'event'));
+
+  await getRegion(page, 'event').click();
+  await getButton(page, 'Remove from the paper').click();
+  await getButton(page, 'Remove').click();
+
+  await expect.poll(async () => (await readContent(backend, issueId)).fixtures).toEqual([]);
 });

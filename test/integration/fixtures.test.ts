@@ -1,7 +1,12 @@
 import { updateEventContract } from '@inkfold/core/contracts/calendar';
 import { createTeamContract } from '@inkfold/core/contracts/circles';
 import { importFixturesContract } from '@inkfold/core/contracts/fixtures';
-import { removeEventContract } from '@inkfold/core/contracts/removal';
+import {
+  listReportsContract,
+  removeEventContract,
+  reportItemContract,
+  resolveReportContract,
+} from '@inkfold/core/contracts/removal';
 import { range } from 'es-toolkit';
 
 import { createImportedFixture } from '../support/createImportedFixture';
@@ -157,5 +162,52 @@ describe('publication', () => {
     await call(removeEventContract, memberId, { eventId: 'event' });
 
     expect((await readContent(backend, issueId)).fixtures).toEqual([]);
+  });
+});
+
+describe('a report on a fixture', () => {
+  const reportFixture = () =>
+    call(reportItemContract, editorId, { targetType: 'event', targetId: 'event', reason: '' });
+  const listReports = async (status) =>
+    (await call(listReportsContract, editorId, { status })).items;
+
+  it("names the fixture in the editor's queue", async () => {
+    await addEvent({ teamId: 'first' });
+    await publishOpenIssue(backend, circleId);
+
+    await reportFixture();
+
+    expect(await listReports('open')).toMatchObject([
+      { targetType: 'event', title: 'First XI · Coalville' },
+    ]);
+  });
+
+  it('is rejected before the fixture is printed', async () => {
+    await addEvent();
+
+    await expect(reportFixture()).rejects.toMatchObject({ code: 'notFound' });
+  });
+
+  it('deletes the fixture from every issue if it is upheld, also twice', async () => {
+    await addEvent({ date: '2027-01-23' });
+    await publishOpenIssue(backend, circleId);
+    await publishOpenIssue(backend, circleId);
+    const { reportId } = await reportFixture();
+
+    await call(resolveReportContract, editorId, { reportId, status: 'removed' });
+    await call(resolveReportContract, editorId, { reportId, status: 'removed' });
+
+    expect((await readContent(backend, issueId)).fixtures).toEqual([]);
+    expect(await listEvents()).toEqual([]);
+  });
+
+  it('is resolved if the creator deletes the fixture', async () => {
+    await addEvent();
+    await publishOpenIssue(backend, circleId);
+    await reportFixture();
+
+    await call(removeEventContract, memberId, { eventId: 'event' });
+
+    expect(await listReports('open')).toEqual([]);
   });
 });

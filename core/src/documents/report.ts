@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../primitives';
 import { DAY_MS } from '../time/durations';
 
-/** A `question` is one for the board or the boss. */
-export const reportTargetTypeSchema = z.enum(['post', 'letter', 'answer', 'question']);
+/** A `question` is one for the board or the boss. Readers report an `event` in the fixtures box. */
+export const reportTargetTypeSchema = z.enum(['post', 'letter', 'answer', 'question', 'event']);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
 /** `reports/{id}`. Only the server writes it, and only its reporter reads it. It copies no text of the item. */

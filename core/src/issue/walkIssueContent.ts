@@ -9,6 +9,7 @@ import { createStory } from './createIssueContent';
 import {
   listStories,
   type CalendarEntry,
+  type FixtureEntry,
   type IssueContent,
   type LetterGroup,
   type Message,
@@ -18,13 +19,13 @@ import {
 
 type MessageType = Exclude<ReportTargetType, 'post'>;
 
-/** `heading` is the headline or the question that a message responds to; empty for a question. */
+/** `heading` is the headline or the question that a message responds to; empty for a question and a fixture. */
 export type PrintedItem =
   (Story & { type: 'post' }) | (Message & { type: MessageType; heading: string });
 
 /** Text or photos in an issue. `type` and `id` name the document that they come from. */
 export interface IssueItem {
-  type: ReportTargetType | 'event' | 'heart' | 'circlePhoto' | 'portrait';
+  type: ReportTargetType | 'heart' | 'circlePhoto' | 'portrait';
   id: string;
   /** Empty if the item belongs to no user. */
   authorId: string;
@@ -75,6 +76,13 @@ function walkStory(story: Story, visit: Visitor): Story {
   const action = visit({ type: 'post', id, authorId, photos, printedItem });
   if (action === 'keep') return walkPortrait(story, visit);
   return createStory({ id, kind, ...getRemovalFlags(action, story) });
+}
+
+/** The fixtures box names no author. */
+function createFixtureItem({ id, authorId, teamName, title, location }: FixtureEntry): IssueItem {
+  const text = [teamName, title, location].filter(Boolean).join(' · ');
+  const item = { type: 'event', id, authorId } as const;
+  return { ...item, printedItem: { ...item, authorName: '', isRemoved: false, heading: '', text } };
 }
 
 function walkLetterSubject(group: LetterGroup, visit: Visitor) {
@@ -182,7 +190,7 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
       answers: question.answers.map(createMessageWalker('answer', question.text, visit)),
     })),
     calendar: content.calendar.filter(isCalendarEntryKept),
-    fixtures: content.fixtures.filter(isEventKept),
+    fixtures: content.fixtures.filter((fixture) => isKept(createFixtureItem(fixture))),
     holiday: !holiday?.event || isEventKept(holiday.event) ? holiday : null,
     recall: recall && isQuoteKept(recall) ? recall : null,
     ...walkCrossword(),

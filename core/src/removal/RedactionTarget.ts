@@ -5,7 +5,7 @@ import { idSchema } from '../primitives';
 
 /** One item, or with type `author` everything by the user `id`. */
 export const redactionTargetSchema = z.object({
-  type: z.enum([...reportTargetTypeSchema.options, 'event', 'portrait', 'author']),
+  type: z.enum([...reportTargetTypeSchema.options, 'portrait', 'author']),
   id: idSchema,
   /** With type `author`: the user's events stay, and only lose their creator. */
   keepsEvents: z.boolean().optional(),

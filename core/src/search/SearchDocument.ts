@@ -57,14 +57,14 @@ function createDocument(
   return { ...common, ...getStoryTexts(item, language), kind, bylineName, teamName, photoKey };
 }
 
-/** Lists the items that `content` prints, without the removed ones. Apply `hideItems` first. */
+/** Lists the items that `content` prints, without the fixtures and the removed ones. Apply `hideItems` first. */
 export function listSearchDocuments(
   { id, publishAt }: Pick<Issue, 'id' | 'publishAt'>,
   content: IssueContent,
 ): SearchDocument[] {
   const issue = { id, publishAt, number: content.number, date: content.date };
   return listIssueItems(content).flatMap(({ printedItem }) =>
-    printedItem && !printedItem.isRemoved
+    printedItem && !printedItem.isRemoved && printedItem.type !== 'event'
       ? createDocument(printedItem, issue, content.language)
       : [],
   );

@@ -122,6 +122,8 @@ export type TapTarget =
   | { kind: 'answer'; answerId: string }
   /** A question for the board or the boss. */
   | { kind: 'question'; questionId: string }
+  /** A row of the fixtures box. */
+  | { kind: 'event'; eventId: string }
   /** `postId` is null for a cover photo and a recalled photo. */
   | { kind: 'photo'; photo: Photo; postId: string | null }
   | { kind: 'puzzle'; puzzle: PuzzleKind }

@@ -20,7 +20,7 @@ export function findPageByAnchor(pages: readonly Page[], anchorId: string): Page
   return pages.find((page) => page.anchors.some((anchor) => anchor.id === anchorId));
 }
 
-/** Returns the post or the message that `target` belongs to, or null for a photo, a link or a puzzle. */
+/** Returns the post, message or fixture that `target` belongs to, or null for a photo, a link or a puzzle. */
 export function getTargetItem(target: TapTarget): ItemReference | null {
   switch (target.kind) {
     case 'post':
@@ -32,6 +32,8 @@ export function getTargetItem(target: TapTarget): ItemReference | null {
       return { type: 'answer', id: target.answerId };
     case 'question':
       return { type: 'question', id: target.questionId };
+    case 'event':
+      return { type: 'event', id: target.eventId };
     default:
       return null;
   }

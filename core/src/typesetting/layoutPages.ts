@@ -12,7 +12,8 @@ import { createLine } from './text/createLine';
 export function* layoutPages(issue: IssueContent, options: LayoutOptions): Generator<Page> {
   const content = options.geometry.medium === 'print' ? omitHiddenNotes(issue) : issue;
   const context = createLayoutContext(content, options);
-  const layouter = new PageLayouter(context, content, listSections(content));
+  const sections = listSections({ ...content, style: options.style ?? content.style });
+  const layouter = new PageLayouter(context, content, sections);
   yield layouter.layoutFrontPage();
   for (let pageNumber = 2; layouter.hasPages(); pageNumber++) {
     yield layouter.layoutInsidePage(pageNumber);

@@ -17,7 +17,7 @@ export const eraseItemTask = {
   name: 'eraseItem',
   payload: z.object({
     circleId: idSchema,
-    targetType: z.enum([...reportTargetTypeSchema.options, 'event']),
+    targetType: reportTargetTypeSchema,
     targetId: idSchema,
     authorId: idSchema,
     firstPublishAt: z.number(),
@@ -35,17 +35,10 @@ function eraseSource(db: Database, key: ItemKey, authorId: string): Promise<void
     const reviewerIds =
       reports.length > 0 ? await listReviewerIds(db, key.circleId, authorId, transaction) : [];
     await incrementContentRevision(db, key.circleId, transaction);
-    if (source?.authorId === authorId) source.erase(transaction);
+    if (source?.circleId === key.circleId && source.authorId === authorId)
+      source.erase(transaction);
     for (const { ref } of reports) transaction.update(ref, { status: 'removed' });
     incrementReportRevisions(db, reviewerIds, transaction);
-  });
-}
-
-function deleteEvent(db: Database, { circleId, targetId }: Erasure): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    const event = await transaction.get(db.events.doc(targetId));
-    await incrementContentRevision(db, circleId, transaction);
-    if (event.data()?.circleId === circleId) transaction.delete(event.ref);
   });
 }
 
@@ -59,11 +52,7 @@ async function deletePostPhotos(services: FunctionServices, erasure: Erasure): P
 /** Erases an item and every copy of it. Each step is idempotent and safe beside a second run. */
 export async function eraseItem(services: FunctionServices, erasure: Erasure): Promise<void> {
   const { circleId, targetType, targetId, authorId, firstPublishAt } = erasure;
-  if (targetType === 'event') {
-    await deleteEvent(services.db, erasure);
-  } else {
-    await eraseSource(services.db, { circleId, targetType, targetId }, authorId);
-  }
+  await eraseSource(services.db, { circleId, targetType, targetId }, authorId);
   const target = { type: targetType, id: targetId };
   await redactIssues(services, { circleId, target, authorId, firstPublishAt });
   if (targetType === 'post') await deletePostPhotos(services, erasure);

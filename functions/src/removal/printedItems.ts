@@ -7,22 +7,23 @@ import { AppError } from '@inkfold/core/errors';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
-import { findDocument } from '../database/documents';
+import { findDocument, listDocuments, requireDocument } from '../database/documents';
+import { findPrintedEvent } from './findPrintedEvent';
 
 export type ItemKey = Pick<Report, 'circleId' | 'targetType' | 'targetId'>;
 
 export interface PrintedItem {
   authorId: string;
-  /** The issue that first printed the item. */
+  /** The issue that first printed the item. For an event, any issue that printed it. */
   issue: Issue;
   isErased: boolean;
 }
 
-/** The document that holds a post, letter, answer or question. */
+/** The document that holds a post, letter, answer, question or event. */
 interface ItemSource extends Pick<Post, 'circleId' | 'issueId'> {
   authorId: string | null;
   isErased: boolean;
-  /** Erases the content. The document stays, so a late write cannot recreate it. */
+  /** Erases the content. Except for an event, the document stays, so a late write cannot recreate it. */
   erase(transaction: Transaction): void;
 }
 
@@ -75,7 +76,33 @@ export async function findItemSource(
         ? createTextSource(reference, question, question.authorId)
         : null;
     }
+    case 'event': {
+      const reference = db.events.doc(targetId);
+      const event = await findDocument(reference, transaction);
+      return (
+        event && {
+          circleId: event.circleId,
+          issueId: null,
+          authorId: event.createdBy,
+          isErased: false,
+          erase: (writer) => writer.delete(reference),
+        }
+      );
+    }
   }
+}
+
+/** An erased event leaves no document, so its earlier report names its author and its issue. */
+async function findEventItem(db: Database, key: ItemKey): Promise<PrintedItem | null> {
+  const [report] = await listDocuments(
+    getReportsQuery(db, key).where('status', '==', 'removed').limit(1),
+  );
+  if (report?.targetAuthorId) {
+    const issue = await requireDocument(db.issues.doc(report.issueId));
+    return { authorId: report.targetAuthorId, issue, isErased: true };
+  }
+  const printedEvent = await findPrintedEvent(db, key.circleId, key.targetId);
+  return printedEvent && { ...printedEvent, isErased: false };
 }
 
 /** Rejects an unpublished item exactly like a missing one, because it is secret until publication. */
@@ -84,7 +111,10 @@ export async function requirePrintedItem(
   { circleId, targetType, targetId }: ItemKey,
   transaction?: Transaction,
 ): Promise<PrintedItem> {
-  const source = await findItemSource(db, { circleId, targetType, targetId }, transaction);
+  const key = { circleId, targetType, targetId };
+  const eventItem = targetType === 'event' && (await findEventItem(db, key));
+  if (eventItem) return eventItem;
+  const source = await findItemSource(db, key, transaction);
   if (source?.circleId === circleId && source.issueId && source.authorId) {
     const issue = await findDocument(db.issues.doc(source.issueId));
     if (issue?.status === 'published')

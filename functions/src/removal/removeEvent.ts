@@ -1,35 +1,13 @@
 import type { removeEventContract } from '@inkfold/core/contracts/removal';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
-import { listIssueItems } from '@inkfold/core/issue/walkIssueContent';
 
-import type { Database } from '../database/Database';
-import { findDocument, listDocuments } from '../database/documents';
-import { readIssueContent } from '../issues/issueParts';
+import { findDocument } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { eraseItemDurably } from './eraseItem';
-
-/** Returns the creator of an event that has no document, from the latest issue that prints it. */
-async function findPrintedCreatorId(
-  db: Database,
-  circleId: string,
-  eventId: string,
-): Promise<string | undefined> {
-  const issues = await listDocuments(
-    db.issues
-      .where('circleId', '==', circleId)
-      .where('status', '==', 'published')
-      .orderBy('number', 'desc'),
-  );
-  for (const issue of issues) {
-    const items = listIssueItems(await readIssueContent(db, issue));
-    const item = items.find(({ type, id }) => type === 'event' && id === eventId);
-    if (item) return item.authorId;
-  }
-  return undefined;
-}
+import { findPrintedEvent } from './findPrintedEvent';
 
 /**
  * Succeeds if there is nothing to remove, so that a retry is harmless. Release 1.0 of the app deletes
@@ -44,7 +22,7 @@ export async function removeEvent(
   const event = await findDocument(db.events.doc(eventId));
   let authorId = event?.circleId === circleId ? event.createdBy : undefined;
   if (isEditorRole(role)) {
-    authorId ??= await findPrintedCreatorId(db, circleId, eventId);
+    authorId ??= (await findPrintedEvent(db, circleId, eventId))?.authorId;
   } else if (authorId && authorId !== userId) {
     throw new AppError(
       'editorRequired',

@@ -32,7 +32,7 @@ export async function removePrintedItem(
       ...key,
       targetId,
       authorId,
-      firstPublishAt: issue.publishAt,
+      firstPublishAt: key.targetType === 'event' ? 0 : issue.publishAt,
     });
   }
 }

@@ -12,8 +12,8 @@ const FIXTURE = {
   homeOrAway: 'home',
 };
 
-function createRow(fields, language = 'en') {
-  const content = { fixtures: [{ ...FIXTURE, ...fields }] };
+function createRow(fields, language = 'en', style = 'sport') {
+  const content = { style, fixtures: [{ ...FIXTURE, ...fields }] };
   return createFixturesArticle(content, getPaperText(language)).blocks[0].rows[0];
 }
 
@@ -32,4 +32,13 @@ it.each([
   const cells = createRow({ location: 'Mill Lane' }, language);
 
   expect(cells.map(({ speech }) => speech)).toEqual([expectedSpeech, '', '']);
+});
+
+it('prints the team and the location with the opponent in Large Print', () => {
+  const cells = createRow({ location: 'Mill Lane' }, 'en', 'largePrint');
+
+  expect(cells.map(({ text }) => text)).toEqual([
+    'Sat 16 Jan, 14:00',
+    'First XI Coalville (H), Mill Lane',
+  ]);
 });

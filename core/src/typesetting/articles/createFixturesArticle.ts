@@ -1,6 +1,6 @@
 import type { FixtureEntry, IssueContent } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
-import { appendSignature, type Passage } from '../text/Passage';
+import type { Passage } from '../text/Passage';
 import type { Article } from './Article';
 import { cleanText, createArticle, createPassage } from './createArticle';
 
@@ -20,24 +20,49 @@ function getRowSpeech(fixture: FixtureEntry, text: PaperText): string {
   return cleanText(`${text.formatEventTime(time ? `${date}T${time}` : date)}: ${details}.`);
 }
 
-/** Returns null without fixtures. The team column is omitted if no fixture has a team. */
-export function createFixturesArticle({ fixtures }: IssueContent, text: PaperText): Article | null {
+/** Large Print has no room for a column of teams, and no italics, so a bold team leads the cell. */
+function createSubjectCell(
+  id: string,
+  fixture: FixtureEntry,
+  text: PaperText,
+  isLargePrint: boolean,
+): Passage | null {
+  const teamName = isLargePrint ? cleanText(fixture.teamName) : '';
+  const location = cleanText(fixture.location);
+  const subject = [formatTitle(fixture, text), location].filter(Boolean).join(', ');
+  const passage = createPassage(id, teamName ? `${teamName} ${subject}` : subject, '');
+  if (!passage) return null;
+  const end = passage.text.length;
+  const span = isLargePrint
+    ? { start: 0, end: teamName.length, isBold: true }
+    : { start: end - location.length, end, isItalic: true };
+  return span.start < span.end ? { ...passage, spans: [span] } : passage;
+}
+
+/** Returns null without fixtures. */
+export function createFixturesArticle(
+  { fixtures, style }: IssueContent,
+  text: PaperText,
+): Article | null {
   if (fixtures.length === 0) return null;
-  const hasTeams = fixtures.some(({ teamName }) => teamName !== '');
+  const isLargePrint = style === 'largePrint';
+  const hasTeamColumn = !isLargePrint && fixtures.some(({ teamName }) => teamName !== '');
   const rows = fixtures.map((fixture, index): (Passage | null)[] => {
     const id = `${FIXTURES_ID}/${index}`;
     const dayAndTime = [text.formatShortDay(fixture.date), fixture.time].filter(Boolean).join(', ');
-    const title = createPassage(`${id}/title`, formatTitle(fixture, text), '');
     return [
       createPassage(`${id}/date`, dayAndTime, getRowSpeech(fixture, text)),
-      ...(hasTeams ? [createPassage(`${id}/team`, fixture.teamName, '')] : []),
-      title && appendSignature(title, cleanText(fixture.location)),
+      ...(hasTeamColumn ? [createPassage(`${id}/team`, fixture.teamName, '')] : []),
+      createSubjectCell(`${id}/title`, fixture, text, isLargePrint),
     ];
   });
-  const alignments = hasTeams ? (['left', 'left', 'left'] as const) : (['left', 'left'] as const);
+  const alignments = hasTeamColumn
+    ? (['left', 'left', 'left'] as const)
+    : (['left', 'left'] as const);
+  const rowTargets = fixtures.map(({ id }) => ({ kind: 'event', eventId: id }) as const);
   return createArticle(FIXTURES_ID, 'table', {
     tone: 'neutral',
     headline: text.sections.fixtures,
-    blocks: [{ kind: 'table', rows, alignments, hasHeader: false }],
+    blocks: [{ kind: 'table', rows, rowTargets, alignments, hasHeader: false }],
   });
 }
