@@ -97,7 +97,11 @@ export function EventList({
           action={{ label: t('common.retry'), onPress: details.retry }}
         />
       )}
-      {circle.kind === 'club' && <FixtureImportLink circleId={circle.id} />}
+      {circle.kind === 'club' && (
+        <View style={rows.length === 0 && styles.linkAboveEmptyState}>
+          <FixtureImportLink circleId={circle.id} />
+        </View>
+      )}
     </Column>
   );
   const labels = getDatesLabels(circle);
@@ -138,5 +142,6 @@ export function EventList({
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   item: { paddingBottom: SPACING.sm },
+  linkAboveEmptyState: { paddingBottom: SPACING.xl },
   footer: { paddingTop: SPACING.sm },
 });

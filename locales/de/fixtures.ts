@@ -82,8 +82,8 @@ export const fixtures: typeof english = {
     dateOrder: 'Welcher Tag ist {{text}}?',
     dayFirst: 'Der Tag steht vorn',
     monthFirst: 'Der Monat steht vorn',
-    ownName: 'Welcher Name seid ihr?',
-    ownNameOf: 'Welcher Name ist {{teamName}}?',
+    ownName: 'Ihr spielt als',
+    ownNameOf: '{{teamName}} spielt als',
     keepTitles: 'Keiner: Titel unverändert lassen',
     team: 'Team in eurer Zeitung',
     teamOf: 'Team für „{{teamName}}“',
@@ -100,6 +100,8 @@ export const fixtures: typeof english = {
   },
   preview: {
     title: 'Spielplan prüfen',
+    offline:
+      'Keine Verbindung zu Inkfold. Prüfen kannst du jetzt, speichern, sobald sie wieder steht.',
     undecided: 'Wähl unten aus, um die Termine zu sehen.',
     inferredYears: 'In der Liste fehlen Jahreszahlen. Prüf die unten gezeigten.',
     otherMatches_one: '1 Spiel anderer Teams wird ausgelassen: {{title}}',
