@@ -9,7 +9,6 @@ import { leaveCircleContract, removeMemberContract } from '@inkfold/core/contrac
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { createRandom } from '@inkfold/core/random';
 import { HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
-import { isPaused } from '@inkfold/core/time/rhythm';
 import { getMovedPublishTime, isSameSchedule, SCHEDULE_FIELDS } from '@inkfold/core/time/schedule';
 import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
 import { pick, remove } from 'es-toolkit';
@@ -19,9 +18,9 @@ import { publishIssue } from '../../functions/src/publication/publishIssue';
 import { createTestPost, createTestUser } from './documents';
 import { ModelCalendar } from './ModelCalendar';
 import { readCircle, readContent, writeEvent } from './publication';
+import { pickRhythmChange, pickTimeChange } from './scheduleChanges';
 
 const MAX_MEMBER_COUNT = 10;
-const TIME_ZONES = ['Europe/Berlin', 'Pacific/Honolulu', 'Pacific/Auckland', 'Asia/Kolkata'];
 const EVENT_KINDS = ['event', 'event', 'holiday', 'birthday', 'birthday', 'anniversary'];
 
 const SCHEDULE_ACTIONS = ['moveSchedule', 'changeRhythm'];
@@ -261,30 +260,17 @@ export class CircleSimulation {
     this.countAction('submitEventPost');
   }
 
-  countScheduleAction(name) {
-    this.countAction(this.circle.openIssue.publishAt > this.backend.now ? name : `${name}WhileDue`);
-  }
-
   moveSchedule() {
-    this.countScheduleAction('moveSchedule');
-    return this.updateSchedule({
-      publishWeekday: this.pickInteger(0, 6),
-      publishHour: this.pickInteger(0, 23),
-      timeZone: this.pickItem(TIME_ZONES),
-    });
+    return this.applyScheduleChange(pickTimeChange(this));
   }
 
   changeRhythm() {
-    if (isPaused(this.circle, this.backend.now)) {
-      this.countAction('endPause');
-      return this.updateSchedule({ pausedUntil: null });
-    }
-    if (this.pickInteger(0, 1) === 0) {
-      this.countAction('startPause');
-      return this.updateSchedule({ pausedUntil: addDays(this.today, this.pickInteger(5, 35)) });
-    }
-    this.countAction('changeInterval');
-    return this.updateSchedule({ intervalWeekCount: this.pickItem([1, 1, 2, 4]) });
+    return this.applyScheduleChange(pickRhythmChange(this));
+  }
+
+  applyScheduleChange({ actionName, fields }) {
+    this.countAction(actionName);
+    return this.updateSchedule(fields);
   }
 
   async updateSchedule(fields) {
