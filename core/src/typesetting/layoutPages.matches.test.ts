@@ -138,6 +138,27 @@ describe('the results box', () => {
     expect(articles.map(({ id }) => id)).toEqual(['lead', 'ladies']);
   });
 
+  it("is followed by the fixtures, before the teams' sections", () => {
+    const teamStory = createPost('team', { ...LEAD, id: 'team', teamName: 'Ladies' });
+    const fixture = {
+      id: 'event',
+      date: '2027-01-16',
+      time: '',
+      teamName: '',
+      title: 'Oadby',
+      homeOrAway: 'home',
+      location: '',
+    };
+    const content = createWeek([REPORT, teamStory, LADIES], { fixtures: [fixture] });
+
+    expect(listArticles(content).map(({ id }) => id)).toEqual([
+      'report',
+      'results/report',
+      'fixtures',
+      'team',
+    ]);
+  });
+
   it('omits a hidden match', () => {
     const third = createMatch('third', { teamName: 'Veterans' });
     const content = createWeek([REPORT, LADIES, third]);

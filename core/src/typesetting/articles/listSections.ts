@@ -1,3 +1,5 @@
+import { partition, takeWhile } from 'es-toolkit';
+
 import { listStories, type IssueContent, type Section } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
 import { arrangeStories, type ArrangedStories } from './arrangeStories';
@@ -94,6 +96,26 @@ function listFrontSections(
   ];
 }
 
+/** The fixtures precede the teams' sections, so that they print near the results. */
+function listInnerSections(
+  content: IssueContent,
+  storySections: ArticleSection[],
+  text: PaperText,
+): ArticleSection[] {
+  const [fixtureSections, noticeSections] = partition(
+    listNoticeSections(content, text),
+    ({ id }) => id === 'notices/fixtures',
+  );
+  const openingSections = takeWhile(storySections, ({ placement }) => placement !== 'named');
+  return [
+    ...openingSections,
+    ...fixtureSections,
+    ...storySections.slice(openingSections.length),
+    ...listMessageSections(content, text),
+    ...noticeSections,
+  ];
+}
+
 /** Returns the non-empty sections in reading order: the input of both layout and read-aloud. */
 export function listSections(content: IssueContent): ArticleSection[] {
   const text = getPaperText(content.language, content.intervalWeekCount);
@@ -104,11 +126,7 @@ export function listSections(content: IssueContent): ArticleSection[] {
   const innerSections =
     content.edition === 'personal'
       ? storySections.map((section, index) => createCircleSection(section, index, content))
-      : [
-          ...storySections,
-          ...listMessageSections(content, text),
-          ...listNoticeSections(content, text),
-        ];
+      : listInnerSections(content, storySections, text);
   return [
     ...listFrontSections(content, stories),
     ...innerSections,
