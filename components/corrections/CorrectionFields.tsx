@@ -138,7 +138,7 @@ export function CaptionCorrectionFields({
 }
 
 const styles = StyleSheet.create({
-  input: { ...TEXT_STYLES.prose, maxHeight: undefined },
+  input: TEXT_STYLES.prose,
   line: { minHeight: CONTROL_HEIGHT - 2 },
   text: { minHeight: 3 * CONTROL_HEIGHT },
   captionRow: { alignItems: 'flex-start' },

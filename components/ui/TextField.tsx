@@ -50,6 +50,7 @@ export function TextField({
   const { SheetTextInput } = useServices().views;
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
+  const isScrollable = inputProps.multiline && inputProps.scrollEnabled !== false;
   useAnnouncement(error);
 
   return (
@@ -77,7 +78,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isScrollable && styles.scrollable,
+            style,
+          ]}
         />
         {trailing && <Row style={styles.trailing}>{trailing}</Row>}
       </Row>
@@ -115,9 +121,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   multiline: {
     minHeight: 2 * CONTROL_HEIGHT,
-    maxHeight: 4 * CONTROL_HEIGHT,
     textAlignVertical: 'top',
   },
+  scrollable: { maxHeight: 4 * CONTROL_HEIGHT },
   trailing: { alignSelf: 'flex-end', height: CONTROL_HEIGHT - 2, marginRight: -SPACING.md },
   counter: { textAlign: 'right' },
 }));
