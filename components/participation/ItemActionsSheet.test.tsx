@@ -1,81 +1,11 @@
 import { AppError } from '@inkfold/core/errors';
-import { createStory } from '@inkfold/core/issue/createIssueContent';
-import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { ServicesProvider } from '@/context/ServicesContext';
-import { SessionContext } from '@/context/SessionContext';
-import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
-import { loadSession } from '@/state/session/Session';
-import { createMessage, createTypicalIssue, LEAD_STORY } from '@/test/support/createFullIssue';
 import { createWeeklyServices, listStoredDocuments } from '@/test/support/participationData';
 import { pressControl, typeText } from '@/test/support/renderApp';
-
-import { ItemActionsSheet } from './ItemActionsSheet';
+import { OWN_ANSWER, POST, QUESTION, renderSheet, SECOND_PART } from '@/test/support/renderItemActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
-const CONTENT = createTypicalIssue({
-  lead: { ...LEAD_STORY, id: 'post', authorId: 'ben', photos: [] },
-  sections: [
-    {
-      kind: 'stories',
-      name: '',
-      stories: ['first', 'second'].map((id) =>
-        createStory({ id, authorId: 'ben', seriesId: 'first' }),
-      ),
-    },
-  ],
-  weeklyQuestion: {
-    authorId: '',
-    text: 'Which smell?',
-    answers: [{ ...createMessage('own', 'Anna', 'Toast.'), authorId: 'anna' }],
-  },
-  leadershipQuestions: [
-    { ...createMessage('lights', 'Ben', 'When?'), authorId: 'ben', audience: 'board', answers: [] },
-  ],
-});
-const POST = { type: 'post', id: 'post' };
-const SECOND_PART = { type: 'post', id: 'second' };
-const QUESTION = { type: 'question', id: 'lights' };
-const OWN_ANSWER = { type: 'answer', id: 'own' };
-
-function TestReader({ session, target }) {
-  const [item, setItem] = useState(target);
-  const content = redactIssueContent(CONTENT, useHiddenItems('home') ?? []);
-  useEffect(() => session.outbox.start(), [session]);
-  return (
-    <>
-      <Button label={content.lead.isRemoved ? 'Hidden' : 'Open'} onPress={() => setItem(target)} />
-      <ItemActionsSheet
-        circleId="home"
-        content={content}
-        item={item}
-        onClose={() => setItem(null)}
-        onShareClipping={() => {}}
-      />
-      <ConfirmationSheet />
-    </>
-  );
-}
-
-/** Unmounting and rendering again is a restart. */
-async function renderSheet(services, target = POST) {
-  const session = await loadSession(services, 'anna');
-  const result = render(
-    <ServicesProvider services={services}>
-      <SessionContext value={session}>
-        <TestReader session={session} target={target} />
-      </SessionContext>
-    </ServicesProvider>,
-  );
-  await act(async () => {});
-  return result;
-}
 
 async function sendLetter(text) {
   await pressControl(/^Write a letter/);

@@ -43,7 +43,7 @@ export const settings: typeof english = {
   version: 'Inkfold {{version}}',
   email: {
     title: 'E-Mail-Adresse',
-    currentHint: 'Mit dieser Adresse meldest du dich an. Nur dein Handy speichert sie.',
+    currentHint: 'Mit dieser Adresse meldest du dich an.',
     unknown: 'Auf diesem Handy nicht gespeichert',
     unknownHint:
       'Gib unten deine jetzige Adresse ein, um sie hier zu sehen, oder eine neue, um zu wechseln.',

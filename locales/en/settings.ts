@@ -38,7 +38,7 @@ export const settings = {
   version: 'Inkfold {{version}}',
   email: {
     title: 'Email address',
-    currentHint: 'You sign in with this address. Only your phone stores it.',
+    currentHint: 'You sign in with this address.',
     unknown: 'Not stored on this phone',
     unknownHint: 'Enter your current address below to see it here, or a new one to change it.',
     label: 'New address',

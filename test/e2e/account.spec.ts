@@ -3,7 +3,6 @@ import { ORDINARY_WEEKS } from '../support/puzzleStories';
 import {
   createEmailAddress,
   getButton,
-  getText,
   openTab,
   publishIssue,
   readSignInCode,

@@ -2,6 +2,7 @@ import { setMemberRoleContract } from '@inkfold/core/contracts/members';
 import { reportItemContract } from '@inkfold/core/contracts/removal';
 import { DAY_MS } from '@inkfold/core/time/durations';
 
+import { writeBlock } from '../support/blocks';
 import { createTestBackend } from '../support/createTestBackend';
 import {
   buildAndDownloadExport,
@@ -122,6 +123,13 @@ describe('a post that is hidden for the editor', () => {
 
   it('is left out after her report', async () => {
     await reportPost(editorId);
+
+    expect(getAllText(await exportPaper())).not.toContain('zanzibar');
+  });
+
+  it('is left out after she has blocked its author', async () => {
+    const blockedId = (await backend.services.db.posts.doc(postId).get()).get('authorId');
+    await writeBlock(backend, { userId: editorId, blockedId, circleId });
 
     expect(getAllText(await exportPaper())).not.toContain('zanzibar');
   });

@@ -13,6 +13,7 @@ const ENGLISH_TEXTS = {
   formatCodeLead: (email: string) =>
     `Enter the six-digit code we sent to ${email}. It is valid for ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes.`,
   codeLabel: 'Your code',
+  subscriberLabel: 'If you pay for a plan:',
   restart: 'Ask for a new code',
   deletedHeadline: 'Your account has been deleted',
   deletedLead:
@@ -50,6 +51,7 @@ export const LEGAL_PAGE_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     formatCodeLead: (email) =>
       `Gib den sechsstelligen Code ein, den wir an ${email} geschickt haben. Er gilt ${SIGN_IN_CODE_VALIDITY_MINUTES} Minuten.`,
     codeLabel: 'Dein Code',
+    subscriberLabel: 'Falls du einen Tarif bezahlst:',
     restart: 'Neuen Code anfordern',
     deletedHeadline: 'Dein Konto wurde gelöscht',
     deletedLead:

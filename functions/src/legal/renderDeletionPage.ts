@@ -100,7 +100,7 @@ export function renderCodeStep(language: Language, form: DeletionForm): Page {
           <small class="unchecked">${events.deletedHint}</small>
         </span>
       </label>
-      <p class="note">${subscription}</p>
+      <p class="note"><b>${texts.subscriberLabel}</b> ${subscription}</p>
       <button class="button final">${submit}</button>
     </form>
     <p class="note"><a href="${DELETION_PATH}?lang=${language}">${texts.restart}</a></p>`;

@@ -1,5 +1,6 @@
 // These pages are for the operator, so they exist in English only.
 
+import { FORM_STYLESHEET } from '../links/formStylesheet';
 import { OPERATOR_REVIEW_DAYS, type Report } from '@inkfold/core/documents/report';
 
 import { formatInstant } from '../links/formatInstant';
@@ -8,7 +9,7 @@ import type { Page } from '../links/PageRoute';
 import { renderSheet } from '../links/renderPage';
 import { DECISIONS, type Decision, type Review } from './operatorReports';
 
-const STYLESHEET = `
+const STYLESHEET = `${FORM_STYLESHEET}
 main{max-width:36rem}
 dl,blockquote{margin-top:1.25rem;padding-top:1rem;border-top:1px solid #8886;text-align:start}
 dt{margin-top:.5rem;color:var(--muted);font-size:.875rem}
@@ -69,7 +70,9 @@ function renderItem({ heading, text, photos }: NonNullable<Review['preview']>, p
 
 function renderDecisionForm(decision: Decision, path: string): Html {
   return html`<form method="post" action="${path}/${decision}">
-    <button class="button secondary">${DECISION_TEXTS[decision].label}</button>
+    <button class="button secondary ${decision !== 'dismiss' && 'danger'}">
+      ${DECISION_TEXTS[decision].label}
+    </button>
   </form>`;
 }
 

@@ -32,7 +32,7 @@ export const GERMAN_PRIVACY: typeof ENGLISH_PRIVACY = {
     },
     retention: {
       title: 'Wie lange wir es aufbewahren',
-      text: 'Was du beisteuerst, bleibt, bis du oder die Redaktionsleitung es entfernt oder dein Konto oder die Zeitung gelöscht wird. Eine kostenlose Zeitung zeigt Fotos nach 90 Tagen nicht mehr an, bewahrt sie aber auf, damit ein Tarif sie zurückholen kann.\n\nVerlässt du einen Kreis, bleiben deine gedruckten Beiträge und deine eingetragenen Termine dort, dein Porträt verschwindet. Wirst du entfernt, bleibt dein Name gespeichert, damit man dich wieder zulassen kann.\n\nEinen vorbereiteten Download löschen wir nach einem Tag, oder früher, wenn in seinen Zeitungen etwas entfernt oder korrigiert wird.\n\nFür den Fall einer Störung bewahren wir Sicherungskopien 7 Tage lang auf. Gelöschtes verschwindet sofort aus Inkfold und innerhalb dieser 7 Tage auch aus den Sicherungskopien.',
+      text: 'Was du beisteuerst, bleibt, bis du oder die Redaktionsleitung es entfernt oder dein Konto oder die Zeitung gelöscht wird. Eine kostenlose Zeitung zeigt Fotos nach 90 Tagen nicht mehr an, bewahrt sie aber auf, damit ein Tarif sie zurückholen kann.\n\nVerlässt du einen Kreis, bleiben deine gedruckten Beiträge und deine eingetragenen Termine dort, dein Porträt verschwindet. Wirst du entfernt, bleibt dein Name gespeichert, damit man dich wieder zulassen kann.\n\nEinen vorbereiteten Download löschen wir nach einem Tag, oder früher, wenn in seinen Zeitungen etwas entfernt oder korrigiert wird.\n\nFür den Fall einer Störung bewahren wir Sicherungskopien 7 Tage lang auf. Gelöschtes verschwindet innerhalb dieser 7 Tage auch daraus.',
     },
     deletion: {
       title: 'Deine Daten löschen',

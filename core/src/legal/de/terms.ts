@@ -1,7 +1,7 @@
 import type { ENGLISH_TERMS } from '../en/terms';
 
 export const GERMAN_TERMS: typeof ENGLISH_TERMS = {
-  title: 'Nutzungsbedingungen',
+  title: 'Nutzungs\u00adbedingungen',
   headline: 'Die Hausordnung',
   intro: 'Diese Bedingungen gelten zwischen dir und uns. Du akzeptierst sie mit der Anmeldung.',
   topics: {

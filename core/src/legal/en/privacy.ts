@@ -30,7 +30,7 @@ export const ENGLISH_PRIVACY = {
     },
     retention: {
       title: 'How long we keep it',
-      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts and the dates you entered stay in it, and your portrait goes. If an editor removes you, the paper keeps your name so that you can be allowed back.\n\nA download that you prepare is deleted after a day, or sooner if something in its papers is removed or corrected.\n\nTo recover from a fault, we keep backups for 7 days. Whatever is deleted disappears from Inkfold at once, and from the backups within those 7 days.',
+      text: 'What you contribute stays until you or an editor removes it, or your account or the paper is deleted. A free paper stops showing photos after 90 days but keeps them, so that a plan can bring them back.\n\nIf you leave a paper, your printed posts and the dates you entered stay in it, and your portrait goes. If an editor removes you, the paper keeps your name so that you can be allowed back.\n\nA download that you prepare is deleted after a day, or sooner if something in its papers is removed or corrected.\n\nTo recover from a fault, we keep backups for 7 days. Whatever is deleted disappears from them within those 7 days.',
     },
     deletion: {
       title: 'Deleting your data',
