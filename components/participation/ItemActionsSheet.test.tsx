@@ -1,9 +1,16 @@
 import { AppError } from '@inkfold/core/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+
 import { createWeeklyServices, listStoredDocuments } from '@/test/support/participationData';
 import { pressControl, typeText } from '@/test/support/renderApp';
-import { OWN_ANSWER, POST, QUESTION, renderSheet, SECOND_PART } from '@/test/support/renderItemActions';
+import {
+  OWN_ANSWER,
+  POST,
+  QUESTION,
+  renderSheet,
+  SECOND_PART,
+} from '@/test/support/renderItemActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -2,14 +2,16 @@ import { createStory } from '@inkfold/core/issue/createIssueContent';
 import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 import { act, render } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
+
+import { ItemActionsSheet } from '@/components/participation/ItemActionsSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ServicesProvider } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
 import { useHiddenItems } from '@/hooks/participation/useHiddenItems';
 import { loadSession } from '@/state/session/Session';
-import { createTypicalIssue } from './createFullIssue';
-import { ItemActionsSheet } from '@/components/participation/ItemActionsSheet';
+
+import { createMessage, createTypicalIssue, LEAD_STORY } from './createFullIssue';
 
 const CONTENT = createTypicalIssue({
   lead: { ...LEAD_STORY, id: 'post', authorId: 'ben', photos: [] },
@@ -68,4 +70,3 @@ export async function renderSheet(services, target = POST) {
   await act(async () => {});
   return result;
 }
-
