@@ -12,16 +12,21 @@ function createPattern(expressions: string[], flags = ''): RegExp {
   return new RegExp(`\\b(?:${expressions.join('|')})\\b`, flags);
 }
 
-/** Makes Latin letters ASCII, so that `\b` works and "Begräbnis" equals "Begraebnis". */
-function foldText(text: string): string {
+const NON_ASCII = /[^\n -~]/;
+
+function foldLetters(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[äöüß]/g, (letter) => ({ ä: 'ae', ö: 'oe', ü: 'ue' })[letter] ?? 'ss')
     .normalize('NFD')
-    .replace(/[\u0300-\u036f\u00ad]/g, '')
-    .replace(/[’`´]/g, "'")
-    .replace(/[\s*_>]+/g, ' ');
+    .replace(/[\u0300-\u036f\u00ad]/g, '');
+}
+
+/** Makes Latin letters ASCII, so that `\b` works and "Begräbnis" equals "Begraebnis". */
+function foldText(text: string): string {
+  const lowerCaseText = NON_ASCII.test(text) ? foldLetters(text) : text.toLowerCase();
+  return lowerCaseText.replace(/[’`´]/g, "'").replace(/[\s*_>]{2,}|[^\S ]|[*_>]/g, ' ');
 }
 
 const HARMLESS = createPattern(HARMLESS_PHRASES, 'g');

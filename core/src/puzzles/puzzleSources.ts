@@ -92,6 +92,20 @@ export function createStorySource(story: Story, paperLanguage: Language): Puzzle
   };
 }
 
+/** The crossword and the quiz read the same stories. */
+const sourceCaches: Record<Language, WeakMap<Story, PuzzleSource | null>> = {
+  en: new WeakMap(),
+  de: new WeakMap(),
+};
+
+function findUsableSource(story: Story, language: Language): PuzzleSource | null {
+  const cache = sourceCaches[language];
+  if (!cache.has(story)) {
+    cache.set(story, isSensitivePost(story) ? null : createStorySource(story, language));
+  }
+  return cache.get(story) ?? null;
+}
+
 /** Returns the first stories that puzzles can use: never serious news, or a picture story with any. */
 export function listStorySources(stories: Story[], language: Language): PuzzleSource[] {
   const sensitiveSeriesIds = new Set(
@@ -102,8 +116,8 @@ export function listStorySources(stories: Story[], language: Language): PuzzleSo
   const sources: PuzzleSource[] = [];
   for (const story of stories) {
     if (sources.length === MAX_SOURCE_COUNT) break;
-    if (sensitiveSeriesIds.has(story.seriesId) || isSensitivePost(story)) continue;
-    const source = createStorySource(story, language);
+    if (sensitiveSeriesIds.has(story.seriesId)) continue;
+    const source = findUsableSource(story, language);
     if (source) sources.push(source);
   }
   return sources;

@@ -34,6 +34,8 @@ interface Bounds {
 interface PartialGrid {
   canvas: Uint16Array;
   placements: (Placement & { word: GridWord })[];
+  /** The `postId` of each placed word. */
+  postIds: string[];
   bounds: Bounds;
   letterCount: number;
   /** The score without the term for blocked cells. */
@@ -42,7 +44,7 @@ interface PartialGrid {
 }
 
 /** A grid with one more word, before its canvas is drawn. */
-interface Move extends Omit<PartialGrid, 'canvas' | 'placements'> {
+interface Move extends Omit<PartialGrid, 'canvas' | 'placements' | 'postIds'> {
   parent: PartialGrid;
   placement: Placement & { word: GridWord };
 }
@@ -50,6 +52,7 @@ interface Move extends Omit<PartialGrid, 'canvas' | 'placements'> {
 const EMPTY_GRID: PartialGrid = {
   canvas: new Uint16Array(STRIDE * STRIDE),
   placements: [],
+  postIds: [],
   bounds: { top: ORIGIN, left: ORIGIN, bottom: ORIGIN, right: ORIGIN },
   letterCount: 0,
   gain: 0,
@@ -80,24 +83,36 @@ function countCrossings(
   return crossingCount;
 }
 
-/** Returns null if the word does not fit at that position. */
-function createMove(
+/**
+ * Inserts `move` into `beam`, which is sorted by falling score. Moves of equal score are nearly
+ * always one grid, built in another order or transposed, so only the first is kept.
+ */
+function insertMove(beam: Move[], move: Move): void {
+  const index = beam.findIndex(({ score }) => score < move.score + EQUAL_SCORE_RANGE);
+  if (move.score - (beam[index]?.score ?? -Infinity) < EQUAL_SCORE_RANGE) return;
+  beam.splice(index < 0 ? beam.length : index, 0, move);
+  beam.length = Math.min(beam.length, BEAM_WIDTH);
+}
+
+/** Adds the word at that position to `beam`, if it fits and is among the best moves. */
+function offerMove(
+  beam: Move[],
   parent: PartialGrid,
   word: GridWord,
   dir: Placement['dir'],
   row: number,
   column: number,
-): Move | null {
+): void {
   const { answer } = word;
   const top = Math.min(parent.bounds.top, row);
   const left = Math.min(parent.bounds.left, column);
   const bottom = Math.max(parent.bounds.bottom, dir === 'down' ? row + answer.length - 1 : row);
   const right = Math.max(parent.bounds.right, dir === 'down' ? column : column + answer.length - 1);
-  if (bottom - top >= MAX_GRID_SIZE || right - left >= MAX_GRID_SIZE) return null;
+  if (bottom - top >= MAX_GRID_SIZE || right - left >= MAX_GRID_SIZE) return;
   const crossingCount = countCrossings(parent.canvas, answer, dir, row * STRIDE + column);
-  if (crossingCount < 0) return null;
+  if (crossingCount < 0) return;
 
-  const isNewStory = parent.placements.every((placed) => placed.word.postId !== word.postId);
+  const isNewStory = !parent.postIds.includes(word.postId);
   const letterCount = parent.letterCount + answer.length - crossingCount;
   const gain =
     parent.gain +
@@ -107,14 +122,16 @@ function createMove(
     SCORES.furtherCrossing * (crossingCount - 1) +
     (isNewStory ? SCORES.story : 0);
   const blockedCount = (bottom - top + 1) * (right - left + 1) - letterCount;
-  return {
+  const score = gain + SCORES.blockedCell * blockedCount;
+  if (score <= (beam[BEAM_WIDTH - 1]?.score ?? -Infinity)) return;
+  insertMove(beam, {
     parent,
     placement: { word, answer, dir, row, column },
     bounds: { top, left, bottom, right },
     letterCount,
     gain,
-    score: gain + SCORES.blockedCell * blockedCount,
-  };
+    score,
+  });
 }
 
 /** For each letter, the words that have it and its offset in them. */
@@ -130,9 +147,8 @@ function createLetterIndex(words: GridWord[]): LetterIndex {
   return index;
 }
 
-/** Lists each way in which an unplaced word can cross a placed one. */
-function listMoves(grid: PartialGrid, letterIndex: LetterIndex): Move[] {
-  const moves: Move[] = [];
+/** Offers each way in which an unplaced word can cross a placed one. */
+function offerCrossings(beam: Move[], grid: PartialGrid, letterIndex: LetterIndex): void {
   const placedWords = new Set(grid.placements.map(({ word }) => word));
   for (const { answer, dir, row, column } of grid.placements) {
     for (let position = 0; position < answer.length; position++) {
@@ -140,15 +156,11 @@ function listMoves(grid: PartialGrid, letterIndex: LetterIndex): Move[] {
       if ((grid.canvas[cellIndex] ?? 0) >= CROSSING_FLAGS) continue;
       for (const { word, offset } of letterIndex.get(answer.charAt(position)) ?? []) {
         if (placedWords.has(word)) continue;
-        const move =
-          dir === 'across'
-            ? createMove(grid, word, 'down', row - offset, column + position)
-            : createMove(grid, word, 'across', row + position, column - offset);
-        if (move) moves.push(move);
+        if (dir === 'across') offerMove(beam, grid, word, 'down', row - offset, column + position);
+        else offerMove(beam, grid, word, 'across', row + position, column - offset);
       }
     }
   }
-  return moves;
 }
 
 function applyMove({ parent, placement, ...totals }: Move): PartialGrid {
@@ -158,16 +170,8 @@ function applyMove({ parent, placement, ...totals }: Move): PartialGrid {
     const index = row * STRIDE + column + offset * (dir === 'across' ? 1 : STRIDE);
     canvas[index] = (canvas[index] ?? 0) | answer.charCodeAt(offset) | DIRECTION_FLAGS[dir];
   }
-  return { ...totals, canvas, placements: [...parent.placements, placement] };
-}
-
-/** Moves of equal score are nearly always one grid, built in another order or transposed. */
-function selectBestGrids(moves: Move[]): PartialGrid[] {
-  return moves
-    .sort((first, second) => second.score - first.score)
-    .filter((move, index) => (moves[index - 1]?.score ?? Infinity) - move.score > EQUAL_SCORE_RANGE)
-    .slice(0, BEAM_WIDTH)
-    .map(applyMove);
+  const postIds = [...parent.postIds, placement.word.postId];
+  return { ...totals, canvas, placements: [...parent.placements, placement], postIds };
 }
 
 /**
@@ -177,12 +181,13 @@ function selectBestGrids(moves: Move[]): PartialGrid[] {
  */
 export function searchGrid(words: GridWord[], minWordCount: number): Placement[] {
   const letterIndex = createLetterIndex(words);
-  let grids = selectBestGrids(
-    words.flatMap((word) => createMove(EMPTY_GRID, word, 'across', ORIGIN, ORIGIN) ?? []),
-  );
+  const beam: Move[] = [];
+  for (const word of words) offerMove(beam, EMPTY_GRID, word, 'across', ORIGIN, ORIGIN);
+  let grids = beam.splice(0).map(applyMove);
   let bestGrid: PartialGrid | undefined;
   for (let wordCount = 2; wordCount <= MAX_PLACED_WORD_COUNT; wordCount++) {
-    grids = selectBestGrids(grids.flatMap((grid) => listMoves(grid, letterIndex)));
+    for (const parent of grids) offerCrossings(beam, parent, letterIndex);
+    grids = beam.splice(0).map(applyMove);
     const [grid] = grids;
     if (grid && wordCount >= minWordCount && grid.score > (bestGrid?.score ?? -Infinity)) {
       bestGrid = grid;

@@ -41,7 +41,8 @@ export const SEARCH = {
  * How far a page may depart from the queue's order. A narrow page is read from top to bottom, so
  * reordering costs more there than on a wide page of three columns.
  *
- * - `lookaheadCount`: items passed to the search; more than one page can hold.
+ * - `lookaheadCount`, `lookaheadLength`: the most items and text that are passed to the search. Each
+ *   is more than one page can hold.
  * - `orderedCount`, `floatingCount`: items of each kind that one band chooses from.
  * - `mainCount`: how many of the ordered items may be the band's main item.
  * - `skipCost`: for each queue position that an item moves forward.
@@ -50,6 +51,7 @@ export const SEARCH = {
 export const QUEUE_LIMITS = {
   wide: {
     lookaheadCount: 36,
+    lookaheadLength: 25_000,
     orderedCount: 6,
     floatingCount: 5,
     mainCount: 3,
@@ -58,6 +60,7 @@ export const QUEUE_LIMITS = {
   },
   narrow: {
     lookaheadCount: 10,
+    lookaheadLength: 6000,
     orderedCount: 3,
     floatingCount: 3,
     mainCount: 2,

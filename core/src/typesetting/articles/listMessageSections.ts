@@ -11,6 +11,7 @@ import { getPostTitle } from '../../text/getPostTitle';
 import { parseText } from '../../text/parseText';
 import type { TapTarget } from '../Page';
 import type { Article, ArticleSection, Block, TextBlock } from './Article';
+import { chunkMessages } from './chunkMessages';
 import {
   createArticle,
   createBlocks,
@@ -20,6 +21,8 @@ import {
   wrapArticles,
 } from './createArticle';
 import { createProseBlocks } from './createProseBlocks';
+
+type ArticleFactory = () => Article;
 
 /** A question with more answers than this is a section rather than a box that fills a gap. */
 const MAX_FLOATING_ANSWER_COUNT = 6;
@@ -82,18 +85,43 @@ function getSubject(group: LetterGroup, language: Language, format: (title: stri
   return title ? format(title) : text.untitledPost;
 }
 
-function createLetterArticle(group: LetterGroup, kicker: string, language: Language): Article {
-  const text = getPaperText(language);
-  return createArticle(`letters/${group.postId}`, 'note', {
-    kicker,
-    headline: getSubject(group, language, text.formatLetterSubject),
-    blocks: [
-      ...group.letters.flatMap((letter) =>
-        createLetterBlocks(letter, { kind: 'letter', letterId: letter.id }, language),
-      ),
-      ...createHeartBlocks(group, text),
-    ],
+/**
+ * Returns a function for each article of `messages`, so that only those that are reached are
+ * converted. Each repeats the heading, which read-aloud says once. `closingBlocks` end the last.
+ */
+function listArticleFactories(
+  createHeading: (id: string) => Article,
+  id: string,
+  messages: readonly Message[],
+  createBlocksOf: (message: Message) => Block[],
+  closingBlocks: Block[] = [],
+): ArticleFactory[] {
+  return chunkMessages(messages).map((chunk, index, { length }) => () => {
+    const blocks = [
+      ...chunk.flatMap(createBlocksOf),
+      ...(index === length - 1 ? closingBlocks : []),
+    ];
+    if (index === 0) return { ...createHeading(id), blocks };
+    const article = createHeading(`${id}/part${index}`);
+    const headline = article.headline && { ...article.headline, speech: '' };
+    return { ...article, kicker: null, headline, byline: null, blocks };
   });
+}
+
+function listLetterFactories(group: LetterGroup, kicker: string, language: Language) {
+  const text = getPaperText(language);
+  const createHeading = (id: string) =>
+    createArticle(id, 'note', {
+      kicker,
+      headline: getSubject(group, language, text.formatLetterSubject),
+    });
+  return listArticleFactories(
+    createHeading,
+    `letters/${group.postId}`,
+    group.letters,
+    (letter) => createLetterBlocks(letter, { kind: 'letter', letterId: letter.id }, language),
+    createHeartBlocks(group, text),
+  );
 }
 
 /** Posts that got hearts but no letter share one box. */
@@ -118,8 +146,8 @@ export function createLettersSection(
   const heartGroups = letterGroups.filter((group) => !group.letters.length && group.heartCount > 0);
   const writtenGroups = letterGroups.filter((group) => group.letters.length > 0);
   const kicker = writtenGroups.length < MIN_HEADED_ARTICLE_COUNT.print ? text.letterKicker : '';
-  const articleFactories = writtenGroups.map(
-    (group) => () => createLetterArticle(group, kicker, language),
+  const articleFactories = writtenGroups.flatMap((group) =>
+    listLetterFactories(group, kicker, language),
   );
   if (heartGroups.length > 0)
     articleFactories.push(() => createHeartsArticle(heartGroups, language));
@@ -139,32 +167,36 @@ function createAnswersSection(
     return wrapArticles({ id: 'answers', title, placement: 'news' }, []);
   }
   const isShort = weeklyQuestion.answers.length <= MAX_FLOATING_ANSWER_COUNT;
+  const articleFactories = [weeklyQuestion, ...extraQuestions].flatMap((question, index) => {
+    const headline = question.text || text.removedQuestion;
+    return listArticleFactories(
+      (id) => createArticle(id, 'box', { kicker: text.weeklyQuestion, headline }),
+      index === 0 ? 'weeklyQuestion' : `extraQuestion/${index}`,
+      question.answers,
+      (answer) => createAnswerBlocks(answer, language),
+    );
+  });
   return createSection(
     { id: 'answers', title, placement: isShort ? 'floating' : 'news' },
-    [weeklyQuestion, ...extraQuestions].map((question, index) => ({
-      ...question,
-      id: index === 0 ? 'weeklyQuestion' : `extraQuestion/${index}`,
-    })),
-    (question) =>
-      createArticle(question.id, 'box', {
-        kicker: text.weeklyQuestion,
-        headline: question.text || text.removedQuestion,
-        blocks: question.answers.flatMap((answer) => createAnswerBlocks(answer, language)),
-      }),
+    articleFactories,
+    (createNext) => createNext(),
   );
 }
 
-function createLeadershipArticle(question: LeadershipQuestion, language: Language): Article {
+function listLeadershipFactories(question: LeadershipQuestion, language: Language) {
   const text = getPaperText(language);
   const { id, isRemoved, answers, authorName } = question;
   const removedText = question.isHidden ? text.hiddenQuestion : text.removedQuestion;
-  return createArticle(`question/${id}`, 'box', {
-    kicker: text.leadershipQuestions[question.audience],
-    headline: isRemoved ? removedText : question.text,
-    byline: isRemoved || !authorName ? '' : text.formatAsker(authorName),
-    blocks: answers.flatMap((answer) => createAnswerBlocks(answer, language)),
-    target: isRemoved ? null : { kind: 'question', questionId: id },
-  });
+  const createHeading = (articleId: string) =>
+    createArticle(articleId, 'box', {
+      kicker: text.leadershipQuestions[question.audience],
+      headline: isRemoved ? removedText : question.text,
+      byline: isRemoved || !authorName ? '' : text.formatAsker(authorName),
+      target: isRemoved ? null : { kind: 'question', questionId: id },
+    });
+  return listArticleFactories(createHeading, `question/${id}`, answers, (answer) =>
+    createAnswerBlocks(answer, language),
+  );
 }
 
 /** Returns the question of the week, and the questions for the board or the boss. */
@@ -173,16 +205,19 @@ export function listQuestionSections(
   text: PaperText,
 ): [ArticleSection, ArticleSection] {
   const audience = content.leadershipQuestions[0]?.audience ?? 'board';
+  const articleFactories = content.leadershipQuestions.flatMap((question) =>
+    listLeadershipFactories(question, content.language),
+  );
   return [
     createAnswersSection(content, text),
     createSection(
       {
         id: 'leadership',
         title: text.leadershipQuestions[audience],
-        placement: getBoxPlacement(content.leadershipQuestions.length),
+        placement: getBoxPlacement(articleFactories.length),
       },
-      content.leadershipQuestions,
-      (question) => createLeadershipArticle(question, content.language),
+      articleFactories,
+      (createNext) => createNext(),
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { sum, sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 
 import { EPSILON } from '../arithmetic';
 import { measureRows, type Row } from '../text/Row';
@@ -36,8 +36,10 @@ export function balanceColumns(rows: readonly Row[], tops: number[]) {
   if (tops.length === 1) {
     return { columnRows: [rows], bottom: rows.length > 0 ? firstTop + measureRows(rows) : 0 };
   }
-  const totalHeight = sumBy(rows, (row) => row.height) + sum(tops);
-  let maxBottom = totalHeight / tops.length - (rows[0]?.height ?? 0);
+  // A lower bound. It leaves out the spaces that the top of each column can drop.
+  const maxSpace = rows.reduce((max, row) => Math.max(max, row.spaceBefore), 0);
+  const totalHeight = measureRows(rows) + sum(tops);
+  let maxBottom = totalHeight / tops.length - maxSpace - (rows[0]?.height ?? 0);
   let fill = fillColumns(rows, tops, maxBottom);
   while (fill.ends.at(-1) !== rows.length) {
     maxBottom += fill.minOverflow;

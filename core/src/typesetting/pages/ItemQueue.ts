@@ -1,11 +1,14 @@
 import { without } from 'es-toolkit';
 
-import type { ArticleSection } from '../articles/Article';
+import { getTextLength, type ArticleSection } from '../articles/Article';
 import { MIN_HEADED_ARTICLE_COUNT, wrapArticles } from '../articles/createArticle';
 import { FRONT_SECTION_ID, isFrontSection } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
+import type { QUEUE_LIMITS } from '../tuning';
 import { createArticleItem, createHeadingItem, type LayoutItem } from './LayoutItem';
 import { listLayoutArticles } from './listLayoutArticles';
+
+type QueueLimits = (typeof QUEUE_LIMITS)['wide'];
 
 function hasHeading(context: LayoutContext, section: ArticleSection, isFirst: boolean): boolean {
   const { placement, articleCount } = section;
@@ -83,6 +86,20 @@ export class ItemQueue {
     }
     this.pendingItems = omitEmptyHeadings(this.pendingItems);
     return this.pendingItems.slice(0, count);
+  }
+
+  /** Returns more items than one page can hold, or all of them, and converts no more than that. */
+  peekPageItems({ lookaheadCount, lookaheadLength, orderedCount }: QueueLimits) {
+    let textLength = 0;
+    for (let count = 1; ; count++) {
+      const items = this.peekItems(count);
+      if (items.length < count) return { items, hasMoreItems: false };
+      const article = items.at(-1)?.article;
+      textLength += article ? getTextLength(article) : 0;
+      if (count === lookaheadCount || (count > orderedCount && textLength > lookaheadLength)) {
+        return { items, hasMoreItems: true };
+      }
+    }
   }
 
   removeItem(item: LayoutItem): void {

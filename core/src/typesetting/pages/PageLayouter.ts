@@ -103,7 +103,7 @@ export class PageLayouter {
     this.fillPage(builder, top, bottom);
     if (indexHeight > 0) {
       const isAhead = ({ anchorId }: IndexEntry) => !this.anchoredIds.has(anchorId);
-      const upcomingItems = this.queue.peekItems(INDEX_STORY_COUNT);
+      const upcomingItems = context.isWide ? this.queue.peekItems(INDEX_STORY_COUNT) : [];
       const stories = listStoryEntries(upcomingItems, this.masthead.isSober).filter(isAhead);
       const sections = sectionEntries.filter(isAhead);
       drawIndex(context, builder, { sections, stories, top: bottom, entryCount });
@@ -171,10 +171,8 @@ export class PageLayouter {
 
   private createPageRequest(top: number, bottom: number): PageRequest {
     const { context, content, queue } = this;
-    const { lookaheadCount } = getQueueLimits(context);
-    const items = queue.peekItems(lookaheadCount);
+    const { items, hasMoreItems } = queue.peekPageItems(getQueueLimits(context));
     const { y, height } = context.frame;
-    const hasMoreItems = items.length === lookaheadCount;
     const firstItem = items.find(({ article }) => article);
     const isSober =
       firstItem !== undefined && isSerious(firstItem.article) && isFrontSection(firstItem.section);

@@ -12,7 +12,7 @@ import {
   getPageHeaderHeight,
 } from '../pages/headerFooter';
 import { arrangeLargePrintPuzzles } from './arrangeLargePrintPuzzles';
-import { arrangePuzzles } from './arrangePuzzles';
+import { createPuzzleArranger } from './arrangePuzzles';
 import { createPuzzleMenu } from './createPuzzleMenu';
 import { createRowsPanel, stackPanels, type Panel } from './Panel';
 
@@ -29,12 +29,14 @@ export class PuzzleLayouter {
   private isAnchored = false;
   /** One for each remaining page, once the first has been laid out. */
   private pagePanels: Panel[] | undefined;
+  private readonly arrangePuzzles: ReturnType<typeof createPuzzleArranger>;
 
   constructor(
     private readonly context: LayoutContext,
     private readonly content: IssueContent,
   ) {
     this.isPending = hasPuzzlePage(content);
+    this.arrangePuzzles = createPuzzleArranger(context, content);
   }
 
   hasPages(): boolean {
@@ -97,7 +99,7 @@ export class PuzzleLayouter {
 
   private arrangeHeadedPuzzles(height: number, minScale: number): Panel | null {
     const headingHeight = this.addHeading(createRowsPanel([])).minHeight;
-    const panel = arrangePuzzles(this.context, this.content, height - headingHeight, minScale);
+    const panel = this.arrangePuzzles(height - headingHeight, minScale);
     return panel && this.addHeading(panel);
   }
 

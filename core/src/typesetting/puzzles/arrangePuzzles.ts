@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 
 import type { IssueContent } from '../../issue/IssueContent';
 import type { LayoutContext } from '../LayoutContext';
@@ -73,8 +73,9 @@ function listArrangements(context: LayoutContext, content: IssueContent): Panel[
     quiz && ((width) => createQuizPanel(context, quiz, width));
   if (!createFirstGrid) return [stackBands(createQuiz?.(frame.width))];
 
-  const gridsBand = createBand(context, createFirstGrid, createSecondGrid, FIRST_GRID_RATIO);
-  if (!createQuiz) return [stackBands(gridsBand)];
+  const createGridsBand = () =>
+    createBand(context, createFirstGrid, createSecondGrid, FIRST_GRID_RATIO);
+  if (!createQuiz) return [stackBands(createGridsBand())];
 
   const createGrids: PanelFactory = (width) =>
     stackPanels(
@@ -82,7 +83,7 @@ function listArrangements(context: LayoutContext, content: IssueContent): Panel[
       bodySize,
     );
   const paired = stackBands(createBand(context, createGrids, createQuiz, GRIDS_BESIDE_QUIZ_RATIO));
-  if (createSecondGrid) return [stackBands(gridsBand, createQuiz(frame.width)), paired];
+  if (createSecondGrid) return [stackBands(createGridsBand(), createQuiz(frame.width)), paired];
   if (crossword || !sudoku) return [paired];
   const loneSudoku = createFirstGrid(frame.width);
   const minHeight = Math.min(loneSudoku.maxHeight, LONE_SUDOKU_RATIO * frame.width);
@@ -90,22 +91,24 @@ function listArrangements(context: LayoutContext, content: IssueContent): Panel[
 }
 
 /**
- * Returns all puzzles as one panel of at most `height`, in the largest type that fits. Returns null
- * if that would be smaller than `minScale` times the body size.
+ * Returns a function that gives all puzzles as one panel of at most `height`, in the largest type
+ * that fits, or null if that is smaller than `minScale` times the body size. Each size is set once.
  */
-export function arrangePuzzles(
-  context: LayoutContext,
-  content: IssueContent,
-  height: number,
-  minScale: number,
-): Panel | null {
-  let fallback: Panel | null = null;
-  for (let scale = MAX_SCALE; scale >= minScale; scale -= SCALE_STEP) {
-    const scaledContext = { ...context, bodySize: scale * context.bodySize };
-    const [tallest, shorter] = listArrangements(scaledContext, content);
-    if (tallest && tallest.minHeight <= height) return tallest;
-    if (shorter && shorter.minHeight <= height) fallback ??= shorter;
-    if (fallback && scale < MIN_TALL_SCALE) break;
-  }
-  return fallback;
+export function createPuzzleArranger(context: LayoutContext, content: IssueContent) {
+  const getArrangements = memoize((scale: number) =>
+    listArrangements({ ...context, bodySize: scale * context.bodySize }, content),
+  );
+  return (height: number, minScale: number): Panel | null => {
+    let fallback: Panel | null = null;
+    for (let scale = MAX_SCALE; scale >= minScale; scale -= SCALE_STEP) {
+      const [tallest, shorter] = getArrangements(scale);
+      if (tallest && tallest.minHeight <= height) return tallest;
+      if (shorter && shorter.minHeight <= height) fallback ??= shorter;
+      if (fallback && scale < MIN_TALL_SCALE) break;
+      // Height falls at most with the square of the type size, since rows get both lower and fewer.
+      const minHeight = ((shorter ?? tallest)?.minHeight ?? 0) * (minScale / scale) ** 2;
+      if (minHeight > height) break;
+    }
+    return fallback;
+  };
 }

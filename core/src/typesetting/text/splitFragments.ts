@@ -1,6 +1,7 @@
 import { LineBreaker } from 'linebreak';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { BoundedCache } from '../../BoundedCache';
 import { isBoundToNext } from '../../text/splitSentences';
 import { measureLine } from './createLine';
 import { hyphenateWord } from './hyphenateWord';
@@ -31,11 +32,18 @@ export interface Fragment {
 
 type Part = Omit<Fragment, 'width'>;
 
+/** A word or a paragraph. */
 interface Word {
   fragments: Fragment[];
   /** The widest fragment, including the width of a hyphen. */
   minLineWidth: number;
 }
+
+/** Widths are in em, so they hold for any font size. */
+type StyleCaches = Record<
+  'wholeWords' | 'hyphenatedWords' | 'paragraphs',
+  BoundedCache<string, Word>
+>;
 
 type Granularity = 'none' | 'syllables' | 'graphemes';
 
@@ -51,7 +59,10 @@ const MAX_SEGMENT_LENGTH = 9;
 const MAX_READABLE_SEGMENT_LENGTH = 16;
 const MAX_HYPHEN_WIDTH = 0.5;
 const MAX_CACHED_WORD_COUNT = 20_000;
-const wordCaches = new Map<string, Map<string, Word>>();
+/** Enough for the articles of one page, each of which is broken for several widths. */
+const MAX_CACHED_PARAGRAPH_COUNT = 200;
+const MAX_CACHED_STYLE_COUNT = 200;
+const cachesByStyle = new BoundedCache<string, StyleCaches>(MAX_CACHED_STYLE_COUNT);
 
 function splitAtLegalBreaks(word: string): string[] {
   if (PLAIN_WORD.test(word)) return [word];
@@ -129,19 +140,56 @@ function splitWord(
   return { fragments, minLineWidth };
 }
 
-function getWordCache(style: TextStyle, isHyphenated: boolean): Map<string, Word> {
-  const { fontId, language, tracking, isUppercase } = style;
+function createCaches(): StyleCaches {
+  return {
+    wholeWords: new BoundedCache(MAX_CACHED_WORD_COUNT),
+    hyphenatedWords: new BoundedCache(MAX_CACHED_WORD_COUNT),
+    paragraphs: new BoundedCache(MAX_CACHED_PARAGRAPH_COUNT),
+  };
+}
+
+function getCaches({ fontId, language, tracking, isUppercase, isHyphenated }: TextStyle) {
   const key = `${fontId} ${language} ${tracking} ${isUppercase} ${isHyphenated}`;
-  const existingCache = wordCaches.get(key);
-  if (existingCache && existingCache.size < MAX_CACHED_WORD_COUNT) return existingCache;
-  const cache = new Map<string, Word>();
-  wordCaches.set(key, cache);
-  return cache;
+  return cachesByStyle.getValue(key, createCaches);
 }
 
 function createWord(text: string, isHyphenated: boolean, style: TextStyle, spans = NO_SPANS): Word {
   const granularity = isHyphenated && !mayBeName(text, style.language) ? 'syllables' : 'none';
   return splitWord(text, granularity, style, spans);
+}
+
+function splitText(text: string, style: TextStyle, maxWidth: number, spans = NO_SPANS): Word {
+  const { wholeWords, hyphenatedWords } = getCaches(style);
+  const createWholeWord = (wordText: string) => createWord(wordText, false, style);
+  const createHyphenatedWord = (wordText: string) => createWord(wordText, true, style);
+  const fragments: Fragment[] = [];
+  const signature = spans.find((span) => span.isSignature);
+  const proseEnd = signature ? signature.start - 1 : text.length;
+  let minLineWidth = 0;
+  let previousText = '';
+  let end = -1;
+  for (const wordText of text.split(' ')) {
+    const start = end + 1;
+    end = start + wordText.length;
+    const wordSpans = sliceSpans(spans, start, end);
+    const isHyphenated =
+      style.isHyphenated && end < proseEnd && !isSurname(wordText, previousText, style.language);
+    let word: Word;
+    if (wordSpans.length > 0) word = createWord(wordText, isHyphenated, style, wordSpans);
+    else if (isHyphenated) word = hyphenatedWords.getValue(wordText, createHyphenatedWord);
+    else word = wholeWords.getValue(wordText, createWholeWord);
+    if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'syllables', style, wordSpans);
+    if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'graphemes', style, wordSpans);
+    const previousFragment = fragments.at(-1);
+    if (previousFragment && isBoundToNext(previousText, wordText)) {
+      // The word cache shares its fragments, so this one is copied.
+      fragments[fragments.length - 1] = { ...previousFragment, isBound: true };
+    }
+    for (const fragment of word.fragments) fragments.push(fragment);
+    if (word.minLineWidth > minLineWidth) minLineWidth = word.minLineWidth;
+    previousText = wordText;
+  }
+  return { fragments, minLineWidth };
 }
 
 /**
@@ -154,35 +202,11 @@ export function splitFragments(
   style: TextStyle,
   maxWidth: number,
   spans: readonly PassageSpan[],
-): Fragment[] {
-  const wholeWords = getWordCache(style, false);
-  const hyphenatedWords = style.isHyphenated ? getWordCache(style, true) : wholeWords;
-  const fragments: Fragment[] = [];
-  const signature = spans.find((span) => span.isSignature);
-  const proseEnd = signature ? signature.start - 1 : text.length;
-  let previousText = '';
-  let end = -1;
-  for (const wordText of text.split(' ')) {
-    const start = end + 1;
-    end = start + wordText.length;
-    const wordSpans = sliceSpans(spans, start, end);
-    const isHyphenated =
-      style.isHyphenated && end < proseEnd && !isSurname(wordText, previousText, style.language);
-    const cache = wordSpans.length > 0 ? null : isHyphenated ? hyphenatedWords : wholeWords;
-    let word = cache?.get(wordText);
-    if (!word) {
-      word = createWord(wordText, isHyphenated, style, wordSpans);
-      cache?.set(wordText, word);
-    }
-    if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'syllables', style, wordSpans);
-    if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'graphemes', style, wordSpans);
-    const previousFragment = fragments.at(-1);
-    if (previousFragment && isBoundToNext(previousText, wordText)) {
-      // The word cache shares its fragments, so this one is copied.
-      fragments[fragments.length - 1] = { ...previousFragment, isBound: true };
-    }
-    for (const fragment of word.fragments) fragments.push(fragment);
-    previousText = wordText;
+): readonly Fragment[] {
+  if (spans.length === 0) {
+    const { paragraphs } = getCaches(style);
+    const paragraph = paragraphs.getValue(text, () => splitText(text, style, Infinity));
+    if (paragraph.minLineWidth <= maxWidth) return paragraph.fragments;
   }
-  return fragments;
+  return splitText(text, style, maxWidth, spans).fragments;
 }

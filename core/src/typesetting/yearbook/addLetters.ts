@@ -5,6 +5,7 @@ import type { Message } from '../../issue/IssueContent';
 import type { Language } from '../../primitives';
 import type { Yearbook } from '../../yearbook/Yearbook';
 import type { Article, Block, PostReference } from '../articles/Article';
+import { chunkMessages } from '../articles/chunkMessages';
 import { cleanText, createArticle, createBlocks } from '../articles/createArticle';
 import { createMessageBlocks } from '../articles/listMessageSections';
 import { appendSignature } from '../text/Passage';
@@ -26,25 +27,44 @@ function createLetterBlocks(letter: Message, language: Language, isFirst: boolea
     : [...blocks, ...createBlocks(`${letter.id}/name`, 'signature', name)];
 }
 
-function listResponseBlocks(
+/** Returns the letters to `posts` under their label, in runs that each fit one article. */
+function listLetterChunks(
   { responsesByPostId, paper }: Yearbook,
   posts: PostReference[],
-): Block[] {
+): Block[][] {
   const { language } = paper;
   const letters = posts.flatMap(({ id }) => responsesByPostId.get(id)?.letters ?? []);
   if (letters.length === 0) return [];
   const label = selectLabel(getYearbookText(language).letterLabels, letters.length);
-  return [
-    ...createBlocks(`${posts[0]?.id}/lettersLabel`, 'label', label, {
+  return chunkMessages(letters).map((chunk) => [
+    ...createBlocks(`${chunk[0]?.id}/label`, 'label', label, {
       isSpaced: true,
       keepsWithNext: true,
     }),
-    ...letters.flatMap((letter, index) => createLetterBlocks(letter, language, index === 0)),
-  ];
+    ...chunk.flatMap((letter, index) => createLetterBlocks(letter, language, index === 0)),
+  ]);
 }
 
 function isBlockOfPost(block: Block, postId: string): boolean {
   return block.kind === 'text' && block.target?.kind === 'post' && block.target.postId === postId;
+}
+
+/** Returns `parts` with their letters: at the end of the text, or else in articles that follow directly. */
+function addStoryLetters(yearbook: Yearbook, parts: StoryParts): Article[] {
+  const [first, ...laterParts] = parts;
+  const chunks = listLetterChunks(
+    yearbook,
+    parts.flatMap(({ posts }) => posts),
+  );
+  if (chunks.length === 0) return parts;
+  // The byline of a notice ends its body, where it would seem to sign the last letter.
+  const holdsLetters = chunks.length === 1 && !first.sequence && first.variant !== 'notice';
+  if (holdsLetters) return [{ ...first, blocks: [...first.blocks, ...chunks.flat()] }];
+  const letterArticles = chunks.map((blocks, index): Article => ({
+    ...createArticle(`${first.id}/letters/${index}`, 'note', { tone: first.tone, blocks }),
+    sequence: 'next',
+  }));
+  return [{ ...first, sequence: 'first' }, ...laterParts, ...letterArticles];
 }
 
 /** A brief with letters leaves the other briefs, and becomes a note. */
@@ -54,30 +74,12 @@ function addBriefLetters(yearbook: Yearbook, article: Article): Article[] {
   const [answeredPosts, otherPosts] = partition(article.posts, ({ id }) =>
     Boolean(yearbook.responsesByPostId.get(id)?.letters.length),
   );
-  const notes = answeredPosts.map((post): Article => {
-    const blocks = [...listBlocks([post]), ...listResponseBlocks(yearbook, [post])];
-    return { ...createArticle(post.id, 'note', { tone: article.tone, blocks }), posts: [post] };
+  const notes = answeredPosts.flatMap((post) => {
+    const note = createArticle(post.id, 'note', { tone: article.tone, blocks: listBlocks([post]) });
+    return addStoryLetters(yearbook, [{ ...note, posts: [post] }]);
   });
   if (otherPosts.length === 0) return notes;
   return [...notes, { ...article, posts: otherPosts, blocks: listBlocks(otherPosts) }];
-}
-
-/** Returns `parts` with their letters in an article that follows them directly. */
-function appendLetterArticle(yearbook: Yearbook, [first, ...laterParts]: StoryParts): Article[] {
-  const posts = [first, ...laterParts].flatMap((part) => part.posts);
-  const blocks = listResponseBlocks(yearbook, posts);
-  if (blocks.length === 0) return [first, ...laterParts];
-  const letters = createArticle(`${first.id}/letters`, 'note', { tone: first.tone, blocks });
-  return [{ ...first, sequence: 'first' }, ...laterParts, { ...letters, sequence: 'next' }];
-}
-
-function addStoryLetters(yearbook: Yearbook, parts: StoryParts): Article[] {
-  const [article] = parts;
-  if (article.variant === 'briefs') return addBriefLetters(yearbook, article);
-  // The byline of a notice ends its body, where it would seem to sign the last letter.
-  if (article.sequence || article.variant === 'notice') return appendLetterArticle(yearbook, parts);
-  const blocks = [...article.blocks, ...listResponseBlocks(yearbook, article.posts)];
-  return [{ ...article, blocks }];
 }
 
 /** Returns the `articles` of stories, each with the letters that it received. */
@@ -87,5 +89,9 @@ export function addLetters(yearbook: Yearbook, articles: Article[]): Article[] {
     if (article.sequence === 'next') stories.at(-1)?.push(article);
     else stories.push([article]);
   }
-  return stories.flatMap((parts) => addStoryLetters(yearbook, parts));
+  return stories.flatMap((parts) =>
+    parts[0].variant === 'briefs'
+      ? addBriefLetters(yearbook, parts[0])
+      : addStoryLetters(yearbook, parts),
+  );
 }

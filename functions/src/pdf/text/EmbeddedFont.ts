@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
-
 import type { Font, Glyph } from 'fontkit';
+
+import { createFontProgram, type FontProgram } from './createFontProgram';
 
 /** PDF measures glyphs in thousandths of an em. */
 export const GLYPH_UNITS_PER_EM = 1000;
 
 const SYMBOLIC_FONT_FLAG = 4;
-const SUBSET_TAG_LENGTH = 6;
 const MAX_CMAP_BLOCK_LENGTH = 100;
 
 function formatCode(code: number): string {
@@ -16,12 +15,6 @@ function formatCode(code: number): string {
 /** Returns big-endian UTF-16 in hexadecimal. */
 export function formatUtf16(text: string): string {
   return Buffer.from(text, 'utf16le').swap16().toString('hex');
-}
-
-/** A subset's name starts with six capitals that distinguish it from other subsets of the font. */
-function createSubsetTag(fontProgram: Uint8Array): string {
-  const hash = createHash('sha256').update(fontProgram).digest().subarray(0, SUBSET_TAG_LENGTH);
-  return String.fromCharCode(...hash.map((byte) => 'A'.charCodeAt(0) + (byte % 26)));
 }
 
 /**
@@ -60,17 +53,17 @@ export class EmbeddedFont {
   /** Writes the font objects. Call it once, after the last page. */
   embed(): void {
     const glyphs = [...this.codes.keys()];
-    const subset = this.font.createSubset();
-    const subsetIds = glyphs.map((glyph) => formatCode(subset.includeGlyph(glyph)));
-    const fontProgram = subset.encode();
-    const name = `${createSubsetTag(fontProgram)}+${this.font.postscriptName}`;
+    const glyphIds = glyphs.map(({ id }) => id);
+    const program = createFontProgram(this.font, glyphIds);
+    const { name } = program;
+    const subsetIds = glyphIds.map((id) => formatCode(program.subsetIds.get(id) ?? 0));
     const descendantFont = this.writeObject({
       Type: 'Font',
       Subtype: 'CIDFontType2',
       BaseFont: name,
       // PDFKit writes a primitive string as a name, and a String object as a string.
       CIDSystemInfo: { Registry: Object('Adobe'), Ordering: Object('Identity'), Supplement: 0 },
-      FontDescriptor: this.writeDescriptor(name, fontProgram),
+      FontDescriptor: this.writeDescriptor(program),
       W: [0, glyphs.map((glyph) => glyph.advanceWidth * this.scale)],
       CIDToGIDMap: this.writeObject({}, Buffer.from(subsetIds.join(''), 'hex')),
     });
@@ -91,7 +84,11 @@ export class EmbeddedFont {
     return reference;
   }
 
-  private writeDescriptor(name: string, fontProgram: Uint8Array): PDFKit.PDFKitReference {
+  private writeDescriptor({
+    name,
+    deflatedBytes,
+    byteLength,
+  }: FontProgram): PDFKit.PDFKitReference {
     const { bbox, ascent, descent, capHeight, italicAngle } = this.font;
     return this.writeObject({
       Type: 'FontDescriptor',
@@ -103,7 +100,7 @@ export class EmbeddedFont {
       Descent: descent * this.scale,
       CapHeight: capHeight * this.scale,
       StemV: 0,
-      FontFile2: this.writeObject({ Length1: fontProgram.length }, fontProgram),
+      FontFile2: this.writeObject({ Length1: byteLength, Filter: 'FlateDecode' }, deflatedBytes),
     });
   }
 

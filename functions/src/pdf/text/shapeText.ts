@@ -1,3 +1,4 @@
+import { BoundedCache } from '@inkfold/core/BoundedCache';
 import type { FontId } from '@inkfold/core/typesetting/fonts';
 import type { NativeTextSpan } from '@inkfold/core/typesetting/Page';
 import type { ColorRole } from '@inkfold/core/typesetting/paperStyles';
@@ -45,8 +46,11 @@ const EMOJI = /\p{Emoji_Presentation}|\ufe0f|\u20e3|\p{Emoji_Modifier}/u;
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const BENGALI = /\p{sc=Bengali}/u;
 const EMOJI_WIDTH_EM = 1.15;
+const MAX_CACHED_RUN_COUNT = 5000;
 
 const bidi = createBidi();
+/** A word is shaped once to measure it and again to draw its line, and shaping is slow. */
+const runCache = new BoundedCache<string, GlyphRun>(MAX_CACHED_RUN_COUNT);
 
 function isRightToLeft(level: number): boolean {
   return level % 2 === 1;
@@ -98,11 +102,16 @@ function splitSegments(
   return segments;
 }
 
-function shapeSegment({ text, level, source, color }: TextSegment): ShapedSegment {
-  if (typeof source === 'string') return { kind: 'emoji', path: source, width: EMOJI_WIDTH_EM };
+function shapeRun(font: Font, text: string, direction: Direction): GlyphRun {
   // fontkit gives Bengali vowels their word-initial form inside a word too, which breaks the top bar.
   const features = BENGALI.test(text) ? { init: false } : [];
-  const run = source.layout(text, features, null, null, isRightToLeft(level) ? 'rtl' : 'ltr');
+  const key = `${font.postscriptName} ${direction} ${text}`;
+  return runCache.getValue(key, () => font.layout(text, features, null, null, direction));
+}
+
+function shapeSegment({ text, level, source, color }: TextSegment): ShapedSegment {
+  if (typeof source === 'string') return { kind: 'emoji', path: source, width: EMOJI_WIDTH_EM };
+  const run = shapeRun(source, text, isRightToLeft(level) ? 'rtl' : 'ltr');
   const width = run.advanceWidth / source.unitsPerEm;
   return { kind: 'glyphs', text, font: source, run, width, color };
 }
