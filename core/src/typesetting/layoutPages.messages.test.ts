@@ -20,7 +20,7 @@ describe.each([
       .flatMap(({ paragraphs }) => paragraphs)
       .map(({ passageId }) => passageId);
 
-    expect(passageIds).toEqual(expect.arrayContaining(MESSAGES.map(({ id }) => `${id}/name`)));
+    expect(passageIds).toEqual(expect.arrayContaining(MESSAGES.map(({ id }) => `${id}/name/0`)));
   });
 
   it('have their heading read aloud once', () => {
