@@ -70,6 +70,6 @@ test('speech model and deadline warning', async ({ openApp, backend }) => {
   await getField(page, 'Text').fill(TEXT);
   await setOffline(page, true);
   await getButton(page, 'Submit').click();
-  await getButton(page, 'Allow notifications').waitFor();
+  await getButton(page, 'Done').click({ trial: true });
   await captureScreen(page, 'deadline-warning-offer');
 });

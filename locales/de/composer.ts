@@ -256,7 +256,7 @@ export const composer: typeof english = {
       'Dieses Handy kann die Sprache der Zeitung nicht selbst in Text umwandeln, und Inkfold verschickt deine Stimme nie. Du kannst stattdessen tippen.',
     model: {
       missing:
-        'Um Sprache selbst in Text umzuwandeln, braucht dein Handy das Sprachpaket für die Sprache der Zeitung. Es lädt das einmal herunter. Deine Stimme verlässt dieses Handy nie.',
+        'Damit dein Handy die Sprache der Zeitung versteht, muss es einmal ein Sprachpaket laden. Deine Stimme verlässt dieses Handy nie.',
       download: 'Sprachpaket laden',
       pending:
         'Der Download ist bei deinem Handy angefordert. Das kann ein paar Minuten dauern und wartet vielleicht auf WLAN.',

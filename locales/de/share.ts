@@ -10,7 +10,7 @@ export const share: typeof english = {
   photosAndText_one: '1 Foto und ein Text',
   photosAndText_other: '{{count}} Fotos und ein Text',
   choose: 'Für welche Zeitung?',
-  draftHint: 'Daraus wird ein Entwurf. Gedruckt wird er erst, wenn du ihn einreichst.',
+  draftHint: 'Es bleibt ein Entwurf, bis du ihn einreichst.',
   split:
     'In eine Bildergeschichte passen {{limit}} Fotos, deshalb entstehen {{draftCount}} Entwürfe. Der erste öffnet sich gleich, und du findest alle in der Redaktion.',
   skipped_one: 'Eine Datei fehlt, weil Inkfold sie nicht als Foto oder Text öffnen kann.',

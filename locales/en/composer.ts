@@ -249,7 +249,7 @@ export const composer = {
       'This phone can’t turn speech in the paper’s language into text by itself, and Inkfold never sends your voice anywhere. You can type instead.',
     model: {
       missing:
-        'To turn speech into text by itself, your phone needs the language pack for the paper’s language. It downloads that once. Your voice never leaves this phone.',
+        'Your phone needs a one-time download to understand the paper’s language. Your voice never leaves this phone.',
       download: 'Download language pack',
       pending:
         'Your phone has been asked to download it. That can take a few minutes, and may wait for Wi-Fi.',

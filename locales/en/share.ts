@@ -8,7 +8,7 @@ export const share = {
   photosAndText_one: '1 photo and a text',
   photosAndText_other: '{{count}} photos and a text',
   choose: 'For which paper?',
-  draftHint: 'It opens as a draft. Nothing is printed until you submit it.',
+  draftHint: 'It stays a draft until you submit it.',
   split:
     'One picture story holds {{limit}} photos, so these become {{draftCount}} drafts. The first opens next, and you’ll find them all in the Newsroom.',
   skipped_one: 'One item was left out, because it isn’t a photo or text that Inkfold can open.',

@@ -1,7 +1,7 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { getAndroidChannelId } from '@inkfold/core/getAndroidChannelId';
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
-import { listWarningTimes } from '@inkfold/core/time/listWarningTimes';
+import { getFirstWarningTime, listWarningTimes } from '@inkfold/core/time/listWarningTimes';
 import { isDaytime } from '@inkfold/core/time/zonedTime';
 
 import { createFormatter } from '@/locales/createFormatter';
@@ -54,8 +54,11 @@ function listCircleWarnings(
   if (!issue) return [];
   const t = i18n.getFixedT(device.language);
   const time = createFormatter(t, device).formatPublishDateTime(issue.publishAt, device.timeZone);
-  const [firstTime, lastTime] = listWarningTimes(issue.publishAt, device.timeZone);
-  return (kind === 'draft' ? [firstTime] : [firstTime, lastTime])
+  const times =
+    kind === 'draft'
+      ? [getFirstWarningTime(issue.publishAt, device.timeZone)]
+      : listWarningTimes(issue.publishAt, device.timeZone, now);
+  return times
     .filter((showAt) => showAt > now)
     .map((showAt) => {
       const isSilent = !isDaytime(showAt, device.timeZone);
