@@ -5,6 +5,7 @@ import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/Services';
 import { sendInBackground } from '@/state/deadlines/sendInBackground';
 import { handlePush } from '@/state/notifications/handlePush';
+import { prefetchPushedIssue } from '@/state/notifications/prefetchPushedIssue';
 import { SessionCache } from '@/state/session/SessionCache';
 import { getMessageContent } from '@/state/widget/widgetContent';
 
@@ -16,8 +17,10 @@ export function registerApp(services: Services): void {
   const { language } = services.getDeviceLocale();
   void i18n.changeLanguage(language);
   services.homeWidget.initialize(getMessageContent('signedOut', language));
-  services.notifications.setPushHandler((data) => handlePush(services, data));
   const sessions = new SessionCache(services);
+  services.notifications.setPushHandler(async (data) => {
+    await Promise.all([handlePush(services, data), prefetchPushedIssue(services, sessions, data)]);
+  });
   services.backgroundTask.setHandler(() => sendInBackground(services, sessions));
   registerRootComponent(() => <App services={services} sessions={sessions} />);
 }

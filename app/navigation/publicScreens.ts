@@ -1,6 +1,6 @@
-import { SampleIssueScreen } from '../reader/SampleIssueScreen';
 import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { TermsScreen } from '../settings/TermsScreen';
+import { SampleIssueScreen } from './deferredScreens';
 
 /** Only a swipe from the edge goes back, because a swipe anywhere else turns the page. */
 export const READER_OPTIONS = { fullScreenGestureEnabled: false };

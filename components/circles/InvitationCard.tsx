@@ -1,7 +1,8 @@
+import { createQrCodePath } from '@inkfold/core/createQrCodePath';
 import type { PaperStyleId } from '@inkfold/core/primitives';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { APP_FONTS } from '@/constants/fonts';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
@@ -70,10 +71,13 @@ interface InviteCodeProps {
 /** The link as a QR code above the code to type, for an `InvitationCard`. */
 export function InviteCode({ link, code, qrLabel, caption }: InviteCodeProps) {
   const colors = useColors();
+  const { data, moduleCount } = createQrCodePath(link);
   return (
     <>
       <View accessible role="img" aria-label={qrLabel}>
-        <QRCode value={link} size={QR_SIZE} color={colors.header} backgroundColor={colors.sheet} />
+        <Svg width={QR_SIZE} height={QR_SIZE} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
+          <Path d={data} fill={colors.header} />
+        </Svg>
       </View>
       <Column gap="xs">
         <AppText

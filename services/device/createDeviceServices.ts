@@ -5,7 +5,7 @@ import { homeWidget } from '@/widgets/homeWidget';
 import type { DeviceServices } from '../Services';
 import { appStore } from './appStore';
 import { backgroundTask } from './backgroundTask';
-import { cartoonRenderer } from './cartoon/cartoonRenderer';
+import { cartoonRenderer } from './deferredSkia';
 import { dictation } from './dictation';
 import { draftingModel } from './draftingModel';
 import { excludeFilesFromBackup } from './excludeFilesFromBackup';

@@ -76,6 +76,16 @@ export class IssueCache {
     };
   }
 
+  /** Stores a new issue and the photo of its front page, so that it opens without waiting. */
+  async prefetchIssue(issueId: string): Promise<void> {
+    const issue = await this.database.getDocument(getIssueSpec(issueId));
+    if (issue?.status !== 'published') return;
+    const storedRevision = this.storage.getRecord(issueId)?.issue.revision ?? 0;
+    if (storedRevision < issue.revision) await this.downloadIssue(issue);
+    const key = issue.cover?.photo?.key;
+    if (key) await this.photos.getPhoto(issue.circleId, key, PAGE_RENDITION_SIZE);
+  }
+
   /** Replaces the stored copy if the server has a newer revision, or deletes it if that requires an update. */
   async refreshIssue(storedIssue: Issue): Promise<void> {
     const issue = await this.database.getDocument(getIssueSpec(storedIssue.id));

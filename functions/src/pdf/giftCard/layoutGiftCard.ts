@@ -1,3 +1,4 @@
+import { createQrCodePath } from '@inkfold/core/createQrCodePath';
 import type { GiftInvite } from '@inkfold/core/contracts/specialEditions';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
@@ -14,7 +15,6 @@ import type {
 import { PAPER_STYLES, type ColorRole } from '@inkfold/core/typesetting/paperStyles';
 import { getDirection } from '@inkfold/core/typesetting/text/scripts';
 import { sum } from 'es-toolkit';
-import { toQR } from 'toqr';
 
 import { wrapNativeText } from '../text/wrapNativeText';
 import { GIFT_CARD_TEXT } from './giftCardText';
@@ -37,19 +37,15 @@ const { fonts } = PAPER_STYLES.celebration;
 
 /** Returns the code as one path, `size` points wide. The caller leaves a blank margin around it. */
 function createQrCodeElement(text: string, x: number, y: number, size: number): PathElement {
-  const modules = toQR(text);
-  const rowLength = Math.sqrt(modules.length);
-  const squares = [...modules].map((isDark, index) =>
-    isDark ? `M${index % rowLength} ${Math.floor(index / rowLength)}h1v1h-1z` : '',
-  );
+  const { data, moduleCount } = createQrCodePath(text);
   return {
     kind: 'path',
     x,
     y,
     width: size,
     height: size,
-    data: squares.join(''),
-    scale: size / rowLength,
+    data,
+    scale: size / moduleCount,
     fill: 'text',
     stroke: null,
     strokeWidth: 0,
