@@ -6,7 +6,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 // Jest runs CommonJS, so it must transform the packages that ship only ES modules.
 const ES_MODULE_PACKAGES =
-  'fontkit|linebreak|restructure|unicode-trie|unicode-properties|dfa|brotli|p-map|p-retry|is-network-error|cspell-trie-lib';
+  'fontkit|linebreak|restructure|unicode-trie|unicode-properties|dfa|brotli|p-map|p-retry|is-network-error|cspell-trie-lib|@exodus/bytes';
 
 // Thursday, 18:30 in Berlin: 62.5 hours before a publication on Sunday at 09:00.
 const fakeTimers = { now: Date.parse('2027-01-07T17:30:00Z') };

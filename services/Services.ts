@@ -83,12 +83,12 @@ export interface TextSharing {
   shareText(subject: string, message: string): Promise<void>;
 }
 
-export type TextFileResult =
-  { status: 'picked'; text: string } | { status: 'canceled' | 'tooLarge' };
+export type PickedFile =
+  { status: 'picked'; bytes: Uint8Array } | { status: 'canceled' | 'tooLarge' };
 
 export interface FilePicker {
-  /** Opens the system file picker, and decodes the file as UTF-8. A file over `maxByteCount` is not read. */
-  pickTextFile(maxByteCount: number): Promise<TextFileResult>;
+  /** Opens the system file picker. A file over `maxByteCount` is not read. */
+  pickFile(maxByteCount: number): Promise<PickedFile>;
 }
 
 export interface LocationSource {

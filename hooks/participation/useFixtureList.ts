@@ -42,9 +42,11 @@ export function useFixtureList({ timeZone }: Circle, teams: Team[]): FixtureList
   }
 
   async function readFile() {
-    const file = await filePicker.pickTextFile(LIMITS.importBytes);
+    const file = await filePicker.pickFile(LIMITS.importBytes);
     if (file.status === 'tooLarge') setResult({ errorCode: 'tooLarge' });
-    if (file.status === 'picked') await readText(file.text);
+    if (file.status !== 'picked') return;
+    const { decodeTextFile } = await import('@inkfold/core/fixtures/decodeTextFile');
+    await readText(decodeTextFile(file.bytes));
   }
 
   const readers = { field: () => readText(text), clipboard: readClipboard, file: readFile };

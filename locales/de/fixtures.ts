@@ -47,6 +47,8 @@ export const fixtures: typeof english = {
     noFixtures: 'Keine Termine gefunden. Jede Zeile braucht ein Datum und einen Gegner.',
     headerMissing:
       'Die Spalten sind nicht zu erkennen. Setz eine Zeile mit Überschriften davor, etwa Datum, Zeit, Gegner, H/A, Team und Ort.',
+    columnsRepeated:
+      'Hier stehen zwei Tabellen nebeneinander. Setz sie untereinander oder importiere eine nach der anderen.',
     calendarUnreadable:
       'Diese Kalenderdatei ist beschädigt oder unvollständig. Lade sie noch einmal herunter.',
     encodingUnsupported:

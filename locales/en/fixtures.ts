@@ -44,6 +44,8 @@ export const fixtures = {
     noFixtures: 'No fixtures found. Each row needs a date and an opponent.',
     headerMissing:
       'We can’t tell which column is which. Put a row of headings first, such as Date, Time, Opponent, H/A, Team and Place.',
+    columnsRepeated:
+      'There are two tables side by side. Put one below the other, or import one at a time.',
     calendarUnreadable: 'This calendar file is damaged or incomplete. Download it again.',
     encodingUnsupported:
       'This file can’t be read. Choose an .ics file, save the table as “CSV UTF-8”, or copy its rows and paste them.',

@@ -111,7 +111,7 @@ export function createTestServices(userId = 'anna') {
     speech: new FakeSpeech(),
     storage: new MemoryStorage(),
     appStore: { openListing: jest.fn(async () => {}), requestReview: jest.fn(async () => {}) },
-    filePicker: { pickTextFile: jest.fn(async () => ({ status: 'canceled' })) },
+    filePicker: { pickFile: jest.fn(async () => ({ status: 'canceled' })) },
     textSharing: { shareText: jest.fn(async () => {}) },
     viewCapture: { captureView: jest.fn(async () => btoa('JPEG')) },
     views: { pickerPresentation: 'dialog', DateTimePicker: View, SheetTextInput: TextInput },
