@@ -26,6 +26,9 @@ export interface MatchResult {
   venue: Venue | null;
 }
 
+/** Both sides' points, as in `2-1` or `3:0`. `187-6` is an innings, and `12:30` may be a time. */
+const SCORE_PAIR = /^(\d{1,2}) ?(?:[-–]|:(?= ?\d$)) ?(\d{1,2})$/;
+
 export function isMatchField(name: KindField): name is MatchFieldName {
   return listKindFields('match').includes(name);
 }
@@ -35,17 +38,26 @@ export function isNumericScore(score: string): boolean {
   return /^(?:\d+(?:[.,]\d+)?|\d* ?½)$/.test(score);
 }
 
-function createSide(name = '', score = ''): MatchSide {
-  return { name: normalizeLine(name), score: normalizeLine(score) };
+/** Returns the own and the opponent's score. A `SCORE_PAIR` alone in `ownScore` holds both. */
+function getScores({ ownScore = '', opponentScore = '' }: MatchFields): [string, string] {
+  const scores: [string, string] = [normalizeLine(ownScore), normalizeLine(opponentScore)];
+  const [, first, second] = SCORE_PAIR.exec(scores[0]) ?? [];
+  return first && second && scores[1] === '' ? [first, second] : scores;
 }
 
 /** Returns null for other kinds, for a removed match and for the later parts of a picture story. */
 export function findMatchResult(fields: MatchFields): MatchResult | null {
   if (fields.kind !== 'match') return null;
-  const own = createSide(fields.teamName, fields.ownScore);
-  const opponent = createSide(fields.opponent, fields.opponentScore);
+  const [ownScore, opponentScore] = getScores(fields);
+  const own = { name: normalizeLine(fields.teamName ?? ''), score: ownScore };
+  const opponent = { name: normalizeLine(fields.opponent ?? ''), score: opponentScore };
   if (!own.score && !opponent.score && !opponent.name) return null;
   return { own, opponent, venue: venueSchema.safeParse(fields.venue).data ?? null };
+}
+
+/** Equal for the same result from several posts. */
+export function getResultKey(result: MatchResult): string {
+  return JSON.stringify(result).toLowerCase();
 }
 
 /** Returns whether one side's score can state the whole result, as `w/o` or `6-4 6-2` does. */

@@ -3,7 +3,12 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { Story } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
 import { formatMatchSentence, formatMatchTitle, formatScore } from '../../paperText/matchFormats';
-import { findMatchResult, isBareResult, type MatchResult } from '../../posts/matchResult';
+import {
+  findMatchResult,
+  getResultKey,
+  isBareResult,
+  type MatchResult,
+} from '../../posts/matchResult';
 import type { Language } from '../../primitives';
 import type { Passage } from '../text/Passage';
 import type { Article, TableBlock, TextBlock } from './Article';
@@ -37,7 +42,7 @@ function sortByTeam(entries: ResultEntry[], language: Language): ResultEntry[] {
 /** Of equal results from several posts, a bare one stays, because only its row can open it. */
 function omitDuplicates(entries: ResultEntry[]): ResultEntry[] {
   const bareFirst = sortBy(entries, [({ story }) => Number(!isBareResult(story))]);
-  const kept = new Set(uniqBy(bareFirst, ({ result }) => JSON.stringify(result).toLowerCase()));
+  const kept = new Set(uniqBy(bareFirst, ({ result }) => getResultKey(result)));
   return entries.filter((entry) => kept.has(entry));
 }
 
