@@ -31,6 +31,7 @@ const ENGLISH_TEXT = {
   countLabels: {
     issues: ['issue', 'issues'],
     stories: ['story', 'stories'],
+    matches: ['match', 'matches'],
     photos: ['picture', 'pictures'],
     people: ['person wrote', 'people wrote'],
     words: ['word', 'words'],
@@ -64,6 +65,7 @@ const GERMAN_TEXT: YearbookText = {
   countLabels: {
     issues: ['Ausgabe', 'Ausgaben'],
     stories: ['Beitrag', 'Beiträge'],
+    matches: ['Spiel', 'Spiele'],
     photos: ['Bild', 'Bilder'],
     people: ['Person schrieb', 'Personen schrieben'],
     words: ['Wort', 'Wörter'],

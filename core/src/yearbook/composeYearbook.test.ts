@@ -7,6 +7,7 @@ import {
   YEARBOOK_CIRCLE,
 } from '../../../test/support/createYear';
 import { createPost } from '../../../test/support/layoutWeek';
+import { createMatch } from '../../../test/support/matches';
 import { composeYearbook } from './composeYearbook';
 import { countYear } from './countYear';
 import { listCoverPhotos } from './listCoverPhotos';
@@ -100,6 +101,12 @@ describe('countYear', () => {
     const parts = ['a', 'b'].map((id) => createPost(id, { seriesId: 'a' }));
 
     expect(countYear(createYear([createBackIssue('2026-01-04', parts)])).stories).toBe(1);
+  });
+
+  it('counts a match that two members sent once', () => {
+    const matches = [createMatch('a'), createMatch('b'), createMatch('c', { opponent: 'Oadby' })];
+
+    expect(countYear(createYear([createBackIssue('2026-01-04', matches)])).matches).toBe(2);
   });
 
   it('counts the words of stories and letters, but no emoji', () => {

@@ -1,6 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 
 import type { Story } from '../issue/IssueContent';
+import { findMatchResult, getResultKey } from '../posts/matchResult';
 import { listPeople } from './listPeople';
 import { listAnswers, listIssueStories, listLetters, type Yearbook } from './Yearbook';
 
@@ -17,6 +18,11 @@ export function countPhotos(stories: readonly Story[]): number {
   return sumBy(stories, ({ photos }) => photos.length);
 }
 
+/** As in the results box, a result that several of one issue's `stories` hold counts once. */
+function countMatches(stories: readonly Story[]): number {
+  return new Set(stories.flatMap((story) => findMatchResult(story) ?? []).map(getResultKey)).size;
+}
+
 function countWords(texts: string[]): number {
   return sumBy(texts, (text) => text.match(/\S*[\p{L}\p{N}]\S*/gu)?.length ?? 0);
 }
@@ -30,6 +36,7 @@ export function countYear(yearbook: Yearbook) {
   return {
     issues: issues.length,
     stories: countStories(issues.flatMap((issue) => issue.stories)),
+    matches: sumBy(issues, (issue) => countMatches(issue.stories)),
     photos: countPhotos(stories),
     people: listPeople(yearbook).length,
     words: countWords([
