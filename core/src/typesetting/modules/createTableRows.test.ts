@@ -55,6 +55,15 @@ describe('a table', () => {
     ]);
   });
 
+  it('keeps its columns well apart on a wide page although a cell wraps', () => {
+    const table = createTable([`Sat 16 Jan|Ladies|${'Loughborough '.repeat(12)}`], false);
+
+    const page = drawBlocks([table], { width: 500 });
+
+    const date = findCell(page, 'Sat 16 Jan');
+    expect(findCell(page, 'Ladies').x - date.x - date.width).toBeGreaterThan(14);
+  });
+
   it('puts the first column on a line of its own when the columns cannot fit side by side', () => {
     const table = createTable(['Ashby Rovers|12|19|11|22|140|115|28'], false);
 

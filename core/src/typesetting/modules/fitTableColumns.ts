@@ -1,4 +1,4 @@
-import { range, sum, sumBy } from 'es-toolkit';
+import { clamp, range, sum, sumBy } from 'es-toolkit';
 
 import { EPSILON } from '../arithmetic';
 
@@ -19,6 +19,10 @@ export interface TableColumn {
 
 /** The most that every column widens, as a multiple of the gap. */
 const MAX_BASE_GROWTH = 4;
+/** Where cells wrap, the most that the gap widens, as a multiple of itself. */
+const MAX_GAP_GROWTH = 2;
+/** The width that the widest column keeps before the gap widens, as a multiple of the gap. */
+const MIN_WRAPPED_WIDTH = 36;
 
 /** Returns the narrowest width of `extents` side by side. */
 export function getMinTableWidth(extents: readonly ColumnExtent[], gap: number): number {
@@ -52,16 +56,27 @@ function growColumns(extents: readonly ColumnExtent[], spareWidth: number, gap: 
   );
 }
 
+/** Returns the gap of a table whose cells wrap. It widens where the widest column has width to spare. */
+function getWrappedGap(extents: readonly ColumnExtent[], width: number, gap: number): number {
+  const gapCount = extents.length - 1;
+  if (gapCount === 0) return gap;
+  const widestWidth = Math.max(...shrinkColumns(extents, width - gap * gapCount));
+  return gap + clamp((widestWidth - MIN_WRAPPED_WIDTH * gap) / gapCount, 0, MAX_GAP_GROWTH * gap);
+}
+
 function fitTier(
   extents: readonly ColumnExtent[],
   firstIndex: number,
   width: number,
-  gap: number,
+  minGap: number,
 ): TableColumn[] {
-  const contentWidth = width - gap * (extents.length - 1);
-  const spareWidth = contentWidth - sumBy(extents, (extent) => extent.maxWidth);
-  const widths =
-    spareWidth >= 0 ? growColumns(extents, spareWidth, gap) : shrinkColumns(extents, contentWidth);
+  const gapCount = extents.length - 1;
+  const spareWidth = width - minGap * gapCount - sumBy(extents, (extent) => extent.maxWidth);
+  const isWrapped = spareWidth < 0;
+  const gap = isWrapped ? getWrappedGap(extents, width, minGap) : minGap;
+  const widths = isWrapped
+    ? shrinkColumns(extents, width - gap * gapCount)
+    : growColumns(extents, spareWidth, gap);
   return widths.map((columnWidth, index) => ({
     index: firstIndex + index,
     x: sum(widths.slice(0, index)) + index * gap,
