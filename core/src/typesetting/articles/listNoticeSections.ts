@@ -11,6 +11,7 @@ import { createProseBlocks, createRichPassage } from './createProseBlocks';
 
 export const WEATHER_ID = 'weather';
 export const HOLIDAY_ID = 'holiday';
+export const FIXTURES_SECTION_ID = 'notices/fixtures';
 
 type CalendarGroup = keyof PaperText['calendar'];
 

@@ -14,7 +14,7 @@ import {
 import { createCircleSection } from './createCircleSection';
 import { createPuzzleSection } from './createPuzzleSection';
 import { listMessageSections } from './listMessageSections';
-import { listNoticeSections } from './listNoticeSections';
+import { FIXTURES_SECTION_ID, listNoticeSections } from './listNoticeSections';
 import { listStoryArticles } from './listStoryArticles';
 
 export const FRONT_SECTION_ID = 'front';
@@ -104,7 +104,7 @@ function listInnerSections(
 ): ArticleSection[] {
   const [fixtureSections, noticeSections] = partition(
     listNoticeSections(content, text),
-    ({ id }) => id === 'notices/fixtures',
+    ({ id }) => id === FIXTURES_SECTION_ID,
   );
   const openingSections = takeWhile(storySections, ({ placement }) => placement !== 'named');
   return [

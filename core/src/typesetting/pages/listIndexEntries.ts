@@ -1,5 +1,6 @@
 import { listStories, type IssueContent } from '../../issue/IssueContent';
 import type { ArticleSection } from '../articles/Article';
+import { FIXTURES_SECTION_ID } from '../articles/listNoticeSections';
 import { isFrontSection } from '../articles/listSections';
 import type { LayoutContext } from '../LayoutContext';
 import type { IndexEntry } from './drawIndex';
@@ -8,7 +9,12 @@ import type { LayoutItem } from './LayoutItem';
 /** So few stories and one more section make two or three wide pages, which need no index. */
 const MAX_UNINDEXED_STORY_COUNT = 10;
 
-/** The stories that simply follow the lead, and boxes that may be anywhere, need no entry. */
+/** The stories that simply follow the lead need no entry, nor does any floating box but the fixtures. */
+function hasIndexEntry({ id, placement }: ArticleSection, index: number): boolean {
+  if (placement === 'floating') return id === FIXTURES_SECTION_ID;
+  return index > 0 || placement !== 'news';
+}
+
 export function listSectionEntries(
   context: LayoutContext,
   content: IssueContent,
@@ -16,9 +22,7 @@ export function listSectionEntries(
 ): IndexEntry[] {
   const entries = sections
     .filter((section) => !isFrontSection(section))
-    .filter(
-      ({ placement }, index) => placement !== 'floating' && (index > 0 || placement !== 'news'),
-    )
+    .filter(hasIndexEntry)
     .map(({ id, title }) => ({ anchorId: id, title }));
   const isShortIssue =
     context.isWide &&
