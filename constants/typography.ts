@@ -2,11 +2,14 @@ import type { TextStyle } from 'react-native';
 
 import { APP_FONTS } from './fonts';
 
+/** The font's default digits are old-style, in which a score's 0 reads as the letter o. */
+const TITLE_FONT: TextStyle = { fontFamily: APP_FONTS.title, fontVariant: ['lining-nums'] };
+
 export const TEXT_STYLES = {
-  display: { fontFamily: APP_FONTS.title, fontSize: 28, lineHeight: 36 },
-  title: { fontFamily: APP_FONTS.title, fontSize: 24, lineHeight: 31 },
-  heading: { fontFamily: APP_FONTS.title, fontSize: 20, lineHeight: 26 },
-  subheading: { fontFamily: APP_FONTS.title, fontSize: 18, lineHeight: 24 },
+  display: { ...TITLE_FONT, fontSize: 28, lineHeight: 36 },
+  title: { ...TITLE_FONT, fontSize: 24, lineHeight: 31 },
+  heading: { ...TITLE_FONT, fontSize: 20, lineHeight: 26 },
+  subheading: { ...TITLE_FONT, fontSize: 18, lineHeight: 24 },
   prose: { fontFamily: APP_FONTS.prose, fontSize: 18, lineHeight: 27 },
   quote: { fontFamily: APP_FONTS.quote, fontSize: 18, lineHeight: 26 },
   figure: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
