@@ -1,3 +1,4 @@
+import type { PostKind } from '@inkfold/core/posts/postKinds';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ export function WritePostScreen({
 }: StaticScreenProps<{ circleId: string; draftId?: string }>) {
   const { t } = useTranslation();
   const ownCircle = useCircle(route.params.circleId);
-  const [finishedPostCount, setFinishedPostCount] = useState(0);
+  const [finishedKinds, setFinishedKinds] = useState<PostKind[]>([]);
   if (!ownCircle.data) {
     return (
       <Screen header={<AppBar title={t('common.tabs.write')} leading="close" />}>
@@ -23,10 +24,12 @@ export function WritePostScreen({
   }
   return (
     <Composer
-      key={`${route.params.circleId}/${finishedPostCount}`}
+      key={`${route.params.circleId}/${finishedKinds.length}`}
       {...ownCircle.data}
-      existingDraftId={finishedPostCount === 0 ? route.params.draftId : undefined}
-      onWriteAnother={() => setFinishedPostCount(finishedPostCount + 1)}
+      existingDraftId={finishedKinds.length === 0 ? route.params.draftId : undefined}
+      // A club enters a weekend's results one after the other.
+      initialKind={finishedKinds.at(-1) === 'match' ? 'match' : undefined}
+      onWriteAnother={(kind) => setFinishedKinds([...finishedKinds, kind])}
     />
   );
 }

@@ -1,7 +1,8 @@
+import type { PostKind } from '@inkfold/core/posts/postKinds';
 import { useState } from 'react';
 
 import type { OwnCircle } from '@/hooks/circles/useCircles';
-import { useOpenDraft } from '@/hooks/drafts/useDrafts';
+import { useDraftValue, useOpenDraft } from '@/hooks/drafts/useDrafts';
 import { usePostStatus } from '@/hooks/drafts/usePostStatus';
 
 import { ComposerForm } from './ComposerForm';
@@ -9,12 +10,20 @@ import { SubmissionResult } from './SubmissionResult';
 
 interface ComposerProps extends OwnCircle {
   existingDraftId?: string;
-  onWriteAnother(): void;
+  initialKind?: PostKind;
+  onWriteAnother(finishedKind: PostKind): void;
 }
 
 /** Shows the form, or where the post stands once it is submitted or can no longer be changed. */
-export function Composer({ circle, membership, existingDraftId, onWriteAnother }: ComposerProps) {
-  const draftId = useOpenDraft({ circle, membership }, existingDraftId);
+export function Composer({
+  circle,
+  membership,
+  existingDraftId,
+  initialKind,
+  onWriteAnother,
+}: ComposerProps) {
+  const draftId = useOpenDraft({ circle, membership }, existingDraftId, initialKind);
+  const kind = useDraftValue(draftId, ({ fields }) => fields.kind);
   const status = usePostStatus(draftId, circle);
   const [isResultRequested, setIsResultRequested] = useState(false);
   const isPrinted = status.name === 'printed' || status.name === 'removalTooLate';
@@ -28,7 +37,7 @@ export function Composer({ circle, membership, existingDraftId, onWriteAnother }
         circle={circle}
         status={status}
         onEdit={() => setIsResultRequested(false)}
-        onWriteAnother={onWriteAnother}
+        onWriteAnother={() => onWriteAnother(kind)}
       />
     );
   }

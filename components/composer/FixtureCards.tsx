@@ -1,7 +1,7 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Team } from '@inkfold/core/documents/team';
 import type { PastFixture } from '@inkfold/core/fixtures/listPastFixtures';
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,16 +10,20 @@ import { ScrollView } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useDraftValue } from '@/hooks/drafts/useDrafts';
+import { useDraftValue, useHasDraft } from '@/hooks/drafts/useDrafts';
 import { usePastFixtures } from '@/hooks/participation/useEvents';
 import { useFormatter } from '@/hooks/ui/useFormatter';
+import type { Draft } from '@/state/drafts/Draft';
 
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
+import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 const MAX_FIXTURE_COUNT = 30;
 const MAX_CARD_WIDTH = 260;
+const ICON_SIZE = 18;
 
 interface FixtureCardsProps {
   draftId: string;
@@ -30,10 +34,11 @@ interface FixtureCardsProps {
 
 function FixtureCard({
   draftId,
+  circle,
   teams,
   fixture,
   onSelect,
-}: Omit<FixtureCardsProps, 'circle'> & { fixture: PastFixture }) {
+}: FixtureCardsProps & { fixture: PastFixture }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { drafts } = useSession();
@@ -43,10 +48,16 @@ function FixtureCard({
   const team = teams.find(({ id }) => id === fixture.teamId);
   const teamId = team?.id ?? null;
   const venue = homeOrAway === 'unknown' ? '' : homeOrAway;
-  const isSelected = useDraftValue(
-    draftId,
-    ({ fields }) =>
-      fields.opponent === opponent && fields.teamId === teamId && fields.venue === venue,
+  const isForFixture = ({ fields }: Draft) =>
+    fields.opponent === opponent && fields.teamId === teamId && fields.venue === venue;
+  const isSelected = useDraftValue(draftId, isForFixture);
+  const isEntered = useHasDraft(
+    (draft) =>
+      draft.id !== draftId &&
+      draft.circleId === circle.id &&
+      draft.intent === 'submit' &&
+      draft.fields.kind === 'match' &&
+      isForFixture(draft),
   );
   const details = [team?.name, venue && t(`composer.match.venues.${venue}`), formatDayMonth(date)]
     .filter(Boolean)
@@ -61,14 +72,19 @@ function FixtureCard({
   return (
     <Touchable
       role="radio"
-      label={`${opponent}, ${details}`}
+      label={compact([opponent, details, isEntered && t('composer.match.entered')]).join(', ')}
       aria-checked={isSelected}
       style={[styles.card, isSelected && styles.selected]}
       onPress={selectFixture}
     >
-      <AppText variant="strong" color={isSelected ? 'onPrimary' : 'primary'} numberOfLines={1}>
-        {opponent}
-      </AppText>
+      <Row gap="xs">
+        {isEntered && (
+          <Icon name="check-circle" size={ICON_SIZE} color={isSelected ? 'onPrimary' : 'success'} />
+        )}
+        <AppText variant="strong" color={isSelected ? 'onPrimary' : 'primary'} numberOfLines={1}>
+          {opponent}
+        </AppText>
+      </Row>
       <AppText variant="small" color={isSelected ? 'onPrimary' : 'muted'}>
         {details}
       </AppText>
@@ -77,10 +93,10 @@ function FixtureCard({
 }
 
 /** Recent fixtures, which fill in all but the score. Those of the draft's initial team are first. */
-export function FixtureCards({ circle, ...props }: FixtureCardsProps) {
+export function FixtureCards(props: FixtureCardsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fixtures = usePastFixtures(circle);
+  const fixtures = usePastFixtures(props.circle);
   const [initialTeamId] = useState(useDraftValue(props.draftId, ({ fields }) => fields.teamId));
   if (fixtures.length === 0) return null;
   const sortedFixtures = sortBy(fixtures, [

@@ -1,5 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { listPostKinds } from '@inkfold/core/posts/postKinds';
+import { listPostKinds, type PostKind } from '@inkfold/core/posts/postKinds';
 import { useFocusEffect } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useLayoutEffect, useState } from 'react';
@@ -30,6 +30,13 @@ export function useDraftValue<Value>(
   );
 }
 
+/** Returns whether any of the user's unpublished posts satisfies `isMatching`. */
+export function useHasDraft(isMatching: (draft: Draft) => boolean): boolean {
+  return useStore(useSession().drafts.store.state, ({ drafts }) =>
+    Object.values(drafts).some((draft) => draft !== undefined && isMatching(draft)),
+  );
+}
+
 export function useDraftField<Name extends keyof Draft['fields']>(
   id: string,
   name: Name,
@@ -39,15 +46,22 @@ export function useDraftField<Name extends keyof Draft['fields']>(
   return [value, (nextValue) => void drafts.editFields(id, { [name]: nextValue })];
 }
 
-export function getInitialFields({ circle, membership }: OwnCircle): Partial<Draft['fields']> {
-  return { kind: listPostKinds(circle)[0], teamId: membership.teamId };
+export function getInitialFields(
+  { circle, membership }: OwnCircle,
+  kind = listPostKinds(circle)[0],
+): Partial<Draft['fields']> {
+  return { kind, teamId: membership.teamId };
 }
 
 /** Keeps a draft open while the caller is mounted, and returns its id. Without `existingId` it starts one. */
-export function useOpenDraft({ circle, membership }: OwnCircle, existingId?: string): string {
+export function useOpenDraft(
+  { circle, membership }: OwnCircle,
+  existingId?: string,
+  initialKind?: PostKind,
+): string {
   const { drafts } = useSession();
   const [id] = useState(() => existingId ?? randomUUID());
-  const [initialFields] = useState(() => getInitialFields({ circle, membership }));
+  const [initialFields] = useState(() => getInitialFields({ circle, membership }, initialKind));
   useLayoutEffect(() => {
     drafts.openDraft(id, circle.id, initialFields);
     return () => void drafts.closeDraft(id);

@@ -58,6 +58,7 @@ export const composer: typeof english = {
     opponent: 'Gegner',
     opponentPlaceholder: 'Verein oder Team',
     fixtures: 'Aus dem Spielplan übernehmen',
+    entered: 'Ergebnis eingetragen',
     venue: 'Heim oder auswärts',
     venues: { home: 'Heim', away: 'Auswärts' },
     ownScore: 'Unser Ergebnis',

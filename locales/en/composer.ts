@@ -56,6 +56,7 @@ export const composer = {
     opponent: 'Opponent',
     opponentPlaceholder: 'Club or team',
     fixtures: 'Start from a fixture',
+    entered: 'Score entered',
     venue: 'Home or away',
     venues: { home: 'Home', away: 'Away' },
     ownScore: 'Our score',
