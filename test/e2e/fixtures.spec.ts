@@ -3,6 +3,7 @@ import { readContent, writeEvent } from '../support/publication';
 import { getButton, getText, publishIssue } from './support/actions';
 import {
   chooseCalendarFile,
+  chooseFile,
   createClubWithTeams,
   createMatchLines,
   getDateInDays,
@@ -107,6 +108,20 @@ test("a league's later calendar file moves a match", async ({ openApp, backend }
       (await listCircleDocuments(backend, 'events', circleId)).map(({ date }) => date).sort(),
     )
     .toEqual([getDateInDays(9), getDateInDays(30)]);
+});
+
+test('a CSV file in Windows-1252 keeps its umlauts', async ({ openApp, backend }) => {
+  const { circleId, memberId } = await createClubWithTeams(backend);
+  const buffer = Buffer.from(`Datum;Anstoß;Gegner\r\n${getDateInDays(9)};15:00;Köln`, 'latin1');
+  const page = await openApp(memberId);
+  await openImport(page);
+
+  await chooseFile(page, { name: 'Spielplan.csv', mimeType: 'text/csv', buffer });
+  await getButton(page, 'Save 1 fixture').click();
+
+  await expect
+    .poll(() => listCircleDocuments(backend, 'events', circleId))
+    .toMatchObject([{ title: 'Köln', time: '15:00' }]);
 });
 
 test('301 fixtures are refused with the limit', async ({ openApp, backend }) => {

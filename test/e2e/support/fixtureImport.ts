@@ -31,12 +31,18 @@ export async function previewRows(page, rows) {
   await getButton(page, 'Show preview').click();
 }
 
-export async function chooseCalendarFile(page, text) {
+export async function chooseFile(page, file) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, /^Choose a file/).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'league.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+  await (await fileChooser).setFiles(file);
+}
+
+export function chooseCalendarFile(page, text) {
+  return chooseFile(page, {
+    name: 'league.ics',
+    mimeType: 'text/calendar',
+    buffer: Buffer.from(text),
+  });
 }
 
 /** Returns the content lines of an all-day event. */
