@@ -8,6 +8,7 @@ import {
   type CircleDate,
 } from '../calendar/CircleDate';
 import { listDueFixtures, listDueOccurrences, type Calendar } from '../calendar/scheduleDates';
+import { sortCalendarEntries } from '../calendar/sortCalendarEntries';
 import { getYearCount } from '../calendar/yearlyDates';
 import type { Team } from '../documents/team';
 import type { CalendarEntry, FixtureEntry, Story } from '../issue/IssueContent';
@@ -37,7 +38,6 @@ function getPrintedDetails({ details }: CircleDate, teams: Team[]) {
   };
 }
 
-/** Returns the entries by day, and within a day by time. */
 export function composeCalendar(calendar: Calendar, teams: Team[]): CalendarEntry[] {
   const entries = listDueOccurrences(calendar).map(
     ({ circleDates: [circleDate], date }): CalendarEntry => {
@@ -54,7 +54,7 @@ export function composeCalendar(calendar: Calendar, teams: Team[]): CalendarEntr
       };
     },
   );
-  return sortBy(entries, ['date', ({ time }) => time ?? '']);
+  return sortCalendarEntries(entries);
 }
 
 export function composeFixtures(calendar: Calendar, teams: Team[]): FixtureEntry[] {

@@ -1,6 +1,7 @@
-import { isEqual, sortBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import { listPostDates } from '../calendar/CircleDate';
+import { sortCalendarEntries } from '../calendar/sortCalendarEntries';
 import type { CalendarEntry, IssueContent, LetterGroup, Story } from '../issue/IssueContent';
 import { filterCrosswordClues } from '../puzzles/filterCrosswordClues';
 import type { CrosswordClue } from '../puzzles/puzzleSchemas';
@@ -16,7 +17,7 @@ function correctCalendar(content: IssueContent, stories: Map<string, Story>): Ca
       .filter(({ date }) => date === entry.date || date >= content.date)
       .map(({ title, date }) => ({ ...entry, title, date }));
   });
-  return sortBy(entries, ['date']);
+  return sortCalendarEntries(entries);
 }
 
 /**

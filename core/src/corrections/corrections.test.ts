@@ -261,6 +261,18 @@ describe('quotations', () => {
     expect(calendar).toEqual([]);
   });
 
+  it('keep the calendar of one day in the order of time', () => {
+    const content = composePosts([FUNERAL]);
+    const choir = { id: 'choir', title: 'Choir', date: '2027-03-08', time: '19:00' };
+
+    const { calendar } = correctPosts(
+      { ...content, calendar: [choir, ...content.calendar] },
+      { ...FUNERAL, eventTime: '2027-03-08' },
+    );
+
+    expect(calendar.map(({ title }) => title)).toEqual(['Service', 'Choir']);
+  });
+
   it('give the letters of a later issue the new headline', () => {
     const post = createPost('post');
     const source = correctPosts(composePosts([post]), { ...post, headline: 'Goats' });
