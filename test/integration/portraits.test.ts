@@ -89,6 +89,15 @@ describe('setPortrait', () => {
     expect(await readPortrait()).toEqual(portrait);
   });
 
+  it('counts an unreadable file towards the daily limit', async () => {
+    const request = { circleIds: [circleId], base64: 'AAAA' };
+
+    await expect(backend.call(setPortraitContract, authorId, request)).rejects.toThrow();
+
+    const { docs } = await backend.services.firestore.collection('rateLimits').get();
+    expect(docs.map((counter) => counter.get('count'))).toEqual([1]);
+  });
+
   it('yields a key that an editor cannot use as the logo', async () => {
     const { key } = await setPortrait();
 

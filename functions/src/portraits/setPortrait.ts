@@ -70,9 +70,9 @@ export async function setPortrait(
   const circleIds = uniq(request.circleIds);
   const bytes = decodeBase64(request.base64);
   await Promise.all(circleIds.map((circleId) => requireMember(services.db, circleId, userId)));
+  await consumeRateLimit(services, UPLOAD_RATE_LIMIT, userId);
   const { createPortraitRenditions } = await import('../media/createRenditions');
   const renditions = await createPortraitRenditions(bytes);
-  await consumeRateLimit(services, UPLOAD_RATE_LIMIT, userId);
   await pMap(
     circleIds,
     async (circleId) => {
