@@ -1,5 +1,7 @@
 import { nudgeMembersContract } from '@inkfold/core/contracts/newsroom';
+import { pick } from 'es-toolkit';
 
+import { sendNudge as runNudgeTask } from '../../functions/src/reminders/nudgeMembers';
 import { createTestBackend } from '../support/createTestBackend';
 import { createTestCircle, createTestMember, createTestPost } from '../support/documents';
 import { publishOpenIssue, readCircle } from '../support/publication';
@@ -62,6 +64,19 @@ it('is sent once if two editors request it at the same time', async () => {
   await sendNudge();
 
   expect(listNudgedIds().filter((userId) => userId === memberId)).toHaveLength(1);
+});
+
+it('is sent by the retry of a task that failed to read the recipients', async () => {
+  const { services } = backend;
+  const payload = pick(circle, ['circleId', 'issueId', 'editorId']);
+  jest.spyOn(services.db.memberships, 'where').mockImplementationOnce(() => {
+    throw new Error('UNAVAILABLE');
+  });
+  await expect(runNudgeTask(services, payload)).rejects.toThrow('UNAVAILABLE');
+
+  await runNudgeTask(services, payload);
+
+  expect(listNudgedIds()).toEqual([memberId]);
 });
 
 it('is available again for the next issue', async () => {

@@ -56,12 +56,13 @@ function claimNudge(
 /** Pushes to the members who have sent nothing, at most once for each issue. It stores no recipient. */
 export async function sendNudge(services: FunctionServices, payload: NudgePayload): Promise<void> {
   const { circleId, issueId, editorId } = payload;
-  const circle = await claimNudge(services, payload);
-  if (!circle) return;
+  // Read before the claim, so that a failed read leaves the nudge to the retry.
   const [memberIds, contributorIds] = await Promise.all([
     listOtherMemberIds(services.db, circleId, editorId),
     listContributorIds(services.db, circleId),
   ]);
+  const circle = await claimNudge(services, payload);
+  if (!circle) return;
   const number = getOpenIssueNumber(circle);
   await notifyUsers(services, difference(memberIds, contributorIds), {
     title: circle.name,
