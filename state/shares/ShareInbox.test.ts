@@ -109,6 +109,19 @@ describe('createSharedDrafts', () => {
     expect(await services.files.listFiles('shareInbox')).toEqual([]);
   });
 
+  it('keeps the text of a share that is appended after a failure', async () => {
+    const { services, inbox } = await receiveShare({ text: 'Sheep', uris: createUris(1) });
+    const { drafts } = await loadSession(services, 'anna');
+    jest.spyOn(services.files, 'copyFrom').mockRejectedValueOnce(new Error('ENOSPC'));
+    await expect(createSharedDrafts(inbox, drafts, 'home', {})).rejects.toThrow();
+    services.shares.sendShare({ text: 'Goats' });
+    await inbox.receiveShare();
+
+    await createSharedDrafts(inbox, drafts, 'home', {});
+
+    expect(await listStoredDrafts(services)).toContainEqual(['Sheep\n\nGoats', 1]);
+  });
+
   it('adds each photo once when repeated after a failure', async () => {
     const { services, inbox } = await receiveShare({ uris: createUris(3) });
     const { drafts } = await loadSession(services, 'anna');

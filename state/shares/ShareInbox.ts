@@ -14,6 +14,7 @@ import { readStoredState, writeStoredState } from '../storage/storedState';
 const INBOX_PATH = 'shareInbox';
 
 const sharedContentSchema = z.object({
+  /** Changes with the content, so that drafts from a failed attempt continue only the same content. */
   id: z.string(),
   text: z.string(),
   photoIds: z.array(z.string()),
@@ -127,7 +128,7 @@ export class ShareInbox {
     const previous = this.store.getState().content;
     await this.saveState({
       content: {
-        id: previous?.id ?? randomUUID(),
+        id: randomUUID(),
         text: compact([previous?.text, text]).join('\n\n'),
         photoIds: [...(previous?.photoIds ?? []), ...photoIds],
         skippedCount: unsupportedCount + unreadableCount,
