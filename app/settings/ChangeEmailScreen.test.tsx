@@ -1,5 +1,6 @@
 import { AppError } from '@inkfold/core/errors';
 import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import { loadDeviceStore, recordUserId } from '@/state/session/deviceStore';
 import { createTestServices } from '@/test/fakes/createTestServices';
@@ -8,6 +9,8 @@ import { pressControl, typeText } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 
 import { ChangeEmailScreen } from './ChangeEmailScreen';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
 async function openScreen(userFields = {}) {
   const services = createTestServices();
@@ -71,6 +74,18 @@ it('returns to the form with the error for a taken address', async () => {
 
   expect(screen.getByLabelText('New address')).toHaveDisplayValue('anna@new.example');
   expect(screen.getByText(/already has an Inkfold account/)).toBeOnTheScreen();
+});
+
+it('offers to delete the account of a taken address in the browser', async () => {
+  const { backend } = await openScreen();
+  const params = { deletionUrl: 'https://links.example/delete-account' };
+  backend.handlers.confirmEmailChange.mockRejectedValue(new AppError('emailTaken', '', params));
+  await requestCode();
+  await typeText('Confirmation code', '123456');
+
+  await pressControl('Delete the other account');
+
+  expect(openURL).toHaveBeenCalledWith('https://links.example/delete-account?lang=en');
 });
 
 it('restores the code step after a restart', async () => {

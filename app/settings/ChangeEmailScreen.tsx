@@ -1,9 +1,9 @@
-import { getErrorCode } from '@inkfold/core/errors';
+import { AppError } from '@inkfold/core/errors';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewEmailForm } from '@/components/settings/NewEmailForm';
+import { NewEmailForm, type EmailAttempt } from '@/components/settings/NewEmailForm';
 import { useDeviceState, useDeviceStore } from '@/context/DeviceStoreContext';
 import { useEmailChange } from '@/hooks/account/useEmail';
 import { showToast } from '@/state/ui/toastStore';
@@ -16,14 +16,14 @@ export function ChangeEmailScreen() {
   const navigation = useNavigation();
   const deviceStore = useDeviceStore();
   const pendingChange = useDeviceState('pendingEmailChange');
-  const [previousAttempt, setPreviousAttempt] = useState({ email: '', isTaken: false });
+  const [previousAttempt, setPreviousAttempt] = useState<EmailAttempt>({ email: '' });
   const emailChange = useEmailChange((email) => {
     navigation.dispatch(StackActions.popTo('Tabs'));
     showToast(t('settings.email.confirmed', { email }));
   });
 
-  function returnToForm(email: string, isTaken: boolean) {
-    setPreviousAttempt({ email, isTaken });
+  function returnToForm(attempt: EmailAttempt) {
+    setPreviousAttempt(attempt);
     deviceStore.setState({ pendingEmailChange: null });
   }
 
@@ -31,8 +31,8 @@ export function ChangeEmailScreen() {
     try {
       await emailChange.verifyCode(email, code);
     } catch (error) {
-      if (getErrorCode(error) !== 'emailTaken') throw error;
-      returnToForm(email, true);
+      if (!(error instanceof AppError) || error.code !== 'emailTaken') throw error;
+      returnToForm({ email, takenError: error });
     }
   }
 
@@ -45,7 +45,7 @@ export function ChangeEmailScreen() {
       purpose="emailChange"
       requestCode={emailChange.requestCode}
       verifyCode={verifyCode}
-      onChangeAddress={() => returnToForm(pendingChange.email, false)}
+      onChangeAddress={() => returnToForm({ email: pendingChange.email })}
     />
   );
 }

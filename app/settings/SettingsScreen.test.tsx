@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { loadDeviceStore } from '@/state/session/deviceStore';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putUser } from '@/test/support/appData';
 import { pressControl } from '@/test/support/renderApp';
@@ -136,6 +137,17 @@ it('shows the app in the chosen language', async () => {
   await pressControl('Deutsch', 'radio');
 
   expect(await screen.findByText('Konto löschen')).toBeOnTheScreen();
+});
+
+it('names the mailbox that a sign-in needs before a sign-out', async () => {
+  const services = createTestServices();
+  (await loadDeviceStore(services.storage)).setState({ signedInEmail: 'anna@old.example' });
+  await openSettings({}, services);
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/you need a code sent to anna@old.example/)).toBeOnTheScreen();
+  await pressControl('Cancel');
 });
 
 it('warns before a sign-out that would lose an unsent write', async () => {

@@ -22,11 +22,15 @@ export function AccountSection() {
   async function signOut() {
     const count = await countUnsentWork(services, session);
     const hasUnsentWork = count > 0;
+    const consequence = hasUnsentWork
+      ? t('settings.signOut.unsentMessage', { count })
+      : t('settings.signOut.message');
+    const mailboxNote = email
+      ? t('settings.signOut.mailbox', { email })
+      : t('settings.signOut.unknownMailbox');
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
-      message: hasUnsentWork
-        ? t('settings.signOut.unsentMessage', { count })
-        : t('settings.signOut.message'),
+      message: `${consequence}\n\n${mailboxNote}`,
       confirmLabel: t(hasUnsentWork ? 'settings.signOut.confirmLoss' : 'settings.signOut.action'),
       isDestructive: hasUnsentWork,
     });

@@ -1,4 +1,5 @@
 import { emailSchema } from '@inkfold/core/contracts/auth';
+import type { AppError } from '@inkfold/core/errors';
 import { useTranslation } from 'react-i18next';
 
 import { useOwnEmail } from '@/hooks/account/useEmail';
@@ -14,10 +15,17 @@ import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { RowGroup } from '../ui/Section';
 import { TextField } from '../ui/TextField';
+import { OtherAccountDeletion } from './OtherAccountDeletion';
+
+/** The address from which the user has returned to the form. */
+export interface EmailAttempt {
+  email: string;
+  /** Set if another account has the address. */
+  takenError?: AppError;
+}
 
 interface NewEmailFormProps {
-  /** The address from which the user has returned, and whether another account has it. */
-  previousAttempt: { email: string; isTaken: boolean };
+  previousAttempt: EmailAttempt;
   requestCode(email: string): Promise<unknown>;
 }
 
@@ -25,7 +33,8 @@ export function NewEmailForm({ previousAttempt, requestCode }: NewEmailFormProps
   const { t } = useTranslation();
   const ownEmail = useOwnEmail();
   const field = useTextField(emailSchema, previousAttempt.email, t('auth.emailInvalid'));
-  const isTaken = previousAttempt.isTaken && field.text === previousAttempt.email;
+  const takenError = field.text === previousAttempt.email ? previousAttempt.takenError : undefined;
+  const deletionUrl = takenError?.params.deletionUrl;
   const request = useAction(async () => {
     const email = field.validate();
     if (email) await requestCode(email);
@@ -53,7 +62,7 @@ export function NewEmailForm({ previousAttempt, requestCode }: NewEmailFormProps
       </RowGroup>
       <TextField
         {...field.inputProps}
-        error={isTaken ? t('errors.emailTaken') : field.inputProps.error}
+        error={takenError ? t('errors.emailTaken') : field.inputProps.error}
         label={t('settings.email.label')}
         placeholder={t('auth.emailPlaceholder')}
         inputMode="email"
@@ -63,6 +72,7 @@ export function NewEmailForm({ previousAttempt, requestCode }: NewEmailFormProps
         returnKeyType="send"
         onSubmitEditing={() => request.run()}
       />
+      {deletionUrl && <OtherAccountDeletion deletionUrl={deletionUrl} />}
       <AppText color="muted">{t('settings.email.explanation')}</AppText>
       <Hint icon="newspaper-variant-outline" text={t('settings.email.copiesHint')} />
     </Screen>

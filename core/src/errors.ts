@@ -58,7 +58,7 @@ export const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-/** Values that the translated message names. */
+/** Values that the translated message names or links to. */
 export const errorParamsSchema = z.object({
   limit: z.number().optional(),
   retryAfterSeconds: z.number().optional(),
@@ -66,6 +66,8 @@ export const errorParamsSchema = z.object({
   format: z.string().optional(),
   /** Epoch milliseconds. */
   publishAt: z.number().optional(),
+  /** The page that deletes an account without a sign-in. */
+  deletionUrl: z.string().optional(),
 });
 export type ErrorParams = z.infer<typeof errorParamsSchema>;
 

@@ -44,6 +44,9 @@ test('the terms and a change of address', async ({ openApp }) => {
   await openTab(page, 'Settings');
   await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-account');
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'sign-out-mailbox');
+  await getButton(page, 'Cancel').click();
   await getButton(page, /^Email address/).click();
   await captureScreen(page, 'email-change');
   await getField(page, 'New address').fill(takenEmail);

@@ -19,8 +19,7 @@ export const errors: typeof english = {
     'Für diese Adresse gab es heute zu viele Versuche. Probiere es in einem anderen Netz oder morgen wieder.',
   signInUnavailable:
     'Codes funktionieren gerade nicht. Das liegt an uns. Bitte versuche es später noch einmal.',
-  emailTaken:
-    'Zu dieser Adresse gibt es schon ein Inkfold-Konto. Nimm eine andere, oder melde dich dort an und lösche es zuerst.',
+  emailTaken: 'Zu dieser Adresse gibt es schon ein Inkfold-Konto.',
   mailDeliveryFailed:
     'Die E-Mail ließ sich nicht senden. Prüf die Adresse und versuch es noch einmal.',
   notMember: 'Du bist bei dieser Zeitung nicht mehr dabei.',

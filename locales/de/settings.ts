@@ -50,6 +50,9 @@ export const settings: typeof english = {
     label: 'Neue Adresse',
     explanation:
       'Wir schicken einen Code an die neue Adresse; dein altes Postfach brauchst du nicht. Deine Zeitungen und Käufe bleiben dir. Die alte Adresse öffnet dieses Konto danach nicht mehr.',
+    takenHint:
+      'Nimm eine andere Adresse. Oder lösche das andere Konto auf unserer Website, falls du es nicht brauchst, und komm dann hierher zurück. Bleib so lange auf diesem Handy angemeldet.',
+    deleteOther: 'Das andere Konto löschen',
     copiesHint: 'Abos per E-Mail gehen weiter an die Adresse, für die du sie bestellt hast.',
     confirmed: 'Du meldest dich mit {{email}} an',
   },
@@ -81,6 +84,10 @@ export const settings: typeof english = {
       'Ein Eintrag von dir liegt nur auf diesem Handy. Wenn du dich jetzt abmeldest, geht er verloren. Schau lieber erst mit Verbindung zu Inkfold in die Redaktion.',
     unsentMessage_other:
       '{{count}} Einträge von dir liegen nur auf diesem Handy. Wenn du dich jetzt abmeldest, gehen sie verloren. Schau lieber erst mit Verbindung zu Inkfold in die Redaktion.',
+    mailbox:
+      'Zum Anmelden brauchst du einen Code, der an {{email}} geht. Kommst du an dieses Postfach nicht mehr heran, ändere zuerst deine Adresse.',
+    unknownMailbox:
+      'Zum Anmelden brauchst du einen Code, der an deine E-Mail-Adresse geht. Kommst du an dieses Postfach nicht mehr heran, ändere zuerst deine Adresse.',
     confirmLoss: 'Trotzdem abmelden',
   },
   deletion: {

@@ -17,8 +17,7 @@ export const errors: Record<ErrorCode, string> = {
     'There have been too many tries for this address today. Try another network, or again tomorrow.',
   signInUnavailable:
     'Codes aren’t working right now. The fault is ours, so please try again later.',
-  emailTaken:
-    'This address already has an Inkfold account. Choose another, or sign in to that account and delete it first.',
+  emailTaken: 'This address already has an Inkfold account.',
   mailDeliveryFailed: 'We couldn’t send the email. Check the address and try again.',
   notMember: 'You are no longer a member of this paper.',
   editorRequired: 'Only an editor can do this.',

@@ -44,6 +44,9 @@ export const settings = {
     label: 'New address',
     explanation:
       'We send a code to the new address, so you don’t need your old mailbox. Your papers and purchases stay yours. The old address then no longer opens this account.',
+    takenHint:
+      'Choose another address. Or, if you don’t need that account, delete it on our website and come back here. Stay signed in on this phone meanwhile.',
+    deleteOther: 'Delete the other account',
     copiesHint: 'Papers you get by email keep going to the address you ordered them for.',
     confirmed: 'You sign in with {{email}}',
   },
@@ -74,6 +77,10 @@ export const settings = {
       'One thing you wrote exists only on this phone. If you sign out now, it is lost. Check the Newsroom first, with a connection to Inkfold.',
     unsentMessage_other:
       '{{count}} things you wrote exist only on this phone. If you sign out now, they are lost. Check the Newsroom first, with a connection to Inkfold.',
+    mailbox:
+      'To sign in again, you need a code sent to {{email}}. If you can’t read that mail any more, change your address first.',
+    unknownMailbox:
+      'To sign in again, you need a code sent to your email address. If you can’t read that mail any more, change your address first.',
     confirmLoss: 'Sign out and lose it',
   },
   deletion: {

@@ -125,6 +125,12 @@ describe('an address that has another account', () => {
     await expect(confirmChange(wrongCode)).rejects.toMatchObject({ code: 'signInCodeWrong' });
   });
 
+  it('is refused with the page that deletes the other account without a sign-in', async () => {
+    await expect(confirmChange(await requestCode())).rejects.toMatchObject({
+      params: { deletionUrl: expect.stringMatching(/^http.*\/delete-account$/) },
+    });
+  });
+
   it('is refused for the right code, and both accounts keep their address', async () => {
     await expect(confirmChange(await requestCode())).rejects.toMatchObject({ code: 'emailTaken' });
 

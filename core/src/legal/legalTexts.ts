@@ -9,6 +9,9 @@ import { ENGLISH_TERMS } from './en/terms';
 /** Increment it with each change to the meaning of the terms. A sign-in records it. */
 export const TERMS_VERSION = 1;
 
+/** The page that deletes an account with a code, below the origin of invitation links. */
+export const DELETION_PATH = '/delete-account';
+
 /** The party that runs the service and is responsible for the data. */
 export interface Operator {
   name: string;

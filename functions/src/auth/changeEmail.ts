@@ -4,6 +4,7 @@ import type {
 } from '@inkfold/core/contracts/auth';
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import { AppError } from '@inkfold/core/errors';
+import { DELETION_PATH } from '@inkfold/core/legal/legalTexts';
 import { DAY_MS } from '@inkfold/core/time/durations';
 
 import type { FunctionServices } from '../services/FunctionServices';
@@ -48,7 +49,10 @@ function moveEmailIndex(services: FunctionServices, userId: string, email: strin
     const { emailRevision = 0 } = await requireUser(db, userId, transaction);
     const owner = await findUserByEmail(services, email, transaction);
     if (owner?.id === userId) return emailRevision;
-    if (owner) throw new AppError('emailTaken', 'email belongs to another user');
+    if (owner) {
+      const deletionUrl = services.getLinkSettings().origin + DELETION_PATH;
+      throw new AppError('emailTaken', 'email belongs to another user', { deletionUrl });
+    }
 
     const previousEntries = await transaction.get(db.emails.where('userId', '==', userId));
     for (const { ref } of previousEntries.docs) transaction.delete(ref);

@@ -1,9 +1,10 @@
+import { DELETION_PATH } from '@inkfold/core/legal/legalTexts';
 import { languageSchema } from '@inkfold/core/primitives';
 
 import type { Page, PageRequest, PageRoute } from '../links/PageRoute';
 import type { FunctionServices } from '../services/FunctionServices';
 import { deleteAccountByCode, requestDeletionCode } from './deleteAccountByCode';
-import { DELETION_PATH, renderAddressStep } from './renderDeletionPage';
+import { renderAddressStep } from './renderDeletionPage';
 import { renderLegalPage } from './renderLegalPage';
 
 /** `?lang=` overrides the browser's language, because a store listing links one URL a language. */

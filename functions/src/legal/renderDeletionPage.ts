@@ -1,4 +1,4 @@
-import { DELETION_CONSEQUENCES, LEGAL_TEXTS } from '@inkfold/core/legal/legalTexts';
+import { DELETION_CONSEQUENCES, DELETION_PATH, LEGAL_TEXTS } from '@inkfold/core/legal/legalTexts';
 import type { Language } from '@inkfold/core/primitives';
 
 import { FORM_STYLESHEET } from '../links/formStylesheet';
@@ -7,8 +7,6 @@ import type { Page } from '../links/PageRoute';
 import { renderSheet } from '../links/renderPage';
 import { LEGAL_PAGE_TEXTS, type DeletionPageError } from './legalPageTexts';
 import { LEGAL_STYLESHEET, renderLegalLinks } from './renderLegalPage';
-
-export const DELETION_PATH = '/delete-account';
 
 const STYLESHEET = `${FORM_STYLESHEET}${LEGAL_STYLESHEET}
 main{max-width:32rem}

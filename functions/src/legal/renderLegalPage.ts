@@ -1,4 +1,4 @@
-import { LEGAL_TEXTS, type Operator } from '@inkfold/core/legal/legalTexts';
+import { DELETION_PATH, LEGAL_TEXTS, type Operator } from '@inkfold/core/legal/legalTexts';
 import type { Language } from '@inkfold/core/primitives';
 
 import { html, type Html } from '../links/html';
@@ -23,7 +23,7 @@ export function renderLegalLinks(path: string, language: Language): Html {
   return html`<nav class="links">
     <a href="/privacy?lang=${language}">${privacy.title}</a>
     <a href="/terms?lang=${language}">${terms.title}</a>
-    <a href="/delete-account?lang=${language}">${LEGAL_PAGE_TEXTS[language].deletionTitle}</a>
+    <a href="${DELETION_PATH}?lang=${language}">${LEGAL_PAGE_TEXTS[language].deletionTitle}</a>
     <a href="${path}?lang=${otherLanguage}" lang="${otherLanguage}"
       >${LEGAL_PAGE_TEXTS[otherLanguage].languageName}</a
     >
