@@ -1,5 +1,4 @@
 import { removeItemContract, reportItemContract } from '@inkfold/core/contracts/removal';
-import sharp from 'sharp';
 
 import {
   getButton,
@@ -22,6 +21,7 @@ import { createWeeklyCircle } from '../../test/e2e/support/schedule';
 import { createTestMember } from '../../test/support/documents';
 import { readContent, readCircle } from '../../test/support/publication';
 import { ORDINARY_WEEKS } from '../../test/support/puzzleStories';
+import { renderPortrait } from '../seed/scenes/renderPortrait';
 import { captureScreen } from './captureScreen';
 
 const EVENT_POST = {
@@ -33,11 +33,6 @@ const EVENT_POST = {
   scenes: ['lighthouse'],
   photoCaptions: ['The lighthouse from the north'],
 };
-const FACE = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600" viewBox="0 0 100 100">
-  <rect width="100" height="100" fill="#9cc3d5"/><ellipse cx="50" cy="104" rx="38" ry="30" fill="#9a2b1e"/>
-  <circle cx="50" cy="42" r="27" fill="#4a2f22"/><ellipse cx="50" cy="50" rx="21" ry="24" fill="#e8b48f"/>
-  <circle cx="42" cy="48" r="2.2"/><circle cx="58" cy="48" r="2.2"/>
-  <path d="M42 60q8 7 16 0" fill="none" stroke="#7a2e22" stroke-width="2" stroke-linecap="round"/></svg>`;
 
 async function publishEventPost(backend) {
   const circle = await arrangeIssues(backend, [[EVENT_POST]]);
@@ -97,7 +92,7 @@ test('Portrait', async ({ openApp, backend }) => {
   const page = await openApp(memberId);
   await openPortrait(page);
   await captureScreen(page, 'portrait-none');
-  await choosePortrait(page, await sharp(Buffer.from(FACE)).jpeg().toBuffer());
+  await choosePortrait(page, await renderPortrait('beard'));
   await getText(page, 'Portrait saved').waitFor();
   await captureScreen(page, 'portrait');
   await getButton(page, /^Riverside Rovers/).click();

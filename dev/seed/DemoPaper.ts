@@ -2,6 +2,7 @@ import type { CircleKind } from '@inkfold/core/documents/circle';
 import type { EventDetails, EventKind } from '@inkfold/core/documents/event';
 import type { PostContent } from '@inkfold/core/documents/post';
 
+import type { PortraitName } from './scenes/renderPortrait';
 import type { SceneName } from './scenes/renderScene';
 
 // People are identified by name. `Maya` signs in as maya@example.com.
@@ -39,6 +40,8 @@ export interface DemoPaper {
   publishWeekday: number;
   editor: string;
   members: string[];
+  /** By person. The others show their initial. */
+  portraits?: Record<string, PortraitName>;
   /** By team name: its members. */
   teams?: Record<string, string[]>;
   /** The editor's subscription. */

@@ -9,6 +9,7 @@ export const FAMILY_PAPER: DemoPaper = {
   publishWeekday: 0,
   editor: 'Maya',
   members: ['Ben', RUTH, WALTER, 'Ilse', 'Sam'],
+  portraits: { Maya: 'longHair', Ben: 'beard', [RUTH]: 'bun', [WALTER]: 'flatCap' },
   product: 'plusYearly',
   events: [
     { kind: 'birthday', title: 'Theo', dayCount: 0, yearCount: 7 },

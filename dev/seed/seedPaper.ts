@@ -7,6 +7,7 @@ import {
   updateCircleContract,
 } from '@inkfold/core/contracts/circles';
 import { setMemberTeamContract } from '@inkfold/core/contracts/members';
+import { setPortraitContract } from '@inkfold/core/contracts/portraits';
 import { setPollContract, setWeeklyQuestionContract } from '@inkfold/core/contracts/weekly';
 import { getDefaultStyle } from '@inkfold/core/plans/entitlements';
 import { WEEK_MS } from '@inkfold/core/time/durations';
@@ -17,6 +18,7 @@ import { createFakeReceipt } from '../fakes/fakeReceipt';
 import type { DemoPaper, DemoWeek } from './DemoPaper';
 import type { DemoWriter } from './DemoWriter';
 import { renderCrest } from './scenes/renderCrest';
+import { renderPortrait } from './scenes/renderPortrait';
 
 interface SeededCircle {
   writer: DemoWriter;
@@ -69,6 +71,15 @@ async function addBranding({ writer, paper, circleId, editorId }: SeededCircle):
     await renderCrest(accentColor),
   );
   await writer.backend.call(updateCircleContract, editorId, { circleId, accentColor, logoKey });
+}
+
+async function addPortraits({ writer, paper, circleId }: SeededCircle): Promise<void> {
+  for (const [memberName, portraitName] of Object.entries(paper.portraits ?? {})) {
+    await writer.backend.call(setPortraitContract, await writer.getUserId(memberName), {
+      circleIds: [circleId],
+      base64: (await renderPortrait(portraitName)).toString('base64'),
+    });
+  }
 }
 
 async function addAnswersAndVotes(
@@ -155,6 +166,7 @@ export async function seedPaper(writer: DemoWriter, paper: DemoPaper): Promise<v
   await writer.addMembers(circleId, editorId, paper.members);
   await addTeamsAndEvents(circle);
   await addBranding(circle);
+  await addPortraits(circle);
   if (product) {
     const receipt = createFakeReceipt({
       transactionId: circleId,
