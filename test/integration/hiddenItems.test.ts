@@ -12,7 +12,9 @@ import {
 
 import { writeBlock } from '../support/blocks';
 import { createTestBackend } from '../support/createTestBackend';
+import { createTestPost } from '../support/documents';
 import { downloadMedia, listPdfKeys, readCompactText } from '../support/pdf';
+import { writeMessage } from '../support/publication';
 import { createRemovalScenario, POST_MARKER, publishWithoutPdf } from '../support/removalScenario';
 
 const MARKER = POST_MARKER.toLowerCase();
@@ -147,6 +149,27 @@ it('omits the quotations of a reported post from the next issue', async () => {
 
   expect(await readPdf('issue', scenario.readerId, { issueId })).not.toContain(MARKER);
 });
+
+it.each(['issue', 'yearbook'])(
+  'omits a later part of a reported picture story above its letter in the %s PDF',
+  async (kind) => {
+    const { circleId, authorId, editorId, readerId } = scenario;
+    const series = { seriesId: 'first', headline: '' };
+    await createTestPost(backend, circleId, authorId, { ...series, id: 'first', writtenAt: 1 });
+    const laterPart = { ...series, id: 'second', writtenAt: 2, body: 'Mombasa at dawn.' };
+    await createTestPost(backend, circleId, authorId, laterPart);
+    await publishWithoutPdf(backend, circleId);
+    const letter = { circleId, kind: 'letter', postId: 'second', userId: editorId, text: 'Lovely' };
+    await writeMessage(backend, 'reactions', { ...letter, id: 'seriesLetter' });
+    const issueId = await publishWithoutPdf(backend, circleId);
+
+    await reportPost('first');
+
+    const text = await readPdf(kind, readerId, { issueId });
+    expect(text).toContain('lovely');
+    expect(text).not.toContain('mombasa');
+  },
+);
 
 it('shares the PDF of an issue in which nothing is hidden', async () => {
   const hiddenItems = [{ type: 'post', id: 'elsewhere' }];

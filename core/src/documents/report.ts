@@ -15,6 +15,8 @@ export const reportSchema = z.object({
   issueId: idSchema,
   targetType: reportTargetTypeSchema,
   targetId: z.string(),
+  /** The other posts of a reported picture story, which a later issue can quote under their own ids. */
+  companionIds: z.array(idSchema).optional(),
   /** Keeps the report from its subject, and lets account deletion find the reports about a user. */
   targetAuthorId: idSchema.optional(),
   reporterId: idSchema,

@@ -12,14 +12,13 @@ export function getItemKey({ type, id }: { type: string; id: string }): string {
 
 /** Returns the targets of a reader's `reports`, `blocks` and `unsentItems`, each once, sorted. */
 export function mergeHiddenItems(
-  reports: readonly Pick<Report, 'targetType' | 'targetId'>[],
+  reports: readonly Pick<Report, 'targetType' | 'targetId' | 'companionIds'>[],
   blocks: readonly Pick<Block, 'blockedId'>[],
   unsentItems: readonly RedactionTarget[],
 ): RedactionTarget[] {
-  const reportedItems = reports.map(({ targetType, targetId }) => ({
-    type: targetType,
-    id: targetId,
-  }));
+  const reportedItems = reports.flatMap(({ targetType, targetId, companionIds = [] }) =>
+    [targetId, ...companionIds].map((id) => ({ type: targetType, id })),
+  );
   const blockedAuthors = blocks.map(
     ({ blockedId }) => ({ type: 'author', id: blockedId }) as const,
   );

@@ -4,10 +4,12 @@ import type { Answer, Question } from '@inkfold/core/documents/question';
 import type { Reaction } from '@inkfold/core/documents/reaction';
 import type { Report } from '@inkfold/core/documents/report';
 import { AppError } from '@inkfold/core/errors';
+import { listSeriesPostIds } from '@inkfold/core/removal/hideItems';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import { findDocument, listDocuments, requireDocument } from '../database/documents';
+import { readLatestContent } from '../issues/issueParts';
 import { findPrintedEvent } from './findPrintedEvent';
 
 export type ItemKey = Pick<Report, 'circleId' | 'targetType' | 'targetId'>;
@@ -121,6 +123,17 @@ export async function requirePrintedItem(
       return { authorId: source.authorId, issue, isErased: source.isErased };
   }
   throw new AppError('notFound', `circleId ${circleId} has no printed ${targetType} ${targetId}`);
+}
+
+/** Returns the other posts of the item's picture story. */
+export async function listCompanionIds(
+  db: Database,
+  issue: Issue,
+  key: ItemKey,
+): Promise<string[]> {
+  if (key.targetType !== 'post') return [];
+  const postIds = listSeriesPostIds(await readLatestContent(db, issue), key.targetId);
+  return postIds.filter((postId) => postId !== key.targetId);
 }
 
 /** Returns the query for all members' reports on one item. */

@@ -1,23 +1,17 @@
 import type { removeItemContract } from '@inkfold/core/contracts/removal';
-import type { Issue } from '@inkfold/core/documents/issue';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
-import { listSeriesPostIds } from '@inkfold/core/removal/hideItems';
 
-import type { Database } from '../database/Database';
-import { readLatestContent } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { eraseItemDurably } from './eraseItem';
-import { requirePrintedItem, type ItemKey, type PrintedItem } from './printedItems';
-
-/** Returns the other posts of the item's picture story. */
-async function listCompanionIds(db: Database, issue: Issue, key: ItemKey): Promise<string[]> {
-  if (key.targetType !== 'post') return [];
-  const postIds = listSeriesPostIds(await readLatestContent(db, issue), key.targetId);
-  return postIds.filter((postId) => postId !== key.targetId);
-}
+import {
+  listCompanionIds,
+  requirePrintedItem,
+  type ItemKey,
+  type PrintedItem,
+} from './printedItems';
 
 /** Checks no permission. */
 export async function removePrintedItem(

@@ -12,7 +12,7 @@ import type { TaskContract } from '../services/TaskQueue';
 import { requireEditor, requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { notifyUsers } from '../shared/notifyUsers';
-import { getReportsQuery, requirePrintedItem } from './printedItems';
+import { getReportsQuery, listCompanionIds, requirePrintedItem } from './printedItems';
 import { removeItem } from './removeItem';
 import { incrementReportRevisions, listReviewerIds } from './reviewers';
 
@@ -49,12 +49,14 @@ function createReport({ db, getNow }: FunctionServices, call: ReportCall) {
       : await listReviewerIds(db, fields.circleId, item.authorId, transaction);
     // An author reviews their own item only as the circle's sole editor.
     const isQueued = isForOperator === true || reviewerIds.includes(item.authorId);
+    const companionIds = await listCompanionIds(db, item.issue, fields);
     transaction.create(reference, {
       ...fields,
       id: reference.id,
       issueId: item.issue.id,
       reporterId: call.userId,
       targetAuthorId: item.authorId,
+      ...(companionIds.length > 0 && { companionIds }),
       status: item.isErased ? 'removed' : 'open',
       ...(isQueued && { operatorStatus: 'queued' }),
       createdAt: getNow(),
