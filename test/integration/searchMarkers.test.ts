@@ -1,3 +1,4 @@
+import { correctPostContract } from '@inkfold/core/contracts/corrections';
 import { deleteAccountContract, removeItemContract } from '@inkfold/core/contracts/removal';
 import { WEEK_MS } from '@inkfold/core/time/durations';
 
@@ -35,19 +36,39 @@ function findMarker(marker) {
   return [...findItemIds(session, marker), ...findPhoneText(services, marker)];
 }
 
-/** Indexes the marked issue, the one that quotes it a week later, and the one that recalls it. */
-beforeEach(async () => {
-  backend = await createTestBackend();
-  scenario = await createRemovalScenario(backend);
-  await publishWithoutPdf(backend, scenario.circleId);
-  await publishWithoutPdf(backend, scenario.circleId, 49 * WEEK_MS);
-  await publishWithoutPdf(backend, scenario.circleId);
+async function indexIssues() {
   services = createSearchServices();
   session = await loadIssueSession(services);
   await session.search.updateIndex({ circle: await syncPhone(), hiddenItems: [] });
+}
+
+beforeEach(async () => {
+  backend = await createTestBackend();
+  scenario = await createRemovalScenario(backend);
+});
+
+it('finds a corrected post by its new text only', async () => {
+  await indexIssues();
+  const { circleId, authorId } = scenario;
+  const fields = { headline: 'Pemba Adventure', body: 'We sailed to Pemba in 3 days.' };
+  const changes = [{ postId: 'markedPost', fields, captions: {} }];
+  await backend.call(correctPostContract, authorId, { circleId, postId: 'markedPost', changes });
+
+  await syncPhone();
+
+  expect(findMarker(POST_MARKER)).toEqual([]);
+  expect(findItemIds(session, 'Pemba')).toEqual(['markedPost']);
 });
 
 describe('the search on a phone', () => {
+  /** Indexes the marked issue, the one that quotes it a week later, and the one that recalls it. */
+  beforeEach(async () => {
+    await publishWithoutPdf(backend, scenario.circleId);
+    await publishWithoutPdf(backend, scenario.circleId, 49 * WEEK_MS);
+    await publishWithoutPdf(backend, scenario.circleId);
+    await indexIssues();
+  });
+
   it('finds the marked post and the letter that quotes it before any removal', () => {
     expect(findItemIds(session, POST_MARKER)).toEqual(['markedPost', 'editorLetter']);
     expect(findPhoneText(services, POST_MARKER)).toHaveLength(3);
@@ -61,6 +82,14 @@ describe('the search on a phone', () => {
 
     expect(findMarker(POST_MARKER)).toEqual([]);
     expect(findItemIds(session, 'journey')).toEqual(['editorLetter']);
+  });
+
+  it('finds nothing by a blocked author, and no quotation of them', async () => {
+    const hiddenItems = [{ type: 'author', id: scenario.authorId }];
+
+    await session.search.updateIndex({ circle: await syncPhone(), hiddenItems });
+
+    expect([POST_MARKER, AUTHOR_MARKER].flatMap((text) => findItemIds(session, text))).toEqual([]);
   });
 
   it('keeps the markers of a deleted account in no file and no result', async () => {
