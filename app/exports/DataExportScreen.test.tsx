@@ -33,6 +33,7 @@ function putExport(fields) {
     file: null,
     expiresAt: Date.now() + DAY_MS,
     sourceCircleIds: [],
+    hiddenItemKeys: [],
     attemptId: null,
     attemptCount: 1,
     ...fields,
@@ -75,7 +76,7 @@ it('shows why a request was refused', async () => {
 it.each([
   [{ status: 'building', progress: 0.42 }, '42%'],
   [{ status: 'failed' }, /couldn’t be finished/],
-  [{ status: 'outdated' }, /^Something was removed or corrected/],
+  [{ status: 'outdated' }, /^Something was removed, corrected or hidden/],
   [READY, /^ZIP file, 12\.5\sMB$/],
 ])('shows the record %j as %s', async (fields, expectedText) => {
   putExport(fields);
@@ -93,6 +94,21 @@ it('withdraws the download when a removal outdates it', async () => {
   await act(async () => putExport({ status: 'outdated' }));
 
   expect(screen.queryByRole('button', { name: 'Download' })).toBeNull();
+});
+
+it("does not show the previous file's error with a new file", async () => {
+  services.backend.handlers.getDataExportUrl = () =>
+    Promise.reject(new AppError('rateLimited', ''));
+  putExport(READY);
+  await openScreen();
+  await pressControl('Download');
+  await expectText(/^Too many attempts/);
+  await act(async () => putExport({ status: 'outdated' }));
+
+  await pressControl('Prepare it again');
+  await act(async () => putExport(READY));
+
+  expect(screen.queryByText(/^Too many attempts/)).toBeNull();
 });
 
 it('treats an expired file as absent', async () => {

@@ -68,7 +68,7 @@ export class FakeMediaStore implements MediaStore {
       .filter((key) => key.startsWith(prefix));
   }
 
-  private getPath(key: string): string {
+  protected getPath(key: string): string {
     return path.join(this.directory, key);
   }
 }

@@ -29,16 +29,17 @@ export function useDataExport(circleId: string | null) {
     return (await backend.call(getDataExportUrlContract, { circleId })).url;
   }
 
-  const request = useAction(() =>
-    backend.call(requestDataExportContract, {
+  // The file can have gigabytes. The browser saves it to Downloads, also while the app is closed.
+  const download = useAction(async () => openLink(await getUrl()));
+  const request = useAction(() => {
+    download.clearError();
+    return backend.call(requestDataExportContract, {
       circleId,
       language,
       paperSize: getDeviceLocale().paperSize,
       hiddenItems: listUnsentItems(),
-    }),
-  );
-  // The file can have gigabytes. The browser saves it to Downloads, also while the app is closed.
-  const download = useAction(async () => openLink(await getUrl()));
+    });
+  });
   const shareLink = async () => textSharing.shareText(t('dataExport.linkSubject'), await getUrl());
 
   // The server deletes an expired export only at its next run.

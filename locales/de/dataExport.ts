@@ -65,5 +65,5 @@ export const dataExport: typeof english = {
   linkSubject: 'Dein Download von Inkfold',
   failed: 'Die Datei ist nicht fertig geworden. Bitte versuche es noch einmal.',
   outdated:
-    'Etwas wurde entfernt oder korrigiert. Deshalb haben wir die vorbereitete Datei gelöscht.',
+    'Etwas wurde entfernt, korrigiert oder für dich ausgeblendet. Deshalb haben wir die vorbereitete Datei gelöscht.',
 };

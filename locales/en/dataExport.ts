@@ -63,5 +63,6 @@ export const dataExport = {
   shareLinkHint: 'Anyone who has the link can download the file for 15 minutes.',
   linkSubject: 'Your download from Inkfold',
   failed: 'The file couldn’t be finished. Please try again.',
-  outdated: 'Something was removed or corrected, so we deleted the file you had prepared.',
+  outdated:
+    'Something was removed, corrected or hidden for you, so we deleted the file you had prepared.',
 };

@@ -3,6 +3,7 @@ import { reportItemContract } from '@inkfold/core/contracts/removal';
 import { DAY_MS } from '@inkfold/core/time/durations';
 
 import { writeBlock } from '../support/blocks';
+import { runFunction } from '../../dev/runFunction';
 import { createTestBackend } from '../support/createTestBackend';
 import {
   buildAndDownloadExport,
@@ -10,6 +11,8 @@ import {
   getExportUrl,
   listLinkedPaths,
   listPhotoPaths,
+  listZipKeys,
+  readExportRecord,
   requestExport,
 } from '../support/dataExports';
 import { createTestCircle, createTestMember } from '../support/documents';
@@ -85,6 +88,17 @@ it('links each issue and its front-page photo from the page', async () => {
   ]);
 });
 
+it('renders no PDF in the task that writes the ZIP', async () => {
+  await requestExport(backend, editorId, { circleId });
+  const { name, payload } = backend.services.taskQueue.pendingTasks.pop();
+  await runFunction(backend.functions, name, { data: payload });
+  const createWriteStream = jest.spyOn(backend.services.mediaStore, 'createWriteStream');
+
+  await backend.runTasks();
+
+  expect(createWriteStream.mock.calls).toEqual([[expect.any(String), 'application/zip']]);
+});
+
 it('has nothing of the open issue', async () => {
   await createPostWithPhoto(backend, circleId, authorId, { headline: 'Quetzal' });
 
@@ -138,6 +152,21 @@ describe('a post that is hidden for the editor', () => {
     const files = await exportPaper({ hiddenItems: [{ type: 'post', id: postId }] });
 
     expect(getAllText(files)).not.toContain('zanzibar');
+  });
+
+  it.each([
+    ['report', () => reportPost(editorId)],
+    ['block', () => writeBlock(backend, { userId: editorId, blockedId: authorId, circleId })],
+  ])('outdates a file that was built before her %s', async (_action, hidePost) => {
+    await buildExport(backend, editorId, { circleId });
+
+    await hidePost();
+
+    await expect(getExportUrl(backend, editorId, { circleId })).rejects.toMatchObject({
+      code: 'notFound',
+    });
+    expect((await readExportRecord(backend, editorId, { circleId })).status).toBe('outdated');
+    expect(await listZipKeys(backend)).toEqual([]);
   });
 
   it("stays after another member's report", async () => {

@@ -8,7 +8,7 @@ export const dataExportSchema = z.object({
   userId: idSchema,
   /** The circle whose whole paper is exported. Null for the user's own data. */
   circleId: idSchema.nullable(),
-  /** `outdated`: a removal or a correction has deleted the finished file. */
+  /** `outdated`: a removal, a correction or a newly hidden item has deleted the finished file. */
   status: z.enum(['building', 'ready', 'failed', 'outdated']),
   /** From 0 to 1. */
   progress: z.number(),
@@ -18,6 +18,8 @@ export const dataExportSchema = z.object({
   expiresAt: instantSchema,
   /** The circles in which a removal invalidates the export. Recorded before their content is read. */
   sourceCircleIds: z.array(idSchema),
+  /** The `getItemKey` of each report and block that the build has left out. */
+  hiddenItemKeys: z.array(z.string()),
   /** The attempt that may write this document. Null while the task is queued. */
   attemptId: idSchema.nullable(),
   attemptCount: z.number(),

@@ -1,5 +1,13 @@
+import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
+
 import { getRenditionKey } from '../media/mediaKeys';
 import type { MediaStore } from '../services/MediaStore';
+import type { ExportRequest } from './exportRecords';
+
+export interface PlanRequest extends ExportRequest {
+  /** The user's stored reports and blocks, and the unsent ones of the request. */
+  hiddenItems: RedactionTarget[];
+}
 
 export interface ExportEntry {
   /** Within the ZIP. */

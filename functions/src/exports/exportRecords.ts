@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import type { Database } from '../database/Database';
 import { findDocument } from '../database/documents';
 import { getUserPrefix } from '../media/mediaKeys';
-import type { TaskContract } from '../services/TaskQueue';
+import type { TaskContract, TaskQueue } from '../services/TaskQueue';
 import { requireEditor, requireUser } from '../shared/access';
 
 export const EXPORT_LIFETIME_MS = DAY_MS;
@@ -20,6 +20,22 @@ export const buildDataExportTask = {
   payload: exportRequestSchema.extend({ userId: idSchema }),
 } satisfies TaskContract;
 export type ExportRequest = z.output<typeof buildDataExportTask.payload>;
+
+/** Precedes `buildDataExportTask` in the export of a paper. */
+export const renderExportPdfsTask = {
+  name: 'renderExportPdfs',
+  payload: buildDataExportTask.payload.extend({ circleId: idSchema }),
+} satisfies TaskContract;
+/** The part of a paper's progress that `renderExportPdfsTask` covers. */
+export const PDF_PROGRESS_SHARE = 0.5;
+
+/** Enqueues the first task of a build. */
+export function enqueueBuild(taskQueue: TaskQueue, request: ExportRequest): Promise<void> {
+  const { circleId } = request;
+  return circleId === null
+    ? taskQueue.enqueue(buildDataExportTask, request)
+    : taskQueue.enqueue(renderExportPdfsTask, { ...request, circleId });
+}
 
 export type ExportKey = Pick<DataExport, 'userId' | 'circleId'>;
 

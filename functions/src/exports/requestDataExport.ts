@@ -8,7 +8,7 @@ import type { Call } from '../shared/createCallable';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { failExport } from './deleteExports';
 import {
-  buildDataExportTask,
+  enqueueBuild,
   getExportReference,
   requireExportAccess,
   STALLED_BUILD_TIMEOUT_MS,
@@ -35,6 +35,7 @@ function recordBuild({ db, getNow }: FunctionServices, key: ExportKey): Promise<
       expiresAt: getNow() + STALLED_BUILD_TIMEOUT_MS,
       // The previous file exists until the task starts, so a removal must still find it.
       sourceCircleIds: circleId === null ? (record?.sourceCircleIds ?? []) : [circleId],
+      hiddenItemKeys: [],
       attemptId: null,
       attemptCount: 0,
     });
@@ -55,7 +56,7 @@ export async function requestDataExport(
   const refundRateLimit = await consumeRateLimit(services, BUILD_LIMIT, exportId);
   if (!(await recordBuild(services, key))) return refundRateLimit();
   try {
-    await services.taskQueue.enqueue(buildDataExportTask, { ...request, userId });
+    await enqueueBuild(services.taskQueue, { ...request, userId });
   } catch (error) {
     await failExport(services, key, ({ attemptId }) => attemptId === null);
     throw error;

@@ -38,6 +38,16 @@ interface ReaderCopy {
 }
 
 /** Returns null if the reader gets the same PDF as everyone else. */
+export function createReaderCopy(
+  publishedContent: IssueContent,
+  readerId: string,
+  hiddenItems: readonly RedactionTarget[],
+): ReaderCopy | null {
+  const content = hideItems(publishedContent, hiddenItems);
+  if (content === publishedContent) return null;
+  return { readerId, digest: getDigest(hiddenItems), content };
+}
+
 export async function findReaderCopy(
   db: Database,
   issue: Issue,
@@ -46,10 +56,7 @@ export async function findReaderCopy(
 ): Promise<ReaderCopy | null> {
   const hiddenItems = await readHiddenItems(db, userId, [issue.circleId], unsentItems);
   if (hiddenItems.length === 0) return null;
-  const publishedContent = await readLatestContent(db, issue);
-  const content = hideItems(publishedContent, hiddenItems);
-  if (content === publishedContent) return null;
-  return { readerId: userId, digest: getDigest(hiddenItems), content };
+  return createReaderCopy(await readLatestContent(db, issue), userId, hiddenItems);
 }
 
 /** Returns the media key of a published issue's PDF, or null if a removal made the build stale. */

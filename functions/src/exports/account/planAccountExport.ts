@@ -4,10 +4,13 @@ import { omit, sortBy } from 'es-toolkit';
 import pMap from 'p-map';
 
 import { getDocumentsById } from '../../database/documents';
-import { readHiddenItems } from '../../pdf/readHiddenItems';
 import type { FunctionServices } from '../../services/FunctionServices';
-import { createPhotoEntry, createTextEntry, type ExportPlan } from '../ExportPlan';
-import type { ExportRequest } from '../exportRecords';
+import {
+  createPhotoEntry,
+  createTextEntry,
+  type ExportPlan,
+  type PlanRequest,
+} from '../ExportPlan';
 import { EXPORT_TEXTS } from '../exportTexts';
 import { PathRegistry } from '../PathRegistry';
 import { addPhotoPaths, listPhotos } from './addPhotoPaths';
@@ -31,15 +34,14 @@ function formatJson(data: object): string {
 /** Plans the user's own data in `circleIds`, with all their photos, whatever a circle's plan shows. */
 export async function planAccountExport(
   { db, mediaStore, getNow }: FunctionServices,
-  { userId, language, hiddenItems: unsentItems }: ExportRequest,
+  { userId, language, hiddenItems }: PlanRequest,
   user: User,
   circleIds: string[],
 ): Promise<ExportPlan> {
   const text = EXPORT_TEXTS[language];
   const exportedAt = getNow();
-  const [circlesById, hiddenItems, personalData] = await Promise.all([
+  const [circlesById, personalData] = await Promise.all([
     getDocumentsById(db.circles, circleIds),
-    readHiddenItems(db, userId, circleIds, unsentItems),
     readPersonalData(db, userId),
   ]);
   const circleData = await pMap(

@@ -1,37 +1,29 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import type { Issue } from '@inkfold/core/documents/issue';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
 import { getPaperText } from '@inkfold/core/paperText/getPaperText';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
-import { hideItems } from '@inkfold/core/removal/hideItems';
 import { getPostTitle } from '@inkfold/core/text/getPostTitle';
 import { getLocalTime } from '@inkfold/core/time/zonedTime';
-import { pMapIterable } from 'p-map';
 
-import { listDocuments, requireDocument } from '../../database/documents';
-import { readLatestContent } from '../../issues/issueParts';
-import { findReaderCopy, storeIssuePdf } from '../../pdf/issuePdf';
-import { readHiddenItems } from '../../pdf/readHiddenItems';
-import { retryWhileStale } from '../../pdf/storePdf';
 import type { FunctionServices } from '../../services/FunctionServices';
+import type { MediaStore } from '../../services/MediaStore';
 import { requireEditor } from '../../shared/access';
 import {
   createPhotoEntry,
   createTextEntry,
   type ExportEntry,
   type ExportPlan,
+  type PlanRequest,
 } from '../ExportPlan';
-import type { ExportRequest } from '../exportRecords';
 import { EXPORT_TEXTS } from '../exportTexts';
 import { PathRegistry } from '../PathRegistry';
 import { renderPaperPage, type ExportedIssue } from './renderPaperPage';
-
-const READ_CONCURRENCY = 8;
+import { storeIssuePdfs, type StoredIssue } from './storeIssuePdfs';
 
 interface PaperContext {
   services: FunctionServices;
-  request: ExportRequest;
+  request: PlanRequest;
   circle: Circle;
   paths: PathRegistry;
 }
@@ -42,16 +34,11 @@ interface NamedPhoto {
   isNumbered: boolean;
 }
 
-/** Returns the PDF that `getIssuePdf` gives the same user. */
-function loadIssuePdf({ services, request, circle }: PaperContext, issueId: string) {
-  const { db, mediaStore } = services;
-  const options = { paperSize: request.paperSize, isLargePrint: false };
-  return retryWhileStale(async () => {
-    const issue = await requireDocument(db.issues.doc(issueId));
-    const copy = await findReaderCopy(db, issue, request.userId, request.hiddenItems);
-    const key = await storeIssuePdf(services, { circle, issue, copy }, options);
-    return key === null ? null : mediaStore.getBytes(key);
-  });
+/** Rejects if the PDF has been deleted, so that no ZIP lacks an issue. */
+async function loadPdf(mediaStore: MediaStore, pdfKey: string): Promise<Buffer> {
+  const bytes = await mediaStore.getBytes(pdfKey);
+  if (bytes === null) throw new Error(`pdfKey ${pdfKey} was deleted during the export`);
+  return bytes;
 }
 
 /** Lists the photos that `content` prints for the first time. A picture story's photos share one name. */
@@ -77,8 +64,7 @@ function listNamedPhotos(content: IssueContent): NamedPhoto[] {
 
 function planIssue(
   context: PaperContext,
-  { id, publishAt: modifiedAt }: Issue,
-  content: IssueContent,
+  { issue: { publishAt: modifiedAt }, content, pdfKey }: StoredIssue,
 ): { entries: ExportEntry[]; summary: ExportedIssue } {
   const { services, request, circle, paths } = context;
   const { files } = EXPORT_TEXTS[request.language];
@@ -101,7 +87,7 @@ function planIssue(
   const cover = getCover(content);
   return {
     entries: [
-      { path: pdfPath, modifiedAt, loadBytes: () => loadIssuePdf(context, id) },
+      { path: pdfPath, modifiedAt, loadBytes: () => loadPdf(services.mediaStore, pdfKey) },
       ...photos.map((photo) => createPhotoEntry(services.mediaStore, circle.id, photo)),
     ],
     summary: {
@@ -116,31 +102,19 @@ function planIssue(
   };
 }
 
-/** Plans each published issue's PDF and the photos that the plan shows, without the user's hidden items. */
+/** Plans each published issue's PDF and the photos that the plan shows. */
 export async function planPaperExport(
   services: FunctionServices,
-  request: ExportRequest,
+  request: PlanRequest,
   circleId: string,
 ): Promise<ExportPlan> {
   const { db, getNow } = services;
   const { userId, language } = request;
   const { circle } = await requireEditor(db, circleId, userId);
-  const hiddenItems = await readHiddenItems(db, userId, [circleId], request.hiddenItems);
-  const issues = await listDocuments(
-    db.issues
-      .where('circleId', '==', circleId)
-      .where('status', '==', 'published')
-      .orderBy('number', 'desc'),
-  );
-  const contents = pMapIterable(
-    issues.reverse(),
-    async (issue) => ({ issue, content: await readLatestContent(db, issue) }),
-    { concurrency: READ_CONCURRENCY },
-  );
   const context = { services, request, circle, paths: new PathRegistry() };
   const plans = [];
-  for await (const { issue, content } of contents) {
-    plans.push(planIssue(context, issue, hideItems(content, hiddenItems)));
+  for await (const storedIssue of storeIssuePdfs(services, request, circle)) {
+    plans.push(planIssue(context, storedIssue));
   }
 
   const page = renderPaperPage(
