@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@inkfold/core/time/durations';
 import { logger } from 'firebase-functions/logger';
 
-import { FAILED_ATTEMPT_LIMIT } from '../../functions/src/auth/consumeCode';
+import { NETWORK_WRONG_CODE_LIMIT, WRONG_CODE_LIMIT } from '../../functions/src/auth/consumeCode';
 import { CODE_MAIL_LIMIT, SIGN_IN_NETWORK_LIMIT } from '../../functions/src/auth/sendCode';
 import { getCounterReference } from '../../functions/src/shared/rateLimits';
 import { getErrorCodes } from '../support/circles';
@@ -90,7 +90,7 @@ it('rejects the 51st request for an address from any network', async () => {
 });
 
 it('keeps a code valid while a network past its failed attempts guesses', async () => {
-  await setCount(FAILED_ATTEMPT_LIMIT, `${EMAIL}:192.0.2.1`, FAILED_ATTEMPT_LIMIT.limit);
+  await setCount(NETWORK_WRONG_CODE_LIMIT, `${EMAIL}:192.0.2.1`, NETWORK_WRONG_CODE_LIMIT.limit);
   const code = await requestCode(EMAIL, OWNER_IP);
   const guess = { email: EMAIL, code: getWrongCode(code) };
 
@@ -99,6 +99,55 @@ it('keeps a code valid while a network past its failed attempts guesses', async 
   expect(await verifySignInCode(backend, { email: EMAIL, code }, OWNER_IP)).toEqual(
     expect.any(String),
   );
+});
+
+describe('wrong codes', () => {
+  /** Requests a code, and enters a wrong one five times. Returns the error codes. */
+  async function guessFiveTimes(ip) {
+    backend.now += MINUTE_MS;
+    const guess = { email: EMAIL, code: getWrongCode(await requestCode(EMAIL, ip)) };
+    return getErrorCodes(Array.from({ length: 5 }, () => verifySignInCode(backend, guess, ip)));
+  }
+
+  async function signInOwner() {
+    backend.now += MINUTE_MS;
+    const code = await requestCode(EMAIL, OWNER_IP);
+    return verifySignInCode(backend, { email: EMAIL, code }, OWNER_IP);
+  }
+
+  it('are not checked past the tenth from one network', async () => {
+    await guessFiveTimes();
+    await guessFiveTimes();
+
+    expect(await guessFiveTimes()).toEqual(Array(5).fill('signInDailyLimit'));
+  });
+
+  it('are not checked past the 50th for an address, from any network', async () => {
+    await setCount(WRONG_CODE_LIMIT, `${EMAIL}:signIn`, 45);
+    await guessFiveTimes('192.0.2.2');
+
+    expect(await guessFiveTimes('192.0.2.3')).toEqual(Array(5).fill('signInDailyLimit'));
+  });
+
+  it('do not count for the address once their network is refused', async () => {
+    await setCount(WRONG_CODE_LIMIT, `${EMAIL}:signIn`, 39);
+    for (let count = 0; count < 3; count++) await guessFiveTimes();
+
+    expect(await signInOwner()).toEqual(expect.any(String));
+  });
+
+  it('do not count while no code is valid', async () => {
+    await setCount(WRONG_CODE_LIMIT, `${EMAIL}:signIn`, 49);
+    await getErrorCodes([verifySignInCode(backend, { email: EMAIL, code: '123456' })]);
+
+    expect(await signInOwner()).toEqual(expect.any(String));
+  });
+
+  it('do not block the sign-in if they were for an account deletion', async () => {
+    await setCount(WRONG_CODE_LIMIT, `${EMAIL}:accountDeletion`, 50);
+
+    expect(await signInOwner()).toEqual(expect.any(String));
+  });
 });
 
 it('sends no mail past the limit of the whole service', async () => {

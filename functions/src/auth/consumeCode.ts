@@ -11,13 +11,23 @@ import { getCodeHash, getCodeStateReference, type CodeScope } from './codeState'
 
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Counted for each address and network, so that a stranger cannot void every code of the owner. */
-export const FAILED_ATTEMPT_LIMIT: RateLimit = {
-  name: 'codeAttempts',
-  limit: 20,
+/** For an address and a purpose. It bounds the guesses that all networks together can make. */
+export const WRONG_CODE_LIMIT: RateLimit = {
+  name: 'wrongCodes',
+  limit: 50,
   windowMs: DAY_MS,
   errorCode: 'signInDailyLimit',
 };
+
+/** Counted for each address and network, so that a stranger exhausts only their own share. */
+export const NETWORK_WRONG_CODE_LIMIT: RateLimit = {
+  name: 'networkWrongCodes',
+  limit: 10,
+  windowMs: DAY_MS,
+  errorCode: 'signInDailyLimit',
+};
+
+type CodeCheck = { isRight: true } | { isRight: false; remainingAttemptCount: number };
 
 function createAttemptsExceededError(): AppError {
   return new AppError('signInAttemptsExceeded', `failedAttemptCount reached ${MAX_ATTEMPT_COUNT}`, {
@@ -33,7 +43,7 @@ async function checkCode(
   services: FunctionServices,
   scope: CodeScope,
   code: string,
-): Promise<void> {
+): Promise<CodeCheck> {
   const snapshot = await getCodeStateReference(services, scope).get();
   const storedCode = snapshot.data()?.code;
   if (!storedCode || services.getNow() >= storedCode.expiresAt) {
@@ -46,15 +56,35 @@ async function checkCode(
   if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.hash))) {
     if (storedCode.isUsed) throw new AppError('signInCodeExpired', 'The code has been used');
     await snapshot.ref.update({ 'code.isUsed': true }, precondition);
-    return;
+    return { isRight: true };
   }
 
   const failedAttemptCount = storedCode.failedAttemptCount + 1;
   await snapshot.ref.update({ 'code.failedAttemptCount': failedAttemptCount }, precondition);
-  if (failedAttemptCount === MAX_ATTEMPT_COUNT) throw createAttemptsExceededError();
-  throw new AppError('signInCodeWrong', 'code does not match the stored hash', {
-    remainingAttemptCount: MAX_ATTEMPT_COUNT - failedAttemptCount,
-  });
+  return { isRight: false, remainingAttemptCount: MAX_ATTEMPT_COUNT - failedAttemptCount };
+}
+
+/** Counts before the check, so that concurrent guesses cannot pass a limit. Only a wrong code stays counted. */
+async function checkCodeWithinLimits(
+  services: FunctionServices,
+  scope: CodeScope,
+  code: string,
+  network: string,
+): Promise<CodeCheck> {
+  const { email, purpose } = scope;
+  const undoCounts: (() => Promise<void>)[] = [];
+  let isWrong = false;
+  try {
+    undoCounts.push(
+      await consumeRateLimit(services, NETWORK_WRONG_CODE_LIMIT, `${email}:${network}`),
+    );
+    undoCounts.push(await consumeRateLimit(services, WRONG_CODE_LIMIT, `${email}:${purpose}`));
+    const check = await retryOnConflict(() => checkCode(services, scope, code));
+    isWrong = !check.isRight;
+    return check;
+  } finally {
+    if (!isWrong) await Promise.all(undoCounts.map((undoCount) => undoCount()));
+  }
 }
 
 /** Marks `code` as used, or throws if it is not the valid code of `scope`. */
@@ -65,8 +95,11 @@ export async function consumeCode(
   network: string,
 ): Promise<void> {
   await assertHashSecret(services);
-  const subject = `${scope.email}:${network}`;
-  const undoAttempt = await consumeRateLimit(services, FAILED_ATTEMPT_LIMIT, subject);
-  await retryOnConflict(() => checkCode(services, scope, code));
-  await undoAttempt();
+  const check = await checkCodeWithinLimits(services, scope, code, network);
+  if (check.isRight) return;
+  const { remainingAttemptCount } = check;
+  if (remainingAttemptCount === 0) throw createAttemptsExceededError();
+  throw new AppError('signInCodeWrong', 'code does not match the stored hash', {
+    remainingAttemptCount,
+  });
 }

@@ -19,7 +19,7 @@ import { assertHashSecret } from './assertHashSecret';
 import { getCodeHash, getCodeStateReference, type CodeScope } from './codeState';
 import { renderCodeMail } from './renderCodeMail';
 
-/** For an address and a purpose. It bounds the guesses that all networks together can make. */
+/** For an address and a purpose. It bounds the mails that all networks together can cause. */
 const MAX_REQUESTS_PER_DAY = 50;
 
 /** Counted for each address and network, so that a stranger exhausts only their own share. */
