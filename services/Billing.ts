@@ -39,7 +39,11 @@ export interface Billing {
   buyProduct(request: PurchaseRequest): Promise<StoreOutcome>;
   /** Returns what the store account owns. The store may ask the user to sign in. */
   restorePurchases(): Promise<StoreTransaction[]>;
-  listUnfinishedTransactions(): Promise<StoreTransaction[]>;
+  /**
+   * Also returns the owned subscriptions among `orderedProducts` on Google Play, where the server
+   * finishes one from the store's notification, without knowing its circle.
+   */
+  listUnfinishedTransactions(orderedProducts?: Product[]): Promise<StoreTransaction[]>;
   /** Reports each new transaction, including renewals and approvals. */
   subscribe(onTransaction: () => void): Unsubscribe;
   openSubscriptionSettings(product: Product): Promise<void>;

@@ -191,6 +191,14 @@ describe('listUnfinishedTransactions', () => {
     },
   );
 
+  it('on Google Play, includes an acknowledged subscription among orderedProducts', async () => {
+    Iap.getAvailablePurchases.mockResolvedValue([{ ...PLUS, isAcknowledgedAndroid: true }]);
+
+    const transactions = await createBilling('google').listUnfinishedTransactions(['plusMonthly']);
+
+    expect(transactions).toHaveLength(1);
+  });
+
   it.each([
     [PLUS, false],
     [SPECIAL, true],

@@ -128,15 +128,21 @@ async function buyProduct(store: Store, request: PurchaseRequest): Promise<Store
   return outcome;
 }
 
-/** The server acknowledges each purchase, so only a consumable stays unfinished after that. */
-function isUnfinishedOnGooglePlay(purchase: Iap.Purchase): boolean {
+/** The server acknowledges each purchase, so only a consumable or an open order stays unfinished after that. */
+function isUnfinishedOnGooglePlay(purchase: Iap.Purchase, orderedProducts: Product[]): boolean {
   const isAcknowledged = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
-  return !isAcknowledged || findProduct(purchase.productId) === 'special';
+  const product = findProduct(purchase.productId);
+  const isOrdered = orderedProducts.some((orderedProduct) => orderedProduct === product);
+  return !isAcknowledged || product === 'special' || isOrdered;
 }
 
-async function listUnfinishedPurchases(store: Store): Promise<Iap.Purchase[]> {
+async function listUnfinishedPurchases(
+  store: Store,
+  orderedProducts: Product[],
+): Promise<Iap.Purchase[]> {
   if (store === 'apple') return Iap.getPendingTransactionsIOS();
-  return (await Iap.getAvailablePurchases()).filter(isUnfinishedOnGooglePlay);
+  const purchases = await Iap.getAvailablePurchases();
+  return purchases.filter((purchase) => isUnfinishedOnGooglePlay(purchase, orderedProducts));
 }
 
 export function createBilling(store: Store): Billing {
@@ -150,8 +156,10 @@ export function createBilling(store: Store): Billing {
         await Iap.restorePurchases();
         return toTransactions(store, await Iap.getAvailablePurchases());
       }),
-    listUnfinishedTransactions: () =>
-      callStore(async () => toTransactions(store, await listUnfinishedPurchases(store))),
+    listUnfinishedTransactions: (orderedProducts = []) =>
+      callStore(async () =>
+        toTransactions(store, await listUnfinishedPurchases(store, orderedProducts)),
+      ),
     subscribe(onTransaction) {
       const subscription = Iap.purchaseUpdatedListener(() => onTransaction());
       return () => subscription.remove();

@@ -175,6 +175,27 @@ describe('start', () => {
   });
 });
 
+describe('with a subscription that the server has acknowledged from a store notification', () => {
+  beforeEach(async () => {
+    services.billing.purchaseStatus = 'pending';
+    await flow.buyProduct({ ...ORDER, product: 'plusMonthly', circleId: 'home' });
+    await services.billing.addTransaction({ ...STORE_REQUEST, product: 'plusMonthly' }).finish();
+  });
+
+  it('records it for the circle of its order', async () => {
+    await restartApp();
+
+    expect(listVerifiedCircleIds()).toEqual(['home']);
+  });
+
+  it('records it once', async () => {
+    await restartApp();
+    await restartApp();
+
+    expect(verifyPurchase).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('with an order that awaits approval', () => {
   async function buyWithStatus(circleId, status) {
     services.billing.purchaseStatus = status;

@@ -62,7 +62,7 @@ export class PurchaseFlow {
   buyProduct(order: Order): Promise<PurchaseStatus> {
     return this.runExclusively(async () => {
       // An interrupted purchase of the same order must not be charged a second time.
-      const transactions = await this.services.billing.listUnfinishedTransactions();
+      const transactions = await this.listUnfinishedTransactions();
       const recovered = (await this.recordTransactions(transactions)).find(
         ({ purchase }) =>
           purchase.product === order.product && purchase.circleId === order.circleId,
@@ -100,6 +100,11 @@ export class PurchaseFlow {
     return operation;
   }
 
+  private async listUnfinishedTransactions(): Promise<StoreTransaction[]> {
+    const orderedProducts = await this.targets.listOrderedProducts();
+    return this.services.billing.listUnfinishedTransactions(orderedProducts);
+  }
+
   private async requestPurchase(order: Order): Promise<PurchaseStatus> {
     const { product, circleId, replacedPurchase } = order;
     const { userId, services, targets } = this;
@@ -129,7 +134,7 @@ export class PurchaseFlow {
   private async recoverTransactions(): Promise<void> {
     await this.runExclusively(async () => {
       // A rejection would make a phone without a store retry indefinitely.
-      const transactions = await this.services.billing.listUnfinishedTransactions().catch(() => []);
+      const transactions = await this.listUnfinishedTransactions().catch(() => []);
       await this.recordTransactions(transactions);
     });
   }

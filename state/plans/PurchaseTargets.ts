@@ -70,6 +70,12 @@ export class PurchaseTargets {
     return target && others.length === 0 ? target.circleId : null;
   }
 
+  /** Omits `failed` orders, so that a subscription from before one does not count as its result. */
+  async listOrderedProducts(): Promise<Product[]> {
+    const targets = await this.readTargets();
+    return targets.filter(({ status }) => status !== 'failed').map(({ product }) => product);
+  }
+
   async isPending(circleId: string): Promise<boolean> {
     return (await this.readTargets()).some(
       (target) => target.circleId === circleId && target.status === 'pending' && isRecent(target),

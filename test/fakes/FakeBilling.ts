@@ -81,9 +81,12 @@ export class FakeBilling implements Billing {
     return this.subscription ? [this.subscription] : [];
   }
 
-  async listUnfinishedTransactions(): Promise<StoreTransaction[]> {
+  async listUnfinishedTransactions(orderedProducts: Product[] = []): Promise<StoreTransaction[]> {
     this.assertAvailable();
-    return [...this.unfinishedTransactions];
+    const ordered = [this.subscription ?? []]
+      .flat()
+      .filter(({ receipt }) => orderedProducts.includes(receipt.product));
+    return [...new Set([...this.unfinishedTransactions, ...ordered])];
   }
 
   subscribe(onTransaction: () => void): Unsubscribe {
