@@ -26,6 +26,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
 import { useShareInbox } from '@/context/ShareInboxContext';
+import { useTermsPrompt } from '@/hooks/account/useTermsPrompt';
 import { useUser } from '@/hooks/account/useUser';
 import { useCircles } from '@/hooks/circles/useCircles';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
@@ -74,6 +75,7 @@ export function CirclesScreen() {
   const openedIssueIds = useStore(useSession().selection, (state) => state.openedIssueIds);
   const shared = useStore(useShareInbox().store, (state) => state.content);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  useTermsPrompt();
 
   const getNewIssue = ({ latestIssue }: Circle) =>
     latestIssue && !openedIssueIds.includes(latestIssue.id) ? latestIssue : null;

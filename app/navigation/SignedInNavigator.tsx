@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ArchiveScreen } from '../archive/ArchiveScreen';
 import { SearchScreen } from '../archive/SearchScreen';
+import { AcceptTermsScreen } from '../auth/AcceptTermsScreen';
 import { CartoonScreen } from '../cartoon/CartoonScreen';
 import { CircleSettingsScreen } from '../circle-settings/CircleSettingsScreen';
 import { MembersScreen } from '../circle-settings/MembersScreen';
@@ -60,6 +61,7 @@ const rootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: tabs,
+    AcceptTerms: { screen: AcceptTermsScreen, options: { animation: 'slide_from_bottom' } },
     Cartoon: { screen: CartoonScreen, options: { animation: 'slide_from_bottom' } },
     CircleSettings: CircleSettingsScreen,
     Members: MembersScreen,

@@ -1,19 +1,5 @@
-import { LEGAL_TEXTS } from '@inkfold/core/legal/legalTexts';
-
-import { LegalScreen } from '@/components/settings/LegalScreen';
-import { useLanguage } from '@/hooks/ui/useLanguage';
-
-const TOPIC_ICONS = {
-  service: 'newspaper-variant-outline',
-  content: 'fountain-pen-tip',
-  conduct: 'account-cancel-outline',
-  reports: 'flag-outline',
-  plans: 'star-outline',
-  ending: 'logout',
-  liability: 'scale-balance',
-} as const;
+import { TermsOfUse } from '@/components/settings/TermsOfUse';
 
 export function TermsScreen() {
-  const { terms } = LEGAL_TEXTS[useLanguage()];
-  return <LegalScreen document={terms} icon="file-document-outline" topicIcons={TOPIC_ICONS} />;
+  return <TermsOfUse />;
 }

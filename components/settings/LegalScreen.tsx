@@ -1,5 +1,6 @@
 import type { LegalDocument } from '@inkfold/core/legal/legalTexts';
 import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
 
 import type { IconName } from '@/constants/IconName';
 import { useServices } from '@/context/ServicesContext';
@@ -16,18 +17,20 @@ interface LegalScreenProps<Topic extends string> {
   document: LegalDocument<Topic>;
   icon: IconName;
   topicIcons: Record<NoInfer<Topic>, IconName>;
+  footer?: ReactNode;
 }
 
 export function LegalScreen<Topic extends string>({
   document: { title, headline, intro, topics, operator },
   icon,
   topicIcons,
+  footer,
 }: LegalScreenProps<Topic>) {
   const { name, postalAddress, email } = useServices().operator;
   const writeEmail = useToastAction(() => openURL(`mailto:${email}`));
   const topicKeys = Object.keys(topics) as Topic[];
   return (
-    <Screen header={<AppBar title={title} />}>
+    <Screen header={<AppBar title={title} />} footer={footer}>
       <EmptyState icon={icon} title={headline} message={intro} />
       {topicKeys.map((key) => (
         <LegalCard key={key} icon={topicIcons[key]} {...topics[key]} />

@@ -1,4 +1,5 @@
 import { reportItemContract } from '@inkfold/core/contracts/removal';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { getReviewPath } from '../../functions/src/moderation/operatorReports';
 import {
@@ -15,6 +16,7 @@ import { waitForMail } from '../../test/e2e/support/mails';
 import { getRegion } from '../../test/e2e/support/participation';
 import { arrangeIssues, openIssue } from '../../test/e2e/support/reading';
 import { getPageUrl } from '../../test/support/browserGuests';
+import { createTestUser } from '../../test/support/documents';
 import { captureLinkPage } from './captureLinkPage';
 import { captureScreen } from './captureScreen';
 
@@ -87,6 +89,17 @@ test('reporting and blocking', async ({ openApp, backend }) => {
   await getButton(page, 'Back').click();
   await getButton(page, /^Email address/).click();
   await captureScreen(page, 'email-change-unknown');
+});
+
+test('new terms', async ({ openApp, backend }) => {
+  const userId = await createTestUser(backend);
+  const user = backend.services.firestore.doc(`users/${userId}`);
+  await user.update({ acceptedTerms: FieldValue.delete() });
+  const page = await openApp(userId);
+  await getButton(page, 'Accept the terms').waitFor();
+  await captureScreen(page, 'terms-acceptance');
+  await getButton(page, 'Accept the terms').click();
+  await openTab(page, 'Settings');
 });
 
 test('legal pages', async ({ openApp, backend }) => {

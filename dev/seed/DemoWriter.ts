@@ -9,6 +9,7 @@ import { getInviteContract, joinCircleContract } from '@inkfold/core/contracts/i
 import { uploadPhotoContract } from '@inkfold/core/contracts/media';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { EMPTY_POST_CONTENT, postContentSchema } from '@inkfold/core/documents/post';
+import { TERMS_VERSION } from '@inkfold/core/legal/legalTexts';
 import { idSchema } from '@inkfold/core/primitives';
 import { MINUTE_MS } from '@inkfold/core/time/durations';
 
@@ -42,6 +43,7 @@ export class DemoWriter {
       code,
       language: 'en',
       timeZone: 'Europe/Berlin',
+      termsVersion: TERMS_VERSION,
     });
     const userId = await this.getUserId(name);
     await this.backend.call(updateDisplayNameContract, userId, { displayName: name });

@@ -9,6 +9,10 @@ export const auth: typeof english = {
   sendCode: 'Code schicken',
   termsNotice: 'Wenn du fortfährst, akzeptierst du unsere',
   terms: 'Nutzungsbedingungen.',
+  newTerms: {
+    message: 'Wir haben neue Nutzungsbedingungen. Bitte lies und akzeptiere sie.',
+    accept: 'Bedingungen akzeptieren',
+  },
   sample: 'In der Probeausgabe blättern',
   privacy: 'Ohne Werbung, ohne Tracking. Nur dein Kreis liest mit.',
   code: {

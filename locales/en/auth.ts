@@ -7,6 +7,10 @@ export const auth = {
   sendCode: 'Send me a code',
   termsNotice: 'By continuing, you accept our',
   terms: 'terms of use.',
+  newTerms: {
+    message: 'We have new terms of use. Please read and accept them.',
+    accept: 'Accept the terms',
+  },
   sample: 'Leaf through a sample issue',
   privacy: 'No ads. No tracking. Only your circle reads it.',
   code: {

@@ -27,6 +27,7 @@ const RULES = {
     verifySignInCode: PUBLIC,
     requestEmailChange: SIGNED_IN,
     confirmEmailChange: createRule('signInCodeExpired', 'signInCodeExpired'),
+    acceptTerms: SIGNED_IN,
     updateDisplayName: SIGNED_IN,
     findDeletedAccounts: SIGNED_IN,
     registerDevice: SIGNED_IN,

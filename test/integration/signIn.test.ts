@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 
 import {
+  acceptTermsContract,
   findDeletedAccountsContract,
   updateDisplayNameContract,
 } from '@inkfold/core/contracts/auth';
@@ -198,6 +199,23 @@ it('records the accepted termsVersion', async () => {
 
   const user = (await backend.services.db.users.doc(userId).get()).data();
   expect(user.acceptedTerms).toEqual({ version: 1, acceptedAt: backend.now });
+});
+
+it('records the termsVersion that a signed-in user accepts', async () => {
+  const userId = await signIn(backend, EMAIL);
+
+  await backend.call(acceptTermsContract, userId, { termsVersion: 1 });
+
+  const user = (await backend.services.db.users.doc(userId).get()).data();
+  expect(user.acceptedTerms).toEqual({ version: 1, acceptedAt: backend.now });
+});
+
+it('keeps a later termsVersion when an older app accepts its own', async () => {
+  const userId = await signIn(backend, EMAIL, { termsVersion: 2 });
+
+  await backend.call(acceptTermsContract, userId, { termsVersion: 1 });
+
+  expect((await readFields(backend, `users/${userId}`)).acceptedTerms.version).toBe(2);
 });
 
 it('signs in an account whose index entry release 1.0 wrote', async () => {

@@ -1,3 +1,5 @@
+import { TERMS_VERSION } from '@inkfold/core/legal/legalTexts';
+
 export const USER_FIELDS = {
   displayName: 'Anna',
   birthday: null,
@@ -6,6 +8,7 @@ export const USER_FIELDS = {
   mutedNotifications: [],
   plan: 'none',
   planOwnerOf: [],
+  acceptedTerms: { version: TERMS_VERSION, acceptedAt: 0 },
 };
 
 export const CIRCLE_FIELDS = {

@@ -29,6 +29,7 @@ export function getValidRequests(scenario, userId) {
     requestEmailChange: { email: 'dora@example.com', language: 'en' },
     confirmEmailChange: { email: 'dora@example.com', code: '123456' },
     findDeletedAccounts: { userIds: ['unknown'] },
+    acceptTerms: { termsVersion: 1 },
     updateDisplayName: { displayName: 'Ben' },
     registerDevice: DEVICE,
     unregisterDevice: DEVICE,

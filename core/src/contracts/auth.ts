@@ -40,6 +40,8 @@ export const signInCodeSchema = z
 
 export const displayNameSchema = createLineSchema(LIMITS.displayNameLength);
 
+const termsVersionSchema = z.int().min(1).max(MAX_TERMS_VERSION);
+
 /** Errors: signInResendTooSoon, signInDailyLimit, signInUnavailable, rateLimited, mailDeliveryFailed. */
 export const requestSignInCodeContract = {
   name: 'requestSignInCode',
@@ -56,7 +58,7 @@ export const verifySignInCodeContract = {
     language: languageSchema,
     timeZone: textSchema.max(MAX_TIME_ZONE_LENGTH),
     /** The `TERMS_VERSION` that the sign-in screen has asked the user to accept. */
-    termsVersion: z.int().min(1).max(MAX_TERMS_VERSION).optional(),
+    termsVersion: termsVersionSchema.optional(),
   }),
   response: z.object({ customToken: z.string(), emailRevision: z.number().default(0) }),
 } satisfies Contract;
@@ -76,6 +78,13 @@ export const confirmEmailChangeContract = {
   name: 'confirmEmailChange',
   request: z.object({ email: emailSchema, code: signInCodeSchema }),
   response: z.object({ emailRevision: z.number() }),
+} satisfies Contract;
+
+/** For a user who has stayed signed in. It keeps an acceptance of the same or a later version. */
+export const acceptTermsContract = {
+  name: 'acceptTerms',
+  request: z.object({ termsVersion: termsVersionSchema }),
+  response: z.object({}),
 } satisfies Contract;
 
 /** Sets the user's name, and that of each membership that still uses the previous one. */

@@ -38,8 +38,12 @@ export const userSchema = z.object({
   reportRevision: z.number().optional(),
   /** Incremented by each change of address, so that other phones stop showing the previous one. */
   emailRevision: z.number().optional(),
-  /** The latest terms of use that the user has accepted at a sign-in. */
+  /** The latest terms of use that the user has accepted. */
   acceptedTerms: z.object({ version: z.number(), acceptedAt: instantSchema }).optional(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+export function hasAcceptedTerms({ acceptedTerms }: User, termsVersion: number): boolean {
+  return (acceptedTerms?.version ?? 0) >= termsVersion;
+}

@@ -6,7 +6,7 @@ import { ENGLISH_DELETION } from './en/deletion';
 import { ENGLISH_PRIVACY } from './en/privacy';
 import { ENGLISH_TERMS } from './en/terms';
 
-/** Increment it with each change to the meaning of the terms. A sign-in records it. */
+/** Increment it with each change to the meaning of the terms. Each user is then asked to accept them. */
 export const TERMS_VERSION = 1;
 
 /** The page that deletes an account with a code, below the origin of invitation links. */

@@ -1,4 +1,5 @@
 import {
+  acceptTermsContract,
   confirmEmailChangeContract,
   findDeletedAccountsContract,
   requestEmailChangeContract,
@@ -16,6 +17,7 @@ import { getClientNetwork } from '../shared/getClientNetwork';
 import { resendPush, resendPushTask } from '../shared/notifyUsers';
 import { confirmEmailChange, requestEmailChange } from './changeEmail';
 import { findDeletedAccounts } from './findDeletedAccounts';
+import { recordAcceptedTerms } from './recordAcceptedTerms';
 import { requestSignInCode, verifySignInCode } from './signIn';
 import { updateDisplayName } from './updateDisplayName';
 
@@ -32,6 +34,9 @@ export function createAuthFunctions(services: FunctionServices) {
     ),
     confirmEmailChange: createCallable(confirmEmailChangeContract, (call, rawRequest) =>
       confirmEmailChange(services, call, getClientNetwork(rawRequest)),
+    ),
+    acceptTerms: createCommand(acceptTermsContract, async ({ userId, request }) =>
+      recordAcceptedTerms(services, await requireUser(services.db, userId), request.termsVersion),
     ),
     updateDisplayName: createCommand(updateDisplayNameContract, (call) =>
       updateDisplayName(services, call),

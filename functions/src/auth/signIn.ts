@@ -13,6 +13,7 @@ import type { PublicCall } from '../shared/createCallable';
 import { getClientNetwork } from '../shared/getClientNetwork';
 import { consumeCode } from './consumeCode';
 import { findUserByEmail, getEmailIndexReference } from './emailIndex';
+import { recordAcceptedTerms } from './recordAcceptedTerms';
 import { sendCode } from './sendCode';
 
 export async function requestSignInCode(
@@ -56,11 +57,8 @@ export async function verifySignInCode(
 ): Promise<ResponseOf<typeof verifySignInCodeContract>> {
   const { email, code, termsVersion = 0 } = request;
   await consumeCode(services, { purpose: 'signIn', email }, code, getClientNetwork(rawRequest));
-  const { id, acceptedTerms, emailRevision = 0 } = await getOrCreateUser(services, request);
-  if (termsVersion > (acceptedTerms?.version ?? 0)) {
-    await services.db.users.doc(id).update({
-      acceptedTerms: { version: termsVersion, acceptedAt: new Date(services.getNow()) },
-    });
-  }
-  return { customToken: await services.auth.createCustomToken(id), emailRevision };
+  const user = await getOrCreateUser(services, request);
+  await recordAcceptedTerms(services, user, termsVersion);
+  const customToken = await services.auth.createCustomToken(user.id);
+  return { customToken, emailRevision: user.emailRevision ?? 0 };
 }

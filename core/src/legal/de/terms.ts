@@ -3,7 +3,8 @@ import type { ENGLISH_TERMS } from '../en/terms';
 export const GERMAN_TERMS: typeof ENGLISH_TERMS = {
   title: 'Nutzungs\u00adbedingungen',
   headline: 'Die Hausordnung',
-  intro: 'Diese Bedingungen gelten zwischen dir und uns. Du akzeptierst sie mit der Anmeldung.',
+  intro:
+    'Diese Bedingungen gelten zwischen dir und uns. Du akzeptierst sie mit der Anmeldung oder wenn die App dich darum bittet.',
   topics: {
     service: {
       title: 'Was Inkfold ist',

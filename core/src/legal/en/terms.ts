@@ -1,7 +1,8 @@
 export const ENGLISH_TERMS = {
   title: 'Terms of use',
   headline: 'The house rules',
-  intro: 'These terms apply between you and us. You accept them when you sign in.',
+  intro:
+    'These terms apply between you and us. You accept them when you sign in, or when the app asks you to.',
   topics: {
     service: {
       title: 'What Inkfold is',
