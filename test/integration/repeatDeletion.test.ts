@@ -28,19 +28,28 @@ beforeAll(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Makes a call, restores the backup from before it, and repeats the logged deletions. */
-async function restoreAfterCall(contract, userId, request) {
+/** Returns the backend after the call, and the deletions that it has logged. */
+async function logDeletions(contract, userId, request) {
   const logInfo = jest.spyOn(logger, 'info').mockImplementation();
-  const lostBackend = await restoreBackend(backup, now);
-  await lostBackend.call(contract, userId, request);
-  await lostBackend.runTasks();
-  const entries = logInfo.mock.calls.filter(([message]) => message === DELETION_LOG_MESSAGE);
-
   const backend = await restoreBackend(backup, now);
-  for (const [, { deletion }] of entries) {
+  await backend.call(contract, userId, request);
+  await backend.runTasks();
+  const entries = logInfo.mock.calls.filter(([message]) => message === DELETION_LOG_MESSAGE);
+  return { backend, deletions: entries.map(([, { deletion }]) => deletion) };
+}
+
+async function repeatDeletions(backend, deletions) {
+  for (const deletion of deletions) {
     await backend.functions.repeatDeletion.run({ data: { message: { json: deletion } } });
   }
   await backend.runTasks();
+}
+
+/** Makes a call, restores the backup from before it, and repeats the logged deletions. */
+async function restoreAfterCall(contract, userId, request) {
+  const { deletions } = await logDeletions(contract, userId, request);
+  const backend = await restoreBackend(backup, now);
+  await repeatDeletions(backend, deletions);
   return backend;
 }
 
@@ -93,4 +102,28 @@ it('removes a removed portrait again', async () => {
   const backend = await restoreAfterCall(removePortraitContract, memberId, { circleId, memberId });
 
   expect(await readMembership(backend)).not.toHaveProperty('portrait');
+});
+
+describe('after an import of some collections', () => {
+  it('deletes the posts of a circle that was not restored', async () => {
+    const { circleId, editorId } = scenario;
+    const { backend, deletions } = await logDeletions(deleteCircleContract, editorId, { circleId });
+    await backend.services.firestore.doc('posts/restored').set({ circleId, body: POST_MARKER });
+
+    await repeatDeletions(backend, deletions);
+
+    expect(await findStoredText(backend, POST_MARKER)).toEqual([]);
+  });
+
+  it('deletes a portrait whose membership was not restored', async () => {
+    const { circleId, authorId: memberId } = scenario;
+    const request = { circleId, memberId };
+    const { backend, deletions } = await logDeletions(removePortraitContract, memberId, request);
+    const photoRecord = backend.services.firestore.doc('photos/portrait');
+    await photoRecord.set({ circleId, ownerId: memberId });
+
+    await repeatDeletions(backend, deletions);
+
+    expect((await photoRecord.get()).exists).toBe(false);
+  });
 });

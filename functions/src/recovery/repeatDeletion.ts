@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { deleteCircleTask, startCircleDeletion } from '../circles/deleteCircle';
-import { enqueuePortraitErasure, erasePortraitTask } from '../circles/enqueuePortraitErasure';
+import { erasePortraitTask } from '../circles/enqueuePortraitErasure';
 import { removeMembership } from '../circles/removeMembership';
 import { findDocument } from '../database/documents';
 import { deleteAccount } from '../removal/deleteAccount';
@@ -21,28 +21,31 @@ const deletionSchema = z.discriminatedUnion('kind', [
 ]);
 
 function repeatCircleDeletion(services: FunctionServices, circleId: string): Promise<void> {
-  const { db } = services;
+  const { db, taskQueue, getNow } = services;
   return db.runTransaction(async (transaction) => {
     const circle = await findDocument(db.circles.doc(circleId), transaction);
-    if (circle) await startCircleDeletion(services, circle, transaction);
+    if (circle) return startCircleDeletion(services, circle, transaction);
+    // An import of some collections can restore a circle's content without the circle.
+    await taskQueue.enqueue(deleteCircleTask, { circleId });
+    transaction.set(db.deletedCircles.doc(circleId), { deletedAt: getNow() });
   });
 }
 
 function repeatPortraitDeletion(
-  services: FunctionServices,
+  { db, taskQueue }: FunctionServices,
   { circleId, userId, key }: z.infer<typeof erasePortraitTask.payload>,
 ): Promise<void> {
-  const { db } = services;
   return db.runTransaction(async (transaction) => {
     const reference = getMembershipReference(db, circleId, userId);
     const membership = await findDocument(reference, transaction);
-    if (membership?.portrait?.key !== key) return;
-    await enqueuePortraitErasure(services, membership);
-    transaction.update(reference, { portrait: FieldValue.delete() });
+    await taskQueue.enqueue(erasePortraitTask, { circleId, userId, key });
+    if (membership?.portrait?.key === key) {
+      transaction.update(reference, { portrait: FieldValue.delete() });
+    }
   });
 }
 
-/** Applies a logged deletion to a restored database. It does nothing if the target is gone. */
+/** Applies a logged deletion to a restored database. Idempotent. */
 export async function repeatDeletion(services: FunctionServices, message: unknown): Promise<void> {
   const deletion = deletionSchema.parse(message);
   switch (deletion.kind) {
