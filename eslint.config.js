@@ -6,6 +6,11 @@ const HERMES_FILES = [
   'index.ts',
   '{app,components,constants,context,core,hooks,locales,modules,services,state,widgets}/**',
 ];
+const CONCURRENT_RENDERING = {
+  name: 'react',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message: 'FlashList mutates its layout while rendering, which an interrupted render corrupts.',
+};
 const NON_PRODUCTION = {
   regex: '^(@/|(\\.\\.?/)+)(dev|test)/',
   message: 'Production code must not import dev/ or test/.',
@@ -29,7 +34,12 @@ function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [NON_PRODUCTION, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [CONCURRENT_RENDERING], patterns: [NON_PRODUCTION, ...patterns] },
+      ],
+    },
   };
 }
 

@@ -2,6 +2,9 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 
 import { App } from '@/app/App';
 import { SessionCache } from '@/state/session/SessionCache';
+// The app loads these on first use. Compiling them takes too long for one test's timeout.
+import '@/app/newsroom/PostPreviewScreen';
+import '@/app/reader/ReaderScreen';
 
 // The first render of a screen loads its modules, which is slow on a small machine.
 configure({ asyncUtilTimeout: 20_000 });

@@ -91,6 +91,7 @@ export type LetterGroup = z.infer<typeof letterGroupSchema>;
 const weeklyQuestionSchema = z.object({
   authorId: z.string(),
   text: z.string(),
+  isHidden: authoredSchema.shape.isHidden,
   answers: z.array(messageSchema),
 });
 export type WeeklyQuestion = z.infer<typeof weeklyQuestionSchema>;

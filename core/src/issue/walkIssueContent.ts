@@ -141,14 +141,13 @@ export function walkIssueContent(content: IssueContent, visit: Visitor): Require
     return isEventKept({ id: id === authorId ? '' : id, authorId });
   }
 
-  function walkWeeklyQuestion({ authorId, text, answers }: WeeklyQuestion): WeeklyQuestion {
+  function walkWeeklyQuestion(question: WeeklyQuestion): WeeklyQuestion {
+    const { authorId, text } = question;
     // The question of the week has no id, so it is removed only with its author.
-    return {
-      ...(isKept({ type: 'question', id: '', authorId })
-        ? { authorId, text }
-        : { authorId: '', text: '' }),
-      answers: answers.map(createMessageWalker('answer', text, visit)),
-    };
+    const action = visit({ type: 'question', id: '', authorId });
+    const answers = question.answers.map(createMessageWalker('answer', text, visit));
+    if (action === 'keep') return { ...question, answers };
+    return { authorId: '', text: '', ...(action === 'hide' && { isHidden: true }), answers };
   }
 
   const isPostKept = (postId: string) =>

@@ -37,6 +37,15 @@ describe('hideItems', () => {
     expect(serializeArticles(hideItems(createContent(), [item]))).toContain(expectedText);
   });
 
+  it("prints a blocked member's question of the week as hidden", () => {
+    const answers = [{ ...MESSAGE, id: 'answer' }];
+    const content = createContent({ weeklyQuestion: { authorId: 'cleo', text: 'Why?', answers } });
+
+    expect(serializeArticles(hideItems(content, [{ type: 'author', id: 'cleo' }]))).toContain(
+      'This question is hidden for you.',
+    );
+  });
+
   it('prints a hidden post that an editor has removed as removed', () => {
     const content = createContent({ lead: createStory({ id: 'lead', isRemoved: true }) });
 

@@ -21,7 +21,7 @@ function listAnsweredQuestions<Question extends { answers: Message[] }>(
   questions: readonly Question[],
 ): Question[] {
   return questions
-    .map((question) => ({ ...question, answers: omitRemoved(question.answers) }))
+    .map((question) => ({ ...question, isHidden: false, answers: omitRemoved(question.answers) }))
     .filter(({ answers }) => answers.length > 0);
 }
 
@@ -53,10 +53,7 @@ function composeYearbookIssue(content: IssueContent, postIds: ReadonlySet<string
       letterGroups: listUnattachedGroups(content.letterGroups, postIds),
       weeklyQuestion,
       extraQuestions,
-      leadershipQuestions: listAnsweredQuestions(content.leadershipQuestions).map((question) => ({
-        ...question,
-        isHidden: false,
-      })),
+      leadershipQuestions: listAnsweredQuestions(content.leadershipQuestions),
     },
     stories,
     recipes,

@@ -168,7 +168,8 @@ function createAnswersSection(
   }
   const isShort = weeklyQuestion.answers.length <= MAX_FLOATING_ANSWER_COUNT;
   const articleFactories = [weeklyQuestion, ...extraQuestions].flatMap((question, index) => {
-    const headline = question.text || text.removedQuestion;
+    const headline =
+      question.text || (question.isHidden ? text.hiddenQuestion : text.removedQuestion);
     return listArticleFactories(
       (id) => createArticle(id, 'box', { kicker: text.weeklyQuestion, headline }),
       index === 0 ? 'weeklyQuestion' : `extraQuestion/${index}`,

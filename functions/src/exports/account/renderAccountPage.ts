@@ -76,7 +76,10 @@ function listSections(circle: ExportedCircle, { text, paperText }: Texts): [stri
     [text.questions, questions],
     [text.votes, votes],
     [text.dates, dates],
-    [text.otherPhotos, circle.otherPhotos.length > 0 ? [renderPhotos(circle.otherPhotos)] : []],
+    [
+      text.otherPhotos,
+      circle.otherPhotos.length > 0 ? [renderPhotos(circle.otherPhotos, paperText)] : [],
+    ],
   ];
   return sections.filter(([, items]) => items.length > 0);
 }

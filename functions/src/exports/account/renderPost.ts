@@ -16,14 +16,14 @@ export function renderNote(parts: string[]): Html {
   return html`<p class="note">${parts.filter(Boolean).join(' · ')}</p>`;
 }
 
-export function renderPhotos(photos: ExportedPhoto[]): Html {
+export function renderPhotos(photos: ExportedPhoto[], text: PaperText): Html {
   const figures = photos.map(({ path, caption, width, height }) => {
     const url = getEntryUrl(path);
     return html`<figure>
       <a href="${url}">
         <img
           src="${url}"
-          alt="${caption || path}"
+          alt="${caption || text.photo}"
           width="${width}"
           height="${height}"
           loading="lazy"
@@ -48,6 +48,6 @@ export function renderPost(post: ExportedPost, dateline: string, text: PaperText
     ${renderText(text.formatEventTime(eventTime))}
     ${ingredients && [renderNote([text.ingredients]), renderText(ingredients)]}
     ${ingredients && body && renderNote([text.method])} ${renderText(body)}
-    ${renderPhotos(post.photos)}
+    ${renderPhotos(post.photos, text)}
   </article>`;
 }
