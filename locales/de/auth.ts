@@ -10,7 +10,7 @@ export const auth: typeof english = {
   termsNotice: 'Wenn du fortfährst, akzeptierst du unsere',
   terms: 'Nutzungsbedingungen.',
   newTerms: {
-    message: 'Wir haben neue Nutzungsbedingungen. Bitte lies und akzeptiere sie.',
+    message: 'Bitte lies und akzeptiere die neuen Bedingungen.',
     accept: 'Bedingungen akzeptieren',
   },
   sample: 'In der Probeausgabe blättern',

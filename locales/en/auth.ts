@@ -8,7 +8,7 @@ export const auth = {
   termsNotice: 'By continuing, you accept our',
   terms: 'terms of use.',
   newTerms: {
-    message: 'We have new terms of use. Please read and accept them.',
+    message: 'Please read and accept our new terms of use.',
     accept: 'Accept the terms',
   },
   sample: 'Leaf through a sample issue',

@@ -29,13 +29,13 @@ function getAccount(userId = fixture.userId) {
   return { obfuscatedExternalAccountId: userId };
 }
 
-async function notify(json) {
+async function sendNotification(json) {
   await fixture.backend.functions.receiveGoogleNotification.run({ data: { message: { json } } });
   await fixture.backend.runTasks();
 }
 
 function notifySubscription(purchaseToken) {
-  return notify({ subscriptionNotification: { purchaseToken } });
+  return sendNotification({ subscriptionNotification: { purchaseToken } });
 }
 
 function sendReceipt(token, circleId = fixture.circleId) {
@@ -122,7 +122,7 @@ it('records a one-time product for its buyer', async () => {
   const path = `${PURCHASES_PATH}/products/inkfold_special_edition/tokens/new`;
   store.responses.set(path, { purchaseState: 0, acknowledgementState: 1, ...getAccount() });
 
-  await notify({
+  await sendNotification({
     oneTimeProductNotification: { purchaseToken: 'new', sku: 'inkfold_special_edition' },
   });
 
@@ -141,7 +141,9 @@ it('leaves the purchase of a deleted account unacknowledged', async () => {
 });
 
 it('does not fail on a message that no redelivery can fix', async () => {
-  await expect(notify({ subscriptionNotification: 'malformed' })).resolves.toBeUndefined();
+  await expect(
+    sendNotification({ subscriptionNotification: 'malformed' }),
+  ).resolves.toBeUndefined();
 });
 
 it('has Pub/Sub redeliver a notification that failed', () => {
