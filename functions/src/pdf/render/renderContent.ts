@@ -2,8 +2,8 @@ import type { Writable } from 'node:stream';
 
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { PaperSize } from '@inkfold/core/primitives';
-import { layoutAllPages } from '@inkfold/core/typesetting/layoutPages';
 
+import { layoutPageSequence } from './layoutPageSequence';
 import { renderPages, type RenderOptions } from './renderPages';
 
 export interface ContentRenderOptions extends Pick<RenderOptions, 'loadPhoto' | 'onProgress'> {
@@ -19,6 +19,6 @@ export async function renderContent(
 ): Promise<void> {
   const { title, language, style, accentColor } = content;
   const geometry = { medium: 'print', paperSize } as const;
-  const pages = layoutAllPages(content, { geometry, hasExpiredPhotos });
+  const pages = layoutPageSequence(content, { geometry, hasExpiredPhotos });
   await renderPages(pages, { ...options, title, language, style, accentColor }, output);
 }

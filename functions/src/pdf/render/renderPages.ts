@@ -8,6 +8,7 @@ import { getPalette } from '@inkfold/core/typesetting/paperStyles';
 import PDFDocument from 'pdfkit';
 
 import { TextWriter } from '../text/TextWriter';
+import type { PageSequence } from './layoutPageSequence';
 import { PagePainter, type PagePhotos } from './PagePainter';
 import { selectRenditionSize } from './selectRenditionSize';
 
@@ -59,7 +60,18 @@ function addLinks(document: PDFKit.PDFDocument, page: Page): void {
   }
 }
 
-async function* generateChunks(pages: readonly Page[], options: RenderOptions) {
+function* generateBatches(pages: PageSequence): Generator<Page[]> {
+  let batch: Page[] = [];
+  for (const page of pages) {
+    batch.push(page);
+    if (batch.length < PAGE_BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
+async function* generateChunks(pages: PageSequence, options: RenderOptions) {
   const document = new PDFDocument({
     pdfVersion: '1.4',
     autoFirstPage: false,
@@ -76,8 +88,8 @@ async function* generateChunks(pages: readonly Page[], options: RenderOptions) {
     getPalette(options.style, 'print', options.accentColor),
   );
   let section = document.outline;
-  for (let index = 0; index < pages.length; index += PAGE_BATCH_SIZE) {
-    const batch = pages.slice(index, index + PAGE_BATCH_SIZE);
+  let drawnPageCount = 0;
+  for (const batch of generateBatches(pages)) {
     const photos = await loadPhotos(batch, options.loadPhoto);
     for (const page of batch) {
       painter.drawPage(page, photos);
@@ -86,7 +98,8 @@ async function* generateChunks(pages: readonly Page[], options: RenderOptions) {
     }
     // PDFKit ignores backpressure, so the next batch is drawn only when the output takes this one.
     yield document.read() ?? Buffer.alloc(0);
-    await options.onProgress?.((index + batch.length) / pages.length);
+    drawnPageCount += batch.length;
+    await options.onProgress?.(drawnPageCount / pages.length);
   }
   textWriter.embedFonts();
   document.end();
@@ -95,7 +108,7 @@ async function* generateChunks(pages: readonly Page[], options: RenderOptions) {
 
 /** Streams `pages` as a PDF to `output`, and resolves when `output` has finished. */
 export async function renderPages(
-  pages: readonly Page[],
+  pages: PageSequence,
   options: RenderOptions,
   output: Writable,
 ): Promise<void> {
