@@ -1,6 +1,6 @@
 import { listStories } from '@inkfold/core/issue/IssueContent';
 import { SECOND_MS } from '@inkfold/core/time/durations';
-import { FieldValue, WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import { publishIssue } from '../../functions/src/publication/publishIssue';
@@ -18,8 +18,7 @@ import {
 } from '../support/publication';
 
 /** The commits of a publication, in order. */
-const STEPS = ['claimedAt', 'claims', 'parts', 'publication', 'announcement'];
-const commitBatch = WriteBatch.prototype.commit;
+const STEPS = ['claimedAt', 'claims', 'parts', 'publication', 'mails', 'announcement'];
 
 let backend;
 let circle;
@@ -40,13 +39,22 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-/** Runs `intercept(commit)` instead of the commit of `step`. Every SDK write is a batch commit. */
-function interceptStep(step, intercept) {
+/** Runs `intercept(commit, commitIndex)` instead of each transaction and each other SDK write. */
+function interceptCommits(intercept) {
   let commitCount = 0;
-  jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(function () {
-    const commit = () => commitBatch.call(this);
-    return STEPS[commitCount++] === step ? intercept(commit) : commit();
-  });
+  for (const [owner, methodName] of [
+    [WriteBatch.prototype, 'commit'],
+    [Firestore.prototype, 'runTransaction'],
+  ]) {
+    const method = owner[methodName];
+    jest.spyOn(owner, methodName).mockImplementation(function (...parameters) {
+      return intercept(() => method.apply(this, parameters), commitCount++);
+    });
+  }
+}
+
+function interceptStep(step, intercept) {
+  interceptCommits((commit, index) => (STEPS[index] === step ? intercept(commit) : commit()));
 }
 
 function runBeforeStep(step, action) {
@@ -87,7 +95,8 @@ const CLEAN_STATE = {
 };
 
 it('reaches the clean state with one commit for each step', async () => {
-  const commitSpy = jest.spyOn(WriteBatch.prototype, 'commit');
+  const commitSpy = jest.fn((commit) => commit());
+  interceptCommits(commitSpy);
 
   await publishIssue(backend.services, circle.issueId);
 
@@ -199,10 +208,9 @@ it('resumes a publication that died between two batches of 420 posts', async () 
     );
   }
   // claimedAt, two batches of claims, the part and the first batch of printed posts succeed.
-  let commitCount = 0;
-  jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(function () {
-    return ++commitCount === 6 ? Promise.reject(new Error('Injected')) : commitBatch.call(this);
-  });
+  interceptCommits((commit, index) =>
+    index === 5 ? Promise.reject(new Error('Injected')) : commit(),
+  );
   await expect(publishIssue(backend.services, circle.issueId)).rejects.toThrow('Injected');
 
   expect(listStoryIds(await publishOpenIssue(backend, circle.circleId))).toHaveLength(421);

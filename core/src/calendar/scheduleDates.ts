@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { groupItems } from '../composition/groupItems';
 import { addDays } from '../time/zonedTime';
 import type { CircleDate } from './CircleDate';
+import { findSurplusDates } from './findSurplusDates';
 import { groupDuplicates, type DuplicateGroup } from './groupDuplicates';
 import { getPlannedIssue, getPrintIssue, type IssuePlan, type PlannedIssue } from './IssuePlan';
 import { getRepetitionEnd, listOccurrenceDates, type DateRange } from './listOccurrenceDates';
@@ -66,9 +67,12 @@ function getPrintStatus(calendar: Calendar, group: DuplicateGroup, date: string)
  * and every screen that names an issue for a date use this function.
  */
 export function scheduleDates(calendar: Calendar, dateRange: DateRange): Occurrence[] {
-  const entries = calendar.dates.flatMap((circleDate) =>
-    listOccurrenceDates(circleDate, dateRange).map((date) => ({ date, circleDate })),
-  );
+  const surplusDates = findSurplusDates(calendar.dates, calendar.plan.startDate);
+  const entries = calendar.dates
+    .filter((circleDate) => !surplusDates.has(circleDate))
+    .flatMap((circleDate) =>
+      listOccurrenceDates(circleDate, dateRange).map((date) => ({ date, circleDate })),
+    );
   const entriesByDate = groupItems(sortBy(entries, ['date']), ({ date }) => date);
   const occurrences = [...entriesByDate].flatMap(([date, dayEntries]) =>
     groupDuplicates(dayEntries.map(({ circleDate }) => circleDate)).map((circleDates) => ({
@@ -110,6 +114,16 @@ export function getNextPrintedDates(calendar: Calendar): PrintedDates {
   );
 }
 
+function listDatesAfterSave(calendar: Calendar, circleDate: CircleDate): CircleDate[] {
+  return [...calendar.dates.filter((other) => !isSameCircleDate(other, circleDate)), circleDate];
+}
+
+/** Returns whether `circleDate` exceeds a limit on dates once it is saved. */
+export function isSurplusDate(calendar: Calendar, circleDate: CircleDate): boolean {
+  const dates = listDatesAfterSave(calendar, circleDate);
+  return findSurplusDates(dates, calendar.plan.startDate).has(circleDate);
+}
+
 /**
  * Returns the first occurrence that `circleDate` has once it is saved, apart from one that has both
  * printed and passed. Returns null if there is none.
@@ -120,7 +134,7 @@ export function findNextOccurrence(
   today: string,
 ): Occurrence | null {
   const isOwnDate = (other: CircleDate) => isSameCircleDate(other, circleDate);
-  const dates = [...calendar.dates.filter((other) => !isOwnDate(other)), circleDate];
+  const dates = listDatesAfterSave(calendar, circleDate);
   const endYear = Math.max(getYear(today) + 1, getYear(circleDate.date));
   const dateRange = { startDate: calendar.plan.startDate, endDate: `${endYear}-12-31` };
   for (const date of listOccurrenceDates(circleDate, dateRange)) {

@@ -44,6 +44,8 @@ const openIssueSchema = z.object({
   publishAt: instantSchema,
   /** Set if the schedule changes while the issue is due, so that a new time zone does not change its date. */
   date: dateSchema.optional(),
+  /** Set by a publication that had to compose repeatedly. Until then, removals and corrections wait. */
+  leaseEndsAt: instantSchema.optional(),
   /** When an editor's nudge for this issue was sent. */
   nudgedAt: instantSchema.optional(),
 });
@@ -109,6 +111,8 @@ export const circleSchema = z.object({
       publishAt: instantSchema,
       revision: z.number(),
       cover: coverSchema,
+      /** Set if the issue reached `LIMITS.postsPerIssue`, and posts had to wait for the next. */
+      isFull: z.boolean().optional(),
     })
     .nullable(),
   /** Incremented by each publication and removal. */

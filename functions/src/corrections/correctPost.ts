@@ -61,11 +61,12 @@ async function assertNotReported(
 
 /** Writes `changes` to the post documents. `postIds` lists the posts of one story, the first in front. */
 function saveChanges(
-  { db, getNow }: FunctionServices,
+  services: FunctionServices,
   issue: Issue,
   postIds: string[],
   changes: PostChange[],
 ): Promise<void> {
+  const { db, getNow } = services;
   return db.runTransaction(async (transaction) => {
     const storedPosts = await getDocumentsById(db.posts, postIds, transaction);
     const posts = [...storedPosts.values()].filter(({ status }) => status === 'published');
@@ -84,7 +85,7 @@ function saveChanges(
     const error = getCorrectionError(correctedPosts);
     if (error) throw new AppError('invalidInput', `The corrected post is invalid: ${error}`);
     await assertNotReported(db, posts, now, transaction);
-    await incrementContentRevision(db, issue.circleId, transaction);
+    await incrementContentRevision(services, issue.circleId, transaction);
     correctedPosts.forEach((post, index) => {
       transaction.update(db.posts.doc(post.id), {
         ...getTexts(post),

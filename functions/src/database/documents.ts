@@ -1,6 +1,9 @@
 import { AppError } from '@inkfold/core/errors';
-import { uniq } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import type { DocumentData, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+
+/** One request for tens of thousands of documents fails. */
+const MAX_IDS_PER_REQUEST = 500;
 
 export async function findDocument<Model>(
   reference: DocumentReference<Model>,
@@ -41,19 +44,19 @@ export async function getSnapshots<References extends DocumentReference[]>(
   };
 }
 
-/** Reads each distinct id once, in one request. The result omits documents that do not exist. */
+/** Reads each distinct id once. The result omits documents that do not exist. */
 export async function getDocumentsById<Model extends DocumentData>(
   collection: { doc(id: string): DocumentReference<Model> },
   ids: readonly string[],
   transaction?: Transaction,
 ): Promise<Map<string, Model>> {
   const documents = new Map<string, Model>();
-  for (const snapshot of await getSnapshots(
-    uniq(ids).map((id) => collection.doc(id)),
-    transaction,
-  )) {
-    const document = snapshot.data();
-    if (document) documents.set(snapshot.id, document);
+  for (const requestIds of chunk(uniq(ids), MAX_IDS_PER_REQUEST)) {
+    const references = requestIds.map((id) => collection.doc(id));
+    for (const snapshot of await getSnapshots(references, transaction)) {
+      const document = snapshot.data();
+      if (document) documents.set(snapshot.id, document);
+    }
   }
   return documents;
 }

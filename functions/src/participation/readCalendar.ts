@@ -11,26 +11,26 @@ import { listDocuments } from '../database/documents';
 import { readIssueContent } from '../issues/issueParts';
 import { readHistory } from '../issues/readHistory';
 
-/** Rules cannot limit how many dates a member creates, and the history document must stay under 1 MiB. */
-const MAX_DATES_PER_QUERY = 2000;
-
-/** Lower, because a weekly event has up to 8 entries in the history document. */
-const MAX_WEEKLY_EVENT_COUNT = 500;
+/** The history document must stay under 1 MiB. A member needs 100 issues to print this many. */
+const MAX_EVENT_POST_COUNT = 2000;
 
 /** An issue of release 1.0 printed the dates of one week. The extra day covers a change of time zone. */
 const VERSION_1_COVERAGE_MS = 8 * DAY_MS;
 
-/** Events that ended before `startDate` are not read, so the cost does not grow with the circle's age. */
+/**
+ * Events that ended before `startDate` are not read, so the cost does not grow with the circle's age.
+ * The queries have no limit, because one member's events could fill it; `scheduleDates` applies the limits.
+ */
 export async function listEvents(
   db: Database,
   circleId: string,
   startDate: string,
 ): Promise<CircleEvent[]> {
-  const events = db.events.where('circleId', '==', circleId).limit(MAX_DATES_PER_QUERY);
+  const events = db.events.where('circleId', '==', circleId);
   const [yearlyEvents, upcomingEvents, weeklyEvents] = await Promise.all([
     listDocuments(events.where('kind', 'in', YEARLY_EVENT_KINDS)),
     listDocuments(events.where('date', '>=', startDate)),
-    listDocuments(events.where('repeatsUntil', '>=', startDate).limit(MAX_WEEKLY_EVENT_COUNT)),
+    listDocuments(events.where('repeatsUntil', '>=', startDate)),
   ]);
   const oneTimeEvents = upcomingEvents.filter(
     ({ repeatsUntil }) => (repeatsUntil ?? '') < startDate,
@@ -52,7 +52,7 @@ export async function listEventPosts(
       .where('circleId', '==', circle.id)
       .where('status', '==', 'published')
       .where('eventTime', '>=', startDate)
-      .limit(MAX_DATES_PER_QUERY),
+      .limit(MAX_EVENT_POST_COUNT),
   );
   // A publication sets `status` on some posts before it commits.
   return posts.filter(({ kind, issueId }) => kind === 'event' && issueId !== circle.openIssue?.id);

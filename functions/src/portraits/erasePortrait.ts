@@ -21,7 +21,7 @@ export async function erasePortrait(
     // The task is enqueued before the transaction that changes the membership, which can still fail.
     if (membership?.portrait?.key === key)
       throw new Error(`${reference.path} still has key ${key}`);
-    await incrementContentRevision(db, circleId, transaction);
+    await incrementContentRevision(services, circleId, transaction);
   });
   logDeletion('portrait', { circleId, userId, key });
   const target = { type: 'portrait', id: key } as const;

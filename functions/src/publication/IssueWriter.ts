@@ -1,19 +1,19 @@
 import type { Issue, issueSchema } from '@inkfold/core/documents/issue';
 import type { postSchema } from '@inkfold/core/documents/post';
 import type { questionSchema } from '@inkfold/core/documents/question';
-import {
-  FieldValue,
-  type DocumentReference,
-  type QueryDocumentSnapshot,
-  type Timestamp,
-  type WriteBatch,
+import type {
+  DocumentReference,
+  QueryDocumentSnapshot,
+  Timestamp,
+  Transaction,
 } from 'firebase-admin/firestore';
 
 import type { StoredFields } from '../database/Collection';
+import { ConflictError } from '../shared/retryOnConflict';
 
-const MAX_UPDATES_PER_BATCH = 400;
+export const MAX_UPDATES_PER_COMMIT = 400;
 
-type IssueFields = StoredFields<typeof issueSchema>;
+export type IssueFields = StoredFields<typeof issueSchema>;
 
 /** Applies only if the document is unchanged since `snapshot`. */
 export interface DocumentUpdate {
@@ -21,42 +21,46 @@ export interface DocumentUpdate {
   fields: Partial<StoredFields<typeof postSchema> | StoredFields<typeof questionSchema>>;
 }
 
+export function addUpdates(transaction: Transaction, updates: DocumentUpdate[]): void {
+  for (const { snapshot, fields } of updates) {
+    transaction.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+  }
+}
+
 /**
- * Commits the writes of one publication attempt. Each batch also updates the issue under a
+ * Commits the writes of one publication attempt. Each commit also updates the issue under a
  * `lastUpdateTime` precondition, so an attempt fails as soon as an overlapping one has written.
  */
 export class IssueWriter {
   constructor(
     private readonly reference: DocumentReference<Issue, IssueFields>,
     private lastUpdateTime: Timestamp,
+    private batchCount: number,
   ) {}
 
-  /** Commits `updates` in batches. The last batch is `finalBatch`, which also sets `issueFields`. */
-  async commitUpdates(
-    updates: DocumentUpdate[],
-    issueFields: Partial<IssueFields> = {},
-    finalBatch = this.reference.firestore.batch(),
+  /** Commits an intermediate step. A transaction returns no update time, so this reads the issue again. */
+  async commitStep(
+    issueFields: Partial<IssueFields>,
+    write?: (transaction: Transaction) => void | Promise<void>,
   ): Promise<void> {
-    const remainingUpdates = [...updates];
-    while (remainingUpdates.length > MAX_UPDATES_PER_BATCH) {
-      const batchUpdates = remainingUpdates.splice(0, MAX_UPDATES_PER_BATCH);
-      await this.commitBatch(this.reference.firestore.batch(), batchUpdates, {});
+    await this.commitLastStep(issueFields, write);
+    const snapshot = await this.reference.get();
+    if (!snapshot.updateTime || snapshot.get('batchCount') !== this.batchCount) {
+      throw new ConflictError(`${snapshot.ref.path} no longer has batchCount ${this.batchCount}`);
     }
-    await this.commitBatch(finalBatch, remainingUpdates, issueFields);
+    this.lastUpdateTime = snapshot.updateTime;
   }
 
-  private async commitBatch(
-    batch: WriteBatch,
-    updates: DocumentUpdate[],
+  /** The documents that `write` reads are locked, so a competing writer waits and causes no conflict. */
+  async commitLastStep(
     issueFields: Partial<IssueFields>,
+    write?: (transaction: Transaction) => void | Promise<void>,
   ): Promise<void> {
-    for (const { snapshot, fields } of updates) {
-      batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
-    }
-    // A write that changes no field would keep the issue's update time.
-    const fields = { ...issueFields, batchCount: FieldValue.increment(1) };
-    batch.update(this.reference, fields, { lastUpdateTime: this.lastUpdateTime });
-    const results = await batch.commit();
-    this.lastUpdateTime = results.at(-1)?.writeTime ?? this.lastUpdateTime;
+    const { reference, lastUpdateTime } = this;
+    const batchCount = ++this.batchCount;
+    await reference.firestore.runTransaction(async (transaction) => {
+      await write?.(transaction);
+      transaction.update(reference, { ...issueFields, batchCount }, { lastUpdateTime });
+    });
   }
 }

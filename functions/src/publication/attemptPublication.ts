@@ -3,28 +3,43 @@ import { composeIssue } from '@inkfold/core/composition/composeIssue';
 import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import { getNextHistory } from '@inkfold/core/composition/getNextHistory';
 import { getQueuedQuestionId } from '@inkfold/core/contracts/weekly';
-import type { circleSchema } from '@inkfold/core/documents/circle';
-import type { issueSchema } from '@inkfold/core/documents/issue';
+import type { Circle, circleSchema } from '@inkfold/core/documents/circle';
 import type { Post } from '@inkfold/core/documents/post';
 import { getCover } from '@inkfold/core/issue/getCover';
 import { getSourceAuthorIds } from '@inkfold/core/issue/getSourceAuthorIds';
 import { listStories, type IssueContent } from '@inkfold/core/issue/IssueContent';
 import { getNextQuietState } from '@inkfold/core/time/rhythm';
 import { getFollowingPublishTime } from '@inkfold/core/time/schedule';
-import type { WriteBatch } from 'firebase-admin/firestore';
+import { chunk, isEqual, omit } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { StoredFields } from '../database/Collection';
 import { findDocument } from '../database/documents';
 import { writeIssueParts } from '../issues/issueParts';
 import { addOpenIssue } from '../issues/openIssue';
 import type { FunctionServices } from '../services/FunctionServices';
+import { ConflictError } from '../shared/retryOnConflict';
 import { claimContributions } from './claimContributions';
-import { IssueWriter, type DocumentUpdate } from './IssueWriter';
+import {
+  addUpdates,
+  IssueWriter,
+  MAX_UPDATES_PER_COMMIT,
+  type DocumentUpdate,
+  type IssueFields,
+} from './IssueWriter';
 import { loadSpellChecker } from './loadSpellChecker';
 import { readCircleContext } from './readCircleContext';
 import { readContributions, type Contributions } from './readContributions';
 
 const FIRST_REVISION = 1;
+
+/** Anyone with an invite code can change these at any rate, and a publication uses none of them. */
+const ADMISSION_FIELDS = [
+  'memberCount',
+  'lastJoinedAt',
+  'joinRefusalNotifiedAt',
+  'inviteRevision',
+] as const;
 
 const PUBLISHED_POST_FIELDS = { status: 'published' } as const;
 
@@ -54,20 +69,34 @@ function listPrintUpdates(
   return [...postUpdates, ...questionUpdates];
 }
 
-/** Adds the issue after `input.number` to `batch`, with the queued question unless its author's account is being deleted. */
+async function assertCircleUnchanged(
+  { db }: FunctionServices,
+  circle: Circle,
+  transaction: Transaction,
+): Promise<void> {
+  const storedCircle = await findDocument(db.circles.doc(circle.id), transaction);
+  if (
+    !storedCircle ||
+    !isEqual(omit(storedCircle, ADMISSION_FIELDS), omit(circle, ADMISSION_FIELDS))
+  ) {
+    throw new ConflictError(`circleId ${circle.id} changed during the publication`);
+  }
+}
+
+/** Adds the issue after `input.number` to `transaction`, with the queued question unless its author's account is being deleted. */
 async function addNextIssue(
   services: FunctionServices,
-  batch: WriteBatch,
+  transaction: Transaction,
   { circle, number }: CompositionInput,
   publishAt: number,
 ) {
   const reference = services.db.questions.doc(getQueuedQuestionId(circle.id));
   const queuedQuestion = await findDocument(reference);
-  if (queuedQuestion) batch.delete(reference);
+  if (queuedQuestion) transaction.delete(reference);
   const authorId = queuedQuestion?.authorId;
   const author = authorId && (await findDocument(services.db.users.doc(authorId)));
   const question = author ? queuedQuestion : null;
-  const id = addOpenIssue(services, batch, {
+  const id = addOpenIssue(services, transaction, {
     circle,
     publishAt,
     issueNumber: number + 1,
@@ -79,7 +108,7 @@ async function addNextIssue(
 /**
  * Claims, composes and commits the issue if it is open and due, and returns whether it did. The
  * commit requires the circle to be unchanged since it was read, so a removal in between rejects
- * with a precondition failure.
+ * with a `ConflictError`.
  */
 export async function attemptPublication(
   services: FunctionServices,
@@ -93,14 +122,13 @@ export async function attemptPublication(
   if (issue.status !== 'open' || issue.publishAt > now) return false;
 
   const { circleId } = issue;
-  const circleSnapshot = await db.circles.doc(circleId).get();
-  const circle = circleSnapshot.data();
+  const circle = await findDocument(db.circles.doc(circleId));
   if (!circle) return false;
   const issuePlan = planIssues(circle, { ...circle.openIssue, publishAt: issue.publishAt }, now);
   const nextPublishAt = getFollowingPublishTime(circle, issue.publishAt, now);
 
-  const writer = new IssueWriter(issueSnapshot.ref, issueSnapshot.updateTime);
-  await claimContributions(services, issue, writer);
+  const writer = new IssueWriter(issueSnapshot.ref, issueSnapshot.updateTime, issue.batchCount);
+  const { isFull } = await claimContributions(services, circle, issue, writer);
   const [contributions, context, isSpelledCorrectly] = await Promise.all([
     readContributions(db, issue),
     readCircleContext(services, circle, issuePlan),
@@ -110,31 +138,44 @@ export async function attemptPublication(
   const content = composeIssue(input);
   const partIds = await writeIssueParts(db, { ...issue, revision: FIRST_REVISION }, content);
 
-  const batch = db.batch();
-  const summary = { number: input.number, revision: FIRST_REVISION, cover: getCover(content) };
-  const circleFields: Partial<StoredFields<typeof circleSchema>> = {
-    openIssue: circle.isSpecialEdition
-      ? null
-      : await addNextIssue(services, batch, input, nextPublishAt),
-    latestIssue: { id: issueId, publishAt: new Date(issue.publishAt), ...summary },
-    contentRevision: circle.contentRevision + 1,
-    ...getNextQuietState(circle, listStories(content).length),
-  };
-  batch.update(circleSnapshot.ref, circleFields, { lastUpdateTime: circleSnapshot.updateTime });
-  batch.set(db.publicationHistories.doc(circleId), {
-    circleId,
-    ...getNextHistory(input, content),
-  });
-  if (content.crossword) {
-    batch.set(db.crosswords.doc(issueId), { circleId, issueId, ...content.crossword });
+  const [lastUpdates = [], ...earlierSteps] = chunk(
+    listPrintUpdates(contributions, content),
+    MAX_UPDATES_PER_COMMIT,
+  );
+  for (const updates of earlierSteps) {
+    await writer.commitStep({}, (transaction) => addUpdates(transaction, updates));
   }
-  const issueFields: Partial<StoredFields<typeof issueSchema>> = {
+
+  const summary = { number: input.number, revision: FIRST_REVISION, cover: getCover(content) };
+  const history = { circleId, ...getNextHistory(input, content) };
+  const issueFields: Partial<IssueFields> = {
     ...summary,
     status: 'published',
     partIds,
     sourceAuthorIds: getSourceAuthorIds(content),
     isAnnouncementPending: true,
   };
-  await writer.commitUpdates(listPrintUpdates(contributions, content), issueFields, batch);
+  await writer.commitLastStep(issueFields, async (transaction) => {
+    await assertCircleUnchanged(services, circle, transaction);
+    const circleFields: Partial<StoredFields<typeof circleSchema>> = {
+      openIssue: circle.isSpecialEdition
+        ? null
+        : await addNextIssue(services, transaction, input, nextPublishAt),
+      latestIssue: {
+        id: issueId,
+        publishAt: new Date(issue.publishAt),
+        ...summary,
+        ...(isFull && { isFull }),
+      },
+      contentRevision: circle.contentRevision + 1,
+      ...getNextQuietState(circle, listStories(content).length),
+    };
+    transaction.update(db.circles.doc(circleId), circleFields);
+    transaction.set(db.publicationHistories.doc(circleId), history);
+    if (content.crossword) {
+      transaction.set(db.crosswords.doc(issueId), { circleId, issueId, ...content.crossword });
+    }
+    addUpdates(transaction, lastUpdates);
+  });
   return true;
 }

@@ -4,11 +4,15 @@ import { z } from 'zod';
 
 import { enqueueIssueTasks } from '../issues/enqueueIssueTasks';
 import { deleteStaleParts } from '../issues/issueParts';
+import { acquirePublicationLease } from '../issues/publicationLease';
 import type { FunctionServices } from '../services/FunctionServices';
 import type { TaskContract } from '../services/TaskQueue';
 import { retryOnConflict } from '../shared/retryOnConflict';
 import { announceIssue } from './announceIssue';
 import { attemptPublication } from './attemptPublication';
+
+/** One or two conflicts are ordinary, and no reason to delay a removal. */
+const MAX_ATTEMPTS_WITHOUT_LEASE = 2;
 
 export const publishIssueTask = {
   name: 'publishIssue',
@@ -19,6 +23,8 @@ export const publishIssueTask = {
 export async function publishIssue(services: FunctionServices, issueId: string): Promise<void> {
   try {
     const shouldAnnounce = await retryOnConflict(async (attemptNumber) => {
+      if (attemptNumber > MAX_ATTEMPTS_WITHOUT_LEASE)
+        await acquirePublicationLease(services, issueId);
       const hasCommitted = await attemptPublication(services, issueId);
       // After a conflict with an overlapping run, only the run that committed sends the push.
       return hasCommitted || attemptNumber === 1;

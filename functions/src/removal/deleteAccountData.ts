@@ -80,7 +80,9 @@ async function redactAuthor(
   keepsEvents: boolean,
 ): Promise<void> {
   const { db } = services;
-  await db.runTransaction((transaction) => incrementContentRevision(db, circleId, transaction));
+  await db.runTransaction((transaction) =>
+    incrementContentRevision(services, circleId, transaction),
+  );
   const target = { type: 'author', id: authorId, keepsEvents } as const;
   await redactIssues(services, { circleId, target, authorId, firstPublishAt: 0 });
 }

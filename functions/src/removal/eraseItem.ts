@@ -2,7 +2,6 @@ import { reportTargetTypeSchema } from '@inkfold/core/documents/report';
 import { idSchema } from '@inkfold/core/primitives';
 import { z } from 'zod';
 
-import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
 import { deletePhotos } from '../media/deletePhotos';
 import type { FunctionServices } from '../services/FunctionServices';
@@ -26,17 +25,19 @@ export const eraseItemTask = {
 
 type Erasure = z.infer<typeof eraseItemTask.payload>;
 
-/** Also resolves the item's reports. */
-function eraseSource(db: Database, key: ItemKey, authorId: string): Promise<void> {
+/** Also resolves the item's reports. A repeat writes nothing. */
+function eraseSource(services: FunctionServices, key: ItemKey, authorId: string): Promise<void> {
+  const { db } = services;
   return db.runTransaction(async (transaction) => {
     const source = await findItemSource(db, key, transaction);
     const { docs } = await transaction.get(getReportsQuery(db, key));
     const reports = docs.filter((report) => report.data().status !== 'removed');
     const reviewerIds =
       reports.length > 0 ? await listReviewerIds(db, key.circleId, authorId, transaction) : [];
-    await incrementContentRevision(db, key.circleId, transaction);
-    if (source?.circleId === key.circleId && source.authorId === authorId)
+    if (source?.circleId === key.circleId && source.authorId === authorId && !source.isErased) {
+      await incrementContentRevision(services, key.circleId, transaction);
       source.erase(transaction);
+    }
     for (const { ref } of reports) transaction.update(ref, { status: 'removed' });
     incrementReportRevisions(db, reviewerIds, transaction);
   });
@@ -52,7 +53,7 @@ async function deletePostPhotos(services: FunctionServices, erasure: Erasure): P
 /** Erases an item and every copy of it. Each step is idempotent and safe beside a second run. */
 export async function eraseItem(services: FunctionServices, erasure: Erasure): Promise<void> {
   const { circleId, targetType, targetId, authorId, firstPublishAt } = erasure;
-  await eraseSource(services.db, { circleId, targetType, targetId }, authorId);
+  await eraseSource(services, { circleId, targetType, targetId }, authorId);
   const target = { type: targetType, id: targetId };
   await redactIssues(services, { circleId, target, authorId, firstPublishAt });
   if (targetType === 'post') await deletePostPhotos(services, erasure);

@@ -1,7 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { removeItemContract } from '@inkfold/core/contracts/removal';
 import { isEditorRole } from '@inkfold/core/documents/membership';
 import { AppError } from '@inkfold/core/errors';
+import { redactIssueContent } from '@inkfold/core/removal/redactIssueContent';
 
+import type { Database } from '../database/Database';
+import { readLatestContent } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
@@ -12,6 +17,14 @@ import {
   type ItemKey,
   type PrintedItem,
 } from './printedItems';
+
+/** The source is erased only after its task was enqueued, so that task finishes any remaining step. */
+async function isAlreadyRemoved(db: Database, key: ItemKey, item: PrintedItem): Promise<boolean> {
+  if (!item.isErased) return false;
+  const content = await readLatestContent(db, item.issue);
+  const target = { type: key.targetType, id: key.targetId };
+  return isDeepStrictEqual(redactIssueContent(content, [target]), content);
+}
 
 /** Checks no permission. */
 export async function removePrintedItem(
@@ -43,5 +56,6 @@ export async function removeItem(
       `role must be editor or coEditor to remove another author's item, got ${membership.role}`,
     );
   }
+  if (await isAlreadyRemoved(services.db, request, item)) return;
   await removePrintedItem(services, request, item);
 }

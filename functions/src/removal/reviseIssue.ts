@@ -11,6 +11,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Database } from '../database/Database';
 import { getSnapshots } from '../database/documents';
 import { deleteStaleParts, readIssueContent, writeIssueParts } from '../issues/issueParts';
+import { assertNoPublicationLease } from '../issues/publicationLease';
+import type { FunctionServices } from '../services/FunctionServices';
 
 /** Returns the next content of `issue`. It runs after `issue` was read, and again after a conflict. */
 export type ContentReviser = (
@@ -20,7 +22,7 @@ export type ContentReviser = (
 
 /** Returns false, and writes nothing, if `issue.revision` is no longer the stored revision. */
 function commitRevision(
-  db: Database,
+  { db, getNow }: FunctionServices,
   issue: Issue,
   content: IssueContent,
   partIds: string[],
@@ -31,13 +33,15 @@ function commitRevision(
   const revision = issue.revision + 1;
   const cover = getCover(content);
   return db.runTransaction(async (transaction) => {
-    const [circle, storedIssue] = await getSnapshots(
+    const [circleSnapshot, storedIssue] = await getSnapshots(
       [circleReference, issueReference],
       transaction,
     );
-    if (!circle.exists || storedIssue.data()?.revision !== issue.revision) return false;
+    const circle = circleSnapshot.data();
+    if (!circle || storedIssue.data()?.revision !== issue.revision) return false;
+    assertNoPublicationLease(circle, getNow());
 
-    const isLatest = circle.data()?.latestIssue?.id === issue.id;
+    const isLatest = circle.latestIssue?.id === issue.id;
     transaction.update(circleReference, {
       contentRevision: FieldValue.increment(1),
       ...(isLatest && { 'latestIssue.revision': revision, 'latestIssue.cover': cover }),
@@ -74,10 +78,11 @@ async function findIssueContent(db: Database, issue: Issue): Promise<IssueConten
  * false after a conflict with another revision; the caller then reads the issue again.
  */
 export async function reviseIssue(
-  db: Database,
+  services: FunctionServices,
   issue: Issue,
   reviseContent: ContentReviser,
 ): Promise<boolean> {
+  const { db } = services;
   const content = await findIssueContent(db, issue);
   if (content === null) return false;
   const revised = await reviseContent(content, issue);
@@ -85,7 +90,7 @@ export async function reviseIssue(
 
   const nextIssue = { ...issue, revision: issue.revision + 1 };
   const partIds = await writeIssueParts(db, nextIssue, revised);
-  const isCommitted = await commitRevision(db, issue, revised, partIds);
+  const isCommitted = await commitRevision(services, issue, revised, partIds);
   if (!isCommitted) await deleteStaleParts(db, issue.id);
   return isCommitted;
 }

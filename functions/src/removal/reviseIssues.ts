@@ -1,9 +1,9 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import type { Database } from '../database/Database';
-import { listDocuments } from '../database/documents';
+import { findDocument, listDocuments } from '../database/documents';
 import { invalidateExports } from '../exports/deleteExports';
 import { deleteStaleParts } from '../issues/issueParts';
+import { assertNoPublicationLease } from '../issues/publicationLease';
 import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
 import { reviseIssue, type ContentReviser } from './reviseIssue';
@@ -15,12 +15,15 @@ const MAX_PASS_COUNT = 10;
  * Reads the circle, so `transaction` must not have written yet. Does nothing for a deleted circle.
  */
 export async function incrementContentRevision(
-  db: Database,
+  { db, getNow }: FunctionServices,
   circleId: string,
   transaction: Transaction,
 ): Promise<void> {
-  const circle = await transaction.get(db.circles.doc(circleId));
-  if (circle.exists) transaction.update(circle.ref, { contentRevision: FieldValue.increment(1) });
+  const reference = db.circles.doc(circleId);
+  const circle = await findDocument(reference, transaction);
+  if (circle === null) return;
+  assertNoPublicationLease(circle, getNow());
+  transaction.update(reference, { contentRevision: FieldValue.increment(1) });
 }
 
 /**
@@ -83,7 +86,7 @@ export async function reviseIssues(
     const pendingIssues = issues.filter(({ id }) => !revisedIssueIds.has(id));
     if (pendingIssues.length === 0) return deleteStaleCopies(services, circleId);
     for (const issue of pendingIssues) {
-      if (await reviseIssue(db, issue, reviseContent)) revisedIssueIds.add(issue.id);
+      if (await reviseIssue(services, issue, reviseContent)) revisedIssueIds.add(issue.id);
     }
   }
   throw new Error(`circleId ${circleId} has unrevised issues after ${MAX_PASS_COUNT} passes`);

@@ -9,6 +9,11 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.NOT_FOUND,
 ];
 
+/** A precondition that the caller checked itself has failed. `runTransaction` does not retry it. */
+export class ConflictError extends Error {
+  readonly code = GrpcStatus.FAILED_PRECONDITION;
+}
+
 /**
  * Repeats a read followed by a write with a precondition until no other writer intervenes. It takes
  * no locks, so it outperforms a transaction when many callers write one document.
