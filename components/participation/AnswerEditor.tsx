@@ -3,7 +3,6 @@ import { LIMITS } from '@inkfold/core/limits';
 
 import { useSession } from '@/context/SessionContext';
 import { useOwnAnswers } from '@/hooks/participation/useContributions';
-import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendAnswer } from '@/state/participation/contributionWrites';
 import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 
@@ -20,7 +19,6 @@ interface AnswerEditorProps {
 export function AnswerEditor({ circle, questionId, form, isCompact }: AnswerEditorProps) {
   const session = useSession();
   const [ownAnswer] = useOwnAnswers(circle.id, [questionId]);
-  const hint = usePrintHint(circle);
   if (!ownAnswer) return null;
   const { answerId: id, answer } = ownAnswer;
   return (
@@ -30,7 +28,6 @@ export function AnswerEditor({ circle, questionId, form, isCompact }: AnswerEdit
       message={answer}
       textKey={getUnsentTextKey(circle.id, form, questionId)}
       characterLimit={LIMITS.answerLength}
-      hint={hint}
       isCompact={isCompact}
       onSend={(text) => sendAnswer(session, { id, circleId: circle.id, questionId, text })}
     />

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
 import { useUnprintedQuestions } from '@/hooks/participation/useContributions';
-import { usePrintHint } from '@/hooks/participation/usePrintHint';
 import { sendQuestion } from '@/state/participation/contributionWrites';
 import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 
@@ -26,7 +25,6 @@ export function AskLeadershipCard({ circle, audience }: LeadershipCardProps) {
   const { t } = useTranslation();
   const session = useSession();
   const questions = useUnprintedQuestions(circle.id, audience);
-  const hint = `${usePrintHint(circle)} ${t('participation.leadership.withName')}`;
 
   function renderEditor(question?: SentMessage) {
     const textKey = getUnsentTextKey(circle.id, 'question', question?.id ?? NEW_QUESTION_ID);
@@ -38,7 +36,8 @@ export function AskLeadershipCard({ circle, audience }: LeadershipCardProps) {
         message={question}
         textKey={textKey}
         characterLimit={LIMITS.questionLength}
-        hint={hint}
+        queue={questions}
+        hint={t('participation.leadership.withName')}
         isCompact
         onSend={(text) =>
           sendQuestion(session, {

@@ -1,5 +1,9 @@
 import type { CircleDate } from '@inkfold/core/calendar/CircleDate';
-import { findNextOccurrence, type Calendar } from '@inkfold/core/calendar/scheduleDates';
+import {
+  findNextOccurrence,
+  isSurplusDate,
+  type Calendar,
+} from '@inkfold/core/calendar/scheduleDates';
 import { isYearlyKind } from '@inkfold/core/calendar/yearlyDates';
 import type { Circle } from '@inkfold/core/documents/circle';
 import { useState } from 'react';
@@ -19,6 +23,7 @@ import { useEventForm } from '@/hooks/participation/useEventForm';
 import { EventDetailFields } from './EventDetailFields';
 import { EventKindChips, HomeOrAwayChips } from './EventKindChips';
 import { PrintNotice } from './PrintNotice';
+import { SurplusDateBanner } from './SurplusDateBanner';
 import { YearlyDateFields } from './YearlyDateFields';
 
 interface EventFormProps {
@@ -45,8 +50,9 @@ export function EventForm(props: EventFormProps) {
 
   const isYearly = isYearlyKind(kind);
   const isMatch = form.details.homeOrAway !== null;
-  const canNameIssue =
-    !dateError && !form.endsBeforeStart && (hasPrintedDates || date !== event?.date);
+  const isValidDate = !dateError && !form.endsBeforeStart;
+  const isSurplus = isValidDate && isSurplusDate(calendar, circleDate);
+  const canNameIssue = isValidDate && !isSurplus && (hasPrintedDates || date !== event?.date);
   const occurrence = canNameIssue ? findNextOccurrence(calendar, circleDate, today) : null;
   const isLate = occurrence?.status === 'late';
   const isMissed = canNameIssue && !occurrence && circleDate.date >= today;
@@ -109,6 +115,7 @@ export function EventForm(props: EventFormProps) {
           today={today}
         />
       )}
+      {isSurplus && <SurplusDateBanner />}
       {isMissed && (
         <Banner icon="clock-alert-outline" tone="warning" message={t('fixtures.form.missed')} />
       )}

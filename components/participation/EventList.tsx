@@ -1,4 +1,5 @@
 import type { CircleDate } from '@inkfold/core/calendar/CircleDate';
+import { findSurplusDates } from '@inkfold/core/calendar/findSurplusDates';
 import {
   getOccurrenceKey,
   scheduleDates,
@@ -68,6 +69,10 @@ export function EventList({
   const { formatMonth } = useFormatter();
   const rows = useMemo(() => listEventOccurrences(calendar.dates, today), [calendar, today]);
   const occurrences = useMemo(() => indexOccurrences(calendar, today), [calendar, today]);
+  const surplusDates = useMemo(
+    () => findSurplusDates(calendar.dates, calendar.plan.startDate),
+    [calendar],
+  );
   const groups = groupItems(rows, ({ date, dayCount }) =>
     dayCount < 0 ? t('participation.events.past') : formatMonth(date),
   );
@@ -83,6 +88,7 @@ export function EventList({
         openIssueNumber={calendar.plan.openIssue.number}
         teamName={teams.find(({ id }) => id === row.circleDate.details?.teamId)?.name}
         isPending={isPending}
+        isSurplus={surplusDates.has(row.circleDate)}
         action={renderAction(row.circleDate)}
       />
     );

@@ -18,6 +18,7 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { DayBadge } from './DayBadge';
 import { EVENT_ICONS } from './eventIcons';
+import { SurplusDateBanner } from './SurplusDateBanner';
 
 const COUNTDOWN_DAY_COUNT = 14;
 
@@ -28,6 +29,8 @@ interface EventRowProps extends EventOccurrence {
   /** Undefined without a team. */
   teamName: string | undefined;
   isPending: boolean;
+  /** The date exceeds a limit, so no issue prints it yet. */
+  isSurplus: boolean;
   /** The button that edits the event. */
   action: ReactNode;
 }
@@ -60,6 +63,7 @@ export function EventRow({
   openIssueNumber,
   teamName,
   isPending,
+  isSurplus,
   action,
 }: EventRowProps) {
   const { t } = useTranslation();
@@ -100,6 +104,7 @@ export function EventRow({
             text={t('participation.events.printedAs', { title: printedDate.title })}
           />
         )}
+        {isSurplus && <SurplusDateBanner />}
         <Row gap="xs" isWrapping>
           {dayCount >= 0 && dayCount <= COUNTDOWN_DAY_COUNT && (
             <Pill tone={dayCount === 0 ? 'success' : 'neutral'} label={formatCountdown()} />

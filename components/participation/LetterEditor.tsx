@@ -3,7 +3,7 @@ import { LIMITS } from '@inkfold/core/limits';
 import { randomUUID } from 'expo-crypto';
 
 import { useSession } from '@/context/SessionContext';
-import { usePrintHint } from '@/hooks/participation/usePrintHint';
+import { useUnprintedLetters } from '@/hooks/participation/useContributions';
 import { sendLetter } from '@/state/participation/contributionWrites';
 import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 
@@ -18,6 +18,7 @@ interface LetterEditorProps {
 
 export function LetterEditor({ circle, postId, letter }: LetterEditorProps) {
   const session = useSession();
+  const letters = useUnprintedLetters(circle.id);
   return (
     <MessageEditor
       circle={circle}
@@ -25,7 +26,7 @@ export function LetterEditor({ circle, postId, letter }: LetterEditorProps) {
       message={letter}
       textKey={getUnsentTextKey(circle.id, 'letter', postId)}
       characterLimit={LIMITS.letterLength}
-      hint={usePrintHint(circle)}
+      queue={letters}
       onSend={(text) =>
         sendLetter(session, { id: letter?.id ?? randomUUID(), circleId: circle.id, postId, text })
       }

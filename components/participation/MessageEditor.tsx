@@ -1,9 +1,9 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
@@ -12,6 +12,11 @@ import { useSession } from '@/context/SessionContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useToastAction } from '@/hooks/data/useAction';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
+import {
+  useMessageSchedule,
+  type MessageKind,
+  type QueuedMessage,
+} from '@/hooks/participation/useMessageSchedule';
 import { useUnsentText } from '@/hooks/participation/useUnsentText';
 import { withdrawContribution } from '@/state/participation/contributionWrites';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
@@ -29,10 +34,10 @@ interface SentContribution {
 
 /** Says whether a contribution has reached the server, and which issue prints it. */
 function PrintStatusPill({
-  circle,
-  contribution: { isPending, issueId, createdAt },
+  number,
+  contribution: { isPending, issueId },
 }: {
-  circle: Circle;
+  number: number;
   contribution: SentContribution;
 }) {
   const { t } = useTranslation();
@@ -42,25 +47,36 @@ function PrintStatusPill({
   }
   if (isPending) return <Pill icon="cloud-upload-outline" label={t('participation.sending')} />;
   if (issueId) return <Pill icon="newspaper" label={t('participation.printed')} />;
-  const number = getPrintIssueNumber(circle, createdAt);
   return <Pill tone="success" icon="check" label={t('participation.printsIn', { number })} />;
 }
 
 interface MessageEditorProps extends Pick<
   MessageFormProps,
-  'textKey' | 'characterLimit' | 'hint' | 'isCompact' | 'onSend'
+  'textKey' | 'characterLimit' | 'isCompact' | 'onSend'
 > {
   circle: Circle;
-  kind: 'letter' | 'answer' | 'question';
+  kind: MessageKind;
   message: SentMessage | undefined;
+  /** The user's unprinted messages of this kind, oldest first, if an issue limits them. */
+  queue?: QueuedMessage[];
+  /** Follows the sentence that names the issue. */
+  hint?: string;
 }
 
 /** Shows the form until there is a `message`, and then the message, which stays editable until printed. */
-export function MessageEditor({ circle, kind, message, ...formProps }: MessageEditorProps) {
+export function MessageEditor({
+  circle,
+  kind,
+  message,
+  queue = [],
+  hint,
+  ...formProps
+}: MessageEditorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const session = useSession();
   const unsent = useUnsentText(formProps.textKey);
+  const schedule = useMessageSchedule(circle, kind, message, queue);
   const [isEditing, setIsEditing] = useState(false);
 
   async function sendText(text: string) {
@@ -84,6 +100,8 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
   });
 
   if (!message || isEditing || unsent.text !== undefined) {
+    const { issueNumber: number, limitText } = schedule.unsent;
+    const hints = [t('participation.secretUntil', { number }), hint, limitText];
     return (
       <MessageForm
         {...formProps}
@@ -91,6 +109,7 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
         language={circle.language}
         label={t(`participation.${kind}.label`)}
         sendLabel={t(`participation.${kind}.send`)}
+        hint={hints.filter(Boolean).join(' ')}
         savedText={message?.text}
         onSend={sendText}
         onCancel={message && cancelEdit}
@@ -102,9 +121,12 @@ export function MessageEditor({ circle, kind, message, ...formProps }: MessageEd
       <AppText variant="prose" color="onPage" selectable>
         {message.text}
       </AppText>
+      {schedule.stored.limitText && (
+        <Hint icon="information-outline" text={schedule.stored.limitText} />
+      )}
       <Row gap="xs" isWrapping>
         <Row style={styles.status}>
-          <PrintStatusPill circle={circle} contribution={message} />
+          <PrintStatusPill number={schedule.stored.issueNumber} contribution={message} />
         </Row>
         {!message.issueId && (
           <Row gap="xs" style={styles.actions}>

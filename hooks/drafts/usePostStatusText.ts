@@ -71,6 +71,10 @@ export function usePostStatusText(status: PostStatus, circle: Circle): PostStatu
 
   function getConsequence(): string | null {
     switch (name) {
+      case 'inIssue': {
+        const isDeferred = issue?.isPrinted === false && issue.isDeferred;
+        return isDeferred ? t('newsroom.consequences.deferred', { issueName }) : null;
+      }
       case 'changesNotSent':
       case 'removalTooLate':
         return t(`newsroom.consequences.${name}`, { issueName });

@@ -12,6 +12,7 @@ import {
 import { parseJson } from '@inkfold/core/parseJson';
 import { isEqual } from 'es-toolkit';
 
+import { useSession } from '@/context/SessionContext';
 import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
 
 import { useUnsentText, useUnsentTextField } from './useUnsentText';
@@ -34,6 +35,7 @@ function getDateError(
 
 /** The input of the form for `event`, or for a new event. It outlasts a closed sheet and a restart. */
 export function useEventForm(circle: Circle, event: CircleDate | undefined, today: string) {
+  const { userId } = useSession();
   const id = event?.id ?? 'new';
   const savedDetails = event?.details ?? EMPTY_EVENT_DETAILS;
   const form = useUnsentText(getUnsentTextKey(circle.id, 'event', id));
@@ -66,7 +68,7 @@ export function useEventForm(circle: Circle, event: CircleDate | undefined, toda
     dateError,
     endsBeforeStart,
     /** The date as the form would save it. */
-    circleDate: toCircleDate({ ...fields, id, createdBy: '' }, circle.kind),
+    circleDate: toCircleDate({ ...fields, id, createdBy: event?.authorId ?? userId }, circle.kind),
     isChanged:
       event !== undefined &&
       !isEqual(fields, { ...savedDetails, kind: event.kind, title: event.title, date: event.date }),

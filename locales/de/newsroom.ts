@@ -45,6 +45,7 @@ export const newsroom: typeof english = {
     syncedDraft: 'Entwurf',
   },
   consequences: {
+    deferred: 'Die letzte Ausgabe war voll, deshalb wartet dieser Beitrag auf {{issueName}}.',
     changesNotSent: 'Noch nicht gesendet: In {{issueName}} erscheint die frühere Fassung.',
     withdrawalNotSent:
       'Er erscheint trotzdem in {{issueName}}, wenn Inkfold das nicht vorher senden kann.',

@@ -18,6 +18,8 @@ export const participation: typeof english = {
   },
   letter: {
     write: 'Leserbrief schreiben',
+    limit:
+      'Pro Ausgabe erscheinen bis zu {{limit}} deiner Leserbriefe. Der Rest wartet auf die nächste.',
     listTitle: 'Deine Leserbriefe',
     subject: 'Zu „{{headline}}“',
     label: 'Dein Leserbrief',
@@ -34,6 +36,8 @@ export const participation: typeof english = {
     withdrawTitle: 'Antwort zurückziehen?',
   },
   question: {
+    limit:
+      'Pro Ausgabe erscheinen bis zu {{limit}} deiner Fragen. Der Rest wartet auf die nächste.',
     label: 'Deine Frage',
     send: 'Frage abschicken',
     edit: 'Frage bearbeiten',
@@ -153,6 +157,8 @@ export const participation: typeof english = {
       late: 'Zu spät für eine Ankündigung. Die nächste Ausgabe, Nr. {{number}}, erscheint am {{date}} und kann es nur nachträglich erwähnen.',
     },
     duplicate: '„{{title}}“ steht an diesem Tag schon in der Liste. Gedruckt wird es nur einmal.',
+    surplus:
+      'Zu viele Termine: Die Zeitung nimmt pro Mitglied höchstens {{limit}} anstehende und {{weeklyLimit}} wöchentliche auf. Dieser kann erst erscheinen, wenn andere vorbei oder gelöscht sind.',
     printedAs: 'Erscheint einmal, als „{{title}}“',
     sameDay: 'An diesem Tag schon in der Liste: {{names}}',
     past: 'Vorbei',

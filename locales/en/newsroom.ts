@@ -39,6 +39,7 @@ export const newsroom = {
     syncedDraft: 'Draft',
   },
   consequences: {
+    deferred: 'The last issue was full, so this post waits for {{issueName}}.',
     changesNotSent: 'Until your changes are sent, the earlier version will print in {{issueName}}.',
     withdrawalNotSent:
       'It will still print in {{issueName}} unless Inkfold gets a connection and sends this before then.',

@@ -16,6 +16,7 @@ export const participation = {
   },
   letter: {
     write: 'Write a letter to the editor',
+    limit: 'Each issue prints up to {{limit}} of your letters. The rest wait for the next.',
     listTitle: 'Your letters to the editor',
     subject: 'On “{{headline}}”',
     label: 'Your letter',
@@ -32,6 +33,7 @@ export const participation = {
     withdrawTitle: 'Withdraw your answer?',
   },
   question: {
+    limit: 'Each issue prints up to {{limit}} of your questions. The rest wait for the next.',
     label: 'Your question',
     send: 'Send question',
     edit: 'Edit question',
@@ -149,6 +151,8 @@ export const participation = {
       late: 'Too late to announce it. The next issue, No. {{number}}, comes out on {{date}} and can only mention it afterwards.',
     },
     duplicate: '“{{title}}” is already in the list for this day. The paper prints it once.',
+    surplus:
+      'Too many dates: the paper takes at most {{limit}} upcoming dates from each member, and {{weeklyLimit}} weekly ones. This one can only appear once others have passed or been deleted.',
     printedAs: 'Printed once, as “{{title}}”',
     sameDay: 'Already in the list for this day: {{names}}',
     past: 'Past',

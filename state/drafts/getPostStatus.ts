@@ -7,7 +7,8 @@ import { needsRefresh } from './syncDraft';
 
 /** The issue that holds the server's version of a post. */
 export type PostIssue =
-  | { isPrinted: false; number: number; publishAt: number }
+  /** `isDeferred` means that the post was in time for the latest issue, which was full. */
+  | { isPrinted: false; number: number; publishAt: number; isDeferred: boolean }
   /** `number` is null for an issue before the circle's latest. */
   | { isPrinted: true; number: number | null };
 
@@ -44,7 +45,9 @@ function getPostIssue({ issueId, submittedAt }: PostBase, circle: Circle): PostI
   if (issueId !== null) return { isPrinted: true, number: getPrintedNumber(circle, issueId) };
   if (submittedAt === null) return null;
   const issue = getTargetIssue(circle, submittedAt);
-  return issue && { ...issue, isPrinted: false };
+  const { latestIssue } = circle;
+  const isDeferred = latestIssue?.isFull === true && submittedAt <= latestIssue.publishAt;
+  return issue && { ...issue, isPrinted: false, isDeferred };
 }
 
 export function getPostStatusName(draft: Draft): PostStatus['name'] {

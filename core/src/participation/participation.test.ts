@@ -15,6 +15,21 @@ describe('getPrintIssueNumber', () => {
       number,
     );
   });
+
+  it.each([
+    [[1], 2, 1],
+    [[1, 2], 3, 2],
+    [[1, 2, 3, 4], 5, 3],
+    [[1, 2, 3], 1001, 2],
+    [[1, 1001, 1002], 1003, 3],
+  ])(
+    'with a limit of 2 and messages at %j, puts one at %d in issue %d',
+    (earlierTimes, sentAt, expected) => {
+      const circle = { latestIssue: null, openIssue: { publishAt: 1000 } };
+
+      expect(getPrintIssueNumber(circle, sentAt, { limit: 2, earlierTimes })).toBe(expected);
+    },
+  );
 });
 
 describe('createMessageSchema', () => {
