@@ -62,8 +62,9 @@ describe('phone pages', () => {
 });
 
 describe('the index', () => {
-  it('lists neither the stories that follow the lead nor small boxes', () => {
+  it('lists the fixtures, but neither the stories that follow the lead nor other boxes', () => {
     expect(listIndexTitles(layoutAllPages(createTypicalIssue(), { geometry: PHONE }))).toEqual([
+      'Fixtures',
       'Puzzles',
     ]);
   });

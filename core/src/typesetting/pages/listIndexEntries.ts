@@ -20,15 +20,15 @@ export function listSectionEntries(
   content: IssueContent,
   sections: ArticleSection[],
 ): IndexEntry[] {
-  const entries = sections
+  const listedSections = sections
     .filter((section) => !isFrontSection(section))
-    .filter(hasIndexEntry)
-    .map(({ id, title }) => ({ anchorId: id, title }));
+    .filter(hasIndexEntry);
   const isShortIssue =
     context.isWide &&
-    entries.length < 2 &&
+    listedSections.filter(({ placement }) => placement !== 'floating').length < 2 &&
     listStories(content).length <= MAX_UNINDEXED_STORY_COUNT;
-  return isShortIssue || content.edition === 'special' ? [] : entries;
+  if (isShortIssue || content.edition === 'special') return [];
+  return listedSections.map(({ id, title }) => ({ anchorId: id, title }));
 }
 
 /** Returns the headlines of `items`. Serious news is no teaser, and has no light one under it. */
