@@ -101,7 +101,10 @@ export function forceSplit(
     body: clearKeepWithNext(body),
   };
   const figureHeight = template.figure?.minHeight ?? 0;
-  const rowCount = countFittingRows(context, template, height, figureHeight);
+  // `keepsWithNext` is ignored only if no row of the body fits otherwise.
+  const rowCount =
+    countFittingRows(context, { ...template, body }, height, figureHeight) ||
+    countFittingRows(context, template, height, figureHeight);
   const hasHeader = upperRows.length + lowerRows.length > 0 || template.figure !== null;
   if (rowCount !== null) {
     return rowCount > 0 || hasHeader ? splitBody(context, template, rowCount) : null;

@@ -11,7 +11,9 @@ import { createCaptionStyle, createKickerStyle, createTextStyle } from '../textS
 import type { PageCursor } from './BookPages';
 
 const FIGURES_PER_ROW = 3;
-const FIGURE_ROW_HEIGHT = 108;
+const MAX_ROW_HEIGHT = 108;
+/** Leaves room for the chart on US Letter in Large Print. */
+const MAX_GRID_HEIGHT = 3 * MAX_ROW_HEIGHT;
 const FIGURE_SIZE = 36;
 const MAX_CHART_HEIGHT = 260;
 const BAR_WIDTH_RATIO = 0.62;
@@ -29,18 +31,19 @@ function drawFigures(context: LayoutContext, { builder, top }: PageCursor, count
   const labelStyle = createCaptionStyle(context, { align: 'center' });
   const width = frame.width / FIGURES_PER_ROW;
   const rows = chunk(names, FIGURES_PER_ROW);
+  const rowHeight = Math.min(MAX_ROW_HEIGHT, MAX_GRID_HEIGHT / rows.length);
   rows.forEach((rowNames, rowIndex) => {
-    const rowTop = top + rowIndex * FIGURE_ROW_HEIGHT;
-    const y = rowTop + (FIGURE_ROW_HEIGHT - figureStyle.lineHeight - labelStyle.lineHeight) / 2;
+    const rowTop = top + rowIndex * rowHeight;
+    const y = rowTop + (rowHeight - figureStyle.lineHeight - labelStyle.lineHeight) / 2;
     rowNames.forEach((name, index) => {
       const x = frame.x + (index + (FIGURES_PER_ROW - rowNames.length) / 2) * width;
       const label = selectLabel(text.countLabels[name], counts[name]);
       builder.addLabel(text.formatNumber(counts[name]), figureStyle, { x, y, width });
       builder.addLabel(label, labelStyle, { x, y: y + figureStyle.lineHeight, width });
     });
-    builder.addRect(frame.x, rowTop + FIGURE_ROW_HEIGHT, frame.width, HAIRLINE, 'rule');
+    builder.addRect(frame.x, rowTop + rowHeight, frame.width, HAIRLINE, 'rule');
   });
-  return top + rows.length * FIGURE_ROW_HEIGHT;
+  return top + rows.length * rowHeight;
 }
 
 function drawMonthChart(
