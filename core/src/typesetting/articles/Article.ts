@@ -44,8 +44,12 @@ export interface TableBlock {
   hasHeader: boolean;
   /** In the order of `rows`. Only a screen has them. */
   rowTargets?: readonly TapTarget[];
+  /** The same rows in fewer columns, for a narrow page on which `rows` would wrap. */
+  narrowGrid?: TableGrid;
   isSpaced?: boolean;
 }
+
+export type TableGrid = Pick<TableBlock, 'rows' | 'alignments'>;
 
 export type Block =
   TextBlock | TableBlock | { kind: 'bar'; passage: Passage; fraction: number; valueText: string };

@@ -1,3 +1,4 @@
+import { A4, findParagraph, layoutWeek, PHONE } from '../../../../test/support/layoutWeek';
 import { getPaperText } from '../../paperText/getPaperText';
 import { createFixturesArticle } from './createFixturesArticle';
 
@@ -41,4 +42,15 @@ it('prints the team and the location with the opponent in Large Print', () => {
     'Sat 16 Jan, 14:00',
     'First XI Coalville (H), Mill Lane',
   ]);
+});
+
+it.each([
+  ['a phone', PHONE, 'First XI Loughborough Dynamo (H), Mill Lane'],
+  ['A4', A4, 'Loughborough Dynamo (H), Mill Lane'],
+])('on %s has a column of teams only if it fits', (_, geometry, expectedText) => {
+  const fixtures = [{ ...FIXTURE, title: 'Loughborough Dynamo', location: 'Mill Lane' }];
+
+  const pages = layoutWeek([], geometry, { fixtures });
+
+  expect(findParagraph(pages, 'fixtures/0/title').text).toBe(expectedText);
 });

@@ -177,9 +177,14 @@ function listRowGroups(context: LayoutContext, table: TableBlock, width: number)
   });
 }
 
+function selectGrid(context: LayoutContext, table: TableBlock, width: number): TableBlock {
+  if (!table.narrowGrid || context.isWide) return table;
+  return getNaturalTableWidth(context, table) > width ? { ...table, ...table.narrowGrid } : table;
+}
+
 /** Returns the rows of `table`, `width` points wide. */
 export function createTableRows(context: LayoutContext, table: TableBlock, width: number): Row[] {
-  const groups = listRowGroups(context, table, width);
+  const groups = listRowGroups(context, selectGrid(context, table, width), width);
   const lastIndex = groups.length - 1;
   const isUnbroken =
     groups.length <= MAX_UNBROKEN_ROW_COUNT &&
