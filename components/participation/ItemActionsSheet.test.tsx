@@ -2,6 +2,7 @@ import { AppError } from '@inkfold/core/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { putMembership } from '@/test/support/appData';
 import { createWeeklyServices, listStoredDocuments } from '@/test/support/participationData';
 import { pressControl, typeText } from '@/test/support/renderApp';
 import {
@@ -211,6 +212,28 @@ it('sends a report to the operator when its switch is on', async () => {
   expect(services.backend.handlers.reportItem.mock.calls).toMatchObject([
     [{ isForOperator: true }],
   ]);
+});
+
+describe('a report on an editor’s item', () => {
+  async function openReport(ownRole) {
+    const services = createWeeklyServices({ role: ownRole });
+    putMembership(services, { userId: 'ben', role: 'editor' });
+    await renderSheet(services);
+    await pressControl('Report');
+  }
+
+  it('says that it goes to the operator if there is no co-editor', async () => {
+    await openReport('member');
+
+    expect(await screen.findByText(/is the only editor/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Also tell Inkfold')).toBeNull();
+  });
+
+  it('leaves that choice to the reporter if there is a co-editor', async () => {
+    await openReport('coEditor');
+
+    expect(screen.getByLabelText('Also tell Inkfold')).toBeOnTheScreen();
+  });
 });
 
 describe('a block', () => {

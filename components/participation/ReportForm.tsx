@@ -14,6 +14,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { useSession } from '@/context/SessionContext';
+import { useIsOnlyEditor } from '@/hooks/circles/useIsOnlyEditor';
 import { useAction } from '@/hooks/data/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
@@ -36,7 +37,9 @@ export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
   const field = useUnsentTextField(textKey, reasonSchema);
   const { clearText } = useUnsentText(textKey);
 
-  const [isForOperator, setIsForOperator] = useState(false);
+  const isByOnlyEditor = useIsOnlyEditor(circleId, item.authorId);
+  const [isOperatorSelected, setIsOperatorSelected] = useState(false);
+  const isForOperator = isByOnlyEditor || isOperatorSelected;
 
   const send = useAction(async () => {
     const reason = field.validate();
@@ -50,7 +53,11 @@ export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
 
   return (
     <Column>
-      <AppText color="muted">{t('participation.report.explanation')}</AppText>
+      <AppText color="muted">
+        {isByOnlyEditor
+          ? t('participation.report.onlyEditor', { name: item.authorName })
+          : t('participation.report.explanation')}
+      </AppText>
       <Row gap="sm" isWrapping>
         {SUGGESTED_REASONS.map((reason) => t(`participation.report.reasons.${reason}`))
           .filter((label) => !field.text.includes(label))
@@ -69,12 +76,14 @@ export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
         multiline
         characterLimit={LIMITS.reportReasonLength}
       />
-      <SwitchRow
-        title={t('participation.report.operator')}
-        subtitle={t('participation.report.operatorHint')}
-        value={isForOperator}
-        onChange={setIsForOperator}
-      />
+      {!isByOnlyEditor && (
+        <SwitchRow
+          title={t('participation.report.operator')}
+          subtitle={t('participation.report.operatorHint')}
+          value={isOperatorSelected}
+          onChange={setIsOperatorSelected}
+        />
+      )}
       <ErrorBanner error={send.error} />
       <Button label={t('participation.report.send')} variant="danger" onPress={send.run} />
     </Column>

@@ -98,6 +98,8 @@ export const participation: typeof english = {
   report: {
     explanation:
       'Du siehst den Inhalt danach nicht mehr. Die Redaktionsleitung entscheidet, ob er in der Zeitung bleibt.',
+    onlyEditor:
+      'Du siehst den Inhalt danach nicht mehr. {{name}} leitet die Redaktion allein und sieht die Meldung samt Grund. Deshalb geht sie auch an Inkfold. Unser Team kann den Inhalt dann lesen und entfernen.',
     reasons: {
       hurtful: 'Verletzend',
       private: 'Zu privat',

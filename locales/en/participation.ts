@@ -93,6 +93,8 @@ export const participation = {
   },
   report: {
     explanation: 'You won’t see it again. The editors are told and decide whether it stays.',
+    onlyEditor:
+      'You won’t see it again. {{name}} is the only editor and sees the report with its reason, so it also goes to Inkfold. Our team can then read the item and remove it.',
     reasons: {
       hurtful: 'Hurtful',
       private: 'Too private',

@@ -17,13 +17,24 @@ blockquote{font:1.125rem/1.5 var(--serif)}
 blockquote h2{margin:0 0 .5rem}
 blockquote p,dd{white-space:pre-wrap}
 blockquote img{display:block;max-width:100%;margin-top:.75rem}
+form{margin-top:1.5rem}
+form .note{margin-top:.375rem}
 `;
 
-const DECISION_TEXTS: Record<Decision, { label: string; result: string }> = {
-  dismiss: { label: 'Close the report', result: 'The report is closed. The paper is unchanged.' },
-  remove: { label: 'Remove the item', result: 'The item is removed from every issue.' },
+const DECISION_TEXTS: Record<Decision, { label: string; hint: string; result: string }> = {
+  dismiss: {
+    label: 'Close the report',
+    hint: 'The paper’s editors still decide whether the item stays.',
+    result: 'The report is closed. The paper is unchanged.',
+  },
+  remove: {
+    label: 'Remove the item',
+    hint: 'It goes from every issue, for all readers.',
+    result: 'The item is removed from every issue.',
+  },
   expel: {
     label: 'Remove the item and its author',
+    hint: 'The author also leaves this paper, and keeps their account. If they are its editor, another member takes over.',
     result:
       'The item is removed from every issue, and its author is no longer a member of the paper.',
   },
@@ -48,7 +59,7 @@ function renderFacts({ report, circle, preview }: Review): Html {
     ['Author’s user id', report.targetAuthorId],
     ['Reported', `${date}, ${time}`],
     ['Reason', report.reason || 'None given'],
-    ['In the paper', EDITOR_DECISIONS[report.status]],
+    ['Editors’ decision', EDITOR_DECISIONS[report.status]],
   ];
   return html`<dl>
     ${facts.map(
@@ -73,6 +84,7 @@ function renderDecisionForm(decision: Decision, path: string): Html {
     <button class="button secondary ${decision !== 'dismiss' && 'danger'}">
       ${DECISION_TEXTS[decision].label}
     </button>
+    <p class="note">${DECISION_TEXTS[decision].hint}</p>
   </form>`;
 }
 
