@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createWeeklyServices } from '@/test/support/participationData';
 import { renderScreen } from '@/test/support/renderScreen';
@@ -9,6 +9,7 @@ async function renderNewsroom(circleFields, progress = null) {
   const services = createWeeklyServices({ memberCount: 5, role: 'member', ...circleFields });
   services.backend.handlers.getIssueProgress = () => ({ progress });
   await renderScreen(services, NewsroomScreen);
+  return services;
 }
 
 it.each([
@@ -36,3 +37,15 @@ it.each(['Nudge the others', 'Would a slower rhythm suit you?'])(
     expect(screen.queryByText(text)).toBeNull();
   },
 );
+
+it('hides the count without a connection, because it may be outdated', async () => {
+  const services = await renderNewsroom(
+    {},
+    { storyCount: 0, authorCount: 0, isAuthorCountCapped: false },
+  );
+  await screen.findByText('No stories yet');
+
+  await act(async () => services.connectivity.setOnline(false));
+
+  expect(screen.queryByText('No stories yet')).toBeNull();
+});

@@ -16,7 +16,7 @@ const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 /**
  * Follows the open issue's counts while the screen is in view. A change of `ownStoryCount` reloads
- * them. Returns undefined while they load, and null if there are none to show.
+ * them. Returns undefined while they load, and null if there are none or they may be outdated.
  */
 export function useIssueProgress(
   circle: Circle,
@@ -29,8 +29,8 @@ export function useIssueProgress(
   const isOnline = useIsOnline();
   const refreshTime = useNow(REFRESH_INTERVAL_MS);
   const hasProgress = canShowProgress(circle);
-  // Unlike a new key, `refetch` keeps the previous counts while it loads and if it fails.
-  const { data, errorUpdateCount, refetch } = useQuery({
+  // Unlike a new key, `refetch` keeps the previous counts while it loads.
+  const { data, isError, errorUpdateCount, refetch } = useQuery({
     queryKey: [getIssueProgressContract.name, circleId, issueId],
     queryFn: () => backend.call(getIssueProgressContract, { circleId }),
     enabled: false,
@@ -40,7 +40,7 @@ export function useIssueProgress(
     if (shouldLoad && AppState.currentState !== 'background') void refetch();
   }, [shouldLoad, refetch, issueId, memberCount, ownStoryCount, refreshTime]);
 
-  if (!hasProgress) return null;
+  if (!hasProgress || !isOnline || isError) return null;
   if (data) return data.progress;
-  return isOnline && errorUpdateCount === 0 ? undefined : null;
+  return errorUpdateCount === 0 ? undefined : null;
 }
