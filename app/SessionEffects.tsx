@@ -4,6 +4,7 @@ import { useFormerCircleCleanup } from '@/hooks/circles/useCircles';
 import { usePendingInvite } from '@/hooks/circles/useInviteLinks';
 import { useBackgroundSync } from '@/hooks/drafts/useBackgroundSync';
 import { useIssueCacheSync } from '@/hooks/issues/useIssueCacheSync';
+import { useCorrectionToast } from '@/hooks/corrections/useCorrectionToast';
 import { useDeadlineWarnings } from '@/hooks/notifications/useDeadlineWarnings';
 import { useExternalNavigation } from '@/hooks/notifications/useExternalNavigation';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
@@ -16,6 +17,7 @@ import { useWidgetSync } from '@/hooks/widget/useWidgetSync';
 export function SessionEffects() {
   useBackgroundSync();
   useDeadlineWarnings();
+  useCorrectionToast();
   useDeletedUserCleanup();
   useExternalNavigation();
   useFormerCircleCleanup();

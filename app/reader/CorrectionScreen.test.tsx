@@ -1,7 +1,7 @@
 import { AppError } from '@inkfold/core/errors';
 import { createStory } from '@inkfold/core/issue/createIssueContent';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { putCircle, putUser } from '@/test/support/appData';
@@ -75,6 +75,19 @@ it('sends only the changed texts, and confirms once the server has them', async 
   expect(listSentChanges(services)).toEqual([
     [{ postId: 'cat', fields: { headline: 'Goats' }, captions: {} }],
   ]);
+});
+
+it('confirms a correction that is sent after its form has closed', async () => {
+  const services = createServices();
+  await openCorrection(services);
+  await typeText('Headline', 'Goats');
+  await act(async () => services.connectivity.setOnline(false));
+  await pressControl('Publish correction');
+  await pressControl('Done');
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  expect(await screen.findByText('Your post is corrected')).toBeOnTheScreen();
 });
 
 it('sends a caption under the post of the picture story that has its photo', async () => {
@@ -151,7 +164,7 @@ it('includes an unsent correction in the next one', async () => {
   await openCorrection(services);
   await typeText('Headline', 'Goats');
   await pressControl('Publish correction');
-  await screen.findByText(/^This post has been reported/);
+  await screen.findByText(/^This post was reported/);
 
   await typeText('Text', 'Twelve of them.');
   await pressControl('Publish correction');
@@ -169,7 +182,7 @@ it('keeps a refused correction in the Newsroom', async () => {
   const app = await openCorrection(services);
   await typeText('Headline', 'Goats');
   await pressControl('Publish correction');
-  await screen.findByText(/^This post has been reported/);
+  await screen.findByText(/^This post was reported/);
 
   await reopenInNewsroom(app, services);
 

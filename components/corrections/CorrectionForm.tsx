@@ -22,7 +22,6 @@ import { useAction } from '@/hooks/data/useAction';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
 import { useNow } from '@/hooks/ui/useNow';
 import type { CorrectionTarget } from '@/state/corrections/Correction';
-import { showToast } from '@/state/ui/toastStore';
 
 import { AppBar } from '../ui/AppBar';
 import { Banner, ErrorBanner } from '../ui/Banner';
@@ -66,10 +65,8 @@ export function CorrectionForm({ target, issue, stories }: CorrectionFormProps) 
   });
   const isConfirmed = hasSent && status === 'sent';
   useEffect(() => {
-    if (!isConfirmed) return;
-    showToast(t('corrections.done'));
-    navigation.goBack();
-  }, [isConfirmed, navigation, t]);
+    if (isConfirmed) navigation.goBack();
+  }, [isConfirmed, navigation]);
 
   function renderNotice() {
     if (isClosed) {
@@ -127,6 +124,7 @@ export function CorrectionForm({ target, issue, stories }: CorrectionFormProps) 
         );
       })}
       <Hint icon="information-outline" text={t('corrections.explanation')} />
+      <Hint icon="bell-off-outline" text={t('corrections.noNotification')} />
       {status === 'editing' && (
         <DiscardCorrectionButton
           label={t('corrections.discard')}

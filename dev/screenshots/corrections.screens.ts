@@ -73,7 +73,7 @@ test('Unsent correction', async ({ openApp, backend }) => {
   await getText(page, /^Saved on this phone/).waitFor();
   await captureScreen(page, 'correction-offline');
   await setOffline(page, false);
-  await getText(page, /^This post has been reported/).waitFor();
+  await getText(page, /^This post was reported/).waitFor();
   await captureScreen(page, 'correction-reported');
   await backend.call(removeItemContract, editorId, item);
   await getText(page, 'This post was removed').waitFor();

@@ -7,6 +7,8 @@ export const corrections: typeof english = {
   caption: 'Text zu Foto {{number}}',
   explanation:
     'Alle sehen den neuen Text, mit dem kleinen Vermerk „Korrigiert“. Was schon gedruckt, gespeichert oder per E-Mail verschickt wurde, bleibt, wie es ist.',
+  noNotification:
+    'Niemand wird benachrichtigt. War eine Uhrzeit oder ein Ort falsch, sag den anderen bitte auch selbst Bescheid.',
   send: 'Korrektur veröffentlichen',
   sending:
     'Deine Korrektur wird gesendet. Sie ist auf diesem Handy gespeichert, du kannst also weiterlesen.',

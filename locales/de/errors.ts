@@ -57,7 +57,7 @@ export const errors: typeof english = {
   correctionClosed:
     'Ein Beitrag lässt sich {{limit}} Tage nach dem Erscheinen korrigieren. Diese Zeit ist um.',
   postReported:
-    'Dieser Beitrag wurde gemeldet. Er lässt sich erst ändern, wenn über die Meldung entschieden ist.',
+    'Dieser Beitrag wurde gemeldet, deshalb ist deine Korrektur nicht erschienen. Versuch es wieder, sobald über die Meldung entschieden ist.',
   editionClosed:
     'Diese Ausgabe ist schon im Druck. Gäste können nicht mehr beitreten oder schreiben. Bitte die Person, die sie organisiert, um das PDF.',
   giftLimit:

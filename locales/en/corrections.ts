@@ -5,6 +5,8 @@ export const corrections = {
   caption: 'Caption of photo {{number}}',
   explanation:
     'Everyone sees the new text, with a small “Corrected” note. Copies that were already printed, saved or emailed stay as they are.',
+  noNotification:
+    'Nobody is notified. If a time or a place was wrong, please tell people yourself as well.',
   send: 'Publish correction',
   sending: 'Sending your correction. It is saved on this phone, so you can go on reading.',
   waiting: 'Saved on this phone. Your correction is sent once Inkfold is connected.',

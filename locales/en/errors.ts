@@ -47,7 +47,7 @@ export const errors: Record<ErrorCode, string> = {
   correctionClosed:
     'A post can be corrected for {{limit}} days after publication, and that time is over.',
   postReported:
-    'This post has been reported. It can’t be changed until the report has been decided.',
+    'This post was reported, so your correction wasn’t published. Try again once the report has been decided.',
   editionClosed:
     'This edition has gone to press, so guests can no longer join or write. Ask the organiser for the PDF.',
   giftLimit:

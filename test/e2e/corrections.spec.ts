@@ -115,7 +115,7 @@ test('a reported post is corrected only once the report is decided', async ({
   const page = await openApp(memberId);
   await openCorrection(page);
   await sendHeadline(page);
-  await expect(getText(page, /^This post has been reported/)).toBeVisible();
+  await expect(getText(page, /^This post was reported/)).toBeVisible();
 
   await backend.call(resolveReportContract, editorId, { circleId, reportId, status: 'kept' });
   await getButton(page, 'Publish correction').click();

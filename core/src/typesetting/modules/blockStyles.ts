@@ -79,7 +79,7 @@ export function getBlockStyle(
     case 'footnote':
       return createTextStyle(context, 'italic', context.bodySize * 0.7, {
         color: 'muted',
-        align: 'right',
+        align: bodyStyle.align === 'center' ? 'center' : 'right',
       });
   }
 }
