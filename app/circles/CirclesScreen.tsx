@@ -25,12 +25,11 @@ import { Column, Row } from '@/components/ui/Stack';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/context/SessionContext';
-import { useShareInbox } from '@/context/ShareInboxContext';
 import { useTermsPrompt } from '@/hooks/account/useTermsPrompt';
 import { useUser } from '@/hooks/account/useUser';
 import { useCircles } from '@/hooks/circles/useCircles';
 import { useIsOnline } from '@/hooks/data/useIsOnline';
-import { splitSharedPhotos } from '@/state/shares/createSharedDrafts';
+import { useWaitingShare } from '@/hooks/shares/useWaitingShare';
 
 function ListFooter({ circles }: { circles: Circle[] }) {
   const { t } = useTranslation();
@@ -73,7 +72,7 @@ export function CirclesScreen() {
   const isOnline = useIsOnline();
   const ownCircles = useCircles();
   const openedIssueIds = useStore(useSession().selection, (state) => state.openedIssueIds);
-  const shared = useStore(useShareInbox().store, (state) => state.content);
+  const waitingShare = useWaitingShare();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   useTermsPrompt();
 
@@ -102,12 +101,11 @@ export function CirclesScreen() {
     );
   }
 
-  const hasWaitingShare = shared !== null && splitSharedPhotos(shared).length > 0;
   const isOfflineShown = !isOnline && ownCircles.data !== undefined;
   const listHeader = (
     <Column>
       {isOfflineShown && <OfflineBanner />}
-      {hasWaitingShare && <WaitingShareRow content={shared} />}
+      {waitingShare && <WaitingShareRow content={waitingShare} />}
     </Column>
   );
   const addButton = (
@@ -126,7 +124,7 @@ export function CirclesScreen() {
         renderItem={renderCircle}
         initialNumToRender={5}
         contentContainerStyle={[contentStyle, styles.list]}
-        ListHeaderComponent={isOfflineShown || hasWaitingShare ? listHeader : null}
+        ListHeaderComponent={isOfflineShown || waitingShare ? listHeader : null}
         ListEmptyComponent={
           ownCircles.data ? <NoCirclesState /> : <LoadingState state={ownCircles} />
         }

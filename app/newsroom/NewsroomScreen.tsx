@@ -16,6 +16,7 @@ import { RefusedEntryCard } from '@/components/newsroom/RefusedEntryCard';
 import { RhythmNotice } from '@/components/newsroom/RhythmNotice';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ParticipationCards } from '@/components/participation/ParticipationCards';
+import { WaitingShareRow } from '@/components/shares/WaitingShareRow';
 import { EditionPanel } from '@/components/special-edition/EditionPanel';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -25,6 +26,7 @@ import { useUnfinishedCartoon } from '@/hooks/cartoon/useCartoonDraft';
 import { useSelectedCircle, type OwnCircle } from '@/hooks/circles/useCircles';
 import { useCirclePosts } from '@/hooks/drafts/useDrafts';
 import { useOutboxEntries } from '@/hooks/participation/useOutbox';
+import { useWaitingShare } from '@/hooks/shares/useWaitingShare';
 import { isDraftSubmitted } from '@/state/drafts/Draft';
 
 function CircleNewsroom(ownCircle: OwnCircle) {
@@ -32,6 +34,7 @@ function CircleNewsroom(ownCircle: OwnCircle) {
   const entries = useOutboxEntries(circle.id);
   const items = useCirclePosts(circle);
   const cartoon = useUnfinishedCartoon(circle.id);
+  const waitingShare = useWaitingShare();
   const isOpen = circle.openIssue !== null;
   const isFirstWeek = !circle.isSpecialEdition && circle.latestIssue === null;
   const hasPost = items.some(({ draft }) => isDraftSubmitted(draft));
@@ -46,6 +49,7 @@ function CircleNewsroom(ownCircle: OwnCircle) {
         <RefusedEntryCard key={entry.path} entry={entry} />
       ))}
       <CorrectionCards circleId={circle.id} />
+      {waitingShare && <WaitingShareRow content={waitingShare} />}
       <CircleNotices circle={circle} />
       {isOpen ? <NewIssueRow circle={circle} /> : <PublishedEditionState circle={circle} />}
       <RhythmNotice {...ownCircle} />

@@ -69,6 +69,15 @@ it('lists a closed share under Circles', async () => {
   expect(await screen.findByText('You need a paper for this')).toBeOnTheScreen();
 });
 
+it('lists a closed share in the Newsroom', async () => {
+  await startWithShare(createServices(['Home', 'Club']));
+  await screen.findByText('For which paper?');
+  await pressControl('Close');
+  await pressControl('Newsroom', 'tab');
+  await screen.findByText('Getting started');
+  expect(screen.getByRole('button', { name: /^Shared, but not in a paper yet/ })).toBeOnTheScreen();
+});
+
 it('deletes a discarded share and closes', async () => {
   const services = createServices([]);
   await startWithShare(services);
