@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { generateIssue } from '../../../../test/support/generateIssue';
 import { readDeclaration } from '../../../../test/support/udhr';
 import { listStories } from '../../issue/IssueContent';
@@ -49,6 +51,15 @@ describe('breakLines', () => {
   ])('keeps a title or an ordinal with the next word in %j', (text, language, expectedLines) => {
     const style = { ...BODY_STYLE, language, align: 'left', isHyphenated: false };
     expect(listLineTexts(text, 72, style)).toEqual(expectedLines);
+  });
+
+  it.each([',', '!', '?!', ':', '.'])('starts no line with a detached "%s"', (punctuation) => {
+    const style = { ...BODY_STYLE, language: 'de', align: 'left', isHyphenated: false };
+    const text = `Viel zu früh ${punctuation} sagt Herr Meier von nebenan`;
+
+    const lines = range(45, 90).flatMap((width) => listLineTexts(text, width, style));
+
+    expect(lines.filter((line) => line.startsWith(punctuation))).toEqual([]);
   });
 
   it('keeps words whole when isHyphenated is false', () => {

@@ -26,7 +26,7 @@ export interface Fragment {
    * - `forced`: a grapheme where no other break is possible.
    */
   breakKind: 'space' | 'hyphen' | 'legal' | 'syllable' | 'address' | 'opaque' | 'forced';
-  /** The space after the fragment is a poor break, as in `Dr. Lee` or `22. Mai`. */
+  /** The space after the fragment is a poor break, as in `Dr. Lee`, `22. Mai` or `Bravo !`. */
   isBound?: boolean;
 }
 
@@ -49,6 +49,7 @@ type Granularity = 'none' | 'syllables' | 'graphemes';
 
 const ADDRESS = /:\/\/|^www\.|\w@\w|\w\.[a-z]{2,}\//;
 const PLAIN_WORD = /^["'(„“‘]*[A-Za-zÀ-ÿ'’]+[.,;:!?"')”“’]*$/;
+const DETACHED_PUNCTUATION = /^[.,;:!?]+$/;
 /** Thai and Lao vowels that are written before their consonant, and the signs that join a consonant below. */
 const JOINS_NEXT = /[\u0e40-\u0e44\u0ec0-\u0ec4\u1039\u17d2\ua9c0]$/;
 /** A vowel that is written after its consonant, or a Myanmar consonant that ends its syllable. */
@@ -181,7 +182,8 @@ function splitText(text: string, style: TextStyle, maxWidth: number, spans = NO_
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'syllables', style, wordSpans);
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'graphemes', style, wordSpans);
     const previousFragment = fragments.at(-1);
-    if (previousFragment && isBoundToNext(previousText, wordText)) {
+    const isBound = isBoundToNext(previousText, wordText) || DETACHED_PUNCTUATION.test(wordText);
+    if (previousFragment && isBound) {
       // The word cache shares its fragments, so this one is copied.
       fragments[fragments.length - 1] = { ...previousFragment, isBound: true };
     }
