@@ -6,9 +6,9 @@ export const portraits: typeof english = {
   on: 'Steht neben deinem Namen',
   off: 'Gib deinem Namen ein Gesicht',
   inCircle:
-    'Die Mitglieder von {{name}} sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
+    'Die Mitglieder von „{{name}}“ sehen dein Porträt in der App. Ab der nächsten Ausgabe steht es neben deinem Namen, wo Platz ist.',
   inAllCircles:
-    'Ein Porträt für alle deine Zeitungen unten. Ihre Mitglieder sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen.',
+    'Ein Porträt für alle deine Zeitungen unten. Ihre Mitglieder sehen es in der App. Ab der nächsten Ausgabe steht es neben deinem Namen, wo Platz ist.',
   papers: 'Oder eines für jede Zeitung',
   withPortrait: 'Mit Porträt',
   withoutPortrait: 'Kein Porträt',

@@ -4,9 +4,9 @@ export const portraits = {
   on: 'Shown beside your name',
   off: 'Add a face to your name',
   inCircle:
-    'The members of {{name}} see it in the app, and it prints beside your name from the next issue on.',
+    'The members of {{name}} see your portrait in the app. From the next issue on, it prints beside your name where there is room.',
   inAllCircles:
-    'One portrait for all your papers below. Their members see it in the app, and it prints beside your name from the next issue on.',
+    'One portrait for all your papers below. Their members see it in the app. From the next issue on, it prints beside your name where there is room.',
   papers: 'Or choose one for each paper',
   withPortrait: 'With portrait',
   withoutPortrait: 'No portrait',
