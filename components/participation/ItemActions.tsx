@@ -95,7 +95,7 @@ export function ItemActions({
     const forms: Record<typeof form, ReactNode> = {
       letter: <LetterEditor circle={circle} postId={item.id} letter={letter} />,
       answer: <AnswerEditor circle={circle} questionId={item.id} form="reply" />,
-      report: <ReportForm circleId={circle.id} item={item} onSent={onClose} />,
+      report: <ReportForm circleId={circle.id} issueId={issue.id} item={item} onSent={onClose} />,
     };
     return (
       <Column gap="xs" style={styles.content}>

@@ -236,6 +236,17 @@ describe('a report on an editor’s item', () => {
   });
 });
 
+it('names the issue in a report', async () => {
+  const services = createWeeklyServices();
+  services.backend.handlers.reportItem = jest.fn(() => ({ reportId: 'report' }));
+  await renderSheet(services);
+
+  await pressControl('Report');
+  await pressControl('Report and hide');
+
+  expect(services.backend.handlers.reportItem.mock.calls).toMatchObject([[{ issueId: 'issue' }]]);
+});
+
 describe('a block', () => {
   it('hides the member’s other items at once, without a connection', async () => {
     const services = createWeeklyServices();

@@ -26,11 +26,12 @@ const reasonSchema = z.string().overwrite(normalizeText).max(LIMITS.reportReason
 
 interface ReportFormProps {
   circleId: string;
+  issueId: string;
   item: PrintedItem;
   onSent(): void;
 }
 
-export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
+export function ReportForm({ circleId, issueId, item, onSent }: ReportFormProps) {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const textKey = getUnsentTextKey(circleId, 'report', item.type, item.id);
@@ -44,7 +45,7 @@ export function ReportForm({ circleId, item, onSent }: ReportFormProps) {
   const send = useAction(async () => {
     const reason = field.validate();
     if (reason === null) return;
-    const request = { circleId, ...getRemovalTarget(item), reason, isForOperator };
+    const request = { circleId, issueId, ...getRemovalTarget(item), reason, isForOperator };
     await outbox.callFunction('reportItem', request);
     clearText();
     onSent();

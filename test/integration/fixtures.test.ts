@@ -166,8 +166,14 @@ describe('publication', () => {
 });
 
 describe('a report on a fixture', () => {
-  const reportFixture = () =>
-    call(reportItemContract, editorId, { targetType: 'event', targetId: 'event', reason: '' });
+  const reportFixture = (fields) =>
+    call(reportItemContract, editorId, {
+      targetType: 'event',
+      targetId: 'event',
+      reason: '',
+      issueId,
+      ...fields,
+    });
   const listReports = async (status) =>
     (await call(listReportsContract, editorId, { status })).items;
 
@@ -186,6 +192,24 @@ describe('a report on a fixture', () => {
     await addEvent();
 
     await expect(reportFixture()).rejects.toMatchObject({ code: 'notFound' });
+  });
+
+  it('is sought only in the issue that issueId names', async () => {
+    await publishOpenIssue(backend, circleId);
+    await addEvent({ date: '2027-01-23' });
+    await publishOpenIssue(backend, circleId);
+
+    await expect(reportFixture()).rejects.toMatchObject({ code: 'notFound' });
+  });
+
+  it('is rejected with the issueId of another circle that prints the fixture', async () => {
+    const otherClub = await createTestCircle(backend, { kind: 'club' });
+    await addEvent({ circleId: otherClub.circleId, createdBy: otherClub.editorId });
+    await publishOpenIssue(backend, otherClub.circleId);
+
+    await expect(reportFixture({ issueId: otherClub.issueId })).rejects.toMatchObject({
+      code: 'notFound',
+    });
   });
 
   it('deletes the fixture from every issue if it is upheld, also twice', async () => {

@@ -47,6 +47,7 @@ function TestReader({ session, target }) {
       <Button label={content.lead.isRemoved ? 'Hidden' : 'Open'} onPress={() => setItem(target)} />
       <ItemActionsSheet
         circleId="home"
+        issue={{ id: 'issue' }}
         content={content}
         item={item}
         onClose={() => setItem(null)}

@@ -23,6 +23,8 @@ export const reportItemContract = {
     reason: textSchema.trim().max(LIMITS.reportReasonLength),
     /** Also sends the report to the operator. One about a circle's only editor is sent regardless. */
     isForOperator: z.boolean().optional(),
+    /** An issue that prints the item. Required for an event, whose document names none. */
+    issueId: idSchema.optional(),
   }),
   response: z.object({ reportId: z.string() }),
 } satisfies Contract;

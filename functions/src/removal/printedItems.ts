@@ -5,12 +5,12 @@ import type { Reaction } from '@inkfold/core/documents/reaction';
 import type { Report } from '@inkfold/core/documents/report';
 import { AppError } from '@inkfold/core/errors';
 import { listSeriesPostIds } from '@inkfold/core/removal/hideItems';
+import { listIssueItems } from '@inkfold/core/issue/walkIssueContent';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
-import { findDocument, listDocuments, requireDocument } from '../database/documents';
+import { findDocument, listDocuments } from '../database/documents';
 import { readLatestContent } from '../issues/issueParts';
-import { findPrintedEvent } from './findPrintedEvent';
 
 export type ItemKey = Pick<Report, 'circleId' | 'targetType' | 'targetId'>;
 
@@ -94,27 +94,36 @@ export async function findItemSource(
   }
 }
 
-/** An erased event leaves no document, so its earlier report names its author and its issue. */
-async function findEventItem(db: Database, key: ItemKey): Promise<PrintedItem | null> {
-  const [report] = await listDocuments(
-    getReportsQuery(db, key).where('status', '==', 'removed').limit(1),
-  );
-  if (report?.targetAuthorId) {
-    const issue = await requireDocument(db.issues.doc(report.issueId));
-    return { authorId: report.targetAuthorId, issue, isErased: true };
+/**
+ * Reads at most one issue: that of `issueId`, or else that of an earlier report. An erased event
+ * leaves no document, so its report also names its author.
+ */
+async function findEventItem(
+  db: Database,
+  key: ItemKey,
+  issueId?: string,
+): Promise<PrintedItem | null> {
+  const reports = await listDocuments(getReportsQuery(db, key));
+  const removedReport = reports.find(({ status }) => status === 'removed');
+  const printedIssueId = removedReport?.issueId ?? issueId ?? reports[0]?.issueId;
+  const issue = printedIssueId ? await findDocument(db.issues.doc(printedIssueId)) : null;
+  if (issue?.circleId !== key.circleId || issue.status !== 'published') return null;
+  if (removedReport?.targetAuthorId) {
+    return { authorId: removedReport.targetAuthorId, issue, isErased: true };
   }
-  const printedEvent = await findPrintedEvent(db, key.circleId, key.targetId);
-  return printedEvent && { ...printedEvent, isErased: false };
+  const items = listIssueItems(await readLatestContent(db, issue));
+  const item = items.find(({ type, id }) => type === 'event' && id === key.targetId);
+  return item ? { authorId: item.authorId, issue, isErased: false } : null;
 }
 
 /** Rejects an unpublished item exactly like a missing one, because it is secret until publication. */
 export async function requirePrintedItem(
   db: Database,
-  { circleId, targetType, targetId }: ItemKey,
+  { circleId, targetType, targetId, issueId }: ItemKey & { issueId?: string },
   transaction?: Transaction,
 ): Promise<PrintedItem> {
   const key = { circleId, targetType, targetId };
-  const eventItem = targetType === 'event' && (await findEventItem(db, key));
+  const eventItem = targetType === 'event' && (await findEventItem(db, key, issueId));
   if (eventItem) return eventItem;
   const source = await findItemSource(db, key, transaction);
   if (source?.circleId === circleId && source.issueId && source.authorId) {
