@@ -54,7 +54,9 @@ export function AppBar({ title, leading = 'back', trailing, color }: AppBarProps
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {trailing || <View style={styles.spacer} />}
+      </View>
     </Row>
   );
 }
@@ -62,5 +64,7 @@ export function AppBar({ title, leading = 'back', trailing, color }: AppBarProps
 const styles = StyleSheet.create({
   bar: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.xs },
   side: { flexGrow: 1, minWidth: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+  // As wide as the leading button, so that the title is centred.
+  spacer: { width: MIN_TARGET_SIZE },
   trailing: { justifyContent: 'flex-end' },
 });
