@@ -36,8 +36,8 @@ function hasRow(title) {
 }
 
 it.each([
-  { fields: { role: 'editor' }, expected: ['Publication time', 'Reports', 'Delete this paper'] },
-  { fields: { role: 'coEditor' }, expected: ['Publication time', 'Reports'] },
+  { fields: { role: 'editor' }, expected: ['Schedule and breaks', 'Reports', 'Delete this paper'] },
+  { fields: { role: 'coEditor' }, expected: ['Schedule and breaks', 'Reports'] },
   { fields: { role: 'member' }, expected: [] },
   {
     fields: { isSpecialEdition: true },
@@ -46,7 +46,7 @@ it.each([
 ])('with $fields, the editorial rows are $expected', async ({ fields, expected }) => {
   await openScreen(CircleSettingsScreen, createServices(fields));
 
-  const rows = ['Special edition', 'Publication time', 'Reports', 'Delete this paper'];
+  const rows = ['Special edition', 'Schedule and breaks', 'Reports', 'Delete this paper'];
   expect(rows.filter(hasRow)).toEqual(expected);
 });
 

@@ -97,7 +97,7 @@ test('schedule change', async ({ openApp, backend }) => {
   const page = await openApp((await createCircleWithDates(backend)).editorId);
   await openTab(page, 'Newsroom');
   await getButton(page, 'Paper settings').click();
-  await getButton(page, /^Publication time/).click();
+  await getButton(page, /^Schedule and breaks/).click();
   await getButton(page, /^Day/).click();
   const weekday = new Date(getDate(2)).toLocaleDateString('en', {
     weekday: 'long',

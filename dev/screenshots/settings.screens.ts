@@ -113,7 +113,7 @@ test('circle settings', async ({ openApp, backend }) => {
     exitLabel: 'Cancel',
   });
 
-  await getButton(page, /^Publication time/).click();
+  await getButton(page, /^Schedule and breaks/).click();
   await getButton(page, /^Day/).click();
   await page.getByRole('radio', { name: 'Friday' }).click();
   await setOffline(page, true);

@@ -14,7 +14,7 @@ export const circleSettings: typeof english = {
   },
   edition: { title: 'Sonderausgabe', hint: 'Anlass, Datum, Titelseite und Gäste' },
   schedule: {
-    title: 'Erscheinungszeit',
+    title: 'Rhythmus und Pausen',
     current: 'Die nächste Ausgabe erscheint am {{time}}.',
     willMove: 'Die nächste Ausgabe rückt auf {{time}}.',
     afterDueIssue:

@@ -12,7 +12,7 @@ export const circleSettings = {
   },
   edition: { title: 'Special edition', hint: 'Occasion, date, cover and guests' },
   schedule: {
-    title: 'Publication time',
+    title: 'Schedule and breaks',
     current: 'The next issue comes out on {{time}}.',
     willMove: 'The next issue moves to {{time}}.',
     afterDueIssue: 'An issue is going to press right now. The one after it comes out on {{time}}.',

@@ -35,7 +35,7 @@ test("a four-week interval changes a member's countdown and wording", async ({
   await selectInterval(editorPage, 'Every four weeks');
   await getButton(editorPage, 'Save').click();
 
-  await expect(getButton(editorPage, /^Publication time.*Every four weeks/s)).toBeVisible();
+  await expect(getButton(editorPage, /^Schedule and breaks.*Every four weeks/s)).toBeVisible();
   await expect(getText(memberPage, /^2[78] days/)).toBeVisible();
   await expect(getText(memberPage, 'This issue’s question')).toBeVisible();
 });

@@ -19,7 +19,7 @@ async function openCircleSettings(page) {
 /** Selects Wednesday, 18:00 as the publication time, without saving it. */
 async function selectWednesdayEvening(page) {
   await openCircleSettings(page);
-  await getButton(page, /^Publication time/).click();
+  await getButton(page, /^Schedule and breaks/).click();
   await getButton(page, /^Day/).click();
   await page.getByRole('radio', { name: 'Wednesday' }).click();
   await getButton(page, /^Time,/).click();

@@ -31,7 +31,7 @@ export async function openNewsroom(openApp, userId) {
 
 export async function openSchedule(page) {
   await getButton(page, 'Paper settings').click();
-  await getButton(page, /^Publication time/).click();
+  await getButton(page, /^Schedule and breaks/).click();
 }
 
 export async function selectInterval(page, label) {
