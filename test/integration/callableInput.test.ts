@@ -1,4 +1,5 @@
 import { AppError } from '@inkfold/core/errors';
+import { LIMITS } from '@inkfold/core/limits';
 import fc from 'fast-check';
 
 import { CONTRACTS, createCallableScenario } from '../support/callableScenario';
@@ -46,7 +47,9 @@ function replaceField(value, [key, ...path], replacement) {
   return copy;
 }
 
-function listOversizedArbitraries(value) {
+function listOversizedArbitraries(value, path) {
+  // A smaller file that is no image counts towards the upload limit, which is a write.
+  if (path.at(-1) === 'base64') return [fc.constant('AAAA'.repeat(LIMITS.uploadBytes / 2))];
   switch (getType(value)) {
     case 'string':
       return [
@@ -67,7 +70,7 @@ function createInvalidRequestArbitrary(request) {
     const otherTypes = Object.keys(VALUES_BY_TYPE).filter((type) => type !== getType(value));
     const wrongType = fc.oneof(...otherTypes.map((type) => VALUES_BY_TYPE[type]));
     return fc
-      .oneof(wrongType, ...listOversizedArbitraries(value))
+      .oneof(wrongType, ...listOversizedArbitraries(value, path))
       .map((replacement) => replaceField(request, path, replacement));
   });
   return fc.oneof(...arbitraries);
