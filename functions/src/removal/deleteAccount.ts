@@ -1,6 +1,5 @@
 import type { deleteAccountContract } from '@inkfold/core/contracts/removal';
 import { FirebaseAuthError } from 'firebase-admin/auth';
-import pMap from 'p-map';
 
 import { removeMembership } from '../circles/removeMembership';
 import { listDocuments } from '../database/documents';
@@ -8,8 +7,6 @@ import type { FunctionServices } from '../services/FunctionServices';
 import type { Call } from '../shared/createCallable';
 import { logDeletion } from '../shared/logDeletion';
 import { deleteAccountTask, recordCircleIds } from './accountDeletions';
-
-const CIRCLE_CONCURRENCY = 10;
 
 /** `Auth.deleteUsers` would ignore a missing user too, but allows only one call a second. */
 async function deleteAuthUser(auth: FunctionServices['auth'], userId: string): Promise<void> {
@@ -27,9 +24,8 @@ export async function endAccountAccess(services: FunctionServices, userId: strin
   const memberships = await listDocuments(db.memberships.where('userId', '==', userId));
   const circleIds = memberships.map(({ circleId }) => circleId);
   await recordCircleIds(db, userId, circleIds);
-  await pMap(circleIds, (circleId) => removeMembership(services, circleId, userId), {
-    concurrency: CIRCLE_CONCURRENCY,
-  });
+  // In series: each transaction can query `memberships`, and concurrent ones wait for each other's locks.
+  for (const circleId of circleIds) await removeMembership(services, circleId, userId);
 
   await pushService.unregisterAllDevices(userId);
   // A new sign-in can reassign the index entry to a new user, so it is deleted where it is read.

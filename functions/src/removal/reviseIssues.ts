@@ -1,14 +1,19 @@
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { chunk } from 'es-toolkit';
+import { FieldValue, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 
-import { findDocument, listDocuments } from '../database/documents';
+import type { Database } from '../database/Database';
+import { findDocument, getDocumentsById, listDocuments } from '../database/documents';
 import { invalidateExports } from '../exports/deleteExports';
 import { deleteStaleParts } from '../issues/issueParts';
 import { assertNoPublicationLease } from '../issues/publicationLease';
 import { deleteDerivedPdfs } from '../pdf/deleteDerivedPdfs';
 import type { FunctionServices } from '../services/FunctionServices';
-import { reviseIssue, type ContentReviser } from './reviseIssue';
+import { reviseIssueGroup, type ContentReviser } from './reviseIssueGroup';
 
 const MAX_PASS_COUNT = 10;
+const ISSUES_PER_GROUP = 25;
+const CLEANUP_CONCURRENCY = 10;
 
 /**
  * Makes a publication in progress recompose, because it commits only if the circle is unchanged.
@@ -24,6 +29,18 @@ export async function incrementContentRevision(
   if (circle === null) return;
   assertNoPublicationLease(circle, getNow());
   transaction.update(reference, { contentRevision: FieldValue.increment(1) });
+}
+
+function clearCleanupFlags(db: Database, issues: QueryDocumentSnapshot[]): Promise<void> {
+  const issueIds = issues.map(({ id }) => id);
+  return db.runTransaction(async (transaction) => {
+    const storedIssues = await getDocumentsById(db.issues, issueIds, transaction);
+    for (const issue of issues) {
+      // A later revision has stale copies of its own, which its own run deletes.
+      if (storedIssues.get(issue.id)?.revision !== issue.get('revision')) continue;
+      transaction.update(issue.ref, { isCleanupPending: FieldValue.delete() });
+    }
+  });
 }
 
 /**
@@ -43,15 +60,8 @@ async function deleteStaleCopies(services: FunctionServices, circleId: string): 
 
   const issueIds = docs.map(({ id }) => id);
   await deleteDerivedPdfs(services, circleId, issueIds);
-  for (const issue of docs) {
-    await deleteStaleParts(db, issue.id);
-    await db.runTransaction(async (transaction) => {
-      const storedIssue = await transaction.get(issue.ref);
-      // A later revision has stale copies of its own, which its own run deletes.
-      if (storedIssue.get('revision') !== issue.get('revision')) return;
-      transaction.update(issue.ref, { isCleanupPending: FieldValue.delete() });
-    });
-  }
+  await pMap(issueIds, (id) => deleteStaleParts(db, id), { concurrency: CLEANUP_CONCURRENCY });
+  for (const group of chunk(docs, ISSUES_PER_GROUP)) await clearCleanupFlags(db, group);
 }
 
 /** Selects the issues that can print or quote an item. */
@@ -68,7 +78,7 @@ export interface RevisionScope {
  *
  * The caller must first change the source documents and increment `contentRevision`. A publication
  * can still quote an issue that is not yet revised, so the query repeats until it finds nothing
- * new; each revision increments `contentRevision`, which makes a later commit recompose.
+ * new; each commit increments `contentRevision`, which makes a later commit recompose.
  */
 export async function reviseIssues(
   services: FunctionServices,
@@ -85,8 +95,9 @@ export async function reviseIssues(
     const issues = await listDocuments(query);
     const pendingIssues = issues.filter(({ id }) => !revisedIssueIds.has(id));
     if (pendingIssues.length === 0) return deleteStaleCopies(services, circleId);
-    for (const issue of pendingIssues) {
-      if (await reviseIssue(services, issue, reviseContent)) revisedIssueIds.add(issue.id);
+    for (const group of chunk(pendingIssues, ISSUES_PER_GROUP)) {
+      const finishedIds = await reviseIssueGroup(services, circleId, group, reviseContent);
+      for (const id of finishedIds) revisedIssueIds.add(id);
     }
   }
   throw new Error(`circleId ${circleId} has unrevised issues after ${MAX_PASS_COUNT} passes`);
