@@ -70,6 +70,28 @@ async function addAndRemoveEvent(runIndex) {
   await backend.call(removeEventContract, memberId, { circleId, eventId });
 }
 
+function correctPost(body) {
+  const changes = [{ postId: 'printed', fields: { body }, captions: {} }];
+  return backend.call(correctPostContract, memberId, { circleId, postId: 'printed', changes });
+}
+
+describe('a repeated correction', () => {
+  it('enqueues no task if the issue already prints its text', async () => {
+    await correctPost('Corrected');
+    await backend.runTasks();
+
+    await correctPost('Corrected');
+
+    expect(backend.services.taskQueue.pendingTasks).toEqual([]);
+  });
+
+  it('is rejected with rateLimited after 30 calls in an hour', async () => {
+    for (let callCount = 0; callCount < 30; callCount++) await correctPost('Corrected');
+
+    await expect(correctPost('Another text')).rejects.toMatchObject({ code: 'rateLimited' });
+  });
+});
+
 describe('a repeated removal', () => {
   it('changes no document and enqueues no task', async () => {
     await removePost();
@@ -138,12 +160,7 @@ describe('a publication', () => {
       publishAt: new Date(backend.now + MINUTE_MS),
     });
 
-    const content = await publishWithInterference((runIndex) => {
-      const changes = [
-        { postId: 'printed', fields: { body: `Version ${runIndex}` }, captions: {} },
-      ];
-      return backend.call(correctPostContract, memberId, { circleId, postId: 'printed', changes });
-    });
+    const content = await publishWithInterference((runIndex) => correctPost(`Version ${runIndex}`));
 
     expect(listStoryIds(content)).toEqual(['other']);
   });

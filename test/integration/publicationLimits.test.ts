@@ -1,3 +1,4 @@
+import { removeEventContract } from '@inkfold/core/contracts/removal';
 import { range } from 'es-toolkit';
 import { Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
@@ -97,4 +98,12 @@ it('reads 1,001 documents in requests of at most 500', async () => {
 
   expect([...users.keys()]).toEqual([memberId]);
   expect(getAllSpy.mock.calls.map((references) => references.length)).toEqual([500, 500, 1]);
+});
+
+it('searches the issues for at most 30 unknown events an hour', async () => {
+  const removeEvent = () =>
+    backend.call(removeEventContract, editorId, { circleId, eventId: 'unknown' });
+  for (let callCount = 0; callCount < 30; callCount++) await removeEvent();
+
+  await expect(removeEvent()).rejects.toMatchObject({ code: 'rateLimited' });
 });

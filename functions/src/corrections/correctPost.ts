@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { correctPostContract } from '@inkfold/core/contracts/corrections';
 import {
   getCorrectionDeadline,
   getCorrectionError,
 } from '@inkfold/core/corrections/correctionRules';
+import { correctStories } from '@inkfold/core/corrections/correctStories';
 import {
   applyPostChanges,
   getPostChange,
@@ -16,6 +19,7 @@ import { LIMITS } from '@inkfold/core/limits';
 import { TEXT_FIELD_NAMES } from '@inkfold/core/posts/getPostValidationError';
 import { clearUnusedFields } from '@inkfold/core/posts/postKinds';
 import { listSeriesPostIds } from '@inkfold/core/removal/hideItems';
+import { HOUR_MS } from '@inkfold/core/time/durations';
 import { isEqual, pick } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -27,7 +31,11 @@ import { incrementContentRevision } from '../removal/reviseIssues';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { applyCorrection, applyCorrectionTask } from './applyCorrection';
+
+/** Each correction deletes the circle's PDFs and exports, and makes every phone download the issue again. */
+const CORRECTION_RATE_LIMIT: RateLimit = { name: 'correction', limit: 30, windowMs: HOUR_MS };
 
 function getTexts(post: Post) {
   return pick(post, [...TEXT_FIELD_NAMES, 'photoCaptions']);
@@ -59,13 +67,16 @@ async function assertNotReported(
   }
 }
 
-/** Writes `changes` to the post documents. `postIds` lists the posts of one story, the first in front. */
+/**
+ * Writes `changes` to the post documents, and returns whether a text changed. `postIds` lists the
+ * posts of one story, the first in front.
+ */
 function saveChanges(
   services: FunctionServices,
   issue: Issue,
   postIds: string[],
   changes: PostChange[],
-): Promise<void> {
+): Promise<boolean> {
   const { db, getNow } = services;
   return db.runTransaction(async (transaction) => {
     const storedPosts = await getDocumentsById(db.posts, postIds, transaction);
@@ -74,7 +85,7 @@ function saveChanges(
       throw new AppError('notFound', `changes name a post that is not among ${postIds.join()}`);
     }
     const correctedPosts = applyChanges(posts, changes);
-    if (isEqual(correctedPosts.map(getTexts), applyChanges(posts, []).map(getTexts))) return;
+    if (isEqual(correctedPosts.map(getTexts), applyChanges(posts, []).map(getTexts))) return false;
 
     const now = getNow();
     if (now >= getCorrectionDeadline(issue)) {
@@ -93,6 +104,7 @@ function saveChanges(
         ...(index === 0 && { correctedAt: new Date(now) }),
       });
     });
+    return true;
   });
 }
 
@@ -107,9 +119,15 @@ export async function correctPost(
   if (authorId !== userId) {
     throw new AppError('permissionDenied', `postId ${postId} has another author`);
   }
-  const postIds = listSeriesPostIds(await readLatestContent(db, issue), postId);
-  await saveChanges(services, issue, postIds, changes);
-  // These steps run also if nothing changed, because an earlier call may have terminated here.
+  await consumeRateLimit(services, CORRECTION_RATE_LIMIT, userId);
+  const content = await readLatestContent(db, issue);
+  const postIds = listSeriesPostIds(content, postId);
+  const hasChanged = await saveChanges(services, issue, postIds, changes);
+  if (!hasChanged) {
+    // An earlier call may have terminated between saving the post and enqueueing the task.
+    const posts = await getDocumentsById(db.posts, postIds);
+    if (isDeepStrictEqual(correctStories(content, postId, posts), content)) return;
+  }
   const correction = { issueId: issue.id, postId, authorId };
   await services.taskQueue.enqueue(applyCorrectionTask, correction);
   await applyCorrection(services, correction);
