@@ -23,7 +23,7 @@ import { useEventForm } from '@/hooks/participation/useEventForm';
 import { EventDetailFields } from './EventDetailFields';
 import { EventKindChips, HomeOrAwayChips } from './EventKindChips';
 import { PrintNotice } from './PrintNotice';
-import { SurplusDateBanner } from './SurplusDateBanner';
+import { SurplusDateHint } from './SurplusDateHint';
 import { YearlyDateFields } from './YearlyDateFields';
 
 interface EventFormProps {
@@ -115,7 +115,7 @@ export function EventForm(props: EventFormProps) {
           today={today}
         />
       )}
-      {isSurplus && <SurplusDateBanner />}
+      {isSurplus && <SurplusDateHint />}
       {isMissed && (
         <Banner icon="clock-alert-outline" tone="warning" message={t('fixtures.form.missed')} />
       )}

@@ -18,7 +18,7 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { DayBadge } from './DayBadge';
 import { EVENT_ICONS } from './eventIcons';
-import { SurplusDateBanner } from './SurplusDateBanner';
+import { SurplusDateHint } from './SurplusDateHint';
 
 const COUNTDOWN_DAY_COUNT = 14;
 
@@ -104,7 +104,7 @@ export function EventRow({
             text={t('participation.events.printedAs', { title: printedDate.title })}
           />
         )}
-        {isSurplus && <SurplusDateBanner />}
+        {isSurplus && <SurplusDateHint />}
         <Row gap="xs" isWrapping>
           {dayCount >= 0 && dayCount <= COUNTDOWN_DAY_COUNT && (
             <Pill tone={dayCount === 0 ? 'success' : 'neutral'} label={formatCountdown()} />

@@ -1,14 +1,14 @@
 import { LIMITS } from '@inkfold/core/limits';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { Hint } from '@/components/ui/Hint';
 
 /** Explains why no issue is named for a date that exceeds a limit. */
-export function SurplusDateBanner() {
+export function SurplusDateHint() {
   const { t } = useTranslation();
-  const message = t('participation.events.surplus', {
+  const text = t('participation.events.surplus', {
     limit: LIMITS.datesPerMember,
     weeklyLimit: LIMITS.weeklyDatesPerMember,
   });
-  return <Banner icon="clock-alert-outline" tone="warning" message={message} />;
+  return <Hint icon="clock-alert-outline" color="warning" text={text} />;
 }
