@@ -42,13 +42,13 @@ async function publishWithInterference(action) {
   let runCount = 0;
   let isRunning = false;
   let content;
-  async function interfere() {
+  async function runAction() {
     if (isRunning) return;
     isRunning = true;
     await action(runCount++).catch((error) => expect(error.code).toBe('publicationInProgress'));
     isRunning = false;
   }
-  await interceptWrites(backend, interfere, async () => {
+  await interceptWrites(backend, runAction, async () => {
     content = await publishOpenIssue(backend, circleId);
   });
   return content;

@@ -123,7 +123,7 @@ export async function correctPost(
   const content = await readLatestContent(db, issue);
   const postIds = listSeriesPostIds(content, postId);
   const hasChanged = await saveChanges(services, issue, postIds, changes);
-  if (!hasChanged) {
+  if (!hasChanged && !issue.isCleanupPending) {
     // An earlier call may have terminated between saving the post and enqueueing the task.
     const posts = await getDocumentsById(db.posts, postIds);
     if (isDeepStrictEqual(correctStories(content, postId, posts), content)) return;

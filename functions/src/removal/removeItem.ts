@@ -20,7 +20,7 @@ import {
 
 /** The source is erased only after its task was enqueued, so that task finishes any remaining step. */
 async function isAlreadyRemoved(db: Database, key: ItemKey, item: PrintedItem): Promise<boolean> {
-  if (!item.isErased) return false;
+  if (!item.isErased || item.issue.isCleanupPending) return false;
   const content = await readLatestContent(db, item.issue);
   const target = { type: key.targetType, id: key.targetId };
   return isDeepStrictEqual(redactIssueContent(content, [target]), content);
