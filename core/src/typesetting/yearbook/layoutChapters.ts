@@ -14,9 +14,7 @@ function fillChapter(book: BookPages, chapter: Chapter, start: PageCursor): Page
   }
 }
 
-/** Returns the end of the last chapter. */
-export function layoutChapters(book: BookPages, chapters: Chapter[]): PageCursor | null {
+export function layoutChapters(book: BookPages, chapters: Chapter[]): void {
   let end: PageCursor | null = null;
   for (const chapter of chapters) end = fillChapter(book, chapter, book.openChapter(chapter, end));
-  return end;
 }

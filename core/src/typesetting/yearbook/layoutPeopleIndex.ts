@@ -8,7 +8,8 @@ import type { Page, TapTarget } from '../Page';
 import { createTextRows } from '../text/createTextRows';
 import { addSpaceBefore, drawRows, joinRows, measureRows, type Row } from '../text/Row';
 import { createHeadlineStyle, createTextStyle } from '../textStyles';
-import type { BookPages, PageCursor } from './BookPages';
+import type { BookPages } from './BookPages';
+import type { ChapterHeading } from './listChapters';
 
 function getMessageId(target: TapTarget): string | null {
   if (target.kind === 'letter') return target.letterId;
@@ -69,12 +70,11 @@ function takeColumn(rows: Row[], preferredHeight: number, maxHeight: number): Ro
   return column;
 }
 
-/** Draws the index for the pages that `book` already has, from `start` on. */
+/** Adds the index for the pages that `book` already has. */
 export function layoutPeopleIndex(
   book: BookPages,
-  title: string,
+  heading: ChapterHeading,
   people: Person[],
-  start: PageCursor,
 ): void {
   const { context } = book;
   const { frame, columnCount, gutter } = context;
@@ -87,7 +87,7 @@ export function layoutPeopleIndex(
       entries.map(({ number }) => number),
     );
   });
-  for (let cursor = start; ; cursor = book.addInsidePage(title)) {
+  for (let cursor = book.addOpeningPage(heading); ; cursor = book.addInsidePage(heading.title)) {
     const { builder, top } = cursor;
     for (let index = 0; index < columnCount; index++) {
       const balancedHeight = measureRows(rows) / (columnCount - index);

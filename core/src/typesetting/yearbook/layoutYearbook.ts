@@ -67,8 +67,8 @@ export function layoutYearbook(yearbook: Yearbook, paperSize: PaperSize): Page[]
   layoutBookplate(book, yearbook);
   const contentsPage = book.addOpeningPage(createAppendix('contents', text.contents, year));
   drawContents(context, contentsPage, [...chapters, peopleIndex, numbers]);
-  const indexStart = book.openChapter(peopleIndex, layoutChapters(book, chapters));
-  layoutPeopleIndex(book, peopleIndex.title, listPeople(yearbook), indexStart);
+  layoutChapters(book, chapters);
+  layoutPeopleIndex(book, peopleIndex, listPeople(yearbook));
   while ((book.pages.length + CLOSING_PAGE_COUNT) % PAGES_PER_SHEET !== 0) {
     drawNoteLines(context, book.addNumberedPage(), context.frame, 'special');
   }
