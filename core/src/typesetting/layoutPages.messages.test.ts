@@ -8,6 +8,12 @@ const MESSAGES = Array.from({ length: 60 }, (_, index) => createMessage(`m${inde
 const QUESTION = { authorId: '', text: 'What was your first job?', answers: MESSAGES };
 const BOARD_QUESTION = { ...createMessage('question', 'Ann'), ...QUESTION, audience: 'board' };
 
+function listPrintedMessageIds(content, geometry) {
+  return layoutAllPages(content, { geometry })
+    .flatMap(({ paragraphs }) => paragraphs)
+    .flatMap(({ passageId }) => /^(m\d+)\/name\//.exec(passageId)?.[1] ?? []);
+}
+
 describe.each([
   ['letters to one post', { letterGroups: [createLetterGroup('post', MESSAGES)] }, 'Old Headline'],
   ['answers', { weeklyQuestion: QUESTION }, 'first job'],
@@ -15,12 +21,8 @@ describe.each([
 ])('many %s', (_name, fields, heading) => {
   const content = createWeek([], fields);
 
-  it('all print', () => {
-    const passageIds = layoutAllPages(content, { geometry: A4 })
-      .flatMap(({ paragraphs }) => paragraphs)
-      .map(({ passageId }) => passageId);
-
-    expect(passageIds).toEqual(expect.arrayContaining(MESSAGES.map(({ id }) => `${id}/name/0`)));
+  it('all print once, in their order', () => {
+    expect(listPrintedMessageIds(content, A4)).toEqual(MESSAGES.map(({ id }) => id));
   });
 
   it('have their heading read aloud once', () => {
@@ -28,6 +30,18 @@ describe.each([
 
     expect(utterances).toHaveLength(1);
   });
+});
+
+it.each([
+  ['a short last article on paper', 7, A4],
+  ['a short last article on a phone', 16, PHONE],
+  ['two articles side by side', 20, A4],
+  ['an article that continues on the next page', 30, A4],
+])('keeps the order of letters with %s', (_name, letterCount, geometry) => {
+  const letters = MESSAGES.slice(0, letterCount);
+  const content = createWeek([], { letterGroups: [createLetterGroup('post', letters)] });
+
+  expect(listPrintedMessageIds(content, geometry)).toEqual(letters.map(({ id }) => id));
 });
 
 it('converts no late letter for the first page', () => {

@@ -122,6 +122,8 @@ export interface Article {
   tone: 'serious' | 'sensitive' | 'neutral' | 'light';
   /** The position in a picture story, whose parts span the page and follow each other directly. */
   sequence: 'first' | 'next' | null;
+  /** Shared by the articles that one list of letters or answers is split into, which keep their order. */
+  threadId?: string;
   posts: PostReference[];
   kicker: Passage | null;
   scoreboard?: Scoreboard;

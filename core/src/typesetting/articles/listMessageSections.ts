@@ -101,10 +101,10 @@ function listArticleFactories(
       ...chunk.flatMap(createBlocksOf),
       ...(index === length - 1 ? closingBlocks : []),
     ];
-    if (index === 0) return { ...createHeading(id), blocks };
+    if (index === 0) return { ...createHeading(id), threadId: id, blocks };
     const article = createHeading(`${id}/part${index}`);
     const headline = article.headline && { ...article.headline, speech: '' };
-    return { ...article, kicker: null, headline, byline: null, blocks };
+    return { ...article, threadId: id, kicker: null, headline, byline: null, blocks };
   });
 }
 

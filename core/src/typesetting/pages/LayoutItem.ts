@@ -39,7 +39,14 @@ export class LayoutItem {
     return this.kind === 'article' && this.article?.sequence === 'next';
   }
 
-  sharesAuthorWith(other: LayoutItem): boolean {
+  sharesThreadWith(other: LayoutItem): boolean {
+    const threadId = this.article?.threadId;
+    return threadId !== undefined && threadId === other.article?.threadId;
+  }
+
+  /** Whether both items are in one thread or have one author, and so keep their order. */
+  keepsOrderWith(other: LayoutItem): boolean {
+    if (this.sharesThreadWith(other)) return true;
     const otherPosts = other.article?.posts ?? [];
     return (this.article?.posts ?? []).some(
       ({ authorId }) => authorId !== '' && otherPosts.some((post) => post.authorId === authorId),

@@ -94,15 +94,15 @@ function drawBand(
   });
 }
 
-/** In print, the wider of two stacks alternates sides by `parity`. A lead, a continuation and an author's earlier post stay left. */
+/** In print, the wider of two stacks alternates sides by `parity`. A lead, a continuation and an article that must come first stay left. */
 function orderStacks(context: LayoutContext, { stacks }: Band, parity: number): Stack[] {
   const [main, side] = stacks;
   if (!main || !side?.placements.length || stacks.length > 2 || context.isScreen) return stacks;
   if (main.placements[0]?.item.kind !== 'article') return stacks;
-  const sharesAuthor = main.placements.some(({ item }) =>
-    side.placements.some((other) => other.item.sharesAuthorWith(item)),
+  const keepsOrder = main.placements.some(({ item }) =>
+    side.placements.some((other) => other.item.keepsOrderWith(item)),
   );
-  if (sharesAuthor) return stacks;
+  if (keepsOrder) return stacks;
   const isWideFirst = main.span > side.span;
   return isWideFirst === (parity % 2 === 0) ? stacks : [side, main];
 }

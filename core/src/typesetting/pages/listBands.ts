@@ -126,6 +126,10 @@ export function listBands(
   const { item } = main;
   const prefersBoxes = item.kind === 'lead' && context.style.sidebar === 'boxes';
   const sideCandidates = prefersBoxes ? others.map(addSidebarCost) : others;
+  // A thread continues only after the remainder of its split article, which is on the next page.
+  const candidatesBesideSplit = sideCandidates.filter(
+    (other) => !other.item.sharesThreadWith(item),
+  );
   const hasOtherStory = others.some((other) => other.item.article?.posts.length);
   // A Sudoku is square, so a filler beside it looks better than a panel across the page.
   const takesFiller = hasFiller && item.article?.figure?.kind === 'sudoku';
@@ -144,9 +148,10 @@ export function listBands(
       const mainBands = canHaveStoryBelow(context, placement)
         ? listMainStacks(context, placement, others, height)
         : [];
+      const candidates = module.remainder ? candidatesBesideSplit : sideCandidates;
       for (const mainBand of [singleBand, ...mainBands]) {
         for (const sideSpans of sideSpanOptions) {
-          const band = completeBand(context, mainBand, sideSpans, sideCandidates, height);
+          const band = completeBand(context, mainBand, sideSpans, candidates, height);
           band.cost += mainCost;
           bands.push(band);
         }

@@ -16,12 +16,12 @@ export function getQueueLimits({ isWide }: LayoutContext) {
   return QUEUE_LIMITS[isWide ? 'wide' : 'narrow'];
 }
 
-/** An author's posts keep their order, and so do the boxes of one section, such as its dates. */
+/** An author's posts keep their order, and so do a thread's articles and the boxes of one section. */
 function listPredecessors(item: LayoutItem, items: LayoutItem[]): LayoutItem[] {
   const isBox = item.section.placement === 'floating';
   return items
     .slice(0, items.indexOf(item))
-    .filter((other) => (isBox ? other.section === item.section : other.sharesAuthorWith(item)));
+    .filter((other) => (isBox ? other.section === item.section : other.keepsOrderWith(item)));
 }
 
 /** Serious news is neither passed nor moved up. */
