@@ -38,6 +38,7 @@ export function logCacheFailure(error: unknown): void {
 /** Keeps opened issues and their photos on the phone, and evicts the least recently opened. */
 export class IssueCache {
   private readonly downloads = new Map<string, Promise<LoadedIssue>>();
+  private isClosed = false;
 
   constructor(
     private readonly database: Database,
@@ -45,6 +46,12 @@ export class IssueCache {
     private readonly photos: PhotoCache,
     private readonly limits = CACHE_LIMITS,
   ) {}
+
+  /** Forgets the stored issues and stores no pending download, before the user's stored data is deleted. */
+  close(): void {
+    this.isClosed = true;
+    this.storage.evictRecords(() => true);
+  }
 
   /** Delivers the stored copy at once, and then each newer revision. */
   watchIssue(issueId: string, observer: IssueObserver): Unsubscribe {
@@ -166,6 +173,7 @@ export class IssueCache {
   }
 
   private async storeIssue({ issue, content }: LoadedIssue, parts: string[]): Promise<void> {
+    if (this.isClosed) return;
     const previous = this.storage.getRecord(issue.id);
     if (previous && previous.issue.revision > issue.revision) return;
     const record: IssueRecord = {

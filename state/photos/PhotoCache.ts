@@ -41,11 +41,17 @@ export function getRenditionSize(pixelCount: number): RenditionSize {
 export class PhotoCache {
   private readonly downloads = new Map<string, Promise<PhotoResult>>();
   private readonly openBatches = new Map<RenditionSize, UrlBatch>();
+  private isClosed = false;
 
   constructor(
     private readonly services: Pick<Services, 'backend' | 'files'>,
     private readonly userId: string,
   ) {}
+
+  /** Discards the result of each pending download, before the user's stored data is deleted. */
+  close(): void {
+    this.isClosed = true;
+  }
 
   /** If the download fails, it resolves to a stored rendition of another size, or rejects. */
   async getPhoto(circleId: string, key: string, size: RenditionSize): Promise<PhotoResult> {
@@ -127,6 +133,7 @@ export class PhotoCache {
     const mediaUrl = (await this.requestUrls(key, size)).find((entry) => entry.key === key);
     if (mediaUrl?.status !== 'available') return { status: mediaUrl?.status ?? 'unavailable' };
     await this.services.files.download(mediaUrl.url, path);
+    if (this.isClosed) await this.services.files.deleteFile(path);
     const uri = await this.services.files.getUri(path);
     return uri ? { status: 'available', uri } : { status: 'unavailable' };
   }

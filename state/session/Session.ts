@@ -112,7 +112,8 @@ export async function endSession(services: Services, session: Session): Promise<
   await services.auth.signOut();
   session.drafts.store.close();
   session.outbox.close();
-  session.issues.storage.evictRecords(() => true);
+  session.issues.close();
+  session.photos.close();
   session.search.evictCircles(() => true);
   await clearStoredData(services, getUserPath(session.userId));
 }
