@@ -1,4 +1,6 @@
+import { FONTS } from '@inkfold/core/typesetting/fonts';
 import { render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { PaperLine } from './PaperLine';
 
@@ -20,4 +22,12 @@ it('pads a run for left overhangs without moving its origin', () => {
     paddingLeft: 10,
     transformOrigin: [10, 0, 0],
   });
+});
+
+it('pads a run for marks above the ascent without moving its baseline', () => {
+  render(<PaperLine line={LINE} color="black" />);
+  const { top, paddingTop } = StyleSheet.flatten(screen.getByText('Jumble').props.style);
+
+  expect(paddingTop).toBe(6);
+  expect(top + paddingTop + FONTS.PlayfairDisplay_700Bold.ascent * 20).toBeCloseTo(100);
 });

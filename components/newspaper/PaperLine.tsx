@@ -12,7 +12,7 @@ const LEFT_OVERHANG_EM = 0.5;
 const FONT_SIZE_EPSILON = 0.001;
 /** A colour emoji glyph is up to 1.25 times as wide as its font size. */
 const EMOJI_SCALE = 0.85;
-/** Extra height above and below a fallback run, so that its marks are not clipped. */
+/** Extra height for marks beyond the font's ascent or descent, such as the ring of Å. */
 const MARK_HEIGHT_EM = 0.3;
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -32,6 +32,7 @@ function getRunStyle(run: TextRun, line: LineElement): TextStyle {
   const { ascent, descent } = FONTS[run.fontId];
   const overflowWidth = OVERFLOW_EM * line.fontSize;
   const overhangWidth = LEFT_OVERHANG_EM * line.fontSize;
+  const markHeight = MARK_HEIGHT_EM * line.fontSize;
   const style = {
     left: line.x + run.x,
     top: line.baseline - ascent * line.fontSize,
@@ -47,6 +48,8 @@ function getRunStyle(run: TextRun, line: LineElement): TextStyle {
         left: style.left - overhangWidth,
         width: style.width + overhangWidth,
         paddingLeft: overhangWidth,
+        top: style.top - markHeight,
+        paddingTop: markHeight,
         // On iOS, a letter spacing of 0 disables kerning.
         ...(line.tracking !== 0 && { letterSpacing: line.tracking }),
         ...(line.scaleX !== 1 && {
@@ -65,8 +68,8 @@ function getRunStyle(run: TextRun, line: LineElement): TextStyle {
       return {
         ...style,
         left: style.left - overflowWidth / 2,
-        top: style.top - MARK_HEIGHT_EM * line.fontSize,
-        lineHeight: style.lineHeight + 2 * MARK_HEIGHT_EM * line.fontSize,
+        top: style.top - markHeight,
+        lineHeight: style.lineHeight + 2 * markHeight,
         textAlign: 'center',
       };
   }
