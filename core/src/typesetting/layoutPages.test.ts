@@ -230,6 +230,19 @@ describe('editions', () => {
     });
     expect(getPageText([page])).toContain('Birthday wishes and memories for Ruth\nFor our mother.');
   });
+
+  it('prints a dedication with typographic quotes and dashes', () => {
+    const keepsake = {
+      occasion: 'farewell',
+      honoree: 'Henrik',
+      dedication: 'To "the boss" - from us',
+      coverPhoto: null,
+    };
+    const [page] = layoutPages(createTypicalIssue({ edition: 'special', keepsake, lead: null }), {
+      geometry: PRINT,
+    });
+    expect(getPageText([page])).toContain('To “the boss” – from us');
+  });
 });
 
 describe('layoutClipping', () => {

@@ -1,5 +1,6 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Language, Photo } from '@inkfold/core/primitives';
+import { punctuateLines } from '@inkfold/core/text/punctuateLines';
 
 import { renderPdfLinks } from '../guests/editionPdf';
 import { formatInstant } from '../links/formatInstant';
@@ -94,7 +95,8 @@ function renderCoverPhoto({ width, height }: Photo, code: string, label: string)
 
 function renderCover(circle: Circle, code: string, language: Language): Html {
   const texts = TEXTS[language];
-  const { name, honoree, coverPhoto, dedication } = circle;
+  const { name, honoree, coverPhoto } = circle;
+  const dedication = punctuateLines(circle.dedication ?? '', circle.language);
   const headline = texts.formatHeadline(honoree ?? '');
   const photo = coverPhoto && renderCoverPhoto(coverPhoto, code, texts.coverPhoto);
   return renderSheet(

@@ -44,3 +44,20 @@ it.each([
 
   expect(byline?.text).toBe(expectedByline);
 });
+
+it.each([
+  ['All the best, Henrik!\n\n- Ann', undefined],
+  ['All the best, Henrik! Love, Ann', undefined],
+  ['All the best, Henrik!', 'Ann'],
+])('signs the wish %j with %s', (body, expectedByline) => {
+  const { byline } = createStoryArticle(createPost('wish', { kind: 'wish', body }), ISSUE);
+
+  expect(byline?.text).toBe(expectedByline);
+});
+
+it('promotes no headline from a short memory that mentions a death', () => {
+  const body = 'When my father died, you drove me home. I will never forget it.';
+  const memory = createPost('memory', { kind: 'memory', headline: '', body });
+
+  expect(createStoryArticle(memory, ISSUE).headline).toBeNull();
+});

@@ -153,11 +153,9 @@ export function createStoryArticle(
   const tone = getTone(story);
   const result = findMatchResult(story);
   const teamName = result || story.teamName === sectionName ? '' : story.teamName;
-  const selectedForm = selectStoryForm(
-    story,
-    issue.language,
-    prefersHeadline || tone === 'serious',
-  );
+  // A memory that mentions a death is not news, so it gets no headline for that.
+  const isSeriousNews = tone === 'serious' && kind !== 'memory';
+  const selectedForm = selectStoryForm(story, issue.language, prefersHeadline || isSeriousNews);
   const form = applyQuotation(story, selectedForm, text);
   const { variant, language } = form;
   const bodyBlocks = createProseBlocks(`${id}/body`, form.blocks, language);
@@ -177,7 +175,8 @@ export function createStoryArticle(
         hasPortrait: Boolean(portrait),
       })
     : null;
-  const isSignedNotice = variant === 'notice' && endsWithName(blocks, getAuthorName(story, text));
+  const isSignedByAuthor =
+    ['notice', 'quote'].includes(variant) && endsWithName(blocks, getAuthorName(story, text));
   const title = form.headline?.text ?? (getPostTitle(story, issue.language) || story.authorName);
   return {
     ...createArticle(id, variant, {
@@ -185,7 +184,7 @@ export function createStoryArticle(
       kicker: [kicker ?? getKindLabel(story, issue.date, text), teamName]
         .filter(Boolean)
         .join(' · '),
-      byline: signedBlocks || isSignedNotice ? '' : getByline(story, form, text),
+      byline: signedBlocks || isSignedByAuthor ? '' : getByline(story, form, text),
       icon: POST_KINDS[kind].printedIcon,
       figure,
       blocks: [...(signedBlocks ?? blocks), ...createCorrectionBlocks(story, text)],

@@ -2,6 +2,7 @@ import { partition, takeWhile } from 'es-toolkit';
 
 import { listStories, type IssueContent, type Section } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
+import { punctuateLines } from '../../text/punctuateLines';
 import { arrangeStories, type ArrangedStories } from './arrangeStories';
 import type { Article, ArticleSection } from './Article';
 import {
@@ -50,7 +51,7 @@ function createStorySection(
   };
 }
 
-function createDedicationArticle({ keepsake }: IssueContent): Article | null {
+function createDedicationArticle({ keepsake, language }: IssueContent): Article | null {
   if (!keepsake || (!keepsake.coverPhoto && keepsake.dedication.trim() === '')) return null;
   return createArticle('dedication', 'quote', {
     figure: keepsake.coverPhoto && {
@@ -59,7 +60,7 @@ function createDedicationArticle({ keepsake }: IssueContent): Article | null {
       postId: null,
       isDrawing: false,
     },
-    blocks: createBlocks('dedication/text', 'body', keepsake.dedication),
+    blocks: createBlocks('dedication/text', 'body', punctuateLines(keepsake.dedication, language)),
   });
 }
 

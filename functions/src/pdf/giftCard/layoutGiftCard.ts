@@ -4,6 +4,7 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import { formatInviteCode } from '@inkfold/core/invites/inviteCode';
 import { getPaperText } from '@inkfold/core/paperText/getPaperText';
 import type { PaperSize } from '@inkfold/core/primitives';
+import { punctuateLines } from '@inkfold/core/text/punctuateLines';
 import type { FontId } from '@inkfold/core/typesetting/fonts';
 import { PAPER_SIZES } from '@inkfold/core/typesetting/LayoutContext';
 import type {
@@ -80,8 +81,7 @@ function createText(
 /** Keeps one blank line between stanzas. More lines than fit legibly are joined by slashes. */
 function splitDedication(dedication: string): string[] {
   const lines = dedication
-    .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map((line) => line.trim())
+    .split('\n')
     .filter((line, index, all) => line !== '' || all[index - 1] !== '');
   return lines.length > DEDICATION.maxLineCount ? [lines.filter(Boolean).join(' / ')] : lines;
 }
@@ -197,7 +197,7 @@ export function layoutGiftCard(
     ...createLaurel(162),
     createText(name, [182, 1], [fonts.headline, 24], 'text'),
     ...(dedication
-      ? createDedication(dedication)
+      ? createDedication(punctuateLines(dedication, language))
       : [createText(text.instruction, [224, 4], [fonts.italic, 12.5], 'text')]),
     ...createQrCode(link, dedication ? QR_CODE.compactSize : QR_CODE.size),
     createText(dedication ? text.instruction : '', [454, 2], [fonts.body, 10], 'text'),

@@ -22,3 +22,7 @@ it('prints every word of a dedication with 100 lines', async () => {
 
   expect(lines.join(' ').match(/xo/g)).toHaveLength(100);
 });
+
+it('prints a dedication with typographic quotes and dashes', async () => {
+  expect(await readCardLines('To "the boss" - from us')).toContain('To “the boss” – from us');
+});
