@@ -98,7 +98,7 @@ function Invitation({ circle, membership, header }: OwnCircle & { header: ReactN
       <InvitationCard
         title={circle.name}
         styleId={circle.style}
-        banner={t('circles.invite.banner')}
+        banner={t(circle.isSpecialEdition ? 'circles.invite.guestBanner' : 'circles.invite.banner')}
       >
         <AppText variant="quote" color="onSheet" isCentered>
           {t(circle.isSpecialEdition ? 'circles.invite.guestPitch' : 'circles.invite.pitch')}

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { InvitationCard } from '@/components/circles/InvitationCard';
 import {
   EditionInviteState,
+  isEarlyGiftError,
   isEditionTimingError,
 } from '@/components/special-edition/EditionInviteState';
 import { AppBar } from '@/components/ui/AppBar';
@@ -33,7 +34,8 @@ export function JoinScreen({ route }: StaticScreenProps<{ code?: string }>) {
   const getSummary = useCircleSummary();
   const { invitation, lookup, join, resetInvitation } = useJoinCircle();
   const codeField = useTextField(inviteCodeSchema, '', t('circles.joining.malformed'));
-  const header = <AppBar title={t('circles.joining.title')} />;
+  const isGiftCode = invitation?.preview.isGift ?? isEarlyGiftError(lookup.error);
+  const header = <AppBar title={t(`circles.joining.${isGiftCode ? 'giftTitle' : 'title'}`)} />;
 
   const lookUpLinkedCode = useEffectEvent((code: string) => {
     codeField.setText(formatInviteCode(code));

@@ -21,10 +21,13 @@ import { useContributors } from '@/hooks/special-edition/useContributors';
 function ContributorGroup({ title, contributors }: { title: string; contributors: Contributor[] }) {
   const { t } = useTranslation();
   if (contributors.length === 0) return null;
+  const sortedContributors = [...contributors].sort((first, second) =>
+    first.displayName.localeCompare(second.displayName),
+  );
   return (
     <Section title={title}>
       <RowGroup>
-        {contributors.map(({ userId, displayName, postCount: count }) => (
+        {sortedContributors.map(({ userId, displayName, postCount: count }) => (
           <ListRow
             key={userId}
             leading={<Avatar userId={userId} name={displayName} />}

@@ -51,6 +51,15 @@ it('tells a guest in Circles that the edition comes out earlier', async () => {
   await expectText(/^Now out earlier/);
 });
 
+it('promises no further issues in the Archive of an edition', async () => {
+  putCircle(services, EDITION);
+  await renderApp(services);
+
+  await pressControl('Archive', 'tab');
+
+  await expectText(/^The edition comes out on .*, and is then kept here\.$/);
+});
+
 describe('Write in a published edition', () => {
   beforeEach(() => putCircle(services, { ...EDITION, id: 'edition', openIssue: null }));
 
@@ -84,6 +93,12 @@ describe('Join', () => {
     await openCode('editionNotPublished', { publishAt: Date.parse('2099-03-14T07:00:00Z') });
 
     await expectText(/^Your code is right. Use it again on 14 March 2099, from 0?8:00/);
+  });
+
+  it('titles the screen as a gift when the gift is opened early', async () => {
+    await openCode('editionNotPublished', { publishAt: Date.parse('2099-03-14T07:00:00Z') });
+
+    expect(await screen.findByRole('heading', { name: 'Your gift' })).toBeOnTheScreen();
   });
 
   it('says that the edition of a late guest is out', async () => {

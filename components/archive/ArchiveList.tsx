@@ -30,21 +30,28 @@ import { ArchiveTile } from './ArchiveTile';
 
 const GUTTER = SPACING.lg;
 
-function EmptyArchive({ circle: { openIssue } }: { circle: Circle }) {
+function EmptyArchive({ circle: { openIssue, isSpecialEdition } }: { circle: Circle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInstantDate } = useFormatter();
-  const message = openIssue
-    ? t('archive.emptyMessageWithDate', {
-        date: formatInstantDate(openIssue.publishAt),
-      })
-    : t('archive.emptyMessage');
+  const date = openIssue && formatInstantDate(openIssue.publishAt);
+  const openNewsroom = () => navigation.navigate('Tabs', { screen: 'Newsroom' });
+  if (isSpecialEdition && date) {
+    return (
+      <EmptyState
+        icon="gift-outline"
+        title={t('archive.emptyEdition.title')}
+        message={t('archive.emptyEdition.message', { date })}
+      >
+        <Button label={t('newsroom.empty.edition.action')} onPress={openNewsroom} />
+      </EmptyState>
+    );
+  }
+
+  const message = date ? t('archive.emptyMessageWithDate', { date }) : t('archive.emptyMessage');
   return (
     <EmptyState icon="archive-outline" title={t('archive.emptyTitle')} message={message}>
-      <Button
-        label={t('archive.openNewsroom')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Newsroom' })}
-      />
+      <Button label={t('archive.openNewsroom')} onPress={openNewsroom} />
       <Button
         label={t('auth.sample')}
         variant="outline"

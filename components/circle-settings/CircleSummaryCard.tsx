@@ -24,6 +24,7 @@ export function CircleSummaryCard({ circle, membership }: OwnCircle) {
           styleId={circle.style}
           accentColor={circle.accentColor}
           width={84}
+          isSpecialEdition={circle.isSpecialEdition}
         />
         <Column gap="xs" style={styles.texts}>
           <AppText variant="heading" role="heading">

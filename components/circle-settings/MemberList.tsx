@@ -55,7 +55,7 @@ export function MemberList({ circle, membership: viewer }: OwnCircle) {
     <>
       <Column style={[contentStyle, styles.header]}>
         <SearchField
-          placeholder={t('circleSettings.members.search')}
+          placeholder={t(`circleSettings.members.${teams.length > 0 ? 'search' : 'searchByName'}`)}
           value={search}
           onChangeText={changeSearch}
         />

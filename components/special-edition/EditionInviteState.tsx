@@ -17,12 +17,17 @@ export function isEditionTimingError(error: unknown): error is AppError {
   return error instanceof AppError && ['editionNotPublished', 'editionClosed'].includes(error.code);
 }
 
+/** Returns whether a gift code was used before its edition's publication. */
+export function isEarlyGiftError(error: unknown): boolean {
+  return error instanceof AppError && error.code === 'editionNotPublished';
+}
+
 /** Explains an error for which `isEditionTimingError` holds. */
 export function EditionInviteState({ error, onRetry, onReset }: EditionInviteStateProps) {
   const { t } = useTranslation();
   const { formatInstantDate, formatInstantTime } = useFormatter();
   const { publishAt } = error.params;
-  const isEarly = error.code === 'editionNotPublished';
+  const isEarly = isEarlyGiftError(error);
   const message = publishAt
     ? t('specialEdition.invite.earlyMessage', {
         date: formatInstantDate(publishAt),

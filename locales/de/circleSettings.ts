@@ -12,7 +12,7 @@ export const circleSettings: typeof english = {
     invitations: 'Einladungen',
     own: 'Du in dieser Zeitung',
   },
-  edition: { title: 'Sonderausgabe', hint: 'Anlass, Datum, Titelseite und Gäste' },
+  edition: { title: 'Sonderausgabe', hint: 'Titelseite, Widmung, Tag und Stil' },
   schedule: {
     title: 'Rhythmus und Pausen',
     current: 'Die nächste Ausgabe erscheint am {{time}}.',

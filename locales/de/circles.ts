@@ -62,6 +62,7 @@ export const circles: typeof english = {
   invite: {
     title: 'Einladen',
     banner: 'Verstärkung gesucht',
+    guestBanner: 'Psst, Überraschung',
     pitch: 'Keine Vorkenntnisse nötig.\nEin Foto und ein paar Zeilen genügen.',
     guestPitch:
       'Schick einen Glückwunsch oder eine Erinnerung.\nBis zum großen Tag bleibt alles geheim.',
@@ -86,6 +87,7 @@ export const circles: typeof english = {
   },
   joining: {
     title: 'Einer Zeitung beitreten',
+    giftTitle: 'Dein Geschenk',
     message: 'Gib den Code aus deiner Einladung ein. Du kannst auch die ganze Nachricht einfügen.',
     label: 'Einladungscode',
     malformed: 'Ein Code besteht aus acht Buchstaben und Ziffern, etwa K7QM-4XTD.',

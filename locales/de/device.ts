@@ -3,7 +3,7 @@ import type { device as english } from '../en/device';
 export const device: typeof english = {
   notNow: 'Jetzt nicht',
   notifications: {
-    promptTitle: 'Keine Ausgabe verpassen',
+    promptTitle: 'Nichts verpassen',
     promptMessage: 'Wir sagen dir Bescheid, sobald „{{name}}“ erscheint. Nachts ganz ohne Ton.',
     promptMessageEditor:
       'Wir sagen dir Bescheid, wenn „{{name}}“ erscheint oder jemand etwas meldet. Nachts ganz ohne Ton.',

@@ -10,7 +10,7 @@ export const circleSettings = {
     invitations: 'Invitations',
     own: 'You in this paper',
   },
-  edition: { title: 'Special edition', hint: 'Occasion, date, cover and guests' },
+  edition: { title: 'Special edition', hint: 'Cover, dedication, day and style' },
   schedule: {
     title: 'Schedule and breaks',
     current: 'The next issue comes out on {{time}}.',

@@ -59,6 +59,7 @@ export const circles = {
   invite: {
     title: 'Invite',
     banner: 'Writers wanted',
+    guestBanner: 'Shh, it’s a surprise',
     pitch: 'No experience needed.\nA photo and a few lines will do.',
     guestPitch: 'Send a wish or a memory.\nIt stays a surprise until the day.',
     qrLabel: 'QR code of the invitation',
@@ -81,6 +82,7 @@ export const circles = {
   },
   joining: {
     title: 'Join a paper',
+    giftTitle: 'Your gift',
     message: 'Type the code from your invitation, or paste the whole message.',
     label: 'Invitation code',
     malformed: 'A code has eight letters and digits, like K7QM-4XTD.',

@@ -98,7 +98,7 @@ const GERMAN_TEXTS: GuestPageTexts = {
 
   nameLabel: 'Dein Name',
   kindLabel: 'Was möchtest du beitragen?',
-  kinds: { wish: 'Wunsch', memory: 'Erinnerung' },
+  kinds: { wish: 'Glückwunsch', memory: 'Erinnerung' },
   bodyLabel: 'Deine Worte',
   startersLabel: 'Wie wäre es mit diesem Anfang?',
   photosLabel: `Fotos (bis zu ${LIMITS.photosPerPost}, optional)`,
