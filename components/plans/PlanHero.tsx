@@ -23,7 +23,7 @@ export function PlanHero({ circle }: { circle: Circle }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const textName = getTextName(circle);
-  const { name } = circle;
+  const { name, isSpecialEdition } = circle;
   return (
     <View style={styles.hero}>
       <Column gap="xs">
@@ -42,13 +42,23 @@ export function PlanHero({ circle }: { circle: Circle }) {
       </Column>
       <View style={styles.covers}>
         <View style={styles.leftCover}>
-          <StylePreview title={name} styleId="magazine" width={SIDE_COVER_WIDTH} />
+          <StylePreview
+            title={name}
+            styleId="magazine"
+            width={SIDE_COVER_WIDTH}
+            isSpecialEdition={isSpecialEdition}
+          />
         </View>
         <View style={styles.centerCover}>
           <CircleCover circle={circle} width={COVER_WIDTH} />
         </View>
         <View style={styles.rightCover}>
-          <StylePreview title={name} styleId="sport" width={SIDE_COVER_WIDTH} />
+          <StylePreview
+            title={name}
+            styleId="sport"
+            width={SIDE_COVER_WIDTH}
+            isSpecialEdition={isSpecialEdition}
+          />
         </View>
       </View>
     </View>
