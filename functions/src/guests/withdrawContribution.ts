@@ -1,6 +1,6 @@
 import { findDocument, listDocuments } from '../database/documents';
 import { deletePhotos } from '../media/deletePhotos';
-import { eraseItemDurably } from '../removal/eraseItem';
+import { eraseItemsDurably } from '../removal/eraseItem';
 import type { FunctionServices } from '../services/FunctionServices';
 import {
   addToMemberCount,
@@ -12,13 +12,15 @@ import {
 async function erasePrintedPost(services: FunctionServices, guestId: string): Promise<void> {
   const post = await findDocument(services.db.posts.doc(guestId));
   if (post?.status !== 'published') return;
-  await eraseItemDurably(services, {
-    circleId: post.circleId,
-    targetType: 'post',
-    targetId: guestId,
-    authorId: guestId,
-    firstPublishAt: post.createdAt,
-  });
+  await eraseItemsDurably(services, [
+    {
+      circleId: post.circleId,
+      targetType: 'post',
+      targetId: guestId,
+      authorId: guestId,
+      firstPublishAt: post.createdAt,
+    },
+  ]);
 }
 
 /**

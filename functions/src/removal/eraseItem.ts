@@ -59,13 +59,18 @@ export async function eraseItem(services: FunctionServices, erasure: Erasure): P
   if (targetType === 'post') await deletePostPhotos(services, erasure);
 }
 
-/** Erases the item before the caller responds. The task finishes the work if this process terminates. */
-export async function eraseItemDurably(
+/**
+ * Erases the items before the caller responds. Every task is enqueued first, so the tasks finish all
+ * of `erasures` if this process terminates or a publication has a lease.
+ */
+export async function eraseItemsDurably(
   services: FunctionServices,
-  erasure: Erasure,
+  erasures: Erasure[],
 ): Promise<void> {
-  await services.taskQueue.enqueue(eraseItemTask, erasure);
-  const { circleId, targetType, targetId, authorId, firstPublishAt } = erasure;
-  logDeletion('item', { circleId, targetType, targetId, authorId, firstPublishAt });
-  await eraseItem(services, erasure);
+  for (const erasure of erasures) {
+    await services.taskQueue.enqueue(eraseItemTask, erasure);
+    const { circleId, targetType, targetId, authorId, firstPublishAt } = erasure;
+    logDeletion('item', { circleId, targetType, targetId, authorId, firstPublishAt });
+  }
+  for (const erasure of erasures) await eraseItem(services, erasure);
 }

@@ -8,7 +8,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
-import { eraseItemDurably } from './eraseItem';
+import { eraseItemsDurably } from './eraseItem';
 import { findPrintedEvent } from './findPrintedEvent';
 
 const EVENT_SEARCH_RATE_LIMIT: RateLimit = { name: 'eventSearch', limit: 30, windowMs: HOUR_MS };
@@ -49,11 +49,13 @@ export async function removeEvent(
     );
   }
   if (!authorId) return;
-  await eraseItemDurably(services, {
-    circleId,
-    targetType: 'event',
-    targetId: eventId,
-    authorId,
-    firstPublishAt: 0,
-  });
+  await eraseItemsDurably(services, [
+    {
+      circleId,
+      targetType: 'event',
+      targetId: eventId,
+      authorId,
+      firstPublishAt: 0,
+    },
+  ]);
 }

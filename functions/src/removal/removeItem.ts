@@ -10,7 +10,7 @@ import { readLatestContent } from '../issues/issueParts';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
-import { eraseItemDurably } from './eraseItem';
+import { eraseItemsDurably } from './eraseItem';
 import {
   listCompanionIds,
   requirePrintedItem,
@@ -34,14 +34,11 @@ export async function removePrintedItem(
 ): Promise<void> {
   // The named item goes last, so that a retry still finds the rest of its picture story.
   const targetIds = [...(await listCompanionIds(services.db, issue, key)), key.targetId];
-  for (const targetId of targetIds) {
-    await eraseItemDurably(services, {
-      ...key,
-      targetId,
-      authorId,
-      firstPublishAt: key.targetType === 'event' ? 0 : issue.publishAt,
-    });
-  }
+  const firstPublishAt = key.targetType === 'event' ? 0 : issue.publishAt;
+  await eraseItemsDurably(
+    services,
+    targetIds.map((targetId) => ({ ...key, targetId, authorId, firstPublishAt })),
+  );
 }
 
 export async function removeItem(
