@@ -268,3 +268,11 @@ describe("the deletion of one's own event", () => {
     expect(screen.queryByText('Theo')).toBeNull();
   });
 });
+
+it('names the issue for a weekly event whose next day precedes that issue', async () => {
+  const series = { date: '2027-01-12', repeatsUntil: '2027-03-30' };
+
+  await openEvents({ event: { createdBy: 'anna', kind: 'event', title: 'Training', ...series } });
+
+  expect(await screen.findByText('Appears in No. 13')).toBeOnTheScreen();
+});

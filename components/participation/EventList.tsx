@@ -1,7 +1,6 @@
 import type { CircleDate } from '@inkfold/core/calendar/CircleDate';
 import { findSurplusDates } from '@inkfold/core/calendar/findSurplusDates';
 import {
-  getOccurrenceKey,
   scheduleDates,
   type Calendar,
   type Occurrence,
@@ -41,18 +40,23 @@ interface EventListProps extends Pick<CalendarState, 'pendingEventIds' | 'detail
   renderAction(circleDate: CircleDate): ReactNode;
 }
 
-/** Returns the occurrences up to a year from `today`, by `getOccurrenceKey`. */
-function indexOccurrences(calendar: Calendar, today: string): Map<string, Occurrence> {
+function getDateKey({ source, id }: CircleDate): string {
+  return `${source}/${id}`;
+}
+
+/** Returns the occurrences up to a year from `today` in ascending order, by `getDateKey`. */
+function indexOccurrences(calendar: Calendar, today: string): Map<string, Occurrence[]> {
   const { startDate } = calendar.plan;
   const endDate = getDateInYear(today, getYear(today) + 1);
-  return new Map(
-    scheduleDates(calendar, { startDate, endDate }).flatMap((occurrence) =>
-      occurrence.circleDates.map((circleDate) => [
-        getOccurrenceKey(circleDate, occurrence.date),
-        occurrence,
-      ]),
-    ),
+  const occurrences = new Map<string, Occurrence[]>(
+    calendar.dates.map((circleDate) => [getDateKey(circleDate), []]),
   );
+  for (const occurrence of scheduleDates(calendar, { startDate, endDate })) {
+    for (const circleDate of occurrence.circleDates) {
+      occurrences.get(getDateKey(circleDate))?.push(occurrence);
+    }
+  }
+  return occurrences;
 }
 
 /** The circle's dates by month of their next occurrence. */
@@ -80,7 +84,10 @@ export function EventList({
   function renderRow(row: EventOccurrence) {
     const isPending = pendingEventIds.includes(row.id);
     const isConfirmed = details.data !== undefined && !isPending;
-    const occurrence = occurrences.get(getOccurrenceKey(row.circleDate, row.date));
+    // The next day of a weekly event can precede the open issue, which then prints a later one.
+    const occurrence = occurrences
+      .get(getDateKey(row.circleDate))
+      ?.find(({ date }) => date >= row.date);
     return (
       <EventRow
         {...row}
@@ -115,7 +122,7 @@ export function EventList({
   return (
     <SectionList
       sections={[...groups].map(([title, data]) => ({ key: title, title, data }))}
-      keyExtractor={({ circleDate, date }) => `${date}/${circleDate.source}/${circleDate.id}`}
+      keyExtractor={({ circleDate, date }) => `${date}/${getDateKey(circleDate)}`}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={useContentStyle()}
       ListHeaderComponent={header}
