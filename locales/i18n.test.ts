@@ -5,7 +5,7 @@ import { i18n } from './i18n';
 function listPlaceholders(translations, prefix = '') {
   return Object.entries(translations).flatMap(([key, value]) => {
     if (typeof value !== 'string') return listPlaceholders(value, `${prefix}${key}.`);
-    return [...new Set(value.match(/{{\w+}}/g))].map(
+    return [...new Set(value.match(/{{\w+(, number)?}}/g))].map(
       (placeholder) => `${prefix}${key} ${placeholder}`,
     );
   });

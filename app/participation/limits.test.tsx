@@ -55,8 +55,6 @@ describe('questions for the board', () => {
 });
 
 describe('a date beyond the limit of its creator', () => {
-  const LIMIT_TEXT = /at most 1000 upcoming dates from each member/;
-
   async function openEvents(eventCount, fields) {
     jest.setSystemTime(Date.parse('2027-01-10T12:00:00Z'));
     const openIssue = { id: 'open', publishAt: Date.parse('2027-01-17T08:00:00Z') };
@@ -80,7 +78,9 @@ describe('a date beyond the limit of its creator', () => {
     await pressControl('Event', 'radio');
     await pickDate('2027-01-20');
 
-    expect(screen.getByText(LIMIT_TEXT)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/1,000 upcoming dates from each member, and 4,000 in all/),
+    ).toBeOnTheScreen();
   });
 
   it('says in the list that it waits', async () => {
@@ -90,7 +90,9 @@ describe('a date beyond the limit of its creator', () => {
       repeatsUntil: '2027-01-16',
     }));
 
-    expect(await screen.findByText(LIMIT_TEXT)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/100 weekly dates from each member, and 500 in all/),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -23,7 +23,7 @@ import { useEventForm } from '@/hooks/participation/useEventForm';
 import { EventDetailFields } from './EventDetailFields';
 import { EventKindChips, HomeOrAwayChips } from './EventKindChips';
 import { PrintNotice } from './PrintNotice';
-import { SurplusDateHint } from './SurplusDateHint';
+import { SurplusDateBanner } from './SurplusDateBanner';
 import { YearlyDateFields } from './YearlyDateFields';
 
 interface EventFormProps {
@@ -115,7 +115,7 @@ export function EventForm(props: EventFormProps) {
           today={today}
         />
       )}
-      {isSurplus && <SurplusDateHint />}
+      {isSurplus && <SurplusDateBanner circleDate={circleDate} />}
       {isMissed && (
         <Banner icon="clock-alert-outline" tone="warning" message={t('fixtures.form.missed')} />
       )}

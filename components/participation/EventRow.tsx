@@ -18,12 +18,12 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 
 import { DayBadge } from './DayBadge';
 import { EVENT_ICONS } from './eventIcons';
-import { SurplusDateHint } from './SurplusDateHint';
+import { SurplusDateBanner } from './SurplusDateBanner';
 
 const COUNTDOWN_DAY_COUNT = 14;
 
 interface EventRowProps extends EventOccurrence {
-  /** How the paper prints this day, if that is known. */
+  /** How the paper prints this day, or else the next day of its series, if that is known. */
   occurrence: Occurrence | undefined;
   openIssueNumber: number;
   /** Undefined without a team. */
@@ -89,38 +89,40 @@ export function EventRow({
   }
 
   return (
-    <Card style={styles.card}>
-      <DayBadge date={date} />
-      <Column gap="xs" style={styles.texts}>
-        <AppText variant="subheading">{title}</AppText>
-        <Hint icon={EVENT_ICONS[homeOrAway ? 'match' : kind]} text={details.join(' · ')} />
-        {location !== '' && <Hint icon="map-marker-outline" text={location} />}
-        {untilDate && (
-          <Hint icon="repeat" text={t('fixtures.weeklyUntil', { date: formatDate(untilDate) })} />
-        )}
-        {!isSameCircleDate(printedDate, circleDate) && (
-          <Hint
-            icon="content-duplicate"
-            text={t('participation.events.printedAs', { title: printedDate.title })}
-          />
-        )}
-        {isSurplus && <SurplusDateHint />}
-        <Row gap="xs" isWrapping>
-          {dayCount >= 0 && dayCount <= COUNTDOWN_DAY_COUNT && (
-            <Pill tone={dayCount === 0 ? 'success' : 'neutral'} label={formatCountdown()} />
+    <Card>
+      <Row style={styles.summary}>
+        <DayBadge date={date} />
+        <Column gap="xs" style={styles.texts}>
+          <AppText variant="subheading">{title}</AppText>
+          <Hint icon={EVENT_ICONS[homeOrAway ? 'match' : kind]} text={details.join(' · ')} />
+          {location !== '' && <Hint icon="map-marker-outline" text={location} />}
+          {untilDate && (
+            <Hint icon="repeat" text={t('fixtures.weeklyUntil', { date: formatDate(untilDate) })} />
           )}
-          {occurrence && <IssuePill occurrence={occurrence} openIssueNumber={openIssueNumber} />}
-          {isPending && !isOnline && (
-            <Pill tone="warning" icon="cloud-off-outline" label={t('participation.waiting')} />
+          {!isSameCircleDate(printedDate, circleDate) && (
+            <Hint
+              icon="content-duplicate"
+              text={t('participation.events.printedAs', { title: printedDate.title })}
+            />
           )}
-        </Row>
-      </Column>
-      {action}
+          <Row gap="xs" isWrapping>
+            {dayCount >= 0 && dayCount <= COUNTDOWN_DAY_COUNT && (
+              <Pill tone={dayCount === 0 ? 'success' : 'neutral'} label={formatCountdown()} />
+            )}
+            {occurrence && <IssuePill occurrence={occurrence} openIssueNumber={openIssueNumber} />}
+            {isPending && !isOnline && (
+              <Pill tone="warning" icon="cloud-off-outline" label={t('participation.waiting')} />
+            )}
+          </Row>
+        </Column>
+        {action}
+      </Row>
+      {isSurplus && <SurplusDateBanner circleDate={circleDate} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  summary: { marginRight: -SPACING.xs },
   texts: { flex: 1 },
 });

@@ -3,7 +3,9 @@ import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNu
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useUnprintedLetters } from '@/hooks/participation/useContributions';
 import { useHeart } from '@/hooks/participation/useHeart';
+import { useMessageSchedule } from '@/hooks/participation/useMessageSchedule';
 import { useNow } from '@/hooks/ui/useNow';
 
 import type { SentMessage } from './MessageEditor';
@@ -20,6 +22,8 @@ export function ReactionRows({ circle, postId, letter, onOpenLetter }: ReactionR
   const { t } = useTranslation();
   const now = useNow();
   const { heart, toggleHeart } = useHeart(circle.id, postId);
+  const letters = useUnprintedLetters(circle.id);
+  const letterSchedule = useMessageSchedule(circle, 'letter', letter, letters).stored;
   const formatPrintNote = (sentAt = now) =>
     t('participation.printsIn', { number: getPrintIssueNumber(circle, sentAt) });
 
@@ -41,7 +45,7 @@ export function ReactionRows({ circle, postId, letter, onOpenLetter }: ReactionR
       <ListRow
         icon={letter ? 'email-check-outline' : 'email-edit-outline'}
         title={t(letter ? 'participation.letter.label' : 'participation.letter.write')}
-        subtitle={formatPrintNote(letter?.createdAt)}
+        subtitle={t('participation.printsIn', { number: letterSchedule.issueNumber })}
         trailing={null}
         onPress={onOpenLetter}
       />

@@ -59,10 +59,14 @@ async function saveStableScreenshot(page, path) {
   }
 }
 
-/** Writes the current screen to `screenshots/<name>.<variant>.png`. `VARIANTS=light,dark` limits the variants. */
-export async function captureScreen(page, name) {
+/**
+ * Writes the current screen to `screenshots/<name>.<variant>.png`. `VARIANTS=light,dark` limits the variants.
+ * `centeredLocator` is scrolled into view in each variant, so it must match in both languages.
+ */
+export async function captureScreen(page, name, centeredLocator?) {
   for (const variantName of process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS)) {
     await applyVariant(page, VARIANTS[variantName]);
+    await centeredLocator?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await saveStableScreenshot(page, `screenshots/${name}.${variantName}.png`);
   }
   await applyVariant(page, VARIANTS.light);

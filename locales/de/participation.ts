@@ -160,7 +160,9 @@ export const participation: typeof english = {
     },
     duplicate: '„{{title}}“ steht an diesem Tag schon in der Liste. Gedruckt wird es nur einmal.',
     surplus:
-      'Zu viele Termine: Die Zeitung nimmt pro Mitglied höchstens {{limit}} anstehende und {{weeklyLimit}} wöchentliche auf. Dieser kann erst erscheinen, wenn andere vorbei oder gelöscht sind.',
+      'Dieser Termin kann erst erscheinen, wenn andere vorbei oder gelöscht sind. Die Zeitung nimmt {{authorLimit, number}} anstehende Termine pro Mitglied auf, insgesamt {{totalLimit, number}}.',
+    surplusWeekly:
+      'Dieser Termin kann erst erscheinen, wenn andere vorbei oder gelöscht sind. Die Zeitung nimmt {{authorLimit, number}} wöchentliche Termine pro Mitglied auf, insgesamt {{totalLimit, number}}.',
     printedAs: 'Erscheint einmal, als „{{title}}“',
     sameDay: 'An diesem Tag schon in der Liste: {{names}}',
     past: 'Vorbei',

@@ -154,7 +154,9 @@ export const participation = {
     },
     duplicate: '“{{title}}” is already in the list for this day. The paper prints it once.',
     surplus:
-      'Too many dates: the paper takes at most {{limit}} upcoming dates from each member, and {{weeklyLimit}} weekly ones. This one can only appear once others have passed or been deleted.',
+      'This date can only appear once others have passed or been deleted. The paper takes {{authorLimit, number}} upcoming dates from each member, and {{totalLimit, number}} in all.',
+    surplusWeekly:
+      'This date can only appear once others have ended or been deleted. The paper takes {{authorLimit, number}} weekly dates from each member, and {{totalLimit, number}} in all.',
     printedAs: 'Printed once, as “{{title}}”',
     sameDay: 'Already in the list for this day: {{names}}',
     past: 'Past',

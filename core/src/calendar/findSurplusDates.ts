@@ -6,8 +6,8 @@ import type { CircleDate } from './CircleDate';
 import { getRepetitionEnd } from './listOccurrenceDates';
 import { getYear, isYearlyKind } from './yearlyDates';
 
-const DATE_QUOTA = { authorLimit: LIMITS.datesPerMember, totalLimit: LIMITS.datesPerCircle };
-const WEEKLY_DATE_QUOTA = {
+export const DATE_QUOTA = { authorLimit: LIMITS.datesPerMember, totalLimit: LIMITS.datesPerCircle };
+export const WEEKLY_DATE_QUOTA = {
   authorLimit: LIMITS.weeklyDatesPerMember,
   totalLimit: LIMITS.weeklyDatesPerCircle,
 };
