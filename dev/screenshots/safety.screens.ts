@@ -133,6 +133,7 @@ test('the operator’s review', async ({ openApp, backend }) => {
   const url = getPageUrl(backend, getReviewPath(backend.services, reportId));
   await captureLinkPage(openApp, url, 'page-report');
   const page = await openApp(null, { path: url });
+  await page.getByRole('checkbox', { name: 'Yes, remove this item for good' }).check();
   await getButton(page, 'Remove the item').click();
   await getText(page, 'Done').waitFor();
   await capturePage(page, 'page-report-done');

@@ -8,6 +8,7 @@ import { createRemovalScenario, POST_MARKER, readIssue } from '../support/remova
 import { servePages } from '../support/servePages';
 
 const EDITOR_POST_ID = 'post0';
+const CONFIRMED_POST = { method: 'POST', body: new URLSearchParams({ isConfirmed: 'on' }) };
 
 let backend, scenario, server;
 beforeEach(async () => {
@@ -150,8 +151,15 @@ describe('a decision', () => {
     expect(await readIssueJson()).toContain(POST_MARKER);
   });
 
+  it.each(['remove', 'expel'])('is refused for %s without isConfirmed', async (decision) => {
+    const response = await fetch(`${await getReviewUrl()}/${decision}`, { method: 'POST' });
+
+    expect(response.status).toBe(400);
+    expect(await readIssueJson()).toContain(POST_MARKER);
+  });
+
   it('removes the item for remove', async () => {
-    await fetch(`${await getReviewUrl()}/remove`, { method: 'POST' });
+    await fetch(`${await getReviewUrl()}/remove`, CONFIRMED_POST);
 
     expect(await readIssueJson()).not.toContain(POST_MARKER);
   });
@@ -159,7 +167,7 @@ describe('a decision', () => {
   it('replaces a sole editor, who cannot rejoin, for expel', async () => {
     const { circleId, editorId } = scenario;
 
-    await fetch(`${await getReviewUrl({ targetId: EDITOR_POST_ID })}/expel`, { method: 'POST' });
+    await fetch(`${await getReviewUrl({ targetId: EDITOR_POST_ID })}/expel`, CONFIRMED_POST);
 
     const editors = await backend.services.db.memberships.where('role', '==', 'editor').get();
     expect(editors.docs.map((editor) => editor.get('userId') === editorId)).toEqual([false]);

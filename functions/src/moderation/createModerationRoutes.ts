@@ -8,7 +8,13 @@ import {
   getReviewPath,
   type Review,
 } from './operatorReports';
-import { renderClosedPage, renderDecisionPage, renderReviewPage } from './renderReviewPage';
+import {
+  renderClosedPage,
+  renderDecisionPage,
+  renderReviewPage,
+  renderUnconfirmedPage,
+  requiresConfirmation,
+} from './renderReviewPage';
 
 type ReviewHandler = (review: Review, request: PageRequest) => Promise<PageResponse | null>;
 
@@ -41,7 +47,11 @@ export function createModerationRoutes(services: FunctionServices): PageRoute[] 
       return bytes ? { kind: 'file', contentType: 'image/jpeg', bytes } : null;
     }),
     ...DECISIONS.map((decision) =>
-      createRoute('POST', `/${decision}`, async ({ report }) => {
+      createRoute('POST', `/${decision}`, async ({ report }, { rawRequest }) => {
+        const isConfirmed = new URLSearchParams(rawRequest.rawBody?.toString()).has('isConfirmed');
+        if (requiresConfirmation(decision) && !isConfirmed) {
+          return { kind: 'page', status: 400, page: renderUnconfirmedPage() };
+        }
         await applyDecision(services, report, decision);
         return { kind: 'page', page: renderDecisionPage(decision) };
       }),

@@ -18,7 +18,11 @@ blockquote h2{margin:0 0 .5rem}
 blockquote p,dd{white-space:pre-wrap}
 blockquote img{display:block;max-width:100%;margin-top:.75rem}
 form{margin-top:1.5rem}
+form+form{padding-top:.75rem;border-top:1px solid #8886}
 form .note{margin-top:.375rem}
+form label{display:flex;gap:.75rem;align-items:center;min-height:48px}
+form label+.button{margin-top:.25rem}
+input[type=checkbox]{flex:none;width:1.375rem;height:1.375rem;margin:0;accent-color:var(--danger)}
 `;
 
 const DECISION_TEXTS: Record<Decision, { label: string; hint: string; result: string }> = {
@@ -38,6 +42,12 @@ const DECISION_TEXTS: Record<Decision, { label: string; hint: string; result: st
     result:
       'The item is removed from every issue, and its author is no longer a member of the paper.',
   },
+};
+
+/** The label of the checkbox that a decision requires. */
+const CONFIRMATION_LABELS: Partial<Record<Decision, string>> = {
+  remove: 'Yes, remove this item for good',
+  expel: 'Yes, remove this item and its author',
 };
 
 const EDITOR_DECISIONS: Record<Report['status'], string> = {
@@ -80,12 +90,21 @@ function renderItem({ heading, text, photos }: NonNullable<Review['preview']>, p
 }
 
 function renderDecisionForm(decision: Decision, path: string): Html {
+  const confirmationLabel = CONFIRMATION_LABELS[decision];
   return html`<form method="post" action="${path}/${decision}">
-    <button class="button secondary ${decision !== 'dismiss' && 'danger'}">
+    ${
+      confirmationLabel &&
+      html`<label><input type="checkbox" name="isConfirmed" required />${confirmationLabel}</label>`
+    }
+    <button class="button secondary ${confirmationLabel && 'danger'}">
       ${DECISION_TEXTS[decision].label}
     </button>
     <p class="note">${DECISION_TEXTS[decision].hint}</p>
   </form>`;
+}
+
+export function requiresConfirmation(decision: Decision): boolean {
+  return decision in CONFIRMATION_LABELS;
 }
 
 export function renderReviewPage(review: Review, path: string): Page {
@@ -100,6 +119,10 @@ export function renderReviewPage(review: Review, path: string): Page {
 
 export function renderDecisionPage(decision: Decision): Page {
   return createPage('Done', DECISION_TEXTS[decision].result);
+}
+
+export function renderUnconfirmedPage(): Page {
+  return createPage('Nothing was removed', 'Go back, and tick the box above the button first.');
 }
 
 export function renderClosedPage(): Page {
