@@ -5,7 +5,7 @@ import { getItemKey } from '../removal/hideItems';
 import type { SearchDocument, SearchKind } from './SearchDocument';
 import { isByPerson, listPeople, type SearchPerson } from './searchPeople';
 import { isUnspaced, listWords, parseQuery } from './searchTerms';
-import { Vocabulary, type TermWeights } from './Vocabulary';
+import { Vocabulary, type TermPair, type TermWeights } from './Vocabulary';
 
 /** A posting is `documentIndex * FIELDS.length + fieldIndex`. */
 const FIELDS: { weight: number; getText(document: SearchDocument): string }[] = [
@@ -85,8 +85,12 @@ export class SearchIndex {
   }
 
   private runQuery({ kind, person }: SearchQuery, words: string[][], allowsTypos: boolean) {
-    const termsByWord = words.map((word) => this.vocabulary.findTerms(word, allowsTypos));
-    const scoresByWord = termsByWord.map((terms) => this.scoreDocuments(terms));
+    const lookups = words.map((word) => ({
+      terms: this.vocabulary.findTerms(word, allowsTypos),
+      pairs: allowsTypos ? this.vocabulary.findTermPairs(word) : [],
+    }));
+    const scoresByWord = lookups.map(({ terms, pairs }) => this.scoreWord(terms, pairs));
+    const termSets = lookups.flatMap(({ terms, pairs }) => [terms, ...pairs.flat()]);
     const matches: { document: SearchDocument; score: number }[] = [];
     this.documents.forEach((document, index) => {
       let score = 0;
@@ -105,8 +109,21 @@ export class SearchIndex {
     return {
       documents: matches.map(({ document }) => document),
       isApproximate: allowsTypos && matches.length > 0,
-      findMatches: (text: string) => this.findMatches(text, termsByWord, words.flat()),
+      findMatches: (text: string) => this.findMatches(text, termSets, words.flat()),
     };
+  }
+
+  /** Returns each document's best score among `terms` and `pairs`. A pair scores as its weaker half. */
+  private scoreWord(terms: TermWeights, pairs: TermPair[]): Uint8Array {
+    const scores = this.scoreDocuments(terms);
+    for (const [first, second] of pairs) {
+      const secondScores = this.scoreDocuments(second);
+      this.scoreDocuments(first).forEach((firstScore, index) => {
+        const pairScore = Math.min(firstScore, secondScores[index] ?? 0);
+        scores[index] = Math.max(scores[index] ?? 0, pairScore);
+      });
+    }
+    return scores;
   }
 
   /** Returns the weight of each document's best match among `terms`, or 0. */
@@ -124,12 +141,12 @@ export class SearchIndex {
     return scores;
   }
 
-  private *findMatches(text: string, termsByWord: TermWeights[], spellings: string[]) {
-    if (termsByWord.length === 0) return;
+  private *findMatches(text: string, termSets: TermWeights[], spellings: string[]) {
+    if (termSets.length === 0) return;
     const isMatch = (token: string) =>
       this.vocabulary
         .getOrAddTerms(token)
-        .some((term) => termsByWord.some((terms) => terms.has(term)));
+        .some((term) => termSets.some((terms) => terms.has(term)));
     for (const token of text.matchAll(TOKEN)) {
       if (!isMatch(token[0])) continue;
       for (const word of listWords(token[0]).filter((candidate) => isMatch(candidate.text))) {

@@ -12,11 +12,16 @@ export interface Term {
 /** The weight of each term that a query word matches. */
 export type TermWeights = Map<Term, number>;
 
-const MATCH_WEIGHTS = { exact: 8, prefix: 4, compound: 3, typo: 1 };
+/** The two halves of a query word, which a document must both match. */
+export type TermPair = [TermWeights, TermWeights];
+
+const MATCH_WEIGHTS = { exact: 8, prefix: 4, compound: 3, pair: 2, typo: 1 };
 /** `kuchen` finds `Apfelkuchen`, but `rain` does not find `train`, nor `art` `apartment`. */
 const COMPOUND_MIN_LENGTHS = { query: 4, precedingPart: 3 };
 /** The query lengths from which one and two typos are forgiven. */
 const TYPO_MIN_LENGTHS = [4, 8];
+/** Shorter words, such as `in` and `to`, occur in almost every document. */
+const PAIR_MIN_TERM_LENGTH = 3;
 
 function getLiteralWeight(term: string, spelling: string): number {
   if (term === spelling) return MATCH_WEIGHTS.exact;
@@ -70,6 +75,22 @@ export class Vocabulary {
       }
     }
     return weights;
+  }
+
+  /** Finds each pair of terms that, joined, equal one of `spellings`: `hat` and `trick` for `hattrick`. */
+  findTermPairs(spellings: string[]): TermPair[] {
+    return spellings.flatMap((spelling) =>
+      range(PAIR_MIN_TERM_LENGTH, spelling.length - PAIR_MIN_TERM_LENGTH + 1).flatMap(
+        (index): TermPair[] => {
+          const first = this.termTree.get(spelling.slice(0, index));
+          const second = this.termTree.get(spelling.slice(index));
+          if (!first || !second) return [];
+          return [
+            [new Map([[first, MATCH_WEIGHTS.pair]]), new Map([[second, MATCH_WEIGHTS.pair]])],
+          ];
+        },
+      ),
+    );
   }
 
   private findSimilarTerms(spelling: string): Term[] {

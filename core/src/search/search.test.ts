@@ -107,10 +107,20 @@ describe('matching', () => {
     ['cat', 'Our car'],
     ['1987', 'In 1986'],
     ['lemon tart', 'Lemon cake'],
+    ['income', 'Come in'],
     ['かき', 'かぎ'],
     ['constructor', 'Lemon cake'],
   ])('does not find %s in %s', (query, body) => {
     expect(searchBody(body, query).documents).toEqual([]);
+  });
+
+  it('finds a word as two words, above a similar word', () => {
+    const stories = ['Patrick', 'HAT TRICK', 'hat', 'trick'].map((body) => ({ id: body, body }));
+
+    expect(findIds(createIndex(createContent(stories)), 'hattrick')).toEqual([
+      'HAT TRICK',
+      'Patrick',
+    ]);
   });
 
   it('omits similar words while the typed word has a match', () => {
@@ -240,6 +250,10 @@ describe('createExcerpt', () => {
 
   it('marks only the query in a script without spaces', () => {
     expect(formatExcerpt('我们昨天包了饺子。', '饺子')).toBe('我们昨天包了[饺子]。');
+  });
+
+  it('marks both halves of a word that was found as two', () => {
+    expect(formatExcerpt('A HAT TRICK!', 'hattrick')).toBe('A [HAT] [TRICK]!');
   });
 
   it('drops emphasis markers', () => {
