@@ -35,6 +35,12 @@ it.each([
   expect(cells.map(({ speech }) => speech)).toEqual([expectedSpeech, '', '']);
 });
 
+it('prints only the first part of a postal address', () => {
+  const cells = createRow({ location: 'Mill Lane, Wilkie Road, Barrow LA14 5UW' });
+
+  expect(cells[2].text).toBe('Coalville (H), Mill Lane');
+});
+
 it('prints the team and the location with the opponent in Large Print', () => {
   const cells = createRow({ location: 'Mill Lane' }, 'en', 'largePrint');
 

@@ -1,3 +1,4 @@
+import { getVenueName } from '../../fixtures/getVenueName';
 import type { FixtureEntry, IssueContent } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';
 import type { Passage } from '../text/Passage';
@@ -22,7 +23,7 @@ function formatTitle({ title, homeOrAway }: FixtureEntry, text: PaperText): stri
 function getRowSpeech(fixture: FixtureEntry, text: PaperText): string {
   const { date, time, teamName, title, homeOrAway, location } = fixture;
   const subject = homeOrAway ? text.spokenOpponents[homeOrAway](title) : title;
-  const details = [teamName, subject, location].filter(Boolean).join(', ');
+  const details = [teamName, subject, getVenueName(location)].filter(Boolean).join(', ');
   return cleanText(`${text.formatEventTime(time ? `${date}T${time}` : date)}: ${details}.`);
 }
 
@@ -34,7 +35,7 @@ function createSubjectCell(
   { hasTeamColumn, isLargePrint }: GridOptions,
 ): Passage | null {
   const teamName = hasTeamColumn ? '' : cleanText(fixture.teamName);
-  const location = cleanText(fixture.location);
+  const location = cleanText(getVenueName(fixture.location));
   const subject = [formatTitle(fixture, text), location].filter(Boolean).join(', ');
   const passage = createPassage(id, teamName ? `${teamName} ${subject}` : subject, '');
   if (!passage) return null;
