@@ -1,23 +1,16 @@
-import { listEventDates } from '@inkfold/core/calendar/CircleDate';
-import { planIssues } from '@inkfold/core/calendar/IssuePlan';
-import { listDelayedOccurrences } from '@inkfold/core/calendar/scheduleDates';
 import { getDateInYear, isYearlyKind, omitYear } from '@inkfold/core/calendar/yearlyDates';
-import { getCalendarContract, updateEventContract } from '@inkfold/core/contracts/calendar';
-import { updateCircleContract } from '@inkfold/core/contracts/circles';
+import { updateEventContract } from '@inkfold/core/contracts/calendar';
 import { joinCircleContract, regenerateInviteContract } from '@inkfold/core/contracts/invites';
 import { leaveCircleContract, removeMemberContract } from '@inkfold/core/contracts/members';
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { createRandom } from '@inkfold/core/random';
 import { HOUR_MS, MINUTE_MS } from '@inkfold/core/time/durations';
-import { getMovedPublishTime, isSameSchedule, SCHEDULE_FIELDS } from '@inkfold/core/time/schedule';
-import { addDays, getLocalTime } from '@inkfold/core/time/zonedTime';
-import { pick, remove } from 'es-toolkit';
+import { addDays } from '@inkfold/core/time/zonedTime';
+import { remove } from 'es-toolkit';
 
-import { listDocuments } from '../../functions/src/database/documents';
-import { publishIssue } from '../../functions/src/publication/publishIssue';
 import { createTestPost, createTestUser } from './documents';
-import { ModelCalendar } from './ModelCalendar';
-import { readCircle, readContent, writeEvent } from './publication';
+import { writeEvent } from './publication';
+import { RecordedCircle } from './RecordedCircle';
 import { pickRhythmChange, pickTimeChange } from './scheduleChanges';
 
 const MAX_MEMBER_COUNT = 10;
@@ -41,25 +34,16 @@ const ACTIONS = [
   ...SCHEDULE_ACTIONS,
 ];
 
-/** Members who use one circle at random. It records what the app names, and what the issues print. */
-export class CircleSimulation {
-  /** `{ id, authorId, issueNumber, eventDate }` for each post, with the issue that the app named. */
-  posts = [];
-  model = new ModelCalendar();
-  /** `{ content, publishAt, followingDate, namedPublishAt, namedDate, schedule }` for each published issue. */
-  issues = [];
+/** Members who use one circle at random. */
+export class CircleSimulation extends RecordedCircle {
   actionCounts = {};
   memberIds = [];
   eventIds = [];
   nextId = 1;
 
-  constructor(backend, { circleId, editorId }, seed) {
-    Object.assign(this, { backend, circleId, editorId, getRandom: createRandom(seed) });
-  }
-
-  async start() {
-    await this.refreshCircle();
-    this.nameOpenIssue(this.circle.openIssue.publishAt, this.circle);
+  constructor(backend, circleIds, seed) {
+    super(backend, circleIds);
+    this.getRandom = createRandom(seed);
   }
 
   /** Keeps the schedule `fields` until `endTime`. */
@@ -104,43 +88,6 @@ export class CircleSimulation {
 
   countAction(name) {
     this.actionCounts[name] = (this.actionCounts[name] ?? 0) + 1;
-  }
-
-  /** The members' phones are in Berlin, whatever the circle's zone is. */
-  get today() {
-    return getLocalTime(this.backend.now, 'Europe/Berlin').date;
-  }
-
-  get plan() {
-    return planIssues(this.circle, this.circle.openIssue, this.backend.now);
-  }
-
-  call(contract, userId, fields = {}) {
-    return this.backend.call(contract, userId, { circleId: this.circleId, ...fields });
-  }
-
-  async refreshCircle() {
-    this.circle = await readCircle(this.backend, this.circleId);
-  }
-
-  /** Reads the calendar as the app does. */
-  async readCalendar() {
-    const { events } = this.backend.services.db;
-    const storedEvents = await listDocuments(events.where('circleId', '==', this.circleId));
-    const { dates, printedDates } = await this.call(getCalendarContract, this.editorId);
-    return {
-      dates: [...dates, ...listEventDates(storedEvents, 'family')],
-      plan: this.plan,
-      printedDates,
-    };
-  }
-
-  nameOpenIssue(publishAt, schedule) {
-    this.namedIssue = {
-      schedule: pick(schedule, SCHEDULE_FIELDS),
-      namedPublishAt: publishAt,
-      namedDate: getLocalTime(publishAt, schedule.timeZone).date,
-    };
   }
 
   async joinCircle() {
@@ -271,40 +218,5 @@ export class CircleSimulation {
   applyScheduleChange({ actionName, fields }) {
     this.countAction(actionName);
     return this.updateSchedule(fields);
-  }
-
-  async updateSchedule(fields) {
-    const { now } = this.backend;
-    const schedule = { ...pick(this.circle, SCHEDULE_FIELDS), ...fields };
-    if (isSameSchedule(schedule, this.circle)) return;
-    const calendar = await this.readCalendar();
-    const { publishAt } = this.circle.openIssue;
-    if (publishAt > now) {
-      this.nameOpenIssue(getMovedPublishTime(schedule, this.circle, publishAt, now), schedule);
-    }
-    await this.call(updateCircleContract, this.editorId, fields);
-    await this.refreshCircle();
-    this.model.recordScheduleChange(this.plan, listDelayedOccurrences(calendar, this.plan));
-  }
-
-  async publishIssue() {
-    const { plan } = this;
-    const { id, publishAt } = this.circle.openIssue;
-    // An Event post enters the calendar when it is printed, unless its day has passed by then.
-    for (const post of this.posts) {
-      if (post.issueNumber === plan.openIssue.number && post.eventDate >= plan.openIssue.date) {
-        this.model.addEntry(`News ${post.id}`, post.eventDate, plan);
-      }
-    }
-    const followingIssue = getTargetIssue(this.circle, this.backend.now);
-    await publishIssue(this.backend.services, id);
-    this.issues.push({
-      content: await readContent(this.backend, id),
-      publishAt,
-      followingDate: getLocalTime(followingIssue.publishAt, this.circle.timeZone).date,
-      ...this.namedIssue,
-    });
-    await this.refreshCircle();
-    this.nameOpenIssue(followingIssue.publishAt, this.circle);
   }
 }

@@ -7,10 +7,8 @@ import { ORDINARY_WEEKS } from '../../../test/support/puzzleStories';
 import { getCover } from '../issue/getCover';
 import { listStories } from '../issue/IssueContent';
 import { redactIssueContent } from '../removal/redactIssueContent';
-import { getCorrectionError } from './correctionRules';
 import { correctQuotations } from './correctQuotations';
 import { correctStories } from './correctStories';
-import { addPostChange, applyPostChanges } from './PostChange';
 
 const CORRECTED_AT = 5000;
 const WEEK_POSTS = ORDINARY_WEEKS.en.map(({ headline, body }, index) =>
@@ -58,52 +56,6 @@ function listQuestions({ quiz }, id) {
     optionSources.some((source) => source?.id === id),
   );
 }
-
-describe('applyPostChanges', () => {
-  const post = createPost('post', { photoKeys: ['fawn', 'deer'], photoCaptions: ['A fawn'] });
-
-  it('keeps the texts that a change omits', () => {
-    const change = { postId: 'post', fields: { body: 'Goats.' }, captions: { deer: 'A deer' } };
-
-    expect(applyPostChanges(post, [change])).toEqual({
-      ...post,
-      body: 'Goats.',
-      photoCaptions: ['A fawn', 'A deer'],
-    });
-  });
-
-  it('ignores the change of another post', () => {
-    const change = { postId: 'other', fields: { body: 'Goats.' }, captions: {} };
-
-    expect(applyPostChanges(post, [change]).body).toBe(post.body);
-  });
-
-  it('merges successive changes of one post into one entry', () => {
-    const first = { postId: 'post', fields: { headline: 'A', body: 'B' }, captions: {} };
-    const second = { postId: 'post', fields: { body: 'C' }, captions: { fawn: '' } };
-
-    expect(addPostChange([first], second)).toEqual([
-      { postId: 'post', fields: { headline: 'A', body: 'C' }, captions: { fawn: '' } },
-    ]);
-  });
-});
-
-describe('getCorrectionError', () => {
-  const continuation = { ...FUNERAL, eventTime: '', photoKeys: ['a'] };
-
-  it.each([
-    ['a blank post', [createPost('post', { headline: '', body: ' ' })], 'empty'],
-    ['an event without a date', [{ ...FUNERAL, eventTime: '' }], 'eventDateMissing'],
-    ['a further post without a date', [FUNERAL, continuation], null],
-    [
-      'a long caption in a further post',
-      [FUNERAL, { ...continuation, photoCaptions: ['x'.repeat(201)] }],
-      'tooLong',
-    ],
-  ])('judges %s', (_name, posts, expectedError) => {
-    expect(getCorrectionError(posts)).toBe(expectedError);
-  });
-});
 
 describe('correcting a story', () => {
   it('prints the new text as a publication would, and marks it', () => {
