@@ -6,6 +6,7 @@ import { pickDate } from '@/test/support/datePicker';
 import { createLatestIssue } from '@/test/support/latestIssue';
 import { createWeeklyServices } from '@/test/support/participationData';
 import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
+import { renderSheet } from '@/test/support/renderItemActions';
 import { renderScreen } from '@/test/support/renderScreen';
 
 import { EventsScreen } from './EventsScreen';
@@ -52,6 +53,25 @@ describe('questions for the board', () => {
     expect(screen.getAllByText('Appears in No. 13')).toHaveLength(10);
     expect(screen.getAllByText('Appears in No. 14')).toHaveLength(1);
   });
+});
+
+it('offers a letter for the issue after the open one when 50 letters wait', async () => {
+  const services = createWeeklyServices();
+  const letter = { circleId: 'home', userId: 'anna', kind: 'letter', text: 'Ha', issueId: null };
+  for (const index of range(50)) {
+    services.database.putDocument(`reactions/letter${index}`, {
+      ...letter,
+      postId: `other${index}`,
+      createdAt: index,
+      updatedAt: index,
+    });
+  }
+
+  await renderSheet(services);
+
+  expect(
+    await screen.findByLabelText('Write a letter to the editor, Appears in No. 14'),
+  ).toBeOnTheScreen();
 });
 
 describe('a date beyond the limit of its creator', () => {
