@@ -44,7 +44,7 @@ function measureBodyLines(page) {
       .filter((line) => /three|posters|torches|Biscuit|asleep|towels/.test(line.textContent))
       .map((line) => ({
         fontSize: Math.round(parseFloat(getComputedStyle(line).fontSize)),
-        left: line.offsetLeft,
+        left: line.offsetLeft + parseFloat(getComputedStyle(line).paddingLeft),
       })),
   );
 }
