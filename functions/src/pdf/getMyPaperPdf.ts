@@ -67,9 +67,7 @@ async function composeContent(
   const issues = await Promise.all(
     sources.map(async (source) => {
       const issue = hideItems(await readIssueContent(db, source), hiddenItems);
-      const photos = source.hasExpiredPhotos
-        ? []
-        : listIssuePhotos(issue);
+      const photos = source.hasExpiredPhotos ? [] : listIssuePhotos(issue);
       for (const { key } of photos) circleIdsByPhotoKey.set(key, source.circleId);
       return issue;
     }),
