@@ -19,7 +19,10 @@ export function registerApp(services: Services): void {
   services.homeWidget.initialize(getMessageContent('signedOut', language));
   const sessions = new SessionCache(services);
   services.notifications.setPushHandler(async (data) => {
-    await Promise.all([handlePush(services, data), prefetchPushedIssue(services, sessions, data)]);
+    await Promise.all([
+      handlePush(services, sessions, data),
+      prefetchPushedIssue(services, sessions, data),
+    ]);
   });
   services.backgroundTask.setHandler(() => sendInBackground(services, sessions));
   registerRootComponent(() => <App services={services} sessions={sessions} />);

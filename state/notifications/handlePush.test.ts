@@ -7,6 +7,8 @@ import { createLatestIssue } from '@/test/support/latestIssue';
 import { putReport } from '@/test/support/putReport';
 
 import { loadDeviceStore } from '../session/deviceStore';
+import { endSession } from '../session/Session';
+import { SessionCache } from '../session/SessionCache';
 import { handlePush } from './handlePush';
 
 const PUSH = { kind: 'issuePublished', circleId: 'home', issueId: 'twelve' };
@@ -25,7 +27,7 @@ function createServices(issueFields = {}) {
 }
 
 async function getContentAfterPush(services) {
-  await handlePush(services, PUSH);
+  await handlePush(services, new SessionCache(services), PUSH);
   return services.homeWidget.setContent.mock.lastCall?.[0];
 }
 
@@ -108,6 +110,22 @@ it('does not update the widget if the user signs out during the download', async
 
 it('revokes the token when a push reaches a signed-out phone', async () => {
   const services = createTestServices(null);
-  await handlePush(services, PUSH);
+  await handlePush(services, new SessionCache(services), PUSH);
   expect(services.notifications.revokeToken).toHaveBeenCalled();
+});
+
+it('leaves no photo on the phone after a sign-out during its download', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = createServices();
+  const sessions = new SessionCache(services);
+  const session = await sessions.getSession('anna');
+  const download = services.files.download.bind(services.files);
+  services.files.download = async (url, path) => {
+    await endSession(services, session);
+    await download(url, path);
+  };
+
+  await handlePush(services, sessions, PUSH);
+
+  expect([...services.files.contents.keys()]).toEqual([]);
 });

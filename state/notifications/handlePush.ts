@@ -5,13 +5,17 @@ import { getBlocksSpec, getOwnReportsSpec } from '@/services/queries/participati
 import type { Services } from '@/services/Services';
 
 import { listHiddenItems } from '../participation/listHiddenItems';
-import { PhotoCache } from '../photos/PhotoCache';
 import { getUserId, loadLanguage } from '../session/headlessState';
 import { resetDevice } from '../session/resetDevice';
+import type { SessionCache } from '../session/SessionCache';
 import { loadWidgetContent } from '../widget/widgetContent';
 
 /** Runs for each incoming push, possibly without any UI, and puts a new issue into the widget. */
-export async function handlePush(services: Services, { kind, circleId }: PushData): Promise<void> {
+export async function handlePush(
+  services: Services,
+  sessions: SessionCache,
+  { kind, circleId }: PushData,
+): Promise<void> {
   const { auth, database, homeWidget } = services;
   const userId = await getUserId(auth);
   const language = await loadLanguage(services);
@@ -27,7 +31,7 @@ export async function handlePush(services: Services, { kind, circleId }: PushDat
     database.listDocuments(getBlocksSpec(userId)),
   ]);
   const hiddenItems = listHiddenItems(reports, blocks, []);
-  const photos = new PhotoCache(services, userId);
+  const { photos } = await sessions.getSession(userId);
   const content = await loadWidgetContent({ ...services, photos }, circle, hiddenItems, language);
   if ((await getUserId(auth)) === userId) await homeWidget.setContent(content);
 }
