@@ -106,6 +106,11 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': ['error', '__DEV__', 'WebAssembly'],
+      // @react-native-ai/apple imports `zod/v4`, which Metro resolves to another build than `zod`.
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'zod', message: "Import 'zod/v4', or the iOS bundle holds zod twice." },
+      ],
       'no-restricted-properties': [
         'error',
         banProperty(null, 'toSorted'),

@@ -1,5 +1,5 @@
 import type { AppError } from '@inkfold/core/errors';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import type { Unsubscribe } from './Unsubscribe';
 

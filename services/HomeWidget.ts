@@ -1,5 +1,5 @@
 import { paperStyleIdSchema } from '@inkfold/core/primitives';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** Translated and formatted, because a widget cannot run the app's code. Absent parts are empty. */
 export const widgetContentSchema = z.object({

@@ -1,6 +1,6 @@
 import type { deviceTokenSchema } from '@inkfold/core/contracts/devices';
 import type { PushData } from '@inkfold/core/pushData';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import type { Unsubscribe } from './Unsubscribe';
 

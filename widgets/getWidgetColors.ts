@@ -1,5 +1,5 @@
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { ColorScheme } from '@/constants/colors';
 import type { WidgetContent } from '@/services/HomeWidget';

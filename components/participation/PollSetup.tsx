@@ -5,7 +5,7 @@ import { parseJson } from '@inkfold/core/parseJson';
 import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

@@ -4,7 +4,7 @@ import type { PrintedItem } from '@inkfold/core/participation/findPrintedItem';
 import { getRemovalTarget } from '@inkfold/core/removal/getRemovalTarget';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { AppText } from '@/components/ui/AppText';
 import { ErrorBanner } from '@/components/ui/Banner';

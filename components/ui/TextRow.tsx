@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import type { IconName } from '@/constants/IconName';
 import { useAction } from '@/hooks/data/useAction';

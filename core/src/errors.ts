@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** The app translates each code once, in `locales/<language>/errors.ts`. */
 export const errorCodeSchema = z.enum([

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { notificationKindSchema } from './documents/user';
 import { idSchema } from './primitives';

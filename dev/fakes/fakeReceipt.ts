@@ -2,7 +2,7 @@
 import type { Receipt } from '@inkfold/core/contracts/billing';
 import { purchaseStatusSchema } from '@inkfold/core/documents/purchase';
 import { productSchema } from '@inkfold/core/plans/products';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** The token of a fake receipt is this object as JSON. */
 export const fakePurchaseSchema = z.object({

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 

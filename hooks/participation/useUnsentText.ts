@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';

@@ -5,7 +5,7 @@ import { Mutex } from 'es-toolkit';
 import * as ExpoNotifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Linking } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { NotificationPermission, Notifications } from '../Notifications';
 

@@ -1,5 +1,5 @@
 import { enableNetwork, onSnapshot, setDoc } from 'firebase/firestore';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import {
   createServerConnectivity,

@@ -21,7 +21,7 @@ import {
   type QuerySnapshot,
   type SnapshotMetadata,
 } from 'firebase/firestore';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import { SERVER_TIME, type Database, type Observer, type QuerySpec } from '../Database';
 import type { Unsubscribe } from '../Unsubscribe';

@@ -1,5 +1,5 @@
 import { AppError, errorDetailsSchema, type ErrorCode } from '@inkfold/core/errors';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 const firebaseErrorSchema = z.object({
   code: z.string(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { Database, DocumentSpec, Observer, QuerySpec } from '../Database';
 import type { Unsubscribe } from '../Unsubscribe';

@@ -13,7 +13,7 @@ import { AppError } from '@inkfold/core/errors';
 import type { PostText } from '@inkfold/core/text/splitPost';
 import { compact } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';

@@ -1,7 +1,7 @@
 import { postChangeSchema, type PostChange } from '@inkfold/core/corrections/PostChange';
 import { parseJson } from '@inkfold/core/parseJson';
 import { kindFieldsSchema, listKindTexts } from '@inkfold/core/posts/kindFields';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** What an author has changed in a printed story. `postId` is the first post of a picture story. */
 export const correctionSchema = z.object({

@@ -9,7 +9,7 @@ import type { JoinedPost } from '@inkfold/core/posts/postSeries';
 import { isSensitivePost } from '@inkfold/core/posts/seriousNews';
 import { omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { addDefaults, type StoredFormat } from '../storage/StoredFormat';
 import { writeErrorSchema } from '../sync/WriteError';

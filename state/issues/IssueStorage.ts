@@ -1,7 +1,7 @@
 import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
 import { parseJson } from '@inkfold/core/parseJson';
 import { keyBy, sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import { createStore } from 'zustand/vanilla';
 
 import { listKeys, type KeyValueStorage } from '@/services/KeyValueStorage';

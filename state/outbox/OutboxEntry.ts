@@ -4,7 +4,7 @@ import {
   reportItemContract,
 } from '@inkfold/core/contracts/removal';
 import { uniqBy } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { correctionSchema } from '../corrections/Correction';
 import { addDefaults, type StoredFormat } from '../storage/StoredFormat';

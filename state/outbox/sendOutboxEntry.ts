@@ -2,7 +2,7 @@ import type { Contract } from '@inkfold/core/contracts/Contract';
 import { correctPostContract } from '@inkfold/core/contracts/corrections';
 import { getErrorCode } from '@inkfold/core/errors';
 import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { SERVER_TIME, type Database } from '@/services/Database';
 import type { Services } from '@/services/Services';

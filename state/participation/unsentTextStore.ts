@@ -1,6 +1,6 @@
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';

@@ -1,5 +1,5 @@
 import { EMPTY_SUDOKU_BOARD, sudokuBoardSchema } from '@inkfold/core/games/sudokuGame';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';

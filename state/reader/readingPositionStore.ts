@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';

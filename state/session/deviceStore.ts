@@ -1,5 +1,5 @@
 import { languageSchema } from '@inkfold/core/primitives';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';

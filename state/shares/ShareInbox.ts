@@ -1,7 +1,7 @@
 import { AppError } from '@inkfold/core/errors';
 import { compact, isEqual, pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import { createStore } from 'zustand/vanilla';
 
 import { encodePhotos } from '@/services/photoEncoding';

@@ -1,6 +1,6 @@
 import { parseJson } from '@inkfold/core/parseJson';
 import { isPlainObject, toMerged } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** Describes a state that the phone stores as `{ version, state }`. See docs/stored-formats.md. */
 export interface StoredFormat<State> {

@@ -1,5 +1,5 @@
 import { AppError, errorDetailsSchema, getErrorCode } from '@inkfold/core/errors';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 /** The stored form of the error with which the server rejected a write. */
 export const writeErrorSchema = errorDetailsSchema;

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { groupItems } from '../composition/groupItems';
 import { addDays } from '../time/zonedTime';

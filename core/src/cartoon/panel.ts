@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 export const MAX_ZOOM = 4;
 export const MAX_SPEECH_LENGTH = 80;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { PostFields } from '../documents/post';
 import { createStory } from '../issue/createIssueContent';

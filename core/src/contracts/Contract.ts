@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 /** The name and the wire format of a callable function, shared by the app and the server. */
 export interface Contract<

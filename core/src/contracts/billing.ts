@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { purchaseSchema, storeSchema } from '../documents/purchase';
 import { errorCodeSchema } from '../errors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { reportSchema, reportTargetTypeSchema } from '../documents/report';
 import { LIMITS } from '../limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { getCaption, type PostContent } from '../documents/post';
 import { TEXT_FIELD_NAMES } from '../posts/getPostValidationError';

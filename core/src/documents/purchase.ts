@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { productSchema } from '../plans/products';
 import { idSchema, instantSchema } from '../primitives';

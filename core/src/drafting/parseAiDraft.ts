@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { normalizeLine, normalizeText } from '../composition/normalizeText';
 import { LIMITS } from '../limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { Sudoku } from '../puzzles/puzzleSchemas';
 import { getPeerIndexes } from '../puzzles/sudokuPeers';

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { circleKindSchema, occasionSchema } from '../documents/circle';
 import { eventKindSchema, homeOrAwaySchema } from '../documents/event';

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { LIMITS } from '../limits';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { Circle, CircleKind } from '../documents/circle';
 import { mapKindFields, type KindField } from './kindFields';

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** A post, or an answer to the question of the week, whose text or author's name a puzzle prints. */
 export const quoteSourceSchema = z.object({
