@@ -1,7 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { FONTS, type FontFace } from '@inkfold/core/typesetting/fonts';
-import type { FontTable } from '@inkfold/core/typesetting/text/measureText';
+import type { FontTable } from '@inkfold/core/typesetting/text/loadFontMetrics';
+import { packIntegers } from '@inkfold/core/typesetting/text/packedIntegers';
 import { create, type Font } from 'fontkit';
 
 const OUTPUT_PATH = 'core/src/typesetting/generated/fontTables.ts';
@@ -23,6 +24,17 @@ function openFont({ packageName, file }: FontFace): Font {
   return font;
 }
 
+/** Returns a width list of `FontTable`. `widths` must be in ascending order of the characters. */
+function packWidths(widths: [character: string, width: number][]): string {
+  const codes = widths.map(([character]) => character.charCodeAt(0));
+  return packIntegers(
+    widths.flatMap(([character, width], index) => [
+      character.charCodeAt(0) - (codes[index - 1] ?? 0),
+      width < 0 ? -2 * width - 1 : 2 * width,
+    ]),
+  );
+}
+
 function createFontTable(font: Font): FontTable {
   const measureUnits = (text: string) =>
     Math.round((font.layout(text).advanceWidth * UNITS_PER_EM) / font.unitsPerEm);
@@ -33,21 +45,23 @@ function createFontTable(font: Font): FontTable {
       .filter((character) => !/\p{C}/u.test(character))
       .map((character) => [character, measureUnits(character)]),
   );
-  const pairs = new Map<string, number>();
-  for (const alphabet of PAIR_ALPHABETS) {
-    const entries = [...advances].filter(([character]) => alphabet.includes(character));
-    for (const [left, leftAdvance] of entries) {
-      for (const [right, rightAdvance] of entries) {
-        const adjustment = measureUnits(left + right) - leftAdvance - rightAdvance;
-        if (Math.abs(adjustment) >= MIN_ADJUSTMENT) pairs.set(left + right, adjustment);
-      }
-    }
+  const leftCharactersByRow = new Map<string, string>();
+  for (const [left, leftAdvance] of advances) {
+    const rightCharacters = PAIR_ALPHABETS.filter((alphabet) => alphabet.includes(left)).join('');
+    const adjustments = [...advances]
+      .filter(([right]) => rightCharacters.includes(right))
+      .map(([right, rightAdvance]): [string, number] => [
+        right,
+        measureUnits(left + right) - leftAdvance - rightAdvance,
+      ])
+      .filter(([, adjustment]) => Math.abs(adjustment) >= MIN_ADJUSTMENT);
+    if (adjustments.length === 0) continue;
+    const row = packWidths(adjustments);
+    leftCharactersByRow.set(row, (leftCharactersByRow.get(row) ?? '') + left);
   }
   return {
-    characters: [...advances.keys()].join(''),
-    advances: [...advances.values()],
-    pairs: [...pairs.keys()].join(''),
-    adjustments: [...pairs.values()],
+    advances: packWidths([...advances]),
+    adjustments: [...leftCharactersByRow].map(([row, leftCharacters]) => [leftCharacters, row]),
   };
 }
 

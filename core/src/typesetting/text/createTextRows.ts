@@ -3,7 +3,7 @@ import type { TapTarget } from '../Page';
 import { NO_INDENT } from './breakLines';
 import { createLine, getBaselineOffset, measureLine } from './createLine';
 import { createNativeRows, getNativeAlign } from './createNativeRows';
-import { canHyphenate } from './hyphenateWord';
+import { canHyphenate } from './findHyphenIndexes';
 import { measureText } from './measureText';
 import { breakParagraph, createLineRows, type LineOptions } from './Paragraph';
 import type { Passage } from './Passage';
