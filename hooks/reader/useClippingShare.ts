@@ -7,6 +7,7 @@ import { PixelRatio } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { LARGEST_RENDITION_SIZE } from '@/state/photos/PhotoCache';
+import { decodeBase64 } from '@/state/reader/decodeBase64';
 import { omitMissingPhotos } from '@/state/reader/omitMissingPhotos';
 import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
@@ -39,7 +40,7 @@ export function useClippingShare(
     );
     if (!base64) return;
     // Written as an export, so that a sign-out deletes it.
-    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+    const bytes = decodeBase64(base64);
     await fileSharing.shareFile(await fileSharing.writeFile(bytes, CLIPPING_FILE_NAME), 'jpeg');
   });
   return (story) => void share.run(story);

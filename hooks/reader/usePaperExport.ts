@@ -10,6 +10,7 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { createImagePdf } from '@/state/reader/createImagePdf';
 import { omitMissingPhotos } from '@/state/reader/omitMissingPhotos';
 import type { PageCapture } from '@/state/reader/PageCapture';
 import type { Paper } from '@/state/reader/Paper';
@@ -72,7 +73,6 @@ export function usePaperExport(paper: Paper, stage: RefObject<PageCapture | null
     });
     const { pages, missingPhotoCount } = await omitMissingPhotos(allPages, paper.loadPhoto);
     if (missingPhotoCount > 0) await confirmMissingPhotos(missingPhotoCount, signal);
-    const { createImagePdf } = await import('@/state/reader/createImagePdf');
     const bytes = await createImagePdf(content.title, pages, (page) => {
       if (signal.aborted || !stage.current) throw new Error('The export was canceled');
       setState({ status: 'capturing', pageNumber: page.number, pageCount: pages.length });
