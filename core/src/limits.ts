@@ -28,11 +28,16 @@ export const LIMITS = {
   postsPerIssue: 1000,
   lettersPerMemberAndIssue: 50,
   questionsPerMemberAndIssue: 10,
+  heartsPerMemberAndIssue: 200,
+  // Twice `MAX_OPEN_QUESTION_COUNT`, the number of questions that the app lets an editor answer.
+  answersPerMemberAndIssue: 100,
   datesPerMember: 1000,
   datesPerCircle: 4000,
   // Lower, because a weekly event has up to 8 entries in the history document, which holds 1 MiB.
   weeklyDatesPerMember: 100,
   weeklyDatesPerCircle: 500,
+  // The rules cannot limit the events that a member stores, so each query does.
+  datesPerMemberAndQuery: 2000,
   correctionDays: 7,
   circlesPerUser: 50,
   teamsPerCircle: 30,

@@ -1,8 +1,9 @@
 import type { ResponseOf } from '@inkfold/core/contracts/Contract';
 import type { listContributorsContract } from '@inkfold/core/contracts/specialEditions';
-import { countBy } from 'es-toolkit';
+import { LIMITS } from '@inkfold/core/limits';
 
 import { listDocuments } from '../database/documents';
+import { readByAuthor } from '../database/readByAuthor';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
@@ -16,27 +17,29 @@ export async function listContributors(
 ): Promise<ResponseOf<typeof listContributorsContract>> {
   const { circle } = await requireEditor(db, circleId, userId);
   assertSpecialEdition(circle);
-  const [memberships, browserGuests, posts] = await Promise.all([
+  const postsQuery = db.posts
+    .where('circleId', '==', circleId)
+    .where('status', 'in', ['submitted', 'published'])
+    .select('authorId');
+  const [memberships, browserGuests, postsByAuthorId] = await Promise.all([
     listDocuments(getMembershipsQuery(db, circleId)),
     listDocuments(db.browserGuests.where('circleId', '==', circleId)),
-    db.posts
-      .where('circleId', '==', circleId)
-      .where('status', 'in', ['submitted', 'published'])
-      .select('authorId')
-      .get(),
+    readByAuthor(postsQuery, {
+      authorField: 'authorId',
+      authorLimit: LIMITS.postsPerMemberAndIssue,
+    }),
   ]);
 
-  const postCounts = countBy(posts.docs, (post) => post.get('authorId'));
   const contributors = memberships
     .filter(({ role }) => role !== 'honoree')
     .sort((first, second) => first.joinedAt - second.joinedAt)
     .map((membership) => ({
       userId: membership.userId,
       displayName: membership.displayName,
-      postCount: postCounts[membership.userId] ?? 0,
+      postCount: postsByAuthorId.get(membership.userId)?.length ?? 0,
     }));
   const browserContributors = browserGuests
-    .filter(({ id }) => id in postCounts)
+    .filter(({ id }) => postsByAuthorId.has(id))
     .map(({ id, displayName }) => ({ userId: id, displayName, postCount: 1 }));
   return { contributors: [...contributors, ...browserContributors] };
 }

@@ -38,9 +38,10 @@ async function assertBelowPostLimit(
     .where('authorId', '==', userId)
     .where('status', '==', 'submitted')
     .where('issueId', '==', null);
-  const { docs } = await transaction.get(submittedPosts.select());
-  const postCount = docs.filter(({ id }) => !request.replacedPostIds.includes(id)).length;
   const limit = LIMITS.postsPerMemberAndIssue;
+  const readLimit = limit + request.replacedPostIds.length;
+  const { docs } = await transaction.get(submittedPosts.limit(readLimit).select());
+  const postCount = docs.filter(({ id }) => !request.replacedPostIds.includes(id)).length;
   if (postCount >= limit) {
     throw new AppError('postLimit', `userId ${userId} has ${postCount} submitted posts`, { limit });
   }

@@ -6,20 +6,31 @@ import {
   planFixtureImport,
 } from '@inkfold/core/fixtures/planFixtureImport';
 import { addDays } from '@inkfold/core/time/zonedTime';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
 import type { FunctionServices } from '../services/FunctionServices';
 import { requireMember } from '../shared/access';
 import type { Call } from '../shared/createCallable';
+import { queryEvents } from './queryEvents';
 
-/** Returns the query for every event that `planFixtureImport` could pair with one of `fixtures`. */
-function getCandidateQuery(db: Database, circleId: string, fixtures: ImportedFixture[]) {
+/** Returns the events that `planFixtureImport` could pair with one of `fixtures`. */
+function listCandidates(
+  db: Database,
+  circleId: string,
+  fixtures: ImportedFixture[],
+  transaction: Transaction,
+) {
   const dates = fixtures.map(({ date }) => date).sort();
-  return db.events
-    .where('circleId', '==', circleId)
-    .where('date', '>=', addDays(dates[0] ?? '', -MAX_RESCHEDULE_DAY_COUNT))
-    .where('date', '<=', addDays(dates.at(-1) ?? '', MAX_RESCHEDULE_DAY_COUNT));
+  const startDate = addDays(dates[0] ?? '', -MAX_RESCHEDULE_DAY_COUNT);
+  const endDate = addDays(dates.at(-1) ?? '', MAX_RESCHEDULE_DAY_COUNT);
+  return queryEvents(
+    db,
+    circleId,
+    (events) => events.where('date', '>=', startDate).where('date', '<=', endDate),
+    transaction,
+  );
 }
 
 export async function importFixtures(
@@ -42,7 +53,7 @@ export async function importFixtures(
         `teamId ${foreignFixture.teamId} is not in circleId ${circleId}`,
       );
     }
-    const events = await listDocuments(getCandidateQuery(db, circleId, fixtures), transaction);
+    const events = await listCandidates(db, circleId, fixtures, transaction);
 
     for (const { action, fields, event } of planFixtureImport(fixtures, events, membership)) {
       if (action === 'create') {

@@ -10,6 +10,7 @@ import type { Database } from '../database/Database';
 import { listDocuments } from '../database/documents';
 import { readIssueContent } from '../issues/issueParts';
 import { readHistory } from '../issues/readHistory';
+import { queryEvents } from './queryEvents';
 
 /** The history document must stay under 1 MiB. A member needs 100 issues to print this many. */
 const MAX_EVENT_POST_COUNT = 2000;
@@ -17,20 +18,16 @@ const MAX_EVENT_POST_COUNT = 2000;
 /** An issue of release 1.0 printed the dates of one week. The extra day covers a change of time zone. */
 const VERSION_1_COVERAGE_MS = 8 * DAY_MS;
 
-/**
- * Events that ended before `startDate` are not read, so the cost does not grow with the circle's age.
- * The queries have no limit, because one member's events could fill it; `scheduleDates` applies the limits.
- */
+/** Events that ended before `startDate` are not read, so the cost does not grow with the circle's age. */
 export async function listEvents(
   db: Database,
   circleId: string,
   startDate: string,
 ): Promise<CircleEvent[]> {
-  const events = db.events.where('circleId', '==', circleId);
   const [yearlyEvents, upcomingEvents, weeklyEvents] = await Promise.all([
-    listDocuments(events.where('kind', 'in', YEARLY_EVENT_KINDS)),
-    listDocuments(events.where('date', '>=', startDate)),
-    listDocuments(events.where('repeatsUntil', '>=', startDate)),
+    queryEvents(db, circleId, (events) => events.where('kind', 'in', YEARLY_EVENT_KINDS)),
+    queryEvents(db, circleId, (events) => events.where('date', '>=', startDate)),
+    queryEvents(db, circleId, (events) => events.where('repeatsUntil', '>=', startDate)),
   ]);
   const oneTimeEvents = upcomingEvents.filter(
     ({ repeatsUntil }) => (repeatsUntil ?? '') < startDate,

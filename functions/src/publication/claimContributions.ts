@@ -2,9 +2,10 @@ import type { Circle } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { chunk } from 'es-toolkit';
 
+import { CLAIM_FIELDS } from '../issues/waitingQueues';
 import type { FunctionServices } from '../services/FunctionServices';
 import { MAX_UPDATES_PER_COMMIT, type IssueWriter } from './IssueWriter';
-import { CLAIM_FIELDS, isClaimable, listClaims } from './listClaims';
+import { isClaimable, listClaims } from './listClaims';
 
 /**
  * Sets `issueId` on the posts, reactions, answers and questions that `issue` prints, which closes

@@ -4,27 +4,20 @@ import { sortByTime } from '@inkfold/core/composition/sortByTime';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Issue } from '@inkfold/core/documents/issue';
 import { LIMITS } from '@inkfold/core/limits';
-import { countSeriesPosts } from '@inkfold/core/posts/postSeries';
 import { instantSchema } from '@inkfold/core/primitives';
 import { chunk, partition } from 'es-toolkit';
 import type { DocumentReference, DocumentSnapshot, Query } from 'firebase-admin/firestore';
 
 import type { Database } from '../database/Database';
-
-/** The fields of posts, reactions, answers and questions that decide whether an issue claims them. */
-export const CLAIM_FIELDS = [
-  'issueId',
-  'authorId',
-  'userId',
-  'status',
-  'kind',
-  'audience',
-  'seriesId',
-  'submittedAt',
-  'createdAt',
-];
-
-const MAX_SERIES_POST_COUNT = countSeriesPosts(LIMITS.photosPerSeries);
+import { queryUnclaimed } from '../issues/queryUnclaimed';
+import {
+  CLAIM_FIELDS,
+  getWaitingQueues,
+  MAX_SERIES_POST_COUNT,
+  POST_READ_LIMIT,
+  readWaitingQueue,
+  type WaitingQueue,
+} from '../issues/waitingQueues';
 
 interface Claims {
   references: DocumentReference[];
@@ -49,23 +42,23 @@ export function isClaimable(snapshot: DocumentSnapshot, issue: Issue): boolean {
   return getSentAt(snapshot) <= issue.publishAt;
 }
 
-/**
- * Returns the documents that an earlier attempt has claimed, which count towards the limits, and
- * then the claimable ones, oldest first.
- */
-async function listCandidates(issue: Issue, collection: Query, sentQuery = collection) {
-  const readDocuments = (query: Query, issueId: string | null) =>
-    query
-      .where('circleId', '==', issue.circleId)
-      .where('issueId', '==', issueId)
-      .select(...CLAIM_FIELDS)
-      .get();
-  const [claimed, unclaimed] = await Promise.all([
-    readDocuments(collection, issue.id),
-    readDocuments(sentQuery, null),
-  ]);
-  const claimable = unclaimed.docs.filter((snapshot) => isClaimable(snapshot, issue));
-  return [...sortByTime(claimed.docs, getSentAt), ...sortByTime(claimable, getSentAt)];
+async function readClaimFields(query: Query): Promise<DocumentSnapshot[]> {
+  return (await query.select(...CLAIM_FIELDS).get()).docs;
+}
+
+/** Returns the documents that an earlier attempt has claimed, and the questions of the week. */
+async function readClaimed(issue: Issue, collection: Query): Promise<DocumentSnapshot[]> {
+  const query = collection.where('circleId', '==', issue.circleId).where('issueId', '==', issue.id);
+  return sortByTime(await readClaimFields(query), getSentAt);
+}
+
+/** Returns the claimable documents among each author's oldest `authorLimit`, oldest first. */
+async function readClaimable(issue: Issue, queue: WaitingQueue, authorLimit: number) {
+  const snapshots = [...(await readWaitingQueue(queue, authorLimit)).values()].flat();
+  return sortByTime(
+    snapshots.filter((snapshot) => isClaimable(snapshot, issue)),
+    getSentAt,
+  );
 }
 
 /** The posts of a picture story are accepted together. */
@@ -87,31 +80,78 @@ function selectMessages(messages: DocumentSnapshot[], authorLimit: number): Docu
   );
 }
 
-/** Returns the unclaimed documents that `issue` prints. What exceeds a limit waits for the next issue. */
-export async function listClaims(db: Database, circle: Circle, issue: Issue): Promise<Claims> {
-  const [posts, reactions, answers, questions] = await Promise.all([
-    listCandidates(issue, db.posts, db.posts.where('status', '==', 'submitted')),
-    listCandidates(issue, db.reactions),
-    listCandidates(issue, db.answers),
-    listCandidates(issue, db.questions),
+async function listPosts(db: Database, circle: Circle, issue: Issue) {
+  const posts = await Promise.all([
+    readClaimed(issue, db.posts),
+    readClaimable(issue, getWaitingQueues(db, circle.id).posts, POST_READ_LIMIT),
   ]);
-  const selectedPosts = selectPosts(posts, {
+  return selectPosts(posts.flat(), {
     authorLimit: LIMITS.postsPerMemberAndIssue,
     // A special edition has no next issue, and its guest limit bounds its size.
     totalLimit: circle.isSpecialEdition ? Infinity : LIMITS.postsPerIssue,
   });
-  const [letters, hearts] = partition(reactions, (reaction) => reaction.get('kind') === 'letter');
-  // An unclaimed question with audience `all` is queued for the next issue.
-  const leadershipQuestions = questions.filter((question) => question.get('audience') !== 'all');
-  const snapshots = [
-    ...selectedPosts.snapshots,
-    ...selectMessages(letters, LIMITS.lettersPerMemberAndIssue),
-    ...selectMessages(leadershipQuestions, LIMITS.questionsPerMemberAndIssue),
-    ...hearts,
-    ...answers,
-  ];
+}
+
+async function listReactions(db: Database, issue: Issue): Promise<DocumentSnapshot[]> {
+  const { lettersPerMemberAndIssue: letterLimit, heartsPerMemberAndIssue: heartLimit } = LIMITS;
+  const queues = getWaitingQueues(db, issue.circleId);
+  const reactions = await Promise.all([
+    readClaimed(issue, db.reactions),
+    readClaimable(issue, queues.letters, letterLimit),
+    readClaimable(issue, queues.hearts, heartLimit),
+  ]);
+  const [letters, hearts] = partition(reactions.flat(), (item) => item.get('kind') === 'letter');
+  return [...selectMessages(letters, letterLimit), ...selectMessages(hearts, heartLimit)];
+}
+
+/** An answer to a question of the week cannot wait, so only the others count towards the limit. */
+async function listAnswers(db: Database, issue: Issue, weeklyQuestionIds: string[]) {
+  const limit = LIMITS.answersPerMemberAndIssue;
+  const { answers: queue } = getWaitingQueues(db, issue.circleId);
+  const [claimed, claimable, ...weeklyAnswers] = await Promise.all([
+    readClaimed(issue, db.answers),
+    readClaimable(issue, queue, limit + weeklyQuestionIds.length),
+    ...weeklyQuestionIds.map((id) =>
+      readClaimFields(queryUnclaimed(db.answers, issue.circleId).where('questionId', '==', id)),
+    ),
+  ]);
+  const leadershipAnswers = [...claimed, ...claimable].filter(
+    (answer) => !weeklyQuestionIds.includes(answer.get('questionId')),
+  );
+  return [...weeklyAnswers.flat(), ...selectMessages(leadershipAnswers, limit)];
+}
+
+async function listQuestionsAndAnswers(db: Database, issue: Issue): Promise<DocumentSnapshot[]> {
+  const limit = LIMITS.questionsPerMemberAndIssue;
+  const questions = await Promise.all([
+    readClaimed(issue, db.questions),
+    // An editor's queue can also hold the question of the week for the next issue.
+    readClaimable(issue, getWaitingQueues(db, issue.circleId).questions, limit + 1),
+  ]);
+  const [weeklyQuestions, leadershipQuestions] = partition(
+    questions.flat(),
+    (question) => question.get('audience') === 'all',
+  );
+  const weeklyQuestionIds = weeklyQuestions
+    .filter((question) => question.get('issueId') === issue.id)
+    .map(({ id }) => id);
+  const answers = await listAnswers(db, issue, weeklyQuestionIds);
+  return [...selectMessages(leadershipQuestions, limit), ...answers];
+}
+
+/**
+ * Returns the unclaimed documents that `issue` prints. What an earlier attempt has claimed counts
+ * towards the limits, and what exceeds a limit waits for the next issue.
+ */
+export async function listClaims(db: Database, circle: Circle, issue: Issue): Promise<Claims> {
+  const [posts, reactions, questionsAndAnswers] = await Promise.all([
+    listPosts(db, circle, issue),
+    listReactions(db, issue),
+    listQuestionsAndAnswers(db, issue),
+  ]);
+  const snapshots = [...posts.snapshots, ...reactions, ...questionsAndAnswers];
   return {
     references: snapshots.filter((snapshot) => isClaimable(snapshot, issue)).map(({ ref }) => ref),
-    isFull: selectedPosts.isFull,
+    isFull: posts.isFull,
   };
 }

@@ -1,16 +1,11 @@
 import type { Database } from '../database/Database';
-import { queryUnclaimed } from '../issues/queryUnclaimed';
+import { getWaitingQueues, readWaitingQueue } from '../issues/waitingQueues';
 
 /** Returns the users with an unprinted post, letter, answer or question. Hearts and votes do not count. */
 export async function listContributorIds(db: Database, circleId: string): Promise<string[]> {
-  const results = await Promise.all([
-    queryUnclaimed(db.posts, circleId).where('status', '==', 'submitted').select('authorId').get(),
-    queryUnclaimed(db.reactions, circleId).where('kind', '==', 'letter').select('userId').get(),
-    queryUnclaimed(db.answers, circleId).select('userId').get(),
-    queryUnclaimed(db.questions, circleId).select('authorId').get(),
-  ]);
-
-  return results.flatMap(({ docs }) =>
-    docs.map((item) => item.get('authorId') ?? item.get('userId')),
+  const { posts, letters, answers, questions } = getWaitingQueues(db, circleId);
+  const results = await Promise.all(
+    [posts, letters, answers, questions].map((queue) => readWaitingQueue(queue, 1)),
   );
+  return results.flatMap((snapshotsByAuthorId) => [...snapshotsByAuthorId.keys()]);
 }
