@@ -24,7 +24,7 @@ function runPoppler(command, args, pdf) {
 
 it('fills each page with its capture, in order', async () => {
   const colors = ['black', 'white'];
-  const pages = [1, 2].map((number) => ({ number, width: 8, height: 1 }));
+  const pages = [1, 2].map((number) => ({ number, width: 30, height: 20 }));
 
   const pdf = await createImagePdf('Home Times', pages, async ({ number }) => {
     const jpeg = await createImage(colors[number - 1])
@@ -33,10 +33,10 @@ it('fills each page with its capture, in order', async () => {
     return jpeg.toString('base64');
   });
 
-  // Two bitmaps of 8 × 1 pixels, in which a set bit is black.
-  expect(runPoppler('pdftoppm', ['-mono', '-r', '72'], pdf).toString('latin1')).toBe(
-    'P4\n8 1\n\xffP4\n8 1\n\x00',
-  );
+  const bitmaps = runPoppler('pdftoppm', ['-gray', '-r', '72'], pdf).toString('latin1');
+  const [, ...pixelsByPage] = bitmaps.split('P5\n30 20\n255\n');
+  const areLightByPage = pixelsByPage.map((pixels) => [...pixels].map((pixel) => pixel > '\x7f'));
+  expect(areLightByPage).toEqual([Array(600).fill(false), Array(600).fill(true)]);
 });
 
 it("keeps a page's size in points", async () => {
