@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { postKindSchema } from '../posts/postKinds';
 import { getItemKey } from '../removal/hideItems';
 import type { SearchDocument, SearchKind } from './SearchDocument';
-import { isByPerson, listPeople, type SearchPerson } from './searchPeople';
+import { isByPerson, listSearchPeople, type SearchPerson } from './searchPeople';
 import { isUnspaced, listWords, parseQuery } from './searchTerms';
 import { Vocabulary, type TermPair, type TermWeights } from './Vocabulary';
 
@@ -74,7 +74,7 @@ export class SearchIndex {
   }
 
   listPeople(): SearchPerson[] {
-    return listPeople(this.documents);
+    return listSearchPeople(this.documents);
   }
 
   /** Returns the documents that pass the filters and match every word of `query.text`. */

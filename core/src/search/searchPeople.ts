@@ -20,7 +20,7 @@ export function isByPerson(document: SearchDocument, { id, name }: SearchPerson)
 }
 
 /** Returns each author under their latest name, and each byline that is no author's name. */
-export function listPeople(documents: readonly SearchDocument[]): SearchPerson[] {
+export function listSearchPeople(documents: readonly SearchDocument[]): SearchPerson[] {
   const latestDocuments = new Map<string, SearchDocument>();
   const bylines = new Map<string, string>();
   for (const document of documents) {

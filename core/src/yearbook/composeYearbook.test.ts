@@ -11,7 +11,7 @@ import { createMatch } from '../../../test/support/matches';
 import { composeYearbook } from './composeYearbook';
 import { countYear } from './countYear';
 import { listCoverPhotos } from './listCoverPhotos';
-import { listPeople } from './listPeople';
+import { listCreditedPeople } from './listCreditedPeople';
 import { listLetters } from './Yearbook';
 
 const STORY = createPost('story', { authorId: 'ann', body: 'The roof is finished.' });
@@ -73,24 +73,24 @@ describe('composeYearbook', () => {
   });
 });
 
-describe('listPeople', () => {
+describe('listCreditedPeople', () => {
   it('lists a member once, under the latest name', () => {
     const renamedStory = { ...STORY, id: 'later', authorName: 'Annie' };
     const yearbook = createYear([FIRST_ISSUE, createBackIssue('2026-06-07', [renamedStory])]);
 
-    expect(listPeople(yearbook)).toEqual([{ name: 'Annie', itemIds: ['story', 'later'] }]);
+    expect(listCreditedPeople(yearbook)).toEqual([{ name: 'Annie', itemIds: ['story', 'later'] }]);
   });
 
   it('lists a relative for whom a story was sent in', () => {
     const yearbook = createYear([createBackIssue('2026-01-04', [{ ...STORY, bylineName: 'Oma' }])]);
 
-    expect(listPeople(yearbook).map(({ name }) => name)).toEqual(['Ann', 'Oma']);
+    expect(listCreditedPeople(yearbook).map(({ name }) => name)).toEqual(['Ann', 'Oma']);
   });
 
   it('sorts names without regard to case and accents', () => {
     const stories = ['Zoe', 'Émile', 'ben'].map((name) => createPost(name, { authorName: name }));
 
-    const people = listPeople(createYear([createBackIssue('2026-01-04', stories)]));
+    const people = listCreditedPeople(createYear([createBackIssue('2026-01-04', stories)]));
 
     expect(people.map(({ name }) => name)).toEqual(['ben', 'Émile', 'Zoe']);
   });

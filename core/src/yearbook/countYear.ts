@@ -2,7 +2,7 @@ import { range, sumBy } from 'es-toolkit';
 
 import type { Story } from '../issue/IssueContent';
 import { findMatchResult, getResultKey } from '../posts/matchResult';
-import { listPeople } from './listPeople';
+import { listCreditedPeople } from './listCreditedPeople';
 import { listAnswers, listIssueStories, listLetters, type Yearbook } from './Yearbook';
 
 const MONTH_COUNT = 12;
@@ -38,7 +38,7 @@ export function countYear(yearbook: Yearbook) {
     stories: countStories(issues.flatMap((issue) => issue.stories)),
     matches: sumBy(issues, (issue) => countMatches(issue.stories)),
     photos: countPhotos(stories),
-    people: listPeople(yearbook).length,
+    people: listCreditedPeople(yearbook).length,
     words: countWords([
       ...stories.flatMap(({ headline, body, captions }) => [headline, body, ...captions]),
       ...[...letters, ...answers].map(({ text }) => text),

@@ -83,7 +83,7 @@ function createResultsTable(entries: ResultEntry[], text: PaperText): TableBlock
 }
 
 /** A story with an article of its own has the note there. */
-function createCorrectionBlocks(rowOnlyStories: readonly Story[], text: PaperText): TextBlock[] {
+function createRowCorrectionBlocks(rowOnlyStories: readonly Story[], text: PaperText): TextBlock[] {
   return listEntries(rowOnlyStories.filter(({ correctedAt }) => correctedAt)).flatMap(
     ({ story, result }) =>
       createBlocks(
@@ -111,7 +111,7 @@ export function createResultsArticle(
     ...createArticle(`results/${entries[0]?.story.id}`, 'table', {
       tone: 'neutral',
       headline: text.match.results,
-      blocks: [table, ...createCorrectionBlocks(rowOnlyStories, text)],
+      blocks: [table, ...createRowCorrectionBlocks(rowOnlyStories, text)],
     }),
     posts: listEntries(rowOnlyStories).map(({ story: { id, authorId }, result }) => ({
       id,

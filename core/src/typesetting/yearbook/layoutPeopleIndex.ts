@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { groupItems } from '../../composition/groupItems';
-import type { Person } from '../../yearbook/listPeople';
+import type { Person } from '../../yearbook/listCreditedPeople';
 import { createPassage } from '../articles/createArticle';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import type { Page, TapTarget } from '../Page';

@@ -2,7 +2,7 @@ import { getYear } from '../../calendar/yearlyDates';
 import { getYearbookText } from '../../paperText/yearbookText';
 import type { PaperSize } from '../../primitives';
 import { listCoverPhotos } from '../../yearbook/listCoverPhotos';
-import { listPeople } from '../../yearbook/listPeople';
+import { listCreditedPeople } from '../../yearbook/listCreditedPeople';
 import type { Yearbook } from '../../yearbook/Yearbook';
 import { createLayoutContext, type LayoutContext } from '../LayoutContext';
 import { resolvePageReferences } from '../layoutPages';
@@ -68,7 +68,7 @@ export function layoutYearbook(yearbook: Yearbook, paperSize: PaperSize): Page[]
   const contentsPage = book.addOpeningPage(createAppendix('contents', text.contents, year));
   drawContents(context, contentsPage, [...chapters, peopleIndex, numbers]);
   layoutChapters(book, chapters);
-  layoutPeopleIndex(book, peopleIndex, listPeople(yearbook));
+  layoutPeopleIndex(book, peopleIndex, listCreditedPeople(yearbook));
   while ((book.pages.length + CLOSING_PAGE_COUNT) % PAGES_PER_SHEET !== 0) {
     drawNoteLines(context, book.addNumberedPage(), context.frame, 'special');
   }

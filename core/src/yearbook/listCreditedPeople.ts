@@ -28,7 +28,7 @@ function listStoryCredits(story: Story): Credit[] {
 }
 
 /** Returns everyone who wrote in `yearbook`, in alphabetical order, under their latest story's name. */
-export function listPeople(yearbook: Yearbook): Person[] {
+export function listCreditedPeople(yearbook: Yearbook): Person[] {
   const { issues, paper } = yearbook;
   const credits = [
     ...[...listLetters(yearbook), ...issues.flatMap(listAnswers)].map(createAuthorCredit),
