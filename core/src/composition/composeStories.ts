@@ -29,7 +29,9 @@ function listPhotos(post: Post, { photoRecords }: CompositionInput): Photo[] {
 
 function hasContent(story: Story): boolean {
   return (
-    [story.headline, story.body, ...listKindTexts(story)].some(Boolean) || story.photos.length > 0
+    Boolean(story.headline || story.body) ||
+    story.photos.length > 0 ||
+    listKindTexts(story).some(Boolean)
   );
 }
 

@@ -30,7 +30,9 @@ export function composeStory(
 ): Story {
   return createStory({
     ...context,
-    ...mapKindFields((name) => NORMALIZERS[KIND_FIELDS[name].format](post[name])),
+    ...mapKindFields((name) =>
+      post[name] ? NORMALIZERS[KIND_FIELDS[name].format](post[name]) : '',
+    ),
     authorName: normalizeLine(context.authorName),
     captions: context.captions.map(normalizeLine),
     kind: post.kind,

@@ -49,22 +49,34 @@ function listLeadCandidates(stories: Story[]): Story[] {
   );
 }
 
+/** Returns the stories that share the lowest rank. Calls `getRank` once a story. */
+function selectLowest(stories: Story[], getRank: (story: Story) => number): Story[] {
+  const ranks = stories.map(getRank);
+  const minRank = Math.min(...ranks);
+  return stories.filter((_story, index) => ranks[index] === minRank);
+}
+
 /**
  * Returns an editor's pinned post, else a story that reports a death, else the first by tier, then
  * cooldown, then whether it has a headline, then size. Posts of the kind `serious` print above the lead.
  */
 export function selectLead(allStories: Story[], input: CompositionInput): Story | null {
   const stories = allStories.filter(({ kind }) => kind !== 'serious');
+  const pinnedStory = findPinnedStory(stories, input);
+  if (pinnedStory) return pinnedStory;
+
   function getCooldown({ authorId }: Story): number {
     const lastNumber = input.history.leadIssueNumbers[authorId] ?? -Infinity;
     return Math.max(0, lastNumber + LEAD_COOLDOWN_ISSUE_COUNT + 1 - input.number);
   }
-  const [bestStory] = sortBy(listLeadCandidates(stories), [
-    (story) => Number(detectSeriousNews(story) !== 'death'),
+  const criteria = [
+    (story: Story) => Number(detectSeriousNews(story) !== 'death'),
     getTier,
     getCooldown,
-    (story) => Number(!splitPost(story, input.circle.language).headline),
+  ];
+  const finalists = sortBy(criteria.reduce(selectLowest, listLeadCandidates(stories)), [
     (story) => -getSize(story),
   ]);
-  return findPinnedStory(stories, input) ?? bestStory ?? null;
+  const hasHeadline = (story: Story) => splitPost(story, input.circle.language).headline !== null;
+  return (finalists.length > 1 ? finalists.find(hasHeadline) : null) ?? finalists[0] ?? null;
 }

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { issueContentSchema, storySchema, type IssueContent, type Story } from './IssueContent';
 
 type RequiredContent = Pick<IssueContent, 'title' | 'date' | 'language' | 'style'>;
@@ -9,7 +11,9 @@ export function createIssueContent(fields: RequiredContent & Partial<IssueConten
   return { ...defaultsSchema.parse({}), ...fields };
 }
 
+const getEmptyStory = once(() => storySchema.parse({ id: '' }));
+
 /** Returns a story in which every field that `fields` omits is empty. */
 export function createStory(fields: Pick<Story, 'id'> & Partial<Story>): Story {
-  return { ...storySchema.parse({ id: '' }), ...fields };
+  return { ...getEmptyStory(), photos: [], captions: [], ...fields };
 }

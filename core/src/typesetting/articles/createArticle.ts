@@ -1,3 +1,4 @@
+import { isCleanLine } from '../../text/isCleanLine';
 import type { Passage } from '../text/Passage';
 import type { Article, ArticleSection, BlockRole, TextBlock } from './Article';
 
@@ -8,11 +9,9 @@ export const MIN_HEADED_ARTICLE_COUNT = { print: 6, screen: 3 };
 const INVISIBLE_CHARACTERS = /[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 const LINE_BREAKS = /\r\n|[\n\r\u2028\u2029]/;
-/** Anything but words of printable Latin-1 characters and typographic marks between single spaces. */
-const NEEDS_CLEANING = /[^ -~\u00c0-\u00ff·–—‘’‚“”„…]| {2}/;
 
 export function cleanText(text: string): string {
-  if (!NEEDS_CLEANING.test(text)) return text.trim();
+  if (isCleanLine(text)) return text.trim();
   return text
     .replace(/\s/g, ' ')
     .replace(INVISIBLE_CHARACTERS, '')
