@@ -1,29 +1,53 @@
 import { maxBy } from 'es-toolkit';
 
-import { shuffleItems, type Random } from '../random';
+import type { Random } from '../random';
 
-const ATTEMPT_COUNT = 24;
+const ATTEMPT_COUNT = 12;
 /** Random letters must not spell these in a family's paper. */
 const OFFENSIVE_PATTERN =
   /ANAL|ANUS|ARSCH|ARSE|ASS|COCK|CUM|CUNT|DEAD|DICK|DIE|FAG|FICK|FOTZ|FU[CK]|HURE|KACK|KILL|NAZI|NEGER|NIG|PENIS|PISS|PORN|RAPE|SEX|SHIT|SLUT|TIT|TO[DT]|TWAT|WANK|WHORE/;
 
-/** High if vowels and consonants alternate, and if few letters keep their position or neighbour. */
-function scoreAnagram(anagram: string, answer: string): number {
-  const isVowel = (index: number) => 'AEIOUY'.includes(anagram.charAt(index));
+interface Anagram {
+  text: string;
+  score: number;
+}
+
+/**
+ * Draws the letters of `answer` at random, and alternates vowels and consonants as evenly as their
+ * counts allow. The score is high if they alternate, and if few keep their position or neighbour.
+ */
+function drawAnagram(answer: string, groups: [string, string], getRandom: Random): Anagram {
+  let current = groups[0];
+  let other = groups[1];
+  let text = '';
   let score = 0;
-  for (let index = 0; index < anagram.length; index++) {
-    if (anagram[index] === answer[index]) score -= 1.5;
-    if (index === 0) continue;
-    if (isVowel(index) !== isVowel(index - 1)) score += 1;
-    if (answer.includes(anagram.slice(index - 1, index + 1))) score -= 0.75;
+  let previousLetter = '';
+  for (let index = 0; index < answer.length; index++) {
+    const share = other.length / (index === 0 ? answer.length : current.length);
+    if (getRandom() < share) {
+      const previous = current;
+      current = other;
+      other = previous;
+      if (index > 0) score += 1;
+    }
+    const letter = current.charAt(Math.floor(getRandom() * current.length));
+    current = current.replace(letter, '');
+    if (letter === answer[index]) score -= 1.5;
+    if (index > 0 && answer.includes(previousLetter + letter)) score -= 0.75;
+    text += letter;
+    previousLetter = letter;
   }
-  return score;
+  return { text, score };
 }
 
 /** Returns the letters of `answer` in another, pronounceable order. */
 export function createAnagram(answer: string, getRandom: Random): string | undefined {
+  const groups: [string, string] = [
+    answer.replace(/[^AEIOUY]/g, ''),
+    answer.replace(/[AEIOUY]/g, ''),
+  ];
   const anagrams = Array.from({ length: ATTEMPT_COUNT }, () =>
-    shuffleItems([...answer], getRandom).join(''),
-  ).filter((anagram) => anagram !== answer && !OFFENSIVE_PATTERN.test(anagram));
-  return maxBy(anagrams, (anagram) => scoreAnagram(anagram, answer));
+    drawAnagram(answer, groups, getRandom),
+  ).filter(({ text }) => text !== answer && !OFFENSIVE_PATTERN.test(text));
+  return maxBy(anagrams, ({ score }) => score)?.text;
 }

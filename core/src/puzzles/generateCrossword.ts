@@ -4,14 +4,19 @@ import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
 import { createRandom, shuffleItems } from '../random';
 import { renderGrid, type Placement } from './CrosswordGrid';
-import { countUsableWords, listAnswerWords, type SpellChecker } from './listAnswerWords';
+import {
+  listAnswerWords,
+  listDistinctWords,
+  listTitles,
+  type SpellChecker,
+  type Title,
+} from './listAnswerWords';
 import type { AnswerWord, ClueOption } from './listClueOptions';
 import type { Crossword, CrosswordClue, CrosswordOmission } from './puzzleSchemas';
 import {
   createStorySource,
   listAnswerSources,
   listStorySources,
-  type PuzzleSource,
   type WeeklyAnswers,
 } from './puzzleSources';
 import { createRevealTest } from './puzzleWords';
@@ -56,12 +61,9 @@ function renderPlacements(placements: Placement[]): string[] {
   return renderGrid(placements, getEnd('down', 'row'), getEnd('across', 'column'));
 }
 
-function findShortage(
-  sources: PuzzleSource[],
-  isSpelledCorrectly: SpellChecker,
-): 'fewPosts' | 'fewWords' | null {
-  if (sources.length < MIN_STORY_COUNT) return 'fewPosts';
-  return countUsableWords(sources, isSpelledCorrectly) < MIN_USABLE_WORD_COUNT ? 'fewWords' : null;
+function findShortage(titles: Title[]): 'fewPosts' | 'fewWords' | null {
+  if (titles.length < MIN_STORY_COUNT) return 'fewPosts';
+  return listDistinctWords(titles).length < MIN_USABLE_WORD_COUNT ? 'fewWords' : null;
 }
 
 /** Returns why `generateCrossword` has returned null for `stories`. */
@@ -70,10 +72,12 @@ export function getCrosswordOmission(
   language: Language,
   isSpelledCorrectly = acceptAnyWord,
 ): CrosswordOmission {
-  const shortage = findShortage(listStorySources(stories, language), isSpelledCorrectly);
+  const shortage = findShortage(
+    listTitles(listStorySources(stories, language), isSpelledCorrectly),
+  );
   if (!shortage) return 'fewCrossings';
   const unfilteredSources = stories.flatMap((story) => createStorySource(story, language) ?? []);
-  return findShortage(unfilteredSources, isSpelledCorrectly) ?? 'seriousNews';
+  return findShortage(listTitles(unfilteredSources, isSpelledCorrectly)) ?? 'seriousNews';
 }
 
 /** Returns null with fewer than four stories or six usable words, or if too few words cross. */
@@ -85,9 +89,9 @@ export function generateCrossword(
 ): Crossword | null {
   const getRandom = createRandom(`crossword:${seed}`);
   const storySources = listStorySources(shuffleItems(stories, getRandom), language);
-  if (findShortage(storySources, isSpelledCorrectly)) return null;
-  const answerSources = listAnswerSources(weeklyAnswers, language);
-  const candidates = listAnswerWords(storySources, answerSources, isSpelledCorrectly, getRandom);
+  const titles = listTitles(storySources, isSpelledCorrectly);
+  if (findShortage(titles)) return null;
+  const candidates = listAnswerWords(titles, listAnswerSources(weeklyAnswers, language), getRandom);
   const placements = searchGrid(candidates, MIN_PLACED_WORD_COUNT);
   if (placements.length === 0) return null;
 
@@ -95,7 +99,6 @@ export function generateCrossword(
   const words = candidates.filter(({ answer }) => answers.includes(answer));
   const options = selectClues(words, {
     language,
-    sources: [...storySources, ...answerSources],
     revealsAnswer: createRevealTest(answers),
     getRandom,
   });

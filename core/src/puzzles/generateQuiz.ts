@@ -1,4 +1,4 @@
-import { memoize, uniqBy } from 'es-toolkit';
+import { intersection, memoize } from 'es-toolkit';
 
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
@@ -10,10 +10,16 @@ import {
   type PuzzleSource,
   type WeeklyAnswers,
 } from './puzzleSources';
-import { createRevealTest, listUsableWords, normalizeLetters } from './puzzleWords';
 import {
+  createRevealTest,
   getComparisonKey,
+  listUsableWords,
+  normalizeLetters,
+} from './puzzleWords';
+import {
+  DISTRACTOR_COUNT,
   listAuthorCandidates,
+  listNounOptions,
   listNumberCandidates,
   listSourceCandidates,
   listWeeklyAnswerCandidates,
@@ -21,17 +27,17 @@ import {
   type CandidateLister,
   type QuizCandidate,
   type QuizContext,
+  type QuizOption,
 } from './quizCandidates';
 
 const MAX_QUESTION_COUNT = 5;
 /** To reach this many questions, the quiz may print answers of the crossword. */
 const MIN_SPOILER_FREE_COUNT = 3;
-const DISTRACTOR_COUNT = 2;
 const MAX_STORY_COUNT = 10;
 const MAX_ANSWER_COUNT = 4;
 const MAX_SENTENCES_PER_SOURCE = 6;
 /** Each round asks one question of each kind, if it can. */
-const FIRST_ROUND = [
+const FIRST_ROUND: CandidateLister[] = [
   listWordCandidates,
   listAuthorCandidates,
   listNumberCandidates,
@@ -40,32 +46,48 @@ const FIRST_ROUND = [
 ];
 const LATER_ROUND = FIRST_ROUND.filter((lister) => lister !== listWeeklyAnswerCandidates);
 
-/** Tests whether `text` has `option`, or one of its content words. */
-function mentionsOption(text: string, option: string, language: Language): boolean {
+/** An option is fair if `questionText` has neither it nor one of its content words. */
+function isFairOption(option: string, questionText: string, language: Language): boolean {
   const words = listUsableWords(option, language).map(({ letters }) => letters);
-  return createRevealTest([normalizeLetters(option), ...words])(text);
+  return option !== '' && !createRevealTest([normalizeLetters(option), ...words])(questionText);
+}
+
+/** Returns up to `DISTRACTOR_COUNT` random distractors that are fair, wrong and distinct. */
+function selectWrongOptions(
+  { text, answer, distractors, isAlsoRight }: QuizCandidate,
+  { reference }: PuzzleSource,
+  language: Language,
+  getRandom: Random,
+): QuizOption[] {
+  const wrongOptions: QuizOption[] = [];
+  const seenKeys = new Set([getComparisonKey(answer)]);
+  for (const option of shuffleItems(distractors, getRandom)) {
+    if (wrongOptions.length === DISTRACTOR_COUNT) break;
+    // Wrong options from different sources leave a choice when any one source is removed.
+    const isOtherSource = option.source !== null && option.source !== reference;
+    if (isOtherSource && wrongOptions.some(({ source }) => source === option.source)) continue;
+    const key = getComparisonKey(option.text);
+    if (seenKeys.has(key)) continue;
+    seenKeys.add(key);
+    if (isFairOption(option.text, text, language) && !isAlsoRight?.(option.text))
+      wrongOptions.push(option);
+  }
+  return wrongOptions;
 }
 
 /** Returns null if `candidate` gives an answer away or has too few distractors. */
 function createQuestion(
-  { text, answer, distractors }: QuizCandidate,
-  { reference }: PuzzleSource,
+  candidate: QuizCandidate,
+  source: PuzzleSource,
   { language, isSpoiler }: QuizContext,
   getRandom: Random,
 ): QuizQuestion | null {
-  const isFairOption = (option: string) =>
-    option !== '' && !isSpoiler(option) && !mentionsOption(text, option, language);
-  if (isSpoiler(text) || !isFairOption(answer)) return null;
-  const rightOption = { text: answer, source: reference };
-  const fairOptions = shuffleItems(distractors, getRandom).filter(({ text }) => isFairOption(text));
-  const distinctOptions = uniqBy([rightOption, ...fairOptions], ({ text }) =>
-    getComparisonKey(text),
-  );
-  // Wrong options from different sources leave a choice when any one source is removed.
-  const wrongOptions = uniqBy(distinctOptions.slice(1), (option) =>
-    option.source && option.source !== reference ? option.source : option,
-  ).slice(0, DISTRACTOR_COUNT);
+  const { text, answer } = candidate;
+  if (isSpoiler(text) || !isFairOption(answer, text, language)) return null;
+  const wrongOptions = selectWrongOptions(candidate, source, language, getRandom);
   if (wrongOptions.length < DISTRACTOR_COUNT) return null;
+  const { reference } = source;
+  const rightOption = { text: answer, source: reference };
   const options = shuffleItems([rightOption, ...wrongOptions], getRandom);
   return {
     text,
@@ -78,11 +100,15 @@ function createQuestion(
 
 /** Markup and punctuation make no difference to a key, so the stored texts serve as they are. */
 function createOccurrenceCounter(texts: string[]): QuizContext['countOccurrences'] {
-  const keys = texts.map(getComparisonKey);
-  return memoize((text: string) => {
+  const textKeys = texts.map(getComparisonKey);
+  return (text, maxCount) => {
     const key = getComparisonKey(text);
-    return keys.filter((textKey) => textKey.includes(key)).length;
-  });
+    let count = 0;
+    for (let index = 0; index < textKeys.length && count < maxCount; index++) {
+      if (textKeys[index]?.includes(key)) count++;
+    }
+    return count;
+  };
 }
 
 /** Returns up to five questions of alternating kinds, or null if the stories support none. */
@@ -96,13 +122,14 @@ export function generateQuiz(
   }: { weeklyAnswers?: WeeklyAnswers | null; crossword?: Crossword | null } = {},
 ): Quiz | null {
   const getRandom = createRandom(`quiz:${seed}`);
-  const storySources = listStorySources(shuffleItems(stories, getRandom), language);
+  const storySources = listStorySources(
+    shuffleItems(stories, getRandom),
+    language,
+    MAX_STORY_COUNT,
+  );
   const answerSources = shuffleItems(listAnswerSources(weeklyAnswers, language), getRandom);
   /** Ordered from the least to the most recently asked about. */
-  let sources = [
-    ...storySources.slice(0, MAX_STORY_COUNT),
-    ...answerSources.slice(0, MAX_ANSWER_COUNT),
-  ].map((source) => ({
+  let sources = [...storySources, ...answerSources.slice(0, MAX_ANSWER_COUNT)].map((source) => ({
     ...source,
     sentences: shuffleItems(source.sentences, getRandom).slice(0, MAX_SENTENCES_PER_SOURCE),
   }));
@@ -110,13 +137,18 @@ export function generateQuiz(
     ...stories.map(({ headline, body }) => `${headline}\n${body}`),
     ...(weeklyAnswers?.answers.map(({ text }) => text) ?? []),
   ]);
+  const listNouns = memoize(listNounOptions);
   const questions: QuizQuestion[] = [];
   const quotedTexts = new Set<string>();
 
-  function addQuestion(listCandidates: CandidateLister, isSpoiler: QuizContext['isSpoiler']): void {
+  /** Returns false if no source has a fair question of that kind. */
+  function addQuestion(
+    listCandidates: CandidateLister,
+    isSpoiler: QuizContext['isSpoiler'],
+  ): boolean {
     for (const source of sources) {
       const otherSources = sources.filter((other) => other !== source);
-      const context = { language, otherSources, countOccurrences, isSpoiler };
+      const context = { language, otherSources, countOccurrences, listNouns, isSpoiler };
       for (const candidate of listCandidates(source, context)) {
         if (quotedTexts.has(candidate.quotedText)) continue;
         const question = createQuestion(candidate, source, context, getRandom);
@@ -124,23 +156,26 @@ export function generateQuiz(
         questions.push(question);
         quotedTexts.add(candidate.quotedText);
         sources = [...otherSources, source];
-        return;
+        return true;
       }
     }
+    return false;
   }
 
   function addQuestions(questionCount: number, isSpoiler: QuizContext['isSpoiler']): void {
-    let previousCount: number;
-    do {
-      previousCount = questions.length;
-      for (const listCandidates of previousCount === 0 ? FIRST_ROUND : LATER_ROUND) {
-        if (questions.length < questionCount) addQuestion(listCandidates, isSpoiler);
-      }
-    } while (questions.length > previousCount);
+    let round = questions.length === 0 ? FIRST_ROUND : LATER_ROUND;
+    while (round.length > 0) {
+      // A kind that has no question left takes no part in later rounds.
+      const addedKinds = round.filter(
+        (listCandidates) =>
+          questions.length < questionCount && addQuestion(listCandidates, isSpoiler),
+      );
+      round = intersection(addedKinds, LATER_ROUND);
+    }
   }
 
   const crosswordAnswers = crossword?.clues.map(({ answer }) => answer) ?? [];
-  addQuestions(MAX_QUESTION_COUNT, createRevealTest(crosswordAnswers));
+  addQuestions(MAX_QUESTION_COUNT, memoize(createRevealTest(crosswordAnswers)));
   addQuestions(MIN_SPOILER_FREE_COUNT, () => false);
   return questions.length > 0 ? { questions } : null;
 }

@@ -1,15 +1,18 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy, zip } from 'es-toolkit';
 
 import type { Language } from '../primitives';
 import type { Random } from '../random';
 import { findDefinition } from './definitions/findDefinition';
+import { indexSentences, type SentenceIndex, type SourceSentence } from './indexSentences';
 import type { AnswerWord } from './listClueOptions';
 import type { PuzzleSource } from './puzzleSources';
-import { createRevealTest, listUsableWords, listWords, type Word } from './puzzleWords';
+import { getStem, listUsableWords, type Word } from './puzzleWords';
 import type { GridWord } from './searchGrid';
 
 /** Tests whether `word` is spelled correctly. */
 export type SpellChecker = (word: string, language: Language) => boolean;
+
+type Candidate = AnswerWord & GridWord;
 
 const MAX_CANDIDATE_COUNT = 36;
 /** What makes a word a good answer, in the unit of a grid's score. */
@@ -22,27 +25,60 @@ function isInflectedForm({ text, letters }: Word, language: Language): boolean {
   return language === 'de' ? /^\p{Ll}|[aio]s$/u.test(text) : /[^E]ED$|..ING$|LY$/.test(letters);
 }
 
-/** A headless post repeats its title among its sentences, which is no second use of a word. */
-function createBodyWordSet(sources: PuzzleSource[]): Set<string> {
-  const sentences = sources.flatMap(({ title, sentences }) =>
-    sentences.filter((sentence) => sentence !== title),
-  );
-  return new Set(sentences.flatMap(listWords).map(({ letters }) => letters));
+/** A story, and the distinct words of its title that can be answers. */
+export interface Title {
+  source: PuzzleSource;
+  words: Word[];
 }
 
-function listTitleWords(
-  { title, language }: PuzzleSource,
-  isSpelledCorrectly: SpellChecker,
-): Word[] {
-  return listUsableWords(title, language).filter(({ text }) => isSpelledCorrectly(text, language));
-}
-
-export function countUsableWords(
+export function listTitles(
   storySources: PuzzleSource[],
   isSpelledCorrectly: SpellChecker,
-): number {
-  const words = storySources.flatMap((source) => listTitleWords(source, isSpelledCorrectly));
-  return new Set(words.map(({ letters }) => letters)).size;
+): Title[] {
+  return storySources.map((source) => {
+    const { title, language } = source;
+    const words = listUsableWords(title, language).filter(({ text }) =>
+      isSpelledCorrectly(text, language),
+    );
+    return { source, words: uniqBy(words, ({ letters }) => letters) };
+  });
+}
+
+export function listDistinctWords(titles: Title[]): string[] {
+  return uniq(titles.flatMap(({ words }) => words.map(({ letters }) => letters)));
+}
+
+/** A headless post repeats its title among its sentences, which is no second use of a word. */
+function isBodySentence({ text, source }: SourceSentence): boolean {
+  return source.reference.type === 'post' && text !== source.title;
+}
+
+function isWeeklyAnswer({ source }: SourceSentence): boolean {
+  return source.reference.type === 'answer';
+}
+
+function getValue(word: Word, language: Language, sentences: SourceSentence[]): number {
+  const isDefined = findDefinition(word.letters, language) !== undefined;
+  return (
+    (isDefined ? VALUES.definition : 0) +
+    (sentences.some(isBodySentence) ? VALUES.sentence : 0) +
+    (sentences.some(isWeeklyAnswer) ? VALUES.weeklyAnswer : 0) +
+    (!isDefined && isInflectedForm(word, language) ? VALUES.inflectedForm : 0)
+  );
+}
+
+/** Returns the words of `title` by falling value. */
+function rankWords({ source, words }: Title, index: SentenceIndex, getRandom: Random): Candidate[] {
+  const candidates = words.map((word) => {
+    const sentences = index.get(word.letters) ?? [];
+    const value = getValue(word, source.language, sentences) + getRandom() * VALUES.jitter;
+    return { answer: word.letters, value, sentences, source, postId: source.reference.id };
+  });
+  candidates.sort((first, second) => second.value - first.value);
+  candidates.forEach((candidate, rank) => {
+    candidate.value -= Math.max(0, rank - 1) * FURTHER_WORD_COST;
+  });
+  return candidates;
 }
 
 /**
@@ -50,44 +86,24 @@ export function countUsableWords(
  * on. Of two words that would give each other away (PLUM, PLUMS), only the first is kept.
  */
 export function listAnswerWords(
-  storySources: PuzzleSource[],
+  titles: Title[],
   answerSources: PuzzleSource[],
-  isSpelledCorrectly: SpellChecker,
   getRandom: Random,
-): (AnswerWord & GridWord)[] {
-  const bodyWords = createBodyWordSet(storySources);
-  const weeklyWords = createBodyWordSet(answerSources);
-
-  function getValue(word: Word, language: Language): number {
-    const isDefined = findDefinition(word.letters, language) !== undefined;
-    return (
-      (isDefined ? VALUES.definition : 0) +
-      (bodyWords.has(word.letters) ? VALUES.sentence : 0) +
-      (weeklyWords.has(word.letters) ? VALUES.weeklyAnswer : 0) +
-      (!isDefined && isInflectedForm(word, language) ? VALUES.inflectedForm : 0) +
-      getRandom() * VALUES.jitter
-    );
-  }
-
-  const rankedWords = storySources.flatMap((source) =>
-    uniqBy(listTitleWords(source, isSpelledCorrectly), ({ letters }) => letters)
-      .map((word) => ({ answer: word.letters, value: getValue(word, source.language) }))
-      .sort((first, second) => second.value - first.value)
-      .map(({ answer, value }, rank) => ({
-        answer,
-        value: value - Math.max(0, rank - 1) * FURTHER_WORD_COST,
-        rank,
-        source,
-        postId: source.reference.id,
-      })),
-  );
-  const words: (AnswerWord & GridWord)[] = [];
-  for (const word of sortBy(rankedWords, ['rank'])) {
+): Candidate[] {
+  const sources = [...titles.map(({ source }) => source), ...answerSources];
+  const index = indexSentences(sources, listDistinctWords(titles));
+  const rankings = titles.map((title) => rankWords(title, index, getRandom));
+  const words: Candidate[] = [];
+  const stems: string[] = [];
+  for (const word of compact(zip(...rankings).flat())) {
     if (words.length === MAX_CANDIDATE_COUNT) break;
-    const answers = words.map(({ answer }) => answer);
+    const stem = getStem(word.answer);
     const isRelated =
-      createRevealTest(answers)(word.answer) || answers.some(createRevealTest([word.answer]));
-    if (!isRelated) words.push(word);
+      stems.some((other) => word.answer.includes(other)) ||
+      words.some(({ answer }) => answer.includes(stem));
+    if (isRelated) continue;
+    words.push(word);
+    stems.push(stem);
   }
   return words;
 }

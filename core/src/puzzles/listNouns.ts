@@ -1,10 +1,19 @@
 import type { Language } from '../primitives';
-import { isUsableWord, listWords, type Word } from './puzzleWords';
+import { isUsableWord, normalizeLetters } from './puzzleWords';
 
-const ENGLISH_DETERMINER = /\b(?:the|an?|my|your|his|her|our|their) $/i;
-/** Punctuation, the end of the sentence, or a word that cannot continue a noun phrase. */
-const ENGLISH_PHRASE_END =
-  /^(?:[.,;:!?]|$| (?:and|at|but|by|for|from|had|has|in|is|of|on|to|was|were|with)\b)/;
+export interface Noun {
+  text: string;
+  /** Nouns with the same key can replace each other, so grammar alone rules out no option. */
+  agreementKey: string;
+}
+
+/** Each pattern captures the word before a noun, and the noun. */
+const NOUN_PATTERNS: Record<Language, RegExp> = {
+  // After a determiner; before punctuation, the end, or a word that cannot continue a noun phrase.
+  en: /\b(the|an?|my|your|his|her|our|their) ([^ .,;:!?]+)(?=[.,;:!?]|$| (?:and|at|but|by|for|from|had|has|in|is|of|on|to|was|were|with)\b)/gi,
+  // Capitalized, after another word, and not the first part of a hyphenated compound.
+  de: /(\p{L}+) (?=(\p{Lu}\p{Ll}+)(?![\p{L}\d-]))/gu,
+};
 
 /** German words before a noun that is masculine or neuter, masculine, neuter, and feminine. */
 const GERMAN_DETERMINERS = [
@@ -14,29 +23,25 @@ const GERMAN_DETERMINERS = [
   /^(?:DIE|ZUR|[MS]?EINER?)$/,
 ];
 
-function isNoun(word: Word, sentence: string, language: Language): boolean {
-  const textBefore = sentence.slice(0, word.index);
-  const textAfter = sentence.slice(word.index + word.text.length);
-  if (language === 'de') {
-    return /^\p{Lu}\p{Ll}/u.test(word.text) && /\p{L} $/u.test(textBefore) && textAfter[0] !== '-';
-  }
-  return ENGLISH_DETERMINER.test(textBefore) && ENGLISH_PHRASE_END.test(textAfter);
+function getEnglishAgreementKey(noun: string): string {
+  const isCapitalized = noun[0] !== noun[0]?.toLowerCase();
+  return `${/^[aeiou]/i.test(noun)},${/[^s]s$/i.test(noun)},${isCapitalized}`;
+}
+
+function getGermanAgreementKey(noun: string, previousWord: string): string {
+  const letters = normalizeLetters(previousWord);
+  const index = GERMAN_DETERMINERS.findIndex((pattern) => pattern.test(letters));
+  // The ending tells most plurals from singulars.
+  return `${index === -1 ? letters : index},${noun.endsWith('n')}`;
 }
 
 /** Returns the words that are probably nouns, so that each option of a gap reads as plausible. */
-export function listNouns(sentence: string, language: Language): Word[] {
-  return listWords(sentence).filter(
-    (word) => isUsableWord(word, language) && isNoun(word, sentence, language),
-  );
-}
-
-/** Nouns with the same key can replace each other, so grammar alone rules out no option. */
-export function getAgreementKey(sentence: string, noun: Word, language: Language): string {
-  if (language === 'en') {
-    return [/^[aeiou]/i, /[^s]s$/i, /^\p{Lu}/u].map((pattern) => pattern.test(noun.text)).join();
+export function listNouns(sentence: string, language: Language): Noun[] {
+  const getAgreementKey = language === 'de' ? getGermanAgreementKey : getEnglishAgreementKey;
+  const nouns: Noun[] = [];
+  for (const { 1: previousWord = '', 2: text = '' } of sentence.matchAll(NOUN_PATTERNS[language])) {
+    if (!isUsableWord({ text, letters: normalizeLetters(text) }, language)) continue;
+    nouns.push({ text, agreementKey: getAgreementKey(text, previousWord) });
   }
-  const previousWord = listWords(sentence.slice(0, noun.index)).at(-1)?.letters ?? '';
-  const index = GERMAN_DETERMINERS.findIndex((pattern) => pattern.test(previousWord));
-  // The ending tells most plurals from singulars.
-  return [index === -1 ? previousWord : index, noun.text.endsWith('n')].join();
+  return nouns;
 }

@@ -1,43 +1,77 @@
 import { takeWhile } from 'es-toolkit';
 
 import type { Language } from '../primitives';
-import { listUsableWords, listWords } from './puzzleWords';
+import { hasUsableWord, listWords, normalizeLetters } from './puzzleWords';
 
 export const GAP = '____';
 
 const MAX_EXCERPT_LENGTH = 72;
-/** A shortened sentence keeps at least this many words, the gap included. */
-const MIN_EXCERPT_WORD_COUNT = 5;
+/** A shortened sentence keeps at least five words, the gap included. */
+const FIVE_WORDS = /^(?:[^ ]* ){4}/;
 /** The limits of a fragment, which can start and end inside a clause. */
 const MIN_FRAGMENT_WORD_COUNT = 4;
 const MAX_FRAGMENT_RADIUS = 5;
 const CLAUSE_END = /[,;:–—]$/;
-const CONJUNCTION = /^(?:and|but|because|until|und|aber)$/;
+const CONJUNCTION = '(?:and|but|because|until|und|aber)';
+/** Ends with the space before a clause. */
+const CLAUSE_BOUNDARY = new RegExp(`[,;:–—] | (?=${CONJUNCTION} )`, 'g');
+const LEADING_CONJUNCTION = new RegExp(`^… ${CONJUNCTION} `);
 
-/** Replaces each word whose normalized form is `letters` with `GAP`. */
-export function insertGaps(text: string, letters: string): string {
-  return listWords(text)
+function replaceWords(token: string, letters: string): string {
+  return listWords(token)
     .filter((word) => word.letters === letters)
     .reduceRight(
       (result, word) =>
         result.slice(0, word.index) + GAP + result.slice(word.index + word.text.length),
-      text,
+      token,
     );
 }
 
-function formatExcerpt(tokens: string[], start: number, end: number): string {
-  const text = tokens.slice(start, end).join(' ');
-  const ending = end < tokens.length ? `${text.replace(CLAUSE_END, '').trimEnd()} …` : text;
-  return start > 0 ? `… ${ending}` : ending;
+/** Replaces each word whose normalized form is `letters` with `GAP`. */
+export function insertGaps(text: string, letters: string): string {
+  const normalizedTokens = normalizeLetters(text).split(' ');
+  return text
+    .split(' ')
+    .map((token, index) =>
+      normalizedTokens[index]?.includes(letters) ? replaceWords(token, letters) : token,
+    )
+    .join(' ');
 }
 
-/** Returns the indexes at which an excerpt can start or end without splitting a clause. */
-function listClauseBoundaries(tokens: string[]): number[] {
-  const innerBoundaries = tokens.flatMap((token, index) => {
-    if (index === 0) return [];
-    return CONJUNCTION.test(token) || CLAUSE_END.test(tokens[index - 1] ?? '') ? [index] : [];
-  });
-  return [0, ...innerBoundaries, tokens.length];
+function addEllipses(text: string, isStartCut: boolean, isEndCut: boolean): string {
+  const ending = isEndCut ? `${text.replace(CLAUSE_END, '').trimEnd()} …` : text;
+  return isStartCut ? `… ${ending}` : ending;
+}
+
+/** Returns the runs of whole clauses that are short enough and hold the character at `index`. */
+function listExcerpts(sentence: string, index: number): string[] {
+  const starts = [0];
+  const ends: number[] = [];
+  for (const match of sentence.matchAll(CLAUSE_BOUNDARY)) {
+    const spaceIndex = match.index + match[0].length - 1;
+    if (spaceIndex < index) starts.push(spaceIndex + 1);
+    else ends.push(spaceIndex);
+  }
+  ends.push(sentence.length);
+  const excerpts: string[] = [];
+  for (const start of starts) {
+    for (const end of ends) {
+      if (end - start > MAX_EXCERPT_LENGTH) break;
+      const text = sentence.slice(start, end);
+      if (text !== sentence && !FIVE_WORDS.test(text)) continue;
+      const excerpt = addEllipses(text, start > 0, end < sentence.length);
+      if (excerpt.length <= MAX_EXCERPT_LENGTH) excerpts.push(excerpt);
+    }
+  }
+  return excerpts;
+}
+
+/** A conjunction can also join two nouns, so an excerpt starts with one only as a last resort. */
+function compareExcerpts(first: string, second: string): number {
+  return (
+    Number(LEADING_CONJUNCTION.test(first)) - Number(LEADING_CONJUNCTION.test(second)) ||
+    second.length - first.length
+  );
 }
 
 /**
@@ -49,33 +83,9 @@ export function findExcerpt(
   language: Language,
   isRejected: (text: string) => boolean,
 ): string | null {
-  const tokens = sentence.split(' ');
-  const gapIndex = Math.max(
-    0,
-    tokens.findIndex((token) => token.includes(GAP)),
-  );
-  const boundaries = listClauseBoundaries(tokens);
-  const minWordCount = Math.min(tokens.length, MIN_EXCERPT_WORD_COUNT);
-  const excerpts = boundaries
-    .filter((start) => start <= gapIndex)
-    .flatMap((start) =>
-      boundaries
-        .filter((end) => end > gapIndex && end - start >= minWordCount)
-        .filter((end) => end - start <= MAX_EXCERPT_LENGTH / 2)
-        .map((end) => formatExcerpt(tokens, start, end)),
-    )
-    .filter((excerpt) => excerpt.length <= MAX_EXCERPT_LENGTH);
-  // A conjunction can also join two nouns, so an excerpt starts with one only as a last resort.
-  const startsWithConjunction = (excerpt: string) =>
-    Number(excerpt.startsWith('… ') && CONJUNCTION.test(excerpt.split(' ')[1] ?? ''));
-  excerpts.sort(
-    (first, second) =>
-      startsWithConjunction(first) - startsWithConjunction(second) || second.length - first.length,
-  );
+  const excerpts = listExcerpts(sentence, Math.max(0, sentence.indexOf(GAP))).sort(compareExcerpts);
   return (
-    excerpts.find(
-      (excerpt) => !isRejected(excerpt) && listUsableWords(excerpt, language).length > 0,
-    ) ?? null
+    excerpts.find((excerpt) => !isRejected(excerpt) && hasUsableWord(excerpt, language)) ?? null
   );
 }
 
@@ -101,12 +111,10 @@ export function findFragment(
   while (isIncluded(start - 1)) start--;
   while (isIncluded(end)) end++;
   // A fragment that ends in "the" or "1.", or starts before an emoji, reads as a mistake.
-  const hasContent = (token = '') =>
-    token.includes(GAP) || listUsableWords(token, language).length > 0;
+  const hasContent = (token = '') => token.includes(GAP) || hasUsableWord(token, language);
   while (end < tokens.length && !hasContent(tokens[end - 1])) end--;
   if (start > 0) start = gapIndex - countPlainWords(tokens.slice(start, gapIndex).reverse());
-  const fragment = formatExcerpt(tokens, start, end);
-  const isFair =
-    end - start >= MIN_FRAGMENT_WORD_COUNT && listUsableWords(fragment, language).length > 0;
+  const fragment = addEllipses(tokens.slice(start, end).join(' '), start > 0, end < tokens.length);
+  const isFair = end - start >= MIN_FRAGMENT_WORD_COUNT && hasUsableWord(fragment, language);
   return isFair && !isRejected(fragment) ? fragment : null;
 }

@@ -6,9 +6,9 @@ import { isMailHeader } from '../text/mailLines';
 import { parseText } from '../text/parseText';
 import type { ProseBlock } from '../text/ProseBlock';
 import { splitPost } from '../text/splitPost';
-import { splitSentences } from '../text/splitSentences';
+import { splitSentences, type Sentence } from '../text/splitSentences';
 import type { QuoteSource } from './puzzleSchemas';
-import { collapseWhitespace, listWords } from './puzzleWords';
+import { collapseWhitespace, hasWords, type Word } from './puzzleWords';
 
 /** A post, or an answer to the question of the week, as the puzzles can quote it. */
 export interface PuzzleSource {
@@ -36,7 +36,7 @@ const MAX_SENTENCE_COUNT = 12;
 const MIN_SENTENCE_WORD_COUNT = 4;
 /** The search for excerpts takes superlinear time in the clause count of a sentence. */
 const MAX_SENTENCE_LENGTH = 300;
-const MAX_TOKEN_LENGTH = 30;
+const LONG_TOKEN = /(?:^| )[^ ]{31}/;
 /** A gap's own character, a pasted chat's time stamp, or a letter of another script. */
 const UNQUOTABLE_CHARACTER = /[_[\]]|(?![A-Za-zÀ-ɏḀ-ỿ])\p{L}/u;
 /** "My phone died" is no serious news, but it may print in the same issue as a death. */
@@ -47,9 +47,8 @@ function removeQuotationMarks(text: string): string {
 }
 
 function isPlainText(text: string): boolean {
-  const hasLongToken = text.split(' ').some((token) => token.length > MAX_TOKEN_LENGTH);
   return (
-    !hasLongToken &&
+    !LONG_TOKEN.test(text) &&
     !UNQUOTABLE_CHARACTER.test(text) &&
     !DEATH_WORD.test(text) &&
     findLinks(text).length === 0
@@ -57,21 +56,27 @@ function isPlainText(text: string): boolean {
 }
 
 function listSentences(blocks: ProseBlock[]): string[] {
-  return blocks
-    .flatMap((block) =>
-      block.kind === 'table' || block.isQuoted || isMailHeader(block.text)
-        ? []
-        : splitSentences(block.text),
-    )
+  const sentences: Sentence[] = [];
+  for (const block of blocks) {
+    if (sentences.length >= MAX_SENTENCE_COUNT) break;
+    if (block.kind === 'table' || block.isQuoted || isMailHeader(block.text)) continue;
+    sentences.push(...splitSentences(block.text));
+  }
+  return sentences
     .slice(0, MAX_SENTENCE_COUNT)
     .map(({ text }) => removeQuotationMarks(text).replace(/[,;]$/, ' …'));
 }
 
+function isLatinWord({ letters }: Word): boolean {
+  return /^[A-Z'’]+$/.test(letters);
+}
+
 function isQuotable(sentence: string): boolean {
-  if (sentence.length > MAX_SENTENCE_LENGTH) return false;
-  const words = listWords(sentence).filter(({ letters }) => /^[A-Z'’]+$/.test(letters));
   return (
-    words.length >= MIN_SENTENCE_WORD_COUNT && !sentence.endsWith(':') && isPlainText(sentence)
+    sentence.length <= MAX_SENTENCE_LENGTH &&
+    !sentence.endsWith(':') &&
+    hasWords(sentence, MIN_SENTENCE_WORD_COUNT, isLatinWord) &&
+    isPlainText(sentence)
   );
 }
 
@@ -107,7 +112,11 @@ function findUsableSource(story: Story, language: Language): PuzzleSource | null
 }
 
 /** Returns the first stories that puzzles can use: never serious news, or a picture story with any. */
-export function listStorySources(stories: Story[], language: Language): PuzzleSource[] {
+export function listStorySources(
+  stories: Story[],
+  language: Language,
+  maxCount = MAX_SOURCE_COUNT,
+): PuzzleSource[] {
   const sensitiveSeriesIds = new Set(
     stories
       .filter((story) => story.seriesId && isSensitivePost(story))
@@ -115,7 +124,7 @@ export function listStorySources(stories: Story[], language: Language): PuzzleSo
   );
   const sources: PuzzleSource[] = [];
   for (const story of stories) {
-    if (sources.length === MAX_SOURCE_COUNT) break;
+    if (sources.length === maxCount) break;
     if (sensitiveSeriesIds.has(story.seriesId)) continue;
     const source = findUsableSource(story, language);
     if (source) sources.push(source);

@@ -5,11 +5,13 @@ export interface Word {
   text: string;
   /** Offset of `text` in its source. */
   index: number;
+  /** Offset after the word and any possessive suffix. */
+  endIndex: number;
   /** `text` after `normalizeLetters`. */
   letters: string;
 }
 
-const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(['’][\p{L}\p{M}]+)*/gu;
 const POSSESSIVE_SUFFIX = /['’]s$/i;
 const USABLE_LETTERS = /^[A-Z]{3,12}$/;
 /** A stretched word (EVERRR, YAYY), laughter (HAHA) or an abbreviation without a vowel (SGT). */
@@ -17,7 +19,10 @@ const SLIP_PATTERN = /(.)\1\1|([AHIKRUWY])\2$|^A?(?:H[AEI]){2,}H?$|^[^AEIOUY]+$/
 const STRETCHED_UMLAUT = /([äöü])\1/i;
 const INFLECTION = /(?:ING|ED|E[MNRS]?|S)$/;
 const MIN_STEM_LENGTH = 4;
-const PRINTABLE_ASCII = /^[ -~]*$/;
+/** Any character but ASCII, dashes, quotation marks and the ellipsis. */
+const MAY_HAVE_DIACRITIC = /[^\n -~\u2010-\u2026]/;
+/** Any run between letters and digits, other than one space. */
+const IRREGULAR_SEPARATOR = /[^\p{L}\p{N}]{2,}|[^\p{L}\p{N} ]/gu;
 const TRANSLITERATIONS: Record<string, string> = {
   Ä: 'AE',
   Ö: 'OE',
@@ -30,7 +35,7 @@ const TRANSLITERATIONS: Record<string, string> = {
 
 /** Returns `text` in upper case, with umlauts as AE, OE and UE and without other diacritics. */
 export function normalizeLetters(text: string): string {
-  if (PRINTABLE_ASCII.test(text)) return text.toUpperCase();
+  if (!MAY_HAVE_DIACRITIC.test(text)) return text.toUpperCase();
   return text
     .normalize('NFC')
     .toUpperCase()
@@ -40,28 +45,68 @@ export function normalizeLetters(text: string): string {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+}
+
+/** Texts that differ only in case, diacritics, punctuation or markup have the same key. */
+export function getComparisonKey(text: string): string {
+  return (
+    normalizeLetters(text).replace(IRREGULAR_SEPARATOR, ' ').trim() || collapseWhitespace(text)
+  );
 }
 
 /** A possessive yields its stem; any other contraction stays one word. */
+function findWord(text: string, startIndex: number): Word | null {
+  WORD_PATTERN.lastIndex = startIndex;
+  const match = WORD_PATTERN.exec(text);
+  if (!match) return null;
+  const stem = match[1] ? match[0].replace(POSSESSIVE_SUFFIX, '') : match[0];
+  const { index } = match;
+  return { text: stem, index, endIndex: index + match[0].length, letters: normalizeLetters(stem) };
+}
+
 export function listWords(text: string): Word[] {
-  return [...text.matchAll(WORD_PATTERN)].map((match) => {
-    const stem = match[0].replace(POSSESSIVE_SUFFIX, '');
-    return { text: stem, index: match.index, letters: normalizeLetters(stem) };
-  });
+  const words: Word[] = [];
+  for (let word = findWord(text, 0); word; word = findWord(text, word.endIndex)) words.push(word);
+  return words;
+}
+
+/** Tests whether `minCount` words pass `isCounted`. Reads no more of `text` than that takes. */
+export function hasWords(
+  text: string,
+  minCount: number,
+  isCounted: (word: Word) => boolean,
+): boolean {
+  let count = 0;
+  for (let word = findWord(text, 0); word; word = findWord(text, word.endIndex)) {
+    if (isCounted(word) && ++count === minCount) return true;
+  }
+  return false;
 }
 
 /** A usable word has 3 to 12 letters A-Z and is neither a stop word nor a slip. */
-export function isUsableWord({ text, letters }: Word, language: Language): boolean {
-  const isSlip = SLIP_PATTERN.test(letters) || STRETCHED_UMLAUT.test(text);
-  return USABLE_LETTERS.test(letters) && !STOP_WORDS[language].has(letters) && !isSlip;
+export function isUsableWord(
+  { text, letters }: Pick<Word, 'text' | 'letters'>,
+  language: Language,
+): boolean {
+  return (
+    !STOP_WORDS[language].has(letters) &&
+    USABLE_LETTERS.test(letters) &&
+    !SLIP_PATTERN.test(letters) &&
+    !STRETCHED_UMLAUT.test(text)
+  );
 }
 
 export function listUsableWords(text: string, language: Language): Word[] {
   return listWords(text).filter((word) => isUsableWord(word, language));
 }
 
-function getStem(letters: string): string {
+export function hasUsableWord(text: string, language: Language): boolean {
+  return hasWords(text, 1, (word) => isUsableWord(word, language));
+}
+
+/** Returns the part of `letters` by which a text reveals it. */
+export function getStem(letters: string): string {
   const stem = letters.replace(INFLECTION, '');
   return stem.length >= MIN_STEM_LENGTH ? stem : letters;
 }

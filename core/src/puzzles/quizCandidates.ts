@@ -1,10 +1,10 @@
 import type { Language } from '../primitives';
-import { getAgreementKey, listNouns } from './listNouns';
+import { listNouns, type Noun } from './listNouns';
 import type { QuoteSource } from './puzzleSchemas';
 import { findExcerpt, GAP, insertGaps } from './puzzleSentences';
 import type { PuzzleSource } from './puzzleSources';
 import { PUZZLE_TEXT } from './puzzleText';
-import { collapseWhitespace, listWords, normalizeLetters } from './puzzleWords';
+import { normalizeLetters } from './puzzleWords';
 
 export interface QuizOption {
   text: string;
@@ -12,89 +12,123 @@ export interface QuizOption {
   source: QuoteSource | null;
 }
 
+interface NounOption extends QuizOption, Noun {
+  sentence: string;
+}
+
 export interface QuizCandidate {
   text: string;
   answer: string;
-  /** Wrong options. They may repeat each other or `answer`. */
+  /** Wrong options. None is a spoiler, but they may repeat each other or `answer`. */
   distractors: QuizOption[];
+  /** Tests whether a distractor is right too. Absent if none can be. */
+  isAlsoRight?: (option: string) => boolean;
   /** The sentence or headline that `text` quotes. */
   quotedText: string;
 }
+
+type Choice = Pick<QuizCandidate, 'answer' | 'distractors'>;
 
 export interface QuizContext {
   language: Language;
   /** The other stories and answers that questions are about, shuffled. */
   otherSources: PuzzleSource[];
-  /** Returns how many of the issue's stories and answers contain `text`. */
-  countOccurrences(text: string): number;
+  /** Returns how many of the issue's stories and answers contain `text`, up to `maxCount`. */
+  countOccurrences(text: string, maxCount: number): number;
+  /** `listNounOptions`, memoized. */
+  listNouns(source: PuzzleSource): NounOption[];
   /** Tests whether a text gives away an answer of the crossword. */
   isSpoiler(text: string): boolean;
 }
 
-/** Returns the possible questions of one kind about `source`. */
-export type CandidateLister = (source: PuzzleSource, context: QuizContext) => QuizCandidate[];
+/** Yields the possible questions of one kind about `source`. The quiz stops at the first fair one. */
+export type CandidateLister = (
+  source: PuzzleSource,
+  context: QuizContext,
+) => Iterable<QuizCandidate>;
 
+export const DISTRACTOR_COUNT = 2;
 const STANDALONE_NUMBER = /(?:^| )([1-9]\d{0,3})(?= |[.,!?]$|, )/;
 const FIRST_YEAR = 1900;
 const MAX_WORD_OPTION_COUNT = 8;
 
-/** Options with the same key count as duplicates. */
-export function getComparisonKey(text: string): string {
-  const wordLetters = listWords(text).map((word) => word.letters);
-  return wordLetters.join(' ') || collapseWhitespace(text);
+/** A question about a text has one answer only if a single story or answer contains it. */
+function isUnique(text: string, context: QuizContext): boolean {
+  return context.countOccurrences(text, 2) === 1;
 }
 
-/** Returns excerpts that occur in `source` alone, so that a question about them has one answer. */
-function listUniqueExcerpts(source: PuzzleSource, context: QuizContext) {
-  return source.sentences.flatMap((sentence) => {
+function* listExcerptCandidates(
+  source: PuzzleSource,
+  context: QuizContext,
+  { answer, distractors }: Choice,
+  formatQuestion: (excerpt: string) => string,
+): Iterable<QuizCandidate> {
+  for (const sentence of source.sentences) {
     const excerpt = findExcerpt(sentence, source.language, context.isSpoiler);
-    return excerpt && context.countOccurrences(excerpt) === 1 ? [{ sentence, excerpt }] : [];
-  });
-}
-
-function listNameOptions({ otherSources }: QuizContext): QuizOption[] {
-  return otherSources.map(({ name, reference }) => ({ text: name, source: reference }));
-}
-
-export const listAuthorCandidates: CandidateLister = (source, context) => {
-  // With two names in the byline, either would be right.
-  if (source.hasProxy || source.reference.type !== 'post') return [];
-  const { formatAuthorQuestion, formatHeadlineAuthorQuestion } = PUZZLE_TEXT[context.language];
-  const { name: answer, title, hasHeadline } = source;
-  const distractors = listNameOptions(context);
-  const quotes = listUniqueExcerpts(source, context).map(({ sentence, excerpt }) => ({
-    text: formatAuthorQuestion(excerpt),
-    quotedText: sentence,
-  }));
-  if (hasHeadline && title !== '' && context.countOccurrences(title) === 1) {
-    quotes.push({ text: formatHeadlineAuthorQuestion(title), quotedText: title });
+    if (!excerpt || !isUnique(excerpt, context)) continue;
+    yield { text: formatQuestion(excerpt), answer, distractors, quotedText: sentence };
   }
-  return quotes.map((quote) => ({ ...quote, answer, distractors }));
-};
+}
 
-export const listWeeklyAnswerCandidates: CandidateLister = (source, context) => {
-  if (source.reference.type !== 'answer') return [];
-  return listUniqueExcerpts(source, context).map(({ sentence, excerpt }) => ({
-    text: PUZZLE_TEXT[context.language].formatAnswerQuestion(excerpt),
-    answer: source.name,
-    distractors: listNameOptions(context),
-    quotedText: sentence,
+/** Returns null if `answer` or too many of `options` are spoilers, before any sentence is read. */
+function createChoice(
+  answer: string,
+  options: QuizOption[],
+  { isSpoiler }: QuizContext,
+): Choice | null {
+  if (isSpoiler(answer)) return null;
+  const distractors = options.filter(({ text }) => text !== answer && !isSpoiler(text));
+  return distractors.length >= DISTRACTOR_COUNT ? { answer, distractors } : null;
+}
+
+function createNameChoice(source: PuzzleSource, context: QuizContext): Choice | null {
+  const options = context.otherSources.map(({ name, reference }) => ({
+    text: name,
+    source: reference,
   }));
-};
+  return createChoice(source.name, options, context);
+}
 
-export const listSourceCandidates: CandidateLister = (source, context) => {
-  const hasTitle = ({ hasHeadline, title }: PuzzleSource) => hasHeadline && title !== '';
-  if (!hasTitle(source)) return [];
-  const distractors = context.otherSources
+function hasTitle({ hasHeadline, title }: PuzzleSource): boolean {
+  return hasHeadline && title !== '';
+}
+
+export function* listAuthorCandidates(
+  source: PuzzleSource,
+  context: QuizContext,
+): Iterable<QuizCandidate> {
+  // With two names in the byline, either would be right.
+  if (source.hasProxy || source.reference.type !== 'post') return;
+  const choice = createNameChoice(source, context);
+  if (!choice) return;
+  const { formatAuthorQuestion, formatHeadlineAuthorQuestion } = PUZZLE_TEXT[context.language];
+  yield* listExcerptCandidates(source, context, choice, formatAuthorQuestion);
+  const { title } = source;
+  if (hasTitle(source) && !context.isSpoiler(title) && isUnique(title, context)) {
+    yield { ...choice, text: formatHeadlineAuthorQuestion(title), quotedText: title };
+  }
+}
+
+export function listWeeklyAnswerCandidates(
+  source: PuzzleSource,
+  context: QuizContext,
+): Iterable<QuizCandidate> {
+  const choice = source.reference.type === 'answer' && createNameChoice(source, context);
+  const { formatAnswerQuestion } = PUZZLE_TEXT[context.language];
+  return choice ? listExcerptCandidates(source, context, choice, formatAnswerQuestion) : [];
+}
+
+export function listSourceCandidates(
+  source: PuzzleSource,
+  context: QuizContext,
+): Iterable<QuizCandidate> {
+  const options = context.otherSources
     .filter(hasTitle)
     .map(({ title, reference }) => ({ text: title, source: reference }));
-  return listUniqueExcerpts(source, context).map(({ sentence, excerpt }) => ({
-    text: PUZZLE_TEXT[context.language].formatSourceQuestion(excerpt),
-    answer: source.title,
-    distractors,
-    quotedText: sentence,
-  }));
-};
+  const choice = hasTitle(source) && createChoice(source.title, options, context);
+  const { formatSourceQuestion } = PUZZLE_TEXT[context.language];
+  return choice ? listExcerptCandidates(source, context, choice, formatSourceQuestion) : [];
+}
 
 /** A gap has one right option only if no text of the issue has another option in its place. */
 function createGapCandidate(
@@ -102,41 +136,64 @@ function createGapCandidate(
   context: QuizContext,
   { sentence, answer, options }: { sentence: string; answer: string; options: QuizOption[] },
   formatQuestion: (name: string, sentence: string) => string,
-): QuizCandidate[] {
+): QuizCandidate | null {
+  const choice = createChoice(answer, options, context);
+  if (!choice) return null;
   const gapped = insertGaps(sentence, normalizeLetters(answer));
   const excerpt = findExcerpt(gapped, source.language, context.isSpoiler);
-  if (!excerpt?.includes(GAP)) return [];
-  const distractors = options.filter(
-    ({ text }) => context.countOccurrences(excerpt.replaceAll(GAP, text)) === 0,
-  );
-  return [
-    { text: formatQuestion(source.name, excerpt), answer, distractors, quotedText: sentence },
-  ];
+  if (!excerpt?.includes(GAP)) return null;
+  return {
+    ...choice,
+    text: formatQuestion(source.name, excerpt),
+    isAlsoRight: (option) => context.countOccurrences(excerpt.replaceAll(GAP, option), 1) > 0,
+    quotedText: sentence,
+  };
 }
 
-function listNounOptions(source: PuzzleSource) {
-  return source.sentences.flatMap((sentence) =>
-    listNouns(sentence, source.language).map((noun) => ({
+export function listNounOptions({ sentences, language, reference }: PuzzleSource): NounOption[] {
+  return sentences.flatMap((sentence) =>
+    listNouns(sentence, language).map(({ text, agreementKey }) => ({
+      text,
+      agreementKey,
       sentence,
-      text: noun.text,
-      source: source.reference,
-      agreementKey: getAgreementKey(sentence, noun, source.language),
+      source: reference,
     })),
   );
 }
 
-export const listWordCandidates: CandidateLister = (source, context) => {
-  const nouns = [...context.otherSources, source]
-    .filter(({ language }) => language === source.language)
-    .flatMap(listNounOptions);
+/** Returns the first nouns of `sources` that have `agreementKey`. */
+function listAgreeingNouns(
+  agreementKey: string,
+  sources: PuzzleSource[],
+  context: QuizContext,
+): NounOption[] {
+  const nouns: NounOption[] = [];
+  for (const source of sources) {
+    if (nouns.length >= MAX_WORD_OPTION_COUNT) break;
+    nouns.push(...context.listNouns(source).filter((noun) => noun.agreementKey === agreementKey));
+  }
+  return nouns.slice(0, MAX_WORD_OPTION_COUNT);
+}
+
+export function* listWordCandidates(
+  source: PuzzleSource,
+  context: QuizContext,
+): Iterable<QuizCandidate> {
+  const sources = [...context.otherSources, source].filter(
+    ({ language }) => language === source.language,
+  );
   const { formatWordQuestion } = PUZZLE_TEXT[context.language];
-  return listNounOptions(source).flatMap(({ sentence, text: answer, agreementKey }) => {
-    const options = nouns
-      .filter((noun) => noun.agreementKey === agreementKey)
-      .slice(0, MAX_WORD_OPTION_COUNT);
-    return createGapCandidate(source, context, { sentence, answer, options }, formatWordQuestion);
-  });
-};
+  for (const { sentence, text: answer, agreementKey } of context.listNouns(source)) {
+    const options = listAgreeingNouns(agreementKey, sources, context);
+    const candidate = createGapCandidate(
+      source,
+      context,
+      { sentence, answer, options },
+      formatWordQuestion,
+    );
+    if (candidate) yield candidate;
+  }
+}
 
 function listNearbyNumbers(value: number): number[] {
   const isYear = value >= FIRST_YEAR;
@@ -146,14 +203,24 @@ function listNearbyNumbers(value: number): number[] {
   return [-2, -1, 1, 2].map((factor) => value + factor * step).filter((nearby) => nearby > 1);
 }
 
-export const listNumberCandidates: CandidateLister = (source, context) =>
-  source.sentences.flatMap((sentence) => {
+export function* listNumberCandidates(
+  source: PuzzleSource,
+  context: QuizContext,
+): Iterable<QuizCandidate> {
+  const { formatNumberQuestion } = PUZZLE_TEXT[context.language];
+  for (const sentence of source.sentences) {
     const answer = STANDALONE_NUMBER.exec(sentence)?.[1];
-    if (answer === undefined) return [];
+    if (answer === undefined) continue;
     const options = listNearbyNumbers(Number(answer)).map((value) => ({
       text: String(value),
       source: null,
     }));
-    const { formatNumberQuestion } = PUZZLE_TEXT[context.language];
-    return createGapCandidate(source, context, { sentence, answer, options }, formatNumberQuestion);
-  });
+    const candidate = createGapCandidate(
+      source,
+      context,
+      { sentence, answer, options },
+      formatNumberQuestion,
+    );
+    if (candidate) yield candidate;
+  }
+}

@@ -1,4 +1,7 @@
-import { MAX_GRID_SIZE, type Placement } from './CrosswordGrid';
+import { memoize } from 'es-toolkit';
+
+import type { Placement } from './CrosswordGrid';
+import { createLetterIndex, GridLines, ORIGIN } from './GridLines';
 
 export interface GridWord {
   answer: string;
@@ -16,162 +19,140 @@ const EQUAL_SCORE_RANGE = 1e-9;
 /** The terms of a grid's score. `npm run bench -- puzzles` shows the effect of a change. */
 const SCORES = { word: 7, letter: 0.35, furtherCrossing: 6, story: 3.5, blockedCell: -0.42 };
 
-/** The first word starts at the centre of a square canvas, which no grid can reach the edge of. */
-const ORIGIN = MAX_GRID_SIZE;
-const STRIDE = 2 * MAX_GRID_SIZE + 1;
-/** A canvas cell holds a character code in its low byte, and a flag for each word through it. */
-const LETTER_MASK = 0xff;
-const DIRECTION_FLAGS = { across: 0x100, down: 0x200 };
-const CROSSING_FLAGS = DIRECTION_FLAGS.across | DIRECTION_FLAGS.down;
-
-interface Bounds {
-  top: number;
-  left: number;
-  bottom: number;
-  right: number;
+/** The flags describe the grid that `GridSearch` has loaded. */
+interface Candidate {
+  answer: string;
+  /** The terms of the score that do not depend on the grid. */
+  gain: number;
+  isPlaced: boolean;
+  /** Shared by the candidates of one post. */
+  story: { isUsed: boolean };
 }
 
+/** `parent` with one more word. */
 interface PartialGrid {
-  canvas: Uint16Array;
-  placements: (Placement & { word: GridWord })[];
-  /** The `postId` of each placed word. */
-  postIds: string[];
-  bounds: Bounds;
-  letterCount: number;
-  /** The score without the term for blocked cells. */
-  gain: number;
+  parent: PartialGrid | null;
+  word: Candidate;
+  lines: GridLines;
+  line: number;
+  start: number;
   score: number;
 }
 
-/** A grid with one more word, before its canvas is drawn. */
-interface Move extends Omit<PartialGrid, 'canvas' | 'placements' | 'postIds'> {
-  parent: PartialGrid;
-  placement: Placement & { word: GridWord };
+function createCandidates(words: GridWord[]): Candidate[] {
+  const getStory = memoize((_postId: string) => ({ isUsed: false }));
+  return words.map(({ answer, value, postId }) => ({
+    answer,
+    gain: value + SCORES.word + SCORES.letter * answer.length,
+    isPlaced: false,
+    story: getStory(postId),
+  }));
 }
 
-const EMPTY_GRID: PartialGrid = {
-  canvas: new Uint16Array(STRIDE * STRIDE),
-  placements: [],
-  postIds: [],
-  bounds: { top: ORIGIN, left: ORIGIN, bottom: ORIGIN, right: ORIGIN },
-  letterCount: 0,
-  gain: 0,
-  score: 0,
-};
+/** A partial grid stores only its last word. The search draws one grid at a time to extend it. */
+class GridSearch {
+  private readonly rows = new GridLines('across');
+  private readonly columns = new GridLines('down');
+  private readonly letterIndex;
+  private loadedGrid: PartialGrid | null = null;
+  /** The best extensions so far, by falling score. */
+  private beam: PartialGrid[] = [];
 
-/** Returns -1 if the word conflicts with a letter or touches a word that it does not cross. */
-function countCrossings(
-  canvas: Uint16Array,
-  answer: string,
-  dir: Placement['dir'],
-  start: number,
-): number {
-  const step = dir === 'across' ? 1 : STRIDE;
-  const sideStep = dir === 'across' ? STRIDE : 1;
-  if (canvas[start - step] || canvas[start + answer.length * step]) return -1;
-  let crossingCount = 0;
-  for (let offset = 0, index = start; offset < answer.length; offset++, index += step) {
-    const cell = canvas[index];
-    if (!cell) {
-      if (canvas[index - sideStep] || canvas[index + sideStep]) return -1;
-    } else if ((cell & LETTER_MASK) !== answer.charCodeAt(offset) || cell & DIRECTION_FLAGS[dir]) {
-      return -1;
-    } else {
-      crossingCount++;
+  constructor(private readonly words: Candidate[]) {
+    this.letterIndex = createLetterIndex(words);
+  }
+
+  /** Returns the best grids of one word. */
+  listFirstGrids(): PartialGrid[] {
+    for (const word of this.words) this.offerWord(word, this.rows, ORIGIN, ORIGIN, 0);
+    return this.beam;
+  }
+
+  /** Returns the best grids that have one word more than one of `grids`, by falling score. */
+  extendGrids(grids: PartialGrid[]): PartialGrid[] {
+    const { rows, columns, letterIndex, offerWord } = this;
+    this.beam = [];
+    for (const grid of grids) {
+      this.loadGrid(grid);
+      for (let row = columns.start; row < columns.end; row++) {
+        rows.findFits(row, letterIndex, offerWord);
+      }
+      for (let column = rows.start; column < rows.end; column++) {
+        columns.findFits(column, letterIndex, offerWord);
+      }
     }
+    return this.beam;
   }
-  return crossingCount;
-}
 
-/**
- * Inserts `move` into `beam`, which is sorted by falling score. Moves of equal score are nearly
- * always one grid, built in another order or transposed, so only the first is kept.
- */
-function insertMove(beam: Move[], move: Move): void {
-  const index = beam.findIndex(({ score }) => score < move.score + EQUAL_SCORE_RANGE);
-  if (move.score - (beam[index]?.score ?? -Infinity) < EQUAL_SCORE_RANGE) return;
-  beam.splice(index < 0 ? beam.length : index, 0, move);
-  beam.length = Math.min(beam.length, BEAM_WIDTH);
-}
-
-/** Adds the word at that position to `beam`, if it fits and is among the best moves. */
-function offerMove(
-  beam: Move[],
-  parent: PartialGrid,
-  word: GridWord,
-  dir: Placement['dir'],
-  row: number,
-  column: number,
-): void {
-  const { answer } = word;
-  const top = Math.min(parent.bounds.top, row);
-  const left = Math.min(parent.bounds.left, column);
-  const bottom = Math.max(parent.bounds.bottom, dir === 'down' ? row + answer.length - 1 : row);
-  const right = Math.max(parent.bounds.right, dir === 'down' ? column : column + answer.length - 1);
-  if (bottom - top >= MAX_GRID_SIZE || right - left >= MAX_GRID_SIZE) return;
-  const crossingCount = countCrossings(parent.canvas, answer, dir, row * STRIDE + column);
-  if (crossingCount < 0) return;
-
-  const isNewStory = !parent.postIds.includes(word.postId);
-  const letterCount = parent.letterCount + answer.length - crossingCount;
-  const gain =
-    parent.gain +
-    word.value +
-    SCORES.word +
-    SCORES.letter * answer.length +
-    SCORES.furtherCrossing * (crossingCount - 1) +
-    (isNewStory ? SCORES.story : 0);
-  const blockedCount = (bottom - top + 1) * (right - left + 1) - letterCount;
-  const score = gain + SCORES.blockedCell * blockedCount;
-  if (score <= (beam[BEAM_WIDTH - 1]?.score ?? -Infinity)) return;
-  insertMove(beam, {
-    parent,
-    placement: { word, answer, dir, row, column },
-    bounds: { top, left, bottom, right },
-    letterCount,
-    gain,
-    score,
-  });
-}
-
-/** For each letter, the words that have it and its offset in them. */
-type LetterIndex = Map<string, { word: GridWord; offset: number }[]>;
-
-function createLetterIndex(words: GridWord[]): LetterIndex {
-  const index: LetterIndex = new Map();
-  for (const word of words) {
-    [...word.answer].forEach((letter, offset) =>
-      index.set(letter, [...(index.get(letter) ?? []), { word, offset }]),
-    );
+  /** Returns the words of `grid`, relative to its top left corner. */
+  listPlacements(grid: PartialGrid): Placement[] {
+    this.loadGrid(grid);
+    const placements: Placement[] = [];
+    for (let part: PartialGrid | null = grid; part; part = part.parent) {
+      const { word, lines, line, start } = part;
+      placements.push({
+        answer: word.answer,
+        dir: lines.dir,
+        row: (lines === this.rows ? line : start) - this.columns.start,
+        column: (lines === this.rows ? start : line) - this.rows.start,
+      });
+    }
+    return placements;
   }
-  return index;
-}
 
-/** Offers each way in which an unplaced word can cross a placed one. */
-function offerCrossings(beam: Move[], grid: PartialGrid, letterIndex: LetterIndex): void {
-  const placedWords = new Set(grid.placements.map(({ word }) => word));
-  for (const { answer, dir, row, column } of grid.placements) {
-    for (let position = 0; position < answer.length; position++) {
-      const cellIndex = row * STRIDE + column + position * (dir === 'across' ? 1 : STRIDE);
-      if ((grid.canvas[cellIndex] ?? 0) >= CROSSING_FLAGS) continue;
-      for (const { word, offset } of letterIndex.get(answer.charAt(position)) ?? []) {
-        if (placedWords.has(word)) continue;
-        if (dir === 'across') offerMove(beam, grid, word, 'down', row - offset, column + position);
-        else offerMove(beam, grid, word, 'across', row + position, column - offset);
+  private getCrossingLines(lines: GridLines): GridLines {
+    return lines === this.rows ? this.columns : this.rows;
+  }
+
+  private loadGrid(grid: PartialGrid): void {
+    for (let part = this.loadedGrid; part; part = part.parent) {
+      part.word.isPlaced = false;
+      part.word.story.isUsed = false;
+    }
+    this.rows.clear();
+    this.columns.clear();
+    this.loadedGrid = grid;
+    for (let part: PartialGrid | null = grid; part; part = part.parent) {
+      const { word, lines, line, start } = part;
+      const crossingLines = this.getCrossingLines(lines);
+      word.isPlaced = true;
+      word.story.isUsed = true;
+      for (let offset = 0; offset < word.answer.length; offset++) {
+        const characterCode = word.answer.charCodeAt(offset);
+        lines.setLetter(line, start + offset, characterCode);
+        crossingLines.setLetter(start + offset, line, characterCode);
       }
     }
   }
-}
 
-function applyMove({ parent, placement, ...totals }: Move): PartialGrid {
-  const { answer, dir, row, column } = placement;
-  const canvas = parent.canvas.slice();
-  for (let offset = 0; offset < answer.length; offset++) {
-    const index = row * STRIDE + column + offset * (dir === 'across' ? 1 : STRIDE);
-    canvas[index] = (canvas[index] ?? 0) | answer.charCodeAt(offset) | DIRECTION_FLAGS[dir];
-  }
-  const postIds = [...parent.postIds, placement.word.postId];
-  return { ...totals, canvas, placements: [...parent.placements, placement], postIds };
+  /** Adds the loaded grid with `word` to the beam, if it is among the best. */
+  private readonly offerWord = (
+    word: Candidate,
+    lines: GridLines,
+    line: number,
+    start: number,
+    crossingCount: number,
+  ): void => {
+    const { length } = word.answer;
+    const crossingLines = this.getCrossingLines(lines);
+    const addedLength = Math.max(0, lines.start - start) + Math.max(0, start + length - lines.end);
+    const addedCellCount = addedLength * (crossingLines.end - crossingLines.start);
+    const score =
+      (this.loadedGrid?.score ?? 0) +
+      word.gain +
+      (word.story.isUsed ? 0 : SCORES.story) +
+      SCORES.furtherCrossing * (crossingCount - 1) +
+      SCORES.blockedCell * (addedCellCount - (length - crossingCount));
+
+    const { beam } = this;
+    let index = beam.length;
+    while (index > 0 && (beam[index - 1]?.score ?? 0) < score + EQUAL_SCORE_RANGE) index--;
+    if (index === BEAM_WIDTH) return;
+    // Grids of equal score are nearly always one grid, built in another order or transposed.
+    if (index < beam.length && score - (beam[index]?.score ?? 0) < EQUAL_SCORE_RANGE) return;
+    beam.splice(index, 0, { parent: this.loadedGrid, word, lines, line, start, score });
+    if (beam.length > BEAM_WIDTH) beam.pop();
+  };
 }
 
 /**
@@ -180,24 +161,15 @@ function applyMove({ parent, placement, ...totals }: Move): PartialGrid {
  * else no placements. The `value`s of `words` must all differ.
  */
 export function searchGrid(words: GridWord[], minWordCount: number): Placement[] {
-  const letterIndex = createLetterIndex(words);
-  const beam: Move[] = [];
-  for (const word of words) offerMove(beam, EMPTY_GRID, word, 'across', ORIGIN, ORIGIN);
-  let grids = beam.splice(0).map(applyMove);
+  const search = new GridSearch(createCandidates(words));
+  let grids = search.listFirstGrids();
   let bestGrid: PartialGrid | undefined;
   for (let wordCount = 2; wordCount <= MAX_PLACED_WORD_COUNT; wordCount++) {
-    for (const parent of grids) offerCrossings(beam, parent, letterIndex);
-    grids = beam.splice(0).map(applyMove);
+    grids = search.extendGrids(grids);
     const [grid] = grids;
     if (grid && wordCount >= minWordCount && grid.score > (bestGrid?.score ?? -Infinity)) {
       bestGrid = grid;
     }
   }
-  const { placements, bounds } = bestGrid ?? EMPTY_GRID;
-  return placements.map(({ answer, dir, row, column }) => ({
-    answer,
-    dir,
-    row: row - bounds.top,
-    column: column - bounds.left,
-  }));
+  return bestGrid ? search.listPlacements(bestGrid) : [];
 }

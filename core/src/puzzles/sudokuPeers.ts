@@ -1,13 +1,28 @@
+import { range } from 'es-toolkit';
+
 export const SUDOKU_CELL_COUNT = 81;
+/** A unit is a row, a column or a box, numbered in that order. */
+export const SUDOKU_UNIT_COUNT = 27;
 
-const CELL_INDEXES = Array.from({ length: SUDOKU_CELL_COUNT }, (_cell, index) => index);
+const CELL_INDEXES = range(SUDOKU_CELL_COUNT);
 
-function arePeers(first: number, second: number): boolean {
-  const getRow = (index: number) => Math.floor(index / 9);
-  const getBox = (index: number) => Math.floor(index / 27) * 3 + Math.floor((index % 9) / 3);
-  return (
-    getRow(first) === getRow(second) || first % 9 === second % 9 || getBox(first) === getBox(second)
-  );
+const UNIT_INDEXES = CELL_INDEXES.map((index) => ({
+  row: Math.floor(index / 9),
+  column: 9 + (index % 9),
+  box: 18 + Math.floor(index / 27) * 3 + Math.floor((index % 9) / 3),
+}));
+
+/** Returns the indexes of the three units of the cell at `index`. */
+export function getUnitIndexes(index: number): { row: number; column: number; box: number } {
+  const units = UNIT_INDEXES[index];
+  if (!units) throw new RangeError(`index must be 0-80, got ${index}`);
+  return units;
+}
+
+function arePeers(firstIndex: number, secondIndex: number): boolean {
+  const first = getUnitIndexes(firstIndex);
+  const second = getUnitIndexes(secondIndex);
+  return first.row === second.row || first.column === second.column || first.box === second.box;
 }
 
 const PEER_INDEXES = CELL_INDEXES.map((index) =>

@@ -1,0 +1,128 @@
+import { MAX_GRID_SIZE, type Placement } from './CrosswordGrid';
+
+/** The first word starts at this line and position, from which no grid can reach an edge. */
+export const ORIGIN = MAX_GRID_SIZE;
+const SIZE = 2 * MAX_GRID_SIZE + 1;
+const MIN_WORD_LENGTH = 3;
+
+/** An occurrence of a letter in a word. */
+interface LetterUse<Word> {
+  word: Word;
+  offset: number;
+  /** The length of the word. */
+  length: number;
+}
+
+/** By character code, the occurrences of the letter, in ascending order of `offset`. */
+type LetterIndex<Word> = LetterUse<Word>[][];
+
+interface CrossingWord {
+  answer: string;
+  isPlaced: boolean;
+}
+
+export function createLetterIndex<Word extends CrossingWord>(words: Word[]): LetterIndex<Word> {
+  const index: LetterIndex<Word> = [];
+  for (let offset = 0; offset < MAX_GRID_SIZE; offset++) {
+    for (const word of words) {
+      const { length } = word.answer;
+      if (offset < length)
+        (index[word.answer.charCodeAt(offset)] ??= []).push({ word, offset, length });
+    }
+  }
+  return index;
+}
+
+/** Returns -1 if `mask` is 0. */
+function getHighestBitIndex(mask: number): number {
+  return 31 - Math.clz32(mask);
+}
+
+function getLowestBitIndex(mask: number): number {
+  return getHighestBitIndex(mask & -mask);
+}
+
+/** Has the bits from `start` up to, but without, `end`. */
+function createRangeMask(start: number, end: number): number {
+  return (1 << end) - (1 << start);
+}
+
+/**
+ * A partial grid as words of one direction see it: its rows for `across`, its columns for `down`.
+ * A line has a bit mask of its filled positions, so one operation tests all cells of a word.
+ */
+export class GridLines {
+  /** The positions from `start` up to, but without, `end` hold all letters. */
+  start = ORIGIN;
+  end = ORIGIN + 1;
+  private readonly masks = new Int32Array(SIZE);
+  /** Character codes. A cell's value counts only if `masks` has its bit. */
+  private readonly letters = new Uint8Array(SIZE * SIZE);
+
+  constructor(readonly dir: Placement['dir']) {}
+
+  clear(): void {
+    this.masks.fill(0);
+    this.start = ORIGIN;
+    this.end = ORIGIN + 1;
+  }
+
+  setLetter(line: number, position: number, characterCode: number): void {
+    this.masks[line] = (this.masks[line] ?? 0) | (1 << position);
+    this.letters[line * SIZE + position] = characterCode;
+    if (position < this.start) this.start = position;
+    if (position >= this.end) this.end = position + 1;
+  }
+
+  /**
+   * Calls `onFit` once for each way in which an unplaced word fits into `line`: it crosses a word,
+   * touches none that it does not cross, and keeps the grid within `MAX_GRID_SIZE`.
+   */
+  findFits<Word extends CrossingWord>(
+    line: number,
+    letterIndex: LetterIndex<Word>,
+    onFit: (
+      word: Word,
+      lines: GridLines,
+      line: number,
+      start: number,
+      crossingCount: number,
+    ) => void,
+  ): void {
+    const filled = this.masks[line] ?? 0;
+    const inWords = filled & ((filled << 1) | (filled >> 1));
+    const besideWords = ((this.masks[line - 1] ?? 0) | (this.masks[line + 1] ?? 0)) & ~filled;
+    const outside = ~createRangeMask(this.end - MAX_GRID_SIZE, this.start + MAX_GRID_SIZE);
+    const blocked = inWords | besideWords | outside;
+
+    // Each loop takes the lowest bit of `anchors` as the first crossing of the new word.
+    for (let anchors = filled & ~inWords; anchors !== 0; anchors &= anchors - 1) {
+      const anchor = getLowestBitIndex(anchors);
+      const beforeAnchor = (1 << anchor) - 1;
+      const minStart = getHighestBitIndex((blocked | filled | (filled << 1)) & beforeAnchor) + 1;
+      const maxEnd = getLowestBitIndex(blocked & ~beforeAnchor);
+      if (maxEnd - minStart < MIN_WORD_LENGTH) continue;
+      for (const { word, offset, length } of letterIndex[this.letters[line * SIZE + anchor] ?? 0] ??
+        []) {
+        const start = anchor - offset;
+        const end = start + length;
+        if (start < minStart) break;
+        if (end > maxEnd || word.isPlaced || filled & (1 << end)) continue;
+        const crossingCount = this.countCrossings(line, start, word.answer);
+        if (crossingCount > 0) onFit(word, this, line, start, crossingCount);
+      }
+    }
+  }
+
+  /** Returns 0 if `answer` conflicts with a letter. */
+  private countCrossings(line: number, start: number, answer: string): number {
+    let crossings = (this.masks[line] ?? 0) & createRangeMask(start, start + answer.length);
+    let crossingCount = 0;
+    for (; crossings !== 0; crossings &= crossings - 1) {
+      const position = getLowestBitIndex(crossings);
+      if (this.letters[line * SIZE + position] !== answer.charCodeAt(position - start)) return 0;
+      crossingCount++;
+    }
+    return crossingCount;
+  }
+}
