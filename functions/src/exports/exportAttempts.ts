@@ -8,7 +8,7 @@ import { deletePdfsDurably } from '../media/deletePdfs';
 import type { FunctionServices } from '../services/FunctionServices';
 import { failExport } from './deleteExports';
 import {
-  enqueueBuild,
+  enqueueExportBuild,
   getExportPrefix,
   getExportReference,
   STALLED_BUILD_TIMEOUT_MS,
@@ -61,7 +61,7 @@ async function handleFailure(
   const record = await findDocument(getExportReference(services.db, request));
   if (record?.status !== 'building') return;
   // A removal has invalidated the attempt.
-  if (record.attemptId === null) return enqueueBuild(services.taskQueue, request);
+  if (record.attemptId === null) return enqueueExportBuild(services.taskQueue, request);
   if (record.attemptId !== attemptId) return;
   if (record.attemptCount >= MAX_ATTEMPT_COUNT) {
     await failExport(services, request, (current) => current.attemptId === attemptId);

@@ -30,7 +30,7 @@ export const renderExportPdfsTask = {
 export const PDF_PROGRESS_SHARE = 0.5;
 
 /** Enqueues the first task of a build. */
-export function enqueueBuild(taskQueue: TaskQueue, request: ExportRequest): Promise<void> {
+export function enqueueExportBuild(taskQueue: TaskQueue, request: ExportRequest): Promise<void> {
   const { circleId } = request;
   return circleId === null
     ? taskQueue.enqueue(buildDataExportTask, request)

@@ -8,7 +8,7 @@ import type { Call } from '../shared/createCallable';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimits';
 import { failExport } from './deleteExports';
 import {
-  enqueueBuild,
+  enqueueExportBuild,
   getExportReference,
   requireExportAccess,
   STALLED_BUILD_TIMEOUT_MS,
@@ -56,7 +56,7 @@ export async function requestDataExport(
   const refundRateLimit = await consumeRateLimit(services, BUILD_LIMIT, exportId);
   if (!(await recordBuild(services, key))) return refundRateLimit();
   try {
-    await enqueueBuild(services.taskQueue, { ...request, userId });
+    await enqueueExportBuild(services.taskQueue, { ...request, userId });
   } catch (error) {
     await failExport(services, key, ({ attemptId }) => attemptId === null);
     throw error;

@@ -25,7 +25,12 @@ export interface DeletionForm {
   error?: DeletionPageError;
 }
 
-function createPage(language: Language, headline: string, lead: string, content?: Html): Page {
+function createDeletionPage(
+  language: Language,
+  headline: string,
+  lead: string,
+  content?: Html,
+): Page {
   const kicker = LEGAL_PAGE_TEXTS[language].deletionTitle;
   return {
     language,
@@ -71,7 +76,7 @@ export function renderAddressStep(language: Language, { email, error }: Deletion
     <p class="note">${texts.lostMailbox}</p>
     ${renderConsequences(language)}
     <section><p>${deletion.backups}</p></section>`;
-  return createPage(language, texts.addressHeadline, deletion.intro, content);
+  return createDeletionPage(language, texts.addressHeadline, deletion.intro, content);
 }
 
 export function renderCodeStep(language: Language, form: DeletionForm): Page {
@@ -102,10 +107,15 @@ export function renderCodeStep(language: Language, form: DeletionForm): Page {
       <button class="button final">${submit}</button>
     </form>
     <p class="note"><a href="${DELETION_PATH}?lang=${language}">${texts.restart}</a></p>`;
-  return createPage(language, texts.codeHeadline, texts.formatCodeLead(form.email), content);
+  return createDeletionPage(
+    language,
+    texts.codeHeadline,
+    texts.formatCodeLead(form.email),
+    content,
+  );
 }
 
 export function renderResultStep(language: Language, result: 'deleted' | 'missing'): Page {
   const texts = LEGAL_PAGE_TEXTS[language];
-  return createPage(language, texts[`${result}Headline`], texts[`${result}Lead`]);
+  return createDeletionPage(language, texts[`${result}Headline`], texts[`${result}Lead`]);
 }

@@ -56,7 +56,7 @@ const EDITOR_DECISIONS: Record<Report['status'], string> = {
   removed: 'Removed',
 };
 
-function createPage(headline: string, lead: string, content?: Html): Page {
+function createReviewPage(headline: string, lead: string, content?: Html): Page {
   const body = renderSheet({ kicker: 'Report', headline, lead }, content);
   return { language: 'en', title: headline, stylesheet: STYLESHEET, body };
 }
@@ -114,18 +114,21 @@ export function renderReviewPage(review: Review, path: string): Page {
     : 'The item has already been removed.';
   const content = html`${renderFacts(review)} ${preview && renderItem(preview, path)}
   ${DECISIONS.map((decision) => renderDecisionForm(decision, path))}`;
-  return createPage(`A reported ${report.targetType}`, lead, content);
+  return createReviewPage(`A reported ${report.targetType}`, lead, content);
 }
 
 export function renderDecisionPage(decision: Decision): Page {
-  return createPage('Done', DECISION_TEXTS[decision].result);
+  return createReviewPage('Done', DECISION_TEXTS[decision].result);
 }
 
 export function renderUnconfirmedPage(): Page {
-  return createPage('Nothing was removed', 'Go back, and tick the box above the button first.');
+  return createReviewPage(
+    'Nothing was removed',
+    'Go back, and tick the box above the button first.',
+  );
 }
 
 export function renderClosedPage(): Page {
   const lead = `It has been decided or deleted, or is more than ${OPERATOR_REVIEW_DAYS} days old.`;
-  return createPage('This report is closed', lead);
+  return createReviewPage('This report is closed', lead);
 }

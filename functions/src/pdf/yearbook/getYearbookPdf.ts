@@ -44,7 +44,10 @@ function findOrRecordBuild(
   });
 }
 
-async function enqueueBuild(services: FunctionServices, request: BuildRequest): Promise<void> {
+async function enqueueYearbookBuild(
+  services: FunctionServices,
+  request: BuildRequest,
+): Promise<void> {
   try {
     await services.taskQueue.enqueue(buildYearbookTask, request);
   } catch (error) {
@@ -78,7 +81,7 @@ export async function getYearbookPdf(
   const build = await findOrRecordBuild(services, request, pdfKey);
   switch (build?.status) {
     case undefined:
-      await enqueueBuild(services, request);
+      await enqueueYearbookBuild(services, request);
       return { status: 'building', progress: 0 };
     case 'building':
       return { status: 'building', progress: build.progress };
