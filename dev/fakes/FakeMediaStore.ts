@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Writable } from 'node:stream';
 
@@ -32,8 +32,10 @@ export class FakeMediaStore implements MediaStore {
     });
   }
 
+  /** An asynchronous read takes four trips to the thread pool, which cost more than reading a photo. */
   async getBytes(key: string): Promise<Buffer | null> {
-    return (await this.hasKey(key)) ? readFile(this.getPath(key)) : null;
+    const filePath = this.getPath(key);
+    return existsSync(filePath) ? readFileSync(filePath) : null;
   }
 
   async getSize(key: string): Promise<number | null> {
