@@ -15,7 +15,10 @@ export function renderGiftCard(
   const { name: title, language } = circle;
   return renderPages(
     [layoutGiftCard(circle, invite, paperSize)],
-    { title, language, style: 'celebration', loadPhoto: async () => null },
+    {
+      paper: { title, language, style: 'celebration', accentColor: null },
+      loadPhoto: async () => null,
+    },
     output,
   );
 }

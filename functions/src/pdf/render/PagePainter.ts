@@ -11,12 +11,12 @@ import type { ColorRole, Palette } from '@inkfold/core/typesetting/paperStyles';
 import { getLineCenter } from '@inkfold/core/typesetting/text/createLine';
 
 import { findEmojiPath } from '../text/findEmojiPath';
+import { formatColor, formatNumber } from '../text/pdfSyntax';
 import { shapeText, sumWidths, type ShapedSegment } from '../text/shapeText';
 import type { TextWriter } from '../text/TextWriter';
 import { wrapNativeText } from '../text/wrapNativeText';
-
-/** JPEG bytes by element. A photo without bytes prints as a placeholder. */
-export type PagePhotos = ReadonlyMap<PhotoElement, Buffer | null>;
+import type { PaperDocument } from './PaperDocument';
+import type { PagePhotos, PhotoSource } from './PhotoLoader';
 
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 /** From the middle of a line box down to the baseline, in em. */
@@ -28,7 +28,7 @@ const PLACEHOLDER_ICON = { size: 24, data: 'M2 4H22V20H2ZM2 17L8 10L13 15L16 12L
 /** Draws laid-out pages into a PDFKit document. It makes no layout decisions. */
 export class PagePainter {
   constructor(
-    private readonly document: PDFKit.PDFDocument,
+    private readonly document: PaperDocument,
     private readonly textWriter: TextWriter,
     private readonly palette: Palette,
   ) {}
@@ -36,7 +36,7 @@ export class PagePainter {
   drawPage(page: Page, photos: PagePhotos): void {
     this.document.addPage({ size: [page.width, page.height], margin: 0 });
     for (const element of page.elements) {
-      if (element.kind !== 'line') this.textWriter.flush();
+      if (element.kind !== 'line') this.textWriter.endText();
       switch (element.kind) {
         case 'line':
           if (element.isUpsideDown) this.drawUpsideDownLine(element);
@@ -57,7 +57,8 @@ export class PagePainter {
           break;
       }
     }
-    this.textWriter.flush();
+    this.textWriter.endText();
+    this.document.endPage();
   }
 
   private drawLine(line: LineElement): void {
@@ -66,21 +67,17 @@ export class PagePainter {
 
   private drawUpsideDownLine(line: LineElement): void {
     const { x, y } = getLineCenter(line);
-    this.textWriter.flush();
+    this.textWriter.endText();
     this.document.save().rotate(180, { origin: [x, y] });
     this.drawLine(line);
-    this.textWriter.flush();
+    this.textWriter.endText();
     this.document.restore();
   }
 
   private drawRun(line: LineElement, run: TextRun): void {
-    const { baseline, fontSize, tracking, wordSpacing, scaleX } = line;
-    const color = this.palette[line.color];
+    if (run.kind === 'text') return this.textWriter.writeRun(line, run, this.palette[line.color]);
+    const { baseline, fontSize } = line;
     const x = line.x + run.x;
-    if (run.kind === 'text') {
-      const style = { fontSize, color, tracking, wordSpacing, scaleX };
-      return this.textWriter.writeRun(run, x, baseline, style);
-    }
     const emojiPath = run.kind === 'emoji' ? findEmojiPath(run.text) : null;
     if (emojiPath)
       return this.textWriter.writeEmoji(emojiPath, x + run.width / 2, baseline, fontSize);
@@ -123,26 +120,24 @@ export class PagePainter {
     });
   }
 
-  private drawPhoto(element: PhotoElement, bytes: Buffer | null): void {
-    if (bytes === null) return this.drawPlaceholder(element);
+  private drawPhoto(element: PhotoElement, source: PhotoSource | null): void {
+    if (source === null) return this.drawPlaceholder(element);
     const { x, y, crop } = element;
     const width = element.width / crop.width;
     const height = element.height / crop.height;
     this.document.save().rect(x, y, element.width, element.height).clip();
-    this.document.image(bytes, x - crop.x * width, y - crop.y * height, { width, height });
+    this.document.image(source, x - crop.x * width, y - crop.y * height, { width, height });
     this.document.restore();
   }
 
-  private drawPortrait({ x, y, width }: PhotoElement, bytes: Buffer | null): void {
-    if (bytes === null) return;
-    // PDFKit embeds a data URI once, but a `Buffer` at each use.
-    const dataUri = `data:image/jpeg;base64,${bytes.toString('base64')}`;
+  private drawPortrait({ x, y, width }: PhotoElement, source: PhotoSource | null): void {
+    if (source === null) return;
     const radius = width / 2;
     this.document
       .save()
       .circle(x + radius, y + radius, radius)
       .clip();
-    this.document.image(dataUri, x, y, { width, height: width });
+    this.document.image(source, x, y, { width, height: width });
     this.document.restore();
   }
 
@@ -161,7 +156,8 @@ export class PagePainter {
   }
 
   private fillRect({ x, y, width, height }: Rect, color: string): void {
-    this.document.rect(x, y, width, height).fill(color);
+    const operands = [x, y, width, height].map(formatNumber).join(' ');
+    this.document.addContent(`${formatColor(color)} rg ${operands} re f`);
   }
 
   private drawPath(path: Omit<PathElement, 'kind' | 'width' | 'height'>): void {

@@ -17,8 +17,7 @@ export async function renderContent(
   { paperSize, hasExpiredPhotos, ...options }: ContentRenderOptions,
   output: Writable,
 ): Promise<void> {
-  const { title, language, style, accentColor } = content;
   const geometry = { medium: 'print', paperSize } as const;
   const pages = layoutPageSequence(content, { geometry, hasExpiredPhotos });
-  await renderPages(pages, { ...options, title, language, style, accentColor }, output);
+  await renderPages(pages, { ...options, paper: content }, output);
 }

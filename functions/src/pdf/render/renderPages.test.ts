@@ -1,4 +1,4 @@
-import { Writable } from 'node:stream';
+import { PassThrough, Writable } from 'node:stream';
 
 import { measureText } from '@inkfold/core/typesetting/text/measureText';
 
@@ -8,9 +8,7 @@ import { renderPages } from './renderPages';
 
 const FONT_ID = 'SourceSerif4_400Regular';
 const OPTIONS = {
-  title: 'Home Times',
-  language: 'en',
-  style: 'classic',
+  paper: { title: 'Home Times', language: 'en', style: 'classic', accentColor: null },
   loadPhoto: async () => null,
 };
 const PHOTO = {
@@ -93,6 +91,28 @@ describe('renderPages', () => {
     },
   );
 
+  it('draws a line with common and uncommon characters at its measured width', async () => {
+    const text = 'AVA Győző Наталья To fly';
+    const bytes = await renderPdf([createPage([createLine(text, { wordSpacing: 2 })])]);
+
+    const wordBoxes = [
+      ...runPdfTool('pdftotext', bytes, ['-bbox', '-', '-']).matchAll(/xMax="(.+?)"/g),
+    ];
+    expect(Number(wordBoxes.at(-1)[1])).toBeCloseTo(20 + measureText(text, FONT_ID) * 10 + 8, 1);
+  });
+
+  it('keeps every line of a page whose content outgrows the initial buffer', async () => {
+    const lines = Array.from({ length: 1000 }, (_value, index) =>
+      createLine(`Line ${index}`, { baseline: 20 + 12 * index }),
+    );
+
+    const bytes = await renderPdf([createPage(lines, { height: 12100 })]);
+
+    expect(runPdfTool('pdftotext', bytes, ['-raw', '-', '-']).trim().split('\n')).toEqual(
+      lines.map(({ runs }) => runs[0].text),
+    );
+  });
+
   it('scales a line horizontally by scaleX', async () => {
     const text = 'Unfortunately';
     const bytes = await renderPdf([createPage([createLine(text, { scaleX: 1.5 })])]);
@@ -125,6 +145,28 @@ describe('renderPages', () => {
 
     expect(loadPhoto.mock.calls).toEqual([['key-1', 520]]);
     expect(countJpegs(bytes)).toBe(1);
+  });
+
+  it('loads and embeds a repeated portrait once', async () => {
+    const loadPhoto = jest.fn(() => createTestImage().jpeg().toBuffer());
+    const page = createPage([{ ...PHOTO, isRound: true }]);
+
+    const bytes = await renderPdf(Array(20).fill(page), { loadPhoto });
+
+    expect(loadPhoto).toHaveBeenCalledTimes(1);
+    expect(countJpegs(bytes)).toBe(1);
+  });
+
+  it('destroys the output without finishing it when a photo fails to load', async () => {
+    const loadPhoto = () => Promise.reject(new Error('Unavailable'));
+    const output = new PassThrough();
+    const pages = Array(20).fill(createPage([PHOTO]));
+
+    await expect(renderPages(pages, { ...OPTIONS, loadPhoto }, output)).rejects.toThrow(
+      'Unavailable',
+    );
+
+    expect(output).toMatchObject({ destroyed: true, writableEnded: false });
   });
 
   it('finishes the document when a photo has no bytes', async () => {

@@ -1,41 +1,33 @@
 import type { Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished } from 'node:stream/promises';
 
-import type { RenditionSize } from '@inkfold/core/contracts/media';
-import type { Language, PaperStyleId } from '@inkfold/core/primitives';
+import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { Page } from '@inkfold/core/typesetting/Page';
 import { getPalette } from '@inkfold/core/typesetting/paperStyles';
-import PDFDocument from 'pdfkit';
+import { pMapIterable } from 'p-map';
 
+import { DocumentFonts } from '../text/DocumentFonts';
 import { TextWriter } from '../text/TextWriter';
 import type { PageSequence } from './layoutPageSequence';
-import { PagePainter, type PagePhotos } from './PagePainter';
-import { selectRenditionSize } from './selectRenditionSize';
+import { PagePainter } from './PagePainter';
+import { PaperDocument } from './PaperDocument';
+import { PhotoLoader, type LoadPhoto } from './PhotoLoader';
+import { writeChunks } from './writeChunks';
 
-/** Resolves with JPEG bytes, or with null for a photo that prints as a placeholder. */
-export type LoadPhoto = (key: string, size: RenditionSize) => Promise<Buffer | null>;
+/** What a PDF shows of its paper beyond the laid-out pages. */
+type PaperDesign = Pick<IssueContent, 'title' | 'language' | 'style' | 'accentColor'>;
 
 export interface RenderOptions {
-  title: string;
-  language: Language;
-  style: PaperStyleId;
-  accentColor?: string | null;
+  paper: PaperDesign;
   loadPhoto: LoadPhoto;
   /** Receives the finished fraction of the pages. A rejection aborts the rendering. */
   onProgress?: (progress: number) => Promise<void>;
 }
 
-/** The photos of this many pages load concurrently, and no others are held in memory. */
-const PAGE_BATCH_SIZE = 8;
-
-async function loadPhotos(pages: readonly Page[], loadPhoto: LoadPhoto): Promise<PagePhotos> {
-  const elements = pages.flatMap((page) => page.elements.filter((item) => item.kind === 'photo'));
-  const entries = elements.map(
-    async (element) =>
-      [element, await loadPhoto(element.photo.key, selectRenditionSize(element))] as const,
-  );
-  return new Map(await Promise.all(entries));
-}
+/** The photos of this many pages load concurrently, ahead of the drawing. */
+const PREFETCH_PAGE_COUNT = 8;
+/** This many pages are written together. */
+const BATCH_PAGE_COUNT = 4;
 
 /** Stories are nested in the section that precedes them. */
 function addBookmarks({ outline }: PDFKit.PDFDocument, page: Page, section: PDFKit.PDFOutline) {
@@ -60,57 +52,50 @@ function addLinks(document: PDFKit.PDFDocument, page: Page): void {
   }
 }
 
-function* generateBatches(pages: PageSequence): Generator<Page[]> {
-  let batch: Page[] = [];
-  for (const page of pages) {
-    batch.push(page);
-    if (batch.length < PAGE_BATCH_SIZE) continue;
-    yield batch;
-    batch = [];
-  }
-  if (batch.length > 0) yield batch;
+function prefetchPhotos(pages: PageSequence, loadPhoto: LoadPhoto) {
+  const photoLoader = new PhotoLoader(loadPhoto);
+  return pMapIterable(
+    pages,
+    async (page) => ({ page, photos: await photoLoader.loadPhotos(page) }),
+    { concurrency: PREFETCH_PAGE_COUNT },
+  );
 }
 
-async function* generateChunks(pages: PageSequence, options: RenderOptions) {
-  const document = new PDFDocument({
-    pdfVersion: '1.4',
-    autoFirstPage: false,
-    // `TextWriter` embeds the fonts, so PDFKit need not load its default one.
-    font: '',
-    lang: options.language,
-    displayTitle: true,
-    info: { Title: options.title, Creator: 'Inkfold' },
-  });
-  const textWriter = new TextWriter(document);
-  const painter = new PagePainter(
-    document,
-    textWriter,
-    getPalette(options.style, 'print', options.accentColor),
-  );
+async function writeDocument(pages: PageSequence, options: RenderOptions, output: Writable) {
+  const { title, language, style, accentColor } = options.paper;
+  const document = new PaperDocument(title, language);
+  const fonts = new DocumentFonts(document);
+  const palette = getPalette(style, 'print', accentColor);
+  const painter = new PagePainter(document, new TextWriter(document, fonts), palette);
   let section = document.outline;
   let drawnPageCount = 0;
-  for (const batch of generateBatches(pages)) {
-    const photos = await loadPhotos(batch, options.loadPhoto);
-    for (const page of batch) {
-      painter.drawPage(page, photos);
-      addLinks(document, page);
-      section = addBookmarks(document, page, section);
-    }
-    // PDFKit ignores backpressure, so the next batch is drawn only when the output takes this one.
-    yield document.read() ?? Buffer.alloc(0);
-    drawnPageCount += batch.length;
+  for await (const { page, photos } of prefetchPhotos(pages, options.loadPhoto)) {
+    painter.drawPage(page, photos);
+    addLinks(document, page);
+    section = addBookmarks(document, page, section);
+    drawnPageCount++;
+    if (drawnPageCount % BATCH_PAGE_COUNT === 0) await writeChunks(output, document.takeChunks());
     await options.onProgress?.(drawnPageCount / pages.length);
   }
-  textWriter.embedFonts();
+  fonts.embed();
   document.end();
-  yield* document;
+  await writeChunks(output, document.takeChunks());
+  output.end();
 }
 
-/** Streams `pages` as a PDF to `output`, and resolves when `output` has finished. */
+/** Streams `pages` as a PDF to `output`, and resolves when it has finished. A failure destroys it. */
 export async function renderPages(
   pages: PageSequence,
   options: RenderOptions,
   output: Writable,
 ): Promise<void> {
-  await pipeline(generateChunks(pages, options), output);
+  try {
+    await Promise.all([
+      finished(output, { readable: false }),
+      writeDocument(pages, options, output),
+    ]);
+  } catch (error) {
+    output.destroy(error instanceof Error ? error : undefined);
+    throw error;
+  }
 }

@@ -12,7 +12,6 @@ export async function renderYearbook(
   { paperSize, ...options }: Omit<ContentRenderOptions, 'hasExpiredPhotos'>,
   output: Writable,
 ): Promise<void> {
-  const { title, language, style, accentColor } = yearbook.paper;
   const pages = layoutYearbook(yearbook, paperSize);
-  await renderPages(pages, { ...options, title, language, style, accentColor }, output);
+  await renderPages(pages, { ...options, paper: yearbook.paper }, output);
 }

@@ -1,112 +1,112 @@
 import type { FontId } from '@inkfold/core/typesetting/fonts';
+import type { LineElement } from '@inkfold/core/typesetting/Page';
 import { measureText } from '@inkfold/core/typesetting/text/measureText';
-import type { Glyph } from 'fontkit';
+import { memoize } from 'es-toolkit';
 
-import { GLYPH_UNITS_PER_EM, type EmbeddedFont } from './EmbeddedFont';
+import type { ContentStream } from './ContentStream';
+import { LIGATURES } from './findGlyph';
+import { GLYPH_UNITS_PER_EM } from './FontSubset';
+import { formatLiteralCode } from './pdfSyntax';
+
+export interface SubsetGlyph {
+  code: number;
+  /** In glyph units. */
+  width: number;
+}
+
+export interface TextRange {
+  text: string;
+  start: number;
+  end: number;
+}
+
+/** `text` is one character or a ligature's letters. */
+type FindSubsetGlyph = (text: string) => SubsetGlyph | null;
+
+interface KernedGlyph {
+  text: string;
+  width: number;
+  literalCode: string;
+  /** `literalCode` followed by its kerning, by the next character's code. */
+  encodings: Map<number, string>;
+}
 
 const SPACE_CODE = 0x20;
 const F_CODE = 0x66;
-/** By the code of the letter that follows `f`. */
-const LIGATURES = new Map([
-  [0x69, { text: 'fi', code: 0xfb01 }],
-  [0x6c, { text: 'fl', code: 0xfb02 }],
-]);
+/** Stands for the next character at the end of a run. */
+const END_CODE = 0;
+const MISSING_GLYPH: SubsetGlyph = { code: 0, width: 0 };
+
+function createKernedGlyph(text: string, { code, width }: SubsetGlyph): KernedGlyph {
+  return { text, width, literalCode: formatLiteralCode(code), encodings: new Map() };
+}
+
+/** Interrupts a literal string in the operand of `TJ`, and moves the next glyph to the left. */
+function formatOffset(glyphUnits: number): string {
+  const offset = Math.round(glyphUnits);
+  return offset === 0 ? '' : `)${offset}(`;
+}
 
 /**
- * Encodes text in a paper font as the operand of `TJ`. Kerning comes from the engine's tables, so a
- * run is exactly as wide as the engine measured it, and needs no OpenType shaping.
+ * Encodes text in a paper font as the operand of `TJ`. PDFKit's `text` would shape and measure each
+ * line again. Here kerning comes from the engine's tables, so a run is exactly as wide as the engine
+ * measured it.
  */
 export class RunEncoder {
-  /** By the pair of a glyph's character code and the next character's. */
-  private readonly encodedGlyphs = new Map<number, string>();
-  /** Words that a space follows. */
-  private readonly ligatedWords = new Map<string, string>();
-  private readonly unligatedWords = new Map<string, string>();
+  /** By character code. */
+  private readonly glyphs = new Map<number, KernedGlyph>();
+  private readonly getLigature = memoize((letters: string) => {
+    const glyph = this.findSubsetGlyph(letters);
+    return glyph && createKernedGlyph(letters, glyph);
+  });
 
   constructor(
-    readonly embeddedFont: EmbeddedFont,
     private readonly fontId: FontId,
+    private readonly findSubsetGlyph: FindSubsetGlyph,
   ) {}
 
-  /** `wordSpacing` is in em. */
-  encodeText(text: string, wordSpacing: number, hasLigatures: boolean): string {
-    const spaceOffset = `)${Math.round(-wordSpacing * GLYPH_UNITS_PER_EM)}(`;
-    const words = text.split(' ');
-    const parts = words.map((word, index) => {
-      const nextWord = words[index + 1];
-      if (nextWord === undefined) return this.encodeCharacters(word, '', hasLigatures);
-      const space = this.getEncodedGlyph(SPACE_CODE, ' ', nextWord.charAt(0));
-      return this.getEncodedWord(word, hasLigatures) + space;
-    });
-    return `[(${parts.join(spaceOffset)})]`;
-  }
-
-  private getEncodedWord(word: string, hasLigatures: boolean): string {
-    const cache = hasLigatures ? this.ligatedWords : this.unligatedWords;
-    let encodedWord = cache.get(word);
-    if (encodedWord === undefined) {
-      encodedWord = this.encodeCharacters(word, ' ', hasLigatures);
-      cache.set(word, encodedWord);
-    }
-    return encodedWord;
-  }
-
-  /** `followingCharacter` decides the kerning of the last glyph. */
-  private encodeCharacters(
-    text: string,
-    followingCharacter: string,
-    hasLigatures: boolean,
-  ): string {
-    const glyphs: string[] = [];
-    let index = 0;
-    while (index < text.length) {
+  /** Writes `TJ` for the characters of `text` from `start` to `end`, kerned against the next one. */
+  writeText(
+    content: ContentStream,
+    { text, start, end }: TextRange,
+    { fontSize, tracking, wordSpacing }: LineElement,
+  ): void {
+    const spaceOffset = formatOffset((-wordSpacing / fontSize) * GLYPH_UNITS_PER_EM);
+    const hasLigatures = tracking === 0;
+    content.write('[(');
+    for (let index = start; index < end;) {
       const code = text.charCodeAt(index);
-      const ligature = hasLigatures && code === F_CODE ? this.findLigature(text, index) : undefined;
-      const characters = ligature?.text ?? text.charAt(index);
-      index += characters.length;
-      glyphs.push(
-        this.getEncodedGlyph(
-          ligature?.code ?? code,
-          characters,
-          text.charAt(index) || followingCharacter,
-        ),
-      );
+      const ligature = hasLigatures && code === F_CODE ? this.findLigature(text, index) : null;
+      const glyph = ligature ?? this.glyphs.get(code) ?? this.loadCharacter(code);
+      index += glyph.text.length;
+      const nextCode = index < text.length ? text.charCodeAt(index) : END_CODE;
+      content.write(glyph.encodings.get(nextCode) ?? this.encodeGlyph(glyph, nextCode));
+      if (code === SPACE_CODE) content.write(spaceOffset);
     }
-    return glyphs.join('');
+    content.write(')]TJ\n');
   }
 
-  private findLigature(text: string, index: number) {
-    const ligature = LIGATURES.get(text.charCodeAt(index + 1));
-    return ligature && this.embeddedFont.font.hasGlyphForCodePoint(ligature.code)
-      ? ligature
-      : undefined;
+  private findLigature(text: string, index: number): KernedGlyph | null {
+    const letters = text.slice(index, index + 2);
+    return LIGATURES.has(letters) ? this.getLigature(letters) : null;
   }
 
-  private getEncodedGlyph(code: number, characters: string, nextCharacter: string): string {
-    const key = (code << 16) | nextCharacter.charCodeAt(0);
-    const cachedGlyph = this.encodedGlyphs.get(key);
-    if (cachedGlyph !== undefined) return cachedGlyph;
-    const encodedGlyph = this.encodeGlyph(
-      this.getGlyph(code, characters),
-      characters,
-      nextCharacter,
-    );
-    this.encodedGlyphs.set(key, encodedGlyph);
-    return encodedGlyph;
+  private loadCharacter(code: number): KernedGlyph {
+    const text = String.fromCharCode(code);
+    const glyph = createKernedGlyph(text, this.findSubsetGlyph(text) ?? MISSING_GLYPH);
+    this.glyphs.set(code, glyph);
+    return glyph;
   }
 
-  /** The glyph carries `characters`, so that a copied ligature yields its letters. */
-  private getGlyph(code: number, characters: string): Glyph {
-    const { font } = this.embeddedFont;
-    const codePoints = [...characters].map((character) => character.charCodeAt(0));
-    return font.getGlyph(font.glyphForCodePoint(code).id, codePoints);
+  private encodeGlyph(glyph: KernedGlyph, nextCode: number): string {
+    const nextCharacter = nextCode === END_CODE ? '' : String.fromCharCode(nextCode);
+    const advance = this.getWidth(glyph.text + nextCharacter) - this.getWidth(nextCharacter);
+    const encoding = glyph.literalCode + formatOffset(glyph.width - advance);
+    glyph.encodings.set(nextCode, encoding);
+    return encoding;
   }
 
-  private encodeGlyph(glyph: Glyph, characters: string, nextCharacter: string): string {
-    const getWidth = (text: string) => (measureText(text, this.fontId) ?? 0) * GLYPH_UNITS_PER_EM;
-    const advance = getWidth(characters + nextCharacter) - getWidth(nextCharacter);
-    const offset = Math.round(glyph.advanceWidth * this.embeddedFont.scale - advance);
-    const code = this.embeddedFont.encodeGlyph(glyph);
-    return offset === 0 ? code : `${code})${offset}(`;
+  private getWidth(text: string): number {
+    return (measureText(text, this.fontId) ?? 0) * GLYPH_UNITS_PER_EM;
   }
 }
