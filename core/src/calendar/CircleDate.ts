@@ -46,7 +46,7 @@ export function getEventDate(eventTime: string): string {
 function listPrintableDates(dates: CircleDate[]): CircleDate[] {
   return dates
     .map((circleDate) => ({ ...circleDate, title: normalizeLine(circleDate.title) }))
-    .filter(({ title, date }) => title !== '' && isValidDate(date));
+    .filter(({ title, date }) => title !== '' && date !== '' && isValidDate(date));
 }
 
 /** In a club, a match and a team's event are fixtures. */

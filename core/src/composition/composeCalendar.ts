@@ -58,6 +58,7 @@ export function composeCalendar(calendar: Calendar, teams: Team[]): CalendarEntr
 }
 
 export function composeFixtures(calendar: Calendar, teams: Team[]): FixtureEntry[] {
+  if (!calendar.dates.some(({ isFixture }) => isFixture)) return [];
   const entries = listDueFixtures(calendar).map(({ circleDates: [circleDate], date }) => {
     const { id, authorId, title, details } = circleDate;
     const homeOrAway = details?.homeOrAway ?? null;

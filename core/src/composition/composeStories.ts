@@ -44,18 +44,15 @@ export function composeStories(input: CompositionInput): Story[] {
       if (!author) return [];
       const kind = getPrintedKind(post.kind, input.circle);
       const photos = listPhotos(post, input);
-      return composeStory(
-        { ...post, kind },
-        {
-          id: post.id,
-          authorId: post.authorId,
-          authorName: author.displayName,
-          portrait: author.portrait,
-          teamName: teamNames.get(post.teamId) ?? '',
-          photos,
-          captions: photos.map(({ key }) => getCaption(post, key)),
-        },
-      );
+      return composeStory(kind === post.kind ? post : { ...post, kind }, {
+        id: post.id,
+        authorId: post.authorId,
+        authorName: author.displayName,
+        portrait: author.portrait,
+        teamName: teamNames.get(post.teamId) ?? '',
+        photos,
+        captions: photos.map(({ key }) => getCaption(post, key)),
+      });
     })
     .filter(hasContent);
   return markSeries(stories, input.posts);

@@ -20,7 +20,7 @@ const NORMALIZERS = {
   venue: (value: string) => venueSchema.safeParse(value).data ?? '',
 };
 
-/** Converts a post to its printed form, for both the publication and the composer's preview. */
+/** Converts a post to its printed form, for a publication or a correction. */
 export function composeStory(
   post: PostFields,
   context: Pick<
@@ -29,15 +29,17 @@ export function composeStory(
   >,
 ): Story {
   return createStory({
-    ...context,
-    ...mapKindFields((name) =>
-      post[name] ? NORMALIZERS[KIND_FIELDS[name].format](post[name]) : '',
-    ),
+    id: context.id,
+    authorId: context.authorId,
+    portrait: context.portrait,
+    teamName: context.teamName,
+    photos: context.photos,
     authorName: normalizeLine(context.authorName),
     captions: context.captions.map(normalizeLine),
     kind: post.kind,
     headline: normalizeLine(post.headline),
     body: normalizeText(post.body),
     bylineName: normalizeLine(post.bylineName),
+    ...mapKindFields((name) => post[name] && NORMALIZERS[KIND_FIELDS[name].format](post[name])),
   });
 }

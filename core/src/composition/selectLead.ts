@@ -78,5 +78,5 @@ export function selectLead(allStories: Story[], input: CompositionInput): Story 
     (story) => -getSize(story),
   ]);
   const hasHeadline = (story: Story) => splitPost(story, input.circle.language).headline !== null;
-  return (finalists.length > 1 ? finalists.find(hasHeadline) : null) ?? finalists[0] ?? null;
+  return finalists.find(hasHeadline) ?? finalists[0] ?? null;
 }

@@ -1,14 +1,14 @@
-import { once } from 'es-toolkit';
+import { cloneDeep, once } from 'es-toolkit';
 
 import { issueContentSchema, storySchema, type IssueContent, type Story } from './IssueContent';
 
 type RequiredContent = Pick<IssueContent, 'title' | 'date' | 'language' | 'style'>;
 
-const defaultsSchema = issueContentSchema.omit({ title: true, date: true });
+const getEmptyContent = once(() => issueContentSchema.omit({ title: true, date: true }).parse({}));
 
 /** Returns a weekly issue in which every section that `fields` omits is empty. */
 export function createIssueContent(fields: RequiredContent & Partial<IssueContent>): IssueContent {
-  return { ...defaultsSchema.parse({}), ...fields };
+  return { ...cloneDeep(getEmptyContent()), ...fields };
 }
 
 const getEmptyStory = once(() => storySchema.parse({ id: '' }));
