@@ -21,13 +21,18 @@ interface CrossingWord {
   isPlaced: boolean;
 }
 
+interface FitReceiver<Word> {
+  offerWord(word: Word, lines: GridLines, line: number, start: number, crossingCount: number): void;
+}
+
 export function createLetterIndex<Word extends CrossingWord>(words: Word[]): LetterIndex<Word> {
   const index: LetterIndex<Word> = [];
   for (let offset = 0; offset < MAX_GRID_SIZE; offset++) {
     for (const word of words) {
       const { length } = word.answer;
-      if (offset < length)
-        (index[word.answer.charCodeAt(offset)] ??= []).push({ word, offset, length });
+      if (offset >= length) continue;
+      const letterUses = (index[word.answer.charCodeAt(offset)] ??= []);
+      letterUses.push({ word, offset, length });
     }
   }
   return index;
@@ -42,7 +47,7 @@ function getLowestBitIndex(mask: number): number {
   return getHighestBitIndex(mask & -mask);
 }
 
-/** Has the bits from `start` up to, but without, `end`. */
+/** Sets the bits from `start` to `end`, exclusive. */
 function createRangeMask(start: number, end: number): number {
   return (1 << end) - (1 << start);
 }
@@ -52,7 +57,7 @@ function createRangeMask(start: number, end: number): number {
  * A line has a bit mask of its filled positions, so one operation tests all cells of a word.
  */
 export class GridLines {
-  /** The positions from `start` up to, but without, `end` hold all letters. */
+  /** The positions from `start` to `end`, exclusive, hold all letters. */
   start = ORIGIN;
   end = ORIGIN + 1;
   private readonly masks = new Int32Array(SIZE);
@@ -75,19 +80,13 @@ export class GridLines {
   }
 
   /**
-   * Calls `onFit` once for each way in which an unplaced word fits into `line`: it crosses a word,
+   * Offers `receiver` each way in which an unplaced word fits into `line`: it crosses a word,
    * touches none that it does not cross, and keeps the grid within `MAX_GRID_SIZE`.
    */
   findFits<Word extends CrossingWord>(
     line: number,
     letterIndex: LetterIndex<Word>,
-    onFit: (
-      word: Word,
-      lines: GridLines,
-      line: number,
-      start: number,
-      crossingCount: number,
-    ) => void,
+    receiver: FitReceiver<Word>,
   ): void {
     const filled = this.masks[line] ?? 0;
     const inWords = filled & ((filled << 1) | (filled >> 1));
@@ -95,21 +94,23 @@ export class GridLines {
     const outside = ~createRangeMask(this.end - MAX_GRID_SIZE, this.start + MAX_GRID_SIZE);
     const blocked = inWords | besideWords | outside;
 
-    // Each loop takes the lowest bit of `anchors` as the first crossing of the new word.
+    // The anchor is the new word's first crossing. Each iteration takes the lowest bit of `anchors`.
     for (let anchors = filled & ~inWords; anchors !== 0; anchors &= anchors - 1) {
       const anchor = getLowestBitIndex(anchors);
       const beforeAnchor = (1 << anchor) - 1;
+      // The word starts after any blocked cell, and at least one empty cell after any earlier letter.
       const minStart = getHighestBitIndex((blocked | filled | (filled << 1)) & beforeAnchor) + 1;
       const maxEnd = getLowestBitIndex(blocked & ~beforeAnchor);
       if (maxEnd - minStart < MIN_WORD_LENGTH) continue;
-      for (const { word, offset, length } of letterIndex[this.letters[line * SIZE + anchor] ?? 0] ??
-        []) {
+      const letterUses = letterIndex[this.letters[line * SIZE + anchor] ?? 0] ?? [];
+      for (const { word, offset, length } of letterUses) {
         const start = anchor - offset;
         const end = start + length;
         if (start < minStart) break;
-        if (end > maxEnd || word.isPlaced || filled & (1 << end)) continue;
+        const isFollowedByLetter = (filled & (1 << end)) !== 0;
+        if (end > maxEnd || word.isPlaced || isFollowedByLetter) continue;
         const crossingCount = this.countCrossings(line, start, word.answer);
-        if (crossingCount > 0) onFit(word, this, line, start, crossingCount);
+        if (crossingCount > 0) receiver.offerWord(word, this, line, start, crossingCount);
       }
     }
   }

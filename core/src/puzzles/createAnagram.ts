@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import type { Random } from '../random';
 
@@ -16,15 +16,21 @@ interface Anagram {
  * Draws the letters of `answer` at random, and alternates vowels and consonants as evenly as their
  * counts allow. The score is high if they alternate, and if few keep their position or neighbour.
  */
-function drawAnagram(answer: string, groups: [string, string], getRandom: Random): Anagram {
-  let current = groups[0];
-  let other = groups[1];
+function drawAnagram(
+  answer: string,
+  vowels: string,
+  consonants: string,
+  getRandom: Random,
+): Anagram {
+  // The undrawn letters of the previous letter's class, and of the other class.
+  let current = vowels;
+  let other = consonants;
   let text = '';
   let score = 0;
   let previousLetter = '';
   for (let index = 0; index < answer.length; index++) {
-    const share = other.length / (index === 0 ? answer.length : current.length);
-    if (getRandom() < share) {
+    const switchProbability = other.length / (index === 0 ? answer.length : current.length);
+    if (getRandom() < switchProbability) {
       const previous = current;
       current = other;
       other = previous;
@@ -42,12 +48,10 @@ function drawAnagram(answer: string, groups: [string, string], getRandom: Random
 
 /** Returns the letters of `answer` in another, pronounceable order. */
 export function createAnagram(answer: string, getRandom: Random): string | undefined {
-  const groups: [string, string] = [
-    answer.replace(/[^AEIOUY]/g, ''),
-    answer.replace(/[AEIOUY]/g, ''),
-  ];
-  const anagrams = Array.from({ length: ATTEMPT_COUNT }, () =>
-    drawAnagram(answer, groups, getRandom),
-  ).filter(({ text }) => text !== answer && !OFFENSIVE_PATTERN.test(text));
-  return maxBy(anagrams, ({ score }) => score)?.text;
+  const vowels = answer.replace(/[^AEIOUY]/g, '');
+  const consonants = answer.replace(/[AEIOUY]/g, '');
+  return range(ATTEMPT_COUNT)
+    .map(() => drawAnagram(answer, vowels, consonants, getRandom))
+    .sort((first, second) => second.score - first.score)
+    .find(({ text }) => text !== answer && !OFFENSIVE_PATTERN.test(text))?.text;
 }

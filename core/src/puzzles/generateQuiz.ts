@@ -3,6 +3,7 @@ import { intersection, memoize } from 'es-toolkit';
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
 import { createRandom, shuffleItems, type Random } from '../random';
+import { createOccurrenceCounter } from './createOccurrenceCounter';
 import type { Crossword, Quiz, QuizQuestion } from './puzzleSchemas';
 import {
   listAnswerSources,
@@ -98,19 +99,6 @@ function createQuestion(
   };
 }
 
-/** Markup and punctuation make no difference to a key, so the stored texts serve as they are. */
-function createOccurrenceCounter(texts: string[]): QuizContext['countOccurrences'] {
-  const textKeys = texts.map(getComparisonKey);
-  return (text, maxCount) => {
-    const key = getComparisonKey(text);
-    let count = 0;
-    for (let index = 0; index < textKeys.length && count < maxCount; index++) {
-      if (textKeys[index]?.includes(key)) count++;
-    }
-    return count;
-  };
-}
-
 /** Returns up to five questions of alternating kinds, or null if the stories support none. */
 export function generateQuiz(
   stories: Story[],
@@ -127,9 +115,13 @@ export function generateQuiz(
     language,
     MAX_STORY_COUNT,
   );
-  const answerSources = shuffleItems(listAnswerSources(weeklyAnswers, language), getRandom);
+  const shuffledAnswers = weeklyAnswers && {
+    ...weeklyAnswers,
+    answers: shuffleItems(weeklyAnswers.answers, getRandom),
+  };
+  const answerSources = listAnswerSources(shuffledAnswers, language, MAX_ANSWER_COUNT);
   /** Ordered from the least to the most recently asked about. */
-  let sources = [...storySources, ...answerSources.slice(0, MAX_ANSWER_COUNT)].map((source) => ({
+  let sources = [...storySources, ...answerSources].map((source) => ({
     ...source,
     sentences: shuffleItems(source.sentences, getRandom).slice(0, MAX_SENTENCES_PER_SOURCE),
   }));

@@ -15,16 +15,29 @@ const UNITS = OFFSETS.flatMap((unit) => [
   ),
 ]);
 
+function listCandidates(cells, index) {
+  const usedDigits = UNITS.filter((unit) => unit.includes(index))
+    .flat()
+    .map((peerIndex) => cells[peerIndex]);
+  return [...'123456789'].filter((digit) => !usedDigits.includes(digit));
+}
+
 /** An exhaustive solver that shares no code with the generator. */
 function listSolutions(cells) {
   const index = cells.indexOf('0');
   if (index === -1) return [cells];
-  const usedDigits = UNITS.filter((unit) => unit.includes(index))
-    .flat()
-    .map((peerIndex) => cells[peerIndex]);
-  return [...'123456789']
-    .filter((digit) => !usedDigits.includes(digit))
-    .flatMap((digit) => listSolutions(cells.replace('0', digit)));
+  return listCandidates(cells, index).flatMap((digit) => listSolutions(cells.replace('0', digit)));
+}
+
+/** Fills cells that have one candidate until none is left. */
+function fillSingles(cells) {
+  const index = [...cells].findIndex(
+    (digit, cellIndex) => digit === '0' && listCandidates(cells, cellIndex).length === 1,
+  );
+  if (index === -1) return cells;
+  return fillSingles(
+    cells.slice(0, index) + listCandidates(cells, index)[0] + cells.slice(index + 1),
+  );
 }
 
 describe('generateSudoku', () => {
@@ -42,6 +55,17 @@ describe('generateSudoku', () => {
 
   it('has exactly one solution', () => {
     for (const { givens, solution } of sudokus) expect(listSolutions(givens)).toEqual([solution]);
+  });
+
+  it('needs no guess', () => {
+    for (const { givens, solution } of sudokus) expect(fillSingles(givens)).toBe(solution);
+  });
+
+  it('is point-symmetric', () => {
+    for (const { givens } of sudokus) {
+      const givenFlags = [...givens].map((digit) => digit !== '0');
+      expect([...givenFlags].reverse()).toEqual(givenFlags);
+    }
   });
 
   it('has 35 to 40 givens', () => {

@@ -132,16 +132,18 @@ export function listStorySources(
   return sources;
 }
 
-/** An answer is left out if it, or the question, is about serious news. */
+/** Returns the first usable answers. One is left out if it, or the question, is about serious news. */
 export function listAnswerSources(
   weekly: WeeklyAnswers | null,
   language: Language,
+  maxCount = MAX_SOURCE_COUNT,
 ): PuzzleSource[] {
   if (!weekly) return [];
-  return weekly.answers
-    .slice(0, MAX_SOURCE_COUNT)
-    .filter(({ text }) => !isSensitivePost({ kind: 'story', headline: weekly.text, body: text }))
-    .map(({ id, authorId, authorName, text }) => ({
+  const sources: PuzzleSource[] = [];
+  for (const { id, authorId, authorName, text } of weekly.answers.slice(0, MAX_SOURCE_COUNT)) {
+    if (sources.length === maxCount) break;
+    if (isSensitivePost({ kind: 'story', headline: weekly.text, body: text })) continue;
+    sources.push({
       reference: { type: 'answer', id, authorId },
       name: authorName,
       hasProxy: false,
@@ -149,5 +151,7 @@ export function listAnswerSources(
       title: '',
       hasHeadline: false,
       sentences: listSentences(parseText(text, language)).filter(isQuotable),
-    }));
+    });
+  }
+  return sources;
 }

@@ -1,4 +1,5 @@
 import type { Language } from '../primitives';
+import type { OccurrenceCounter } from './createOccurrenceCounter';
 import { listNouns, type Noun } from './listNouns';
 import type { QuoteSource } from './puzzleSchemas';
 import { findExcerpt, GAP, insertGaps } from './puzzleSentences';
@@ -33,8 +34,8 @@ export interface QuizContext {
   language: Language;
   /** The other stories and answers that questions are about, shuffled. */
   otherSources: PuzzleSource[];
-  /** Returns how many of the issue's stories and answers contain `text`, up to `maxCount`. */
-  countOccurrences(text: string, maxCount: number): number;
+  /** Counts among all of the issue's stories and answers. */
+  countOccurrences: OccurrenceCounter;
   /** `listNounOptions`, memoized. */
   listNouns(source: PuzzleSource): NounOption[];
   /** Tests whether a text gives away an answer of the crossword. */

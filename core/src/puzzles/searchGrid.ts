@@ -70,15 +70,15 @@ class GridSearch {
 
   /** Returns the best grids that have one word more than one of `grids`, by falling score. */
   extendGrids(grids: PartialGrid[]): PartialGrid[] {
-    const { rows, columns, letterIndex, offerWord } = this;
+    const { rows, columns, letterIndex } = this;
     this.beam = [];
     for (const grid of grids) {
       this.loadGrid(grid);
       for (let row = columns.start; row < columns.end; row++) {
-        rows.findFits(row, letterIndex, offerWord);
+        rows.findFits(row, letterIndex, this);
       }
       for (let column = rows.start; column < rows.end; column++) {
-        columns.findFits(column, letterIndex, offerWord);
+        columns.findFits(column, letterIndex, this);
       }
     }
     return this.beam;
@@ -126,13 +126,13 @@ class GridSearch {
   }
 
   /** Adds the loaded grid with `word` to the beam, if it is among the best. */
-  private readonly offerWord = (
+  offerWord(
     word: Candidate,
     lines: GridLines,
     line: number,
     start: number,
     crossingCount: number,
-  ): void => {
+  ): void {
     const { length } = word.answer;
     const crossingLines = this.getCrossingLines(lines);
     const addedLength = Math.max(0, lines.start - start) + Math.max(0, start + length - lines.end);
@@ -152,7 +152,7 @@ class GridSearch {
     if (index < beam.length && score - (beam[index]?.score ?? 0) < EQUAL_SCORE_RANGE) return;
     beam.splice(index, 0, { parent: this.loadedGrid, word, lines, line, start, score });
     if (beam.length > BEAM_WIDTH) beam.pop();
-  };
+  }
 }
 
 /**
