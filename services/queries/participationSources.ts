@@ -1,3 +1,4 @@
+import { YEARLY_EVENT_KINDS } from '@inkfold/core/calendar/yearlyDates';
 import { MAX_OPEN_QUESTION_COUNT } from '@inkfold/core/contracts/weekly';
 import { blockSchema } from '@inkfold/core/documents/block';
 import { eventSchema } from '@inkfold/core/documents/event';
@@ -5,6 +6,7 @@ import { pollSchema, voteSchema } from '@inkfold/core/documents/poll';
 import { answerSchema, questionSchema } from '@inkfold/core/documents/question';
 import { reactionSchema } from '@inkfold/core/documents/reaction';
 import { reportSchema } from '@inkfold/core/documents/report';
+import { LIMITS } from '@inkfold/core/limits';
 
 import { getIssueSpec } from './issueSources';
 import { createDocumentSource, createQuerySource } from './LiveSource';
@@ -98,10 +100,29 @@ export function getBlocksSource(userId: string) {
   return createQuerySource(null, getBlocksSpec(userId));
 }
 
-export function getEventsSource(circleId: string) {
-  return createQuerySource(circleId, {
-    collection: 'events',
-    schema: eventSchema,
+const EVENTS = { collection: 'events', schema: eventSchema, limit: LIMITS.datesPerMemberAndQuery };
+
+/** Returns one page of the circle's events, ordered by creator. Most circles have only one. */
+export function getEventsSource(circleId: string, afterCreatorId?: string) {
+  const source = createQuerySource(circleId, {
+    ...EVENTS,
     where: { circleId },
+    orderBy: { field: 'createdBy', direction: 'asc', startAfter: afterCreatorId },
   });
+  // Release 1.0 stored all events under the key of a query without an order or a limit.
+  const firstPageKey = JSON.stringify(['events', { circleId }, null, null]);
+  return afterCreatorId === undefined ? { ...source, key: firstPageKey } : source;
+}
+
+/** Returns a creator's latest events, and the yearly ones, which are stored with a past date. */
+export function listCreatorEventSources(circleId: string, createdBy: string) {
+  const where = { circleId, createdBy };
+  return [
+    createQuerySource(circleId, {
+      ...EVENTS,
+      where,
+      orderBy: { field: 'date', direction: 'desc' },
+    }),
+    createQuerySource(circleId, { ...EVENTS, where: { ...where, kind: YEARLY_EVENT_KINDS } }),
+  ];
 }

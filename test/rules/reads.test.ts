@@ -44,6 +44,16 @@ describe('queries', () => {
     expect(await listAs('outsider', 'issues', filters, orderBy('number', 'desc'))).toBe(DENIED);
   });
 
+  it.each([
+    ['by creator', { circleId: 'circle' }, orderBy('createdBy')],
+    ['of one creator', { circleId: 'circle', createdBy: 'owner' }, orderBy('date', 'desc')],
+  ])('allows the query of events %s for members only', async (_title, filters, order) => {
+    await seedDocuments();
+
+    expect(await listAs('member', 'events', filters, order)).toBe(ALLOWED);
+    expect(await listAs('outsider', 'events', filters, order)).toBe(DENIED);
+  });
+
   it.each(['editor', 'coEditor', 'guest'])('denies the role %s the open reports', async (role) => {
     await seedDocuments(createMembership('member', role));
 
