@@ -74,6 +74,18 @@ it('offers a letter for the issue after the open one when 50 letters wait', asyn
   ).toBeOnTheScreen();
 });
 
+it('offers a heart for the issue after the open one when 200 hearts wait', async () => {
+  const services = createWeeklyServices();
+  const heart = { circleId: 'home', userId: 'anna', kind: 'heart', text: '', issueId: null };
+  for (const index of range(200)) {
+    services.database.putDocument(`reactions/other${index}_anna`, { ...heart, createdAt: index });
+  }
+
+  await renderSheet(services);
+
+  expect(await screen.findByLabelText('Send a heart, Appears in No. 14')).toBeOnTheScreen();
+});
+
 describe('a date beyond the limit of its creator', () => {
   async function openEvents(eventCount, fields) {
     jest.setSystemTime(Date.parse('2027-01-10T12:00:00Z'));

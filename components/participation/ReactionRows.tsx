@@ -1,4 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
+import { LIMITS } from '@inkfold/core/limits';
 import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
 import { useTranslation } from 'react-i18next';
 
@@ -21,16 +22,19 @@ interface ReactionRowsProps {
 export function ReactionRows({ circle, postId, letter, onOpenLetter }: ReactionRowsProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { heart, toggleHeart } = useHeart(circle.id, postId);
+  const { heart, hearts, toggleHeart } = useHeart(circle.id, postId);
   const letters = useUnprintedLetters(circle.id);
   const letterSchedule = useMessageSchedule(circle, 'letter', letter, letters).stored;
-  const formatPrintNote = (sentAt = now) =>
-    t('participation.printsIn', { number: getPrintIssueNumber(circle, sentAt) });
 
   function getHeartNote(): string {
-    if (!heart) return formatPrintNote();
-    if (heart.issueId) return t('participation.printed');
-    return `${formatPrintNote(heart.createdAt)} · ${t('participation.heart.undo')}`;
+    if (heart?.issueId) return t('participation.printed');
+    const earlierTimes = hearts
+      .filter(({ issueId, createdAt }) => !issueId && createdAt < (heart?.createdAt ?? Infinity))
+      .map(({ createdAt }) => createdAt);
+    const queue = { limit: LIMITS.heartsPerMemberAndIssue, earlierTimes };
+    const number = getPrintIssueNumber(circle, heart?.createdAt ?? now, queue);
+    const note = t('participation.printsIn', { number });
+    return heart ? `${note} · ${t('participation.heart.undo')}` : note;
   }
 
   return (

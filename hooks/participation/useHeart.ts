@@ -14,15 +14,14 @@ import { useToastAction } from '../data/useAction';
 import { useLiveData } from '../data/useLiveData';
 import { usePendingWrites } from './useOutbox';
 
-/** Returns the user's heart on a post, if any. A printed heart can no longer be toggled. */
+/** Returns the user's heart on a post, if any, and all their hearts in the circle. A printed heart can no longer be toggled. */
 export function useHeart(circleId: string, postId: string) {
   const { t } = useTranslation();
   const session = useSession();
   const heartId = getOwnDocumentId(postId, session.userId);
   const { data } = useLiveData(getOwnHeartsSource(circleId, session.userId));
-  const heart = usePendingWrites(circleId, 'reactions', heartSchema, data).find(
-    ({ id }) => id === heartId,
-  );
+  const hearts = usePendingWrites(circleId, 'reactions', heartSchema, data);
+  const heart = hearts.find(({ id }) => id === heartId);
 
   const toggle = useToastAction(async () => {
     if (heart?.issueId) return showToast(t('participation.heart.printed'));
@@ -30,5 +29,5 @@ export function useHeart(circleId: string, postId: string) {
     if (heart) await withdrawContribution(session, 'heart', { circleId, id: heartId });
     else await sendHeart(session, circleId, postId);
   });
-  return { heart, toggleHeart: () => void toggle.run() };
+  return { heart, hearts, toggleHeart: () => void toggle.run() };
 }
