@@ -90,7 +90,15 @@ export class IssueCache {
     const storedRevision = this.storage.getRecord(issueId)?.issue.revision ?? 0;
     if (storedRevision < issue.revision) await this.downloadIssue(issue);
     const key = issue.cover?.photo?.key;
-    if (key) await this.photos.getPhoto(issue.circleId, key, PAGE_RENDITION_SIZE);
+    if (!key) return;
+    await this.photos.getPhoto(issue.circleId, key, PAGE_RENDITION_SIZE);
+    // The photo can have been removed during its download.
+    await this.deleteUnusedPhotos(issue.circleId, [key]);
+  }
+
+  /** Resolves once each download in progress is stored or has failed. */
+  async waitForDownloads(): Promise<void> {
+    await Promise.allSettled(this.downloads.values());
   }
 
   /** Replaces the stored copy if the server has a newer revision, or deletes it if that requires an update. */

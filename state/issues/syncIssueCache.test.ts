@@ -40,6 +40,18 @@ describe('syncIssueCache', () => {
     expect([...services.storage.entries.values()].join()).not.toContain('Airing Cupboard');
   });
 
+  it('replaces the stored text of a corrected post in an issue that is not reopened', async () => {
+    const lead = { ...LEAD_STORY, headline: 'Cat Found in Attic', correctedAt: 1 };
+    putIssue(services, { revision: 2 }, { lead });
+    await syncIssueCache(services, session, createCircle(2));
+    services.connectivity.setOnline(false);
+
+    const { content } = await openIssue(await loadIssueSession(services), 'first');
+
+    expect(content.lead).toMatchObject({ headline: 'Cat Found in Attic', correctedAt: 1 });
+    expect([...services.storage.entries.values()].join()).not.toContain(LEAD_STORY.headline);
+  });
+
   it('keeps the revised issue readable offline', async () => {
     putIssue(services, { revision: 2 }, { lead: null });
     await syncIssueCache(services, session, createCircle(2));
@@ -87,5 +99,49 @@ describe('syncIssueCache', () => {
     await syncIssueCache(services, session, createCircle(1));
 
     expect(services.files.contents.size).toBe(1);
+  });
+});
+
+describe('a removal during a prefetch', () => {
+  let services;
+  let session;
+  beforeEach(async () => {
+    services = createTestServices();
+    servePhotos(services);
+    putIssue(services, {}, { lead: LEAD_STORY });
+    session = await loadIssueSession(services);
+    await syncIssueCache(services, session, createCircle(1));
+  });
+
+  function removeLead() {
+    putIssue(services, { revision: 2 }, { lead: null });
+    return syncIssueCache(services, session, createCircle(2));
+  }
+
+  it('of the text leaves no removed text on the phone', async () => {
+    const getDocument = services.database.getDocument.bind(services.database);
+    let removal;
+    services.database.getDocument = async (spec) => {
+      const document = await getDocument(spec);
+      if (spec.path.includes('/parts/')) removal ??= removeLead();
+      return document;
+    };
+
+    await session.issues.prefetchIssue('first');
+    await removal;
+
+    expect([...services.storage.entries.values()].join()).not.toContain('Airing Cupboard');
+  });
+
+  it('of the photo leaves no file on the phone', async () => {
+    const download = services.files.download.bind(services.files);
+    services.files.download = async (url, path) => {
+      await removeLead();
+      await download(url, path);
+    };
+
+    await session.issues.prefetchIssue('first');
+
+    expect([...services.files.contents.keys()]).toEqual([]);
   });
 });

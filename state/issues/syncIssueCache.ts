@@ -38,6 +38,8 @@ export async function applyRemovals(
   const appliedCount = await services.storage.getItem(key);
   const removalCount = String(getRemovalCount(circle));
   if (appliedCount === removalCount) return;
+  // A download that started before the removal stores the previous revision.
+  await session.issues.waitForDownloads();
   for (const { issue } of listRecords(session, circle.id)) await session.issues.refreshIssue(issue);
   // The search copies stored issues, so they are refreshed first.
   await session.search.deleteOutdatedIssues(circle.id);

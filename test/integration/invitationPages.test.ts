@@ -1,3 +1,4 @@
+import { correctPostContract } from '@inkfold/core/contracts/corrections';
 import { removeItemContract } from '@inkfold/core/contracts/removal';
 import {
   getGiftInviteContract,
@@ -8,7 +9,7 @@ import { GUESS_RATE_LIMIT } from '../../functions/src/invitations/lookUpLink';
 import { getPageUrl, listBrowserPosts, sendGuestForm } from '../support/browserGuests';
 import { getInviteCode } from '../support/circles';
 import { createTestBackend } from '../support/createTestBackend';
-import { createTestCircle } from '../support/documents';
+import { createTestCircle, createTestPost } from '../support/documents';
 import { downloadMedia, readCompactText } from '../support/pdf';
 import { publishOpenIssue } from '../support/publication';
 import { servePages } from '../support/servePages';
@@ -131,6 +132,23 @@ describe('a gift link', () => {
       expect((await fetchPath(path.replace('CODE', code))).status).toBe(410);
     },
   );
+
+  it('opens a PDF with the corrected text of a post', async () => {
+    const { circleId, editorId, code } = await createGift();
+    const postId = await createTestPost(backend, circleId, editorId, {
+      kind: 'wish',
+      body: 'Marker',
+    });
+    await publishOpenIssue(backend, circleId);
+    expect(await readGiftText(code)).toContain('marker');
+
+    const changes = [{ postId, fields: { body: 'Zanzibar' }, captions: {} }];
+    await backend.call(correctPostContract, editorId, { circleId, postId, changes });
+
+    const text = await readGiftText(code);
+    expect(text).toContain('zanzibar');
+    expect(text).not.toContain('marker');
+  });
 
   it('opens a PDF without a post that has been removed', async () => {
     const gift = await createGift();
