@@ -210,6 +210,7 @@ export const ENGLISH_TEXT = {
   formatSunrise: (time: string) => `Sunrise at ${time}`,
   formatSunset: (time: string) => `Sunset at ${time}`,
   formatQuizAnswers: (answers: string) => `Answers: ${answers}`,
+  formatContinuedHeading: (heading: string) => `${heading} (continued)`,
   formatContinuedOn: (pageNumber: number) => `Continued on page ${pageNumber}`,
   formatContinuedFrom: (pageNumber: number) => `Continued from page ${pageNumber}`,
 };

@@ -194,6 +194,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   formatSunrise: (time) => `Sonnenaufgang ${time} Uhr`,
   formatSunset: (time) => `Sonnenuntergang ${time} Uhr`,
   formatQuizAnswers: (answers) => `Lösungen: ${answers}`,
+  formatContinuedHeading: (heading) => `${heading} (Fortsetzung)`,
   formatContinuedOn: (pageNumber) => `Weiter auf Seite ${pageNumber}`,
   formatContinuedFrom: (pageNumber) => `Fortsetzung von Seite ${pageNumber}`,
 };

@@ -1,6 +1,8 @@
 import { createLetterGroup, createMessage } from '../../../test/support/createYear';
 import { A4, createWeek, PHONE } from '../../../test/support/layoutWeek';
+import { getPaperText } from '../paperText/getPaperText';
 import { listUtterances } from '../readAloud/listUtterances';
+import { listMessageSections } from './articles/listMessageSections';
 import { layoutAllPages, layoutPages } from './layoutPages';
 
 const TEXT = 'What a lovely story, and so well told. '.repeat(12);
@@ -23,6 +25,17 @@ describe.each([
 
   it('all print once, in their order', () => {
     expect(listPrintedMessageIds(content, A4)).toEqual(MESSAGES.map(({ id }) => id));
+  });
+
+  it('have "(continued)" in each heading but the first', () => {
+    const headlines = listMessageSections(content, getPaperText('en'))
+      .flatMap((section) => [...section.listArticles()])
+      .map(({ headline }) => headline.text);
+
+    expect(headlines.map((text) => text.endsWith(' (continued)'))).toEqual([
+      false,
+      ...Array(11).fill(true),
+    ]);
   });
 
   it('have their heading read aloud once', () => {

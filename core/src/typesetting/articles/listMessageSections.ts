@@ -87,9 +87,11 @@ function getSubject(group: LetterGroup, language: Language, format: (title: stri
 
 /**
  * Returns a function for each article of `messages`, so that only those that are reached are
- * converted. Each repeats the heading, which read-aloud says once. `closingBlocks` end the last.
+ * converted. Each later one repeats the heading as continued, which read-aloud skips.
+ * `closingBlocks` end the last.
  */
 function listArticleFactories(
+  language: Language,
   createHeading: (id: string) => Article,
   id: string,
   messages: readonly Message[],
@@ -103,7 +105,11 @@ function listArticleFactories(
     ];
     if (index === 0) return { ...createHeading(id), threadId: id, blocks };
     const article = createHeading(`${id}/part${index}`);
-    const headline = article.headline && { ...article.headline, speech: '' };
+    const headline = article.headline && {
+      ...article.headline,
+      text: getPaperText(language).formatContinuedHeading(article.headline.text),
+      speech: '',
+    };
     return { ...article, threadId: id, kicker: null, headline, byline: null, blocks };
   });
 }
@@ -116,6 +122,7 @@ function listLetterFactories(group: LetterGroup, kicker: string, language: Langu
       headline: getSubject(group, language, text.formatLetterSubject),
     });
   return listArticleFactories(
+    language,
     createHeading,
     `letters/${group.postId}`,
     group.letters,
@@ -171,6 +178,7 @@ function createAnswersSection(
     const headline =
       question.text || (question.isHidden ? text.hiddenQuestion : text.removedQuestion);
     return listArticleFactories(
+      language,
       (id) => createArticle(id, 'box', { kicker: text.weeklyQuestion, headline }),
       index === 0 ? 'weeklyQuestion' : `extraQuestion/${index}`,
       question.answers,
@@ -195,7 +203,7 @@ function listLeadershipFactories(question: LeadershipQuestion, language: Languag
       byline: isRemoved || !authorName ? '' : text.formatAsker(authorName),
       target: isRemoved ? null : { kind: 'question', questionId: id },
     });
-  return listArticleFactories(createHeading, `question/${id}`, answers, (answer) =>
+  return listArticleFactories(language, createHeading, `question/${id}`, answers, (answer) =>
     createAnswerBlocks(answer, language),
   );
 }

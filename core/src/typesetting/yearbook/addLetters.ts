@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit';
 
+import { getPaperText } from '../../paperText/getPaperText';
 import { getYearbookText, selectLabel } from '../../paperText/yearbookText';
 import type { Message } from '../../issue/IssueContent';
 import type { Language } from '../../primitives';
@@ -36,8 +37,9 @@ function listLetterChunks(
   const letters = posts.flatMap(({ id }) => responsesByPostId.get(id)?.letters ?? []);
   if (letters.length === 0) return [];
   const label = selectLabel(getYearbookText(language).letterLabels, letters.length);
-  return chunkMessages(letters).map((chunk) => [
-    ...createBlocks(`${chunk[0]?.id}/label`, 'label', label, {
+  const continuedLabel = getPaperText(language).formatContinuedHeading(label);
+  return chunkMessages(letters).map((chunk, chunkIndex) => [
+    ...createBlocks(`${chunk[0]?.id}/label`, 'label', chunkIndex === 0 ? label : continuedLabel, {
       isSpaced: true,
       keepsWithNext: true,
     }),
