@@ -46,7 +46,7 @@ function CircleSettings(ownCircle: OwnCircle) {
         <RowGroup>
           <ListRow
             title={t('dataExport.paper.title')}
-            subtitle={t('dataExport.paper.hint')}
+            subtitle={t(isWeekly ? 'dataExport.paper.hint' : 'dataExport.edition.hint')}
             icon="download-outline"
             onPress={() => navigation.navigate('DataExport', { circleId: circle.id })}
           />

@@ -152,3 +152,18 @@ describe('the whole paper', () => {
     await expectText(expectedText);
   });
 });
+
+it.each([
+  ['after', createLatestIssue(), 'The edition as a PDF'],
+  ['before', null, 'You can download the edition once it is out.'],
+])(
+  'names no issues for a special edition %s its publication',
+  async (_time, latestIssue, expectedText) => {
+    putCircle(services, { isSpecialEdition: true, latestIssue });
+
+    await openScreen({ circleId: 'home' });
+
+    await expectText(expectedText);
+    expect(screen.queryByText(/issue/i)).toBeNull();
+  },
+);

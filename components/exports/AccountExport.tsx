@@ -27,6 +27,7 @@ export function AccountExport() {
       circleId={null}
       picture={<PaperIllustration icon="download-outline" />}
       heading={t('dataExport.account.heading')}
+      message={t('dataExport.account.message')}
       contents={CONTENTS.map(({ key, icon }) => ({
         icon,
         title: t(`dataExport.account.${key}.title`),

@@ -22,6 +22,8 @@ interface ExportOverviewProps {
   circleId: string | null;
   picture: ReactNode;
   heading: string;
+  /** Shown below `heading` until the file is ready. */
+  message: string;
   /** What the export has. */
   contents: ListRowProps[];
   /** A banner that says what it lacks. */
@@ -33,6 +35,7 @@ export function ExportOverview({
   circleId,
   picture,
   heading,
+  message,
   contents,
   notice,
 }: ExportOverviewProps) {
@@ -62,7 +65,7 @@ export function ExportOverview({
             {dataExport?.file ? t('dataExport.ready') : heading}
           </AppText>
           <AppText color="muted" aria-live="polite" isCentered>
-            {t(dataExport?.file ? 'dataExport.readyMessage' : `dataExport.${scope}.message`)}
+            {dataExport?.file ? t('dataExport.readyMessage') : message}
           </AppText>
         </Column>
       </Column>

@@ -20,6 +20,7 @@ export function PaperExport({ circle }: { circle: Circle }) {
   const navigation = useNavigation();
   const hasHiddenItems = Boolean(useHiddenItems(circle.id)?.length);
   const { photoRetentionDays: dayCount } = getEntitlements(circle);
+  const scope = circle.isSpecialEdition ? 'edition' : 'paper';
 
   if (!circle.latestIssue) {
     return (
@@ -27,7 +28,7 @@ export function PaperExport({ circle }: { circle: Circle }) {
         <EmptyState
           icon="download-outline"
           title={t('dataExport.paper.emptyTitle')}
-          message={t('dataExport.paper.emptyMessage')}
+          message={t(`dataExport.${scope}.emptyMessage`)}
         >
           <Button
             label={t('dataExport.account.title')}
@@ -44,11 +45,12 @@ export function PaperExport({ circle }: { circle: Circle }) {
       circleId={circle.id}
       picture={<CircleCover circle={circle} width={COVER_WIDTH} />}
       heading={t('dataExport.paper.heading', { name: circle.name })}
+      message={t(`dataExport.${scope}.message`)}
       contents={[
         {
           icon: 'newspaper-variant-outline',
-          title: t('dataExport.paper.issues.title'),
-          subtitle: t('dataExport.paper.issues.hint'),
+          title: t(`dataExport.${scope}.issues.title`),
+          subtitle: t(`dataExport.${scope}.issues.hint`),
         },
         {
           icon: 'image-outline',

@@ -15,10 +15,11 @@ export function useExportOffer(circle: Circle, { hasExpired = false } = {}) {
   const role = useCircle(circle.id).data?.membership.role;
   const isPaper = role !== undefined && isEditorRole(role) && !hasExpired;
   const scope = isPaper ? 'paper' : 'account';
+  const offerScope = isPaper && circle.isSpecialEdition ? 'edition' : scope;
   return {
     icon: 'download-outline',
     title: t(`dataExport.${scope}.title`),
-    subtitle: t(`dataExport.${scope}.expiryOffer`),
+    subtitle: t(`dataExport.${offerScope}.expiryOffer`),
     onPress: () => navigation.navigate('DataExport', isPaper ? { circleId: circle.id } : {}),
   } as const;
 }

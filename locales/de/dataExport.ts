@@ -47,6 +47,13 @@ export const dataExport: typeof english = {
     emptyTitle: 'Noch nichts gedruckt',
     emptyMessage: 'Sobald die erste Ausgabe erschienen ist, kannst du die Zeitung herunterladen.',
   },
+  edition: {
+    hint: 'Die Sonderausgabe als PDF, mit den Fotos',
+    message: 'Die Sonderausgabe und ihre Fotos in einer Datei. Kostenlos.',
+    issues: { title: 'Die Sonderausgabe als PDF', hint: 'Zum Lesen, Drucken und Weitergeben' },
+    expiryOffer: 'Sichere die Sonderausgabe, und die Fotos, solange sie zu sehen sind.',
+    emptyMessage: 'Sobald die Sonderausgabe erschienen ist, kannst du sie herunterladen.',
+  },
   beforeDeletion: 'Vorher eine Kopie sichern',
   downloadFirst: 'Erst herunterladen',
   contents: 'Das ist drin',

@@ -46,6 +46,14 @@ export const dataExport = {
     emptyTitle: 'Nothing printed yet',
     emptyMessage: 'You can download the paper once its first issue is out.',
   },
+  /** Replaces these texts of `paper` for a special edition. */
+  edition: {
+    hint: 'The edition as a PDF, with the photos',
+    message: 'The edition and its photos in one file. It’s free.',
+    issues: { title: 'The edition as a PDF', hint: 'To read, print and pass on' },
+    expiryOffer: 'Keep the edition, and its photos while they are still shown.',
+    emptyMessage: 'You can download the edition once it is out.',
+  },
   beforeDeletion: 'Keep a copy first',
   downloadFirst: 'Download it first',
   contents: 'What’s inside',

@@ -198,6 +198,19 @@ describe('a special edition', () => {
     await expect(request).rejects.toMatchObject({ code: 'notMember' });
   });
 
+  it.each([
+    ['en', 'Start here.html', 'The special edition is a PDF', /every issue|1 issue/i],
+    ['de', 'Hier anfangen.html', 'Die Sonderausgabe liegt als PDF', /jede Ausgabe|1 Ausgabe/i],
+  ])('is no series of issues on the page in %s', async (language, path, expectedText, pattern) => {
+    await publishWithoutPdf(backend, edition.circleId);
+
+    const request = { circleId: edition.circleId, language };
+    const page = String((await buildAndDownloadExport(backend, edition.editorId, request))[path]);
+
+    expect(page).toContain(expectedText);
+    expect(page).not.toMatch(pattern);
+  });
+
   it('is exported once it is published', async () => {
     await publishWithoutPdf(backend, edition.circleId);
 

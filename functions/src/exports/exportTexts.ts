@@ -42,11 +42,14 @@ const ENGLISH = {
   unprinted: 'Not printed',
   openPdf: 'Read the PDF',
   issuesIntro: 'Every issue is a PDF in the folder “Issues”.',
+  editionIntro: 'The special edition is a PDF in the folder “Issues”.',
   photosIntro: 'The photos are in the folder “Photos”.',
   dataIntro:
     'The file “data.json” holds your data in full, in a form that other programs can read.',
   expiredPhotos:
     'The photos of older issues aren’t included, because the paper no longer showed them. Everyone finds their own under “Download my data” in Inkfold.',
+  expiredEditionPhotos:
+    'The photos aren’t included, because the edition no longer showed them. Everyone finds their own under “Download my data” in Inkfold.',
   formatAccountHeading: (name: string) => (name ? `Written by ${name}` : 'Your data'),
   formatSavedOn: (date: string) => `Saved from Inkfold on ${date}`,
   formatMembership: (role: string, name: string, date: string) =>
@@ -98,10 +101,13 @@ const GERMAN: ExportText = {
   unprinted: 'Nicht gedruckt',
   openPdf: 'PDF lesen',
   issuesIntro: 'Jede Ausgabe liegt als PDF im Ordner „Ausgaben“.',
+  editionIntro: 'Die Sonderausgabe liegt als PDF im Ordner „Ausgaben“.',
   photosIntro: 'Die Fotos liegen im Ordner „Fotos“.',
   dataIntro: 'Die Datei „data.json“ enthält deine Daten vollständig, lesbar für andere Programme.',
   expiredPhotos:
     'Die Fotos älterer Ausgaben fehlen, weil die Zeitung sie nicht mehr gezeigt hat. Die eigenen finden alle in Inkfold unter „Meine Daten herunterladen“.',
+  expiredEditionPhotos:
+    'Die Fotos fehlen, weil die Sonderausgabe sie nicht mehr gezeigt hat. Die eigenen finden alle in Inkfold unter „Meine Daten herunterladen“.',
   formatAccountHeading: (name) => (name ? `Geschrieben von ${name}` : 'Deine Daten'),
   formatSavedOn: (date) => `Am ${date} aus Inkfold gesichert`,
   formatMembership: (role, name, date) => `${role}, als ${name}. Dabei seit dem ${date}`,

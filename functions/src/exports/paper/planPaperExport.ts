@@ -120,6 +120,7 @@ export async function planPaperExport(
   const page = renderPaperPage(
     { language, title: circle.name, date: getLocalTime(getNow(), circle.timeZone).date },
     plans.map(({ summary }) => summary),
+    circle.isSpecialEdition,
   );
   return {
     title: circle.name,

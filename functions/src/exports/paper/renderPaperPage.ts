@@ -29,18 +29,25 @@ function renderIssue(issue: ExportedIssue, language: Language): Html {
 }
 
 /** Returns the page that lists `issues` by year, each with a link to its PDF. */
-export function renderPaperPage(page: Omit<StartPage, 'body'>, issues: ExportedIssue[]): string {
+export function renderPaperPage(
+  page: Omit<StartPage, 'body'>,
+  issues: ExportedIssue[],
+  isSpecialEdition: boolean,
+): string {
   const text = EXPORT_TEXTS[page.language];
   const photoCount = sumBy(issues, (issue) => issue.photoCount);
   const years = [...groupItems(issues, ({ date }) => date.slice(0, 4))];
+  const issueSummary = html`<b
+      >${text.formatIssueCount(issues.length)}, ${text.formatPhotoCount(photoCount)}.</b
+    >
+    ${text.issuesIntro}`;
   const body = html`
     <p>
-      <b>${text.formatIssueCount(issues.length)}, ${text.formatPhotoCount(photoCount)}.</b>
-      ${text.issuesIntro} ${photoCount > 0 && text.photosIntro}
+      ${isSpecialEdition ? text.editionIntro : issueSummary} ${photoCount > 0 && text.photosIntro}
     </p>
     ${
       issues.some((issue) => issue.hasExpiredPhotos) &&
-      html`<p class="note">${text.expiredPhotos}</p>`
+      html`<p class="note">${isSpecialEdition ? text.expiredEditionPhotos : text.expiredPhotos}</p>`
     }
     ${
       years.length > 1 &&
