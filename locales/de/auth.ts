@@ -1,7 +1,7 @@
 import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
-  tagline: 'Eine echte Zeitung von euch, für euch. Jede Woche neu.',
+  tagline: 'Eine echte Zeitung von euch, für euch. In eurem Rhythmus.',
   invited: 'Du bist eingeladen. Melde dich an und mach mit.',
   email: 'E-Mail',
   emailPlaceholder: 'du@beispiel.de',

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'A real newspaper, written by your people. Out every week.',
+  tagline: 'A real newspaper, written by your people. Out at your own pace.',
   invited: 'You have been invited. Sign in to join the paper.',
   email: 'Email',
   emailPlaceholder: 'you@example.com',
