@@ -19,7 +19,7 @@ import { MatchFields } from './MatchFields';
 import { OccasionPrompts } from './OccasionPrompts';
 
 /** The input for one of a post kind's own fields. */
-function KindFieldInput({
+function DraftKindField({
   draftId,
   circle,
   name,
@@ -102,7 +102,7 @@ export function PostFields({
       </View>
       {kindFields.map((name) => (
         <View key={name} ref={targets.registerTarget(name)}>
-          <KindFieldInput {...props} name={name} />
+          <DraftKindField {...props} name={name} />
         </View>
       ))}
       <View ref={targets.registerTarget('body')}>

@@ -47,7 +47,7 @@ function CorrectionInput({ label, limit, format, value, onChange }: CorrectionIn
   );
 }
 
-function KindFieldInput({ name, ...input }: InputProps & { name: KindField }) {
+function CorrectionKindField({ name, ...input }: InputProps & { name: KindField }) {
   const { t } = useTranslation();
   if (name === 'eventTime')
     return <EventTimeRows eventTime={input.value} onChange={input.onChange} />;
@@ -88,7 +88,7 @@ export function TextCorrectionFields({
       )}
       {isFirst &&
         listKindFields(post.kind).map((name) => (
-          <KindFieldInput key={name} name={name} {...getInputProps(name)} />
+          <CorrectionKindField key={name} name={name} {...getInputProps(name)} />
         ))}
       {(isFirst || printedPost.body !== '') && (
         <CorrectionInput
