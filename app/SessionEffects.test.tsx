@@ -78,7 +78,7 @@ describe('push registration', () => {
   it('creates a day and a night channel for each kind', async () => {
     const services = createServices();
     await renderApp(services);
-    expect(services.notifications.channels).toHaveLength(14);
+    expect(services.notifications.channels).toHaveLength(16);
     expect(services.notifications.channels).toContainEqual({
       id: 'issuePublished-silent',
       name: 'New issues (at night)',
@@ -99,6 +99,13 @@ describe('taps', () => {
     services.notifications.launchTap = { kind, ...expectedParams };
     await renderApp(services);
     expect((await findRoute(routeName)).params).toEqual(expectedParams);
+  });
+
+  it("opens the download of the user's own data for membershipEnded", async () => {
+    const services = createServices();
+    services.notifications.launchTap = { kind: 'membershipEnded', circleId: 'former' };
+    await renderApp(services);
+    expect((await findRoute('DataExport')).params).toEqual({});
   });
 
   it("opens the Newsroom of a reminder's circle", async () => {

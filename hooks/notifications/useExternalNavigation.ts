@@ -28,6 +28,10 @@ export function useExternalNavigation(): void {
   const openTarget = useEffectEvent(({ kind, circleId, issueId }: PushData) => {
     // Sheets are above the navigator, so an open one would cover the target.
     sheets.dismissAll();
+    if (kind === 'membershipEnded') {
+      navigation.dispatch(StackActions.push('DataExport', {}));
+      return;
+    }
     selection.setState({ circleId });
     if (kind === 'reminder') {
       navigation.navigate('Tabs', { screen: 'Newsroom' }, { pop: true });

@@ -123,7 +123,7 @@ export const circleSettings: typeof english = {
     remove: 'Aus dem Kreis entfernen',
     removeTitle: '{{name}} entfernen?',
     removeMessage:
-      '{{name}} verliert sofort den Zugang und kann erst wieder beitreten, wenn die Redaktionsleitung es erlaubt. Gedruckte Beiträge bleiben, ungedruckte erscheinen nicht.',
+      '{{name}} verliert sofort den Zugang und kann erst wieder beitreten, wenn die Redaktionsleitung es erlaubt. Gedruckte Beiträge bleiben, ungedruckte erscheinen nicht. Wir schicken eine kurze Mitteilung, ohne dich zu nennen.',
     removeConfirm: 'Entfernen',
     removed: '{{name}} wurde entfernt',
   },

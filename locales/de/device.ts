@@ -16,6 +16,7 @@ export const device: typeof english = {
       joinRefused: 'Zeitung ist voll',
       plan: 'Tarife',
       newEditor: 'Du übernimmst die Leitung',
+      membershipEnded: 'Deine Mitgliedschaft endet',
       unsentWork: 'Nicht gesendete Beiträge',
     },
   },

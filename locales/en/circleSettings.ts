@@ -119,7 +119,7 @@ export const circleSettings = {
     remove: 'Remove from the paper',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      '{{name}} loses access at once and can’t rejoin until an editor allows it. Printed posts stay; unprinted ones won’t appear.',
+      '{{name}} loses access at once and can’t rejoin until an editor allows it. Printed posts stay; unprinted ones won’t appear. We send a short notification that doesn’t name you.',
     removeConfirm: 'Remove',
     removed: '{{name}} has been removed',
   },

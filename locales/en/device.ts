@@ -14,6 +14,7 @@ export const device = {
       joinRefused: 'Paper is full',
       plan: 'Plans',
       newEditor: 'You become the editor',
+      membershipEnded: 'Your membership ends',
       unsentWork: 'Unsent posts',
     },
   },

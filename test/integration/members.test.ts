@@ -92,6 +92,15 @@ describe('removeMember', () => {
     expect(await readRoles(memberId)).toEqual([undefined]);
   });
 
+  it('pushes once to a removed member when removeMember is repeated', async () => {
+    await callAs(editorId, removeMemberContract, { memberId });
+    await callAs(editorId, removeMemberContract, { memberId });
+
+    expect(backend.services.pushService.sentPushes).toMatchObject([
+      { userIds: [memberId], data: { kind: 'membershipEnded', circleId } },
+    ]);
+  });
+
   it('decrements memberCount once when it is repeated', async () => {
     await callAs(editorId, removeMemberContract, { memberId });
     await callAs(editorId, removeMemberContract, { memberId });

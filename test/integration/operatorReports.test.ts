@@ -164,6 +164,17 @@ describe('a decision', () => {
     expect(await readIssueJson()).not.toContain(POST_MARKER);
   });
 
+  it('pushes to the author for expel', async () => {
+    await fetch(`${await getReviewUrl({ targetId: EDITOR_POST_ID })}/expel`, CONFIRMED_POST);
+
+    expect(backend.services.pushService.sentPushes).toContainEqual(
+      expect.objectContaining({
+        userIds: [scenario.editorId],
+        data: { kind: 'membershipEnded', circleId: scenario.circleId },
+      }),
+    );
+  });
+
   it('replaces a sole editor, who cannot rejoin, for expel', async () => {
     const { circleId, editorId } = scenario;
 

@@ -24,6 +24,7 @@ const TIME_TO_LIVE_MS: Record<PushKind, number> = {
   joinRefused: WEEK_MS,
   plan: WEEK_MS,
   newEditor: WEEK_MS,
+  membershipEnded: WEEK_MS,
 };
 
 export function createDevicePushService(

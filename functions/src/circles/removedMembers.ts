@@ -15,6 +15,7 @@ import type { FunctionServices } from '../services/FunctionServices';
 import { getMembershipReference, requireEditor } from '../shared/access';
 import type { Call } from '../shared/createCallable';
 import { logDeletion } from '../shared/logDeletion';
+import { notifyUsers } from '../shared/notifyUsers';
 import type { EditorChange } from './editorRole';
 import { getBlockReference } from './memberships';
 import { deleteMembership } from './removeMembership';
@@ -37,23 +38,42 @@ export async function expelMember(
   return editorChange;
 }
 
+/** Call it once the transaction of `expelMember` has committed. It names neither a reason nor who decided. */
+export function notifyExpelledMember(
+  services: FunctionServices,
+  circle: Circle,
+  userId: string,
+): Promise<void> {
+  return notifyUsers(services, [userId], {
+    title: circle.name,
+    body: {
+      en: 'You are no longer a member of this paper. You can still download what you wrote.',
+      de: 'Du bist kein Mitglied dieser Zeitung mehr. Was du geschrieben hast, kannst du weiterhin herunterladen.',
+    },
+    data: { kind: 'membershipEnded', circleId: circle.id },
+    collapseId: `ended-${circle.id}`,
+  });
+}
+
 /** Succeeds if `memberId` is not a member, so that a retry is harmless. */
 export async function removeMember(
   services: FunctionServices,
   { userId, request: { circleId, memberId } }: Call<typeof removeMemberContract>,
 ): Promise<void> {
   const { db } = services;
-  await db.runTransaction(async (transaction) => {
+  const formerCircle = await db.runTransaction(async (transaction) => {
     const { circle, membership } = await requireEditor(db, circleId, userId, transaction);
     const member = await findDocument(getMembershipReference(db, circleId, memberId), transaction);
-    if (member === null) return;
+    if (member === null) return null;
     if (!canRemoveMember(membership, member)) {
       throw new AppError('permissionDenied', `userId ${userId} cannot remove memberId ${memberId}`);
     }
 
     await expelMember(services, circle, member, transaction);
+    return circle;
   });
   logDeletion('membership', { circleId, userId: memberId });
+  if (formerCircle) await notifyExpelledMember(services, formerCircle, memberId);
 }
 
 export async function listRemovedMembers(

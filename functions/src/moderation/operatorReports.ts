@@ -3,7 +3,7 @@ import { isAwaitingOperator, type Report } from '@inkfold/core/documents/report'
 import { getItemPreview } from '@inkfold/core/removal/getItemPreview';
 
 import { notifyNewEditor } from '../circles/editorRole';
-import { expelMember } from '../circles/removedMembers';
+import { expelMember, notifyExpelledMember } from '../circles/removedMembers';
 import { findDocument, requireDocument } from '../database/documents';
 import { readLatestContent } from '../issues/issueParts';
 import { createToken, parseToken } from '../links/signedTokens';
@@ -47,13 +47,16 @@ export async function findReview(
 /** Does nothing if `authorId` is not a member. */
 async function expelAuthor(services: FunctionServices, circleId: string, authorId: string) {
   const { db } = services;
-  const editorChange = await db.runTransaction(async (transaction) => {
+  const expulsion = await db.runTransaction(async (transaction) => {
     const circle = await findDocument(db.circles.doc(circleId), transaction);
     const member = await findDocument(getMembershipReference(db, circleId, authorId), transaction);
-    return circle && member && expelMember(services, circle, member, transaction);
+    if (!circle || !member) return null;
+    return { circle, editorChange: await expelMember(services, circle, member, transaction) };
   });
   logDeletion('membership', { circleId, userId: authorId });
-  await notifyNewEditor(services, editorChange);
+  if (!expulsion) return;
+  await notifyExpelledMember(services, expulsion.circle, authorId);
+  await notifyNewEditor(services, expulsion.editorChange);
 }
 
 /** The report is closed last, so that the operator can repeat a decision that has failed. */
