@@ -7,9 +7,12 @@ type PostText = Pick<PostFields, 'headline' | 'body'> & {
   photoCaptions?: readonly string[];
 };
 
-/** Matches whole words of text that `foldText` has prepared. */
+/**
+ * Matches whole words of text that `foldText` has prepared. No phrase starts with a space, so the
+ * lookahead spares trying them all at the end of each word.
+ */
 function createPattern(expressions: string[], flags = ''): RegExp {
-  return new RegExp(`\\b(?:${expressions.join('|')})\\b`, flags);
+  return new RegExp(`\\b(?! )(?:${expressions.join('|')})\\b`, flags);
 }
 
 const NON_ASCII = /[^\n -~]/;
@@ -35,20 +38,37 @@ const ILLNESS = createPattern(ILLNESS_PHRASES);
 const SOMBER = createPattern(SOMBER_PHRASES);
 const MOURNING_SIGN = /💔|🖤|🕯|🕊|⚰|🪦|†/u;
 
-function getCheckedText({
+/** From the gravest to the vaguest. */
+const LEVEL_PATTERNS = [
+  { level: 'death', pattern: DEATH },
+  { level: 'illness', pattern: ILLNESS },
+  { level: 'somber', pattern: SOMBER },
+  { level: 'somber', pattern: MOURNING_SIGN },
+] as const;
+
+type SeriousLevel = (typeof LEVEL_PATTERNS)[number]['level'];
+
+function findLevel(text: string): SeriousLevel | null {
+  return LEVEL_PATTERNS.find(({ pattern }) => pattern.test(text))?.level ?? null;
+}
+
+/** Most posts have no serious word, and need no search for the harmless phrases. */
+export function detectSeriousLevel({
   headline,
   body,
   photoCaptions = [],
   captions = photoCaptions,
-}: PostText) {
-  return foldText([headline, body, ...captions].join('. ')).replace(HARMLESS, '-');
+}: PostText): SeriousLevel | null {
+  const text = foldText([headline, body, ...captions].join('. '));
+  const level = findLevel(text);
+  const checkedText = level ? text.replace(HARMLESS, '-') : text;
+  return checkedText === text ? level : findLevel(checkedText);
 }
 
 /** A word check in English and German. It can be wrong, so it never changes a post's kind. */
 export function detectSeriousNews(post: PostText): 'death' | 'illness' | null {
-  const text = getCheckedText(post);
-  if (DEATH.test(text)) return 'death';
-  return ILLNESS.test(text) ? 'illness' : null;
+  const level = detectSeriousLevel(post);
+  return level === 'somber' ? null : level;
 }
 
 /**
@@ -56,7 +76,5 @@ export function detectSeriousNews(post: PostText): 'death' | 'illness' | null {
  * false match there, so vaguer words count than in `detectSeriousNews`.
  */
 export function isSensitivePost(post: PostText & Pick<PostFields, 'kind'>): boolean {
-  if (post.kind === 'serious') return true;
-  const text = getCheckedText(post);
-  return [DEATH, ILLNESS, SOMBER, MOURNING_SIGN].some((pattern) => pattern.test(text));
+  return post.kind === 'serious' || detectSeriousLevel(post) !== null;
 }

@@ -37,6 +37,8 @@ const WORD_SETS = Object.entries(FREQUENT_WORDS).map(([language, words]) => ({
   wordSet: createWordSet(words),
 }));
 
+const ALL_FREQUENT_WORDS = createWordSet(Object.values(FREQUENT_WORDS).join(' '));
+
 const SAMPLE_LENGTH = 600;
 /** Another language needs this many more frequent words than the paper's language has. */
 const MIN_SCORE_LEAD = 2;
@@ -65,8 +67,8 @@ function hasForeignSpelling(words: string[]): boolean {
 
 /** A list or a table has no frequent words either, but it has line breaks. */
 function isUnknownProse(sample: string, words: string[], score: number): boolean {
-  const isProse = !sample.includes('\n') && /(?: \p{Ll}+){4}/u.test(sample);
-  return score <= MAX_UNKNOWN_SCORE && words.length >= MIN_UNKNOWN_WORD_COUNT && isProse;
+  if (score > MAX_UNKNOWN_SCORE || words.length < MIN_UNKNOWN_WORD_COUNT) return false;
+  return !sample.includes('\n') && /(?: \p{Ll}+){4}/u.test(sample);
 }
 
 /** Counts distinct frequent words. A text that is too short to tell has `paperLanguage`. */
@@ -74,9 +76,10 @@ export function detectLanguage(text: string, paperLanguage: Language): TextLangu
   const sample = text.slice(0, SAMPLE_LENGTH).normalize('NFKC').replace(ADDRESS, '');
   const words = uniq(listLowerCaseWords(sample));
   if (KANA.test(text) && hasOtherScript(words)) return 'ja';
+  const frequentWords = words.filter((word) => ALL_FREQUENT_WORDS.has(word));
   const scores = WORD_SETS.map(({ language, wordSet }) => ({
     language,
-    score: words.filter((word) => wordSet.has(word)).length,
+    score: frequentWords.filter((word) => wordSet.has(word)).length,
   }));
   const paperScore = scores.find(({ language }) => language === paperLanguage)?.score ?? 0;
   const best = maxBy(scores, ({ score }) => score) ?? { language: paperLanguage, score: 0 };

@@ -15,6 +15,7 @@ const AFTER_CLOSING = /^(?![\p{L}\p{N}])/u;
 
 /** Returns the `*bold*` and `_italic_` ranges of `line`. A marker without a partner is text. */
 export function findEmphasis(line: string): Emphasis[] {
+  if (!line.includes('*') && !line.includes('_')) return [];
   const ranges: Emphasis[] = [];
   const openIndexes = new Map<string, number>();
   for (const { 0: marker, index } of line.matchAll(MARKER_RUN)) {

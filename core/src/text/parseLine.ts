@@ -15,8 +15,12 @@ interface FormatChange {
   format: Format;
 }
 
+/** What links, emphasis, dashes, ellipses and straight quotes have. Many lines have none of it. */
+const TYPED_MARK = /[*_"'´`-]|\.\S|:\/\//;
+
 /** Overwrites each link with letters, so that no rule reads its characters as markup or quotes. */
 function maskLinks(text: string, links: TextSpan[]): string {
+  if (links.length === 0) return text;
   const parts = links.map(
     ({ start, end }, index) =>
       text.slice(links[index - 1]?.end ?? 0, start) + 'x'.repeat(end - start),
@@ -61,7 +65,9 @@ function applyFormats(line: string, language: TextLanguage): RichText {
 
 /** Converts typed text to one printed line, with its emphasis, links, quotes and dashes. */
 export function parseLine(line: string, language: TextLanguage): RichText {
-  const { text, spans } = applyFormats(normalizeLine(replaceStyledLetters(line)), language);
+  const normalizedLine = normalizeLine(replaceStyledLetters(line));
+  if (!TYPED_MARK.test(normalizedLine)) return { text: normalizedLine, spans: [] };
+  const { text, spans } = applyFormats(normalizedLine, language);
   const links = spans.filter(({ url }) => url);
   const curledText = curlQuotes(maskLinks(text, links), language);
   const parts = links.map(

@@ -17,6 +17,7 @@ export interface Sentence {
 /** Ends at a space, or at a terminator that needs no space after it. */
 const TOKEN = /[^ 。！？।؟]+(?:[。！？।؟]+[」』）”]*)?|[。！？।؟]+[」』）”]*/g;
 const TERMINATOR = /[.!?…。！？।؟։።]["'”“’‘»«)」』）]{0,3}$/;
+const LETTER_END = /[a-z]$/;
 /** A terminator that the sentence can run on after: `“Go!” said Dad`, `well… maybe`. */
 const WEAK_TERMINATOR = /(?:…|\.\.|["'”“’‘»«)])$/;
 /** Emoji and emoticons, which belong to the words before them. */
@@ -90,14 +91,16 @@ function endsSentence(tokens: string[], index: number): boolean {
 
 /** Splits a single-spaced `line`. Text after the last terminator is a sentence too. */
 export function splitSentences(line: string): Sentence[] {
-  const matches = [...line.matchAll(TOKEN)];
-  const tokens = matches.map(([token]) => token);
+  const tokens = line.match(TOKEN) ?? [];
   const offsets: number[] = [];
   let isComplete = true;
-  matches.forEach(({ 0: token, index: offset }, index) => {
+  let end = 0;
+  tokens.forEach((token, index) => {
+    const offset = line.indexOf(token, end);
+    end = offset + token.length;
     if (isComplete && index > 0 && DECORATION.test(token)) return;
     if (isComplete) offsets.push(offset);
-    isComplete = endsSentence(tokens, index);
+    isComplete = !LETTER_END.test(token) && endsSentence(tokens, index);
   });
   return offsets.map((offset, index) => ({
     text: line.slice(offset, offsets[index + 1]).trimEnd(),

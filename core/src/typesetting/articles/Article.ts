@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit';
-
 import type { Photo } from '../../primitives';
 import type { IconName } from '../figures/icons';
 import type { TapTarget } from '../Page';
@@ -165,11 +163,16 @@ export function listBlockPassages(block: Block): Passage[] {
 
 /** Whether `article` is a member's text under a full-size headline. */
 export function isProseArticle({ variant }: Article): boolean {
-  return ['story', 'short', 'picture', 'series'].includes(variant);
+  return (
+    variant === 'story' || variant === 'short' || variant === 'picture' || variant === 'series'
+  );
 }
 
 export function getTextLength({ blocks }: Pick<Article, 'blocks'>): number {
-  return sumBy(blocks.flatMap(listBlockPassages), ({ text }) => text.length);
+  let length = 0;
+  for (const block of blocks)
+    for (const { text } of listBlockPassages(block)) length += text.length;
+  return length;
 }
 
 export function slicePhotoSet(photoSet: PhotoSet, start: number, end: number): PhotoSet {

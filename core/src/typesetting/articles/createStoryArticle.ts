@@ -2,7 +2,7 @@ import type { IssueContent, Story } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';
 import { findMatchResult } from '../../posts/matchResult';
 import { POST_KINDS } from '../../posts/postKinds';
-import { detectSeriousNews, isSensitivePost } from '../../posts/seriousNews';
+import { detectSeriousLevel, detectSeriousNews } from '../../posts/seriousNews';
 import { getPostTitle } from '../../text/getPostTitle';
 import { parseLine } from '../../text/parseLine';
 import { parseText } from '../../text/parseText';
@@ -39,9 +39,9 @@ const MAX_PANEL_CAPTION_LENGTH = 120;
 const LIGHT_TEXT = /\p{Extended_Pictographic}|!|\b(?:lol|(?:ha|hi){2,}|party)\b/iu;
 
 function getTone(story: Story): Article['tone'] {
-  if (isSensitivePost(story)) {
-    return story.kind === 'serious' || detectSeriousNews(story) ? 'serious' : 'sensitive';
-  }
+  if (story.kind === 'serious') return 'serious';
+  const level = detectSeriousLevel(story);
+  if (level) return level === 'somber' ? 'sensitive' : 'serious';
   const isLight =
     POST_KINDS[story.kind].isServerWritten ||
     story.kind === 'applause' ||
@@ -127,7 +127,7 @@ function applyQuotation(story: Story, form: StoryForm, text: PaperText): StoryFo
   return { ...form, blocks: parseText(text.formatQuotation(body), form.language) };
 }
 
-function createCorrectionBlocks({ id, correctedAt }: Story, text: PaperText): Block[] {
+function createStoryCorrectionBlocks({ id, correctedAt }: Story, text: PaperText): Block[] {
   return correctedAt ? createBlocks(`${id}/corrected`, 'footnote', text.corrected) : [];
 }
 
@@ -187,7 +187,7 @@ export function createStoryArticle(
       byline: signedBlocks || isSignedByAuthor ? '' : getByline(story, form, text),
       icon: POST_KINDS[kind].printedIcon,
       figure,
-      blocks: [...(signedBlocks ?? blocks), ...createCorrectionBlocks(story, text)],
+      blocks: [...(signedBlocks ?? blocks), ...createStoryCorrectionBlocks(story, text)],
       target: { kind: 'post', postId: id },
     }),
     posts: [{ id, authorId, title }],

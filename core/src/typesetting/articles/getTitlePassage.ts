@@ -10,9 +10,13 @@ export function getEditionLabel({ edition, number, language }: IssueContent): st
   return number === null ? '' : text.formatIssueNumber(number);
 }
 
+export function getPrintedTitle({ title }: IssueContent): string {
+  return cleanText(title) || '…';
+}
+
 /** The masthead's title. Read-aloud adds the number and the date. */
 export function getTitlePassage(content: IssueContent): Passage {
-  const title = cleanText(content.title) || '…';
+  const title = getPrintedTitle(content);
   const date = getPaperText(content.language).formatLongDate(content.date);
   const parts = [title, getEditionLabel(content), date];
   return { id: 'masthead/title', text: title, speech: parts.filter(Boolean).join(', ') };
