@@ -87,6 +87,7 @@ export class PageBuilder {
   addRegion(target: TapTarget, label: string, rect: Rect): void {
     const last = this.page.regions.at(-1);
     if (last?.target === target && extendRect(last, rect, rect.height)) return;
-    this.page.regions.push({ ...rect, target, label });
+    const { x, y, width, height } = rect;
+    this.page.regions.push({ x, y, width, height, target, label });
   }
 }

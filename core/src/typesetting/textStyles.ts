@@ -3,7 +3,9 @@ import type { PaperStyle } from './paperStyles';
 import type { TextStyle } from './text/TextStyle';
 import { JUSTIFICATION } from './tuning';
 
-type StyleOverrides = Partial<Omit<TextStyle, 'fontSize' | 'lineHeight'>> & {
+type StyleOverrides = Partial<
+  Pick<TextStyle, 'color' | 'align' | 'tracking' | 'isUppercase' | 'isHyphenated' | 'isHeading'>
+> & {
   /** Line height as a multiple of the size. */
   leading?: number;
 };
@@ -33,25 +35,32 @@ export function createTextStyle(
   context: LayoutContext,
   role: keyof PaperStyle['fonts'],
   size: number,
-  { leading = context.isLargePrint ? 1.42 : 1.3, ...overrides }: StyleOverrides = {},
+  {
+    leading = context.isLargePrint ? 1.42 : 1.3,
+    color = 'text',
+    align = 'left',
+    tracking = 0,
+    isUppercase = false,
+    isHyphenated = false,
+    isHeading = false,
+  }: StyleOverrides = {},
 ): TextStyle {
   const fontSize = roundFontSize(context, size);
   return {
     fontId: context.style.fonts[role],
     fontSize,
     lineHeight: fontSize * leading,
-    color: 'text',
-    align: 'left',
-    tracking: 0,
-    isUppercase: false,
+    color,
+    align,
+    tracking,
+    isUppercase,
     language: context.language,
-    isHyphenated: false,
-    isHeading: false,
+    isHyphenated,
+    isHeading,
     maxExpansion: context.isScreen ? 0 : JUSTIFICATION.maxPrintExpansion,
     signatureFormat: getSignatureFormat(context),
     breaksBeforeSignature: context.isLargePrint,
     nativeWidthRatio: NATIVE_WIDTH_RATIOS[context.isScreen ? 'screen' : 'print'],
-    ...overrides,
   };
 }
 

@@ -17,8 +17,14 @@ export interface Arrangement {
   height: number;
 }
 
+/** Photos of one width, one above the other. `aspectRatio` leaves out the gaps between them. */
+interface PhotoStack {
+  photos: Photo[];
+  aspectRatio: number;
+}
+
 /** Side-by-side stacks of photos. */
-type PhotoRow = Photo[][];
+type PhotoRow = PhotoStack[];
 
 const MAX_ROW_LENGTH = 4;
 
@@ -27,62 +33,68 @@ export function getPhotoGap(width: number): number {
   return Math.min(6, width / 60);
 }
 
-function getStackAspectRatio(stack: Photo[]): number {
-  return 1 / sumBy(stack, (photo) => 1 / getAspectRatio(photo));
+function createStack(photos: Photo[]): PhotoStack {
+  return { photos, aspectRatio: 1 / sumBy(photos, (photo) => 1 / getAspectRatio(photo)) };
 }
 
-/** Returns every partition of `photos`, in order, into at most `maxRowCount` rows. */
-function listRowPartitions(photos: Photo[], maxRowCount: number): PhotoRow[][] {
-  if (photos.length === 0) return [[]];
-  if (photos.length > maxRowCount * MAX_ROW_LENGTH) return [];
+/** Returns every partition of `stacks`, in order, into at most `maxRowCount` rows. */
+function listRowPartitions(stacks: PhotoStack[], maxRowCount: number): PhotoRow[][] {
+  if (stacks.length === 0) return [[]];
   const partitions: PhotoRow[][] = [];
-  for (let length = 1; length <= Math.min(photos.length, MAX_ROW_LENGTH); length++) {
-    const row = photos.slice(0, length).map((photo) => [photo]);
-    for (const rest of listRowPartitions(photos.slice(length), maxRowCount - 1))
+  const minLength = Math.max(1, stacks.length - (maxRowCount - 1) * MAX_ROW_LENGTH);
+  for (let length = minLength; length <= Math.min(stacks.length, MAX_ROW_LENGTH); length++) {
+    const row = stacks.slice(0, length);
+    for (const rest of listRowPartitions(stacks.slice(length), maxRowCount - 1))
       partitions.push([row, ...rest]);
   }
   return partitions;
 }
 
 /** Returns the partitions that start with one large photo beside a stack of two or three. */
-function listFeaturedPartitions(photos: Photo[]): PhotoRow[][] {
+function listFeaturedPartitions(photos: Photo[], stacks: PhotoStack[]): PhotoRow[][] {
   return [3, 4]
     .filter((length) => length <= photos.length)
     .flatMap((length) => {
-      const featuredRow = [photos.slice(0, 1), photos.slice(1, length)];
-      return listRowPartitions(photos.slice(length), 1).map((rest) => [featuredRow, ...rest]);
+      const featuredRow = [createStack(photos.slice(0, 1)), createStack(photos.slice(1, length))];
+      return listRowPartitions(stacks.slice(length), 1).map((rest) => [featuredRow, ...rest]);
     });
 }
 
 /** Returns the partition with a stack of two before one large photo. */
 function listMirroredPartitions(photos: Photo[]): PhotoRow[][] {
-  return photos.length === 3 ? [[[photos.slice(0, 2), photos.slice(2)]]] : [];
+  if (photos.length !== 3) return [];
+  return [[[createStack(photos.slice(0, 2)), createStack(photos.slice(2))]]];
+}
+
+function getRowHeight(row: PhotoRow, width: number, gap: number): number {
+  let innerGapWidth = 0;
+  let rowAspectRatio = 0;
+  for (const { photos, aspectRatio } of row) {
+    innerGapWidth += gap * (photos.length - 1) * aspectRatio;
+    rowAspectRatio += aspectRatio;
+  }
+  return (width - gap * (row.length - 1) + innerGapWidth) / rowAspectRatio;
 }
 
 function arrangePhotoRows(rows: PhotoRow[], width: number, gap: number): Arrangement {
   const cells: PhotoCell[] = [];
   let top = 0;
-  for (const [rowIndex, row] of rows.entries()) {
-    const innerGapWidth = sumBy(
-      row,
-      (stack) => gap * (stack.length - 1) * getStackAspectRatio(stack),
-    );
-    const rowHeight =
-      (width - gap * (row.length - 1) + innerGapWidth) / sumBy(row, getStackAspectRatio);
+  rows.forEach((row, rowIndex) => {
+    const rowHeight = getRowHeight(row, width, gap);
     let x = 0;
-    for (const stack of row) {
-      const stackWidth = (rowHeight - gap * (stack.length - 1)) * getStackAspectRatio(stack);
+    for (const { photos, aspectRatio } of row) {
+      const stackWidth = (rowHeight - gap * (photos.length - 1)) * aspectRatio;
       let y = top;
-      for (const photo of stack) {
+      for (const photo of photos) {
         const height = stackWidth / getAspectRatio(photo);
-        const isAtRowBottom = photo === stack.at(-1);
+        const isAtRowBottom = photo === photos.at(-1);
         cells.push({ photo, x, y, width: stackWidth, height, rowIndex, isAtRowBottom });
         y += height + gap;
       }
       x += stackWidth + gap;
     }
     top += rowHeight + gap;
-  }
+  });
   return { cells, height: top - gap };
 }
 
@@ -94,10 +106,11 @@ export function listArrangements(
 ): Arrangement[] {
   const gap = getPhotoGap(width);
   const maxRowCount = photos.length > 4 ? 3 : 2;
+  const stacks = photos.map((photo) => createStack([photo]));
   const stackedPartitions = isMirrored
     ? listMirroredPartitions(photos)
-    : listFeaturedPartitions(photos);
-  return [...listRowPartitions(photos, maxRowCount), ...stackedPartitions]
+    : listFeaturedPartitions(photos, stacks);
+  return [...listRowPartitions(stacks, maxRowCount), ...stackedPartitions]
     .map((rows) => arrangePhotoRows(rows, width, gap))
     .filter(({ cells }) => cells.every((cell) => cell.width > 0 && cell.height > 0));
 }

@@ -40,8 +40,11 @@ function getSizePenalty(
 }
 
 function isFirstPhotoDominant({ cells }: Arrangement): boolean {
-  const [firstArea = 0, ...otherAreas] = cells.map(({ width, height }) => width * height);
-  return firstArea >= PHOTOS.minMainAreaRatio * Math.max(...otherAreas);
+  const { width = 0, height = 0 } = cells[0] ?? {};
+  return cells.every(
+    (cell, index) =>
+      index === 0 || width * height >= PHOTOS.minMainAreaRatio * (cell.width * cell.height),
+  );
 }
 
 /** Returns the fraction of the arrangement's area that its photos cover at `scale`. */
@@ -61,9 +64,11 @@ export function listPhotoFigures(
 ): Figure[] {
   const { photos, isSecondary, isDrawing, isMirrored } = photoSet;
   const hasMainPhoto = photos.length > 1 && !isSecondary && !isDrawing;
-  const arrangements = listArrangements(photos, width, isMirrored).flatMap(
-    (arrangement) => measureArrangement(context, photoSet, arrangement, width) ?? [],
-  );
+  const arrangements = listArrangements(photos, width, isMirrored);
+  const measureArrangements = (candidates: Arrangement[]) =>
+    candidates.flatMap(
+      (candidate) => measureArrangement(context, photoSet, candidate, width) ?? [],
+    );
 
   /** `low` and `high` bound the height of the photos, without their captions. */
   function createFigure(
@@ -91,35 +96,37 @@ export function listPhotoFigures(
   const getHeightLimit = (arrangement: MeasuredArrangement, fraction: number) =>
     Math.min(arrangement.maxHeight, fraction * (maxHeight - arrangement.captionHeight));
 
-  const fittingArrangements = arrangements.filter(
-    (arrangement) => arrangement.croppedHeight <= getHeightLimit(arrangement, 1),
-  );
-  const dominatedArrangements = hasMainPhoto
-    ? fittingArrangements.filter(isFirstPhotoDominant)
+  const listFullWidthFigures = (candidates: Arrangement[]) =>
+    measureArrangements(
+      candidates.filter(({ height }) => height * PHOTOS.minVisibleRatio <= maxHeight),
+    ).flatMap((arrangement) => {
+      const high = getHeightLimit(arrangement, 1);
+      const low = arrangement.croppedHeight;
+      return low <= high ? createFigure(arrangement, low, high) : [];
+    });
+
+  const dominatedFigures = hasMainPhoto
+    ? listFullWidthFigures(arrangements.filter(isFirstPhotoDominant))
     : [];
-  const fullWidthFigures = (
-    dominatedArrangements.length > 0 ? dominatedArrangements : fittingArrangements
-  ).map((arrangement) =>
-    createFigure(arrangement, arrangement.croppedHeight, getHeightLimit(arrangement, 1)),
-  );
+  const fullWidthFigures =
+    dominatedFigures.length > 0 ? dominatedFigures : listFullWidthFigures(arrangements);
   const figures = selectLowestCost(fullWidthFigures, PHOTOS.arrangementCount);
   if (figures.length > 0) return figures;
 
   // Captions are broken for their photo's full width, so only a single photo can shrink above one.
-  const reducibleArrangements = arrangements.filter(
+  const reducibleArrangements = measureArrangements(arrangements).filter(
     ({ captionHeight, cells }) =>
       captionHeight === 0 || (cells.length === 1 && captionHeight < maxHeight / 2),
   );
-  const reducedFigures = REDUCED_RANGES.flatMap(([minFraction, maxFraction], index) => {
+  return REDUCED_RANGES.flatMap(([minFraction, maxFraction], index) => {
     const isSmallest = index === REDUCED_RANGES.length - 1;
     const candidates = reducibleArrangements.flatMap((arrangement) => {
       const high = Math.min(getHeightLimit(arrangement, maxFraction), arrangement.croppedHeight);
       const low = minFraction * (maxHeight - arrangement.captionHeight);
       if (low < high) return createFigure(arrangement, low, high);
       // A photo with few pixels is smaller than every range.
-      return isSmallest && figures.length === 0 ? createFigure(arrangement, high, high) : [];
+      return isSmallest ? createFigure(arrangement, high, high) : [];
     });
     return selectLowestCost(candidates, 1);
   });
-  return [...figures, ...reducedFigures];
 }

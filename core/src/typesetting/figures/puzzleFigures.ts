@@ -3,6 +3,7 @@ import type { Crossword } from '../../puzzles/puzzleSchemas';
 import { getCenteredRect } from '../arithmetic';
 import type { LayoutContext } from '../LayoutContext';
 import type { PageBuilder } from '../PageBuilder';
+import type { TextStyle } from '../text/TextStyle';
 import { createTextStyle } from '../textStyles';
 import { PENALTIES } from '../tuning';
 import type { Figure, FigureSpace } from './Figure';
@@ -33,15 +34,13 @@ function getCell({ x, y, cellSize }: GridPosition, row: number, column: number):
   return { x: x + column * cellSize, y: y + row * cellSize, cellSize };
 }
 
-function drawCellText(
-  context: LayoutContext,
-  builder: PageBuilder,
-  text: string,
-  { x, y, cellSize }: GridPosition,
-  sizeRatio: number,
-): void {
+function createCellStyle(context: LayoutContext, cellSize: number, sizeRatio: number): TextStyle {
   const style = createTextStyle(context, 'label', cellSize * sizeRatio, { align: 'center' });
-  builder.addLabel(text, { ...style, lineHeight: cellSize }, { x, y, width: cellSize });
+  return { ...style, lineHeight: cellSize };
+}
+
+function drawCellText(builder: PageBuilder, text: string, style: TextStyle, cell: GridPosition) {
+  builder.addLabel(text, style, { x: cell.x, y: cell.y, width: cell.cellSize });
 }
 
 export function createSudokuGrid(context: LayoutContext, givens: string): Grid {
@@ -50,10 +49,11 @@ export function createSudokuGrid(context: LayoutContext, givens: string): Grid {
     const size = SUDOKU_SIZE * cellSize;
     const lineScale = Math.min(1, cellSize / MIN_NUMBERED_CELL_SIZE);
     builder.addRect(x, y, size, size, 'background');
+    const style = createCellStyle(context, cellSize, 0.55);
     [...givens].forEach((digit, index) => {
       if (digit === '0') return;
       const cell = getCell(position, Math.floor(index / SUDOKU_SIZE), index % SUDOKU_SIZE);
-      if (cellSize >= MIN_LETTERED_CELL_SIZE) drawCellText(context, builder, digit, cell, 0.55);
+      if (cellSize >= MIN_LETTERED_CELL_SIZE) drawCellText(builder, digit, style, cell);
       else builder.addRect(cell.x, cell.y, cellSize, cellSize, 'rule');
     });
     for (let index = 1; index < SUDOKU_SIZE; index++) {
@@ -67,16 +67,19 @@ export function createSudokuGrid(context: LayoutContext, givens: string): Grid {
   return { columnCount: SUDOKU_SIZE, rowCount: SUDOKU_SIZE, draw: drawGrid };
 }
 
+function listOpenCells(grid: Crossword['grid']) {
+  return grid.flatMap((letters, row) =>
+    [...letters]
+      .map((letter, column) => ({ letter, row, column }))
+      .filter(({ letter }) => letter !== BLOCKED_CELL),
+  );
+}
+
 export function createCrosswordGrid(
   context: LayoutContext,
   { grid, clues }: Crossword,
   { isSolved }: { isSolved: boolean },
 ): Grid {
-  const cells = grid.flatMap((letters, row) =>
-    [...letters].flatMap((letter, column) =>
-      letter === BLOCKED_CELL ? [] : [{ letter, row, column }],
-    ),
-  );
   const columnCount = Math.max(1, ...grid.map((letters) => letters.length));
   const rowCount = grid.length;
 
@@ -93,6 +96,7 @@ export function createCrosswordGrid(
 
   function drawGrid(builder: PageBuilder, position: GridPosition): void {
     const { x, y, cellSize } = position;
+    const cells = listOpenCells(grid);
     const rect = { x, y, width: cellSize * columnCount, height: cellSize * rowCount };
     const lineWidth = Math.min(0.7, cellSize / 20);
     builder.addRect(x, y, rect.width, rect.height, 'rule');
@@ -105,8 +109,9 @@ export function createCrosswordGrid(
     builder.addFrame(rect, 2 * lineWidth, 'text');
     if (!isSolved && cellSize >= MIN_NUMBERED_CELL_SIZE) drawNumbers(builder, position);
     if (!isSolved || cellSize < MIN_LETTERED_CELL_SIZE) return;
+    const style = createCellStyle(context, cellSize, 0.7);
     for (const { letter, row, column } of cells) {
-      drawCellText(context, builder, letter, getCell(position, row, column), 0.7);
+      drawCellText(builder, letter, style, getCell(position, row, column));
     }
   }
   return { columnCount, rowCount, draw: drawGrid };

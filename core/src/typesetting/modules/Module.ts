@@ -1,8 +1,5 @@
-import { sumBy } from 'es-toolkit';
-
 import type { HeightRange } from '../arithmetic';
 import { getAreaPercent, type LayoutContext } from '../LayoutContext';
-import { measureRows } from '../text/Row';
 import { BLANK_COSTS, MODULE_COSTS } from '../tuning';
 import { arrangeTemplate } from './arrangeTemplate';
 import type { Template } from './Template';
@@ -31,17 +28,17 @@ export function getBlankCost(context: LayoutContext, width: number, height: numb
 function getInnerBlankCost(
   context: LayoutContext,
   { figure, figureWidth, columnWidth, padding, isSideBySide }: Template,
-  { header, columnRows, height }: Arrangement,
+  { header, ranges, height }: Arrangement,
   stretch: number,
 ): number {
   const bottom = height - padding.y;
   const tolerance = BLANK_COSTS.columnToleranceEm * context.bodySize;
-  const gapHeight = sumBy(columnRows, (rows, index) => {
-    const top = header.columnTops[index] ?? 0;
-    const columnBottom = top + measureRows(rows);
-    const isBesideFigure = top === header.figureTop && columnBottom < header.bottom;
-    return Math.max(0, bottom + (isBesideFigure ? stretch : 0) - columnBottom - tolerance);
-  });
+  let gapHeight = 0;
+  for (const range of ranges) {
+    const columnBottom = range.top + range.height;
+    const isBesideFigure = range.top === header.figureTop && columnBottom < header.bottom;
+    gapHeight += Math.max(0, bottom + (isBesideFigure ? stretch : 0) - columnBottom - tolerance);
+  }
   const columnsCost = getBlankCost(context, columnWidth, gapHeight);
   if (!figure) return columnsCost;
   const meanFigureHeight = (figure.minHeight + figure.maxHeight) / 2;
@@ -51,10 +48,10 @@ function getInnerBlankCost(
 }
 
 /** Returns the fewest rows in a column that continues under an inset figure; 0 if none does. */
-function countRowsUnderInset({ columns }: Template, { columnRows }: Arrangement): number {
-  const rowCounts = columnRows
-    .filter((_rows, index) => columns[index]?.isUnderFigure)
-    .map((rows) => rows.length);
+function countRowsUnderInset({ columns }: Template, { ranges }: Arrangement): number {
+  const rowCounts = ranges
+    .filter((_range, index) => columns[index]?.isUnderFigure)
+    .map(({ start, end }) => end - start);
   return rowCounts.some((count) => count > 0) ? Math.max(1, Math.min(...rowCounts)) : 0;
 }
 

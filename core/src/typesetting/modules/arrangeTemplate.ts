@@ -21,7 +21,7 @@ export function arrangeHeader(context: LayoutContext, template: Template, figure
 /** Returns the positions of all parts, and the module's height, for one height of the figure. */
 export function arrangeTemplate(context: LayoutContext, template: Template, figureHeight: number) {
   const header = arrangeHeader(context, template, figureHeight);
-  const { columnRows, bottom } = balanceColumns(template.body, header.columnTops);
+  const { ranges, bottom } = balanceColumns(template.body, header.columnTops);
   const height = Math.max(header.bottom, bottom) + template.padding.y;
-  return { header, columnRows, bodyBottom: bottom, height };
+  return { header, ranges, bodyBottom: bottom, height };
 }

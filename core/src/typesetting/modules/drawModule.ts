@@ -5,7 +5,7 @@ import { listBlockPassages, type Article } from '../articles/Article';
 import type { LayoutContext } from '../LayoutContext';
 import type { Rect } from '../Page';
 import { HAIRLINE, type PageBuilder } from '../PageBuilder';
-import { drawRows, measureRows } from '../text/Row';
+import { drawRows } from '../text/Row';
 import { createKickerStyle, createLabelStyle } from '../textStyles';
 import { applyDirection } from './applyDirection';
 import { arrangeTemplate } from './arrangeTemplate';
@@ -64,7 +64,7 @@ export function drawModule(
   const { padding, figure, columns, isSideBySide } = template;
   const labelHeight = remainder ? getContinuedLabelHeight(context) : 0;
   const arrangement = fitFigure(context, template, rect.height - labelHeight);
-  const { header, columnRows, figureHeight } = arrangement;
+  const { header, ranges, figureHeight } = arrangement;
   const isCentered = article?.variant === 'quote' || article?.variant === 'notice';
   const x = rect.x + padding.x;
   const y = rect.y + (isCentered ? (rect.height - labelHeight - arrangement.height) / 2 : 0);
@@ -81,9 +81,9 @@ export function drawModule(
   figure?.draw(builder, x + template.figureX, y + header.figureTop, figureHeight);
   drawRows(builder, template.lowerRows, x, y + header.lowerRowsTop);
   columns.forEach((column, index) => {
-    const rows = columnRows[index] ?? [];
-    const top = header.columnTops[index] ?? 0;
-    const slack = arrangement.height - 2 * padding.y - measureRows(rows);
+    const { start = 0, end = 0, top = 0, height = 0 } = ranges[index] ?? {};
+    const rows = template.body.slice(start, end);
+    const slack = arrangement.height - 2 * padding.y - height;
     const offset = isSideBySide && isCentered ? slack / 2 : 0;
     drawRows(builder, rows, x + column.x, y + top + offset);
     if (index > 0 && rows.length > 0 && padding.y === 0) {

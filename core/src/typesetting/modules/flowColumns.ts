@@ -1,7 +1,15 @@
 import { sum } from 'es-toolkit';
 
 import { EPSILON } from '../arithmetic';
-import { measureRows, type Row } from '../text/Row';
+import { measureRowRange, measureRows, type Row } from '../text/Row';
+
+/** The rows of one column, from the index `start` to before `end`. */
+export interface ColumnRange {
+  start: number;
+  end: number;
+  top: number;
+  height: number;
+}
 
 interface ColumnFill {
   /** For each column, the index after its last row. */
@@ -30,14 +38,12 @@ export function fillColumns(rows: readonly Row[], tops: number[], bottom: number
   return { ends, minOverflow };
 }
 
-/** Returns the rows of each column and the bottom edge, which is minimised. */
-export function balanceColumns(rows: readonly Row[], tops: number[]) {
-  const [firstTop = 0] = tops;
-  if (tops.length === 1) {
-    return { columnRows: [rows], bottom: rows.length > 0 ? firstTop + measureRows(rows) : 0 };
-  }
+/** Returns the `ends` of the columns at the lowest bottom edge at which all `rows` fit. */
+function findBalancedEnds(rows: readonly Row[], tops: number[]): number[] {
+  if (tops.length === 1) return [rows.length];
   // A lower bound. It leaves out the spaces that the top of each column can drop.
-  const maxSpace = rows.reduce((max, row) => Math.max(max, row.spaceBefore), 0);
+  let maxSpace = 0;
+  for (const row of rows) maxSpace = Math.max(maxSpace, row.spaceBefore);
   const totalHeight = measureRows(rows) + sum(tops);
   let maxBottom = totalHeight / tops.length - maxSpace - (rows[0]?.height ?? 0);
   let fill = fillColumns(rows, tops, maxBottom);
@@ -45,10 +51,20 @@ export function balanceColumns(rows: readonly Row[], tops: number[]) {
     maxBottom += fill.minOverflow;
     fill = fillColumns(rows, tops, maxBottom);
   }
-  const { ends } = fill;
-  const columnRows = ends.map((end, index) => rows.slice(ends[index - 1] ?? 0, end));
-  const bottoms = columnRows.map((column, index) =>
-    column.length > 0 ? (tops[index] ?? 0) + measureRows(column) : 0,
-  );
-  return { columnRows, bottom: Math.max(...bottoms) };
+  return fill.ends;
+}
+
+/** Returns the rows of each column and the bottom edge, which is minimised. */
+export function balanceColumns(rows: readonly Row[], tops: number[]) {
+  const ranges: ColumnRange[] = [];
+  let bottom = 0;
+  let start = 0;
+  for (const end of findBalancedEnds(rows, tops)) {
+    const top = tops[ranges.length] ?? 0;
+    const height = measureRowRange(rows, start, end);
+    ranges.push({ start, end, top, height });
+    if (end > start) bottom = Math.max(bottom, top + height);
+    start = end;
+  }
+  return { ranges, bottom };
 }

@@ -1,6 +1,6 @@
 import { getYear } from '../../calendar/yearlyDates';
 import type { IssueContent } from '../../issue/IssueContent';
-import { getEditionLabel, getTitlePassage } from '../articles/getTitlePassage';
+import { getEditionLabel, getPrintedTitle } from '../articles/getTitlePassage';
 import type { LayoutContext } from '../LayoutContext';
 import { HAIRLINE, PageBuilder } from '../PageBuilder';
 import { measureLine } from '../text/createLine';
@@ -42,7 +42,7 @@ export function drawLabelPair(
 }
 
 function getIssueName(content: IssueContent): string {
-  return [getTitlePassage(content).text, getEditionLabel(content)].filter(Boolean).join(' · ');
+  return [getPrintedTitle(content), getEditionLabel(content)].filter(Boolean).join(' · ');
 }
 
 export function getPageHeaderHeight(context: LayoutContext): number {
@@ -58,7 +58,7 @@ export function drawPageHeader(
   const { frame, style, isScreen, isLargePrint } = context;
   const color = style.mastheadStyle === 'boxes' ? 'text' : 'accent';
   const labelStyle = createHeaderFooterStyle(context, { color });
-  const name = isScreen && isLargePrint ? getTitlePassage(content).text : getIssueName(content);
+  const name = isScreen && isLargePrint ? getPrintedTitle(content) : getIssueName(content);
   if (style.mastheadStyle === 'boxes') builder.addRect(frame.x, frame.y, frame.width, 2, color);
   drawLabelPair(context, builder, [name, sectionTitle], labelStyle, frame.y + 2);
   builder.addRect(frame.x, frame.y + 2 + labelStyle.lineHeight, frame.width, HAIRLINE, color);
@@ -75,7 +75,7 @@ export function drawPageFooter(
   const y = frame.y + frame.height + 7;
   const isBook = content.edition === 'yearbook';
   const date = isBook ? String(getYear(content.date)) : text.formatDate(content.date);
-  const label = [getTitlePassage(content).text, date].filter(Boolean).join(' · ');
+  const label = [getPrintedTitle(content), date].filter(Boolean).join(' · ');
   const labelStyle = createHeaderFooterStyle(context, {
     color: 'muted',
     isUppercase: false,

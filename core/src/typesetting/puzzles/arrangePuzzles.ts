@@ -100,14 +100,15 @@ export function createPuzzleArranger(context: LayoutContext, content: IssueConte
   );
   return (height: number, minScale: number): Panel | null => {
     let fallback: Panel | null = null;
+    // Height falls at most with the square of the type size, since rows get both lower and fewer.
+    let minUnitHeight = 0;
     for (let scale = MAX_SCALE; scale >= minScale; scale -= SCALE_STEP) {
+      if (minUnitHeight * scale ** 2 > height) continue;
       const [tallest, shorter] = getArrangements(scale);
       if (tallest && tallest.minHeight <= height) return tallest;
       if (shorter && shorter.minHeight <= height) fallback ??= shorter;
       if (fallback && scale < MIN_TALL_SCALE) break;
-      // Height falls at most with the square of the type size, since rows get both lower and fewer.
-      const minHeight = ((shorter ?? tallest)?.minHeight ?? 0) * (minScale / scale) ** 2;
-      if (minHeight > height) break;
+      minUnitHeight = ((shorter ?? tallest)?.minHeight ?? 0) / scale ** 2;
     }
     return fallback;
   };

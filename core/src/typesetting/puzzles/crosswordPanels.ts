@@ -53,8 +53,8 @@ export function createCrosswordPanel(context: LayoutContext, crossword: Crosswor
   const rows = createClueRows(context, crossword, width);
   const leftTop = gridPanel.minHeight + bodySize;
   const rightTop = 0.5 * bodySize;
-  const [balancedRows = []] = balanceColumns(rows, [leftTop, rightTop]).columnRows;
-  const leftRows = balancedRows.length >= MIN_COLUMN_ROW_COUNT ? balancedRows : [];
+  const balancedCount = balanceColumns(rows, [leftTop, rightTop]).ranges[0]?.end ?? 0;
+  const leftRows = balancedCount >= MIN_COLUMN_ROW_COUNT ? rows.slice(0, balancedCount) : [];
   const rightRows = rows.slice(leftRows.length);
   const height = Math.max(
     leftRows.length > 0 ? leftTop + measureRows(leftRows) : gridPanel.minHeight,

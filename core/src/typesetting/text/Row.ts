@@ -15,10 +15,17 @@ export interface Row {
   draw(builder: PageBuilder, x: number, y: number): void;
 }
 
-export function measureRows(rows: readonly Row[]): number {
-  let height = -(rows[0]?.spaceBefore ?? 0);
-  for (const row of rows) height += row.spaceBefore + row.height;
+/** Returns the height of the rows from the index `start` to before `end`. */
+export function measureRowRange(rows: readonly Row[], start: number, end: number): number {
+  let height = 0;
+  for (let index = start, row = rows[index]; row && index < end; row = rows[++index]) {
+    height += index === start ? row.height : row.spaceBefore + row.height;
+  }
   return height;
+}
+
+export function measureRows(rows: readonly Row[]): number {
+  return measureRowRange(rows, 0, rows.length);
 }
 
 /** Draws `rows` downwards from `y`, and returns their bottom edge. */
@@ -42,8 +49,14 @@ export function joinRows(rows: readonly Row[]): Row {
   };
 }
 
+function replaceFirstRow(rows: Row[], replaceRow: (row: Row) => Row): Row[] {
+  const copiedRows = rows.slice();
+  if (rows[0]) copiedRows[0] = replaceRow(rows[0]);
+  return copiedRows;
+}
+
 export function addSpaceBefore(rows: Row[], spaceBefore: number): Row[] {
-  return rows.map((row, index) => (index === 0 ? { ...row, spaceBefore } : row));
+  return replaceFirstRow(rows, (row) => ({ ...row, spaceBefore }));
 }
 
 /** Returns `row` with `decorate` drawn before it, at the same position. */
@@ -56,5 +69,5 @@ export function decorateRow(row: Row, decorate: Row['draw']): Row {
 }
 
 export function decorateFirstRow(rows: Row[], decorate: Row['draw']): Row[] {
-  return rows.map((row, index) => (index === 0 ? decorateRow(row, decorate) : row));
+  return replaceFirstRow(rows, (row) => decorateRow(row, decorate));
 }

@@ -3,8 +3,9 @@ import { measureLine } from './createLine';
 import { getJustificationCost, getLineScale, getShrinkLimit } from './justification';
 import type { PassageSpan } from './Passage';
 import { NO_SPANS } from './spans';
-import { splitFragments, type Fragment } from './splitFragments';
+import { splitFragments } from './splitFragments';
 import { measureRuns } from './splitRuns';
+import type { Fragment } from './splitWord';
 import type { TextStyle } from './TextStyle';
 
 /** `start` and `end` index the paragraph's text, and exclude the space at a break. */
@@ -25,6 +26,21 @@ export interface Indent {
 interface BreakOptions {
   indent?: Indent;
   spans?: readonly PassageSpan[];
+}
+
+/** What is constant for one paragraph at one width. Widths are in em. */
+interface LineMetrics {
+  fullWidth: number;
+  indentedWidth: number;
+  indentedLineCount: number;
+  spaceWidth: number;
+  hyphenWidth: number;
+  maxExpansion: number;
+  isJustified: boolean;
+  /** The last line is about as long as the others. */
+  isBalanced: boolean;
+  /** The offset of the signature, or else the text's length. */
+  signatureStart: number;
 }
 
 /** A break, with the lowest-cost path to it. Sums run from the paragraph's start to the next line's. */
@@ -58,34 +74,16 @@ function listLines(lastBreakpoint: Breakpoint): BrokenLine[] {
 }
 
 /**
- * Breaks a paragraph by total fit (Knuth-Plass): for each break opportunity in turn, it records the
- * earlier break from which the accumulated cost is lowest, then follows those links back from the
- * end. An underfull line has a finite cost, so a solution always exists.
- *
- * `text` has single spaces between words and none around them; `width` is in points.
+ * Returns the last break of a total fit (Knuth-Plass): for each break opportunity in turn, it records
+ * the earlier break from which the accumulated cost is lowest. An underfull line has a finite cost,
+ * so a solution always exists.
  */
-export function breakLines(
-  text: string,
-  style: TextStyle,
-  width: number,
-  { indent = NO_INDENT, spans = NO_SPANS }: BreakOptions = {},
-): BrokenLine[] {
-  const mayFitOneLine = text.length * MIN_MEAN_ADVANCE * style.fontSize < width;
-  if (mayFitOneLine && measureLine(text, style, spans) <= width - indent.width) {
-    return [{ start: 0, end: text.length, hasHyphen: false, isShort: false }];
-  }
-  const fullWidth = width / style.fontSize;
-  const indentedWidth = (width - indent.width) / style.fontSize;
-  const spaceWidth = measureRuns(' ', style.fontId) + style.tracking;
-  const hyphenWidth = measureRuns('-', style.fontId) + style.tracking;
-  const isJustified = style.align === 'justify';
-  const maxExpansion = isJustified ? style.maxExpansion : 0;
-  const isBalanced = style.isHeading || style.align === 'center';
-  const lineCost = isBalanced ? LINE_COSTS.balancedLine : LINE_COSTS.line;
-  const shortLineCost = LINE_COSTS.shortLine;
-  const signatureStart = spans.find((span) => span.isSignature)?.start ?? Infinity;
-  const fragments = splitFragments(text, style, Math.min(indentedWidth, fullWidth), spans);
-
+function findLastBreakpoint(fragments: readonly Fragment[], metrics: LineMetrics): Breakpoint {
+  const { fullWidth, indentedWidth, indentedLineCount, spaceWidth, hyphenWidth } = metrics;
+  const { maxExpansion, isJustified, isBalanced, signatureStart } = metrics;
+  const { line, balancedLine, ragged, shortLine, breaks, boundSpace } = LINE_COSTS;
+  const { repeatedHyphen, orphanSignature, splitSignature } = LINE_COSTS;
+  const lineCost = isBalanced ? balancedLine : line;
   let current: Breakpoint = {
     offset: 0,
     width: 0,
@@ -111,7 +109,7 @@ export function breakLines(
     ) {
       const start = breakpoints[index];
       if (!start) break;
-      const lineWidth = start.lineCount < indent.lineCount ? indentedWidth : fullWidth;
+      const lineWidth = start.lineCount < indentedLineCount ? indentedWidth : fullWidth;
       const naturalWidth = endWidth - start.width;
       const slack = lineWidth / getLineScale(naturalWidth, lineWidth, maxExpansion) - naturalWidth;
       const spacesWidth = (current.spaceCount - start.spaceCount) * spaceWidth;
@@ -129,14 +127,14 @@ export function breakLines(
       if (!isLast || isBalanced || slack < 0) {
         cost += isJustified
           ? getJustificationCost(slack, spacesWidth, characterCount)
-          : (LINE_COSTS.ragged * slack * slack) / (lineWidth * lineWidth);
+          : (ragged * slack * slack) / (lineWidth * lineWidth);
       }
-      if (breakKind === 'hyphen' && cost - start.cost >= shortLineCost) cost += shortLineCost;
+      if (breakKind === 'hyphen' && cost - start.cost >= shortLine) cost += shortLine;
       if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
-        cost += LINE_COSTS.repeatedHyphen;
+        cost += repeatedHyphen;
       }
-      if (start.offset === signatureStart) cost += LINE_COSTS.orphanSignature;
-      if (start.offset > signatureStart) cost += LINE_COSTS.splitSignature;
+      if (start.offset === signatureStart) cost += orphanSignature;
+      if (start.offset > signatureStart) cost += splitSignature;
       if (cost < bestCost) {
         bestCost = cost;
         bestStart = start;
@@ -147,12 +145,39 @@ export function breakLines(
       offset: endOffset + spaceCount,
       width: current.width + fragmentWidth + spaceCount * spaceWidth,
       spaceCount: current.spaceCount + spaceCount,
-      cost: bestCost + LINE_COSTS.breaks[breakKind] + (isBound ? LINE_COSTS.boundSpace : 0),
+      cost: bestCost + breaks[breakKind] + (isBound ? boundSpace : 0),
       lineCount: bestStart.lineCount + 1,
       breakKind,
       previous: bestStart,
     };
     breakpoints.push(current);
   }
-  return listLines(current);
+  return current;
+}
+
+/** `text` has single spaces between words and none around them; `width` is in points. */
+export function breakLines(
+  text: string,
+  style: TextStyle,
+  width: number,
+  { indent = NO_INDENT, spans = NO_SPANS }: BreakOptions = {},
+): BrokenLine[] {
+  const { fontId, fontSize, tracking, align } = style;
+  const mayFitOneLine = text.length * MIN_MEAN_ADVANCE * fontSize < width;
+  if (mayFitOneLine && measureLine(text, style, spans) <= width - indent.width) {
+    return [{ start: 0, end: text.length, hasHyphen: false, isShort: false }];
+  }
+  const metrics: LineMetrics = {
+    fullWidth: width / fontSize,
+    indentedWidth: (width - indent.width) / fontSize,
+    indentedLineCount: indent.lineCount,
+    spaceWidth: measureRuns(' ', fontId) + tracking,
+    hyphenWidth: measureRuns('-', fontId) + tracking,
+    maxExpansion: align === 'justify' ? style.maxExpansion : 0,
+    isJustified: align === 'justify',
+    isBalanced: style.isHeading || align === 'center',
+    signatureStart: spans.find((span) => span.isSignature)?.start ?? text.length,
+  };
+  const minWidth = Math.min(metrics.indentedWidth, metrics.fullWidth);
+  return listLines(findLastBreakpoint(splitFragments(text, style, minWidth, spans), metrics));
 }

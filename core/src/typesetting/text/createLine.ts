@@ -9,14 +9,17 @@ import { measureRuns, splitRuns, type MeasuredRun } from './splitRuns';
 import { applyCase, type TextStyle } from './TextStyle';
 
 /** Lengths are in points. */
-interface MeasuredText {
-  style: TextStyle;
-  runs: MeasuredRun[];
+interface TextMetrics {
   width: number;
   /** These count only in `text` runs, since no other run is spaced. */
   characterCount: number;
   spaceCount: number;
   spacesWidth: number;
+}
+
+interface MeasuredText extends TextMetrics {
+  style: TextStyle;
+  runs: MeasuredRun[];
 }
 
 /** What a line adds to the natural spacing, in points, and the scale that is applied after that. */
@@ -64,27 +67,39 @@ export function measureLine(
 function measurePart({ text, style }: StyledText): MeasuredText {
   const { fontId, fontSize, tracking } = style;
   const runs = splitRuns(applyCase(text, style), fontId);
-  const characterCount = sumBy(runs, countTrackedCharacters);
-  const spaceCount = sumBy(runs, countSpaces);
-  const width = (sumBy(runs, (run) => run.width) + characterCount * tracking) * fontSize;
+  let runsWidth = 0;
+  let characterCount = 0;
+  let spaceCount = 0;
+  for (const run of runs) {
+    runsWidth += run.width;
+    characterCount += countTrackedCharacters(run);
+    spaceCount += countSpaces(run);
+  }
+  const width = (runsWidth + characterCount * tracking) * fontSize;
   const spacesWidth = spaceCount * measureRuns(' ', fontId) * fontSize;
   return { style, runs, width, characterCount, spaceCount, spacesWidth };
 }
 
+function sumMetrics(parts: readonly TextMetrics[]): TextMetrics {
+  return {
+    width: sumBy(parts, (part) => part.width),
+    characterCount: sumBy(parts, (part) => part.characterCount),
+    spaceCount: sumBy(parts, (part) => part.spaceCount),
+    spacesWidth: sumBy(parts, (part) => part.spacesWidth),
+  };
+}
+
 /** A line is stretched only if `isJustified`, and always tightened to fit `width`. */
 function getSpacing(
-  parts: readonly MeasuredText[],
+  { width: naturalWidth, characterCount, spaceCount, spacesWidth: spacesPoints }: TextMetrics,
   { fontSize, align, maxExpansion }: TextStyle,
   width: number,
   isJustified: boolean,
 ): Spacing {
-  const naturalWidth = sumBy(parts, (part) => part.width);
   if (naturalWidth <= width && !isJustified) return NATURAL_SPACING;
   const scaleX = align === 'justify' ? getLineScale(naturalWidth, width, maxExpansion) : 1;
   const slack = (width / scaleX - naturalWidth) / fontSize;
-  const characterCount = sumBy(parts, (part) => part.characterCount);
-  const spaceCount = sumBy(parts, (part) => part.spaceCount);
-  const spacesWidth = sumBy(parts, (part) => part.spacesWidth) / fontSize;
+  const spacesWidth = spacesPoints / fontSize;
   if (!canJustify(slack, spacesWidth, characterCount)) return NATURAL_SPACING;
   const tracking = getTracking(slack, spacesWidth, characterCount);
   const wordSpacing = spaceCount > 0 ? (slack - tracking * characterCount) / spaceCount : 0;
@@ -99,13 +114,25 @@ function createElement(part: MeasuredText, spacing: Spacing, baseline: number): 
   let width = 0;
   const runs = part.runs.map((run): TextRun => {
     const x = width;
-    const addedWidth = countTrackedCharacters(run) * tracking + countSpaces(run) * wordSpacing;
+    const spaceCount = part.runs.length === 1 ? part.spaceCount : countSpaces(run);
+    const addedWidth = countTrackedCharacters(run) * tracking + spaceCount * wordSpacing;
     const runWidth = (run.width * fontSize + addedWidth) * scaleX;
     width += runWidth;
     return { kind: run.kind, text: run.text, x, width: runWidth, fontId: run.fontId };
   });
-  const format = { fontSize, color, language, tracking, wordSpacing, scaleX };
-  return { kind: 'line', x: 0, baseline, width, ...format, runs };
+  return {
+    kind: 'line',
+    x: 0,
+    baseline,
+    width,
+    fontSize,
+    color,
+    language,
+    tracking,
+    wordSpacing,
+    scaleX,
+    runs,
+  };
 }
 
 /** Spaces one line in `box`, and returns an element for each of `parts`, on the baseline of `style`. */
@@ -116,7 +143,7 @@ export function createStyledLine(
   isJustified: boolean,
 ): LineElement[] {
   const measuredParts = parts.map(measurePart);
-  const spacing = getSpacing(measuredParts, style, box.width, isJustified);
+  const spacing = getSpacing(sumMetrics(measuredParts), style, box.width, isJustified);
   const baseline = box.y + getBaselineOffset(style);
   const elements = measuredParts.map((part) => createElement(part, spacing, baseline));
   const slack = box.width - sumBy(elements, (element) => element.width);
@@ -136,7 +163,7 @@ export function createLine(
   isJustified = false,
 ): LineElement {
   const part = measurePart({ text, style });
-  const spacing = getSpacing([part], style, box.width, isJustified);
+  const spacing = getSpacing(part, style, box.width, isJustified);
   const element = createElement(part, spacing, box.y + getBaselineOffset(style));
   element.x = box.x + (box.width - element.width) * ALIGNMENT_RATIOS[style.align];
   return element;

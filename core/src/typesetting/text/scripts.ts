@@ -14,6 +14,8 @@ const STACKING_SCRIPTS = /[\u0c00-\u0cff\u0f00-\u109f\u1780-\u17ff\ua980-\ua9df]
 const SQUARE_SCRIPTS = /[\u3040-\u9fff\uac00-\ud7af]/;
 /** Vietnamese letters, which can have two accents. */
 const STACKED_ACCENTS = /[\u1ea0-\u1ef9]/;
+/** Includes every character of the patterns above, and no punctuation of Latin text. */
+const BEYOND_EUROPEAN_SCRIPTS = /[\u0530-\u1fff\u2d30-\uffff]/;
 const LETTERS = /[\p{L}\p{M}]/gu;
 /** An address is in Latin letters whatever the language around it. */
 const ADDRESSES = /(?:https?:\/\/|www\.|@)\S+/g;
@@ -48,6 +50,7 @@ export function hasUnspacedScript(text: string): boolean {
 
 /** Returns the line height that the main script of `text` needs, as a multiple of the font size. */
 export function getMinLeading(text: string, isHeading: boolean): number {
+  if (!BEYOND_EUROPEAN_SCRIPTS.test(text)) return 0;
   if (needsNativeLayout(text)) return STACKING_SCRIPTS.test(text) ? 1.8 : 1.55;
   if (!isHeading && getLetterShare(text, SQUARE_SCRIPTS) > 0.5) return 1.5;
   return STACKED_ACCENTS.test(text) ? 1.28 : 0;
