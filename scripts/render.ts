@@ -4,6 +4,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { composeIssue } from '@inkfold/core/composition/composeIssue';
+import type { CompositionInput } from '@inkfold/core/composition/CompositionInput';
 import { paperSizeSchema, paperStyleIdSchema } from '@inkfold/core/primitives';
 import { z } from 'zod';
 
@@ -24,24 +25,32 @@ function resolvePath(filePath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', filePath);
 }
 
+interface ImportedFixture {
+  input: CompositionInput;
+  mediaStore: FakeMediaStore;
+}
+
+function loadFixture(fixturePath: string, { style }: Options, mediaDirectory: string) {
+  const input = importFixture(fixturePath, style, mediaDirectory);
+  return { input, mediaStore: new FakeMediaStore(mediaDirectory, '') };
+}
+
 /** Returns the milliseconds from composition to the finished file. */
-function renderFixture(fixturePath: string, outputPath: string, { style, paper }: Options) {
-  return withTemporaryDirectory(async (mediaDirectory) => {
-    const mediaStore = new FakeMediaStore(mediaDirectory, '');
-    const input = importFixture(fixturePath, style, mediaDirectory);
-    await mkdir(path.dirname(outputPath), { recursive: true });
-    const startTime = performance.now();
-    await renderContent(
-      composeIssue(input),
-      {
-        paperSize: paper,
-        loadPhoto: (key, size) =>
-          mediaStore.getBytes(getRenditionKey(FIXTURE_CIRCLE_ID, key, size)),
-      },
-      createWriteStream(outputPath),
-    );
-    return Math.round(performance.now() - startTime);
-  });
+async function renderFixture(
+  { input, mediaStore }: ImportedFixture,
+  outputPath: string,
+  { paper }: Options,
+): Promise<number> {
+  const startTime = performance.now();
+  await renderContent(
+    composeIssue(input),
+    {
+      paperSize: paper,
+      loadPhoto: (key, size) => mediaStore.getBytes(getRenditionKey(FIXTURE_CIRCLE_ID, key, size)),
+    },
+    createWriteStream(outputPath),
+  );
+  return Math.round(performance.now() - startTime);
 }
 
 async function main(): Promise<void> {
@@ -57,8 +66,16 @@ async function main(): Promise<void> {
   const options = optionsSchema.parse(values);
 
   const warmupPath = process.env.WARMUP_FIXTURE;
-  if (warmupPath) await renderFixture(resolvePath(warmupPath), outputPath, options);
-  const renderMs = await renderFixture(fixturePath, outputPath, options);
+  await mkdir(path.dirname(outputPath), { recursive: true });
+  const renderMs = await withTemporaryDirectory(async (directory) => {
+    // Both imports come first, so that no subprocess runs between the warm-up and the timed render.
+    const fixture = loadFixture(fixturePath, options, path.join(directory, 'timed'));
+    if (warmupPath) {
+      const warmup = loadFixture(resolvePath(warmupPath), options, path.join(directory, 'warmup'));
+      await renderFixture(warmup, outputPath, options);
+    }
+    return renderFixture(fixture, outputPath, options);
+  });
   const maxRssMb = Math.round(process.resourceUsage().maxRSS / 1024);
   console.log(JSON.stringify({ renderMs, maxRssMb }));
 }
