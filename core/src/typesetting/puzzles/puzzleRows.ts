@@ -1,10 +1,13 @@
 import type { PuzzleKind } from '../../puzzles/puzzleSchemas';
 import { getPuzzleTitle } from '../articles/createPuzzleSection';
 import type { LayoutContext } from '../LayoutContext';
+import { measureLine } from '../text/createLine';
 import { createTextRows } from '../text/createTextRows';
-import { decorateFirstRow, joinRows, type Row } from '../text/Row';
+import { decorateRow, joinRows, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
 import { createCaptionStyle, createHeadlineStyle, createTextStyle } from '../textStyles';
+
+const MARKER_WIDTH_EM = 1.65;
 
 export function createPuzzleTextStyle(context: LayoutContext, role: 'body' | 'bold'): TextStyle {
   return createTextStyle(context, role, context.bodySize, { leading: 1.24 });
@@ -27,6 +30,11 @@ export function createTitleRows(
   ];
 }
 
+/** Returns the width that `createMarkedRow` needs for `text` on one line. */
+export function measureMarkedText(text: string, style: TextStyle): number {
+  return MARKER_WIDTH_EM * style.fontSize + measureLine(text, style);
+}
+
 /** A clue, a question or an option as one row, with `marker` in its left margin. */
 export function createMarkedRow(
   context: LayoutContext,
@@ -34,13 +42,12 @@ export function createMarkedRow(
   style: TextStyle,
   width: number,
 ): Row {
-  const inset = 1.65 * style.fontSize;
-  const fontId = context.style.fonts.bold;
-  const markerStyle = { ...style, fontId, color: 'accent', align: 'right' } as const;
+  const inset = MARKER_WIDTH_EM * style.fontSize;
   const rows = createTextRows({ id, text }, style, width, { inset });
-  return joinRows(
-    decorateFirstRow(rows, (builder, x, y) =>
-      builder.addLabel(marker, markerStyle, { x, y, width: inset - 0.35 * style.fontSize }),
-    ),
-  );
+  const drawMarker: Row['draw'] = (builder, x, y) => {
+    const fontId = context.style.fonts.bold;
+    const markerStyle = { ...style, fontId, color: 'accent', align: 'right' } as const;
+    builder.addLabel(marker, markerStyle, { x, y, width: inset - 0.35 * style.fontSize });
+  };
+  return decorateRow(joinRows(rows), drawMarker);
 }

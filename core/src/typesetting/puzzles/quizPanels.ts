@@ -7,7 +7,12 @@ import { createLine } from '../text/createLine';
 import { drawRows, joinRows, measureRows, type Row } from '../text/Row';
 import { createCaptionStyle } from '../textStyles';
 import type { Panel } from './Panel';
-import { createMarkedRow, createPuzzleTextStyle, createTitleRows } from './puzzleRows';
+import {
+  createMarkedRow,
+  createPuzzleTextStyle,
+  createTitleRows,
+  measureMarkedText,
+} from './puzzleRows';
 
 const OPTION_LETTERS = 'ABCDEFGH';
 /** The most that the space above a question grows when its box is stretched. */
@@ -21,22 +26,17 @@ function createOptionsRow(
   width: number,
 ): Row {
   const style = createPuzzleTextStyle(context, 'body');
-  const options = listOptions(question);
-  const createRows = (rowWidth: number) =>
-    options.map(({ text }, index) => {
-      const marker = OPTION_LETTERS.charAt(index);
-      return createMarkedRow(
-        context,
-        { id: `${id}/${marker}`, marker, text: cleanText(text) },
-        style,
-        rowWidth,
-      );
-    });
-  const cellWidth = width / options.length;
-  const cells = createRows(cellWidth);
-  if (cells.some((cell) => cell.height > style.lineHeight)) return joinRows(createRows(width));
+  const texts = listOptions(question).map(({ text }) => cleanText(text));
+  const cellWidth = width / texts.length;
+  const sharesLine = texts.every((text) => measureMarkedText(text, style) <= cellWidth);
+  const cells = texts.map((text, index) => {
+    const marker = OPTION_LETTERS.charAt(index);
+    const entry = { id: `${id}/${marker}`, marker, text };
+    return createMarkedRow(context, entry, style, sharesLine ? cellWidth : width);
+  });
+  if (!sharesLine) return joinRows(cells);
   return {
-    height: style.lineHeight,
+    height: Math.max(...cells.map((cell) => cell.height)),
     spaceBefore: 0,
     keepsWithNext: false,
     draw: (builder, x, y) =>

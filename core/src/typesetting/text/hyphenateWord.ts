@@ -6,30 +6,15 @@ const LETTER_RUN = /[A-Za-zÀ-ÖØ-öø-įı-ž]{5,}/;
 const MIN_HEAD_LENGTH = 2;
 const MIN_TAIL_LENGTH = 3;
 
-const MAX_CACHED_WORD_COUNT = 50_000;
-const breakIndexesByKey = new Map<string, number[]>();
-
-/** Returns the indexes in `letters` at which a hyphen may stand. */
-function getBreakIndexes(letters: string, language: string): number[] {
-  const key = `${language}:${letters}`;
-  let indexes = breakIndexesByKey.get(key);
-  if (!indexes) {
-    indexes = findHyphenIndexes(letters, language).filter(
-      (index) => index >= MIN_HEAD_LENGTH && index <= letters.length - MIN_TAIL_LENGTH,
-    );
-    if (breakIndexesByKey.size >= MAX_CACHED_WORD_COUNT) breakIndexesByKey.clear();
-    breakIndexesByKey.set(key, indexes);
-  }
-  return indexes;
-}
-
 /** Returns the syllables of `word`. Punctuation around it stays with the first and the last. */
 export function hyphenateWord(word: string, language: string): string[] {
   const match = LETTER_RUN.exec(word);
   if (!match || !canHyphenate(language)) return [word];
   const syllables: string[] = [];
   let start = 0;
-  for (const index of getBreakIndexes(match[0].toLowerCase(), language)) {
+  const letters = match[0].toLowerCase();
+  for (const index of findHyphenIndexes(letters, language)) {
+    if (index < MIN_HEAD_LENGTH || index > letters.length - MIN_TAIL_LENGTH) continue;
     syllables.push(word.slice(start, match.index + index));
     start = match.index + index;
   }
