@@ -20,18 +20,28 @@ export interface PageCursor {
   top: number;
 }
 
-/** Numbers the pages of a yearbook as they are added. */
+/** Numbers the pages of a yearbook as they are added, and holds each only until it is taken. */
 export class BookPages {
-  readonly pages: Page[] = [];
+  pageCount = 0;
+  private readonly pages: Page[] = [];
 
   constructor(
     readonly context: LayoutContext,
     readonly paper: IssueContent,
   ) {}
 
+  /** Returns the pages that have not been taken, apart from the last one, which may still be filled. */
+  takeFinishedPages(): Page[] {
+    return this.pages.splice(0, this.pages.length - 1);
+  }
+
+  takeAllPages(): Page[] {
+    return this.pages.splice(0);
+  }
+
   /** Adds a page without a header or a footer. */
   addBlankPage(): PageBuilder {
-    const builder = createPageBuilder(this.context, this.pages.length + 1);
+    const builder = createPageBuilder(this.context, ++this.pageCount);
     this.pages.push(builder.page);
     return builder;
   }

@@ -49,7 +49,7 @@ function getPictureRect({ frame }: LayoutContext, topInset: number, bottomInset:
   return { ...frame, y: frame.y + topInset, height: frame.height - topInset - bottomInset };
 }
 
-export function layoutFrontCover(book: BookPages, photos: Photo[]): void {
+export function layoutFrontCover(book: BookPages, photos: Photo[]): Page {
   const { frame } = book.context;
   const builder = book.addBlankPage();
   drawTitlePanel(book, builder, { ...frame, height: TITLE_HEIGHT });
@@ -57,6 +57,7 @@ export function layoutFrontCover(book: BookPages, photos: Photo[]): void {
   drawPhotoWall(builder, photos, rect, 'fewest');
   const y = frame.y + frame.height - YEAR_HEIGHT;
   drawYearPanel(book, builder, { ...frame, y, height: YEAR_HEIGHT });
+  return builder.page;
 }
 
 /** The inside of the front cover: a bookplate, and the issues that the book holds. */
@@ -84,16 +85,14 @@ export function layoutBookplate(book: BookPages, yearbook: Yearbook): void {
   drawRows(builder, rows, plate.x, plate.y + plate.height + context.moduleGap);
 }
 
-function listPhotoKeys(page: Page | undefined): string[] {
-  return (
-    page?.elements.flatMap((element) => (element.kind === 'photo' ? element.photo.key : [])) ?? []
-  );
+function listPhotoKeys(page: Page): string[] {
+  return page.elements.flatMap((element) => (element.kind === 'photo' ? element.photo.key : []));
 }
 
 /** Shows those of `photos` that the front cover does not. */
-export function layoutBackCover(book: BookPages, photos: Photo[]): void {
+export function layoutBackCover(book: BookPages, photos: Photo[], frontCover: Page): void {
   const { frame } = book.context;
-  const frontKeys = listPhotoKeys(book.pages[0]);
+  const frontKeys = listPhotoKeys(frontCover);
   const builder = book.addBlankPage();
   const otherPhotos = photos.filter(({ key }) => !frontKeys.includes(key));
   const rect = getPictureRect(book.context, 0, BACK_TITLE_HEIGHT + PANEL_GAP);

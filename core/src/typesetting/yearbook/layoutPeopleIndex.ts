@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
 import { groupItems } from '../../composition/groupItems';
 import type { Person } from '../../yearbook/listCreditedPeople';
@@ -16,14 +16,16 @@ function getMessageId(target: TapTarget): string | null {
   return target.kind === 'answer' ? target.answerId : null;
 }
 
-/** Returns the number of each page on which a post starts, or a letter or an answer stands. */
-function findItemPages(pages: readonly Page[]) {
-  const entries = pages.flatMap(({ number, anchors, regions }) =>
-    [...anchors.map(({ id }) => id), ...regions.map(({ target }) => getMessageId(target))].map(
-      (itemId) => ({ itemId, number }),
-    ),
-  );
-  return groupItems(entries, ({ itemId }) => itemId);
+export interface ItemEntry {
+  itemId: string;
+  pageNumber: number;
+}
+
+/** Returns the posts that start on a page, and the letters and answers that stand on it. */
+export function listItemEntries({ number, anchors, regions }: Page): ItemEntry[] {
+  const messageIds = compact(regions.map(({ target }) => getMessageId(target)));
+  const itemIds = [...anchors.map(({ id }) => id), ...messageIds];
+  return itemIds.map((itemId) => ({ itemId, pageNumber: number }));
 }
 
 /** Returns a list such as `4, 7–9, 12`. */
@@ -70,21 +72,21 @@ function takeColumn(rows: Row[], preferredHeight: number, maxHeight: number): Ro
   return column;
 }
 
-/** Adds the index for the pages that `book` already has. */
 export function layoutPeopleIndex(
   book: BookPages,
   heading: ChapterHeading,
   people: Person[],
+  itemEntries: ItemEntry[],
 ): void {
   const { context } = book;
   const { frame, columnCount, gutter } = context;
-  const itemPages = findItemPages(book.pages);
+  const entriesByItemId = groupItems(itemEntries, ({ itemId }) => itemId);
   const rows = people.flatMap((person) => {
-    const entries = person.itemIds.flatMap((itemId) => itemPages.get(itemId) ?? []);
+    const entries = person.itemIds.flatMap((itemId) => entriesByItemId.get(itemId) ?? []);
     return createPersonRows(
       context,
       person,
-      entries.map(({ number }) => number),
+      entries.map(({ pageNumber }) => pageNumber),
     );
   });
   for (let cursor = book.addOpeningPage(heading); ; cursor = book.addInsidePage(heading.title)) {

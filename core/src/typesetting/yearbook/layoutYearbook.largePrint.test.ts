@@ -8,6 +8,7 @@ import {
 import { listElements } from '../../../../test/support/inspectPages';
 import { createPost } from '../../../../test/support/layoutWeek';
 import { createMatch } from '../../../../test/support/matches';
+import { resolvePageReferences } from '../layoutPages';
 import { layoutYearbook } from './layoutYearbook';
 
 const REPORT = createMatch('report', {
@@ -19,7 +20,9 @@ const REPORT = createMatch('report', {
 const LETTER_GROUP = createLetterGroup('report', [createMessage('letter', 'Ben')]);
 
 function layoutYear(issues, paperSize) {
-  return layoutYearbook(createYear(issues, { style: 'largePrint' }), paperSize);
+  return resolvePageReferences([
+    ...layoutYearbook(createYear(issues, { style: 'largePrint' }), paperSize),
+  ]);
 }
 
 function findPageIndex(pages, passageId) {

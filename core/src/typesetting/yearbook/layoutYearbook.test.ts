@@ -20,6 +20,8 @@ import { listStories } from '../../issue/IssueContent';
 import { paperStyleIdSchema } from '../../primitives';
 import { addDays } from '../../time/zonedTime';
 import { findPageByAnchor } from '../findPage';
+import { resolvePageReferences } from '../layoutPages';
+import { BookPages } from './BookPages';
 import { BINDING_WIDTH, layoutYearbook } from './layoutYearbook';
 
 const LONG_BODY = 'The men came on Monday and drank forty cups of tea before they left. '.repeat(
@@ -27,8 +29,8 @@ const LONG_BODY = 'The men came on Monday and drank forty cups of tea before the
 );
 const ROOF = createPost('roof', { headline: 'New Roof', body: LONG_BODY });
 
-function layoutYear(issues) {
-  return layoutYearbook(createYear(issues), 'a4');
+function layoutYear(issues, circle = {}, paperSize = 'a4') {
+  return resolvePageReferences([...layoutYearbook(createYear(issues, circle), paperSize)]);
 }
 
 function findPageOfPassage(pages, idPrefix) {
@@ -165,6 +167,26 @@ describe('layoutYearbook', () => {
     expect(backKeys.filter((key) => frontKeys.includes(key))).toEqual([]);
   });
 
+  it('moves the page numbers of the contents with the binding margin', () => {
+    const { elements } = layoutYear([createBackIssue('2026-01-04', [ROOF])])[2];
+
+    const numberLine = elements.at(-1);
+    const rule = elements.findLast(({ kind }) => kind === 'rect');
+    expect(numberLine.x + numberLine.width).toBeCloseTo(rule.x + rule.width);
+  });
+
+  it('yields the first pages before it lays out the later chapters', () => {
+    const issues = ['2026-01-04', '2026-02-01'].map((date) =>
+      createBackIssue(date, [{ ...ROOF, id: date }]),
+    );
+    const openChapter = jest.spyOn(BookPages.prototype, 'openChapter');
+
+    layoutYearbook(createYear(issues), 'a4').next();
+
+    expect(openChapter).toHaveBeenCalledTimes(1);
+    openChapter.mockRestore();
+  });
+
   it('has the wider margin at the binding', () => {
     const pages = layoutYear([createBackIssue('2026-01-04', [ROOF])]);
 
@@ -208,7 +230,7 @@ describe('layoutYearbook, for any untidy year and style', () => {
     )
     .map(({ seed, issueCount, postCount, paperSize, ...circle }) => {
       const issues = generateYear(seed, issueCount, postCount);
-      return { issues, pages: layoutYearbook(createYear(issues, circle), paperSize) };
+      return { issues, pages: layoutYear(issues, circle, paperSize) };
     });
 
   it('has a page count that is divisible by four', () => {

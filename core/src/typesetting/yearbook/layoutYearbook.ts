@@ -5,7 +5,6 @@ import { listCoverPhotos } from '../../yearbook/listCoverPhotos';
 import { listCreditedPeople } from '../../yearbook/listCreditedPeople';
 import type { Yearbook } from '../../yearbook/Yearbook';
 import { createLayoutContext, type LayoutContext } from '../LayoutContext';
-import { resolvePageReferences } from '../layoutPages';
 import type { Page } from '../Page';
 import { drawNoteLines } from '../pages/fillers';
 import { BookPages } from './BookPages';
@@ -13,7 +12,7 @@ import { drawContents } from './drawContents';
 import { drawYearNumbers } from './drawYearNumbers';
 import { layoutChapters } from './layoutChapters';
 import { layoutBackCover, layoutBookplate, layoutFrontCover } from './layoutCovers';
-import { layoutPeopleIndex } from './layoutPeopleIndex';
+import { layoutPeopleIndex, listItemEntries, type ItemEntry } from './layoutPeopleIndex';
 import { listChapters, type Chapter } from './listChapters';
 
 /** The inner margin is wider than the outer by this many points, which the binding hides. */
@@ -44,6 +43,10 @@ function addBindingMargin(page: Page): Page {
     elements: page.elements.map(moveItem),
     regions: page.regions.map(moveItem),
     paragraphs: page.paragraphs.map(moveItem),
+    references: page.references.map((reference) => ({
+      ...reference,
+      box: moveItem(reference.box),
+    })),
   };
 }
 
@@ -51,8 +54,11 @@ function createAppendix(id: string, title: string, subtitle: string): Chapter {
   return { id, title, subtitle, issueDates: [], articles: [] };
 }
 
-/** Returns the pages of a book to print on both sides and bind. Their count is divisible by four. */
-export function layoutYearbook(yearbook: Yearbook, paperSize: PaperSize): Page[] {
+/**
+ * Lays out a book to print on both sides and bind, a few pages for each iteration. The page count is
+ * divisible by four. The contents have no page numbers yet: see `resolvePageReferences`.
+ */
+export function* layoutYearbook(yearbook: Yearbook, paperSize: PaperSize): Generator<Page> {
   const { paper } = yearbook;
   const context = createBookContext(yearbook, paperSize);
   const text = getYearbookText(paper.language);
@@ -63,16 +69,20 @@ export function layoutYearbook(yearbook: Yearbook, paperSize: PaperSize): Page[]
   const peopleIndex = createAppendix('people', text.people, text.peopleNote);
   const numbers = createAppendix('numbers', text.numbers, year);
 
-  layoutFrontCover(book, coverPhotos);
+  const frontCover = layoutFrontCover(book, coverPhotos);
   layoutBookplate(book, yearbook);
   const contentsPage = book.addOpeningPage(createAppendix('contents', text.contents, year));
   drawContents(context, contentsPage, [...chapters, peopleIndex, numbers]);
-  layoutChapters(book, chapters);
-  layoutPeopleIndex(book, peopleIndex, listCreditedPeople(yearbook));
-  while ((book.pages.length + CLOSING_PAGE_COUNT) % PAGES_PER_SHEET !== 0) {
+  const itemEntries: ItemEntry[] = [];
+  for (const page of layoutChapters(book, chapters)) {
+    itemEntries.push(...listItemEntries(page));
+    yield addBindingMargin(page);
+  }
+  layoutPeopleIndex(book, peopleIndex, listCreditedPeople(yearbook), itemEntries);
+  while ((book.pageCount + CLOSING_PAGE_COUNT) % PAGES_PER_SHEET !== 0) {
     drawNoteLines(context, book.addNumberedPage(), context.frame, 'special');
   }
   drawYearNumbers(context, book.addOpeningPage(numbers), yearbook);
-  layoutBackCover(book, coverPhotos);
-  return resolvePageReferences(book.pages).map(addBindingMargin);
+  layoutBackCover(book, coverPhotos, frontCover);
+  yield* book.takeAllPages().map(addBindingMargin);
 }

@@ -1,6 +1,4 @@
-import type { IssueContent } from '@inkfold/core/issue/IssueContent';
-import type { LayoutOptions } from '@inkfold/core/typesetting/LayoutOptions';
-import { layoutPages, resolvePageReferences } from '@inkfold/core/typesetting/layoutPages';
+import { resolvePageReferences } from '@inkfold/core/typesetting/layoutPages';
 import type { Page } from '@inkfold/core/typesetting/Page';
 
 /** A laid-out page takes about 80 KB. 500 posts fill about half as many pages. */
@@ -17,16 +15,16 @@ function omitContent(page: Page): Page {
 }
 
 /**
- * Returns the same pages as `layoutAllPages`. The index on the first page needs the whole layout, so
- * an issue with more than `maxRetainedPageCount` pages is laid out a second time during iteration.
+ * Returns the pages of `layoutPages` with their references resolved. That needs the whole layout, so
+ * more than `maxRetainedPageCount` pages are not kept, but laid out a second time during iteration.
  */
 export function layoutPageSequence(
-  content: IssueContent,
-  options: LayoutOptions,
+  layoutPages: () => Iterable<Page>,
   maxRetainedPageCount = MAX_RETAINED_PAGE_COUNT,
 ): PageSequence {
-  const firstPassPages: Page[] = [];
-  for (const page of layoutPages(content, options)) {
+  let firstPassPages: Page[] = [];
+  for (const page of layoutPages()) {
+    if (page.number === maxRetainedPageCount + 1) firstPassPages = firstPassPages.map(omitContent);
     firstPassPages.push(page.number <= maxRetainedPageCount ? page : omitContent(page));
   }
   const resolvedPages = resolvePageReferences(firstPassPages);
@@ -35,7 +33,7 @@ export function layoutPageSequence(
   return {
     length: resolvedPages.length,
     *[Symbol.iterator]() {
-      for (const page of layoutPages(content, options)) {
+      for (const page of layoutPages()) {
         yield page.references.length > 0 ? (resolvedPages[page.number - 1] ?? page) : page;
       }
     },

@@ -2,6 +2,7 @@ import type { Writable } from 'node:stream';
 
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { PaperSize } from '@inkfold/core/primitives';
+import { layoutPages } from '@inkfold/core/typesetting/layoutPages';
 
 import { layoutPageSequence } from './layoutPageSequence';
 import { renderPages, type RenderOptions } from './renderPages';
@@ -18,6 +19,6 @@ export async function renderContent(
   output: Writable,
 ): Promise<void> {
   const geometry = { medium: 'print', paperSize } as const;
-  const pages = layoutPageSequence(content, { geometry, hasExpiredPhotos });
+  const pages = layoutPageSequence(() => layoutPages(content, { geometry, hasExpiredPhotos }));
   await renderPages(pages, { ...options, paper: content }, output);
 }

@@ -3,6 +3,7 @@ import type { Writable } from 'node:stream';
 import { layoutYearbook } from '@inkfold/core/typesetting/yearbook/layoutYearbook';
 import type { Yearbook } from '@inkfold/core/yearbook/Yearbook';
 
+import { layoutPageSequence } from './layoutPageSequence';
 import type { ContentRenderOptions } from './renderContent';
 import { renderPages } from './renderPages';
 
@@ -12,6 +13,6 @@ export async function renderYearbook(
   { paperSize, ...options }: Omit<ContentRenderOptions, 'hasExpiredPhotos'>,
   output: Writable,
 ): Promise<void> {
-  const pages = layoutYearbook(yearbook, paperSize);
+  const pages = layoutPageSequence(() => layoutYearbook(yearbook, paperSize));
   await renderPages(pages, { ...options, paper: yearbook.paper }, output);
 }
