@@ -163,11 +163,14 @@ export class PagePainter {
   private drawPath(path: Omit<PathElement, 'kind' | 'width' | 'height'>): void {
     const { document, palette } = this;
     document.save().translate(path.x, path.y).scale(path.scale);
-    if (path.fill) document.fillColor(palette[path.fill]).path(path.data).fill();
+    if (path.fill) document.fillColor(palette[path.fill]);
     if (path.stroke) {
       document.lineWidth(path.strokeWidth).lineCap('round').lineJoin('round');
-      document.strokeColor(palette[path.stroke]).path(path.data).stroke();
+      document.strokeColor(palette[path.stroke]);
     }
+    if (path.fill && path.stroke) document.path(path.data).fillAndStroke();
+    else if (path.fill) document.path(path.data).fill();
+    else if (path.stroke) document.path(path.data).stroke();
     document.restore();
   }
 }

@@ -1,12 +1,12 @@
 import type { FontId } from '@inkfold/core/typesetting/fonts';
-import { memoize } from 'es-toolkit';
+import { escapeRegExp, memoize } from 'es-toolkit';
 
 import { COMMON_CHARACTERS } from './createCommonSubset';
 import type { FontSubset } from './FontSubset';
 import COMMON_SUBSETS from './generated/commonSubsets.json';
 import { RunEncoder, type TextRange } from './RunEncoder';
 
-const UNCOMMON_CHARACTER = `[^${COMMON_CHARACTERS.replace('-', '\\-')}]`;
+const UNCOMMON_CHARACTER = `[^${escapeRegExp(COMMON_CHARACTERS).replace('-', '\\-')}]`;
 const UNCOMMON_RANGE = new RegExp(`${UNCOMMON_CHARACTER}(?:.*${UNCOMMON_CHARACTER})?`, 's');
 
 /** Returns the range from the first to the last character outside the common subsets, if any. */
