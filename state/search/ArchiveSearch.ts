@@ -1,4 +1,3 @@
-import type { Circle } from '@inkfold/core/documents/circle';
 import { getItemKey } from '@inkfold/core/removal/hideItems';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import type { SearchIndex } from '@inkfold/core/search/SearchIndex';
@@ -7,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
 
-import { getRemovalCount } from '../issues/getRemovalCount';
+import { getRemovalCount, type CircleRevision } from '../issues/getRemovalCount';
 import type { IssueCache } from '../issues/IssueCache';
 import { IndexBuilder } from './IndexBuilder';
 import { IssueFiles } from './IssueFiles';
@@ -17,7 +16,7 @@ import { copyStoredIssues, indexFiles, indexMissingIssues, type IndexUpdate } fr
 const PROGRESS_INTERVAL_MS = 300;
 
 export interface SearchScope {
-  circle: Circle;
+  circle: CircleRevision;
   hiddenItems: readonly RedactionTarget[];
 }
 

@@ -1,47 +1,55 @@
 import { AppError } from '@inkfold/core/errors';
 
-import { SERVER_TIME } from '@/services/Database';
+import type { Connectivity } from '@/services/Connectivity';
+import {
+  SERVER_TIME,
+  type Database,
+  type DocumentSpec,
+  type Observer,
+  type QuerySpec,
+} from '@/services/Database';
+
+type Fields = Record<string, unknown>;
 
 /** A `Database` without security rules. While `connectivity` is offline it delivers nothing. */
-export class MemoryDatabase {
-  documents = new Map();
-  listeners = new Set();
+export class MemoryDatabase implements Database {
+  documents = new Map<string, Fields>();
+  listeners = new Set<() => void>();
 
-  constructor(connectivity) {
-    this.connectivity = connectivity;
+  constructor(public connectivity: Connectivity) {
     connectivity.subscribe(() => this.notifyListeners());
   }
 
   /** Writes a document as the server would. With null `fields`, deletes it. */
-  putDocument(path, fields) {
+  putDocument(path: string, fields: Fields | null) {
     if (fields === null) this.documents.delete(path);
     else this.documents.set(path, fields);
     this.notifyListeners();
   }
 
-  async getDocument(spec) {
+  async getDocument<Value>(spec: DocumentSpec<Value>) {
     this.requireConnection();
     return this.readDocument(spec);
   }
 
-  async listDocuments(spec) {
+  async listDocuments<Value>(spec: QuerySpec<Value>) {
     this.requireConnection();
     return this.runQuery(spec);
   }
 
-  watchDocument(spec, observer) {
+  watchDocument<Value>(spec: DocumentSpec<Value>, observer: Observer<Value | null>) {
     return this.addListener(() => observer.onValue(this.readDocument(spec)));
   }
 
-  watchQuery(spec, observer) {
+  watchQuery<Value>(spec: QuerySpec<Value>, observer: Observer<Value[]>) {
     return this.addListener(() => observer.onValue(this.runQuery(spec)));
   }
 
-  setDocument(path, fields) {
+  setDocument(path: string, fields: Fields) {
     return this.setDocuments({ [path]: fields });
   }
 
-  async setDocuments(fieldsByPath) {
+  async setDocuments(fieldsByPath: Record<string, Fields>) {
     this.requireConnection();
     for (const [path, fields] of Object.entries(fieldsByPath)) {
       const entries = Object.entries(fields).map(([name, value]) => [
@@ -53,7 +61,7 @@ export class MemoryDatabase {
     this.notifyListeners();
   }
 
-  async deleteDocument(path) {
+  async deleteDocument(path: string) {
     this.requireConnection();
     this.putDocument(path, null);
   }
@@ -62,31 +70,34 @@ export class MemoryDatabase {
     if (!this.connectivity.isOnline()) throw new AppError('offline', 'MemoryDatabase is offline');
   }
 
-  readDocument({ path, schema }) {
+  readDocument<Value>({ path, schema }: DocumentSpec<Value>) {
     const fields = this.documents.get(path);
     return fields ? schema.parse({ ...fields, id: path.split('/').pop() }) : null;
   }
 
-  runQuery({ collection, schema, where, orderBy, limit }) {
+  runQuery<Value>({ collection, schema, where, orderBy, limit }: QuerySpec<Value>) {
     const matches = [...this.documents]
       .filter(([path]) => path.slice(0, path.lastIndexOf('/')) === collection)
       .filter(([, fields]) =>
-        Object.entries(where).every(([name, value]) => [value].flat().includes(fields[name])),
+        Object.entries(where).every(([name, value]) =>
+          [value].flat().some((item) => item === fields[name]),
+        ),
       )
-      .map(([path]) => this.readDocument({ path, schema }));
+      .flatMap(([path]) => this.readDocument({ path, schema }) ?? []);
     if (!orderBy) return matches.slice(0, limit);
     const { field, direction, startAfter } = orderBy;
-    const compareValues = (first, second) =>
+    const getValue = (document: Value): string | number => Object(document)[field];
+    const compareValues = (first: string | number, second: string | number) =>
       (Number(first > second) - Number(first < second)) * (direction === 'asc' ? 1 : -1);
     return matches
       .filter(
-        (document) => startAfter === undefined || compareValues(document[field], startAfter) > 0,
+        (document) => startAfter === undefined || compareValues(getValue(document), startAfter) > 0,
       )
-      .sort((first, second) => compareValues(first[field], second[field]))
+      .sort((first, second) => compareValues(getValue(first), getValue(second)))
       .slice(0, limit);
   }
 
-  addListener(listener) {
+  addListener(listener: () => void) {
     this.listeners.add(listener);
     if (this.connectivity.isOnline()) listener();
     return () => this.listeners.delete(listener);

@@ -1,15 +1,17 @@
-export class MemoryStorage {
-  entries = new Map();
+import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
-  async getItem(key) {
+export class MemoryStorage implements KeyValueStorage {
+  entries = new Map<string, string>();
+
+  async getItem(key: string) {
     return this.entries.get(key) ?? null;
   }
 
-  async setItem(key, value) {
+  async setItem(key: string, value: string) {
     this.entries.set(key, value);
   }
 
-  async removeItem(key) {
+  async removeItem(key: string) {
     this.entries.delete(key);
   }
 
@@ -17,11 +19,11 @@ export class MemoryStorage {
     return [...this.entries.keys()];
   }
 
-  async multiGet(keys) {
-    return keys.map((key) => [key, this.entries.get(key) ?? null]);
+  async multiGet(keys: string[]) {
+    return keys.map((key) => [key, this.entries.get(key) ?? null] as const);
   }
 
-  async multiRemove(keys) {
+  async multiRemove(keys: string[]) {
     keys.forEach((key) => this.entries.delete(key));
   }
 }
