@@ -1,3 +1,4 @@
+import { BoundedCache } from '../BoundedCache';
 import type { PostFields } from '../documents/post';
 import { DEATH_PHRASES, HARMLESS_PHRASES, ILLNESS_PHRASES, SOMBER_PHRASES } from './seriousPhrases';
 
@@ -48,21 +49,29 @@ const LEVEL_PATTERNS = [
 
 type SeriousLevel = (typeof LEVEL_PATTERNS)[number]['level'];
 
+const MAX_CACHED_POST_COUNT = 200;
+/** A composition checks a post several times, and so does each new layout on a phone. */
+const levelsByText = new BoundedCache<string, SeriousLevel | null>(MAX_CACHED_POST_COUNT);
+
 function findLevel(text: string): SeriousLevel | null {
   return LEVEL_PATTERNS.find(({ pattern }) => pattern.test(text))?.level ?? null;
 }
 
 /** Most posts have no serious word, and need no search for the harmless phrases. */
+function checkText(typedText: string): SeriousLevel | null {
+  const text = foldText(typedText);
+  const level = findLevel(text);
+  const checkedText = level ? text.replace(HARMLESS, '-') : text;
+  return checkedText === text ? level : findLevel(checkedText);
+}
+
 export function detectSeriousLevel({
   headline,
   body,
   photoCaptions = [],
   captions = photoCaptions,
 }: PostText): SeriousLevel | null {
-  const text = foldText([headline, body, ...captions].join('. '));
-  const level = findLevel(text);
-  const checkedText = level ? text.replace(HARMLESS, '-') : text;
-  return checkedText === text ? level : findLevel(checkedText);
+  return levelsByText.getValue([headline, body, ...captions].join('. '), checkText);
 }
 
 /** A word check in English and German. It can be wrong, so it never changes a post's kind. */

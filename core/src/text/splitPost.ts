@@ -1,3 +1,4 @@
+import { BoundedCache } from '../BoundedCache';
 import { LIMITS } from '../limits';
 import type { Language } from '../primitives';
 import { detectLanguage, type TextLanguage } from './detectLanguage';
@@ -32,6 +33,16 @@ interface SplitOptions {
   /** Neither a greeting nor a headline is taken from the body. */
   keepsBodyWhole?: boolean;
 }
+
+interface ParsedPost {
+  language: TextLanguage;
+  title: RichText;
+  blocks: ProseBlock[];
+}
+
+const MAX_CACHED_POST_COUNT = 200;
+/** A post is split several times: for its title, the puzzles, and each form that layout tries. */
+const parsedPosts = new BoundedCache<string, ParsedPost>(MAX_CACHED_POST_COUNT);
 
 /** Without punctuation or text after them, fewer words are a label: `last day`. */
 const MIN_BARE_WORD_COUNT = 3;
@@ -115,19 +126,24 @@ function addCapitals(parts: PostParts): PostParts {
   };
 }
 
+function parsePost({ headline, body }: PostText, paperLanguage: Language): ParsedPost {
+  return parsedPosts.getValue(`${paperLanguage} ${headline.length} ${headline}${body}`, () => {
+    const ownHeadline = repeatsOpening(headline, body) ? '' : headline;
+    const language = detectLanguage(`${ownHeadline} ${body}`, paperLanguage);
+    return { language, title: parseLine(ownHeadline, language), blocks: parseText(body, language) };
+  });
+}
+
 /**
  * Splits a post into the parts that print. Without a headline of the author's, a whole first
  * sentence of at most `maxPromotedLength` characters becomes the headline and leaves the body.
  */
 export function splitPost(
-  { headline, body }: PostText,
+  post: PostText,
   paperLanguage: Language,
   { maxPromotedLength = LIMITS.headlineLength, keepsBodyWhole = false }: SplitOptions = {},
 ): PostParts {
-  const ownHeadline = repeatsOpening(headline, body) ? '' : headline;
-  const language = detectLanguage(`${ownHeadline} ${body}`, paperLanguage);
-  const title = parseLine(ownHeadline, language);
-  const blocks = parseText(body, language);
+  const { language, title, blocks } = parsePost(post, paperLanguage);
   const parts: PostParts = { language, greeting: null, headline: null, isPromoted: false, blocks };
   if (getGreetingLength(title.text) < title.text.length) {
     return addCapitals({ ...parts, headline: title });

@@ -29,7 +29,9 @@ function getKindVariant({ kind, body, photos }: Story, language: Language): Arti
 }
 
 /** Returns the form of a post that is at most one short paragraph, without a headline. */
-function findBriefForm(story: Story, parts: PostParts): StoryForm | null {
+function findBriefForm(story: Story, language: Language): StoryForm | null {
+  if (story.body.length > BODY_LENGTHS.maxBrief) return null;
+  const parts = splitPost(story, language, NO_PROMOTION);
   const { headline, blocks } = parts;
   if (headline || blocks.length > 1) return null;
   if (blocks.some(({ kind }) => kind !== 'paragraph')) return null;
@@ -53,12 +55,10 @@ export function selectStoryForm(
     return { ...splitPost(story, language, { keepsBodyWhole: true }), variant };
   }
   const isProse = variant === 'story' || variant === 'picture';
-  const mayBeBrief = isProse && !prefersHeadline && story.body.length <= BODY_LENGTHS.maxBrief;
-  const briefParts = mayBeBrief ? splitPost(story, language, NO_PROMOTION) : null;
-  const briefForm = briefParts && findBriefForm(story, briefParts);
+  const briefForm = isProse && !prefersHeadline && findBriefForm(story, language);
   if (briefForm) return briefForm;
 
-  const parts = briefParts?.headline ? briefParts : splitPost(story, language);
+  const parts = splitPost(story, language);
   const hasRunIn = !parts.headline && variant !== 'notice';
   const blocks = hasRunIn ? addRunIn(parts.blocks) : parts.blocks;
   const bodyLength =
