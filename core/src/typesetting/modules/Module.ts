@@ -17,7 +17,8 @@ type Arrangement = ReturnType<typeof arrangeTemplate>;
 
 /** Returns the cost of a blank rectangle, which is superlinear in its area. */
 export function getBlankCost(context: LayoutContext, width: number, height: number): number {
-  const percent = getAreaPercent(context, width, Math.max(0, height));
+  if (height <= 0) return 0;
+  const percent = getAreaPercent(context, width, height);
   const excess = context.isScreen ? 0 : Math.max(0, percent - BLANK_COSTS.maxPrintPercent);
   return (
     percent * (1 + BLANK_COSTS.quadratic * percent) + BLANK_COSTS.printExcess * excess * excess

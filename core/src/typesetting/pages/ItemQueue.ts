@@ -91,13 +91,14 @@ export class ItemQueue {
   /** Returns more items than one page can hold, or all of them, and converts no more than that. */
   peekPageItems({ lookaheadCount, lookaheadLength, orderedCount }: QueueLimits) {
     let textLength = 0;
+    let items = this.peekItems(1);
     for (let count = 1; ; count++) {
-      const items = this.peekItems(count);
+      if (items.length < count) items = this.peekItems(Math.max(count, this.pendingItems.length));
       if (items.length < count) return { items, hasMoreItems: false };
-      const article = items.at(-1)?.article;
+      const article = items[count - 1]?.article;
       textLength += article ? getTextLength(article) : 0;
       if (count === lookaheadCount || (count > orderedCount && textLength > lookaheadLength)) {
-        return { items, hasMoreItems: true };
+        return { items: items.slice(0, count), hasMoreItems: true };
       }
     }
   }

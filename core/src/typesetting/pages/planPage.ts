@@ -46,6 +46,8 @@ interface PartialPage {
   bands: Band[];
   items: LayoutItem[];
   floatingItems: LayoutItem[];
+  hasSeriousArticle: boolean;
+  hasLightArticle: boolean;
   minHeight: number;
   maxHeight: number;
   cost: number;
@@ -69,22 +71,25 @@ function getGapRange(context: LayoutContext, page: PartialPage, item: LayoutItem
   return { min: fixedGap ?? moduleGap, max: fixedGap ?? MAX_GAP_SCALE.betweenBands * moduleGap };
 }
 
-function hasMixedTones(bands: Band[]): boolean {
-  return hasTone(bands, 'serious') && hasTone(bands, 'light');
-}
-
 function appendBand(context: LayoutContext, page: PartialPage, band: Band): PartialPage {
   const placedItems: LayoutItem[] = [];
   for (const stack of band.stacks) for (const { item } of stack.placements) placedItems.push(item);
   const isUnplaced = (item: LayoutItem) => !placedItems.includes(item);
   const isRepeated = context.isWide && isSameShape(band, page.bands.at(-1));
   const gap = getGapRange(context, page, placedItems[0]);
-  const bands = [...page.bands, band];
-  const mixesTones = hasMixedTones(bands) && !hasMixedTones(page.bands);
+  let { hasSeriousArticle, hasLightArticle } = page;
+  const hadMixedTones = hasSeriousArticle && hasLightArticle;
+  for (const { article } of placedItems) {
+    hasSeriousArticle ||= article?.tone === 'serious';
+    hasLightArticle ||= article?.tone === 'light';
+  }
+  const mixesTones = hasSeriousArticle && hasLightArticle && !hadMixedTones;
   return {
-    bands,
+    bands: [...page.bands, band],
     items: omitEmptyHeadings(page.items.filter(isUnplaced)),
     floatingItems: page.floatingItems.filter(isUnplaced),
+    hasSeriousArticle,
+    hasLightArticle,
     minHeight: page.minHeight + gap.min + band.minHeight,
     maxHeight: page.maxHeight + gap.max + band.maxHeight,
     cost:
@@ -116,7 +121,9 @@ function extendPage(
   const page = appendHeading(context, start);
   const freeHeight = request.height - page.minHeight;
   if (freeHeight < SEARCH.minBandHeightEm * context.bodySize) return [];
-  const isSober = request.isSober || hasTone(listNearbyBands(context, page.bands), 'serious');
+  const isSober =
+    request.isSober ||
+    (page.hasSeriousArticle && hasTone(listNearbyBands(context, page.bands), 'serious'));
   const candidates = listCandidates(context, page, { isSober, height: freeHeight });
   const maxCost = bestCost - page.cost;
   return candidates.main.flatMap((main) => {
@@ -171,7 +178,7 @@ function getBottomBlankCost(context: LayoutContext, height: number): number {
 function hasRoomForPuzzles(page: PartialPage, request: PageRequest): boolean {
   const { puzzleHeight, allowsPuzzles, hasMoreItems, height } = request;
   const isLast = !hasMoreItems && page.items.length === 0 && !isSplit(page);
-  if (!isLast || !allowsPuzzles || hasTone(page.bands, 'serious')) return false;
+  if (!isLast || !allowsPuzzles || page.hasSeriousArticle) return false;
   return puzzleHeight !== null && page.minHeight + puzzleHeight <= height;
 }
 
@@ -242,7 +249,16 @@ function forceFirstItem(context: LayoutContext, start: PartialPage, height: numb
  */
 export function planPage(context: LayoutContext, request: PageRequest): PagePlan {
   const { items, floatingItems, height } = request;
-  const start = { bands: [], items, floatingItems, minHeight: 0, maxHeight: 0, cost: 0 };
+  const start: PartialPage = {
+    bands: [],
+    items,
+    floatingItems,
+    hasSeriousArticle: false,
+    hasLightArticle: false,
+    minHeight: 0,
+    maxHeight: 0,
+    cost: 0,
+  };
   const isQueueShort = context.isWide && items.length <= SEARCH.shortQueue.maxItemCount;
   const { beamWidth } = isQueueShort ? SEARCH.shortQueue : SEARCH;
   let beam: PartialPage[] = [start];
@@ -252,6 +268,7 @@ export function planPage(context: LayoutContext, request: PageRequest): PagePlan
     const pages: PartialPage[] = [];
     for (const parent of beam) {
       for (const page of extendPage(context, parent, request, bestCost)) {
+        if (page.cost >= bestCost) continue;
         pages.push(page);
         const cost =
           getFinalCost(context, page, request) + getSingleStoryCost(context, page, items);

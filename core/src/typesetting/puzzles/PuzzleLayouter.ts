@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import type { IssueContent } from '../../issue/IssueContent';
 import { createPuzzleSection, hasPuzzlePage } from '../articles/createPuzzleSection';
 import type { LayoutContext } from '../LayoutContext';
@@ -29,6 +31,10 @@ export class PuzzleLayouter {
   private isAnchored = false;
   /** One for each remaining page, once the first has been laid out. */
   private pagePanels: Panel[] | undefined;
+  private readonly getHeadingPanel = once(() => {
+    const section = createPuzzleSection(this.content, this.context.text);
+    return createRowsPanel([createSectionHeadingRow(this.context, section)]);
+  });
   private readonly arrangePuzzles: ReturnType<typeof createPuzzleArranger>;
 
   constructor(
@@ -92,9 +98,7 @@ export class PuzzleLayouter {
   }
 
   private addHeading(panel: Panel): Panel {
-    const { context, content } = this;
-    const row = createSectionHeadingRow(context, createPuzzleSection(content, context.text));
-    return stackPanels([createRowsPanel([row]), panel], 0.7 * context.bodySize);
+    return stackPanels([this.getHeadingPanel(), panel], 0.7 * this.context.bodySize);
   }
 
   private arrangeHeadedPuzzles(height: number, minScale: number): Panel | null {

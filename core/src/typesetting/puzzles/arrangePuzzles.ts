@@ -1,4 +1,4 @@
-import { compact, memoize } from 'es-toolkit';
+import { compact, memoize, once } from 'es-toolkit';
 
 import type { IssueContent } from '../../issue/IssueContent';
 import type { LayoutContext } from '../LayoutContext';
@@ -23,6 +23,7 @@ const LINE_SPACING_EM = 2.2;
 const MIN_LINE_COUNT = 3;
 
 type PanelFactory = (width: number) => Panel;
+type LazyPanel = () => Panel;
 
 /** Returns `panel` with lines for working out in the height that it leaves free. */
 function addRuledSpace({ bodySize }: LayoutContext, panel: Panel, width: number): Panel {
@@ -58,7 +59,7 @@ function createBand(
 }
 
 /** Returns the arrangements of all puzzles at `context.bodySize`, from the tallest to the shortest. */
-function listArrangements(context: LayoutContext, content: IssueContent): Panel[] {
+function listArrangements(context: LayoutContext, content: IssueContent): LazyPanel[] {
   const { crossword, sudoku, quiz, previousCrossword } = content;
   const { moduleGap, bodySize, frame } = context;
   const crosswordPanel = crossword && createCrosswordPanel(context, crossword);
@@ -71,23 +72,40 @@ function listArrangements(context: LayoutContext, content: IssueContent): Panel[
   const [createFirstGrid, createSecondGrid = null] = gridFactories;
   const createQuiz: PanelFactory | null =
     quiz && ((width) => createQuizPanel(context, quiz, width));
-  if (!createFirstGrid) return [stackBands(createQuiz?.(frame.width))];
+  if (!createFirstGrid) return [() => stackBands(createQuiz?.(frame.width))];
 
   const createGridsBand = () =>
     createBand(context, createFirstGrid, createSecondGrid, FIRST_GRID_RATIO);
-  if (!createQuiz) return [stackBands(createGridsBand())];
+  if (!createQuiz) return [() => stackBands(createGridsBand())];
 
   const createGrids: PanelFactory = (width) =>
     stackPanels(
       gridFactories.map((createGrid) => createGrid(width)),
       bodySize,
     );
-  const paired = stackBands(createBand(context, createGrids, createQuiz, GRIDS_BESIDE_QUIZ_RATIO));
-  if (createSecondGrid) return [stackBands(createGridsBand(), createQuiz(frame.width)), paired];
-  if (crossword || !sudoku) return [paired];
+  const createPaired = () =>
+    stackBands(createBand(context, createGrids, createQuiz, GRIDS_BESIDE_QUIZ_RATIO));
+  const createAboveQuiz = (grids: Panel) => stackBands(grids, createQuiz(frame.width));
+  if (createSecondGrid) return [() => createAboveQuiz(createGridsBand()), createPaired];
+  if (crossword || !sudoku) return [createPaired];
   const loneSudoku = createFirstGrid(frame.width);
   const minHeight = Math.min(loneSudoku.maxHeight, LONE_SUDOKU_RATIO * frame.width);
-  return [stackBands({ ...loneSudoku, minHeight }, createQuiz(frame.width)), paired];
+  return [() => createAboveQuiz({ ...loneSudoku, minHeight }), createPaired];
+}
+
+/**
+ * Returns a function that gives an arrangement at each of some decreasing scales, or null if it
+ * exceeds `height`. It sets none that an earlier result rules out: height falls at most with the
+ * square of the type size, since rows get both lower and fewer.
+ */
+function createFitter(getPanel: (scale: number) => Panel | undefined, height: number) {
+  let minUnitHeight = 0;
+  return (scale: number): Panel | null => {
+    const panel = minUnitHeight * scale ** 2 <= height && getPanel(scale);
+    if (!panel) return null;
+    minUnitHeight = panel.minHeight / scale ** 2;
+    return panel.minHeight <= height ? panel : null;
+  };
 }
 
 /**
@@ -96,19 +114,19 @@ function listArrangements(context: LayoutContext, content: IssueContent): Panel[
  */
 export function createPuzzleArranger(context: LayoutContext, content: IssueContent) {
   const getArrangements = memoize((scale: number) =>
-    listArrangements({ ...context, bodySize: scale * context.bodySize }, content),
+    listArrangements({ ...context, bodySize: scale * context.bodySize }, content).map(
+      (createPanel) => once(createPanel),
+    ),
   );
   return (height: number, minScale: number): Panel | null => {
+    const fitTallest = createFitter((scale) => getArrangements(scale)[0]?.(), height);
+    const fitShorter = createFitter((scale) => getArrangements(scale)[1]?.(), height);
     let fallback: Panel | null = null;
-    // Height falls at most with the square of the type size, since rows get both lower and fewer.
-    let minUnitHeight = 0;
     for (let scale = MAX_SCALE; scale >= minScale; scale -= SCALE_STEP) {
-      if (minUnitHeight * scale ** 2 > height) continue;
-      const [tallest, shorter] = getArrangements(scale);
-      if (tallest && tallest.minHeight <= height) return tallest;
-      if (shorter && shorter.minHeight <= height) fallback ??= shorter;
+      const tallest = fitTallest(scale);
+      if (tallest) return tallest;
+      fallback ??= fitShorter(scale);
       if (fallback && scale < MIN_TALL_SCALE) break;
-      minUnitHeight = ((shorter ?? tallest)?.minHeight ?? 0) / scale ** 2;
     }
     return fallback;
   };

@@ -2,8 +2,9 @@ import type { PuzzleKind } from '../../puzzles/puzzleSchemas';
 import { getPuzzleTitle } from '../articles/createPuzzleSection';
 import type { LayoutContext } from '../LayoutContext';
 import { measureLine } from '../text/createLine';
-import { createTextRows } from '../text/createTextRows';
-import { decorateRow, joinRows, type Row } from '../text/Row';
+import { createTextRows, getPassageStyle } from '../text/createTextRows';
+import type { Passage } from '../text/Passage';
+import { drawRows, measureRows, type Row } from '../text/Row';
 import type { TextStyle } from '../text/TextStyle';
 import { createCaptionStyle, createHeadlineStyle, createTextStyle } from '../textStyles';
 
@@ -30,24 +31,32 @@ export function createTitleRows(
   ];
 }
 
-/** Returns the width that `createMarkedRow` needs for `text` on one line. */
-export function measureMarkedText(text: string, style: TextStyle): number {
-  return MARKER_WIDTH_EM * style.fontSize + measureLine(text, style);
+/** Whether `createMarkedRow` sets `passage` as one line of the style's own height. */
+export function fitsMarkedLine(passage: Passage, style: TextStyle, width: number): boolean {
+  const lineWidth = MARKER_WIDTH_EM * style.fontSize + measureLine(passage.text, style);
+  return lineWidth <= width && getPassageStyle(passage, style) === style;
 }
 
 /** A clue, a question or an option as one row, with `marker` in its left margin. */
 export function createMarkedRow(
   context: LayoutContext,
-  { id, marker, text }: { id: string; marker: string; text: string },
+  entry: Passage & { marker: string },
   style: TextStyle,
   width: number,
 ): Row {
   const inset = MARKER_WIDTH_EM * style.fontSize;
-  const rows = createTextRows({ id, text }, style, width, { inset });
-  const drawMarker: Row['draw'] = (builder, x, y) => {
-    const fontId = context.style.fonts.bold;
-    const markerStyle = { ...style, fontId, color: 'accent', align: 'right' } as const;
-    builder.addLabel(marker, markerStyle, { x, y, width: inset - 0.35 * style.fontSize });
+  const createRows = () => createTextRows(entry, style, width, { inset });
+  // Most sizes that are tried are never drawn, so a single line is set only then.
+  const rows = fitsMarkedLine(entry, style, width) ? null : createRows();
+  return {
+    height: rows ? measureRows(rows) : style.lineHeight,
+    spaceBefore: 0,
+    keepsWithNext: false,
+    draw(builder, x, y) {
+      const fontId = context.style.fonts.bold;
+      const markerStyle = { ...style, fontId, color: 'accent', align: 'right' } as const;
+      builder.addLabel(entry.marker, markerStyle, { x, y, width: inset - 0.35 * style.fontSize });
+      drawRows(builder, rows ?? createRows(), x, y);
+    },
   };
-  return decorateRow(joinRows(rows), drawMarker);
 }

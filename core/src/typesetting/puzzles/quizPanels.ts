@@ -11,7 +11,7 @@ import {
   createMarkedRow,
   createPuzzleTextStyle,
   createTitleRows,
-  measureMarkedText,
+  fitsMarkedLine,
 } from './puzzleRows';
 
 const OPTION_LETTERS = 'ABCDEFGH';
@@ -26,21 +26,22 @@ function createOptionsRow(
   width: number,
 ): Row {
   const style = createPuzzleTextStyle(context, 'body');
-  const texts = listOptions(question).map(({ text }) => cleanText(text));
-  const cellWidth = width / texts.length;
-  const sharesLine = texts.every((text) => measureMarkedText(text, style) <= cellWidth);
-  const cells = texts.map((text, index) => {
+  const entries = listOptions(question).map(({ text }, index) => {
     const marker = OPTION_LETTERS.charAt(index);
-    const entry = { id: `${id}/${marker}`, marker, text };
-    return createMarkedRow(context, entry, style, sharesLine ? cellWidth : width);
+    return { id: `${id}/${marker}`, marker, text: cleanText(text) };
   });
-  if (!sharesLine) return joinRows(cells);
+  const cellWidth = width / entries.length;
+  if (!entries.every((entry) => fitsMarkedLine(entry, style, cellWidth))) {
+    return joinRows(entries.map((entry) => createMarkedRow(context, entry, style, width)));
+  }
   return {
-    height: Math.max(...cells.map((cell) => cell.height)),
+    height: style.lineHeight,
     spaceBefore: 0,
     keepsWithNext: false,
     draw: (builder, x, y) =>
-      cells.forEach((cell, index) => cell.draw(builder, x + index * cellWidth, y)),
+      entries.forEach((entry, index) =>
+        createMarkedRow(context, entry, style, cellWidth).draw(builder, x + index * cellWidth, y),
+      ),
   };
 }
 

@@ -165,7 +165,8 @@ export function breakLines(
   const { fontId, fontSize, tracking, align } = style;
   const mayFitOneLine = text.length * MIN_MEAN_ADVANCE * fontSize < width;
   if (mayFitOneLine && measureLine(text, style, spans) <= width - indent.width) {
-    return [{ start: 0, end: text.length, hasHyphen: false, isShort: false }];
+    const line = { start: 0, end: text.length, hasHyphen: false, isShort: false };
+    return [line];
   }
   const metrics: LineMetrics = {
     fullWidth: width / fontSize,

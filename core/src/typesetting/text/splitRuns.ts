@@ -64,10 +64,7 @@ function measureRun({ kind, text, fontId }: Run): number {
   );
 }
 
-/** Splits `text` wherever the font changes, and around each emoji. */
-export function splitRuns(text: string, fontId: FontId): MeasuredRun[] {
-  const width = measureText(text, fontId);
-  if (width !== null) return [{ kind: 'text', text, width, fontId }];
+function splitMixedRuns(text: string, fontId: FontId): MeasuredRun[] {
   const runs: Run[] = [];
   for (const run of text
     .split(' ')
@@ -82,7 +79,15 @@ export function splitRuns(text: string, fontId: FontId): MeasuredRun[] {
   return joinRightToLeftPhrases(runs).map((run) => ({ ...run, width: measureRun(run) }));
 }
 
+/** Splits `text` wherever the font changes, and around each emoji. */
+export function splitRuns(text: string, fontId: FontId): MeasuredRun[] {
+  const width = measureText(text, fontId);
+  if (width === null) return splitMixedRuns(text, fontId);
+  const run: MeasuredRun = { kind: 'text', text, width, fontId };
+  return [run];
+}
+
 /** Returns the width in em of any text, including emoji and characters that `fontId` lacks. */
 export function measureRuns(text: string, fontId: FontId): number {
-  return measureText(text, fontId) ?? sumBy(splitRuns(text, fontId), (run) => run.width);
+  return measureText(text, fontId) ?? sumBy(splitMixedRuns(text, fontId), (run) => run.width);
 }
