@@ -2,6 +2,8 @@ import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
 
+import { BoundedCache } from '../BoundedCache';
+
 extend([a11yPlugin, mixPlugin]);
 
 const WHITE = '#FFFFFF';
@@ -17,6 +19,12 @@ const MIN_INK_CONTRAST = 6;
 const TINT_RATIO = 0.1;
 const SCOREBOARD_SHADE_RATIO = 0.6;
 const LIGHTNESS_STEP = 0.01;
+const MAX_CACHED_COLOR_COUNT = 100;
+
+/** Every palette needs them, and most papers have their style's colour. */
+const bandColorCache = new BoundedCache<string, ReturnType<typeof createBandColors>>(
+  MAX_CACHED_COLOR_COUNT,
+);
 
 function getContrast(first: string, second: string): number {
   return colord(first).contrast(second);
@@ -40,8 +48,7 @@ export function getAccentColors(color: string, background: string) {
   return { tint, accent: adjustContrast(accent, tint, MIN_TEXT_CONTRAST) };
 }
 
-/** Returns the colours of filled bands, and of what stands on them, on a page of `background`. */
-export function getBandColors(color: string, background: string) {
+function createBandColors(color: string, background: string) {
   const visibleColor = adjustContrast(color, background, MIN_BAND_CONTRAST);
   if (getContrast(visibleColor, INK) >= MIN_INK_CONTRAST) {
     return {
@@ -56,4 +63,11 @@ export function getBandColors(color: string, background: string) {
   const shade = colord(band).mix('#000000', SCOREBOARD_SHADE_RATIO).toHex();
   const scoreboard = colord(background).isDark() ? band : shade;
   return { band, scoreboard, onBand: WHITE, badge: BADGE_YELLOW, onBadge: INK };
+}
+
+/** Returns the colours of filled bands, and of what stands on them, on a page of `background`. */
+export function getBandColors(color: string, background: string) {
+  return bandColorCache.getValue(`${color} ${background}`, () =>
+    createBandColors(color, background),
+  );
 }

@@ -156,7 +156,7 @@ export class PagePainter {
   }
 
   private fillRect({ x, y, width, height }: Rect, color: string): void {
-    const operands = [x, y, width, height].map(formatNumber).join(' ');
+    const operands = `${formatNumber(x)} ${formatNumber(y)} ${formatNumber(width)} ${formatNumber(height)}`;
     this.document.addContent(`${formatColor(color)} rg ${operands} re f`);
   }
 

@@ -91,7 +91,7 @@ describe('renderPages', () => {
     },
   );
 
-  it('draws a line with common and uncommon characters at its measured width', async () => {
+  it('draws a line that spans several font subsets at its measured width', async () => {
     const text = 'AVA Győző Наталья To fly';
     const bytes = await renderPdf([createPage([createLine(text, { wordSpacing: 2 })])]);
 

@@ -2,24 +2,28 @@ import type { FontId } from '@inkfold/core/typesetting/fonts';
 import { memoize } from 'es-toolkit';
 import type { Font } from 'fontkit';
 
+import type { AlphabetName } from './alphabets';
 import { embedFont } from './embedFont';
 import { openPaperFont } from './fontFiles';
 import type { FontResource, FontSubset } from './FontSubset';
-import { getCommonFont } from './getCommonFont';
+import { getAlphabetFonts } from './getAlphabetFonts';
 import { RunEncoder } from './RunEncoder';
 import { SubsetBuilder } from './SubsetBuilder';
 
-export interface RunFont {
+interface RunFont {
   resource: FontResource;
   encoder: RunEncoder;
 }
 
+type RunFonts = Partial<Record<AlphabetName | 'custom', RunFont>>;
+
 /**
- * The fonts of one document. Subsetting takes longer than drawing a short issue, so common
- * characters come from a generated subset, and only the others from a custom one.
+ * The fonts of one document. Subsetting takes longer than drawing a short issue, so the
+ * characters of `ALPHABETS` come from generated subsets, and only the others from a custom one.
  */
 export class DocumentFonts {
   private readonly resources: FontResource[] = [];
+  private readonly runFonts: Partial<Record<FontId, RunFonts>> = {};
 
   constructor(private readonly document: PDFKit.PDFDocument) {}
 
@@ -28,19 +32,24 @@ export class DocumentFonts {
     return { resource: this.addResource(() => builder.createSubset()), builder };
   });
 
-  readonly getCommonRunFont = memoize((fontId: FontId): RunFont => {
-    const { subset, encoder } = getCommonFont(fontId);
-    return { resource: this.addResource(() => subset), encoder };
-  });
-
-  readonly getCustomRunFont = memoize((fontId: FontId): RunFont => {
-    const { resource, builder } = this.getCustomFont(openPaperFont(fontId));
-    return { resource, encoder: new RunEncoder(fontId, (text) => builder.addText(text)) };
-  });
+  /** Returns the subset of a paper font for an alphabet, or for all other characters. */
+  getRunFont(fontId: FontId, alphabetName: AlphabetName | null): RunFont {
+    const fonts = (this.runFonts[fontId] ??= {});
+    return (fonts[alphabetName ?? 'custom'] ??= this.createRunFont(fontId, alphabetName));
+  }
 
   /** Writes the fonts in use. Call it once, after the last page. */
   embed(): void {
     for (const resource of this.resources) embedFont(this.document, resource);
+  }
+
+  private createRunFont(fontId: FontId, alphabetName: AlphabetName | null): RunFont {
+    if (alphabetName !== null) {
+      const { subset, encoder } = getAlphabetFonts(fontId)[alphabetName];
+      return { resource: this.addResource(() => subset), encoder };
+    }
+    const { resource, builder } = this.getCustomFont(openPaperFont(fontId));
+    return { resource, encoder: new RunEncoder(fontId, (text) => builder.addText(text)) };
   }
 
   private addResource(getSubset: () => FontSubset): FontResource {

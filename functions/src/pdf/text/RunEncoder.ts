@@ -3,6 +3,7 @@ import type { LineElement } from '@inkfold/core/typesetting/Page';
 import { measureText } from '@inkfold/core/typesetting/text/measureText';
 import { memoize } from 'es-toolkit';
 
+import type { TextRange } from './alphabets';
 import type { ContentStream } from './ContentStream';
 import { LIGATURES } from './findGlyph';
 import { GLYPH_UNITS_PER_EM } from './FontSubset';
@@ -12,12 +13,6 @@ export interface SubsetGlyph {
   code: number;
   /** In glyph units. */
   width: number;
-}
-
-export interface TextRange {
-  text: string;
-  start: number;
-  end: number;
 }
 
 /** `text` is one character or a ligature's letters. */
@@ -68,7 +63,8 @@ export class RunEncoder {
   /** Writes `TJ` for the characters of `text` from `start` to `end`, kerned against the next one. */
   writeText(
     content: ContentStream,
-    { text, start, end }: TextRange,
+    text: string,
+    { start, end }: TextRange,
     { fontSize, tracking, wordSpacing }: LineElement,
   ): void {
     const spaceOffset = formatOffset((-wordSpacing / fontSize) * GLYPH_UNITS_PER_EM);

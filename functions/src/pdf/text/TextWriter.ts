@@ -1,11 +1,10 @@
 import type { LineElement, TextRun } from '@inkfold/core/typesetting/Page';
 
+import { splitByAlphabet } from './alphabets';
 import type { ContentStream } from './ContentStream';
-import type { DocumentFonts, RunFont } from './DocumentFonts';
+import type { DocumentFonts } from './DocumentFonts';
 import type { FontResource } from './FontSubset';
-import { findUncommonRange } from './getCommonFont';
 import { formatColor, formatLiteralCode, formatNumber, formatUtf16 } from './pdfSyntax';
-import type { TextRange } from './RunEncoder';
 import type { GlyphSegment } from './shapeText';
 
 interface TextStyle {
@@ -26,7 +25,7 @@ const REORDERING_SCRIPT = /[\u0900-\u109f\u1780-\u17ff\ua980-\ua9df]/;
 
 /** PDFKit's y axis points down, so the text matrix flips the glyphs upright. */
 function formatTextMatrix(x: number, baseline: number, scaleX = 1): string {
-  return `${Math.round(scaleX * 1e4) / 1e4} 0 0 -1 ${formatNumber(x)} ${formatNumber(baseline)} Tm`;
+  return `${Math.round(scaleX * 1e4) / 1e4} 0 0 -1 ${formatNumber(x)} ${formatNumber(baseline)} Tm `;
 }
 
 /** Writes text operators (ISO 32000-1, 9.4) to the current page of a document. */
@@ -42,19 +41,14 @@ export class TextWriter {
 
   /** Writes a run of kind `text`. Tracking turns ligatures off. */
   writeRun(line: LineElement, { text, fontId, x }: TextRun, color: string): void {
-    const { fonts } = this;
-    const { start, end } = findUncommonRange(text) ?? { start: text.length, end: text.length };
+    const { document } = this;
+    const { fontSize, tracking } = line;
     this.beginText();
-    this.document.addContent(formatTextMatrix(line.x + x, line.baseline, line.scaleX));
-    if (start > 0) {
-      this.writeRange(line, color, fonts.getCommonRunFont(fontId), { text, start: 0, end: start });
-    }
-    if (end > start) {
-      this.writeRange(line, color, fonts.getCustomRunFont(fontId), { text, start, end });
-    }
-    if (end < text.length) {
-      const range = { text, start: end, end: text.length };
-      this.writeRange(line, color, fonts.getCommonRunFont(fontId), range);
+    document.content.write(formatTextMatrix(line.x + x, line.baseline, line.scaleX));
+    for (const range of splitByAlphabet(text)) {
+      const { resource, encoder } = this.fonts.getRunFont(fontId, range.alphabetName);
+      this.setTextState({ font: resource, fontSize, color, tracking });
+      encoder.writeText(document.content, text, range, line);
     }
   }
 
@@ -67,7 +61,7 @@ export class TextWriter {
     for (const [index, { xAdvance, xOffset, yOffset }] of run.positions.entries()) {
       const code = formatLiteralCode(builder.addGlyph(run.glyphs[index] ?? font.getGlyph(0)));
       const matrix = formatTextMatrix(left + xOffset * scale, baseline);
-      operators.push(`${matrix} ${formatNumber(yOffset * scale)} Ts (${code}) Tj`);
+      operators.push(`${matrix}${formatNumber(yOffset * scale)} Ts (${code}) Tj`);
       left += xAdvance * scale;
     }
     const body = `${operators.join(' ')} 0 Ts`;
@@ -100,12 +94,6 @@ export class TextWriter {
     if (this.isInTextObject) return;
     this.document.addContent('BT');
     this.isInTextObject = true;
-  }
-
-  private writeRange(line: LineElement, color: string, font: RunFont, range: TextRange): void {
-    const { fontSize, tracking } = line;
-    this.setTextState({ font: font.resource, fontSize, color, tracking });
-    font.encoder.writeText(this.document.content, range, line);
   }
 
   private setTextState(state: TextState): void {

@@ -6,9 +6,10 @@ export function formatNumber(value: number): number {
 /** Returns the operands of `rg` for `color`, which is `#RRGGBB`. */
 export function formatColor(color: string): string {
   const rgb = Number.parseInt(color.slice(1), 16);
-  return [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff]
-    .map((value) => formatNumber(value / 255))
-    .join(' ');
+  const red = formatNumber((rgb >> 16) / 255);
+  const green = formatNumber(((rgb >> 8) & 0xff) / 255);
+  const blue = formatNumber((rgb & 0xff) / 255);
+  return `${red} ${green} ${blue}`;
 }
 
 /** Returns a two-byte character code, escaped for a literal string. */
