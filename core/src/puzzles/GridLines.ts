@@ -60,9 +60,10 @@ export class GridLines {
   /** The positions from `start` to `end`, exclusive, hold all letters. */
   start = ORIGIN;
   end = ORIGIN + 1;
-  private readonly masks = new Int32Array(SIZE);
+  // With typed arrays, Node 20 deoptimizes the search between two issues, which costs a factor of ten.
+  private readonly masks = new Array<number>(SIZE).fill(0);
   /** Character codes. A cell's value counts only if `masks` has its bit. */
-  private readonly letters = new Uint8Array(SIZE * SIZE);
+  private readonly letters = new Array<number>(SIZE * SIZE).fill(0);
 
   constructor(readonly dir: Placement['dir']) {}
 
