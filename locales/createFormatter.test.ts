@@ -82,3 +82,30 @@ describe('on an engine that ignores hourCycle beside timeStyle', () => {
     expect(createFormatter(i18n.t, device).formatClockTime(18, 5)).toMatch(expectedText);
   });
 });
+
+describe('with a shared cache of formats', () => {
+  function formatMonthIn(language, formats) {
+    const device = { language, regionCode: null, timeZone: 'UTC', uses24HourClock: true };
+    return createFormatter(i18n.t, device, formats).formatMonth('2027-03-01');
+  }
+
+  it("reuses another formatter's Intl.DateTimeFormat", () => {
+    const formats = new Map();
+    formatMonthIn('en', formats);
+    const spy = jest.spyOn(Intl, 'DateTimeFormat');
+
+    formatMonthIn('en', formats);
+
+    const constructionCount = spy.mock.calls.length;
+    spy.mockRestore();
+    expect(constructionCount).toBe(0);
+  });
+
+  it('keeps the languages apart', () => {
+    const formats = new Map();
+
+    const months = ['en', 'de'].map((language) => formatMonthIn(language, formats));
+
+    expect(months).toEqual(['March 2027', 'März 2027']);
+  });
+});

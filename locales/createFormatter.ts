@@ -28,21 +28,26 @@ function getTimeOptions(uses24HourClock: boolean | null): Intl.DateTimeFormatOpt
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
-/** Formats instants in the phone's time zone, and `YYYY-MM-DD` dates in none. */
-export function createFormatter(t: TFunction, device: Omit<DeviceLocale, 'paperSize'>) {
+/**
+ * Formats instants in the phone's time zone, and `YYYY-MM-DD` dates in none. `formats` caches each
+ * `Intl.DateTimeFormat`, which is slow to construct on Hermes. Any formatters can share one cache.
+ */
+export function createFormatter(
+  t: TFunction,
+  device: Omit<DeviceLocale, 'paperSize'>,
+  formats = new Map<string, Intl.DateTimeFormat>(),
+) {
   const locale = /^[A-Z]{2}$/.test(device.regionCode ?? '')
     ? `${device.language}-${device.regionCode}`
     : device.language;
   const timeOptions = getTimeOptions(device.uses24HourClock);
-  // Constructing an `Intl.DateTimeFormat` is slow on Hermes.
-  const formats = new Map<string, Intl.DateTimeFormat>();
 
   function formatInstant(
     instant: number,
     timeZone: string,
     options: Intl.DateTimeFormatOptions,
   ): string {
-    const key = JSON.stringify([timeZone, options]);
+    const key = JSON.stringify([locale, timeZone, options]);
     const format =
       formats.get(key) ??
       new Intl.DateTimeFormat(locale, { ...options, timeZone: getSupportedTimeZone(timeZone) });

@@ -6,12 +6,15 @@ import { createFormatter, type Formatter } from '@/locales/createFormatter';
 
 import { useLanguage } from './useLanguage';
 
+/** Shared by all components, so that each row of a list does not construct its own formats. */
+const sharedFormats = new Map<string, Intl.DateTimeFormat>();
+
 export function useFormatter(): Formatter {
   const { getDeviceLocale } = useServices();
   const { t } = useTranslation();
   const language = useLanguage();
   return useMemo(
-    () => createFormatter(t, { ...getDeviceLocale(), language }),
+    () => createFormatter(t, { ...getDeviceLocale(), language }, sharedFormats),
     [t, language, getDeviceLocale],
   );
 }
