@@ -106,10 +106,15 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': ['error', '__DEV__', 'WebAssembly'],
-      // @react-native-ai/apple imports `zod/v4`, which Metro resolves to another build than `zod`.
       '@typescript-eslint/no-restricted-imports': [
         'error',
+        // @react-native-ai/apple imports `zod/v4`, which Metro resolves to another build than `zod`.
         { name: 'zod', message: "Import 'zod/v4', or the iOS bundle holds zod twice." },
+        {
+          name: 'es-toolkit',
+          message:
+            "Import one function, as in 'es-toolkit/math/sumBy'. Metro bundles all of an index.",
+        },
       ],
       'no-restricted-properties': [
         'error',

@@ -1,5 +1,7 @@
 import type { Language } from '@inkfold/core/primitives';
-import { minBy, once, sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { once } from 'es-toolkit/function/once';
 
 import { foldText } from './foldText';
 import zoneData from './generated/timeZones.json';

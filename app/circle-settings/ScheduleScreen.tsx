@@ -1,7 +1,7 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { isSameSchedule, SCHEDULE_FIELDS, type Schedule } from '@inkfold/core/time/schedule';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

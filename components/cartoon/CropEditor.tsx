@@ -1,6 +1,6 @@
 import { dragCrop, MAX_ZOOM, type Crop, type PhotoSize } from '@inkfold/core/cartoon/panel';
 import Slider from '@react-native-community/slider';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

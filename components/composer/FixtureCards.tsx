@@ -1,7 +1,8 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Team } from '@inkfold/core/documents/team';
 import type { PastFixture } from '@inkfold/core/fixtures/listPastFixtures';
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import { getNotesValidationError } from '@inkfold/core/drafting/getNotesValidationError';
 import type { ArticleText } from '@inkfold/core/drafting/parseAiDraft';
 import { LIMITS } from '@inkfold/core/limits';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -5,7 +5,7 @@ import {
   type ItemReference,
   type PrintedItem,
 } from '@inkfold/core/participation/findPrintedItem';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import { createYearlessDate, hasYear, omitYear } from '@inkfold/core/calendar/yearlyDates';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

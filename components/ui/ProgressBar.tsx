@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';

@@ -2,7 +2,7 @@ import { postSchema } from '@inkfold/core/documents/post';
 import { isServerWrittenKind } from '@inkfold/core/posts/postKinds';
 import { joinSeries } from '@inkfold/core/posts/postSeries';
 import { isSensitivePost } from '@inkfold/core/posts/seriousNews';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { useSession } from '@/context/SessionContext';
 import { createQuerySource } from '@/services/queries/LiveSource';

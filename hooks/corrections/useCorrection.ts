@@ -1,5 +1,5 @@
 import type { PostChange } from '@inkfold/core/corrections/PostChange';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 

@@ -1,5 +1,5 @@
 import type { Circle } from '@inkfold/core/documents/circle';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useRef } from 'react';
 
 import { getPostStatus, type PostStatus } from '@/state/drafts/getPostStatus';

@@ -1,7 +1,7 @@
 import type { Issue } from '@inkfold/core/documents/issue';
 import { AppError, getErrorCode } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';

@@ -1,4 +1,5 @@
-import { debounce, isEqual } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 

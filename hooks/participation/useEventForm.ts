@@ -10,7 +10,7 @@ import {
   type EventKind,
 } from '@inkfold/core/documents/event';
 import { parseJson } from '@inkfold/core/parseJson';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { useSession } from '@/context/SessionContext';
 import { getUnsentTextKey } from '@/state/participation/unsentTextStore';

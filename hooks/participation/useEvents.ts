@@ -3,7 +3,10 @@ import { eventSchema, type CircleEvent } from '@inkfold/core/documents/event';
 import { listPastFixtures, type PastFixture } from '@inkfold/core/fixtures/listPastFixtures';
 import { LIMITS } from '@inkfold/core/limits';
 import { getLocalTime } from '@inkfold/core/time/zonedTime';
-import { isEqual, isNotNil, takeWhile, uniqBy } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 import { useMemo, useState } from 'react';
 
 import { getEventsSource, listCreatorEventSources } from '@/services/queries/participationSources';

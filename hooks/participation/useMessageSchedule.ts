@@ -1,7 +1,7 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
 import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
-import { takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../ui/useNow';

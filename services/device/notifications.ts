@@ -1,7 +1,7 @@
 import { deviceTokenSchema } from '@inkfold/core/contracts/devices';
 import { parseJson } from '@inkfold/core/parseJson';
 import { pushDataSchema, type PushData } from '@inkfold/core/pushData';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import * as ExpoNotifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Linking } from 'react-native';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { createStore } from 'zustand/vanilla';
 
 import type { Connectivity } from '../Connectivity';

@@ -11,7 +11,7 @@ import {
 } from '@inkfold/core/contracts/media';
 import { AppError } from '@inkfold/core/errors';
 import type { PostText } from '@inkfold/core/text/splitPost';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod/v4';
 import type { StoreApi } from 'zustand/vanilla';

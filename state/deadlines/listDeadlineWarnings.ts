@@ -4,7 +4,8 @@ import { getAndroidChannelId } from '@inkfold/core/getAndroidChannelId';
 import { getTargetIssue } from '@inkfold/core/posts/getTargetIssue';
 import { getFirstWarningTime, listWarningTimes } from '@inkfold/core/time/listWarningTimes';
 import { isDaytime } from '@inkfold/core/time/zonedTime';
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { createFormatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';

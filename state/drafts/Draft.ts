@@ -7,7 +7,7 @@ import {
 import { listKindTexts } from '@inkfold/core/posts/kindFields';
 import type { JoinedPost } from '@inkfold/core/posts/postSeries';
 import { isSensitivePost } from '@inkfold/core/posts/seriousNews';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod/v4';
 

@@ -2,7 +2,9 @@ import { AppError } from '@inkfold/core/errors';
 import { LIMITS } from '@inkfold/core/limits';
 import { isPostBlank } from '@inkfold/core/posts/getPostValidationError';
 import { countSeriesPosts } from '@inkfold/core/posts/postSeries';
-import { partition, Semaphore, sumBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { Semaphore } from 'es-toolkit/promise/semaphore';
 import { randomUUID } from 'expo-crypto';
 
 import type { PhotoPickResult } from '@/services/PhotoPicker';

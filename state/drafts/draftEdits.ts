@@ -1,6 +1,7 @@
 import { isPostBlank } from '@inkfold/core/posts/getPostValidationError';
 import { countSeriesPosts, getSeriesIndex } from '@inkfold/core/posts/postSeries';
-import { isEqual, range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 
 import {

@@ -1,5 +1,5 @@
 import type { JoinedPost } from '@inkfold/core/posts/postSeries';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import {
   createDraftFromPost,

@@ -6,7 +6,9 @@ import {
 } from '@inkfold/core/documents/post';
 import { clearUnusedFields } from '@inkfold/core/posts/postKinds';
 import { splitSeries, type JoinedPost } from '@inkfold/core/posts/postSeries';
-import { cloneDeepWith, isEqual, omit } from 'es-toolkit';
+import { cloneDeepWith } from 'es-toolkit/object/cloneDeepWith';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 
 import { SERVER_TIME } from '@/services/Database';

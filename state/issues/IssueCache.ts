@@ -3,7 +3,8 @@ import { AppError, getErrorCode } from '@inkfold/core/errors';
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import { joinIssueParts } from '@inkfold/core/issue/issueParts';
 import { listIssuePhotos } from '@inkfold/core/issue/listIssuePhotos';
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Database } from '@/services/Database';
 import { getIssueSpec } from '@/services/queries/issueSources';

@@ -1,6 +1,7 @@
 import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
 import { parseJson } from '@inkfold/core/parseJson';
-import { keyBy, sortBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod/v4';
 import { createStore } from 'zustand/vanilla';
 

@@ -3,7 +3,7 @@ import {
   removeItemContract,
   reportItemContract,
 } from '@inkfold/core/contracts/removal';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod/v4';
 
 import { correctionSchema } from '../corrections/Correction';

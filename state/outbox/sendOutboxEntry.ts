@@ -1,7 +1,7 @@
 import type { Contract } from '@inkfold/core/contracts/Contract';
 import { correctPostContract } from '@inkfold/core/contracts/corrections';
 import { getErrorCode } from '@inkfold/core/errors';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod/v4';
 
 import { SERVER_TIME, type Database } from '@/services/Database';

@@ -1,5 +1,5 @@
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod/v4';
 import type { StoreApi } from 'zustand/vanilla';
 

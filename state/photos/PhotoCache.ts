@@ -6,7 +6,8 @@ import {
   type RenditionSize,
 } from '@inkfold/core/contracts/media';
 import { AppError } from '@inkfold/core/errors';
-import { delay, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { Services } from '@/services/Services';
 

@@ -1,6 +1,7 @@
 import { productSchema, type Product } from '@inkfold/core/plans/products';
 import { DAY_MS } from '@inkfold/core/time/durations';
-import { partition, uniqBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod/v4';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';

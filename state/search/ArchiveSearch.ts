@@ -1,7 +1,8 @@
 import { getItemKey } from '@inkfold/core/removal/hideItems';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import type { SearchIndex } from '@inkfold/core/search/SearchIndex';
-import { Mutex, throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';

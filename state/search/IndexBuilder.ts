@@ -3,7 +3,7 @@ import { hideItems } from '@inkfold/core/removal/hideItems';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { listSearchDocuments } from '@inkfold/core/search/SearchDocument';
 import { SearchIndex } from '@inkfold/core/search/SearchIndex';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { IssueFile, SerializedIssue } from './IssueFiles';
 

@@ -1,5 +1,5 @@
 import { issueSchema, type Issue } from '@inkfold/core/documents/issue';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Database } from '@/services/Database';
 import type { FileStore } from '@/services/FileStore';

@@ -1,5 +1,5 @@
 import type { Issue } from '@inkfold/core/documents/issue';
-import { rangeRight } from 'es-toolkit';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 
 import type { Database } from '@/services/Database';
 

@@ -4,7 +4,7 @@ import {
   findDeletedAccountsContract,
   MAX_ACCOUNT_LOOKUP_COUNT,
 } from '@inkfold/core/contracts/auth';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { listKeys } from '@/services/KeyValueStorage';
 import type { Services } from '@/services/Services';

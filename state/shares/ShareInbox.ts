@@ -1,5 +1,7 @@
 import { AppError } from '@inkfold/core/errors';
-import { compact, isEqual, pick } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod/v4';
 import { createStore } from 'zustand/vanilla';

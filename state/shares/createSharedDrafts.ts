@@ -1,5 +1,5 @@
 import { LIMITS } from '@inkfold/core/limits';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { DraftFields } from '../drafts/Draft';
 import type { Drafts } from '../drafts/Drafts';

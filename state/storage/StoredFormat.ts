@@ -1,5 +1,6 @@
 import { parseJson } from '@inkfold/core/parseJson';
-import { isPlainObject, toMerged } from 'es-toolkit';
+import { toMerged } from 'es-toolkit/object/toMerged';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { z } from 'zod/v4';
 
 /** Describes a state that the phone stores as `{ version, state }`. See docs/stored-formats.md. */

@@ -1,5 +1,5 @@
 import { AppError } from '@inkfold/core/errors';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 

@@ -1,6 +1,6 @@
 import type { AppError } from '@inkfold/core/errors';
 import { parseJson } from '@inkfold/core/parseJson';
-import { omitBy } from 'es-toolkit';
+import { omitBy } from 'es-toolkit/object/omitBy';
 import { createStore } from 'zustand/vanilla';
 
 import { listKeys } from '@/services/KeyValueStorage';

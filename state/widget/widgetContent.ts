@@ -4,7 +4,7 @@ import { getIssueLink } from '@inkfold/core/issueLinks';
 import { arePhotosExpired } from '@inkfold/core/plans/entitlements';
 import type { Language, Photo } from '@inkfold/core/primitives';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { createFormatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';

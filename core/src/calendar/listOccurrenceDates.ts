@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { WEEK_DAY_COUNT } from '../time/durations';
 import { addDays, countDays } from '../time/zonedTime';

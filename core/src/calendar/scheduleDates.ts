@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod/v4';
 
 import { groupItems } from '../composition/groupItems';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 const WHITE_PERCENTILE = 0.99;
 const BLACK_PERCENTILE = 0.01;

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { z } from 'zod/v4';
 
 export const MAX_ZOOM = 4;

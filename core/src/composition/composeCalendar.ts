@@ -1,4 +1,5 @@
-import { pickBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import {
   getEventDate,

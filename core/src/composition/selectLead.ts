@@ -1,4 +1,6 @@
-import { partition, sortBy, uniqBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 /** Returns a copy in ascending time order. Ties sort by `id`, so the input order has no effect. */
 export function sortByTime<Item extends { id: string }>(

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Post } from '../documents/post';
 import { groupItems } from './groupItems';

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { IssueContent, Story } from '../issue/IssueContent';
 import { filterCrosswordClues } from '../puzzles/filterCrosswordClues';

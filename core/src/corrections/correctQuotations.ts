@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { listPostDates } from '../calendar/CircleDate';
 import { sortCalendarEntries } from '../calendar/sortCalendarEntries';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { composeStory } from '../composition/composeStory';
 import { getCaption, type Post } from '../documents/post';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { EMPTY_POST_CONTENT, type PostContent } from '../documents/post';
 import type { Story } from '../issue/IssueContent';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { BLOCKED_CELL } from '../puzzles/CrosswordGrid';
 import type { Crossword, CrosswordClue } from '../puzzles/puzzleSchemas';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Crossword } from '../puzzles/puzzleSchemas';
 import { findClue, getColumnCount, listClueCells, type CrosswordCursor } from './crosswordGame';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { z } from 'zod/v4';
 
 import { circleKindSchema, occasionSchema } from '../documents/circle';

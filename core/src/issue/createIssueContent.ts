@@ -1,4 +1,5 @@
-import { cloneDeep, once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 
 import { issueContentSchema, storySchema, type IssueContent, type Story } from './IssueContent';
 

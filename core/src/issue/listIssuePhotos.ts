@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Photo } from '../primitives';
 import type { IssueContent } from './IssueContent';

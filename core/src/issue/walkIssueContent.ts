@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { ReportTargetType } from '../documents/report';
 import type { Photo } from '../primitives';

@@ -1,4 +1,7 @@
-import { maxBy, sum, sumBy, uniq } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 function listSubsets(values: number[]): number[][] {
   const [first, ...rest] = values;

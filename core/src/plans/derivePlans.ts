@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { Circle, CircleSubscription, PlanTier } from '../documents/circle';
 import { isPurchaseActive, type Purchase } from '../documents/purchase';

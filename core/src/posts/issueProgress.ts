@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { IssueProgress } from '../contracts/newsroom';
 import type { Circle } from '../documents/circle';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod/v4';
 
 import { LIMITS } from '../limits';

@@ -1,4 +1,5 @@
-import { chunk, sortBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { groupItems } from '../composition/groupItems';
 import { EMPTY_POST_CONTENT, type Post, type PostContent } from '../documents/post';

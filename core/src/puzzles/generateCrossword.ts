@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';

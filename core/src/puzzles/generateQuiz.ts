@@ -1,4 +1,5 @@
-import { intersection, memoize } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createRandom, shuffleItems, type Random } from '../random';
 import type { Sudoku } from './puzzleSchemas';

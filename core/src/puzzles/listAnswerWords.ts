@@ -1,4 +1,7 @@
-import { compact, uniq, uniqBy, zip } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { zip } from 'es-toolkit/array/zip';
 
 import type { Language } from '../primitives';
 import type { Random } from '../random';

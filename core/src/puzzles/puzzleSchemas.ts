@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { z } from 'zod/v4';
 
 /** A post, or an answer to the question of the week, whose text or author's name a puzzle prints. */

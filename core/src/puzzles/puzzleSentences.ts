@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import type { Language } from '../primitives';
 import { hasUsableWord, listWords, normalizeLetters } from './puzzleWords';

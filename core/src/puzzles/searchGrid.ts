@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Placement } from './CrosswordGrid';
 import { createLetterIndex, GridLines, ORIGIN } from './GridLines';

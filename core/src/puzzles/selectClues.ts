@@ -1,4 +1,5 @@
-import { mapValues, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import {
   findClueOption,

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { Language } from '../primitives';
 

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 export const SUDOKU_CELL_COUNT = 81;
 /** A unit is a row, a column or a box, numbered in that order. */

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { applyQuota } from '../composition/applyQuota';
 import type { ReportedItem } from '../contracts/removal';

@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Block } from '../documents/block';
 import type { Report } from '../documents/report';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { postKindSchema } from '../posts/postKinds';
 import { getItemKey } from '../removal/hideItems';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { isUnspaced, listWords, listWordTerms } from './searchTerms';

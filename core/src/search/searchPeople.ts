@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Photo } from '../primitives';
 import type { SearchDocument } from './SearchDocument';

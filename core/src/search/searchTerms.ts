@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 /** Thai, Lao, Burmese, Khmer, kana, Han and Hangul, in which a word can start at any character. */
 const UNSPACED_RANGES =

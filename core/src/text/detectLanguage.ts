@@ -1,4 +1,5 @@
-import { maxBy, uniq } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Language } from '../primitives';
 import { createWordSet, listLowerCaseWords } from './words';

@@ -1,4 +1,7 @@
-import { maxBy, range, sumBy, uniq } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { TextLanguage } from './detectLanguage';
 import { isMailHeader } from './mailLines';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { IssueContent } from '../issue/IssueContent';
 import { getPaperText, type PaperText } from '../paperText/getPaperText';

@@ -1,4 +1,5 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Rect } from './Page';
 

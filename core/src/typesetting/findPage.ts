@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ItemReference } from '../participation/findPrintedItem';
 import type { Page, TapTarget, TextPosition } from './Page';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import type { PaperStyleId } from '../primitives';
 import { getMaxTextScale, type ScreenSize } from './LayoutContext';

@@ -1,4 +1,6 @@
-import { partition, sortBy, sumBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { groupItems } from '../composition/groupItems';
 import type { Circle } from '../documents/circle';

@@ -1,4 +1,5 @@
-import { range, sumBy } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Story } from '../issue/IssueContent';
 import { findMatchResult, getResultKey } from '../posts/matchResult';

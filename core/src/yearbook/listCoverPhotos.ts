@@ -1,4 +1,6 @@
-import { sortBy, uniqBy, zip } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { zip } from 'es-toolkit/array/zip';
 
 import { groupItems } from '../composition/groupItems';
 import type { Story } from '../issue/IssueContent';

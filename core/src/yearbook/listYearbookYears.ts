@@ -1,4 +1,4 @@
-import { rangeRight } from 'es-toolkit';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 
 import { getYear } from '../calendar/yearlyDates';
 import type { Circle } from '../documents/circle';

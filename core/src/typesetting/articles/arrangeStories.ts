@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { IssueContent, Section, Story } from '../../issue/IssueContent';
 

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { IssueContent } from '../../issue/IssueContent';
 import { getPaperText } from '../../paperText/getPaperText';

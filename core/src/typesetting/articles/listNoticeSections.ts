@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { CalendarEntry, IssueContent } from '../../issue/IssueContent';
 import type { PaperText } from '../../paperText/getPaperText';

@@ -1,4 +1,5 @@
-import { partition, takeWhile } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import { listStories, type IssueContent, type Section } from '../../issue/IssueContent';
 import { getPaperText, type PaperText } from '../../paperText/getPaperText';

@@ -1,4 +1,5 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { groupItems } from '../../composition/groupItems';
 import type { Story } from '../../issue/IssueContent';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Photo } from '../../primitives';
 import type { Rect } from '../Page';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getCenteredRect } from '../arithmetic';
 import type { FigureSource } from '../articles/Article';

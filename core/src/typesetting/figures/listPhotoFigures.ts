@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { selectLowestCost } from '../arithmetic';
 import type { PhotoSet } from '../articles/Article';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 
 import { getCenteredRect } from '../arithmetic';
 import type { PhotoSet } from '../articles/Article';

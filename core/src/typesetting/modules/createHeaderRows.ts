@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { isProseArticle, listBlockPassages, type Article } from '../articles/Article';
 import { drawIcon } from '../figures/icons';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { EPSILON } from '../arithmetic';
 import type { Scoreboard } from '../articles/Article';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { EPSILON } from '../arithmetic';
 import { listBlockPassages, type TableBlock } from '../articles/Article';

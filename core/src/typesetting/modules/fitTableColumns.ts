@@ -1,4 +1,7 @@
-import { clamp, range, sum, sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { EPSILON } from '../arithmetic';
 

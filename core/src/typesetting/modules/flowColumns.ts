@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 
 import { EPSILON } from '../arithmetic';
 import { measureRowRange, measureRows, type Row } from '../text/Row';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import type { Block } from '../articles/Article';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { LayoutContext } from '../LayoutContext';
 import type { Row } from '../text/Row';

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 
 import { getTextLength, type ArticleSection } from '../articles/Article';
 import { MIN_HEADED_ARTICLE_COUNT, wrapArticles } from '../articles/createArticle';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { EPSILON, type HeightRange } from '../arithmetic';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';

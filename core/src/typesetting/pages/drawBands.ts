@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getStretchedHeight, getStretchRatio } from '../arithmetic';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';

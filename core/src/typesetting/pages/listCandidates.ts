@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import type { LayoutContext } from '../LayoutContext';
 import { BAND_COSTS, QUEUE_LIMITS, SEARCH } from '../tuning';

@@ -1,4 +1,6 @@
-import { chunk, compact, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
 
 import type { Article, Block, PhotoSet } from '../articles/Article';
 import { createArticle } from '../articles/createArticle';

@@ -1,4 +1,6 @@
-import { minBy, range, sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { selectLowestCost } from '../arithmetic';
 import { getAreaPercent, type LayoutContext } from '../LayoutContext';

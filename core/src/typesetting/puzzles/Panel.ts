@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getStretchedHeight, getStretchRatio, type HeightRange } from '../arithmetic';
 import type { Grid } from '../figures/puzzleFigures';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 import type { IssueContent } from '../../issue/IssueContent';
 import { createPuzzleSection, hasPuzzlePage } from '../articles/createPuzzleSection';

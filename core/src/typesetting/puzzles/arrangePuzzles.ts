@@ -1,4 +1,6 @@
-import { compact, memoize, once } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 
 import type { IssueContent } from '../../issue/IssueContent';
 import type { LayoutContext } from '../LayoutContext';

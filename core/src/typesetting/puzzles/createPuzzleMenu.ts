@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { IssueContent } from '../../issue/IssueContent';
 import type { PuzzleKind } from '../../puzzles/puzzleSchemas';

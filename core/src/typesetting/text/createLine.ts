@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { FONTS } from '../fonts';
 import type { LineBox, LineElement, TextRun } from '../Page';

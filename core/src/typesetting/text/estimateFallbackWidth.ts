@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 import { isBoldFont, type FontId } from '../fonts';
 import { FALLBACK_TABLE } from '../generated/fallbackTable';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 import type { FontId } from '../fonts';
 import { FONT_TABLES } from '../generated/fontTables';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { isBoldFont, type FontId } from '../fonts';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { getPaperText } from '../../paperText/getPaperText';
 import { getYearbookText, selectLabel } from '../../paperText/yearbookText';

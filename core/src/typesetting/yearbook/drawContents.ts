@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { LayoutContext } from '../LayoutContext';
 import { addPageLink } from '../modules/createEntryRows';

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { getYearbookText } from '../../paperText/yearbookText';
 import { drawIcon } from '../figures/icons';

@@ -1,4 +1,7 @@
-import { minBy, range, sum, sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Photo } from '../../primitives';
 import { createQuietWeekFigure } from '../figures/createQuietWeekFigure';

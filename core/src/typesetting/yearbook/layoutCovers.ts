@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { getYear } from '../../calendar/yearlyDates';
 import { getYearbookText } from '../../paperText/yearbookText';

@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { groupItems } from '../../composition/groupItems';
 import type { Person } from '../../yearbook/listCreditedPeople';

@@ -1,4 +1,5 @@
-import { compact, without } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { without } from 'es-toolkit/array/without';
 
 import { groupItems } from '../../composition/groupItems';
 import type { IssueContent, Story } from '../../issue/IssueContent';
