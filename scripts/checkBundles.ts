@@ -1,4 +1,5 @@
-// Builds the production bundles, fails if one holds a module from dev/ or test/, and prints their sizes.
+// Builds the production bundles and prints their sizes. Fails if one holds a module from dev/ or
+// test/, or if a phone bundle exceeds its budget.
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
@@ -11,6 +12,8 @@ import { runCommand } from '../dev/stack/processes';
 import { bundleFunctions } from './bundleFunctions';
 
 const NON_PRODUCTION_PATH = /^\/?(dev|test)\//;
+/** Bytes of Hermes bytecode. Raise a budget only for growth that is worth its download. */
+const BUDGET_BY_PLATFORM = { ios: 10_400_000, android: 10_100_000 };
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 const PLACEHOLDER_SETTINGS = {
@@ -40,9 +43,12 @@ function listFiles(directory: string): string[] {
     .map((entry) => path.join(entry.parentPath, entry.name));
 }
 
-function formatSize(filePaths: string[]): string {
-  const byteCount = filePaths.reduce((total, filePath) => total + statSync(filePath).size, 0);
-  return `${(byteCount / 1e6).toFixed(1)} MB`;
+function countBytes(filePaths: string[]): number {
+  return filePaths.reduce((total, filePath) => total + statSync(filePath).size, 0);
+}
+
+function formatSize(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
 async function checkAppBundles(outputDirectory: string): Promise<void> {
@@ -54,7 +60,7 @@ async function checkAppBundles(outputDirectory: string): Promise<void> {
     '--source-maps',
     `--output-dir=${outputDirectory}`,
   ]);
-  for (const platform of ['ios', 'android']) {
+  for (const [platform, budget] of Object.entries(BUDGET_BY_PLATFORM)) {
     const files = listFiles(path.join(outputDirectory, '_expo/static/js', platform));
     const sourcePaths = files
       .filter((file) => file.endsWith('.map'))
@@ -62,9 +68,15 @@ async function checkAppBundles(outputDirectory: string): Promise<void> {
     requireProductionSources(platform, '/index.ts', sourcePaths);
     const bytecodeFiles = files.filter((file) => file.endsWith('.hbc'));
     if (bytecodeFiles.length === 0) throw new Error(`The ${platform} export has no .hbc file`);
-    console.log(`${platform} Hermes bytecode: ${formatSize(bytecodeFiles)}`);
+    const byteCount = countBytes(bytecodeFiles);
+    console.log(`${platform} Hermes bytecode: ${formatSize(byteCount)} of ${formatSize(budget)}`);
+    if (byteCount > budget)
+      throw new Error(
+        `The ${platform} bundle has ${byteCount} bytes, over its budget of ${budget}`,
+      );
   }
-  console.log(`Fonts and images: ${formatSize(listFiles(path.join(outputDirectory, 'assets')))}`);
+  const assetFiles = listFiles(path.join(outputDirectory, 'assets'));
+  console.log(`Fonts and images: ${formatSize(countBytes(assetFiles))}`);
 }
 
 async function main(): Promise<void> {
