@@ -3,6 +3,8 @@ import { normalizeLine, normalizeText } from './normalizeText';
 it.each([
   ['CRLF line ends', '2 eggs\r\n1 lemon\rsalt', '2 eggs\n1 lemon\nsalt'],
   ['twenty blank lines', `One${'\n \t'.repeat(21)}Two`, 'One\n\nTwo'],
+  ['two blank lines', 'One\n\n\nTwo', 'One\n\nTwo'],
+  ['spaces beside a line break', 'One \n Two', 'One\nTwo'],
   ['Unicode line separators', 'One\u2028Two\u0085Three', 'One\nTwo\nThree'],
   ['control characters', 'Be\u0000ll\u0007 \u202eringing\ufffc', 'Bell ringing'],
   ['lone surrogates', 'Cut\ud83d off\udc4d', 'Cut off'],

@@ -29,6 +29,7 @@ function normalizeRow(line: string): string {
  * the tabs and spaces that align a table.
  */
 export function normalizeText(text: string): string {
+  // A space beside a line break, or a third line break, leaves two spaces and so fails the test.
   if (isCleanLine(text.replace(/\n\n?/g, ' '))) return text.trim();
   const rows = text.split(LINE_BREAK).map(normalizeRow);
   const canHoldTable = rows.filter((row) => COLUMN_GAP.test(row)).length >= MIN_TABLE_ROW_COUNT;

@@ -1,6 +1,4 @@
-import { partition } from 'es-toolkit/array/partition';
-import { sortBy } from 'es-toolkit/array/sortBy';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { partition, uniqBy } from 'es-toolkit';
 
 import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';
@@ -28,6 +26,10 @@ function findPinnedStory(
   return stories
     .filter((story) => pinnedIds.has(story.id) && [story.id, ''].includes(story.seriesId))
     .pop();
+}
+
+function getUrgencyRank(story: Story): number {
+  return detectSeriousNews(story) === 'death' ? 0 : 1;
 }
 
 /** Returns 0 for a preferred kind with a photo and 1 without, then 2 and 3 for the other kinds. */
@@ -71,14 +73,11 @@ export function selectLead(allStories: Story[], input: CompositionInput): Story 
     const lastNumber = input.history.leadIssueNumbers[authorId] ?? -Infinity;
     return Math.max(0, lastNumber + LEAD_COOLDOWN_ISSUE_COUNT + 1 - input.number);
   }
-  const criteria = [
-    (story: Story) => Number(detectSeriousNews(story) !== 'death'),
-    getTier,
-    getCooldown,
-  ];
-  const finalists = sortBy(criteria.reduce(selectLowest, listLeadCandidates(stories)), [
-    (story) => -getSize(story),
-  ]);
+  let finalists = listLeadCandidates(stories);
+  for (const getRank of [getUrgencyRank, getTier, getCooldown]) {
+    finalists = selectLowest(finalists, getRank);
+  }
+  finalists.sort((first, second) => getSize(second) - getSize(first));
   const hasHeadline = (story: Story) => splitPost(story, input.circle.language).headline !== null;
   return finalists.find(hasHeadline) ?? finalists[0] ?? null;
 }

@@ -16,5 +16,6 @@ const getEmptyStory = once(() => storySchema.parse({ id: '' }));
 
 /** Returns a story in which every field that `fields` omits is empty. */
 export function createStory(fields: Pick<Story, 'id'> & Partial<Story>): Story {
+  // Each story gets its own arrays, since the empty story is shared.
   return { ...getEmptyStory(), photos: [], captions: [], ...fields };
 }
