@@ -1,8 +1,8 @@
-import { range } from 'es-toolkit/math/range';
-
 import type { Random } from '../random';
 
 const ATTEMPT_COUNT = 12;
+/** The terms of an anagram's score. */
+const SCORES = { alternation: 1, keptPosition: -1.5, keptNeighbor: -0.75 };
 /** Random letters must not spell these in a family's paper. */
 const OFFENSIVE_PATTERN =
   /ANAL|ANUS|ARSCH|ARSE|ASS|COCK|CUM|CUNT|DEAD|DICK|DIE|FAG|FICK|FOTZ|FU[CK]|HURE|KACK|KILL|NAZI|NEGER|NIG|PENIS|PISS|PORN|RAPE|SEX|SHIT|SLUT|TIT|TO[DT]|TWAT|WANK|WHORE/;
@@ -34,12 +34,12 @@ function drawAnagram(
       const previous = current;
       current = other;
       other = previous;
-      if (index > 0) score += 1;
+      if (index > 0) score += SCORES.alternation;
     }
     const letter = current.charAt(Math.floor(getRandom() * current.length));
     current = current.replace(letter, '');
-    if (letter === answer[index]) score -= 1.5;
-    if (index > 0 && answer.includes(previousLetter + letter)) score -= 0.75;
+    if (letter === answer[index]) score += SCORES.keptPosition;
+    if (index > 0 && answer.includes(previousLetter + letter)) score += SCORES.keptNeighbor;
     text += letter;
     previousLetter = letter;
   }
@@ -50,8 +50,13 @@ function drawAnagram(
 export function createAnagram(answer: string, getRandom: Random): string | undefined {
   const vowels = answer.replace(/[^AEIOUY]/g, '');
   const consonants = answer.replace(/[AEIOUY]/g, '');
-  return range(ATTEMPT_COUNT)
-    .map(() => drawAnagram(answer, vowels, consonants, getRandom))
-    .sort((first, second) => second.score - first.score)
-    .find(({ text }) => text !== answer && !OFFENSIVE_PATTERN.test(text))?.text;
+  const maxAlternationCount = Math.min(2 * vowels.length, 2 * consonants.length, answer.length - 1);
+  const maxScore = maxAlternationCount * SCORES.alternation;
+  let best: Anagram | undefined;
+  for (let attempt = 0; attempt < ATTEMPT_COUNT && best?.score !== maxScore; attempt++) {
+    const anagram = drawAnagram(answer, vowels, consonants, getRandom);
+    if (best && anagram.score <= best.score) continue;
+    if (anagram.text !== answer && !OFFENSIVE_PATTERN.test(anagram.text)) best = anagram;
+  }
+  return best?.text;
 }

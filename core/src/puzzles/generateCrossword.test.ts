@@ -168,4 +168,9 @@ describe('getCrosswordOmission', () => {
   ])('is %s for %j', (expectedOmission, headlines) => {
     expect(getCrosswordOmission(createHeadlinedStories(headlines), 'en')).toBe(expectedOmission);
   });
+
+  it('is fewWords if the words are only in stories beyond the 40 that the crossword reads', () => {
+    const headlines = [...Array(40).fill('Snow'), 'Winter Storm', 'Garden Party', 'Plum Harvest'];
+    expect(getCrosswordOmission(createHeadlinedStories(headlines), 'en')).toBe('fewWords');
+  });
 });

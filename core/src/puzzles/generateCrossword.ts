@@ -1,6 +1,7 @@
-import { sortBy } from 'es-toolkit/array/sortBy';
+import { memoize, sortBy } from 'es-toolkit';
 
 import type { Story } from '../issue/IssueContent';
+import { isSensitivePost } from '../posts/seriousNews';
 import type { Language } from '../primitives';
 import { createRandom, shuffleItems } from '../random';
 import { renderGrid, type Placement } from './CrosswordGrid';
@@ -11,7 +12,7 @@ import {
   type SpellChecker,
   type Title,
 } from './listAnswerWords';
-import type { AnswerWord, ClueOption } from './listClueOptions';
+import type { AnswerWord, ClueOption } from './findClueOption';
 import type { Crossword, CrosswordClue, CrosswordOmission } from './puzzleSchemas';
 import {
   createStorySource,
@@ -76,6 +77,7 @@ export function getCrosswordOmission(
     listTitles(listStorySources(stories, language), isSpelledCorrectly),
   );
   if (!shortage) return 'fewCrossings';
+  if (!stories.some(isSensitivePost)) return shortage;
   const unfilteredSources = stories.flatMap((story) => createStorySource(story, language) ?? []);
   return findShortage(listTitles(unfilteredSources, isSpelledCorrectly)) ?? 'seriousNews';
 }
@@ -99,7 +101,7 @@ export function generateCrossword(
   const words = candidates.filter(({ answer }) => answers.includes(answer));
   const options = selectClues(words, {
     language,
-    revealsAnswer: createRevealTest(answers),
+    revealsAnswer: memoize(createRevealTest(answers)),
     getRandom,
   });
   return { grid: renderPlacements(placements), clues: createClues(placements, words, options) };

@@ -77,6 +77,19 @@ describe('generateQuiz', () => {
     expect(generateQuiz(stories, 'en', 'issue-1').questions).toHaveLength(5);
   });
 
+  it('quotes each sentence and headline at most once', () => {
+    const stories = createStories([
+      ['Anna', 'Harvest', 'We picked 12 plums in the garden.'],
+      ['Ben', 'Outing', 'They rode 30 miles to the coast.'],
+      ['Ruth', 'Baking', 'She left 7 loaves on the table.'],
+    ]);
+    const { questions } = generateQuiz(stories, 'en', 'seed');
+    const quizText = questions.map(({ text }) => text).join();
+    const quotes = quizText.match(/We picked|They rode|She left|Harvest|Outing|Baking/g);
+    expect(quotes).toHaveLength(5);
+    expect(new Set(quotes).size).toBe(5);
+  });
+
   it('asks about a single story', () => {
     expect(generateQuiz(ORDINARY_WEEKS.en.slice(0, 1), 'en', 'issue-1')).not.toBeNull();
   });

@@ -1,5 +1,4 @@
-import { intersection } from 'es-toolkit/array/intersection';
-import { memoize } from 'es-toolkit/function/memoize';
+import { memoize } from 'es-toolkit';
 
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
@@ -47,6 +46,12 @@ const FIRST_ROUND: CandidateLister[] = [
   listWeeklyAnswerCandidates,
 ];
 const LATER_ROUND = FIRST_ROUND.filter((lister) => lister !== listWeeklyAnswerCandidates);
+
+interface QuestionKind {
+  listCandidates: CandidateLister;
+  /** The sources that have no further question of this kind. */
+  exhaustedSources: Set<PuzzleSource>;
+}
 
 /** An option is fair if `questionText` has neither it nor one of its content words. */
 function isFairOption(option: string, questionText: string, language: Language): boolean {
@@ -136,14 +141,21 @@ export function generateQuiz(
 
   /** Returns false if no source has a fair question of that kind. */
   function addQuestion(
-    listCandidates: CandidateLister,
+    { listCandidates, exhaustedSources }: QuestionKind,
     isSpoiler: QuizContext['isSpoiler'],
   ): boolean {
     for (const source of sources) {
+      if (exhaustedSources.has(source)) continue;
       const otherSources = sources.filter((other) => other !== source);
-      const context = { language, otherSources, countOccurrences, listNouns, isSpoiler };
+      const context = {
+        language,
+        otherSources,
+        quotedTexts,
+        countOccurrences,
+        listNouns,
+        isSpoiler,
+      };
       for (const candidate of listCandidates(source, context)) {
-        if (quotedTexts.has(candidate.quotedText)) continue;
         const question = createQuestion(candidate, source, context, getRandom);
         if (!question || questions.some(({ text }) => text === question.text)) continue;
         questions.push(question);
@@ -151,19 +163,21 @@ export function generateQuiz(
         sources = [...otherSources, source];
         return true;
       }
+      exhaustedSources.add(source);
     }
     return false;
   }
 
+  /** The kinds take turns. One that has no question left leaves the queue. */
   function addQuestions(questionCount: number, isSpoiler: QuizContext['isSpoiler']): void {
-    let round = questions.length === 0 ? FIRST_ROUND : LATER_ROUND;
-    while (round.length > 0) {
-      // A kind that has no question left takes no part in later rounds.
-      const addedKinds = round.filter(
-        (listCandidates) =>
-          questions.length < questionCount && addQuestion(listCandidates, isSpoiler),
-      );
-      round = intersection(addedKinds, LATER_ROUND);
+    const queue = (questions.length === 0 ? FIRST_ROUND : LATER_ROUND).map(
+      (listCandidates): QuestionKind => ({ listCandidates, exhaustedSources: new Set() }),
+    );
+    while (questions.length < questionCount) {
+      const kind = queue.shift();
+      if (!kind) return;
+      const isAdded = addQuestion(kind, isSpoiler);
+      if (isAdded && LATER_ROUND.includes(kind.listCandidates)) queue.push(kind);
     }
   }
 

@@ -1,8 +1,12 @@
-import { range } from 'es-toolkit/math/range';
-
 import { createRandom, shuffleItems, type Random } from '../random';
 import type { Sudoku } from './puzzleSchemas';
-import { getUnitIndexes, SUDOKU_CELL_COUNT, SUDOKU_UNIT_COUNT } from './sudokuPeers';
+import {
+  getSudokuCell,
+  SUDOKU_CELL_COUNT,
+  SUDOKU_CELLS,
+  SUDOKU_UNIT_COUNT,
+  type SudokuCell,
+} from './sudokuPeers';
 
 const EMPTY = 0;
 /** A set of digits is a bit mask, in which bit 0 stands for the digit 1. */
@@ -17,13 +21,15 @@ interface Board {
   units: number[];
 }
 
-function getCandidates({ units }: Board, index: number): number {
-  const { row, column, box } = getUnitIndexes(index);
+function getCandidates({ units }: Board, { row, column, box }: SudokuCell): number {
   return ALL_DIGITS & ~((units[row] ?? 0) | (units[column] ?? 0) | (units[box] ?? 0));
 }
 
-function setCell({ cells, units }: Board, index: number, digit: number): void {
-  const { row, column, box } = getUnitIndexes(index);
+function setCell(
+  { cells, units }: Board,
+  { index, row, column, box }: SudokuCell,
+  digit: number,
+): void {
   const change = (cells[index] ?? EMPTY) ^ digit;
   cells[index] = digit;
   units[row] = (units[row] ?? 0) ^ change;
@@ -43,39 +49,41 @@ function pickDigit(digits: number, getRandom: Random): number {
 
 /** Fills `board` from `index` on by backtracking. Returns false if no completion exists. */
 function fillCells(board: Board, index: number, getRandom: Random): boolean {
-  if (index === SUDOKU_CELL_COUNT) return true;
-  let untriedDigits = getCandidates(board, index);
+  const cell = SUDOKU_CELLS[index];
+  if (!cell) return true;
+  let untriedDigits = getCandidates(board, cell);
   while (untriedDigits !== 0) {
     const digit = pickDigit(untriedDigits, getRandom);
     untriedDigits ^= digit;
-    setCell(board, index, digit);
+    setCell(board, cell, digit);
     if (fillCells(board, index + 1, getRandom)) return true;
   }
-  setCell(board, index, EMPTY);
+  setCell(board, cell, EMPTY);
   return false;
 }
 
 /**
- * Tests whether repeatedly filling cells that have one candidate reaches the cells at `first` and
- * `second`. `emptyIndexes` must include both.
+ * Tests whether repeatedly filling cells that have one candidate reaches `first` and `second`.
+ * `emptyCells` must include both.
  */
 function areDeducible(
   givens: Board,
-  emptyIndexes: number[],
-  first: number,
-  second: number,
+  emptyCells: SudokuCell[],
+  first: SudokuCell,
+  second: SudokuCell,
 ): boolean {
   const board = copyBoard(givens);
+  const { cells } = board;
   let hasProgress = true;
   while (hasProgress) {
     hasProgress = false;
-    for (const index of emptyIndexes) {
-      if (board.cells[index] !== EMPTY) continue;
-      const candidates = getCandidates(board, index);
+    for (const cell of emptyCells) {
+      if (cells[cell.index] !== EMPTY) continue;
+      const candidates = getCandidates(board, cell);
       const hasAlternatives = (candidates & (candidates - 1)) !== 0;
       if (hasAlternatives) continue;
-      setCell(board, index, candidates);
-      if (board.cells[first] !== EMPTY && board.cells[second] !== EMPTY) return true;
+      setCell(board, cell, candidates);
+      if (cells[first.index] !== EMPTY && cells[second.index] !== EMPTY) return true;
       hasProgress = true;
     }
   }
@@ -99,18 +107,19 @@ export function generateSudoku(seed: string): Sudoku {
   fillCells(solution, 0, getRandom);
 
   let givens = solution;
-  let emptyIndexes: number[] = [];
-  for (const index of shuffleItems(range(Math.ceil(SUDOKU_CELL_COUNT / 2)), getRandom)) {
-    if (SUDOKU_CELL_COUNT - emptyIndexes.length <= TARGET_GIVEN_COUNT) break;
-    const mirroredIndex = SUDOKU_CELL_COUNT - 1 - index;
+  let emptyCells: SudokuCell[] = [];
+  const upperHalf = SUDOKU_CELLS.slice(0, Math.ceil(SUDOKU_CELL_COUNT / 2));
+  for (const cell of shuffleItems(upperHalf, getRandom)) {
+    if (SUDOKU_CELL_COUNT - emptyCells.length <= TARGET_GIVEN_COUNT) break;
+    const mirroredCell = getSudokuCell(SUDOKU_CELL_COUNT - 1 - cell.index);
     const reduced = copyBoard(givens);
-    setCell(reduced, index, EMPTY);
-    setCell(reduced, mirroredIndex, EMPTY);
-    const pair = index === mirroredIndex ? [index] : [index, mirroredIndex];
-    const reducedIndexes = pair.concat(emptyIndexes);
-    if (!areDeducible(reduced, reducedIndexes, index, mirroredIndex)) continue;
+    setCell(reduced, cell, EMPTY);
+    setCell(reduced, mirroredCell, EMPTY);
+    const pair = cell.index === mirroredCell.index ? [cell] : [cell, mirroredCell];
+    const reducedCells = pair.concat(emptyCells);
+    if (!areDeducible(reduced, reducedCells, cell, mirroredCell)) continue;
     givens = reduced;
-    emptyIndexes = reducedIndexes;
+    emptyCells = reducedCells;
   }
   return { givens: formatCells(givens), solution: formatCells(solution) };
 }

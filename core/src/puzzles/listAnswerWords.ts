@@ -5,9 +5,10 @@ import { zip } from 'es-toolkit/array/zip';
 
 import type { Language } from '../primitives';
 import type { Random } from '../random';
+import { startsWithLowerCase } from '../text/words';
 import { findDefinition } from './definitions/findDefinition';
 import { indexSentences, type SentenceIndex, type SourceSentence } from './indexSentences';
-import type { AnswerWord } from './listClueOptions';
+import type { AnswerWord } from './findClueOption';
 import type { PuzzleSource } from './puzzleSources';
 import { getStem, listUsableWords, type Word } from './puzzleWords';
 import type { GridWord } from './searchGrid';
@@ -25,7 +26,8 @@ const FURTHER_WORD_COST = 3;
 
 /** Verb forms, adverbs and German genitives make dull answers. German nouns are capitalized. */
 function isInflectedForm({ text, letters }: Word, language: Language): boolean {
-  return language === 'de' ? /^\p{Ll}|[aio]s$/u.test(text) : /[^E]ED$|..ING$|LY$/.test(letters);
+  if (language === 'en') return /[^E]ED$|..ING$|LY$/.test(letters);
+  return startsWithLowerCase(text) || /[aio]s$/.test(text);
 }
 
 /** A story, and the distinct words of its title that can be answers. */

@@ -90,7 +90,7 @@ export function findExcerpt(
 }
 
 function countPlainWords(tokens: string[]): number {
-  return takeWhile(tokens, (token) => /[\p{L}\p{N}]/u.test(token)).length;
+  return takeWhile(tokens, (token) => listWords(token).length > 0).length;
 }
 
 /** Returns the words around the first gap of `sentence`, up to any that `isRejected`, or null if they are too few. */

@@ -8,7 +8,7 @@ import type { ProseBlock } from '../text/ProseBlock';
 import { splitPost } from '../text/splitPost';
 import { splitSentences, type Sentence } from '../text/splitSentences';
 import type { QuoteSource } from './puzzleSchemas';
-import { collapseWhitespace, hasWords, type Word } from './puzzleWords';
+import { collapseWhitespace } from './puzzleWords';
 
 /** A post, or an answer to the question of the week, as the puzzles can quote it. */
 export interface PuzzleSource {
@@ -36,9 +36,10 @@ const MAX_SENTENCE_COUNT = 12;
 const MIN_SENTENCE_WORD_COUNT = 4;
 /** The search for excerpts takes superlinear time in the clause count of a sentence. */
 const MAX_SENTENCE_LENGTH = 300;
+const LATIN_WORD = /[A-Za-zÀ-ɏḀ-ỿ][A-Za-zÀ-ɏḀ-ỿ'’]*/g;
 const LONG_TOKEN = /(?:^| )[^ ]{31}/;
 /** A gap's own character, a pasted chat's time stamp, or a letter of another script. */
-const UNQUOTABLE_CHARACTER = /[_[\]]|(?![A-Za-zÀ-ɏḀ-ỿ])\p{L}/u;
+const UNQUOTABLE_CHARACTER = /[_[\]]|(?![ -~À-ɏḀ-ỿ])\p{L}/u;
 /** "My phone died" is no serious news, but it may print in the same issue as a death. */
 const DEATH_WORD = /\b(?:died|dead|death|dying|gestorben|tot|tode?)\b|💀/i;
 
@@ -67,15 +68,15 @@ function listSentences(blocks: ProseBlock[]): string[] {
     .map(({ text }) => removeQuotationMarks(text).replace(/[,;]$/, ' …'));
 }
 
-function isLatinWord({ letters }: Word): boolean {
-  return /^[A-Z'’]+$/.test(letters);
+function countLatinWords(text: string): number {
+  return text.match(LATIN_WORD)?.length ?? 0;
 }
 
 function isQuotable(sentence: string): boolean {
   return (
     sentence.length <= MAX_SENTENCE_LENGTH &&
     !sentence.endsWith(':') &&
-    hasWords(sentence, MIN_SENTENCE_WORD_COUNT, isLatinWord) &&
+    countLatinWords(sentence) >= MIN_SENTENCE_WORD_COUNT &&
     isPlainText(sentence)
   );
 }

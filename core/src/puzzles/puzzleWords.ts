@@ -21,8 +21,8 @@ const INFLECTION = /(?:ING|ED|E[MNRS]?|S)$/;
 const MIN_STEM_LENGTH = 4;
 /** Any character but ASCII, dashes, quotation marks and the ellipsis. */
 const MAY_HAVE_DIACRITIC = /[^\n -~\u2010-\u2026]/;
-/** Any run between letters and digits, other than one space. */
-const IRREGULAR_SEPARATOR = /[^\p{L}\p{N}]{2,}|[^\p{L}\p{N} ]/gu;
+/** A run between letters and digits. The lookahead skips ordinary text without a Unicode lookup. */
+const SEPARATOR = /(?! ?[A-Z])[^\p{L}\p{N}]+/gu;
 const TRANSLITERATIONS: Record<string, string> = {
   Ä: 'AE',
   Ö: 'OE',
@@ -50,9 +50,7 @@ export function collapseWhitespace(text: string): string {
 
 /** Texts that differ only in case, diacritics, punctuation or markup have the same key. */
 export function getComparisonKey(text: string): string {
-  return (
-    normalizeLetters(text).replace(IRREGULAR_SEPARATOR, ' ').trim() || collapseWhitespace(text)
-  );
+  return normalizeLetters(text).replace(SEPARATOR, ' ').trim() || collapseWhitespace(text);
 }
 
 /** A possessive yields its stem; any other contraction stays one word. */
@@ -69,19 +67,6 @@ export function listWords(text: string): Word[] {
   const words: Word[] = [];
   for (let word = findWord(text, 0); word; word = findWord(text, word.endIndex)) words.push(word);
   return words;
-}
-
-/** Tests whether `minCount` words pass `isCounted`. Reads no more of `text` than that takes. */
-export function hasWords(
-  text: string,
-  minCount: number,
-  isCounted: (word: Word) => boolean,
-): boolean {
-  let count = 0;
-  for (let word = findWord(text, 0); word; word = findWord(text, word.endIndex)) {
-    if (isCounted(word) && ++count === minCount) return true;
-  }
-  return false;
 }
 
 /** A usable word has 3 to 12 letters A-Z and is neither a stop word nor a slip. */
@@ -101,8 +86,12 @@ export function listUsableWords(text: string, language: Language): Word[] {
   return listWords(text).filter((word) => isUsableWord(word, language));
 }
 
+/** Reads `text` only up to its first usable word. */
 export function hasUsableWord(text: string, language: Language): boolean {
-  return hasWords(text, 1, (word) => isUsableWord(word, language));
+  for (let word = findWord(text, 0); word; word = findWord(text, word.endIndex)) {
+    if (isUsableWord(word, language)) return true;
+  }
+  return false;
 }
 
 /** Returns the part of `letters` by which a text reveals it. */

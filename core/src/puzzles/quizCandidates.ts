@@ -34,6 +34,8 @@ export interface QuizContext {
   language: Language;
   /** The other stories and answers that questions are about, shuffled. */
   otherSources: PuzzleSource[];
+  /** The sentences and headlines of earlier questions, which no candidate quotes again. */
+  quotedTexts: ReadonlySet<string>;
   /** Counts among all of the issue's stories and answers. */
   countOccurrences: OccurrenceCounter;
   /** `listNounOptions`, memoized. */
@@ -65,29 +67,31 @@ function* listExcerptCandidates(
   formatQuestion: (excerpt: string) => string,
 ): Iterable<QuizCandidate> {
   for (const sentence of source.sentences) {
+    if (context.quotedTexts.has(sentence)) continue;
     const excerpt = findExcerpt(sentence, source.language, context.isSpoiler);
     if (!excerpt || !isUnique(excerpt, context)) continue;
     yield { text: formatQuestion(excerpt), answer, distractors, quotedText: sentence };
   }
 }
 
-/** Returns null if `answer` or too many of `options` are spoilers, before any sentence is read. */
+/** Returns null if `answer` or too many options are spoilers. Calls `listOptions` only if needed. */
 function createChoice(
   answer: string,
-  options: QuizOption[],
+  listOptions: () => QuizOption[],
   { isSpoiler }: QuizContext,
 ): Choice | null {
   if (isSpoiler(answer)) return null;
-  const distractors = options.filter(({ text }) => text !== answer && !isSpoiler(text));
+  const distractors = listOptions().filter(({ text }) => text !== answer && !isSpoiler(text));
   return distractors.length >= DISTRACTOR_COUNT ? { answer, distractors } : null;
 }
 
 function createNameChoice(source: PuzzleSource, context: QuizContext): Choice | null {
-  const options = context.otherSources.map(({ name, reference }) => ({
-    text: name,
-    source: reference,
-  }));
-  return createChoice(source.name, options, context);
+  const listOptions = () =>
+    context.otherSources.map(({ name, reference }) => ({
+      text: name,
+      source: reference,
+    }));
+  return createChoice(source.name, listOptions, context);
 }
 
 function hasTitle({ hasHeadline, title }: PuzzleSource): boolean {
@@ -105,9 +109,10 @@ export function* listAuthorCandidates(
   const { formatAuthorQuestion, formatHeadlineAuthorQuestion } = PUZZLE_TEXT[context.language];
   yield* listExcerptCandidates(source, context, choice, formatAuthorQuestion);
   const { title } = source;
-  if (hasTitle(source) && !context.isSpoiler(title) && isUnique(title, context)) {
-    yield { ...choice, text: formatHeadlineAuthorQuestion(title), quotedText: title };
-  }
+  if (!hasTitle(source) || context.quotedTexts.has(title)) return;
+  if (context.isSpoiler(title) || !isUnique(title, context)) return;
+  const { answer, distractors } = choice;
+  yield { text: formatHeadlineAuthorQuestion(title), answer, distractors, quotedText: title };
 }
 
 export function listWeeklyAnswerCandidates(
@@ -123,29 +128,39 @@ export function listSourceCandidates(
   source: PuzzleSource,
   context: QuizContext,
 ): Iterable<QuizCandidate> {
-  const options = context.otherSources
-    .filter(hasTitle)
-    .map(({ title, reference }) => ({ text: title, source: reference }));
-  const choice = hasTitle(source) && createChoice(source.title, options, context);
+  const listOptions = () =>
+    context.otherSources
+      .filter(hasTitle)
+      .map(({ title, reference }) => ({ text: title, source: reference }));
+  const choice = hasTitle(source) && createChoice(source.title, listOptions, context);
   const { formatSourceQuestion } = PUZZLE_TEXT[context.language];
   return choice ? listExcerptCandidates(source, context, choice, formatSourceQuestion) : [];
+}
+
+interface Gap {
+  sentence: string;
+  /** The word or number that the gap replaces. */
+  answer: string;
+  listOptions: () => QuizOption[];
 }
 
 /** A gap has one right option only if no text of the issue has another option in its place. */
 function createGapCandidate(
   source: PuzzleSource,
   context: QuizContext,
-  { sentence, answer, options }: { sentence: string; answer: string; options: QuizOption[] },
+  { sentence, answer, listOptions }: Gap,
   formatQuestion: (name: string, sentence: string) => string,
 ): QuizCandidate | null {
-  const choice = createChoice(answer, options, context);
+  if (context.quotedTexts.has(sentence)) return null;
+  const choice = createChoice(answer, listOptions, context);
   if (!choice) return null;
   const gapped = insertGaps(sentence, normalizeLetters(answer));
   const excerpt = findExcerpt(gapped, source.language, context.isSpoiler);
   if (!excerpt?.includes(GAP)) return null;
   return {
-    ...choice,
     text: formatQuestion(source.name, excerpt),
+    answer,
+    distractors: choice.distractors,
     isAlsoRight: (option) => context.countOccurrences(excerpt.replaceAll(GAP, option), 1) > 0,
     quotedText: sentence,
   };
@@ -185,11 +200,11 @@ export function* listWordCandidates(
   );
   const { formatWordQuestion } = PUZZLE_TEXT[context.language];
   for (const { sentence, text: answer, agreementKey } of context.listNouns(source)) {
-    const options = listAgreeingNouns(agreementKey, sources, context);
+    const listOptions = () => listAgreeingNouns(agreementKey, sources, context);
     const candidate = createGapCandidate(
       source,
       context,
-      { sentence, answer, options },
+      { sentence, answer, listOptions },
       formatWordQuestion,
     );
     if (candidate) yield candidate;
@@ -212,14 +227,15 @@ export function* listNumberCandidates(
   for (const sentence of source.sentences) {
     const answer = STANDALONE_NUMBER.exec(sentence)?.[1];
     if (answer === undefined) continue;
-    const options = listNearbyNumbers(Number(answer)).map((value) => ({
-      text: String(value),
-      source: null,
-    }));
+    const listOptions = () =>
+      listNearbyNumbers(Number(answer)).map((value) => ({
+        text: String(value),
+        source: null,
+      }));
     const candidate = createGapCandidate(
       source,
       context,
-      { sentence, answer, options },
+      { sentence, answer, listOptions },
       formatNumberQuestion,
     );
     if (candidate) yield candidate;

@@ -15,11 +15,12 @@ export const MAX_PLACED_WORD_COUNT = 14;
 
 /** The number of partial grids that each step keeps. */
 const BEAM_WIDTH = 40;
+/** Sums of the same terms in another order differ by less than this. */
 const EQUAL_SCORE_RANGE = 1e-9;
 /** The terms of a grid's score. `npm run bench -- puzzles` shows the effect of a change. */
 const SCORES = { word: 7, letter: 0.35, furtherCrossing: 6, story: 3.5, blockedCell: -0.42 };
 
-/** The flags describe the grid that `GridSearch` has loaded. */
+/** A word that the search can place. `isPlaced` and `isUsed` describe the grid that it has loaded. */
 interface Candidate {
   answer: string;
   /** The terms of the score that do not depend on the grid. */

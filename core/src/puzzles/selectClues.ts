@@ -7,7 +7,7 @@ import {
   type ClueContext,
   type ClueKind,
   type ClueOption,
-} from './listClueOptions';
+} from './findClueOption';
 
 /** A kind's score for its first clue in a grid, and what each clue takes off that score. Best first. */
 const KIND_SCORES: Record<ClueKind, { first: number; repeatCost: number }> = {

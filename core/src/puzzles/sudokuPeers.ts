@@ -4,29 +4,31 @@ export const SUDOKU_CELL_COUNT = 81;
 /** A unit is a row, a column or a box, numbered in that order. */
 export const SUDOKU_UNIT_COUNT = 27;
 
-const CELL_INDEXES = range(SUDOKU_CELL_COUNT);
-
-const UNIT_INDEXES = CELL_INDEXES.map((index) => ({
-  row: Math.floor(index / 9),
-  column: 9 + (index % 9),
-  box: 18 + Math.floor(index / 27) * 3 + Math.floor((index % 9) / 3),
-}));
-
-/** Returns the indexes of the three units of the cell at `index`. */
-export function getUnitIndexes(index: number): { row: number; column: number; box: number } {
-  const units = UNIT_INDEXES[index];
-  if (!units) throw new RangeError(`index must be 0-80, got ${index}`);
-  return units;
+/** The index of a cell, and those of its three units. */
+export interface SudokuCell {
+  index: number;
+  row: number;
+  column: number;
+  box: number;
 }
 
-function arePeers(firstIndex: number, secondIndex: number): boolean {
-  const first = getUnitIndexes(firstIndex);
-  const second = getUnitIndexes(secondIndex);
+export function getSudokuCell(index: number): SudokuCell {
+  return {
+    index,
+    row: Math.floor(index / 9),
+    column: 9 + (index % 9),
+    box: 18 + Math.floor(index / 27) * 3 + Math.floor((index % 9) / 3),
+  };
+}
+
+export const SUDOKU_CELLS: readonly SudokuCell[] = range(SUDOKU_CELL_COUNT).map(getSudokuCell);
+
+function arePeers(first: SudokuCell, second: SudokuCell): boolean {
   return first.row === second.row || first.column === second.column || first.box === second.box;
 }
 
-const PEER_INDEXES = CELL_INDEXES.map((index) =>
-  CELL_INDEXES.filter((other) => other !== index && arePeers(index, other)),
+const PEER_INDEXES = SUDOKU_CELLS.map((cell) =>
+  SUDOKU_CELLS.filter((other) => other !== cell && arePeers(cell, other)).map(({ index }) => index),
 );
 
 /** Returns the indexes of the 20 other cells in the row, column and box of the cell at `index`. */
