@@ -1,4 +1,5 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { isEditorRole } from '../documents/membership';
 import type { Story } from '../issue/IssueContent';

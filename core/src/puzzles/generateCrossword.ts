@@ -1,4 +1,5 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Story } from '../issue/IssueContent';
 import { isSensitivePost } from '../posts/seriousNews';

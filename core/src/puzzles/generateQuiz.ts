@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Story } from '../issue/IssueContent';
 import type { Language } from '../primitives';
