@@ -56,6 +56,8 @@ export const FONTS = {
 
 export type FontId = keyof typeof FONTS;
 
+const BOLD_WEIGHT = /_[6-9]00/;
+
 export function isBoldFont(fontId: FontId): boolean {
-  return /_[6-9]00/.test(fontId);
+  return BOLD_WEIGHT.test(fontId);
 }

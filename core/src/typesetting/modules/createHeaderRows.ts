@@ -109,12 +109,30 @@ function createHeadlineRows(
   );
 }
 
+function createGreetingRows(
+  context: LayoutContext,
+  { greeting, variant }: Article,
+  width: number,
+  isLead: boolean,
+  align: TextStyle['align'],
+): Row[] {
+  if (!greeting) return [];
+  const size = context.bodySize * (context.isWide && (isLead || variant === 'notice') ? 1.25 : 1);
+  const style = createTextStyle(context, 'italic', size, {
+    align,
+    color: 'muted',
+    isHeading: true,
+  });
+  return createTextRows(greeting, style, width);
+}
+
 function createBylineRows(
   context: LayoutContext,
   { byline, portrait, target, variant }: Article,
   width: number,
   align: TextStyle['align'],
 ): Row[] {
+  if (!byline) return [];
   const color = variant === 'notice' ? 'muted' : 'accent';
   const style =
     variant === 'quote' || variant === 'notice'
@@ -143,10 +161,16 @@ function getAlignment({ style, isLargePrint }: LayoutContext, article: Article) 
 }
 
 /** Returns the kicker, and the scoreboard under it. */
-function createKickerRows(context: LayoutContext, article: Article, width: number): Row[] {
+function createKickerRows(
+  context: LayoutContext,
+  article: Article,
+  width: number,
+  align: TextStyle['align'],
+): Row[] {
   const { tone, kicker, scoreboard } = article;
+  if (!kicker && !scoreboard) return [];
   const color = tone === 'serious' ? 'text' : 'accent';
-  const style = createKickerStyle(context, { align: getAlignment(context, article), color });
+  const style = createKickerStyle(context, { align, color });
   const scoreboardRows = scoreboard ? createScoreboardRows(context, scoreboard, width) : [];
   return [
     ...createTextRows(kicker, style, width),
@@ -158,23 +182,16 @@ function createTitleRows(
   context: LayoutContext,
   article: Article,
   width: number,
-  { isLead, kickerRows }: { isLead: boolean; kickerRows: Row[] },
+  { isLead, kickerRows, align }: { isLead: boolean; kickerRows: Row[]; align: TextStyle['align'] },
 ): Row[] {
-  const { variant, greeting } = article;
-  const { bodySize, isLargePrint, isWide } = context;
+  const { variant } = article;
+  const { bodySize, isLargePrint } = context;
   if (variant === 'table') return createTitleBarRows(context, article.headline, width);
-  const align = getAlignment(context, article);
   const isNotice = variant === 'notice';
-  const greetingSize = bodySize * (isWide && (isLead || isNotice) ? 1.25 : 1);
-  const greetingStyle = createTextStyle(context, 'italic', greetingSize, {
-    align,
-    color: 'muted',
-    isHeading: true,
-  });
   const spacing = (isNotice || article.scoreboard ? 0.6 : 0.1) * bodySize;
   const rows = [
     ...kickerRows,
-    ...addSpaceBefore(createTextRows(greeting, greetingStyle, width), spacing),
+    ...addSpaceBefore(createGreetingRows(context, article, width, isLead, align), spacing),
     ...addSpaceBefore(createHeadlineRows(context, article, width, isLead, align), spacing),
   ];
   if (variant === 'briefs') {
@@ -194,13 +211,14 @@ export function createHeaderRows(
   width: number,
   isLead: boolean,
 ): HeaderRows {
-  const bylineRows = createBylineRows(context, article, width, getAlignment(context, article));
+  const align = getAlignment(context, article);
+  const bylineRows = createBylineRows(context, article, width, align);
   const bylineSpacing = (article.variant === 'notice' ? 0.7 : 0.25) * context.bodySize;
   const byline = addSpaceBefore(bylineRows, bylineSpacing);
   if (article.isTitleDrawn) return { title: [], scoreboardEnd: 0, byline };
-  const kickerRows = createKickerRows(context, article, width);
+  const kickerRows = createKickerRows(context, article, width, align);
   return {
-    title: createTitleRows(context, article, width, { isLead, kickerRows }),
+    title: createTitleRows(context, article, width, { isLead, kickerRows, align }),
     scoreboardEnd: article.scoreboard ? kickerRows.length : 0,
     byline,
   };

@@ -20,7 +20,7 @@ function fitFigure(context: LayoutContext, template: Template, height: number) {
   for (;;) {
     const arrangement = arrangeTemplate(context, template, figureHeight);
     const overflow = arrangement.height - height;
-    if (overflow <= EPSILON || figureHeight <= minHeight) return { ...arrangement, figureHeight };
+    if (overflow <= EPSILON || figureHeight <= minHeight) return { arrangement, figureHeight };
     figureHeight = clamp(figureHeight - overflow, minHeight, maxHeight);
   }
 }
@@ -63,8 +63,8 @@ export function drawModule(
   const template = applyDirection(module.template);
   const { padding, figure, columns, isSideBySide } = template;
   const labelHeight = remainder ? getContinuedLabelHeight(context) : 0;
-  const arrangement = fitFigure(context, template, rect.height - labelHeight);
-  const { header, ranges, figureHeight } = arrangement;
+  const { arrangement, figureHeight } = fitFigure(context, template, rect.height - labelHeight);
+  const { header, ranges } = arrangement;
   const isCentered = article?.variant === 'quote' || article?.variant === 'notice';
   const x = rect.x + padding.x;
   const y = rect.y + (isCentered ? (rect.height - labelHeight - arrangement.height) / 2 : 0);
@@ -72,9 +72,9 @@ export function drawModule(
   if (article?.variant === 'box') drawBox(context, builder, rect);
   if (article?.variant === 'notice') drawNoticeFrame(builder, rect);
   if (article?.target) {
-    const [firstPassage] = article.blocks.flatMap(listBlockPassages);
+    const { headline, blocks, byline, kicker } = article;
     const label =
-      (article.headline ?? firstPassage ?? article.byline ?? article.kicker)?.text ?? '';
+      (headline ?? blocks.flatMap(listBlockPassages)[0] ?? byline ?? kicker)?.text ?? '';
     builder.addRegion(article.target, label, rect);
   }
   drawRows(builder, template.upperRows, x, y + padding.y);

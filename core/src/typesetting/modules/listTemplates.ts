@@ -6,7 +6,10 @@ import { arrangeTemplate } from './arrangeTemplate';
 import type { ArticleParts } from './ArticleParts';
 import { createColumns, listBodyLayouts, type BodyLayout } from './listBodyLayouts';
 import { listPairLayouts } from './listPairLayouts';
-import { EMPTY_TEMPLATE, type Template } from './Template';
+import type { Template } from './Template';
+
+type HeaderFields = Pick<Template, 'figure' | 'figureWidth'> &
+  Partial<Pick<Template, 'upperRows' | 'lowerRows' | 'figureX' | 'isSideBySide'>>;
 
 /** The share of a frame's width that the photo of serious news takes. */
 const NOTICE_FIGURE_RATIO = 0.42;
@@ -32,22 +35,36 @@ function createTemplate(
   parts: ArticleParts,
   span: number,
   bodyLayout: BodyLayout,
-  fields: Partial<Template>,
+  fields: HeaderFields,
 ): Template {
+  const {
+    figure,
+    figureWidth,
+    upperRows = [],
+    lowerRows = [],
+    figureX = 0,
+    isSideBySide = false,
+  } = fields;
   const { context, padding, isLead } = parts;
-  const figurePenalty = (fields.figure?.penalty ?? 0) * (isLead ? PENALTIES.leadFigureFactor : 1);
+  const figurePenalty = (figure?.penalty ?? 0) * (isLead ? PENALTIES.leadFigureFactor : 1);
   const hasEqualPhotos = parts.columnPhotos !== null && span === 1;
   const penalty = bodyLayout.penalty + figurePenalty + (hasEqualPhotos ? PENALTIES.noMainPhoto : 0);
   const width = getSpanWidth(context, span);
   const maxSlack = getMaxSlack(parts);
   const minPenaltyPercent = getMinPenaltyPercent(parts);
   return {
-    ...EMPTY_TEMPLATE,
-    ...bodyLayout,
-    ...fields,
     span,
     width,
     padding,
+    upperRows,
+    figure,
+    figureX,
+    figureWidth,
+    lowerRows,
+    body: bodyLayout.body,
+    columns: bodyLayout.columns,
+    columnWidth: bodyLayout.columnWidth,
+    isSideBySide,
     penalty,
     minPenaltyPercent,
     maxSlack,
@@ -90,11 +107,12 @@ function listStackedTemplates(parts: ArticleParts, span: number, width: number):
       const fields = { upperRows, figure, figureWidth: width, lowerRows };
       if (article.variant !== 'series') return createTemplate(parts, span, layout, fields);
       const textRows = addSpaceBefore(layout.body, 0.25 * context.bodySize);
-      return createTemplate(parts, span, layout, {
-        ...fields,
-        upperRows: [...upperRows, ...textRows],
-        body: [],
-      });
+      return createTemplate(
+        parts,
+        span,
+        { ...layout, body: [] },
+        { ...fields, upperRows: [...upperRows, ...textRows] },
+      );
     }),
   );
 }

@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
-
 import { EPSILON, type HeightRange } from '../arithmetic';
 import { getSpanWidth, type LayoutContext } from '../LayoutContext';
 import { getBlankCost } from '../modules/Module';
@@ -84,11 +82,10 @@ export function completeBand(
     minHeight = Math.max(minHeight, stack.minHeight);
     maxHeight = Math.max(minHeight, Math.min(maxHeight, stack.maxHeight));
   }
-  const cost = sumBy(
-    stacks,
-    (stack) =>
-      stack.cost +
-      getBlankCost(context, getSpanWidth(context, stack.span), minHeight - stack.maxHeight),
-  );
+  let cost = 0;
+  for (const stack of stacks) {
+    const width = getSpanWidth(context, stack.span);
+    cost += stack.cost + getBlankCost(context, width, minHeight - stack.maxHeight);
+  }
   return { stacks, minHeight, maxHeight, cost };
 }

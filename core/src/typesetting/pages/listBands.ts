@@ -7,10 +7,25 @@ import { createSingleBand, type Band, type Candidate, type Placement } from './B
 import { completeBand } from './completeBand';
 import type { LayoutItem } from './LayoutItem';
 
-function listMainModules(context: LayoutContext, item: LayoutItem, span: number, height: number) {
+/** The ways to divide the columns beside a main item into stacks, by the count of those columns. */
+const SIDE_SPAN_OPTIONS = [[[]], [[1]], [[2], [1, 1]]];
+
+function getMinSplitCost({ isWide }: LayoutContext): number {
+  return SPLIT.costs[isWide ? 'wide' : 'narrow'];
+}
+
+/** Returns the modules of `item` within `height`. None is split if a split costs `maxCost` or more. */
+function listMainModules(
+  context: LayoutContext,
+  item: LayoutItem,
+  span: number,
+  height: number,
+  maxCost: number,
+) {
   const modules = item.getModules(span);
   const isFitting = (module: Module) => module.minHeight <= height + EPSILON;
   const unsplitModules = modules.filter(isFitting).slice(0, SEARCH.mainModuleCount);
+  if (getMinSplitCost(context) >= maxCost) return unsplitModules;
   const areShortBriefs =
     item.article?.variant === 'briefs' &&
     modules.some(({ minHeight }) => minHeight < SPLIT.minBriefsHeightRatio * context.frame.height);
@@ -40,7 +55,7 @@ function getMainCost(
   const rowCount = template.body.length + (remainder?.body.length ?? 0);
   const isLongStory = item.article?.variant === 'story' && rowCount >= SPLIT.minLongRowCount;
   const splitCostFactor = isLongStory ? 1 : SPLIT.shortArticleFactor;
-  const splitCost = remainder ? SPLIT.costs[isWide ? 'wide' : 'narrow'] * splitCostFactor : 0;
+  const splitCost = remainder ? getMinSplitCost(context) * splitCostFactor : 0;
   const isFullWidth = item.article?.variant === 'notice' || Boolean(item.article?.sequence);
   if (item.kind !== 'lead' || isFullWidth) return splitCost;
   // A week's only story takes the span that suits its photo.
@@ -123,21 +138,21 @@ export function listBands(
   others: Candidate[],
   { height, maxCost, isSober, hasFiller }: BandConstraints,
 ): Band[] {
+  if (main.cost >= maxCost) return [];
   const { item } = main;
   const prefersBoxes = item.kind === 'lead' && context.style.sidebar === 'boxes';
   const sideCandidates = prefersBoxes ? others.map(addSidebarCost) : others;
   // A thread continues only after the remainder of its split article, which is on the next page.
-  const candidatesBesideSplit = sideCandidates.filter(
-    (other) => !other.item.sharesThreadWith(item),
-  );
+  const listCandidatesBesideSplit = () =>
+    sideCandidates.filter((other) => !other.item.sharesThreadWith(item));
   const hasOtherStory = others.some((other) => other.item.article?.posts.length);
   // A Sudoku is square, so a filler beside it looks better than a panel across the page.
   const takesFiller = hasFiller && item.article?.figure?.kind === 'sudoku';
   const bands: Band[] = [];
   for (let span = context.columnCount - (takesFiller ? 1 : 0); span >= 1; span--) {
     const freeSpan = context.columnCount - span;
-    const sideSpanOptions = freeSpan === 2 ? [[2], [1, 1]] : [freeSpan === 1 ? [1] : []];
-    for (const module of listMainModules(context, item, span, height)) {
+    const sideSpanOptions = SIDE_SPAN_OPTIONS[freeSpan] ?? [];
+    for (const module of listMainModules(context, item, span, height, maxCost - main.cost)) {
       const placement = { item, module };
       const mainCost =
         main.cost +
@@ -148,8 +163,9 @@ export function listBands(
       const mainBands = canHaveStoryBelow(context, placement)
         ? listMainStacks(context, placement, others, height)
         : [];
-      const candidates = module.remainder ? candidatesBesideSplit : sideCandidates;
+      const candidates = module.remainder ? listCandidatesBesideSplit() : sideCandidates;
       for (const mainBand of [singleBand, ...mainBands]) {
+        if (mainCost + mainBand.cost >= maxCost) continue;
         for (const sideSpans of sideSpanOptions) {
           const band = completeBand(context, mainBand, sideSpans, candidates, height);
           band.cost += mainCost;

@@ -1,5 +1,3 @@
-import { takeWhile } from 'es-toolkit/array/takeWhile';
-
 import type { LayoutContext } from '../LayoutContext';
 import { BAND_COSTS, QUEUE_LIMITS, SEARCH } from '../tuning';
 import { getMainPlacement, hasTone, listNearbyBands, type Band, type Candidate } from './Band';
@@ -38,14 +36,17 @@ function listFreeCandidates(context: LayoutContext, page: PageState, isSober: bo
   const { orderedCount, floatingCount, skipCost, floatingCost } = getQueueLimits(context);
   const { bands, items, floatingItems } = page;
   const [nextItem] = items;
-  const hasLightArticle = hasTone(listNearbyBands(context, bands), 'light');
   const isAllowed = ({ article }: LayoutItem) =>
-    article?.tone === 'serious' ? !hasLightArticle : !isSober || article?.tone !== 'light';
+    article?.tone === 'serious'
+      ? !hasTone(listNearbyBands(context, bands), 'light')
+      : !isSober || article?.tone !== 'light';
   const canMoveUp = (item: LayoutItem) => !item.article?.sequence && !isPinned(item);
-  const sectionItems = takeWhile(items, (item) => item.kind !== 'heading');
-  const orderedItems = (nextItem && isPinned(nextItem) ? [nextItem] : sectionItems)
-    .filter((item) => (item === nextItem ? !item.isAttached : canMoveUp(item)) && isAllowed(item))
-    .slice(0, orderedCount);
+  const orderedItems: LayoutItem[] = [];
+  for (const item of nextItem && isPinned(nextItem) ? [nextItem] : items) {
+    if (item.kind === 'heading' || orderedItems.length === orderedCount) break;
+    const canComeNext = item === nextItem ? !item.isAttached : canMoveUp(item);
+    if (canComeNext && isAllowed(item)) orderedItems.push(item);
+  }
   const isInTeamSection =
     (getMainPlacement(bands.at(-1))?.item ?? nextItem)?.section.placement === 'named';
   const boxItems = (isInTeamSection ? [] : floatingItems)
@@ -60,9 +61,7 @@ function listFreeCandidates(context: LayoutContext, page: PageState, isSober: bo
       : listPredecessors(item, queue),
   });
   return {
-    ordered: orderedItems.map((item, index) =>
-      createCandidate(item, index * skipCost, sectionItems),
-    ),
+    ordered: orderedItems.map((item, index) => createCandidate(item, index * skipCost, items)),
     floating: boxItems.map((item) => createCandidate(item, floatingCost, floatingItems)),
   };
 }

@@ -23,6 +23,9 @@ export interface DropCap {
   getCapStyle(fontSize: number): TextStyle;
 }
 
+/** A capital that starts a Latin, Greek or Cyrillic word, or that is a word with more text after it. */
+const DROP_CAP_OPENING = /^(\p{Lu})(?:(?=[A-Za-zÀ-ÖØ-öø-ʯΆΈ-ԯḀ-ῼ'’])| (?=.))/u;
+
 /** Returns `style` for the passage's language and script. It is ragged if it cannot be hyphenated. */
 export function getPassageStyle(passage: Passage, style: TextStyle): TextStyle {
   const { text, language = style.language } = passage;
@@ -103,7 +106,7 @@ export function createDropCapRows(
   { lineCount, allowsShortLine, getCapStyle }: DropCap,
 ): Row[] | null {
   const style = getPassageStyle(passage, baseStyle);
-  const [prefix, initial] = /^(\p{Lu})(?:(?=[\p{L}'’])| (?=.))/u.exec(passage.text) ?? [];
+  const [prefix, initial] = DROP_CAP_OPENING.exec(passage.text) ?? [];
   const { fontId } = getCapStyle(style.fontSize);
   if (!prefix || !initial || measureText(initial, fontId) === null) return null;
   if (passage.spans?.[0]?.start === 0 || needsNativeLayout(passage.text)) return null;
