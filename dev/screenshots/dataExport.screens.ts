@@ -1,7 +1,13 @@
 import { getDataExportId } from '@inkfold/core/documents/dataExport';
 import { DAY_MS } from '@inkfold/core/time/durations';
 
-import { getButton, getText, openTab, setOffline } from '../../test/e2e/support/actions';
+import {
+  getButton,
+  getText,
+  openTab,
+  publishIssue,
+  setOffline,
+} from '../../test/e2e/support/actions';
 import {
   openAccountExport,
   openCircleSettings,
@@ -10,6 +16,8 @@ import {
 import { test } from '../../test/e2e/support/fixtures';
 import { arrangeIssues, openIssue, WEEKLY_POSTS } from '../../test/e2e/support/reading';
 import { createWeeklyCircle } from '../../test/e2e/support/schedule';
+import { createTestPost } from '../../test/support/documents';
+import { createTestEdition } from '../../test/support/specialEditions';
 import { captureScreen } from './captureScreen';
 
 test('own data', async ({ openApp, backend }) => {
@@ -77,4 +85,15 @@ test('paper without an issue', async ({ openApp, backend }) => {
   await getButton(page, /^Download the whole paper/).click();
   await getText(page, 'Nothing printed yet').waitFor();
   await captureScreen(page, 'export-paper-empty');
+});
+
+test('special edition', async ({ openApp, backend }) => {
+  const { circleId, editorId } = await createTestEdition(backend);
+  await createTestPost(backend, circleId, editorId, { kind: 'wish' });
+  await publishIssue(backend, circleId);
+  const page = await openApp(editorId);
+  await openCircleSettings(page);
+  await getButton(page, /^Download the whole paper/).click();
+  await getButton(page, 'Prepare the download').waitFor();
+  await captureScreen(page, 'export-edition');
 });
