@@ -141,6 +141,7 @@ it('hands a fresh link to the share sheet', async () => {
 describe('the whole paper', () => {
   it.each([
     [{ planTier: 'free' }, 'The photos of the last 90 days'],
+    [{ isSpecialEdition: true }, 'The photos, for 90 days after publication'],
     [{ planTier: 'plus' }, 'All printed photos'],
     [{ latestIssue: null }, 'Nothing printed yet'],
     [{ role: 'member' }, /^Only an editor/],

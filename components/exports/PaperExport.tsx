@@ -21,6 +21,7 @@ export function PaperExport({ circle }: { circle: Circle }) {
   const hasHiddenItems = Boolean(useHiddenItems(circle.id)?.length);
   const { photoRetentionDays: dayCount } = getEntitlements(circle);
   const scope = circle.isSpecialEdition ? 'edition' : 'paper';
+  const photosKey = dayCount === null ? 'paper.photos' : (`${scope}.recentPhotos` as const);
 
   if (!circle.latestIssue) {
     return (
@@ -54,13 +55,8 @@ export function PaperExport({ circle }: { circle: Circle }) {
         },
         {
           icon: 'image-outline',
-          title: t(
-            dayCount === null
-              ? 'dataExport.paper.photos.title'
-              : 'dataExport.paper.recentPhotos.title',
-            { dayCount },
-          ),
-          subtitle: t(`dataExport.paper.${dayCount === null ? 'photos' : 'recentPhotos'}.hint`),
+          title: t(`dataExport.${photosKey}.title`, { dayCount }),
+          subtitle: t(`dataExport.${photosKey}.hint`),
         },
       ]}
       notice={hasHiddenItems && <Banner message={t('dataExport.paper.hiddenItems')} />}

@@ -51,6 +51,10 @@ export const dataExport: typeof english = {
     hint: 'Die Sonderausgabe als PDF, mit den Fotos',
     message: 'Die Sonderausgabe und ihre Fotos in einer Datei. Kostenlos.',
     issues: { title: 'Die Sonderausgabe als PDF', hint: 'Zum Lesen, Drucken und Weitergeben' },
+    recentPhotos: {
+      title: 'Die Fotos, bis {{dayCount}} Tage nach dem Erscheinen',
+      hint: 'Danach fehlen sie, auch im PDF, solange die Sonderausgabe keinen Tarif hat. Die eigenen finden alle unter „Meine Daten herunterladen“.',
+    },
     expiryOffer: 'Sichere die Sonderausgabe, und die Fotos, solange sie zu sehen sind.',
     emptyMessage: 'Sobald die Sonderausgabe erschienen ist, kannst du sie herunterladen.',
   },

@@ -51,6 +51,10 @@ export const dataExport = {
     hint: 'The edition as a PDF, with the photos',
     message: 'The edition and its photos in one file. It’s free.',
     issues: { title: 'The edition as a PDF', hint: 'To read, print and pass on' },
+    recentPhotos: {
+      title: 'The photos, for {{dayCount}} days after publication',
+      hint: 'After that they are left out, also of the PDF, until the edition has a plan. Everyone finds their own under “Download my data”.',
+    },
     expiryOffer: 'Keep the edition, and its photos while they are still shown.',
     emptyMessage: 'You can download the edition once it is out.',
   },
