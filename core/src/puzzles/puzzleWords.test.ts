@@ -4,6 +4,7 @@ describe('listUsableWords', () => {
   it.each([
     ['Grüße für Jörg und Käthe', 'de', ['GRUESSE', 'JOERG', 'KAETHE']],
     ['Ka\u0308the im Café', 'de', ['KAETHE', 'CAFE']],
+    ['Zoë meets Søren', 'en', ['ZOE', 'MEETS', 'SOEREN']],
     ['The cat and their dog', 'en', ['CAT', 'DOG']],
     ['Ox meets photographer internationally', 'en', ['MEETS', 'PHOTOGRAPHER']],
     ["Ruth’s 80th isn't far-fetched", 'en', ['RUTH', 'FAR', 'FETCHED']],

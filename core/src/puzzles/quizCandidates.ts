@@ -201,12 +201,8 @@ export function* listWordCandidates(
   const { formatWordQuestion } = PUZZLE_TEXT[context.language];
   for (const { sentence, text: answer, agreementKey } of context.listNouns(source)) {
     const listOptions = () => listAgreeingNouns(agreementKey, sources, context);
-    const candidate = createGapCandidate(
-      source,
-      context,
-      { sentence, answer, listOptions },
-      formatWordQuestion,
-    );
+    const gap = { sentence, answer, listOptions };
+    const candidate = createGapCandidate(source, context, gap, formatWordQuestion);
     if (candidate) yield candidate;
   }
 }
@@ -232,12 +228,8 @@ export function* listNumberCandidates(
         text: String(value),
         source: null,
       }));
-    const candidate = createGapCandidate(
-      source,
-      context,
-      { sentence, answer, listOptions },
-      formatNumberQuestion,
-    );
+    const gap = { sentence, answer, listOptions };
+    const candidate = createGapCandidate(source, context, gap, formatNumberQuestion);
     if (candidate) yield candidate;
   }
 }
