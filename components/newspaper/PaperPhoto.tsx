@@ -56,6 +56,8 @@ export function PaperPhoto({
           testID="paper-photo"
           source={source.data}
           cachePolicy="memory"
+          // A browser would not load the photos of a captured page that lie far below the viewport.
+          loading="eager"
           allowDownscaling={!isFullResolution}
           recyclingKey={photo.key}
           onDisplay={onSettled}

@@ -111,6 +111,18 @@ test('exports a PDF of captured pages without a connection', async ({ backend, o
   expect(document.getPage(0).getSize()).toEqual({ width: 595.28, height: 841.89 });
 });
 
+test('captures a page whose photos lie far below the viewport', async ({ backend, openApp }) => {
+  const page = await openApp((await arrangeIssues(backend, [WEEKLY_POSTS[0]])).editorId);
+  await openIssue(page);
+  await page.route('**/getIssuePdf', (route) => route.abort());
+
+  await getButton(page, 'PDF').click();
+  await getButton(page, /^Share the paper/).click();
+
+  const document = await PDFDocument.load((await readSharedFile(page)).bytes);
+  expect(document.getTitle()).toBe('Home Times');
+});
+
 test('returns to the page that was swiped to after a restart', async ({ backend, openApp }) => {
   const { page } = await openReader({ backend, openApp });
   await page.getByTestId('pager').hover();
