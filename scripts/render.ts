@@ -20,6 +20,11 @@ const USAGE = 'Usage: npm run render -- <fixture.json> <out.pdf> [--style classi
 const optionsSchema = z.object({ style: paperStyleIdSchema, paper: paperSizeSchema });
 type Options = z.infer<typeof optionsSchema>;
 
+const environmentSchema = z.object({
+  WARMUP_FIXTURE: z.string().optional(),
+  WARMUP_COUNT: z.coerce.number().int().min(1).default(1),
+});
+
 /** npm runs scripts in the project's root, and names the caller's directory in `INIT_CWD`. */
 function resolvePath(filePath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', filePath);
@@ -65,14 +70,18 @@ async function main(): Promise<void> {
   if (!fixturePath || !outputPath) throw new Error(USAGE);
   const options = optionsSchema.parse(values);
 
-  const warmupPath = process.env.WARMUP_FIXTURE;
+  const { WARMUP_FIXTURE: warmupPath, WARMUP_COUNT: warmupCount } = environmentSchema.parse(
+    process.env,
+  );
   await mkdir(path.dirname(outputPath), { recursive: true });
   const renderMs = await withTemporaryDirectory(async (directory) => {
     // Both imports come first, so that no subprocess runs between the warm-up and the timed render.
     const fixture = loadFixture(fixturePath, options, path.join(directory, 'timed'));
     if (warmupPath) {
       const warmup = loadFixture(resolvePath(warmupPath), options, path.join(directory, 'warmup'));
-      await renderFixture(warmup, outputPath, options);
+      for (let index = 0; index < warmupCount; index++) {
+        await renderFixture(warmup, outputPath, options);
+      }
     }
     return renderFixture(fixture, outputPath, options);
   });
