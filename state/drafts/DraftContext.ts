@@ -1,4 +1,4 @@
-import type { Semaphore } from 'es-toolkit';
+import type { Semaphore } from 'es-toolkit/promise/semaphore';
 
 import type { Services } from '@/services/Services';
 
