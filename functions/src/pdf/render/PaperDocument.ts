@@ -6,13 +6,11 @@ import PDFDocument from 'pdfkit';
 import { ContentStream } from '../text/ContentStream';
 
 /**
- * A PDFKit document that batches its work. PDFKit alone allocates a buffer for each operator, has no
- * option for the compression level, and streams the file line by line, without backpressure.
+ * A PDFKit document that collects a page's operators, and compresses them in one step. PDFKit alone
+ * allocates a buffer for each operator, and has no option for the compression level.
  */
 export class PaperDocument extends PDFDocument {
   readonly content = new ContentStream();
-  /** It has no initializer, because PDFKit's constructor already pushes the file's header. */
-  declare private chunks: Uint8Array[] | undefined;
 
   constructor(title: string, language: Language) {
     super({
@@ -33,17 +31,6 @@ export class PaperDocument extends PDFDocument {
     this.content.write(operators);
     this.content.write('\n');
     return this;
-  }
-
-  /** Keeps the file's bytes for `takeChunks`, in place of streaming them. */
-  override push(chunk: Uint8Array | null): boolean {
-    if (chunk !== null) (this.chunks ??= []).push(chunk);
-    return true;
-  }
-
-  /** Returns the bytes since the previous call. After `end`, they complete the file. */
-  takeChunks(): Uint8Array[] {
-    return this.chunks?.splice(0) ?? [];
   }
 
   /** Call it after drawing each page. */

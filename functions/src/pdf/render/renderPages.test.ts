@@ -169,6 +169,25 @@ describe('renderPages', () => {
     expect(output).toMatchObject({ destroyed: true, writableEnded: false });
   });
 
+  it('rejects when the output closes before the last page', async () => {
+    const output = new Writable({ write: () => output.destroy() });
+    const pages = Array(20).fill(createPage([createLine('Hello')]));
+
+    await expect(renderPages(pages, OPTIONS, output)).rejects.toThrow('Premature close');
+  });
+
+  it('keeps the text of concurrent documents apart', async () => {
+    const texts = ['Győző finds Наталья', 'Þórður flies to Åre'];
+
+    const files = await Promise.all(
+      texts.map((text) => renderPdf(Array(9).fill(createPage([createLine(text)])))),
+    );
+
+    expect(
+      files.map((bytes) => runPdfTool('pdftotext', bytes, ['-f', '9', '-', '-']).trim()),
+    ).toEqual(texts);
+  });
+
   it('finishes the document when a photo has no bytes', async () => {
     const bytes = await renderPdf([createPage([PHOTO])]);
 

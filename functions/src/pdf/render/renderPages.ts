@@ -1,5 +1,5 @@
-import type { Writable } from 'node:stream';
-import { finished } from 'node:stream/promises';
+import { Readable, type Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
 import type { Page } from '@inkfold/core/typesetting/Page';
@@ -12,7 +12,6 @@ import type { PageSequence } from './layoutPageSequence';
 import { PagePainter } from './PagePainter';
 import { PaperDocument } from './PaperDocument';
 import { PhotoLoader, type LoadPhoto } from './PhotoLoader';
-import { writeChunks } from './writeChunks';
 
 /** What a PDF shows of its paper beyond the laid-out pages. */
 type PaperDesign = Pick<IssueContent, 'title' | 'language' | 'style' | 'accentColor'>;
@@ -61,7 +60,12 @@ function prefetchPhotos(pages: PageSequence, loadPhoto: LoadPhoto) {
   );
 }
 
-async function writeDocument(pages: PageSequence, options: RenderOptions, output: Writable) {
+function* readBufferedChunks(document: PaperDocument) {
+  for (let chunk = document.read(); chunk !== null; chunk = document.read()) yield chunk;
+}
+
+/** PDFKit ignores backpressure, so a page is drawn only when the consumer requests more bytes. */
+async function* generateChunks(pages: PageSequence, options: RenderOptions) {
   const { title, language, style, accentColor } = options.paper;
   const document = new PaperDocument(title, language);
   const fonts = new DocumentFonts(document);
@@ -74,13 +78,12 @@ async function writeDocument(pages: PageSequence, options: RenderOptions, output
     addLinks(document, page);
     section = addBookmarks(document, page, section);
     drawnPageCount++;
-    if (drawnPageCount % BATCH_PAGE_COUNT === 0) await writeChunks(output, document.takeChunks());
+    if (drawnPageCount % BATCH_PAGE_COUNT === 0) yield* readBufferedChunks(document);
     await options.onProgress?.(drawnPageCount / pages.length);
   }
   fonts.embed();
   document.end();
-  await writeChunks(output, document.takeChunks());
-  output.end();
+  yield* document;
 }
 
 /** Streams `pages` as a PDF to `output`, and resolves when it has finished. A failure destroys it. */
@@ -89,13 +92,6 @@ export async function renderPages(
   options: RenderOptions,
   output: Writable,
 ): Promise<void> {
-  try {
-    await Promise.all([
-      finished(output, { readable: false }),
-      writeDocument(pages, options, output),
-    ]);
-  } catch (error) {
-    output.destroy(error instanceof Error ? error : undefined);
-    throw error;
-  }
+  // The stream reads one batch ahead, so that drawing overlaps writing.
+  await pipeline(Readable.from(generateChunks(pages, options), { highWaterMark: 1 }), output);
 }
