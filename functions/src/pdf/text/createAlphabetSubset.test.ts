@@ -1,6 +1,7 @@
 import { inflateSync } from 'node:zlib';
 
 import { FONTS } from '@inkfold/core/typesetting/fonts';
+import { measureText } from '@inkfold/core/typesetting/text/measureText';
 
 import { ALPHABETS } from './alphabets';
 import { createAlphabetSubset } from './createAlphabetSubset';
@@ -21,6 +22,19 @@ describe.each(Object.keys(FONTS))('%s', (fontId) => {
       expect(inflateStreams(subset)).toEqual(
         inflateStreams(ALPHABET_SUBSETS[fontId][alphabetName]),
       );
+    },
+  );
+
+  it.each(Object.keys(ALPHABETS))(
+    'has a glyph for each %s character that the engine sets in this font',
+    (alphabetName) => {
+      const { texts } = ALPHABET_SUBSETS[fontId][alphabetName];
+
+      const missingCharacters = [...ALPHABETS[alphabetName]].filter(
+        (character) => measureText(character, fontId) !== null && !texts.includes(character),
+      );
+
+      expect(missingCharacters).toEqual([]);
     },
   );
 });
