@@ -75,11 +75,15 @@ async function extendTally(db: Database, circleId: string, tally: PostTally): Pr
  * All viewers share one stored tally, so each post is read once. Only a withdrawal, which shows as
  * a lower count on the server, or a change of members makes it count again from the start.
  */
-async function updateTally(db: Database, circle: Circle, postCount: number): Promise<PostTally> {
+async function updateTally(
+  db: Database,
+  circle: Circle,
+  postTally: PostTally | undefined,
+  postCount: number,
+): Promise<PostTally> {
   const { id: circleId, openIssue, memberCount, lastJoinedAt } = circle;
   const scope = [openIssue?.id, memberCount, lastJoinedAt].join('/');
   const emptyTally = { scope, postCount: 0, lastSubmittedAt: 0, storyKeys: {} };
-  const { postTally } = await readHistory(db, circleId);
   const storedTally = postTally?.scope === scope ? postTally : emptyTally;
   const extendedTally = await extendTally(db, circleId, storedTally);
   const isComplete = extendedTally.postCount === postCount;
@@ -93,8 +97,14 @@ async function updateTally(db: Database, circle: Circle, postCount: number): Pro
 }
 
 async function readStoryKeys(db: Database, circle: Circle): Promise<StoryKeys> {
-  const { count } = (await querySubmittedPosts(db, circle.id).count().get()).data();
-  if (count < MAX_TALLY_POST_COUNT) return (await updateTally(db, circle, count)).storyKeys;
+  const [{ postTally }, countResult] = await Promise.all([
+    readHistory(db, circle.id),
+    querySubmittedPosts(db, circle.id).count().get(),
+  ]);
+  const { count } = countResult.data();
+  if (count < MAX_TALLY_POST_COUNT) {
+    return (await updateTally(db, circle, postTally, count)).storyKeys;
+  }
   const queue = getWaitingQueues(db, circle.id).posts;
   const snapshots = [...(await readWaitingQueue(queue, POST_READ_LIMIT)).values()].flat();
   return addStoryKeys({}, await listMemberPosts(db, circle.id, snapshots.map(parsePost)));
