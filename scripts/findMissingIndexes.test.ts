@@ -16,14 +16,21 @@ it('reports an undeclared composite index once', () => {
   expect(findMissingIndexes([ARCHIVE, ARCHIVE], EMPTY_CONFIG)).toEqual([ARCHIVE]);
 });
 
-it('accepts a declared index whose equality fields are in another order', () => {
-  const declared = createIndex({
-    status: 'ASCENDING',
-    circleId: 'ASCENDING',
-    number: 'DESCENDING',
-  });
+it('accepts a declared index', () => {
+  expect(findMissingIndexes([ARCHIVE], { ...EMPTY_CONFIG, indexes: [ARCHIVE] })).toEqual([]);
+});
 
-  expect(findMissingIndexes([ARCHIVE], { ...EMPTY_CONFIG, indexes: [declared] })).toEqual([]);
+it('reports an index that declares an ordered id before an equality field', () => {
+  const used = createIndex({ status: 'ASCENDING', userId: 'ASCENDING', number: 'ASCENDING' });
+  const declared = createIndex({ userId: 'ASCENDING', status: 'ASCENDING', number: 'ASCENDING' });
+
+  expect(findMissingIndexes([used], { ...EMPTY_CONFIG, indexes: [declared] })).toEqual([used]);
+});
+
+it('requires a composite index for an order by an id', () => {
+  const used = createIndex({ circleId: 'ASCENDING', authorId: 'ASCENDING' });
+
+  expect(findMissingIndexes([used], EMPTY_CONFIG)).toEqual([used]);
 });
 
 it('reports an index that is declared in the opposite direction', () => {

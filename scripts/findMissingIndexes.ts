@@ -1,3 +1,4 @@
+import { isEqual, partition } from 'es-toolkit';
 import { z } from 'zod';
 
 const fieldSchema = z.object({
@@ -33,9 +34,14 @@ type IndexConfig = z.infer<typeof indexConfigSchema>;
 const EQUALITY_FIELD_PATTERN =
   /^(\w+Id|(is|has)[A-Z]\w*|addedBy|createdBy|displayName|status|kind|role|audience|targetType)$/;
 
-function isEqualityField({ fieldPath, order, arrayConfig }: IndexField): boolean {
+function isArrayField({ arrayConfig }: IndexField): boolean {
+  return arrayConfig !== undefined;
+}
+
+function isEqualityField(field: IndexField): boolean {
   return (
-    arrayConfig !== undefined || (order === 'ASCENDING' && EQUALITY_FIELD_PATTERN.test(fieldPath))
+    isArrayField(field) ||
+    (field.order === 'ASCENDING' && EQUALITY_FIELD_PATTERN.test(field.fieldPath))
   );
 }
 
@@ -43,11 +49,25 @@ function formatField({ fieldPath, order, arrayConfig }: IndexField): string {
   return `${fieldPath} ${order ?? arrayConfig}`;
 }
 
-/** The order of equality fields does not matter to a query. */
+/**
+ * The emulator reports a query's equality fields by name, and then its ordered fields. An id can be
+ * either, so a declared index must keep the reported order. Only an array field's position is free.
+ */
 function getIndexKey({ collectionGroup, queryScope, fields }: Index): string {
-  const equalityFields = fields.filter(isEqualityField).map(formatField).sort();
-  const orderedFields = fields.filter((field) => !isEqualityField(field)).map(formatField);
-  return [collectionGroup, queryScope, ...equalityFields, ...orderedFields].join();
+  const [arrayFields, orderedFields] = partition(fields, isArrayField);
+  return [
+    collectionGroup,
+    queryScope,
+    ...[...arrayFields, ...orderedFields].map(formatField),
+  ].join();
+}
+
+/** A field that is out of alphabetical order comes from an `orderBy`, whatever its name. */
+function hasOnlyEqualityFields({ fields }: Index): boolean {
+  const fieldPaths = fields
+    .filter((field) => !isArrayField(field))
+    .map(({ fieldPath }) => fieldPath);
+  return fields.every(isEqualityField) && isEqual(fieldPaths, [...fieldPaths].sort());
 }
 
 function hasSingleFieldIndex(config: IndexConfig, index: Index, field: IndexField): boolean {
@@ -61,7 +81,7 @@ function hasSingleFieldIndex(config: IndexConfig, index: Index, field: IndexFiel
 
 function isServedBySingleFieldIndexes(config: IndexConfig, index: Index): boolean {
   return (
-    (index.fields.length === 1 || index.fields.every(isEqualityField)) &&
+    (index.fields.length === 1 || hasOnlyEqualityFields(index)) &&
     index.fields.every((field) => hasSingleFieldIndex(config, index, field))
   );
 }
