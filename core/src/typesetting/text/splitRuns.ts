@@ -12,6 +12,7 @@ export type MeasuredRun = Omit<TextRun, 'x'>;
 type Run = Omit<MeasuredRun, 'width'>;
 
 const EMOJI_WIDTH = 1.25;
+const NON_LETTERS = /[^\p{L}\p{M}]/gu;
 
 /** Source Serif covers Greek, Cyrillic and extended Latin, which most display fonts lack. */
 function getSubstituteFont(fontId: FontId): FontId {
@@ -30,10 +31,15 @@ function createGraphemeRun(text: string, fontId: FontId): Run {
   );
 }
 
-/** A word that one font covers stays in that font, even if `fontId` has some of its letters. */
+function hasAllLetters(word: string, fontId: FontId): boolean {
+  return measureText(word.replace(NON_LETTERS, ''), fontId) !== null;
+}
+
+/** A missing letter moves the whole word to the substitute font. A missing sign moves only itself. */
 function splitWord(word: string, fontId: FontId): Run[] {
   const run = findPaperFontRun(word, fontId);
-  if (run) return word === '' ? [] : [run];
+  if (run && (run.fontId === fontId || !hasAllLetters(word, fontId)))
+    return word === '' ? [] : [run];
   return Array.from(splitGraphemes(word), (grapheme) => createGraphemeRun(grapheme, fontId));
 }
 
