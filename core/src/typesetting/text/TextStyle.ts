@@ -26,8 +26,18 @@ export interface TextStyle {
   nativeWidthRatio: number;
 }
 
+const GREEK_LETTER = /[\u0386-\u03ce]/;
+/** Of the languages with Latin script, only those that capitalize i as İ have these. */
+const TURKISH_LETTER = /[ğĞıİ]/;
+
+/** Greek capitals have no accents. The word's letters decide, because a name can be in any language. */
+function convertWordToUppercase(word: string): string {
+  if (GREEK_LETTER.test(word)) return word.toLocaleUpperCase('el');
+  return TURKISH_LETTER.test(word) ? word.toLocaleUpperCase('tr') : word.toUpperCase();
+}
+
 export function applyCase(text: string, style: TextStyle): string {
-  return style.isUppercase ? text.toUpperCase() : text;
+  return style.isUppercase ? text.replace(/\S+/g, convertWordToUppercase) : text;
 }
 
 /** Returns `style` without justification and hyphenation. */
