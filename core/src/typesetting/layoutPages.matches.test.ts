@@ -182,6 +182,14 @@ describe('the results box', () => {
     expect(region.height).toBeGreaterThanOrEqual(44);
   });
 
+  it('names the team in each row where rows wrap, since a page may hold only one', () => {
+    const stories = [createMatch('first'), createMatch('second', { opponent: 'Shepshed' })];
+
+    const pages = layoutWeek([LEAD, ...stories], SMALL_PHONE, { style: 'largePrint' });
+
+    expect(findParagraph(pages, 'second/result/opponent').text).toBe('Under 12s Shepshed (H)');
+  });
+
   it('is read aloud as a sentence a row', () => {
     const utterances = listUtterances(createWeek([REPORT, LADIES]));
 

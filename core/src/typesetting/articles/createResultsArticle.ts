@@ -12,7 +12,7 @@ import {
 } from '../../posts/matchResult';
 import type { Language } from '../../primitives';
 import type { Passage } from '../text/Passage';
-import type { Article, TableBlock, TextBlock } from './Article';
+import type { Article, TableBlock, TableGrid, TextBlock } from './Article';
 import { cleanText, createArticle, createBlocks, createPassage } from './createArticle';
 
 interface ResultEntry {
@@ -47,37 +47,69 @@ function omitDuplicates(entries: ResultEntry[]): ResultEntry[] {
   return entries.filter((entry) => kept.has(entry));
 }
 
-/** The opponent's cell speaks the row, because the team's can be empty. */
-function createCells({ story, result }: ResultEntry, teamName: string, text: PaperText) {
-  const id = `${story.id}/result`;
+/** The opponent's cell speaks the row, because the team's can be empty. `teamName` precedes it in bold. */
+function createOpponentCell(
+  { story, result }: ResultEntry,
+  teamName: string,
+  text: PaperText,
+): Passage | null {
   const { opponent, venue } = result;
-  const opponentText = [opponent.name || text.match.opponent, venue ? text.venueMarks[venue] : ''];
-  const speech = cleanText(formatMatchSentence(result, text));
-  const score = createPassage(`${id}/score`, formatScore(result, text), '');
-  const boldScore: Passage | null = score && {
-    ...score,
-    spans: [{ start: 0, end: score.text.length, isBold: true }],
-  };
-  return [
-    createPassage(`${id}/team`, teamName, ''),
-    createPassage(`${id}/opponent`, opponentText.join(' '), speech),
-    boldScore,
+  const parts = [
+    teamName,
+    opponent.name || text.match.opponent,
+    venue ? text.venueMarks[venue] : '',
   ];
+  const speech = cleanText(formatMatchSentence(result, text));
+  const cell = createPassage(`${story.id}/result/opponent`, parts.join(' '), speech);
+  const end = cleanText(teamName).length;
+  return cell && end > 0 ? { ...cell, spans: [{ start: 0, end, isBold: true }] } : cell;
 }
 
-/** A team is named in its first row only. Without any team, that column is omitted. */
-function createResultsTable(entries: ResultEntry[], text: PaperText): TableBlock {
-  const teamNames = entries.map(({ result }) => result.own.name);
-  const firstColumnIndex = teamNames.some(Boolean) ? 0 : 1;
+function createScoreCell({ story, result }: ResultEntry, text: PaperText): Passage | null {
+  const cell = createPassage(`${story.id}/result/score`, formatScore(result, text), '');
+  return cell && { ...cell, spans: [{ start: 0, end: cell.text.length, isBold: true }] };
+}
+
+/** A team is named in its first row only. */
+function createThreeColumnGrid(
+  entries: ResultEntry[],
+  teamNames: string[],
+  text: PaperText,
+): TableGrid {
   const rows = entries.map((entry, index) => {
-    const isFirstOfTeam = teamNames[index] !== teamNames[index - 1];
-    const teamName = isFirstOfTeam ? entry.result.own.name || text.match.ownTeam : '';
-    return createCells(entry, teamName, text).slice(firstColumnIndex);
+    const teamName = teamNames[index] === teamNames[index - 1] ? '' : (teamNames[index] ?? '');
+    return [
+      createPassage(`${entry.story.id}/result/team`, teamName, ''),
+      createOpponentCell(entry, '', text),
+      createScoreCell(entry, text),
+    ];
   });
+  return { rows, alignments: ['left', 'left', 'right'] };
+}
+
+/** Each row names its team, because a narrow page may hold only one row. */
+function createTwoColumnGrid(
+  entries: ResultEntry[],
+  teamNames: string[],
+  text: PaperText,
+): TableGrid {
+  const rows = entries.map((entry, index) => [
+    createOpponentCell(entry, teamNames[index] ?? '', text),
+    createScoreCell(entry, text),
+  ]);
+  return { rows, alignments: ['left', 'right'] };
+}
+
+function createResultsTable(entries: ResultEntry[], text: PaperText): TableBlock {
+  const hasTeams = entries.some(({ result }) => result.own.name !== '');
+  const teamNames = entries.map(({ result }) =>
+    hasTeams ? result.own.name || text.match.ownTeam : '',
+  );
+  const narrowGrid = createTwoColumnGrid(entries, teamNames, text);
   return {
     kind: 'table',
-    rows,
-    alignments: (['left', 'left', 'right'] as const).slice(firstColumnIndex),
+    ...(hasTeams ? createThreeColumnGrid(entries, teamNames, text) : narrowGrid),
+    narrowGrid,
     hasHeader: false,
     rowTargets: entries.map(({ story }) => ({ kind: 'post', postId: story.id })),
   };
