@@ -7,6 +7,7 @@ import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { NotMemberState } from './NotMemberState';
 import { CardListSkeleton } from './Skeleton';
 import { UpdateRequiredState } from './UpdateRequiredState';
 
@@ -22,6 +23,7 @@ export function LoadingState({ state, skeleton = <CardListSkeleton /> }: Loading
   if (!state.error) return skeleton;
   const errorCode = getErrorCode(state.error);
   if (errorCode === 'updateRequired') return <UpdateRequiredState />;
+  if (errorCode === 'notMember') return <NotMemberState />;
   const isOffline = errorCode === 'offline';
   return (
     <EmptyState
