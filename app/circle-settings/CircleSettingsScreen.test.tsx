@@ -43,6 +43,10 @@ it.each([
     fields: { isSpecialEdition: true },
     expected: ['Special edition', 'Reports', 'Delete this paper'],
   },
+  {
+    fields: { isSpecialEdition: true, openIssue: null },
+    expected: ['Reports', 'Delete this paper'],
+  },
 ])('with $fields, the editorial rows are $expected', async ({ fields, expected }) => {
   await openScreen(CircleSettingsScreen, createServices(fields));
 

@@ -27,7 +27,7 @@ function CircleSettings(ownCircle: OwnCircle) {
     <Screen header={<AppBar title={t('circleSettings.title')} />}>
       <OfflineBanner blocksChanges />
       <CircleSummaryCard {...ownCircle} />
-      {isEditor && !isWeekly && (
+      {isEditor && !isWeekly && circle.openIssue && (
         <RowGroup>
           <ListRow
             title={t('circleSettings.edition.title')}
