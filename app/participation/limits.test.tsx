@@ -83,7 +83,11 @@ it('offers a heart for the issue after the open one when 200 hearts wait', async
 
   await renderSheet(services);
 
-  expect(await screen.findByLabelText('Send a heart, Appears in No. 14')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(
+      'Send a heart, Appears in No. 14 · Each issue prints up to 200 of your hearts',
+    ),
+  ).toBeOnTheScreen();
 });
 
 describe('a date beyond the limit of its creator', () => {

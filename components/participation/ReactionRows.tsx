@@ -1,6 +1,7 @@
 import type { Circle } from '@inkfold/core/documents/circle';
 import { LIMITS } from '@inkfold/core/limits';
 import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,10 +32,15 @@ export function ReactionRows({ circle, postId, letter, onOpenLetter }: ReactionR
     const earlierTimes = hearts
       .filter(({ issueId, createdAt }) => !issueId && createdAt < (heart?.createdAt ?? Infinity))
       .map(({ createdAt }) => createdAt);
-    const queue = { limit: LIMITS.heartsPerMemberAndIssue, earlierTimes };
-    const number = getPrintIssueNumber(circle, heart?.createdAt ?? now, queue);
-    const note = t('participation.printsIn', { number });
-    return heart ? `${note} · ${t('participation.heart.undo')}` : note;
+    const limit = LIMITS.heartsPerMemberAndIssue;
+    const sentAt = heart?.createdAt ?? now;
+    const number = getPrintIssueNumber(circle, sentAt, { limit, earlierTimes });
+    const isDeferred = number > getPrintIssueNumber(circle, sentAt);
+    return compact([
+      t('participation.printsIn', { number }),
+      isDeferred && t('participation.heart.limit', { limit }),
+      heart && t('participation.heart.undo'),
+    ]).join(' · ');
   }
 
   return (

@@ -14,6 +14,7 @@ export const participation: typeof english = {
     send: 'Ein Herz schicken',
     sent: 'Herz geschickt',
     undo: 'Zum Zurücknehmen tippen',
+    limit: 'Pro Ausgabe erscheinen bis zu {{limit}} deiner Herzen',
     printed: 'Dein Herz ist schon gedruckt.',
   },
   letter: {

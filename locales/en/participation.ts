@@ -12,6 +12,7 @@ export const participation = {
     send: 'Send a heart',
     sent: 'Heart sent',
     undo: 'Tap to take it back',
+    limit: 'Each issue prints up to {{limit}} of your hearts',
     printed: 'Your heart has already been printed.',
   },
   letter: {
