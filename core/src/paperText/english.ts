@@ -92,7 +92,7 @@ export const ENGLISH_TEXT = {
     sober: 'For your own thoughts',
   },
   callForStories: {
-    headline: 'Your story could stand here',
+    headline: 'Your story could be here',
     body: 'A photo and two lines are all it takes. The next issue is open.',
   },
   untitledPost: 'An earlier post',

@@ -159,7 +159,7 @@ export const GERMAN_TEXT: typeof ENGLISH_TEXT = {
   crosswordHelp: 'Aus Überschriften und ersten Sätzen. Ä = AE, ß = SS',
   across: 'Waagerecht',
   down: 'Senkrecht',
-  sudokuHelp: '1 bis 9 in jede Zeile, Spalte und Box.',
+  sudokuHelp: '1 bis 9 pro Zeile, Spalte und Block.',
   quizHelp: 'Gut aufgepasst?',
   tapToPlay: 'Zum Rätseln tippen',
   formatIssueNumber: (number) => `Nr. ${number}`,

@@ -127,7 +127,7 @@ describe('serious news', () => {
     ['Uncle Peter came on Tuesday.', true],
   ])('decides the call for stories after "%s"', (body, expectedHasCall) => {
     const text = getPageText(layoutWeek([createPost('peter', { body })]));
-    expect(text.includes('Your story could stand here')).toBe(expectedHasCall);
+    expect(text.includes('Your story could be here')).toBe(expectedHasCall);
   });
 });
 

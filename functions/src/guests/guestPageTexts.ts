@@ -126,7 +126,7 @@ const GERMAN_TEXTS: GuestPageTexts = {
   privateKicker: 'Dein Beitrag',
   formatThanks: (name) => `Danke, ${name}`,
   states: {
-    open: 'Er ist angekommen. Sobald die Ausgabe erscheint, kannst du sie hier lesen.',
+    open: 'Dein Beitrag ist angekommen. Sobald die Ausgabe erscheint, kannst du sie hier lesen.',
     printing: 'Die Ausgabe geht gerade in den Druck. In ein paar Minuten kannst du sie hier lesen.',
     published: 'Die Ausgabe ist erschienen, und du bist dabei.',
     excluded: 'Die Organisation hat deinen Beitrag aus der Ausgabe genommen.',
