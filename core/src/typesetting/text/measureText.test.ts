@@ -15,6 +15,20 @@ describe.each(Object.entries(FONTS))('%s', (fontId, { packageName, file, ascent,
     expect(Math.max(...errors)).toBeLessThan(0.05);
   });
 
+  it('has the advance of the font file for every character in its table', () => {
+    const characters = font.characterSet
+      .map((codePoint) => String.fromCodePoint(codePoint))
+      .filter((character) => measureText(character, fontId) !== null);
+
+    const staleCharacters = characters.filter((character) => {
+      const advance = Math.round((1000 * font.layout(character).advanceWidth) / font.unitsPerEm);
+      return measureText(character, fontId) !== advance / 1000;
+    });
+
+    expect(characters.length).toBeGreaterThan(200);
+    expect(staleCharacters).toEqual([]);
+  });
+
   it('declares the line height of the font file', () => {
     expect(ascent + descent).toBeCloseTo((font.ascent - font.descent) / font.unitsPerEm);
   });
