@@ -4,18 +4,8 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { once } from 'es-toolkit/function/once';
 
 import { foldText } from './foldText';
-import zoneData from './generated/timeZones.json';
-
-interface Zone {
-  id: string;
-  country: Record<Language, string>;
-  aliases: string[];
-  /** The country's ISO codes and the zone's abbreviations. */
-  codes: string[];
-  offsetMinutes: number;
-  /** The inhabitants of cities and states, in thousands. */
-  places: Partial<Record<string, number>>;
-}
+import { ZONE_ROWS } from './generated/timeZones';
+import { createZone, type Zone } from './Zone';
 
 interface Term {
   key: string;
@@ -33,7 +23,7 @@ export interface TimeZoneMatch {
 }
 
 /** The most populous first, which decides between equal terms. */
-const ZONES: Zone[] = zoneData;
+const ZONES = ZONE_ROWS.map(createZone);
 
 // A country outweighs any city, so that "Georgia" or "Mex" finds the country first.
 const CODE_WEIGHT = 0;
