@@ -1,15 +1,14 @@
 import { createIssueContent, createStory } from '@inkfold/core/issue/createIssueContent';
 import type { IssueContent, Message } from '@inkfold/core/issue/IssueContent';
 import type { Language } from '@inkfold/core/primitives';
-import { generateCrossword } from '@inkfold/core/puzzles/generateCrossword';
-import { generateSudoku } from '@inkfold/core/puzzles/generateSudoku';
+import { crosswordSchema } from '@inkfold/core/puzzles/puzzleSchemas';
 
 import { sample as german } from './de/sample';
 import { sample as english } from './en/sample';
+import puzzles from './generated/samplePuzzles.json';
 
 export const SAMPLE_TEXTS = { en: english, de: german };
 
-const SEED = 'sample';
 const VOTE_COUNTS = [4, 1, 3];
 
 function createMessage(authorName: string, text: string): Message {
@@ -75,7 +74,7 @@ export function getSampleIssue(language: Language): IssueContent {
         yearCount: null,
       },
     ],
-    crossword: generateCrossword([lead, ...stories, recipe], language, SEED),
-    sudoku: generateSudoku(SEED),
+    crossword: crosswordSchema.parse(puzzles.crosswords[language]),
+    sudoku: puzzles.sudoku,
   });
 }
