@@ -7,7 +7,7 @@ import { packIntegers } from '@inkfold/core/typesetting/text/packedIntegers';
 import { z } from 'zod';
 
 const OUTPUT_PATH = 'core/src/typesetting/generated/hyphenationTables.ts';
-/** The pattern file of the hyphen package for each language that is hyphenated. */
+/** The pattern file of the hyphen package for each language. Credit each in `hyphenationLicenses.ts`. */
 const PATTERN_NAMES = {
   en: 'en-us',
   de: 'de-1996',

@@ -1,7 +1,10 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { deflateSync, strToU8 } from 'fflate';
 import { z } from 'zod';
+
+import { HYPHENATION_LICENSES } from './hyphenationLicenses';
 
 const OUTPUT_PATH = 'constants/generated/licenses.json';
 const WORKSPACES = ['.', 'core', 'functions'];
@@ -71,7 +74,14 @@ function readPackage([name, directory]: [string, string]) {
   };
 }
 
-const packages = [...listDependencies()].map(readPackage);
+const packages = [
+  ...[...listDependencies()].map(readPackage),
+  ...HYPHENATION_LICENSES.map((entry) => ({
+    ...entry,
+    isFont: false,
+    text: reflowText(entry.text ?? ''),
+  })),
+];
 
 /** A package that ships no licence file gets the text of another package with the same licence. */
 function getText({ name, license, text }: (typeof packages)[number]): string {
@@ -85,5 +95,8 @@ const entries = packages.map((entry) => {
   const { name, isFont, license, copyright } = entry;
   return { name, isFont, license, copyright, textIndex: texts.indexOf(getText(entry)) };
 });
+// The texts repeat each other, so they are compressed as one stream.
+const deflatedTexts = Buffer.from(deflateSync(strToU8(JSON.stringify(texts)), { level: 9 }));
+const licenses = { packages: entries, deflatedTexts: deflatedTexts.toString('base64') };
 mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages: entries, texts }, null, 1)}\n`);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 1)}\n`);

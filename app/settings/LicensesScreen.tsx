@@ -14,9 +14,11 @@ import licenses from '@/constants/generated/licenses.json';
 import { SPACING } from '@/constants/layout';
 import { useSheetItem } from '@/hooks/ui/useSheetItem';
 
+import { getLicenseText } from './getLicenseText';
+
 type LicensedPackage = (typeof licenses.packages)[number];
 
-const CREDIT_KEYS = ['holidays', 'emoji', 'icons', 'places'] as const;
+const CREDIT_KEYS = ['holidays', 'emoji', 'icons', 'places', 'hyphenation'] as const;
 const FONTS = licenses.packages.filter(({ isFont }) => isFont);
 const LIBRARIES = licenses.packages.filter(({ isFont }) => !isFont);
 
@@ -76,7 +78,7 @@ export function LicensesScreen() {
       {sheet.item && (
         <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={sheet.item.name}>
           {sheet.item.copyright !== '' && <AppText variant="label">{sheet.item.copyright}</AppText>}
-          <AppText variant="small">{licenses.texts[sheet.item.textIndex]}</AppText>
+          <AppText variant="small">{getLicenseText(sheet.item.textIndex)}</AppText>
         </Sheet>
       )}
     </Screen>

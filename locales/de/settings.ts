@@ -122,5 +122,9 @@ export const settings: typeof english = {
       title: 'Städte und Zeitzonen',
       text: 'Von GeoNames (geonames.org), unter CC BY 4.0.',
     },
+    hyphenation: {
+      title: 'Silbentrennung',
+      text: 'Die TeX-Trennmuster aus hyph-utf8 (hyphenation.org). Urheber und Lizenzen stehen in den letzten Einträgen unten.',
+    },
   },
 };

@@ -115,5 +115,9 @@ export const settings = {
       title: 'Cities and time zones',
       text: 'From GeoNames (geonames.org), under CC BY 4.0.',
     },
+    hyphenation: {
+      title: 'Hyphenation',
+      text: 'The TeX patterns of hyph-utf8 (hyphenation.org). The last entries below name their authors and licences.',
+    },
   },
 };
