@@ -13,7 +13,7 @@ import { bundleFunctions } from './bundleFunctions';
 
 const NON_PRODUCTION_PATH = /^\/?(dev|test)\//;
 /** Bytes of Hermes bytecode. Raise a budget only for growth that is worth its download. */
-const BUDGET_BY_PLATFORM = { ios: 10_400_000, android: 10_100_000 };
+const BUDGET_BY_PLATFORM = { ios: 9_900_000, android: 9_600_000 };
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 const PLACEHOLDER_SETTINGS = {
