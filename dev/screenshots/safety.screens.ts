@@ -1,3 +1,4 @@
+import { removeMemberContract } from '@inkfold/core/contracts/members';
 import { reportItemContract } from '@inkfold/core/contracts/removal';
 import { FieldValue } from 'firebase-admin/firestore';
 
@@ -16,7 +17,7 @@ import { waitForMail } from '../../test/e2e/support/mails';
 import { getRegion } from '../../test/e2e/support/participation';
 import { arrangeIssues, openIssue } from '../../test/e2e/support/reading';
 import { getPageUrl } from '../../test/support/browserGuests';
-import { createTestUser } from '../../test/support/documents';
+import { createTestMember, createTestUser } from '../../test/support/documents';
 import { captureLinkPage } from './captureLinkPage';
 import { captureScreen } from './captureScreen';
 
@@ -137,4 +138,15 @@ test('the operator’s review', async ({ openApp, backend }) => {
   await getButton(page, 'Remove the item').click();
   await getText(page, 'Done').waitFor();
   await capturePage(page, 'page-report-done');
+});
+
+test('a membership that ends during reading', async ({ openApp, backend }) => {
+  const post = { author: 'Ruth', headline: 'First Snow', body: 'It came overnight.' };
+  const { circleId, editorId } = await arrangeIssues(backend, [[post]]);
+  const memberId = await createTestMember(backend, circleId);
+  const page = await openApp(memberId);
+  await openIssue(page);
+  await backend.call(removeMemberContract, editorId, { circleId, memberId });
+  await getText(page, 'no longer a member').waitFor();
+  await captureScreen(page, 'reader-not-member');
 });
