@@ -26,13 +26,14 @@ export function drawNoteLines(
   builder: PageBuilder,
   { x, y, width, height }: Rect,
   title: keyof LayoutContext['text']['notes'],
+  isTitled = true,
 ): boolean {
   const color = title === 'sober' ? 'muted' : 'accent';
   const style = createKickerStyle(context, { align: context.style.headlineAlign, color });
   const lineSpacing = LINE_SPACING_EM * context.bodySize;
   const lineCount = Math.floor((height - style.lineHeight) / lineSpacing - 0.2);
   if (context.isScreen || lineCount < MIN_LINE_COUNT) return false;
-  builder.addLabel(context.text.notes[title], style, { x, y, width });
+  if (isTitled) builder.addLabel(context.text.notes[title], style, { x, y, width });
   for (let index = 1; index <= lineCount; index++) {
     builder.addRect(x, y + style.lineHeight + index * lineSpacing, width, HAIRLINE, 'rule');
   }
@@ -88,7 +89,7 @@ export interface FillerOptions {
   isLastPage: boolean;
 }
 
-/** Fills the gaps of a wide printed page. A page has at most one call for stories. */
+/** Fills the gaps of a wide printed page. A page has at most one call for stories and one title for notes. */
 export function fillGaps(
   context: LayoutContext,
   builder: PageBuilder,
@@ -97,12 +98,15 @@ export function fillGaps(
 ): void {
   const { bodySize } = context;
   let isCallPending = allowsCall;
+  let isTitlePending = true;
   function fillRect(rect: Rect, prefersLines: boolean): boolean {
     if (isCallPending && !prefersLines && drawCallForStories(context, builder, rect)) {
       isCallPending = false;
       return true;
     }
-    return drawNoteLines(context, builder, rect, notesTitle);
+    const hasLines = drawNoteLines(context, builder, rect, notesTitle, isTitlePending);
+    if (hasLines) isTitlePending = false;
+    return hasLines;
   }
 
   for (const hole of holes) fillRect(hole, false);
