@@ -272,7 +272,7 @@ export const LINE_COSTS = {
   balancedLine: 300,
   /** By break kind. A forced break splits a word between any two graphemes, so it is the last choice. */
   breaks: { space: 0, legal: 5, syllable: 8, address: 35, opaque: 50, hyphen: 600, forced: 950 },
-  /** For a break after a title or an ordinal, or before punctuation. Below a hyphen's, so it adds few hyphens. */
+  /** For a break after a title or an ordinal, or before a unit or punctuation. Below a hyphen's, so it adds few hyphens. */
   boundSpace: 300,
   /** For a hyphen on two consecutive lines, or before the last line. */
   repeatedHyphen: 35,

@@ -53,6 +53,20 @@ describe('breakLines', () => {
     expect(listLineTexts(text, 72, style)).toEqual(expectedLines);
   });
 
+  it.each(['200 g', '2,5 kg', '½ TL', '180 °C', '12 €', '14 Uhr', '7 pm'])(
+    'keeps the number and the unit of %j on one line',
+    (quantity) => {
+      const style = { ...BODY_STYLE, align: 'left', isHyphenated: false };
+      const text = `Then we add some ${quantity} of it to the bowl and stir`;
+
+      const lineLists = range(70, 130).map((width) => listLineTexts(text, width, style));
+
+      expect(lineLists.filter((lines) => !lines.some((line) => line.includes(quantity)))).toEqual(
+        [],
+      );
+    },
+  );
+
   it.each([',', '!', '?!', ':', '.'])('starts no line with a detached "%s"', (punctuation) => {
     const style = { ...BODY_STYLE, language: 'de', align: 'left', isHyphenated: false };
     const text = `Viel zu früh ${punctuation} sagt Herr Meier von nebenan`;

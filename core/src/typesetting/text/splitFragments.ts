@@ -10,6 +10,7 @@ import type { TextStyle } from './TextStyle';
 interface Token extends Word {
   endsInFullStop: boolean;
   isPunctuation: boolean;
+  isUnit: boolean;
 }
 
 /** Widths are in em, so they hold for any font size. */
@@ -20,6 +21,8 @@ interface StyleCaches {
 }
 
 const DETACHED_PUNCTUATION = /^[.,;:!?]+$/;
+const UNIT = /^(?:[km]?g|[cdm]?l|[ckm]?m|oz|lbs?|tb?sp|[ET]L|°[CF]?|[%€]|Uhr|[ap]m)[.,;:!?)]*$/;
+const NUMBER_END = /[\d¼½¾]$/;
 const MAX_CACHED_WORD_COUNT = 20_000;
 /** Enough for the articles of one page, each of which is broken for several widths. */
 const MAX_CACHED_PARAGRAPH_COUNT = 200;
@@ -42,8 +45,13 @@ function getCaches({ fontId, language, tracking, isUppercase, isHyphenated }: Te
 function createToken(text: string, isHyphenated: boolean, style: TextStyle, spans = NO_SPANS) {
   const granularity = isHyphenated && !mayBeName(text, style.language) ? 'syllables' : 'none';
   const { fragments, minLineWidth } = splitWord(text, granularity, style, spans);
-  const isPunctuation = DETACHED_PUNCTUATION.test(text);
-  return { fragments, minLineWidth, endsInFullStop: text.endsWith('.'), isPunctuation };
+  return {
+    fragments,
+    minLineWidth,
+    endsInFullStop: text.endsWith('.'),
+    isPunctuation: DETACHED_PUNCTUATION.test(text),
+    isUnit: UNIT.test(text),
+  };
 }
 
 /** The word cache shares its fragments, so the last of `fragments` is replaced with a copy. */
@@ -83,9 +91,11 @@ function splitText(
     let word: Word = token;
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'syllables', style, wordSpans);
     if (word.minLineWidth > maxWidth) word = splitWord(wordText, 'graphemes', style, wordSpans);
-    if (token.isPunctuation || (followsFullStop && isBoundToNext(previousText, wordText))) {
-      bindLastFragment(fragments);
-    }
+    const isBound =
+      token.isPunctuation ||
+      (token.isUnit && NUMBER_END.test(previousText)) ||
+      (followsFullStop && isBoundToNext(previousText, wordText));
+    if (isBound) bindLastFragment(fragments);
     fragments.push(...word.fragments);
     if (word.minLineWidth > minLineWidth) minLineWidth = word.minLineWidth;
     previousText = wordText;

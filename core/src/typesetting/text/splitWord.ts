@@ -23,7 +23,7 @@ export interface Fragment {
    * - `forced`: a grapheme where no other break is possible.
    */
   breakKind: 'space' | 'hyphen' | 'legal' | 'syllable' | 'address' | 'opaque' | 'forced';
-  /** The space after the fragment is a poor break, as in `Dr. Lee`, `22. Mai` or `Bravo !`. */
+  /** The space after the fragment is a poor break, as in `Dr. Lee`, `22. Mai`, `200 g` or `Bravo !`. */
   isBound: boolean;
 }
 
