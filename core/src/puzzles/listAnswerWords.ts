@@ -62,7 +62,7 @@ function isWeeklyAnswer({ source }: SourceSentence): boolean {
   return source.reference.type === 'answer';
 }
 
-function getValue(word: Word, language: Language, sentences: SourceSentence[]): number {
+function getWordValue(word: Word, language: Language, sentences: SourceSentence[]): number {
   const isDefined = findDefinition(word.letters, language) !== undefined;
   return (
     (isDefined ? VALUES.definition : 0) +
@@ -76,7 +76,7 @@ function getValue(word: Word, language: Language, sentences: SourceSentence[]): 
 function rankWords({ source, words }: Title, index: SentenceIndex, getRandom: Random): Candidate[] {
   const candidates = words.map((word) => {
     const sentences = index.get(word.letters) ?? [];
-    const value = getValue(word, source.language, sentences) + getRandom() * VALUES.jitter;
+    const value = getWordValue(word, source.language, sentences) + getRandom() * VALUES.jitter;
     return { answer: word.letters, value, sentences, source, postId: source.reference.id };
   });
   candidates.sort((first, second) => second.value - first.value);
