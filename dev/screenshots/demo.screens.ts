@@ -16,6 +16,12 @@ async function selectPaper(page, name) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
+test('welcome', async ({ openApp }) => {
+  const page = await openApp();
+  await getField(page, 'Email').waitFor();
+  await captureScreen(page, 'demo-welcome');
+});
+
 test('demo papers', async ({ openApp, backend }) => {
   const page = await openApp(await new DemoWriter(backend).getUserId('Maya'));
   await getText(page, 'Ruth at Eighty').waitFor();
