@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { SessionCache } from '@/state/session/SessionCache';
 import { openComposer } from '@/test/support/composer';
-import { pressControl, typeText } from '@/test/support/renderApp';
+import { pressControl, renderApp, typeText } from '@/test/support/renderApp';
+import { beginCartoon, createStoredSession } from '@/test/support/unsentWork';
 
 async function submitOffline() {
   const services = await openComposer();
@@ -33,4 +35,18 @@ it('offers the notification permission until it is granted', async () => {
   await submitOffline();
   await pressControl('Allow notifications');
   expect(screen.queryByText(/^Inkfold can warn you/)).toBeNull();
+});
+
+it.each([
+  ['a cartoon', beginCartoon],
+  ['a letter', ({ unsentTexts }) => unsentTexts.setState({ 'home/letter/post': 'Bravo' })],
+])('schedules a reminder when the user begins %s', async (_name, beginWork) => {
+  const { services } = await createStoredSession({ planTier: 'plus' });
+  const sessions = new SessionCache(services);
+  await renderApp(services, sessions);
+  await waitFor(() => expect(services.backgroundTask.setEnabled).toHaveBeenCalled());
+
+  await act(async () => beginWork(await sessions.getSession('anna')));
+
+  await waitFor(() => expect(services.notifications.scheduled).toHaveLength(1));
 });

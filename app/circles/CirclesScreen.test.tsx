@@ -54,13 +54,14 @@ describe('Circles', () => {
     expect(await screen.findByRole('button', { name: /^Home Times/ })).toBeOnTheScreen();
   });
 
-  it('deletes the stored circle when the membership ends', async () => {
+  it('deletes the stored circle when the membership has ended and its notice is dismissed', async () => {
     const services = createSignedInServices();
     putCircle(services);
     await renderApp(services);
     await screen.findByRole('button', { name: /^Home Times/ });
 
     await act(async () => services.database.putDocument('memberships/home_anna', null));
+    await pressControl('Dismiss');
 
     expect([...services.storage.entries.values()].join()).not.toContain('Home Times');
   });

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { AddPaperSheet } from '@/components/circles/AddPaperSheet';
 import { CircleCard } from '@/components/circles/CircleCard';
 import { CircleNotices } from '@/components/circles/CircleNotices';
+import { EndedMembershipCard } from '@/components/circles/EndedMembershipCard';
 import { NewEditorCard } from '@/components/circles/NewEditorCard';
 import { NewIssueCard } from '@/components/circles/NewIssueCard';
 import { NoCirclesState } from '@/components/circles/NoCirclesState';
@@ -71,7 +72,9 @@ export function CirclesScreen() {
   const contentStyle = useContentStyle();
   const isOnline = useIsOnline();
   const ownCircles = useCircles();
-  const openedIssueIds = useStore(useSession().selection, (state) => state.openedIssueIds);
+  const { membershipNotices, selection } = useSession();
+  const openedIssueIds = useStore(selection, (state) => state.openedIssueIds);
+  const { notices } = useStore(membershipNotices.store);
   const waitingShare = useWaitingShare();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   useTermsPrompt();
@@ -102,9 +105,13 @@ export function CirclesScreen() {
   }
 
   const isOfflineShown = !isOnline && ownCircles.data !== undefined;
+  const hasListHeader = isOfflineShown || notices.length > 0 || waitingShare !== null;
   const listHeader = (
     <Column>
       {isOfflineShown && <OfflineBanner />}
+      {notices.map((notice) => (
+        <EndedMembershipCard key={notice.circleId} {...notice} />
+      ))}
       {waitingShare && <WaitingShareRow content={waitingShare} />}
     </Column>
   );
@@ -124,7 +131,7 @@ export function CirclesScreen() {
         renderItem={renderCircle}
         initialNumToRender={5}
         contentContainerStyle={[contentStyle, styles.list]}
-        ListHeaderComponent={isOfflineShown || waitingShare ? listHeader : null}
+        ListHeaderComponent={hasListHeader ? listHeader : null}
         ListEmptyComponent={
           ownCircles.data ? <NoCirclesState /> : <LoadingState state={ownCircles} />
         }

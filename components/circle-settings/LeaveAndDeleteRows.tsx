@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useLiveData } from '@/hooks/data/useLiveData';
 import { useExitNotes } from '@/hooks/plans/useExitNotes';
@@ -24,6 +25,7 @@ export function LeaveAndDeleteRows({ circle, membership }: OwnCircle) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { backend } = useServices();
+  const { membershipNotices } = useSession();
   const notes = useExitNotes(circle);
   const isEditor = membership.role === 'editor';
   // `circle.memberCount` counts only the guests of a special edition.
@@ -60,7 +62,8 @@ export function LeaveAndDeleteRows({ circle, membership }: OwnCircle) {
       alternative: isLastMember ? exportOffer : undefined,
     });
     if (!isConfirmed) return;
-    await backend.call(leaveCircleContract, { circleId, successorId: successor?.userId ?? null });
+    const request = { circleId, successorId: successor?.userId ?? null };
+    await membershipNotices.runExit(circleId, () => backend.call(leaveCircleContract, request));
     showCircles(t('circleSettings.leave.done', { name }));
   }
 
@@ -73,7 +76,9 @@ export function LeaveAndDeleteRows({ circle, membership }: OwnCircle) {
       alternative: exportOffer,
     });
     if (!isConfirmed) return;
-    await backend.call(deleteCircleContract, { circleId });
+    await membershipNotices.runExit(circleId, () =>
+      backend.call(deleteCircleContract, { circleId }),
+    );
     showCircles(t('circleSettings.deletion.done', { name }));
   }
 

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { useAsyncData } from '@/hooks/data/useAsyncData';
 import { countUnsentWork } from '@/state/session/countUnsentWork';
 
 import { Banner } from '../ui/Banner';
@@ -17,11 +15,7 @@ const CONTENTS = [
 
 export function AccountExport() {
   const { t } = useTranslation();
-  const services = useServices();
-  const session = useSession();
-  const { data: count = 0 } = useAsyncData(['unsentWorkCount', session.userId], () =>
-    countUnsentWork(services, session),
-  );
+  const count = countUnsentWork(useSession());
   return (
     <ExportOverview
       circleId={null}

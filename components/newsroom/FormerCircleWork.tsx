@@ -1,13 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
-import { useSession } from '@/context/SessionContext';
-import { useOwnMemberships } from '@/hooks/circles/useCircles';
+import { useFormerCircleWork, type FormerWork } from '@/hooks/circles/useFormerCircleWork';
 import { useDeleteDraft } from '@/hooks/drafts/useDeleteDraft';
-import { useDraftList } from '@/hooks/drafts/useDrafts';
 import { getDraftText } from '@/state/drafts/Draft';
-import { listFormerCircleKeys } from '@/state/participation/unsentTextStore';
 
 import { OrphanedTextCard } from '../participation/OrphanedTextCards';
 import { Button } from '../ui/Button';
@@ -15,32 +10,16 @@ import { Section } from '../ui/Section';
 import { RefusedEntryCard } from './RefusedEntryCard';
 import { UnsentTextCard } from './UnsentTextCard';
 
-/** Unprinted text from circles that the user is no longer in. It stays until the user deletes it. */
-export function FormerCircleWork() {
+export function FormerWorkCards({ drafts, entries, texts }: FormerWork) {
   const { t } = useTranslation();
-  const { list } = useDraftList();
   const deleteDraft = useDeleteDraft();
-  const memberships = useOwnMemberships().data;
-  const allEntries = useStore(useSession().outbox.store, (state) => state.entries);
-  const circleIds = memberships?.map(({ circleId }) => circleId) ?? [];
-  const textKeys = useStore(
-    useSession().unsentTexts,
-    useShallow((texts) => listFormerCircleKeys(texts, circleIds)),
-  );
-  if (!memberships) return null;
-
-  const isFormer = ({ circleId }: { circleId: string }) => !circleIds.includes(circleId);
-  const drafts = list.filter((draft) => isFormer(draft) && draft.intent !== 'delete');
-  const entries = allEntries.filter((entry) => entry.refusal && isFormer(entry));
-  if (drafts.length + entries.length + textKeys.length === 0) return null;
-
   return (
-    <Section title={t('newsroom.former.title')}>
+    <>
       {drafts.map((draft) => (
         <UnsentTextCard
           key={draft.id}
           title={t('newsroom.former.post')}
-          reason={t('errors.notMember')}
+          reason={t('participation.missedText.formerCircle.reason')}
           text={getDraftText(draft)}
         >
           <Button
@@ -54,9 +33,21 @@ export function FormerCircleWork() {
       {entries.map((entry) => (
         <RefusedEntryCard key={entry.path} entry={entry} />
       ))}
-      {textKeys.map((textKey) => (
-        <OrphanedTextCard key={textKey} variant="formerCircle" textKey={textKey} />
+      {texts.map(({ key }) => (
+        <OrphanedTextCard key={key} variant="formerCircle" textKey={key} />
       ))}
+    </>
+  );
+}
+
+/** Unprinted text from circles that the user is no longer in. It stays until the user deletes it. */
+export function FormerCircleWork() {
+  const { t } = useTranslation();
+  const work = useFormerCircleWork();
+  if (work.drafts.length + work.entries.length + work.texts.length === 0) return null;
+  return (
+    <Section title={t('newsroom.former.title')}>
+      <FormerWorkCards {...work} />
     </Section>
   );
 }

@@ -4,7 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/SessionContext';
 import { useUnsentText } from '@/hooks/participation/useUnsentText';
-import { listOrphanedKeys, type UnsentTextKey } from '@/state/participation/unsentTextStore';
+import {
+  getTypedText,
+  listOrphanedKeys,
+  type UnsentTextKey,
+} from '@/state/participation/unsentTextStore';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 
 import { UnsentTextCard } from '../newsroom/UnsentTextCard';
@@ -34,7 +38,7 @@ export function OrphanedTextCard({ variant, textKey }: OrphanedTextCardProps) {
     <UnsentTextCard
       title={t(`participation.missedText.${variant}.title`)}
       reason={t(`participation.missedText.${variant}.reason`)}
-      text={text}
+      text={getTypedText(textKey, text)}
     >
       <Button label={t('common.discard.confirm')} variant="plain" isCompact onPress={discardText} />
     </UnsentTextCard>

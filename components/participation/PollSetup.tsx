@@ -1,11 +1,9 @@
 import { pollInputSchema, setPollContract } from '@inkfold/core/contracts/weekly';
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Poll } from '@inkfold/core/documents/poll';
-import { parseJson } from '@inkfold/core/parseJson';
 import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod/v4';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,14 +14,12 @@ import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/data/useAction';
 import { useUnsentText, useUnsentTextField } from '@/hooks/participation/useUnsentText';
 import { useNow } from '@/hooks/ui/useNow';
-import { getUnsentTextKey } from '@/state/participation/unsentTextStore';
+import { getUnsentTextKey, parsePollOptions } from '@/state/participation/unsentTextStore';
 import { requestConfirmation } from '@/state/ui/confirmationStore';
 import { showToast } from '@/state/ui/toastStore';
 
 import { PollOptionFields } from './PollOptionFields';
 import { TopicCard } from './TopicCard';
-
-const optionsSchema = z.array(z.string());
 
 /** Remount it when the poll changes. */
 export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null }) {
@@ -39,8 +35,7 @@ export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null 
   );
   const unsentOptions = useUnsentText(getUnsentTextKey(circleId, 'setup', 'poll', 'options'));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const options = optionsSchema.safeParse(parseJson(unsentOptions.text ?? null)).data ??
-    poll?.options ?? ['', ''];
+  const options = parsePollOptions(unsentOptions.text) ?? poll?.options ?? ['', ''];
   const input = pollInputSchema.safeParse({ question: question.text, options }).data;
   const isUnchanged =
     poll !== null &&

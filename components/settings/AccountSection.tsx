@@ -20,7 +20,7 @@ export function AccountSection() {
   const email = useOwnEmail();
 
   async function signOut() {
-    const count = await countUnsentWork(services, session);
+    const count = countUnsentWork(session);
     const hasUnsentWork = count > 0;
     const consequence = hasUnsentWork
       ? t('settings.signOut.unsentMessage', { count })

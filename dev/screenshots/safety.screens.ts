@@ -11,13 +11,13 @@ import {
   readSignInCode,
   signUp,
 } from '../../test/e2e/support/actions';
-import { getField } from '../../test/e2e/support/composer';
+import { confirmAction, getField, openComposer } from '../../test/e2e/support/composer';
 import { test } from '../../test/e2e/support/fixtures';
 import { waitForMail } from '../../test/e2e/support/mails';
 import { getRegion } from '../../test/e2e/support/participation';
 import { arrangeIssues, openIssue } from '../../test/e2e/support/reading';
 import { getPageUrl } from '../../test/support/browserGuests';
-import { createTestMember, createTestUser } from '../../test/support/documents';
+import { createTestCircle, createTestMember, createTestUser } from '../../test/support/documents';
 import { captureLinkPage } from './captureLinkPage';
 import { captureScreen } from './captureScreen';
 
@@ -149,4 +149,35 @@ test('a membership that ends during reading', async ({ openApp, backend }) => {
   await backend.call(removeMemberContract, editorId, { circleId, memberId });
   await getText(page, 'no longer a member').waitFor();
   await captureScreen(page, 'reader-not-member');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Circles');
+  await getText(page, 'You are no longer in').waitFor();
+  await captureScreen(page, 'circles-membership-ended');
+});
+
+test('a membership that ended with unsent text', async ({ openApp, backend }) => {
+  const name = 'The Lindqvist and Okafor Family Gazette';
+  const { circleId, editorId } = await createTestCircle(backend, { name });
+  const memberId = await createTestMember(backend, circleId);
+  const page = await openApp(memberId);
+  await openComposer(page, name);
+  await getField(page, 'Text').fill('We met two hundred sheep on the lane.');
+  await getButton(page, 'Close').click();
+  const club = await createTestCircle(backend, {
+    name: 'Rovers Post',
+    kind: 'club',
+    style: 'sport',
+  });
+  await createTestMember(backend, club.circleId, { userId: memberId });
+  await page.goto('about:blank');
+  await backend.call(removeMemberContract, editorId, { circleId, memberId });
+  await page.goto('/');
+  await getButton(page, 'Show my text').waitFor();
+  await captureScreen(page, 'circles-membership-ended-text');
+  await getButton(page, 'Show my text').click();
+  await getText(page, 'We met two hundred sheep').waitFor();
+  await captureScreen(page, 'circles-membership-ended-sheet');
+  await getButton(page, 'Delete').click();
+  await confirmAction(page, 'Delete this post?', 'Delete');
+  await getButton(page, 'Download my data').click({ trial: true });
 });

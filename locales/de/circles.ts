@@ -34,6 +34,13 @@ export const circles: typeof english = {
   quietHeadline_multiweek: 'Alles ruhig',
   hiddenLeadHeadline: 'Neues aus der Woche',
   hiddenLeadHeadline_multiweek: 'Was es Neues gibt',
+  ended: {
+    title: 'Du bist bei {{name}} nicht mehr dabei',
+    message: 'Deine Mitgliedschaft ist beendet, oder die Zeitung wurde gelöscht.',
+    messageWithText:
+      'Deine Mitgliedschaft ist beendet, oder die Zeitung wurde gelöscht. Deinen ungedruckten Text kannst du unter „Redaktion“ kopieren.',
+    showText: 'Meinen Text zeigen',
+  },
   newEditor: {
     title: 'Du leitest jetzt {{name}}',
     message: 'Du kümmerst dich um Einstellungen, Mitglieder und Meldungen.',

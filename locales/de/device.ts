@@ -23,6 +23,14 @@ export const device: typeof english = {
   deadline: {
     unsent: 'Etwas von dir ist noch nicht gesendet. Öffne Inkfold vor Redaktionsschluss: {{time}}.',
     draft: 'Du hast einen Entwurf noch nicht eingereicht. Redaktionsschluss ist {{time}}.',
+    cartoon: 'Du hast einen Cartoon noch nicht eingereicht. Redaktionsschluss ist {{time}}.',
+    letter: 'Du hast einen Leserbrief noch nicht gesendet. Redaktionsschluss ist {{time}}.',
+    answer: 'Du hast eine Antwort noch nicht gesendet. Redaktionsschluss ist {{time}}.',
+    question: 'Du hast eine Frage noch nicht gesendet. Redaktionsschluss ist {{time}}.',
+    event: 'Du hast einen Termin noch nicht gespeichert. Redaktionsschluss ist {{time}}.',
+    setup:
+      'Du hast eine Frage oder Umfrage noch nicht gespeichert. Redaktionsschluss ist {{time}}.',
+    correction: 'Du hast eine Korrektur noch nicht gesendet. Die Frist endet {{time}}.',
     offer: 'Inkfold kann dich vor Redaktionsschluss warnen, wenn noch etwas nicht gesendet ist.',
     allow: 'Mitteilungen erlauben',
   },

@@ -31,6 +31,13 @@ export const circles = {
   quietHeadline_multiweek: 'All Quiet',
   hiddenLeadHeadline: 'News from the Week',
   hiddenLeadHeadline_multiweek: 'The Latest News',
+  ended: {
+    title: 'You are no longer in {{name}}',
+    message: 'Your membership has ended, or the paper was deleted.',
+    messageWithText:
+      'Your membership has ended, or the paper was deleted. The Newsroom keeps your unprinted text for you to copy.',
+    showText: 'Show my text',
+  },
   newEditor: {
     title: 'You are now the editor of {{name}}',
     message: 'You look after its settings, its members and any reports.',

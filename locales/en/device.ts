@@ -21,6 +21,13 @@ export const device = {
   deadline: {
     unsent: 'Something of yours hasn’t been sent. Open Inkfold before the deadline: {{time}}.',
     draft: 'You have a draft that isn’t submitted. The deadline is {{time}}.',
+    cartoon: 'You have a cartoon that isn’t submitted. The deadline is {{time}}.',
+    letter: 'You have a letter that isn’t sent. The deadline is {{time}}.',
+    answer: 'You have an answer that isn’t sent. The deadline is {{time}}.',
+    question: 'You have a question that isn’t sent. The deadline is {{time}}.',
+    event: 'You have a date that isn’t saved. The deadline is {{time}}.',
+    setup: 'You have a question or poll that isn’t saved. The deadline is {{time}}.',
+    correction: 'You have a correction that isn’t sent. The deadline is {{time}}.',
     offer: 'Inkfold can warn you before the deadline if something is still unsent.',
     allow: 'Allow notifications',
   },

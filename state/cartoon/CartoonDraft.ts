@@ -37,11 +37,14 @@ const stateSchema = z.object({
   unconfirmedPostIds: z.array(z.string()),
   /** The post that this draft was last submitted as. The next submission replaces it. */
   submittedPostId: z.string().nullable(),
+  /** True from an attempt to submit until the next change. */
+  isSubmitRequested: z.boolean(),
+  editedAt: z.number(),
   headline: z.string(),
   caption: z.string(),
   panels: z.array(addDefaults(panelSchema, DEFAULT_PANEL_SETTINGS)),
 });
-type CartoonState = z.infer<typeof stateSchema>;
+export type CartoonState = z.infer<typeof stateSchema>;
 
 const FORMAT = { schema: stateSchema };
 
@@ -52,6 +55,8 @@ function createEmptyState(): CartoonState {
     postId: randomUUID(),
     unconfirmedPostIds: [],
     submittedPostId: null,
+    isSubmitRequested: false,
+    editedAt: 0,
     headline: '',
     caption: '',
     panels: [],
@@ -60,6 +65,12 @@ function createEmptyState(): CartoonState {
 
 export function isCartoonUnfinished({ panels, postId, submittedPostId }: CartoonState): boolean {
   return panels.length > 0 && postId !== submittedPostId;
+}
+
+/** Returns everything that the author typed, in reading order. */
+export function getCartoonText({ headline, panels, caption }: CartoonState): string {
+  const texts = [headline, ...panels.map(({ speech }) => speech), caption];
+  return compact(texts.map((text) => text.trim())).join('\n\n');
 }
 
 export function getCartoonKind(panels: Panel[]): 'cartoon' | 'comic' {
@@ -111,7 +122,7 @@ export class CartoonDraft {
 
   /** Makes the draft an unsubmitted cartoon again. */
   detachFromPost(): void {
-    this.store.setState({ postId: randomUUID(), submittedPostId: null });
+    this.applyEdit({ submittedPostId: null });
   }
 
   async clear(): Promise<void> {
@@ -126,7 +137,7 @@ export class CartoonDraft {
   }
 
   setText(fieldName: 'headline' | 'caption', text: string): void {
-    this.store.setState({ [fieldName]: text, postId: randomUUID() });
+    this.applyEdit({ [fieldName]: text });
   }
 
   movePanel(panel: Panel, index: number): void {
@@ -159,6 +170,7 @@ export class CartoonDraft {
     const { postId, unconfirmedPostIds, submittedPostId, headline, caption, panels } =
       this.store.getState();
     if (postId === submittedPostId) return;
+    this.store.setState({ isSubmitRequested: true });
     const target = { circleId: this.circleId, postId };
     const getPhotoKey = (panel: Panel) => `${postId}-${panel.id}`;
     for (const panel of panels) {
@@ -186,6 +198,15 @@ export class CartoonDraft {
   }
 
   private setPanels(update: (panels: Panel[]) => Panel[]): void {
-    this.store.setState(({ panels }) => ({ panels: update(panels), postId: randomUUID() }));
+    this.applyEdit({ panels: update(this.store.getState().panels) });
+  }
+
+  private applyEdit(changes: Partial<CartoonState>): void {
+    this.store.setState({
+      ...changes,
+      postId: randomUUID(),
+      isSubmitRequested: false,
+      editedAt: Date.now(),
+    });
   }
 }

@@ -1,5 +1,8 @@
+import { AppError } from '@inkfold/core/errors';
+
 import { createLatestIssue } from '@/test/support/latestIssue';
 import {
+  beginCartoon,
   createStoredSession,
   CUTOFF,
   queueAnswer,
@@ -7,11 +10,12 @@ import {
   writeDraft,
 } from '@/test/support/unsentWork';
 
+import { loadSession } from '../session/Session';
 import { listDeadlineWarnings } from './listDeadlineWarnings';
 
 async function listWarnings(createWork, circleFields, userFields) {
   const { services, session } = await createStoredSession(circleFields, userFields);
-  await createWork(session);
+  await createWork(session, services);
   return listDeadlineWarnings(session, services.getDeviceLocale());
 }
 
@@ -73,6 +77,138 @@ it('does not remind of a draft if reminders are muted', async () => {
 it('does not remind of a draft from before the latest issue', async () => {
   const latestIssue = { ...createLatestIssue(), publishAt: Date.now() + 1 };
   expect(await listWarnings(writeDraft, { latestIssue })).toEqual([]);
+});
+
+it.each([
+  ['internal', 2],
+  ['permissionDenied', 0],
+])('warns of an answer refused with %s %i times', async (code, expectedCount) => {
+  async function refuseAnswer(session) {
+    await queueAnswer(session);
+    const [entry] = session.outbox.store.getState().entries;
+    const refusal = { code, params: {} };
+    session.outbox.store.setState({ entries: [{ ...entry, status: 'refused', refusal }] });
+  }
+  expect(await listWarnings(refuseAnswer)).toHaveLength(expectedCount);
+});
+
+describe('a cartoon', () => {
+  const PLUS = { planTier: 'plus' };
+
+  async function submitCartoon(session, services) {
+    services.backend.handlers.submitCartoon = ({ postId }) => ({ postId });
+    const cartoon = await beginCartoon(session);
+    await cartoon.submit();
+    return cartoon;
+  }
+
+  it('reminds once while it is unfinished', async () => {
+    expect(await listWarnings(beginCartoon, PLUS)).toMatchObject([
+      {
+        showAt: CUTOFF - 3 * 3_600_000,
+        body: 'You have a cartoon that isn’t submitted. The deadline is Sunday 19 January, 18:00.',
+      },
+    ]);
+  });
+
+  it('reminds after a restart', async () => {
+    const { services, session } = await createStoredSession(PLUS);
+    await beginCartoon(session);
+
+    const restartedSession = await loadSession(services, 'anna');
+
+    expect(listDeadlineWarnings(restartedSession, services.getDeviceLocale())).toHaveLength(1);
+  });
+
+  it('reminds in German', async () => {
+    const { services, session } = await createStoredSession(PLUS);
+    await beginCartoon(session);
+
+    const device = { ...services.getDeviceLocale(), language: 'de' };
+
+    expect(listDeadlineWarnings(session, device)).toMatchObject([
+      { body: expect.stringMatching(/^Du hast einen Cartoon noch nicht eingereicht\./) },
+    ]);
+  });
+
+  it('does not remind if it was last changed before the latest issue', async () => {
+    const latestIssue = { ...createLatestIssue(), publishAt: Date.now() + 1 };
+    expect(await listWarnings(beginCartoon, { ...PLUS, latestIssue })).toEqual([]);
+  });
+
+  it('does not remind in a circle whose plan has no cartoons', async () => {
+    expect(await listWarnings(beginCartoon, { planTier: 'free' })).toEqual([]);
+  });
+
+  it('does not remind once it is submitted', async () => {
+    expect(await listWarnings(submitCartoon, PLUS)).toEqual([]);
+  });
+
+  it('warns twice after a failed submission', async () => {
+    async function failSubmission(session, services) {
+      services.backend.handlers.uploadPhoto = () => Promise.reject(new AppError('timeout', ''));
+      await expect((await beginCartoon(session)).submit()).rejects.toThrow(AppError);
+    }
+    expect(await listWarnings(failSubmission, PLUS)).toHaveLength(2);
+  });
+
+  it('reminds of a change that is not submitted', async () => {
+    async function changeCartoon(session, services) {
+      (await submitCartoon(session, services)).setText('caption', 'Baa');
+    }
+    expect(await listWarnings(changeCartoon, PLUS)).toHaveLength(1);
+  });
+});
+
+describe('text in a form', () => {
+  const typeText = (key, text) => (session) => session.unsentTexts.setState({ [key]: text });
+
+  it.each([
+    ['home/letter/post', 'a letter that isn’t sent'],
+    ['home/weeklyAnswer/question', 'an answer that isn’t sent'],
+    ['home/reply/question', 'an answer that isn’t sent'],
+    ['home/question/new', 'a question that isn’t sent'],
+    ['home/event/new/title', 'a date that isn’t saved'],
+    ['home/setup/poll/question', 'a question or poll that isn’t saved'],
+  ])('reminds once of %s', async (key, expectedText) => {
+    expect(await listWarnings(typeText(key, 'Soup'))).toMatchObject([
+      { body: `You have ${expectedText}. The deadline is Sunday 19 January, 18:00.` },
+    ]);
+  });
+
+  it.each([
+    ['home/letter/post', ' '],
+    ['home/event/new/kind', 'birthday'],
+    ['home/setup/poll/options', '["",""]'],
+    ['home/report/post/post', 'Rude'],
+  ])('does not remind of %s with the text "%s"', async (key, text) => {
+    expect(await listWarnings(typeText(key, text))).toEqual([]);
+  });
+
+  it('does not remind of text from before the latest issue', async () => {
+    const latestIssue = { ...createLatestIssue(), publishAt: Date.now() + 1 };
+    expect(await listWarnings(typeText('home/letter/post', 'Bravo'), { latestIssue })).toEqual([]);
+  });
+
+  it('reminds after a restart', async () => {
+    const { services, session } = await createStoredSession({ latestIssue: createLatestIssue() });
+    session.unsentTexts.setState({ 'home/letter/post': 'Bravo' });
+
+    const restartedSession = await loadSession(services, 'anna');
+
+    expect(listDeadlineWarnings(restartedSession, services.getDeviceLocale())).toHaveLength(1);
+  });
+
+  it('reminds of a correction before its own deadline', async () => {
+    const latestIssue = createLatestIssue({ publishAt: Date.parse('2027-01-03T17:00Z') });
+    const changes = [{ postId: 'post', fields: { body: 'Sheep' }, captions: {} }];
+    const correction = { circleId: 'home', issueId: 'twelve', postId: 'post', changes };
+    const typeCorrection = typeText('home/correction/post', JSON.stringify(correction));
+
+    expect(await listWarnings(typeCorrection, { latestIssue })).toMatchObject([
+      { body: 'You have a correction that isn’t sent. The deadline is Sunday 10 January, 18:00.' },
+    ]);
+  });
 });
 
 describe('a waiting correction', () => {

@@ -11,8 +11,10 @@ export function hasPendingWork({ drafts, outbox }: Session): boolean {
   );
 }
 
-/** Calls `listener` on each change of a draft or of the outbox. */
-export function watchPendingWork({ drafts, outbox }: Session, listener: () => void): Unsubscribe {
-  const stopFunctions = [drafts.store.state.subscribe(listener), outbox.store.subscribe(listener)];
+/** Calls `listener` on each change of a draft, a cartoon, a form's input or the outbox. */
+export function watchPendingWork(session: Session, listener: () => void): Unsubscribe {
+  const { cartoons, drafts, outbox, unsentTexts } = session;
+  const stores = [cartoons, drafts.store.state, outbox.store, unsentTexts];
+  const stopFunctions = stores.map((store) => store.subscribe(listener));
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -1,3 +1,4 @@
+import { parseJson } from '@inkfold/core/parseJson';
 import type { RedactionTarget } from '@inkfold/core/removal/RedactionTarget';
 import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod/v4';
@@ -5,6 +6,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
+import { getCorrectionText, parseCorrection } from '../corrections/Correction';
 import { loadPersistedStore } from '../storage/loadPersistedStore';
 import { getUserPath } from '../storage/storagePaths';
 import type { StoredFormat } from '../storage/StoredFormat';
@@ -21,8 +23,10 @@ interface FormSegments {
   setup: [topic: 'question'] | [topic: 'poll', field?: 'question' | 'options'];
 }
 
-/** The forms whose text is a letter, an answer or a question. */
-const MESSAGE_FORMS = ['letter', 'weeklyAnswer', 'reply', 'question'] as const;
+/** The fields that store a selection, and no typed text. */
+const SELECTION_FIELDS = ['kind', 'date', 'details'];
+
+const pollOptionsSchema = z.array(z.string());
 
 const keySchema = z.string().brand<'UnsentTextKey'>();
 export type UnsentTextKey = z.infer<typeof keySchema>;
@@ -51,11 +55,36 @@ export function getUnsentTextKey<Form extends keyof FormSegments>(
   return keySchema.parse([circleId, form, ...segments].join('/'));
 }
 
+/** Returns the options in the unsent text of a poll's `options` field. */
+export function parsePollOptions(text: string | undefined): string[] | undefined {
+  return pollOptionsSchema.safeParse(parseJson(text)).data;
+}
+
+/** Returns the user's own words in the input `text` under `key`, or '' if it has none. */
+export function getTypedText(key: UnsentTextKey, text: string): string {
+  const [, form, , field = ''] = key.split('/');
+  if (form === 'correction') {
+    const correction = parseCorrection(text);
+    return correction ? getCorrectionText(correction) : '';
+  }
+  if (form === 'event' && SELECTION_FIELDS.includes(field)) return '';
+  if (form === 'setup' && field === 'options')
+    return parsePollOptions(text)?.join('\n').trim() ?? '';
+  return text.trim();
+}
+
 function listEntries(texts: UnsentTexts) {
   return Object.entries(texts).map(([key, text]) => {
     const [circleId = '', form = '', id = ''] = key.split('/');
-    return { key: keySchema.parse(key), circleId, form, id, isBlank: text.trim() === '' };
+    return { key: keySchema.parse(key), text, circleId, form, id, isBlank: text.trim() === '' };
   });
+}
+
+export type UnsentTextEntry = ReturnType<typeof listEntries>[number];
+
+/** Returns the entries that hold the user's own words. */
+export function listTypedEntries(texts: UnsentTexts): UnsentTextEntry[] {
+  return listEntries(texts).filter(({ key, text }) => getTypedText(key, text) !== '');
 }
 
 /** Deletes the text under `key` and those under `key/`. */
@@ -64,16 +93,6 @@ export function clearUnsentTexts(store: UnsentTextStore, key: UnsentTextKey): vo
     .map((entry) => entry.key)
     .filter((candidate) => `${candidate}/`.startsWith(`${key}/`));
   store.setState((texts) => omit(texts, keys), true);
-}
-
-/** Returns the keys of all texts in circles that are not in `currentCircleIds`. */
-export function listFormerCircleKeys(
-  texts: UnsentTexts,
-  currentCircleIds: string[],
-): UnsentTextKey[] {
-  return listEntries(texts)
-    .filter(({ circleId }) => !currentCircleIds.includes(circleId))
-    .map(({ key }) => key);
 }
 
 /** Returns the keys of the circle's non-blank texts in `form` whose id is not in `openIds`. */
@@ -95,11 +114,10 @@ export function countUnsentForms(store: UnsentTextStore): number {
   return new Set(entries.map(({ circleId, form, id }) => `${circleId}/${form}/${id}`)).size;
 }
 
-/** Of former circles, keeps only the letters, answers and questions, which the Newsroom lists. */
+/** Of former circles, keeps only the typed text, which the Newsroom lists. */
 export function pruneUnsentTexts(store: UnsentTextStore, currentCircleIds: string[]): void {
-  for (const { key, circleId, form, isBlank } of listEntries(store.getState())) {
-    if (currentCircleIds.includes(circleId)) continue;
-    const isMessage = MESSAGE_FORMS.some((messageForm) => messageForm === form);
-    if (!isMessage || isBlank) clearUnsentTexts(store, key);
+  for (const { key, text, circleId } of listEntries(store.getState())) {
+    const isKept = currentCircleIds.includes(circleId) || getTypedText(key, text) !== '';
+    if (!isKept) clearUnsentTexts(store, key);
   }
 }

@@ -1,6 +1,8 @@
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { openIssue, putIssue } from '@/test/support/issueData';
+import { beginCartoon } from '@/test/support/unsentWork';
 
+import { getDraftText } from '../drafts/Draft';
 import { saveReadingPosition } from '../reader/readingPositionStore';
 import { clearDeletedUsers } from './otherUsers';
 import { clearFormerCircles, endSession, loadSession } from './Session';
@@ -108,20 +110,41 @@ describe('clearFormerCircles', () => {
     expect((await session.puzzles.loadStore('home', 'first')).getState().quiz).toEqual({});
   });
 
-  it("keeps only the messages among a former circle's unsent texts", async () => {
+  it("keeps only the typed text among a former circle's form input", async () => {
     session.unsentTexts.setState({
       'home/letter/post': 'Well done',
       'home/weeklyAnswer/question': ' ',
       'home/event/new/title': 'Theo',
-      'home/report/post/post': 'Rude',
-      'club/event/new/title': 'Final',
+      'home/event/new/kind': 'birthday',
+      'club/event/new/kind': 'event',
     });
 
     await clearFormerCircles(services, session, ['club']);
 
     expect(session.unsentTexts.getState()).toEqual({
       'home/letter/post': 'Well done',
-      'club/event/new/title': 'Final',
+      'home/event/new/title': 'Theo',
+      'club/event/new/kind': 'event',
     });
+  });
+
+  it('keeps the text of an unfinished cartoon as a draft', async () => {
+    const cartoon = await beginCartoon(session);
+    cartoon.setText('headline', 'Traffic');
+    cartoon.setText('caption', 'On the lane');
+    cartoon.updatePanel(cartoon.store.getState().panels[0].id, { speech: 'Baa' });
+
+    await clearFormerCircles(services, session, []);
+
+    const { drafts } = await loadSession(services, 'anna');
+    expect(drafts.listDrafts().map(getDraftText)).toEqual(['Traffic\n\nBaa\n\nOn the lane']);
+  });
+
+  it('makes no draft of a cartoon without text', async () => {
+    await beginCartoon(session);
+
+    await clearFormerCircles(services, session, []);
+
+    expect(session.drafts.store.listDrafts()).toEqual([]);
   });
 });

@@ -1,6 +1,9 @@
+import { getCircleSource } from '@/services/queries/circleSources';
 import type { Services } from '@/services/Services';
 
+import { getCartoonText } from '../cartoon/CartoonDraft';
 import { CartoonDraftCache } from '../cartoon/CartoonDraftCache';
+import { MembershipNotices } from '../circles/MembershipNotices';
 import { loadSelectionStore, type SelectionStore } from '../circles/selectionStore';
 import { Drafts } from '../drafts/Drafts';
 import {
@@ -11,6 +14,7 @@ import { IssueCache } from '../issues/IssueCache';
 import { IssueStorage } from '../issues/IssueStorage';
 import { unregisterDevice } from '../notifications/deviceRegistration';
 import { Outbox } from '../outbox/Outbox';
+import { loadEditTimeStore, type EditTimeStore } from '../participation/editTimeStore';
 import {
   loadUnsentTextStore,
   pruneUnsentTexts,
@@ -37,7 +41,9 @@ export interface Session {
   userId: string;
   cartoons: CartoonDraftCache;
   drafts: Drafts;
+  editTimes: EditTimeStore;
   failedRecordings: FailedRecordingStore;
+  membershipNotices: MembershipNotices;
   outbox: Outbox;
   issues: IssueCache;
   pendingPick: PendingPickStore;
@@ -66,12 +72,19 @@ export async function loadSession(services: Services, userId: string): Promise<S
     ]);
   const photos = new PhotoCache(services, userId);
   const issues = new IssueCache(services.database, issueStorage, photos);
-  const drafts = await Drafts.load(services, userId, () => issues.evictOldestIssue());
+  const [cartoons, drafts, editTimes, membershipNotices] = await Promise.all([
+    CartoonDraftCache.load(services, userId),
+    Drafts.load(services, userId, () => issues.evictOldestIssue()),
+    loadEditTimeStore(services.storage, userId, unsentTexts),
+    MembershipNotices.load(services.storage, userId),
+  ]);
   return {
     userId,
-    cartoons: new CartoonDraftCache(services, userId),
+    cartoons,
     drafts,
+    editTimes,
     failedRecordings: createFailedRecordingStore(),
+    membershipNotices,
     outbox,
     issues,
     pendingPick,
@@ -87,17 +100,33 @@ export async function loadSession(services: Services, userId: string): Promise<S
   };
 }
 
-/** Deletes the local data of each circle that is not in `currentCircleIds`, except the user's own unsent writing. */
+/** Copies the text of the circle's unfinished cartoon into a draft, which outlasts the membership. */
+async function saveCartoonText({ cartoons, drafts }: Session, circleId: string): Promise<void> {
+  const cartoon = cartoons.findUnfinishedCartoon(circleId);
+  const body = cartoon && getCartoonText(cartoon);
+  if (!body) return;
+  drafts.ensureDraft(cartoon.postId, circleId, {});
+  await drafts.editFields(cartoon.postId, { body });
+}
+
+/**
+ * Deletes the local data of each circle that is not in `currentCircleIds`, except the user's own
+ * unsent writing, and adds a notice that the membership has ended.
+ */
 export async function clearFormerCircles(
   services: Services,
   session: Session,
   currentCircleIds: string[],
 ): Promise<void> {
+  session.membershipNotices.removeNotices(currentCircleIds);
   pruneReadingPositions(session.readingPositions, currentCircleIds);
   pruneUnsentTexts(session.unsentTexts, currentCircleIds);
   session.search.evictCircles((circleId) => !currentCircleIds.includes(circleId));
   for (const circleId of await listStoredIds(services.storage, getCirclePath(session.userId, ''))) {
     if (currentCircleIds.includes(circleId)) continue;
+    await saveCartoonText(session, circleId);
+    const circle = session.snapshots.getValue(getCircleSource(circleId));
+    if (circle) session.membershipNotices.addNotice({ circleId, circleName: circle.name });
     session.issues.storage.evictRecords(({ issue }) => issue.circleId === circleId);
     session.cartoons.evictCircle(circleId);
     session.puzzles.evictCircle(circleId);

@@ -38,3 +38,9 @@ export function queueAnswer({ outbox }) {
   const write = { path: 'answers/question_anna', circleId: 'home', kind: 'answer' };
   return outbox.setDocument({ ...write, fields: { text: 'Soup' } });
 }
+
+export async function beginCartoon({ cartoons }) {
+  const cartoon = await cartoons.loadDraft('home');
+  await cartoon.addPanel('file:///sheep.jpg');
+  return cartoon;
+}
