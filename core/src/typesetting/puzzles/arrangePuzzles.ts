@@ -64,9 +64,9 @@ function createBand(
 function listArrangements(context: LayoutContext, content: IssueContent): LazyPanel[] {
   const { crossword, sudoku, quiz, previousCrossword } = content;
   const { moduleGap, bodySize, frame } = context;
-  const crosswordPanel = crossword && createCrosswordPanel(context, crossword);
+  const getCrosswordPanel = once(() => crossword && createCrosswordPanel(context, crossword));
   const stackBands = (...bands: (Panel | undefined)[]) =>
-    stackPanels(compact([crosswordPanel, ...bands]), moduleGap);
+    stackPanels(compact([getCrosswordPanel(), ...bands]), moduleGap);
   const gridFactories = compact<PanelFactory | null>([
     sudoku && ((width) => createSudokuPanel(context, sudoku, width)),
     previousCrossword && ((width) => createSolutionPanel(context, previousCrossword, width)),
