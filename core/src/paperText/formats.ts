@@ -1,9 +1,12 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 
+import { BoundedCache } from '../BoundedCache';
 import type { Language } from '../primitives';
 
 const EVENT_TIME = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d))?$/;
+/** Each page's footer repeats the issue's date. */
+const MAX_CACHED_DATE_COUNT = 100;
 
 /** `dayAndMonth` is a dayjs pattern such as `D MMMM`. Calendar dates are formatted without a time zone. */
 export function createDateFormats(
@@ -11,8 +14,11 @@ export function createDateFormats(
   dayAndMonth: string,
   formatTime: (time: string) => string,
 ) {
-  const createFormat = (pattern: string) => (date: string) =>
-    dayjs(date).locale(language).format(pattern);
+  function createFormat(pattern: string) {
+    const textsByDate = new BoundedCache<string, string>(MAX_CACHED_DATE_COUNT);
+    const formatDate = (date: string) => dayjs(date).locale(language).format(pattern);
+    return (date: string) => textsByDate.getValue(date, formatDate);
+  }
   const formatDay = createFormat(`dddd, ${dayAndMonth}`);
   return {
     formatDay,

@@ -16,7 +16,8 @@ function createPattern(expressions: string[], flags = ''): RegExp {
   return new RegExp(`\\b(?! )(?:${expressions.join('|')})\\b`, flags);
 }
 
-const NON_ASCII = /[^\n -~]/;
+/** Any character but ASCII, and the dashes and quotation marks that `foldLetters` leaves unchanged. */
+const NEEDS_FOLDING = /[^\n -~\u2010\u2012-\u2015\u2018-\u201f]/;
 
 function foldLetters(text: string): string {
   return text
@@ -29,7 +30,7 @@ function foldLetters(text: string): string {
 
 /** Makes Latin letters ASCII, so that `\b` works and "Begräbnis" equals "Begraebnis". */
 function foldText(text: string): string {
-  const lowerCaseText = NON_ASCII.test(text) ? foldLetters(text) : text.toLowerCase();
+  const lowerCaseText = NEEDS_FOLDING.test(text) ? foldLetters(text) : text.toLowerCase();
   return lowerCaseText.replace(/[’`´]/g, "'").replace(/[\s*_>]{2,}|[^\S ]|[*_>]/g, ' ');
 }
 

@@ -98,7 +98,8 @@ function findLastBreakpoint(fragments: readonly Fragment[], metrics: LineMetrics
   for (const { text: fragmentText, width: fragmentWidth, breakKind, isBound } of fragments) {
     const isLast = breakpoints.length === fragments.length;
     const endOffset = current.offset + fragmentText.length;
-    const endWidth = current.width + fragmentWidth + (breakKind === 'hyphen' ? hyphenWidth : 0);
+    const hasHyphen = breakKind === 'hyphen';
+    const endWidth = current.width + fragmentWidth + (hasHyphen ? hyphenWidth : 0);
     const maxEvaluatedCount = isLast || isBalanced ? Infinity : MAX_START_COUNT;
     let bestStart = current;
     let bestCost = Infinity;
@@ -129,12 +130,11 @@ function findLastBreakpoint(fragments: readonly Fragment[], metrics: LineMetrics
           ? getJustificationCost(slack, spacesWidth, characterCount)
           : (ragged * slack * slack) / (lineWidth * lineWidth);
       }
-      if (breakKind === 'hyphen' && cost - start.cost >= shortLine) cost += shortLine;
-      if (start.breakKind === 'hyphen' && (breakKind === 'hyphen' || isLast)) {
-        cost += repeatedHyphen;
-      }
-      if (start.offset === signatureStart) cost += orphanSignature;
-      if (start.offset > signatureStart) cost += splitSignature;
+      // These additions always run: V8 discards optimized code at the first one that has never run.
+      cost += hasHyphen && cost - start.cost >= shortLine ? shortLine : 0;
+      cost += start.breakKind === 'hyphen' && (hasHyphen || isLast) ? repeatedHyphen : 0;
+      cost += start.offset === signatureStart ? orphanSignature : 0;
+      cost += start.offset > signatureStart ? splitSignature : 0;
       if (cost < bestCost) {
         bestCost = cost;
         bestStart = start;

@@ -12,7 +12,8 @@ export type MeasuredRun = Omit<TextRun, 'x'>;
 type Run = Omit<MeasuredRun, 'width'>;
 
 const EMOJI_WIDTH = 1.25;
-const NON_LETTERS = /[^\p{L}\p{M}]/gu;
+/** All but the Latin, Greek and Cyrillic letters and their accents. The substitute font has no others. */
+const NON_LETTERS = /[^A-Za-zÀ-ÖØ-öø-ԯᴀ-ῼ]/g;
 
 /** Source Serif covers Greek, Cyrillic and extended Latin, which most display fonts lack. */
 function getSubstituteFont(fontId: FontId): FontId {
@@ -63,11 +64,15 @@ function joinRightToLeftPhrases(runs: readonly Run[]): Run[] {
   return joinedRuns;
 }
 
-function measureRun({ kind, text, fontId }: Run): number {
+function getRunWidth({ kind, text, fontId }: Run): number {
   if (kind === 'emoji') return EMOJI_WIDTH;
   return (
     (kind === 'text' ? measureText(text, fontId) : null) ?? estimateFallbackWidth(text, fontId)
   );
+}
+
+function measureRun(run: Run): MeasuredRun {
+  return { kind: run.kind, text: run.text, width: getRunWidth(run), fontId: run.fontId };
 }
 
 function splitMixedRuns(text: string, fontId: FontId): MeasuredRun[] {
@@ -82,7 +87,7 @@ function splitMixedRuns(text: string, fontId: FontId): MeasuredRun[] {
       runs.push(run);
     }
   }
-  return joinRightToLeftPhrases(runs).map((run) => ({ ...run, width: measureRun(run) }));
+  return joinRightToLeftPhrases(runs).map(measureRun);
 }
 
 /** Splits `text` wherever the font changes, and around each emoji. */

@@ -37,8 +37,8 @@ type Part = Pick<Fragment, 'text' | 'breakKind'>;
 type Granularity = 'none' | 'syllables' | 'graphemes';
 
 const ADDRESS = /:\/\/|^www\.|\w@\w|\w\.[a-z]{2,}\//;
-/** Latin letters and digits between punctuation. Unicode allows no break in such a word. */
-const PLAIN_WORD = /^["'(„“‘]*[\wÀ-ÿ'’]+[.,;:!?"')”“’…]*$/;
+/** Latin, Greek or Cyrillic letters and digits between punctuation. Unicode allows no break there. */
+const PLAIN_WORD = /^["'(„“‘]*(?:[\wÀ-ɏΆ-ԯ'’]+|…)[.,;:!?"')”“’…]*$/;
 /** Thai and Lao vowels that are written before their consonant, and the signs that join a consonant below. */
 const JOINS_NEXT = /[\u0e40-\u0e44\u0ec0-\u0ec4\u1039\u17d2\ua9c0]$/;
 /** A vowel that is written after its consonant, or a Myanmar consonant that ends its syllable. */
