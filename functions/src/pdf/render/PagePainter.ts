@@ -78,11 +78,14 @@ export class PagePainter {
     if (run.kind === 'text') return this.textWriter.writeRun(line, run, this.palette[line.color]);
     const { baseline, fontSize } = line;
     const x = line.x + run.x;
-    const emojiPath = run.kind === 'emoji' ? findEmojiPath(run.text) : null;
-    if (emojiPath)
-      return this.textWriter.writeEmoji(emojiPath, x + run.width / 2, baseline, fontSize);
+    const { text } = run;
+    const path = run.kind === 'emoji' ? findEmojiPath(text) : null;
+    if (path) {
+      const emoji = { kind: 'emoji', text, path, width: run.width / fontSize } as const;
+      return this.drawSegments([emoji], x, baseline, fontSize, line.color);
+    }
 
-    const segments = shapeText(run.text, run.fontId, 'ltr', { language: line.language });
+    const segments = shapeText(text, run.fontId, 'ltr', { language: line.language });
     const width = sumWidths(segments);
     const fittedFontSize = Math.min(fontSize, (run.width + MAX_OVERHANG_EM * fontSize) / width);
     const left = x + (run.width - width * fittedFontSize) / 2;
@@ -99,14 +102,14 @@ export class PagePainter {
   ): void {
     let left = x;
     for (const segment of segments) {
-      const width = segment.width * fontSize;
       if (segment.kind === 'emoji') {
-        this.textWriter.writeEmoji(segment.path, left + width / 2, baseline, fontSize);
+        const color = this.palette[defaultColor];
+        this.textWriter.writeEmoji(segment, left, baseline, { fontSize, color });
       } else {
         const color = this.palette[segment.color ?? defaultColor];
         this.textWriter.writeGlyphs(segment, left, baseline, { fontSize, color });
       }
-      left += width;
+      left += segment.width * fontSize;
     }
   }
 

@@ -130,6 +130,20 @@ describe('renderPages', () => {
     ]);
   });
 
+  it('keeps an emoji selectable between its words', async () => {
+    const runs = [
+      { kind: 'text', text: 'Happy ', x: 0, width: 32, fontId: FONT_ID },
+      { kind: 'emoji', text: '🎂', x: 32, width: 12.5, fontId: FONT_ID },
+      { kind: 'text', text: ' Oma', x: 44.5, width: 24, fontId: FONT_ID },
+    ];
+
+    expect(await extractText(createLine('', { runs }))).toBe('Happy 🎂 Oma');
+  });
+
+  it('keeps an emoji in shaped text selectable', async () => {
+    expect(await extractText(createNativeText('हिन्दी 🎂', 'ltr'))).toBe('हिन्दी 🎂');
+  });
+
   it('embeds a repeated emoji once', async () => {
     const page = createPage([createLine('🎂', {}, 'emoji')]);
 

@@ -1,4 +1,4 @@
-import { Readable, type Writable } from 'node:stream';
+import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
@@ -60,10 +60,6 @@ function prefetchPhotos(pages: PageSequence, loadPhoto: LoadPhoto) {
   );
 }
 
-function* readBufferedChunks(document: PaperDocument) {
-  for (let chunk = document.read(); chunk !== null; chunk = document.read()) yield chunk;
-}
-
 /** PDFKit ignores backpressure, so a page is drawn only when the consumer requests more bytes. */
 async function* generateChunks(pages: PageSequence, options: RenderOptions) {
   const { title, language, style, accentColor } = options.paper;
@@ -78,12 +74,12 @@ async function* generateChunks(pages: PageSequence, options: RenderOptions) {
     addLinks(document, page);
     section = addBookmarks(document, page, section);
     drawnPageCount++;
-    if (drawnPageCount % BATCH_PAGE_COUNT === 0) yield* readBufferedChunks(document);
+    if (drawnPageCount % BATCH_PAGE_COUNT === 0) yield document.takeBytes();
     await options.onProgress?.(drawnPageCount / pages.length);
   }
   fonts.embed();
   document.end();
-  yield* document;
+  yield document.takeBytes();
 }
 
 /** Streams `pages` as a PDF to `output`, and resolves when it has finished. A failure destroys it. */
@@ -92,6 +88,5 @@ export async function renderPages(
   options: RenderOptions,
   output: Writable,
 ): Promise<void> {
-  // The stream reads one batch ahead, so that drawing overlaps writing.
-  await pipeline(Readable.from(generateChunks(pages, options), { highWaterMark: 1 }), output);
+  await pipeline(generateChunks(pages, options), output);
 }

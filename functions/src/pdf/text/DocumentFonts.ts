@@ -3,9 +3,10 @@ import { memoize } from 'es-toolkit';
 import type { Font } from 'fontkit';
 
 import type { AlphabetName } from './alphabets';
+import { decodeSubset } from './decodeSubset';
 import { embedFont } from './embedFont';
 import { openPaperFont } from './fontFiles';
-import type { FontResource, FontSubset } from './FontSubset';
+import type { DecodedSubset, FontResource } from './FontSubset';
 import { getAlphabetFonts } from './getAlphabetFonts';
 import { RunEncoder } from './RunEncoder';
 import { SubsetBuilder } from './SubsetBuilder';
@@ -29,7 +30,7 @@ export class DocumentFonts {
 
   readonly getCustomFont = memoize((font: Font) => {
     const builder = new SubsetBuilder(font);
-    return { resource: this.addResource(() => builder.createSubset()), builder };
+    return { resource: this.addResource(() => decodeSubset(builder.createSubset())), builder };
   });
 
   /** Returns the subset of a paper font for an alphabet, or for all other characters. */
@@ -52,7 +53,7 @@ export class DocumentFonts {
     return { resource, encoder: new RunEncoder(fontId, (text) => builder.addText(text)) };
   }
 
-  private addResource(getSubset: () => FontSubset): FontResource {
+  private addResource(getSubset: () => DecodedSubset): FontResource {
     const resourceName = `T${this.resources.length}`;
     const resource = { resourceName, reference: this.document.ref({}), getSubset };
     this.resources.push(resource);

@@ -27,10 +27,18 @@ export interface FontSubset {
   unicodeMap: string;
 }
 
+/** A subset's parts as PDFKit writes them. */
+export interface DecodedSubset extends Pick<FontSubset, 'name' | 'metrics' | 'programLength'> {
+  widths: object;
+  program: Buffer;
+  glyphIdMap: Buffer;
+  unicodeMap: Buffer;
+}
+
 /** A font that a page's text operators can select. */
 export interface FontResource {
   resourceName: string;
   reference: PDFKit.PDFKitReference;
   /** Called once, after the last page. */
-  getSubset(): FontSubset;
+  getSubset(): DecodedSubset;
 }

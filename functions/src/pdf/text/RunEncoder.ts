@@ -1,5 +1,4 @@
 import type { FontId } from '@inkfold/core/typesetting/fonts';
-import type { LineElement } from '@inkfold/core/typesetting/Page';
 import { measureText } from '@inkfold/core/typesetting/text/measureText';
 import { memoize } from 'es-toolkit';
 
@@ -65,10 +64,10 @@ export class RunEncoder {
     content: ContentStream,
     text: string,
     { start, end }: TextRange,
-    { fontSize, tracking, wordSpacing }: LineElement,
+    wordSpacingEm: number,
+    hasLigatures: boolean,
   ): void {
-    const spaceOffset = formatOffset((-wordSpacing / fontSize) * GLYPH_UNITS_PER_EM);
-    const hasLigatures = tracking === 0;
+    const spaceOffset = formatOffset(-wordSpacingEm * GLYPH_UNITS_PER_EM);
     content.write('[(');
     for (let index = start; index < end;) {
       const code = text.charCodeAt(index);
@@ -80,6 +79,11 @@ export class RunEncoder {
       if (code === SPACE_CODE) content.write(spaceOffset);
     }
     content.write(')]TJ\n');
+  }
+
+  /** Returns the code of one character, escaped for a literal string. */
+  getLiteralCode(character: string): string {
+    return formatLiteralCode((this.findSubsetGlyph(character) ?? MISSING_GLYPH).code);
   }
 
   private findLigature(text: string, index: number): KernedGlyph | null {

@@ -1,11 +1,13 @@
+import type { FontId } from '@inkfold/core/typesetting/fonts';
 import type { LineElement, TextRun } from '@inkfold/core/typesetting/Page';
+import { measureRuns } from '@inkfold/core/typesetting/text/splitRuns';
 
 import { splitByAlphabet } from './alphabets';
 import type { ContentStream } from './ContentStream';
 import type { DocumentFonts } from './DocumentFonts';
 import type { FontResource } from './FontSubset';
 import { formatColor, formatLiteralCode, formatNumber, formatUtf16 } from './pdfSyntax';
-import type { GlyphSegment } from './shapeText';
+import type { EmojiSegment, GlyphSegment } from './shapeText';
 
 interface TextStyle {
   fontSize: number;
@@ -20,12 +22,19 @@ interface TextState extends TextStyle {
 
 /** How far an emoji reaches above the baseline, in em. */
 const EMOJI_ASCENT = 0.86;
+/** The font of the space that carries an emoji's text. Most papers embed it anyway. */
+const EMOJI_TEXT_FONT_ID: FontId = 'SourceSerif4_400Regular';
 /** Shaping reorders or splits the letters of these South Asian scripts, so copied text needs the original. */
 const REORDERING_SCRIPT = /[\u0900-\u109f\u1780-\u17ff\ua980-\ua9df]/;
 
 /** PDFKit's y axis points down, so the text matrix flips the glyphs upright. */
 function formatTextMatrix(x: number, baseline: number, scaleX = 1): string {
   return `${Math.round(scaleX * 1e4) / 1e4} 0 0 -1 ${formatNumber(x)} ${formatNumber(baseline)} Tm `;
+}
+
+/** Makes `text` what a viewer copies and searches for the glyphs of `operators`. */
+function addActualText(operators: string, text: string): string {
+  return `/Span << /ActualText <feff${formatUtf16(text)}> >> BDC ${operators} EMC`;
 }
 
 /** Writes text operators (ISO 32000-1, 9.4) to the current page of a document. */
@@ -42,13 +51,13 @@ export class TextWriter {
   /** Writes a run of kind `text`. Tracking turns ligatures off. */
   writeRun(line: LineElement, { text, fontId, x }: TextRun, color: string): void {
     const { document } = this;
-    const { fontSize, tracking } = line;
+    const { fontSize, tracking, wordSpacing } = line;
     this.beginText();
     document.content.write(formatTextMatrix(line.x + x, line.baseline, line.scaleX));
     for (const range of splitByAlphabet(text)) {
       const { resource, encoder } = this.fonts.getRunFont(fontId, range.alphabetName);
       this.setTextState({ font: resource, fontSize, color, tracking });
-      encoder.writeText(document.content, text, range, line);
+      encoder.writeText(document.content, text, range, wordSpacing / fontSize, tracking === 0);
     }
   }
 
@@ -65,7 +74,6 @@ export class TextWriter {
       left += xAdvance * scale;
     }
     const body = `${operators.join(' ')} 0 Ts`;
-    const span = `/Span << /ActualText <feff${formatUtf16(text)}> >> BDC ${body} EMC`;
     this.beginText();
     this.setTextState({
       font: resource,
@@ -73,13 +81,20 @@ export class TextWriter {
       color: style.color,
       tracking: 0,
     });
-    this.document.addContent(REORDERING_SCRIPT.test(text) ? span : body);
+    this.document.addContent(REORDERING_SCRIPT.test(text) ? addActualText(body, text) : body);
   }
 
-  writeEmoji(filePath: string, centerX: number, baseline: number, fontSize: number): void {
+  /** Draws the image over a space of its width, because viewers take text only from glyphs. */
+  writeEmoji({ text, path, width }: EmojiSegment, x: number, baseline: number, style: TextStyle) {
+    const { fontSize, color } = style;
+    const { resource, encoder } = this.fonts.getRunFont(EMOJI_TEXT_FONT_ID, 'latin');
+    const matrix = formatTextMatrix(x, baseline, width / measureRuns(' ', EMOJI_TEXT_FONT_ID));
+    this.beginText();
+    this.setTextState({ font: resource, fontSize, color, tracking: 0 });
+    this.document.addContent(addActualText(`${matrix}(${encoder.getLiteralCode(' ')}) Tj`, text));
     this.endText();
-    const top = baseline - EMOJI_ASCENT * fontSize;
-    this.document.image(filePath, centerX - fontSize / 2, top, { width: fontSize });
+    const left = x + ((width - 1) * fontSize) / 2;
+    this.document.image(path, left, baseline - EMOJI_ASCENT * fontSize, { width: fontSize });
   }
 
   /** Ends the open text object. Call it before drawing anything else, and at the end of a page. */

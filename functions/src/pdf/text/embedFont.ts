@@ -12,35 +12,32 @@ export function embedFont(document: PDFKit.PDFDocument, font: FontResource): voi
     return reference;
   }
 
-  function writeDeflatedStream(base64: string, dictionary = {}): PDFKit.PDFKitReference {
-    return writeObject({ Filter: 'FlateDecode', ...dictionary }, Buffer.from(base64, 'base64'));
-  }
-
-  const subset = font.getSubset();
+  const { name, metrics, widths, program, programLength, glyphIdMap, unicodeMap } =
+    font.getSubset();
   const descriptor = writeObject({
     Type: 'FontDescriptor',
-    FontName: subset.name,
+    FontName: name,
     Flags: SYMBOLIC_FONT_FLAG,
     StemV: 0,
-    FontFile2: writeDeflatedStream(subset.program, { Length1: subset.programLength }),
-    ...subset.metrics,
+    FontFile2: writeObject({ Filter: 'FlateDecode', Length1: programLength }, program),
+    ...metrics,
   });
   const descendantFont = writeObject({
     Type: 'Font',
     Subtype: 'CIDFontType2',
-    BaseFont: subset.name,
+    BaseFont: name,
     CIDSystemInfo: IDENTITY_SYSTEM,
     FontDescriptor: descriptor,
-    W: [0, subset.widths],
-    CIDToGIDMap: writeObject({}, Buffer.from(subset.glyphIdMap, 'hex')),
+    W: [0, widths],
+    CIDToGIDMap: writeObject({}, glyphIdMap),
   });
   Object.assign(font.reference.data, {
     Type: 'Font',
     Subtype: 'Type0',
-    BaseFont: subset.name,
+    BaseFont: name,
     Encoding: 'Identity-H',
     DescendantFonts: [descendantFont],
-    ToUnicode: writeDeflatedStream(subset.unicodeMap),
+    ToUnicode: writeObject({ Filter: 'FlateDecode' }, unicodeMap),
   });
   font.reference.end(undefined);
 }

@@ -28,8 +28,16 @@ export interface GlyphSegment {
   color?: ColorRole;
 }
 
-/** `width` is in em. */
-export type ShapedSegment = GlyphSegment | { kind: 'emoji'; path: string; width: number };
+export interface EmojiSegment {
+  kind: 'emoji';
+  text: string;
+  /** Of the image file. */
+  path: string;
+  /** In em. */
+  width: number;
+}
+
+export type ShapedSegment = GlyphSegment | EmojiSegment;
 
 /** Text of one font, colour and bidi level, which starts at `index` in the input. */
 interface TextSegment {
@@ -110,7 +118,8 @@ function shapeRun(font: Font, text: string, direction: Direction): GlyphRun {
 }
 
 function shapeSegment({ text, level, source, color }: TextSegment): ShapedSegment {
-  if (typeof source === 'string') return { kind: 'emoji', path: source, width: EMOJI_WIDTH_EM };
+  if (typeof source === 'string')
+    return { kind: 'emoji', text, path: source, width: EMOJI_WIDTH_EM };
   const run = shapeRun(source, text, isRightToLeft(level) ? 'rtl' : 'ltr');
   const width = run.advanceWidth / source.unitsPerEm;
   return { kind: 'glyphs', text, font: source, run, width, color };
