@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math/range';
+
 import weeklyIssueV1 from '../../../../test/samples/v1/weeklyIssue.json';
 import { generatePuzzleWeek } from '../../../../test/support/generatePuzzleWeek';
 import {
@@ -130,4 +132,39 @@ it.each([
   expect(pages.map(({ regions }) => regions.map(({ target }) => target.puzzle))).toEqual([
     ['crossword', 'sudoku', 'quiz', 'solution'],
   ]);
+});
+
+describe('the puzzle cards on a phone', () => {
+  const geometry = { medium: 'screen', width: 320, height: 500, textScale: 1, pixelRatio: 2 };
+  const holiday = { name: 'Easter', date: '2027-03-28', dayCount: 77 };
+
+  /** The lead has from 5 to 300 words, so that it ends at every height of its last page. */
+  function layoutIssues() {
+    const content = { ...createIssue(0, 'en'), holiday };
+    return range(5, 300, 5).map((wordCount) => {
+      const lead = { ...content.lead, body: 'We had cake in town. '.repeat(wordCount / 5) };
+      return layoutAllPages({ ...content, lead }, { geometry });
+    });
+  }
+
+  function hasOnlyCountdown({ paragraphs }) {
+    return paragraphs.every(({ passageId }) => passageId.startsWith('holiday/'));
+  }
+
+  it('leave no page to a countdown alone', () => {
+    expect(layoutIssues().flat().filter(hasOnlyCountdown)).toEqual([]);
+  });
+
+  it('are each at least 44 points high', () => {
+    const heights = layoutIssues()
+      .flat()
+      .flatMap(({ regions }) => regions.filter(({ target }) => target.kind === 'puzzle'))
+      .map(({ height }) => height);
+
+    expect(Math.min(...heights)).toBeGreaterThanOrEqual(44);
+  });
+
+  it('overlap nothing', () => {
+    expect(layoutIssues().flat().flatMap(findOverlaps)).toEqual([]);
+  });
 });

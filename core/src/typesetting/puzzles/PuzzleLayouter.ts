@@ -24,6 +24,10 @@ const MIN_SHARED_PAGE_SCALE = 0.89;
 const MIN_OWN_PAGE_SCALE = 0.3;
 /** On a shorter screen page, the page header names the section in place of a heading. */
 const MIN_HEADED_PAGE_HEIGHT_EM = 32;
+/** With this share of a screen page free, as under a countdown, the cards follow on that page. */
+const MIN_SHARED_MENU_RATIO = 0.6;
+/** In less, the heading would leave four cards too low to tap. */
+const MIN_SHARED_MENU_HEIGHT_EM = 20;
 
 /** Lays out the puzzles after the last story: one page, or in Large Print as many as they need. */
 export class PuzzleLayouter {
@@ -49,7 +53,7 @@ export class PuzzleLayouter {
     return this.isPending;
   }
 
-  /** Returns the height that `drawBelow` needs, or null if that is more than `maxHeight`. */
+  /** Returns the height that `drawBelow` needs in print, or null if that is more than `maxHeight`. */
   getSharedHeight(maxHeight: number): number | null {
     const { isScreen, isLargePrint, moduleGap } = this.context;
     if (!this.isPending || isScreen || isLargePrint) return null;
@@ -57,12 +61,12 @@ export class PuzzleLayouter {
     return panel && panel.minHeight + moduleGap + 1;
   }
 
-  /** Draws all puzzles below `storiesBottom` on the last printed page of stories, if they fit. */
+  /** Draws all puzzles below `storiesBottom` on the last page of stories, if they fit. */
   drawBelow(builder: PageBuilder, storiesBottom: number): boolean {
-    const { isScreen, isLargePrint, moduleGap } = this.context;
-    if (!this.isPending || isScreen || isLargePrint) return false;
+    const { isLargePrint, moduleGap } = this.context;
+    if (!this.isPending || isLargePrint) return false;
     const top = storiesBottom + moduleGap;
-    const panel = this.arrangeHeadedPuzzles(this.getHeightBelow(top), MIN_SHARED_PAGE_SCALE);
+    const panel = this.findSharedPanel(this.getHeightBelow(top));
     if (!panel) return false;
     this.isPending = false;
     this.drawPanel(builder, panel, top);
@@ -105,6 +109,15 @@ export class PuzzleLayouter {
     const headingHeight = this.addHeading(createRowsPanel([])).minHeight;
     const panel = this.arrangePuzzles(height - headingHeight, minScale);
     return panel && this.addHeading(panel);
+  }
+
+  private findSharedPanel(height: number): Panel | null {
+    const { context, content } = this;
+    if (!context.isScreen) return this.arrangeHeadedPuzzles(height, MIN_SHARED_PAGE_SCALE);
+    const fitsMenu =
+      height >= MIN_SHARED_MENU_RATIO * context.frame.height &&
+      height >= MIN_SHARED_MENU_HEIGHT_EM * context.bodySize;
+    return fitsMenu ? this.addHeading(createPuzzleMenu(context, content)) : null;
   }
 
   private listPagePanels(height: number): Panel[] {
