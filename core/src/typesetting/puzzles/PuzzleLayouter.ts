@@ -26,7 +26,7 @@ const MIN_OWN_PAGE_SCALE = 0.3;
 const MIN_HEADED_PAGE_HEIGHT_EM = 32;
 /** With this share of a screen page free, as under a countdown, the cards follow on that page. */
 const MIN_SHARED_MENU_RATIO = 0.6;
-/** In less, the heading would leave four cards too low to tap. */
+/** Below this height, four cards under the heading would be smaller than a touch target. */
 const MIN_SHARED_MENU_HEIGHT_EM = 20;
 
 /** Lays out the puzzles after the last story: one page, or in Large Print as many as they need. */

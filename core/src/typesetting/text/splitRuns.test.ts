@@ -28,3 +28,14 @@ it('substitutes a whole word if the font lacks one of its letters', () => {
     [' Nguyễn', SUBSTITUTE],
   ]);
 });
+
+it.each(['Eﬀort', 'Hℓ'])('substitutes all of %s, which has a compatibility letter', (word) => {
+  expect(listRuns(word)).toEqual([[word, SUBSTITUTE]]);
+});
+
+it('substitutes only the Greek semicolon of a word whose letters the font has', () => {
+  expect(listRuns('Times\u0387')).toEqual([
+    ['Times', BLACKLETTER],
+    ['\u0387', SUBSTITUTE],
+  ]);
+});

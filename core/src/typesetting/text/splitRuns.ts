@@ -12,8 +12,7 @@ export type MeasuredRun = Omit<TextRun, 'x'>;
 type Run = Omit<MeasuredRun, 'width'>;
 
 const EMOJI_WIDTH = 1.25;
-/** All but the Latin, Greek and Cyrillic letters and their accents. The substitute font has no others. */
-const NON_LETTERS = /[^A-Za-zÀ-ÖØ-öø-ԯᴀ-ῼ]/g;
+const NON_LETTERS = /[^\p{L}\p{M}]/gu;
 
 /** Source Serif covers Greek, Cyrillic and extended Latin, which most display fonts lack. */
 function getSubstituteFont(fontId: FontId): FontId {
