@@ -77,7 +77,7 @@ export function MessageEditor({
   const session = useSession();
   const unsent = useUnsentText(formProps.textKey);
   const schedule = useMessageSchedule(circle, kind, message, queue);
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setIsEditing] = useState(unsent.text !== undefined);
 
   async function sendText(text: string) {
     await formProps.onSend(text);

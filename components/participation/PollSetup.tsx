@@ -2,6 +2,7 @@ import { pollInputSchema, setPollContract } from '@inkfold/core/contracts/weekly
 import type { Circle } from '@inkfold/core/documents/circle';
 import type { Poll } from '@inkfold/core/documents/poll';
 import { getPrintIssueNumber } from '@inkfold/core/participation/getPrintIssueNumber';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +52,11 @@ export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null 
     });
   }
 
+  function changeOptions(nextOptions: string[]) {
+    if (isEqual(nextOptions, poll?.options)) unsentOptions.clearText();
+    else unsentOptions.setText(JSON.stringify(nextOptions));
+  }
+
   function discardChanges(savedPoll: Poll) {
     question.setText(savedPoll.question);
     form.clearText();
@@ -85,11 +91,7 @@ export function PollSetup({ circle, poll }: { circle: Circle; poll: Poll | null 
         label={t('participation.setup.pollQuestionLabel')}
         placeholder={t('participation.setup.pollPlaceholder')}
       />
-      <PollOptionFields
-        options={options}
-        hasSubmitted={hasSubmitted}
-        onChange={(nextOptions) => unsentOptions.setText(JSON.stringify(nextOptions))}
-      />
+      <PollOptionFields options={options} hasSubmitted={hasSubmitted} onChange={changeOptions} />
       <Hint
         icon="information-outline"
         text={t('participation.setup.pollHint', { number: getPrintIssueNumber(circle, now) })}

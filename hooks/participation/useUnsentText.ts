@@ -35,7 +35,9 @@ export function useUnsentTextField(
 
   function setText(text: string) {
     field.setText(text);
-    unsent.setText(text);
+    // An undone edit is no unsent work, and must cause no reminder.
+    if (text.trim() === savedText) unsent.clearText();
+    else unsent.setText(text);
   }
 
   return { ...field, setText, inputProps: { ...field.inputProps, onChangeText: setText } };
