@@ -15,6 +15,7 @@ const stateSchema = z.object({ notices: z.array(noticeSchema) });
 export class MembershipNotices {
   /** The circles that the user has asked on this phone to leave or delete. */
   private readonly exitCircleIds = new Set<string>();
+  private isClosed = false;
 
   private constructor(readonly store: StoreApi<z.infer<typeof stateSchema>>) {}
 
@@ -22,6 +23,11 @@ export class MembershipNotices {
     const key = `${getUserPath(userId)}/membershipNotices`;
     const store = await loadPersistedStore(storage, key, { schema: stateSchema }, { notices: [] });
     return new MembershipNotices(store);
+  }
+
+  /** Ignores later notices, which would be stored after the sign-out has deleted the user's data. */
+  close(): void {
+    this.isClosed = true;
   }
 
   /** Runs `sendRequest`, which ends the user's membership. That end gets no notice, unless the request fails. */
@@ -37,7 +43,7 @@ export class MembershipNotices {
   }
 
   addNotice(notice: MembershipNotice): void {
-    if (this.exitCircleIds.delete(notice.circleId)) return;
+    if (this.isClosed || this.exitCircleIds.delete(notice.circleId)) return;
     this.removeNotices([notice.circleId]);
     this.store.setState(({ notices }) => ({ notices: [...notices, notice] }));
   }

@@ -1,6 +1,6 @@
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { openIssue, putIssue } from '@/test/support/issueData';
-import { beginCartoon } from '@/test/support/unsentWork';
+import { beginCartoon, createStoredSession } from '@/test/support/unsentWork';
 
 import { getDraftText } from '../drafts/Draft';
 import { saveReadingPosition } from '../reader/readingPositionStore';
@@ -80,6 +80,22 @@ it('keeps the drafts of a user who signs in again after losing the sign-in', asy
   const { drafts } = await loadSession(services, 'anna');
 
   expect(drafts.listDrafts()).toMatchObject([{ fields: { body: 'Sheep' } }]);
+});
+
+it('stores no membership notice if the session ends during clearFormerCircles', async () => {
+  const { services, session } = await createStoredSession();
+  const storedKeys = await services.storage.getAllKeys();
+  let resolveKeys;
+  jest
+    .spyOn(services.storage, 'getAllKeys')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveKeys = resolve)));
+  const cleanup = clearFormerCircles(services, session, []);
+
+  await endSession(services, session);
+  resolveKeys(storedKeys);
+  await cleanup;
+
+  expect([...services.storage.entries.keys()].join()).not.toContain('users/anna');
 });
 
 describe('clearFormerCircles', () => {

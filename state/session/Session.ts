@@ -140,6 +140,7 @@ export async function endSession(services: Services, session: Session): Promise<
   await unregisterDevice(services, session.userId);
   await services.auth.signOut();
   session.drafts.store.close();
+  session.membershipNotices.close();
   session.outbox.close();
   session.issues.close();
   session.photos.close();
