@@ -20,7 +20,9 @@ export function EndedMembershipCard({ circleId, circleName }: MembershipNotice) 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const work = useFormerCircleWork(circleId);
   const hasKeptText =
-    work.drafts.some(getDraftText) || [...work.entries, ...work.texts].some(({ text }) => text);
+    work.drafts.some(getDraftText) ||
+    work.entries.some(({ text }) => text) ||
+    work.textKeys.length > 0;
 
   function openOwnWork() {
     if (hasKeptText) setIsSheetOpen(true);

@@ -10,7 +10,7 @@ import { Section } from '../ui/Section';
 import { RefusedEntryCard } from './RefusedEntryCard';
 import { UnsentTextCard } from './UnsentTextCard';
 
-export function FormerWorkCards({ drafts, entries, texts }: FormerWork) {
+export function FormerWorkCards({ drafts, entries, textKeys }: FormerWork) {
   const { t } = useTranslation();
   const deleteDraft = useDeleteDraft();
   return (
@@ -33,7 +33,7 @@ export function FormerWorkCards({ drafts, entries, texts }: FormerWork) {
       {entries.map((entry) => (
         <RefusedEntryCard key={entry.path} entry={entry} />
       ))}
-      {texts.map(({ key }) => (
+      {textKeys.map((key) => (
         <OrphanedTextCard key={key} variant="formerCircle" textKey={key} />
       ))}
     </>
@@ -44,7 +44,7 @@ export function FormerWorkCards({ drafts, entries, texts }: FormerWork) {
 export function FormerCircleWork() {
   const { t } = useTranslation();
   const work = useFormerCircleWork();
-  if (work.drafts.length + work.entries.length + work.texts.length === 0) return null;
+  if (work.drafts.length + work.entries.length + work.textKeys.length === 0) return null;
   return (
     <Section title={t('newsroom.former.title')}>
       <FormerWorkCards {...work} />
