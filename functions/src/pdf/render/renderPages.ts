@@ -1,4 +1,4 @@
-import type { Writable } from 'node:stream';
+import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import type { IssueContent } from '@inkfold/core/issue/IssueContent';
@@ -88,5 +88,6 @@ export async function renderPages(
   options: RenderOptions,
   output: Writable,
 ): Promise<void> {
-  await pipeline(generateChunks(pages, options), output);
+  // The stream reads one batch ahead, so that drawing overlaps writing.
+  await pipeline(Readable.from(generateChunks(pages, options), { highWaterMark: 1 }), output);
 }
