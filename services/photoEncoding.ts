@@ -19,9 +19,11 @@ export function getEncodedSize({ width, height }: Size): Size {
 export async function encodePhotos<Source>(
   sources: Source[],
   encodePhoto: (source: Source) => Promise<PickedPhoto>,
+  onStart?: (index: number) => void,
 ): Promise<PickedPhotos> {
   const photos: PickedPhoto[] = [];
-  for (const source of sources) {
+  for (const [index, source] of sources.entries()) {
+    onStart?.(index);
     try {
       photos.push(await encodePhoto(source));
     } catch (error) {

@@ -55,6 +55,17 @@ it('submits to the chosen one of several papers', async () => {
   );
 });
 
+it('shows which of several photos is being encoded', async () => {
+  const services = createServices(['Home']);
+  services.shares.encodeImage
+    .mockResolvedValueOnce({ uri: 'first', width: 4, height: 3 })
+    .mockReturnValueOnce(new Promise(() => {}));
+  await startWithShare(services, { uris: ['first', 'second', 'third', 'fourth'] });
+  expect(await screen.findByRole('progressbar', { name: 'Photo 2 of 4' })).toHaveAccessibilityValue(
+    { now: 25 },
+  );
+});
+
 it('waits on the screen to say that an item was left out', async () => {
   await startWithShare(createServices(['Home']), { ...SHARE, unsupportedCount: 1 });
   expect(await screen.findByText(/^One item was left out/)).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ShareForm } from '@/components/shares/ShareForm';
+import { ShareProgress } from '@/components/shares/ShareProgress';
 import { AppBar } from '@/components/ui/AppBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,7 +12,6 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/context/SessionContext';
 import { useShareInbox } from '@/context/ShareInboxContext';
-import { useColors } from '@/context/ThemeContext';
 import type { OwnCircle } from '@/hooks/circles/useCircles';
 import { useAction, useToastAction } from '@/hooks/data/useAction';
 import { getInitialFields } from '@/hooks/drafts/useDrafts';
@@ -23,10 +22,9 @@ import { requestConfirmation } from '@/state/ui/confirmationStore';
 export function ShareScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const colors = useColors();
   const { drafts, selection } = useSession();
   const inbox = useShareInbox();
-  const { content, isReceiving, error } = useStore(inbox.store);
+  const { content, isReceiving, progress, error } = useStore(inbox.store);
   const discard = useToastAction(() => inbox.discardContent());
   const openComposer = useAction(async (ownCircle: OwnCircle) => {
     const circleId = ownCircle.circle.id;
@@ -55,7 +53,7 @@ export function ShareScreen() {
     if (isBusy) {
       return (
         <EmptyState icon="tray-arrow-down" title={t('share.busyTitle')} message={t('share.busy')}>
-          <ActivityIndicator color={colors.primary} />
+          <ShareProgress progress={progress} />
         </EmptyState>
       );
     }

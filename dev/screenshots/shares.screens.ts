@@ -52,7 +52,12 @@ test('share without a paper', async ({ openApp, backend }) => {
   await getText(page, 'That couldn’t be opened').waitFor();
   await captureScreen(page, 'share-unusable');
   await page.route('**/pending.jpg', () => {});
-  await page.evaluate(() => window.sendShare({ images: [{ uri: '/pending.jpg' }] }));
+  const uris = ['data:,', 'data:,', '/pending.jpg', '/pending.jpg', '/pending.jpg'];
+  await page.evaluate(
+    (images) => window.sendShare({ images }),
+    uris.map((uri) => ({ uri })),
+  );
+  await getText(page, 'Photo 3 of 5').waitFor();
   await captureScreen(page, 'share-receiving');
 });
 

@@ -4,6 +4,7 @@ export const share: typeof english = {
   title: 'Mit Inkfold teilen',
   busyTitle: 'Einen Moment …',
   busy: 'Was du geteilt hast, wird übernommen.',
+  progress: 'Foto {{number}} von {{total}}',
   text: 'Ein Text',
   photos_one: '1 Foto',
   photos_other: '{{count}} Fotos',

@@ -2,6 +2,7 @@ export const share = {
   title: 'Share to Inkfold',
   busyTitle: 'One moment…',
   busy: 'Bringing in what you shared.',
+  progress: 'Photo {{number}} of {{total}}',
   text: 'A text',
   photos_one: '1 photo',
   photos_other: '{{count}} photos',

@@ -36,8 +36,16 @@ type StoredState = z.infer<typeof storedStateSchema>;
 
 const FORMAT = { schema: storedStateSchema };
 
+export interface EncodingProgress {
+  /** The photo that is being encoded. */
+  photoIndex: number;
+  photoCount: number;
+}
+
 export interface ShareInboxState extends StoredState {
   isReceiving: boolean;
+  /** Null unless a share with photos is being received. */
+  progress: EncodingProgress | null;
   /** Why the latest share could not be stored. The system still holds that share. */
   error: unknown;
 }
@@ -54,6 +62,7 @@ export class ShareInbox {
     content: null,
     isNew: false,
     isReceiving: false,
+    progress: null,
     error: undefined,
   }));
   private lastTask: Promise<unknown> = Promise.resolve();
@@ -86,7 +95,7 @@ export class ShareInbox {
       } catch (error) {
         this.store.setState({ error });
       }
-      this.store.setState({ isReceiving: false });
+      this.store.setState({ isReceiving: false, progress: null });
     });
   }
 
@@ -124,6 +133,7 @@ export class ShareInbox {
     const { photos, unreadableCount } = await encodePhotos(
       images,
       this.services.shares.encodeImage,
+      (photoIndex) => this.store.setState({ progress: { photoIndex, photoCount: images.length } }),
     );
     const photoIds: string[] = [];
     for (const { uri } of photos) photoIds.push(await this.copyPhoto(uri));
