@@ -170,6 +170,23 @@ describe('scripts', () => {
     ]);
   });
 
+  it.each(['מזל 🎉 טוב', 'מזל🎉🎈טוב', 'מזל! 🎉, טוב 🎂 לך'])(
+    'keeps the emoji inside a right-to-left phrase in its run: %s',
+    (phrase) => {
+      const [line] = drawBlocks(
+        [createParagraph({ text: `And then she said to all of us ${phrase} 😀` })],
+        { width: 400 },
+      ).elements;
+
+      expect(line.runs.map((run) => run.text)).toEqual([
+        'And then she said to all of us ',
+        phrase,
+        ' ',
+        '😀',
+      ]);
+    },
+  );
+
   it('takes the direction of most letters, not of the first', () => {
     const page = drawBlocks([createParagraph({ text: 'Anna كتبت لنا رسالة طويلة' })]);
 

@@ -43,20 +43,25 @@ function splitWord(word: string, fontId: FontId): Run[] {
   return Array.from(splitGraphemes(word), (grapheme) => createGraphemeRun(grapheme, fontId));
 }
 
-function isRightToLeft(run: Run | undefined): run is Run {
+function isRightToLeft(run: Run | undefined): boolean {
   return run?.kind === 'fallback' && hasRightToLeftScript(run.text);
 }
 
-/** Makes one run of right-to-left words and the spaces and signs between them, so that it is reordered whole. */
-function joinRightToLeftPhrases(runs: readonly Run[]): Run[] {
-  const joinedRuns: Run[] = [];
+function isNeutral({ kind, text }: Run): boolean {
+  return kind === 'emoji' || (kind === 'text' && !/\p{L}/u.test(text));
+}
+
+/** Makes one run of right-to-left words and the spaces, signs and emoji between them, so that it is reordered whole. */
+function joinRightToLeftPhrases(runs: readonly MeasuredRun[]): MeasuredRun[] {
+  const joinedRuns: MeasuredRun[] = [];
+  let previousWordIndex = 0;
   for (const run of runs) {
-    const [phrase, separator] = joinedRuns.slice(-2);
-    const isNeutral = separator?.kind === 'text' && !/\p{L}/u.test(separator.text);
-    if (isNeutral && isRightToLeft(phrase) && isRightToLeft(run)) {
-      phrase.text += separator.text + run.text;
-      joinedRuns.pop();
+    if (isRightToLeft(run) && isRightToLeft(joinedRuns[previousWordIndex])) {
+      const parts = [...joinedRuns.splice(previousWordIndex), run];
+      const text = parts.map((part) => part.text).join('');
+      joinedRuns.push({ ...run, text, width: sumBy(parts, (part) => part.width) });
     } else {
+      if (!isNeutral(run)) previousWordIndex = joinedRuns.length;
       joinedRuns.push(run);
     }
   }
@@ -86,7 +91,7 @@ function splitMixedRuns(text: string, fontId: FontId): MeasuredRun[] {
       runs.push(run);
     }
   }
-  return joinRightToLeftPhrases(runs).map(measureRun);
+  return joinRightToLeftPhrases(runs.map(measureRun));
 }
 
 /** Splits `text` wherever the font changes, and around each emoji. */
