@@ -123,3 +123,25 @@ it('leads to the text of an unsent correction', async () => {
 
   expect(await screen.findByText('Sheep on the lane')).toBeOnTheScreen();
 });
+
+it('names the ended membership as the reason for a letter that was denied', async () => {
+  const entry = {
+    path: 'reactions/letter',
+    circleId: 'home',
+    kind: 'letter',
+    text: 'Lovely!',
+    operation: { type: 'set', fields: { text: 'Lovely!' }, serverTimeFields: [] },
+  };
+  services.database.setDocument = () => Promise.reject(new AppError('permissionDenied', 'test'));
+  await restartApp(async () => {
+    await services.storage.setItem(
+      'users/anna/outbox',
+      JSON.stringify({ version: 1, state: [entry] }),
+    );
+    deleteMembership();
+  });
+
+  await pressControl('Show my text');
+
+  expect(await screen.findByText('You are no longer a member of this paper.')).toBeOnTheScreen();
+});

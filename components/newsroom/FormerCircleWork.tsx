@@ -31,7 +31,7 @@ export function FormerWorkCards({ drafts, entries, textKeys }: FormerWork) {
         </UnsentTextCard>
       ))}
       {entries.map((entry) => (
-        <RefusedEntryCard key={entry.path} entry={entry} />
+        <RefusedEntryCard key={entry.path} entry={entry} isFormerCircle />
       ))}
       {textKeys.map((key) => (
         <OrphanedTextCard key={key} variant="formerCircle" textKey={key} />

@@ -10,8 +10,14 @@ import { deserializeWriteError } from '@/state/sync/WriteError';
 import { Button } from '../ui/Button';
 import { UnsentTextCard } from './UnsentTextCard';
 
+interface RefusedEntryCardProps {
+  entry: OutboxEntry;
+  /** The rules deny every write to a former circle, so the usual causes of a denial do not apply. */
+  isFormerCircle?: boolean;
+}
+
 /** An outbox entry that the server has refused. Renders nothing for any other. */
-export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
+export function RefusedEntryCard({ entry, isFormerCircle = false }: RefusedEntryCardProps) {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const getErrorMessage = useErrorMessage();
@@ -20,14 +26,13 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }) {
   if (!entry.refusal) return null;
 
   const error = deserializeWriteError(entry.refusal);
+  const denialReason = isFormerCircle
+    ? t('errors.notMember')
+    : t(`newsroom.refused.${entry.kind}.denied`);
   return (
     <UnsentTextCard
       title={t(`newsroom.refused.${entry.kind}.title`)}
-      reason={
-        error.code === 'permissionDenied'
-          ? t(`newsroom.refused.${entry.kind}.denied`)
-          : getErrorMessage(error)
-      }
+      reason={error.code === 'permissionDenied' ? denialReason : getErrorMessage(error)}
       text={entry.text}
     >
       {(isTransientError(error) || error.code === 'postReported') && (
