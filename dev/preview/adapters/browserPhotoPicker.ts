@@ -7,14 +7,15 @@ import { chooseFiles } from './chooseFiles';
 export async function encodeFile(file: Blob): Promise<PickedPhoto> {
   const bitmap = await createImageBitmap(file);
   const { width, height } = getEncodedSize(bitmap);
-  const canvas = new OffscreenCanvas(width, height);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser has no 2D canvas');
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, width, height);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  // `toBlob` waits up to a second for an idle main thread, which a phone's encoder does not.
+  const blob = await (await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY))).blob();
   return { uri: URL.createObjectURL(blob), width, height };
 }
 
