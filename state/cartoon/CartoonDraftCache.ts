@@ -28,12 +28,7 @@ export class CartoonDraftCache {
   }
 
   async loadDraft(circleId: string): Promise<CartoonDraft> {
-    const loadedDraft = await CartoonDraft.load(this.services, this.userId, circleId);
-    const cachedDraft = this.drafts.get(circleId);
-    if (cachedDraft) return cachedDraft;
-    this.drafts.set(circleId, loadedDraft);
-    loadedDraft.store.subscribe(() => this.listeners.forEach((listener) => listener()));
-    return loadedDraft;
+    return this.drafts.get(circleId) ?? this.readDraft(circleId);
   }
 
   findUnfinishedCartoon(circleId: string): CartoonState | undefined {
@@ -55,5 +50,15 @@ export class CartoonDraftCache {
   /** Removes a circle's draft from memory; `clearStoredData` deletes the stored one. */
   evictCircle(circleId: string): void {
     this.drafts.delete(circleId);
+  }
+
+  private async readDraft(circleId: string): Promise<CartoonDraft> {
+    const loadedDraft = await CartoonDraft.load(this.services, this.userId, circleId);
+    // A concurrent call can have cached its draft during the read.
+    const cachedDraft = this.drafts.get(circleId);
+    if (cachedDraft) return cachedDraft;
+    this.drafts.set(circleId, loadedDraft);
+    loadedDraft.store.subscribe(() => this.listeners.forEach((listener) => listener()));
+    return loadedDraft;
   }
 }
